@@ -1,0 +1,2 @@
+import './src/redux/openEarly';
+import 'expo-router/entry';

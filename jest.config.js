@@ -1,0 +1,41 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify',
+  'd3-',
+  'internmap',
+  'immer',
+  '@reduxjs',
+  'react-redux',
+  'redux',
+  'reselect',
+];
+
+const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`];
+
+/** `*.phone.test.js` files run once as each phone would load them. */
+const phone = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/{src,testing}/**/*.phone.test.js'],
+  setupFiles: ['<rootDir>/testing/phone/setup.js'],
+  transformIgnorePatterns,
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,testing}/**/*.test.js'],
+      testPathIgnorePatterns: ['\\.phone\\.test\\.js$'],
+      setupFiles: ['<rootDir>/testing/seedProperties.js'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
