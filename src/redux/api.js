@@ -1,0 +1,36 @@
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+
+import { describeError } from './model/errors';
+
+/** @import { Sql } from './database/database' */
+/** @import { Services } from './store' */
+/** @typedef {{ message: string }} Failure */
+
+/** Features add their endpoints. `Log` stands for anything read from shots or the library. */
+export const api = createApi({
+  baseQuery: /** @type {ReturnType<typeof fakeBaseQuery<Failure>>} */ (fakeBaseQuery()),
+  tagTypes: ['Log', 'Library'],
+  endpoints: () => ({}),
+});
+
+/**
+ * @param {'enqueue' | 'write'} method
+ * @returns {<Result, Arg = void>(job: (sql: Sql, arg: Arg) => Promise<Result>) =>
+ *   (arg: Arg, context: { extra: unknown }) => Promise<{ data: Result } | { error: Failure }>}
+ */
+const queued =
+  (method) =>
+  (job) =>
+  async (arg, { extra }) => {
+    try {
+      return { data: await /** @type {Services} */ (extra).database[method]((sql) => job(sql, arg)) };
+    } catch (error) {
+      return { error: { message: describeError(error) } };
+    }
+  };
+
+/** Makes a query's `queryFn` of a function that reads. */
+export const read = queued('enqueue');
+
+/** Makes a mutation's `queryFn` of a function that writes, as one transaction. */
+export const write = queued('write');

@@ -1,0 +1,80 @@
+// Migration N takes the database from version N − 1 to N. A released migration never changes,
+// so its limits are spelled out here and not taken from the model.
+
+const ITEM_COLUMNS = `
+  id TEXT PRIMARY KEY NOT NULL,
+  name TEXT NOT NULL CHECK (name <> ''),
+  notes TEXT,
+  archived INTEGER NOT NULL CHECK (archived IN (0, 1)),
+  createdAt TEXT NOT NULL,
+  updatedAt TEXT NOT NULL`;
+
+export const MIGRATIONS = [
+  `
+  CREATE TABLE beans (${ITEM_COLUMNS},
+    roaster TEXT,
+    origin TEXT,
+    process TEXT,
+    roastLevel TEXT CHECK (roastLevel IN ('light', 'medium', 'dark', 'other')),
+    roastDate TEXT,
+    bagWeightG REAL CHECK (bagWeightG BETWEEN 0 AND 100000),
+    previousBagId TEXT REFERENCES beans ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED,
+    searchText TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX beans_by_previous_bag ON beans (previousBagId) WHERE previousBagId IS NOT NULL;
+
+  CREATE TABLE machines (${ITEM_COLUMNS}, model TEXT) STRICT;
+  CREATE TABLE grinders (${ITEM_COLUMNS}, model TEXT) STRICT;
+  CREATE TABLE baskets (${ITEM_COLUMNS}, model TEXT, nominalDoseG REAL CHECK (nominalDoseG BETWEEN 0 AND 200)) STRICT;
+
+  CREATE TABLE shots (
+    doseG REAL CHECK (doseG BETWEEN 0 AND 200),
+    yieldG REAL CHECK (yieldG BETWEEN 0 AND 200),
+    timeS REAL CHECK (timeS BETWEEN 0 AND 300),
+    sweetness INTEGER CHECK (sweetness BETWEEN 1 AND 5),
+    acidity INTEGER CHECK (acidity BETWEEN 1 AND 5),
+    bitterness INTEGER CHECK (bitterness BETWEEN 1 AND 5),
+    body INTEGER CHECK (body BETWEEN 1 AND 5),
+    overall INTEGER CHECK (overall BETWEEN 1 AND 5),
+    id TEXT PRIMARY KEY NOT NULL,
+    beanId TEXT NOT NULL REFERENCES beans,
+    machineId TEXT REFERENCES machines,
+    grinderId TEXT REFERENCES grinders,
+    basketId TEXT REFERENCES baskets,
+    pulledAt TEXT NOT NULL,
+    utcOffsetMinutes INTEGER CHECK (utcOffsetMinutes BETWEEN -1080 AND 1080),
+    localDay TEXT GENERATED ALWAYS AS (date(pulledAt, utcOffsetMinutes || ' minutes')) STORED,
+    grindSetting TEXT,
+    tempC REAL CHECK (tempC BETWEEN 70 AND 100),
+    preinfusionS REAL CHECK (preinfusionS BETWEEN 0 AND 120),
+    isPersonalBest INTEGER NOT NULL CHECK (isPersonalBest IN (0, 1)),
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    searchText TEXT NOT NULL,
+    notes TEXT
+  ) STRICT;
+  CREATE INDEX shots_in_order ON shots (pulledAt, createdAt, id);
+  CREATE INDEX shots_by_bean ON shots (beanId, pulledAt, createdAt, id, doseG);
+  CREATE INDEX shots_by_machine ON shots (machineId, pulledAt) WHERE machineId IS NOT NULL;
+  CREATE INDEX shots_by_grinder ON shots (grinderId, pulledAt) WHERE grinderId IS NOT NULL;
+  CREATE INDEX shots_by_basket ON shots (basketId, pulledAt) WHERE basketId IS NOT NULL;
+  CREATE UNIQUE INDEX one_best_per_bean ON shots (beanId) WHERE isPersonalBest = 1;
+
+  CREATE TABLE snapshots (
+    id TEXT PRIMARY KEY NOT NULL,
+    createdAt TEXT NOT NULL,
+    reason TEXT NOT NULL CHECK (reason IN ('before_replace', 'before_merge', 'manual')),
+    filePath TEXT NOT NULL,
+    counts TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE quarantine (
+    id TEXT PRIMARY KEY NOT NULL,
+    createdAt TEXT NOT NULL,
+    sourceFile TEXT NOT NULL,
+    entity TEXT NOT NULL,
+    reason TEXT NOT NULL,
+    rawJson TEXT NOT NULL
+  ) STRICT;
+  `,
+];

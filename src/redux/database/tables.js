@@ -1,0 +1,97 @@
+// Records to rows and back. Columns carry the records' own keys.
+import { ENTITY_FIELDS } from '../model/fields';
+import { foldText } from '../model/text';
+
+/** @import { Entity, NamedShot, Records } from '../model/records' */
+/** @import { Params, Sql } from './database' */
+
+/** The fields behind each table's `searchText` column. */
+const SEARCHED_KEYS = /** @type {Partial<Record<Entity, string[]>>} */ ({
+  beans: ['name', 'roaster'],
+  shots: ['notes', 'grindSetting'],
+});
+
+/** @param {Entity} entity */
+const keysOf = (entity) => ENTITY_FIELDS[entity].map(({ key }) => key);
+
+/** @param {Entity} entity */
+const columnsOf = (entity) =>
+  keysOf(entity)
+    .map((key) => `${entity}.${key}`)
+    .join(', ');
+
+/**
+ * @param {Entity} entity
+ * @param {any[]} rows
+ */
+function withBooleans(entity, rows) {
+  const flag = entity === 'shots' ? 'isPersonalBest' : 'archived';
+  for (const row of rows) row[flag] = row[flag] === 1;
+  return rows;
+}
+
+/**
+ * @template {Entity} E
+ * @param {Sql} sql
+ * @param {E} entity
+ * @param {string} [clauses] WHERE, ORDER BY and LIMIT.
+ * @param {Params} [params]
+ * @returns {Promise<Records[E][]>}
+ */
+export const selectRecords = async (sql, entity, clauses = '', params = []) =>
+  withBooleans(entity, await sql.all(`SELECT ${columnsOf(entity)} FROM ${entity} ${clauses}`, params));
+
+/**
+ * @template {Entity} E
+ * @param {Sql} sql
+ * @param {E} entity
+ * @param {string | null} id
+ * @returns {Promise<Records[E] | undefined>}
+ */
+export const findRecord = async (sql, entity, id) => (await selectRecords(sql, entity, 'WHERE id = ?', [id]))[0];
+
+const NAMED_SHOTS = `SELECT ${columnsOf('shots')},
+  (SELECT name FROM beans WHERE beans.id = beanId) AS beanName,
+  (SELECT roaster FROM beans WHERE beans.id = beanId) AS roaster,
+  (SELECT roastDate FROM beans WHERE beans.id = beanId) AS roastDate,
+  (SELECT name FROM machines WHERE machines.id = machineId) AS machineName,
+  (SELECT name FROM grinders WHERE grinders.id = grinderId) AS grinderName,
+  (SELECT name FROM baskets WHERE baskets.id = basketId) AS basketName
+  FROM shots`;
+
+export const OLDEST_FIRST = 'ORDER BY pulledAt, createdAt, id';
+export const NEWEST_FIRST = 'ORDER BY pulledAt DESC, createdAt DESC, id DESC';
+
+/**
+ * @param {Sql} sql
+ * @param {string} clauses WHERE, ORDER BY and LIMIT, over the columns of `shots`.
+ * @param {Params} [params]
+ * @returns {Promise<NamedShot[]>}
+ */
+export const selectNamedShots = async (sql, clauses, params = []) =>
+  withBooleans('shots', await sql.all(`${NAMED_SHOTS} ${clauses}`, params));
+
+/**
+ * Adds valid records, or updates those whose id exists, in one statement. INSERT OR REPLACE would
+ * delete the bean's other best shot instead of failing.
+ * @template {Entity} E
+ * @param {Sql} sql
+ * @param {E} entity
+ * @param {Records[E][]} records
+ */
+export async function upsertRecords(sql, entity, records) {
+  const keys = keysOf(entity);
+  const searched = SEARCHED_KEYS[entity];
+  const columns = searched ? [...keys, 'searchText'] : keys;
+  const rows = records.map((/** @type {Record<string, unknown>} */ record) => {
+    const row = keys.map((key) => record[key]);
+    if (searched) row.push(foldText(searched.map((key) => record[key]).join('\n')));
+    return row;
+  });
+  await sql.run(
+    `INSERT INTO ${entity} (${columns})
+     SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET ${columns.slice(1).map((column) => `${column} = excluded.${column}`)}`,
+    [JSON.stringify(rows)],
+  );
+}

@@ -1,0 +1,18 @@
+// Everything that the app asks of the phone or browser. A `.web.js` twin takes the type of its native file.
+import { getCalendars } from 'expo-localization';
+import { randomUUID } from 'expo-crypto';
+
+import { files } from './files';
+import { keyValues } from './keyValues';
+import { setScreenAwake, tick } from './senses';
+
+/** @typedef {typeof device} Device */
+
+export const device = {
+  files,
+  keyValues,
+  setScreenAwake,
+  tick,
+  newId: () => randomUUID(),
+  uses24HourClock: () => getCalendars()[0].uses24hourClock !== false,
+};

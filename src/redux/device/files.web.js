@@ -1,0 +1,2 @@
+/** @type {typeof import('./files').files} */
+export const files = {};

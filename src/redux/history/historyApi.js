@@ -1,0 +1,25 @@
+import { api, read } from '../api';
+import { PAGE_SIZE, selectPage, selectSummary } from './historySql';
+
+/** @import { HistoryFilter } from '../model/historyFilter' */
+/** @import { NamedShot } from '../model/records' */
+/** @import { PageKey } from './historySql' */
+
+export const historyApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    history: /** @type {typeof build.infiniteQuery<NamedShot[], HistoryFilter, PageKey | null>} */ (
+      build.infiniteQuery
+    )({
+      queryFn: read((sql, { queryArg, pageParam }) => selectPage(sql, queryArg, pageParam)),
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1) : undefined),
+      },
+      providesTags: ['Log'],
+      keepUnusedDataFor: 0,
+    }),
+    summary: build.query({ queryFn: read(selectSummary), providesTags: ['Log'] }),
+  }),
+});
+
+export const { useHistoryInfiniteQuery, useSummaryQuery } = historyApi;

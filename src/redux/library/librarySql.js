@@ -1,0 +1,66 @@
+import { findRecord, selectRecords, upsertRecords } from '../database/tables';
+import { UserError } from '../model/errors';
+import { ENTITY_NAMES, LIBRARY_KINDS, REFERENCE_KEYS } from '../model/records';
+import { nextUpdateTime } from '../model/time';
+
+/** @import { Sql } from '../database/database' */
+/** @import { Library, LibraryKind, Records } from '../model/records' */
+/** @typedef {{ kind: LibraryKind, id: string }} ItemKey */
+
+/**
+ * Every bean and piece of equipment, archived ones too, newest first.
+ * @param {Sql} sql
+ */
+export async function selectLibrary(sql) {
+  const entries = [];
+  for (const kind of LIBRARY_KINDS) entries.push([kind, await selectRecords(sql, kind, 'ORDER BY createdAt DESC, id')]);
+  return /** @type {Library} */ (Object.fromEntries(entries));
+}
+
+/**
+ * How many shots use each item of a kind, by its id.
+ * @param {Sql} sql
+ * @param {LibraryKind} kind
+ * @returns {Promise<Record<string, number>>}
+ */
+export async function selectUsage(sql, kind) {
+  const rows = await sql.all(
+    `SELECT id, (SELECT count(*) FROM shots WHERE ${REFERENCE_KEYS[kind]} = ${kind}.id) AS shots FROM ${kind}`,
+  );
+  return Object.fromEntries(rows.map(({ id, shots }) => [id, shots]));
+}
+
+/**
+ * @param {Sql} sql
+ * @param {ItemKey & { archived: boolean }} change
+ */
+export async function setArchived(sql, { kind, id, archived }) {
+  const item = await findRecord(sql, kind, id);
+  if (item) await upsertRecords(sql, kind, [{ ...item, archived, updatedAt: nextUpdateTime(item.updatedAt) }]);
+  return null;
+}
+
+/**
+ * @param {Sql} sql
+ * @param {{ kind: LibraryKind, item: Records[LibraryKind], archiveId?: string | null }} change
+ *   `archiveId` is an item to archive in the same step: the bag that a new bag follows.
+ */
+export async function saveItem(sql, { kind, item, archiveId }) {
+  const stored = await findRecord(sql, kind, item.id);
+  const updatedAt = nextUpdateTime(stored?.updatedAt);
+  await upsertRecords(sql, kind, [{ ...item, createdAt: stored?.createdAt ?? updatedAt, updatedAt }]);
+  if (archiveId) await setArchived(sql, { kind, id: archiveId, archived: true });
+  return null;
+}
+
+/**
+ * @param {Sql} sql
+ * @param {ItemKey} key
+ */
+export async function deleteItem(sql, { kind, id }) {
+  const users = await sql.all(`SELECT 1 FROM shots WHERE ${REFERENCE_KEYS[kind]} = ? LIMIT 1`, [id]);
+  if (users.length > 0)
+    throw new UserError(`Shots use this ${ENTITY_NAMES[kind].one}. It can be archived, but not deleted.`);
+  await sql.run(`DELETE FROM ${kind} WHERE id = ?`, [id]);
+  return null;
+}

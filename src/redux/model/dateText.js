@@ -1,0 +1,51 @@
+// Dates for display. These use moment, so they are for what is on screen, not for loops over a log.
+import memoize from 'lodash/memoize';
+import moment from 'moment';
+
+import { daysBetween, localDayOf, today, wallClockOf } from './time';
+
+/** @import { Moment } from './time' */
+
+const formatPart = memoize(
+  (/** @type {string} */ wallClock, /** @type {string} */ pattern) => moment.utc(wallClock).format(pattern),
+  (wallClock, pattern) => wallClock + pattern,
+);
+
+/**
+ * "14 Nov 2026".
+ * @param {string} day
+ */
+export const formatDay = (day) => formatPart(day, 'D MMM YYYY');
+
+/**
+ * "Today", "Yesterday", "Sat 14 Nov", with the year when it is another.
+ * @param {string} day
+ */
+export function formatRecentDay(day) {
+  const now = today();
+  const pattern = day.slice(0, 4) === now.slice(0, 4) ? 'ddd D MMM' : 'ddd D MMM YYYY';
+  return ['Today', 'Yesterday'][daysBetween(day, now)] ?? formatPart(day, pattern);
+}
+
+/**
+ * The time of day where a shot was pulled.
+ * @param {Moment} shot
+ * @param {{ uses24HourClock: boolean }} display
+ */
+export const formatClock = (shot, { uses24HourClock }) =>
+  formatPart(`2000-01-01${wallClockOf(shot).slice(10, 16)}`, uses24HourClock ? 'HH:mm' : 'h:mm a');
+
+/**
+ * "Today, 07:10".
+ * @param {Moment} shot
+ * @param {{ uses24HourClock: boolean }} display
+ */
+export const formatPulledAt = (shot, display) => `${formatRecentDay(localDayOf(shot))}, ${formatClock(shot, display)}`;
+
+/**
+ * Any instant, on the device's clock.
+ * @param {string} instant
+ * @param {{ uses24HourClock: boolean }} display
+ */
+export const formatInstant = (instant, display) =>
+  formatPulledAt({ pulledAt: instant, utcOffsetMinutes: null }, display);

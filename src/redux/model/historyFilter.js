@@ -1,0 +1,84 @@
+import { formatDay } from './dateText';
+import { ENTITY_NAMES, LIBRARY_KINDS, REFERENCE_KEYS } from './records';
+import { addDays } from './time';
+
+/**
+ * @typedef {object} HistoryFilter
+ * @property {string} search
+ * @property {string | null} beanId
+ * @property {string | null} machineId
+ * @property {string | null} grinderId
+ * @property {string | null} basketId
+ * @property {string | null} fromDay Both ends are included.
+ * @property {string | null} toDay
+ * @property {number | null} minRating
+ * @property {number | null} maxRating
+ * @property {boolean} unrated
+ * @property {boolean} bestOnly
+ */
+
+/** @type {HistoryFilter} */
+export const NO_FILTER = {
+  search: '',
+  beanId: null,
+  machineId: null,
+  grinderId: null,
+  basketId: null,
+  fromDay: null,
+  toDay: null,
+  minRating: null,
+  maxRating: null,
+  unrated: false,
+  bestOnly: false,
+};
+
+export const DATE_PRESETS = [
+  { label: 'Today', days: 1 },
+  { label: '7 days', days: 7 },
+  { label: '30 days', days: 30 },
+];
+
+/**
+ * @param {number} days
+ * @param {string} lastDay
+ */
+export const daysUpTo = (days, lastDay) => ({ fromDay: addDays(lastDay, 1 - days), toDay: lastDay });
+
+/** @param {HistoryFilter} filter */
+export const isFiltering = ({ search, ...choices }) => search.trim() !== '' || Object.values(choices).some(Boolean);
+
+/** @param {HistoryFilter} filter */
+export const filterErrors = ({ fromDay, toDay, minRating, maxRating }) => ({
+  dates: fromDay && toDay && fromDay > toDay ? 'The first date is after the last date.' : undefined,
+  ratings: minRating && maxRating && minRating > maxRating ? 'The minimum rating is above the maximum.' : undefined,
+});
+
+/** @param {HistoryFilter} filter */
+function describeDays({ fromDay, toDay }) {
+  if (!fromDay) return toDay && `Until ${formatDay(toDay)}`;
+  if (!toDay) return `From ${formatDay(fromDay)}`;
+  return fromDay === toDay ? formatDay(fromDay) : `${formatDay(fromDay)} – ${formatDay(toDay)}`;
+}
+
+/**
+ * The active parts of a filter, search aside, each with the keys that removing it resets.
+ * @param {HistoryFilter} filter
+ * @param {import('./records').Library | undefined} library
+ * @returns {{ label: string, keys: (keyof HistoryFilter)[] }[]}
+ */
+export function describeFilter(filter, library) {
+  /** @type {[string | false | null | 0, ...(keyof HistoryFilter)[]][]} */
+  const parts = LIBRARY_KINDS.map((kind) => {
+    const key = REFERENCE_KEYS[kind];
+    const item = library?.[kind].find(({ id }) => id === filter[key]);
+    return [filter[key] && (item?.name ?? ENTITY_NAMES[kind].title), key];
+  });
+  parts.push(
+    [describeDays(filter), 'fromDay', 'toDay'],
+    [filter.minRating && `Overall ≥ ${filter.minRating}`, 'minRating'],
+    [filter.maxRating && `Overall ≤ ${filter.maxRating}`, 'maxRating'],
+    [filter.unrated && 'Unrated', 'unrated'],
+    [filter.bestOnly && 'Personal bests', 'bestOnly'],
+  );
+  return parts.flatMap(([label, ...keys]) => (label ? [{ label, keys }] : []));
+}

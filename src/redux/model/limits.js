@@ -1,0 +1,10 @@
+export const LIMITS = {
+  fileBytes: 150_000_000,
+  records: 250_000,
+  nesting: 32,
+  nameLength: 200,
+  noteLength: 20_000,
+};
+
+/** No place on Earth is further from UTC, in minutes. */
+export const MAX_UTC_OFFSET = 18 * 60;

@@ -1,0 +1,92 @@
+// The records that the log stores. Keys are those of the backup file. A missing value is null.
+
+/**
+ * @typedef {object} Stamps
+ * @property {string} id
+ * @property {string} createdAt An instant in UTC, as `toISOString` writes it.
+ * @property {string} updatedAt
+ */
+
+/** @typedef {Stamps & { name: string, notes: string | null, archived: boolean }} LibraryItem */
+
+/**
+ * @typedef {LibraryItem & {
+ *   roaster: string | null,
+ *   origin: string | null,
+ *   process: string | null,
+ *   roastLevel: 'light' | 'medium' | 'dark' | 'other' | null,
+ *   roastDate: string | null,
+ *   bagWeightG: number | null,
+ *   previousBagId: string | null,
+ * }} Bean
+ */
+
+/** @typedef {LibraryItem & { model: string | null }} Equipment */
+/** @typedef {LibraryItem & { model: string | null, nominalDoseG: number | null }} Basket */
+
+/**
+ * @typedef {Stamps & {
+ *   beanId: string,
+ *   machineId: string | null,
+ *   grinderId: string | null,
+ *   basketId: string | null,
+ *   pulledAt: string,
+ *   utcOffsetMinutes: number | null,
+ *   doseG: number | null,
+ *   yieldG: number | null,
+ *   timeS: number | null,
+ *   grindSetting: string | null,
+ *   tempC: number | null,
+ *   preinfusionS: number | null,
+ *   notes: string | null,
+ *   sweetness: number | null,
+ *   acidity: number | null,
+ *   bitterness: number | null,
+ *   body: number | null,
+ *   overall: number | null,
+ *   isPersonalBest: boolean,
+ * }} Shot
+ */
+
+/**
+ * A shot with what screens and exports show of the items that it refers to.
+ * @typedef {Shot & {
+ *   beanName: string,
+ *   roaster: string | null,
+ *   roastDate: string | null,
+ *   machineName: string | null,
+ *   grinderName: string | null,
+ *   basketName: string | null,
+ * }} NamedShot
+ */
+
+/** @typedef {{ beans: Bean, machines: Equipment, grinders: Equipment, baskets: Basket, shots: Shot }} Records */
+/** @typedef {keyof Records} Entity */
+/** @typedef {Exclude<Entity, 'shots'>} LibraryKind */
+/** @typedef {{ [K in LibraryKind]: Records[K][] }} Library */
+
+/** @type {LibraryKind[]} */
+export const LIBRARY_KINDS = ['beans', 'machines', 'grinders', 'baskets'];
+
+/**
+ * Each entity comes after those that it refers to.
+ * @type {Entity[]}
+ */
+export const ENTITIES = [...LIBRARY_KINDS, 'shots'];
+
+/** @type {Record<Entity, { one: string, title: string, titles: string }>} */
+export const ENTITY_NAMES = {
+  beans: { one: 'bean', title: 'Bean', titles: 'Beans' },
+  machines: { one: 'machine', title: 'Machine', titles: 'Machines' },
+  grinders: { one: 'grinder', title: 'Grinder', titles: 'Grinders' },
+  baskets: { one: 'basket', title: 'Basket', titles: 'Baskets' },
+  shots: { one: 'shot', title: 'Shot', titles: 'Shots' },
+};
+
+/** The key by which a shot refers to each kind. */
+export const REFERENCE_KEYS = /** @type {const} */ ({
+  beans: 'beanId',
+  machines: 'machineId',
+  grinders: 'grinderId',
+  baskets: 'basketId',
+});

@@ -1,0 +1,42 @@
+export const MISSING = '—';
+
+/** Letters that Unicode does not decompose into a plain letter and an accent. */
+const PLAIN_LETTERS = /** @type {Record<string, string>} */ ({
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+});
+
+/**
+ * Text without case or accents, for search.
+ * @param {string} text
+ */
+export const foldText = (text) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036fßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
+
+/** @param {number} count */
+export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/**
+ * "1 shot", "1,200 shots".
+ * @param {number} count
+ * @param {string} noun
+ */
+export const countOf = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/**
+ * Joins the facts that are present.
+ * @param {(string | null | undefined | false)[]} facts
+ */
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+
+/** @param {string} word */
+export const capitalize = (word) => word.charAt(0).toUpperCase() + word.slice(1);

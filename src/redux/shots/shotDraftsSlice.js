@@ -1,0 +1,48 @@
+// Unsaved shots, kept in key-value storage so that they survive a kill.
+import { createSlice } from '@reduxjs/toolkit';
+
+import { storedStateLoaded } from '../storedState';
+
+/**
+ * What an editor was opened for: to edit a shot, to copy one (maybe into another bean), or a new shot of a bean.
+ * @typedef {{ edit?: string, copy?: string, bean?: string }} EditorTarget
+ */
+
+/**
+ * @typedef {object} ShotDraft
+ * @property {EditorTarget} target
+ * @property {string} id The shot's id, so that saving a draft twice writes one shot.
+ * @property {string} openedAt
+ * @property {number} utcOffsetMinutes
+ * @property {import('../model/units').TempUnit} tempUnit The unit in which the temperature was typed.
+ * @property {import('../model/form').FormValues} changes
+ * @property {{ elapsedMs: number, leftForeground: boolean }} timer
+ */
+
+/**
+ * Each target has its own draft, so opening one editor never overwrites another's.
+ * @param {EditorTarget} target
+ */
+export const draftKeyOf = ({ edit, copy }) => (edit ? `edit:${edit}` : copy ? `copy:${copy}` : 'new');
+
+export const shotDraftsSlice = createSlice({
+  name: 'shotDrafts',
+  initialState: /** @type {Record<string, ShotDraft>} */ ({}),
+  reducers: {
+    shotDraftChanged(drafts, /** @type {{ payload: ShotDraft }} */ { payload }) {
+      drafts[draftKeyOf(payload.target)] = payload;
+    },
+    shotDraftClosed(drafts, /** @type {{ payload: EditorTarget }} */ { payload }) {
+      delete drafts[draftKeyOf(payload)];
+    },
+    shotDraftsErased: () => ({}),
+  },
+  extraReducers: (builder) => {
+    builder.addCase(
+      storedStateLoaded,
+      (drafts, { payload }) => /** @type {typeof drafts} */ (payload.shotDrafts) ?? drafts,
+    );
+  },
+});
+
+export const { shotDraftChanged, shotDraftClosed, shotDraftsErased } = shotDraftsSlice.actions;

@@ -1,0 +1,38 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+
+import { api } from './api';
+import { filterSlice } from './history/filterSlice';
+import { keepStoredSlices, storedSlice } from './storedState';
+import { preferencesSlice } from './preferences/preferencesSlice';
+import { shotDraftsSlice } from './shots/shotDraftsSlice';
+import { timerSlice } from './timer/timerSlice';
+import { toastSlice } from './toast/toastSlice';
+
+/** @typedef {{ database: import('./database/database').Database, device: import('./device/device').Device }} Services */
+/** @typedef {ReturnType<typeof reducer>} State */
+/** @typedef {ReturnType<typeof createStore>} Store */
+/** @typedef {import('@reduxjs/toolkit').ThunkDispatch<State, Services, import('@reduxjs/toolkit').UnknownAction>} Dispatch */
+/**
+ * @template [Result=void]
+ * @typedef {(dispatch: Dispatch, getState: () => State, services: Services) => Result} Thunk
+ */
+
+const reducer = combineSlices(api, filterSlice, preferencesSlice, shotDraftsSlice, storedSlice, timerSlice, toastSlice);
+
+/** The slices that are kept in key-value storage, each under its own name. */
+const STORED_SLICES = /** @type {const} */ (['preferences', 'shotDrafts']);
+
+/** @param {Services} services */
+export function createStore(services) {
+  const store = configureStore({
+    reducer,
+    devTools: false,
+    middleware: (defaults) =>
+      // The two checks walk every loaded shot on each action.
+      defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }).concat(
+        api.middleware,
+      ),
+  });
+  keepStoredSlices(store, services.device.keyValues, STORED_SLICES);
+  return store;
+}
