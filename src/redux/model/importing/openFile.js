@@ -1,0 +1,79 @@
+// The one place where a picked file is recognised. Only its content counts, never its name.
+import { strFromU8 } from 'fflate';
+
+import { UserError } from '../errors';
+import { isBeanconqueror, openBeanconquerorJson, openBeanconquerorZip } from './beanconqueror/openBeanconqueror';
+import { openCsv } from './csv/openCsv';
+import { checkListLengths, checkSize } from './fileLimits';
+import { decodeText, NOT_UTF8, parseJson } from './fileText';
+import { refusalByStart, WHAT_TO_BRING } from './refusals';
+
+/** @import { Pause } from './fileLimits' */
+/** @import { Source } from './reading' */
+/** @typedef {{ source: Source } | { text: string, json: unknown } | { text: string, damage: string }} OpenedFile */
+
+const START_BYTES = 2048;
+const ZIP_START = /^PK(\x03\x04|\x05\x06|\x07\x08)/;
+const JSON_START = /^\s*(\{\s*("|\}|$)|\[\s*([{["\]]|[\d.]+\s*[,\]]|$))/;
+const BACKUP_MARK = /"format"\s*:\s*"espresso-log-backup"|"checksumSha256"\s*:/;
+const BEANCONQUEROR_MARK = /"(BEANS|BREWS|MILL|PREPARATION|SETTINGS)"\s*:\s*\[|"unix_timestamp"\s*:/;
+
+/** @param {string} text */
+const looksLikeBackup = (text) =>
+  /^[^,;\t]*\{/.test(text.slice(0, 16)) && BACKUP_MARK.test(text) && !BEANCONQUEROR_MARK.test(text);
+
+/**
+ * @param {string} text
+ * @param {Pause} pause
+ * @returns {Promise<OpenedFile>}
+ */
+async function openJson(text, pause) {
+  const { json, fault } = await parseJson(text, pause);
+  if (fault) {
+    if (looksLikeBackup(text)) return { text, damage: `This backup ${fault}.` };
+    throw new UserError(
+      BEANCONQUEROR_MARK.test(text)
+        ? `This Beanconqueror backup ${fault}. Export it from Beanconqueror again.`
+        : `This file ${fault}. ${WHAT_TO_BRING}`,
+    );
+  }
+  if (json.format === 'espresso-log-backup') {
+    checkListLengths(json.data);
+    return { text, json };
+  }
+  if (isBeanconqueror(json)) return { source: openBeanconquerorJson(json) };
+  throw new UserError(
+    Array.isArray(json) && json[0]?.config?.uuid
+      ? 'This is one part of a Beanconqueror backup. Choose the whole zip that Beanconqueror exported.'
+      : `This JSON file is not a backup from this app or from Beanconqueror. ${WHAT_TO_BRING}`,
+  );
+}
+
+/**
+ * @param {Uint8Array} bytes
+ * @param {Pause} pause
+ * @returns {Promise<OpenedFile>} Rejects with a UserError for a file that holds no log.
+ */
+export async function openFile(bytes, pause) {
+  checkSize(bytes.length);
+  const start = strFromU8(bytes.subarray(0, START_BYTES), true);
+  if (ZIP_START.test(start)) return { source: await openBeanconquerorZip(bytes, pause) };
+  const refusal = refusalByStart(start);
+  if (refusal) throw new UserError(refusal);
+
+  let text;
+  try {
+    text = decodeText(bytes);
+  } catch (error) {
+    if (!looksLikeBackup(start)) throw error;
+    // This text is only kept in quarantine. No record is read from it.
+    text = new TextDecoder().decode(bytes);
+    if (!looksLikeBackup(text)) throw error;
+    return { text, damage: 'This backup is cut off or has bytes that are not UTF-8 text.' };
+  }
+  if (!/\S/.test(text)) throw new UserError(`This file is empty. ${WHAT_TO_BRING}`);
+  if (JSON_START.test(text)) return openJson(text, pause);
+  // UTF-16 without a byte-order mark is valid UTF-8, full of NULs.
+  if (start.slice(0, 16).includes('\0')) throw new UserError(NOT_UTF8);
+  return { source: await openCsv(text, pause) };
+}
