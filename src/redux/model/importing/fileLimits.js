@@ -9,13 +9,15 @@ import { formatCount } from '../text';
 const CONTAINERS_PER_RECORD = 20;
 const CHARACTERS_PER_PAUSE = 1_000_000;
 
+export const SIZE_LIMIT = `the limit of ${LIMITS.fileBytes / 1_000_000} MB`;
+
 /**
  * @param {number} bytes
  * @param {string} [subject]
  */
 export function checkSize(bytes, subject = 'This file') {
   if (bytes > LIMITS.fileBytes) {
-    throw new UserError(`${subject} is larger than the limit of ${LIMITS.fileBytes / 1_000_000} MB.`);
+    throw new UserError(`${subject} is larger than ${SIZE_LIMIT}.`);
   }
 }
 

@@ -20,10 +20,6 @@ const BY_START = [
   [/^(\x1f\x8b|7z\xbc\xaf|Rar!\x1a)/, `This is an archive that is not a zip. Unpack it first. ${WHAT_TO_BRING}`],
   [/^\{\\rtf/, `This is a rich-text document. ${WHAT_TO_BRING}`],
   [/^(\xef\xbb\xbf)?\s*<(\?xml|!doctype|html|table)/i, `This is a web page or an XML document. ${WHAT_TO_BRING}`],
-  [
-    /^(\xef\xbb\xbf)?Espresso Shot Log\r?(\n(?![^]*[,;\t].*[,;\t].*\n.*\d[,;\t]\S)|$)/,
-    "This is this app's text export, which is for reading only. Choose a JSON backup or a CSV export instead.",
-  ],
 ];
 
 /** @param {string} start */

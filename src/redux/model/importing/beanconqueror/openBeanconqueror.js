@@ -1,12 +1,95 @@
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+
 import { UserError } from '../../errors';
+import { checkListLengths, checkRecordCount, checkSize } from '../fileLimits';
+import { decodeText, parseJson } from '../fileText';
+import { refusalOfZip } from '../refusals';
+import { listZip, unzipEntry } from '../zip';
+import { beansOf, brewsOf, contentOf } from './backupContent';
+import { readBeanconqueror } from './readBeanconqueror';
+
+/** @import { Pause } from '../fileLimits' */
+/** @import { Source } from '../reading' */
+/** @import { ZipEntry } from '../zip' */
+/** @import { Content } from './backupContent' */
+
+/** The main file holds this many brews and beans. The rest are in numbered files beside it. */
+const MAIN_FILE_HOLDS = 500;
+
+// A zip that was unpacked and packed again has its files in a folder.
+const MAIN_FILE = /(^|\/)Beanconqueror\.json$/i;
+const FURTHER_FILE = /^Beanconqueror_(Brews|Beans)_(\d+)\.json$/i;
 
 /** @param {any} json */
-export const isBeanconqueror = (json) => Array.isArray(json?.BEANS);
+export const isBeanconqueror = (json) =>
+  ['BEANS', 'BREWS', 'MILL', 'PREPARATION'].some((key) => Array.isArray(json?.[key]));
 
-/** @type {(json: unknown) => import('../reading').Source} */
-export const openBeanconquerorJson = () => {
-  throw new UserError('Beanconqueror backups cannot be read yet.');
-};
+/**
+ * @param {Content} content
+ * @param {string[]} warnings
+ * @returns {Source}
+ */
+const sourceOf = (content, warnings) => ({
+  read: (answers, context) => readBeanconqueror(content, warnings, answers, context),
+});
 
-/** @type {(bytes: Uint8Array, pause: import('../fileLimits').Pause) => Promise<import('../reading').Source>} */
-export const openBeanconquerorZip = async () => openBeanconquerorJson(null);
+/** @param {unknown} json */
+export function openBeanconquerorJson(json) {
+  checkListLengths(json);
+  const content = contentOf(json);
+  const warnings = /** @type {const} */ (['brews', 'beans'])
+    .filter((key) => content[key].length === MAIN_FILE_HOLDS)
+    .map(
+      (key) =>
+        `This file has exactly ${MAIN_FILE_HOLDS} ${key}, so it is probably only the first part of a backup. Choose the zip that Beanconqueror exported to get the rest.`,
+    );
+  return sourceOf(content, warnings);
+}
+
+/**
+ * @param {Uint8Array} bytes
+ * @param {ZipEntry} entry
+ * @param {(json: unknown) => boolean} isExpected
+ * @param {Pause} pause
+ */
+async function readEntry(bytes, entry, isExpected, pause) {
+  const text = decodeText(await unzipEntry(bytes, entry, pause));
+  const { json, fault } = await parseJson(text, pause);
+  if (isExpected(json)) return json;
+  throw new UserError(
+    `${entry.name} in this zip ${fault ?? 'is not part of a backup'}. Export the backup from Beanconqueror again.`,
+  );
+}
+
+/**
+ * @param {Uint8Array} bytes
+ * @param {Pause} pause
+ */
+export async function openBeanconquerorZip(bytes, pause) {
+  const entries = listZip(bytes);
+  const main = entries.find(({ name }) => MAIN_FILE.test(name));
+  if (!main) throw new UserError(refusalOfZip(entries.map(({ name }) => name)));
+  const folder = main.name.slice(0, main.name.lastIndexOf('/') + 1);
+  const parts = entries.flatMap((entry) => {
+    const match = entry.name.startsWith(folder) && FURTHER_FILE.exec(entry.name.slice(folder.length));
+    return match ? [{ entry, key: match[1].toLowerCase(), number: Number(match[2]) }] : [];
+  });
+  checkSize(main.size + sumBy(parts, ({ entry }) => entry.size), 'Unzipped, this file');
+
+  const json = await readEntry(bytes, main, isBeanconqueror, pause);
+  checkListLengths(json);
+  const content = contentOf(json);
+  const warnings = [];
+  /** @type {Record<string, number>} */
+  const lastNumbers = { brews: 0, beans: 0 };
+  for (const { entry, key, number } of sortBy(parts, 'number')) {
+    if (number > lastNumbers[key] + 1) warnings.push(`A file of ${key} before ${entry.name} is missing from this zip.`);
+    lastNumbers[key] = number;
+    const list = await readEntry(bytes, entry, Array.isArray, pause);
+    checkRecordCount(content.brews.length + content.beans.length + list.length);
+    if (key === 'brews') content.brews = content.brews.concat(brewsOf(list));
+    else content.beans = content.beans.concat(beansOf(list));
+  }
+  return sourceOf(content, warnings);
+}

@@ -1,0 +1,116 @@
+// Tells the rows that are shots from totals, headings and rows whose cells are out of place.
+import { foldText } from '../../text';
+import { eachWithPauses } from '../eachWithPauses';
+import { isBlank } from './amounts';
+import { readDate } from './dateCells';
+
+/** @import { Pause } from '../fileLimits' */
+/** @import { Notices } from '../notices' */
+/** @import { Questions } from '../questions' */
+/** @import { Matches } from './columns' */
+/** @import { Row } from './rows' */
+/** @import { Column, Table } from './table' */
+
+/** @typedef {Row & { date: string, bean: string }} ShotRow With the date and the bean that apply to it. */
+
+const TOTALS =
+  /^(grand )?(totals?|totale?s?|sum|summe|summary|gesamt|averages?|avg|mean|median|min|max|count|durchschnitt|mittelwert|schnitt|moyenne|promedio|media|gemiddelde?|ø|o)\b[\s:.]*(\(.*\))?$/;
+const DITTO = /^("|''|〃|“|”|„|\^|same|ditto|dito|idem)$/i;
+
+/** @param {Row} row @param {Column | undefined} column */
+export function cellOf({ cells }, column) {
+  const cell = column ? (cells[column.index] ?? '').trim() : '';
+  return cell === '' || isBlank(cell) ? '' : cell;
+}
+
+/**
+ * A row's cells under their headers, or null when an unquoted separator has shifted them.
+ * @param {Row} row
+ * @param {Table} table
+ * @param {Matches} matches
+ */
+function alignCells({ cells }, { columns, usualLength, delimiter }, matches) {
+  const last = columns.length - 1;
+  if (cells.length <= columns.length) return cells;
+  const hasDecimalComma = delimiter === ',' && /(^|,)\d+,\d(,|$)/.test(cells.join());
+  if (cells.slice(last + 1).every((cell) => cell.trim() === '')) {
+    return cells.length > usualLength && hasDecimalComma && /^\d+$/.test(cells[last]) ? null : cells;
+  }
+  const isSplitNote = matches.notes?.index === last && !/^[\s\d.:-]*$/.test(cells[last]);
+  return isSplitNote ? [...cells.slice(0, last), cells.slice(last).join(delimiter)] : null;
+}
+
+/**
+ * Some people write a date or a bean only where it changes. Then it is never the same twice running.
+ * @param {ShotRow[]} rows Changed in place.
+ * @param {'date' | 'bean'} key
+ * @param {Questions} questions
+ * @param {Notices} notices
+ * @param {Set<Row>} headings
+ */
+function fillDown(rows, key, questions, notices, headings) {
+  const written = rows.map((row) => row[key]).filter(Boolean);
+  const blanks = rows.length - written.length;
+  const isHabit =
+    blanks >= 2 && blanks * 5 >= rows.length && written.every((cell, index) => cell !== written[index - 1]);
+  const fillsBlanks =
+    rows.some((row) => row[key] === '' && !headings.has(row)) &&
+    questions.ask(
+      {
+        id: `blank-${key}`,
+        prompt: `What does an empty ${key} cell mean?`,
+        kind: 'one',
+        options: [
+          { value: 'above', label: `The same ${key} as the row above` },
+          { value: 'unknown', label: `The ${key} is unknown`, detail: 'The row goes to quarantine.' },
+        ],
+      },
+      isHabit ? 'above' : 'unknown',
+    ) === 'above';
+  let above = '';
+  for (const row of rows) {
+    if (above && (row[key] === '' ? fillsBlanks : row[key].length < 6 && DITTO.test(row[key]))) {
+      row[key] = above;
+      if (!headings.has(row)) notices.count('row', `The ${key} is taken from the row above.`);
+    }
+    above = row[key] || above;
+  }
+}
+
+/**
+ * @param {Table} table
+ * @param {Matches} matches
+ * @param {{ questions: Questions, notices: Notices, pause: Pause }} reading
+ */
+export async function findShotRows(table, matches, { questions, notices, pause }) {
+  const { pulledAt, clock, beanName, ratio, isPersonalBest, ...details } = matches;
+  const detailColumns = Object.values(details);
+  /** @type {ShotRow[]} */
+  const rows = [];
+  /** @type {Row[]} */
+  const shifted = [];
+  /** @type {Set<Row>} */
+  const headings = new Set();
+
+  await eachWithPauses(table.rows, pause, (written) => {
+    const cells = alignCells(written, table, matches);
+    if (!cells) return void shifted.push(written);
+    const row = { number: written.number, cells, date: cellOf(written, pulledAt), bean: cellOf(written, beanName) };
+    if (table.isOurs && beanName) row.bean = (cells[beanName.index] ?? '').trim();
+    const first = cells.find((cell) => cell.trim() !== '')?.trim() ?? '';
+    if (!/^\d/.test(first) && TOTALS.test(foldText(first.slice(0, 40))) && !readDate(row.date)) {
+      return notices.count('row', 'Left out as a total or an average.');
+    }
+    if (!(row.date && row.bean) && detailColumns.every((column) => cellOf(row, column) === '')) {
+      notices.count('row', 'Left out, because it holds no values of a shot.');
+      if (!row.bean && !readDate(row.date)) return;
+      headings.add(row);
+    } else if (cells.length < table.columns.length && cells.length < table.usualLength) {
+      notices.count('row', 'It has fewer cells than the header. The last fields are blank.');
+    }
+    rows.push(row);
+  });
+  if (pulledAt) fillDown(rows, 'date', questions, notices, headings);
+  if (beanName) fillDown(rows, 'bean', questions, notices, headings);
+  return { rows: rows.filter((row) => !headings.has(row)), shifted };
+}
