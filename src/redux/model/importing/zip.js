@@ -79,6 +79,7 @@ export async function unzipEntry(bytes, { size, start, end, method, crc, isLocke
     }
     await pause(at, bytes.length);
   }
+  checksum.push(new Uint8Array(0), true);
   if (length !== size || (checksum.crc | 0) !== crc) throw new UserError(DAMAGED);
   return content;
 }
