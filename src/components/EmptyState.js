@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { Heading, Text } from './Text';
+import { makeStyles, RADIUS, useColors } from './theme';
+
+/** @param {{ icon: import('./Icon').IconName, title: string, text?: string, children?: import('react').ReactNode }} props */
+export function EmptyState({ icon, title, text, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.empty}>
+      <View style={styles.stamp}>
+        <View style={styles.inner}>
+          <Icon name={icon} size={44} color={useColors().accent} />
+        </View>
+      </View>
+      <Heading variant="title" style={layout.centered}>
+        {title}
+      </Heading>
+      {text ? (
+        <Text tone="muted" style={[layout.centered, styles.text]}>
+          {text}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  empty: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 32,
+  },
+  stamp: {
+    borderWidth: 3,
+    borderColor: colors.accent,
+    borderRadius: RADIUS * 2,
+    padding: 3,
+    marginBottom: 10,
+    transform: [{ rotate: '-5deg' }],
+  },
+  inner: { borderWidth: 1, borderColor: colors.accent, borderRadius: RADIUS, padding: 16 },
+  text: { maxWidth: 320 },
+}));

@@ -1,0 +1,20 @@
+import { Modal } from 'react-native';
+
+/**
+ * The layer under sheets and dialogs. Paper's own leaves the screen behind it within reach of the
+ * keyboard and screen readers; this one holds the focus, and closes on Escape and Android's back button.
+ * @param {{ title: string, onDismiss: () => void, children: import('react').ReactNode }} props
+ */
+export const Overlay = ({ title, onDismiss, children }) => (
+  <Modal
+    visible
+    transparent
+    statusBarTranslucent
+    navigationBarTranslucent
+    animationType={process.env.EXPO_OS === 'web' ? 'none' : 'fade'}
+    aria-label={title}
+    onRequestClose={onDismiss}
+  >
+    {children}
+  </Modal>
+);

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { IconButton } from './Button';
+import { FieldFrame, useFieldBox } from './FieldFrame';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { PickerList } from './PickerList';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** @typedef {{ value: string, label: string, detail?: string }} Option */
+
+/**
+ * One choice from a list.
+ * @param {object} props
+ * @param {string} props.label
+ * @param {() => Option[]} props.listOptions Called when the list opens.
+ * @param {Option | undefined} props.chosen It need not be among the options, as an archived item is not.
+ * @param {(value: string) => void} props.onChange
+ * @param {() => void} [props.onClear] Makes the choice optional.
+ * @param {{ label: string, onPress: () => void }} [props.add]
+ * @param {string} [props.placeholder]
+ * @param {string} [props.error]
+ * @param {boolean} [props.prominent] A screen's subject: a larger name, and no label above it.
+ */
+export function Picker({ label, listOptions, chosen, onChange, onClear, add, placeholder = 'None', error, prominent }) {
+  const styles = useFieldBox();
+  const [isOpen, setOpen] = useState(false);
+  const open = () => {
+    Keyboard.dismiss();
+    setOpen(true);
+  };
+  return (
+    <FieldFrame label={prominent ? undefined : label} error={error}>
+      <View style={styles.box}>
+        <Tappable
+          aria-label={`${label}: ${chosen ? [chosen.label, chosen.detail].filter(Boolean).join(', ') : placeholder}`}
+          aria-haspopup="dialog"
+          aria-expanded={isOpen}
+          onPress={open}
+          style={styles.value}
+        >
+          <View style={layout.fill}>
+            <Text variant={prominent ? 'heading' : 'body'} tone={chosen ? 'ink' : 'muted'}>
+              {chosen?.label ?? placeholder}
+            </Text>
+            {chosen?.detail ? (
+              <Text variant="small" tone="muted">
+                {chosen.detail}
+              </Text>
+            ) : null}
+          </View>
+          <Icon name="chevron-down" />
+        </Tappable>
+        {onClear && chosen && <IconButton icon="close" name={`Remove ${label.toLowerCase()}`} onPress={onClear} />}
+        {isOpen && (
+          <PickerList
+            label={label}
+            options={listOptions()}
+            value={chosen?.value}
+            add={add}
+            onChange={onChange}
+            onClose={() => setOpen(false)}
+          />
+        )}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,82 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, IconButton } from './Button';
+import { goBack } from './routes';
+import { layout } from './layout';
+import { Heading } from './Text';
+import { GUTTER, makeStyles, TOUCH } from './theme';
+
+/** @import { ReactNode } from 'react' */
+
+const IS_WEB = Platform.OS === 'web';
+
+/**
+ * Every screen's frame: safe areas, title, scrolling, and a footer that stays above the keyboard.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {'tab' | 'page' | 'form'} [props.kind] A page has Back, a form has Cancel, a tab has neither.
+ * @param {ReactNode} [props.actions] Beside the title.
+ * @param {ReactNode} [props.toolbar] Below the title. It does not scroll.
+ * @param {ReactNode} [props.footer]
+ * @param {boolean} [props.scrolls] False when the content is a list that scrolls by itself.
+ * @param {ReactNode} [props.children]
+ */
+export function Screen({ title, kind = 'page', actions, toolbar, footer, scrolls = true, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const bottom = kind === 'tab' ? 0 : insets.bottom;
+
+  useEffect(() => {
+    if (IS_WEB && isFocused) document.title = `${title} · Espresso Shot Logger`;
+  }, [isFocused, title]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the footer needs no room for it then.
+      keyboardVerticalOffset={-bottom}
+      role="main"
+      style={[styles.screen, IS_WEB && !isFocused && styles.behind]}
+    >
+      <View
+        style={[
+          layout.fill,
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: bottom },
+        ]}
+      >
+        <View style={[styles.header, kind === 'page' && styles.headerWithBack]}>
+          {kind === 'page' && <IconButton icon="arrow-left" name="Back" onPress={goBack} />}
+          <Heading level={1} variant="title" style={layout.fill}>
+            {title}
+          </Heading>
+          {actions}
+          {kind === 'form' && <Button kind="plain" label="Cancel" onPress={goBack} />}
+        </View>
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        {scrolls ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={layout.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  // A tab that is not in front stays laid out in a browser, where the Tab key would still reach it.
+  behind: /** @type {{}} */ ({ visibility: 'hidden' }),
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH + 12, paddingLeft: GUTTER, paddingRight: 4 },
+  headerWithBack: { paddingLeft: 4 },
+  toolbar: { paddingHorizontal: GUTTER, paddingBottom: 6 },
+  content: { flexGrow: 1, gap: GUTTER, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 24 },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10, borderTopWidth: 1, borderColor: colors.rule },
+}));

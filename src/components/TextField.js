@@ -1,0 +1,70 @@
+import { StyleSheet } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { FieldFrame } from './FieldFrame';
+import { forText, TOUCH, TYPE } from './theme';
+
+/**
+ * @typedef {Omit<import('react-native').TextInputProps, 'onChange' | 'selectionColor' | 'cursorColor'> & {
+ *   label: string,
+ *   value: string,
+ *   onChange: (text: string) => void,
+ *   unit?: string,
+ *   hint?: string | null,
+ *   error?: string,
+ *   large?: boolean,
+ *   showsLabel?: boolean,
+ *   next?: { current: import('react-native').TextInput | null },
+ *   ref?: import('react').Ref<any>,
+ * }} TextFieldProps
+ */
+
+/**
+ * The keyboard's Next key moves on to the next field, and leaves the keyboard open.
+ * @param {TextFieldProps['next']} next
+ * @returns {Pick<TextFieldProps, 'enterKeyHint' | 'submitBehavior' | 'blurOnSubmit' | 'onSubmitEditing'>}
+ */
+const keyboardKey = (next) =>
+  next
+    ? {
+        enterKeyHint: 'next',
+        submitBehavior: 'submit',
+        blurOnSubmit: false,
+        onSubmitEditing: () => next.current?.focus(),
+      }
+    : { enterKeyHint: 'done' };
+
+/** @param {TextFieldProps} props */
+export function TextField({ label, unit, hint, error, large, showsLabel = true, next, onChange, ...input }) {
+  const name = unit ? `${label} (${unit})` : label;
+  return (
+    <FieldFrame label={showsLabel ? label : undefined} unit={unit} hint={hint} error={error}>
+      <TextInput
+        mode="outlined"
+        aria-label={name}
+        aria-invalid={Boolean(error)}
+        error={Boolean(error)}
+        onChangeText={onChange}
+        style={input.multiline ? styles.multiline : large ? styles.large : styles.single}
+        contentStyle={[large ? TYPE.figure : TYPE.body, styles.content, input.multiline && styles.multilineContent]}
+        autoComplete="off"
+        {...(!input.multiline && keyboardKey(next))}
+        {...input}
+      />
+    </FieldFrame>
+  );
+}
+
+/**
+ * Holds text, not a number, so that "18." and "18,5" stay as typed.
+ * @param {TextFieldProps} props
+ */
+export const NumberField = (props) => <TextField inputMode="decimal" selectTextOnFocus {...props} />;
+
+const styles = StyleSheet.create({
+  single: { height: Math.max(TOUCH + 2, forText(34)) },
+  large: { height: 62 },
+  multiline: { minHeight: forText(96) },
+  content: { paddingHorizontal: 12, minWidth: 0, width: '100%' },
+  multilineContent: { paddingTop: 12, paddingBottom: 12, minHeight: forText(96) },
+});

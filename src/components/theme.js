@@ -1,0 +1,110 @@
+import memoize from 'lodash/memoize';
+import { createContext, use } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { fontScale } from './fontScale';
+
+/** @import { TextStyle } from 'react-native' */
+
+const light = {
+  ground: '#EADCC3',
+  paper: '#FBF6EB',
+  tint: '#F0E3C9',
+  ink: '#2A1B11',
+  muted: '#644F3B',
+  rule: '#D5C2A1',
+  edge: '#8C7558',
+  accent: '#86400F',
+  action: '#33200F',
+  onAction: '#FBF6EB',
+  band: '#6B3410',
+  onBand: '#FBF6EB',
+  danger: '#9E2A1B',
+  backdrop: 'rgba(26, 19, 14, 0.55)',
+};
+
+/** @typedef {typeof light} Colors */
+
+/** @type {Colors} */
+const dark = {
+  ground: '#1A130E',
+  paper: '#292019',
+  tint: '#403225',
+  ink: '#F4E9D6',
+  muted: '#C2AE93',
+  rule: '#45372A',
+  edge: '#8E795F',
+  accent: '#E6AE6C',
+  action: '#E6AE6C',
+  onAction: '#23160B',
+  band: '#5C3A1E',
+  onBand: '#F4E9D6',
+  danger: '#F2A495',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
+};
+
+export const PALETTES = { light, dark };
+
+export const GUTTER = 16;
+export const RADIUS = 3;
+export const TOUCH = 48;
+export const COLUMN = 640;
+
+/**
+ * A length that holds text, and so grows with the user's text size.
+ * @param {number} length
+ */
+export const forText = (length) => length * fontScale.wanted;
+
+/**
+ * @param {number} size
+ * @param {number} lineHeight
+ * @returns {TextStyle}
+ */
+const sized = (size, lineHeight) => ({
+  fontSize: size * fontScale.ours,
+  lineHeight: lineHeight * fontScale.ours,
+  fontVariant: ['lining-nums', 'tabular-nums'],
+});
+
+// Android knows a font by its file's name, iOS by the name inside it.
+const fontFamily = Platform.select({
+  android: 'ZillaSlab_700Bold',
+  ios: 'ZillaSlab-Bold',
+  default: 'ZillaSlab-Bold, Georgia, serif',
+});
+
+/** Text that is large already grows less, as it does on the phones themselves. */
+const LARGE = Math.min(1, 1.35 / fontScale.wanted);
+
+export const TYPE = StyleSheet.create({
+  timer: { ...sized(88 * LARGE, 100 * LARGE), fontFamily },
+  figure: { ...sized(34 * LARGE, 40 * LARGE), fontFamily },
+  title: { ...sized(28 * LARGE, 34 * LARGE), fontFamily },
+  heading: { ...sized(20, 26), fontFamily },
+  number: { ...sized(17, 22), fontFamily },
+  body: sized(16, 22),
+  strong: { ...sized(16, 22), fontWeight: '600' },
+  control: { ...sized(14.5, 20), fontWeight: '600' },
+  cell: sized(14.5, 20),
+  tab: { ...sized(12.5 * LARGE, 17 * LARGE), fontWeight: '600' },
+  small: sized(13, 18),
+  hint: sized(12.5, 16),
+  caption: { ...sized(11.5, 16), fontWeight: '700', letterSpacing: 0.9, textTransform: 'uppercase' },
+});
+
+export const ColorsContext = createContext(light);
+
+export const useColors = () => use(ColorsContext);
+
+/**
+ * Returns a hook that gives a style sheet in the current colours.
+ * @template {StyleSheet.NamedStyles<T>} T
+ * @param {(colors: Colors) => T & StyleSheet.NamedStyles<any>} define
+ */
+export function makeStyles(define) {
+  const sheetFor = memoize((/** @type {Colors} */ colors) => StyleSheet.create(define(colors)));
+  return function useStyles() {
+    return sheetFor(useColors());
+  };
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState } from 'react';
+
+import { ConfirmDialog } from '../components/ConfirmDialog';
+
+/**
+ * Asks before a form with unsaved edits closes, whether by Cancel, a swipe or a back button.
+ * @param {boolean} hasEdits
+ * @param {() => void} [onDiscard]
+ */
+export function useDiscardGuard(hasEdits, onDiscard) {
+  const navigation = useNavigation();
+  const mayLeave = useRef(false);
+  const [held, setHeld] = useState(/** @type {{ proceed: () => void } | null} */ (null));
+
+  usePreventRemove(hasEdits, ({ data }) => {
+    const proceed = () => navigation.dispatch(data.action);
+    if (mayLeave.current) proceed();
+    else setHeld({ proceed });
+  });
+
+  /** Navigates without the question. */
+  const leave = (/** @type {() => void} */ navigate) => {
+    mayLeave.current = true;
+    navigate();
+  };
+
+  const dialog = held && (
+    <ConfirmDialog
+      title="Discard unsaved changes?"
+      text="What you entered here has not been saved."
+      dismissLabel="Keep editing"
+      confirmLabel="Discard"
+      destroys
+      onDismiss={() => setHeld(null)}
+      onConfirm={() => {
+        setHeld(null);
+        onDiscard?.();
+        leave(held.proceed);
+      }}
+    />
+  );
+
+  return { leave, dialog };
+}

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+
+import { readClockStyle } from '../redux/preferences/preferencesSlice';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+/**
+ * How the user wants numbers and times shown.
+ * @returns {import('../redux/model/format').ScreenDisplay}
+ */
+export function useDisplay() {
+  const dispatch = useAppDispatch();
+  const tempUnit = useAppSelector((state) => state.preferences.tempUnit);
+  const decimals = useAppSelector((state) => state.preferences.decimals);
+  return useMemo(
+    () => ({ tempUnit, decimals, uses24HourClock: dispatch(readClockStyle()) }),
+    [tempUnit, decimals, dispatch],
+  );
+}

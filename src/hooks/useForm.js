@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import { readForm } from '../redux/model/form';
+
+/** @import { FormValues } from '../redux/model/form' */
+/** @import { Entity, Records } from '../redux/model/records' */
+
+/**
+ * A form over a record. A field shows its error once it was left, or once Save was tried.
+ * @template {Entity} E
+ * @param {E} entity
+ * @param {Records[E]} base
+ * @param {[FormValues, (update: (changes: FormValues) => FormValues) => void]} changesState
+ * @param {import('../redux/model/units').TempUnit} [tempUnit]
+ */
+export function useForm(entity, base, [changes, setChanges], tempUnit = 'C') {
+  const [left, setLeft] = useState(/** @type {Record<string, boolean>} */ ({}));
+  const [wasSubmitted, setSubmitted] = useState(false);
+  const form = readForm(entity, base, changes, tempUnit);
+
+  const change = (/** @type {FormValues} */ values) => setChanges((before) => ({ ...before, ...values }));
+
+  // The handlers keep their identity, so a keystroke redraws only its own field.
+  const [handlers] = useState(() =>
+    Object.fromEntries(
+      Object.keys(base).map((key) => [
+        key,
+        {
+          onChange: (/** @type {unknown} */ value) => change({ [key]: value }),
+          onBlur: () => setLeft((before) => (before[key] ? before : { ...before, [key]: true })),
+        },
+      ]),
+    ),
+  );
+
+  return {
+    ...form,
+    change,
+    /** The props of the field for a key. */
+    field: (/** @type {keyof Records[E] & string} */ key) => ({
+      value: form.values[key],
+      error: wasSubmitted || (left[key] && key in changes) ? form.errors[key] : undefined,
+      ...handlers[key],
+    }),
+    /** The first error, once Save was tried. */
+    blocker: wasSubmitted ? Object.values(form.errors)[0] : undefined,
+    /** Shows every error, and returns the record when there is none. */
+    submit() {
+      setSubmitted(true);
+      return form.record;
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import debounce from 'lodash/debounce';
+import { useEffect, useState } from 'react';
+
+const PAUSE_MS = 120;
+
+/**
+ * The text of a search field, which reaches `onSearch` when the typing pauses.
+ * @param {string} search The search in force.
+ * @param {(text: string) => void} onSearch
+ */
+export function useSearchText(search, onSearch) {
+  const [typed, setTyped] = useState(/** @type {string | null} */ (null));
+  const [submit] = useState(() =>
+    debounce((/** @type {string} */ text) => {
+      onSearch(text);
+      setTyped(null);
+    }, PAUSE_MS),
+  );
+  useEffect(() => submit.cancel, [submit]);
+
+  return {
+    value: typed ?? search,
+    onChange(/** @type {string} */ text) {
+      setTyped(text);
+      submit(text);
+    },
+  };
+}
