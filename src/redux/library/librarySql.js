@@ -32,24 +32,16 @@ export async function selectUsage(sql, kind) {
 
 /**
  * @param {Sql} sql
- * @param {ItemKey & { archived: boolean }} change
- */
-export async function setArchived(sql, { kind, id, archived }) {
-  const item = await findRecord(sql, kind, id);
-  if (item) await upsertRecords(sql, kind, [{ ...item, archived, updatedAt: nextUpdateTime(item.updatedAt) }]);
-  return null;
-}
-
-/**
- * @param {Sql} sql
  * @param {{ kind: LibraryKind, item: Records[LibraryKind], archiveId?: string | null }} change
  *   `archiveId` is an item to archive in the same step: the bag that a new bag follows.
+ * @returns {Promise<null>}
  */
 export async function saveItem(sql, { kind, item, archiveId }) {
   const stored = await findRecord(sql, kind, item.id);
   const updatedAt = nextUpdateTime(stored?.updatedAt);
   await upsertRecords(sql, kind, [{ ...item, createdAt: stored?.createdAt ?? updatedAt, updatedAt }]);
-  if (archiveId) await setArchived(sql, { kind, id: archiveId, archived: true });
+  const previous = archiveId && (await findRecord(sql, kind, archiveId));
+  if (previous) await saveItem(sql, { kind, item: { ...previous, archived: true } });
   return null;
 }
 

@@ -7,6 +7,8 @@ import { scaleOf } from './units';
 /** @import { Field } from './fields' */
 /** @typedef {{ tempUnit: import('./units').TempUnit, decimals: number }} Display */
 
+/** @typedef {Display & { uses24HourClock: boolean }} ScreenDisplay */
+
 export const RATIO_PLACES = 2;
 
 /**

@@ -1,6 +1,6 @@
 import { formatDay } from './dateText';
 import { ENTITY_NAMES, LIBRARY_KINDS, REFERENCE_KEYS } from './records';
-import { addDays } from './time';
+import { addDays, isDay } from './time';
 
 /**
  * @typedef {object} HistoryFilter
@@ -32,10 +32,11 @@ export const NO_FILTER = {
   bestOnly: false,
 };
 
+/** Each value is a number of days, today included. */
 export const DATE_PRESETS = [
-  { label: 'Today', days: 1 },
-  { label: '7 days', days: 7 },
-  { label: '30 days', days: 30 },
+  { label: 'Today', value: 1 },
+  { label: '7 days', value: 7 },
+  { label: '30 days', value: 30 },
 ];
 
 /**
@@ -48,10 +49,12 @@ export const daysUpTo = (days, lastDay) => ({ fromDay: addDays(lastDay, 1 - days
 export const isFiltering = ({ search, ...choices }) => search.trim() !== '' || Object.values(choices).some(Boolean);
 
 /** @param {HistoryFilter} filter */
-export const filterErrors = ({ fromDay, toDay, minRating, maxRating }) => ({
-  dates: fromDay && toDay && fromDay > toDay ? 'The first date is after the last date.' : undefined,
-  ratings: minRating && maxRating && minRating > maxRating ? 'The minimum rating is above the maximum.' : undefined,
-});
+export function filterError({ fromDay, toDay, minRating, maxRating }) {
+  if ([fromDay, toDay].some((day) => day && !isDay(day))) return 'A date needs a year of four digits.';
+  if (fromDay && toDay && fromDay > toDay) return 'The first date is after the last date.';
+  if (minRating && maxRating && minRating > maxRating) return 'The minimum rating is above the maximum.';
+  return null;
+}
 
 /** @param {HistoryFilter} filter */
 function describeDays({ fromDay, toDay }) {

@@ -1,0 +1,122 @@
+import { findRecord, NEWEST_FIRST, selectNamedShots, selectRecords, upsertRecords } from '../database/tables';
+import { UserError } from '../model/errors';
+import { nextUpdateTime } from '../model/time';
+
+/** @import { Params, Sql } from '../database/database' */
+/** @import { NamedShot, Shot } from '../model/records' */
+
+/**
+ * @param {Sql} sql
+ * @param {string} clauses
+ * @param {Params} params
+ * @returns {Promise<NamedShot | null>}
+ */
+const firstShot = async (sql, clauses, params) =>
+  (await selectNamedShots(sql, `${clauses} LIMIT 1`, params))[0] ?? null;
+
+/**
+ * @param {Sql} sql
+ * @param {string} id
+ */
+export const selectShot = (sql, id) => firstShot(sql, 'WHERE id = ?', [id]);
+
+/**
+ * @param {Sql} sql
+ * @param {string} beanId
+ */
+export const selectBest = (sql, beanId) => firstShot(sql, 'WHERE beanId = ? AND isPersonalBest = 1', [beanId]);
+
+/**
+ * @param {Sql} sql
+ * @param {string | null} beanId
+ */
+export const selectLast = (sql, beanId) => firstShot(sql, `WHERE beanId = ? ${NEWEST_FIRST}`, [beanId]);
+
+/**
+ * A shot, with the two that it is compared against.
+ * @param {Sql} sql
+ * @param {string} id
+ */
+export async function selectShotDetail(sql, id) {
+  const shot = await selectShot(sql, id);
+  if (!shot) return null;
+  const previous = await firstShot(sql, `WHERE beanId = ? AND (pulledAt, createdAt, id) < (?, ?, ?) ${NEWEST_FIRST}`, [
+    shot.beanId,
+    shot.pulledAt,
+    shot.createdAt,
+    shot.id,
+  ]);
+  return { shot, previous, best: await selectBest(sql, shot.beanId) };
+}
+
+/**
+ * What a new shot starts from: the shot to copy or else the bean's last, without archived equipment.
+ * A bean without shots takes only the equipment, from the last shot of any bean.
+ * @param {Sql} sql
+ * @param {{ beanId: string | null, copyId?: string }} source
+ * @returns {Promise<{ carried: Partial<Shot>, earlier: Shot | null }>}
+ */
+export async function selectCarryOver(sql, { beanId, copyId }) {
+  const earlier = copyId ? await selectShot(sql, copyId) : await selectLast(sql, beanId);
+  const equipped = earlier ?? (await selectRecords(sql, 'shots', `${NEWEST_FIRST} LIMIT 1`))[0];
+  if (!equipped) return { carried: {}, earlier };
+  const [equipment] = await sql.all(
+    `SELECT (SELECT id FROM machines WHERE id = ? AND NOT archived) AS machineId,
+            (SELECT id FROM grinders WHERE id = ? AND NOT archived) AS grinderId,
+            (SELECT id FROM baskets WHERE id = ? AND NOT archived) AS basketId`,
+    [equipped.machineId, equipped.grinderId, equipped.basketId],
+  );
+  if (!earlier) return { carried: equipment, earlier };
+  const { doseG, grindSetting, tempC, preinfusionS } = earlier;
+  return { carried: { ...equipment, beanId: earlier.beanId, doseG, grindSetting, tempC, preinfusionS }, earlier };
+}
+
+/**
+ * Adds or updates a shot. When it is marked best and its bean has another, nothing is written
+ * unless the user has agreed to replace that one.
+ * @param {Sql} sql
+ * @param {{ shot: Shot, replacesBest?: boolean }} change
+ * @returns {Promise<'saved' | 'bestIsTaken'>}
+ */
+export async function saveShot(sql, { shot, replacesBest }) {
+  const best = shot.isPersonalBest ? await selectBest(sql, shot.beanId) : null;
+  if (best && best.id !== shot.id) {
+    if (!replacesBest) return 'bestIsTaken';
+    await upsertRecords(sql, 'shots', [{ ...best, isPersonalBest: false, updatedAt: nextUpdateTime(best.updatedAt) }]);
+  }
+  await upsertRecords(sql, 'shots', [{ ...shot, updatedAt: nextUpdateTime(shot.updatedAt) }]);
+  return 'saved';
+}
+
+/**
+ * Changes some fields of a stored shot.
+ * @param {Sql} sql
+ * @param {{ id: string, changes: Partial<Shot>, replacesBest?: boolean }} change
+ */
+export async function changeShot(sql, { id, changes, replacesBest }) {
+  const shot = await findRecord(sql, 'shots', id);
+  if (!shot) throw new UserError('This shot is no longer in the log.');
+  return saveShot(sql, { shot: { ...shot, ...changes }, replacesBest });
+}
+
+/**
+ * @param {Sql} sql
+ * @param {string} id
+ */
+export async function deleteShot(sql, id) {
+  await sql.run('DELETE FROM shots WHERE id = ?', [id]);
+  return null;
+}
+
+/**
+ * Puts a deleted shot back. A best that was marked in the meantime keeps its mark.
+ * @param {Sql} sql
+ * @param {Shot} shot
+ */
+export async function restoreShot(sql, shot) {
+  if (!(await findRecord(sql, 'beans', shot.beanId)))
+    throw new UserError('The shot cannot come back: its bean was deleted.');
+  const isPersonalBest = shot.isPersonalBest && !(await selectBest(sql, shot.beanId));
+  await upsertRecords(sql, 'shots', [{ ...shot, isPersonalBest }]);
+  return null;
+}

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { layout } from '../../components/layout';
+import { openBean } from '../../components/routes';
+import { LinkRow } from '../../components/Rows';
+import { Stamp } from '../../components/Stamp';
+import { Heading, Text } from '../../components/Text';
+import { Facts } from '../../components/Facts';
+import { formatDay } from '../../redux/model/dateText';
+import { describeBag } from '../../redux/model/dialIn';
+import { FIELD } from '../../redux/model/fields';
+import { formatRoastAge, formatValue } from '../../redux/model/format';
+import { capitalize, countOf, joinFacts } from '../../redux/model/text';
+import { today } from '../../redux/model/time';
+
+/**
+ * @param {object} props
+ * @param {import('../../redux/model/records').Bean} props.bean
+ * @param {number} props.shotCount
+ * @param {number} props.gramsLogged
+ * @param {import('../../redux/model/format').Display} props.display
+ */
+export function BeanFacts({ bean, shotCount, gramsLogged, display }) {
+  const { previousBagId, roastDate } = bean;
+  const bag = describeBag(bean, gramsLogged, display);
+  const origin = joinFacts(
+    bean.roaster,
+    bean.origin,
+    bean.process,
+    bean.roastLevel && `${capitalize(bean.roastLevel)} roast`,
+  );
+  const weight = bean.bagWeightG === null ? null : formatValue(FIELD.bagWeightG, bean.bagWeightG, display);
+  return (
+    <Card>
+      <View style={[layout.tight, { padding: 14 }]}>
+        <View style={layout.spread}>
+          <Heading variant="title" style={layout.shrink}>
+            {bean.name}
+          </Heading>
+          {bean.archived && <Stamp label="Archived" />}
+        </View>
+        {origin ? <Text tone="muted">{origin}</Text> : null}
+      </View>
+      <Facts
+        least={96}
+        facts={[
+          [FIELD.roastDate.label, roastDate && `${formatDay(roastDate)}\n${formatRoastAge(roastDate, today())}`],
+          [FIELD.bagWeightG.label, weight && `${weight}\n${bag.left}`],
+          ['Doses', `${countOf(shotCount, 'shot')}\n${bag.logged}`],
+        ]}
+        notes={bean.notes}
+      />
+      {previousBagId && <LinkRow title={FIELD.previousBagId.label} onPress={() => openBean({ id: previousBagId })} />}
+    </Card>
+  );
+}

@@ -1,0 +1,97 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { Columns } from '../../components/Columns';
+import { List } from '../../components/List';
+import { PersonalBest } from '../../components/PersonalBest';
+import { openItemEditor, openShotEditor } from '../../components/routes';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { GUTTER } from '../../components/theme';
+import { Unloaded } from '../../components/Unloaded';
+import { useDisplay } from '../../hooks/useDisplay';
+import { useWhileFocused } from '../../hooks/useWhileFocused';
+import { useBeanPageQuery } from '../../redux/shots/shotsApi';
+import { BeanCharts } from './BeanCharts';
+import { BeanFacts } from './BeanFacts';
+import { DialInHead, DialInRow } from './DialInTable';
+
+export default function BeanScreen() {
+  const display = useDisplay();
+  const { id } = /** @type {{ id: string }} */ (useLocalSearchParams());
+  const query = useBeanPageQuery(id, useWhileFocused());
+  const [isNewestFirst, setNewestFirst] = useState(false);
+
+  if (!query.data) {
+    return (
+      <Screen title="Bean">
+        <Unloaded query={query} missing="This bean is no longer in the library" />
+      </Screen>
+    );
+  }
+  const { bean, shots, best, gramsLogged } = query.data;
+
+  const order = (
+    <Button
+      kind="plain"
+      icon="swap-vertical"
+      label={isNewestFirst ? 'Newest first' : 'Oldest first'}
+      onPress={() => setNewestFirst(!isNewestFirst)}
+    />
+  );
+  const header = (
+    <View style={{ gap: GUTTER, paddingTop: 2 }}>
+      <BeanFacts bean={bean} shotCount={shots.length} gramsLogged={gramsLogged} display={display} />
+      {shots.length === 0 ? (
+        <Text tone="muted">No shots yet. They will show here as charts and a table.</Text>
+      ) : (
+        <>
+          <PersonalBest best={best} display={display} />
+          <BeanCharts shots={shots} bestId={best?.id} display={display} />
+          <Section title="Dial-in" action={shots.length > 1 && order}>
+            <Text variant="small" tone="muted">
+              A tint marks a change from the shot before.
+            </Text>
+            <DialInHead />
+          </Section>
+        </>
+      )}
+    </View>
+  );
+
+  const newBag = <Button grows label="New bag of this coffee" onPress={() => openItemEditor('beans', { after: id })} />;
+  return (
+    <Screen
+      title="Bean"
+      scrolls={false}
+      actions={<IconButton icon="pencil-outline" name="Edit" onPress={() => openItemEditor('beans', { id })} />}
+      footer={
+        <Columns least={70} gap={8}>
+          {newBag}
+          {!bean.archived && <Button grows kind="main" label="New shot" onPress={() => openShotEditor({ bean: id })} />}
+        </Columns>
+      }
+    >
+      <List
+        data={isNewestFirst ? [...shots].reverse() : shots}
+        keyExtractor={(shot) => shot.id}
+        ListHeaderComponent={header}
+        renderItem={({ item, index }) => {
+          const position = isNewestFirst ? shots.length - 1 - index : index;
+          return (
+            <DialInRow
+              shot={item}
+              before={shots[position - 1]}
+              number={position + 1}
+              isBest={item.id === best?.id}
+              display={display}
+            />
+          );
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+
+import { ListCell } from '../../components/List';
+import { openShot } from '../../components/routes';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { forText, makeStyles, RADIUS, TOUCH } from '../../components/theme';
+import { dialInCells, MEASURES } from '../../redux/model/dialIn';
+
+/** @import { DialInShot } from '../../redux/model/dialIn' */
+
+export function DialInHead() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.row, styles.head]}>
+      <Text variant="hint" tone="onBand" style={styles.number}>
+        #
+      </Text>
+      {Object.values(MEASURES).map(({ label, unit }) => (
+        <Text key={label} variant="hint" tone="onBand" style={styles.cell}>
+          {unit ? `${label}\n${unit}` : label}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** @param {{ shot: DialInShot, before?: DialInShot, number: number, isBest: boolean, display: import('../../redux/model/format').Display }} props */
+export function DialInRow({ shot, before, number, isBest, display }) {
+  const styles = useStyles();
+  const cells = dialInCells(shot, before, display);
+  const spoken = cells.map(({ label, text, changed }) => `${label} ${text}${changed ? ', changed' : ''}`);
+  return (
+    <ListCell isFirst={false}>
+      <Tappable
+        aria-label={`Shot ${number}${isBest ? ', marked best' : ''}: ${spoken.join('; ')}`}
+        onPress={() => openShot(shot)}
+        style={styles.row}
+      >
+        <Text variant="hint" tone={isBest ? 'ink' : 'muted'} style={styles.number}>
+          {isBest ? `${number}\n◆` : number}
+        </Text>
+        {cells.map(({ label, text, changed }) => (
+          <Text
+            key={label}
+            variant={changed ? 'control' : 'cell'}
+            style={[styles.cell, styles.value, changed && styles.changed]}
+          >
+            {text}
+          </Text>
+        ))}
+      </Tappable>
+    </ListCell>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: 2,
+    minHeight: TOUCH,
+    paddingHorizontal: 4,
+  },
+  head: {
+    alignItems: 'flex-start',
+    paddingHorizontal: 5,
+    paddingVertical: 6,
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+    backgroundColor: colors.band,
+  },
+  number: { width: forText(32), textAlign: 'center' },
+  cell: { flexGrow: 1, flexBasis: forText(38), minWidth: 0, textAlign: 'center' },
+  value: { paddingVertical: 5, borderRadius: RADIUS },
+  changed: { backgroundColor: colors.tint },
+}));

@@ -1,0 +1,87 @@
+import pick from 'lodash/pick';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { layout } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { ShotList } from '../../components/ShotList';
+import { Unloaded } from '../../components/Unloaded';
+import { useDisplay } from '../../hooks/useDisplay';
+import { useSearchText } from '../../hooks/useSearchText';
+import { useShotPages } from '../../hooks/useShotPages';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { filterChanged, filterCleared } from '../../redux/history/filterSlice';
+import { useLibraryQuery } from '../../redux/library/libraryApi';
+import { describeFilter, isFiltering, NO_FILTER } from '../../redux/model/historyFilter';
+import { FilterSheet } from './FilterSheet';
+import { SummaryBar } from './SummaryBar';
+
+export default function HistoryScreen() {
+  const dispatch = useAppDispatch();
+  const display = useDisplay();
+  const filter = useAppSelector((state) => state.filter);
+  const { query, shots, loadMore } = useShotPages(filter);
+  const library = useLibraryQuery().data;
+  const searchText = useSearchText(filter.search, (search) => dispatch(filterChanged({ search })));
+  const [showsFilter, setShowsFilter] = useState(false);
+
+  const header = (
+    <View style={layout.tight}>
+      <View style={[layout.wrap, { rowGap: 0 }]}>
+        {describeFilter(filter, library).map(({ label, keys }) => (
+          <Chip key={keys[0]} label={label} onRemove={() => dispatch(filterChanged(pick(NO_FILTER, keys)))} />
+        ))}
+      </View>
+      <SummaryBar filter={filter} display={display} isNext={query.currentData !== undefined} />
+    </View>
+  );
+  const empty = isFiltering(filter) ? (
+    <EmptyState icon="filter-variant" title="No shots match filters">
+      <Button label="Clear" onPress={() => dispatch(filterCleared())} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="coffee-outline"
+      title="No shots yet"
+      text="Every shot that you save on the Log tab is kept here."
+    />
+  );
+
+  return (
+    <Screen
+      kind="tab"
+      title="History"
+      scrolls={false}
+      actions={<Button kind="plain" icon="filter-variant" label="Filter" onPress={() => setShowsFilter(true)} />}
+      toolbar={<SearchField {...searchText} placeholder="Search notes, grind, bean, roaster" />}
+    >
+      {shots ? (
+        <ShotList
+          shots={shots}
+          display={display}
+          topKey={filter}
+          onEndReached={loadMore}
+          ListHeaderComponent={header}
+          ListEmptyComponent={empty}
+        />
+      ) : (
+        <Unloaded query={query} />
+      )}
+      {showsFilter && library && (
+        <FilterSheet
+          filter={filter}
+          library={library}
+          onDismiss={() => setShowsFilter(false)}
+          onApply={(chosen) => {
+            setShowsFilter(false);
+            dispatch(filterChanged(chosen));
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,146 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card, Section } from '../../components/Card';
+import { Columns } from '../../components/Columns';
+import { DateField } from '../../components/DateField';
+import { ItemPicker } from '../../components/ItemPicker';
+import { layout } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Ratings } from '../../components/RatingField';
+import { ReplaceBestDialog } from '../../components/ReplaceBestDialog';
+import { ADD_BEAN } from '../../components/routes';
+import { SwitchRow } from '../../components/Rows';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { useAppSelector } from '../../hooks/useStore';
+import { FIELD } from '../../redux/model/fields';
+import { REFERENCE_KEYS } from '../../redux/model/records';
+import { Elapsed } from './Elapsed';
+import { RecipeFields } from './RecipeFields';
+import { TimerSheet } from './TimerSheet';
+import { useSaveShot } from './useSaveShot';
+import { useStoredDraft } from './useStoredDraft';
+
+/** @import { Library, Shot } from '../../redux/model/records' */
+
+const EQUIPMENT = /** @type {const} */ (['machines', 'grinders', 'baskets']);
+
+/**
+ * A bean that is added from the picker becomes the active one, and so this shot's.
+ * @param {(beanId: string) => void} onAdded
+ */
+function useAddedBean(onAdded) {
+  const activeBeanId = useAppSelector((state) => state.preferences.lastBeanId);
+  const known = useRef(activeBeanId);
+  const announce = useEffectEvent(onAdded);
+  useEffect(() => {
+    if (activeBeanId && activeBeanId !== known.current) announce(activeBeanId);
+    known.current = activeBeanId;
+  }, [activeBeanId]);
+}
+
+/**
+ * @param {object} props
+ * @param {string} props.title
+ * @param {Shot} props.base
+ * @param {Shot | null | undefined} props.earlier
+ * @param {Library} props.library
+ * @param {import('../../redux/shots/shotDraftsSlice').ShotDraft} props.draft
+ * @param {boolean} props.isRestored
+ * @param {Parameters<typeof useForm>[2]} props.changesState
+ */
+export function ShotForm({ title, base, earlier, library, draft, isRestored, changesState }) {
+  const form = useForm('shots', base, changesState, draft.tempUnit);
+  const stored = useStoredDraft(draft, changesState[0], form.isChanged);
+  const guard = useDiscardGuard(stored.hasEdits, stored.close);
+  const saving = useSaveShot(Boolean(draft.target.edit), (navigate) => {
+    stored.close();
+    guard.leave(navigate);
+  });
+  const hasTime = useAppSelector(({ timer }) => timer.status === 'running' || timer.elapsedMs > 0);
+  const [showsTimer, setShowsTimer] = useState(draft.timer.leftForeground);
+
+  const { change } = form;
+  const chooseBean = (/** @type {string} */ beanId) =>
+    change(base.isPersonalBest ? { beanId, isPersonalBest: beanId === base.beanId } : { beanId });
+  useAddedBean(chooseBean);
+  const losesMark = base.isPersonalBest && form.values.beanId !== base.beanId && !form.values.isPersonalBest;
+  const failure = saving.error ?? form.blocker;
+
+  const openTimer = () => {
+    Keyboard.dismiss();
+    setShowsTimer(true);
+  };
+  const footer = (
+    <>
+      {failure ? <Notice isError text={`Not saved. ${failure}`} /> : null}
+      <Columns least={70} gap={8}>
+        <Button grows icon="timer-outline" label="Timer" onPress={openTimer}>
+          {hasTime && <Elapsed variant="number" />}
+        </Button>
+        <Button kind="main" label="Save" onPress={() => saving.save(form.submit())} />
+      </Columns>
+    </>
+  );
+
+  return (
+    <Screen kind="form" title={title} footer={footer}>
+      {isRestored && <Notice text="Your unsaved entries are back." />}
+      <ItemPicker
+        prominent
+        kind="beans"
+        placeholder="Choose a bean"
+        items={library.beans}
+        add={ADD_BEAN}
+        {...form.field('beanId')}
+        onChange={chooseBean}
+      />
+      {losesMark && <Notice text="Moving this shot to another bean clears its personal best mark." />}
+      <RecipeFields form={form} earlier={earlier} tempUnit={draft.tempUnit} />
+      <Ratings ratings={form.values} onChange={change} />
+      <TextField multiline label={FIELD.notes.label} {...form.field('notes')} />
+      <Card>
+        <SwitchRow
+          title={FIELD.isPersonalBest.label}
+          detail="One shot of each bean has the mark"
+          {...form.field('isPersonalBest')}
+        />
+      </Card>
+      <Section title="Setup">
+        <View style={layout.stack}>
+          {EQUIPMENT.map((kind) => {
+            const field = form.field(REFERENCE_KEYS[kind]);
+            return (
+              <ItemPicker
+                key={kind}
+                kind={kind}
+                items={library[kind]}
+                {...field}
+                onClear={() => field.onChange(null)}
+              />
+            );
+          })}
+          <DateField withTime label={FIELD.pulledAt.label} {...form.field('pulledAt')} />
+        </View>
+      </Section>
+
+      {showsTimer && (
+        <TimerSheet
+          onDismiss={() => setShowsTimer(false)}
+          onUseTime={(timeS) => {
+            change({ timeS });
+            setShowsTimer(false);
+          }}
+        />
+      )}
+      {saving.asksAboutBest && (
+        <ReplaceBestDialog onConfirm={() => saving.save(form.record, true)} onDismiss={saving.keepBest} />
+      )}
+      {guard.dialog}
+    </Screen>
+  );
+}
