@@ -1,0 +1,22 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import sirv from 'sirv';
+
+export const DEFAULT_PORT = 4718;
+
+/** Serves a web build to this computer alone. Any path that is not a file gets the app. */
+export async function serve(folder, port) {
+  const server = createServer(
+    sirv(folder, {
+      single: true,
+      etag: true,
+      setHeaders(response, path) {
+        const isHashed = /[.-][0-9a-f]{32}\./.test(path);
+        response.setHeader('Cache-Control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      },
+    }),
+  );
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+  return { server, url: `http://localhost:${server.address().port}` };
+}

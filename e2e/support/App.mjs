@@ -1,0 +1,72 @@
+import { expect } from '@playwright/test';
+
+/** Drives the app as a person would: by roles and the names on screen. */
+export class App {
+  constructor(page) {
+    this.page = page;
+  }
+
+  /** Screens behind the one in front stay in the page, hidden. */
+  text = (text, options) => this.page.getByText(text, options).filter({ visible: true });
+  button = (name) => this.page.getByRole('button', { name, exact: true });
+  radio = (name) => this.page.getByRole('radio', { name, exact: true });
+  toggle = (name) => this.page.getByRole('switch', { name });
+  field = (name) => this.page.getByRole('textbox', { name: new RegExp(`^${name}( \\(|$)`) });
+  region = (name) => this.page.getByRole('region', { name });
+  title = (name) => this.page.getByRole('heading', { level: 1, name, exact: true });
+  shotRows = () => this.page.getByRole('button', { name: /\d\d:\d\d.*→/ }).filter({ hasNotText: 'Mean' });
+
+  tap = (name) => this.button(name).click();
+  /** Taps the control whose name starts with these words. */
+  open = (words) => this.page.getByRole('button', { name: new RegExp(`^${words}`) }).click();
+  tab = (name) => this.page.getByRole('tab', { name }).click();
+  confirm = (name) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+  /** Fills fields by their labels. */
+  async fill(fields) {
+    for (const [name, value] of Object.entries(fields)) await this.field(name).fill(String(value));
+  }
+
+  async pick(label, option) {
+    await this.open(`${label}:`);
+    await this.page.getByRole('radio', { name: option }).click();
+  }
+
+  /** From any tab, and back on Library. */
+  async addItem(kind, fields) {
+    await this.tab('Library');
+    await this.radio(`${kind}s`).click();
+    await this.tap(`Add ${kind.toLowerCase()}`);
+    await this.fill(fields);
+    await this.tap('Save');
+    await expect(this.title('Library')).toBeVisible();
+  }
+
+  /** From any tab, and back on Log. */
+  async addBean(name = 'Nyeri AA', fields = {}) {
+    await this.addItem('Bean', { Name: name, ...fields });
+    await this.tab('Log');
+    await expect(this.page.getByRole('button', { name: `Bean: ${name}` })).toBeVisible();
+  }
+
+  /** Saves the open editor, and waits for Shot detail. */
+  async saveShot() {
+    await this.tap('Save');
+    await expect(this.title('Shot')).toBeVisible();
+  }
+
+  /** From Log, ending on the shot's detail. */
+  async openNewShot(fields, { rating, best } = {}) {
+    await this.tap('New shot');
+    await this.fill(fields);
+    if (rating) await this.radio(`Overall ${rating}`).click();
+    if (best) await this.toggle('Personal best').click();
+    await this.saveShot();
+  }
+
+  /** From Log, and back on it. */
+  async logShot(fields, options) {
+    await this.openNewShot(fields, options);
+    await this.tap('Back');
+  }
+}

@@ -1,0 +1,63 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#EADCC3" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1A130E" media="(prefers-color-scheme: dark)" />
+    <title>Espresso Shot Logger</title>
+    <link rel="preload" href="/fonts/slab.woff2" as="font" type="font/woff2" crossorigin />
+    <link rel="preload" href="/fonts/icons.woff2" as="font" type="font/woff2" crossorigin />
+    <style>
+      @font-face {
+        font-family: ZillaSlab-Bold;
+        src: url(/fonts/slab.woff2);
+        font-display: swap;
+      }
+      @font-face {
+        font-family: MaterialDesignIcons;
+        src: url(/fonts/icons.woff2);
+        font-display: block;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #eadcc3;
+        font-family: system-ui, sans-serif;
+        -webkit-tap-highlight-color: transparent;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #86400f;
+        outline-offset: -2px;
+      }
+      [aria-checked='true']:focus-visible,
+      [role='button']:focus-visible {
+        outline: 3px solid #b9772f;
+        outline-offset: -1px;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #1a130e;
+        }
+        :focus-visible {
+          outline-color: #e6ae6c;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Espresso Shot Logger needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,15 @@
+const { existsSync } = require('node:fs');
+const { delimiter, join } = require('node:path');
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+
+/** The browser that CHROMIUM_PATH names, one on PATH, or Playwright's own. Undefined when there is none. */
+function findChromium() {
+  const onPath = process.env.PATH.split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
+  const playwrights = require('@playwright/test').chromium.executablePath();
+  return process.env.CHROMIUM_PATH ?? [...onPath, playwrights].find(existsSync);
+}
+
+const launchOptions = () => ({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] });
+
+module.exports = { findChromium, launchOptions };

@@ -1,0 +1,31 @@
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+
+import { ROOT } from './run.mjs';
+
+const require = createRequire(import.meta.url);
+
+const range = (first, last) => Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
+/** Writes the web build's fonts, with only the glyphs that it can show. */
+export async function trimFonts() {
+  const subsetFont = require('subset-font');
+  const fonts = {
+    icons: [
+      '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf',
+      Object.values(require('../src/components/iconGlyphs.json')),
+    ],
+    slab: [
+      '@expo-google-fonts/zilla-slab/700Bold/ZillaSlab_700Bold.ttf',
+      [...range(0x20, 0x17f), ...range(0x2010, 0x2026), 0x2192, 0x2212],
+    ],
+  };
+  const folder = join(ROOT, 'public', 'fonts');
+  await mkdir(folder, { recursive: true });
+  for (const [name, [source, codePoints]] of Object.entries(fonts)) {
+    const font = await readFile(require.resolve(source));
+    const trimmed = await subsetFont(font, String.fromCodePoint(...codePoints), { targetFormat: 'woff2' });
+    await writeFile(join(folder, `${name}.woff2`), trimmed);
+  }
+}

@@ -1,0 +1,7 @@
+// The browser tests alone. Arguments go to Playwright.
+import { run } from './run.mjs';
+import { TEST_BUILD, TEST_BUILD_SETTINGS } from './testBuild.mjs';
+import { buildWeb } from './webBuild.mjs';
+
+await buildWeb(TEST_BUILD, TEST_BUILD_SETTINGS);
+run('playwright', ['test', ...process.argv.slice(2)]);

@@ -1,0 +1,33 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { trimFonts } from './fonts.mjs';
+import { ROOT, run } from './run.mjs';
+
+const INPUTS = /^(src|public|assets|scripts|index\.js|package(-lock)?\.json|(app|babel|metro)\.config\.js|\.env.*)$/;
+
+const filesIn = (path) =>
+  statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesIn(join(path, name))) : [path];
+
+/** A digest of everything that goes into a build. */
+function fingerprint(env) {
+  const settings = Object.entries({ ...process.env, ...env }).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const hash = createHash('sha256').update(JSON.stringify(settings.sort()));
+  const files = readdirSync(ROOT)
+    .filter((name) => INPUTS.test(name))
+    .flatMap((name) => filesIn(join(ROOT, name)));
+  for (const file of files) if (!file.endsWith('.test.js')) hash.update(file).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+/** Writes the production web build to a folder, unless the one there is up to date. */
+export async function buildWeb(folder, env = {}) {
+  await trimFonts();
+  const stampFile = join(folder, '.fingerprint');
+  const stamp = fingerprint(env);
+  if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
+
+  run('expo', ['export', '--platform', 'web', '--output-dir', folder], env);
+  writeFileSync(stampFile, stamp);
+}

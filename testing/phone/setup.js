@@ -1,0 +1,17 @@
+// Fakes for the phone's native edge. Everything above it is the app's own code, on real SQLite and real files.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('expo-sqlite', () => require('./fakeExpoSqlite'));
+jest.mock('react-native-fs', () => require('./fakeFs'));
+jest.mock('expo-crypto', () => require('./fakeExpoCrypto'));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ uses24hourClock: true }],
+  getLocales: () => [{ languageTag: 'en-GB' }],
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock('expo-haptics', () => ({ impactAsync: async () => {} }));

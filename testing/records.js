@@ -1,0 +1,12 @@
+import { blankRecord } from '../src/redux/model/fields';
+
+const AT = '2026-11-01T08:00:00.000Z';
+
+export const aBean = (values) =>
+  blankRecord('beans', { id: 'bean', name: 'Nyeri AA', createdAt: AT, updatedAt: AT, ...values });
+
+export const anItem = (kind, values) =>
+  blankRecord(kind, { id: kind, name: `My ${kind}`, createdAt: AT, updatedAt: AT, ...values });
+
+export const aShot = (values) =>
+  blankRecord('shots', { id: 'shot', beanId: 'bean', pulledAt: AT, createdAt: AT, updatedAt: AT, ...values });
