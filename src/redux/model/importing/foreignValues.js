@@ -127,7 +127,10 @@ function joinNotes(note, remarks) {
 
 const NOTES_CUT = `The notes are cut to the limit of ${formatCount(LIMITS.noteLength)} characters.`;
 
-/** @type {Partial<Records>} */
+/**
+ * Copying a blank record is several times faster than making one.
+ * @type {Partial<Records>}
+ */
 const blanks = {};
 
 /**
@@ -141,7 +144,7 @@ const blanks = {};
  */
 export function buildRecord(entity, known, fitted, notices) {
   /** @type {Record<string, any>} */
-  const record = Object.assign({ ...(blanks[entity] ??= blankRecord(entity)) }, known);
+  const record = Object.assign({ ...(blanks[entity] ??= { ...blankRecord(entity) }) }, known);
   const noun = ENTITY_NAMES[entity].one;
   const remarks = [];
   for (const key in fitted) {

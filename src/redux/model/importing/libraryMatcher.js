@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 
 import { ENTITY_NAMES, LIBRARY_KINDS } from '../records';
+import { storable } from './foreignValues';
 
 /** @import { Library, LibraryItem, LibraryKind } from '../records' */
 /** @import { Notices } from './notices' */
@@ -12,7 +13,8 @@ import { ENTITY_NAMES, LIBRARY_KINDS } from '../records';
  * A name without case or spare spaces. Going through upper case makes "ß" and "SS" one.
  * @param {string} name
  */
-export const nameKey = (name) => name.normalize('NFC').trim().replace(/\s+/g, ' ').toUpperCase().toLowerCase();
+export const nameKey = (name) =>
+  storable(name).normalize('NFC').trim().replace(/\s+/g, ' ').toUpperCase().toLowerCase();
 
 /**
  * How many details two bags share, or -1 when one differs.
@@ -22,7 +24,7 @@ export const nameKey = (name) => name.normalize('NFC').trim().replace(/\s+/g, ' 
 export function likeness(a, b) {
   const [hasDates, hasRoasters] = [Boolean(a.roastDate && b.roastDate), Boolean(a.roaster && b.roaster)];
   if (hasDates && a.roastDate !== b.roastDate) return -1;
-  if (hasRoasters && nameKey(a.roaster ?? '') !== nameKey(b.roaster ?? '')) return -1;
+  if (hasRoasters && a.roaster !== b.roaster && nameKey(a.roaster ?? '') !== nameKey(b.roaster ?? '')) return -1;
   return Number(hasDates) + Number(hasRoasters);
 }
 

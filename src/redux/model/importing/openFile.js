@@ -15,12 +15,15 @@ import { refusalByStart, WHAT_TO_BRING } from './refusals';
 const START_BYTES = 2048;
 const ZIP_START = /^PK(\x03\x04|\x05\x06|\x07\x08)/;
 const JSON_START = /^\s*(\{\s*("|\}|$)|\[\s*([{["\]]|[\d.]+\s*[,\]]|$))/;
+const JSON_AFTER_STRAY_TEXT = /^[^{]{1,200}\{\s*"(format|schemaVersion|BEANS|BREWS|MILL|PREPARATION|SETTINGS)"\s*:/;
 const BACKUP_MARK = /"format"\s*:\s*"espresso-log-backup"|"checksumSha256"\s*:/;
 const BEANCONQUEROR_MARK = /"(BEANS|BREWS|MILL|PREPARATION|SETTINGS)"\s*:\s*\[|"unix_timestamp"\s*:/;
 
 /** @param {string} text */
-const looksLikeBackup = (text) =>
-  /^[^,;\t]*\{/.test(text.slice(0, 16)) && BACKUP_MARK.test(text) && !BEANCONQUEROR_MARK.test(text);
+const isJson = (text) => JSON_START.test(text) || JSON_AFTER_STRAY_TEXT.test(text);
+
+/** @param {string} text */
+const looksLikeBackup = (text) => isJson(text) && BACKUP_MARK.test(text) && !BEANCONQUEROR_MARK.test(text);
 
 /**
  * @param {string} text
@@ -72,7 +75,7 @@ export async function openFile(bytes, pause) {
     return { text, damage: 'This backup is cut off or has bytes that are not UTF-8 text.' };
   }
   if (!/\S/.test(text)) throw new UserError(`This file is empty. ${WHAT_TO_BRING}`);
-  if (JSON_START.test(text)) return openJson(text, pause);
+  if (isJson(text)) return openJson(text, pause);
   // UTF-16 without a byte-order mark is valid UTF-8, full of NULs.
   if (start.slice(0, 16).includes('\0')) throw new UserError(NOT_UTF8);
   return { source: await openCsv(text, pause) };

@@ -24,6 +24,7 @@ export function createQuestions(answers) {
   /** @type {Question[]} */
   const list = [];
   return {
+    answers,
     list,
     /**
      * Adds a question, and returns the answer in force. It is open exactly when there is none.

@@ -2,7 +2,8 @@
 // GPS positions and API keys can reach neither a record nor the quarantine.
 import { stableId } from '../stableId';
 
-const [EARLIEST_SECONDS, LATEST_SECONDS] = [1, 1e11];
+/** A larger timestamp counts milliseconds. */
+const MOST_SECONDS = 1e11;
 const DEFAULT_RATING_SCALE = 5;
 
 /** @param {unknown} value @returns {any[]} */
@@ -37,8 +38,9 @@ function idOf(uuid) {
 
 /** @param {any} record */
 function instantOf(record) {
-  const seconds = Number(numberOf(record?.config?.unix_timestamp));
-  return seconds >= EARLIEST_SECONDS && seconds < LATEST_SECONDS ? new Date(seconds * 1000).toISOString() : null;
+  const count = Number(numberOf(record?.config?.unix_timestamp));
+  const seconds = count < MOST_SECONDS ? count : count / 1000;
+  return seconds >= 1 && seconds < MOST_SECONDS ? new Date(Math.round(seconds * 1000)).toISOString() : null;
 }
 
 /** @param {any} record */

@@ -88,8 +88,8 @@ export async function openBeanconquerorZip(bytes, pause) {
     lastNumbers[key] = number;
     const list = await readEntry(bytes, entry, Array.isArray, pause);
     checkRecordCount(content.brews.length + content.beans.length + list.length);
-    if (key === 'brews') content.brews = content.brews.concat(brewsOf(list));
-    else content.beans = content.beans.concat(beansOf(list));
+    if (key === 'brews') brewsOf(list).forEach((brew) => content.brews.push(brew));
+    else beansOf(list).forEach((bean) => content.beans.push(bean));
   }
   return sourceOf(content, warnings);
 }

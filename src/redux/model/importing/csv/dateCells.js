@@ -32,6 +32,7 @@ const MONTHS = [
 
 const CLOCK =
   /(\d{1,2})[:h](\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?: ?([ap])\.? ?m?\b\.?)?(?: ?(z\b|utc|gmt)? ?(?:([+-])(\d{1,2}):?(\d\d)?)?)?/;
+const ISO = /^(\d{4})-(\d\d)-(\d\d)[T ](\d\d):(\d\d)(?::(\d\d)(?:\.(\d{1,9}))?)?(?:(Z)|([+-])(\d\d):(\d\d))?$/;
 const NUMERIC = /^(\d{1,4}) ?([-/. ]) ?(\d{1,2})(?: ?[-/. ] ?(\d{1,4}))?\.?$/;
 
 /** Spreadsheets count days from here. The range covers 1982 to 2119. */
@@ -55,7 +56,7 @@ const withPlainClock = (text) =>
     .replace(/(^|[ ,])(\d{1,2}) ?([ap]\.?m\b|uhr\b|h$)/, '$1$2:00 $3');
 
 /**
- * @param {RegExpExecArray} match Of CLOCK.
+ * @param {string[]} match In the order of CLOCK's groups.
  * @returns {Clock | null}
  */
 function toClock([, hours, minutes, seconds = '00', fraction = '', half, zone, sign, zoneHours, zoneMinutes = '0']) {
@@ -142,6 +143,12 @@ function readWorded(text, clock) {
  * @returns {WrittenDate | null}
  */
 export function readDate(cell) {
+  // Most large files have ISO dates, which need none of the rewriting below.
+  const iso = ISO.exec(cell);
+  if (iso) {
+    const clock = toClock([...iso.slice(3, 8), '', ...iso.slice(8)]);
+    return clock && { parts: [Number(iso[1]), Number(iso[2]), Number(iso[3])], order: 'ymd', separator: '-', clock };
+  }
   let text = plainText(cell);
   if (/^(19|20)\d{6}(t?\d{4,6}z?)?$/.test(text) && text.length !== 13) {
     text = text
@@ -163,8 +170,7 @@ export function readDate(cell) {
  */
 export function readClock(cell) {
   const text = plainText(cell);
-  if (/^0[.,]\d{3,}$/.test(text))
-    return fromCount(daysToMilliseconds(Number(text.replace(',', '.'))), null, true).clock;
+  if (/^0[.,]\d+$/.test(text)) return fromCount(daysToMilliseconds(Number(text.replace(',', '.'))), null, true).clock;
   const match = CLOCK.exec(
     withPlainClock(text)
       .trim()
@@ -184,5 +190,5 @@ export function toDay({ parts: [a, b, c], order: own }, order, yearIfAbsent) {
   const written = (used === 'ymd' ? a : c) ?? yearIfAbsent;
   const year = written >= 100 ? written : written + (written < 80 ? 2000 : 1900);
   const day = `${year}-${twoDigits(used === 'mdy' ? a : b)}-${twoDigits(used === 'dmy' ? a : used === 'mdy' ? b : c)}`;
-  return isDay(day) ? day : null;
+  return year >= 1900 && year < 3000 && isDay(day) ? day : null;
 }

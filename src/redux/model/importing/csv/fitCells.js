@@ -12,7 +12,7 @@ import {
   keptInNotes,
   millilitresAsGrams,
 } from '../foreignValues';
-import { isBlank, readAmount, readDuration, readFlag, readRating, readRatio } from './amounts';
+import { isBlank, plainText, readAmount, readDuration, readFlag, readRating, readRatio } from './amounts';
 import { cellOf } from './shotRows';
 
 /** @import { Field } from '../../fields' */
@@ -58,6 +58,15 @@ function fitDegrees(_field, cell, column) {
 function fitFlag(field, cell) {
   const value = readFlag(cell);
   return value === null ? keptInNotes(field, cell, 'yes or no') : { value };
+}
+
+/**
+ * "2,4" and "2.4" are one grind setting, saved in two locales.
+ * @param {string} text
+ */
+function withPlainNumber(text) {
+  const plain = plainText(text);
+  return /^-?\d+([.,]\d+)?$/.test(plain) ? plain.replace(',', '.') : text;
 }
 
 const FITTERS = /** @type {const} */ ([
@@ -157,10 +166,7 @@ export function createCellFitter(rows, matches, isOurs, textOf, questions) {
       return top === null ? BLANK : fitRating(FIELD[key], rating.value, top, cell);
     });
   }
-  // "2,4" and "2.4" are one setting, saved in two locales.
-  const fitGrind = memoize((text) =>
-    fitText(FIELD.grindSetting, isOurs ? text : text.replace(/^(-?\d+),(\d+)$/, '$1.$2')),
-  );
+  const fitGrind = memoize((text) => fitText(FIELD.grindSetting, isOurs ? text : withPlainNumber(text)));
   const hasYields = Boolean(matches.yieldG?.samples.length) || isOurs;
 
   return (row) => {

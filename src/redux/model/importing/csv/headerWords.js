@@ -1,5 +1,6 @@
 // What people call each column, in English, German, French, Spanish, Italian, Portuguese and Dutch.
-// A phrase is written without case, accents and units. Earlier phrases win over later ones, and a phrase
+// A phrase is written without case and accents, and ends in a unit only if it needs one.
+// Earlier phrases win over later ones, and a phrase
 // under several fields goes to the one that the column's content fits.
 
 export const HEADER_WORDS = {
@@ -8,7 +9,7 @@ export const HEADER_WORDS = {
     durchlaufzeit, extraktionszeit, bruhzeit, bruehzeit, gesamtzeit, laufzeit, dauer, temps extraction, temps total,
     temps ecoulement, duree, duree extraction, tiempo extraccion, tiempo total, duracion, tempo estrazione,
     tempo erogazione, tempo totale, durata, tempo extracao, duracao, doorlooptijd, extractietijd, duur, time, timer,
-    seconds, zeit, temps, tiempo, tempo, tijd, shot, extraction, total, pull, brew, t`,
+    seconds, zeit, temps, tiempo, tempo, tijd, shot s, extraction s, total s, pull s, brew s, t s`,
   pulledAt: `pulled at, date time, datetime, date and time, shot date, brew date, date, timestamp, time stamp,
     date brewed, date pulled, brewed at, brewed on, brewed, pulled, pulled on, logged, logged at, started at,
     creation date, created at, created, start time, start, datum uhrzeit, datum zeit, datum, zeitstempel, zeitpunkt,
@@ -26,14 +27,15 @@ export const HEADER_WORDS = {
     final weight, end weight, liquid, liquid weight, in cup, cup weight, ausbeute, ertrag, bezugsmenge, bezugsgewicht,
     ausgabe, auswaage, getrankemenge, espressomenge, raus, rendement, sortie, poids tasse, poids en tasse, en tasse,
     rendimiento, salida, bebida, peso en taza, en taza, resa, in tazza, peso in tazza, uscita, bevanda, rendimento,
-    saida, opbrengst, uit, espresso, volume`,
+    saida, opbrengst, uit, espresso, volume,
+    shot g, shot ml, cup g, drink g`,
   grindSetting: `grind setting, grinder setting, grind size, grind, grind level, grind number, grind no, setting,
     grind clicks, clicks, grinder clicks, mahlgrad, mahlstufe, einstellung, mouture, reglage, reglage moulin,
     reglage mouture, molienda, molido, ajuste, macinatura, macinazione, grado macinatura, moagem, maalgraad, maling,
     grinder, mill, muhle`,
   tempC: `temperature, temp, brew temperature, brew temp, water temperature, water temp, pid, pid temp, boiler temp,
     boiler temperature, group temp, temperatur, bruhtemperatur, bruehtemperatur, wassertemperatur, temperature eau,
-    temperatura, temperatura agua, temperatura acqua, temperatuur, degrees, t`,
+    temperatura, temperatura agua, temperatura acqua, temperatuur, degrees, t c, t f, water c, water f`,
   preinfusionS: `preinfusion, preinfusion time, preinfusion duration, preinf, pi, pi time, bloom, bloom time,
     prainfusion, praeinfusion, vorbruhzeit, vorbruhen, preinfusione, preinfusao, preinfusie`,
   overall: `overall, overall rating, overall impression, overall score, rating, score, stars, star rating,
@@ -48,7 +50,7 @@ export const HEADER_WORDS = {
     'personal best, is personal best, best, pb, best brew, bester, bestleistung, meilleur, mejor, migliore',
   beanName: `bean, beans, coffee bean, coffee beans, bean type, coffee, bohne, bohnen, kaffee, kaffeesorte, sorte,
     cafe, grain, grains, grano, granos, caffe, miscela, chicchi, grao, boon, bonen, koffie, blend, bag, name, nom,
-    nombre, nome, espresso, origin, roast`,
+    nombre, nome, espresso, roast`,
   roaster: `roaster, roastery, roasted by, bean brand, brand, roster, roester, rosterei, roesterei, torrefacteur,
     tostador, tostaduria, torrefazione, torrefattore, branderij`,
   roastDate: `roast date, roasting date, roasted, roasted on, date roasted, rostdatum, roestdatum, date torrefaction,
@@ -91,6 +93,7 @@ export const UNIT_WORDS = {
   s: 's sec secs second seconds sek sekunden secondes seg segs segundos secondi seconden ss',
   ms: 'ms millis milliseconds',
   min: 'min mins minute minutes minuten',
+  percent: 'percent pct',
   c: 'c celsius degc',
   f: 'f fahrenheit degf',
 };

@@ -27,6 +27,14 @@ export const UNITS = new Map(
 /** What a header that is only a unit means. */
 const BARE_UNITS = /** @type {Record<string, string>} */ ({ s: 'seconds', c: 'degrees', f: 'degrees', ml: 'volume' });
 
+const SIGNS = /** @type {Record<string, string>} */ ({
+  º: '',
+  '#': 'number',
+  '%': 'percent',
+  '★': 'stars',
+  '⭐': 'stars',
+});
+
 const LONGEST_HEADER = 100;
 const [MEASURED_BONUS, LOOSE_PENALTY] = [-100, 100];
 const SCALE = /(?:\b[01]\s*(?:-|–|to|bis|a|\.\.)\s*|\/\s*|\b(?:out of|of|von|sur|su|sobre)\s+)(\d{1,3})\b/;
@@ -62,17 +70,34 @@ function ranksOf(words, shift) {
  */
 function findRanks(words, unit) {
   const plain = words.filter((word) => !MEASURED_WORDS.has(word));
-  const shift = plain.length < words.length && plain.length > 0 ? MEASURED_BONUS : 0;
+  const shift = plain.length < words.length ? MEASURED_BONUS : 0;
   // "Dosis in g" and "Dose en g".
   const beforeUnit = unit && /^(in|en|em)$/.test(plain.at(-1) ?? '') ? plain.slice(0, -1) : plain;
+  const essential = beforeUnit.filter((word) => !SPARE_WORDS.has(word));
   return (
     ranksOf(words, 0) ??
     ranksOf(plain, shift) ??
     ranksOf(beforeUnit, shift) ??
-    ranksOf(
-      beforeUnit.filter((word) => !SPARE_WORDS.has(word)),
-      shift + LOOSE_PENALTY,
-    )
+    ranksOf([...beforeUnit, unit ?? ''], shift) ??
+    ranksOf(essential, shift + LOOSE_PENALTY)
+  );
+}
+
+/** @param {string} text */
+const namingWordsOf = (text) => wordsOf(text).filter((word) => !UNITS.has(word) && !/^deg(rees)?$/.test(word));
+
+/**
+ * A header with something in brackets: "Date (roast)" is a roast date, "Grind (Niche)" a grind, and "Yield (target)" no yield.
+ * @param {string} text
+ * @param {string | null} unit
+ */
+function findRanksBesideBrackets(text, unit) {
+  const start = text.search(/[([]/);
+  if (start < 0) return undefined;
+  const [before, inside] = [text.slice(0, start), text.slice(start)].map(namingWordsOf);
+  return (
+    findRanks([...inside, ...before], unit) ??
+    (OTHER_WORDS.test(inside.join(' ')) ? undefined : findRanks(before, unit))
   );
 }
 
@@ -84,30 +109,20 @@ export function readHeader(label) {
   const spaced = label
     .slice(0, LONGEST_HEADER)
     .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
-    .replace(/º/g, '°');
-  const text = foldText(spaced.replace(/[★⭐]+/, ' stars ')).replace(/\bmm?:ss\b/, 's');
-  const scale = Number(SCALE.exec(text)?.[1]);
-  const bare = text.replace(SCALE, ' ');
-  const all = wordsOf(bare);
-  const units = all.flatMap((word) => UNITS.get(word) ?? []);
-  const unit = units.length === 1 || new Set(units).size === 1 ? units[0] : null;
-  /** @param {string[]} words */
-  const withoutUnits = (words) => words.filter((word) => !UNITS.has(word) && !/^deg(rees)?$/.test(word));
-  const words = withoutUnits(all);
-  const isOther = OTHER_WORDS.test(words.join(' '));
-  const aside = /[([].*/.exec(bare)?.[0] ?? '';
-
+    .replace(/[º#%]|[★⭐]+/g, (sign) => ` ${SIGNS[sign[0]]} `);
+  const folded = foldText(spaced).replace(/\b(mm?|min):s(s|ec)?\b/, 's');
+  const text = folded.replace(SCALE, ' ');
+  const units = new Set(wordsOf(text).flatMap((word) => UNITS.get(word) ?? []));
+  const unit = units.size === 1 ? [...units][0] : null;
+  const scale = unit === 'percent' ? 100 : Number(SCALE.exec(folded)?.[1]);
+  const words = namingWordsOf(text);
   const ranks =
     findRanks(words.length === 0 && unit ? [BARE_UNITS[unit] ?? ''] : words, unit) ??
-    // "Date (dd/mm/yyyy)" and "Grind (Niche)", but not "Yield (target)".
-    (aside && !OTHER_WORDS.test(wordsOf(aside).join(' '))
-      ? findRanks(withoutUnits(wordsOf(bare.replace(aside, ''))), unit)
-      : undefined) ??
+    findRanksBesideBrackets(text, unit) ??
     (NOTE_WORDS.test(words.join(' ')) ? { notes: LOOSE_PENALTY } : undefined);
-  const isNumbering = label.trim() === '#' || (/#/.test(label) && words.join('') === 'shot');
   return {
-    ranks: isNumbering ? {} : (ranks ?? {}),
-    isUnknown: !ranks && !isNumbering && !isOther,
+    ranks: ranks ?? {},
+    isUnknown: !ranks && !OTHER_WORDS.test(words.join(' ')),
     unit,
     scale: scale >= 2 ? scale : null,
   };

@@ -1,9 +1,10 @@
 // The beans and equipment that a table's rows name.
 import findLast from 'lodash/findLast';
+import memoize from 'lodash/memoize';
 
 import { FIELD } from '../../fields';
 import { foldText } from '../../text';
-import { BLANK, buildRecord, fitText, keptInNotes, storable } from '../foreignValues';
+import { BLANK, buildRecord, fitText, keptInNotes } from '../foreignValues';
 import { likeness, nameKey } from '../libraryMatcher';
 import { stableId } from '../stableId';
 import { cellOf } from './shotRows';
@@ -19,6 +20,8 @@ import { cellOf } from './shotRows';
 
 /** How many earlier bags of a name a row is compared with. An older one is still found by its id. */
 const MOST_OPEN_BAGS = 20;
+
+const DETAIL_KEYS = /** @type {const} */ (['roaster', 'roastDate', 'origin', 'process', 'roastLevel']);
 
 const ROAST_LEVELS = Object.entries({
   light: /^(light|hell|claire?|claro|chiar[ao])$/,
@@ -41,10 +44,12 @@ function fitRoastLevel(cell) {
  * @param {Notices} notices
  */
 export function createItemFinder(matches, textOf, matcher, notices) {
-  /** The bags of each name, the one in use last. @type {Map<string, (Bag & { id: string })[]>} */
+  /** The bags of each kind and name, the one in use last. @type {Map<string, (Bag & { id: string })[]>} */
   const bagsByName = new Map();
-  /** @type {Map<string, string>} */
-  const idsByCells = new Map();
+  /** The beans that this file describes, by its id for them. @type {Map<string, Record<string, unknown>>} */
+  const beans = new Map();
+  const keyOf = memoize(nameKey);
+  const detailKeys = DETAIL_KEYS.filter((key) => matches[key]);
 
   /** @param {DatedRow} dated */
   function fitBean({ row, roastDate }) {
@@ -59,30 +64,38 @@ export function createItemFinder(matches, textOf, matcher, notices) {
   }
 
   /**
-   * A row that leaves the roaster or the roast date blank means the bag that was in use.
-   * @param {string} name
+   * A row that leaves the roaster or the roast date blank means the bag that was in use. Equipment has one "bag".
+   * @param {string} name With its kind.
    * @param {Bag} details
+   * @param {string | null} ownId
    */
-  function idOfBag(name, details) {
+  function idOfBag(name, details, ownId) {
     const bags = bagsByName.get(name) ?? [];
-    const known = findLast(bags, (bag) => likeness(bag, details) >= 0);
     /** @type {Bag & { id: string }} */
-    const bag = known ?? { id: stableId(`beans ${name} ${nameKey(details.roaster ?? '')} ${details.roastDate ?? ''}`) };
-    Object.assign(bag, { roaster: bag.roaster || details.roaster, roastDate: bag.roastDate || details.roastDate });
+    const bag = findLast(bags, (known) => (ownId ? known.id === ownId : likeness(known, details) >= 0)) ?? {
+      id: ownId ?? stableId(`${name} ${nameKey(details.roaster ?? '')} ${details.roastDate ?? ''}`),
+    };
+    bag.roaster ||= details.roaster;
+    bag.roastDate ||= details.roastDate;
     if (bags.at(-1) !== bag)
       bagsByName.set(name, [...bags.filter((other) => other !== bag).slice(-MOST_OPEN_BAGS), bag]);
     return bag.id;
   }
 
-  /** @param {LibraryKind} kind @param {string} name @param {DatedRow} dated */
-  function idByName(kind, name, { row, roastDate }) {
-    if (kind === 'beans' && (matches.roaster || matches.roastDate)) {
-      return idOfBag(nameKey(name), { roaster: textOf(row, matches.roaster), roastDate });
+  /**
+   * A later row can tell what a bean's first row left blank.
+   * @param {Record<string, unknown>} bean Changed in place.
+   * @param {DatedRow} dated
+   */
+  function addDetails(bean, dated) {
+    for (const key of detailKeys) {
+      const cell = cellOf(dated.row, matches[key]);
+      if (cell === '') continue;
+      bean[key] ??= fitBean(dated)[key].value;
+      const differs = (key === 'origin' || key === 'process') && keyOf(String(bean[key] ?? cell)) !== keyOf(cell);
+      if (differs)
+        notices.count('row', `Its ${key} differs from an earlier row of that bean. The bean keeps the first.`);
     }
-    const cells = `${kind} ${name}`;
-    const id = idsByCells.get(cells) ?? stableId(`${kind} ${nameKey(name)}  `);
-    idsByCells.set(cells, id);
-    return id;
   }
 
   /**
@@ -93,11 +106,17 @@ export function createItemFinder(matches, textOf, matcher, notices) {
    * @param {string} createdAt
    */
   return (kind, name, ownId, dated, createdAt) => {
-    if (name === '' || storable(name).trim() === '') return null;
-    const id = ownId ?? idByName(kind, name, dated);
+    if (keyOf(name) === '') return null;
+    const isBean = kind === 'beans';
+    const details = isBean ? { roaster: textOf(dated.row, matches.roaster), roastDate: dated.roastDate } : {};
+    const id = idOfBag(`${kind} ${keyOf(name)}`, details, ownId);
+    const bean = isBean && beans.get(id);
+    if (bean) addDetails(bean, dated);
     return matcher.resolve(kind, id, () => {
-      const fitted = { name: fitText(FIELD.name, name), ...(kind === 'beans' && fitBean(dated)) };
-      return buildRecord(kind, { id, createdAt, updatedAt: createdAt }, fitted, notices);
+      const fitted = { name: fitText(FIELD.name, name), ...(isBean && fitBean(dated)) };
+      const item = buildRecord(kind, { id, createdAt, updatedAt: createdAt }, fitted, notices);
+      if (isBean) beans.set(id, item);
+      return item;
     });
   };
 }

@@ -4,7 +4,8 @@ import { createLibraryMatcher } from '../libraryMatcher';
 import { createNotices } from '../notices';
 import { createQuestions } from '../questions';
 import { WHAT_TO_BRING } from '../refusals';
-import { askColumns, guessColumns, toOption } from './columns';
+import { askColumns, askNoteColumns, quotedLabel } from './columnQuestions';
+import { guessColumns } from './columns';
 import { createCellFitter } from './fitCells';
 import { findOwnColumns } from './ownColumns';
 import { findShotRows } from './shotRows';
@@ -13,43 +14,10 @@ import { dateRows } from './timeline';
 import { toShots } from './toShots';
 
 /** @import { Pause } from '../fileLimits' */
-/** @import { Notices } from '../notices' */
-/** @import { Questions } from '../questions' */
 /** @import { Answers, ReadContext, Reading, Source } from '../reading' */
+/** @import { Guess } from './columns' */
 /** @import { Row } from './rows' */
-/** @import { Column, Table } from './table' */
-
-/**
- * Offers the columns that no field takes for the notes, and names those that are left out.
- * @param {Column[]} spare
- * @param {Questions} questions
- * @param {Notices} notices
- */
-function askNoteColumns(spare, questions, notices) {
-  if (spare.length === 0) return [];
-  const answer = questions.ask(
-    {
-      id: 'keep-in-notes',
-      prompt: 'Which other columns go into the notes?',
-      kind: 'many',
-      options: spare.map(toOption),
-    },
-    spare.filter(({ ranks }) => 'notes' in ranks).map(({ index }) => `${index}`),
-  );
-  const kept = spare.filter(({ index }) => answer?.includes(`${index}`));
-  /** @param {Column[]} columns @param {string} outcome */
-  const tell = (columns, outcome) =>
-    columns.length > 0 &&
-    notices.add(
-      `${countOf(columns.length, 'column')} ${outcome}: ${columns.map((column) => `“${toOption(column).label}”`).join(', ')}.`,
-    );
-  tell(kept, 'added to the notes');
-  tell(
-    spare.filter((column) => !kept.includes(column)),
-    'not imported',
-  );
-  return kept;
-}
+/** @import { Table } from './table' */
 
 /**
  * @param {Row} row
@@ -64,7 +32,7 @@ const toShiftedRow = ({ number, cells }, { columns, delimiter }) => ({
 
 /**
  * @param {Table} table
- * @param {ReturnType<typeof guessColumns>} guess
+ * @param {Guess} guess
  * @param {Answers} answers
  * @param {ReadContext} context
  * @returns {Promise<Reading>}
@@ -90,9 +58,7 @@ async function readCsv(table, guess, answers, { library, pause }) {
 
   if (table.rowsAbove > 0) notices.add(`${countOf(table.rowsAbove, 'row')} above the header: not imported.`);
   if (matches.ratio?.samples.length && matches.yieldG?.samples.length && !table.isOurs) {
-    notices.add(
-      `“${toOption(matches.ratio).label}” is not imported: the app works each ratio out from dose and yield.`,
-    );
+    notices.add(`${quotedLabel(matches.ratio)} is not imported: the app works each ratio out from dose and yield.`);
   }
   const used = new Set([...Object.values(matches), ...own.columns]);
   const spare = table.columns.filter((column) => !used.has(column) && column.samples.length > 0);

@@ -1,6 +1,7 @@
 // What only this app's CSV has: ids, creation and update times, and text that is exact.
 import { CSV_HEADERS, unescapeFormula } from '../../csvFormat';
 import { REFERENCE_KEYS } from '../../records';
+import { isDay } from '../../time';
 import { readDate, toDay } from './dateCells';
 import { cellOf } from './shotRows';
 import { toMoment } from './timeline';
@@ -9,6 +10,7 @@ import { toMoment } from './timeline';
 /** @import { Column, Table } from './table' */
 
 const ID_KEYS = /** @type {const} */ (['id', ...Object.values(REFERENCE_KEYS)]);
+const EXPORTED_INSTANT = /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 const TIME_KEYS = /** @type {const} */ (['createdAt', 'updatedAt']);
 
 /** @param {Row} row @param {Column | undefined} column */
@@ -51,7 +53,9 @@ export function findOwnColumns({ columns, rows, isOurs }) {
       ),
     /** @param {Row} row @param {(typeof TIME_KEYS)[number]} key */
     instantOf(row, key) {
-      const date = found[key] && readDate(cellOf(row, found[key]));
+      const cell = cellOf(row, found[key]);
+      if (EXPORTED_INSTANT.test(cell) && isDay(cell.slice(0, 10))) return cell;
+      const date = cell ? readDate(cell) : null;
       const day = date?.order && toDay(date, date.order, 0);
       return day && date.clock ? toMoment(day, date.clock).pulledAt : null;
     },

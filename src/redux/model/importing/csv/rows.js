@@ -11,6 +11,7 @@ import { checkRecordCount } from '../fileLimits';
 
 const WINDOW_CHARACTERS = 65_536;
 const LONGEST_ROW = 2_000_000;
+const MOST_CELLS = 20_000_000;
 
 /** Room for the header and what stands above it. */
 export const HEAD_ROWS = 50;
@@ -59,7 +60,7 @@ export const firstRows = (text, dialect) =>
 export async function allRows(text, dialect, pause) {
   /** @type {Row[]} */
   const rows = [];
-  let [start, length, number] = [0, WINDOW_CHARACTERS, 0];
+  let [start, length, number, cellCount] = [0, WINDOW_CHARACTERS, 0, 0];
   while (start < text.length) {
     const isLast = start + length >= text.length;
     const { data, errors, meta } = parseWindow(text, dialect, start, length);
@@ -75,11 +76,14 @@ export async function allRows(text, dialect, pause) {
     }
     for (const cells of data) {
       number += 1;
+      cellCount += cells.length;
       const last = cells.length - 1;
       if (cells[last].endsWith('\r')) cells[last] = cells[last].slice(0, -1);
       if (hasContent(cells)) rows.push({ number, cells });
     }
     checkRecordCount(rows.length - HEAD_ROWS);
+    if (cellCount > MOST_CELLS)
+      throw new UserError(`This file has more than the limit of ${formatCount(MOST_CELLS)} cells.`);
     if (isLast) break;
     start += meta.cursor;
     length = data.length === 0 ? length * 2 : WINDOW_CHARACTERS;

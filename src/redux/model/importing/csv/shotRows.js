@@ -13,8 +13,9 @@ import { readDate } from './dateCells';
 
 /** @typedef {Row & { date: string, bean: string }} ShotRow With the date and the bean that apply to it. */
 
+/** "Ø", the sign for an average, folds to "o". */
 const TOTALS =
-  /^(grand )?(totals?|totale?s?|sum|summe|summary|gesamt|averages?|avg|mean|median|min|max|count|durchschnitt|mittelwert|schnitt|moyenne|promedio|media|gemiddelde?|ø|o)\b[\s:.]*(\(.*\))?$/;
+  /^(grand )?(totals?|totale?s?|sum|summe|summary|gesamt|averages?|avg|mean|median|min|max|count|durchschnitt|mittelwert|schnitt|moyenne|promedio|media|gemiddelde?|o)\b[\s:.]*(\(.*\))?$/;
 const DITTO = /^("|''|〃|“|”|„|\^|same|ditto|dito|idem)$/i;
 
 /** @param {Row} row @param {Column | undefined} column */
@@ -110,7 +111,7 @@ export async function findShotRows(table, matches, { questions, notices, pause }
     }
     rows.push(row);
   });
-  if (pulledAt) fillDown(rows, 'date', questions, notices, headings);
-  if (beanName) fillDown(rows, 'bean', questions, notices, headings);
+  if (pulledAt && !table.isOurs) fillDown(rows, 'date', questions, notices, headings);
+  if (beanName && !table.isOurs) fillDown(rows, 'bean', questions, notices, headings);
   return { rows: rows.filter((row) => !headings.has(row)), shifted };
 }

@@ -8,7 +8,7 @@ import { UserError } from '../../errors';
 import { foldText } from '../../text';
 import { checkRecordCount } from '../fileLimits';
 import { WHAT_TO_BRING } from '../refusals';
-import { isBlank } from './amounts';
+import { isBlank, LONGEST_VALUE } from './amounts';
 import { readHeader, UNITS } from './headers';
 import { allRows, firstRows, newlineOf } from './rows';
 
@@ -38,7 +38,7 @@ const countKnownHeaders = (cells) =>
   cells.slice(0, MOST_COLUMNS).filter((cell) => cell && Object.keys(readHeader(cell).ranks).length > 0).length;
 
 /** @param {string} cell */
-const isValue = (cell) => /^\s*[-+]?\d[\d\s.,:/T+Z-]*[a-z]{0,2}\s*$/i.test(cell);
+const isValue = (cell) => cell.length <= LONGEST_VALUE && /^\s*[-+]?\d[\d\s.,:/T+Z-]*[a-z]{0,2}\s*$/i.test(cell);
 
 /** @param {string[][]} rows */
 const usualLengthOf = (rows) => Number(maxBy(Object.entries(countBy(rows, 'length')), 1)?.[0] ?? 0);
