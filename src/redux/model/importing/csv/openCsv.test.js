@@ -100,7 +100,7 @@ describe('one log, saved in other ways, gives the same shots and ids', () => {
     ["Excel's separator line", `sep=|\n${PLAIN.replaceAll(',', '|')}`],
     ['CR line ends', PLAIN.replaceAll('\n', '\r')],
     ['mixed line ends', PLAIN.replace('\n', '\r\n')],
-    ['a title and empty rows', `Espresso Shot Log\n\n,,,\n${PLAIN}\n,,,\n`],
+    ['a title and empty rows', `Espresso Shot Log\nKept by Jo\nKitchen\nLever\n\n,,,\n${PLAIN}\n,,,\n`],
     ['quotes and spaces', PLAIN.replace(/[^,\n]+/g, '" $& "')],
     ['a repeated header and a total', `${PLAIN}Date,Bean,Dose,Yield,Time,Grind\nAverage,,18.5,36,28,\n`],
     ['a row of units', PLAIN.replace('\n', '\n,,g,g,s,\n')],
@@ -256,4 +256,9 @@ test("a later row fills in a bean's details, and a different one is reported", a
   const { records, notices } = await readLog(file);
   expect(records.beans).toMatchObject([{ roaster: 'Onyx', origin: 'Brazil' }]);
   expect(notices).toContainEqual(expect.stringMatching(/^1 row: Its origin differs/));
+});
+
+test('a total is left out wherever the date column stands', async () => {
+  const { records, rejected } = await readLog('Dose,Date,Bean\n18,2026-11-14,A\n18,Total,');
+  expect([records.shots.length, rejected]).toEqual([1, []]);
 });

@@ -18,6 +18,9 @@ const TOTALS =
   /^(grand )?(totals?|totale?s?|sum|summe|summary|gesamt|averages?|avg|mean|median|min|max|count|durchschnitt|mittelwert|schnitt|moyenne|promedio|media|gemiddelde?|o)\b[\s:.]*(\(.*\))?$/;
 const DITTO = /^("|''|〃|“|”|„|\^|same|ditto|dito|idem)$/i;
 
+/** @param {string} cell */
+const isTotalsLabel = (cell) => !/^\d/.test(cell) && TOTALS.test(foldText(cell.slice(0, 40)));
+
 /** @param {Row} row @param {Column | undefined} column */
 export function cellOf({ cells }, column) {
   const cell = column ? (cells[column.index] ?? '').trim() : '';
@@ -99,7 +102,7 @@ export async function findShotRows(table, matches, { questions, notices, pause }
     const row = { number: written.number, cells, date: cellOf(written, pulledAt), bean: cellOf(written, beanName) };
     if (table.isOurs && beanName) row.bean = (cells[beanName.index] ?? '').trim();
     const first = cells.find((cell) => cell.trim() !== '')?.trim() ?? '';
-    if (!/^\d/.test(first) && TOTALS.test(foldText(first.slice(0, 40))) && !readDate(row.date)) {
+    if ((isTotalsLabel(first) || isTotalsLabel(row.date)) && !readDate(row.date)) {
       return notices.count('row', 'Left out as a total or an average.');
     }
     if (!(row.date && row.bean) && detailColumns.every((column) => cellOf(row, column) === '')) {

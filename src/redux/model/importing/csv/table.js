@@ -76,7 +76,9 @@ function findLayout(text) {
   });
   const layout = layouts.reduce((a, b) => (b.score > a.score || (b.score === a.score && b.values > a.values) ? b : a));
 
-  if (TEXT_EXPORT.test(text) && (layout.score < 3 || layout.index > 2)) {
+  // A spreadsheet can have the same title. It also has values under its header.
+  const hasValues = layout.score >= 3 && layout.rows[layout.index + 1]?.some(isValue);
+  if (TEXT_EXPORT.test(text) && !hasValues) {
     throw new UserError(
       "This is this app's text export, which is for reading only. Choose a JSON backup or a CSV export.",
     );
