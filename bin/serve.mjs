@@ -3,8 +3,6 @@ import { createServer } from 'node:http';
 
 import sirv from 'sirv';
 
-export const DEFAULT_PORT = 4718;
-
 /** Serves a web build to this computer alone. Any path that is not a file gets the app. */
 export async function serve(folder, port) {
   const server = createServer(

@@ -10,6 +10,9 @@
     <meta name="theme-color" content="#EADCC3" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#1A130E" media="(prefers-color-scheme: dark)" />
     <title>Espresso Shot Logger</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/favicon.svg" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <link rel="preload" href="/fonts/slab.woff2" as="font" type="font/woff2" crossorigin />
     <link rel="preload" href="/fonts/icons.woff2" as="font" type="font/woff2" crossorigin />
     <style>
@@ -31,11 +34,18 @@
       body {
         overflow: hidden;
         background: #eadcc3;
-        font-family: system-ui, sans-serif;
+        font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
         -webkit-tap-highlight-color: transparent;
       }
       #root {
         display: flex;
+      }
+      /* A browser resets font-variant inside a field. */
+      input {
+        font-feature-settings: 'lnum', 'tnum' !important;
+      }
+      ::selection {
+        background: rgb(185 119 47 / 35%);
       }
       :focus-visible {
         outline: 2px solid #86400f;

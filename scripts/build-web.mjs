@@ -1,3 +1,5 @@
-import { buildWeb } from './webBuild.mjs';
+import { installPackages } from './install.mjs';
+import { buildWeb, DIST } from './webBuild.mjs';
 
-await buildWeb('dist');
+installPackages();
+await buildWeb(DIST);

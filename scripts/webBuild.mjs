@@ -3,7 +3,10 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 
 import { trimFonts } from './fonts.mjs';
-import { ROOT, run } from './run.mjs';
+import { ROOT, runStep } from './run.mjs';
+import { addServiceWorker } from './serviceWorker.mjs';
+
+export const DIST = join(ROOT, 'dist');
 
 const INPUTS = /^(src|public|assets|scripts|index\.js|package(-lock)?\.json|(app|babel|metro)\.config\.js|\.env.*)$/;
 
@@ -28,6 +31,7 @@ export async function buildWeb(folder, env = {}) {
   const stamp = fingerprint(env);
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
 
-  run('expo', ['export', '--platform', 'web', '--output-dir', folder], env);
+  runStep('expo', ['export', '--platform', 'web', '--output-dir', folder], env);
+  await addServiceWorker(folder);
   writeFileSync(stampFile, stamp);
 }

@@ -23,11 +23,15 @@ function Row({ row: { label, difference, reference, current, changed } }) {
       aria-label={`${label} ${difference}. Other shot: ${reference}. This shot: ${current}.`}
       style={[styles.row, changed && styles.changed]}
     >
-      <Text variant={changed ? 'control' : 'cell'} style={styles.difference}>{`${label} ${difference}`}</Text>
+      <Text
+        variant={changed ? 'control' : 'cell'}
+        tone={changed ? 'ink' : 'muted'}
+        style={styles.difference}
+      >{`${label} ${difference}`}</Text>
       <Text variant="cell" tone="muted" style={valueStyle}>
         {reference}
       </Text>
-      <Text variant="cell" style={valueStyle}>
+      <Text variant="cell" tone={changed ? 'ink' : 'muted'} style={valueStyle}>
         {current}
       </Text>
     </View>

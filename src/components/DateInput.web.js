@@ -19,7 +19,7 @@ export function DateInput({ label, value, withTime, onChange }) {
         border: 0,
         background: 'none',
         color: value ? colors.ink : colors.muted,
-        font: 'inherit',
+        fontFamily: 'inherit',
         fontSize: Math.min(TYPE.body.fontSize ?? 0, 22),
       }}
     />

@@ -23,7 +23,7 @@ export function EmptyState({ icon, title, text, children }) {
           {text}
         </Text>
       ) : null}
-      {children}
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
@@ -47,4 +47,5 @@ const useStyles = makeStyles((colors) => ({
   },
   inner: { borderWidth: 1, borderColor: colors.accent, borderRadius: RADIUS, padding: 16 },
   text: { maxWidth: 320 },
+  actions: { width: '100%', maxWidth: 260, gap: 6, marginTop: 10 },
 }));

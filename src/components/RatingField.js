@@ -37,10 +37,10 @@ export function RatingField({ label, name = label, value, onChange }) {
 }
 
 /**
- * A shot's five ratings.
- * @param {{ ratings: Record<string, any>, onChange: (change: Record<string, number | null>) => void }} props
+ * A shot's ratings.
+ * @param {{ keys?: readonly (typeof RATING_KEYS)[number][], ratings: Record<string, any>, onChange: (change: Record<string, number | null>) => void }} props
  */
-export const Ratings = ({ ratings, onChange }) => (
+export const Ratings = ({ keys = RATING_KEYS, ratings, onChange }) => (
   <Section
     title="Taste"
     action={
@@ -50,7 +50,7 @@ export const Ratings = ({ ratings, onChange }) => (
     }
   >
     <Card>
-      {RATING_KEYS.map((key) => (
+      {keys.map((key) => (
         <RatingField
           key={key}
           label={FIELD[key].label}

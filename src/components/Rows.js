@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { Icon } from './Icon';
@@ -113,6 +113,6 @@ const useStyles = makeStyles(() => ({
     paddingVertical: 8,
   },
   switchRow: { flexDirection: 'row', alignItems: 'center', paddingRight: 14 },
-  switch: { height: 26 },
+  switch: Platform.select({ web: { height: 22 }, default: {} }),
   fact: { paddingHorizontal: 14, paddingVertical: 9 },
 }));

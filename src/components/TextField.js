@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { FieldFrame } from './FieldFrame';
+import { SELECT_ON_FOCUS } from './selectOnFocus';
 import { forText, TOUCH, TYPE } from './theme';
 
 /**
@@ -59,7 +60,7 @@ export function TextField({ label, unit, hint, error, large, showsLabel = true, 
  * Holds text, not a number, so that "18." and "18,5" stay as typed.
  * @param {TextFieldProps} props
  */
-export const NumberField = (props) => <TextField inputMode="decimal" selectTextOnFocus {...props} />;
+export const NumberField = (props) => <TextField inputMode="decimal" {...SELECT_ON_FOCUS} {...props} />;
 
 const styles = StyleSheet.create({
   single: { height: Math.max(TOUCH + 2, forText(34)) },

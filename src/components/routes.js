@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { ENTITY_NAMES } from '../redux/model/records';
+
 /** A screen that was opened by its address may have nothing to go back to, and goes to Log. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
@@ -21,4 +23,8 @@ export const openShotEditor = (params) => router.navigate({ pathname: '/shot-edi
  */
 export const openItemEditor = (kind, params) => router.navigate({ pathname: `/item/${kind}`, params });
 
-export const ADD_BEAN = { label: 'Add bean', onPress: () => openItemEditor('beans') };
+/** @param {import('../redux/model/records').LibraryKind} kind */
+export const addItemAction = (kind) => ({
+  label: `Add ${ENTITY_NAMES[kind].one}`,
+  onPress: () => openItemEditor(kind),
+});

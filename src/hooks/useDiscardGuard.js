@@ -3,6 +3,8 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
 import { ConfirmDialog } from '../components/ConfirmDialog';
+import { goBack } from '../components/routes';
+import { useBrowserBack } from './useBrowserBack';
 
 /**
  * Asks before a form with unsaved edits closes, whether by Cancel, a swipe or a back button.
@@ -18,6 +20,11 @@ export function useDiscardGuard(hasEdits, onDiscard) {
     const proceed = () => navigation.dispatch(data.action);
     if (mayLeave.current) proceed();
     else setHeld({ proceed });
+  });
+
+  useBrowserBack(hasEdits, () => {
+    if (!mayLeave.current) setHeld({ proceed: goBack });
+    return !mayLeave.current;
   });
 
   /** Navigates without the question. */

@@ -2,6 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { api } from './api';
 import { filterSlice } from './history/filterSlice';
+import { installationSlice } from './installation/installationSlice';
 import { keepStoredSlices, storedSlice } from './storedState';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { shotDraftsSlice } from './shots/shotDraftsSlice';
@@ -17,7 +18,16 @@ import { toastSlice } from './toast/toastSlice';
  * @typedef {(dispatch: Dispatch, getState: () => State, services: Services) => Result} Thunk
  */
 
-const reducer = combineSlices(api, filterSlice, preferencesSlice, shotDraftsSlice, storedSlice, timerSlice, toastSlice);
+const reducer = combineSlices(
+  api,
+  filterSlice,
+  installationSlice,
+  preferencesSlice,
+  shotDraftsSlice,
+  storedSlice,
+  timerSlice,
+  toastSlice,
+);
 
 /** The slices that are kept in key-value storage, each under its own name. */
 const STORED_SLICES = /** @type {const} */ (['preferences', 'shotDrafts']);

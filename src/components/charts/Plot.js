@@ -12,7 +12,7 @@ import { TOUCH, useColors } from '../theme';
 /** @typedef {{ title: string, format: (value: number) => string, wholeNumbers?: boolean, domain?: number[] }} Axis */
 
 const MARGIN = { top: 24, right: 14, bottom: 36, left: 42 };
-const FONT = { fontSize: 11, fontFamily: process.env.EXPO_OS === 'web' ? 'system-ui, sans-serif' : undefined };
+const FONT = { fontSize: 11, fontFamily: process.env.EXPO_OS === 'web' ? 'inherit' : undefined };
 
 /**
  * @param {Axis} axis
@@ -94,7 +94,7 @@ export function Plot({ points, x, y, bestId, description, height, joined }) {
       onResponderRelease={openNearest}
     >
       {width > 0 && (
-        <Svg width={width} height={height} pointerEvents="none">
+        <Svg aria-hidden width={width} height={height} pointerEvents="none">
           <Path d={up.ticks.map((tick) => `M${left},${up.scale(tick)}H${right}`).join('')} stroke={colors.rule} />
           <SvgText {...FONT} x={0} y={11} fill={colors.muted}>
             {y.title}

@@ -3,6 +3,7 @@ import { getCalendars } from 'expo-localization';
 import { randomUUID } from 'expo-crypto';
 
 import { files } from './files';
+import { installation } from './installation';
 import { keyValues } from './keyValues';
 import { setScreenAwake, tick } from './senses';
 
@@ -10,6 +11,7 @@ import { setScreenAwake, tick } from './senses';
 
 export const device = {
   files,
+  installation,
   keyValues,
   setScreenAwake,
   tick,

@@ -1,19 +1,32 @@
+// Loaded now, so that it hears the browser's back button before the navigator does.
+import '../../hooks/useBrowserBack';
+
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Provider } from 'react-redux';
 
 import { layout } from '../../components/layout';
 import { COLUMN, makeStyles } from '../../components/theme';
 import { ThemeProvider } from '../../components/ThemeProvider';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { getAppStore } from '../../redux/appStore';
+import { install } from '../../redux/installation/installationSlice';
 import { Toast } from './Toast';
+
+/** Storing the app for use offline waits until the first screen has drawn. */
+const INSTALL_DELAY_MS = 700;
 
 /** @typedef {{ children: import('react').ReactNode }} Props */
 
 /** @param {Props} props */
 function Column({ children }) {
   const styles = useStyles();
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    const timeout = setTimeout(() => dispatch(install()), INSTALL_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [dispatch]);
   const isLoaded = useAppSelector((state) => state.stored.isLoaded);
   return (
     <View style={styles.ground}>

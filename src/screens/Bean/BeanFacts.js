@@ -11,17 +11,17 @@ import { formatDay } from '../../redux/model/dateText';
 import { describeBag } from '../../redux/model/dialIn';
 import { FIELD } from '../../redux/model/fields';
 import { formatRoastAge, formatValue } from '../../redux/model/format';
-import { capitalize, countOf, joinFacts } from '../../redux/model/text';
+import { capitalize, joinFacts } from '../../redux/model/text';
 import { today } from '../../redux/model/time';
 
 /**
  * @param {object} props
  * @param {import('../../redux/model/records').Bean} props.bean
- * @param {number} props.shotCount
+ 
  * @param {number} props.gramsLogged
  * @param {import('../../redux/model/format').Display} props.display
  */
-export function BeanFacts({ bean, shotCount, gramsLogged, display }) {
+export function BeanFacts({ bean, gramsLogged, display }) {
   const { previousBagId, roastDate } = bean;
   const bag = describeBag(bean, gramsLogged, display);
   const origin = joinFacts(
@@ -43,11 +43,10 @@ export function BeanFacts({ bean, shotCount, gramsLogged, display }) {
         {origin ? <Text tone="muted">{origin}</Text> : null}
       </View>
       <Facts
-        least={96}
+        least={140}
         facts={[
           [FIELD.roastDate.label, roastDate && `${formatDay(roastDate)}\n${formatRoastAge(roastDate, today())}`],
-          [FIELD.bagWeightG.label, weight && `${weight}\n${bag.left}`],
-          ['Doses', `${countOf(shotCount, 'shot')}\n${bag.logged}`],
+          ['Bag', [weight ? `${bag.logged} of ${weight}` : bag.logged, bag.left].filter(Boolean).join('\n')],
         ]}
         notes={bean.notes}
       />

@@ -14,6 +14,7 @@ import { GUTTER } from '../../components/theme';
 import { Unloaded } from '../../components/Unloaded';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
+import { countOf } from '../../redux/model/text';
 import { useBeanPageQuery } from '../../redux/shots/shotsApi';
 import { BeanCharts } from './BeanCharts';
 import { BeanFacts } from './BeanFacts';
@@ -44,7 +45,7 @@ export default function BeanScreen() {
   );
   const header = (
     <View style={{ gap: GUTTER, paddingTop: 2 }}>
-      <BeanFacts bean={bean} shotCount={shots.length} gramsLogged={gramsLogged} display={display} />
+      <BeanFacts bean={bean} gramsLogged={gramsLogged} display={display} />
       {shots.length === 0 ? (
         <Text tone="muted">No shots yet. They will show here as charts and a table.</Text>
       ) : (
@@ -53,7 +54,7 @@ export default function BeanScreen() {
           <BeanCharts shots={shots} bestId={best?.id} display={display} />
           <Section title="Dial-in" action={shots.length > 1 && order}>
             <Text variant="small" tone="muted">
-              A tint marks a change from the shot before.
+              {`${countOf(shots.length, 'shot')}. A tint marks a change from the shot before.`}
             </Text>
             <DialInHead />
           </Section>

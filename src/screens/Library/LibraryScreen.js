@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List, ListCell, ListHeading } from '../../components/List';
-import { openBean, openItemEditor } from '../../components/routes';
+import { addItemAction, openBean, openItemEditor } from '../../components/routes';
 import { LinkRow } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
@@ -64,7 +64,7 @@ export default function LibraryScreen() {
       kind="tab"
       title="Library"
       scrolls={!items?.length}
-      footer={items && <Button kind="main" icon="plus" label={`Add ${one}`} onPress={() => openItemEditor(kind)} />}
+      footer={items && <Button kind="main" icon="plus" {...addItemAction(kind)} />}
       toolbar={<Segments label="Kind" options={SEGMENTS} value={kind} onChange={setKind} />}
     >
       {!items && <Unloaded query={query} />}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ItemPicker } from '../../components/ItemPicker';
 import { layout } from '../../components/layout';
-import { ADD_BEAN, openBean } from '../../components/routes';
+import { addItemAction, openBean } from '../../components/routes';
 import { Text } from '../../components/Text';
 import { forText } from '../../components/theme';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -26,7 +26,7 @@ export function ActiveBean({ bean, gramsLogged, display }) {
         kind="beans"
         items={beans}
         value={bean.id}
-        add={ADD_BEAN}
+        add={addItemAction('beans')}
         onChange={(lastBeanId) => dispatch(preferencesChanged({ lastBeanId }))}
       />
       <View style={[layout.spread, { marginRight: -12 }]}>

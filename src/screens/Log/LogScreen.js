@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { PersonalBest } from '../../components/PersonalBest';
-import { ADD_BEAN, openShotEditor } from '../../components/routes';
+import { addItemAction, openShotEditor } from '../../components/routes';
 import { Screen } from '../../components/Screen';
 import { Unloaded } from '../../components/Unloaded';
 import { useDisplay } from '../../hooks/useDisplay';
@@ -15,6 +15,7 @@ import { PreviousBag } from './PreviousBag';
 import { RecentShots } from './RecentShots';
 import { ShotLabel } from './ShotLabel';
 import { UnsavedShots } from './UnsavedShots';
+import { UpdateNotice } from './UpdateNotice';
 
 const NoBean = () => (
   <EmptyState
@@ -22,7 +23,7 @@ const NoBean = () => (
     title="Add a bean to start"
     text="Each shot belongs to a bag of coffee. Your log stays on this device."
   >
-    <Button kind="main" icon="plus" {...ADD_BEAN} />
+    <Button kind="main" icon="plus" {...addItemAction('beans')} />
     <Button kind="plain" icon="tray-arrow-down" label="Import a log" onPress={() => router.push('/import')} />
   </EmptyState>
 );
@@ -38,6 +39,7 @@ export default function LogScreen() {
   if (!log) {
     return (
       <Screen kind="tab" title="Log">
+        <UpdateNotice />
         {log === null ? <NoBean /> : <Unloaded query={query} />}
       </Screen>
     );
@@ -50,6 +52,7 @@ export default function LogScreen() {
       title="Log"
       footer={<Button kind="main" icon="plus" label="New shot" onPress={() => openShotEditor({ bean: bean.id })} />}
     >
+      <UpdateNotice />
       <UnsavedShots />
       <ActiveBean bean={bean} gramsLogged={log.gramsLogged} display={display} />
       {recent.length > 0 ? (

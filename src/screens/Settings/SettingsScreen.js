@@ -13,6 +13,7 @@ import { formatValue } from '../../redux/model/format';
 import { DECIMAL_CHOICES } from '../../redux/model/preferences';
 import { preferencesChanged } from '../../redux/preferences/preferencesSlice';
 import { DataSection } from './DataSection';
+import { StorageNotices } from './StorageNotices';
 
 /** @type {{ value: 'C' | 'F', label: string }[]} */
 const TEMP_UNITS = [
@@ -48,6 +49,7 @@ export default function SettingsScreen() {
         </Card>
       </Section>
       <DataSection />
+      <StorageNotices />
       <Section title="About">
         <Card>
           <LinkRow

@@ -5,7 +5,7 @@ import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { ComparisonPanel } from '../../components/ComparisonPanel';
-import { Ratings } from '../../components/RatingField';
+import { RatingField, Ratings } from '../../components/RatingField';
 import { ReplaceBestDialog } from '../../components/ReplaceBestDialog';
 import { goBack, openShotEditor } from '../../components/routes';
 import { SwitchRow } from '../../components/Rows';
@@ -16,12 +16,15 @@ import { useAction } from '../../hooks/useAction';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useAppDispatch } from '../../hooks/useStore';
 import { describeError } from '../../redux/model/errors';
-import { FIELD } from '../../redux/model/fields';
+import { FIELD, RATING_KEYS } from '../../redux/model/fields';
 import { shotsApi, useShotDetailQuery } from '../../redux/shots/shotsApi';
 import { shotDeleted, toastShown } from '../../redux/toast/toastSlice';
 import { ShotFacts } from './ShotFacts';
 
 /** @import { Shot } from '../../redux/model/records' */
+
+/** Overall is rated most often, and so has a place on the first screen. */
+const TASTE_KEYS = RATING_KEYS.filter((key) => key !== 'overall');
 
 export default function ShotDetailScreen() {
   const dispatch = useAppDispatch();
@@ -72,6 +75,7 @@ export default function ShotDetailScreen() {
       <ShotFigures title={shot.beanName} shot={shot} display={display} />
       <Card>
         <ShotFacts shot={shot} display={display} />
+        <RatingField label={FIELD.overall.label} value={shot.overall} onChange={(overall) => change({ overall })} />
         <SwitchRow
           title={FIELD.isPersonalBest.label}
           value={shot.isPersonalBest}
@@ -99,7 +103,7 @@ export default function ShotDetailScreen() {
         label="Compare with another shot"
         onPress={() => router.push({ pathname: '/compare', params: { shot: id } })}
       />
-      <Ratings ratings={shot} onChange={change} />
+      <Ratings keys={TASTE_KEYS} ratings={shot} onChange={change} />
       {asksAboutBest && (
         <ReplaceBestDialog
           onConfirm={() => change({ isPersonalBest: true }, true)}

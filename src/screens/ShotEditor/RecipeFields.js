@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Columns } from '../../components/Columns';
 import { layout } from '../../components/layout';
+import { SELECT_ON_FOCUS } from '../../components/selectOnFocus';
 import { Text } from '../../components/Text';
 import { NumberField, TextField } from '../../components/TextField';
 import { makeStyles } from '../../components/theme';
@@ -41,7 +42,7 @@ export function RecipeFields({ form, earlier, tempUnit }) {
       <Columns>
         <TextField
           large
-          selectTextOnFocus
+          {...SELECT_ON_FOCUS}
           autoCapitalize="none"
           autoCorrect={false}
           {...GRIND_KEYBOARD}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -10,7 +10,7 @@ import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Ratings } from '../../components/RatingField';
 import { ReplaceBestDialog } from '../../components/ReplaceBestDialog';
-import { ADD_BEAN } from '../../components/routes';
+import { addItemAction } from '../../components/routes';
 import { SwitchRow } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
@@ -22,26 +22,13 @@ import { REFERENCE_KEYS } from '../../redux/model/records';
 import { Elapsed } from './Elapsed';
 import { RecipeFields } from './RecipeFields';
 import { TimerSheet } from './TimerSheet';
+import { useAddedItem } from './useAddedItem';
 import { useSaveShot } from './useSaveShot';
 import { useStoredDraft } from './useStoredDraft';
 
 /** @import { Library, Shot } from '../../redux/model/records' */
 
 const EQUIPMENT = /** @type {const} */ (['machines', 'grinders', 'baskets']);
-
-/**
- * A bean that is added from the picker becomes the active one, and so this shot's.
- * @param {(beanId: string) => void} onAdded
- */
-function useAddedBean(onAdded) {
-  const activeBeanId = useAppSelector((state) => state.preferences.lastBeanId);
-  const known = useRef(activeBeanId);
-  const announce = useEffectEvent(onAdded);
-  useEffect(() => {
-    if (activeBeanId && activeBeanId !== known.current) announce(activeBeanId);
-    known.current = activeBeanId;
-  }, [activeBeanId]);
-}
 
 /**
  * @param {object} props
@@ -67,7 +54,7 @@ export function ShotForm({ title, base, earlier, library, draft, isRestored, cha
   const { change } = form;
   const chooseBean = (/** @type {string} */ beanId) =>
     change(base.isPersonalBest ? { beanId, isPersonalBest: beanId === base.beanId } : { beanId });
-  useAddedBean(chooseBean);
+  useAddedItem(library, (kind, id) => (kind === 'beans' ? chooseBean(id) : change({ [REFERENCE_KEYS[kind]]: id })));
   const losesMark = base.isPersonalBest && form.values.beanId !== base.beanId && !form.values.isPersonalBest;
   const failure = saving.error ?? form.blocker;
 
@@ -95,7 +82,7 @@ export function ShotForm({ title, base, earlier, library, draft, isRestored, cha
         kind="beans"
         placeholder="Choose a bean"
         items={library.beans}
-        add={ADD_BEAN}
+        add={addItemAction('beans')}
         {...form.field('beanId')}
         onChange={chooseBean}
       />
@@ -119,6 +106,7 @@ export function ShotForm({ title, base, earlier, library, draft, isRestored, cha
                 key={kind}
                 kind={kind}
                 items={library[kind]}
+                add={addItemAction(kind)}
                 {...field}
                 onClear={() => field.onChange(null)}
               />

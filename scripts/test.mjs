@@ -1,0 +1,20 @@
+import { installPackages, installSqlite } from './install.mjs';
+import { run } from './run.mjs';
+
+installPackages();
+installSqlite();
+
+const STEPS = {
+  Format: ['prettier', '--check', '--log-level', 'warn', '.'],
+  Lint: ['eslint', '--max-warnings', '0', '.'],
+  Types: ['tsc'],
+  'Unused code': ['knip'],
+  Jest: ['jest', '--maxWorkers', '100%'],
+  'iOS and Android bundles': ['node', 'scripts/bundle-phones.mjs'],
+  Browser: ['node', 'scripts/test-browser.mjs'],
+};
+
+for (const [name, [program, ...args]] of Object.entries(STEPS)) {
+  console.log(`\n== ${name}`);
+  run(program, args);
+}

@@ -1,0 +1,14 @@
+/** What a browser needs in order to keep the app and its log. A phone app is installed already. */
+export const installation = {
+  /** Whether the system promises not to clear the app's storage by itself. */
+  keepStorage: async () => true,
+
+  /**
+   * Stores the app for use offline.
+   * @param {() => void} _onUpdateReady Called when a new version has been stored, and waits.
+   */
+  storeApp: async (_onUpdateReady) => {},
+
+  /** Restarts as the version that waits. */
+  takeUpdate: () => {},
+};

@@ -1,0 +1,86 @@
+import { openLog } from '../../../testing/logDatabase';
+import { aBean, anItem, aShot } from '../../../testing/records';
+import { findRecord, selectRecords, upsertRecords } from '../database/tables';
+import { deleteItem } from '../library/librarySql';
+import { selectLog } from './beanSql';
+import { deleteShot, restoreShot, saveShot, selectCarryOver, selectShotDetail } from './shotSql';
+
+const at = (minute) => `2026-11-02T07:${String(minute).padStart(2, '0')}:00.000Z`;
+const beans = [aBean(), aBean({ id: 'other' })];
+const bestIds = async (sql) =>
+  (await selectRecords(sql, 'shots', 'WHERE isPersonalBest ORDER BY id')).map(({ id }) => id);
+
+test('the previous shot is the one before by pulledAt, createdAt and id, of the same bean', async () => {
+  const shots = [
+    aShot({ id: 'z', pulledAt: at(1), createdAt: at(9) }),
+    aShot({ id: 'y', pulledAt: at(2), createdAt: at(2) }),
+    aShot({ id: 'a', pulledAt: at(2), createdAt: at(3) }),
+    aShot({ id: 'b', pulledAt: at(2), createdAt: at(3) }),
+    aShot({ id: 'x', pulledAt: at(2), createdAt: at(1), beanId: 'other' }),
+  ];
+  const { sql } = await openLog({ beans, shots });
+  const previous = await Promise.all(shots.map(async ({ id }) => (await selectShotDetail(sql, id)).previous?.id));
+  expect(previous).toEqual([undefined, 'z', 'y', 'a', undefined]);
+});
+
+test('a bean has one best, which is replaced only by consent', async () => {
+  const shots = [aShot({ id: 'a', isPersonalBest: true }), aShot({ id: 'x', beanId: 'other', isPersonalBest: true })];
+  const { sql } = await openLog({ beans, shots });
+  const shot = aShot({ id: 'b', isPersonalBest: true });
+
+  await expect(upsertRecords(sql, 'shots', [shot])).rejects.toMatchObject({ code: 'SQLITE_CONSTRAINT_UNIQUE' });
+  expect(await saveShot(sql, { shot })).toBe('bestIsTaken');
+  expect(await findRecord(sql, 'shots', 'b')).toBeUndefined();
+  expect(await saveShot(sql, { shot, replacesBest: true })).toBe('saved');
+  expect(await bestIds(sql)).toEqual(['b', 'x']);
+  expect((await findRecord(sql, 'shots', 'a')).updatedAt > shots[0].updatedAt).toBe(true);
+});
+
+test('a save that the database refuses leaves the old best marked', async () => {
+  const { sql, database } = await openLog({ beans, shots: [aShot({ id: 'a', isPersonalBest: true })] });
+  for (const fault of [{ timeS: 301 }, { grinderId: 'gone' }]) {
+    const shot = aShot({ id: 'b', isPersonalBest: true, ...fault });
+    await expect(database.write(() => saveShot(sql, { shot, replacesBest: true }))).rejects.toMatchObject({
+      message: expect.stringMatching(/constraint/),
+    });
+  }
+  expect(await bestIds(sql)).toEqual(['a']);
+});
+
+test('Undo does not take the mark from a best that was marked since', async () => {
+  const first = aShot({ id: 'a', isPersonalBest: true, doseG: 18.123456789012344 });
+  const { sql } = await openLog({ beans, shots: [first] });
+  await deleteShot(sql, 'a');
+  await saveShot(sql, { shot: aShot({ id: 'b', isPersonalBest: true }) });
+  await restoreShot(sql, first);
+  expect(await findRecord(sql, 'shots', 'a')).toEqual({ ...first, isPersonalBest: false });
+});
+
+test("a new shot carries the bean's recipe, or with no shot only the equipment, and never what is archived", async () => {
+  const recipe = { doseG: 18, grindSetting: '12', tempC: 93, preinfusionS: 5 };
+  const { sql } = await openLog({
+    beans,
+    machines: [anItem('machines')],
+    grinders: [anItem('grinders', { archived: true })],
+    shots: [aShot({ ...recipe, machineId: 'machines', grinderId: 'grinders', yieldG: 36, notes: 'mine', overall: 4 })],
+  });
+  const equipment = { machineId: 'machines', grinderId: null, basketId: null };
+  expect((await selectCarryOver(sql, { beanId: 'bean' })).carried).toEqual({ ...equipment, ...recipe, beanId: 'bean' });
+  expect(await selectCarryOver(sql, { beanId: 'other' })).toEqual({ carried: equipment, earlier: null });
+});
+
+test('Log falls back to the bean last used when the chosen one is archived or gone', async () => {
+  const { sql } = await openLog({
+    beans: [...beans, aBean({ id: 'old', archived: true })],
+    shots: [aShot({ beanId: 'other', pulledAt: at(1) })],
+  });
+  const active = await Promise.all(['bean', 'old', 'gone', null].map(async (id) => (await selectLog(sql, id)).bean.id));
+  expect(active).toEqual(['bean', 'other', 'other', 'other']);
+});
+
+test('a bean with shots cannot be deleted, and deleting a previous bag only drops the link', async () => {
+  const { sql } = await openLog({ beans: [aBean({ previousBagId: 'other' }), beans[1]], shots: [aShot()] });
+  await expect(deleteItem(sql, { kind: 'beans', id: 'bean' })).rejects.toThrow('can be archived');
+  await deleteItem(sql, { kind: 'beans', id: 'other' });
+  expect(await selectRecords(sql, 'beans')).toEqual([aBean()]);
+});
