@@ -5,9 +5,12 @@ import { IconButton } from './Button';
 import { FieldFrame, useFieldBox } from './FieldFrame';
 import { Icon } from './Icon';
 import { layout } from './layout';
-import { PickerList } from './PickerList';
+import { lazy } from './lazy';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+
+/** The dropdown library brings all of lodash with it. */
+const PickerList = lazy(() => import('./PickerList'));
 
 /** @typedef {{ value: string, label: string, detail?: string }} Option */
 

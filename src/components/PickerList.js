@@ -67,7 +67,7 @@ function mendWebDialog(node, label) {
  * @param {(value: string) => void} props.onChange
  * @param {() => void} props.onClose
  */
-export function PickerList({ label, options, value, add, onChange, onClose }) {
+export default function PickerList({ label, options, value, add, onChange, onClose }) {
   const styles = useStyles();
   const colors = useColors();
   const { width, height } = useWindowDimensions();

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+// Importing MD3DarkTheme would bundle all of Paper, whose Babel plugin does not know that name.
+import { DefaultTheme as paper, PaperProvider } from 'react-native-paper';
 
 import { Icon } from './Icon';
 import { ColorsContext, PALETTES, RADIUS } from './theme';
@@ -8,12 +9,13 @@ import { ColorsContext, PALETTES, RADIUS } from './theme';
 /** @param {'light' | 'dark'} scheme */
 function themesOf(scheme) {
   const colors = PALETTES[scheme];
-  const [paper, navigation] = scheme === 'dark' ? [MD3DarkTheme, DarkTheme] : [MD3LightTheme, DefaultTheme];
+  const navigation = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return {
     colors,
     navigation: { ...navigation, colors: { ...navigation.colors, background: colors.ground } },
     paper: {
       ...paper,
+      dark: scheme === 'dark',
       roundness: RADIUS,
       colors: {
         ...paper.colors,

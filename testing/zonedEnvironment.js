@@ -1,0 +1,18 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/** Gives tests `setDeviceZone`. A test's own `process.env` is a copy, which the clock does not follow. */
+module.exports = class ZonedEnvironment extends TestEnvironment {
+  async setup() {
+    await super.setup();
+    this.zone = process.env.TZ;
+    this.global.setDeviceZone = (zone) => {
+      process.env.TZ = zone;
+    };
+  }
+
+  async teardown() {
+    if (this.zone === undefined) delete process.env.TZ;
+    else process.env.TZ = this.zone;
+    await super.teardown();
+  }
+};
