@@ -1,14 +1,120 @@
+const {
+  AndroidConfig: { Colors, Styles },
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidManifest,
+  withAndroidStyles,
+} = require('expo/config-plugins');
+
+/** The stores know the app by this. Set it to a domain of your own before the first release. */
+const APP_ID = 'app.espressoshotlogger';
+
+const KRAFT = '#EADCC3';
+const DARK_KRAFT = '#1A130E';
+
+const ANDROID_10 = '29';
+
+/** Only the photo picker uses the storage permissions, and only up to Android 10. */
+const withStorageUpToAndroid10 = (config) =>
+  withAndroidManifest(config, (mod) => {
+    for (const { $: permission } of mod.modResults.manifest['uses-permission']) {
+      if (!permission['android:name'].endsWith('_EXTERNAL_STORAGE')) continue;
+      permission['android:maxSdkVersion'] = ANDROID_10;
+      permission['tools:replace'] = 'android:maxSdkVersion';
+    }
+    return mod;
+  });
+
+const accent = (value) => (mod) => ({
+  ...mod,
+  modResults: Colors.assignColorValue(mod.modResults, { name: 'accent', value }),
+});
+
+/** Android's date and time pickers are teal unless the theme has an accent. */
+const withAndroidAccent = (config) =>
+  withAndroidStyles(withAndroidColorsNight(withAndroidColors(config, accent('#86400F')), accent('#E6AE6C')), (mod) => ({
+    ...mod,
+    modResults: Styles.assignStylesValue(mod.modResults, {
+      add: true,
+      parent: Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/accent',
+    }),
+  }));
+
+/** Feedback is the only data that leaves the phone. It can carry an e-mail address, so it counts as linked. */
+const sentAsFeedback = (type) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+  NSPrivacyCollectedDataTypeLinked: true,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+});
+
+const accessedApi = (category, reasons) => ({
+  NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+  NSPrivacyAccessedAPITypeReasons: reasons,
+});
+
 module.exports = {
   name: 'Espresso Shot Logger',
   slug: 'espresso-shot-logger',
   scheme: 'espresso-shot-logger',
   version: require('./package.json').version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSPhotoLibraryUsageDescription: 'Choose screenshots to attach to feedback. They are sent only when you send it.',
+      // The App Store asks for this because the photo picker's library contains camera code.
+      NSCameraUsageDescription: 'The app does not use the camera. Feedback takes screenshots from the photo library.',
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: ['CustomerSupport', 'EmailAddress', 'PhotosorVideos', 'OtherDiagnosticData'].map(
+        sentAsFeedback,
+      ),
+      NSPrivacyAccessedAPITypes: [
+        accessedApi('UserDefaults', ['CA92.1']),
+        accessedApi('FileTimestamp', ['C617.1', '3B52.1']),
+        accessedApi('SystemBootTime', ['35F9.1']),
+        accessedApi('DiskSpace', ['E174.1']),
+      ],
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: KRAFT,
+    },
+  },
   web: { output: 'single', bundler: 'metro' },
   experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { root: './src/navigations', sitemap: false }],
     ['expo-font', { fonts: ['./node_modules/@expo-google-fonts/zilla-slab/700Bold/ZillaSlab_700Bold.ttf'] }],
     '@react-native-vector-icons/material-design-icons',
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      {
+        // Android cuts its splash to a circle of 192 dp.
+        imageWidth: 180,
+        image: './assets/splash-light.png',
+        backgroundColor: KRAFT,
+        dark: { image: './assets/splash-dark.png', backgroundColor: DARK_KRAFT },
+      },
+    ],
+    withStorageUpToAndroid10,
+    withAndroidAccent,
   ],
 };

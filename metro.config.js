@@ -21,4 +21,14 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Metro's cache keys leave out what Expo writes into a module: the app's configuration, and EXPO_PUBLIC_ values.
+// So a new version starts a new cache, and a module that holds such values is never kept for another build.
+config.cacheVersion = require('./package.json').version;
+const holdsSettings = ({ output }) => output.some(({ data }) => data.code?.includes('EXPO_PUBLIC_'));
+config.cacheStores = config.cacheStores.map((store) => ({
+  get: (key) => store.get(key),
+  set: (key, module) => (holdsSettings(module) ? undefined : store.set(key, module)),
+  clear: () => store.clear(),
+}));
+
 module.exports = config;
