@@ -9,7 +9,7 @@ import { describeError } from './model/errors';
 /** Features add their endpoints. `Log` stands for anything read from shots or the library. */
 export const api = createApi({
   baseQuery: /** @type {ReturnType<typeof fakeBaseQuery<Failure>>} */ (fakeBaseQuery()),
-  tagTypes: ['Log', 'Library'],
+  tagTypes: ['Log', 'Library', 'Recovery', 'LastBackup'],
   endpoints: () => ({}),
 });
 

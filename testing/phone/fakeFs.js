@@ -1,11 +1,30 @@
-import { mkdirSync, mkdtempSync } from 'node:fs';
+// react-native-fs on real files. Where the two phones differ, it refuses what either of them refuses.
+import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-const container = mkdtempSync(join(tmpdir(), 'espresso-phone-'));
+const container = fs.mkdtempSync(join(tmpdir(), 'espresso-phone-'));
+process.on('exit', () => fs.rmSync(container, { recursive: true, force: true }));
+
+const plain = (path) => path.replace(/^file:\/\//, '');
 
 export default {
   DocumentDirectoryPath: join(container, 'Documents'),
   CachesDirectoryPath: join(container, 'Caches'),
-  mkdir: jest.fn(async (path) => void mkdirSync(path, { recursive: true })),
+  mkdir: jest.fn(async (path) => void fs.mkdirSync(plain(path), { recursive: true })),
+  exists: async (path) => fs.existsSync(plain(path)),
+  stat: async (path) => ({ size: fs.statSync(plain(path)).size }),
+  readdir: async (path) => fs.readdirSync(plain(path)),
+  unlink: async (path) => fs.rmSync(plain(path), { recursive: true }),
+  writeFile: async (path, contents, encoding) => fs.writeFileSync(plain(path), contents, encoding),
+  appendFile: jest.fn(async (path, contents, encoding) => fs.appendFileSync(plain(path), contents, encoding)),
+  readFile: async (path, encoding) => fs.readFileSync(plain(path), encoding),
+  async read(path, length, position, encoding) {
+    if (process.env.EXPO_OS === 'ios') throw new Error('Objective C type NSInteger is unsupported.');
+    return fs.readFileSync(plain(path)).toString(encoding, position, position + length);
+  },
+  async moveFile(from, to) {
+    if (fs.existsSync(plain(to))) throw new Error('An item with the same name already exists.');
+    fs.renameSync(plain(from), plain(to));
+  },
 };

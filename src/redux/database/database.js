@@ -1,5 +1,5 @@
 // One connection and one queue. expo-sqlite's own transactions let overlapping calls leave rows behind.
-import { describeError, UserError } from '../model/errors';
+import { describeError, LogInUseError, UnopenedLogError, UserError } from '../model/errors';
 import { MIGRATIONS } from './migrations';
 
 /** @typedef {(string | number | null)[]} Params */
@@ -10,6 +10,14 @@ import { MIGRATIONS } from './migrations';
  * @property {(statements: string) => Promise<void>} exec
  * @property {(statement: string, params?: Params) => Promise<{ changes: number }>} run
  * @property {(query: string, params?: Params) => Promise<any[]>} all
+ */
+
+/**
+ * Database files beside the one in use.
+ * @typedef {object} Spares
+ * @property {() => Promise<Sql>} open The next file, which is not the log yet.
+ * @property {() => Promise<void>} adopt Makes that file the log, and sets the one in use aside.
+ * @property {() => Promise<void>} eraseSetAside
  */
 
 /** @typedef {ReturnType<typeof createDatabase>} Database */
@@ -55,29 +63,38 @@ async function connect(openDriver) {
     await migrate(sql);
     return sql;
   } catch (error) {
-    throw error instanceof UserError ? error : new UserError(`The log could not be opened: ${describeError(error)}`);
+    if (error instanceof LogInUseError) throw error;
+    const lead = error instanceof UserError ? '' : 'The log could not be opened: ';
+    throw new UnopenedLogError(lead + describeError(error));
   }
 }
 
 /**
  * Starts to open the database at once. If that fails, every job fails with the cause.
  * @param {() => Promise<Sql>} openDriver
+ * @param {Spares} spares
  */
-export function createDatabase(openDriver) {
-  const connection = connect(openDriver);
+export function createDatabase(openDriver, spares) {
+  let connection = connect(openDriver);
   /** @type {Promise<unknown>} */
   let lastJob = connection.catch(() => {});
+
+  /**
+   * @template T
+   * @param {() => Promise<T>} job
+   */
+  function inTurn(job) {
+    const result = lastJob.then(job);
+    lastJob = result.catch(() => {});
+    return result;
+  }
 
   /**
    * Runs a job with the connection to itself, after those before it.
    * @template T
    * @param {(sql: Sql) => Promise<T>} job
    */
-  function enqueue(job) {
-    const result = lastJob.then(async () => job(await connection));
-    lastJob = result.catch(() => {});
-    return result;
-  }
+  const enqueue = (job) => inTurn(async () => job(await connection));
 
   /**
    * Runs a job as one queued transaction.
@@ -86,5 +103,19 @@ export function createDatabase(openDriver) {
    */
   const write = (job) => enqueue((sql) => transaction(sql, () => job(sql)));
 
-  return { enqueue, write };
+  /**
+   * Fills a new database, which becomes the log only once that has succeeded. The old file is not touched.
+   * @template T
+   * @param {(sql: Sql) => Promise<T>} fill
+   */
+  const rebuild = (fill) =>
+    inTurn(async () => {
+      const sql = await connect(spares.open);
+      const result = await fill(sql);
+      await spares.adopt();
+      connection = Promise.resolve(sql);
+      return result;
+    });
+
+  return { enqueue, write, rebuild, eraseSetAside: () => inTurn(() => spares.eraseSetAside()) };
 }

@@ -5,7 +5,11 @@ import { randomUUID } from 'expo-crypto';
 import { files } from './files';
 import { installation } from './installation';
 import { keyValues } from './keyValues';
+import { nextTurn } from './nextTurn';
+import { pickDocument } from './pickDocument';
 import { setScreenAwake, tick } from './senses';
+import { sha256 } from './sha256';
+import { sharing } from './sharing';
 
 /** @typedef {typeof device} Device */
 
@@ -13,6 +17,10 @@ export const device = {
   files,
   installation,
   keyValues,
+  nextTurn,
+  pickDocument,
+  sha256,
+  sharing,
   setScreenAwake,
   tick,
   newId: () => randomUUID(),

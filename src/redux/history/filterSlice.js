@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { everythingErased } from '../erasing';
 import { NO_FILTER } from '../model/historyFilter';
 
 export const filterSlice = createSlice({
@@ -10,6 +11,9 @@ export const filterSlice = createSlice({
       Object.assign(state, payload);
     },
     filterCleared: () => NO_FILTER,
+  },
+  extraReducers: (builder) => {
+    builder.addCase(everythingErased, () => NO_FILTER);
   },
 });
 

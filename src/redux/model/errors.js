@@ -1,6 +1,19 @@
 /** An error whose message was written for the user, and names its cause. */
 export class UserError extends Error {}
 
+/** The database is sound, but another tab holds it. */
+export class LogInUseError extends UserError {}
+
+/** The database is damaged, or comes from a newer release. */
+export class UnopenedLogError extends UserError {}
+
+/**
+ * Whether only a new database can hold the log again. Damage deep in the file shows on a read, not on opening.
+ * @param {unknown} error
+ */
+export const isLogUnreadable = (error) =>
+  error instanceof UnopenedLogError || /disk image is malformed|malformed database|not a database/i.test(String(error));
+
 /**
  * The sentence that a screen shows for any error.
  * @param {unknown} error An Error, or the `{ message }` that the store keeps of one.

@@ -1,6 +1,7 @@
 // Unsaved shots, kept in key-value storage so that they survive a kill.
 import { createSlice } from '@reduxjs/toolkit';
 
+import { everythingErased } from '../erasing';
 import { storedStateLoaded } from '../storedState';
 
 /**
@@ -35,9 +36,9 @@ export const shotDraftsSlice = createSlice({
     shotDraftClosed(drafts, /** @type {{ payload: EditorTarget }} */ { payload }) {
       delete drafts[draftKeyOf(payload)];
     },
-    shotDraftsErased: () => ({}),
   },
   extraReducers: (builder) => {
+    builder.addCase(everythingErased, () => ({}));
     builder.addCase(
       storedStateLoaded,
       (drafts, { payload }) => /** @type {typeof drafts} */ (payload.shotDrafts) ?? drafts,
@@ -45,4 +46,4 @@ export const shotDraftsSlice = createSlice({
   },
 });
 
-export const { shotDraftChanged, shotDraftClosed, shotDraftsErased } = shotDraftsSlice.actions;
+export const { shotDraftChanged, shotDraftClosed } = shotDraftsSlice.actions;

@@ -1,0 +1,25 @@
+import Share from 'react-native-share';
+
+import { cacheFolder, removePath, writePath } from './files';
+
+/** @typedef {{ name: string, type: string, pieces: Uint8Array[] }} OutgoingFile */
+
+/** Android shares only from the cache. */
+const exportsFolder = () => cacheFolder('exports');
+
+const eraseCopies = async () => removePath(await exportsFolder());
+
+export const sharing = {
+  /**
+   * Opens the share sheet. The copy stays until the next export, since the other app may read it later.
+   * @param {OutgoingFile} file
+   * @returns {Promise<boolean>} False when the sheet was closed without a choice.
+   */
+  async share({ name, type, pieces }) {
+    await eraseCopies();
+    const path = `${await exportsFolder()}/${name}`;
+    await writePath(path, pieces);
+    return (await Share.open({ url: `file://${path}`, type, failOnCancel: false })).success;
+  },
+  eraseCopies,
+};
