@@ -85,3 +85,13 @@ export function describeFilter(filter, library) {
   );
   return parts.flatMap(([label, ...keys]) => (label ? [{ label, keys }] : []));
 }
+
+/**
+ * Every active part of a filter in words, search included.
+ * @param {HistoryFilter} filter
+ * @param {import('./records').Library | undefined} library
+ */
+export const listFilter = (filter, library) => [
+  ...describeFilter(filter, library).map(({ label }) => label),
+  ...(filter.search.trim() ? [`Search “${filter.search.trim()}”`] : []),
+];

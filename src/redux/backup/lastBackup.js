@@ -1,0 +1,33 @@
+// When the last backup was exported. This is a fact about the device, so it is no part of a backup.
+import { api, read } from '../api';
+
+/** @import { Services } from '../store' */
+/** @typedef {{ createdAt: string, shots: number }} BackupMark */
+
+export const LAST_BACKUP_KEY = 'lastBackup';
+
+/**
+ * Imported shots keep their old creation times, so they count by how much the rest has grown.
+ * @param {import('../database/database').Sql} sql
+ * @param {Services['device']} device
+ */
+async function selectLastBackup(sql, device) {
+  const mark = /** @type {BackupMark | null} */ (await device.keyValues.get(LAST_BACKUP_KEY));
+  const [{ total, newer }] = await sql.all(
+    'SELECT count(*) AS total, count(*) FILTER (WHERE createdAt > ?) AS newer FROM shots',
+    [mark?.createdAt ?? ''],
+  );
+  return { createdAt: mark?.createdAt ?? null, shotsSince: Math.max(newer, total - (mark?.shots ?? 0)) };
+}
+
+export const lastBackupApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    lastBackup: build.query({
+      queryFn: (/** @type {void} */ _, context) =>
+        read(selectLastBackup)(/** @type {Services} */ (context.extra).device, context),
+      providesTags: ['Log', 'LastBackup'],
+    }),
+  }),
+});
+
+export const { useLastBackupQuery } = lastBackupApi;

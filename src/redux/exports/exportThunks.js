@@ -1,0 +1,72 @@
+import { api } from '../api';
+import { eachPage, RECORDS_PER_PAGE, selectBackup } from '../backup/backupSql';
+import { contextOf } from '../backup/jobContext';
+import { LAST_BACKUP_KEY } from '../backup/lastBackup';
+import { selectPage, selectSummary } from '../history/historySql';
+import { selectLibrary } from '../library/librarySql';
+import { toUtf8 } from '../model/backupFormat';
+import { totalOf } from '../model/counts';
+import { CSV_START, toCsvLines } from '../model/csvFormat';
+import { listFilter } from '../model/historyFilter';
+import { LIMITS } from '../model/limits';
+import { textStart, toTextBlocks } from '../model/textFormat';
+import { exportName } from '../model/exportName';
+
+/** @import { OnProgress } from '../backup/progress' */
+/** @import { HistoryFilter } from '../model/historyFilter' */
+/** @import { NamedShot } from '../model/records' */
+/** @import { Thunk } from '../store' */
+/** @typedef {{ name: string, shots: number, isPastLimits?: boolean } | null} Exported null when the share sheet was closed. */
+
+/**
+ * @param {OnProgress} [onProgress]
+ * @returns {Thunk<Promise<Exported>>}
+ */
+export const exportBackup =
+  (onProgress) =>
+  async (dispatch, getState, { database, device }) => {
+    const { preferences, pace } = contextOf(getState(), device, onProgress);
+    const createdAt = new Date().toISOString();
+    const { counts, pieces } = await database.enqueue((sql) =>
+      selectBackup(sql, { createdAt, preferences, sha256: device.sha256, pause: pace('Writing the backup') }),
+    );
+    const name = exportName('log-backup', createdAt, 'json');
+    if (!(await device.sharing.share({ name, type: 'application/json', pieces }))) return null;
+    await device.keyValues.set(LAST_BACKUP_KEY, { createdAt, shots: counts.shots });
+    dispatch(api.util.invalidateTags(['LastBackup']));
+    const bytes = pieces.reduce((length, piece) => length + piece.length, 0);
+    return { name, shots: counts.shots, isPastLimits: bytes > LIMITS.fileBytes || totalOf(counts) > LIMITS.records };
+  };
+
+/**
+ * @param {'csv' | 'text'} format
+ * @param {HistoryFilter} filter
+ * @param {OnProgress} [onProgress]
+ * @returns {Thunk<Promise<Exported>>}
+ */
+export const exportShots =
+  (format, filter, onProgress) =>
+  async (_dispatch, getState, { database, device }) => {
+    const { preferences, pace } = contextOf(getState(), device, onProgress);
+    const pause = pace('Writing shots');
+    const createdAt = new Date().toISOString();
+    const isCsv = format === 'csv';
+    let shots = 0;
+    const pieces = await database.enqueue(async (sql) => {
+      const { count } = await selectSummary(sql, filter);
+      const filterLabels = listFilter(filter, await selectLibrary(sql));
+      const written = [toUtf8(isCsv ? CSV_START : textStart({ createdAt, count, filterLabels }))];
+      await eachPage(
+        (/** @type {NamedShot | undefined} */ last) => selectPage(sql, filter, last ?? null, RECORDS_PER_PAGE),
+        (page) => {
+          written.push(toUtf8(isCsv ? toCsvLines(page) : toTextBlocks(page, preferences)));
+          shots += page.length;
+          return pause(shots, count);
+        },
+      );
+      return written;
+    });
+    const name = exportName('shots', createdAt, isCsv ? 'csv' : 'txt');
+    const isShared = await device.sharing.share({ name, type: isCsv ? 'text/csv' : 'text/plain', pieces });
+    return isShared ? { name, shots } : null;
+  };

@@ -1,0 +1,21 @@
+import { transaction } from '../database/database';
+import { pruneSnapshots, removeSnapshot, takeSnapshot } from './snapshotFiles';
+
+/**
+ * Runs a change as one transaction, after a verified snapshot. Old snapshots go only once it has
+ * committed, so failed attempts never push out the one that the user is trying to restore.
+ * @param {import('../database/database').Sql} sql
+ * @param {import('../model/snapshots').SnapshotReason} reason
+ * @param {import('./snapshotFiles').JobContext} context
+ * @param {() => Promise<void>} change
+ */
+export async function guardedChange(sql, reason, context, change) {
+  const snapshot = await takeSnapshot(sql, reason, context);
+  try {
+    await transaction(sql, change);
+  } catch (error) {
+    await removeSnapshot(sql, context.device, snapshot).catch(() => {});
+    throw error;
+  }
+  await pruneSnapshots(sql, context.device);
+}

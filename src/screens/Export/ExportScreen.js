@@ -1,0 +1,115 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { Card, Section } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { OptionRow } from '../../components/Rows';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Unloaded } from '../../components/Unloaded';
+import { useDataJob } from '../../hooks/useDataJob';
+import { useLastBackupLine } from '../../hooks/useLastBackupLine';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { exportBackup, exportShots } from '../../redux/dataJobs';
+import { useCountsQuery } from '../../redux/exports/exportsApi';
+import { describeCounts } from '../../redux/model/counts';
+import { isFiltering, NO_FILTER } from '../../redux/model/historyFilter';
+import { countOf } from '../../redux/model/text';
+import { FilterOption } from './FilterOption';
+import { RadioCard } from './RadioCard';
+
+/** @import { Exported } from '../../redux/exports/exportThunks' */
+
+const FORMATS = /** @type {const} */ ([
+  { value: 'backup', title: 'JSON backup', detail: 'The whole log, to keep safe or move to a new phone' },
+  { value: 'csv', title: 'CSV', detail: 'A row for each shot, for a spreadsheet' },
+  { value: 'text', title: 'Text', detail: 'Shots in plain words, to read or send' },
+]);
+
+const PAST_LIMITS = 'This backup is larger than Import accepts. Snapshots in Recovery have no such limit.';
+
+export default function ExportScreen() {
+  const dispatch = useAppDispatch();
+  const filter = useAppSelector((state) => state.filter);
+  const query = useCountsQuery();
+  const lastBackup = useLastBackupLine();
+  const job = useDataJob();
+  const [format, setFormat] = useState(/** @type {typeof FORMATS[number]['value']} */ ('backup'));
+  const [wantsFilter, setWantsFilter] = useState(false);
+  const [exported, setExported] = useState(/** @type {Exported} */ (null));
+  const counts = query.data;
+
+  if (!counts || query.error) {
+    return (
+      <Screen title="Export">
+        <Unloaded query={query} />
+      </Screen>
+    );
+  }
+
+  const usesFilter = wantsFilter && isFiltering(filter);
+  const exportFile = () =>
+    job.run(async (onProgress) => {
+      setExported(null);
+      const shots = usesFilter ? filter : NO_FILTER;
+      setExported(
+        await dispatch(format === 'backup' ? exportBackup(onProgress) : exportShots(format, shots, onProgress)),
+      );
+    });
+
+  const footer = (
+    <>
+      {job.progress && <ProgressBar {...job.progress} />}
+      {job.error && <Notice isError text={`The file was not exported. ${job.error}`} />}
+      {exported?.isPastLimits && <Notice isError text={PAST_LIMITS} />}
+      {exported && <Notice text={`Exported ${countOf(exported.shots, 'shot')} to ${exported.name}`} />}
+      <Button kind="main" icon="tray-arrow-up" label="Export file" busy={job.isBusy} onPress={exportFile} />
+    </>
+  );
+
+  return (
+    <Screen title="Export" footer={footer}>
+      <RadioCard title="Format">
+        {FORMATS.map(({ value, ...titles }) => (
+          <OptionRow key={value} {...titles} checked={value === format} onPress={() => setFormat(value)} />
+        ))}
+      </RadioCard>
+      {format === 'backup' ? (
+        <Section title="In the file">
+          <Card padded>
+            <Text variant="strong">{`${describeCounts(counts)}, and your settings`}</Text>
+            <Text variant="small" tone="muted">
+              A backup always holds everything, whatever History shows. Your log is kept out of the system’s cloud
+              backup, so this file is the way to a new phone.
+            </Text>
+          </Card>
+          {lastBackup && (
+            <Text variant="small" tone="muted">
+              {lastBackup}
+            </Text>
+          )}
+        </Section>
+      ) : (
+        <>
+          <RadioCard title="In the file">
+            <OptionRow
+              title="Everything"
+              detail={countOf(counts.shots, 'shot')}
+              checked={!usesFilter}
+              onPress={() => setWantsFilter(false)}
+            />
+            {isFiltering(filter) && (
+              <FilterOption filter={filter} checked={usesFilter} onPress={() => setWantsFilter(true)} />
+            )}
+          </RadioCard>
+          {!isFiltering(filter) && (
+            <Text variant="small" tone="muted">
+              To export only some shots, set a filter in History first.
+            </Text>
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { Card, Section } from '../../components/Card';
+import { Text } from '../../components/Text';
+
+const CELL = { paddingHorizontal: 14, paddingVertical: 10 };
+
+/** @param {{ title: string, lines: string[] }} props */
+export const Remarks = ({ title, lines }) =>
+  lines.length > 0 && (
+    <Section title={title}>
+      <Card>
+        {lines.map((line) => (
+          <Text key={line} variant="cell" style={CELL}>
+            {line}
+          </Text>
+        ))}
+      </Card>
+    </Section>
+  );

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { LinkRow } from '../../components/Rows';
+import { totalOf } from '../../redux/model/counts';
+import { countOf } from '../../redux/model/text';
+import { countsOf, describeConflicts } from './outcomeText';
+import { Remarks } from './Remarks';
+import { Tallies } from './Tallies';
+
+/** @param {{ report: import('./useImport').Report }} props */
+export function ReportStep({ report: { name, mode, outcome, notices } }) {
+  const quarantined = totalOf(countsOf(outcome, 'quarantined'));
+  return (
+    <>
+      <View role="status" aria-live="polite">
+        <EmptyState
+          icon="check"
+          title="Import complete"
+          text={`${name} ${mode === 'merge' ? 'was merged into' : 'replaced'} your log.`}
+        />
+      </View>
+      <Tallies outcome={outcome} />
+      <Card>
+        <LinkRow
+          icon="backup-restore"
+          title="Recovery"
+          detail={`${quarantined > 0 ? `${countOf(quarantined, 'record')} in quarantine, and the` : 'The'} snapshot from before this import`}
+          onPress={() => router.push('/recovery')}
+        />
+      </Card>
+      <Remarks title="Conflicts" lines={describeConflicts(outcome)} />
+      <Remarks title="Left out or changed" lines={notices} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { layout } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { ENTITY_NAMES, LIBRARY_KINDS } from '../../redux/model/records';
+import { countOf } from '../../redux/model/text';
+import { describeTally, sizeOf } from './outcomeText';
+
+/** @import { Outcome, Tally } from '../../redux/model/importing/plan' */
+
+const ORDER = /** @type {const} */ (['shots', ...LIBRARY_KINDS]);
+
+const CELL = { paddingHorizontal: 14, paddingVertical: 8 };
+
+/** @param {{ noun: string, tally: Tally }} props */
+function TallyRow({ noun, tally }) {
+  const size = sizeOf(tally);
+  return (
+    <View accessible style={[layout.spread, CELL]}>
+      <Text variant="number" tone={size > 0 ? 'ink' : 'muted'}>
+        {countOf(size, noun)}
+      </Text>
+      <Text variant="cell" tone="muted" style={layout.shrink}>
+        {describeTally(tally)}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * How many records of each kind the file holds, and what becomes of them.
+ * @param {{ outcome: Outcome }} props
+ */
+export const Tallies = ({ outcome }) => (
+  <Card>
+    {ORDER.map((entity) => (
+      <TallyRow key={entity} noun={ENTITY_NAMES[entity].one} tally={outcome.tallies[entity]} />
+    ))}
+  </Card>
+);

@@ -1,0 +1,91 @@
+import { useRef, useState } from 'react';
+
+import { useDataJob } from '../../hooks/useDataJob';
+import { useAppDispatch } from '../../hooks/useStore';
+import { applyImport, keepDamagedFile, previewImport } from '../../redux/dataJobs';
+import { openImport, pickImportFile } from '../../redux/importing/openImport';
+
+/** @import { Preview } from '../../redux/importing/importThunks' */
+/** @import { DamagedFile, ReadableFile } from '../../redux/importing/openImport' */
+/** @import { Mode, Outcome } from '../../redux/model/importing/plan' */
+/** @import { Answers } from '../../redux/model/importing/reading' */
+/** @typedef {{ name: string, mode: Mode, outcome: Outcome, notices: string[] }} Report */
+
+/**
+ * @typedef {{ step: 'start' }
+ *   | { step: 'damaged', file: DamagedFile, isKept: boolean }
+ *   | { step: 'preview', file: ReadableFile, preview: Preview, asked: string[] }
+ *   | { step: 'done', report: Report }} Stage
+ *   `asked` holds the questions that have been open. They stay in sight once they are answered.
+ */
+
+const NO_ANSWERS = /** @type {Answers} */ ({});
+
+/**
+ * @param {Preview} preview
+ * @param {string[]} before
+ */
+const askedIn = ({ questions }, before) => [...before, ...questions.filter(({ open }) => open).map(({ id }) => id)];
+
+/** The steps of an import. A file and its plan can be very large, so they stay out of the store. */
+export function useImport() {
+  const dispatch = useAppDispatch();
+  const job = useDataJob();
+  const [stage, setStage] = useState(/** @type {Stage} */ ({ step: 'start' }));
+  const [answers, setAnswers] = useState(NO_ANSWERS);
+  const latestAnswers = useRef(NO_ANSWERS);
+
+  /** @param {Answers} next */
+  function changeAnswers(next) {
+    latestAnswers.current = next;
+    setAnswers(next);
+  }
+
+  const chooseFile = () =>
+    job.run(async (onProgress) => {
+      const picked = await dispatch(pickImportFile()).catch((error) => {
+        setStage({ step: 'start' });
+        throw error;
+      });
+      if (!picked) return;
+      setStage({ step: 'start' });
+      changeAnswers(NO_ANSWERS);
+      const file = await dispatch(openImport(picked, onProgress));
+      if ('damage' in file) return setStage({ step: 'damaged', file, isKept: false });
+      const preview = await dispatch(previewImport(file, NO_ANSWERS, onProgress));
+      setStage({ step: 'preview', file, preview, asked: askedIn(preview, []) });
+    });
+
+  /** @param {string} id @param {Answers[string]} value */
+  function answer(id, value) {
+    if (stage.step !== 'preview') return;
+    changeAnswers({ ...latestAnswers.current, [id]: value });
+    job.run(async (onProgress) => {
+      // An answer given during a reading starts no job of its own, so the file is read until none is newer.
+      for (let read = NO_ANSWERS; read !== latestAnswers.current;) {
+        read = latestAnswers.current;
+        const preview = await dispatch(previewImport(stage.file, read, onProgress)).catch((error) => {
+          setStage({ step: 'start' });
+          throw error;
+        });
+        if (read === latestAnswers.current) setStage({ ...stage, preview, asked: askedIn(preview, stage.asked) });
+      }
+    });
+  }
+
+  /** @param {Preview} preview @param {Mode} mode */
+  const apply = (preview, mode) =>
+    job.run(async (onProgress) => {
+      const outcome = await dispatch(applyImport(preview, mode, onProgress));
+      setStage({ step: 'done', report: { name: preview.name, mode, outcome, notices: preview.notices } });
+    });
+
+  /** @param {DamagedFile} file */
+  const keep = (file) =>
+    job.run(async () => {
+      await dispatch(keepDamagedFile(file));
+      setStage({ step: 'damaged', file, isKept: true });
+    });
+
+  return { stage, answers, job, chooseFile, answer, apply, keep };
+}
