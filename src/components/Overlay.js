@@ -11,6 +11,8 @@ export const Overlay = ({ title, onDismiss, children }) => (
     transparent
     statusBarTranslucent
     navigationBarTranslucent
+    // An iPhone would otherwise turn upright for each sheet.
+    supportedOrientations={['portrait', 'landscape']}
     animationType={process.env.EXPO_OS === 'web' ? 'none' : 'fade'}
     aria-label={title}
     onRequestClose={onDismiss}

@@ -37,11 +37,11 @@ function Row({ item, onLayout }) {
   );
 }
 
-/** The library wraps its list in one touchable, which VoiceOver cannot enter. */
+/** The library wraps its list in one touchable, which VoiceOver cannot enter. Null until iOS has answered. */
 function useVoiceOver() {
-  const [isOn, setOn] = useState(false);
+  const [isOn, setOn] = useState(Platform.OS === 'ios' ? null : false);
   useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.isScreenReaderEnabled().then(setOn);
+    if (Platform.OS === 'ios') AccessibilityInfo.isScreenReaderEnabled().then(setOn, () => setOn(false));
   }, []);
   return isOn;
 }
@@ -74,7 +74,10 @@ export default function PickerList({ label, options, value, add, onChange, onClo
   const hasVoiceOver = useVoiceOver();
   const [search, setSearch] = useState('');
   const dropdown = useRef(/** @type {import('react-native-element-dropdown').IDropdownRef | null} */ (null));
-  useEffect(() => dropdown.current?.open(), []);
+  // iOS cannot present the sheet while the dropdown's own dialog is still opening.
+  useEffect(() => {
+    if (hasVoiceOver === false) dropdown.current?.open();
+  }, [hasVoiceOver]);
 
   const choose = (/** @type {string} */ chosen) => {
     onClose();

@@ -47,9 +47,16 @@ export function TextField({ label, unit, hint, error, large, showsLabel = true, 
         error={Boolean(error)}
         onChangeText={onChange}
         style={input.multiline ? styles.multiline : large ? styles.large : styles.single}
-        contentStyle={[large ? TYPE.figure : TYPE.body, styles.content, input.multiline && styles.multilineContent]}
+        contentStyle={[
+          large ? TYPE.figure : TYPE.body,
+          styles.content,
+          input.multiline ? styles.multilineContent : styles.singleContent,
+        ]}
         autoComplete="off"
-        {...(!input.multiline && keyboardKey(next))}
+        // Paper would stop typed text from growing at 150%.
+        maxFontSizeMultiplier={0}
+        // iOS brings a text area above the keyboard only when the area does not scroll by itself.
+        {...(input.multiline ? { scrollEnabled: false } : keyboardKey(next))}
         {...input}
       />
     </FieldFrame>
@@ -67,5 +74,7 @@ const styles = StyleSheet.create({
   large: { height: 62 },
   multiline: { minHeight: forText(96) },
   content: { paddingHorizontal: 12, minWidth: 0, width: '100%' },
+  // With a line height, iOS sets a single line too low and cuts it off.
+  singleContent: { lineHeight: undefined },
   multilineContent: { paddingTop: 12, paddingBottom: 12, minHeight: forText(96) },
 });
