@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { api } from './api';
+import { feedbackDraftSlice, feedbackWorkSlice } from './feedback/feedbackSlices';
 import { filterSlice } from './history/filterSlice';
 import { installationSlice } from './installation/installationSlice';
 import { keepStoredSlices, storedSlice } from './storedState';
@@ -20,6 +21,8 @@ import { toastSlice } from './toast/toastSlice';
 
 const reducer = combineSlices(
   api,
+  feedbackDraftSlice,
+  feedbackWorkSlice,
   filterSlice,
   installationSlice,
   preferencesSlice,
@@ -30,7 +33,7 @@ const reducer = combineSlices(
 );
 
 /** The slices that are kept in key-value storage, each under its own name. */
-const STORED_SLICES = /** @type {const} */ (['preferences', 'shotDrafts']);
+const STORED_SLICES = /** @type {const} */ (['feedbackDraft', 'preferences', 'shotDrafts']);
 
 /** @param {Services} services */
 export function createStore(services) {

@@ -17,3 +17,15 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 jest.mock('expo-haptics', () => ({ impactAsync: async () => {} }));
+jest.mock('react-native-image-crop-picker', () => require('./fakeImagePicker'));
+jest.mock('expo-image-manipulator', () => require('./fakeImageManipulator'));
+jest.mock('expo-mail-composer', () => require('./fakeMailComposer'));
+jest.mock('expo-device', () =>
+  process.env.EXPO_OS === 'ios'
+    ? { osName: 'iOS', osVersion: '26.1', modelName: 'iPhone 16' }
+    : { osName: 'maker/phone:16/BP2A.250605:user/release-keys', osVersion: '16', modelName: 'Pixel 9' },
+);
+// The date picker's own JavaScript runs, above Android's dialogs.
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({ open: jest.fn() }));
+}

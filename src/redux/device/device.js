@@ -23,6 +23,7 @@ export const device = {
   sharing,
   setScreenAwake,
   tick,
+  loadFeedbackTools: () => import('./feedbackTools'),
   newId: () => randomUUID(),
   uses24HourClock: () => getCalendars()[0].uses24hourClock !== false,
 };

@@ -1,0 +1,3 @@
+import { lazy } from '../components/lazy';
+
+export default lazy(() => import('../screens/Feedback/FeedbackScreen'));

@@ -1,0 +1,17 @@
+import Constants from 'expo-constants';
+import { modelName, osName, osVersion } from 'expo-device';
+import { getLocales } from 'expo-localization';
+
+const UNKNOWN = 'unknown';
+
+/** @returns {import('../model/feedback').Diagnostics} */
+export function readDiagnostics() {
+  // Some Android phones give their whole build fingerprint as the system's name.
+  const system = process.env.EXPO_OS === 'android' ? 'Android' : osName;
+  return {
+    appVersion: Constants.expoConfig?.version ?? UNKNOWN,
+    os: [system, osVersion].filter(Boolean).join(' ') || UNKNOWN,
+    deviceModel: modelName ?? UNKNOWN,
+    locale: getLocales()[0].languageTag,
+  };
+}

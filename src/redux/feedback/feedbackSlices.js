@@ -1,0 +1,47 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { everythingErased } from '../erasing';
+import { EMPTY_DRAFT, readDraft } from '../model/feedback';
+import { storedStateLoaded } from '../storedState';
+
+/** @import { FeedbackDraft } from '../model/feedback' */
+/** @typedef {'adding' | 'sending' | null} FeedbackWork */
+
+/** The private folder of the draft's screenshots. */
+export const FEEDBACK_FOLDER = 'feedback';
+
+/** Kept in key-value storage until a server has taken it. */
+export const feedbackDraftSlice = createSlice({
+  name: 'feedbackDraft',
+  initialState: EMPTY_DRAFT,
+  reducers: {
+    feedbackEdited(draft, /** @type {{ payload: Partial<Omit<FeedbackDraft, 'imageUris'>> }} */ { payload }) {
+      Object.assign(draft, payload);
+    },
+    screenshotAdded(draft, /** @type {{ payload: string }} */ { payload }) {
+      draft.imageUris.push(payload);
+    },
+    screenshotRemoved(draft, /** @type {{ payload: string }} */ { payload }) {
+      draft.imageUris = draft.imageUris.filter((name) => name !== payload);
+    },
+    /** Diagnostics that were switched off stay off. */
+    feedbackDelivered: ({ includeDiagnostics }) => ({ ...EMPTY_DRAFT, includeDiagnostics }),
+  },
+  extraReducers: (builder) => {
+    builder.addCase(storedStateLoaded, (_, { payload }) => readDraft(payload.feedbackDraft));
+    builder.addCase(everythingErased, () => EMPTY_DRAFT);
+  },
+});
+
+export const { feedbackEdited, screenshotAdded, screenshotRemoved, feedbackDelivered } = feedbackDraftSlice.actions;
+
+/** What is under way. It outlives the screen, so leaving and coming back cannot send twice, but not the app. */
+export const feedbackWorkSlice = createSlice({
+  name: 'feedbackWork',
+  initialState: /** @type {FeedbackWork} */ (null),
+  reducers: {
+    feedbackWorkChanged: (_, /** @type {{ payload: FeedbackWork }} */ { payload }) => payload,
+  },
+});
+
+export const { feedbackWorkChanged } = feedbackWorkSlice.actions;

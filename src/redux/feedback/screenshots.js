@@ -1,0 +1,65 @@
+import { UserError } from '../model/errors';
+import { FEEDBACK_LIMITS } from '../model/feedback';
+import { toastShown } from '../toast/toastSlice';
+import { alone } from './alone';
+import { FEEDBACK_FOLDER, screenshotAdded, screenshotRemoved } from './feedbackSlices';
+
+/** @import { Thunk } from '../store' */
+
+/**
+ * Opens the photo picker, and keeps a downscaled copy of each choice that the draft has room for.
+ * @returns {Thunk<Promise<void>>}
+ */
+export const addScreenshots =
+  () =>
+  async (dispatch, getState, { device }) => {
+    const { pickPhotos, downscale, consumePicture } = await device.loadFeedbackTools();
+    const room = () => FEEDBACK_LIMITS.screenshots - getState().feedbackDraft.imageUris.length;
+
+    /** @param {string[]} uris */
+    async function keep(uris) {
+      const fitting = uris.slice(0, room());
+      const failures = [];
+      for (const uri of fitting) {
+        try {
+          const name = `screenshot-${device.newId()}.jpg`;
+          await device.files.write(FEEDBACK_FOLDER, name, [await consumePicture(await downscale(uri))]);
+          dispatch(screenshotAdded(name));
+        } catch (error) {
+          failures.push(error);
+        }
+      }
+      if (failures.length > 0) throw failures[0];
+      if (uris.length > fitting.length) {
+        dispatch(toastShown(`Feedback holds ${FEEDBACK_LIMITS.screenshots} screenshots. The rest were left out.`));
+      }
+    }
+
+    const { uris, release } = await pickPhotos(room());
+    if (uris.length > 0) await dispatch(alone('adding', () => keep(uris))).finally(release);
+  };
+
+/**
+ * @param {string} name
+ * @returns {Thunk<Promise<void>>}
+ */
+export const removeScreenshot =
+  (name) =>
+  (dispatch, _getState, { device }) => {
+    dispatch(screenshotRemoved(name));
+    return device.files.remove(FEEDBACK_FOLDER, name);
+  };
+
+/**
+ * @param {string} name
+ * @returns {Thunk<Promise<string>>} Its URI.
+ */
+export const locateScreenshot =
+  (name) =>
+  async (_dispatch, getState, { device }) => {
+    const { storedPictureUri } = await device.loadFeedbackTools();
+    return storedPictureUri(FEEDBACK_FOLDER, name).catch(() => {
+      const position = getState().feedbackDraft.imageUris.indexOf(name) + 1;
+      throw new UserError(`Screenshot ${position} can no longer be read. Remove it to send the rest.`);
+    });
+  };

@@ -1,0 +1,93 @@
+import { describeError, UserError } from '../model/errors';
+import { addressProblem, errorsOf, mailBodyOf, textPartsOf } from '../model/feedback';
+import { toastShown } from '../toast/toastSlice';
+import { alone } from './alone';
+import { FEEDBACK_FOLDER, feedbackDelivered } from './feedbackSlices';
+import { locateScreenshot } from './screenshots';
+
+/** @import { Diagnostics, FeedbackDraft } from '../model/feedback' */
+/** @import { Thunk } from '../store' */
+
+/**
+ * What this build and this device offer.
+ * @typedef {object} FeedbackSetup
+ * @property {Diagnostics} diagnostics
+ * @property {string | null} addressProblem
+ * @property {{ isAvailable: boolean, hasRecipient: boolean, carriesAttachments: boolean }} mail
+ */
+
+/** @returns {Thunk<Promise<FeedbackSetup>>} */
+export const readFeedbackSetup =
+  () =>
+  async (_dispatch, _getState, { device }) => {
+    const { buildSettings, mail, readDiagnostics } = await device.loadFeedbackTools();
+    return {
+      diagnostics: readDiagnostics(),
+      addressProblem: addressProblem(buildSettings.EXPO_PUBLIC_FEEDBACK_URL),
+      mail: {
+        isAvailable: await mail.isAvailable(),
+        hasRecipient: buildSettings.EXPO_PUBLIC_FEEDBACK_EMAIL !== '',
+        carriesAttachments: mail.carriesAttachments,
+      },
+    };
+  };
+
+/** @param {string | null | undefined} problem */
+function refuse(problem) {
+  if (problem) throw new UserError(problem);
+}
+
+/** @returns {Thunk<Promise<{ draft: FeedbackDraft, screenshots: string[] }>>} */
+const readValidDraft = () => async (dispatch, getState) => {
+  const draft = getState().feedbackDraft;
+  Object.values(errorsOf(draft)).forEach(refuse);
+  return { draft, screenshots: await Promise.all(draft.imageUris.map((name) => dispatch(locateScreenshot(name)))) };
+};
+
+/**
+ * Posts the draft once, and shows how that ended. Only a 2xx answer clears the draft.
+ * @param {Diagnostics} diagnostics As the screen shows them.
+ * @returns {Thunk<Promise<void>>}
+ */
+export const sendFeedback =
+  (diagnostics) =>
+  (dispatch, _getState, { device }) =>
+    dispatch(
+      alone('sending', async () => {
+        try {
+          const { buildSettings, postFeedback } = await device.loadFeedbackTools();
+          refuse(addressProblem(buildSettings.EXPO_PUBLIC_FEEDBACK_URL));
+          const { draft, screenshots } = await dispatch(readValidDraft());
+          await postFeedback(buildSettings.EXPO_PUBLIC_FEEDBACK_URL, textPartsOf(draft, diagnostics), screenshots);
+        } catch (error) {
+          dispatch(toastShown(`Feedback could not be sent. ${describeError(error)} Your draft is kept.`));
+          return;
+        }
+        dispatch(feedbackDelivered());
+        dispatch(toastShown('Feedback sent. Thank you.'));
+        // Files that stay behind here go with the next feedback's.
+        await device.files.removeFolder(FEEDBACK_FOLDER).catch(() => {});
+      }),
+    );
+
+/**
+ * Hands the draft to the mail app, and keeps it: the app cannot know whether the mail left.
+ * @param {Diagnostics} diagnostics As the screen shows them.
+ * @returns {Thunk<Promise<void>>}
+ */
+export const mailFeedback =
+  (diagnostics) =>
+  async (dispatch, _getState, { device }) => {
+    try {
+      const { buildSettings, mail } = await device.loadFeedbackTools();
+      const { draft, screenshots } = await dispatch(readValidDraft());
+      await mail.compose({
+        recipient: buildSettings.EXPO_PUBLIC_FEEDBACK_EMAIL,
+        subject: 'Espresso Shot Logger feedback',
+        body: mailBodyOf(draft, diagnostics),
+        attachments: screenshots,
+      });
+    } catch (error) {
+      dispatch(toastShown(`The mail app did not take the message. ${describeError(error)} Your draft is kept.`));
+    }
+  };

@@ -1,0 +1,113 @@
+// What a feedback message may hold, where it may go, and what exactly is sent.
+import * as v from 'valibot';
+
+import { formatCount } from './text';
+
+/**
+ * @typedef {object} FeedbackDraft
+ * @property {string} message
+ * @property {string} email Blank when none is given.
+ * @property {string[]} imageUris File names only, since the storage of an iOS app can move.
+ * @property {boolean} includeDiagnostics
+ */
+/** @typedef {{ appVersion: string, os: string, deviceModel: string, locale: string }} Diagnostics */
+
+export const FEEDBACK_LIMITS = { messageLength: 2000, screenshots: 3, screenshotSide: 1600, waitSeconds: 20 };
+
+/** @type {FeedbackDraft} */
+export const EMPTY_DRAFT = { message: '', email: '', imageUris: [], includeDiagnostics: true };
+
+/** @type {Record<keyof Diagnostics, string>} */
+const DIAGNOSTIC_LABELS = { appVersion: 'App version', os: 'System', deviceModel: 'Device model', locale: 'Locale' };
+
+/**
+ * A stored draft, with any damaged part left empty.
+ * @param {unknown} stored
+ * @returns {FeedbackDraft}
+ */
+export function readDraft(stored) {
+  const draft = v.object({
+    message: v.fallback(v.string(), EMPTY_DRAFT.message),
+    email: v.fallback(v.string(), EMPTY_DRAFT.email),
+    imageUris: v.fallback(v.array(v.string()), EMPTY_DRAFT.imageUris),
+    includeDiagnostics: v.fallback(v.boolean(), EMPTY_DRAFT.includeDiagnostics),
+  });
+  return v.parse(v.fallback(draft, EMPTY_DRAFT), stored);
+}
+
+/**
+ * An emoji counts as one character.
+ * @param {string} message
+ */
+export const lengthOf = (message) => [...message].length;
+
+/** @param {string} message */
+function messageError(message) {
+  const excess = lengthOf(message) - FEEDBACK_LIMITS.messageLength;
+  if (message.trim() === '') return 'Message is required.';
+  if (excess <= 0) return undefined;
+  return `Message can have at most ${formatCount(FEEDBACK_LIMITS.messageLength)} characters. It has ${formatCount(excess)} more.`;
+}
+
+/**
+ * Loose on purpose: real addresses have apostrophes, accents and other scripts.
+ * @param {string} email
+ */
+const emailError = (email) =>
+  email === '' || (email.length <= 254 && /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(email))
+    ? undefined
+    : 'E-mail must be an address such as name@example.com, or blank.';
+
+/** @param {FeedbackDraft} draft */
+export const errorsOf = ({ message, email }) => ({ message: messageError(message), email: emailError(email.trim()) });
+
+const SECURE_ADDRESS = /^(https:\/\/[^\s/?#]+|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?)([/?]\S*)?$/i;
+
+/**
+ * Why feedback cannot go to this build's address, or null when it can.
+ * @param {string} address
+ */
+export function addressProblem(address) {
+  if (address === '') return 'This build has no feedback address.';
+  return SECURE_ADDRESS.test(address) ? null : 'The feedback address of this build is not an HTTPS address.';
+}
+
+/**
+ * @param {Diagnostics} diagnostics
+ * @returns {[label: string, value: string][]}
+ */
+export const labelDiagnostics = (diagnostics) =>
+  Object.entries(diagnostics).map(([key, value]) => [DIAGNOSTIC_LABELS[/** @type {keyof Diagnostics} */ (key)], value]);
+
+/**
+ * The text parts of the request, by name.
+ * @param {FeedbackDraft} draft
+ * @param {Diagnostics} diagnostics
+ * @returns {Record<string, string>}
+ */
+export const textPartsOf = ({ message, email, includeDiagnostics }, diagnostics) => ({
+  message: message.trim(),
+  ...(email.trim() !== '' && { email: email.trim() }),
+  ...(includeDiagnostics && { diagnostics: JSON.stringify(diagnostics) }),
+});
+
+/**
+ * The same content as the body of an e-mail.
+ * @param {FeedbackDraft} draft
+ * @param {Diagnostics} diagnostics
+ */
+export function mailBodyOf({ message, email, includeDiagnostics }, diagnostics) {
+  const facts = labelDiagnostics(diagnostics).map(([label, value]) => `${label}: ${value}`);
+  return [message.trim(), email.trim() && `Reply to: ${email.trim()}`, includeDiagnostics && facts.join('\n')]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+/**
+ * The width that fits a picture within the limit, or null when it fits already.
+ * @param {{ width: number, height: number }} size
+ */
+export function fittedWidth({ width, height }) {
+  const scale = FEEDBACK_LIMITS.screenshotSide / Math.max(width, height);
+  return scale < 1 ? Math.max(1, Math.floor(width * scale)) : null;
+}
