@@ -1,46 +1,8 @@
-const {
-  AndroidConfig: { Colors, Styles },
-  withAndroidColors,
-  withAndroidColorsNight,
-  withAndroidManifest,
-  withAndroidStyles,
-} = require('expo/config-plugins');
-
 /** The stores know the app by this. Set it to a domain of your own before the first release. */
 const APP_ID = 'app.espressoshotlogger';
 
 const KRAFT = '#EADCC3';
 const DARK_KRAFT = '#1A130E';
-
-const ANDROID_10 = '29';
-
-/** Only the photo picker uses the storage permissions, and only up to Android 10. */
-const withStorageUpToAndroid10 = (config) =>
-  withAndroidManifest(config, (mod) => {
-    for (const { $: permission } of mod.modResults.manifest['uses-permission']) {
-      if (!permission['android:name'].endsWith('_EXTERNAL_STORAGE')) continue;
-      permission['android:maxSdkVersion'] = ANDROID_10;
-      permission['tools:replace'] = 'android:maxSdkVersion';
-    }
-    return mod;
-  });
-
-const accent = (value) => (mod) => ({
-  ...mod,
-  modResults: Colors.assignColorValue(mod.modResults, { name: 'accent', value }),
-});
-
-/** Android's date and time pickers are teal unless the theme has an accent. */
-const withAndroidAccent = (config) =>
-  withAndroidStyles(withAndroidColorsNight(withAndroidColors(config, accent('#86400F')), accent('#E6AE6C')), (mod) => ({
-    ...mod,
-    modResults: Styles.assignStylesValue(mod.modResults, {
-      add: true,
-      parent: Styles.getAppThemeGroup(),
-      name: 'colorAccent',
-      value: '@color/accent',
-    }),
-  }));
 
 /** Feedback is the only data that leaves the phone. It can carry an e-mail address, so it counts as linked. */
 const sentAsFeedback = (type) => ({
@@ -114,7 +76,7 @@ module.exports = {
         dark: { image: './assets/splash-dark.png', backgroundColor: DARK_KRAFT },
       },
     ],
-    withStorageUpToAndroid10,
-    withAndroidAccent,
+    './plugins/withAndroidAccent',
+    './plugins/withStorageUpToAndroid10',
   ],
 };

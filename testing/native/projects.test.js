@@ -19,7 +19,7 @@ const permissionsOf = (manifest) =>
   (manifest['uses-permission'] ?? []).map(({ $ }) => ({ ...$, name: $['android:name'].split('.').pop() }));
 
 beforeAll(() => {
-  for (const name of ['package.json', 'app.config.js', 'assets']) {
+  for (const name of ['package.json', 'app.config.js', 'assets', 'plugins']) {
     cpSync(join(ROOT, name), join(project, name), { recursive: true });
   }
   symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'), 'junction');
