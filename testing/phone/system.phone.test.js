@@ -1,0 +1,55 @@
+// How the app meets the system: the keyboard, the back button and iCloud.
+import { readdirSync } from 'node:fs';
+
+import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform } from 'react-native';
+
+import { getAppStore } from '../../src/redux/appStore';
+import { addScreenshots } from '../../src/redux/feedback/screenshots';
+import { takeManualSnapshot } from '../../src/redux/recovery/snapshotThunks';
+import RNFS from './fakeFs';
+import { userPicks } from './fakeImagePicker';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const emit = (...event) => act(async () => DeviceEventEmitter.emit(...event));
+
+test('everything in Documents is in a folder that is kept out of iCloud', async () => {
+  userPicks([{ width: 64, height: 64 }]);
+  await getAppStore().dispatch(addScreenshots());
+  await getAppStore().dispatch(takeManualSnapshot());
+
+  const folders = readdirSync(RNFS.DocumentDirectoryPath).sort();
+  expect(folders).toEqual(['database', 'feedback', 'snapshots']);
+  for (const folder of folders) {
+    expect(RNFS.mkdir).toHaveBeenCalledWith(`${RNFS.DocumentDirectoryPath}/${folder}`, {
+      NSURLIsExcludedFromBackupKey: true,
+    });
+  }
+});
+
+test("a screen's main button stays above the keyboard", async () => {
+  renderRouter('./src/navigations', { initialUrl: '/feedback' });
+  await screen.findByRole('button', { name: 'Send' });
+  const frame = screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1).findByType('View');
+  fireEvent(frame, 'layout', { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } });
+
+  await emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', { endCoordinates: { screenY: 544 } });
+  expect(frame).toHaveStyle({ paddingBottom: 300 });
+  expect(frame).toContainElement(screen.getByRole('button', { name: 'Send' }));
+});
+
+if (Platform.OS === 'android') {
+  test('the back button asks before a form is lost, and then closes only the question', async () => {
+    renderRouter('./src/navigations');
+    fireEvent.press(await screen.findByRole('button', { name: 'Add bean' }));
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Nyeri AA');
+
+    await emit('hardwareBackPress');
+    expect(screen.getByText('Discard unsaved changes?')).toBeOnTheScreen();
+    // While a dialog is open, Android sends the button to it.
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    expect(screen.queryByText('Discard unsaved changes?')).toBeNull();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Nyeri AA');
+  });
+}
