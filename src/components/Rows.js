@@ -79,8 +79,8 @@ export function SwitchRow({ value, onChange, ...titles }) {
         onValueChange={onChange}
         color={colors.accent}
         trackColor={{ false: colors.edge, true: colors.accent }}
-        thumbColor={colors.tint}
-        {...{ activeThumbColor: colors.paper, activeTrackColor: colors.accent }}
+        thumbColor={colors.onBand}
+        {...{ activeThumbColor: colors.onBand, activeTrackColor: colors.accent }}
         style={styles.switch}
       />
     </View>

@@ -56,7 +56,7 @@ function messageError(message) {
 const emailError = (email) =>
   email === '' || (email.length <= 254 && /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(email))
     ? undefined
-    : 'E-mail must be an address such as name@example.com, or blank.';
+    : 'E-mail must be an address such as name@example.com.';
 
 /** @param {FeedbackDraft} draft */
 export const errorsOf = ({ message, email }) => ({ message: messageError(message), email: emailError(email.trim()) });

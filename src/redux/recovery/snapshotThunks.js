@@ -3,6 +3,7 @@ import { contextOf, logChanged } from '../backup/jobContext';
 import { LAST_BACKUP_KEY } from '../backup/lastBackup';
 import { transaction } from '../database/database';
 import { everythingErased } from '../erasing';
+import { FEEDBACK_FOLDER } from '../feedback/feedbackSlices';
 import { filterCleared } from '../history/filterSlice';
 import { deleteRecords, writePlan } from '../importing/importSql';
 import { applyImport, logReplaced } from '../importing/importThunks';
@@ -120,7 +121,7 @@ export const eraseEverything =
     dispatch(everythingErased());
     const results = await Promise.allSettled([
       removeAllSnapshots(device),
-      device.files.removeFolder('feedback'),
+      device.files.removeFolder(FEEDBACK_FOLDER),
       device.sharing.eraseCopies(),
       device.keyValues.set(LAST_BACKUP_KEY, null),
       database.eraseSetAside(),

@@ -92,7 +92,12 @@ export function FeedbackForm({ setup: { addressProblem, diagnostics, mail } }) {
         isIncluded={draft.includeDiagnostics}
         onChange={(includeDiagnostics) => !isSending && dispatch(feedbackEdited({ includeDiagnostics }))}
       />
-      <MailOption mail={mail} isBusy={work !== null} onPress={() => submit(mailFeedback)} />
+      <MailOption
+        mail={mail}
+        hasScreenshots={draft.imageUris.length > 0}
+        isBusy={work !== null}
+        onPress={() => submit(mailFeedback)}
+      />
     </Screen>
   );
 }

@@ -6,24 +6,27 @@ import { Text } from '../../components/Text';
 
 /** @typedef {import('../../redux/feedback/sending').FeedbackSetup['mail']} Mail */
 
-/** @param {Mail} mail */
-function noteOn({ isAvailable, hasRecipient, carriesAttachments }) {
+/**
+ * @param {Mail} mail
+ * @param {boolean} hasScreenshots
+ */
+function noteOn({ isAvailable, hasRecipient, carriesAttachments }, hasScreenshots) {
   if (!isAvailable) return 'No mail account is set up on this device.';
   return [
     'Opens your mail app. The draft also stays here.',
-    !carriesAttachments && 'A browser cannot attach screenshots to it.',
+    hasScreenshots && !carriesAttachments && 'A browser cannot attach the screenshots.',
     !hasRecipient && 'This build names no recipient.',
   ]
     .filter(Boolean)
     .join(' ');
 }
 
-/** @param {{ mail: Mail, isBusy: boolean, onPress: () => void }} props */
-export const MailOption = ({ mail, isBusy, onPress }) => (
+/** @param {{ mail: Mail, hasScreenshots: boolean, isBusy: boolean, onPress: () => void }} props */
+export const MailOption = ({ mail, hasScreenshots, isBusy, onPress }) => (
   <View style={layout.tight}>
     <Button icon="email-outline" label="Use system e-mail" disabled={isBusy || !mail.isAvailable} onPress={onPress} />
     <Text variant="small" tone="muted">
-      {noteOn(mail)}
+      {noteOn(mail, hasScreenshots)}
     </Text>
   </View>
 );

@@ -47,7 +47,7 @@ function Thumbnail({ name, position, isLocked }) {
         style={styles.remove}
       >
         <View style={styles.cross}>
-          <Icon name="close" size={18} color={colors.onAction} />
+          <Icon name="close" size={18} color={colors.onBand} />
         </View>
       </Tappable>
     </View>
@@ -94,5 +94,5 @@ const useStyles = makeStyles((colors) => ({
   frame: { height: 136, padding: 4, alignItems: 'center', justifyContent: 'center' },
   picture: { width: '100%', height: '100%' },
   remove: { position: 'absolute', top: 0, right: 0, width: TOUCH, height: TOUCH, alignItems: 'flex-end' },
-  cross: { padding: 5, borderBottomLeftRadius: RADIUS, backgroundColor: colors.action },
+  cross: { padding: 5, borderBottomLeftRadius: RADIUS, backgroundColor: colors.band },
 }));
