@@ -1,7 +1,7 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useState } from 'react';
 
-const PAUSE_MS = 120;
+const PAUSE_MS = 80;
 
 /**
  * The text of a search field, which reaches `onSearch` when the typing pauses.
@@ -23,6 +23,7 @@ export function useSearchText(search, onSearch) {
     onChange(/** @type {string} */ text) {
       setTyped(text);
       submit(text);
+      if (text === '') submit.flush();
     },
   };
 }

@@ -23,12 +23,14 @@ import { today } from '../../redux/model/time';
  * @param {object} props
  * @param {HistoryFilter} props.filter
  * @param {import('../../redux/model/records').Library} props.library
- * @param {(filter: HistoryFilter) => void} props.onApply
+ * @param {(filter: Partial<HistoryFilter>) => void} props.onApply
  * @param {() => void} props.onDismiss
  */
 export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
   const [filter, setFilter] = useState(applied);
   const change = (/** @type {Partial<HistoryFilter>} */ changes) => setFilter((before) => ({ ...before, ...changes }));
+  // The search has its own field, and may have changed since the sheet opened.
+  const { search, ...choices } = filter;
   const error = filterError(filter);
   const preset = DATE_PRESETS.find(
     ({ value }) => filter.toDay === today() && filter.fromDay === daysUpTo(value, today()).fromDay,
@@ -39,7 +41,7 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
       {error && <Notice isError text={error} />}
       <Columns least={70} gap={8}>
         <Button grows label="Clear" onPress={() => onApply(NO_FILTER)} />
-        <Button kind="main" label="Apply" onPress={() => error || onApply(filter)} />
+        <Button kind="main" label="Apply" onPress={() => error || onApply(choices)} />
       </Columns>
     </>
   );
