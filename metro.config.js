@@ -13,6 +13,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (name.endsWith('glyphmaps/MaterialDesignIcons.json')) {
     return { type: 'sourceFile', filePath: require.resolve('./src/components/iconGlyphs.json') };
   }
+  // One import of Redux Toolkit counts as a require, which would bundle a second copy.
+  if (name === '@reduxjs/toolkit') return context.resolveRequest({ ...context, isESMImport: true }, name, platform);
   return context.resolveRequest(context, name, platform);
 };
 

@@ -18,6 +18,7 @@ export function List({ topKey, ...props }) {
   return (
     <FlashList
       ref={list}
+      drawDistance={120}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // Otherwise a new first row would be added out of sight, above the top.

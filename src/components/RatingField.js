@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { FIELD, RATING_KEYS, RATING_VALUES } from '../redux/model/fields';
@@ -36,11 +37,16 @@ export function RatingField({ label, name = label, value, onChange }) {
   );
 }
 
+/** @typedef {(typeof RATING_KEYS)[number]} RatingKey */
+
 /**
- * A shot's ratings.
- * @param {{ keys?: readonly (typeof RATING_KEYS)[number][], ratings: Record<string, any>, onChange: (change: Record<string, number | null>) => void }} props
+ * A shot's ratings, each as a prop of its own.
+ * @param {Record<RatingKey, number | null> & {
+ *   keys?: readonly RatingKey[],
+ *   onChange: (change: Partial<Record<RatingKey, number | null>>) => void,
+ * }} props
  */
-export const Ratings = ({ keys = RATING_KEYS, ratings, onChange }) => (
+const RatingsSection = ({ keys = RATING_KEYS, onChange, ...ratings }) => (
   <Section
     title="Taste"
     action={
@@ -61,6 +67,8 @@ export const Ratings = ({ keys = RATING_KEYS, ratings, onChange }) => (
     </Card>
   </Section>
 );
+
+export const Ratings = memo(RatingsSection);
 
 const useStyles = makeStyles((colors) => ({
   field: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 2 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
@@ -36,7 +37,7 @@ const keyboardKey = (next) =>
     : { enterKeyHint: 'done' };
 
 /** @param {TextFieldProps} props */
-export function TextField({ label, unit, hint, error, large, showsLabel = true, next, onChange, ...input }) {
+function LabelledInput({ label, unit, hint, error, large, showsLabel = true, next, onChange, ...input }) {
   const name = unit ? `${label} (${unit})` : label;
   return (
     <FieldFrame label={showsLabel ? label : undefined} unit={unit} hint={hint} error={error}>
@@ -62,6 +63,9 @@ export function TextField({ label, unit, hint, error, large, showsLabel = true, 
     </FieldFrame>
   );
 }
+
+/** A keystroke redraws its own field alone. */
+export const TextField = memo(LabelledInput);
 
 /**
  * Holds text, not a number, so that "18." and "18,5" stay as typed.

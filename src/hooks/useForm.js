@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { readForm } from '../redux/model/form';
 
@@ -18,7 +18,10 @@ export function useForm(entity, base, [changes, setChanges], tempUnit = 'C') {
   const [wasSubmitted, setSubmitted] = useState(false);
   const form = readForm(entity, base, changes, tempUnit);
 
-  const change = (/** @type {FormValues} */ values) => setChanges((before) => ({ ...before, ...values }));
+  const change = useCallback(
+    (/** @type {FormValues} */ values) => setChanges((before) => ({ ...before, ...values })),
+    [setChanges],
+  );
 
   // The handlers keep their identity, so a keystroke redraws only its own field.
   const [handlers] = useState(() =>
@@ -27,6 +30,7 @@ export function useForm(entity, base, [changes, setChanges], tempUnit = 'C') {
         key,
         {
           onChange: (/** @type {unknown} */ value) => change({ [key]: value }),
+
           onBlur: () => setLeft((before) => (before[key] ? before : { ...before, [key]: true })),
         },
       ]),

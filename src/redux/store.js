@@ -40,11 +40,14 @@ export function createStore(services) {
   const store = configureStore({
     reducer,
     devTools: false,
+
     middleware: (defaults) =>
       // The two checks walk every loaded shot on each action.
       defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }).concat(
         api.middleware,
       ),
+    // By default a query's result waits for the next frame before anything is drawn.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
   keepStoredSlices(store, services.device.keyValues, STORED_SLICES);
   return store;

@@ -1,15 +1,16 @@
 // Dates for display. These use moment, so they are for what is on screen, not for loops over a log.
-import memoize from 'lodash/memoize';
+
 import moment from 'moment';
 
 import { daysBetween, localDayOf, today, wallClockOf } from './time';
 
 /** @import { Moment } from './time' */
 
-const formatPart = memoize(
-  (/** @type {string} */ wallClock, /** @type {string} */ pattern) => moment.utc(wallClock).format(pattern),
-  (wallClock, pattern) => wallClock + pattern,
-);
+/**
+ * @param {string} wallClock A day, or a day and time with `Z`.
+ * @param {string} pattern
+ */
+const formatPart = (wallClock, pattern) => moment.utc(Date.parse(wallClock)).format(pattern);
 
 /**
  * "14 Nov 2026".
@@ -33,7 +34,7 @@ export function formatRecentDay(day) {
  * @param {{ uses24HourClock: boolean }} display
  */
 export const formatClock = (shot, { uses24HourClock }) =>
-  formatPart(`2000-01-01${wallClockOf(shot).slice(10, 16)}`, uses24HourClock ? 'HH:mm' : 'h:mm a');
+  formatPart(`${wallClockOf(shot)}Z`, uses24HourClock ? 'HH:mm' : 'h:mm a');
 
 /**
  * "Today, 07:10".

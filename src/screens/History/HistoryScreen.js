@@ -14,7 +14,9 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useShotPages } from '../../hooks/useShotPages';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { filterChanged, filterCleared } from '../../redux/history/filterSlice';
+import { useSummaryQuery } from '../../redux/history/historyApi';
 import { useLibraryQuery } from '../../redux/library/libraryApi';
 import { describeFilter, isFiltering, NO_FILTER } from '../../redux/model/historyFilter';
 import { FilterSheet } from './FilterSheet';
@@ -25,6 +27,11 @@ export default function HistoryScreen() {
   const display = useDisplay();
   const filter = useAppSelector((state) => state.filter);
   const { query, shots, loadMore } = useShotPages(filter);
+  // Asked for after the rows, since they share one queue.
+  const focus = useWhileFocused();
+  const totals = useSummaryQuery(filter, focus);
+  // Behind another screen the last figures stay; in front, another filter's must not.
+  const summary = focus.skip ? totals.data : totals.currentData;
   const library = useLibraryQuery().data;
   const searchText = useSearchText(filter.search, (search) => dispatch(filterChanged({ search })));
   const [showsFilter, setShowsFilter] = useState(false);
@@ -36,7 +43,7 @@ export default function HistoryScreen() {
           <Chip key={keys[0]} label={label} onRemove={() => dispatch(filterChanged(pick(NO_FILTER, keys)))} />
         ))}
       </View>
-      <SummaryBar filter={filter} display={display} isNext={query.currentData !== undefined} />
+      <SummaryBar summary={summary} error={totals.error} display={display} />
     </View>
   );
   const empty = isFiltering(filter) ? (

@@ -8,8 +8,6 @@ import { Notice } from '../../components/Notice';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { forText, makeStyles, TOUCH } from '../../components/theme';
-import { useWhileFocused } from '../../hooks/useWhileFocused';
-import { useSummaryQuery } from '../../redux/history/historyApi';
 import { describeError } from '../../redux/model/errors';
 import { FIELD, RATING_KEYS } from '../../redux/model/fields';
 import { formatAmount, formatRatio, formatValue } from '../../redux/model/format';
@@ -90,18 +88,11 @@ function SummaryTable({ summary, display }) {
 
 /**
  * Figures over every matching shot, not only those that are loaded.
- * @param {object} props
- * @param {import('../../redux/model/historyFilter').HistoryFilter} props.filter
- * @param {Display} props.display
- * @param {boolean} props.isNext Whether the list has its rows. They share one queue, and the rows go first.
+ * @param {{ summary: Summary | undefined, error: unknown, display: Display }} props
  */
-export function SummaryBar({ filter, display, isNext }) {
+export function SummaryBar({ summary, error, display }) {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
-  const { skip } = useWhileFocused();
-  const { data, currentData, error } = useSummaryQuery(filter, { skip: skip || !isNext });
-  // Behind another screen the last figures stay; in front, another filter's must not.
-  const summary = skip ? data : currentData;
   if (error) return <Notice isError text={describeError(error)} />;
   if (summary?.count === 0) return null;
 

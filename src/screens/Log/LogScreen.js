@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Later } from '../../components/Later';
 import { PersonalBest } from '../../components/PersonalBest';
 import { addItemAction, openShotEditor } from '../../components/routes';
 import { Screen } from '../../components/Screen';
@@ -59,9 +60,11 @@ export default function LogScreen() {
         <>
           <ShotLabel title="Last shot" shot={recent[0]} display={display} />
           <PersonalBest best={best} display={display} />
-          {recent.length > 1 && (
-            <RecentShots shots={recent} shotCount={log.shotCount} bestId={best?.id} display={display} />
-          )}
+          <Later>
+            {recent.length > 1 && (
+              <RecentShots shots={recent} shotCount={log.shotCount} bestId={best?.id} display={display} />
+            )}
+          </Later>
         </>
       ) : previousBag ? (
         <PreviousBag {...previousBag} beanId={bean.id} display={display} />

@@ -1,10 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import pick from 'lodash/pick';
 import { useState } from 'react';
 
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { ComparisonPanel } from '../../components/ComparisonPanel';
+import { Later } from '../../components/Later';
 import { RatingField, Ratings } from '../../components/RatingField';
 import { ReplaceBestDialog } from '../../components/ReplaceBestDialog';
 import { goBack, openShotEditor } from '../../components/routes';
@@ -90,20 +92,22 @@ export default function ShotDetailScreen() {
         reference={previous}
         display={display}
       />
-      <ComparisonPanel
-        title="vs personal best"
-        referenceName="Best"
-        absence={shot.isPersonalBest ? 'This is the marked personal best' : 'No personal best marked'}
-        shot={shot}
-        reference={shot.isPersonalBest ? null : best}
-        display={display}
-      />
-      <Button
-        icon="compare-horizontal"
-        label="Compare with another shot"
-        onPress={() => router.push({ pathname: '/compare', params: { shot: id } })}
-      />
-      <Ratings keys={TASTE_KEYS} ratings={shot} onChange={change} />
+      <Later>
+        <ComparisonPanel
+          title="vs personal best"
+          referenceName="Best"
+          absence={shot.isPersonalBest ? 'This is the marked personal best' : 'No personal best marked'}
+          shot={shot}
+          reference={shot.isPersonalBest ? null : best}
+          display={display}
+        />
+        <Button
+          icon="compare-horizontal"
+          label="Compare with another shot"
+          onPress={() => router.push({ pathname: '/compare', params: { shot: id } })}
+        />
+        <Ratings keys={TASTE_KEYS} {...pick(shot, RATING_KEYS)} onChange={change} />
+      </Later>
       {asksAboutBest && (
         <ReplaceBestDialog
           onConfirm={() => change({ isPersonalBest: true }, true)}

@@ -1,12 +1,13 @@
+import pick from 'lodash/pick';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card, Section } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { DateField } from '../../components/DateField';
 import { ItemPicker } from '../../components/ItemPicker';
-import { layout } from '../../components/layout';
+import { Later } from '../../components/Later';
 import { Notice } from '../../components/Notice';
 import { Ratings } from '../../components/RatingField';
 import { ReplaceBestDialog } from '../../components/ReplaceBestDialog';
@@ -17,9 +18,10 @@ import { TextField } from '../../components/TextField';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useAppSelector } from '../../hooks/useStore';
-import { FIELD } from '../../redux/model/fields';
+import { FIELD, RATING_KEYS } from '../../redux/model/fields';
 import { REFERENCE_KEYS } from '../../redux/model/records';
 import { Elapsed } from './Elapsed';
+import { EquipmentFields } from './EquipmentFields';
 import { RecipeFields } from './RecipeFields';
 import { TimerSheet } from './TimerSheet';
 import { useAddedItem } from './useAddedItem';
@@ -27,8 +29,6 @@ import { useSaveShot } from './useSaveShot';
 import { useStoredDraft } from './useStoredDraft';
 
 /** @import { Library, Shot } from '../../redux/model/records' */
-
-const EQUIPMENT = /** @type {const} */ (['machines', 'grinders', 'baskets']);
 
 /**
  * @param {object} props
@@ -88,33 +88,23 @@ export function ShotForm({ title, base, earlier, library, draft, isRestored, cha
       />
       {losesMark && <Notice text="Moving this shot to another bean clears its personal best mark." />}
       <RecipeFields form={form} earlier={earlier} tempUnit={draft.tempUnit} />
-      <Ratings ratings={form.values} onChange={change} />
-      <TextField multiline label={FIELD.notes.label} {...form.field('notes')} />
-      <Card>
-        <SwitchRow
-          title={FIELD.isPersonalBest.label}
-          detail="One shot of each bean has the mark"
-          {...form.field('isPersonalBest')}
+      <Ratings {...pick(form.valid, RATING_KEYS)} onChange={change} />
+      <Later>
+        <TextField multiline label={FIELD.notes.label} {...form.field('notes')} />
+        <Card>
+          <SwitchRow
+            title={FIELD.isPersonalBest.label}
+            detail="One shot of each bean has the mark"
+            {...form.field('isPersonalBest')}
+          />
+        </Card>
+        <DateField withTime label={FIELD.pulledAt.label} {...form.field('pulledAt')} />
+        <EquipmentFields
+          library={library}
+          {...pick(form.valid, 'machineId', 'grinderId', 'basketId')}
+          onChange={change}
         />
-      </Card>
-      <Section title="Setup">
-        <View style={layout.stack}>
-          {EQUIPMENT.map((kind) => {
-            const field = form.field(REFERENCE_KEYS[kind]);
-            return (
-              <ItemPicker
-                key={kind}
-                kind={kind}
-                items={library[kind]}
-                add={addItemAction(kind)}
-                {...field}
-                onClear={() => field.onChange(null)}
-              />
-            );
-          })}
-          <DateField withTime label={FIELD.pulledAt.label} {...form.field('pulledAt')} />
-        </View>
-      </Section>
+      </Later>
 
       {showsTimer && (
         <TimerSheet

@@ -1,0 +1,9 @@
+import { useDeferredValue } from 'react';
+
+/**
+ * Draws its children just after the rest of the screen. For what starts out of sight.
+ * @param {{ children: import('react').ReactNode }} props
+ */
+export function Later({ children }) {
+  return useDeferredValue(true, false) ? children : null;
+}

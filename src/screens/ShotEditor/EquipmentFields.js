@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Section } from '../../components/Card';
+import { ItemPicker } from '../../components/ItemPicker';
+import { layout } from '../../components/layout';
+import { addItemAction } from '../../components/routes';
+import { REFERENCE_KEYS } from '../../redux/model/records';
+
+const EQUIPMENT = /** @type {const} */ (['machines', 'grinders', 'baskets']);
+
+/**
+ * @typedef {Record<'machineId' | 'grinderId' | 'basketId', string | null> & {
+ *   library: import('../../redux/model/records').Library,
+ *   onChange: (change: Record<string, string | null>) => void,
+ * }} Props
+ */
+
+export const EquipmentFields = memo(function EquipmentFields(/** @type {Props} */ { library, onChange, ...ids }) {
+  return (
+    <Section title="Equipment">
+      <View style={layout.stack}>
+        {EQUIPMENT.map((kind) => {
+          const key = REFERENCE_KEYS[kind];
+          return (
+            <ItemPicker
+              key={kind}
+              kind={kind}
+              items={library[kind]}
+              value={ids[key]}
+              add={addItemAction(kind)}
+              onChange={(id) => onChange({ [key]: id })}
+              onClear={() => onChange({ [key]: null })}
+            />
+          );
+        })}
+      </View>
+    </Section>
+  );
+});
