@@ -1,12 +1,49 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 
-/** The device contract on Node. Pass the same `stored` map again to restart the app. */
-export function createNodeDevice({ stored = new Map() } = {}) {
+const UNFINISHED = '.unfinished';
+
+/** Private files, in a real folder. */
+function createFiles(root) {
+  async function open(folder) {
+    await mkdir(join(root, folder), { recursive: true });
+    return join(root, folder);
+  }
   return {
+    async write(folder, name, pieces) {
+      const path = await open(folder);
+      await writeFile(join(path, UNFINISHED), pieces);
+      await rename(join(path, UNFINISHED), join(path, name));
+    },
+    read: async (folder, name) => readFile(join(root, folder, name)),
+    list: async (folder) => (await readdir(await open(folder))).filter((name) => name !== UNFINISHED),
+    remove: async (folder, name) => rm(join(root, folder, name), { force: true }),
+    removeFolder: async (folder) => rm(join(root, folder), { force: true, recursive: true }),
+  };
+}
+
+/**
+ * The device contract on Node. Pass the same `stored` map and `folder` again to restart the app.
+ * Files that the app shares collect in `shared`.
+ */
+export function createNodeDevice({ stored = new Map(), folder, shared = [] } = {}) {
+  return {
+    files: createFiles(folder),
     keyValues: {
       get: async (key) => JSON.parse(stored.get(key) ?? 'null'),
       set: async (key, value) => void stored.set(key, JSON.stringify(value)),
     },
+    sharing: {
+      async share({ pieces, ...file }) {
+        shared.push({ ...file, bytes: Buffer.concat(pieces) });
+        return true;
+      },
+      eraseCopies: async () => void shared.splice(0),
+    },
+    sha256: async (pieces) => pieces.reduce((hash, piece) => hash.update(piece), createHash('sha256')).digest('hex'),
+    nextTurn: setImmediate,
     newId: randomUUID,
     uses24HourClock: () => true,
   };

@@ -1,10 +1,13 @@
 // Load this only through dataJobs.js.
 export { exportBackup, exportShots } from './exports/exportThunks';
 export { applyImport, keepDamagedFile, openBackup, previewImport } from './importing/importThunks';
+export { deleteAllData, eraseEverything } from './recovery/deleteThunks';
+export { exportQuarantine, retryQuarantine, retryQuarantineItem } from './recovery/quarantineThunks';
 export {
-  deleteAllData,
-  eraseEverything,
   exportSnapshot,
+  findLogFault,
+  findSnapshots,
   restoreSnapshot,
+  startEmptyLog,
   takeManualSnapshot,
 } from './recovery/snapshotThunks';

@@ -14,7 +14,8 @@ const REPORT_MS = 120;
  */
 export function createPace(device, onProgress) {
   let pausedAt = performance.now();
-  let reportedAt = -Infinity;
+  // A job that ends at once shows no progress.
+  let reportedAt = pausedAt;
   return (step) => async (done, total) => {
     const now = performance.now();
     if (now - reportedAt >= REPORT_MS) {

@@ -18,7 +18,7 @@ import { deleteRecords, selectLocalLog, writePlan } from './importSql';
 /** @import { BackupFacts } from '../model/importing/backupReader' */
 /** @import { Mode, Outcome, Plan } from '../model/importing/plan' */
 /** @import { CheckedRecords } from '../model/importing/planRecords' */
-/** @import { Answers, Question } from '../model/importing/reading' */
+/** @import { Answers, Question, Reading } from '../model/importing/reading' */
 /** @import { Library } from '../model/records' */
 /** @import { Thunk } from '../store' */
 /** @import { DamagedFile, ReadableFile } from './openImport' */
@@ -26,6 +26,7 @@ import { deleteRecords, selectLocalLog, writePlan } from './importSql';
 /**
  * @typedef {object} Preview
  * @property {string} name
+ * @property {Reading['source']} source
  * @property {BackupFacts} [backup]
  * @property {CheckedRecords} checked
  * @property {string[]} notices
@@ -71,7 +72,7 @@ export const previewImport =
     const merge = await planImport(checked, local, pause);
     const replace = backup && !backup.replaceBlocker ? await planImport(checked, EMPTY_LOG, pause) : undefined;
     const { notices, questions } = reading;
-    return { name, backup, checked, notices, questions, library, localCounts, merge, replace };
+    return { name, source: reading.source, backup, checked, notices, questions, library, localCounts, merge, replace };
   };
 
 /**

@@ -1,5 +1,5 @@
 import { ENTITIES, ENTITY_NAMES, LIBRARY_KINDS } from './records';
-import { countOf } from './text';
+import { countOf, formatCount } from './text';
 
 /** @import { Entity } from './records' */
 /** @typedef {Record<Entity, number>} Counts */
@@ -16,12 +16,21 @@ export const byEntity = (valueOf) =>
 /** @param {Counts} counts */
 export const totalOf = (counts) => ENTITIES.reduce((total, entity) => total + counts[entity], 0);
 
+/** The order in which people think of them. */
+export const SHOTS_FIRST = /** @type {Entity[]} */ (['shots', ...LIBRARY_KINDS]);
+
 /**
  * "3 shots, 2 beans, 1 grinder". Shots are named even when there are none.
  * @param {Counts} counts
  */
 export const describeCounts = (counts) =>
-  [
-    countOf(counts.shots, 'shot'),
-    ...LIBRARY_KINDS.filter((kind) => counts[kind] > 0).map((kind) => countOf(counts[kind], ENTITY_NAMES[kind].one)),
-  ].join(', ');
+  SHOTS_FIRST.filter((entity) => entity === 'shots' || counts[entity] > 0)
+    .map((entity) => countOf(counts[entity], ENTITY_NAMES[entity].one))
+    .join(', ');
+
+/**
+ * @param {Counts} counts
+ * @returns {[label: string, count: string][]}
+ */
+export const listCounts = (counts) =>
+  SHOTS_FIRST.map((entity) => [ENTITY_NAMES[entity].titles, formatCount(counts[entity])]);

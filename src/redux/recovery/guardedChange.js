@@ -1,4 +1,5 @@
 import { transaction } from '../database/database';
+import { isLogUnreadable } from '../model/errors';
 import { pruneSnapshots, removeSnapshot, takeSnapshot } from './snapshotFiles';
 
 /**
@@ -14,7 +15,8 @@ export async function guardedChange(sql, reason, context, change) {
   try {
     await transaction(sql, change);
   } catch (error) {
-    await removeSnapshot(sql, context.device, snapshot).catch(() => {});
+    // Of a database that turns out to be damaged, the snapshot is the last good copy.
+    if (!isLogUnreadable(error)) await removeSnapshot(sql, context.device, snapshot).catch(() => {});
     throw error;
   }
   await pruneSnapshots(sql, context.device);

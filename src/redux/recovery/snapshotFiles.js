@@ -2,7 +2,7 @@
 import orderBy from 'lodash/orderBy';
 
 import { selectBackup } from '../backup/backupSql';
-import { describeError, UserError } from '../model/errors';
+import { describeError, isLogUnreadable, UserError } from '../model/errors';
 import { MOST_SNAPSHOTS, snapshotFileName, snapshotOfFile } from '../model/snapshots';
 import { nextUpdateTime } from '../model/time';
 
@@ -58,15 +58,15 @@ export async function takeSnapshot(sql, reason, { device, preferences, pace }) {
     if (!isIntact) throw new UserError('The file did not read back as it was written.');
     await indexSnapshot(sql, snapshot);
   } catch (error) {
-    await files.remove(FOLDER, snapshot.filePath).catch(() => {});
+    if (!isLogUnreadable(error)) await files.remove(FOLDER, snapshot.filePath).catch(() => {});
     throw new UserError(`A snapshot could not be saved. ${describeError(error)}`);
   }
   return snapshot;
 }
 
 /**
- * Deletes all but the newest, and brings the index in line with the files. It follows a change that
- * has committed, so it never fails: what it leaves undone, the next call does.
+ * Deletes all but the newest, and brings the index in line with the files. What a failure leaves
+ * undone, the next call does.
  * @param {Sql} sql
  * @param {Device} device
  */
@@ -78,7 +78,7 @@ export async function pruneSnapshots(sql, device) {
     for (const snapshot of snapshots) if (!indexed.delete(snapshot.id)) await indexSnapshot(sql, snapshot);
     for (const id of indexed) await sql.run('DELETE FROM snapshots WHERE id = ?', [id]);
   } catch {
-    // See above.
+    // A spare snapshot harms nothing, and an error here would read as a failed import.
   }
 }
 

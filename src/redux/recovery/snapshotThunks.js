@@ -1,10 +1,7 @@
 import { api } from '../api';
+import { selectCounts } from '../backup/countSql';
 import { contextOf, logChanged } from '../backup/jobContext';
-import { LAST_BACKUP_KEY } from '../backup/lastBackup';
 import { transaction } from '../database/database';
-import { everythingErased } from '../erasing';
-import { FEEDBACK_FOLDER } from '../feedback/feedbackSlices';
-import { filterCleared } from '../history/filterSlice';
 import { deleteRecords, writePlan } from '../importing/importSql';
 import { applyImport, logReplaced } from '../importing/importThunks';
 import { describeError, isLogUnreadable, UserError } from '../model/errors';
@@ -12,9 +9,7 @@ import { exportName } from '../model/exportName';
 import { hasData, readBackup } from '../model/importing/backupReader';
 import { EMPTY_LOG, planImport } from '../model/importing/plan';
 import { checkRecords } from '../model/importing/planRecords';
-import { preferencesChanged } from '../preferences/preferencesSlice';
-import { guardedChange } from './guardedChange';
-import { pruneSnapshots, readSnapshot, removeAllSnapshots, takeSnapshot } from './snapshotFiles';
+import { listSnapshots, pruneSnapshots, readSnapshot, takeSnapshot } from './snapshotFiles';
 
 /** @import { OnProgress } from '../backup/progress' */
 /** @import { Snapshot } from '../model/snapshots' */
@@ -91,45 +86,37 @@ export const exportSnapshot =
       pieces: [await readSnapshot(device, snapshot)],
     });
 
+/** @returns {Thunk<Promise<Snapshot[]>>} */
+export const findSnapshots =
+  () =>
+  (_dispatch, _getState, { device }) =>
+    listSnapshots(device);
+
 /**
- * Empties the log, after a snapshot.
- * @param {OnProgress} [onProgress]
- * @returns {Thunk<Promise<void>>}
+ * Why the log cannot be used, or null. Checking every page would take seconds, so damage deep in
+ * the file is taken from the screens that have met it.
+ * @returns {Thunk<Promise<{ message: string, isUnreadable: boolean } | null>>}
  */
-export const deleteAllData =
-  (onProgress) =>
-  async (dispatch, getState, { database, device }) => {
-    const context = contextOf(getState(), device, onProgress);
-    await database.enqueue((sql) => guardedChange(sql, 'before_replace', context, () => deleteRecords(sql)));
-    dispatch(preferencesChanged({ lastBeanId: null }));
-    dispatch(filterCleared());
-    dispatch(logChanged());
+export const findLogFault =
+  () =>
+  async (_dispatch, getState, { database }) => {
+    const failure = await database.enqueue(selectCounts).then(
+      () =>
+        Object.values(getState().api.queries)
+          .map((query) => query?.status === 'rejected' && query.error?.message)
+          .find(isLogUnreadable),
+      (error) => error,
+    );
+    return failure ? { message: describeError(failure), isUnreadable: isLogUnreadable(failure) } : null;
   };
 
 /**
- * Empties the log, and leaves no copy of it on the device.
+ * Sets an unreadable database aside, so that shots can be logged and a backup imported again.
  * @returns {Thunk<Promise<void>>}
  */
-export const eraseEverything =
+export const startEmptyLog =
   () =>
-  async (dispatch, _getState, { database, device }) => {
-    await database.write(async (sql) => {
-      await deleteRecords(sql);
-      await sql.exec('DELETE FROM quarantine; DELETE FROM snapshots');
-    });
-    dispatch(preferencesChanged({ lastBeanId: null }));
-    dispatch(everythingErased());
-    const results = await Promise.allSettled([
-      removeAllSnapshots(device),
-      device.files.removeFolder(FEEDBACK_FOLDER),
-      device.sharing.eraseCopies(),
-      device.keyValues.set(LAST_BACKUP_KEY, null),
-      database.eraseSetAside(),
-      // Deleted rows stay in the file's free pages until it is rewritten.
-      database.enqueue((sql) => sql.exec('VACUUM')),
-    ]);
+  async (dispatch, _getState, { database }) => {
+    await database.rebuild((sql) => transaction(sql, () => deleteRecords(sql)));
     dispatch(logChanged());
-    const failure = results.find((result) => result.status === 'rejected');
-    if (failure)
-      throw new UserError(`The log is empty, but a copy could not be erased. ${describeError(failure.reason)}`);
   };

@@ -1,19 +1,19 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
-import { OptionRow } from '../../components/Rows';
+import { FactRow, OptionRow } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Unloaded } from '../../components/Unloaded';
 import { useDataJob } from '../../hooks/useDataJob';
 import { useLastBackupLine } from '../../hooks/useLastBackupLine';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { exportBackup, exportShots } from '../../redux/dataJobs';
+import { exportBackup, exportShots, preloadDataJobs } from '../../redux/dataJobs';
 import { useCountsQuery } from '../../redux/exports/exportsApi';
-import { describeCounts } from '../../redux/model/counts';
+import { listCounts } from '../../redux/model/counts';
 import { isFiltering, NO_FILTER } from '../../redux/model/historyFilter';
 import { countOf } from '../../redux/model/text';
 import { FilterOption } from './FilterOption';
@@ -22,7 +22,7 @@ import { RadioCard } from './RadioCard';
 /** @import { Exported } from '../../redux/exports/exportThunks' */
 
 const FORMATS = /** @type {const} */ ([
-  { value: 'backup', title: 'JSON backup', detail: 'The whole log, to keep safe or move to a new phone' },
+  { value: 'backup', title: 'JSON backup', detail: 'The whole log, for safe keeping' },
   { value: 'csv', title: 'CSV', detail: 'A row for each shot, for a spreadsheet' },
   { value: 'text', title: 'Text', detail: 'Shots in plain words, to read or send' },
 ]);
@@ -39,6 +39,7 @@ export default function ExportScreen() {
   const [wantsFilter, setWantsFilter] = useState(false);
   const [exported, setExported] = useState(/** @type {Exported} */ (null));
   const counts = query.data;
+  useEffect(preloadDataJobs, []);
 
   if (!counts || query.error) {
     return (
@@ -72,16 +73,26 @@ export default function ExportScreen() {
     <Screen title="Export" footer={footer}>
       <RadioCard title="Format">
         {FORMATS.map(({ value, ...titles }) => (
-          <OptionRow key={value} {...titles} checked={value === format} onPress={() => setFormat(value)} />
+          <OptionRow
+            key={value}
+            {...titles}
+            checked={value === format}
+            onPress={() => {
+              setFormat(value);
+              setExported(null);
+            }}
+          />
         ))}
       </RadioCard>
       {format === 'backup' ? (
         <Section title="In the file">
-          <Card padded>
-            <Text variant="strong">{`${describeCounts(counts)}, and your settings`}</Text>
-            <Text variant="small" tone="muted">
-              A backup always holds everything, whatever History shows. Your log is kept out of the system’s cloud
-              backup, so this file is the way to a new phone.
+          <Card>
+            {listCounts(counts).map(([label, value]) => (
+              <FactRow key={label} label={label} value={value} />
+            ))}
+            <Text variant="small" tone="muted" style={{ padding: 14 }}>
+              A backup always holds everything, with your settings. Your log is kept out of the system’s cloud backup,
+              so this file is the way to a new phone.
             </Text>
           </Card>
           {lastBackup && (

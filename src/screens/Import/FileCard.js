@@ -12,18 +12,18 @@ const SOURCES = { backup: 'Backup from this app', beanconqueror: 'Beanconqueror 
 const CHECKSUMS = { valid: 'Valid', invalid: 'Does not match', missing: 'Missing' };
 
 /** @param {{ preview: import('../../redux/importing/importThunks').Preview }} props */
-export function FileCard({ preview: { name, backup, checked, merge } }) {
+export function FileCard({ preview: { name, source, backup, merge } }) {
   const display = useDisplay();
   const { conflicts, keptNewer } = merge.outcome;
   return (
     <Card>
       <View style={[layout.tight, { padding: 14 }]}>
-        <Text variant="caption">{SOURCES[checked.source]}</Text>
+        <Text variant="caption">{SOURCES[source]}</Text>
         <Heading>{name}</Heading>
       </View>
       {backup && (
         <Facts
-          least={120}
+          least={150}
           facts={[
             ['Created', backup.createdAt && formatInstant(backup.createdAt, display)],
             [

@@ -1,6 +1,7 @@
+import { View } from 'react-native';
+
 import { Card, Section } from '../../components/Card';
 import { Facts } from '../../components/Facts';
-import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useDisplay } from '../../hooks/useDisplay';
 import { formatClock, formatDay } from '../../redux/model/dateText';

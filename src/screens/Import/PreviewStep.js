@@ -56,7 +56,7 @@ export function PreviewStep({ preview, asked, answers, onAnswer }) {
           <LinkRow
             icon="swap-vertical"
             title={choicesTitle}
-            detail={hasColumns ? 'Change which column is which' : 'Change what counts as espresso, or as a basket'}
+            detail={hasColumns ? 'Change which column is which' : 'Change what counts as espresso'}
             onPress={() => setShowsChoices(true)}
           />
         </Card>

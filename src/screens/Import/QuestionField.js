@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
-import { layout } from '../../components/layout';
 import { Picker } from '../../components/Picker';
 import { OptionRow } from '../../components/Rows';
 import { Text } from '../../components/Text';
@@ -39,9 +38,7 @@ export function QuestionField({ question, given, onAnswer }) {
   const ticked = [answer ?? []].flat();
   return (
     <View role={kind === 'one' ? 'radiogroup' : 'group'} aria-label={prompt} style={{ gap: 8 }}>
-      <Text variant="strong" style={layout.shrink}>
-        {prompt}
-      </Text>
+      <Text variant="strong">{prompt}</Text>
       {kind === 'day' && <DateField label="Date" value={text} onChange={onChange} />}
       {kind === 'text' && <TextField label="Name" maxLength={LIMITS.nameLength} value={text} onChange={onChange} />}
       {options.length > 0 && (

@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { ENTITY_NAMES, LIBRARY_KINDS } from '../../redux/model/records';
+import { SHOTS_FIRST } from '../../redux/model/counts';
+import { ENTITY_NAMES } from '../../redux/model/records';
 import { countOf } from '../../redux/model/text';
 import { describeTally, sizeOf } from './outcomeText';
 
 /** @import { Outcome, Tally } from '../../redux/model/importing/plan' */
-
-const ORDER = /** @type {const} */ (['shots', ...LIBRARY_KINDS]);
 
 const CELL = { paddingHorizontal: 14, paddingVertical: 8 };
 
@@ -18,9 +17,7 @@ function TallyRow({ noun, tally }) {
   const size = sizeOf(tally);
   return (
     <View accessible style={[layout.spread, CELL]}>
-      <Text variant="number" tone={size > 0 ? 'ink' : 'muted'}>
-        {countOf(size, noun)}
-      </Text>
+      <Text variant="number">{countOf(size, noun)}</Text>
       <Text variant="cell" tone="muted" style={layout.shrink}>
         {describeTally(tally)}
       </Text>
@@ -34,7 +31,7 @@ function TallyRow({ noun, tally }) {
  */
 export const Tallies = ({ outcome }) => (
   <Card>
-    {ORDER.map((entity) => (
+    {SHOTS_FIRST.filter((entity) => entity === 'shots' || sizeOf(outcome.tallies[entity]) > 0).map((entity) => (
       <TallyRow key={entity} noun={ENTITY_NAMES[entity].one} tally={outcome.tallies[entity]} />
     ))}
   </Card>

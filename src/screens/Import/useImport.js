@@ -1,8 +1,8 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useDataJob } from '../../hooks/useDataJob';
 import { useAppDispatch } from '../../hooks/useStore';
-import { applyImport, keepDamagedFile, previewImport } from '../../redux/dataJobs';
+import { applyImport, keepDamagedFile, preloadDataJobs, previewImport } from '../../redux/dataJobs';
 import { openImport, pickImportFile } from '../../redux/importing/openImport';
 
 /** @import { Preview } from '../../redux/importing/importThunks' */
@@ -34,6 +34,7 @@ export function useImport() {
   const [stage, setStage] = useState(/** @type {Stage} */ ({ step: 'start' }));
   const [answers, setAnswers] = useState(NO_ANSWERS);
   const latestAnswers = useRef(NO_ANSWERS);
+  useEffect(preloadDataJobs, []);
 
   /** @param {Answers} next */
   function changeAnswers(next) {

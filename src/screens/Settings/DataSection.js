@@ -2,28 +2,40 @@ import { router } from 'expo-router';
 
 import { Card, Section } from '../../components/Card';
 import { LinkRow } from '../../components/Rows';
+import { Text } from '../../components/Text';
+import { useLastBackupLine } from '../../hooks/useLastBackupLine';
+import { DeleteAllData } from './DeleteAllData';
 
-export const DataSection = () => (
-  <Section title="Your data">
-    <Card>
-      <LinkRow
-        icon="tray-arrow-up"
-        title="Export"
-        detail="CSV, text or a JSON backup"
-        onPress={() => router.push('/export')}
-      />
-      <LinkRow
-        icon="tray-arrow-down"
-        title="Import"
-        detail="A backup, Beanconqueror or a spreadsheet"
-        onPress={() => router.push('/import')}
-      />
-      <LinkRow
-        icon="backup-restore"
-        title="Recovery"
-        detail="Snapshots and quarantine"
-        onPress={() => router.push('/recovery')}
-      />
-    </Card>
-  </Section>
-);
+export function DataSection() {
+  const lastBackup = useLastBackupLine();
+  return (
+    <Section title="Your data">
+      <Card>
+        <LinkRow
+          icon="tray-arrow-up"
+          title="Export"
+          detail="CSV, text or a JSON backup"
+          onPress={() => router.push('/export')}
+        />
+        <LinkRow
+          icon="tray-arrow-down"
+          title="Import"
+          detail="A backup, Beanconqueror or a spreadsheet"
+          onPress={() => router.push('/import')}
+        />
+        <LinkRow
+          icon="backup-restore"
+          title="Recovery"
+          detail="Snapshots and quarantine"
+          onPress={() => router.push('/recovery')}
+        />
+        <DeleteAllData />
+      </Card>
+      {lastBackup && (
+        <Text variant="small" tone="muted">
+          {lastBackup}
+        </Text>
+      )}
+    </Section>
+  );
+}

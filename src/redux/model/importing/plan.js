@@ -52,15 +52,13 @@ function danglingReason(shot, exists) {
  * @param {Pause} pause
  * @returns {Promise<Plan>}
  */
-export async function planImport({ source, records, rejected }, local, pause) {
+export async function planImport({ mayUpdate, records, rejected }, local, pause) {
   const tallies = byEntity(() => ({ added: 0, updated: 0, unchanged: 0, quarantined: 0 }));
   const lists = byEntity(() => /** @type {Records[Entity][]} */ ([]));
   const quarantined = [...rejected];
   const incoming = byEntity((entity) => new Set(entity === 'shots' ? [] : records[entity].map(({ id }) => id)));
   /** @param {Entity} entity @param {string} id */
   const exists = (entity, id) => incoming[entity].has(id) || local.updateTimes[entity].has(id);
-  // Other apps' files have no update times of their own to compare.
-  const mayUpdate = source === 'backup';
   let keptNewer = 0;
 
   for (const entity of ENTITIES) {

@@ -12,7 +12,7 @@ import { eachWithPauses } from './eachWithPauses';
 
 /**
  * @typedef {object} CheckedRecords
- * @property {Reading['source']} source
+ * @property {boolean} mayUpdate Whether a newer record takes the place of the local one with its id.
  * @property {RecordLists} records Valid, and each id once.
  * @property {Rejected[]} rejected
  */
@@ -38,5 +38,6 @@ export async function checkRecords(reading, pause) {
     });
   }
   const records = /** @type {RecordLists} */ (byEntity((entity) => [...kept[entity].values()]));
-  return { source: reading.source, records, rejected };
+  // Other apps' files have no update times of their own to compare.
+  return { mayUpdate: reading.source === 'backup', records, rejected };
 }

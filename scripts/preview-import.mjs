@@ -1,0 +1,69 @@
+// Prints what importing a file into an empty log would store, by the app's own reader and planner.
+import { createHash } from 'node:crypto';
+import { readFileSync, statSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+import { build } from 'esbuild';
+
+import { ROOT } from './run.mjs';
+
+const MODULES = ['openFile', 'fileLimits', 'backupReader', 'planRecords', 'plan'];
+
+/** The app's imports have no file extensions, so Node cannot load them as they are. */
+async function loadImporting() {
+  const { outputFiles } = await build({
+    stdin: {
+      contents: MODULES.map((name) => `export * from './src/redux/model/importing/${name}';`).join('\n'),
+      resolveDir: ROOT,
+    },
+    bundle: true,
+    format: 'esm',
+    write: false,
+    logLevel: 'error',
+  });
+  return import(`data:text/javascript;base64,${Buffer.from(outputFiles[0].contents).toString('base64')}`);
+}
+
+const pause = async () => {};
+
+const sha256 = async (pieces) => createHash('sha256').update(Buffer.concat(pieces)).digest('hex');
+
+async function read(app, path) {
+  app.checkSize(statSync(path).size);
+  const opened = await app.openFile(readFileSync(path), pause);
+  if (opened.damage) throw new Error(opened.damage);
+  if (opened.source) {
+    return opened.source.read({}, { library: { beans: [], machines: [], grinders: [], baskets: [] }, pause });
+  }
+  if (!app.hasData(opened.json)) throw new Error(app.NO_DATA);
+  const { facts, reading } = await app.readBackup(opened.json, sha256, pause);
+  if (facts.replaceBlocker) console.error(facts.replaceBlocker);
+  return reading;
+}
+
+async function preview(path) {
+  const app = await loadImporting();
+  const reading = await read(app, path);
+  for (const notice of reading.notices) console.error(notice);
+  const { writes, quarantined } = await app.planImport(await app.checkRecords(reading, pause), app.EMPTY_LOG, pause);
+  return {
+    ...writes,
+    quarantined: quarantined.map(({ entity, reason, raw }) => ({ entity, reason, record: raw })),
+    questions: reading.questions
+      .filter(({ open }) => open)
+      .map(({ id, prompt, kind, options }) => ({ id, prompt, kind, options })),
+  };
+}
+
+const paths = process.argv.slice(2);
+if (paths.length !== 1 || paths[0].startsWith('-')) {
+  console.error('Usage: npm run -s preview-import -- FILE');
+  process.exit(2);
+}
+try {
+  // npm runs a script in the project's root, whatever folder it was called from.
+  console.log(JSON.stringify(await preview(resolve(process.env.INIT_CWD ?? '', paths[0])), null, 2));
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+}

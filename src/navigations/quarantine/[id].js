@@ -1,0 +1,5 @@
+import { lazy } from '../../components/lazy';
+
+export default lazy(async () => ({
+  default: (await import('../../screens/Recovery/recoveryScreens')).QuarantineItemScreen,
+}));

@@ -1,0 +1,3 @@
+import { lazy } from '../components/lazy';
+
+export default lazy(async () => ({ default: (await import('../screens/Recovery/recoveryScreens')).RecoveryScreen }));

@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { List, ListCell } from '../../components/List';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { LinkRow } from '../../components/Rows';
+import { Screen } from '../../components/Screen';
+import { GUTTER } from '../../components/theme';
+import { useDataJob } from '../../hooks/useDataJob';
+import { useAppDispatch } from '../../hooks/useStore';
+import { takeManualSnapshot } from '../../redux/dataJobs';
+import { describeError } from '../../redux/model/errors';
+import { joinFacts } from '../../redux/model/text';
+import {
+  useLogFaultQuery,
+  useQuarantineCountQuery,
+  useQuarantineInfiniteQuery,
+} from '../../redux/recovery/recoveryApi';
+import { toastShown } from '../../redux/toast/toastSlice';
+import { LogFault } from './LogFault';
+import { QuarantineHeader } from './QuarantineHeader';
+import { titleOf } from './quarantineText';
+import { Snapshots } from './Snapshots';
+
+/** @param {{ item: import('../../redux/recovery/recoverySql').ListedItem, index: number }} props */
+const renderItem = ({ item, index }) => (
+  <ListCell isFirst={index === 0}>
+    <LinkRow
+      title={joinFacts(titleOf(item), item.sourceFile)}
+      detail={item.reason}
+      onPress={() => router.navigate(`/quarantine/${item.id}`)}
+    />
+  </ListCell>
+);
+
+export function RecoveryScreen() {
+  const dispatch = useAppDispatch();
+  const job = useDataJob();
+  const fault = useLogFaultQuery().data;
+  const count = useQuarantineCountQuery().data;
+  const quarantine = useQuarantineInfiniteQuery();
+  const pages = quarantine.data?.pages;
+  const items = useMemo(() => pages?.flat(), [pages]);
+
+  const takeSnapshot = () =>
+    job.run(async (onProgress) => {
+      await dispatch(takeManualSnapshot(onProgress));
+      dispatch(toastShown('Snapshot taken'));
+    });
+
+  const header = (
+    <View style={{ gap: GUTTER, paddingTop: 2, paddingBottom: 8 }}>
+      {fault && <LogFault fault={fault} job={job} />}
+      <Snapshots job={job} canRestore={!fault || fault.isUnreadable} isUnreadable={Boolean(fault?.isUnreadable)} />
+      {count !== undefined && <QuarantineHeader count={count} job={job} />}
+      {fault === null && quarantine.error && <Notice isError text={describeError(quarantine.error)} />}
+    </View>
+  );
+  const footer = (
+    <>
+      {job.progress && <ProgressBar {...job.progress} />}
+      {job.error && <Notice isError text={job.error} />}
+      <Button
+        kind="main"
+        icon="content-copy"
+        label="Take snapshot"
+        disabled={job.isBusy || Boolean(fault)}
+        onPress={takeSnapshot}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Recovery" scrolls={false} footer={footer}>
+      <List
+        data={items ?? []}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        onEndReached={() => quarantine.hasNextPage && !quarantine.isFetching && quarantine.fetchNextPage()}
+      />
+    </Screen>
+  );
+}

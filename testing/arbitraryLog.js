@@ -1,0 +1,73 @@
+// Any valid log, with the values that are most likely to be altered on their way through a file or SQLite.
+import fc from 'fast-check';
+
+import { ENTITY_FIELDS } from '../src/redux/model/fields';
+import { ENTITIES, LIBRARY_KINDS, REFERENCE_KEYS } from '../src/redux/model/records';
+
+const character = fc.oneof(
+  fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }).filter((text) => text !== '\0'),
+  fc.constantFrom(...'"\\\',;=\r\n\t {[1\u0001\u007f\u2028\ufeff\ufffd\uffffé😀', 'null', '\\u0000'),
+);
+const text = fc.string({ unit: character, minLength: 1, maxLength: 12 });
+const instant = fc.date({ min: new Date('1990-01-01'), max: new Date('2090-01-01'), noInvalidDate: true });
+
+function valueOf({ key, kind, range, choices }) {
+  if (range) {
+    const [min, max] = range;
+    const scattered = fc.integer({ min: 0, max: 1e9 }).map((step) => min + ((max - min) * step) / 1_000_000_007);
+    return fc.oneof(fc.double({ min, max, noNaN: true }), scattered);
+  }
+  // Few update times, so that two logs often tie.
+  if (key === 'updatedAt') return fc.constantFrom(1, 2, 3).map((day) => `2026-11-0${day}T08:00:00.000Z`);
+  return {
+    id: fc.constant(null),
+    text: key === 'name' ? text.filter((name) => name.trim() !== '') : text,
+    note: text,
+    rating: fc.integer({ min: 1, max: 5 }),
+    offset: fc.integer({ min: -1080, max: 1080 }),
+    flag: fc.boolean(),
+    choice: choices && fc.constantFrom(...choices),
+    day: instant.map((date) => date.toISOString().slice(0, 10)),
+    instant: instant.map((date) => date.toISOString()),
+  }[kind];
+}
+
+const recordOf = (entity) =>
+  fc.record(
+    Object.fromEntries(
+      ENTITY_FIELDS[entity].map((field) => [
+        field.key,
+        field.required || field.kind === 'flag' ? valueOf(field) : fc.option(valueOf(field)),
+      ]),
+    ),
+    { noNullPrototype: true },
+  );
+
+/** Ids go by position, so two logs overlap. */
+function link([lists, picks]) {
+  const log = Object.fromEntries(
+    ENTITIES.map((entity) => [entity, lists[entity].map((record, index) => ({ ...record, id: `${entity}-${index}` }))]),
+  );
+  let turn = 0;
+  const pickFrom = (choices) => choices[picks[turn++ % picks.length] % choices.length];
+  const idsOf = (kind) => log[kind].map(({ id }) => id);
+  for (const bean of log.beans) bean.previousBagId = pickFrom([null, ...idsOf('beans').filter((id) => id !== bean.id)]);
+  const marked = new Set();
+  for (const shot of log.shots) {
+    for (const kind of LIBRARY_KINDS)
+      shot[REFERENCE_KEYS[kind]] = pickFrom(kind === 'beans' ? idsOf(kind) : [null, ...idsOf(kind)]);
+    shot.isPersonalBest &&= !marked.has(shot.beanId);
+    if (shot.isPersonalBest) marked.add(shot.beanId);
+  }
+  return log;
+}
+
+const listOf = (entity) =>
+  fc.array(recordOf(entity), { minLength: entity === 'beans' ? 1 : 0, maxLength: entity === 'shots' ? 8 : 3 });
+
+export const arbitraryLog = fc
+  .tuple(
+    fc.record(Object.fromEntries(ENTITIES.map((entity) => [entity, listOf(entity)]))),
+    fc.array(fc.nat(11), { minLength: 7 }),
+  )
+  .map(link);
