@@ -1,9 +1,73 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 
-test('a bean is added', async () => {
+import { openSqlite } from '../sqliteDriver';
+import RNFS from './fakeFs';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(new RegExp(`^${label}( \\(|$)`)), text);
+const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+const markBest = async () => fireEvent(await screen.findByLabelText('Personal best'), 'valueChange', true);
+const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
+const goTo = (state) =>
+  act(() => AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state)));
+
+test('acceptance checks 1 to 6, with a failed save and the back button', async () => {
+  AppState.addEventListener.mockReturnValue({ remove() {} });
   renderRouter('./src/navigations');
-  fireEvent.press(await screen.findByRole('button', { name: 'Add bean' }, { timeout: 20000 }));
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Nyeri AA');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  expect(await screen.findByRole('button', { name: 'New shot' })).toBeTruthy();
+  await expectText('Add a bean to start');
+  await tap('Add bean');
+  await type('Name', 'Nyeri AA');
+  await tap('Save');
+
+  await tap('New shot');
+  await type('Dose', '18');
+  await type('Yield', '36');
+  await tap('Timer');
+  await tap('Start');
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  wait(2000);
+  goTo('inactive');
+  wait(1000);
+  goTo('background');
+  wait(5000);
+  goTo('active');
+  await expectText('Paused: app left foreground');
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+  await tap('Use time');
+  expect(screen.getByLabelText('Time (s)')).toHaveDisplayValue('3.0');
+  await tap('Save');
+  await expectText('No personal best marked');
+  await expectText('1:2.00');
+  await markBest();
+  await expectText('This is the marked personal best');
+
+  await tap('Duplicate');
+  await type('Dose', '18,5');
+  act(() => router.back());
+  await tap('Keep editing');
+
+  const { connection } = openSqlite(`${RNFS.DocumentDirectoryPath}/database/espresso-log.db`);
+  connection.exec(
+    "CREATE TRIGGER no_room BEFORE INSERT ON shots BEGIN SELECT RAISE(FAIL, 'database or disk is full'); END",
+  );
+  await tap('Save');
+  await expectText('Not saved. The device is out of storage space.');
+  expect(screen.getByLabelText('Dose (g)')).toHaveDisplayValue('18,5');
+  connection.exec('DROP TRIGGER no_room');
+
+  await tap('Save');
+  expect(await screen.findAllByText('Dose +0.5 g')).toHaveLength(2);
+  await markBest();
+  await tap('Replace');
+  await expectText('This is the marked personal best');
+  expect(connection.prepare('SELECT doseG, timeS, isPersonalBest FROM shots ORDER BY doseG').all()).toEqual([
+    { doseG: 18, timeS: 3, isPersonalBest: 0 },
+    { doseG: 18.5, timeS: null, isPersonalBest: 1 },
+  ]);
 });

@@ -28,6 +28,7 @@ export const MIGRATIONS = [
   CREATE TABLE baskets (${ITEM_COLUMNS}, model TEXT, nominalDoseG REAL CHECK (nominalDoseG BETWEEN 0 AND 200)) STRICT;
 
   CREATE TABLE shots (
+    serial INTEGER PRIMARY KEY,
     doseG REAL CHECK (doseG BETWEEN 0 AND 200),
     yieldG REAL CHECK (yieldG BETWEEN 0 AND 200),
     timeS REAL CHECK (timeS BETWEEN 0 AND 300),
@@ -36,7 +37,7 @@ export const MIGRATIONS = [
     bitterness INTEGER CHECK (bitterness BETWEEN 1 AND 5),
     body INTEGER CHECK (body BETWEEN 1 AND 5),
     overall INTEGER CHECK (overall BETWEEN 1 AND 5),
-    id TEXT PRIMARY KEY NOT NULL,
+    id TEXT NOT NULL UNIQUE,
     beanId TEXT NOT NULL REFERENCES beans,
     machineId TEXT REFERENCES machines,
     grinderId TEXT REFERENCES grinders,
@@ -53,12 +54,17 @@ export const MIGRATIONS = [
     searchText TEXT NOT NULL,
     notes TEXT
   ) STRICT;
-  CREATE INDEX shots_in_order ON shots (pulledAt, createdAt, id);
+  CREATE INDEX shots_in_order ON shots (pulledAt, createdAt, id, beanId, searchText);
   CREATE INDEX shots_by_bean ON shots (beanId, pulledAt, createdAt, id, doseG);
   CREATE INDEX shots_by_machine ON shots (machineId, pulledAt) WHERE machineId IS NOT NULL;
   CREATE INDEX shots_by_grinder ON shots (grinderId, pulledAt) WHERE grinderId IS NOT NULL;
   CREATE INDEX shots_by_basket ON shots (basketId, pulledAt) WHERE basketId IS NOT NULL;
   CREATE UNIQUE INDEX one_best_per_bean ON shots (beanId) WHERE isPersonalBest = 1;
+
+  CREATE TABLE shot_totals (block INTEGER PRIMARY KEY, totals TEXT NOT NULL) STRICT;
+  CREATE TRIGGER shot_added AFTER INSERT ON shots BEGIN DELETE FROM shot_totals WHERE block = new.serial >> 11; END;
+  CREATE TRIGGER shot_changed AFTER UPDATE ON shots BEGIN DELETE FROM shot_totals WHERE block = old.serial >> 11; END;
+  CREATE TRIGGER shot_deleted AFTER DELETE ON shots BEGIN DELETE FROM shot_totals WHERE block = old.serial >> 11; END;
 
   CREATE TABLE snapshots (
     id TEXT PRIMARY KEY NOT NULL,

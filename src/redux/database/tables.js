@@ -1,6 +1,7 @@
 // Records to rows and back. Columns carry the records' own keys.
 import { ENTITY_FIELDS } from '../model/fields';
 import { foldText } from '../model/text';
+import { storeBlockTotals } from './shotTotals';
 
 /** @import { Entity, NamedShot, Records } from '../model/records' */
 /** @import { Params, Sql } from './database' */
@@ -94,4 +95,5 @@ export async function upsertRecords(sql, entity, records) {
      ON CONFLICT (id) DO UPDATE SET ${columns.slice(1).map((column) => `${column} = excluded.${column}`)}`,
     [JSON.stringify(rows)],
   );
+  if (entity === 'shots') await storeBlockTotals(sql);
 }

@@ -1,5 +1,11 @@
+import max from 'lodash/max';
+import min from 'lodash/min';
+import sum from 'lodash/sum';
+
+import { MEASURES, selectBlockTotals, selectTotals } from '../database/shotTotals';
 import { NEWEST_FIRST, selectNamedShots } from '../database/tables';
 import { RATING_KEYS } from '../model/fields';
+import { isFiltering } from '../model/historyFilter';
 import { REFERENCE_KEYS } from '../model/records';
 import { foldText } from '../model/text';
 import { addDays, fromWallClock } from '../model/time';
@@ -83,9 +89,6 @@ export function selectPage(sql, filter, after, size = PAGE_SIZE) {
   return selectNamedShots(sql, `${where} ${NEWEST_FIRST} LIMIT ?`, [...params, size]);
 }
 
-/** Division by a zero dose gives null, which every aggregate leaves out. */
-const MEASURES = { doseG: 'doseG', yieldG: 'yieldG', timeS: 'timeS', ratio: 'yieldG / doseG' };
-
 /**
  * @param {Sql} sql
  * @param {HistoryFilter} filter
@@ -93,19 +96,25 @@ const MEASURES = { doseG: 'doseG', yieldG: 'yieldG', timeS: 'timeS', ratio: 'yie
  */
 export async function selectSummary(sql, filter) {
   const { where, params } = whereOf(conditionsOf(filter));
-  const columns = [
-    ...Object.entries(MEASURES).map(
-      ([key, value]) =>
-        `count(${value}) AS ${key}_n, avg(${value}) AS ${key}_mean, min(${value}) AS ${key}_min, max(${value}) AS ${key}_max`,
-    ),
-    ...RATING_KEYS.map((key) => `count(${key}) AS ${key}_n, avg(${key}) AS ${key}_mean`),
-  ];
-  const [{ count, ...row }] = await sql.all(`SELECT count(*) AS count, ${columns} FROM shots ${where}`, params);
-  /** @type {any} */
-  const summary = { count };
-  for (const [column, value] of Object.entries(row)) {
-    const [key, figure] = column.split('_');
-    summary[key] = { ...summary[key], [figure]: value };
-  }
-  return summary;
+  // That index holds the searched text, in a third of the table's size.
+  const index = isFiltering({ ...filter, search: '' }) ? '' : 'INDEXED BY shots_in_order';
+  const parts = where ? [await selectTotals(sql, `${index} ${where}`, params)] : await selectBlockTotals(sql);
+
+  const figures = (/** @type {string} */ column) => parts.map((part) => part[column]);
+  const meanOf = (/** @type {string} */ key) => {
+    const n = sum(figures(`${key}_n`));
+    return { n, mean: n > 0 ? sum(figures(`${key}_sum`)) / n : null };
+  };
+  const spreadOf = (/** @type {string} */ key) => ({
+    ...meanOf(key),
+    min: min(figures(`${key}_min`)) ?? null,
+    max: max(figures(`${key}_max`)) ?? null,
+  });
+  return {
+    count: sum(figures('count')),
+    ...Object.fromEntries([
+      ...Object.keys(MEASURES).map((key) => [key, spreadOf(key)]),
+      ...RATING_KEYS.map((key) => [key, meanOf(key)]),
+    ]),
+  };
 }

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 
 import { openLog } from '../../../testing/logDatabase';
 import { aBean, anItem, aShot } from '../../../testing/records';
+import { seededLog } from '../../../testing/seededLog';
 import { upsertRecords } from '../database/tables';
 import { RATING_KEYS } from '../model/fields';
 import { NO_FILTER } from '../model/historyFilter';
@@ -105,6 +106,18 @@ function spreadOf(all) {
   return { n: values.length, mean: expect.closeTo(mean, 8), min: Math.min(...values), max: Math.max(...values) };
 }
 
+function summaryOf(wanted) {
+  const summary = {
+    count: wanted.length,
+    ratio: spreadOf(wanted.map(({ doseG, yieldG }) => (doseG && yieldG !== null ? yieldG / doseG : null))),
+  };
+  for (const key of ['doseG', 'yieldG', 'timeS', ...RATING_KEYS]) {
+    const { n, mean, ...bounds } = spreadOf(wanted.map((each) => each[key]));
+    summary[key] = { n, mean, ...(RATING_KEYS.includes(key) ? {} : bounds) };
+  }
+  return summary;
+}
+
 async function expectHistory(sql, shots, chosen, zone, pageSize) {
   const order = (each) => each.pulledAt + each.createdAt + each.id;
   const wanted = shots.filter((each) => matches(each, chosen, zone)).sort((a, b) => (order(a) < order(b) ? 1 : -1));
@@ -114,15 +127,7 @@ async function expectHistory(sql, shots, chosen, zone, pageSize) {
     page = await selectPage(sql, chosen, listed.at(-1) ?? null, pageSize);
   expect(listed).toMatchObject(wanted);
 
-  const summary = {
-    count: wanted.length,
-    ratio: spreadOf(wanted.map(({ doseG, yieldG }) => (doseG && yieldG !== null ? yieldG / doseG : null))),
-  };
-  for (const key of ['doseG', 'yieldG', 'timeS', ...RATING_KEYS]) {
-    const { n, mean, ...bounds } = spreadOf(wanted.map((each) => each[key]));
-    summary[key] = { n, mean, ...(RATING_KEYS.includes(key) ? {} : bounds) };
-  }
-  expect(await selectSummary(sql, chosen)).toEqual(summary);
+  expect(await selectSummary(sql, chosen)).toEqual(summaryOf(wanted));
 }
 
 test.each(['UTC', 'Europe/Berlin', 'America/Mexico_City', 'Pacific/Kiritimati'])(
@@ -152,6 +157,31 @@ test.each(['UTC', 'Europe/Berlin', 'America/Mexico_City', 'Pacific/Kiritimati'])
     );
   },
 );
+
+test('the stored sums of a long log follow every edit, deletion and addition', async () => {
+  const log = seededLog({ shots: 4200 });
+  const { sql } = await openLog(log);
+  let { shots } = log;
+  const expectSummary = async () => expect(await selectSummary(sql, NO_FILTER)).toEqual(summaryOf(shots));
+  expect(await sql.all('SELECT block FROM shot_totals')).toHaveLength(2);
+  await expectSummary();
+
+  shots = shots.with(5, { ...shots[5], doseG: 199, overall: null });
+  await upsertRecords(sql, 'shots', [shots[5]]);
+  await expectSummary();
+
+  await deleteShot(sql, shots[5].id);
+  await sql.run('DELETE FROM shots WHERE serial BETWEEN 4000 AND 4095');
+  await upsertRecords(sql, 'shots', []);
+  await sql.run('DELETE FROM shots WHERE serial > 4095');
+  shots = shots.slice(0, 3999).toSpliced(5, 1);
+  await expectSummary();
+
+  // This one lands in a block whose sums are stored.
+  shots.push({ ...shots[0], id: 'late', timeS: 300 });
+  await upsertRecords(sql, 'shots', shots.slice(-1));
+  await expectSummary();
+});
 
 test('every word of a search must be found, in the shot or its bean', async () => {
   const shots = [

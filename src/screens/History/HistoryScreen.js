@@ -66,17 +66,17 @@ export default function HistoryScreen() {
       actions={<Button kind="plain" icon="filter-variant" label="Filter" onPress={() => setShowsFilter(true)} />}
       toolbar={<SearchField {...searchText} placeholder="Search notes, grind, bean, roaster" />}
     >
-      {shots ? (
+      {query.error ? (
+        <Unloaded query={query} />
+      ) : (
         <ShotList
-          shots={shots}
+          shots={shots ?? []}
           display={display}
           topKey={filter}
           onEndReached={loadMore}
           ListHeaderComponent={header}
-          ListEmptyComponent={empty}
+          ListEmptyComponent={shots && empty}
         />
-      ) : (
-        <Unloaded query={query} />
       )}
       {showsFilter && library && (
         <FilterSheet
