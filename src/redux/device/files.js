@@ -41,7 +41,7 @@ export const sizeOfPath = async (path) => Number((await RNFS.stat(path)).size);
  * @param {string} path
  * @param {Uint8Array[]} pieces
  */
-export async function writePath(path, pieces) {
+async function writeWhole(path, pieces) {
   const unfinished = path.slice(0, path.lastIndexOf('/') + 1) + UNFINISHED;
   try {
     await RNFS.writeFile(unfinished, '', 'base64');
@@ -56,6 +56,19 @@ export async function writePath(path, pieces) {
     await removePath(unfinished).catch(() => {});
     throw error;
   }
+}
+
+/** @type {Promise<unknown>} */
+let lastWrite = Promise.resolve();
+
+/**
+ * One write at a time, because a folder has one unfinished file: the next write reuses what a kill left.
+ * @type {typeof writeWhole}
+ */
+export function writePath(path, pieces) {
+  const write = lastWrite.then(() => writeWhole(path, pieces));
+  lastWrite = write.catch(() => {});
+  return write;
 }
 
 /**

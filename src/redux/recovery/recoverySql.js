@@ -3,7 +3,7 @@ import { findRecord } from '../database/tables';
 
 /** @import { Sql } from '../database/database' */
 /** @import { QuarantineItem } from './quarantineSql' */
-/** @typedef {Omit<QuarantineItem, 'rawJson'> & { position: number }} ListedItem */
+/** @typedef {Omit<QuarantineItem, 'rawJson'> & { position: number, name: string | null, pulledAt: string | null }} ListedItem */
 /** @typedef {QuarantineItem & { isCut: boolean, isIdTaken: boolean }} ShownItem */
 
 export const PAGE_SIZE = 100;
@@ -14,15 +14,23 @@ const MOST_CHARACTERS = 200_000;
 const FACTS = 'id, createdAt, sourceFile, entity, reason';
 
 /**
+ * A field that tells one record from another in the list, whatever the record holds there.
+ * @param {string} key
+ */
+const glimpseOf = (key) => `CASE WHEN entity <> 'file' THEN substr(rawJson ->> '$.${key}', 1, 60) END AS ${key}`;
+
+/**
  * In the order in which they arrived.
  * @param {Sql} sql
  * @param {number} after A position.
  * @returns {Promise<ListedItem[]>}
  */
 export const selectQuarantinePage = (sql, after) =>
-  sql.all(`SELECT rowid AS position, ${FACTS} FROM quarantine WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_SIZE}`, [
-    after,
-  ]);
+  sql.all(
+    `SELECT rowid AS position, ${FACTS}, ${glimpseOf('name')}, ${glimpseOf('pulledAt')}
+     FROM quarantine WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_SIZE}`,
+    [after],
+  );
 
 /**
  * @param {Sql} sql

@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
-import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
+import { JobStatus } from '../../components/JobStatus';
 import { FactRow, OptionRow } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -61,10 +60,11 @@ export default function ExportScreen() {
 
   const footer = (
     <>
-      {job.progress && <ProgressBar {...job.progress} />}
-      {job.error && <Notice isError text={`The file was not exported. ${job.error}`} />}
-      {exported?.isPastLimits && <Notice isError text={PAST_LIMITS} />}
-      {exported && <Notice text={`Exported ${countOf(exported.shots, 'shot')} to ${exported.name}`} />}
+      <JobStatus
+        progress={job.progress}
+        error={exported?.isPastLimits ? PAST_LIMITS : job.error && `The file was not exported. ${job.error}`}
+        result={exported && `Exported ${countOf(exported.shots, 'shot')} to ${exported.name}`}
+      />
       <Button kind="main" icon="tray-arrow-up" label="Export file" busy={job.isBusy} onPress={exportFile} />
     </>
   );

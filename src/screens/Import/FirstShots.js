@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import { View } from 'react-native';
 
 import { Card, Section } from '../../components/Card';
@@ -37,7 +38,7 @@ function StoredShot({ shot, preview: { merge, library } }) {
     ENTITY_NAMES[kind].title,
     nameOf(kind),
   ]);
-  const isLong = shot.notes !== null && shot.notes.length > NOTE_LENGTH;
+
   return (
     <Card>
       <View style={{ paddingHorizontal: 14, paddingVertical: 10 }}>
@@ -52,7 +53,7 @@ function StoredShot({ shot, preview: { merge, library } }) {
       <Facts
         least={96}
         facts={[...values, ...equipment]}
-        notes={isLong ? `${shot.notes?.slice(0, NOTE_LENGTH)}…` : shot.notes}
+        notes={truncate(shot.notes ?? '', { length: NOTE_LENGTH, omission: '…' })}
       />
     </Card>
   );

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { EmptyState } from '../../components/EmptyState';
+import { JobStatus } from '../../components/JobStatus';
 import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { ConfirmImport } from './ConfirmImport';
 import { holdsNothing } from './outcomeText';
@@ -17,30 +17,47 @@ import { useImport } from './useImport';
 /** @import { Preview } from '../../redux/importing/importThunks' */
 /** @import { Mode } from '../../redux/model/importing/plan' */
 
-/** @param {{ preview: Preview, isBusy: boolean, onChoose: (mode: Mode) => void }} props */
-function ModeButtons({ preview: { backup, questions, merge, replace }, isBusy, onChoose }) {
+/** @param {{ preview: Preview, isBusy: boolean, applying: Mode | null, onChoose: (mode: Mode) => void }} props */
+function ModeButtons({ preview: { backup, questions, merge, replace }, isBusy, applying, onChoose }) {
   const canMerge = !isBusy && !questions.some(({ open }) => open) && !holdsNothing(merge.outcome);
   return (
     <Columns least={115} gap={8}>
-      {backup && <Button grows label="Replace" disabled={isBusy || !replace} onPress={() => onChoose('replace')} />}
-      <Button kind="main" label="Merge" disabled={!canMerge} onPress={() => onChoose('merge')} />
+      {backup && (
+        <Button
+          grows
+          label="Replace"
+          busy={applying === 'replace'}
+          disabled={isBusy || !replace}
+          onPress={() => onChoose('replace')}
+        />
+      )}
+      <Button
+        kind="main"
+        label="Merge"
+        busy={applying === 'merge'}
+        disabled={!canMerge}
+        onPress={() => onChoose('merge')}
+      />
     </Columns>
   );
 }
 
 export default function ImportScreen() {
-  const { stage, answers, job, chooseFile, answer, apply, keep } = useImport();
+  const { stage, answers, applying, job, chooseFile, answer, apply, keep } = useImport();
   const [mode, setMode] = useState(/** @type {Mode | null} */ (null));
   const choosesInFooter = stage.step === 'start' || stage.step === 'damaged';
 
+  const chooseAnother = <Button kind="plain" label="Choose file" disabled={job.isBusy} onPress={chooseFile} />;
   const footer = (
     <>
-      {job.progress && <ProgressBar {...job.progress} />}
-      {job.error && (
-        <Notice isError text={stage.step === 'preview' ? `Nothing was imported. ${job.error}` : job.error} />
-      )}
+      <JobStatus
+        progress={job.progress}
+        error={stage.step === 'start' ? null : job.error && `Nothing was imported. ${job.error}`}
+      />
       {choosesInFooter && <Button kind="main" label="Choose file" busy={job.isBusy} onPress={chooseFile} />}
-      {stage.step === 'preview' && <ModeButtons preview={stage.preview} isBusy={job.isBusy} onChoose={setMode} />}
+      {stage.step === 'preview' && (
+        <ModeButtons preview={stage.preview} isBusy={job.isBusy} applying={applying} onChoose={setMode} />
+      )}
       {stage.step === 'done' && (
         <Button kind="main" label="Open History" onPress={() => router.dismissTo('/history')} />
       )}
@@ -53,11 +70,8 @@ export default function ImportScreen() {
       key={stage.step}
       title="Import"
       footer={footer}
-      actions={
-        !choosesInFooter && <Button kind="plain" label="Choose file" disabled={job.isBusy} onPress={chooseFile} />
-      }
     >
-      {stage.step === 'start' && <StartStep />}
+      {stage.step === 'start' && <StartStep refusal={job.error} />}
       {stage.step === 'damaged' && (
         <EmptyState
           icon="alert-circle-outline"
@@ -72,7 +86,13 @@ export default function ImportScreen() {
         </EmptyState>
       )}
       {stage.step === 'preview' && (
-        <PreviewStep preview={stage.preview} asked={stage.asked} answers={answers} onAnswer={answer} />
+        <PreviewStep
+          preview={stage.preview}
+          asked={stage.asked}
+          answers={answers}
+          onAnswer={answer}
+          fileAction={chooseAnother}
+        />
       )}
       {stage.step === 'preview' && mode && (
         <ConfirmImport
@@ -85,7 +105,7 @@ export default function ImportScreen() {
           }}
         />
       )}
-      {stage.step === 'done' && <ReportStep report={stage.report} />}
+      {stage.step === 'done' && <ReportStep report={stage.report} fileAction={chooseAnother} />}
     </Screen>
   );
 }

@@ -8,7 +8,8 @@ import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { LinkRow } from '../../components/Rows';
 import { Sheet } from '../../components/Sheet';
-import { FileCard } from './FileCard';
+import { BackupFacts } from './BackupFacts';
+import { FileTitle } from './FileTitle';
 import { FirstShots } from './FirstShots';
 import { describeConflicts, describeQuarantined } from './outcomeText';
 import { isColumn, QuestionField } from './QuestionField';
@@ -17,14 +18,24 @@ import { Tallies } from './Tallies';
 
 /** @import { Answers, Question } from '../../redux/model/importing/reading' */
 
+const SOURCES = { backup: 'Backup from this app', beanconqueror: 'Beanconqueror backup', csv: 'Table of shots' };
+
+/**
+ * Among other questions, the name of a field alone would not read as one.
+ * @param {Question} question
+ */
+const spelledOut = (question) =>
+  isColumn(question) ? { ...question, prompt: `Which column is “${question.prompt}”?` } : question;
+
 /**
  * @param {object} props
  * @param {import('../../redux/importing/importThunks').Preview} props.preview
  * @param {string[]} props.asked
  * @param {Answers} props.answers
  * @param {(id: string, value: Answers[string]) => void} props.onAnswer
+ * @param {import('react').ReactNode} props.fileAction
  */
-export function PreviewStep({ preview, asked, answers, onAnswer }) {
+export function PreviewStep({ preview, asked, answers, onAnswer, fileAction }) {
   const { backup, questions, notices, merge } = preview;
   const [showsChoices, setShowsChoices] = useState(false);
   const [toAnswer, settled] = partition(questions, ({ id }) => asked.includes(id));
@@ -39,7 +50,10 @@ export function PreviewStep({ preview, asked, answers, onAnswer }) {
 
   return (
     <>
-      <FileCard preview={preview} />
+      <Card>
+        <FileTitle caption={SOURCES[preview.source]} name={preview.name} action={fileAction} />
+        {backup && <BackupFacts backup={backup} outcome={merge.outcome} />}
+      </Card>
       {backup?.replaceBlocker && (
         <Notice
           isError
@@ -48,7 +62,7 @@ export function PreviewStep({ preview, asked, answers, onAnswer }) {
       )}
       {toAnswer.length > 0 && (
         <Section title={toAnswer.length === 1 ? 'One question' : 'Questions'}>
-          <View style={layout.stack}>{fields(toAnswer)}</View>
+          <View style={layout.stack}>{fields(toAnswer.map(spelledOut))}</View>
         </Section>
       )}
       {settled.length > 0 && (

@@ -6,22 +6,26 @@ import { EmptyState } from '../../components/EmptyState';
 import { LinkRow } from '../../components/Rows';
 import { totalOf } from '../../redux/model/counts';
 import { countOf } from '../../redux/model/text';
+import { FileTitle } from './FileTitle';
 import { countsOf, describeConflicts } from './outcomeText';
 import { Remarks } from './Remarks';
 import { Tallies } from './Tallies';
 
-/** @param {{ report: import('./useImport').Report }} props */
-export function ReportStep({ report: { name, mode, outcome, notices } }) {
+/** @param {{ report: import('./useImport').Report, fileAction: import('react').ReactNode }} props */
+export function ReportStep({ report: { name, mode, outcome, notices }, fileAction }) {
   const quarantined = totalOf(countsOf(outcome, 'quarantined'));
   return (
     <>
       <View role="status" aria-live="polite">
-        <EmptyState
-          icon="check"
-          title="Import complete"
-          text={`${name} ${mode === 'merge' ? 'was merged into' : 'replaced'} your log.`}
-        />
+        <EmptyState icon="check" title="Import complete" />
       </View>
+      <Card>
+        <FileTitle
+          caption={mode === 'merge' ? 'Merged into your log' : 'Replaced your log'}
+          name={name}
+          action={fileAction}
+        />
+      </Card>
       <Tallies outcome={outcome} />
       <Card>
         <LinkRow

@@ -14,10 +14,9 @@ const CELL = { paddingHorizontal: 14, paddingVertical: 8 };
 
 /** @param {{ noun: string, tally: Tally }} props */
 function TallyRow({ noun, tally }) {
-  const size = sizeOf(tally);
   return (
     <View accessible style={[layout.spread, CELL]}>
-      <Text variant="number">{countOf(size, noun)}</Text>
+      <Text variant="number">{countOf(sizeOf(tally), noun)}</Text>
       <Text variant="cell" tone="muted" style={layout.shrink}>
         {describeTally(tally)}
       </Text>

@@ -33,6 +33,7 @@ export function useImport() {
   const job = useDataJob();
   const [stage, setStage] = useState(/** @type {Stage} */ ({ step: 'start' }));
   const [answers, setAnswers] = useState(NO_ANSWERS);
+  const [applying, setApplying] = useState(/** @type {Mode | null} */ (null));
   const latestAnswers = useRef(NO_ANSWERS);
   useEffect(preloadDataJobs, []);
 
@@ -59,7 +60,7 @@ export function useImport() {
 
   /** @param {string} id @param {Answers[string]} value */
   function answer(id, value) {
-    if (stage.step !== 'preview') return;
+    if (stage.step !== 'preview' || applying) return;
     changeAnswers({ ...latestAnswers.current, [id]: value });
     job.run(async (onProgress) => {
       // An answer given during a reading starts no job of its own, so the file is read until none is newer.
@@ -77,7 +78,8 @@ export function useImport() {
   /** @param {Preview} preview @param {Mode} mode */
   const apply = (preview, mode) =>
     job.run(async (onProgress) => {
-      const outcome = await dispatch(applyImport(preview, mode, onProgress));
+      setApplying(mode);
+      const outcome = await dispatch(applyImport(preview, mode, onProgress)).finally(() => setApplying(null));
       setStage({ step: 'done', report: { name: preview.name, mode, outcome, notices: preview.notices } });
     });
 
@@ -88,5 +90,5 @@ export function useImport() {
       setStage({ step: 'damaged', file, isKept: true });
     });
 
-  return { stage, answers, job, chooseFile, answer, apply, keep };
+  return { stage, answers, applying, job, chooseFile, answer, apply, keep };
 }

@@ -1,6 +1,7 @@
 import { DateField } from '../../components/DateField';
 import { ItemPicker } from '../../components/ItemPicker';
 import { Picker } from '../../components/Picker';
+import { addItemAction } from '../../components/routes';
 import { NumberField, TextField } from '../../components/TextField';
 import { RATING_VALUES } from '../../redux/model/fields';
 import { kindReferredTo } from '../../redux/model/salvage';
@@ -24,7 +25,16 @@ export function CorrectionField({ field, library, ...input }) {
   const referred = kindReferredTo(field);
 
   if (referred)
-    return <ItemPicker offersArchived kind={referred} items={library[referred]} onClear={onClear} {...input} />;
+    return (
+      <ItemPicker
+        offersArchived
+        kind={referred}
+        items={library[referred]}
+        add={addItemAction(referred)}
+        onClear={onClear}
+        {...input}
+      />
+    );
   if (field.range) return <NumberField label={label} unit={unit} {...input} />;
   if (kind === 'day' || kind === 'instant') {
     return <DateField label={label} withTime={kind === 'instant'} optional={!required} {...input} />;

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
+import truncate from 'lodash/truncate';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -15,21 +16,24 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { retryQuarantineItem } from '../../redux/dataJobs';
 import { ENTITY_FIELDS } from '../../redux/model/fields';
 import { ENTITY_NAMES } from '../../redux/model/records';
-import { salvageRecord } from '../../redux/model/salvage';
+import { kindReferredTo, salvageRecord } from '../../redux/model/salvage';
 import { toastShown } from '../../redux/toast/toastSlice';
 import { CorrectionField, isCorrectable } from './CorrectionField';
 import { ItemFrame } from './ItemFrame';
 import { describeReleased } from './quarantineText';
 
+/** @import { Field } from '../../redux/model/fields' */
 /** @import { Entity, Library } from '../../redux/model/records' */
 
-const HINT_LENGTH = 60;
-
-/** @param {string | null} value */
-const describeOriginal = (value) =>
-  value === null
-    ? 'Missing in the file'
-    : `In the file: ${value.slice(0, HINT_LENGTH)}${value.length > HINT_LENGTH ? '…' : ''}`;
+/**
+ * @param {Field} field
+ * @param {string | null} value
+ */
+function describeOriginal(field, value) {
+  if (value === null) return 'The file has none.';
+  if (kindReferredTo(field)) return 'The one in the file is not in the library.';
+  return `In the file: ${truncate(value, { length: 60, omission: '…' })}`;
+}
 
 /** @param {{ item: import('../../redux/recovery/recoverySql').ShownItem, library: Library, job: import('./Snapshots').Job }} props */
 export function CorrectionForm({ item, library, job }) {
@@ -55,25 +59,25 @@ export function CorrectionForm({ item, library, job }) {
     <View style={layout.stack}>
       {fields.map((field) => (
         <View key={field.key} style={layout.tight}>
-          <CorrectionField field={field} library={library} {...form.field(/** @type {any} */ (field.key))} />
-          {field.key in faults && (
+          <CorrectionField
+            field={field}
+            library={library}
+            {...form.field(/** @type {any} */ (field.key))}
+            error={form.errors[field.key]}
+          />
+          {field.key in faults && faults[field.key] !== form.values[field.key] && (
             <Text variant="hint" tone="muted">
-              {describeOriginal(faults[field.key])}
+              {describeOriginal(field, faults[field.key])}
             </Text>
           )}
         </View>
       ))}
     </View>
   );
-  const footer = (
-    <>
-      {form.blocker && <Notice isError text={form.blocker} />}
-      <Button kind="main" icon="refresh" label="Retry" busy={job.isBusy} onPress={retry} />
-    </>
-  );
+  const action = <Button kind="main" icon="refresh" label="Retry" busy={job.isBusy} onPress={retry} />;
 
   return (
-    <ItemFrame item={item} job={job} footer={footer} onDiscarded={() => guard.leave(goBack)}>
+    <ItemFrame item={item} job={job} action={action} blocker={form.blocker} onDiscarded={() => guard.leave(goBack)}>
       {item.isIdTaken && (
         <Notice text={`Your log has a ${ENTITY_NAMES[entity].one} with this id. Retry adds this one beside it.`} />
       )}

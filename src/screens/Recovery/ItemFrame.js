@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { Facts } from '../../components/Facts';
-import { Notice } from '../../components/Notice';
+import { JobStatus } from '../../components/JobStatus';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useDisplay } from '../../hooks/useDisplay';
@@ -44,24 +44,20 @@ function Content({ item }) {
 
 /**
  * What every quarantined item shows, around the form of one that can be corrected.
- * @param {{ item: ShownItem, job: import('./Snapshots').Job, onDiscarded: () => void, footer?: ReactNode, children?: ReactNode }} props
+ * @param {{ item: ShownItem, job: import('./Snapshots').Job, onDiscarded: () => void, action?: ReactNode, blocker?: string, children?: ReactNode }} props
  */
-export function ItemFrame({ item, job, onDiscarded, footer, children }) {
+export function ItemFrame({ item, job, onDiscarded, action, blocker, children }) {
   const dispatch = useAppDispatch();
   const display = useDisplay();
-  const failure = job.error && <Notice isError text={job.error} />;
+  const error = job.error ?? blocker;
+  const footer = (error || action) && (
+    <>
+      <JobStatus error={error} />
+      {action}
+    </>
+  );
   return (
-    <Screen
-      title="In quarantine"
-      footer={
-        (failure || footer) && (
-          <>
-            {failure}
-            {footer}
-          </>
-        )
-      }
-    >
+    <Screen title="In quarantine" footer={footer}>
       <Card>
         <Facts least={240} facts={[[titleOf(item), item.reason]]} />
         <Facts

@@ -4,16 +4,19 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { List, ListCell } from '../../components/List';
+import { JobStatus } from '../../components/JobStatus';
 import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
 import { LinkRow } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
 import { GUTTER } from '../../components/theme';
 import { useDataJob } from '../../hooks/useDataJob';
+import { useDisplay } from '../../hooks/useDisplay';
 import { useAppDispatch } from '../../hooks/useStore';
 import { takeManualSnapshot } from '../../redux/dataJobs';
+import { formatInstant } from '../../redux/model/dateText';
 import { describeError } from '../../redux/model/errors';
 import { joinFacts } from '../../redux/model/text';
+import { isDay } from '../../redux/model/time';
 import {
   useLogFaultQuery,
   useQuarantineCountQuery,
@@ -26,15 +29,20 @@ import { titleOf } from './quarantineText';
 import { Snapshots } from './Snapshots';
 
 /** @param {{ item: import('../../redux/recovery/recoverySql').ListedItem, index: number }} props */
-const renderItem = ({ item, index }) => (
-  <ListCell isFirst={index === 0}>
-    <LinkRow
-      title={joinFacts(titleOf(item), item.sourceFile)}
-      detail={item.reason}
-      onPress={() => router.navigate(`/quarantine/${item.id}`)}
-    />
-  </ListCell>
-);
+function ItemRow({ item, index }) {
+  const display = useDisplay();
+  const { name, pulledAt } = item;
+  const isDated = typeof pulledAt === 'string' && isDay(pulledAt.slice(0, 10)) && !Number.isNaN(Date.parse(pulledAt));
+  return (
+    <ListCell isFirst={index === 0}>
+      <LinkRow
+        title={joinFacts(titleOf(item), name, isDated && formatInstant(pulledAt, display))}
+        detail={`${item.reason}\nFrom ${item.sourceFile}`}
+        onPress={() => router.navigate(`/quarantine/${item.id}`)}
+      />
+    </ListCell>
+  );
+}
 
 export function RecoveryScreen() {
   const dispatch = useAppDispatch();
@@ -61,11 +69,10 @@ export function RecoveryScreen() {
   );
   const footer = (
     <>
-      {job.progress && <ProgressBar {...job.progress} />}
-      {job.error && <Notice isError text={job.error} />}
+      <JobStatus progress={job.progress} error={job.error} />
       <Button
         kind="main"
-        icon="content-copy"
+
         label="Take snapshot"
         disabled={job.isBusy || Boolean(fault)}
         onPress={takeSnapshot}
@@ -78,7 +85,7 @@ export function RecoveryScreen() {
       <List
         data={items ?? []}
         keyExtractor={({ id }) => id}
-        renderItem={renderItem}
+        renderItem={({ item, index }) => <ItemRow item={item} index={index} />}
         ListHeaderComponent={header}
         onEndReached={() => quarantine.hasNextPage && !quarantine.isFetching && quarantine.fetchNextPage()}
       />

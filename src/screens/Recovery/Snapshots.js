@@ -24,7 +24,8 @@ import { toastShown } from '../../redux/toast/toastSlice';
 const REASONS = { before_merge: 'Before a merge', before_replace: 'Before replacing', manual: 'Taken by you' };
 
 const ROW = { justifyContent: /** @type {const} */ ('flex-end'), gap: 0, paddingLeft: 14 };
-const TITLES = { flexGrow: 1, flexShrink: 1, flexBasis: forText(150), paddingVertical: 10 };
+const TITLES = { flexGrow: 1, flexShrink: 1, flexBasis: forText(150), paddingTop: 10 };
+const COUNTS = { width: /** @type {const} */ ('100%'), paddingRight: 14, paddingBottom: 10 };
 
 /** @param {{ snapshot: Snapshot, job: Job, canRestore: boolean, isUnreadable: boolean }} props */
 function SnapshotRow({ snapshot, job, canRestore, isUnreadable }) {
@@ -49,9 +50,6 @@ function SnapshotRow({ snapshot, job, canRestore, isUnreadable }) {
       <View accessible style={TITLES}>
         <Text variant="caption">{REASONS[snapshot.reason]}</Text>
         <Text variant="number">{when}</Text>
-        <Text variant="small" tone="muted">
-          {counts}
-        </Text>
       </View>
       <View style={[layout.row, { gap: 0 }]}>
         <Button
@@ -67,6 +65,9 @@ function SnapshotRow({ snapshot, job, canRestore, isUnreadable }) {
           onPress={() => job.run(() => dispatch(exportSnapshot(snapshot)))}
         />
       </View>
+      <Text variant="small" tone="muted" style={COUNTS}>
+        {counts}
+      </Text>
       {isAsking && (
         <ConfirmDialog
           title="Restore this snapshot?"

@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
+import { JobStatus } from '../../components/JobStatus';
 import { LinkRow, OptionRow } from '../../components/Rows';
 import { useDataJob } from '../../hooks/useDataJob';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -44,8 +43,7 @@ function DeleteDialog({ onClose }) {
           onPress={() => job.isBusy || setErases(!erases)}
         />
       </Card>
-      {job.progress && <ProgressBar {...job.progress} />}
-      {job.error && <Notice isError text={job.error} />}
+      <JobStatus progress={job.progress} error={job.error} />
     </ConfirmDialog>
   );
 }

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+
+import { layout } from '../../components/layout';
+import { Heading, Text } from '../../components/Text';
+
+/**
+ * The first cell of a Card about the chosen file.
+ * @param {{ caption: string, name: string, action: import('react').ReactNode }} props
+ */
+export const FileTitle = ({ caption, name, action }) => (
+  <View style={{ paddingLeft: 14, paddingRight: 2, paddingBottom: 14 }}>
+    <View style={layout.spread}>
+      <Text variant="caption" style={[layout.shrink, { paddingVertical: 8 }]}>
+        {caption}
+      </Text>
+      {action}
+    </View>
+    <Heading style={{ paddingRight: 12 }}>{name}</Heading>
+  </View>
+);
