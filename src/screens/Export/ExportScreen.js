@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
 import { JobStatus } from '../../components/JobStatus';
 import { FactRow, OptionRow } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
@@ -95,11 +96,7 @@ export default function ExportScreen() {
               so this file is the way to a new phone.
             </Text>
           </Card>
-          {lastBackup && (
-            <Text variant="small" tone="muted">
-              {lastBackup}
-            </Text>
-          )}
+          <Footnote text={lastBackup} />
         </Section>
       ) : (
         <>
@@ -114,11 +111,7 @@ export default function ExportScreen() {
               <FilterOption filter={filter} checked={usesFilter} onPress={() => setWantsFilter(true)} />
             )}
           </RadioCard>
-          {!isFiltering(filter) && (
-            <Text variant="small" tone="muted">
-              To export only some shots, set a filter in History first.
-            </Text>
-          )}
+          <Footnote text={!isFiltering(filter) && 'To export only some shots, set a filter in History first.'} />
         </>
       )}
     </Screen>

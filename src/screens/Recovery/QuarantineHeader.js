@@ -1,5 +1,6 @@
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
 import { Columns } from '../../components/Columns';
 import { Text } from '../../components/Text';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -17,9 +18,7 @@ export function QuarantineHeader({ count, job }) {
     job.run(async (onProgress) => dispatch(toastShown(describeReleased(await dispatch(retryQuarantine(onProgress))))));
   return (
     <Section title="Quarantine" action={count > 0 && <Text variant="number">{items}</Text>}>
-      <Text variant="small" tone="muted">
-        What an import could not store waits here until you correct or discard it.
-      </Text>
+      <Footnote text="What an import could not store waits here until you correct or discard it." />
       {count === 0 && (
         <Card padded>
           <Text tone="muted">Nothing in quarantine</Text>

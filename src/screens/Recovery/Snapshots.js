@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button, IconButton } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
@@ -86,9 +87,9 @@ export function Snapshots(props) {
   const { data: snapshots, error } = useSnapshotsQuery();
   return (
     <Section title="Snapshots">
-      <Text variant="small" tone="muted">
-        {`Copies of your log on this device, taken before each import, restore and “Delete all data”. The last ${MOST_SNAPSHOTS} are kept.`}
-      </Text>
+      <Footnote
+        text={`Copies of your log on this device, taken before each import, restore and “Delete all data”. The last ${MOST_SNAPSHOTS} are kept.`}
+      />
       {error && <Notice isError text={`Snapshots cannot be listed. ${describeError(error)}`} />}
       {snapshots && (
         <Card padded={snapshots.length === 0}>

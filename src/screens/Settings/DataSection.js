@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import { Card, Section } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
 import { LinkRow } from '../../components/Rows';
-import { Text } from '../../components/Text';
 import { useLastBackupLine } from '../../hooks/useLastBackupLine';
 import { DeleteAllData } from './DeleteAllData';
 
@@ -31,11 +31,7 @@ export function DataSection() {
         />
         <DeleteAllData />
       </Card>
-      {lastBackup && (
-        <Text variant="small" tone="muted">
-          {lastBackup}
-        </Text>
-      )}
+      <Footnote text={lastBackup} />
     </Section>
   );
 }
