@@ -20,6 +20,8 @@
         font-family: ZillaSlab-Bold;
         src: url(/fonts/slab.woff2);
         font-display: swap;
+        /* Typed text can lose font-variant, and this face has old-style figures by default. */
+        font-feature-settings: 'lnum', 'tnum';
       }
       @font-face {
         font-family: MaterialDesignIcons;
@@ -39,10 +41,6 @@
       }
       #root {
         display: flex;
-      }
-      /* A browser resets font-variant inside a field. */
-      input {
-        font-feature-settings: 'lnum', 'tnum' !important;
       }
       ::selection {
         background: rgb(185 119 47 / 35%);

@@ -55,7 +55,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, styles[kind], tall && styles.tall, grows && styles.grows, disabled && styles.disabled]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, Boolean(children) && styles.wraps]}>
         {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} size={20} color={color} />}
         <Text variant={kind === 'main' ? 'heading' : 'strong'} tone={tone} style={[layout.shrink, layout.centered]}>
           {label}
@@ -86,6 +86,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: 12,
   },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingVertical: 6 },
+  wraps: { flexWrap: 'wrap', rowGap: 0 },
   main: { minHeight: 54, backgroundColor: colors.action },
   filled: { backgroundColor: colors.action },
   outlined: { borderWidth: 1, borderColor: colors.edge },

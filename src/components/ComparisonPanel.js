@@ -91,7 +91,7 @@ const useStyles = makeStyles((colors) => ({
   rows: { paddingVertical: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingHorizontal: 14, paddingVertical: 5 },
   changed: { backgroundColor: colors.tint },
-  difference: { flexGrow: 3, flexShrink: 1, flexBasis: forText(108) },
+  difference: { flexGrow: 3, flexShrink: 1, flexBasis: forText(108), minWidth: 0 },
   value: { flexGrow: 1, flexShrink: 1, flexBasis: forText(66), minWidth: 0, textAlign: 'right' },
   longValue: { flexBasis: '100%', textAlign: 'left' },
 }));

@@ -6,6 +6,7 @@ import { Dropdown } from 'react-native-element-dropdown';
 
 import { foldText } from '../redux/model/text';
 import { Button } from './Button';
+import { mendDropdownDialog } from './mendDropdownDialog';
 import { OptionRow } from './Rows';
 import { SearchField } from './SearchField';
 import { Sheet, SheetHeader } from './Sheet';
@@ -47,18 +48,6 @@ function useVoiceOver() {
 }
 
 /**
- * In a browser the library's dialog has no name, and its wrappers are stops for the Tab key.
- * @param {any} node A view inside the dialog.
- * @param {string} label
- */
-function mendWebDialog(node, label) {
-  for (let wrapper = node?.parentElement; wrapper; wrapper = wrapper.parentElement) {
-    if (wrapper.hasAttribute('aria-modal')) return wrapper.setAttribute('aria-label', label);
-    wrapper.removeAttribute('tabindex');
-  }
-}
-
-/**
  * @param {object} props
  * @param {string} props.label
  * @param {Option[]} props.options
@@ -79,6 +68,9 @@ export default function PickerList({ label, options, value, add, onChange, onClo
     if (hasVoiceOver === false) dropdown.current?.open();
   }, [hasVoiceOver]);
 
+  const [headerView, setHeaderView] = useState(/** @type {View | null} */ (null));
+  useEffect(() => mendDropdownDialog(headerView, label), [headerView, label]);
+
   const choose = (/** @type {string} */ chosen) => {
     onClose();
     onChange(chosen);
@@ -98,7 +90,7 @@ export default function PickerList({ label, options, value, add, onChange, onClo
   );
 
   const header = (
-    <View ref={(node) => mendWebDialog(node, label)}>
+    <View ref={setHeaderView}>
       <SheetHeader title={label} onDismiss={onClose} />
       <View style={styles.tools}>
         {options.length >= SEARCH_FROM && <SearchField value={search} onChange={setSearch} />}

@@ -7,7 +7,8 @@ import { Button, IconButton } from './Button';
 import { goBack } from './routes';
 import { layout } from './layout';
 import { Heading } from './Text';
-import { GUTTER, makeStyles, TOUCH } from './theme';
+import { forText, GUTTER, makeStyles, TOUCH } from './theme';
+import { useFrontOnly } from './useFrontOnly';
 
 /** @import { ReactNode } from 'react' */
 
@@ -28,6 +29,7 @@ export function Screen({ title, kind = 'page', actions, toolbar, footer, scrolls
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const frontOnly = useFrontOnly();
   const bottom = kind === 'tab' ? 0 : insets.bottom;
 
   useEffect(() => {
@@ -40,7 +42,7 @@ export function Screen({ title, kind = 'page', actions, toolbar, footer, scrolls
       // The keyboard covers the home bar, so the footer needs no room for it then.
       keyboardVerticalOffset={-bottom}
       role="main"
-      style={[styles.screen, IS_WEB && !isFocused && styles.behind]}
+      style={[styles.screen, frontOnly]}
     >
       <View
         style={[
@@ -50,7 +52,7 @@ export function Screen({ title, kind = 'page', actions, toolbar, footer, scrolls
       >
         <View style={[styles.header, kind === 'page' && styles.headerWithBack]}>
           {kind === 'page' && <IconButton icon="arrow-left" name="Back" onPress={goBack} />}
-          <Heading level={1} variant="title" style={layout.fill}>
+          <Heading level={1} variant="title" style={styles.title}>
             {title}
           </Heading>
           {actions}
@@ -58,7 +60,12 @@ export function Screen({ title, kind = 'page', actions, toolbar, footer, scrolls
         </View>
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            // The arrow keys scroll only what can take the focus.
+            tabIndex={IS_WEB ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -72,9 +79,17 @@ export function Screen({ title, kind = 'page', actions, toolbar, footer, scrolls
 
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
-  // A tab that is not in front stays laid out in a browser, where the Tab key would still reach it.
-  behind: /** @type {{}} */ ({ visibility: 'hidden' }),
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH + 12, paddingLeft: GUTTER, paddingRight: 4 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: forText(70) },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    minHeight: TOUCH + 12,
+    paddingLeft: GUTTER,
+    paddingRight: 4,
+  },
   headerWithBack: { paddingLeft: 4 },
   toolbar: { paddingHorizontal: GUTTER, paddingBottom: 6 },
   content: { flexGrow: 1, gap: GUTTER, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 24 },

@@ -7,7 +7,7 @@ import { ratioOf } from '../redux/model/numbers';
 import { MISSING } from '../redux/model/text';
 import { layout } from './layout';
 import { Text } from './Text';
-import { forText, makeStyles, RADIUS } from './theme';
+import { forText, makeStyles, RADIUS, TYPE } from './theme';
 
 /** @param {{ label: string, value: string, unit?: string, large?: boolean }} props */
 function Cell({ label, value, unit, large }) {
@@ -15,7 +15,11 @@ function Cell({ label, value, unit, large }) {
   return (
     <View accessible style={styles.cell}>
       <Text variant="caption">{label}</Text>
-      <Text variant={large ? 'figure' : 'heading'} tone={value === MISSING ? 'muted' : 'ink'}>
+      <Text
+        variant={!large ? 'heading' : value.length > 4 ? 'title' : 'figure'}
+        style={large && styles.figure}
+        tone={value === MISSING ? 'muted' : 'ink'}
+      >
         {value}
         {unit && value !== MISSING ? <Text variant="number" tone="muted">{` ${unit}`}</Text> : null}
       </Text>
@@ -50,7 +54,7 @@ export function ShotFigures({ title, shot, display }) {
           />
         ))
       }
-      <View style={styles.lineBreak} />
+
       <Cell label="Ratio" value={formatRatio(ratioOf(shot))} />
       <Cell label="Grind" value={shot.grindSetting ?? MISSING} />
       <Cell label="Overall" value={formatValue(FIELD.overall, shot.overall, display)} unit="of 5" />
@@ -63,7 +67,7 @@ const useStyles = makeStyles((colors) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 1,
+    gap: 1,
     backgroundColor: colors.rule,
     borderWidth: 1,
     borderColor: colors.band,
@@ -71,12 +75,13 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   band: { width: '100%', paddingHorizontal: 14, paddingVertical: 8, backgroundColor: colors.band },
-  lineBreak: { width: '100%', height: 1 },
+
+  figure: { lineHeight: TYPE.figure.lineHeight },
   cell: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: forText(100),
-    minWidth: 0,
+    flexBasis: '30%',
+    minWidth: forText(94),
     paddingLeft: 14,
     paddingVertical: 10,
     backgroundColor: colors.paper,

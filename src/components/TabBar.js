@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { makeStyles, useColors } from './theme';
+import { useFrontOnly } from './useFrontOnly';
 
 /** @typedef {{ name: string, label: string, icon: import('./Icon').IconName }} Tab */
 
@@ -12,9 +13,13 @@ import { makeStyles, useColors } from './theme';
 export function TabBar({ tabs, current, onChoose }) {
   const styles = useStyles();
   const colors = useColors();
+  const frontOnly = useFrontOnly();
   const { bottom, left, right } = useSafeAreaInsets();
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
+    <View
+      role="navigation"
+      style={[styles.bar, frontOnly, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+    >
       <View role="tablist" style={styles.tabs}>
         {tabs.map(({ name, label, icon }) => {
           const tone = name === current ? 'accent' : 'muted';

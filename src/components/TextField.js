@@ -4,6 +4,7 @@ import { TextInput } from 'react-native-paper';
 
 import { FieldFrame } from './FieldFrame';
 import { SELECT_ON_FOCUS } from './selectOnFocus';
+import { Text } from './Text';
 import { forText, TOUCH, TYPE } from './theme';
 
 /**
@@ -40,7 +41,7 @@ const keyboardKey = (next) =>
 function LabelledInput({ label, unit, hint, error, large, showsLabel = true, next, onChange, ...input }) {
   const name = unit ? `${label} (${unit})` : label;
   return (
-    <FieldFrame label={showsLabel ? label : undefined} unit={unit} hint={hint} error={error}>
+    <FieldFrame label={showsLabel ? label : undefined} unit={unit} hint={large ? null : hint} error={error}>
       <TextInput
         mode="outlined"
         aria-label={name}
@@ -60,6 +61,11 @@ function LabelledInput({ label, unit, hint, error, large, showsLabel = true, nex
         {...(input.multiline ? { scrollEnabled: false } : keyboardKey(next))}
         {...input}
       />
+      {large && hint ? (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
     </FieldFrame>
   );
 }

@@ -7,10 +7,16 @@ export { CrashScreen as ErrorBoundary } from '../screens/App/CrashScreen';
 // A screen that is opened by its address has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
 
+// In a browser, a card takes the screen behind it out of the layout, and a long list there loses its place.
+const SCREEN_OPTIONS = /** @type {const} */ ({
+  headerShown: false,
+  presentation: process.env.EXPO_OS === 'web' ? 'transparentModal' : 'card',
+});
+
 export default function RootLayout() {
   return (
     <AppFrame>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={SCREEN_OPTIONS} />
     </AppFrame>
   );
 }

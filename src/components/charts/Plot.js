@@ -27,7 +27,11 @@ function scaleFor(axis, values, range, tickCount, endsOnTicks) {
   const margin = most - least < 1e-6 ? 1 : 0;
   const scale = scaleLinear(axis.domain ?? [Math.max(Math.min(least, 0), least - margin), most + margin], range);
   if (endsOnTicks) scale.nice(tickCount);
-  const ticks = scale.ticks(tickCount).filter((tick) => !axis.wholeNumbers || (Number.isInteger(tick) && tick > 0));
+  const ticks = scale
+    .ticks(tickCount)
+    .filter(
+      (tick) => !axis.wholeNumbers || (Number.isInteger(tick) && (axis.domain || (tick >= least && tick <= most))),
+    );
   return { scale, ticks };
 }
 
@@ -59,7 +63,7 @@ export function Plot({ points, x, y, bestId, description, height, joined }) {
     y,
     present.map((point) => point.y),
     [bottom - 6, MARGIN.top],
-    height > 160 ? 4 : 2,
+    height > 160 ? 4 : 3,
     true,
   );
   const dots = present.map((point) => ({ id: point.id, left: across.scale(point.x), top: up.scale(point.y) }));

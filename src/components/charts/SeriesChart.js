@@ -1,4 +1,5 @@
 import { describeSeries, pointsOver, MEASURES } from '../../redux/model/dialIn';
+import { formatRatio } from '../../redux/model/format';
 import { formatCount } from '../../redux/model/text';
 import { Text } from '../Text';
 import { Plot } from './Plot';
@@ -6,7 +7,7 @@ import { Plot } from './Plot';
 /** @type {Record<'time' | 'ratio' | 'overall', import('./Plot').Axis>} */
 export const VALUE_AXES = {
   time: { title: 'Time (s)', format: String },
-  ratio: { title: 'Ratio (yield ÷ dose)', format: (ratio) => `1:${ratio}` },
+  ratio: { title: 'Ratio (yield ÷ dose)', format: (ratio) => formatRatio(ratio) },
   overall: { title: 'Overall (1–5)', format: String, wholeNumbers: true, domain: [1, 5] },
 };
 

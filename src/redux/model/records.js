@@ -65,8 +65,10 @@
 /** @typedef {Exclude<Entity, 'shots'>} LibraryKind */
 /** @typedef {{ [K in LibraryKind]: Records[K][] }} Library */
 
+export const EQUIPMENT_KINDS = /** @type {const} */ (['machines', 'grinders', 'baskets']);
+
 /** @type {LibraryKind[]} */
-export const LIBRARY_KINDS = ['beans', 'machines', 'grinders', 'baskets'];
+export const LIBRARY_KINDS = ['beans', ...EQUIPMENT_KINDS];
 
 /**
  * Each entity comes after those that it refers to.

@@ -10,7 +10,7 @@ import { Facts } from '../../components/Facts';
 import { formatDay } from '../../redux/model/dateText';
 import { describeBag } from '../../redux/model/dialIn';
 import { FIELD } from '../../redux/model/fields';
-import { formatRoastAge, formatValue } from '../../redux/model/format';
+import { formatRoastAge } from '../../redux/model/format';
 import { capitalize, joinFacts } from '../../redux/model/text';
 import { today } from '../../redux/model/time';
 
@@ -29,8 +29,9 @@ export function BeanFacts({ bean, gramsLogged, display }) {
     bean.origin,
     bean.process,
     bean.roastLevel && `${capitalize(bean.roastLevel)} roast`,
+    bean.bagWeightG !== null && `${bean.bagWeightG}\u00a0g`,
   );
-  const weight = bean.bagWeightG === null ? null : formatValue(FIELD.bagWeightG, bean.bagWeightG, display);
+
   return (
     <Card>
       <View style={[layout.tight, { padding: 14 }]}>
@@ -46,7 +47,7 @@ export function BeanFacts({ bean, gramsLogged, display }) {
         least={140}
         facts={[
           [FIELD.roastDate.label, roastDate && `${formatDay(roastDate)}\n${formatRoastAge(roastDate, today())}`],
-          ['Bag', [weight ? `${bag.logged} of ${weight}` : bag.logged, bag.left].filter(Boolean).join('\n')],
+          ['Doses', [bag.logged, bag.left].filter(Boolean).join('\n')],
         ]}
         notes={bean.notes}
       />

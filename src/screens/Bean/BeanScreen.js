@@ -20,6 +20,8 @@ import { BeanCharts } from './BeanCharts';
 import { BeanFacts } from './BeanFacts';
 import { DialInHead, DialInRow } from './DialInTable';
 
+const HEAD_ROW = [0];
+
 export default function BeanScreen() {
   const display = useDisplay();
   const { id } = /** @type {{ id: string }} */ (useLocalSearchParams());
@@ -44,7 +46,7 @@ export default function BeanScreen() {
     />
   );
   const header = (
-    <View style={{ gap: GUTTER, paddingTop: 2 }}>
+    <View style={{ gap: GUTTER, paddingTop: 2, paddingBottom: 8 }}>
       <BeanFacts bean={bean} gramsLogged={gramsLogged} display={display} />
       {shots.length === 0 ? (
         <Text tone="muted">No shots yet. They will show here as charts and a table.</Text>
@@ -56,7 +58,6 @@ export default function BeanScreen() {
             <Text variant="small" tone="muted">
               {`${countOf(shots.length, 'shot')}. A tint marks a change from the shot before.`}
             </Text>
-            <DialInHead />
           </Section>
         </>
       )}
@@ -77,11 +78,15 @@ export default function BeanScreen() {
       }
     >
       <List
-        data={isNewestFirst ? [...shots].reverse() : shots}
-        keyExtractor={(shot) => shot.id}
+        // The first row, null, is the table's head.
+        data={shots.length === 0 ? [] : [null, ...(isNewestFirst ? [...shots].reverse() : shots)]}
+        keyExtractor={(shot) => shot?.id ?? ''}
+        getItemType={(shot) => (shot ? 'shot' : 'head')}
+        stickyHeaderIndices={shots.length === 0 ? [] : HEAD_ROW}
         ListHeaderComponent={header}
-        renderItem={({ item, index }) => {
-          const position = isNewestFirst ? shots.length - 1 - index : index;
+        renderItem={({ item, index, target }) => {
+          if (!item) return <DialInHead isPinned={target === 'StickyHeader'} />;
+          const position = isNewestFirst ? shots.length - index : index - 1;
           return (
             <DialInRow
               shot={item}

@@ -4,15 +4,16 @@ import { ListCell } from '../../components/List';
 import { openShot } from '../../components/routes';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { forText, makeStyles, RADIUS, TOUCH } from '../../components/theme';
+import { forText, GUTTER, makeStyles, RADIUS, TOUCH } from '../../components/theme';
 import { dialInCells, MEASURES } from '../../redux/model/dialIn';
 
 /** @import { DialInShot } from '../../redux/model/dialIn' */
 
-export function DialInHead() {
+/** @param {{ isPinned: boolean }} props A pinned copy lies over the list, outside its padding. */
+export function DialInHead({ isPinned }) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.row, styles.head]}>
+    <View aria-hidden style={[styles.row, styles.head, isPinned && styles.pinned]}>
       <Text variant="hint" tone="onBand" style={styles.number}>
         #
       </Text>
@@ -72,6 +73,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopRightRadius: RADIUS,
     backgroundColor: colors.band,
   },
+  pinned: { marginHorizontal: GUTTER },
   number: { width: forText(32), textAlign: 'center' },
   cell: { flexGrow: 1, flexBasis: forText(38), minWidth: 0, textAlign: 'center' },
   value: { paddingVertical: 5, borderRadius: RADIUS },

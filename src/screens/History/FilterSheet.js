@@ -14,7 +14,7 @@ import { SwitchRow } from '../../components/Rows';
 import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { DATE_PRESETS, daysUpTo, filterError, NO_FILTER } from '../../redux/model/historyFilter';
-import { LIBRARY_KINDS, REFERENCE_KEYS } from '../../redux/model/records';
+import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '../../redux/model/records';
 import { today } from '../../redux/model/time';
 
 /** @import { HistoryFilter } from '../../redux/model/historyFilter' */
@@ -36,6 +36,23 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
     ({ value }) => filter.toDay === today() && filter.fromDay === daysUpTo(value, today()).fromDay,
   )?.value;
 
+  /** @param {import('../../redux/model/records').LibraryKind} kind */
+  function pickerOf(kind) {
+    const key = REFERENCE_KEYS[kind];
+    return (
+      <ItemPicker
+        key={kind}
+        offersArchived
+        kind={kind}
+        placeholder="Any"
+        items={library[kind]}
+        value={filter[key]}
+        onChange={(id) => change({ [key]: id })}
+        onClear={() => change({ [key]: null })}
+      />
+    );
+  }
+
   const footer = (
     <>
       {error && <Notice isError text={error} />}
@@ -47,22 +64,9 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
   );
   return (
     <Sheet title="Filter" onDismiss={onDismiss} footer={footer}>
-      <Columns least={160} gap={10}>
-        {LIBRARY_KINDS.map((kind) => {
-          const key = REFERENCE_KEYS[kind];
-          return (
-            <ItemPicker
-              key={kind}
-              offersArchived
-              kind={kind}
-              placeholder="Any"
-              items={library[kind]}
-              value={filter[key]}
-              onChange={(id) => change({ [key]: id })}
-              onClear={() => change({ [key]: null })}
-            />
-          );
-        })}
+      {pickerOf('beans')}
+      <Columns least={EQUIPMENT_KINDS.some((kind) => filter[REFERENCE_KEYS[kind]]) ? 250 : 100} gap={10}>
+        {EQUIPMENT_KINDS.map(pickerOf)}
       </Columns>
       <FieldFrame label="Dates">
         <View style={layout.stack}>

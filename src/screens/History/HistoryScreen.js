@@ -75,7 +75,7 @@ export default function HistoryScreen() {
           topKey={filter}
           onEndReached={loadMore}
           ListHeaderComponent={header}
-          ListEmptyComponent={shots && empty}
+          ListEmptyComponent={shots && <View style={{ paddingTop: 64 }}>{empty}</View>}
         />
       )}
       {showsFilter && library && (

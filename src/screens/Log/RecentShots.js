@@ -5,7 +5,7 @@ import { SeriesChart } from '../../components/charts/lazyCharts';
 import { ShotRow } from '../../components/ShotRow';
 import { formatPulledAt } from '../../redux/model/dateText';
 
-const CHART_HEIGHT = 132;
+const CHART_HEIGHT = 140;
 
 /**
  * @param {object} props

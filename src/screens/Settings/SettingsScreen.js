@@ -49,7 +49,7 @@ export default function SettingsScreen() {
         </Card>
       </Section>
       <DataSection />
-      <StorageNotices />
+
       <Section title="About">
         <Card>
           <LinkRow
@@ -64,6 +64,7 @@ export default function SettingsScreen() {
           send feedback.
         </Text>
       </Section>
+      <StorageNotices />
     </Screen>
   );
 }

@@ -5,9 +5,7 @@ import { Section } from '../../components/Card';
 import { ItemPicker } from '../../components/ItemPicker';
 import { layout } from '../../components/layout';
 import { addItemAction } from '../../components/routes';
-import { REFERENCE_KEYS } from '../../redux/model/records';
-
-const EQUIPMENT = /** @type {const} */ (['machines', 'grinders', 'baskets']);
+import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '../../redux/model/records';
 
 /**
  * @typedef {Record<'machineId' | 'grinderId' | 'basketId', string | null> & {
@@ -20,7 +18,7 @@ export const EquipmentFields = memo(function EquipmentFields(/** @type {Props} *
   return (
     <Section title="Equipment">
       <View style={layout.stack}>
-        {EQUIPMENT.map((kind) => {
+        {EQUIPMENT_KINDS.map((kind) => {
           const key = REFERENCE_KEYS[kind];
           return (
             <ItemPicker

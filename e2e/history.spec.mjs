@@ -1,0 +1,88 @@
+import { loadLog, seededLog } from './support/logs.mjs';
+import { expect, test } from './support/test.mjs';
+
+async function applyFilter(app, choose) {
+  await app.tap('Filter');
+  await choose();
+  await app.tap('Apply');
+}
+
+test('acceptance check 7: a minimum rating of 3 lists one of the shots rated 2, 4 and not at all', async ({
+  app,
+  page,
+}) => {
+  await app.addBean();
+  for (const rating of [2, 4, undefined]) await app.logShot({ Dose: 18, Yield: 30 + (rating ?? 0) }, { rating });
+  await app.tab('History');
+  await app.open('3 shots');
+  await expect(page.getByRole('group', { name: 'Overall: Mean 3.0, n 2' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Yield (g): Mean 32.0, Min 30.0, Max 34.0, n 3' })).toBeVisible();
+
+  await applyFilter(app, () => app.radio('Minimum overall 3').click());
+  await expect(app.shotRows()).toHaveText([/34\.0 g/]);
+  await expect(app.text('1 shot', { exact: true })).toBeVisible();
+
+  await applyFilter(app, () => app.radio('Maximum overall 2').click());
+  await expect(app.text('The minimum rating is above the maximum.')).toBeVisible();
+  await app.toggle('Unrated').click();
+  await page.getByLabel('First date').fill('2025-02-02');
+  await page.getByLabel('Last date').fill('2025-02-01');
+  await expect(app.text('The first date is after the last date.')).toBeVisible();
+  await app.radio('7 days').click();
+  await app.tap('Apply');
+  await expect(app.shotRows()).toHaveText([/30\.0 g/]);
+
+  await app.tap('Remove Unrated');
+  await expect(app.shotRows()).toHaveCount(3);
+  await applyFilter(app, () => app.toggle('Personal bests only').click());
+  await expect(app.text('No shots match filters')).toBeVisible();
+  await app.tap('Clear');
+  await expect(app.shotRows()).toHaveCount(3);
+});
+
+test('a long log pages to its end, is searched, and keeps its filter and place behind a shot', async ({
+  app,
+  page,
+}) => {
+  const log = await seededLog({ shots: 600, beans: 4 });
+  log.beans[1].archived = true;
+  log.shots[150].grindSetting = 'first of Huila';
+  await loadLog(app, log);
+  await app.tab('History');
+  await expect(app.text('600 shots')).toBeVisible();
+  const rowsOnScreen = () =>
+    app.shotRows().evaluateAll((rows) =>
+      rows
+        .map((row) => ({ text: row.textContent, ...row.getBoundingClientRect().toJSON() }))
+        .filter(({ top, bottom }) => top > 115 && bottom < 785)
+        .sort((a, b) => a.top - b.top)
+        .map(({ text, top }) => `${Math.round(top)} ${text}`),
+    );
+  await expect.poll(async () => (await rowsOnScreen()).length).toBeGreaterThanOrEqual(6);
+
+  for (const search of ['DÉCAF', 'decaf']) {
+    await app.fill({ Search: search });
+    await expect(app.text('150 shots')).toBeVisible();
+    await app.fill({ Search: '%' });
+    await expect(app.text('No shots match filters')).toBeVisible();
+  }
+  await app.tap('Clear');
+  await expect(app.field('Search')).toHaveValue('');
+
+  await applyFilter(app, () => app.pick('Bean', /Huila.*Archived/));
+  await expect(app.text('150 shots')).toBeVisible();
+  const oldest = app.shotRows().filter({ hasText: 'first of Huila' });
+  await page.mouse.move(195, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(oldest).toBeInViewport({ ratio: 1, timeout: 300 });
+  }).toPass({ intervals: [50] });
+  await page.mouse.wheel(0, -2000);
+  await page.waitForTimeout(500);
+
+  const before = await rowsOnScreen();
+  await page.mouse.click(195, parseInt(before[2]) + 20);
+  await app.radio('Body 5').click();
+  await app.tap('Back');
+  await expect.poll(rowsOnScreen).toEqual(before);
+});

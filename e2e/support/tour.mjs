@@ -1,0 +1,156 @@
+import { expect } from '@playwright/test';
+
+import { chooseFile, fileOf, sample } from './dataSteps.mjs';
+import { backupOf, seededLog } from './logs.mjs';
+
+/** A small log with something for quarantine. With `longNames`, every name is at its limit. */
+async function tourLog(longNames) {
+  const log = await seededLog({ shots: 24, beans: 3, until: Date.now() - 3_600_000 });
+  const stretch = (text) => (longNames ? `${text} `.padEnd(100, 'long name ').padEnd(200, 'W') : text);
+  for (const item of [...log.beans, ...log.machines, ...log.grinders, ...log.baskets]) item.name = stretch(item.name);
+  log.shots.at(-1).notes = stretch('Blackcurrant, long finish');
+  log.beans[0].archived = true;
+  log.shots.push({ ...log.shots[0], id: 'stray', beanId: 'unknown' }, { ...log.shots[0], id: 'heavy', doseG: 1800 });
+  return log;
+}
+
+/** Walks every screen, sheet and dialog, empty and full, and calls `look` with the name of each. */
+export async function tour(app, look, { longNames = false } = {}) {
+  const { page } = app;
+  const see = async (name, sign) => {
+    await expect((typeof sign === 'string' ? app.text(sign) : sign).first()).toBeVisible();
+    await look(name);
+  };
+  const chart = page.getByRole('img').locator('svg');
+  const dialog = page.getByRole('dialog');
+
+  await see('Log, empty', 'Add a bean to start');
+  await app.tab('History');
+  await see('History, empty', 'No shots yet');
+  await app.tab('Library');
+  await see('Library, empty', 'No beans yet');
+  await app.tap('Add bean');
+  await app.tap('Save');
+  await see('Bean editor, with an error', 'Name is required.');
+  await app.fill({ Name: 'Gayo' });
+  await app.tap('Cancel');
+  await see('Discard dialog', dialog);
+  await app.confirm('Keep editing');
+  await app.tap('Save');
+  await app.open('Gayo');
+  await see('Bean page, empty', 'No shots yet');
+  await app.tap('Back');
+  await app.tab('Log');
+  await see('Log, without shots', 'No shots of this bean');
+
+  await app.tab('Settings');
+  await app.open('Recovery');
+  await see('Recovery, empty', 'No snapshots yet');
+  await app.tap('Back');
+  await app.open('Import');
+  await see('Import, start', app.button('Choose file'));
+  await chooseFile(app, fileOf('cut.json', backupOf({ beans: [] }).slice(0, -9)));
+  await see('Import, damaged', 'This backup cannot be read');
+  await chooseFile(app, sample('day-or-month.csv'));
+  await see('Import, with a question', page.getByRole('radio'));
+  await chooseFile(app, sample('beanconqueror.zip'));
+  await see('Import, Beanconqueror', '520');
+  await chooseFile(app, fileOf('log.json', backupOf(await tourLog(longNames))));
+  await see('Import, backup', app.button('Replace'));
+  await app.tap('Replace');
+  await see('Import, confirmation', dialog);
+  await app.confirm('Confirm');
+  await see('Import, report', 'Import complete');
+
+  await app.tap('Open History');
+  await see('History', '24 shots');
+  await app.tap('Filter');
+  await app.open('Bean:');
+  await see('Picker', page.getByRole('radio', { name: 'Guji' }));
+  await page.getByRole('radio', { name: 'Guji' }).click();
+  await app.radio('30 days').click();
+  await see('Filter sheet', dialog);
+  await app.tap('Apply');
+  await app.open('8 shots');
+  await see('History, filtered', 'Sweetness');
+  await app.fill({ Search: 'zzz' });
+  await see('History, without a match', 'No shots match filters');
+  await app.tap('Erase text');
+
+  await app.tab('Log');
+  await see('Log', chart);
+  await app.tap('New shot');
+  await see('Shot editor', 'Equipment');
+  await app.fill({ 'Grind setting': longNames ? 'g'.repeat(200) : '10.5', Yield: 138.25, Time: 301 });
+  await app.open('Timer');
+  await app.tap('Start');
+  await app.tap('Pause');
+  await see('Timer sheet', dialog);
+  await app.tap('Close');
+  await app.toggle('Personal best').click();
+  await app.tap('Save');
+  await see('Shot editor, with an error', 'Not saved');
+  await app.fill({ Time: 29.5 });
+  await app.tap('Save');
+  await see('Personal best dialog', dialog);
+  await app.confirm('Replace');
+  await see('Shot detail', 'This is the marked personal best');
+  await app.open('Compare with');
+  await see('Compare with, list', app.shotRows());
+  await app.shotRows().first().click();
+  await see('Compare with, panel', 'vs chosen shot');
+  await app.tap('Back');
+  await app.tap('Back');
+
+  await app.open('Dial-in');
+  await see('Bean page', chart);
+  await app.radio('Grind').click();
+  await see('Bean page, grind chart', chart);
+  await app.tap('Edit');
+  await app.tap('Delete');
+  await see('Archive dialog', dialog);
+  await app.confirm('Cancel');
+  await app.tap('Cancel');
+  await app.tap('New bag of this coffee');
+  await see('New bag', app.title('New bag'));
+  await app.tap('Save');
+  await see('Log, previous bag', 'This bag has no shots yet.');
+  await app.open('Previous bag: last shot');
+  await app.tap('Delete');
+  // A trial click waits for the toast to stop moving.
+  await app.button('Undo').click({ trial: true });
+  await see('Undo toast', app.button('Undo'));
+  await app.tap('Undo');
+
+  await app.tab('Library');
+  await see('Library', 'In use');
+  await app.radio('Baskets').click();
+  await app.open('18 g basket');
+  await see('Basket editor', app.field('Nominal dose'));
+  await app.tap('Cancel');
+
+  await app.tab('Settings');
+  await see('Settings', 'Decimal places');
+  await app.open('Delete all data');
+  await see('Delete dialog', dialog);
+  await app.confirm('Cancel');
+  await app.open('Export');
+  await see('Export, backup', 'In the file');
+  await page.getByRole('radio', { name: 'CSV' }).click();
+  await see('Export, CSV', 'Current filter');
+  await app.tap('Back');
+  await app.open('Recovery');
+  await see('Recovery', 'Before replacing');
+  await app.open('Restore snapshot');
+  await see('Restore dialog', dialog);
+  await app.confirm('Cancel');
+  await page.mouse.wheel(0, 3000);
+  await page.getByRole('button', { name: 'Dose must be' }).click();
+  await see('Quarantined item', app.field('Dose'));
+
+  await page.goto('/feedback');
+  await app.fill({ Message: 'The timer is easy to read.' });
+  await see('Feedback', app.button('Send'));
+  await page.goto('/nowhere');
+  await see('Not found', 'Nothing is at this address');
+}
