@@ -63,7 +63,7 @@ module.exports = {
   experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { root: './src/navigations', sitemap: false }],
-    ['expo-font', { fonts: ['./node_modules/@expo-google-fonts/zilla-slab/700Bold/ZillaSlab_700Bold.ttf'] }],
+    ['expo-font', { fonts: ['./node_modules/@expo-google-fonts/bitter/700Bold/Bitter_700Bold.ttf'] }],
     '@react-native-vector-icons/material-design-icons',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [

@@ -17,11 +17,9 @@
     <link rel="preload" href="/fonts/icons.woff2" as="font" type="font/woff2" crossorigin />
     <style>
       @font-face {
-        font-family: ZillaSlab-Bold;
+        font-family: Bitter-Bold;
         src: url(/fonts/slab.woff2);
         font-display: swap;
-        /* Typed text can lose font-variant, and this face has old-style figures by default. */
-        font-feature-settings: 'lnum', 'tnum';
       }
       @font-face {
         font-family: MaterialDesignIcons;

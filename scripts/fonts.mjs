@@ -17,7 +17,7 @@ export async function trimFonts() {
       Object.values(require('../src/components/iconGlyphs.json')),
     ],
     slab: [
-      '@expo-google-fonts/zilla-slab/700Bold/ZillaSlab_700Bold.ttf',
+      '@expo-google-fonts/bitter/700Bold/Bitter_700Bold.ttf',
       [...range(0x20, 0x17f), ...range(0x2010, 0x2026), 0x2192, 0x2212],
     ],
   };

@@ -39,8 +39,8 @@ export function ConfirmDialog({
           <Text tone="muted">{text}</Text>
           {children}
           <Columns least={115} gap={8}>
-            <Button label={dismissLabel} onPress={onDismiss} />
-            <Button kind={destroys ? 'danger' : 'filled'} label={confirmLabel} onPress={onConfirm} />
+            <Button grows label={dismissLabel} onPress={onDismiss} />
+            <Button grows kind={destroys ? 'danger' : 'filled'} label={confirmLabel} onPress={onConfirm} />
           </Columns>
         </ScrollView>
       </Dialog>

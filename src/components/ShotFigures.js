@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatPulledAt } from '../redux/model/dateText';
 import { FIELD } from '../redux/model/fields';
@@ -12,11 +12,12 @@ import { forText, makeStyles, RADIUS, TYPE } from './theme';
 /** @param {{ label: string, value: string, unit?: string, large?: boolean }} props */
 function Cell({ label, value, unit, large }) {
   const styles = useStyles();
+  const isTight = useWindowDimensions().width < 360 || value.length > 4;
   return (
     <View accessible style={styles.cell}>
       <Text variant="caption">{label}</Text>
       <Text
-        variant={!large ? 'heading' : value.length > 4 ? 'title' : 'figure'}
+        variant={!large ? 'heading' : isTight ? 'title' : 'figure'}
         style={large && styles.figure}
         tone={value === MISSING ? 'muted' : 'ink'}
       >

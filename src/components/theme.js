@@ -64,25 +64,25 @@ export const forText = (length) => length * fontScale.wanted;
 const sized = (size, lineHeight) => ({
   fontSize: size * fontScale.ours,
   lineHeight: lineHeight * fontScale.ours,
-  fontVariant: ['lining-nums', 'tabular-nums'],
+  fontVariant: ['tabular-nums'],
 });
 
 // Android knows a font by its file's name, iOS by the name inside it.
 const fontFamily = Platform.select({
-  android: 'ZillaSlab_700Bold',
-  ios: 'ZillaSlab-Bold',
-  default: 'ZillaSlab-Bold, Georgia, serif',
+  android: 'Bitter_700Bold',
+  ios: 'Bitter-Bold',
+  default: 'Bitter-Bold, Georgia, serif',
 });
 
 /** Text that is large already grows less, as it does on the phones themselves. */
 const LARGE = Math.min(1, 1.35 / fontScale.wanted);
 
 export const TYPE = StyleSheet.create({
-  timer: { ...sized(88 * LARGE, 100 * LARGE), fontFamily },
-  figure: { ...sized(34 * LARGE, 40 * LARGE), fontFamily },
-  title: { ...sized(28 * LARGE, 34 * LARGE), fontFamily },
-  heading: { ...sized(20, 26), fontFamily },
-  number: { ...sized(17, 22), fontFamily },
+  timer: { ...sized(82 * LARGE, 100 * LARGE), fontFamily },
+  figure: { ...sized(30 * LARGE, 40 * LARGE), fontFamily },
+  title: { ...sized(25 * LARGE, 32 * LARGE), fontFamily },
+  heading: { ...sized(19, 26), fontFamily },
+  number: { ...sized(16, 22), fontFamily },
   body: sized(16, 22),
   strong: { ...sized(16, 22), fontWeight: '600' },
   control: { ...sized(14.5, 20), fontWeight: '600' },

@@ -64,7 +64,7 @@ describe('Android', () => {
   });
 
   test.each([
-    'assets/fonts/ZillaSlab_700Bold.ttf',
+    'assets/fonts/Bitter_700Bold.ttf',
     'res/mipmap-xxxhdpi/ic_launcher_foreground.webp',
     'res/mipmap-xxxhdpi/ic_launcher_monochrome.webp',
     'res/drawable-xxxhdpi/splashscreen_logo.png',
@@ -115,7 +115,7 @@ describe('iOS', () => {
   test('the app uses the scene life cycle, and has its fonts, icon and splash', () => {
     const info = readPlist('Info.plist');
     expect(info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
-    expect(info.UIAppFonts.sort()).toEqual(['MaterialDesignIcons.ttf', 'ZillaSlab_700Bold.ttf']);
+    expect(info.UIAppFonts.sort()).toEqual(['Bitter_700Bold.ttf', 'MaterialDesignIcons.ttf']);
     for (const picture of ['AppIcon.appiconset/App-Icon-1024x1024@1x', 'SplashScreenLogo.imageset/dark_image@3x']) {
       expect(existsSync(join(IOS, 'Images.xcassets', `${picture}.png`))).toBe(true);
     }
