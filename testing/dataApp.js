@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { api } from '../src/redux/api';
 import { createDatabase } from '../src/redux/database/database';
 import { selectRecords, upsertRecords } from '../src/redux/database/tables';
 import { applyImport, exportBackup, findSnapshots, previewImport } from '../src/redux/dataJobs';
@@ -95,6 +96,9 @@ export async function startApp(folder, records) {
       }),
     quarantine: () => database.enqueue((sql) => sql.all('SELECT * FROM quarantine ORDER BY rowid')),
     snapshots: () => dispatch(findSnapshots()),
-    close: () => connections.forEach((connection) => connection.close()),
+    close() {
+      dispatch(api.util.resetApiState());
+      for (const connection of connections) connection.close();
+    },
   });
 }

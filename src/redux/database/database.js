@@ -1,5 +1,5 @@
 // One connection and one queue. expo-sqlite's own transactions let overlapping calls leave rows behind.
-import { describeError, LogInUseError, UnopenedLogError, UserError } from '../model/errors';
+import { describeError, isDiskFull, LogInUseError, UnopenedLogError, UserError } from '../model/errors';
 import { MIGRATIONS } from './migrations';
 
 /** @typedef {(string | number | null)[]} Params */
@@ -65,7 +65,8 @@ async function connect(openDriver) {
   } catch (error) {
     if (error instanceof LogInUseError) throw error;
     const lead = error instanceof UserError ? '' : 'The log could not be opened: ';
-    throw new UnopenedLogError(lead + describeError(error));
+    // A full disk passes, and is no reason to offer to set a sound log aside.
+    throw new (isDiskFull(error) ? UserError : UnopenedLogError)(lead + describeError(error));
   }
 }
 

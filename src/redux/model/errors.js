@@ -14,6 +14,9 @@ export class UnopenedLogError extends UserError {}
 export const isLogUnreadable = (error) =>
   error instanceof UnopenedLogError || /disk image is malformed|malformed database|not a database/i.test(String(error));
 
+/** @param {unknown} error */
+export const isDiskFull = (error) => /disk is full|SQLITE_FULL|ENOSPC|no space left|quota/i.test(String(error));
+
 /**
  * The sentence that a screen shows for any error.
  * @param {unknown} error An Error, or the `{ message }` that the store keeps of one.
@@ -21,7 +24,6 @@ export const isLogUnreadable = (error) =>
 export function describeError(error) {
   const message = String(/** @type {{ message?: unknown } | null | undefined} */ (error)?.message ?? error);
   if (error instanceof UserError) return message;
-  if (/disk is full|SQLITE_FULL|ENOSPC|no space left|quota/i.test(message))
-    return 'The device is out of storage space.';
+  if (isDiskFull(message)) return 'The device is out of storage space.';
   return message;
 }

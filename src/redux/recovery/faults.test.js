@@ -17,8 +17,9 @@ import {
   startEmptyLog,
   takeManualSnapshot,
 } from '../dataJobs';
+import { createDatabase } from '../database/database';
 import { historyApi } from '../history/historyApi';
-import { describeError } from '../model/errors';
+import { describeError, isLogUnreadable } from '../model/errors';
 import { NO_FILTER } from '../model/historyFilter';
 import { ENTITIES } from '../model/records';
 import { shotsApi } from '../shots/shotsApi';
@@ -168,6 +169,12 @@ test.each([
   await app.import(backupOf(NEW)).catch(() => {});
   await saving;
   await expectLog(app, union(expected, { shots: [{ ...shot, updatedAt: expect.any(String) }] }));
+});
+
+test('a log that fails to open on a full disk is not taken for a damaged one', async () => {
+  const database = createDatabase(() => Promise.reject(new Error('database or disk is full')));
+  const error = await database.enqueue(jest.fn()).catch((failure) => failure);
+  expect([error.message, isLogUnreadable(error)]).toEqual([expect.stringContaining('out of storage space'), false]);
 });
 
 describe('a database that cannot be read', () => {
