@@ -108,7 +108,7 @@ module.exports = [
   {
     files: ['**/*.test.js', 'testing/**/*.js'],
     plugins: { jest },
-    languageOptions: { globals: globals.jest },
+    languageOptions: { globals: { ...globals.jest, setDeviceZone: 'readonly' } },
     rules: {
       'jest/expect-expect': ['error', { assertFunctionNames: ['expect', 'expect*', 'fc.assert'] }],
       'jest/no-focused-tests': 'error',

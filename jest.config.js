@@ -22,6 +22,8 @@ const phone = (platform) => ({
   displayName: platform,
   testMatch: ['<rootDir>/{src,testing}/**/*.phone.test.js'],
   setupFiles: ['<rootDir>/testing/phone/setup.js'],
+  // Its build for React Native is an .mjs file, which the preset does not transform.
+  moduleNameMapper: { '^@badrap/valita$': require.resolve('@badrap/valita') },
   transformIgnorePatterns,
 });
 
@@ -30,7 +32,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      testEnvironment: 'node',
+      testEnvironment: './testing/zonedEnvironment.js',
       testMatch: ['<rootDir>/{src,testing}/**/*.test.js'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.js$'],
       setupFiles: ['<rootDir>/testing/seedProperties.js'],

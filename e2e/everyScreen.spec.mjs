@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { findAdvice } from '../testing/advice.js';
 import { expect, test } from './support/test.mjs';

@@ -11,7 +11,7 @@ test('acceptance check 1: a fresh install asks for a bean and holds no sample da
   }
 });
 
-test('acceptance checks 2, 4 and 6: ratio, difference from the previous shot, no best marked', async ({
+test('acceptance check 2: the ratio; acceptance check 4: the difference; acceptance check 6: no best marked', async ({
   app,
   page,
 }) => {

@@ -3,26 +3,10 @@ import { createHash } from 'node:crypto';
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { build } from 'esbuild';
-
-import { ROOT } from './run.mjs';
+import { installPackages } from './install.mjs';
+import { loadSource } from './loadSource.mjs';
 
 const MODULES = ['openFile', 'fileLimits', 'backupReader', 'planRecords', 'plan'];
-
-/** The app's imports have no file extensions, so Node cannot load them as they are. */
-async function loadImporting() {
-  const { outputFiles } = await build({
-    stdin: {
-      contents: MODULES.map((name) => `export * from './src/redux/model/importing/${name}';`).join('\n'),
-      resolveDir: ROOT,
-    },
-    bundle: true,
-    format: 'esm',
-    write: false,
-    logLevel: 'error',
-  });
-  return import(`data:text/javascript;base64,${Buffer.from(outputFiles[0].contents).toString('base64')}`);
-}
 
 const pause = async () => {};
 
@@ -42,7 +26,7 @@ async function read(app, path) {
 }
 
 async function preview(path) {
-  const app = await loadImporting();
+  const app = await loadSource(...MODULES.map((name) => `src/redux/model/importing/${name}`));
   const reading = await read(app, path);
   for (const notice of reading.notices) console.error(notice);
   const { writes, quarantined } = await app.planImport(await app.checkRecords(reading, pause), app.EMPTY_LOG, pause);
@@ -60,6 +44,7 @@ if (paths.length !== 1 || paths[0].startsWith('-')) {
   console.error('Usage: npm run -s preview-import -- FILE');
   process.exit(2);
 }
+installPackages();
 try {
   // npm runs a script in the project's root, whatever folder it was called from.
   console.log(JSON.stringify(await preview(resolve(process.env.INIT_CWD ?? '', paths[0])), null, 2));

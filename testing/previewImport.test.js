@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { backupOf } from './dataApp';
+import { backupOf } from './backupOf';
 import { freshApps } from './freshApps';
 
 const { newFolder } = freshApps();

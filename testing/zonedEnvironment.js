@@ -1,6 +1,7 @@
 const { TestEnvironment } = require('jest-environment-node');
 
-/** Gives tests `setDeviceZone`. A test's own `process.env` is a copy, which the clock does not follow. */
+/** Gives tests `setDeviceZone`, which lasts until the test ends.
+ * A test's own `process.env` is a copy, which the clock does not follow. */
 module.exports = class ZonedEnvironment extends TestEnvironment {
   async setup() {
     await super.setup();
@@ -10,9 +11,9 @@ module.exports = class ZonedEnvironment extends TestEnvironment {
     };
   }
 
-  async teardown() {
+  handleTestEvent({ name }) {
+    if (name !== 'test_done') return;
     if (this.zone === undefined) delete process.env.TZ;
     else process.env.TZ = this.zone;
-    await super.teardown();
   }
 };

@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { createHash } from 'node:crypto';
+
 import { fileURLToPath } from 'node:url';
 
 import { expect } from '@playwright/test';
+
+import { backupOf } from '../../testing/backupOf.js';
 
 export const sample = (name) => fileURLToPath(new URL(`../../testing/fixtures/samples/${name}`, import.meta.url));
 
@@ -10,10 +12,9 @@ export const fileOf = (name, content) => ({ name, mimeType: 'application/octet-s
 
 /** backup.json after a change to its data, with a checksum that matches. */
 export function editedBackup(change) {
-  const backup = JSON.parse(readFileSync(sample('backup.json')));
-  change(backup.data);
-  backup.checksumSha256 = createHash('sha256').update(JSON.stringify(backup.data)).digest('hex');
-  return fileOf('edited.json', JSON.stringify(backup));
+  const { data } = JSON.parse(readFileSync(sample('backup.json')));
+  change(data);
+  return fileOf('edited.json', backupOf(data));
 }
 
 /** On Import. */

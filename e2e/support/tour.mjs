@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { backupOf } from '../../testing/backupOf.js';
 import { chooseFile, fileOf, sample } from './dataSteps.mjs';
-import { backupOf, seededLog } from './logs.mjs';
+import { seededLog } from './logs.mjs';
 
 /** A small log with something for quarantine. With `longNames`, every name is at its limit. */
 async function tourLog(longNames) {
@@ -49,7 +50,7 @@ export async function tour(app, look, { longNames = false } = {}) {
   await app.tap('Back');
   await app.open('Import');
   await see('Import, start', app.button('Choose file'));
-  await chooseFile(app, fileOf('cut.json', backupOf({ beans: [] }).slice(0, -9)));
+  await chooseFile(app, fileOf('cut.json', backupOf({}).slice(0, -9)));
   await see('Import, damaged', 'This backup cannot be read');
   await chooseFile(app, sample('day-or-month.csv'));
   await see('Import, with a question', page.getByRole('radio'));

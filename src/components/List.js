@@ -5,6 +5,9 @@ import { View } from 'react-native';
 import { Heading } from './Text';
 import { GUTTER, makeStyles } from './theme';
 
+/** A screenful at once. By default the list draws and measures two rows at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
+
 /**
  * A virtualised list that fills a Screen with `scrolls={false}`.
  * @template T
@@ -19,6 +22,7 @@ export function List({ topKey, ...props }) {
     <FlashList
       ref={list}
       drawDistance={120}
+      overrideProps={FIRST_DRAW}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // Otherwise a new first row would be added out of sight, above the top.

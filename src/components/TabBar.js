@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,10 +10,23 @@ import { useFrontOnly } from './useFrontOnly';
 
 /** @typedef {{ name: string, label: string, icon: import('./Icon').IconName }} Tab */
 
-/** @param {{ tabs: Tab[], current: string, onChoose: (name: string) => void }} props */
-export function TabBar({ tabs, current, onChoose }) {
+const IDLE_MS = 500;
+
+/**
+ * @param {object} props
+ * @param {Tab[]} props.tabs
+ * @param {string} props.current
+ * @param {(name: string) => void} props.onChoose
+ * @param {() => void} props.onIdle Called once, a moment after the start: time to build a tab ahead of its tap.
+ */
+export function TabBar({ tabs, current, onChoose, onIdle }) {
   const styles = useStyles();
   const colors = useColors();
+  const whenIdle = useEffectEvent(onIdle);
+  useEffect(() => {
+    const timeout = setTimeout(() => whenIdle(), IDLE_MS);
+    return () => clearTimeout(timeout);
+  }, []);
   const frontOnly = useFrontOnly();
   const { bottom, left, right } = useSafeAreaInsets();
   return (

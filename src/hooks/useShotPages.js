@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState } from 'react';
 
 import { useHistoryInfiniteQuery } from '../redux/history/historyApi';
 
@@ -7,7 +8,11 @@ import { useHistoryInfiniteQuery } from '../redux/history/historyApi';
  * @param {import('../redux/model/historyFilter').HistoryFilter} filter
  */
 export function useShotPages(filter) {
-  const query = useHistoryInfiniteQuery(filter);
+  // A screen that was built ahead reads nothing until it is shown. From then on it keeps its pages, and so its place.
+  const isFocused = useIsFocused();
+  const [wasShown, setShown] = useState(isFocused);
+  if (isFocused && !wasShown) setShown(true);
+  const query = useHistoryInfiniteQuery(filter, { skip: !wasShown });
   const pages = query.data?.pages;
   const shots = useMemo(() => pages?.flat(), [pages]);
   const loadMore = () => {

@@ -8,11 +8,17 @@ import RNFS from './fakeFs';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+async function tap(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+async function markBest() {
+  const toggle = await screen.findByLabelText('Personal best');
+  await act(async () => fireEvent(toggle, 'valueChange', true));
+}
 const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(new RegExp(`^${label}( \\(|$)`)), text);
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
-const markBest = async () => fireEvent(await screen.findByLabelText('Personal best'), 'valueChange', true);
 const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
 const goTo = (state) =>
   act(() => AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state)));

@@ -15,7 +15,12 @@ export default function TabsLayout() {
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
-        <TabBar tabs={TABS} current={state.routes[state.index].name} onChoose={(name) => navigation.navigate(name)} />
+        <TabBar
+          tabs={TABS}
+          current={state.routes[state.index].name}
+          onChoose={(name) => navigation.navigate(name)}
+          onIdle={() => navigation.preload('history')}
+        />
       )}
     >
       {TABS.map(({ name }) => (

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { backupOf } from '../../../testing/dataApp';
+import { backupOf } from '../../../testing/backupOf';
 import { freshApps } from '../../../testing/freshApps';
 import { aBean, anItem, aShot } from '../../../testing/records';
 import { seededLog } from '../../../testing/seededLog';

@@ -1,5 +1,3 @@
-/** @jest-environment ./testing/zonedEnvironment.js */
-/* global setDeviceZone */
 import fc from 'fast-check';
 
 import { openLog } from '../../../testing/logDatabase';

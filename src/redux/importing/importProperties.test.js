@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import isEqual from 'lodash/isEqual';
 
 import { arbitraryLog } from '../../../testing/arbitraryLog';
-import { backupOf, byId } from '../../../testing/dataApp';
+import { backupOf } from '../../../testing/backupOf';
+import { byId } from '../../../testing/dataApp';
 import { freshApps } from '../../../testing/freshApps';
 import { applyImport, deleteAllData, previewImport } from '../dataJobs';
 import { UserError } from '../model/errors';

@@ -1,4 +1,5 @@
-import { backupOf, byId } from '../../../testing/dataApp';
+import { backupOf } from '../../../testing/backupOf';
+import { byId } from '../../../testing/dataApp';
 import { freshApps } from '../../../testing/freshApps';
 import { sample } from '../../../testing/readLog';
 import { aBean, aShot } from '../../../testing/records';

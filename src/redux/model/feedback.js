@@ -1,7 +1,8 @@
 // What a feedback message may hold, where it may go, and what exactly is sent.
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { formatCount } from './text';
+import { withDefaults } from './withDefaults';
 
 /**
  * @typedef {object} FeedbackDraft
@@ -26,13 +27,13 @@ const DIAGNOSTIC_LABELS = { appVersion: 'App version', os: 'System', deviceModel
  * @returns {FeedbackDraft}
  */
 export function readDraft(stored) {
-  const draft = v.object({
-    message: v.fallback(v.string(), EMPTY_DRAFT.message),
-    email: v.fallback(v.string(), EMPTY_DRAFT.email),
-    imageUris: v.fallback(v.array(v.string()), EMPTY_DRAFT.imageUris),
-    includeDiagnostics: v.fallback(v.boolean(), EMPTY_DRAFT.includeDiagnostics),
-  });
-  return v.parse(v.fallback(draft, EMPTY_DRAFT), stored);
+  const schemas = {
+    message: v.string(),
+    email: v.string(),
+    imageUris: v.array(v.string()),
+    includeDiagnostics: v.boolean(),
+  };
+  return withDefaults(EMPTY_DRAFT, schemas, stored);
 }
 
 /**

@@ -32,7 +32,7 @@ function toFormValue(field, record, tempUnit) {
  * @param {TempUnit} tempUnit
  * @returns {FormValues}
  */
-export const toFormValues = (entity, record, tempUnit) =>
+const toFormValues = (entity, record, tempUnit) =>
   Object.fromEntries(ENTITY_FIELDS[entity].map((field) => [field.key, toFormValue(field, record, tempUnit)]));
 
 /**

@@ -17,11 +17,11 @@ export function parseNumber(text) {
 }
 
 /**
- * Rounds as on paper (1.005 → 1.01), which toFixed alone does not.
+ * Rounds an amount, which is never negative, as on paper (1.005 → 1.01), which toFixed alone does not.
  * @param {number} value
  * @param {number} places
  */
-export const formatNumber = (value, places) => round(round(value, FINEST_PLACE), places).toFixed(places);
+export const formatNumber = (value, places) => (value + 10 ** -(FINEST_PLACE + 1)).toFixed(places);
 
 /**
  * The signed difference, with as many places as it takes for a real one to show.

@@ -1,4 +1,6 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
+
+import { withDefaults } from './withDefaults';
 
 /** @typedef {{ tempUnit: 'C' | 'F', decimals: number, lastBeanId: string | null }} Preferences */
 
@@ -7,18 +9,20 @@ export const DEFAULT_PREFERENCES = { tempUnit: 'C', decimals: 1, lastBeanId: nul
 
 export const DECIMAL_CHOICES = [0, 1, 2];
 
-const schema = v.fallback(
-  v.object({
-    tempUnit: v.fallback(v.picklist(['C', 'F']), DEFAULT_PREFERENCES.tempUnit),
-    decimals: v.fallback(v.picklist(DECIMAL_CHOICES), DEFAULT_PREFERENCES.decimals),
-    lastBeanId: v.fallback(v.nullable(v.string()), DEFAULT_PREFERENCES.lastBeanId),
-  }),
-  DEFAULT_PREFERENCES,
-);
+export const TEMP_UNIT = v.union(v.literal('C'), v.literal('F'));
 
 /**
  * Preferences from storage or a backup. A missing or unreadable one takes its default.
  * @param {unknown} input
  * @returns {Preferences}
  */
-export const readPreferences = (input) => v.parse(schema, input);
+export const readPreferences = (input) =>
+  withDefaults(
+    DEFAULT_PREFERENCES,
+    {
+      tempUnit: TEMP_UNIT,
+      decimals: v.number().assert((places) => DECIMAL_CHOICES.includes(places)),
+      lastBeanId: v.string().nullable(),
+    },
+    input,
+  );

@@ -8,6 +8,9 @@ import { wallClockOf } from './time';
 /** @import { Display } from './format' */
 /** @import { NamedShot } from './records' */
 
+/** The first line, by which Import knows this file. */
+export const TEXT_TITLE = 'Espresso shot log';
+
 const LABEL_WIDTH = 15;
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
 const NEXT_LINE = `\n${'|'.padStart(LABEL_WIDTH + 1)} `;
@@ -24,7 +27,7 @@ const minuteOf = (pulledAt, utcOffsetMinutes = null) =>
  * @param {{ createdAt: string, count: number, filterLabels: string[] }} about
  */
 export const textStart = ({ createdAt, count, filterLabels }) =>
-  `Espresso shot log\n${line('Exported', minuteOf(createdAt))}` +
+  `${TEXT_TITLE}\n${line('Exported', minuteOf(createdAt))}` +
   line('Holds', `${countOf(count, 'shot')}, newest first`) +
   line('Filter', filterLabels.join('; ') || null);
 

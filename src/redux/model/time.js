@@ -1,6 +1,6 @@
 // Date arithmetic that runs once per record, so it does without moment.
 
-export const MINUTE_MS = 60_000;
+const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
 /** @typedef {{ pulledAt: string, utcOffsetMinutes: number | null }} Moment */
@@ -15,7 +15,7 @@ export const deviceOffsetAt = (instant) => 0 - Math.round(new Date(instant).getT
  * The offset where a shot was pulled or, when that is unknown, the device's.
  * @param {Moment} shot
  */
-export const offsetOf = (shot) => shot.utcOffsetMinutes ?? deviceOffsetAt(shot.pulledAt);
+const offsetOf = (shot) => shot.utcOffsetMinutes ?? deviceOffsetAt(shot.pulledAt);
 
 /**
  * The clock time where a shot was pulled, as `YYYY-MM-DDTHH:mm:ss.SSS`.

@@ -1,6 +1,6 @@
 // The rules that every record meets before it is stored, whether typed or imported.
+import * as v from '@badrap/valita';
 import memoize from 'lodash/memoize';
-import * as v from 'valibot';
 
 import { ENTITY_FIELDS } from './fields';
 import { LIMITS, MAX_UTC_OFFSET } from './limits';
@@ -31,7 +31,8 @@ export function rangeMessage(field, tempUnit) {
  * @param {string} message
  * @param {(text: string) => boolean} isValid
  */
-const textThat = (message, isValid) => v.custom((value) => typeof value === 'string' && isValid(value), message);
+const textThat = (message, isValid) =>
+  v.unknown().assert((value) => typeof value === 'string' && isValid(value), message);
 
 /**
  * @param {string} message
@@ -40,23 +41,29 @@ const textThat = (message, isValid) => v.custom((value) => typeof value === 'str
  * @param {(value: number) => boolean} isOfKind
  */
 const numberWithin = (message, least, most, isOfKind) =>
-  v.custom((value) => typeof value === 'number' && isOfKind(value) && value >= least && value <= most, message);
+  v
+    .unknown()
+    .assert((value) => typeof value === 'number' && isOfKind(value) && value >= least && value <= most, message);
 
 /**
  * @param {Field} field
  * @param {number} most
  */
 const freeText = ({ label, required }, most) =>
-  v.pipe(
-    v.string(`${label} must be text.`),
-    v.maxCodePoints(most, `${label} can have at most ${formatCount(most)} characters.`),
-    v.check((text) => text.search(UNSTORABLE_CHARACTERS) < 0, `${label} has a character that cannot be stored.`),
-    v.check((text) => !required || text.trim() !== '', `${label} is required.`),
-  );
+  v
+    .unknown()
+    .chain((value) => (typeof value === 'string' ? v.ok(value) : v.err(`${label} must be text.`)))
+    // An emoji is one character.
+    .assert(
+      (text) => text.length <= most || (text.length <= 2 * most && [...text].length <= most),
+      `${label} can have at most ${formatCount(most)} characters.`,
+    )
+    .assert((text) => text.search(UNSTORABLE_CHARACTERS) < 0, `${label} has a character that cannot be stored.`)
+    .assert((text) => !required || text.trim() !== '', `${label} is required.`);
 
 /**
  * @param {Field} field
- * @returns {v.GenericSchema<any, unknown>}
+ * @returns {v.Type<unknown>}
  */
 function schemaOf(field) {
   const { label, range = [0, 0], choices = [] } = field;
@@ -80,9 +87,9 @@ function schemaOf(field) {
         Number.isInteger,
       );
     case 'flag':
-      return v.boolean(`${label} must be true or false.`);
+      return v.unknown().assert((value) => typeof value === 'boolean', `${label} must be true or false.`);
     case 'choice':
-      return v.picklist(choices, `${label} must be one of: ${choices.join(', ')}.`);
+      return textThat(`${label} must be one of: ${choices.join(', ')}.`, (text) => choices.includes(text));
     case 'day':
       return textThat(`${label} must be a date such as 2026-11-14.`, isDay);
     case 'instant':
@@ -121,11 +128,11 @@ export function validateRecord(entity, input) {
     if (value === undefined || value === null || value === '') {
       if (field.required) errors = { ...errors, [field.key]: `${field.label} is required.` };
       record[field.key] = field.kind === 'flag' ? false : null;
-    } else if (v.is(schema, value)) {
-      record[field.key] = field.kind === 'instant' ? inUtc(value) : value;
-    } else {
-      errors = { ...errors, [field.key]: String(v.safeParse(schema, value).issues?.[0].message) };
+      continue;
     }
+    const result = schema.try(value);
+    if (result.ok) record[field.key] = field.kind === 'instant' ? inUtc(value) : value;
+    else errors = { ...errors, [field.key]: String(/** @type {{ message?: string }} */ (result.issues[0]).message) };
   }
   return errors ? { errors } : { record: /** @type {Records[E]} */ (record) };
 }

@@ -5,7 +5,8 @@ import { join, resolve } from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-import { backupOf, byId } from '../../../testing/dataApp';
+import { backupOf } from '../../../testing/backupOf';
+import { byId } from '../../../testing/dataApp';
 import { freshApps } from '../../../testing/freshApps';
 import { aShot } from '../../../testing/records';
 import { seededLog } from '../../../testing/seededLog';

@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { backupOf, byId } from '../../../testing/dataApp';
+import { backupOf } from '../../../testing/backupOf';
+import { byId } from '../../../testing/dataApp';
 import { freshApps } from '../../../testing/freshApps';
 import { aBean, aShot } from '../../../testing/records';
 import {

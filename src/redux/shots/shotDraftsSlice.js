@@ -1,7 +1,9 @@
 // Unsaved shots, kept in key-value storage so that they survive a kill.
+import * as v from '@badrap/valita';
 import { createSlice } from '@reduxjs/toolkit';
 
 import { everythingErased } from '../erasing';
+import { TEMP_UNIT } from '../model/preferences';
 import { storedStateLoaded } from '../storedState';
 
 /**
@@ -26,6 +28,25 @@ import { storedStateLoaded } from '../storedState';
  */
 export const draftKeyOf = ({ edit, copy }) => (edit ? `edit:${edit}` : copy ? `copy:${copy}` : 'new');
 
+/**
+ * A damaged draft is left out, since it would stop Log from drawing.
+ * @param {unknown} stored
+ */
+function readDrafts(stored) {
+  const id = v.string().optional();
+  const draft = v.object({
+    target: v.object({ edit: id, copy: id, bean: id }),
+    id: v.string(),
+    openedAt: v.string().assert((instant) => !Number.isNaN(Date.parse(instant))),
+    utcOffsetMinutes: v.number(),
+    tempUnit: TEMP_UNIT,
+    changes: v.record(),
+    timer: v.object({ elapsedMs: v.number(), leftForeground: v.boolean() }),
+  });
+  const whole = Object.entries(stored ?? {}).filter(([, each]) => draft.try(each, { mode: 'passthrough' }).ok);
+  return /** @type {Record<string, ShotDraft>} */ (Object.fromEntries(whole));
+}
+
 export const shotDraftsSlice = createSlice({
   name: 'shotDrafts',
   initialState: /** @type {Record<string, ShotDraft>} */ ({}),
@@ -39,10 +60,7 @@ export const shotDraftsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(everythingErased, () => ({}));
-    builder.addCase(
-      storedStateLoaded,
-      (drafts, { payload }) => /** @type {typeof drafts} */ (payload.shotDrafts) ?? drafts,
-    );
+    builder.addCase(storedStateLoaded, (_, { payload }) => readDrafts(payload.shotDrafts));
   },
 });
 

@@ -3,11 +3,23 @@ import { strToU8, zipSync } from 'fflate';
 
 import { beanconquerorZip, spreadsheetCsv, zipOf } from '../../../../testing/foreignLogs';
 import { EMPTY_LIBRARY, openQuestions, readLog, sample } from '../../../../testing/readLog';
+import { aShot } from '../../../../testing/records';
 import { UserError } from '../errors';
 import { LIMITS } from '../limits';
 import { ENTITIES } from '../records';
+import { textStart, toTextBlocks } from '../textFormat';
 import { validateRecord } from '../validation';
 import { openFile } from './openFile';
+
+const NAMED_SHOT = aShot({
+  beanName: 'Gayo',
+  roaster: null,
+  roastDate: null,
+  machineName: null,
+  grinderName: null,
+  basketName: null,
+  notes: 'dose, yield, time',
+});
 
 const pause = async () => {};
 const open = (file) => openFile(typeof file === 'string' ? strToU8(file) : new Uint8Array(file), pause);
@@ -63,7 +75,8 @@ test.each([
   ['Windows-1252', latin1('Bean,Dose\nDécaf,18'), /not UTF-8/],
   [
     'our text export',
-    'Espresso Shot Log\n2 shots\n\n14 Nov 2026, 07:10\nDose: 18 g\nNotes: dose, yield, time',
+    textStart({ createdAt: aShot().createdAt, count: 1, filterLabels: [] }) +
+      toTextBlocks([NAMED_SHOT], { tempUnit: 'C', decimals: 1 }),
     /text export/,
   ],
   ['a letter', 'Dear Sam, thanks.\nSee you, Jo', /no table of shots/],

@@ -16,8 +16,6 @@ const backup = (values) => ({
 });
 const read = (values, ...rest) => readLog(JSON.stringify(backup(values)), ...rest);
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('beanconqueror.zip', () => {
   test('gives its espresso shots with no question', async () => {
     const reading = await readLog(sample('beanconqueror.zip'));
@@ -50,10 +48,10 @@ describe('beanconqueror.zip', () => {
   });
 
   test.each([
-    ['Berlin', -120, '2025-10-02'],
-    ['New York', 240, '2025-10-01'],
-  ])('has the roast date of %s', async (_, minutesBehindUtc, roastDate) => {
-    jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(minutesBehindUtc);
+    ['Europe/Berlin', '2025-10-02'],
+    ['America/New_York', '2025-10-01'],
+  ])('has the roast date of %s', async (zone, roastDate) => {
+    setDeviceZone(zone);
     expect((await readLog(sample('beanconqueror.zip'))).records.beans).toMatchObject([{ roastDate }]);
   });
 

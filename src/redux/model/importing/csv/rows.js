@@ -14,7 +14,7 @@ const LONGEST_ROW = 2_000_000;
 const MOST_CELLS = 20_000_000;
 
 /** Room for the header and what stands above it. */
-export const HEAD_ROWS = 50;
+const HEAD_ROWS = 50;
 
 /**
  * Splitting at LF also reads CRLF, and files that mix the two.

@@ -5,6 +5,7 @@ import range from 'lodash/range';
 
 import { CSV_HEADERS } from '../../csvFormat';
 import { UserError } from '../../errors';
+import { TEXT_TITLE } from '../../textFormat';
 import { foldText } from '../../text';
 import { checkRecordCount } from '../fileLimits';
 import { WHAT_TO_BRING } from '../refusals';
@@ -30,7 +31,7 @@ import { allRows, firstRows, newlineOf } from './rows';
 const DELIMITERS = [',', ';', '\t', '|'];
 const MOST_COLUMNS = 500;
 const SAMPLE_SIZE = 200;
-const TEXT_EXPORT = /^Espresso Shot Log\r?(\n|$)/;
+const TEXT_EXPORT = new RegExp(`^${TEXT_TITLE}\\r?\\n +Exported `);
 const NO_TABLE = `This file has no table of shots. ${WHAT_TO_BRING}`;
 
 /** @param {string[]} cells */
@@ -76,9 +77,7 @@ function findLayout(text) {
   });
   const layout = layouts.reduce((a, b) => (b.score > a.score || (b.score === a.score && b.values > a.values) ? b : a));
 
-  // A spreadsheet can have the same title. It also has values under its header.
-  const hasValues = layout.score >= 3 && layout.rows[layout.index + 1]?.some(isValue);
-  if (TEXT_EXPORT.test(text) && !hasValues) {
+  if (TEXT_EXPORT.test(text)) {
     throw new UserError(
       "This is this app's text export, which is for reading only. Choose a JSON backup or a CSV export.",
     );

@@ -1,0 +1,14 @@
+/**
+ * Reads stored settings one by one, so that a missing or damaged one costs only itself.
+ * @template {Record<string, unknown>} T
+ * @param {T} defaults
+ * @param {{ [K in keyof T]: import('@badrap/valita').Type<T[K]> }} schemas
+ * @param {any} stored
+ */
+export function withDefaults(defaults, schemas, stored) {
+  const entries = Object.entries(defaults).map(([key, fallback]) => {
+    const result = schemas[key].try(stored?.[key]);
+    return [key, result.ok ? result.value : fallback];
+  });
+  return /** @type {T} */ (Object.fromEntries(entries));
+}

@@ -1,0 +1,62 @@
+// What each release stored, as its web build wrote it. These fixtures never change: a later version must open them whole.
+import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { restoreSnapshot } from '../src/redux/dataJobs';
+import { selectPage } from '../src/redux/history/historySql';
+import { NO_FILTER } from '../src/redux/model/historyFilter';
+import { createStore } from '../src/redux/store';
+import { byId } from './dataApp';
+import { freshApps } from './freshApps';
+import { createNodeDevice } from './nodeDevice';
+
+const { newFolder, openApp } = freshApps();
+
+const RELEASES = join(__dirname, 'fixtures', 'releases');
+
+describe.each(readdirSync(RELEASES))('release %s', (release) => {
+  const pathOf = (name) => join(RELEASES, release, name);
+  const backup = readFileSync(pathOf('backup.json'));
+  const { preferences, ...records } = JSON.parse(backup).data;
+
+  function openWith(name, as) {
+    const folder = newFolder();
+    cpSync(pathOf(name), join(folder, as), { recursive: true });
+    return openApp(undefined, folder);
+  }
+
+  test('its database opens whole', async () => {
+    const app = await openWith('espresso-log.db', 'log-1.db');
+    expect(records.shots).toHaveLength(12);
+    expect(await app.records()).toMatchObject(byId(records));
+    expect(await app.quarantine()).toMatchObject([{ entity: 'shots', sourceFile: 'old-phone.json' }]);
+    const found = await app.database.enqueue((sql) => selectPage(sql, { ...NO_FILTER, search: '苦い' }, null));
+    expect(found).toMatchObject([{ doseG: 18.123456789012344 }]);
+  });
+
+  test('its backup replaces a log whole', async () => {
+    const app = await openApp();
+    await app.import(backup, 'replace');
+    expect(await app.records()).toMatchObject(byId(records));
+    expect(app.getState().preferences).toMatchObject(preferences);
+  });
+
+  test('its snapshot is found and restored whole', async () => {
+    const app = await openWith('snapshots', 'snapshots');
+    const [snapshot] = await app.snapshots();
+    await app.dispatch(restoreSnapshot(snapshot));
+    expect(await app.records()).toMatchObject(byId(records));
+  });
+
+  test('its preferences and drafts load', async () => {
+    const stored = JSON.parse(readFileSync(pathOf('key-values.json')));
+    const device = createNodeDevice({ stored: new Map(Object.entries(stored)) });
+    const store = createStore({ device });
+    await device.nextTurn();
+    expect(store.getState()).toMatchObject({
+      preferences: { ...preferences, tempUnit: 'F', decimals: 2 },
+      shotDrafts: { new: { changes: { yieldG: '36,' } } },
+      feedbackDraft: { message: 'Unsent words' },
+    });
+  });
+});
