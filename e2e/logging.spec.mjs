@@ -79,7 +79,7 @@ test('a repeat shot takes five taps and no scroll, with the keyboard open', asyn
     await expect(app.field(name)).toHaveValue(text);
   }
   await tapWithoutScrolling(app.button('Save'));
-  for (const row of ['Grind: 12 → 11', 'Dose 0.0 g', 'Yield +2.5 g', 'Temperature 0.0 °C', 'Notes —', 'Overall —']) {
+  for (const row of ['Grind: 12 → 11', 'Dose ±0.0 g', 'Yield +2.5 g', 'Temperature ±0.0 °C', 'Notes —', 'Overall —']) {
     await expect(app.region('vs previous shot')).toContainText(row);
   }
 });

@@ -55,7 +55,7 @@ describe.each(readdirSync(RELEASES))('release %s', (release) => {
     await device.nextTurn();
     expect(store.getState()).toMatchObject({
       preferences: { ...preferences, tempUnit: 'F', decimals: 2 },
-      shotDrafts: { new: { changes: { yieldG: '36,' } } },
+      shotDrafts: { [`new:${preferences.lastBeanId}`]: { changes: { yieldG: '36,' } } },
       feedbackDraft: { message: 'Unsent words' },
     });
   });

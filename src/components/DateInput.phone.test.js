@@ -6,6 +6,9 @@ import { Platform } from 'react-native';
 import { DateInput } from './DateInput';
 import { ThemeProvider } from './ThemeProvider';
 
+// The field is drawn on its own here, with no navigator around it.
+jest.mock('expo-router', () => ({ ...jest.requireActual('expo-router'), useIsFocused: () => true }));
+
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 /** Android's dialogs each change their own part of the value that they were given, and zero the seconds. */

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { Modal } from 'react-native';
 
 /**
@@ -7,7 +8,8 @@ import { Modal } from 'react-native';
  */
 export const Overlay = ({ title, onDismiss, children }) => (
   <Modal
-    visible
+    // A browser's back button can leave the screen while this is open.
+    visible={useIsFocused()}
     transparent
     statusBarTranslucent
     navigationBarTranslucent

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -30,6 +31,7 @@ const PickerList = lazy(() => import('./PickerList'));
 export function Picker({ label, listOptions, chosen, onChange, onClear, add, placeholder = 'None', error, prominent }) {
   const styles = useFieldBox();
   const [isOpen, setOpen] = useState(false);
+  const isFocused = useIsFocused();
   const open = () => {
     Keyboard.dismiss();
     setOpen(true);
@@ -57,7 +59,7 @@ export function Picker({ label, listOptions, chosen, onChange, onClear, add, pla
           <Icon name="chevron-down" />
         </Tappable>
         {onClear && chosen && <IconButton icon="close" name={`Remove ${label.toLowerCase()}`} onPress={onClear} />}
-        {isOpen && (
+        {isOpen && isFocused && (
           <PickerList
             label={label}
             options={listOptions()}

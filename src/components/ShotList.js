@@ -24,7 +24,7 @@ export function ShotList({ shots, display, onPress, ...list }) {
       onEndReachedThreshold={2}
       renderItem={({ item, index }) => (
         <>
-          {startsDay(index) && <ListHeading text={formatRecentDay(localDayOf(item))} />}
+          {startsDay(index) && <ListHeading text={formatRecentDay(localDayOf(item), display)} />}
           <ListCell isFirst={startsDay(index)}>
             <ShotRow
               shot={item}

@@ -9,9 +9,9 @@ import { useBrowserBack } from './useBrowserBack';
 /**
  * Asks before a form with unsaved edits closes, whether by Cancel, a swipe or a back button.
  * @param {boolean} hasEdits
- * @param {() => void} [onDiscard]
+ * @param {() => void} [discardDraft] For a form that keeps a draft, and so loses nothing in a reload.
  */
-export function useDiscardGuard(hasEdits, onDiscard) {
+export function useDiscardGuard(hasEdits, discardDraft) {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
   const [held, setHeld] = useState(/** @type {{ proceed: () => void } | null} */ (null));
@@ -22,10 +22,14 @@ export function useDiscardGuard(hasEdits, onDiscard) {
     else setHeld({ proceed });
   });
 
-  useBrowserBack(hasEdits, () => {
-    if (!mayLeave.current) setHeld({ proceed: goBack });
-    return !mayLeave.current;
-  });
+  useBrowserBack(
+    hasEdits,
+    () => {
+      if (!mayLeave.current) setHeld({ proceed: goBack });
+      return !mayLeave.current;
+    },
+    !discardDraft,
+  );
 
   /** Navigates without the question. */
   const leave = (/** @type {() => void} */ navigate) => {
@@ -43,7 +47,7 @@ export function useDiscardGuard(hasEdits, onDiscard) {
       onDismiss={() => setHeld(null)}
       onConfirm={() => {
         setHeld(null);
-        onDiscard?.();
+        discardDraft?.();
         leave(held.proceed);
       }}
     />

@@ -11,8 +11,9 @@ export function useDisplay() {
   const dispatch = useAppDispatch();
   const tempUnit = useAppSelector((state) => state.preferences.tempUnit);
   const decimals = useAppSelector((state) => state.preferences.decimals);
+  const today = useAppSelector((state) => state.today);
   return useMemo(
-    () => ({ tempUnit, decimals, uses24HourClock: dispatch(readClockStyle()) }),
-    [tempUnit, decimals, dispatch],
+    () => ({ tempUnit, decimals, today, uses24HourClock: dispatch(readClockStyle()) }),
+    [tempUnit, decimals, today, dispatch],
   );
 }

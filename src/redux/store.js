@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { api } from './api';
+import { todaySlice } from './calendar/todaySlice';
 import { feedbackDraftSlice, feedbackWorkSlice } from './feedback/feedbackSlices';
 import { filterSlice } from './history/filterSlice';
 import { installationSlice } from './installation/installationSlice';
@@ -30,6 +31,7 @@ const reducer = combineSlices(
   storedSlice,
   timerSlice,
   toastSlice,
+  todaySlice,
 );
 
 /** The slices that are kept in key-value storage, each under its own name. */

@@ -6,13 +6,29 @@ const openPaths = new Set();
 
 export async function openDatabaseAsync(name, _options, folder) {
   const path = `${folder}/${name}`;
-  const { exec, run, all, connection } = openSqlite(path);
+  const { exec, connection } = openSqlite(path);
   openPaths.add(path);
   async function closeAsync() {
     connection.close();
     openPaths.delete(path);
   }
-  return { execAsync: exec, runAsync: run, getAllAsync: all, closeAsync };
+  async function prepareAsync(source) {
+    const statement = connection.prepare(source);
+    let hasFailed = false;
+    return {
+      async executeAsync(params) {
+        hasFailed = true;
+        const rows = statement.reader ? statement.all(params) : [];
+        const { changes } = statement.reader ? { changes: 0 } : statement.run(params);
+        hasFailed = false;
+        return { changes, getAllAsync: async () => rows };
+      },
+      async finalizeAsync() {
+        if (hasFailed) throw new Error('Error finalizing statement');
+      },
+    };
+  }
+  return { execAsync: exec, prepareAsync, closeAsync };
 }
 
 export async function deleteDatabaseAsync(name, folder) {

@@ -1,8 +1,13 @@
 // When the last backup was exported. This is a fact about the device, so it is no part of a backup.
+import * as v from '@badrap/valita';
+
 import { api, read } from '../api';
+import { INSTANT_TEXT, withDefaults } from '../model/withDefaults';
 
 /** @import { Services } from '../store' */
-/** @typedef {{ createdAt: string, shots: number }} BackupMark */
+
+/** @type {{ createdAt: string | null, shots: number }} */
+const NO_BACKUP = { createdAt: null, shots: 0 };
 
 export const LAST_BACKUP_KEY = 'lastBackup';
 
@@ -12,12 +17,13 @@ export const LAST_BACKUP_KEY = 'lastBackup';
  * @param {Services['device']} device
  */
 async function selectLastBackup(sql, device) {
-  const mark = /** @type {BackupMark | null} */ (await device.keyValues.get(LAST_BACKUP_KEY));
+  const schemas = { createdAt: INSTANT_TEXT.nullable(), shots: v.number() };
+  const mark = withDefaults(NO_BACKUP, schemas, await device.keyValues.get(LAST_BACKUP_KEY));
   const [{ total, newer }] = await sql.all(
     'SELECT count(*) AS total, count(*) FILTER (WHERE createdAt > ?) AS newer FROM shots',
-    [mark?.createdAt ?? ''],
+    [mark.createdAt ?? ''],
   );
-  return { createdAt: mark?.createdAt ?? null, shotsSince: Math.max(newer, total - (mark?.shots ?? 0)) };
+  return { createdAt: mark.createdAt, shotsSince: Math.max(newer, total - mark.shots) };
 }
 
 export const lastBackupApi = api.injectEndpoints({

@@ -4,7 +4,7 @@ import once from 'lodash/once';
 import { keyValues } from '../device/keyValues';
 import { claimDatabaseFolder } from './folder';
 
-/** @import { Spares, Sql } from './database' */
+/** @import { Params, Spares, Sql } from './database' */
 
 /** A database that cannot be read is never overwritten: the log moves on to the next file name. */
 const GENERATION_KEY = 'databaseGeneration';
@@ -27,10 +27,26 @@ async function openGeneration(generation) {
   const connection =
     connections.get(generation) ?? (await openDatabaseAsync(nameOf(generation), {}, await claimFolder()));
   connections.set(generation, connection);
+  /**
+   * expo-sqlite's own helpers let the error of finalizing a failed statement take the place of its cause.
+   * @template T
+   * @param {string} source
+   * @param {Params} params
+   * @param {(result: import('expo-sqlite').SQLiteExecuteAsyncResult<unknown>) => Promise<T>} read
+   */
+  async function execute(source, params, read) {
+    const statement = await connection.prepareAsync(source);
+    try {
+      return await read(await statement.executeAsync(params));
+    } finally {
+      await statement.finalizeAsync().catch(() => {});
+    }
+  }
+
   return {
     exec: (statements) => connection.execAsync(statements),
-    run: (statement, params = []) => connection.runAsync(statement, params),
-    all: (query, params = []) => connection.getAllAsync(query, params),
+    run: (statement, params = []) => execute(statement, params, async ({ changes }) => ({ changes })),
+    all: (query, params = []) => execute(query, params, (result) => result.getAllAsync()),
   };
 }
 

@@ -1,7 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { everythingErased } from '../erasing';
+import { libraryApi } from '../library/libraryApi';
 import { NO_FILTER } from '../model/historyFilter';
+import { REFERENCE_KEYS } from '../model/records';
 
 export const filterSlice = createSlice({
   name: 'filter',
@@ -14,6 +16,10 @@ export const filterSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(everythingErased, () => NO_FILTER);
+    builder.addMatcher(libraryApi.endpoints.deleteItem.matchFulfilled, (filter, { meta }) => {
+      const { kind, id } = meta.arg.originalArgs;
+      if (filter[REFERENCE_KEYS[kind]] === id) filter[REFERENCE_KEYS[kind]] = null;
+    });
   },
 });
 

@@ -37,7 +37,7 @@ test.each([
   ['Log', (sql) => selectLog(sql, shot.beanId)],
   ['Log without a chosen bean', (sql) => selectLog(sql, null)],
   ['a shot with its previous and best', (sql) => selectShotDetail(sql, shot.id)],
-  ['the carry-over', (sql) => selectCarryOver(sql, { beanId: 'new' })],
+  ['the carry-over', (sql) => selectCarryOver(sql, { sourceId: 'new' })],
   ['a save', (sql) => saveShot(sql, { shot: { ...shot, isPersonalBest: true }, replacesBest: true })],
   ['the bean page', (sql) => selectBeanPage(sql, shot.beanId)],
   ['a page of History', pageOf({})],

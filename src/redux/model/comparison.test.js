@@ -19,7 +19,7 @@ test.each([
   [{ doseG: 18.1 }, { doseG: 18.3 }, {}, 'Dose +0.2 g | 18.1 g | 18.3 g'],
   [{ doseG: 18.1 }, { doseG: 18.3 }, { decimals: 0 }, 'Dose +0.2 g | 18.1 g | 18.3 g'],
   [{ yieldG: 36.02 }, { yieldG: 36 }, {}, 'Yield −0.02 g | 36.02 g | 36.00 g'],
-  [{ timeS: 0.1 + 0.2 }, { timeS: 0.3 }, {}, 'Time 0.0 s | 0.3 s | 0.3 s'],
+  [{ timeS: 0.1 + 0.2 }, { timeS: 0.3 }, {}, 'Time ±0.0 s | 0.3 s | 0.3 s'],
   [{ yieldG: null }, { yieldG: 0 }, {}, 'Yield — | — | 0.0 g'],
   [{ tempC: 90 }, { tempC: 95 }, { tempUnit: 'F' }, 'Temperature +9.0 °F | 194.0 °F | 203.0 °F'],
   [{ doseG: 18, yieldG: 36 }, { doseG: 18, yieldG: 0 }, {}, 'Ratio −2.00 | 1:2.00 | 1:0.00'],
@@ -38,8 +38,8 @@ test('a real difference never shows as zero, and has the right sign', () => {
   fc.assert(
     fc.property(dose, dose, fc.constantFrom(0, 1, 2), (from, to, decimals) => {
       const row = compare({ doseG: from }, { doseG: to }, { decimals }).find((text) => text.startsWith('Dose'));
-      const [, sign, size] = /^Dose ([+−]?)(\d+(?:\.\d{1,3})?) g/.exec(row);
-      expect(sign).toBe({ 1: '+', 0: '', '-1': '−' }[Math.sign(to - from)]);
+      const [, sign, size] = /^Dose ([+−±])(\d+(?:\.\d{1,3})?) g/.exec(row);
+      expect(sign).toBe({ 1: '+', 0: '±', '-1': '−' }[Math.sign(to - from)]);
       expect(Number(size) === 0).toBe(from === to);
     }),
   );

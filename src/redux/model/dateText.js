@@ -2,8 +2,9 @@
 
 import moment from 'moment';
 
-import { daysBetween, localDayOf, today, wallClockOf } from './time';
+import { daysBetween, localDayOf, wallClockOf } from './time';
 
+/** @import { ScreenDisplay } from './format' */
 /** @import { Moment } from './time' */
 
 /**
@@ -21,9 +22,9 @@ export const formatDay = (day) => formatPart(day, 'D MMM YYYY');
 /**
  * "Today", "Yesterday", "Sat 14 Nov", with the year when it is another.
  * @param {string} day
+ * @param {ScreenDisplay} display
  */
-export function formatRecentDay(day) {
-  const now = today();
+export function formatRecentDay(day, { today: now }) {
   const pattern = day.slice(0, 4) === now.slice(0, 4) ? 'ddd D MMM' : 'ddd D MMM YYYY';
   return ['Today', 'Yesterday'][daysBetween(day, now)] ?? formatPart(day, pattern);
 }
@@ -31,7 +32,7 @@ export function formatRecentDay(day) {
 /**
  * The time of day where a shot was pulled.
  * @param {Moment} shot
- * @param {{ uses24HourClock: boolean }} display
+ * @param {ScreenDisplay} display
  */
 export const formatClock = (shot, { uses24HourClock }) =>
   formatPart(`${wallClockOf(shot)}Z`, uses24HourClock ? 'HH:mm' : 'h:mm a');
@@ -39,14 +40,15 @@ export const formatClock = (shot, { uses24HourClock }) =>
 /**
  * "Today, 07:10".
  * @param {Moment} shot
- * @param {{ uses24HourClock: boolean }} display
+ * @param {ScreenDisplay} display
  */
-export const formatPulledAt = (shot, display) => `${formatRecentDay(localDayOf(shot))}, ${formatClock(shot, display)}`;
+export const formatPulledAt = (shot, display) =>
+  `${formatRecentDay(localDayOf(shot), display)}, ${formatClock(shot, display)}`;
 
 /**
  * Any instant, on the device's clock.
  * @param {string} instant
- * @param {{ uses24HourClock: boolean }} display
+ * @param {ScreenDisplay} display
  */
 export const formatInstant = (instant, display) =>
   formatPulledAt({ pulledAt: instant, utcOffsetMinutes: null }, display);

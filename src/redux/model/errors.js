@@ -25,5 +25,7 @@ export function describeError(error) {
   const message = String(/** @type {{ message?: unknown } | null | undefined} */ (error)?.message ?? error);
   if (error instanceof UserError) return message;
   if (isDiskFull(message)) return 'The device is out of storage space.';
+  // A browser's storage reports its quota this way too.
+  if (/disk I\/O error/i.test(message)) return 'The storage could not be written or read. It may be full.';
   return message;
 }

@@ -2,9 +2,9 @@
 // and an untouched field keeps its stored value exactly.
 import round from 'lodash/round';
 
-import { ENTITY_FIELDS } from './fields';
+import { ENTITY_FIELDS, FIELD } from './fields';
 import { parseNumber } from './numbers';
-import { deviceOffsetAt, fromWallClock, isDay, wallClockOf } from './time';
+import { addDays, deviceOffsetAt, fromWallClock, isDay, today, wallClockOf } from './time';
 import { scaleOf } from './units';
 import { rangeMessage, validateRecord } from './validation';
 
@@ -34,6 +34,16 @@ function toFormValue(field, record, tempUnit) {
  */
 const toFormValues = (entity, record, tempUnit) =>
   Object.fromEntries(ENTITY_FIELDS[entity].map((field) => [field.key, toFormValue(field, record, tempUnit)]));
+
+/**
+ * A shot dated ahead would stay the last shot until then. Tomorrow can be today in another zone.
+ * @param {string} wallClock
+ */
+function pulledAtError(wallClock) {
+  const day = wallClock.slice(0, 10);
+  if (day !== '' && !isDay(day)) return `${FIELD.pulledAt.label} needs a year of four digits.`;
+  return day > addDays(today(), 1) ? `${FIELD.pulledAt.label} is in the future.` : null;
+}
 
 /**
  * A shot pulled in another zone is edited on that zone's clock.
@@ -76,7 +86,11 @@ export function readForm(entity, base, changes, tempUnit) {
     base,
     ...changed.map((field) => readChange(field, changes[field.key], base, tempUnit)),
   );
-  const { record, errors = {} } = validateRecord(entity, valid);
+  const checked = validateRecord(entity, valid);
+  const dateError = changed.includes(FIELD.pulledAt) && pulledAtError(changes.pulledAt);
+  /** @type {Record<string, string>} */
+  const errors = { ...checked.errors, ...(dateError && { pulledAt: dateError }) };
+  const record = dateError ? undefined : checked.record;
   for (const field of ENTITY_FIELDS[entity].filter(({ key }) => key in errors)) {
     valid[field.key] = null;
     if (field.range) errors[field.key] = rangeMessage(field, tempUnit);

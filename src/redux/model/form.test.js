@@ -58,6 +58,13 @@ test.each([
   expect(Object.values(readForm('beans', aBean(), changes, 'C').errors)).toEqual([message]);
 });
 
+test.each([
+  ['7072-01-05T07:00', 'Pulled at is in the future.'],
+  ['0027-01-05T07:00', 'Pulled at needs a year of four digits.'],
+])('a date of %s is refused', (pulledAt, message) => {
+  expect(readShot({}, { pulledAt })).toMatchObject({ record: undefined, errors: { pulledAt: message } });
+});
+
 test('limits count characters as people do', () => {
   expect(readForm('beans', aBean(), { name: '😀'.repeat(200) }, 'C').errors).toEqual({});
 });

@@ -7,7 +7,7 @@ import { scaleOf } from './units';
 /** @import { Field } from './fields' */
 /** @typedef {{ tempUnit: import('./units').TempUnit, decimals: number }} Display */
 
-/** @typedef {Display & { uses24HourClock: boolean }} ScreenDisplay */
+/** @typedef {Display & { uses24HourClock: boolean, today: string }} ScreenDisplay */
 
 export const RATIO_PLACES = 2;
 

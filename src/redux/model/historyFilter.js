@@ -1,5 +1,7 @@
 import { formatDay } from './dateText';
+import { describeItem } from './itemText';
 import { ENTITY_NAMES, LIBRARY_KINDS, REFERENCE_KEYS } from './records';
+import { joinFacts } from './text';
 import { addDays, isDay } from './time';
 
 /**
@@ -74,7 +76,8 @@ export function describeFilter(filter, library) {
   const parts = LIBRARY_KINDS.map((kind) => {
     const key = REFERENCE_KEYS[kind];
     const item = library?.[kind].find(({ id }) => id === filter[key]);
-    return [filter[key] && (item?.name ?? ENTITY_NAMES[kind].title), key];
+    const hasNamesake = item && library?.[kind].some(({ id, name }) => id !== item.id && name === item.name);
+    return [filter[key] && joinFacts(item?.name ?? ENTITY_NAMES[kind].title, hasNamesake && describeItem(item)), key];
   });
   parts.push(
     [describeDays(filter), 'fromDay', 'toDay'],

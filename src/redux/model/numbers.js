@@ -38,7 +38,7 @@ export function formatDifference(reference, current, leastPlaces) {
 
   let places = leastPlaces;
   while (difference !== 0 && places < FINEST_PLACE && isHidden(places)) places += 1;
-  const sign = difference === 0 ? '' : difference > 0 ? '+' : '−';
+  const sign = difference === 0 ? '±' : difference > 0 ? '+' : '−';
   return { text: sign + formatNumber(size, places), places, changed: difference !== 0 };
 }
 

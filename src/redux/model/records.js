@@ -92,3 +92,16 @@ export const REFERENCE_KEYS = /** @type {const} */ ({
   grinders: 'grinderId',
   baskets: 'basketId',
 });
+
+/**
+ * A shot's values, with a blank for any bean or equipment that has left the library.
+ * @template {Partial<Shot>} T
+ * @param {T} values
+ * @param {Record<LibraryKind, { id: string }[]>} library
+ * @returns {T}
+ */
+export const withKnownItems = (values, library) =>
+  LIBRARY_KINDS.reduce((known, kind) => {
+    const id = values[REFERENCE_KEYS[kind]];
+    return id && !library[kind].some((item) => item.id === id) ? { ...known, [REFERENCE_KEYS[kind]]: null } : known;
+  }, values);

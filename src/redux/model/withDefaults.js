@@ -1,8 +1,12 @@
+import * as v from '@badrap/valita';
+
+export const INSTANT_TEXT = v.string().assert((instant) => !Number.isNaN(Date.parse(instant)));
+
 /**
  * Reads stored settings one by one, so that a missing or damaged one costs only itself.
  * @template {Record<string, unknown>} T
  * @param {T} defaults
- * @param {{ [K in keyof T]: import('@badrap/valita').Type<T[K]> }} schemas
+ * @param {{ [K in keyof T]: v.Type<T[K]> }} schemas
  * @param {any} stored
  */
 export function withDefaults(defaults, schemas, stored) {

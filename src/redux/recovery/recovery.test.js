@@ -162,7 +162,7 @@ describe('Delete all data', () => {
     const app = await openUsedApp();
     await app.dispatch(deleteAllData());
     expect(await app.records()).toEqual(byId({}));
-    expect(app.getState()).toMatchObject({ filter: NO_FILTER, shotDrafts: { new: expect.anything() } });
+    expect(app.getState()).toMatchObject({ filter: NO_FILTER, shotDrafts: { 'new:': expect.anything() } });
     expect(await app.quarantine()).toHaveLength(1);
     await app.dispatch(restoreSnapshot((await app.snapshots())[0]));
     expect(await app.records()).toEqual(byId(LOG));

@@ -5,19 +5,20 @@ import { draftKeyOf } from './shotDraftsSlice';
 
 /**
  * The stored draft for an editor, or a new one that starts now.
- * @param {EditorTarget} target
+ * @param {EditorTarget} asked
  * @returns {import('../store').Thunk<{ draft: ShotDraft, isRestored: boolean }>}
  */
 export const openDraft =
-  (target) =>
+  (asked) =>
   (_dispatch, getState, { device }) => {
     const { shotDrafts, preferences } = getState();
+    const target = asked.edit || asked.copy ? asked : { bean: asked.bean ?? preferences.lastBeanId ?? undefined };
     const stored = shotDrafts[draftKeyOf(target)];
     if (stored) return { draft: stored, isRestored: true };
 
     const openedAt = new Date().toISOString();
     const draft = {
-      target: target.edit || target.copy ? target : { bean: target.bean ?? preferences.lastBeanId ?? undefined },
+      target,
       id: target.edit ?? device.newId(),
       openedAt,
       utcOffsetMinutes: deviceOffsetAt(openedAt),

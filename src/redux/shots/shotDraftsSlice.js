@@ -4,6 +4,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { everythingErased } from '../erasing';
 import { TEMP_UNIT } from '../model/preferences';
+import { INSTANT_TEXT } from '../model/withDefaults';
 import { storedStateLoaded } from '../storedState';
 
 /**
@@ -19,6 +20,7 @@ import { storedStateLoaded } from '../storedState';
  * @property {number} utcOffsetMinutes
  * @property {import('../model/units').TempUnit} tempUnit The unit in which the temperature was typed.
  * @property {import('../model/form').FormValues} changes
+ * @property {import('./shotSql').CarryOver} [carryOver] What the form showed in the untouched fields.
  * @property {{ elapsedMs: number, leftForeground: boolean }} timer
  */
 
@@ -26,7 +28,8 @@ import { storedStateLoaded } from '../storedState';
  * Each target has its own draft, so opening one editor never overwrites another's.
  * @param {EditorTarget} target
  */
-export const draftKeyOf = ({ edit, copy }) => (edit ? `edit:${edit}` : copy ? `copy:${copy}` : 'new');
+export const draftKeyOf = ({ edit, copy, bean = '' }) =>
+  edit ? `edit:${edit}` : copy ? `copy:${copy}:${bean}` : `new:${bean}`;
 
 /**
  * A damaged draft is left out, since it would stop Log from drawing.
@@ -37,10 +40,11 @@ function readDrafts(stored) {
   const draft = v.object({
     target: v.object({ edit: id, copy: id, bean: id }),
     id: v.string(),
-    openedAt: v.string().assert((instant) => !Number.isNaN(Date.parse(instant))),
+    openedAt: INSTANT_TEXT,
     utcOffsetMinutes: v.number(),
     tempUnit: TEMP_UNIT,
     changes: v.record(),
+    carryOver: v.object({ carried: v.record(), last: v.record() }).optional(),
     timer: v.object({ elapsedMs: v.number(), leftForeground: v.boolean() }),
   });
   const whole = Object.entries(stored ?? {}).filter(([, each]) => draft.try(each, { mode: 'passthrough' }).ok);

@@ -1,9 +1,14 @@
+import pick from 'lodash/pick';
+
 import { findRecord, NEWEST_FIRST, selectNamedShots, selectRecords, upsertRecords } from '../database/tables';
+import { selectLibrary } from '../library/librarySql';
 import { UserError } from '../model/errors';
+import { EQUIPMENT_KINDS, REFERENCE_KEYS, withKnownItems } from '../model/records';
 import { nextUpdateTime } from '../model/time';
 
 /** @import { Params, Sql } from '../database/database' */
 /** @import { NamedShot, Shot } from '../model/records' */
+/** @typedef {{ sourceId: string | null, carried: Partial<Shot>, last: Partial<Shot> }} CarryOver `last` is shown as a hint. */
 
 /**
  * @param {Sql} sql
@@ -16,7 +21,7 @@ const firstShot = async (sql, clauses, params) =>
 
 /**
  * @param {Sql} sql
- * @param {string} id
+ * @param {string | null} id
  */
 export const selectShot = (sql, id) => firstShot(sql, 'WHERE id = ?', [id]);
 
@@ -53,22 +58,20 @@ export async function selectShotDetail(sql, id) {
  * What a new shot starts from: the shot to copy or else the bean's last, without archived equipment.
  * A bean without shots takes only the equipment, from the last shot of any bean.
  * @param {Sql} sql
- * @param {{ beanId: string | null, copyId?: string }} source
- * @returns {Promise<{ carried: Partial<Shot>, earlier: Shot | null }>}
+ * @param {{ sourceId: string | null, isCopy: boolean }} source The id of the shot to copy, or of the bean.
+ * @returns {Promise<CarryOver>}
  */
-export async function selectCarryOver(sql, { beanId, copyId }) {
-  const earlier = copyId ? await selectShot(sql, copyId) : await selectLast(sql, beanId);
+export async function selectCarryOver(sql, { sourceId, isCopy }) {
+  const earlier = isCopy ? await selectShot(sql, sourceId) : await selectLast(sql, sourceId);
   const equipped = earlier ?? (await selectRecords(sql, 'shots', `${NEWEST_FIRST} LIMIT 1`))[0];
-  if (!equipped) return { carried: {}, earlier };
   const [equipment] = await sql.all(
     `SELECT (SELECT id FROM machines WHERE id = ? AND NOT archived) AS machineId,
             (SELECT id FROM grinders WHERE id = ? AND NOT archived) AS grinderId,
             (SELECT id FROM baskets WHERE id = ? AND NOT archived) AS basketId`,
-    [equipped.machineId, equipped.grinderId, equipped.basketId],
+    EQUIPMENT_KINDS.map((kind) => equipped?.[REFERENCE_KEYS[kind]] ?? null),
   );
-  if (!earlier) return { carried: equipment, earlier };
-  const { doseG, grindSetting, tempC, preinfusionS } = earlier;
-  return { carried: { ...equipment, beanId: earlier.beanId, doseG, grindSetting, tempC, preinfusionS }, earlier };
+  const recipe = pick(earlier, 'beanId', 'doseG', 'grindSetting', 'tempC', 'preinfusionS');
+  return { sourceId, carried: { ...equipment, ...recipe }, last: pick(earlier, 'yieldG', 'timeS') };
 }
 
 /**
@@ -109,14 +112,16 @@ export async function deleteShot(sql, id) {
 }
 
 /**
- * Puts a deleted shot back. A best that was marked in the meantime keeps its mark.
+ * Puts deleted shots back. A best that was marked in the meantime keeps its mark.
  * @param {Sql} sql
- * @param {Shot} shot
+ * @param {Shot[]} shots
  */
-export async function restoreShot(sql, shot) {
-  if (!(await findRecord(sql, 'beans', shot.beanId)))
-    throw new UserError('The shot cannot come back: its bean was deleted.');
-  const isPersonalBest = shot.isPersonalBest && !(await selectBest(sql, shot.beanId));
-  await upsertRecords(sql, 'shots', [{ ...shot, isPersonalBest }]);
+export async function restoreShots(sql, shots) {
+  const library = await selectLibrary(sql);
+  for (const shot of shots.map((deleted) => withKnownItems(deleted, library))) {
+    if (!shot.beanId) throw new UserError('The shot cannot come back: its bean was deleted.');
+    const isPersonalBest = shot.isPersonalBest && !(await selectBest(sql, shot.beanId));
+    await upsertRecords(sql, 'shots', [{ ...shot, isPersonalBest }]);
+  }
   return null;
 }

@@ -3,7 +3,7 @@ import { aBean, anItem, aShot } from '../../../testing/records';
 import { findRecord, selectRecords, upsertRecords } from '../database/tables';
 import { deleteItem } from '../library/librarySql';
 import { selectLog } from './beanSql';
-import { deleteShot, restoreShot, saveShot, selectCarryOver, selectShotDetail } from './shotSql';
+import { deleteShot, restoreShots, saveShot, selectCarryOver, selectShotDetail } from './shotSql';
 
 const at = (minute) => `2026-11-02T07:${String(minute).padStart(2, '0')}:00.000Z`;
 const beans = [aBean(), aBean({ id: 'other' })];
@@ -52,7 +52,7 @@ test('Undo does not take the mark from a best that was marked since', async () =
   const { sql } = await openLog({ beans, shots: [first] });
   await deleteShot(sql, 'a');
   await saveShot(sql, { shot: aShot({ id: 'b', isPersonalBest: true }) });
-  await restoreShot(sql, first);
+  await restoreShots(sql, [first]);
   expect(await findRecord(sql, 'shots', 'a')).toEqual({ ...first, isPersonalBest: false });
 });
 
@@ -65,8 +65,16 @@ test("a new shot carries the bean's recipe, or with no shot only the equipment, 
     shots: [aShot({ ...recipe, machineId: 'machines', grinderId: 'grinders', yieldG: 36, notes: 'mine', overall: 4 })],
   });
   const equipment = { machineId: 'machines', grinderId: null, basketId: null };
-  expect((await selectCarryOver(sql, { beanId: 'bean' })).carried).toEqual({ ...equipment, ...recipe, beanId: 'bean' });
-  expect(await selectCarryOver(sql, { beanId: 'other' })).toEqual({ carried: equipment, earlier: null });
+  expect((await selectCarryOver(sql, { sourceId: 'bean' })).carried).toEqual({
+    ...equipment,
+    ...recipe,
+    beanId: 'bean',
+  });
+  expect(await selectCarryOver(sql, { sourceId: 'other' })).toEqual({
+    sourceId: 'other',
+    carried: equipment,
+    last: {},
+  });
 });
 
 test('Log falls back to the bean last used when the chosen one is archived or gone', async () => {

@@ -3,7 +3,7 @@ import { selectBeanPage, selectLog } from './beanSql';
 import {
   changeShot,
   deleteShot,
-  restoreShot,
+  restoreShots,
   saveShot,
   selectCarryOver,
   selectShot,
@@ -22,7 +22,7 @@ export const shotsApi = api.injectEndpoints({
     saveShot: build.mutation({ queryFn: write(saveShot), invalidatesTags: tags }),
     changeShot: build.mutation({ queryFn: write(changeShot), invalidatesTags: tags }),
     deleteShot: build.mutation({ queryFn: write(deleteShot), invalidatesTags: tags }),
-    restoreShot: build.mutation({ queryFn: write(restoreShot), invalidatesTags: tags }),
+    restoreShots: build.mutation({ queryFn: write(restoreShots), invalidatesTags: tags }),
   }),
 });
 

@@ -1,25 +1,32 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** @import { Shot } from '../model/records' */
-/** @typedef {{ serial: number, message: string | null, deletedShot: Shot | null }} ToastState */
+import { everythingErased } from '../erasing';
 
+/** @import { Shot } from '../model/records' */
+/** @typedef {{ serial: number, message: string | null, deletedShots: Shot[] }} ToastState */
+
+/** A message, and apart from it the shots that Undo would bring back, so that neither hides the other. */
 export const toastSlice = createSlice({
   name: 'toast',
-  initialState: /** @type {ToastState} */ ({ serial: 0, message: null, deletedShot: null }),
+  initialState: /** @type {ToastState} */ ({ serial: 0, message: null, deletedShots: [] }),
   reducers: {
-    toastShown: ({ serial }, /** @type {{ payload: string }} */ { payload }) => ({
-      serial: serial + 1,
-      message: payload,
-      deletedShot: null,
-    }),
-    /** Offers Undo. */
-    shotDeleted: ({ serial }, /** @type {{ payload: Shot }} */ { payload }) => ({
-      serial: serial + 1,
-      message: 'Shot deleted',
-      deletedShot: payload,
-    }),
-    toastDismissed: ({ serial }) => ({ serial, message: null, deletedShot: null }),
+    toastShown(toast, /** @type {{ payload: string }} */ { payload }) {
+      toast.serial += 1;
+      toast.message = payload;
+    },
+    toastDismissed(toast) {
+      toast.message = null;
+    },
+    shotDeleted(toast, /** @type {{ payload: Shot }} */ { payload }) {
+      toast.deletedShots.push(payload);
+    },
+    undoDismissed(toast) {
+      toast.deletedShots = [];
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(everythingErased, (toast) => ({ ...toast, deletedShots: [] }));
   },
 });
 
-export const { toastShown, shotDeleted, toastDismissed } = toastSlice.actions;
+export const { toastShown, toastDismissed, shotDeleted, undoDismissed } = toastSlice.actions;

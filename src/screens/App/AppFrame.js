@@ -12,7 +12,9 @@ import { ThemeProvider } from '../../components/ThemeProvider';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { getAppStore } from '../../redux/appStore';
 import { install } from '../../redux/installation/installationSlice';
+import { DOUBLE_TAP_GUARD } from './doubleTap';
 import { Toast } from './Toast';
+import { useCalendar } from './useCalendar';
 
 /** Storing the app for use offline waits until the first screen has drawn. */
 const INSTALL_DELAY_MS = 700;
@@ -27,9 +29,10 @@ function Column({ children }) {
     const timeout = setTimeout(() => dispatch(install()), INSTALL_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [dispatch]);
+  useCalendar();
   const isLoaded = useAppSelector((state) => state.stored.isLoaded);
   return (
-    <View style={styles.ground}>
+    <View style={styles.ground} {...DOUBLE_TAP_GUARD}>
       <View style={[layout.fill, styles.column]}>
         {isLoaded && children}
         <Toast />

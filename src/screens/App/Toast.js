@@ -1,40 +1,52 @@
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { TOUCH, TYPE, useColors } from '../../components/theme';
 import { Text } from '../../components/Text';
+import { TOUCH, TYPE, useColors } from '../../components/theme';
 import { useAction } from '../../hooks/useAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { shotsApi } from '../../redux/shots/shotsApi';
-import { toastDismissed } from '../../redux/toast/toastSlice';
+import { toastDismissed, undoDismissed } from '../../redux/toast/toastSlice';
 
-/** Clear of the tab bar and the main button above it. */
-const ABOVE_FOOTER = { bottom: 132, pointerEvents: /** @type {const} */ ('box-none') };
-
-export function Toast() {
-  const dispatch = useAppDispatch();
+/** @param {Pick<import('react-native-paper').SnackbarProps, 'duration' | 'action' | 'onDismiss'> & { text: string }} props */
+function Bar({ text, ...props }) {
   const colors = useColors();
-  const { run } = useAction();
-  const { serial, message, deletedShot } = useAppSelector((state) => state.toast);
-  if (message === null) return null;
-
-  const undo = deletedShot && {
-    label: 'Undo',
-    contentStyle: { minHeight: TOUCH },
-    labelStyle: TYPE.strong,
-    onPress: () => run(() => dispatch(shotsApi.endpoints.restoreShot.initiate(deletedShot)).unwrap()),
-  };
   return (
-    <Snackbar
-      key={serial}
-      visible
-      duration={undo ? 10_000 : 6000}
-      action={undo ?? undefined}
-      onDismiss={() => dispatch(toastDismissed())}
-      wrapperStyle={ABOVE_FOOTER}
-    >
+    <Snackbar visible wrapperStyle={styles.bar} {...props}>
       <Text role="alert" style={{ color: colors.ground }}>
-        {message}
+        {text}
       </Text>
     </Snackbar>
   );
 }
+
+export function Toast() {
+  const dispatch = useAppDispatch();
+  const { run } = useAction();
+  const { serial, message, deletedShots } = useAppSelector((state) => state.toast);
+  const count = deletedShots.length;
+
+  const undo = () => run(() => dispatch(shotsApi.endpoints.restoreShots.initiate(deletedShots)).unwrap());
+  return (
+    <View style={styles.stack}>
+      {message !== null && (
+        <Bar key={serial} text={message} duration={6000} onDismiss={() => dispatch(toastDismissed())} />
+      )}
+      {count > 0 && (
+        <Bar
+          key={`undo ${count}`}
+          text={count === 1 ? 'Shot deleted' : `${count} shots deleted`}
+          duration={10_000}
+          action={{ label: 'Undo', contentStyle: { minHeight: TOUCH }, labelStyle: TYPE.strong, onPress: undo }}
+          onDismiss={() => dispatch(undoDismissed())}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clear of the tab bar and the main button above it.
+  stack: { position: 'absolute', left: 0, right: 0, bottom: 132, pointerEvents: 'box-none' },
+  bar: { position: 'relative' },
+});

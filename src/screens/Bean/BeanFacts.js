@@ -12,14 +12,13 @@ import { describeBag } from '../../redux/model/dialIn';
 import { FIELD } from '../../redux/model/fields';
 import { formatRoastAge } from '../../redux/model/format';
 import { capitalize, joinFacts } from '../../redux/model/text';
-import { today } from '../../redux/model/time';
 
 /**
  * @param {object} props
  * @param {import('../../redux/model/records').Bean} props.bean
  
  * @param {number} props.gramsLogged
- * @param {import('../../redux/model/format').Display} props.display
+ * @param {import('../../redux/model/format').ScreenDisplay} props.display
  */
 export function BeanFacts({ bean, gramsLogged, display }) {
   const { previousBagId, roastDate } = bean;
@@ -46,7 +45,7 @@ export function BeanFacts({ bean, gramsLogged, display }) {
       <Facts
         least={140}
         facts={[
-          [FIELD.roastDate.label, roastDate && `${formatDay(roastDate)}\n${formatRoastAge(roastDate, today())}`],
+          [FIELD.roastDate.label, roastDate && `${formatDay(roastDate)}\n${formatRoastAge(roastDate, display.today)}`],
           ['Doses', [bag.logged, bag.left].filter(Boolean).join('\n')],
         ]}
         notes={bean.notes}

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { JobStatus } from '../../components/JobStatus';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { totalOf } from '../../redux/model/counts';
 import { ConfirmImport } from './ConfirmImport';
 import { holdsNothing } from './outcomeText';
 import { PreviewStep } from './PreviewStep';
@@ -18,13 +19,16 @@ import { useImport } from './useImport';
 /** @import { Mode } from '../../redux/model/importing/plan' */
 
 /** @param {{ preview: Preview, isBusy: boolean, applying: Mode | null, onChoose: (mode: Mode) => void }} props */
-function ModeButtons({ preview: { backup, questions, merge, replace }, isBusy, applying, onChoose }) {
+function ModeButtons({ preview: { backup, questions, merge, replace, localCounts }, isBusy, applying, onChoose }) {
   const canMerge = !isBusy && !questions.some(({ open }) => open) && !holdsNothing(merge.outcome);
+  // On a new device there is nothing to lose, and only Replace brings the settings too.
+  const leadsWithReplace = Boolean(replace) && totalOf(localCounts) === 0;
   return (
     <Columns least={115} gap={8}>
       {backup && (
         <Button
           grows
+          kind={leadsWithReplace ? 'main' : 'outlined'}
           label="Replace"
           busy={applying === 'replace'}
           disabled={isBusy || !replace}
@@ -32,7 +36,8 @@ function ModeButtons({ preview: { backup, questions, merge, replace }, isBusy, a
         />
       )}
       <Button
-        kind="main"
+        grows
+        kind={leadsWithReplace ? 'outlined' : 'main'}
         label="Merge"
         busy={applying === 'merge'}
         disabled={!canMerge}

@@ -11,10 +11,10 @@ import { useLibraryQuery } from '../../redux/library/libraryApi';
 import { describeBag } from '../../redux/model/dialIn';
 import { formatRoastAge } from '../../redux/model/format';
 import { joinFacts } from '../../redux/model/text';
-import { today } from '../../redux/model/time';
+
 import { preferencesChanged } from '../../redux/preferences/preferencesSlice';
 
-/** @param {{ bean: import('../../redux/model/records').Bean, gramsLogged: number, display: import('../../redux/model/format').Display }} props */
+/** @param {{ bean: import('../../redux/model/records').Bean, gramsLogged: number, display: import('../../redux/model/format').ScreenDisplay }} props */
 export function ActiveBean({ bean, gramsLogged, display }) {
   const dispatch = useAppDispatch();
   const beans = useLibraryQuery().data?.beans ?? [bean];
@@ -31,7 +31,7 @@ export function ActiveBean({ bean, gramsLogged, display }) {
       />
       <View style={[layout.spread, { marginRight: -12 }]}>
         <Text variant="small" tone="muted" style={{ flexGrow: 1, flexShrink: 1, flexBasis: forText(150) }}>
-          {joinFacts(formatRoastAge(bean.roastDate, today()), bag.left ?? bag.logged)}
+          {joinFacts(formatRoastAge(bean.roastDate, display.today), bag.left ?? bag.logged)}
         </Text>
         <Button
           kind="plain"

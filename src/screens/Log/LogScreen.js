@@ -10,6 +10,7 @@ import { Unloaded } from '../../components/Unloaded';
 import { useDisplay } from '../../hooks/useDisplay';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
+import { useLibraryQuery } from '../../redux/library/libraryApi';
 import { useLogQuery } from '../../redux/shots/shotsApi';
 import { ActiveBean } from './ActiveBean';
 import { PreviousBag } from './PreviousBag';
@@ -22,7 +23,11 @@ const NoBean = () => (
   <EmptyState
     icon="seed-outline"
     title="Add a bean to start"
-    text="Each shot belongs to a bag of coffee. Your log stays on this device."
+    text={
+      useLibraryQuery().data?.beans.length
+        ? 'Every bean is archived. Library can restore one.'
+        : 'Each shot belongs to a bag of coffee. Your log stays on this device.'
+    }
   >
     <Button kind="main" icon="plus" {...addItemAction('beans')} />
     <Button kind="plain" icon="tray-arrow-down" label="Import a log" onPress={() => router.push('/import')} />

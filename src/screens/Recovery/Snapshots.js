@@ -22,7 +22,11 @@ import { toastShown } from '../../redux/toast/toastSlice';
 /** @import { Snapshot } from '../../redux/model/snapshots' */
 /** @typedef {ReturnType<typeof import('../../hooks/useDataJob').useDataJob>} Job */
 
-const REASONS = { before_merge: 'Before a merge', before_replace: 'Before replacing', manual: 'Taken by you' };
+const REASONS = {
+  before_merge: 'Before a merge',
+  before_replace: 'Before replacing or deleting',
+  manual: 'Taken by you',
+};
 
 const ROW = { justifyContent: /** @type {const} */ ('flex-end'), gap: 0, paddingLeft: 14 };
 const TITLES = { flexGrow: 1, flexShrink: 1, flexBasis: forText(150), paddingTop: 10 };

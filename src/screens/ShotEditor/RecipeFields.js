@@ -19,10 +19,10 @@ import { scaleOf } from '../../redux/model/units';
  * The numbers of a shot. The four that change while dialling in fit above the keyboard.
  * @param {object} props
  * @param {ReturnType<typeof import('../../hooks/useForm').useForm<'shots'>>} props.form
- * @param {import('../../redux/model/records').Shot | null | undefined} props.earlier
+ * @param {Partial<import('../../redux/model/records').Shot>} [props.last]
  * @param {import('../../redux/model/units').TempUnit} props.tempUnit
  */
-export function RecipeFields({ form, earlier, tempUnit }) {
+export function RecipeFields({ form, last, tempUnit }) {
   const styles = useStyles();
   const display = useDisplay();
   const dose = /** @type {InputRef} */ (useRef(null));
@@ -35,7 +35,7 @@ export function RecipeFields({ form, earlier, tempUnit }) {
 
   /** @param {'yieldG' | 'timeS'} key */
   const hintOf = (key) =>
-    earlier && earlier[key] !== null ? `Last: ${formatValue(FIELD[key], earlier[key], display)}` : null;
+    typeof last?.[key] === 'number' ? `Last: ${formatValue(FIELD[key], last[key], display)}` : null;
 
   return (
     <View style={layout.stack}>

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { goBack } from '../../components/routes';
@@ -7,40 +7,26 @@ import { Screen } from '../../components/Screen';
 import { Unloaded } from '../../components/Unloaded';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useLibraryQuery } from '../../redux/library/libraryApi';
-import { blankRecord } from '../../redux/model/fields';
+import { withKnownItems } from '../../redux/model/records';
 import { openDraft } from '../../redux/shots/openDraft';
 import { shotDraftClosed } from '../../redux/shots/shotDraftsSlice';
-import { useCarryOverQuery, useShotQuery } from '../../redux/shots/shotsApi';
 import { ShotForm } from './ShotForm';
 import { useShotTimer } from './useShotTimer';
+import { useStartingPoint } from './useStartingPoint';
 
-/** Finds the record that the form starts from. */
 export default function ShotEditorScreen() {
   const dispatch = useAppDispatch();
   const target = /** @type {import('../../redux/shots/shotDraftsSlice').EditorTarget} */ (useLocalSearchParams());
-  const [{ draft, isRestored }] = useState(() => dispatch(openDraft(target)));
-  const changesState = useState(draft.changes);
-  useShotTimer(draft.timer);
+  const [opened] = useState(() => dispatch(openDraft(target)));
+  const [changes, setChanges] = useState(opened.draft.changes);
+  const { draft, base, query } = useStartingPoint(opened.draft, changes.beanId);
+  const libraryQuery = useLibraryQuery();
+  useShotTimer(opened.draft.timer);
 
-  const { edit, copy, bean } = draft.target;
-  const library = useLibraryQuery();
-  const edited = useShotQuery(edit ?? '', { skip: !edit });
-  // Choosing another bean carries over from that bean, into the fields that are still untouched.
-  const carryOver = useCarryOverQuery(
-    { beanId: changesState[0].beanId ?? bean ?? null, copyId: copy },
-    { skip: Boolean(edit) },
-  );
-
-  const carried = carryOver.data?.carried;
-  const fresh = useMemo(() => {
-    const { id, openedAt, utcOffsetMinutes } = draft;
-    const stamps = { id, pulledAt: openedAt, utcOffsetMinutes, createdAt: openedAt, updatedAt: openedAt };
-    return carried && blankRecord('shots', { ...carried, ...stamps, beanId: bean ?? carried.beanId });
-  }, [carried, draft, bean]);
-
-  const title = edit ? 'Edit shot' : 'New shot';
-  const base = edit ? edited.data : fresh;
-  if (!base || !library.data) {
+  const title = draft.target.edit ? 'Edit shot' : 'New shot';
+  const library = libraryQuery.data;
+  if (!base || !library) {
+    const isGone = base === null;
     const discard = () => {
       dispatch(shotDraftClosed(draft.target));
       goBack();
@@ -49,11 +35,11 @@ export default function ShotEditorScreen() {
       <Screen
         kind="form"
         title={title}
-        footer={edited.data === null && isRestored && <Button label="Discard the edit" onPress={discard} />}
+        footer={isGone && opened.isRestored && <Button label="Discard the edit" onPress={discard} />}
       >
         <Unloaded
-          query={edit ? edited : carryOver}
-          missing={edited.data === null ? 'This shot is no longer in the log' : undefined}
+          query={libraryQuery.error ? libraryQuery : query}
+          missing={isGone ? 'This shot is no longer in the log' : undefined}
         />
       </Screen>
     );
@@ -61,12 +47,11 @@ export default function ShotEditorScreen() {
   return (
     <ShotForm
       title={title}
-      base={base}
-      earlier={carryOver.data?.earlier}
-      library={library.data}
+      base={withKnownItems(base, library)}
+      library={library}
       draft={draft}
-      isRestored={isRestored}
-      changesState={changesState}
+      isRestored={opened.isRestored}
+      changesState={[withKnownItems(changes, library), setChanges]}
     />
   );
 }

@@ -1,5 +1,5 @@
 import pick from 'lodash/pick';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -16,8 +16,10 @@ import { SwitchRow } from '../../components/Rows';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDisplay } from '../../hooks/useDisplay';
 import { useForm } from '../../hooks/useForm';
 import { useAppSelector } from '../../hooks/useStore';
+import { formatInstant } from '../../redux/model/dateText';
 import { FIELD, RATING_KEYS } from '../../redux/model/fields';
 import { REFERENCE_KEYS } from '../../redux/model/records';
 import { Elapsed } from './Elapsed';
@@ -34,13 +36,14 @@ import { useStoredDraft } from './useStoredDraft';
  * @param {object} props
  * @param {string} props.title
  * @param {Shot} props.base
- * @param {Shot | null | undefined} props.earlier
+ 
  * @param {Library} props.library
  * @param {import('../../redux/shots/shotDraftsSlice').ShotDraft} props.draft
  * @param {boolean} props.isRestored
  * @param {Parameters<typeof useForm>[2]} props.changesState
  */
-export function ShotForm({ title, base, earlier, library, draft, isRestored, changesState }) {
+export function ShotForm({ title, base, library, draft, isRestored, changesState }) {
+  const display = useDisplay();
   const form = useForm('shots', base, changesState, draft.tempUnit);
   const stored = useStoredDraft(draft, changesState[0], form.isChanged);
   const guard = useDiscardGuard(stored.hasEdits, stored.close);
@@ -62,6 +65,14 @@ export function ShotForm({ title, base, earlier, library, draft, isRestored, cha
     Keyboard.dismiss();
     setShowsTimer(true);
   };
+  // A reading that the user stopped is not lost by closing the sheet, but it replaces no typed time unasked.
+  const filledTime = useRef('');
+  const closeTimer = (/** @type {string | null} */ timeS, /** @type {boolean} */ isAsked) => {
+    setShowsTimer(false);
+    if (timeS === null || !(isAsked || form.values.timeS === '' || form.values.timeS === filledTime.current)) return;
+    filledTime.current = timeS;
+    change({ timeS });
+  };
   const footer = (
     <>
       {failure ? <Notice isError text={`Not saved. ${failure}`} /> : null}
@@ -76,7 +87,7 @@ export function ShotForm({ title, base, earlier, library, draft, isRestored, cha
 
   return (
     <Screen kind="form" title={title} footer={footer}>
-      {isRestored && <Notice text="Your unsaved entries are back." />}
+      {isRestored && <Notice text={`Your unsaved entries are back, from ${formatInstant(draft.openedAt, display)}.`} />}
       <ItemPicker
         prominent
         kind="beans"
@@ -87,14 +98,14 @@ export function ShotForm({ title, base, earlier, library, draft, isRestored, cha
         onChange={chooseBean}
       />
       {losesMark && <Notice text="Moving this shot to another bean clears its personal best mark." />}
-      <RecipeFields form={form} earlier={earlier} tempUnit={draft.tempUnit} />
+      <RecipeFields form={form} last={draft.carryOver?.last} tempUnit={draft.tempUnit} />
       <Ratings {...pick(form.valid, RATING_KEYS)} onChange={change} />
       <Later>
         <TextField multiline label={FIELD.notes.label} {...form.field('notes')} />
         <Card>
           <SwitchRow
             title={FIELD.isPersonalBest.label}
-            detail="One shot of each bean has the mark"
+            detail="At most one shot of a bean has the mark"
             {...form.field('isPersonalBest')}
           />
         </Card>
@@ -106,15 +117,7 @@ export function ShotForm({ title, base, earlier, library, draft, isRestored, cha
         />
       </Later>
 
-      {showsTimer && (
-        <TimerSheet
-          onDismiss={() => setShowsTimer(false)}
-          onUseTime={(timeS) => {
-            change({ timeS });
-            setShowsTimer(false);
-          }}
-        />
-      )}
+      {showsTimer && <TimerSheet onClose={closeTimer} />}
       {saving.asksAboutBest && (
         <ReplaceBestDialog onConfirm={() => saving.save(form.record, true)} onDismiss={saving.keepBest} />
       )}

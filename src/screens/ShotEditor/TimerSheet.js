@@ -19,12 +19,16 @@ import {
 } from '../../redux/timer/timerSlice';
 import { Elapsed } from './Elapsed';
 
-/** @param {{ onUseTime: (seconds: string) => void, onDismiss: () => void }} props */
-export function TimerSheet({ onUseTime, onDismiss }) {
+/**
+ * @param {{ onClose: (seconds: string | null, isAsked: boolean) => void }} props There are no seconds while the timer
+ *   runs, or when the background cut it short. `isAsked` is for "Use time".
+ */
+export function TimerSheet({ onClose }) {
   const dispatch = useAppDispatch();
   const timer = useAppSelector((state) => state.timer);
   const isRunning = timer.status === 'running';
   const hasTime = isRunning || timer.elapsedMs > 0;
+  const isMeasured = hasTime && !isRunning && !timer.leftForeground;
   const status = { running: 'Running', paused: 'Paused', idle: hasTime ? 'Stopped' : 'Ready' }[timer.status];
 
   /** @param {(now: number) => import('@reduxjs/toolkit').UnknownAction} event */
@@ -36,7 +40,7 @@ export function TimerSheet({ onUseTime, onDismiss }) {
   }
 
   return (
-    <Sheet title="Timer" onDismiss={onDismiss}>
+    <Sheet title="Timer" onDismiss={() => onClose(isMeasured ? formatElapsed(timer.elapsedMs) : null, false)}>
       {timer.leftForeground && <Notice text="Paused: app left foreground" />}
       <Card padded>
         <View style={{ alignItems: 'center', paddingVertical: 6 }}>
@@ -50,7 +54,7 @@ export function TimerSheet({ onUseTime, onDismiss }) {
         <Button
           label="Use time"
           disabled={!hasTime}
-          onPress={() => onUseTime(formatElapsed(elapsedAt(timer, send(timerStopped))))}
+          onPress={() => onClose(formatElapsed(elapsedAt(timer, send(timerStopped))), true)}
         />
       </Columns>
       <Button

@@ -1,0 +1,153 @@
+import { expect, test } from './support/test.mjs';
+
+/** Two taps on one spot of the glass, whatever is there by the second. */
+async function doubleTap(page, control) {
+  await page.waitForTimeout(350);
+  const { x, y, width, height } = await control.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+  for (const delay of [0, 0.2]) {
+    const touchPoints = [{ x: x + width * 0.75, y: y + height / 2 }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp: start + delay });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp: start + delay + 0.02,
+    });
+    await page.waitForTimeout(250);
+  }
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.addBean();
+  await app.logShot({ 'Grind setting': 12, Dose: 18, Yield: 36 });
+});
+
+test('the second tap of a double tap does nothing to what the first one opened', async ({ app, page }) => {
+  await app.open('Last shot');
+  await doubleTap(page, app.button('Duplicate'));
+  await expect(app.title('New shot')).toBeVisible();
+  await doubleTap(page, app.button('Save'));
+  await expect(app.text('Grind same')).toBeVisible();
+  await app.tap('Edit');
+  await doubleTap(page, app.button('Cancel'));
+  await expect(app.text('Grind same')).toBeVisible();
+  await doubleTap(page, app.button('Delete'));
+  await expect(app.text('No previous shot')).toBeVisible();
+
+  await app.tap('Delete');
+  await expect(app.text('2 shots deleted')).toBeVisible();
+  await app.tap('Undo');
+  await app.tab('History');
+  await expect(app.shotRows()).toHaveCount(2);
+});
+
+test('a draft keeps its carried values, and stays with its bean', async ({ app, page }) => {
+  await app.tap('New shot');
+  await app.fill({ Yield: 41 });
+  await page.goto('/');
+  await app.open('Last shot');
+  await app.tap('Duplicate');
+  await app.fill({ 'Grind setting': 9 });
+  await app.saveShot();
+  await page.goto('/');
+  await app.addBean('Gayo');
+  await app.tap('New shot');
+  await expect(app.button('Bean: Gayo')).toBeVisible();
+  await app.tap('Cancel');
+
+  await expect(app.text('Unsaved shot · Nyeri AA')).toBeVisible();
+  await app.tap('Resume');
+  await expect(app.field('Yield')).toHaveValue('41');
+  await expect(app.field('Grind setting')).toHaveValue('12');
+});
+
+test('a draft whose bean was deleted asks for another, and a filter on that bean goes', async ({ app, page }) => {
+  await app.addBean('Gayo');
+  await app.tap('New shot');
+  await app.fill({ Yield: 41 });
+  await page.goto('/history');
+  await app.tap('Filter');
+  await app.pick('Bean', 'Gayo');
+  await app.tap('Apply');
+  await app.tab('Library');
+  await app.open('Gayo');
+  await app.tap('Edit');
+  await app.tap('Delete');
+  await app.confirm('Delete');
+  await app.tab('History');
+  await expect(app.shotRows()).toHaveCount(1);
+
+  await app.tab('Log');
+  await app.tap('Resume');
+  await app.tap('Save');
+  await expect(app.text('Not saved. Bean is required.')).toBeVisible();
+  await app.pick('Bean', 'Nyeri AA');
+  await app.saveShot();
+  await expect(app.text('Yield +5.0 g')).toBeVisible();
+});
+
+test('closing a stopped timer fills a blank time, and never a typed one', async ({ app, page }) => {
+  await app.tap('New shot');
+  await app.tap('Timer');
+  await app.tap('Start');
+  await expect(page.getByRole('timer')).not.toHaveText('0.0');
+  await app.tap('Stop');
+  await expect(app.text('Stopped')).toBeVisible();
+  const reading = await page.getByRole('timer').textContent();
+  await app.tap('Close');
+  await expect(app.field('Time')).toHaveValue(reading);
+  await app.fill({ Time: 27 });
+  await app.tap('Timer');
+  await app.tap('Close');
+  await expect(app.field('Time')).toHaveValue('27');
+});
+
+test('a save on a full disk says so, keeps the form, and works once there is room', async ({
+  app,
+  page,
+  context,
+  origin,
+}) => {
+  const session = await context.newCDPSession(page);
+  await app.tap('New shot');
+  await app.fill({ Yield: 41, Notes: 'long '.repeat(3900) });
+  await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  await app.tap('Save');
+  await expect(app.text('Not saved.')).toContainText('storage');
+  await session.send('Storage.overrideQuotaForOrigin', { origin });
+  await app.saveShot();
+  await expect(app.text('Yield +5.0 g')).toBeVisible();
+});
+
+test('an app that stays open follows midnight', async ({ app, page }) => {
+  await expect(app.text('Today,')).toBeVisible();
+  await page.clock.setFixedTime(Date.now() + 86_400_000);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(app.text('Yesterday,')).toBeVisible();
+});
+
+test("the browser's buttons leave no sheet behind, and lose no typed bean", async ({ app, page }) => {
+  await app.tab('History');
+  await app.tap('Filter');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await app.tap('New shot');
+  await app.fill({ Yield: 41 });
+  await page.reload();
+  await app.open('Bean:');
+  await app.tap('Add bean');
+  await app.fill({ Name: 'Half typed' });
+  const question = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await question).dismiss();
+  await app.tap('Cancel');
+  await app.confirm('Discard');
+
+  await expect(page).toHaveURL(/shot-editor/);
+  await page.evaluate(() => history.back());
+  await app.confirm('Discard');
+  await expect(app.title('Log')).toBeVisible();
+  await expect(page).toHaveURL('/');
+});
