@@ -6,7 +6,7 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   '@shopify',
   'd3-',
-  'internmap',
+  '@badrap',
   'immer',
   '@reduxjs',
   'react-redux',
@@ -22,8 +22,7 @@ const phone = (platform) => ({
   displayName: platform,
   testMatch: ['<rootDir>/{src,testing}/**/*.phone.test.js'],
   setupFiles: ['<rootDir>/testing/phone/setup.js'],
-  // Its build for React Native is an .mjs file, which the preset does not transform.
-  moduleNameMapper: { '^@badrap/valita$': require.resolve('@badrap/valita') },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns,
 });
 
@@ -36,6 +35,8 @@ module.exports = {
       testMatch: ['<rootDir>/{src,testing}/**/*.test.js'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.js$'],
       setupFiles: ['<rootDir>/testing/seedProperties.js'],
+      transform: { '\\.[cm]?js$': 'babel-jest' },
+      transformIgnorePatterns,
     },
     phone('ios'),
     phone('android'),

@@ -18,6 +18,7 @@ const page = await browser.newPage({
   viewport: { width: 390, height: 844 },
   deviceScaleFactor: 1.5,
   locale: 'en-GB',
+  timezoneId: 'Europe/Berlin',
 });
 const app = new App(page);
 
@@ -28,7 +29,9 @@ async function take(name, colorScheme) {
   await page.screenshot({ path: join(ROOT, 'docs', 'screenshots', `${name}.png`) });
 }
 
-await loadLog(app, await seededLog({ shots: 28, beans: 4, until: Date.now() - 600_000 }));
+const now = Date.UTC(2026, 11, 1, 7, 20);
+await page.clock.setFixedTime(now);
+await loadLog(app, await seededLog({ shots: 28, beans: 4, seed: 5, until: now - 480_000 }));
 await take('log', 'light');
 await app.openNewShot({ 'Grind setting': 10, Dose: 18.5, Yield: 38.2, Time: 30.4 }, { rating: 4 });
 await take('shot', 'light');

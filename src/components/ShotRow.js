@@ -50,7 +50,7 @@ export function ShotRow({ shot, caption, display, onPress = openShot }) {
 const useStyles = makeStyles(() => ({
   row: { gap: 3, paddingHorizontal: 14, paddingVertical: 10 },
   numbers: { flexDirection: 'row', flexWrap: 'wrap' },
-  weights: { flexGrow: 2, minWidth: Math.min(forText(112), 220) },
-  figure: { flexGrow: 1, minWidth: forText(56) },
+  weights: { flexGrow: 2, flexBasis: Math.min(forText(112), 220) },
+  figure: { flexGrow: 1, flexBasis: forText(56) },
   rating: { minWidth: forText(28), textAlign: 'right' },
 }));

@@ -1,1 +1,3 @@
-export { default } from '../screens/Compare/CompareScreen';
+import { lazy } from '../components/lazy';
+
+export default lazy(() => import('../screens/Compare/CompareScreen'));

@@ -4,7 +4,7 @@ import { formatCount } from '../../redux/model/text';
 import { Text } from '../Text';
 import { Plot } from './Plot';
 
-/** @type {Record<'time' | 'ratio' | 'overall', import('./Plot').Axis>} */
+/** @type {Record<'time' | 'ratio' | 'overall', import('./plotGeometry').Axis>} */
 export const VALUE_AXES = {
   time: { title: 'Time (s)', format: String },
   ratio: { title: 'Ratio (yield ÷ dose)', format: (ratio) => formatRatio(ratio) },

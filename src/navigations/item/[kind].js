@@ -1,1 +1,3 @@
-export { default } from '../../screens/ItemEditor/ItemEditorScreen';
+import { lazy } from '../../components/lazy';
+
+export default lazy(() => import('../../screens/ItemEditor/ItemEditorScreen'));

@@ -12,7 +12,7 @@ import { scaleOf } from './units';
 /** @import { Entity, Records } from './records' */
 /** @import { TempUnit } from './units' */
 
-const INSTANT = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-](0\d|1[0-8]):[0-5]\d)$/;
+const INSTANT = /^\d{4}-\d\d-\d\d[T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-](0\d|1[0-8]):?[0-5]\d)$/;
 
 /** SQLite cuts text at a NUL, and UTF-8 cannot hold half of a surrogate pair. */
 export const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
@@ -105,7 +105,10 @@ const rulesOf = memoize((/** @type {Entity} */ entity) =>
 );
 
 /** @param {string} instant */
-const inUtc = (instant) => (instant.length === 24 && instant.endsWith('Z') ? instant : new Date(instant).toISOString());
+const inUtc = (instant) =>
+  /^.{10}T.{12}Z$/.test(instant)
+    ? instant
+    : new Date(instant.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')).toISOString();
 
 /**
  * Checks a record, and returns it as it is stored: known keys only, null for absent or empty

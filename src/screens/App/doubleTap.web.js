@@ -1,11 +1,12 @@
-import { isSecondTap } from './isSecondTap';
+import { isSecondTap, noteTap } from './lastTap';
 
 // A mouse's double click is what the browser says it is. Not every browser counts a finger's taps.
 document.addEventListener(
   'click',
   (event) => {
-    const { pointerType, timeStamp, clientX, clientY, detail, target } = /** @type {PointerEvent} */ (event);
-    const isSecond = pointerType === 'touch' ? isSecondTap(timeStamp, clientX, clientY) : detail > 1;
+    const { pointerType, timeStamp: timestamp, pageX, pageY, detail, target } = /** @type {PointerEvent} */ (event);
+    const isSecond = pointerType === 'touch' ? isSecondTap({ timestamp, pageX, pageY }) : detail > 1;
+    if (!isSecond) noteTap({ timestamp, pageX, pageY });
     if (!isSecond || /** @type {Element} */ (target).matches('input:not([role=switch]), textarea')) return;
     event.preventDefault();
     event.stopPropagation();
