@@ -164,7 +164,7 @@ test.each([
   let saving;
   app.onCall = (_, [statement]) => {
     if (saving || !/INSERT INTO shots/.test(statement)) return;
-    saving = app.dispatch(shotsApi.endpoints.restoreShot.initiate(shot)).unwrap();
+    saving = app.dispatch(shotsApi.endpoints.saveShot.initiate({ shot })).unwrap();
     if (ending === 'fails') throw new Error('Injected fault');
   };
   await app.import(backupOf(NEW)).catch(() => {});
