@@ -71,7 +71,7 @@ export default function BeanScreen() {
       scrolls={false}
       actions={<IconButton icon="pencil-outline" name="Edit" onPress={() => openItemEditor('beans', { id })} />}
       footer={
-        <Columns least={70} gap={8}>
+        <Columns least={115} gap={8}>
           {newBag}
           {!bean.archived && <Button grows kind="main" label="New shot" onPress={() => openShotEditor({ bean: id })} />}
         </Columns>

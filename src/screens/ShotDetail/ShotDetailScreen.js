@@ -68,7 +68,7 @@ export default function ShotDetailScreen() {
       title="Shot"
       actions={<IconButton icon="delete-outline" name="Delete" onPress={remove} />}
       footer={
-        <Columns least={70} gap={8}>
+        <Columns least={115} gap={8}>
           <Button grows icon="pencil-outline" label="Edit" onPress={() => openShotEditor({ edit: id })} />
           <Button kind="main" label="Duplicate" onPress={() => openShotEditor({ copy: id })} />
         </Columns>
