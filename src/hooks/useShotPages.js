@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useHistoryInfiniteQuery } from '../redux/history/historyApi';
+import { useLoadedPages } from './useLoadedPages';
 
 /**
  * The shots that match a filter, newest first, as far as they have been loaded.
@@ -13,10 +14,6 @@ export function useShotPages(filter) {
   const [wasShown, setShown] = useState(isFocused);
   if (isFocused && !wasShown) setShown(true);
   const query = useHistoryInfiniteQuery(filter, { skip: !wasShown });
-  const pages = query.data?.pages;
-  const shots = useMemo(() => pages?.flat(), [pages]);
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  };
-  return { query, shots: query.error ? undefined : shots, loadMore };
+  const { rows, loadMore } = useLoadedPages(query);
+  return { query, shots: query.error ? undefined : rows, loadMore };
 }

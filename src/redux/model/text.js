@@ -40,3 +40,10 @@ export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
 /** @param {string} word */
 export const capitalize = (word) => word.charAt(0).toUpperCase() + word.slice(1);
+
+/**
+ * Counts an emoji as one character, without spreading a text that is far too long.
+ * @param {string} text
+ * @param {number} most
+ */
+export const isLongerThan = (text, most) => text.length > most && (text.length > 2 * most || [...text].length > most);

@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize';
 
 import { ENTITY_FIELDS } from './fields';
 import { LIMITS, MAX_UTC_OFFSET } from './limits';
-import { formatCount } from './text';
+import { formatCount, isLongerThan } from './text';
 import { isDay } from './time';
 import { scaleOf } from './units';
 
@@ -53,11 +53,7 @@ const freeText = ({ label, required }, most) =>
   v
     .unknown()
     .chain((value) => (typeof value === 'string' ? v.ok(value) : v.err(`${label} must be text.`)))
-    // An emoji is one character.
-    .assert(
-      (text) => text.length <= most || (text.length <= 2 * most && [...text].length <= most),
-      `${label} can have at most ${formatCount(most)} characters.`,
-    )
+    .assert((text) => !isLongerThan(text, most), `${label} can have at most ${formatCount(most)} characters.`)
     .assert((text) => text.search(UNSTORABLE_CHARACTERS) < 0, `${label} has a character that cannot be stored.`)
     .assert((text) => !required || text.trim() !== '', `${label} is required.`);
 

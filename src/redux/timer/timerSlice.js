@@ -19,6 +19,9 @@ const RESET = { status: 'idle', elapsedMs: 0, startedAt: 0, leftForeground: fals
  */
 export const elapsedAt = (timer, now) => timer.elapsedMs + (timer.status === 'running' ? now - timer.startedAt : 0);
 
+/** @param {Timer} timer */
+export const holdsTime = (timer) => timer.status === 'running' || timer.elapsedMs > 0;
+
 /**
  * Seconds with tenths, cut as a stopwatch cuts them.
  * @param {number} elapsedMs

@@ -8,7 +8,7 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { formatClock, formatDay } from '../../redux/model/dateText';
 import { FIELD, RATING_KEYS } from '../../redux/model/fields';
 import { formatValue } from '../../redux/model/format';
-import { ENTITY_NAMES, LIBRARY_KINDS, REFERENCE_KEYS } from '../../redux/model/records';
+import { ENTITY_NAMES, EQUIPMENT_KINDS, REFERENCE_KEYS } from '../../redux/model/records';
 import { joinFacts } from '../../redux/model/text';
 import { localDayOf } from '../../redux/model/time';
 
@@ -34,7 +34,7 @@ function StoredShot({ shot, preview: { merge, library } }) {
     formatValue(FIELD[key], shot[key], display),
   ]);
   /** @type {typeof values} */
-  const equipment = LIBRARY_KINDS.filter((kind) => kind !== 'beans' && shot[REFERENCE_KEYS[kind]]).map((kind) => [
+  const equipment = EQUIPMENT_KINDS.filter((kind) => shot[REFERENCE_KEYS[kind]]).map((kind) => [
     ENTITY_NAMES[kind].title,
     nameOf(kind),
   ]);

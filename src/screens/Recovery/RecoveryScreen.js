@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { GUTTER } from '../../components/theme';
 import { useDataJob } from '../../hooks/useDataJob';
 import { useDisplay } from '../../hooks/useDisplay';
+import { useLoadedPages } from '../../hooks/useLoadedPages';
 import { useAppDispatch } from '../../hooks/useStore';
 import { takeManualSnapshot } from '../../redux/dataJobs';
 import { formatInstant } from '../../redux/model/dateText';
@@ -50,8 +51,7 @@ export function RecoveryScreen() {
   const fault = useLogFaultQuery().data;
   const count = useQuarantineCountQuery().data;
   const quarantine = useQuarantineInfiniteQuery();
-  const pages = quarantine.data?.pages;
-  const items = useMemo(() => pages?.flat(), [pages]);
+  const { rows: items, loadMore } = useLoadedPages(quarantine);
 
   const takeSnapshot = () =>
     job.run(async (onProgress) => {
@@ -87,7 +87,7 @@ export function RecoveryScreen() {
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => <ItemRow item={item} index={index} />}
         ListHeaderComponent={header}
-        onEndReached={() => quarantine.hasNextPage && !quarantine.isFetching && quarantine.fetchNextPage()}
+        onEndReached={loadMore}
       />
     </Screen>
   );

@@ -22,6 +22,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { formatInstant } from '../../redux/model/dateText';
 import { FIELD, RATING_KEYS } from '../../redux/model/fields';
 import { REFERENCE_KEYS } from '../../redux/model/records';
+import { holdsTime } from '../../redux/timer/timerSlice';
 import { Elapsed } from './Elapsed';
 import { EquipmentFields } from './EquipmentFields';
 import { RecipeFields } from './RecipeFields';
@@ -51,7 +52,7 @@ export function ShotForm({ title, base, library, draft, isRestored, changesState
     stored.close();
     guard.leave(navigate);
   });
-  const hasTime = useAppSelector(({ timer }) => timer.status === 'running' || timer.elapsedMs > 0);
+  const hasTime = useAppSelector(({ timer }) => holdsTime(timer));
   const [showsTimer, setShowsTimer] = useState(draft.timer.leftForeground);
 
   const { change } = form;

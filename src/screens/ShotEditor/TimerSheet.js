@@ -12,6 +12,7 @@ import { confirmByTouch } from '../../redux/timer/timerEffects';
 import {
   elapsedAt,
   formatElapsed,
+  holdsTime,
   timerPaused,
   timerReset,
   timerStarted,
@@ -27,7 +28,7 @@ export function TimerSheet({ onClose }) {
   const dispatch = useAppDispatch();
   const timer = useAppSelector((state) => state.timer);
   const isRunning = timer.status === 'running';
-  const hasTime = isRunning || timer.elapsedMs > 0;
+  const hasTime = holdsTime(timer);
   const isMeasured = hasTime && !isRunning && !timer.leftForeground;
   const status = { running: 'Running', paused: 'Paused', idle: hasTime ? 'Stopped' : 'Ready' }[timer.status];
 

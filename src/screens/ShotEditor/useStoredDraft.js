@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { shotDraftChanged, shotDraftClosed } from '../../redux/shots/shotDraftsSlice';
-import { elapsedAt } from '../../redux/timer/timerSlice';
+import { elapsedAt, holdsTime } from '../../redux/timer/timerSlice';
 
 /** @import { ShotDraft } from '../../redux/shots/shotDraftsSlice' */
 
@@ -18,7 +18,7 @@ export function useStoredDraft(opened, changes, isChanged) {
   const dispatch = useAppDispatch();
   const timer = useAppSelector((state) => state.timer);
   const isClosed = useRef(false);
-  const hasEdits = isChanged || timer.status === 'running' || timer.elapsedMs > 0;
+  const hasEdits = isChanged || holdsTime(timer);
 
   useEffect(() => {
     function store() {

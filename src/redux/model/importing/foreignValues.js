@@ -2,7 +2,7 @@
 import { blankRecord, FIELD } from '../fields';
 import { LIMITS } from '../limits';
 import { ENTITY_NAMES } from '../records';
-import { formatCount } from '../text';
+import { formatCount, isLongerThan } from '../text';
 import { toCelsius } from '../units';
 import { UNSTORABLE_CHARACTERS } from '../validation';
 
@@ -28,9 +28,6 @@ export const storable = (text) => text.replace(UNSTORABLE_CHARACTERS, '');
 
 /** @param {string} text @param {number} length */
 const cutTo = (text, length) => storable(text.slice(0, length));
-
-/** @param {string} text @param {number} most */
-const isLongerThan = (text, most) => text.length > most && (text.length > 2 * most || [...text].length > most);
 
 /**
  * @param {Field} field
