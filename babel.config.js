@@ -2,7 +2,11 @@ module.exports = (api) => {
   const isTest = api.env('test');
   return {
     presets: ['babel-preset-expo'],
-    // Jest has no dynamic import. Paper's plugin keeps its unused components out of the bundle.
-    plugins: [isTest ? '@babel/plugin-transform-dynamic-import' : 'react-native-paper/babel'],
+    plugins: [
+      // English stays in the bundle, as the text of each message.
+      ['@lingui/babel-plugin-lingui-macro', { stripMessageField: false }],
+      // Jest has no dynamic import. Paper's plugin keeps its unused components out of the bundle.
+      isTest ? '@babel/plugin-transform-dynamic-import' : 'react-native-paper/babel',
+    ],
   };
 };

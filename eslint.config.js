@@ -2,6 +2,9 @@ const expo = require('eslint-config-expo/flat');
 const jest = require('eslint-plugin-jest');
 const globals = require('globals');
 
+const { zones } = require('./lint/layers');
+const messages = require('./lint/messages');
+
 const DEVICE_PACKAGES = [
   'expo-sqlite',
   '@react-native-async-storage/*',
@@ -26,6 +29,12 @@ const BANS = {
   },
   axios: { group: ['axios'], message: 'Feedback is the only network call: use device/http.js.' },
   navigation: { group: ['@react-navigation/*'], message: 'Use expo-router/react-navigation.' },
+  parent: { regex: '^\\.\\./', message: 'Use the alias: @/redux/…, @/testing/….' },
+  router: {
+    regex: '^expo-router$',
+    importNames: ['router', 'useRouter', 'useNavigation', 'Link', 'Redirect'],
+    message: 'A shared component is told what a tap does.',
+  },
   lodash: { regex: '^lodash$', message: 'Import one function, as lodash/mean, to keep the bundle small.' },
   store: { group: ['react-redux', '@reduxjs/*'], message: 'Take the data as props or arguments.' },
   react: { group: ['react', 'react-*', 'expo', 'expo-*'], message: 'The model is pure: pass in what it needs.' },
@@ -35,56 +44,18 @@ const ban = (files, names) => ({
   files,
   ignores: ['**/*.test.js'],
   rules: {
-    'no-restricted-imports': ['error', { patterns: ['navigation', 'lodash', ...names].map((name) => BANS[name]) }],
+    'no-restricted-imports': [
+      'error',
+      { patterns: ['navigation', 'parent', 'lodash', ...names].map((name) => BANS[name]) },
+    ],
   },
 });
-
-const screens = require('node:fs').readdirSync(`${__dirname}/src/screens`);
-
-const zones = [
-  { target: './src/navigations', from: ['./src/redux', './src/hooks'], message: 'A route only names its screen.' },
-  {
-    target: ['./src/screens', './src/hooks', './src/components', './src/redux'],
-    from: './src/navigations',
-    message: 'Go to a route by its path.',
-  },
-  ...screens.map((screen) => ({
-    target: `./src/screens/${screen}`,
-    from: './src/screens',
-    except: [`./${screen}`],
-    message: 'Move what two screens share to components/ or hooks/.',
-  })),
-  {
-    target: ['./src/screens/**', './src/hooks/**'],
-    from: ['./src/redux/database/**', './src/redux/device/**', './src/redux/**/*Sql.js'],
-    message: "Use a feature's endpoints or thunks.",
-  },
-  { target: './src/hooks', from: './src/screens', message: 'Hooks serve screens, not the other way round.' },
-  {
-    target: './src/components',
-    from: './src',
-    except: ['./components', './redux/model'],
-    message: 'Components are driven by props: pass the data in.',
-  },
-  { target: './src/redux', from: './src', except: ['./redux'], message: 'State and rules know nothing of the screen.' },
-  {
-    target: './src/redux/model',
-    from: './src/redux',
-    except: ['./model'],
-    message: 'The model is pure: pass in what it needs.',
-  },
-  {
-    target: ['./src/redux/database', './src/redux/device'],
-    from: './src/redux',
-    except: ['./database', './device', './model'],
-    message: 'Features call the database and the device, not the other way round.',
-  },
-];
 
 module.exports = [
   { ignores: ['dist', '.build', '.expo', 'test-results', 'ios', 'android'] },
   ...expo,
   {
+    settings: { 'import/resolver': { typescript: true } },
     rules: {
       'import/no-unresolved': 'error',
       'import/no-named-as-default-member': 'off',
@@ -99,12 +70,20 @@ module.exports = [
       'import/no-restricted-paths': ['error', { zones }],
     },
   },
+  messages,
   ban(['src/**/*.js'], ['device', 'axios']),
-  ban(['src/components/**/*.js'], ['device', 'axios', 'store']),
+  ban(['src/components/**/*.js'], ['device', 'axios', 'store', 'router']),
   ban(['src/redux/model/**/*.js'], ['device', 'axios', 'store', 'react']),
   ban(['src/redux/{database,device}/**/*.js'], ['axios']),
   ban(['src/redux/device/http.js'], []),
-  { files: ['*.js', '{bench,bin,e2e,scripts,testing}/**', '**/*.test.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.js', '{bench,bin,e2e,lint,scripts,testing}/**', '**/*.test.js'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['e2e/**'],
+    rules: { 'no-restricted-properties': ['error', { property: 'waitForTimeout', message: 'Wait for a state.' }] },
+  },
   {
     files: ['**/*.test.js', 'testing/**/*.js'],
     plugins: { jest },

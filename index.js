@@ -1,2 +1,2 @@
-import './src/redux/openEarly';
+import './src/redux/start/openEarly';
 import 'expo-router/entry';

@@ -16,14 +16,18 @@ const ES_MODULE_PACKAGES = [
 
 const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`];
 
+const moduleNameMapper = { '^@/(.*)$': ['<rootDir>/src/$1', '<rootDir>/$1'] };
+
 /** `*.phone.test.js` files run once as each phone would load them. */
 const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/{src,testing}/**/*.phone.test.js'],
   setupFiles: ['<rootDir>/testing/phone/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/phone/language.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns,
+  moduleNameMapper,
 });
 
 module.exports = {
@@ -34,9 +38,10 @@ module.exports = {
       testEnvironment: './testing/zonedEnvironment.js',
       testMatch: ['<rootDir>/{src,testing}/**/*.test.js'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.js$'],
-      setupFiles: ['<rootDir>/testing/seedProperties.js'],
+      setupFiles: ['<rootDir>/testing/setup.js'],
       transform: { '\\.[cm]?js$': 'babel-jest' },
       transformIgnorePatterns,
+      moduleNameMapper,
     },
     phone('ios'),
     phone('android'),

@@ -11,7 +11,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   // nor the names of the 7,000 icons that the app does not use.
   if (name === ICON_PACKAGE) return context.resolveRequest(context, `${ICON_PACKAGE}/static`, platform);
   if (name.endsWith('glyphmaps/MaterialDesignIcons.json')) {
-    return { type: 'sourceFile', filePath: require.resolve('./src/components/iconGlyphs.json') };
+    return { type: 'sourceFile', filePath: require.resolve('./src/components/theme/iconGlyphs.json') };
   }
   // One import of Redux Toolkit counts as a require, which would bundle a second copy.
   if (name === '@reduxjs/toolkit') return context.resolveRequest({ ...context, isESMImport: true }, name, platform);

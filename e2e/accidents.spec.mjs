@@ -1,22 +1,6 @@
 import { expect, test } from './support/test.mjs';
 
-/** Two taps on one spot of the glass, whatever is there by the second. */
-async function doubleTap(page, control) {
-  await page.waitForTimeout(350);
-  const { x, y, width, height } = await control.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const start = Date.now() / 1000;
-  for (const delay of [0, 0.2]) {
-    const touchPoints = [{ x: x + width * 0.75, y: y + height / 2 }];
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp: start + delay });
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchEnd',
-      touchPoints: [],
-      timestamp: start + delay + 0.02,
-    });
-    await page.waitForTimeout(250);
-  }
-}
+import { doubleTap } from './support/touch.mjs';
 
 test.beforeEach(async ({ app }) => {
   await app.addBean();
@@ -25,14 +9,14 @@ test.beforeEach(async ({ app }) => {
 
 test('the second tap of a double tap does nothing to what the first one opened', async ({ app, page }) => {
   await app.open('Last shot');
-  await doubleTap(page, app.button('Duplicate'));
+  await doubleTap(page, app.button('Duplicate'), app.field('Yield'));
   await expect(app.title('New shot')).toBeVisible();
-  await doubleTap(page, app.button('Save'));
+  await doubleTap(page, app.button('Save'), app.text('Grind same'));
   await expect(app.text('Grind same')).toBeVisible();
   await app.tap('Edit');
-  await doubleTap(page, app.button('Cancel'));
+  await doubleTap(page, app.button('Cancel'), app.text('Grind same'));
   await expect(app.text('Grind same')).toBeVisible();
-  await doubleTap(page, app.button('Delete'));
+  await doubleTap(page, app.button('Delete'), app.text('No previous shot'));
   await expect(app.text('No previous shot')).toBeVisible();
 
   await app.tap('Delete');
@@ -40,6 +24,13 @@ test('the second tap of a double tap does nothing to what the first one opened',
   await app.tap('Undo');
   await app.tab('History');
   await expect(app.shotRows()).toHaveCount(2);
+});
+
+test('two quick taps both count where the screen stays the same', async ({ app, page }) => {
+  await app.tap('New shot');
+  await app.tap('Timer');
+  await doubleTap(page, app.button('Start'), app.text('Running'));
+  await expect(app.text('Paused')).toBeVisible();
 });
 
 test('a draft keeps its carried values, and stays with its bean', async ({ app, page }) => {

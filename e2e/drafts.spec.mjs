@@ -6,7 +6,9 @@ const setVisibility = (page, state) =>
     document.dispatchEvent(new Event('visibilitychange'));
   }, state);
 
-test.beforeEach(async ({ app }) => {
+test.beforeEach(async ({ app, page }) => {
+  await page.clock.install();
+  await page.reload();
   await app.addBean();
   await app.tap('New shot');
 });
@@ -19,9 +21,9 @@ test('acceptance check 3: the timer pauses in the background and never resumes b
   await setVisibility(page, 'hidden');
   await expect(app.text('Paused: app left foreground')).toBeVisible();
   const before = await timer.textContent();
-  await page.waitForTimeout(5000);
+  await page.clock.fastForward(5000);
   await setVisibility(page, 'visible');
-  await page.waitForTimeout(300);
+  await page.clock.runFor(300);
   await expect(timer).toHaveText(before);
   await expect(app.button('Start')).toBeVisible();
 

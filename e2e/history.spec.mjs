@@ -1,5 +1,6 @@
 import { loadLog, seededLog } from './support/logs.mjs';
 import { expect, test } from './support/test.mjs';
+import { drawn } from './support/touch.mjs';
 
 async function applyFilter(app, choose) {
   await app.tap('Filter');
@@ -78,9 +79,14 @@ test('a long log pages to its end, is searched, and keeps its filter and place b
     await expect(oldest).toBeInViewport({ ratio: 1, timeout: 300 });
   }).toPass({ intervals: [50] });
   await page.mouse.wheel(0, -2000);
-  await page.waitForTimeout(500);
-
-  const before = await rowsOnScreen();
+  await expect(oldest).not.toBeInViewport();
+  let before;
+  await expect(async () => {
+    before = await rowsOnScreen();
+    await drawn(page);
+    expect(before.length).toBeGreaterThan(5);
+    expect(await rowsOnScreen()).toEqual(before);
+  }).toPass();
   await page.mouse.click(195, parseInt(before[2]) + 20);
   await app.radio('Body 5').click();
   await app.tap('Back');

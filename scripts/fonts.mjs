@@ -14,7 +14,7 @@ export async function trimFonts() {
   const fonts = {
     icons: [
       '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf',
-      Object.values(require('../src/components/iconGlyphs.json')),
+      Object.values(require('../src/components/theme/iconGlyphs.json')),
     ],
     slab: [
       '@expo-google-fonts/bitter/700Bold/Bitter_700Bold.ttf',

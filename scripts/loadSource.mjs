@@ -1,21 +1,14 @@
 import { createRequire } from 'node:module';
 
-import { ROOT } from './run.mjs';
+import { bundleSource } from './bundleSource.cjs';
 
-/**
- * The exports of some of the project's pure modules, by their paths from the root. Their imports
- * have no file extensions, so Node cannot load them as they are.
- */
+/** The exports of some of the project's pure modules, by their paths from the root. They speak English. */
 export async function loadSource(...paths) {
-  const { build } = await import('esbuild');
-  const { outputFiles } = await build({
-    stdin: { contents: paths.map((path) => `export * from './${path}';`).join('\n'), resolveDir: ROOT },
-    bundle: true,
-    platform: 'node',
-    write: false,
-    logLevel: 'error',
-  });
+  const code = await bundleSource(
+    ['src/redux/model/values/language', ...paths].map((path) => `export * from './${path}';`).join('\n'),
+  );
   const module = { exports: {} };
-  new Function('module', 'require', outputFiles[0].text)(module, createRequire(import.meta.url));
+  new Function('module', 'require', code)(module, createRequire(import.meta.url));
+  module.exports.speakEnglish();
   return module.exports;
 }

@@ -6,7 +6,11 @@ import { resolve } from 'node:path';
 import { installPackages } from './install.mjs';
 import { loadSource } from './loadSource.mjs';
 
-const MODULES = ['openFile', 'fileLimits', 'backupReader', 'planRecords', 'plan'];
+const MODULES = [
+  ...['openFile', 'files/fileLimits', 'backupReader', 'plan/planRecords', 'plan/plan'].map((name) => `readers/${name}`),
+  'problems/errors',
+  'problems/problems',
+];
 
 const pause = async () => {};
 
@@ -15,24 +19,28 @@ const sha256 = async (pieces) => createHash('sha256').update(Buffer.concat(piece
 async function read(app, path) {
   app.checkSize(statSync(path).size);
   const opened = await app.openFile(readFileSync(path), pause);
-  if (opened.damage) throw new Error(opened.damage);
+  if (opened.damage) throw new app.UserError(opened.damage);
   if (opened.source) {
     return opened.source.read({}, { library: { beans: [], machines: [], grinders: [], baskets: [] }, pause });
   }
-  if (!app.hasData(opened.json)) throw new Error(app.NO_DATA);
+  if (!app.hasData(opened.json)) throw new app.UserError({ code: 'backupWithoutData' });
   const { facts, reading } = await app.readBackup(opened.json, sha256, pause);
-  if (facts.replaceBlocker) console.error(facts.replaceBlocker);
+  if (facts.replaceBlocker) console.error(app.describeProblem(facts.replaceBlocker));
   return reading;
 }
 
 async function preview(path) {
-  const app = await loadSource(...MODULES.map((name) => `src/redux/model/importing/${name}`));
+  const app = await loadSource(...MODULES.map((name) => `src/redux/model/${name}`));
   const reading = await read(app, path);
   for (const notice of reading.notices) console.error(notice);
   const { writes, quarantined } = await app.planImport(await app.checkRecords(reading, pause), app.EMPTY_LOG, pause);
   return {
     ...writes,
-    quarantined: quarantined.map(({ entity, reason, raw }) => ({ entity, reason, record: raw })),
+    quarantined: quarantined.map(({ entity, reasons, raw }) => ({
+      entity,
+      reason: app.describeReasons(reasons),
+      record: raw,
+    })),
     questions: reading.questions
       .filter(({ open }) => open)
       .map(({ id, prompt, kind, options }) => ({ id, prompt, kind, options })),

@@ -9,6 +9,7 @@ const STEPS = {
   Lint: ['eslint', '--max-warnings', '0', '.'],
   Types: ['tsc'],
   'Unused code': ['knip'],
+  Messages: ['node', 'scripts/check-messages.mjs'],
   Jest: ['jest', '--maxWorkers', '100%'],
   'iOS and Android bundles': ['node', 'scripts/bundle-phones.mjs'],
   Browser: ['node', 'scripts/test-browser.mjs'],

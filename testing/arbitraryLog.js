@@ -1,8 +1,8 @@
 // Any valid log, with the values that are most likely to be altered on their way through a file or SQLite.
 import fc from 'fast-check';
 
-import { ENTITY_FIELDS } from '../src/redux/model/fields';
-import { ENTITIES, LIBRARY_KINDS, REFERENCE_KEYS } from '../src/redux/model/records';
+import { ENTITY_FIELDS } from '@/redux/model/records/fields';
+import { ENTITIES, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 
 const character = fc.oneof(
   fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }).filter((text) => text !== '\0'),
@@ -26,7 +26,7 @@ function valueOf({ key, kind, range, choices }) {
     rating: fc.integer({ min: 1, max: 5 }),
     offset: fc.integer({ min: -1080, max: 1080 }),
     flag: fc.boolean(),
-    choice: choices && fc.constantFrom(...choices),
+    choice: choices && fc.constantFrom(...Object.keys(choices)),
     day: instant.map((date) => date.toISOString().slice(0, 10)),
     instant: instant.map((date) => date.toISOString()),
   }[kind];

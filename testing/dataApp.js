@@ -1,17 +1,20 @@
 // The store on real SQLite files and a real folder, driven as the Export, Import and Recovery screens drive it.
 
-import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { api } from '../src/redux/api';
-import { createDatabase } from '../src/redux/database/database';
-import { selectRecords, upsertRecords } from '../src/redux/database/tables';
-import { applyImport, exportBackup, findSnapshots, previewImport } from '../src/redux/dataJobs';
-import { openImport } from '../src/redux/importing/openImport';
-import { ENTITIES } from '../src/redux/model/records';
-import { createStore } from '../src/redux/store';
+import { api } from '@/redux/api';
+import { createDatabase } from '@/redux/database/database';
+import { createDriver } from '@/redux/database/driver';
+import { selectRecords, upsertRecords } from '@/redux/database/tables';
+import { describeReasons } from '@/redux/model/problems/problems';
+import { ENTITIES } from '@/redux/model/records/records';
+import { createStore } from '@/redux/store';
+import { exportBackup } from '@/redux/transfer/export/exportThunks';
+import { applyImport, previewImport } from '@/redux/transfer/import/importThunks';
+import { openImport } from '@/redux/transfer/import/openImport';
+import { findSnapshots } from '@/redux/transfer/snapshots/snapshotThunks';
 import { createNodeDevice } from './nodeDevice';
-import { openSqlite } from './sqliteDriver';
+import * as sqlite from './phone/fakeExpoSqlite';
 
 /** The records as `app.records()` gives them. */
 export const byId = (lists) =>
@@ -35,25 +38,22 @@ const watched = (app, prefix, methods, names) =>
 export async function startApp(folder, records) {
   const app = { folder, shared: [] };
   const connections = [];
-  const marker = join(folder, 'generation');
-  const generation = () => (existsSync(marker) ? Number(readFileSync(marker)) : 1);
-  const pathOf = (number) => join(folder, `log-${number}.db`);
-  async function connect(number) {
-    const sql = openSqlite(pathOf(number));
-    connections.push(sql.connection);
-    app.connection = sql.connection;
-    // No test cuts the power, and waiting for the disk would make them slow.
-    await sql.exec('PRAGMA synchronous = OFF');
-    return watched(app, 'sql', sql, ['exec', 'run', 'all']);
-  }
-  const database = createDatabase(() => connect(generation()), {
-    open: () => connect(generation() + 1),
-    adopt: async () => writeFileSync(marker, `${generation() + 1}`),
-    async eraseSetAside() {
-      for (let number = 1; number < generation(); number += 1) rmSync(pathOf(number), { force: true });
-    },
-  });
   const device = createNodeDevice({ folder, shared: app.shared });
+  async function openDatabaseAsync(...args) {
+    const opened = await sqlite.openDatabaseAsync(...args);
+    connections.push(opened.connection);
+    app.connection = opened.connection;
+    // No test cuts the power, and waiting for the disk would make them slow.
+    await opened.execAsync('PRAGMA synchronous = OFF');
+    return opened;
+  }
+  const driver = createDriver({
+    sqlite: { ...sqlite, openDatabaseAsync },
+    keyValues: device.keyValues,
+    claimFolder: async () => folder,
+  });
+  const watching = (open) => async () => watched(app, 'sql', await open(), ['exec', 'run', 'all']);
+  const database = createDatabase(watching(driver.open), { ...driver.spares, open: watching(driver.spares.open) });
   device.files = watched(app, 'files', device.files, Object.keys(device.files));
   const { dispatch, getState } = createStore({ database, device });
   await device.nextTurn();
@@ -70,7 +70,7 @@ export async function startApp(folder, records) {
     device,
     dispatch,
     getState,
-    databasePath: pathOf(1),
+    databasePath: join(folder, 'espresso-log.db'),
     open,
     preview,
     import: async (content, mode = 'merge') => dispatch(applyImport(await preview(content), mode)),
@@ -84,7 +84,10 @@ export async function startApp(folder, records) {
         for (const entity of ENTITIES) lists[entity] = await selectRecords(sql, entity);
         return byId(lists);
       }),
-    quarantine: () => database.enqueue((sql) => sql.all('SELECT * FROM quarantine ORDER BY rowid')),
+    async quarantine() {
+      const items = await database.enqueue((sql) => sql.all('SELECT * FROM quarantine ORDER BY rowid'));
+      return items.map((item) => ({ ...item, reason: describeReasons(JSON.parse(item.reason)) }));
+    },
     snapshots: () => dispatch(findSnapshots()),
     close() {
       dispatch(api.util.resetApiState());

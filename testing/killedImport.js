@@ -1,7 +1,8 @@
 // A process that imports a file, and is killed just before the first call that matches a pattern.
 import { readFileSync } from 'node:fs';
 
-import { applyImport } from '../src/redux/dataJobs';
+import { speakEnglish } from '@/redux/model/values/language';
+import { applyImport } from '@/redux/transfer/import/importThunks';
 import { startApp } from './dataApp';
 
 async function importUntil(folder, file, mode, pattern) {
@@ -15,4 +16,5 @@ async function importUntil(folder, file, mode, pattern) {
   await app.dispatch(applyImport(preview, mode));
 }
 
+speakEnglish();
 importUntil(...process.argv.slice(2));

@@ -1,6 +1,6 @@
-import { createDatabase } from '../src/redux/database/database';
-import { upsertRecords } from '../src/redux/database/tables';
-import { ENTITIES } from '../src/redux/model/records';
+import { createDatabase } from '@/redux/database/database';
+import { upsertRecords } from '@/redux/database/tables';
+import { ENTITIES } from '@/redux/model/records/records';
 import { openSqlite } from './sqliteDriver';
 
 /** The app's database on real SQLite, holding the given records. */

@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
@@ -24,11 +25,21 @@ function createFiles(root) {
   };
 }
 
+/** What a Map does for key-value storage, in a file of a folder. */
+function storedIn(folder) {
+  const path = join(folder, 'key-values.json');
+  const all = () => (existsSync(path) ? JSON.parse(readFileSync(path)) : {});
+  return {
+    get: (key) => all()[key],
+    set: (key, value) => writeFileSync(path, JSON.stringify({ ...all(), [key]: value })),
+  };
+}
+
 /**
- * The device contract on Node. Pass the same `stored` map and `folder` again to restart the app.
+ * The device contract on Node. Pass the same `folder`, or `stored` map, again to restart the app.
  * Files that the app shares collect in `shared`.
  */
-export function createNodeDevice({ stored = new Map(), folder, shared = [] } = {}) {
+export function createNodeDevice({ folder, stored = folder ? storedIn(folder) : new Map(), shared = [] } = {}) {
   return {
     files: createFiles(folder),
     keyValues: {

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { strToU8 } from 'fflate';
 
-import { openFile } from '../src/redux/model/importing/openFile';
+import { openFile } from '@/redux/model/readers/openFile';
 
 export const EMPTY_LIBRARY = { beans: [], machines: [], grinders: [], baskets: [] };
 

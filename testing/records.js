@@ -1,4 +1,4 @@
-import { blankRecord } from '../src/redux/model/fields';
+import { blankRecord } from '@/redux/model/records/fields';
 
 const AT = '2026-11-01T08:00:00.000Z';
 

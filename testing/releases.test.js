@@ -2,10 +2,10 @@
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { restoreSnapshot } from '../src/redux/dataJobs';
-import { selectPage } from '../src/redux/history/historySql';
-import { NO_FILTER } from '../src/redux/model/historyFilter';
-import { createStore } from '../src/redux/store';
+import { selectPage } from '@/redux/history/historySql';
+import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { createStore } from '@/redux/store';
+import { restoreSnapshot } from '@/redux/transfer/recovery/restoreThunks';
 import { byId } from './dataApp';
 import { freshApps } from './freshApps';
 import { createNodeDevice } from './nodeDevice';
@@ -26,10 +26,12 @@ describe.each(readdirSync(RELEASES))('release %s', (release) => {
   }
 
   test('its database opens whole', async () => {
-    const app = await openWith('espresso-log.db', 'log-1.db');
+    const app = await openWith('espresso-log.db', 'espresso-log.db');
     expect(records.shots).toHaveLength(12);
     expect(await app.records()).toMatchObject(byId(records));
-    expect(await app.quarantine()).toMatchObject([{ entity: 'shots', sourceFile: 'old-phone.json' }]);
+    expect(await app.quarantine()).toMatchObject([
+      { entity: 'shots', sourceFile: 'old-phone.json', reason: 'Its bean is not in the library.' },
+    ]);
     const found = await app.database.enqueue((sql) => selectPage(sql, { ...NO_FILTER, search: '苦い' }, null));
     expect(found).toMatchObject([{ doseG: 18.123456789012344 }]);
   });

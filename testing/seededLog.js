@@ -1,6 +1,6 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 
-import { blankRecord } from '../src/redux/model/fields';
+import { blankRecord } from '@/redux/model/records/fields';
 
 const COFFEES = [
   'Nyeri AA',

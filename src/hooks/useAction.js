@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { describeError } from '../redux/model/errors';
-import { toastShown } from '../redux/toast/toastSlice';
+import { toastShown } from '@/redux/app/toastSlice';
+import { describeError } from '@/redux/model/problems/errors';
 import { useAppDispatch } from './useStore';
 
 /**

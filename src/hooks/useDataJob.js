@@ -1,11 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { describeError } from '../redux/model/errors';
-import { toastShown } from '../redux/toast/toastSlice';
+import { toastShown } from '@/redux/app/toastSlice';
+import { describeError } from '@/redux/model/problems/errors';
+import { loadJobs } from '@/redux/transfer/loadJobs';
 import { useAction } from './useAction';
 import { useAppDispatch } from './useStore';
 
-/** @import { OnProgress, Progress } from '../redux/backup/progress' */
+/** @import { OnProgress, Progress } from '@/redux/transfer/job/progress' */
+/** @import { Jobs } from '@/redux/transfer/loadJobs' */
+/** @typedef {ReturnType<typeof useDataJob>} Job */
 
 /**
  * `useAction` for an export, import or restore, which can show progress and outlast its screen.
@@ -18,6 +21,8 @@ export function useDataJob() {
   const isMounted = useRef(false);
   useEffect(() => {
     isMounted.current = true;
+    // A browser opens its file chooser only just after a tap. If this fails, `run` tries again and reports.
+    loadJobs().catch(() => {});
     return () => {
       isMounted.current = false;
     };
@@ -29,10 +34,11 @@ export function useDataJob() {
     throw error;
   }
 
-  /** @param {(onProgress: OnProgress) => Promise<unknown>} job */
+  /** @param {(jobs: Jobs, onProgress: OnProgress) => Promise<unknown>} job */
   const run = (job) =>
     action.run(() =>
-      job(setProgress)
+      loadJobs()
+        .then((jobs) => job(jobs, setProgress))
         .catch(report)
         .finally(() => setProgress(null)),
     );

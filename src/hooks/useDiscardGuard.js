@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
-import { ConfirmDialog } from '../components/ConfirmDialog';
-import { goBack } from '../components/routes';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { goBack } from './routes';
 import { useBrowserBack } from './useBrowserBack';
 
 /**
@@ -39,10 +40,10 @@ export function useDiscardGuard(hasEdits, discardDraft) {
 
   const dialog = held && (
     <ConfirmDialog
-      title="Discard unsaved changes?"
-      text="What you entered here has not been saved."
-      dismissLabel="Keep editing"
-      confirmLabel="Discard"
+      title={t`Discard unsaved changes?`}
+      text={t`What you entered here has not been saved.`}
+      dismissLabel={t`Keep editing`}
+      confirmLabel={t`Discard`}
       destroys
       onDismiss={() => setHeld(null)}
       onConfirm={() => {

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { readClockStyle } from '../redux/preferences/preferencesSlice';
+import { readClockStyle } from '@/redux/app/preferencesSlice';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 /**
  * How the user wants numbers and times shown.
- * @returns {import('../redux/model/format').ScreenDisplay}
+ * @returns {import('@/redux/model/display/format').ScreenDisplay}
  */
 export function useDisplay() {
   const dispatch = useAppDispatch();

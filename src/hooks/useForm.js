@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 
-import { readForm } from '../redux/model/form';
+import { readForm } from '@/redux/model/records/form';
 
-/** @import { FormValues } from '../redux/model/form' */
-/** @import { Entity, Records } from '../redux/model/records' */
+/** @import { FormValues } from '@/redux/model/records/form' */
+/** @import { Entity, Records } from '@/redux/model/records/records' */
 
 /**
  * A form over a record. A field shows its error once it was left, or once Save was tried.
@@ -11,7 +11,7 @@ import { readForm } from '../redux/model/form';
  * @param {E} entity
  * @param {Records[E]} base
  * @param {[FormValues, (update: (changes: FormValues) => FormValues) => void]} changesState
- * @param {import('../redux/model/units').TempUnit} [tempUnit]
+ * @param {import('@/redux/model/values/units').TempUnit} [tempUnit]
  */
 export function useForm(entity, base, [changes, setChanges], tempUnit = 'C') {
   const [left, setLeft] = useState(/** @type {Record<string, boolean>} */ ({}));

@@ -1,6 +1,8 @@
-import { useLastBackupQuery } from '../redux/backup/lastBackup';
-import { formatInstant } from '../redux/model/dateText';
-import { countOf, joinFacts } from '../redux/model/text';
+import { plural, t } from '@lingui/core/macro';
+
+import { formatInstant } from '@/redux/model/display/dateText';
+import { joinFacts } from '@/redux/model/values/text';
+import { useLastBackupQuery } from '@/redux/transfer/export/lastBackup';
 import { useDisplay } from './useDisplay';
 import { useWhileFocused } from './useWhileFocused';
 
@@ -9,9 +11,9 @@ export function useLastBackupLine() {
   const display = useDisplay();
   const { data, error } = useLastBackupQuery(undefined, useWhileFocused());
   if (!data || error) return null;
-  if (!data.createdAt) return 'No backup exported yet';
+  if (!data.createdAt) return t`No backup exported yet`;
   return joinFacts(
-    `Last backup: ${formatInstant(data.createdAt, display)}`,
-    `${countOf(data.shotsSince, 'shot')} since`,
+    t`Last backup: ${{ when: formatInstant(data.createdAt, display) }}`,
+    plural({ count: data.shotsSince }, { one: '# shot since', other: '# shots since' }),
   );
 }

@@ -1,1 +1,1 @@
-export { default } from '../screens/App/NotFoundScreen';
+export { default } from '@/screens/Root/NotFoundScreen';

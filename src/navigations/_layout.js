@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
 
-import { AppFrame } from '../screens/App/AppFrame';
+import { AppFrame } from '@/screens/Root/AppFrame';
 
-export { CrashScreen as ErrorBoundary } from '../screens/App/CrashScreen';
+export { CrashScreen as ErrorBoundary } from '@/screens/Root/CrashScreen';
 
 // A screen that is opened by its address has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };

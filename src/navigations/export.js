@@ -1,3 +1,3 @@
-import { lazy } from '../components/lazy';
+import { lazy } from '@/components/ui/lazy';
 
-export default lazy(() => import('../screens/Export/ExportScreen'));
+export default lazy(() => import('@/screens/Export/ExportScreen'));

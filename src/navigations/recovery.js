@@ -1,3 +1,3 @@
-import { lazy } from '../components/lazy';
+import { lazy } from '@/components/ui/lazy';
 
-export default lazy(async () => ({ default: (await import('../screens/Recovery/recoveryScreens')).RecoveryScreen }));
+export default lazy(async () => ({ default: (await import('@/screens/Recovery/recoveryScreens')).RecoveryScreen }));

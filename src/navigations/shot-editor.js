@@ -1,1 +1,1 @@
-export { default } from '../screens/ShotEditor/ShotEditorScreen';
+export { default } from '@/screens/ShotEditor/ShotEditorScreen';

@@ -1,15 +1,16 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
-import { describeError } from './model/errors';
+import { problemOf } from './model/problems/errors';
 
 /** @import { Sql } from './database/database' */
+/** @import { Problem } from './model/problems/problems' */
 /** @import { Services } from './store' */
-/** @typedef {{ message: string }} Failure */
+/** @typedef {{ problem: Problem }} Failure */
 
-/** Features add their endpoints. `Log` stands for anything read from shots or the library. */
+/** Features add their endpoints. `log` stands for anything read from shots or the library. */
 export const api = createApi({
   baseQuery: /** @type {ReturnType<typeof fakeBaseQuery<Failure>>} */ (fakeBaseQuery()),
-  tagTypes: ['Log', 'Library', 'Recovery', 'LastBackup'],
+  tagTypes: ['log', 'library', 'recovery', 'lastBackup'],
   endpoints: () => ({}),
 });
 
@@ -25,7 +26,7 @@ const queued =
     try {
       return { data: await /** @type {Services} */ (extra).database[method]((sql) => job(sql, arg)) };
     } catch (error) {
-      return { error: { message: describeError(error) } };
+      return { error: { problem: problemOf(error) } };
     }
   };
 

@@ -1,15 +1,15 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { api } from './api';
-import { todaySlice } from './calendar/todaySlice';
+import { installationSlice } from './app/installationSlice';
+import { preferencesSlice } from './app/preferencesSlice';
+import { keepStoredSlices, storedSlice } from './app/storedState';
+import { toastSlice } from './app/toastSlice';
+import { todaySlice } from './app/todaySlice';
 import { feedbackDraftSlice, feedbackWorkSlice } from './feedback/feedbackSlices';
 import { filterSlice } from './history/filterSlice';
-import { installationSlice } from './installation/installationSlice';
-import { keepStoredSlices, storedSlice } from './storedState';
-import { preferencesSlice } from './preferences/preferencesSlice';
 import { shotDraftsSlice } from './shots/shotDraftsSlice';
-import { timerSlice } from './timer/timerSlice';
-import { toastSlice } from './toast/toastSlice';
+import { timerSlice } from './shots/timerSlice';
 
 /** @typedef {{ database: import('./database/database').Database, device: import('./device/device').Device }} Services */
 /** @typedef {ReturnType<typeof reducer>} State */

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { transformFileSync } from '@babel/core';
 
-import { cacheStores } from '../../metro.config';
+import { cacheStores } from '@/metro.config';
 import { ROOT } from './expoCommand';
 
 const ADDRESS = 'https://example.com/one-build-only';

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import expected from 'expo/bundledNativeModules.json';
 import { satisfies } from 'semver';
 
-import lock from '../../package-lock.json';
-import { dependencies } from '../../package.json';
+import lock from '@/package-lock.json';
+import { dependencies } from '@/package.json';
 import { linkedPackages, ROOT } from './expoCommand';
 
 const installed = Object.entries(lock.packages)

@@ -1,6 +1,6 @@
 import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
-import { sample } from '../readLog';
+import { sample } from '@/testing/readLog';
 import { picker } from './fakeDocumentPicker';
 import { shareSheet } from './fakeShare';
 

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
 import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { openSqlite } from '../sqliteDriver';
+import { openSqlite } from '@/testing/sqliteDriver';
 import RNFS from './fakeFs';
 
 configure({ asyncUtilTimeout: 20_000 });

@@ -1,17 +1,15 @@
 import { existsSync, rmSync } from 'node:fs';
 
-import { openSqlite } from '../sqliteDriver';
+import { openSqlite } from '@/testing/sqliteDriver';
 
-const openPaths = new Set();
+/** By path. A test that restarts the app closes its connection directly, as a kill would. */
+const connections = new Map();
 
 export async function openDatabaseAsync(name, _options, folder) {
   const path = `${folder}/${name}`;
   const { exec, connection } = openSqlite(path);
-  openPaths.add(path);
-  async function closeAsync() {
-    connection.close();
-    openPaths.delete(path);
-  }
+  connections.set(path, connection);
+  const closeAsync = async () => void connection.close();
   async function prepareAsync(source) {
     const statement = connection.prepare(source);
     let hasFailed = false;
@@ -28,12 +26,13 @@ export async function openDatabaseAsync(name, _options, folder) {
       },
     };
   }
-  return { execAsync: exec, prepareAsync, closeAsync };
+  // `connection` is there for tests to look inside.
+  return { execAsync: exec, prepareAsync, closeAsync, connection };
 }
 
 export async function deleteDatabaseAsync(name, folder) {
   const path = `${folder}/${name}`;
-  if (openPaths.has(path)) throw new Error(`Unable to delete database '${path}' that is currently open.`);
+  if (connections.get(path)?.open) throw new Error(`Unable to delete database '${path}' that is currently open.`);
   if (!existsSync(path)) throw new Error(`Database '${path}' not found`);
   rmSync(path);
 }

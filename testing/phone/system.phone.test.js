@@ -4,9 +4,9 @@ import { readdirSync } from 'node:fs';
 import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform } from 'react-native';
 
-import { getAppStore } from '../../src/redux/appStore';
-import { addScreenshots } from '../../src/redux/feedback/screenshots';
-import { takeManualSnapshot } from '../../src/redux/recovery/snapshotThunks';
+import { addScreenshots } from '@/redux/feedback/screenshots';
+import { getAppStore } from '@/redux/start/appStore';
+import { takeManualSnapshot } from '@/redux/transfer/snapshots/snapshotThunks';
 import RNFS from './fakeFs';
 import { userPicks } from './fakeImagePicker';
 

@@ -1,13 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { Tabs } from 'expo-router/js-tabs';
 
-import { TabBar } from '../../components/TabBar';
+import { TabBar } from '@/screens/Root/TabBar';
 
-/** @type {import('../../components/TabBar').Tab[]} */
-const TABS = [
-  { name: 'index', label: 'Log', icon: 'coffee-outline' },
-  { name: 'history', label: 'History', icon: 'history' },
-  { name: 'library', label: 'Library', icon: 'package-variant-closed' },
-  { name: 'settings', label: 'Settings', icon: 'cog-outline' },
+/** @import { Tab } from '@/screens/Root/TabBar' */
+
+/** @returns {Tab[]} */
+const tabs = () => [
+  { name: 'index', label: t`Log`, icon: 'coffee-outline' },
+  { name: 'history', label: t`History`, icon: 'history' },
+  { name: 'library', label: t`Library`, icon: 'package-variant-closed' },
+  { name: 'settings', label: t`Settings`, icon: 'cog-outline' },
 ];
 
 export default function TabsLayout() {
@@ -15,15 +18,10 @@ export default function TabsLayout() {
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
-        <TabBar
-          tabs={TABS}
-          current={state.routes[state.index].name}
-          onChoose={(name) => navigation.navigate(name)}
-          onIdle={() => navigation.preload('history')}
-        />
+        <TabBar tabs={tabs()} current={state.routes[state.index].name} onChoose={(name) => navigation.navigate(name)} />
       )}
     >
-      {TABS.map(({ name }) => (
+      {tabs().map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}
     </Tabs>

@@ -1,1 +1,1 @@
-export { default } from '../../screens/History/HistoryScreen';
+export { default } from '@/screens/History/HistoryScreen';

@@ -1,1 +1,1 @@
-export { default } from '../../screens/Log/LogScreen';
+export { default } from '@/screens/Log/LogScreen';

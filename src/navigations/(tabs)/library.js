@@ -1,1 +1,1 @@
-export { default } from '../../screens/Library/LibraryScreen';
+export { default } from '@/screens/Library/LibraryScreen';

@@ -1,1 +1,1 @@
-export { default } from '../../screens/Settings/SettingsScreen';
+export { default } from '@/screens/Settings/SettingsScreen';

@@ -1,1 +1,1 @@
-export { default } from '../../screens/Bean/BeanScreen';
+export { default } from '@/screens/Bean/BeanScreen';

@@ -1,5 +1,5 @@
-import { lazy } from '../../components/lazy';
+import { lazy } from '@/components/ui/lazy';
 
 export default lazy(async () => ({
-  default: (await import('../../screens/Recovery/recoveryScreens')).QuarantineItemScreen,
+  default: (await import('@/screens/Recovery/recoveryScreens')).QuarantineItemScreen,
 }));

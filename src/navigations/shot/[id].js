@@ -1,1 +1,1 @@
-export { default } from '../../screens/ShotDetail/ShotDetailScreen';
+export { default } from '@/screens/ShotDetail/ShotDetailScreen';

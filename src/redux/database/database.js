@@ -1,5 +1,5 @@
 // One connection and one queue. expo-sqlite's own transactions let overlapping calls leave rows behind.
-import { describeError, isDiskFull, LogInUseError, UnopenedLogError, UserError } from '../model/errors';
+import { problemOf, UserError } from '@/redux/model/problems/errors';
 import { MIGRATIONS } from './migrations';
 
 /** @typedef {(string | number | null)[]} Params */
@@ -45,7 +45,7 @@ export async function transaction(sql, job) {
 async function migrate(sql) {
   const [{ user_version: version }] = await sql.all('PRAGMA user_version');
   if (version > MIGRATIONS.length) {
-    throw new UserError('This log was saved by a newer version of the app. Update the app to open it.');
+    throw new UserError({ code: 'logIsNewer' });
   }
   for (let next = version; next < MIGRATIONS.length; next += 1) {
     await transaction(sql, () => sql.exec(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`));
@@ -63,10 +63,7 @@ async function connect(openDriver) {
     await migrate(sql);
     return sql;
   } catch (error) {
-    if (error instanceof LogInUseError) throw error;
-    const lead = error instanceof UserError ? '' : 'The log could not be opened: ';
-    // A full disk passes, and is no reason to offer to set a sound log aside.
-    throw new (isDiskFull(error) ? UserError : UnopenedLogError)(lead + describeError(error));
+    throw error instanceof UserError ? error : new UserError({ code: 'logUnopened', cause: problemOf(error) });
   }
 }
 

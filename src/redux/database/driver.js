@@ -1,32 +1,21 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+// The app's SQL on expo-sqlite, and which file is the log.
 import once from 'lodash/once';
 
-import { keyValues } from '../device/keyValues';
-import { claimDatabaseFolder } from './folder';
-
+/** @import { SQLiteDatabase } from 'expo-sqlite' */
+/** @import { Device } from '@/redux/device/device' */
 /** @import { Params, Spares, Sql } from './database' */
 
 /** A database that cannot be read is never overwritten: the log moves on to the next file name. */
 const GENERATION_KEY = 'databaseGeneration';
 
-const currentGeneration = async () => Number((await keyValues.get(GENERATION_KEY)) ?? 1);
-
 /** @param {number} generation */
 const nameOf = (generation) => (generation === 1 ? 'espresso-log.db' : `espresso-log-${generation}.db`);
 
-const claimFolder = once(claimDatabaseFolder);
-
-/** @type {Map<number, import('expo-sqlite').SQLiteDatabase>} */
-const connections = new Map();
-
 /**
- * @param {number} generation
- * @returns {Promise<Sql>}
+ * @param {SQLiteDatabase} connection
+ * @returns {Sql}
  */
-async function openGeneration(generation) {
-  const connection =
-    connections.get(generation) ?? (await openDatabaseAsync(nameOf(generation), {}, await claimFolder()));
-  connections.set(generation, connection);
+function sqlOn(connection) {
   /**
    * expo-sqlite's own helpers let the error of finalizing a failed statement take the place of its cause.
    * @template T
@@ -50,19 +39,40 @@ async function openGeneration(generation) {
   };
 }
 
-export const openDriver = async () => openGeneration(await currentGeneration());
+/**
+ * @param {object} edge
+ * @param {Pick<typeof import('expo-sqlite'), 'openDatabaseAsync' | 'deleteDatabaseAsync'>} edge.sqlite
+ * @param {Device['keyValues']} edge.keyValues
+ * @param {() => Promise<string | undefined>} edge.claimFolder
+ */
+export function createDriver({ sqlite, keyValues, claimFolder }) {
+  const folder = once(claimFolder);
+  const currentGeneration = async () => Number((await keyValues.get(GENERATION_KEY)) ?? 1);
+  /** @type {Map<number, SQLiteDatabase>} */
+  const connections = new Map();
 
-/** @type {Spares} */
-export const spares = {
-  open: async () => openGeneration((await currentGeneration()) + 1),
-  adopt: async () => keyValues.set(GENERATION_KEY, (await currentGeneration()) + 1),
-  async eraseSetAside() {
-    for (let generation = (await currentGeneration()) - 1; generation > 0; generation -= 1) {
-      await connections.get(generation)?.closeAsync();
-      connections.delete(generation);
-      await deleteDatabaseAsync(nameOf(generation), await claimFolder()).catch((error) => {
-        if (!/not found/i.test(error.message)) throw error;
-      });
-    }
-  },
-};
+  /** @param {number} generation */
+  async function openGeneration(generation) {
+    const connection =
+      connections.get(generation) ?? (await sqlite.openDatabaseAsync(nameOf(generation), {}, await folder()));
+    connections.set(generation, connection);
+    return sqlOn(connection);
+  }
+
+  /** @type {Spares} */
+  const spares = {
+    open: async () => openGeneration((await currentGeneration()) + 1),
+    adopt: async () => keyValues.set(GENERATION_KEY, (await currentGeneration()) + 1),
+    async eraseSetAside() {
+      for (let generation = (await currentGeneration()) - 1; generation > 0; generation -= 1) {
+        await connections.get(generation)?.closeAsync();
+        connections.delete(generation);
+        await sqlite.deleteDatabaseAsync(nameOf(generation), await folder()).catch((error) => {
+          if (!/not found/i.test(error.message)) throw error;
+        });
+      }
+    },
+  };
+
+  return { open: async () => openGeneration(await currentGeneration()), spares };
+}

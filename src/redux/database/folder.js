@@ -1,4 +1,4 @@
-import { privateFolder } from '../device/files';
+import { privateFolder } from '@/redux/device/files';
 
 /** @returns {Promise<string | undefined>} The folder for the database, or undefined for expo-sqlite's own. */
 export const claimDatabaseFolder = () => privateFolder('database');

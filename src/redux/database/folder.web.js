@@ -1,4 +1,4 @@
-import { LogInUseError } from '../model/errors';
+import { UserError } from '@/redux/model/problems/errors';
 
 /** Long enough for a page that is being reloaded to let go. */
 const WAIT_MS = 1500;
@@ -11,5 +11,5 @@ export const claimDatabaseFolder = () =>
   new Promise((resolve, reject) => {
     navigator.locks
       .request('espresso-log', { signal: AbortSignal.timeout(WAIT_MS) }, () => new Promise(() => resolve(undefined)))
-      .catch(() => reject(new LogInUseError('The log is open in another tab. Close that tab, then reload this one.')));
+      .catch(() => reject(new UserError({ code: 'logInUse' })));
   });

@@ -83,4 +83,12 @@ export const MIGRATIONS = [
     rawJson TEXT NOT NULL
   ) STRICT;
   `,
+  `
+  DROP TRIGGER shot_added;
+  DROP TRIGGER shot_changed;
+  DROP TRIGGER shot_deleted;
+  DROP TABLE shot_totals;
+
+  UPDATE quarantine SET reason = json_array(json_object('code', 'sentence', 'text', reason));
+  `,
 ];

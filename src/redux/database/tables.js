@@ -1,9 +1,9 @@
 // Records to rows and back. Columns carry the records' own keys.
-import { ENTITY_FIELDS } from '../model/fields';
-import { foldText } from '../model/text';
-import { storeBlockTotals } from './shotTotals';
+import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
+import { LIBRARY_KINDS, NAME_KEYS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { foldText } from '@/redux/model/values/text';
 
-/** @import { Entity, NamedShot, Records } from '../model/records' */
+/** @import { Entity, NamedShot, Records } from '@/redux/model/records/records' */
 /** @import { Params, Sql } from './database' */
 
 /** The fields behind each table's `searchText` column. */
@@ -13,11 +13,8 @@ const SEARCHED_KEYS = /** @type {Partial<Record<Entity, string[]>>} */ ({
 });
 
 /** @param {Entity} entity */
-const keysOf = (entity) => ENTITY_FIELDS[entity].map(({ key }) => key);
-
-/** @param {Entity} entity */
 const columnsOf = (entity) =>
-  keysOf(entity)
+  keysOf(ENTITY_FIELDS[entity])
     .map((key) => `${entity}.${key}`)
     .join(', ');
 
@@ -52,12 +49,9 @@ export const selectRecords = async (sql, entity, clauses = '', params = []) =>
 export const findRecord = async (sql, entity, id) => (await selectRecords(sql, entity, 'WHERE id = ?', [id]))[0];
 
 const NAMED_SHOTS = `SELECT ${columnsOf('shots')},
-  (SELECT name FROM beans WHERE beans.id = beanId) AS beanName,
+  ${LIBRARY_KINDS.map((kind) => `(SELECT name FROM ${kind} WHERE ${kind}.id = ${REFERENCE_KEYS[kind]}) AS ${NAME_KEYS[kind]}`)},
   (SELECT roaster FROM beans WHERE beans.id = beanId) AS roaster,
-  (SELECT roastDate FROM beans WHERE beans.id = beanId) AS roastDate,
-  (SELECT name FROM machines WHERE machines.id = machineId) AS machineName,
-  (SELECT name FROM grinders WHERE grinders.id = grinderId) AS grinderName,
-  (SELECT name FROM baskets WHERE baskets.id = basketId) AS basketName
+  (SELECT roastDate FROM beans WHERE beans.id = beanId) AS roastDate
   FROM shots`;
 
 export const OLDEST_FIRST = 'ORDER BY pulledAt, createdAt, id';
@@ -81,7 +75,7 @@ export const selectNamedShots = async (sql, clauses, params = []) =>
  * @param {Records[E][]} records
  */
 export async function upsertRecords(sql, entity, records) {
-  const keys = keysOf(entity);
+  const keys = keysOf(ENTITY_FIELDS[entity]);
   const searched = SEARCHED_KEYS[entity];
   const columns = searched ? [...keys, 'searchText'] : keys;
   const rows = records.map((/** @type {Record<string, unknown>} */ record) => {
@@ -95,5 +89,4 @@ export async function upsertRecords(sql, entity, records) {
      ON CONFLICT (id) DO UPDATE SET ${columns.slice(1).map((column) => `${column} = excluded.${column}`)}`,
     [JSON.stringify(rows)],
   );
-  if (entity === 'shots') await storeBlockTotals(sql);
 }

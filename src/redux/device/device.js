@@ -1,6 +1,6 @@
 // Everything that the app asks of the phone or browser. A `.web.js` twin takes the type of its native file.
-import { getCalendars } from 'expo-localization';
 import { randomUUID } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
 
 import { files } from './files';
 import { installation } from './installation';

@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { UserError } from '../model/errors';
-import { fittedWidth } from '../model/feedback';
+import { UserError } from '@/redux/model/problems/errors';
+import { fittedWidth } from '@/redux/model/records/feedback';
 
 /**
  * Writes a picture's pixels, and so none of its EXIF data, to a temporary JPEG of limited size.
@@ -14,7 +14,7 @@ export async function downscale(uri) {
   const held = [context];
   try {
     const original = await context.renderAsync().catch(() => {
-      throw new UserError('A chosen file is not a picture that this device can read.');
+      throw new UserError({ code: 'notPicture' });
     });
     held.push(original);
     const width = fittedWidth(original);

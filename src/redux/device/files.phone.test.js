@@ -3,10 +3,12 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 import RNFS from 'react-native-fs';
 
-import { picker, PICKER_CACHE } from '../../../testing/phone/fakeDocumentPicker';
-import { shareSheet } from '../../../testing/phone/fakeShare';
-import { openDriver, spares } from '../database/driver';
+import { createDriver } from '@/redux/database/driver';
+import { claimDatabaseFolder } from '@/redux/database/folder';
+import { picker, PICKER_CACHE } from '@/testing/phone/fakeDocumentPicker';
+import { shareSheet } from '@/testing/phone/fakeShare';
 import { files } from './files';
+import { keyValues } from './keyValues';
 import { pickDocument } from './pickDocument';
 import { sha256 } from './sha256';
 import { sharing } from './sharing';
@@ -75,8 +77,13 @@ test('a picked file is read or refused by its size, and its copy is deleted eith
 
 test('a spare database becomes the log only when adopted, and the old file stays until it is erased', async () => {
   const folder = `${RNFS.DocumentDirectoryPath}/database`;
-  const tablesOfLog = async () => (await openDriver()).all('SELECT name FROM sqlite_schema');
-  await (await openDriver()).exec('CREATE TABLE old (a)');
+  const { open, spares } = createDriver({
+    sqlite: require('expo-sqlite'),
+    keyValues,
+    claimFolder: claimDatabaseFolder,
+  });
+  const tablesOfLog = async () => (await open()).all('SELECT name FROM sqlite_schema');
+  await (await open()).exec('CREATE TABLE old (a)');
   const oldBytes = readFileSync(`${folder}/espresso-log.db`);
   await (await spares.open()).exec('CREATE TABLE new (a)');
   expect(await tablesOfLog()).toEqual([{ name: 'old' }]);

@@ -1,8 +1,8 @@
 // The app's only network call.
 import axios from 'axios';
 
-import { UserError } from '../model/errors';
-import { FEEDBACK_LIMITS } from '../model/feedback';
+import { UserError } from '@/redux/model/problems/errors';
+import { FEEDBACK_LIMITS } from '@/redux/model/records/feedback';
 import { jpegPart } from './jpegPart';
 
 /**
@@ -25,12 +25,10 @@ export async function postFeedback(address, textParts, screenshotUris) {
     // Expo's fetch refuses file parts, and a phone's XMLHttpRequest sends cookies unless told not to.
     await axios.post(address, form, { adapter: 'xhr', withCredentials: false, signal: deadline.signal });
   } catch (error) {
-    if (deadline.signal.aborted) throw new UserError(`There was no answer in ${FEEDBACK_LIMITS.waitSeconds} seconds.`);
+    if (deadline.signal.aborted) throw new UserError({ code: 'noAnswer', seconds: FEEDBACK_LIMITS.waitSeconds });
     if (!axios.isAxiosError(error)) throw error;
     const status = error.response?.status;
-    throw new UserError(
-      status ? `The server answered with error ${status}.` : 'The device is offline, or the server cannot be reached.',
-    );
+    throw new UserError(status ? { code: 'serverRefused', status } : { code: 'offline' });
   } finally {
     clearTimeout(timer);
   }

@@ -1,6 +1,6 @@
 import ImagePicker from 'react-native-image-crop-picker';
 
-import { UserError } from '../model/errors';
+import { UserError } from '@/redux/model/problems/errors';
 
 /**
  * iOS gives a bare path. Android puts `file://` before it, and escapes nothing.
@@ -12,7 +12,7 @@ const uriOf = ({ path }) => `file://${path.replace('file://', '').split('/').map
 function onRefusal(error) {
   if (error.code === 'E_PICKER_CANCELLED') return [];
   if (error.code !== 'E_NO_LIBRARY_PERMISSION') throw error;
-  throw new UserError('The app has no access to the photo library. Access can be given in the system settings.');
+  throw new UserError({ code: 'noPhotoAccess' });
 }
 
 /**

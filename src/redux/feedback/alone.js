@@ -4,7 +4,7 @@ import { feedbackWorkChanged } from './feedbackSlices';
  * Runs a job on the draft, unless another is under way.
  * @param {'adding' | 'sending'} work
  * @param {() => Promise<void>} job
- * @returns {import('../store').Thunk<Promise<void>>}
+ * @returns {import('@/redux/store').Thunk<Promise<void>>}
  */
 export const alone = (work, job) => async (dispatch, getState) => {
   if (getState().feedbackWork !== null) return;

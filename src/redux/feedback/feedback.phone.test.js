@@ -4,24 +4,24 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { composeAsync } from 'expo-mail-composer';
 import { Platform } from 'react-native';
-import RNFS from 'react-native-fs';
 import FormData from 'react-native/Libraries/Network/FormData';
 import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
+import RNFS from 'react-native-fs';
 
-import { startFeedbackServer } from '../../../testing/feedbackServer.cjs';
-import { MANIPULATOR_FOLDER, unreleased } from '../../../testing/phone/fakeImageManipulator';
-import { GALLERY, PICKER_FOLDER, pickerRefuses, userPicks } from '../../../testing/phone/fakeImagePicker';
-import { buildSettings } from '../device/buildSettings';
-import { device } from '../device/device';
-import { everythingErased } from '../erasing';
-import { EMPTY_DRAFT } from '../model/feedback';
-import { createStore } from '../store';
+import { everythingErased } from '@/redux/app/erasing';
+import { buildSettings } from '@/redux/device/buildSettings';
+import { device } from '@/redux/device/device';
+import { EMPTY_DRAFT } from '@/redux/model/records/feedback';
+import { createStore } from '@/redux/store';
+import { startFeedbackServer } from '@/testing/feedbackServer.cjs';
+import { MANIPULATOR_FOLDER, unreleased } from '@/testing/phone/fakeImageManipulator';
+import { GALLERY, PICKER_FOLDER, pickerRefuses, userPicks } from '@/testing/phone/fakeImagePicker';
 import { feedbackEdited } from './feedbackSlices';
 import { addScreenshots } from './screenshots';
 import { mailFeedback, readFeedbackSetup, sendFeedback } from './sending';
 
 // axios runs on React Native's own XMLHttpRequest and FormData, down to a real socket.
-jest.mock('react-native/Libraries/Network/RCTNetworking', () => require('../../../testing/phone/fakeNetworking'));
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => require('@/testing/phone/fakeNetworking'));
 Object.assign(globalThis, { FormData, XMLHttpRequest });
 
 const FOLDER = `${RNFS.DocumentDirectoryPath}/feedback`;

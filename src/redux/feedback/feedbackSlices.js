@@ -1,10 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { everythingErased } from '../erasing';
-import { EMPTY_DRAFT, readDraft } from '../model/feedback';
-import { storedStateLoaded } from '../storedState';
+import { everythingErased } from '@/redux/app/erasing';
+import { storedStateLoaded } from '@/redux/app/storedState';
+import { EMPTY_DRAFT, readDraft } from '@/redux/model/records/feedback';
 
-/** @import { FeedbackDraft } from '../model/feedback' */
+/** @import { FeedbackDraft } from '@/redux/model/records/feedback' */
 /** @typedef {'adding' | 'sending' | null} FeedbackWork */
 
 /** The private folder of the draft's screenshots. */

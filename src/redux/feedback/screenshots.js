@@ -1,10 +1,12 @@
-import { UserError } from '../model/errors';
-import { FEEDBACK_LIMITS } from '../model/feedback';
-import { toastShown } from '../toast/toastSlice';
+import { plural } from '@lingui/core/macro';
+
+import { toastShown } from '@/redux/app/toastSlice';
+import { UserError } from '@/redux/model/problems/errors';
+import { FEEDBACK_LIMITS } from '@/redux/model/records/feedback';
 import { alone } from './alone';
 import { FEEDBACK_FOLDER, screenshotAdded, screenshotRemoved } from './feedbackSlices';
 
-/** @import { Thunk } from '../store' */
+/** @import { Thunk } from '@/redux/store' */
 
 /**
  * Opens the photo picker, and keeps a downscaled copy of each choice that the draft has room for.
@@ -31,7 +33,17 @@ export const addScreenshots =
       }
       if (failures.length > 0) throw failures[0];
       if (uris.length > fitting.length) {
-        dispatch(toastShown(`Feedback holds ${FEEDBACK_LIMITS.screenshots} screenshots. The rest were left out.`));
+        dispatch(
+          toastShown(
+            plural(
+              { most: FEEDBACK_LIMITS.screenshots },
+              {
+                one: 'Feedback holds # screenshot. The rest were left out.',
+                other: 'Feedback holds # screenshots. The rest were left out.',
+              },
+            ),
+          ),
+        );
       }
     }
 
@@ -60,6 +72,6 @@ export const locateScreenshot =
     const { storedPictureUri } = await device.loadFeedbackTools();
     return storedPictureUri(FEEDBACK_FOLDER, name).catch(() => {
       const position = getState().feedbackDraft.imageUris.indexOf(name) + 1;
-      throw new UserError(`Screenshot ${position} can no longer be read. Remove it to send the rest.`);
+      throw new UserError({ code: 'screenshotLost', position });
     });
   };

@@ -1,18 +1,21 @@
-import { describeError, UserError } from '../model/errors';
-import { addressProblem, errorsOf, mailBodyOf, textPartsOf } from '../model/feedback';
-import { toastShown } from '../toast/toastSlice';
+import { t } from '@lingui/core/macro';
+
+import { toastShown } from '@/redux/app/toastSlice';
+import { describeError, UserError } from '@/redux/model/problems/errors';
+import { addressProblem, errorsOf, mailBodyOf, textPartsOf } from '@/redux/model/records/feedback';
 import { alone } from './alone';
 import { FEEDBACK_FOLDER, feedbackDelivered } from './feedbackSlices';
 import { locateScreenshot } from './screenshots';
 
-/** @import { Diagnostics, FeedbackDraft } from '../model/feedback' */
-/** @import { Thunk } from '../store' */
+/** @import { Problem } from '@/redux/model/problems/problems' */
+/** @import { Diagnostics, FeedbackDraft } from '@/redux/model/records/feedback' */
+/** @import { Thunk } from '@/redux/store' */
 
 /**
  * What this build and this device offer.
  * @typedef {object} FeedbackSetup
  * @property {Diagnostics} diagnostics
- * @property {string | null} addressProblem
+ * @property {Problem | null} addressProblem
  * @property {{ isAvailable: boolean, hasRecipient: boolean, carriesAttachments: boolean }} mail
  */
 
@@ -32,7 +35,7 @@ export const readFeedbackSetup =
     };
   };
 
-/** @param {string | null | undefined} problem */
+/** @param {Problem | null} problem */
 function refuse(problem) {
   if (problem) throw new UserError(problem);
 }
@@ -60,11 +63,11 @@ export const sendFeedback =
           const { draft, screenshots } = await dispatch(readValidDraft());
           await postFeedback(buildSettings.EXPO_PUBLIC_FEEDBACK_URL, textPartsOf(draft, diagnostics), screenshots);
         } catch (error) {
-          dispatch(toastShown(`Feedback could not be sent. ${describeError(error)} Your draft is kept.`));
+          dispatch(toastShown(t`Feedback could not be sent. ${{ cause: describeError(error) }} Your draft is kept.`));
           return;
         }
         dispatch(feedbackDelivered());
-        dispatch(toastShown('Feedback sent. Thank you.'));
+        dispatch(toastShown(t`Feedback sent. Thank you.`));
         // Files that stay behind here go with the next feedback's.
         await device.files.removeFolder(FEEDBACK_FOLDER).catch(() => {});
       }),
@@ -83,11 +86,13 @@ export const mailFeedback =
       const { draft, screenshots } = await dispatch(readValidDraft());
       await mail.compose({
         recipient: buildSettings.EXPO_PUBLIC_FEEDBACK_EMAIL,
-        subject: 'Espresso Shot Logger feedback',
+        subject: t`Espresso Shot Logger feedback`,
         body: mailBodyOf(draft, diagnostics),
         attachments: screenshots,
       });
     } catch (error) {
-      dispatch(toastShown(`The mail app did not take the message. ${describeError(error)} Your draft is kept.`));
+      dispatch(
+        toastShown(t`The mail app did not take the message. ${{ cause: describeError(error) }} Your draft is kept.`),
+      );
     }
   };

@@ -1,9 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { everythingErased } from '../erasing';
-import { libraryApi } from '../library/libraryApi';
-import { NO_FILTER } from '../model/historyFilter';
-import { REFERENCE_KEYS } from '../model/records';
+import { everythingErased } from '@/redux/app/erasing';
+import { libraryApi } from '@/redux/library/libraryApi';
+import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { REFERENCE_KEYS } from '@/redux/model/records/records';
 
 export const filterSlice = createSlice({
   name: 'filter',

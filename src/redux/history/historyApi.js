@@ -1,8 +1,8 @@
-import { api, read } from '../api';
+import { api, read } from '@/redux/api';
 import { PAGE_SIZE, selectPage, selectSummary } from './historySql';
 
-/** @import { HistoryFilter } from '../model/historyFilter' */
-/** @import { NamedShot } from '../model/records' */
+/** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
+/** @import { NamedShot } from '@/redux/model/records/records' */
 /** @import { PageKey } from './historySql' */
 
 export const historyApi = api.injectEndpoints({
@@ -15,10 +15,10 @@ export const historyApi = api.injectEndpoints({
         initialPageParam: null,
         getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1) : undefined),
       },
-      providesTags: ['Log'],
+      providesTags: ['log'],
       keepUnusedDataFor: 0,
     }),
-    summary: build.query({ queryFn: read(selectSummary), providesTags: ['Log'] }),
+    summary: build.query({ queryFn: read(selectSummary), providesTags: ['log'] }),
   }),
 });
 

@@ -1,26 +1,28 @@
-import max from 'lodash/max';
-import min from 'lodash/min';
-import sum from 'lodash/sum';
+import zipObjectDeep from 'lodash/zipObjectDeep';
 
-import { MEASURES, selectBlockTotals, selectTotals } from '../database/shotTotals';
-import { NEWEST_FIRST, selectNamedShots } from '../database/tables';
-import { RATING_KEYS } from '../model/fields';
-import { isFiltering } from '../model/historyFilter';
-import { REFERENCE_KEYS } from '../model/records';
-import { foldText } from '../model/text';
-import { addDays, fromWallClock } from '../model/time';
+import { NEWEST_FIRST, selectNamedShots } from '@/redux/database/tables';
+import { SUMMARISED } from '@/redux/model/records/fields';
+import { isFiltering } from '@/redux/model/records/historyFilter';
+import { REFERENCE_KEYS } from '@/redux/model/records/records';
+import { foldText } from '@/redux/model/values/text';
+import { addDays, fromWallClock } from '@/redux/model/values/time';
 
-/** @import { Params, Sql } from '../database/database' */
-/** @import { HistoryFilter } from '../model/historyFilter' */
+/** @import { Params, Sql } from '@/redux/database/database' */
+/** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @typedef {{ pulledAt: string, createdAt: string, id: string }} PageKey */
-/** @typedef {{ n: number, mean: number | null }} Mean */
-/** @typedef {Mean & { min: number | null, max: number | null }} Spread */
-/**
- * @typedef {{ count: number } & Record<'doseG' | 'yieldG' | 'timeS' | 'ratio', Spread>
- *   & Record<typeof RATING_KEYS[number], Mean>} Summary
- */
+/** @typedef {{ n: number, mean: number | null, min?: number | null, max?: number | null }} Figures A rating has no range. */
+/** @typedef {{ count: number } & Record<string, any>} Summary With the Figures of each summarised field, by its key. */
 
 export const PAGE_SIZE = 40;
+
+/** Division by a zero dose gives null, which every aggregate leaves out. */
+const DERIVED = /** @type {Record<string, string>} */ ({ ratio: 'yieldG / doseG' });
+
+const AGGREGATES = SUMMARISED.flatMap(({ key, kind }) =>
+  Object.entries({ n: 'count', mean: 'avg', ...(kind !== 'rating' && { min: 'min', max: 'max' }) }).map(
+    ([name, aggregate]) => `${aggregate}(${DERIVED[key] ?? key}) AS "${key}.${name}"`,
+  ),
+);
 
 /** @param {string} day */
 const deviceMidnight = (day) => fromWallClock(`${day}T00:00`).pulledAt;
@@ -97,24 +99,7 @@ export function selectPage(sql, filter, after, size = PAGE_SIZE) {
 export async function selectSummary(sql, filter) {
   const { where, params } = whereOf(conditionsOf(filter));
   // That index holds the searched text, in a third of the table's size.
-  const index = isFiltering({ ...filter, search: '' }) ? '' : 'INDEXED BY shots_in_order';
-  const parts = where ? [await selectTotals(sql, `${index} ${where}`, params)] : await selectBlockTotals(sql);
-
-  const figures = (/** @type {string} */ column) => parts.map((part) => part[column]);
-  const meanOf = (/** @type {string} */ key) => {
-    const n = sum(figures(`${key}_n`));
-    return { n, mean: n > 0 ? sum(figures(`${key}_sum`)) / n : null };
-  };
-  const spreadOf = (/** @type {string} */ key) => ({
-    ...meanOf(key),
-    min: min(figures(`${key}_min`)) ?? null,
-    max: max(figures(`${key}_max`)) ?? null,
-  });
-  return {
-    count: sum(figures('count')),
-    ...Object.fromEntries([
-      ...Object.keys(MEASURES).map((key) => [key, spreadOf(key)]),
-      ...RATING_KEYS.map((key) => [key, meanOf(key)]),
-    ]),
-  };
+  const index = where && !isFiltering({ ...filter, search: '' }) ? 'INDEXED BY shots_in_order' : '';
+  const [row] = await sql.all(`SELECT count(*) AS count, ${AGGREGATES} FROM shots ${index} ${where}`, params);
+  return /** @type {Summary} */ (zipObjectDeep(Object.keys(row), Object.values(row)));
 }

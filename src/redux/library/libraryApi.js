@@ -1,15 +1,15 @@
-import { api, read, write } from '../api';
+import { api, read, write } from '@/redux/api';
 import { deleteItem, saveItem, selectLibrary, selectUsage } from './librarySql';
 
-const invalidatesTags = /** @type {const} */ (['Library', 'Log']);
+const invalidatesTags = /** @type {const} */ (['library', 'log']);
 
 export const libraryApi = api.injectEndpoints({
   endpoints: (build) => ({
     library: build.query({
       queryFn: read((sql, /** @type {void} */ _) => selectLibrary(sql)),
-      providesTags: ['Library'],
+      providesTags: ['library'],
     }),
-    usage: build.query({ queryFn: read(selectUsage), providesTags: ['Log'] }),
+    usage: build.query({ queryFn: read(selectUsage), providesTags: ['log'] }),
     saveItem: build.mutation({ queryFn: write(saveItem), invalidatesTags }),
     deleteItem: build.mutation({ queryFn: write(deleteItem), invalidatesTags }),
   }),

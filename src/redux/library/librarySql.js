@@ -1,10 +1,10 @@
-import { findRecord, selectRecords, upsertRecords } from '../database/tables';
-import { UserError } from '../model/errors';
-import { ENTITY_NAMES, LIBRARY_KINDS, REFERENCE_KEYS } from '../model/records';
-import { nextUpdateTime } from '../model/time';
+import { findRecord, selectRecords, upsertRecords } from '@/redux/database/tables';
+import { UserError } from '@/redux/model/problems/errors';
+import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { nextUpdateTime } from '@/redux/model/values/time';
 
-/** @import { Sql } from '../database/database' */
-/** @import { Library, LibraryKind, Records } from '../model/records' */
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { Library, LibraryKind, Records } from '@/redux/model/records/records' */
 /** @typedef {{ kind: LibraryKind, id: string }} ItemKey */
 
 /**
@@ -51,8 +51,7 @@ export async function saveItem(sql, { kind, item, archiveId }) {
  */
 export async function deleteItem(sql, { kind, id }) {
   const users = await sql.all(`SELECT 1 FROM shots WHERE ${REFERENCE_KEYS[kind]} = ? LIMIT 1`, [id]);
-  if (users.length > 0)
-    throw new UserError(`Shots use this ${ENTITY_NAMES[kind].one}. It can be archived, but not deleted.`);
+  if (users.length > 0) throw new UserError({ code: 'itemInUse', kind });
   await sql.run(`DELETE FROM ${kind} WHERE id = ?`, [id]);
   return null;
 }

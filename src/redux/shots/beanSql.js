@@ -1,9 +1,10 @@
 // What Log and the bean page show of one bean.
-import { findRecord, NEWEST_FIRST, OLDEST_FIRST, selectRecords } from '../database/tables';
+import { findRecord, NEWEST_FIRST, OLDEST_FIRST, selectRecords } from '@/redux/database/tables';
+import { keysOf, MEASURES } from '@/redux/model/records/fields';
 import { selectBest, selectLast } from './shotSql';
 
-/** @import { Sql } from '../database/database' */
-/** @import { Bean } from '../model/records' */
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { Bean } from '@/redux/model/records/records' */
 
 const RECENT_SHOTS = 8;
 
@@ -63,9 +64,9 @@ export async function selectLog(sql, chosenBeanId) {
 export async function selectBeanPage(sql, beanId) {
   const bean = await findRecord(sql, 'beans', beanId);
   if (!bean) return null;
-  /** @type {import('../model/dialIn').DialInShot[]} */
+  /** @type {import('@/redux/model/display/dialIn').DialInShot[]} */
   const shots = await sql.all(
-    `SELECT id, pulledAt, utcOffsetMinutes, grinderId, grindSetting, doseG, yieldG, timeS, overall
+    `SELECT id, pulledAt, utcOffsetMinutes, grinderId, grindSetting, ${keysOf(MEASURES.filter(({ derive }) => !derive))}
      FROM shots WHERE beanId = ? ${OLDEST_FIRST}`,
     [beanId],
   );

@@ -1,4 +1,4 @@
-import { deviceOffsetAt } from '../model/time';
+import { deviceOffsetAt } from '@/redux/model/values/time';
 import { draftKeyOf } from './shotDraftsSlice';
 
 /** @import { EditorTarget, ShotDraft } from './shotDraftsSlice' */
@@ -6,7 +6,7 @@ import { draftKeyOf } from './shotDraftsSlice';
 /**
  * The stored draft for an editor, or a new one that starts now.
  * @param {EditorTarget} asked
- * @returns {import('../store').Thunk<{ draft: ShotDraft, isRestored: boolean }>}
+ * @returns {import('@/redux/store').Thunk<{ draft: ShotDraft, isRestored: boolean }>}
  */
 export const openDraft =
   (asked) =>

@@ -2,10 +2,10 @@
 import * as v from '@badrap/valita';
 import { createSlice } from '@reduxjs/toolkit';
 
-import { everythingErased } from '../erasing';
-import { TEMP_UNIT } from '../model/preferences';
-import { INSTANT_TEXT } from '../model/withDefaults';
-import { storedStateLoaded } from '../storedState';
+import { everythingErased } from '@/redux/app/erasing';
+import { storedStateLoaded } from '@/redux/app/storedState';
+import { TEMP_UNIT } from '@/redux/model/records/preferences';
+import { INSTANT_TEXT } from '@/redux/model/values/withDefaults';
 
 /**
  * What an editor was opened for: to edit a shot, to copy one (maybe into another bean), or a new shot of a bean.
@@ -18,8 +18,8 @@ import { storedStateLoaded } from '../storedState';
  * @property {string} id The shot's id, so that saving a draft twice writes one shot.
  * @property {string} openedAt
  * @property {number} utcOffsetMinutes
- * @property {import('../model/units').TempUnit} tempUnit The unit in which the temperature was typed.
- * @property {import('../model/form').FormValues} changes
+ * @property {import('@/redux/model/values/units').TempUnit} tempUnit The unit in which the temperature was typed.
+ * @property {import('@/redux/model/records/form').FormValues} changes
  * @property {import('./shotSql').CarryOver} [carryOver] What the form showed in the untouched fields.
  * @property {{ elapsedMs: number, leftForeground: boolean }} timer
  */

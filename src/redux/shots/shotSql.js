@@ -1,13 +1,14 @@
 import pick from 'lodash/pick';
 
-import { findRecord, NEWEST_FIRST, selectNamedShots, selectRecords, upsertRecords } from '../database/tables';
-import { selectLibrary } from '../library/librarySql';
-import { UserError } from '../model/errors';
-import { EQUIPMENT_KINDS, REFERENCE_KEYS, withKnownItems } from '../model/records';
-import { nextUpdateTime } from '../model/time';
+import { findRecord, NEWEST_FIRST, selectNamedShots, selectRecords, upsertRecords } from '@/redux/database/tables';
+import { selectLibrary } from '@/redux/library/librarySql';
+import { UserError } from '@/redux/model/problems/errors';
+import { keysOf, SHOT_FIELDS } from '@/redux/model/records/fields';
+import { EQUIPMENT_KINDS, REFERENCE_KEYS, withKnownItems } from '@/redux/model/records/records';
+import { nextUpdateTime } from '@/redux/model/values/time';
 
-/** @import { Params, Sql } from '../database/database' */
-/** @import { NamedShot, Shot } from '../model/records' */
+/** @import { Params, Sql } from '@/redux/database/database' */
+/** @import { NamedShot, Shot } from '@/redux/model/records/records' */
 /** @typedef {{ sourceId: string | null, carried: Partial<Shot>, last: Partial<Shot> }} CarryOver `last` is shown as a hint. */
 
 /**
@@ -70,7 +71,11 @@ export async function selectCarryOver(sql, { sourceId, isCopy }) {
             (SELECT id FROM baskets WHERE id = ? AND NOT archived) AS basketId`,
     EQUIPMENT_KINDS.map((kind) => equipped?.[REFERENCE_KEYS[kind]] ?? null),
   );
-  const recipe = pick(earlier, 'beanId', 'doseG', 'grindSetting', 'tempC', 'preinfusionS');
+  const recipe = pick(
+    earlier,
+    'beanId',
+    ...keysOf(SHOT_FIELDS.filter(({ carried, refersTo }) => carried && !refersTo)),
+  );
   return { sourceId, carried: { ...equipment, ...recipe }, last: pick(earlier, 'yieldG', 'timeS') };
 }
 
@@ -98,7 +103,7 @@ export async function saveShot(sql, { shot, replacesBest }) {
  */
 export async function changeShot(sql, { id, changes, replacesBest }) {
   const shot = await findRecord(sql, 'shots', id);
-  if (!shot) throw new UserError('This shot is no longer in the log.');
+  if (!shot) throw new UserError({ code: 'shotGone' });
   return saveShot(sql, { shot: { ...shot, ...changes }, replacesBest });
 }
 
@@ -119,7 +124,7 @@ export async function deleteShot(sql, id) {
 export async function restoreShots(sql, shots) {
   const library = await selectLibrary(sql);
   for (const shot of shots.map((deleted) => withKnownItems(deleted, library))) {
-    if (!shot.beanId) throw new UserError('The shot cannot come back: its bean was deleted.');
+    if (!shot.beanId) throw new UserError({ code: 'beanOfShotGone' });
     const isPersonalBest = shot.isPersonalBest && !(await selectBest(sql, shot.beanId));
     await upsertRecords(sql, 'shots', [{ ...shot, isPersonalBest }]);
   }

@@ -1,7 +1,7 @@
-import { openLog } from '../../../testing/logDatabase';
-import { aBean, anItem, aShot } from '../../../testing/records';
-import { findRecord, selectRecords, upsertRecords } from '../database/tables';
-import { deleteItem } from '../library/librarySql';
+import { findRecord, selectRecords, upsertRecords } from '@/redux/database/tables';
+import { deleteItem } from '@/redux/library/librarySql';
+import { openLog } from '@/testing/logDatabase';
+import { aBean, anItem, aShot } from '@/testing/records';
 import { selectLog } from './beanSql';
 import { deleteShot, restoreShots, saveShot, selectCarryOver, selectShotDetail } from './shotSql';
 

@@ -1,4 +1,4 @@
-import { api, read, write } from '../api';
+import { api, read, write } from '@/redux/api';
 import { selectBeanPage, selectLog } from './beanSql';
 import {
   changeShot,
@@ -10,7 +10,7 @@ import {
   selectShotDetail,
 } from './shotSql';
 
-const tags = /** @type {const} */ (['Log']);
+const tags = /** @type {const} */ (['log']);
 
 export const shotsApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,47 +1,57 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Card, Section } from '../../components/Card';
-import { GrindCharts, SeriesChart } from '../../components/charts/lazyCharts';
-import { Segments } from '../../components/Segments';
-import { Text } from '../../components/Text';
-import { useLibraryQuery } from '../../redux/library/libraryApi';
-import { MEASURES } from '../../redux/model/dialIn';
+import { GrindCharts, SeriesChart } from '@/components/shots/charts/lazyCharts';
+import { Card, Section } from '@/components/ui/Card';
+import { Footnote } from '@/components/ui/Footnote';
+import { Segments } from '@/components/ui/Segments';
+import { openShot } from '@/hooks/routes';
+import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { FIELD, fieldValue, MEASURES, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
+
+/** @import { Field } from '@/redux/model/records/fields' */
 
 const HEIGHT = 200;
 
-const CHARTS = /** @type {const} */ (['time', 'ratio', 'overall', 'grind']).map((value) => ({
-  value,
-  label: MEASURES[value].label,
-}));
+/** Grind stands for time against grind. The other measures are behind More, where the shots have them. */
+const FIRST_CHARTS = [FIELD.timeS, FIELD.ratio, FIELD.overall, FIELD.grindSetting];
+const MORE = 'more';
+
+/** @param {Field} field */
+const toOption = (field) => ({ value: field.key, label: shortLabelOf(field) });
 
 /**
  * @param {object} props
- * @param {import('../../redux/model/dialIn').DialInShot[]} props.shots
+ * @param {import('@/redux/model/display/dialIn').DialInShot[]} props.shots
  * @param {string | undefined} props.bestId
- * @param {import('../../redux/model/format').Display} props.display
+ * @param {import('@/redux/model/display/format').Display} props.display
  */
 export function BeanCharts(props) {
-  const [chart, setChart] = useState(CHARTS[0].value);
+  const [chart, setChart] = useState(FIELD.timeS);
+  const others = MEASURES.filter(
+    (field) => !FIRST_CHARTS.includes(field) && props.shots.some((shot) => fieldValue(field, shot) !== null),
+  );
+  const isFirst = FIRST_CHARTS.includes(chart);
+  const choose = (/** @type {string} */ key) => setChart(SHOT_FIELDS.find((field) => field.key === key) ?? others[0]);
   const grinders = useLibraryQuery().data?.grinders ?? [];
   return (
-    <Section
-      title="Charts"
-      action={
-        props.bestId && (
-          <Text variant="small" tone="muted">
-            ◆ Marked best
-          </Text>
-        )
-      }
-    >
-      <Segments label="Chart" options={CHARTS} value={chart} onChange={setChart} />
+    <Section title={t`Charts`} action={props.bestId && <Footnote text={t`◆ Marked best`} />}>
+      <Segments
+        label={t`Chart`}
+        options={[...FIRST_CHARTS.map(toOption), ...(others.length > 0 ? [{ value: MORE, label: t`More` }] : [])]}
+        value={isFirst ? chart.key : MORE}
+        onChange={choose}
+      />
+      {!isFirst && (
+        <Segments label={t`More charts`} options={others.map(toOption)} value={chart.key} onChange={choose} />
+      )}
       <Card>
         <View style={{ minHeight: HEIGHT + 24, justifyContent: 'center', paddingVertical: 12, paddingLeft: 14 }}>
-          {chart === 'grind' ? (
-            <GrindCharts {...props} grinders={grinders} height={HEIGHT} />
+          {chart === FIELD.grindSetting ? (
+            <GrindCharts {...props} grinders={grinders} height={HEIGHT} onOpen={openShot} />
           ) : (
-            <SeriesChart {...props} measure={chart} height={HEIGHT} />
+            <SeriesChart {...props} measure={chart} height={HEIGHT} onOpen={openShot} />
           )}
         </View>
       </Card>

@@ -1,21 +1,22 @@
+import { plural, t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, IconButton } from '../../components/Button';
-import { Section } from '../../components/Card';
-import { Columns } from '../../components/Columns';
-import { List } from '../../components/List';
-import { PersonalBest } from '../../components/PersonalBest';
-import { openItemEditor, openShotEditor } from '../../components/routes';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { GUTTER } from '../../components/theme';
-import { Unloaded } from '../../components/Unloaded';
-import { useDisplay } from '../../hooks/useDisplay';
-import { useWhileFocused } from '../../hooks/useWhileFocused';
-import { countOf } from '../../redux/model/text';
-import { useBeanPageQuery } from '../../redux/shots/shotsApi';
+import { PersonalBest } from '@/components/shots/PersonalBest';
+import { GUTTER } from '@/components/theme/theme';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
+import { Footnote } from '@/components/ui/Footnote';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { Unloaded } from '@/components/ui/Unloaded';
+import { goBack, openItemEditor, openRecovery, openShot, openShotEditor } from '@/hooks/routes';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { useBeanPageQuery } from '@/redux/shots/shotsApi';
 import { BeanCharts } from './BeanCharts';
 import { BeanFacts } from './BeanFacts';
 import { DialInHead, DialInRow } from './DialInTable';
@@ -30,8 +31,8 @@ export default function BeanScreen() {
 
   if (!query.data) {
     return (
-      <Screen title="Bean">
-        <Unloaded query={query} missing="This bean is no longer in the library" />
+      <Screen onBack={goBack} title={t`Bean`}>
+        <Unloaded query={query} missing={t`This bean is no longer in the library`} onOpenRecovery={openRecovery} />
       </Screen>
     );
   }
@@ -41,7 +42,7 @@ export default function BeanScreen() {
     <Button
       kind="plain"
       icon="swap-vertical"
-      label={isNewestFirst ? 'Newest first' : 'Oldest first'}
+      label={isNewestFirst ? t`Newest first` : t`Oldest first`}
       onPress={() => setNewestFirst(!isNewestFirst)}
     />
   );
@@ -49,31 +50,42 @@ export default function BeanScreen() {
     <View style={{ gap: GUTTER, paddingTop: 2, paddingBottom: 8 }}>
       <BeanFacts bean={bean} gramsLogged={gramsLogged} display={display} />
       {shots.length === 0 ? (
-        <Text tone="muted">No shots yet. They will show here as charts and a table.</Text>
+        <Text tone="muted">{t`No shots yet. They will show here as charts and a table.`}</Text>
       ) : (
         <>
-          <PersonalBest best={best} display={display} />
+          <PersonalBest best={best} display={display} onOpen={openShot} />
           <BeanCharts shots={shots} bestId={best?.id} display={display} />
-          <Section title="Dial-in" action={shots.length > 1 && order}>
-            <Text variant="small" tone="muted">
-              {`${countOf(shots.length, 'shot')}. A tint marks a change from the shot before.`}
-            </Text>
+          <Section title={t`Dial-in`} action={shots.length > 1 && order}>
+            <Footnote
+              text={plural(
+                { count: shots.length },
+                {
+                  one: '# shot. A tint marks a change from the shot before.',
+                  other: '# shots. A tint marks a change from the shot before.',
+                },
+              )}
+            />
           </Section>
         </>
       )}
     </View>
   );
 
-  const newBag = <Button grows label="New bag of this coffee" onPress={() => openItemEditor('beans', { after: id })} />;
+  const newBag = (
+    <Button grows label={t`New bag of this coffee`} onPress={() => openItemEditor('beans', { after: id })} />
+  );
   return (
     <Screen
-      title="Bean"
+      onBack={goBack}
+      title={t`Bean`}
       scrolls={false}
-      actions={<IconButton icon="pencil-outline" name="Edit" onPress={() => openItemEditor('beans', { id })} />}
+      actions={<IconButton icon="pencil-outline" name={t`Edit`} onPress={() => openItemEditor('beans', { id })} />}
       footer={
         <Columns least={115} gap={8}>
           {newBag}
-          {!bean.archived && <Button grows kind="main" label="New shot" onPress={() => openShotEditor({ bean: id })} />}
+          {!bean.archived && (
+            <Button grows kind="main" label={t`New shot`} onPress={() => openShotEditor({ bean: id })} />
+          )}
         </Columns>
       }
     >
@@ -85,7 +97,7 @@ export default function BeanScreen() {
         stickyHeaderIndices={shots.length === 0 ? [] : HEAD_ROW}
         ListHeaderComponent={header}
         renderItem={({ item, index, target }) => {
-          if (!item) return <DialInHead isPinned={target === 'StickyHeader'} />;
+          if (!item) return <DialInHead isPinned={target === t`StickyHeader`} />;
           const position = isNewestFirst ? shots.length - index : index - 1;
           return (
             <DialInRow

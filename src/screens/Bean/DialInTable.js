@@ -1,13 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
-import { ListCell } from '../../components/List';
-import { openShot } from '../../components/routes';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { forText, GUTTER, makeStyles, RADIUS, TOUCH } from '../../components/theme';
-import { dialInCells, MEASURES } from '../../redux/model/dialIn';
+import { forText, GUTTER, makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
+import { ListCell } from '@/components/ui/List';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { openShot } from '@/hooks/routes';
+import { dialInCells } from '@/redux/model/display/dialIn';
+import { HEADLINES, shortLabelOf } from '@/redux/model/records/fields';
 
-/** @import { DialInShot } from '../../redux/model/dialIn' */
+/** @import { DialInShot } from '@/redux/model/display/dialIn' */
 
 /** @param {{ isPinned: boolean }} props A pinned copy lies over the list, outside its padding. */
 export function DialInHead({ isPinned }) {
@@ -17,24 +19,26 @@ export function DialInHead({ isPinned }) {
       <Text variant="hint" tone="onBand" style={styles.number}>
         #
       </Text>
-      {Object.values(MEASURES).map(({ label, unit }) => (
-        <Text key={label} variant="hint" tone="onBand" style={styles.cell}>
-          {unit ? `${label}\n${unit}` : label}
+      {HEADLINES.map((field) => (
+        <Text key={field.key} variant="hint" tone="onBand" style={styles.cell}>
+          {[shortLabelOf(field), field.unit].filter(Boolean).join('\n')}
         </Text>
       ))}
     </View>
   );
 }
 
-/** @param {{ shot: DialInShot, before?: DialInShot, number: number, isBest: boolean, display: import('../../redux/model/format').Display }} props */
+/** @param {{ shot: DialInShot, before?: DialInShot, number: number, isBest: boolean, display: import('@/redux/model/display/format').Display }} props */
 export function DialInRow({ shot, before, number, isBest, display }) {
   const styles = useStyles();
   const cells = dialInCells(shot, before, display);
-  const spoken = cells.map(({ label, text, changed }) => `${label} ${text}${changed ? ', changed' : ''}`);
+  const spoken = cells
+    .map(({ label, text, changed }) => (changed ? t`${label} ${text}, changed` : `${label} ${text}`))
+    .join('; ');
   return (
     <ListCell isFirst={false}>
       <Tappable
-        aria-label={`Shot ${number}${isBest ? ', marked best' : ''}: ${spoken.join('; ')}`}
+        aria-label={isBest ? t`Shot ${number}, marked best: ${spoken}` : t`Shot ${number}: ${spoken}`}
         onPress={() => openShot(shot)}
         style={styles.row}
       >

@@ -1,19 +1,21 @@
+import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { ComparisonPanel } from '../../components/ComparisonPanel';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
-import { ShotFigures } from '../../components/ShotFigures';
-import { ShotList } from '../../components/ShotList';
-import { Unloaded } from '../../components/Unloaded';
-import { useDisplay } from '../../hooks/useDisplay';
-import { useSearchText } from '../../hooks/useSearchText';
-import { useShotPages } from '../../hooks/useShotPages';
-import { NO_FILTER } from '../../redux/model/historyFilter';
-import { useShotQuery } from '../../redux/shots/shotsApi';
+import { SearchField } from '@/components/fields/SearchField';
+import { ComparisonPanel } from '@/components/shots/ComparisonPanel';
+import { ShotFigures } from '@/components/shots/ShotFigures';
+import { ShotList } from '@/components/shots/ShotList';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Unloaded } from '@/components/ui/Unloaded';
+import { goBack, openRecovery, openShot } from '@/hooks/routes';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useSearchText } from '@/hooks/useSearchText';
+import { useShotPages } from '@/hooks/useShotPages';
+import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { useShotQuery } from '@/redux/shots/shotsApi';
 
 export default function CompareScreen() {
   const display = useDisplay();
@@ -28,23 +30,29 @@ export default function CompareScreen() {
 
   if (shot && other) {
     return (
-      <Screen title="Compare with" footer={<Button label="Choose another shot" onPress={() => setOtherId('')} />}>
+      <Screen
+        onBack={goBack}
+        title={t`Compare with`}
+        footer={<Button label={t`Choose another shot`} onPress={() => setOtherId('')} />}
+      >
         <ShotFigures title={shot.beanName} shot={shot} display={display} />
         <ComparisonPanel
-          title="vs chosen shot"
-          referenceName="Chosen"
+          title={t`vs chosen shot`}
+          referenceName={t`Chosen`}
           shot={shot}
           reference={other}
           display={display}
+          onOpen={openShot}
         />
       </Screen>
     );
   }
   return (
     <Screen
-      title="Compare with"
+      onBack={goBack}
+      title={t`Compare with`}
       scrolls={false}
-      toolbar={<SearchField {...searchText} placeholder="Search beans, notes, grind" />}
+      toolbar={<SearchField {...searchText} placeholder={t`Search beans, notes, grind`} />}
     >
       {shot && shots ? (
         <ShotList
@@ -53,11 +61,15 @@ export default function CompareScreen() {
           onPress={(chosen) => setOtherId(chosen.id)}
           onEndReached={loadMore}
           ListEmptyComponent={
-            <EmptyState icon="magnify" title={search ? 'No other shot matches' : 'No other shots yet'} />
+            <EmptyState icon="magnify" title={search ? t`No other shot matches` : t`No other shots yet`} />
           }
         />
       ) : (
-        <Unloaded query={query} missing={shot === null ? 'This shot is no longer in the log' : undefined} />
+        <Unloaded
+          query={query}
+          missing={shot === null ? t`This shot is no longer in the log` : undefined}
+          onOpenRecovery={openRecovery}
+        />
       )}
     </Screen>
   );

@@ -1,33 +1,36 @@
-import { useEffect, useState } from 'react';
+import { plural, t } from '@lingui/core/macro';
+import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { Card, Section } from '../../components/Card';
-import { Footnote } from '../../components/Footnote';
-import { JobStatus } from '../../components/JobStatus';
-import { FactRow, OptionRow } from '../../components/Rows';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { Unloaded } from '../../components/Unloaded';
-import { useDataJob } from '../../hooks/useDataJob';
-import { useLastBackupLine } from '../../hooks/useLastBackupLine';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { exportBackup, exportShots, preloadDataJobs } from '../../redux/dataJobs';
-import { useCountsQuery } from '../../redux/exports/exportsApi';
-import { listCounts } from '../../redux/model/counts';
-import { isFiltering, NO_FILTER } from '../../redux/model/historyFilter';
-import { countOf } from '../../redux/model/text';
+import { Button } from '@/components/ui/Button';
+import { Card, Section } from '@/components/ui/Card';
+import { Footnote } from '@/components/ui/Footnote';
+import { JobStatus } from '@/components/ui/JobStatus';
+import { FactRow, OptionRow } from '@/components/ui/Rows';
+import { Screen } from '@/components/ui/Screen';
+import { Unloaded } from '@/components/ui/Unloaded';
+import { goBack, openRecovery } from '@/hooks/routes';
+import { useDataJob } from '@/hooks/useDataJob';
+import { useLastBackupLine } from '@/hooks/useLastBackupLine';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { listCounts } from '@/redux/model/records/counts';
+import { isFiltering, NO_FILTER } from '@/redux/model/records/historyFilter';
+import { countOf } from '@/redux/model/values/countOf';
+import { useCountsQuery } from '@/redux/transfer/export/exportApi';
 import { FilterOption } from './FilterOption';
 import { RadioCard } from './RadioCard';
 
-/** @import { Exported } from '../../redux/exports/exportThunks' */
+/** @import { Exported } from '@/redux/transfer/export/exportThunks' */
 
-const FORMATS = /** @type {const} */ ([
-  { value: 'backup', title: 'JSON backup', detail: 'The whole log, for safe keeping' },
-  { value: 'csv', title: 'CSV', detail: 'A row for each shot, for a spreadsheet' },
-  { value: 'text', title: 'Text', detail: 'Shots in plain words, to read or send' },
-]);
+const formats = () =>
+  /** @type {const} */ ([
+    { value: 'backup', title: t`JSON backup`, detail: t`The whole log, for safe keeping` },
+    { value: 'csv', title: t`CSV`, detail: t`A row for each shot, for a spreadsheet` },
+    { value: 'text', title: t`Text`, detail: t`Shots in plain words, to read or send` },
+  ]);
 
-const PAST_LIMITS = 'This backup is larger than Import accepts. Snapshots in Recovery have no such limit.';
+/** @param {NonNullable<Exported>} exported */
+const describeExported = ({ shots, name }) =>
+  plural(shots, { one: `Exported # shot to ${name}`, other: `Exported # shots to ${name}` });
 
 export default function ExportScreen() {
   const dispatch = useAppDispatch();
@@ -35,27 +38,28 @@ export default function ExportScreen() {
   const query = useCountsQuery();
   const lastBackup = useLastBackupLine();
   const job = useDataJob();
-  const [format, setFormat] = useState(/** @type {typeof FORMATS[number]['value']} */ ('backup'));
+  const [format, setFormat] = useState(/** @type {ReturnType<typeof formats>[number]['value']} */ ('backup'));
   const [wantsFilter, setWantsFilter] = useState(false);
   const [exported, setExported] = useState(/** @type {Exported} */ (null));
   const counts = query.data;
-  useEffect(preloadDataJobs, []);
 
   if (!counts || query.error) {
     return (
-      <Screen title="Export">
-        <Unloaded query={query} />
+      <Screen onBack={goBack} title={t`Export`}>
+        <Unloaded query={query} onOpenRecovery={openRecovery} />
       </Screen>
     );
   }
 
   const usesFilter = wantsFilter && isFiltering(filter);
   const exportFile = () =>
-    job.run(async (onProgress) => {
+    job.run(async (jobs, onProgress) => {
       setExported(null);
       const shots = usesFilter ? filter : NO_FILTER;
       setExported(
-        await dispatch(format === 'backup' ? exportBackup(onProgress) : exportShots(format, shots, onProgress)),
+        await dispatch(
+          format === 'backup' ? jobs.exportBackup(onProgress) : jobs.exportShots(format, shots, onProgress),
+        ),
       );
     });
 
@@ -63,17 +67,21 @@ export default function ExportScreen() {
     <>
       <JobStatus
         progress={job.progress}
-        error={exported?.isPastLimits ? PAST_LIMITS : job.error && `The file was not exported. ${job.error}`}
-        result={exported && `Exported ${countOf(exported.shots, 'shot')} to ${exported.name}`}
+        error={
+          exported?.isPastLimits
+            ? t`This backup is larger than Import accepts. Snapshots in Recovery have no such limit.`
+            : job.error && t`The file was not exported. ${{ cause: job.error }}`
+        }
+        result={exported && describeExported(exported)}
       />
-      <Button kind="main" icon="tray-arrow-up" label="Export file" busy={job.isBusy} onPress={exportFile} />
+      <Button kind="main" icon="tray-arrow-up" label={t`Export file`} busy={job.isBusy} onPress={exportFile} />
     </>
   );
 
   return (
-    <Screen title="Export" footer={footer}>
-      <RadioCard title="Format">
-        {FORMATS.map(({ value, ...titles }) => (
+    <Screen onBack={goBack} title={t`Export`} footer={footer}>
+      <RadioCard title={t`Format`}>
+        {formats().map(({ value, ...titles }) => (
           <OptionRow
             key={value}
             {...titles}
@@ -86,24 +94,24 @@ export default function ExportScreen() {
         ))}
       </RadioCard>
       {format === 'backup' ? (
-        <Section title="In the file">
+        <Section title={t`In the file`}>
           <Card>
             {listCounts(counts).map(([label, value]) => (
               <FactRow key={label} label={label} value={value} />
             ))}
-            <Text variant="small" tone="muted" style={{ padding: 14 }}>
-              A backup always holds everything, with your settings. Your log is kept out of the system’s cloud backup,
-              so this file is the way to a new phone.
-            </Text>
+            <Footnote
+              text={t`A backup always holds everything, with your settings. Your log is kept out of the system’s cloud backup, so this file is the way to a new phone.`}
+              style={{ padding: 14 }}
+            />
           </Card>
           <Footnote text={lastBackup} />
         </Section>
       ) : (
         <>
-          <RadioCard title="In the file">
+          <RadioCard title={t`In the file`}>
             <OptionRow
-              title="Everything"
-              detail={countOf(counts.shots, 'shot')}
+              title={t`Everything`}
+              detail={countOf(counts.shots, 'shots')}
               checked={!usesFilter}
               onPress={() => setWantsFilter(false)}
             />
@@ -111,7 +119,7 @@ export default function ExportScreen() {
               <FilterOption filter={filter} checked={usesFilter} onPress={() => setWantsFilter(true)} />
             )}
           </RadioCard>
-          <Footnote text={!isFiltering(filter) && 'To export only some shots, set a filter in History first.'} />
+          <Footnote text={!isFiltering(filter) && t`To export only some shots, set a filter in History first.`} />
         </>
       )}
     </Screen>

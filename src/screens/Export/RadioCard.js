@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Card, Section } from '../../components/Card';
+import { Card, Section } from '@/components/ui/Card';
 
 /** @param {{ title: string, children: import('react').ReactNode }} props */
 export const RadioCard = ({ title, children }) => (

@@ -1,19 +1,21 @@
-import { Card } from '../../components/Card';
-import { Facts } from '../../components/Facts';
-import { SwitchRow } from '../../components/Rows';
-import { labelDiagnostics } from '../../redux/model/feedback';
+import { t } from '@lingui/core/macro';
+
+import { Card } from '@/components/ui/Card';
+import { Facts } from '@/components/ui/Facts';
+import { SwitchRow } from '@/components/ui/Rows';
+import { labelDiagnostics } from '@/redux/model/records/feedback';
 
 /**
  * @param {object} props
- * @param {import('../../redux/model/feedback').Diagnostics} props.diagnostics
+ * @param {import('@/redux/model/records/feedback').Diagnostics} props.diagnostics
  * @param {boolean} props.isIncluded
  * @param {(isIncluded: boolean) => void} props.onChange
  */
 export const DiagnosticsPreview = ({ diagnostics, isIncluded, onChange }) => (
   <Card>
     <SwitchRow
-      title="Include diagnostics"
-      detail={isIncluded ? 'These facts, and nothing from your log' : 'No diagnostics are sent'}
+      title={t`Include diagnostics`}
+      detail={isIncluded ? t`These facts, and nothing from your log` : t`No diagnostics are sent`}
       value={isIncluded}
       onChange={onChange}
     />

@@ -1,16 +1,19 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
-import { useAction } from '../../hooks/useAction';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { feedbackEdited } from '../../redux/feedback/feedbackSlices';
-import { mailFeedback, sendFeedback } from '../../redux/feedback/sending';
-import { errorsOf, FEEDBACK_LIMITS, lengthOf } from '../../redux/model/feedback';
-import { formatCount } from '../../redux/model/text';
+import { TextField } from '@/components/fields/TextField';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/hooks/routes';
+import { useAction } from '@/hooks/useAction';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { feedbackEdited } from '@/redux/feedback/feedbackSlices';
+import { mailFeedback, sendFeedback } from '@/redux/feedback/sending';
+import { describeProblem } from '@/redux/model/problems/problems';
+import { errorsOf, FEEDBACK_LIMITS, lengthOf } from '@/redux/model/records/feedback';
+import { formatCount } from '@/redux/model/values/text';
 import { DiagnosticsPreview } from './DiagnosticsPreview';
 import { MailOption } from './MailOption';
 import { Screenshots } from './Screenshots';
@@ -20,7 +23,7 @@ import { Screenshots } from './Screenshots';
 /** On a phone the field grows with its text. */
 const MESSAGE_HEIGHT = process.env.EXPO_OS === 'web' ? { rows: 5 } : {};
 
-/** @param {{ setup: import('../../redux/feedback/sending').FeedbackSetup }} props */
+/** @param {{ setup: import('@/redux/feedback/sending').FeedbackSetup }} props */
 export function FeedbackForm({ setup: { addressProblem, diagnostics, mail } }) {
   const dispatch = useAppDispatch();
   const { run } = useAction();
@@ -50,7 +53,7 @@ export function FeedbackForm({ setup: { addressProblem, diagnostics, mail } }) {
     <Button
       kind="main"
       icon="send"
-      label={isSending ? 'Sending' : 'Send'}
+      label={isSending ? t`Sending` : t`Send`}
       busy={isSending}
       disabled={work === 'adding'}
       onPress={() => submit(sendFeedback)}
@@ -58,30 +61,36 @@ export function FeedbackForm({ setup: { addressProblem, diagnostics, mail } }) {
   );
   // What is being sent cannot be edited, since success clears it.
   return (
-    <Screen title="Feedback" footer={send}>
-      {addressProblem ? <Notice text={`${addressProblem} Send cannot deliver your message.`} /> : null}
+    <Screen onBack={goBack} title={t`Feedback`} footer={send}>
+      {addressProblem ? (
+        <Notice text={t`${{ cause: describeProblem(addressProblem) }} Send cannot deliver your message.`} />
+      ) : null}
       <TextField
         ref={messageField}
         multiline
-        label="Message"
+        label={t`Message`}
         hint={`${formatCount(length)} / ${formatCount(FEEDBACK_LIMITS.messageLength)}`}
-        placeholder="What happened, or what is missing?"
+        placeholder={t`What happened, or what is missing?`}
         {...MESSAGE_HEIGHT}
         value={draft.message}
-        error={wasRefused || length > FEEDBACK_LIMITS.messageLength ? errors.message : undefined}
+        error={
+          errors.message && (wasRefused || length > FEEDBACK_LIMITS.messageLength)
+            ? describeProblem(errors.message)
+            : undefined
+        }
         readOnly={isSending}
         onChange={(message) => dispatch(feedbackEdited({ message }))}
       />
       <TextField
         ref={emailField}
-        label="E-mail"
-        hint="Optional, for a reply"
+        label={t`E-mail`}
+        hint={t`Optional, for a reply`}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
         value={draft.email}
-        error={wasRefused || wasEmailLeft ? errors.email : undefined}
+        error={errors.email && (wasRefused || wasEmailLeft) ? describeProblem(errors.email) : undefined}
         readOnly={isSending}
         onChange={(email) => dispatch(feedbackEdited({ email }))}
         onBlur={() => setEmailLeft(Boolean(errors.email))}

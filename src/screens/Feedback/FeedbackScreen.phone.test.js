@@ -1,8 +1,8 @@
 import { isAvailableAsync } from 'expo-mail-composer';
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
-import { userPicks } from '../../../testing/phone/fakeImagePicker';
-import { buildSettings } from '../../redux/device/buildSettings';
+import { buildSettings } from '@/redux/device/buildSettings';
+import { userPicks } from '@/testing/phone/fakeImagePicker';
 
 test('without an address or a mail account the screen says so, and Send keeps the draft', async () => {
   buildSettings.EXPO_PUBLIC_FEEDBACK_URL = '';

@@ -1,21 +1,22 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { layout } from '../../components/layout';
-import { Text } from '../../components/Text';
+import { layout } from '@/components/theme/layout';
+import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
 
-/** @typedef {import('../../redux/feedback/sending').FeedbackSetup['mail']} Mail */
+/** @typedef {import('@/redux/feedback/sending').FeedbackSetup['mail']} Mail */
 
 /**
  * @param {Mail} mail
  * @param {boolean} hasScreenshots
  */
 function noteOn({ isAvailable, hasRecipient, carriesAttachments }, hasScreenshots) {
-  if (!isAvailable) return 'No mail account is set up on this device.';
+  if (!isAvailable) return t`No mail account is set up on this device.`;
   return [
-    'Opens your mail app. The draft also stays here.',
-    hasScreenshots && !carriesAttachments && 'A browser cannot attach the screenshots.',
-    !hasRecipient && 'This build names no recipient.',
+    t`Opens your mail app. The draft also stays here.`,
+    hasScreenshots && !carriesAttachments && t`A browser cannot attach the screenshots.`,
+    !hasRecipient && t`This build names no recipient.`,
   ]
     .filter(Boolean)
     .join(' ');
@@ -24,9 +25,12 @@ function noteOn({ isAvailable, hasRecipient, carriesAttachments }, hasScreenshot
 /** @param {{ mail: Mail, hasScreenshots: boolean, isBusy: boolean, onPress: () => void }} props */
 export const MailOption = ({ mail, hasScreenshots, isBusy, onPress }) => (
   <View style={layout.tight}>
-    <Button icon="email-outline" label="Use system e-mail" disabled={isBusy || !mail.isAvailable} onPress={onPress} />
-    <Text variant="small" tone="muted">
-      {noteOn(mail, hasScreenshots)}
-    </Text>
+    <Button
+      icon="email-outline"
+      label={t`Use system e-mail`}
+      disabled={isBusy || !mail.isAvailable}
+      onPress={onPress}
+    />
+    <Footnote text={noteOn(mail, hasScreenshots)} />
   </View>
 );

@@ -1,16 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 import { Image, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { FieldFrame } from '../../components/FieldFrame';
-import { Icon } from '../../components/Icon';
-import { layout } from '../../components/layout';
-import { Tappable } from '../../components/Tappable';
-import { makeStyles, RADIUS, TOUCH, useColors } from '../../components/theme';
-import { useAction } from '../../hooks/useAction';
-import { useAppDispatch } from '../../hooks/useStore';
-import { addScreenshots, locateScreenshot, removeScreenshot } from '../../redux/feedback/screenshots';
-import { FEEDBACK_LIMITS } from '../../redux/model/feedback';
+import { FieldFrame } from '@/components/fields/FieldFrame';
+import { Icon } from '@/components/theme/Icon';
+import { layout } from '@/components/theme/layout';
+import { makeStyles, RADIUS, TOUCH, useColors } from '@/components/theme/theme';
+import { Button } from '@/components/ui/Button';
+import { Tappable } from '@/components/ui/Tappable';
+import { useAction } from '@/hooks/useAction';
+import { useAppDispatch } from '@/hooks/useStore';
+import { addScreenshots, locateScreenshot, removeScreenshot } from '@/redux/feedback/screenshots';
+import { FEEDBACK_LIMITS } from '@/redux/model/records/feedback';
 
 /** @param {{ name: string, position: number, isLocked: boolean }} props */
 function Thumbnail({ name, position, isLocked }) {
@@ -31,7 +32,7 @@ function Thumbnail({ name, position, isLocked }) {
       <View
         accessible
         role="img"
-        aria-label={`Screenshot ${position}${found === 'lost' ? ' can no longer be read' : ''}`}
+        aria-label={found === 'lost' ? t`Screenshot ${position} can no longer be read` : t`Screenshot ${position}`}
         style={styles.frame}
       >
         {found === 'lost' ? (
@@ -41,7 +42,7 @@ function Thumbnail({ name, position, isLocked }) {
         )}
       </View>
       <Tappable
-        aria-label={`Remove screenshot ${position}`}
+        aria-label={t`Remove screenshot ${position}`}
         disabled={isLocked}
         onPress={() => run(() => dispatch(removeScreenshot(name)))}
         style={styles.remove}
@@ -54,14 +55,17 @@ function Thumbnail({ name, position, isLocked }) {
   );
 }
 
-/** @param {{ names: string[], work: import('../../redux/feedback/feedbackSlices').FeedbackWork }} props */
+/** @param {{ names: string[], work: import('@/redux/feedback/feedbackSlices').FeedbackWork }} props */
 export function Screenshots({ names, work }) {
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const { run } = useAction();
   const most = FEEDBACK_LIMITS.screenshots;
   return (
-    <FieldFrame label="Screenshots" hint={names.length > 0 ? `${names.length} of ${most}` : `Optional, up to ${most}`}>
+    <FieldFrame
+      label={t`Screenshots`}
+      hint={names.length > 0 ? t`${{ count: names.length }} of ${most}` : t`Optional, up to ${most}`}
+    >
       <View style={styles.parts}>
         {names.length > 0 && (
           <View style={layout.row}>
@@ -77,7 +81,7 @@ export function Screenshots({ names, work }) {
         {names.length < most && (
           <Button
             icon="image-plus"
-            label="Add screenshot"
+            label={t`Add screenshot`}
             busy={work === 'adding'}
             disabled={work === 'sending'}
             onPress={() => run(() => dispatch(addScreenshots()))}

@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useAppDispatch } from '../../hooks/useStore';
-import { readFeedbackSetup } from '../../redux/feedback/sending';
-import { describeError } from '../../redux/model/errors';
+import { useAppDispatch } from '@/hooks/useStore';
+import { readFeedbackSetup } from '@/redux/feedback/sending';
+import { describeError } from '@/redux/model/problems/errors';
 
 /** What the build and the device offer. It is read again on return to the app, maybe from adding a mail account. */
 export function useFeedbackSetup() {
   const dispatch = useAppDispatch();
-  const [setup, setSetup] = useState(/** @type {import('../../redux/feedback/sending').FeedbackSetup | null} */ (null));
+  const [setup, setSetup] = useState(/** @type {import('@/redux/feedback/sending').FeedbackSetup | null} */ (null));
   const [error, setError] = useState(/** @type {string | null} */ (null));
 
   useEffect(() => {

@@ -1,24 +1,27 @@
+import { t } from '@lingui/core/macro';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { EmptyState } from '../../components/EmptyState';
-import { layout } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
-import { ShotList } from '../../components/ShotList';
-import { Unloaded } from '../../components/Unloaded';
-import { useDisplay } from '../../hooks/useDisplay';
-import { useSearchText } from '../../hooks/useSearchText';
-import { useShotPages } from '../../hooks/useShotPages';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useWhileFocused } from '../../hooks/useWhileFocused';
-import { filterChanged, filterCleared } from '../../redux/history/filterSlice';
-import { useSummaryQuery } from '../../redux/history/historyApi';
-import { useLibraryQuery } from '../../redux/library/libraryApi';
-import { describeFilter, isFiltering, NO_FILTER } from '../../redux/model/historyFilter';
+import { SearchField } from '@/components/fields/SearchField';
+import { ShotList } from '@/components/shots/ShotList';
+import { layout } from '@/components/theme/layout';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Unloaded } from '@/components/ui/Unloaded';
+import { openRecovery, openShot } from '@/hooks/routes';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useSearchText } from '@/hooks/useSearchText';
+import { useShotPages } from '@/hooks/useShotPages';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { filterChanged, filterCleared } from '@/redux/history/filterSlice';
+import { useSummaryQuery } from '@/redux/history/historyApi';
+import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { describeFilter } from '@/redux/model/display/filterText';
+import { isFiltering, NO_FILTER } from '@/redux/model/records/historyFilter';
 import { FilterSheet } from './FilterSheet';
 import { SummaryBar } from './SummaryBar';
 
@@ -47,32 +50,32 @@ export default function HistoryScreen() {
     </View>
   );
   const empty = isFiltering(filter) ? (
-    <EmptyState icon="filter-variant" title="No shots match filters">
-      <Button label="Clear" onPress={() => dispatch(filterCleared())} />
+    <EmptyState icon="filter-variant" title={t`No shots match filters`}>
+      <Button label={t`Clear`} onPress={() => dispatch(filterCleared())} />
     </EmptyState>
   ) : (
     <EmptyState
       icon="coffee-outline"
-      title="No shots yet"
-      text="Every shot that you save on the Log tab is kept here."
+      title={t`No shots yet`}
+      text={t`Every shot that you save on the Log tab is kept here.`}
     />
   );
 
   return (
     <Screen
-      kind="tab"
-      title="History"
+      title={t`History`}
       scrolls={false}
-      actions={<Button kind="plain" icon="filter-variant" label="Filter" onPress={() => setShowsFilter(true)} />}
-      toolbar={<SearchField {...searchText} placeholder="Search notes, grind, bean, roaster" />}
+      actions={<Button kind="plain" icon="filter-variant" label={t`Filter`} onPress={() => setShowsFilter(true)} />}
+      toolbar={<SearchField {...searchText} placeholder={t`Search notes, grind, bean, roaster`} />}
     >
       {query.error ? (
-        <Unloaded query={query} />
+        <Unloaded query={query} onOpenRecovery={openRecovery} />
       ) : (
         <ShotList
           shots={shots ?? []}
           display={display}
           topKey={filter}
+          onPress={openShot}
           onEndReached={loadMore}
           ListHeaderComponent={header}
           ListEmptyComponent={shots && <View style={{ paddingTop: 64 }}>{empty}</View>}

@@ -1,23 +1,23 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { forText, makeStyles, TOUCH } from '../../components/theme';
-import { describeError } from '../../redux/model/errors';
-import { FIELD, RATING_KEYS } from '../../redux/model/fields';
-import { formatAmount, formatRatio, formatValue } from '../../redux/model/format';
-import { formatNumber } from '../../redux/model/numbers';
-import { countOf, formatCount, joinFacts, MISSING } from '../../redux/model/text';
+import { Icon } from '@/components/theme/Icon';
+import { layout } from '@/components/theme/layout';
+import { forText, makeStyles, TOUCH } from '@/components/theme/theme';
+import { Card } from '@/components/ui/Card';
+import { Footnote } from '@/components/ui/Footnote';
+import { Notice } from '@/components/ui/Notice';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { formatAmount, formatValue, labelWithUnit } from '@/redux/model/display/format';
+import { describeError } from '@/redux/model/problems/errors';
+import { FIELD, SUMMARISED } from '@/redux/model/records/fields';
+import { countOf } from '@/redux/model/values/countOf';
+import { formatCount, joinFacts } from '@/redux/model/values/text';
 
-/** @import { Summary } from '../../redux/history/historySql' */
-/** @import { Display } from '../../redux/model/format' */
-
-const COLUMNS = ['Mean', 'Min', 'Max', 'n'];
+/** @import { Summary } from '@/redux/history/historySql' */
+/** @import { Display } from '@/redux/model/display/format' */
 
 /**
  * @param {Summary} summary
@@ -25,40 +25,26 @@ const COLUMNS = ['Mean', 'Min', 'Max', 'n'];
  * @returns {string[][]} Each a label, then a cell for each of the columns.
  */
 function rowsOf(summary, display) {
-  /** @param {string} label @param {Summary['ratio']} spread @param {(value: number | null) => string} format */
-  const row = (label, { mean, min, max, n }, format) => [label, ...[mean, min, max].map(format), formatCount(n)];
-  return [
-    .../** @type {const} */ (['doseG', 'yieldG', 'timeS']).map((key) =>
-      row(`${FIELD[key].label} (${FIELD[key].unit})`, summary[key], (value) =>
-        formatAmount(FIELD[key], value, display),
-      ),
-    ),
-    row('Ratio', summary.ratio, (ratio) => formatRatio(ratio)),
-    ...RATING_KEYS.map((key) => {
-      const { mean, n } = summary[key];
-      return [
-        FIELD[key].label,
-        mean === null ? MISSING : formatNumber(mean, Math.max(display.decimals, 1)),
-        '',
-        '',
-        formatCount(n),
-      ];
-    }),
-  ];
+  return SUMMARISED.map((field) => {
+    const { mean, min, max, n } = summary[field.key];
+    const isRating = field.kind === 'rating';
+    const places = isRating ? Math.max(display.decimals, 1) : undefined;
+    const range = [min, max].map((value) => (isRating ? '' : formatAmount(field, value, display)));
+    return [labelWithUnit(field, display), formatAmount(field, mean, display, places), ...range, formatCount(n)];
+  });
 }
 
 /** @param {{ summary: Summary, display: Display }} props */
 function SummaryTable({ summary, display }) {
   const styles = useStyles();
+  const columns = [t`Mean`, t`Min`, t`Max`, t({ message: 'n', comment: 'How many shots a mean is of' })];
   return (
     <View style={styles.table}>
       <View aria-hidden style={styles.row}>
         <View style={styles.label} />
         <View style={styles.cells}>
-          {COLUMNS.map((column) => (
-            <Text key={column} variant="small" tone="muted" style={styles.cell}>
-              {column}
-            </Text>
+          {columns.map((column) => (
+            <Footnote key={column} text={column} style={styles.cell} />
           ))}
         </View>
       </View>
@@ -67,7 +53,7 @@ function SummaryTable({ summary, display }) {
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: ${cells.flatMap((cell, index) => (cell ? `${COLUMNS[index]} ${cell}` : [])).join(', ')}`}
+          aria-label={`${label}: ${cells.flatMap((cell, index) => (cell ? `${columns[index]} ${cell}` : [])).join(', ')}`}
           style={styles.row}
         >
           <Text variant="cell" style={styles.label}>
@@ -75,7 +61,7 @@ function SummaryTable({ summary, display }) {
           </Text>
           <View style={styles.cells}>
             {cells.map((cell, index) => (
-              <Text key={COLUMNS[index]} variant={index === 0 ? 'control' : 'cell'} style={styles.cell}>
+              <Text key={columns[index]} variant={index === 0 ? 'control' : 'cell'} style={styles.cell}>
                 {cell}
               </Text>
             ))}
@@ -99,18 +85,16 @@ export function SummaryBar({ summary, error, display }) {
   const means =
     summary &&
     joinFacts(
-      `Mean ${formatAmount(FIELD.doseG, summary.doseG.mean, display)} → ${formatValue(FIELD.yieldG, summary.yieldG.mean, display)}`,
+      t`Mean ${{ dose: formatAmount(FIELD.doseG, summary.doseG.mean, display) }} → ${{ beverage: formatValue(FIELD.yieldG, summary.yieldG.mean, display) }}`,
       formatValue(FIELD.timeS, summary.timeS.mean, display),
-      formatRatio(summary.ratio.mean),
+      formatValue(FIELD.ratio, summary.ratio.mean, display),
     );
   return (
     <Card>
       <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={[layout.row, styles.bar]}>
         <View style={layout.fill}>
-          <Text variant="heading">{summary ? countOf(summary.count, 'shot') : 'Counting…'}</Text>
-          <Text variant="small" tone="muted">
-            {means ?? ' '}
-          </Text>
+          <Text variant="heading">{summary ? countOf(summary.count, 'shots') : t`Counting…`}</Text>
+          <Footnote text={means ?? ' '} />
         </View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
       </Tappable>

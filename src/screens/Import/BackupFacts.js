@@ -1,14 +1,14 @@
-import { Facts } from '../../components/Facts';
-import { useDisplay } from '../../hooks/useDisplay';
-import { formatInstant } from '../../redux/model/dateText';
-import { formatCount } from '../../redux/model/text';
+import { t } from '@lingui/core/macro';
 
-const CHECKSUMS = { valid: 'Valid', invalid: 'Does not match', missing: 'Missing' };
+import { Facts } from '@/components/ui/Facts';
+import { useDisplay } from '@/hooks/useDisplay';
+import { formatInstant } from '@/redux/model/display/dateText';
+import { formatCount } from '@/redux/model/values/text';
 
 /**
  * @param {object} props
- * @param {import('../../redux/model/importing/backupReader').BackupFacts} props.backup
- * @param {import('../../redux/model/importing/plan').Outcome} props.outcome
+ * @param {import('@/redux/model/readers/backupReader').BackupFacts} props.backup
+ * @param {import('@/redux/model/readers/plan/plan').Outcome} props.outcome
  */
 export function BackupFacts({ backup: { createdAt, schemaVersion, isKnownSchema, checksum }, outcome }) {
   const display = useDisplay();
@@ -17,10 +17,17 @@ export function BackupFacts({ backup: { createdAt, schemaVersion, isKnownSchema,
     <Facts
       least={150}
       facts={[
-        ['Created', createdAt && formatInstant(createdAt, display)],
-        ['Schema version', isKnownSchema ? `${schemaVersion}` : `Unknown (${schemaVersion ?? 'no number'})`],
-        ['Checksum', CHECKSUMS[checksum]],
-        ['Conflicts', conflicts > 0 ? formatCount(conflicts) : 'None'],
+        [t`Created`, createdAt && formatInstant(createdAt, display)],
+        [
+          t`Schema version`,
+          isKnownSchema
+            ? `${schemaVersion}`
+            : schemaVersion === null
+              ? t`Unknown (no number)`
+              : t`Unknown (${schemaVersion})`,
+        ],
+        [t`Checksum`, { valid: t`Valid`, invalid: t`Does not match`, missing: t`Missing` }[checksum]],
+        [t`Conflicts`, conflicts > 0 ? formatCount(conflicts) : t`None`],
       ]}
     />
   );

@@ -1,11 +1,13 @@
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { describeCounts } from '../../redux/model/counts';
+import { t } from '@lingui/core/macro';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { describeCounts } from '@/redux/model/records/counts';
 import { Tallies } from './Tallies';
 
 /**
  * @param {object} props
- * @param {import('../../redux/importing/importThunks').Preview} props.preview
- * @param {import('../../redux/model/importing/plan').Mode} props.mode
+ * @param {import('@/redux/transfer/import/importThunks').Preview} props.preview
+ * @param {import('@/redux/model/readers/plan/plan').Mode} props.mode
  * @param {() => void} props.onConfirm
  * @param {() => void} props.onDismiss
  */
@@ -13,13 +15,13 @@ export function ConfirmImport({ preview, mode, ...dialog }) {
   const replaces = mode === 'replace';
   const plan = preview[mode];
   const effect = replaces
-    ? `The log on this device (${describeCounts(preview.localCounts)}) is removed, and the file’s records and settings take its place.`
-    : 'Nothing on this device is removed.';
+    ? t`The log on this device (${{ counts: describeCounts(preview.localCounts) }}) is removed, and the file’s records and settings take its place.`
+    : t`Nothing on this device is removed.`;
   return (
     <ConfirmDialog
-      title={replaces ? 'Replace your log?' : 'Merge into your log?'}
-      text={`${effect} A snapshot is taken first, and Recovery can restore it.`}
-      confirmLabel="Confirm"
+      title={replaces ? t`Replace your log?` : t`Merge into your log?`}
+      text={`${effect} ${t`A snapshot is taken first, and Recovery can restore it.`}`}
+      confirmLabel={t`Confirm`}
       destroys={replaces}
       {...dialog}
     >

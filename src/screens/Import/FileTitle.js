@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { layout } from '../../components/layout';
-import { Heading, Text } from '../../components/Text';
+import { layout } from '@/components/theme/layout';
+import { Heading, Text } from '@/components/ui/Text';
 
 /**
  * The first cell of a Card about the chosen file.

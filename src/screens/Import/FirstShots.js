@@ -1,24 +1,28 @@
+import { t } from '@lingui/core/macro';
 import truncate from 'lodash/truncate';
 import { View } from 'react-native';
 
-import { Card, Section } from '../../components/Card';
-import { Facts } from '../../components/Facts';
-import { Text } from '../../components/Text';
-import { useDisplay } from '../../hooks/useDisplay';
-import { formatClock, formatDay } from '../../redux/model/dateText';
-import { FIELD, RATING_KEYS } from '../../redux/model/fields';
-import { formatValue } from '../../redux/model/format';
-import { ENTITY_NAMES, EQUIPMENT_KINDS, REFERENCE_KEYS } from '../../redux/model/records';
-import { joinFacts } from '../../redux/model/text';
-import { localDayOf } from '../../redux/model/time';
+import { Card, Section } from '@/components/ui/Card';
+import { Facts } from '@/components/ui/Facts';
+import { Footnote } from '@/components/ui/Footnote';
+import { Text } from '@/components/ui/Text';
+import { useDisplay } from '@/hooks/useDisplay';
+import { formatClock, formatDay } from '@/redux/model/display/dateText';
+import { formatField } from '@/redux/model/display/format';
+import { FIELD, fieldValue, SHOT_FIELDS } from '@/redux/model/records/fields';
+import { REFERENCE_KEYS } from '@/redux/model/records/records';
+import { joinFacts } from '@/redux/model/values/text';
+import { localDayOf } from '@/redux/model/values/time';
 
-/** @import { Preview } from '../../redux/importing/importThunks' */
-/** @import { LibraryItem, LibraryKind, Shot } from '../../redux/model/records' */
+/** @import { LibraryItem, LibraryKind, Shot } from '@/redux/model/records/records' */
+/** @import { Preview } from '@/redux/transfer/import/importThunks' */
 
 const SHOWN = 3;
 const NOTE_LENGTH = 240;
-const ALWAYS = /** @type {const} */ (['doseG', 'yieldG', 'timeS']);
-const WHEN_PRESENT = /** @type {const} */ (['grindSetting', 'tempC', 'preinfusionS', ...RATING_KEYS]);
+
+/** A blank in one of these is shown too. */
+const ALWAYS = [FIELD.doseG, FIELD.yieldG, FIELD.timeS];
+const FIELDS = [...new Set([...ALWAYS, ...SHOT_FIELDS])].filter(({ derive, kind }) => !derive && kind !== 'note');
 
 /** @param {{ shot: Shot, preview: Preview }} props */
 function StoredShot({ shot, preview: { merge, library } }) {
@@ -29,32 +33,23 @@ function StoredShot({ shot, preview: { merge, library } }) {
       ({ id }) => id === shot[REFERENCE_KEYS[kind]],
     )?.name ?? null;
   /** @type {[string, string | null][]} */
-  const values = [...ALWAYS, ...WHEN_PRESENT.filter((key) => shot[key] !== null)].map((key) => [
-    FIELD[key].label,
-    formatValue(FIELD[key], shot[key], display),
-  ]);
-  /** @type {typeof values} */
-  const equipment = EQUIPMENT_KINDS.filter((kind) => shot[REFERENCE_KEYS[kind]]).map((kind) => [
-    ENTITY_NAMES[kind].title,
-    nameOf(kind),
+  const facts = FIELDS.filter((field) => ALWAYS.includes(field) || fieldValue(field, shot) !== null).map((field) => [
+    field.label(),
+    field.refersTo ? nameOf(field.refersTo) : formatField(field, shot, display),
   ]);
 
   return (
     <Card>
       <View style={{ paddingHorizontal: 14, paddingVertical: 10 }}>
         <Text variant="number">{nameOf('beans')}</Text>
-        <Text variant="small" tone="muted">
-          {joinFacts(
+        <Footnote
+          text={joinFacts(
             `${formatDay(localDayOf(shot))}, ${formatClock(shot, display)}`,
-            shot.isPersonalBest && FIELD.isPersonalBest.label,
+            shot.isPersonalBest && FIELD.isPersonalBest.label(),
           )}
-        </Text>
+        />
       </View>
-      <Facts
-        least={96}
-        facts={[...values, ...equipment]}
-        notes={truncate(shot.notes ?? '', { length: NOTE_LENGTH, omission: '…' })}
-      />
+      <Facts least={96} facts={facts} notes={truncate(shot.notes ?? '', { length: NOTE_LENGTH, omission: '…' })} />
     </Card>
   );
 }
@@ -67,7 +62,7 @@ export function FirstShots({ preview }) {
   const shots = preview.merge.writes.shots.slice(0, SHOWN);
   return (
     shots.length > 0 && (
-      <Section title="First shots, as they will be stored">
+      <Section title={t`First shots, as they will be stored`}>
         {shots.map((shot) => (
           <StoredShot key={shot.id} shot={shot} preview={preview} />
         ))}

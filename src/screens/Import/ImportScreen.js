@@ -1,13 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { Columns } from '../../components/Columns';
-import { EmptyState } from '../../components/EmptyState';
-import { JobStatus } from '../../components/JobStatus';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { totalOf } from '../../redux/model/counts';
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { JobStatus } from '@/components/ui/JobStatus';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/hooks/routes';
+import { describeProblem } from '@/redux/model/problems/problems';
+import { totalOf } from '@/redux/model/records/counts';
 import { ConfirmImport } from './ConfirmImport';
 import { holdsNothing } from './outcomeText';
 import { PreviewStep } from './PreviewStep';
@@ -15,8 +18,8 @@ import { ReportStep } from './ReportStep';
 import { StartStep } from './StartStep';
 import { useImport } from './useImport';
 
-/** @import { Preview } from '../../redux/importing/importThunks' */
-/** @import { Mode } from '../../redux/model/importing/plan' */
+/** @import { Mode } from '@/redux/model/readers/plan/plan' */
+/** @import { Preview } from '@/redux/transfer/import/importThunks' */
 
 /** @param {{ preview: Preview, isBusy: boolean, applying: Mode | null, onChoose: (mode: Mode) => void }} props */
 function ModeButtons({ preview: { backup, questions, merge, replace, localCounts }, isBusy, applying, onChoose }) {
@@ -29,7 +32,7 @@ function ModeButtons({ preview: { backup, questions, merge, replace, localCounts
         <Button
           grows
           kind={leadsWithReplace ? 'main' : 'outlined'}
-          label="Replace"
+          label={t`Replace`}
           busy={applying === 'replace'}
           disabled={isBusy || !replace}
           onPress={() => onChoose('replace')}
@@ -38,7 +41,7 @@ function ModeButtons({ preview: { backup, questions, merge, replace, localCounts
       <Button
         grows
         kind={leadsWithReplace ? 'outlined' : 'main'}
-        label="Merge"
+        label={t`Merge`}
         busy={applying === 'merge'}
         disabled={!canMerge}
         onPress={() => onChoose('merge')}
@@ -52,19 +55,19 @@ export default function ImportScreen() {
   const [mode, setMode] = useState(/** @type {Mode | null} */ (null));
   const choosesInFooter = stage.step === 'start' || stage.step === 'damaged';
 
-  const chooseAnother = <Button kind="plain" label="Choose file" disabled={job.isBusy} onPress={chooseFile} />;
+  const chooseAnother = <Button kind="plain" label={t`Choose file`} disabled={job.isBusy} onPress={chooseFile} />;
   const footer = (
     <>
       <JobStatus
         progress={job.progress}
-        error={stage.step === 'start' ? null : job.error && `Nothing was imported. ${job.error}`}
+        error={stage.step === 'start' ? null : job.error && t`Nothing was imported. ${{ cause: job.error }}`}
       />
-      {choosesInFooter && <Button kind="main" label="Choose file" busy={job.isBusy} onPress={chooseFile} />}
+      {choosesInFooter && <Button kind="main" label={t`Choose file`} busy={job.isBusy} onPress={chooseFile} />}
       {stage.step === 'preview' && (
         <ModeButtons preview={stage.preview} isBusy={job.isBusy} applying={applying} onChoose={setMode} />
       )}
       {stage.step === 'done' && (
-        <Button kind="main" label="Open History" onPress={() => router.dismissTo('/history')} />
+        <Button kind="main" label={t`Open History`} onPress={() => router.dismissTo('/history')} />
       )}
     </>
   );
@@ -73,20 +76,21 @@ export default function ImportScreen() {
     <Screen
       // Each step starts at its top.
       key={stage.step}
-      title="Import"
+      onBack={goBack}
+      title={t`Import`}
       footer={footer}
     >
       {stage.step === 'start' && <StartStep refusal={job.error} />}
       {stage.step === 'damaged' && (
         <EmptyState
           icon="alert-circle-outline"
-          title="This backup cannot be read"
-          text={`${stage.file.damage} Your log is unchanged.`}
+          title={t`This backup cannot be read`}
+          text={t`${{ cause: describeProblem(stage.file.damage) }} Your log is unchanged.`}
         >
           {stage.isKept ? (
-            <Notice text="The file is in quarantine, under Recovery." />
+            <Notice text={t`The file is in quarantine, under Recovery.`} />
           ) : (
-            <Button label="Keep in quarantine" disabled={job.isBusy} onPress={() => keep(stage.file)} />
+            <Button label={t`Keep in quarantine`} disabled={job.isBusy} onPress={() => keep(stage.file)} />
           )}
         </EmptyState>
       )}

@@ -1,13 +1,15 @@
+import { plural, t } from '@lingui/core/macro';
 import partition from 'lodash/partition';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Card, Section } from '../../components/Card';
-import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { LinkRow } from '../../components/Rows';
-import { Sheet } from '../../components/Sheet';
+import { layout } from '@/components/theme/layout';
+import { Button } from '@/components/ui/Button';
+import { Card, Section } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { LinkRow } from '@/components/ui/Rows';
+import { Sheet } from '@/components/ui/Sheet';
+import { describeProblem } from '@/redux/model/problems/problems';
 import { BackupFacts } from './BackupFacts';
 import { FileTitle } from './FileTitle';
 import { FirstShots } from './FirstShots';
@@ -16,20 +18,24 @@ import { isColumn, QuestionField } from './QuestionField';
 import { Remarks } from './Remarks';
 import { Tallies } from './Tallies';
 
-/** @import { Answers, Question } from '../../redux/model/importing/reading' */
+/** @import { Answers, Question } from '@/redux/model/readers/reading' */
 
-const SOURCES = { backup: 'Backup from this app', beanconqueror: 'Beanconqueror backup', csv: 'Table of shots' };
+const sourceNames = () => ({
+  backup: t`Backup from this app`,
+  beanconqueror: t`Beanconqueror backup`,
+  csv: t`Table of shots`,
+});
 
 /**
  * Among other questions, the name of a field alone would not read as one.
  * @param {Question} question
  */
 const spelledOut = (question) =>
-  isColumn(question) ? { ...question, prompt: `Which column is “${question.prompt}”?` } : question;
+  isColumn(question) ? { ...question, prompt: t`Which column is “${{ prompt: question.prompt }}”?` } : question;
 
 /**
  * @param {object} props
- * @param {import('../../redux/importing/importThunks').Preview} props.preview
+ * @param {import('@/redux/transfer/import/importThunks').Preview} props.preview
  * @param {string[]} props.asked
  * @param {Answers} props.answers
  * @param {(id: string, value: Answers[string]) => void} props.onAnswer
@@ -40,7 +46,7 @@ export function PreviewStep({ preview, asked, answers, onAnswer, fileAction }) {
   const [showsChoices, setShowsChoices] = useState(false);
   const [toAnswer, settled] = partition(questions, ({ id }) => asked.includes(id));
   const hasColumns = settled.some(isColumn);
-  const choicesTitle = hasColumns ? 'Columns' : 'Choices';
+  const choicesTitle = hasColumns ? t`Columns` : t`Choices`;
 
   /** @param {Question[]} list */
   const fields = (list) =>
@@ -51,17 +57,17 @@ export function PreviewStep({ preview, asked, answers, onAnswer, fileAction }) {
   return (
     <>
       <Card>
-        <FileTitle caption={SOURCES[preview.source]} name={preview.name} action={fileAction} />
+        <FileTitle caption={sourceNames()[preview.source]} name={preview.name} action={fileAction} />
         {backup && <BackupFacts backup={backup} outcome={merge.outcome} />}
       </Card>
       {backup?.replaceBlocker && (
         <Notice
           isError
-          text={`${backup.replaceBlocker} It cannot replace your log. A merge takes its valid records.`}
+          text={t`${{ cause: describeProblem(backup.replaceBlocker) }} It cannot replace your log. A merge takes its valid records.`}
         />
       )}
       {toAnswer.length > 0 && (
-        <Section title={toAnswer.length === 1 ? 'One question' : 'Questions'}>
+        <Section title={plural({ count: toAnswer.length }, { 1: 'One question', other: 'Questions' })}>
           <View style={layout.stack}>{fields(toAnswer.map(spelledOut))}</View>
         </Section>
       )}
@@ -70,19 +76,19 @@ export function PreviewStep({ preview, asked, answers, onAnswer, fileAction }) {
           <LinkRow
             icon="swap-vertical"
             title={choicesTitle}
-            detail={hasColumns ? 'Change which column is which' : 'Change what counts as espresso'}
+            detail={hasColumns ? t`Change which column is which` : t`Change what counts as espresso`}
             onPress={() => setShowsChoices(true)}
           />
         </Card>
       )}
       {!questions.some(({ open }) => open) && (
         <>
-          <Section title="With a merge">
+          <Section title={t`With a merge`}>
             <Tallies outcome={merge.outcome} />
           </Section>
-          <Remarks title="Conflicts" lines={describeConflicts(merge.outcome)} />
-          <Remarks title="Left out or changed" lines={notices} />
-          <Remarks title="To quarantine" lines={describeQuarantined(merge.quarantined)} />
+          <Remarks title={t`Conflicts`} lines={describeConflicts(merge.outcome)} />
+          <Remarks title={t`Left out or changed`} lines={notices} />
+          <Remarks title={t`To quarantine`} lines={describeQuarantined(merge.quarantined)} />
           <FirstShots preview={preview} />
         </>
       )}
@@ -90,7 +96,7 @@ export function PreviewStep({ preview, asked, answers, onAnswer, fileAction }) {
         <Sheet
           title={choicesTitle}
           onDismiss={() => setShowsChoices(false)}
-          footer={<Button kind="filled" label="Done" onPress={() => setShowsChoices(false)} />}
+          footer={<Button kind="filled" label={t`Done`} onPress={() => setShowsChoices(false)} />}
         >
           {fields(settled)}
         </Sheet>

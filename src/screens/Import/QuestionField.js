@@ -1,15 +1,16 @@
+import { t } from '@lingui/core/macro';
 import xor from 'lodash/xor';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { DateField } from '../../components/DateField';
-import { Picker } from '../../components/Picker';
-import { OptionRow } from '../../components/Rows';
-import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
-import { LIMITS } from '../../redux/model/limits';
+import { DateField } from '@/components/fields/DateField';
+import { Picker } from '@/components/fields/Picker';
+import { TextField } from '@/components/fields/TextField';
+import { Card } from '@/components/ui/Card';
+import { OptionRow } from '@/components/ui/Rows';
+import { Text } from '@/components/ui/Text';
+import { LIMITS } from '@/redux/model/values/limits';
 
-/** @import { Answers, Question } from '../../redux/model/importing/reading' */
+/** @import { Answers, Question } from '@/redux/model/readers/reading' */
 
 /** More options than this, of which one is chosen, go into a picker. */
 const MOST_LISTED = 4;
@@ -30,7 +31,7 @@ export function QuestionField({ question, given, onAnswer }) {
   if (kind === 'one' && (isColumn(question) || options.length > MOST_LISTED)) {
     const chosen = options.find(({ value }) => value === answer);
     return (
-      <Picker label={prompt} placeholder="Choose" listOptions={() => options} chosen={chosen} onChange={onChange} />
+      <Picker label={prompt} placeholder={t`Choose`} listOptions={() => options} chosen={chosen} onChange={onChange} />
     );
   }
 
@@ -39,8 +40,8 @@ export function QuestionField({ question, given, onAnswer }) {
   return (
     <View role={kind === 'one' ? 'radiogroup' : 'group'} aria-label={prompt} style={{ gap: 8 }}>
       <Text variant="strong">{prompt}</Text>
-      {kind === 'day' && <DateField label="Date" value={text} onChange={onChange} />}
-      {kind === 'text' && <TextField label="Name" maxLength={LIMITS.nameLength} value={text} onChange={onChange} />}
+      {kind === 'day' && <DateField label={t`Date`} value={text} onChange={onChange} />}
+      {kind === 'text' && <TextField label={t`Name`} maxLength={LIMITS.nameLength} value={text} onChange={onChange} />}
       {options.length > 0 && (
         <Card>
           {options.map(({ value, label, detail }) => (

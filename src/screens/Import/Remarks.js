@@ -1,5 +1,5 @@
-import { Card, Section } from '../../components/Card';
-import { Text } from '../../components/Text';
+import { Card, Section } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
 
 const CELL = { paddingHorizontal: 14, paddingVertical: 10 };
 

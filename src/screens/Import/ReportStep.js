@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { LinkRow } from '../../components/Rows';
-import { totalOf } from '../../redux/model/counts';
-import { countOf } from '../../redux/model/text';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LinkRow } from '@/components/ui/Rows';
+import { openRecovery } from '@/hooks/routes';
+import { totalOf } from '@/redux/model/records/counts';
 import { FileTitle } from './FileTitle';
 import { countsOf, describeConflicts } from './outcomeText';
 import { Remarks } from './Remarks';
@@ -17,11 +17,11 @@ export function ReportStep({ report: { name, mode, outcome, notices }, fileActio
   return (
     <>
       <View role="status" aria-live="polite">
-        <EmptyState icon="check" title="Import complete" />
+        <EmptyState icon="check" title={t`Import complete`} />
       </View>
       <Card>
         <FileTitle
-          caption={mode === 'merge' ? 'Merged into your log' : 'Replaced your log'}
+          caption={mode === 'merge' ? t`Merged into your log` : t`Replaced your log`}
           name={name}
           action={fileAction}
         />
@@ -30,13 +30,17 @@ export function ReportStep({ report: { name, mode, outcome, notices }, fileActio
       <Card>
         <LinkRow
           icon="backup-restore"
-          title="Recovery"
-          detail={`${quarantined > 0 ? `${countOf(quarantined, 'record')} in quarantine, and the` : 'The'} snapshot from before this import`}
-          onPress={() => router.push('/recovery')}
+          title={t`Recovery`}
+          detail={plural(quarantined, {
+            0: 'The snapshot from before this import',
+            one: '# record in quarantine, and the snapshot from before this import',
+            other: '# records in quarantine, and the snapshot from before this import',
+          })}
+          onPress={openRecovery}
         />
       </Card>
-      <Remarks title="Conflicts" lines={describeConflicts(outcome)} />
-      <Remarks title="Left out or changed" lines={notices} />
+      <Remarks title={t`Conflicts`} lines={describeConflicts(outcome)} />
+      <Remarks title={t`Left out or changed`} lines={notices} />
     </>
   );
 }

@@ -1,22 +1,22 @@
 import { View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { layout } from '../../components/layout';
-import { Text } from '../../components/Text';
-import { SHOTS_FIRST } from '../../redux/model/counts';
-import { ENTITY_NAMES } from '../../redux/model/records';
-import { countOf } from '../../redux/model/text';
+import { layout } from '@/components/theme/layout';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { SHOTS_FIRST } from '@/redux/model/records/counts';
+import { countOf } from '@/redux/model/values/countOf';
 import { describeTally, sizeOf } from './outcomeText';
 
-/** @import { Outcome, Tally } from '../../redux/model/importing/plan' */
+/** @import { Outcome, Tally } from '@/redux/model/readers/plan/plan' */
+/** @import { Entity } from '@/redux/model/records/records' */
 
 const CELL = { paddingHorizontal: 14, paddingVertical: 8 };
 
-/** @param {{ noun: string, tally: Tally }} props */
-function TallyRow({ noun, tally }) {
+/** @param {{ entity: Entity, tally: Tally }} props */
+function TallyRow({ entity, tally }) {
   return (
     <View accessible style={[layout.spread, CELL]}>
-      <Text variant="number">{countOf(sizeOf(tally), noun)}</Text>
+      <Text variant="number">{countOf(sizeOf(tally), entity)}</Text>
       <Text variant="cell" tone="muted" style={layout.shrink}>
         {describeTally(tally)}
       </Text>
@@ -31,7 +31,7 @@ function TallyRow({ noun, tally }) {
 export const Tallies = ({ outcome }) => (
   <Card>
     {SHOTS_FIRST.filter((entity) => entity === 'shots' || sizeOf(outcome.tallies[entity]) > 0).map((entity) => (
-      <TallyRow key={entity} noun={ENTITY_NAMES[entity].one} tally={outcome.tallies[entity]} />
+      <TallyRow key={entity} entity={entity} tally={outcome.tallies[entity]} />
     ))}
   </Card>
 );

@@ -1,14 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
-import { useDataJob } from '../../hooks/useDataJob';
-import { useAppDispatch } from '../../hooks/useStore';
-import { applyImport, keepDamagedFile, preloadDataJobs, previewImport } from '../../redux/dataJobs';
-import { openImport, pickImportFile } from '../../redux/importing/openImport';
+import { useDataJob } from '@/hooks/useDataJob';
+import { useAppDispatch } from '@/hooks/useStore';
 
-/** @import { Preview } from '../../redux/importing/importThunks' */
-/** @import { DamagedFile, ReadableFile } from '../../redux/importing/openImport' */
-/** @import { Mode, Outcome } from '../../redux/model/importing/plan' */
-/** @import { Answers } from '../../redux/model/importing/reading' */
+/** @import { Mode, Outcome } from '@/redux/model/readers/plan/plan' */
+/** @import { Answers } from '@/redux/model/readers/reading' */
+/** @import { Preview } from '@/redux/transfer/import/importThunks' */
+/** @import { DamagedFile, ReadableFile } from '@/redux/transfer/import/openImport' */
 /** @typedef {{ name: string, mode: Mode, outcome: Outcome, notices: string[] }} Report */
 
 /**
@@ -35,7 +33,6 @@ export function useImport() {
   const [answers, setAnswers] = useState(NO_ANSWERS);
   const [applying, setApplying] = useState(/** @type {Mode | null} */ (null));
   const latestAnswers = useRef(NO_ANSWERS);
-  useEffect(preloadDataJobs, []);
 
   /** @param {Answers} next */
   function changeAnswers(next) {
@@ -44,17 +41,17 @@ export function useImport() {
   }
 
   const chooseFile = () =>
-    job.run(async (onProgress) => {
-      const picked = await dispatch(pickImportFile()).catch((error) => {
+    job.run(async (jobs, onProgress) => {
+      const picked = await dispatch(jobs.pickImportFile()).catch((error) => {
         setStage({ step: 'start' });
         throw error;
       });
       if (!picked) return;
       setStage({ step: 'start' });
       changeAnswers(NO_ANSWERS);
-      const file = await dispatch(openImport(picked, onProgress));
+      const file = await dispatch(jobs.openImport(picked, onProgress));
       if ('damage' in file) return setStage({ step: 'damaged', file, isKept: false });
-      const preview = await dispatch(previewImport(file, NO_ANSWERS, onProgress));
+      const preview = await dispatch(jobs.previewImport(file, NO_ANSWERS, onProgress));
       setStage({ step: 'preview', file, preview, asked: askedIn(preview, []) });
     });
 
@@ -62,11 +59,11 @@ export function useImport() {
   function answer(id, value) {
     if (stage.step !== 'preview' || applying) return;
     changeAnswers({ ...latestAnswers.current, [id]: value });
-    job.run(async (onProgress) => {
+    job.run(async (jobs, onProgress) => {
       // An answer given during a reading starts no job of its own, so the file is read until none is newer.
       for (let read = NO_ANSWERS; read !== latestAnswers.current;) {
         read = latestAnswers.current;
-        const preview = await dispatch(previewImport(stage.file, read, onProgress)).catch((error) => {
+        const preview = await dispatch(jobs.previewImport(stage.file, read, onProgress)).catch((error) => {
           setStage({ step: 'start' });
           throw error;
         });
@@ -77,16 +74,16 @@ export function useImport() {
 
   /** @param {Preview} preview @param {Mode} mode */
   const apply = (preview, mode) =>
-    job.run(async (onProgress) => {
+    job.run(async (jobs, onProgress) => {
       setApplying(mode);
-      const outcome = await dispatch(applyImport(preview, mode, onProgress)).finally(() => setApplying(null));
+      const outcome = await dispatch(jobs.applyImport(preview, mode, onProgress)).finally(() => setApplying(null));
       setStage({ step: 'done', report: { name: preview.name, mode, outcome, notices: preview.notices } });
     });
 
   /** @param {DamagedFile} file */
   const keep = (file) =>
-    job.run(async () => {
-      await dispatch(keepDamagedFile(file));
+    job.run(async (jobs) => {
+      await dispatch(jobs.keepDamagedFile(file));
       setStage({ step: 'damaged', file, isKept: true });
     });
 

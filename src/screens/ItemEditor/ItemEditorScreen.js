@@ -1,13 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { Screen } from '../../components/Screen';
-import { Unloaded } from '../../components/Unloaded';
-import { useAppDispatch } from '../../hooks/useStore';
-import { useLibraryQuery } from '../../redux/library/libraryApi';
-import { blankRecord } from '../../redux/model/fields';
-import { ENTITY_NAMES, LIBRARY_KINDS } from '../../redux/model/records';
-import { newId } from '../../redux/newId';
+import { Screen } from '@/components/ui/Screen';
+import { Unloaded } from '@/components/ui/Unloaded';
+import { goBack, openRecovery } from '@/hooks/routes';
+import { useAppDispatch } from '@/hooks/useStore';
+import { newId } from '@/redux/app/newId';
+import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { wordsFor } from '@/redux/model/display/kindWords';
+import { blankRecord } from '@/redux/model/records/fields';
+import { LIBRARY_KINDS } from '@/redux/model/records/records';
 import { ItemForm } from './ItemForm';
 
 /** Finds the record that the form starts from: a stored item, a blank one, or the next bag of a bean. */
@@ -23,8 +26,8 @@ export default function ItemEditorScreen() {
   const kind = LIBRARY_KINDS.find((each) => each === params.kind);
   if (!kind) return <Redirect href="/library" />;
 
-  const { one } = ENTITY_NAMES[kind];
-  const title = params.id ? `Edit ${one}` : params.after ? 'New bag' : `New ${one}`;
+  const words = wordsFor(kind);
+  const title = params.id ? words.edit : params.after ? t`New bag` : words.create;
   const previousBag = query.data?.beans.find(({ id }) => id === params.after);
   const nextBag = previousBag && { ...previousBag, roastDate: null, archived: false, previousBagId: previousBag.id };
   const base = params.id
@@ -33,8 +36,8 @@ export default function ItemEditorScreen() {
 
   if (!query.data || !base) {
     return (
-      <Screen kind="form" title={title}>
-        <Unloaded query={query} missing={`This ${one} is no longer in the library`} />
+      <Screen onCancel={goBack} title={title}>
+        <Unloaded query={query} missing={words.gone} onOpenRecovery={openRecovery} />
       </Screen>
     );
   }

@@ -1,26 +1,27 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Columns } from '../../components/Columns';
-import { Notice } from '../../components/Notice';
-import { goBack } from '../../components/routes';
-import { SwitchRow } from '../../components/Rows';
-import { Screen } from '../../components/Screen';
-import { useAction } from '../../hooks/useAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useForm } from '../../hooks/useForm';
-import { useAppDispatch } from '../../hooks/useStore';
-import { libraryApi } from '../../redux/library/libraryApi';
-import { ENTITY_FIELDS } from '../../redux/model/fields';
-import { describeItem } from '../../redux/model/itemText';
-import { preferencesChanged } from '../../redux/preferences/preferencesSlice';
-import { toastShown } from '../../redux/toast/toastSlice';
+import { hasControl, RecordField } from '@/components/fields/RecordField';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
+import { Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/Rows';
+import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/hooks/routes';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useForm } from '@/hooks/useForm';
+import { useAppDispatch } from '@/hooks/useStore';
+import { preferencesChanged } from '@/redux/app/preferencesSlice';
+import { toastShown } from '@/redux/app/toastSlice';
+import { libraryApi } from '@/redux/library/libraryApi';
+import { describeItem } from '@/redux/model/display/itemText';
+import { ENTITY_FIELDS } from '@/redux/model/records/fields';
 import { DeleteItemDialog } from './DeleteItemDialog';
-import { ItemField } from './ItemField';
 
-/** @import { Bean, LibraryKind, Records } from '../../redux/model/records' */
+/** @import { Bean, LibraryKind, Records } from '@/redux/model/records/records' */
 
 /** @param {{ title: string, kind: LibraryKind, base: Records[LibraryKind], isStored: boolean, previousBag?: Bean }} props */
 export function ItemForm({ title, kind, base, isStored, previousBag }) {
@@ -42,7 +43,8 @@ export function ItemForm({ title, kind, base, isStored, previousBag }) {
         libraryApi.endpoints.saveItem.initiate({ kind, item: { ...record, archived }, archiveId }),
       ).unwrap();
       if (kind === 'beans' && !isStored) dispatch(preferencesChanged({ lastBeanId: record.id }));
-      if (archived !== base.archived) dispatch(toastShown(`${archived ? 'Archived' : 'Restored'}: ${record.name}`));
+      const { name } = record;
+      if (archived !== base.archived) dispatch(toastShown(archived ? t`Archived: ${name}` : t`Restored: ${name}`));
       guard.leave(previousBag ? () => router.dismissTo('/') : goBack);
     });
 
@@ -50,31 +52,31 @@ export function ItemForm({ title, kind, base, isStored, previousBag }) {
     run(async () => {
       setAsksToDelete(false);
       await dispatch(libraryApi.endpoints.deleteItem.initiate({ kind, id: base.id })).unwrap();
-      dispatch(toastShown(`Deleted: ${base.name}`));
+      dispatch(toastShown(t`Deleted: ${{ name: base.name }}`));
       guard.leave(() => router.dismissTo('/library'));
     });
 
   const failure = error ?? form.blocker;
   const footer = (
     <>
-      {failure ? <Notice isError text={`Not saved. ${failure}`} /> : null}
-      <Button kind="main" label="Save" onPress={save} />
+      {failure ? <Notice isError text={t`Not saved. ${{ cause: failure }}`} /> : null}
+      <Button kind="main" label={t`Save`} onPress={save} />
     </>
   );
   return (
-    <Screen kind="form" title={title} footer={footer}>
+    <Screen onCancel={goBack} title={title} footer={footer}>
       {previousBag && (
         <Card>
           <SwitchRow
-            title="Archive the previous bag"
+            title={t`Archive the previous bag`}
             detail={describeItem(previousBag)}
             value={archivesPrevious}
             onChange={setArchivesPrevious}
           />
         </Card>
       )}
-      {ENTITY_FIELDS[kind].map((field) => (
-        <ItemField
+      {ENTITY_FIELDS[kind].filter(hasControl).map((field) => (
+        <RecordField
           key={field.key}
           field={field}
           autoFocus={field.key === 'name' && base.name === null}
@@ -85,10 +87,10 @@ export function ItemForm({ title, kind, base, isStored, previousBag }) {
         <Columns gap={8}>
           <Button
             icon={base.archived ? 'archive-arrow-up-outline' : 'archive-outline'}
-            label={base.archived ? 'Restore' : 'Archive'}
+            label={base.archived ? t`Restore` : t`Archive`}
             onPress={() => save(!base.archived)}
           />
-          <Button kind="danger" icon="delete-outline" label="Delete" onPress={() => setAsksToDelete(true)} />
+          <Button kind="danger" icon="delete-outline" label={t`Delete`} onPress={() => setAsksToDelete(true)} />
         </Columns>
       )}
       {asksToDelete && (

@@ -1,20 +1,20 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ItemPicker } from '../../components/ItemPicker';
-import { layout } from '../../components/layout';
-import { addItemAction, openBean } from '../../components/routes';
-import { Text } from '../../components/Text';
-import { forText } from '../../components/theme';
-import { useAppDispatch } from '../../hooks/useStore';
-import { useLibraryQuery } from '../../redux/library/libraryApi';
-import { describeBag } from '../../redux/model/dialIn';
-import { formatRoastAge } from '../../redux/model/format';
-import { joinFacts } from '../../redux/model/text';
+import { ItemPicker } from '@/components/fields/ItemPicker';
+import { layout } from '@/components/theme/layout';
+import { forText } from '@/components/theme/theme';
+import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
+import { addItemAction, openBean } from '@/hooks/routes';
+import { useAppDispatch } from '@/hooks/useStore';
+import { preferencesChanged } from '@/redux/app/preferencesSlice';
+import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { describeBag } from '@/redux/model/display/dialIn';
+import { formatRoastAge } from '@/redux/model/display/format';
+import { joinFacts } from '@/redux/model/values/text';
 
-import { preferencesChanged } from '../../redux/preferences/preferencesSlice';
-
-/** @param {{ bean: import('../../redux/model/records').Bean, gramsLogged: number, display: import('../../redux/model/format').ScreenDisplay }} props */
+/** @param {{ bean: import('@/redux/model/records/records').Bean, gramsLogged: number, display: import('@/redux/model/display/format').ScreenDisplay }} props */
 export function ActiveBean({ bean, gramsLogged, display }) {
   const dispatch = useAppDispatch();
   const beans = useLibraryQuery().data?.beans ?? [bean];
@@ -30,13 +30,14 @@ export function ActiveBean({ bean, gramsLogged, display }) {
         onChange={(lastBeanId) => dispatch(preferencesChanged({ lastBeanId }))}
       />
       <View style={[layout.spread, { marginRight: -12 }]}>
-        <Text variant="small" tone="muted" style={{ flexGrow: 1, flexShrink: 1, flexBasis: forText(150) }}>
-          {joinFacts(formatRoastAge(bean.roastDate, display.today), bag.left ?? bag.logged)}
-        </Text>
+        <Footnote
+          text={joinFacts(formatRoastAge(bean.roastDate, display.today), bag.left ?? bag.logged)}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: forText(150) }}
+        />
         <Button
           kind="plain"
-          label="Dial-in"
-          name="Dial-in and bean page"
+          label={t`Dial-in`}
+          name={t`Dial-in and bean page`}
           icon="chart-line"
           onPress={() => openBean(bean)}
         />

@@ -1,17 +1,18 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Later } from '../../components/Later';
-import { PersonalBest } from '../../components/PersonalBest';
-import { addItemAction, openShotEditor } from '../../components/routes';
-import { Screen } from '../../components/Screen';
-import { Unloaded } from '../../components/Unloaded';
-import { useDisplay } from '../../hooks/useDisplay';
-import { useAppSelector } from '../../hooks/useStore';
-import { useWhileFocused } from '../../hooks/useWhileFocused';
-import { useLibraryQuery } from '../../redux/library/libraryApi';
-import { useLogQuery } from '../../redux/shots/shotsApi';
+import { PersonalBest } from '@/components/shots/PersonalBest';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Later } from '@/components/ui/Later';
+import { Screen } from '@/components/ui/Screen';
+import { Unloaded } from '@/components/ui/Unloaded';
+import { addItemAction, openRecovery, openShot, openShotEditor } from '@/hooks/routes';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useAppSelector } from '@/hooks/useStore';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { useLogQuery } from '@/redux/shots/shotsApi';
 import { ActiveBean } from './ActiveBean';
 import { PreviousBag } from './PreviousBag';
 import { RecentShots } from './RecentShots';
@@ -22,15 +23,15 @@ import { UpdateNotice } from './UpdateNotice';
 const NoBean = () => (
   <EmptyState
     icon="seed-outline"
-    title="Add a bean to start"
+    title={t`Add a bean to start`}
     text={
       useLibraryQuery().data?.beans.length
-        ? 'Every bean is archived. Library can restore one.'
-        : 'Each shot belongs to a bag of coffee. Your log stays on this device.'
+        ? t`Every bean is archived. Library can restore one.`
+        : t`Each shot belongs to a bag of coffee. Your log stays on this device.`
     }
   >
     <Button kind="main" icon="plus" {...addItemAction('beans')} />
-    <Button kind="plain" icon="tray-arrow-down" label="Import a log" onPress={() => router.push('/import')} />
+    <Button kind="plain" icon="tray-arrow-down" label={t`Import a log`} onPress={() => router.push('/import')} />
   </EmptyState>
 );
 
@@ -44,9 +45,9 @@ export default function LogScreen() {
 
   if (!log) {
     return (
-      <Screen kind="tab" title="Log">
+      <Screen title={t`Log`}>
         <UpdateNotice />
-        {log === null ? <NoBean /> : <Unloaded query={query} />}
+        {log === null ? <NoBean /> : <Unloaded query={query} onOpenRecovery={openRecovery} />}
       </Screen>
     );
   }
@@ -54,17 +55,16 @@ export default function LogScreen() {
   const { bean, recent, best, previousBag } = log;
   return (
     <Screen
-      kind="tab"
-      title="Log"
-      footer={<Button kind="main" icon="plus" label="New shot" onPress={() => openShotEditor({ bean: bean.id })} />}
+      title={t`Log`}
+      footer={<Button kind="main" icon="plus" label={t`New shot`} onPress={() => openShotEditor({ bean: bean.id })} />}
     >
       <UpdateNotice />
       <UnsavedShots />
       <ActiveBean bean={bean} gramsLogged={log.gramsLogged} display={display} />
       {recent.length > 0 ? (
         <>
-          <ShotLabel title="Last shot" shot={recent[0]} display={display} />
-          <PersonalBest best={best} display={display} />
+          <ShotLabel title={t`Last shot`} shot={recent[0]} display={display} />
+          <PersonalBest best={best} display={display} onOpen={openShot} />
           <Later>
             {recent.length > 1 && (
               <RecentShots shots={recent} shotCount={log.shotCount} bestId={best?.id} display={display} />
@@ -76,8 +76,8 @@ export default function LogScreen() {
       ) : (
         <EmptyState
           icon="coffee-outline"
-          title="No shots of this bean"
-          text="The numbers of its last shot will show here."
+          title={t`No shots of this bean`}
+          text={t`The numbers of its last shot will show here.`}
         />
       )}
     </Screen>

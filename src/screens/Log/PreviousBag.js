@@ -1,28 +1,31 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { openShotEditor } from '../../components/routes';
-import { Text } from '../../components/Text';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { openShotEditor } from '@/hooks/routes';
 import { ShotLabel } from './ShotLabel';
 
-/** @import { Shot } from '../../redux/model/records' */
+/** @import { Shot } from '@/redux/model/records/records' */
 
 /**
  * Stands in until a new bag has a shot of its own.
- * @param {{ last: Shot, best: Shot | null, beanId: string, display: import('../../redux/model/format').ScreenDisplay }} props
+ * @param {{ last: Shot, best: Shot | null, beanId: string, display: import('@/redux/model/display/format').ScreenDisplay }} props
  */
 export function PreviousBag({ last, best, beanId, display }) {
-  const shots = [{ name: 'last shot', shot: last }, ...(best ? [{ name: 'marked best', shot: best }] : [])];
+  const shots = [{ title: t`Previous bag: last shot`, name: t`Duplicate into this bag: last shot`, shot: last }];
+  if (best)
+    shots.push({ title: t`Previous bag: marked best`, name: t`Duplicate into this bag: marked best`, shot: best });
   return (
     <>
-      <Text tone="muted">This bag has no shots yet.</Text>
-      {shots.map(({ name, shot }) => (
+      <Text tone="muted">{t`This bag has no shots yet.`}</Text>
+      {shots.map(({ title, name, shot }) => (
         <View key={name} style={{ gap: 6 }}>
-          <ShotLabel title={`Previous bag: ${name}`} shot={shot} display={display} />
+          <ShotLabel title={title} shot={shot} display={display} />
           <Button
             icon="content-copy"
-            label="Duplicate into this bag"
-            name={`Duplicate into this bag: ${name}`}
+            label={t`Duplicate into this bag`}
+            name={name}
             onPress={() => openShotEditor({ copy: shot.id, bean: beanId })}
           />
         </View>

@@ -1,36 +1,46 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
-import { Card, Section } from '../../components/Card';
-import { SeriesChart } from '../../components/charts/lazyCharts';
-import { ShotRow } from '../../components/ShotRow';
-import { formatPulledAt } from '../../redux/model/dateText';
+import { SeriesChart } from '@/components/shots/charts/lazyCharts';
+import { ShotRow } from '@/components/shots/ShotRow';
+import { Card, Section } from '@/components/ui/Card';
+import { openShot } from '@/hooks/routes';
+import { formatPulledAt } from '@/redux/model/display/dateText';
+import { FIELD } from '@/redux/model/records/fields';
 
 const CHART_HEIGHT = 140;
 
 /**
  * @param {object} props
- * @param {import('../../redux/model/records').Shot[]} props.shots Newest first.
+ * @param {import('@/redux/model/records/records').Shot[]} props.shots Newest first.
  * @param {number} props.shotCount
  * @param {string | undefined} props.bestId
- * @param {import('../../redux/model/format').ScreenDisplay} props.display
+ * @param {import('@/redux/model/display/format').ScreenDisplay} props.display
  */
 export const RecentShots = ({ shots, shotCount, bestId, display }) => (
-  <Section title="Recent shots">
+  <Section title={t`Recent shots`}>
     <Card>
       {shots.some(({ timeS }) => timeS !== null) && (
         <View style={{ minHeight: CHART_HEIGHT + 20, paddingVertical: 10, paddingLeft: 14 }}>
           <SeriesChart
-            measure="time"
+            measure={FIELD.timeS}
             shots={[...shots].reverse()}
             firstNumber={shotCount - shots.length + 1}
             bestId={bestId}
             display={display}
             height={CHART_HEIGHT}
+            onOpen={openShot}
           />
         </View>
       )}
       {shots.map((shot) => (
-        <ShotRow key={shot.id} shot={shot} caption={formatPulledAt(shot, display)} display={display} />
+        <ShotRow
+          key={shot.id}
+          shot={shot}
+          caption={formatPulledAt(shot, display)}
+          display={display}
+          onPress={openShot}
+        />
       ))}
     </Card>
   </Section>

@@ -1,6 +1,6 @@
-import { openShot } from '../../components/routes';
-import { ShotFigures } from '../../components/ShotFigures';
-import { Tappable } from '../../components/Tappable';
+import { ShotFigures } from '@/components/shots/ShotFigures';
+import { Tappable } from '@/components/ui/Tappable';
+import { openShot } from '@/hooks/routes';
 
 /** @param {Parameters<typeof ShotFigures>[0]} props */
 export const ShotLabel = (props) => (

@@ -1,14 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from 'expo-router';
 import isEmpty from 'lodash/isEmpty';
 
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { openShotEditor } from '../../components/routes';
-import { useDisplay } from '../../hooks/useDisplay';
-import { useAppSelector } from '../../hooks/useStore';
-import { useLibraryQuery } from '../../redux/library/libraryApi';
-import { formatInstant } from '../../redux/model/dateText';
-import { joinFacts } from '../../redux/model/text';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { openShotEditor } from '@/hooks/routes';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useAppSelector } from '@/hooks/useStore';
+import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { formatInstant } from '@/redux/model/display/dateText';
+import { joinFacts } from '@/redux/model/values/text';
 
 /** Drafts that were open when the app was closed. */
 export function UnsavedShots() {
@@ -21,11 +22,11 @@ export function UnsavedShots() {
     <Notice
       key={key}
       text={joinFacts(
-        target.edit ? 'Unsaved edit' : 'Unsaved shot',
+        target.edit ? t`Unsaved edit` : t`Unsaved shot`,
         beans?.find(({ id }) => id === (changes.beanId ?? target.bean ?? carryOver?.carried.beanId))?.name,
         formatInstant(openedAt, display),
       )}
-      action={<Button kind="plain" label="Resume" onPress={() => openShotEditor(target)} />}
+      action={<Button kind="plain" label={t`Resume`} onPress={() => openShotEditor(target)} />}
     />
   ));
 }

@@ -1,41 +1,69 @@
+import { t } from '@lingui/core/macro';
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import truncate from 'lodash/truncate';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Section } from '../../components/Card';
-import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { goBack } from '../../components/routes';
-import { Text } from '../../components/Text';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useForm } from '../../hooks/useForm';
-import { useAppDispatch } from '../../hooks/useStore';
-import { retryQuarantineItem } from '../../redux/dataJobs';
-import { ENTITY_FIELDS } from '../../redux/model/fields';
-import { ENTITY_NAMES } from '../../redux/model/records';
-import { kindReferredTo, salvageRecord } from '../../redux/model/salvage';
-import { toastShown } from '../../redux/toast/toastSlice';
-import { CorrectionField, isCorrectable } from './CorrectionField';
+import { ItemPicker } from '@/components/fields/ItemPicker';
+import { hasControl, RecordField } from '@/components/fields/RecordField';
+import { layout } from '@/components/theme/layout';
+import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { addItemAction, goBack } from '@/hooks/routes';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useForm } from '@/hooks/useForm';
+import { useAppDispatch } from '@/hooks/useStore';
+import { toastShown } from '@/redux/app/toastSlice';
+import { ENTITY_FIELDS } from '@/redux/model/records/fields';
+import { salvageRecord } from '@/redux/model/records/salvage';
 import { ItemFrame } from './ItemFrame';
 import { describeReleased } from './quarantineText';
 
-/** @import { Field } from '../../redux/model/fields' */
-/** @import { Entity, Library } from '../../redux/model/records' */
+/** @import { Job } from '@/hooks/useDataJob' */
+/** @import { Field } from '@/redux/model/records/fields' */
+/** @import { Entity, Library } from '@/redux/model/records/records' */
 
 /**
  * @param {Field} field
  * @param {string | null} value
  */
 function describeOriginal(field, value) {
-  if (value === null) return 'The file has none.';
-  if (kindReferredTo(field)) return 'The one in the file is not in the library.';
-  return `In the file: ${truncate(value, { length: 60, omission: '…' })}`;
+  if (value === null) return t`The file has none.`;
+  if (field.refersTo) return t`The one in the file is not in the library.`;
+  return t`In the file: ${{ value: truncate(value, { length: 60, omission: '…' }) }}`;
 }
 
-/** @param {{ item: import('../../redux/recovery/recoverySql').ShownItem, library: Library, job: import('./Snapshots').Job }} props */
+/** @param {Parameters<typeof RecordField>[0] & { library: Library }} props */
+function Control({ field, library, ...input }) {
+  const kind = field.refersTo;
+  if (!kind) return <RecordField field={field} {...input} />;
+  const onClear = field.required ? undefined : () => input.onChange(null);
+  return (
+    <ItemPicker
+      offersArchived
+      kind={kind}
+      items={library[kind]}
+      add={addItemAction(kind)}
+      onClear={onClear}
+      {...input}
+    />
+  );
+}
+
+/** @param {Entity} entity */
+const describeTakenId = (entity) =>
+  ({
+    beans: t`Your log has a bean with this id. Retry adds this one beside it.`,
+    machines: t`Your log has a machine with this id. Retry adds this one beside it.`,
+    grinders: t`Your log has a grinder with this id. Retry adds this one beside it.`,
+    baskets: t`Your log has a basket with this id. Retry adds this one beside it.`,
+    shots: t`Your log has a shot with this id. Retry adds this one beside it.`,
+  })[entity];
+
+/** @param {{ item: import('@/redux/transfer/quarantine/listSql').ShownItem, library: Library, job: Job }} props */
 export function CorrectionForm({ item, library, job }) {
   const dispatch = useAppDispatch();
   const entity = /** @type {Entity} */ (item.entity);
@@ -43,13 +71,13 @@ export function CorrectionForm({ item, library, job }) {
   const changesState = useState(changes);
   const form = useForm(entity, base, changesState);
   const guard = useDiscardGuard(!isEqual(changesState[0], changes));
-  const [faulty, sound] = partition(ENTITY_FIELDS[entity].filter(isCorrectable), ({ key }) => key in faults);
+  const [faulty, sound] = partition(ENTITY_FIELDS[entity].filter(hasControl), ({ key }) => key in faults);
 
   function retry() {
     const record = form.submit();
     if (!record) return;
-    job.run(async () => {
-      dispatch(toastShown(describeReleased(await dispatch(retryQuarantineItem(item.id, entity, record)))));
+    job.run(async (jobs) => {
+      dispatch(toastShown(describeReleased(await dispatch(jobs.retryQuarantineItem(item.id, entity, record)))));
       guard.leave(goBack);
     });
   }
@@ -59,7 +87,7 @@ export function CorrectionForm({ item, library, job }) {
     <View style={layout.stack}>
       {fields.map((field) => (
         <View key={field.key} style={layout.tight}>
-          <CorrectionField
+          <Control
             field={field}
             library={library}
             {...form.field(/** @type {any} */ (field.key))}
@@ -74,15 +102,13 @@ export function CorrectionForm({ item, library, job }) {
       ))}
     </View>
   );
-  const action = <Button kind="main" icon="refresh" label="Retry" busy={job.isBusy} onPress={retry} />;
+  const action = <Button kind="main" icon="refresh" label={t`Retry`} busy={job.isBusy} onPress={retry} />;
 
   return (
     <ItemFrame item={item} job={job} action={action} blocker={form.blocker} onDiscarded={() => guard.leave(goBack)}>
-      {item.isIdTaken && (
-        <Notice text={`Your log has a ${ENTITY_NAMES[entity].one} with this id. Retry adds this one beside it.`} />
-      )}
-      {faulty.length > 0 && <Section title="To correct">{controls(faulty)}</Section>}
-      {sound.length > 0 && <Section title={faulty.length > 0 ? 'Other fields' : 'Fields'}>{controls(sound)}</Section>}
+      {item.isIdTaken && <Notice text={describeTakenId(entity)} />}
+      {faulty.length > 0 && <Section title={t`To correct`}>{controls(faulty)}</Section>}
+      {sound.length > 0 && <Section title={faulty.length > 0 ? t`Other fields` : t`Fields`}>{controls(sound)}</Section>}
       {guard.dialog}
     </ItemFrame>
   );

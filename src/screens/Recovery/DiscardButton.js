@@ -1,15 +1,18 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useAppDispatch } from '../../hooks/useStore';
-import { recoveryApi } from '../../redux/recovery/recoveryApi';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useAppDispatch } from '@/hooks/useStore';
+import { recoveryApi } from '@/redux/transfer/recoveryApi';
+
+/** @import { Job } from '@/hooks/useDataJob' */
 
 /**
- * @param {{ id: string | null, subject: string, job: import('./Snapshots').Job, onDiscarded?: () => void }} props
+ * @param {{ id: string | null, question: string, job: Job, onDiscarded?: () => void }} props
  *   With no `id`, it discards every item.
  */
-export function DiscardButton({ id, subject, job, onDiscarded }) {
+export function DiscardButton({ id, question, job, onDiscarded }) {
   const dispatch = useAppDispatch();
   const [isAsking, setAsking] = useState(false);
   function discard() {
@@ -20,15 +23,15 @@ export function DiscardButton({ id, subject, job, onDiscarded }) {
     <>
       <Button
         kind="danger"
-        label={id ? 'Discard' : 'Discard all'}
+        label={id ? t`Discard` : t`Discard all`}
         disabled={job.isBusy}
         onPress={() => setAsking(true)}
       />
       {isAsking && (
         <ConfirmDialog
-          title={`Discard ${subject}?`}
-          text="Snapshots hold no copy of quarantine, so this cannot be undone. Your log is not affected."
-          confirmLabel="Discard"
+          title={question}
+          text={t`Snapshots hold no copy of quarantine, so this cannot be undone. Your log is not affected.`}
+          confirmLabel={t`Discard`}
           destroys
           onConfirm={discard}
           onDismiss={() => setAsking(false)}

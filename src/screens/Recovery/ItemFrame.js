@@ -1,21 +1,24 @@
+import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Card, Section } from '../../components/Card';
-import { Columns } from '../../components/Columns';
-import { Facts } from '../../components/Facts';
-import { JobStatus } from '../../components/JobStatus';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useDisplay } from '../../hooks/useDisplay';
-import { useAppDispatch } from '../../hooks/useStore';
-import { exportQuarantine } from '../../redux/dataJobs';
-import { formatInstant } from '../../redux/model/dateText';
+import { Button } from '@/components/ui/Button';
+import { Card, Section } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
+import { Facts } from '@/components/ui/Facts';
+import { Footnote } from '@/components/ui/Footnote';
+import { JobStatus } from '@/components/ui/JobStatus';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { goBack } from '@/hooks/routes';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useAppDispatch } from '@/hooks/useStore';
+import { formatInstant } from '@/redux/model/display/dateText';
 import { DiscardButton } from './DiscardButton';
-import { titleOf } from './quarantineText';
+import { reasonOf, titleOf } from './quarantineText';
 
 /** @import { ReactNode } from 'react' */
-/** @import { ShownItem } from '../../redux/recovery/recoverySql' */
+/** @import { Job } from '@/hooks/useDataJob' */
+/** @import { ShownItem } from '@/redux/transfer/quarantine/listSql' */
 
 const SHOWN_CHARACTERS = 3000;
 const MONOSPACE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
@@ -27,16 +30,12 @@ export const holdsRecord = ({ entity, isCut }) => entity !== 'file' && !isCut;
 function Content({ item }) {
   const text = holdsRecord(item) ? JSON.stringify(JSON.parse(item.rawJson), null, 2) : item.rawJson;
   return (
-    <Section title="Content">
+    <Section title={t`Content`}>
       <Card padded>
         <Text selectable variant="small" style={MONOSPACE}>
           {text.slice(0, SHOWN_CHARACTERS)}
         </Text>
-        {text.length > SHOWN_CHARACTERS && (
-          <Text variant="small" tone="muted">
-            This is the start. Export gives all of it.
-          </Text>
-        )}
+        {text.length > SHOWN_CHARACTERS && <Footnote text={t`This is the start. Export gives all of it.`} />}
       </Card>
     </Section>
   );
@@ -44,7 +43,7 @@ function Content({ item }) {
 
 /**
  * What every quarantined item shows, around the form of one that can be corrected.
- * @param {{ item: ShownItem, job: import('./Snapshots').Job, onDiscarded: () => void, action?: ReactNode, blocker?: string, children?: ReactNode }} props
+ * @param {{ item: ShownItem, job: Job, onDiscarded: () => void, action?: ReactNode, blocker?: string, children?: ReactNode }} props
  */
 export function ItemFrame({ item, job, onDiscarded, action, blocker, children }) {
   const dispatch = useAppDispatch();
@@ -57,24 +56,24 @@ export function ItemFrame({ item, job, onDiscarded, action, blocker, children })
     </>
   );
   return (
-    <Screen title="In quarantine" footer={footer}>
+    <Screen onBack={goBack} title={t`In quarantine`} footer={footer}>
       <Card>
-        <Facts least={240} facts={[[titleOf(item), item.reason]]} />
+        <Facts least={240} facts={[[titleOf(item), reasonOf(item)]]} />
         <Facts
           least={130}
           facts={[
-            ['Source', item.sourceFile],
-            ['Imported', formatInstant(item.createdAt, display)],
+            [t`Source`, item.sourceFile],
+            [t`Imported`, formatInstant(item.createdAt, display)],
           ]}
         />
       </Card>
       <Columns least={115} gap={8}>
         <Button
-          label="Export"
+          label={t`Export`}
           disabled={job.isBusy}
-          onPress={() => job.run(() => dispatch(exportQuarantine(item.id)))}
+          onPress={() => job.run((jobs) => dispatch(jobs.exportQuarantine(item.id)))}
         />
-        <DiscardButton id={item.id} subject="this item" job={job} onDiscarded={onDiscarded} />
+        <DiscardButton id={item.id} question={t`Discard this item?`} job={job} onDiscarded={onDiscarded} />
       </Columns>
       {children}
       <Content item={item} />

@@ -1,34 +1,39 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Notice } from '../../components/Notice';
-import { useAppDispatch } from '../../hooks/useStore';
-import { startEmptyLog } from '../../redux/dataJobs';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Notice } from '@/components/ui/Notice';
+import { useAppDispatch } from '@/hooks/useStore';
+import { describeProblem } from '@/redux/model/problems/problems';
 
-/** @param {{ fault: { message: string, isUnreadable: boolean }, job: import('./Snapshots').Job }} props */
-export function LogFault({ fault: { message, isUnreadable }, job }) {
+/** @import { Job } from '@/hooks/useDataJob' */
+/** @import { Problem } from '@/redux/model/problems/problems' */
+
+/** @param {{ fault: { problem: Problem, isUnreadable: boolean }, job: Job }} props */
+export function LogFault({ fault: { problem, isUnreadable }, job }) {
   const dispatch = useAppDispatch();
   const [isAsking, setAsking] = useState(false);
-  if (!isUnreadable) return <Notice isError text={message} />;
+  const cause = describeProblem(problem);
+  if (!isUnreadable) return <Notice isError text={cause} />;
   return (
     <>
       <Notice
         isError
-        text={`${message.replace(/\.?$/, '.')} Restore a snapshot, or start an empty log and import a backup.`}
+        text={t`${cause} Restore a snapshot, or start an empty log and import a backup.`}
         action={
-          <Button kind="plain" label="Start an empty log" disabled={job.isBusy} onPress={() => setAsking(true)} />
+          <Button kind="plain" label={t`Start an empty log`} disabled={job.isBusy} onPress={() => setAsking(true)} />
         }
       />
       {isAsking && (
         <ConfirmDialog
-          title="Start an empty log?"
-          text="The database that cannot be read is set aside, unchanged, and the app no longer opens it. Snapshots stay."
-          confirmLabel="Start"
+          title={t`Start an empty log?`}
+          text={t`The database that cannot be read is set aside, unchanged, and the app no longer opens it. Snapshots stay.`}
+          confirmLabel={t`Start`}
           onDismiss={() => setAsking(false)}
           onConfirm={() => {
             setAsking(false);
-            job.run(() => dispatch(startEmptyLog()));
+            job.run((jobs) => dispatch(jobs.startEmptyLog()));
           }}
         />
       )}

@@ -1,38 +1,47 @@
-import { Button } from '../../components/Button';
-import { Card, Section } from '../../components/Card';
-import { Footnote } from '../../components/Footnote';
-import { Columns } from '../../components/Columns';
-import { Text } from '../../components/Text';
-import { useAppDispatch } from '../../hooks/useStore';
-import { exportQuarantine, retryQuarantine } from '../../redux/dataJobs';
-import { countOf } from '../../redux/model/text';
-import { toastShown } from '../../redux/toast/toastSlice';
+import { plural, t } from '@lingui/core/macro';
+
+import { Button } from '@/components/ui/Button';
+import { Card, Section } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
+import { Footnote } from '@/components/ui/Footnote';
+import { Text } from '@/components/ui/Text';
+import { useAppDispatch } from '@/hooks/useStore';
+import { toastShown } from '@/redux/app/toastSlice';
+import { countOf } from '@/redux/model/values/countOf';
 import { DiscardButton } from './DiscardButton';
 import { describeReleased } from './quarantineText';
 
-/** @param {{ count: number, job: import('./Snapshots').Job }} props */
+/** @import { Job } from '@/hooks/useDataJob' */
+
+/** @param {{ count: number, job: Job }} props */
 export function QuarantineHeader({ count, job }) {
   const dispatch = useAppDispatch();
-  const items = countOf(count, 'item');
+  const items = countOf(count, 'items');
   const retry = () =>
-    job.run(async (onProgress) => dispatch(toastShown(describeReleased(await dispatch(retryQuarantine(onProgress))))));
+    job.run(async (jobs, onProgress) =>
+      dispatch(toastShown(describeReleased(await dispatch(jobs.retryQuarantine(onProgress))))),
+    );
   return (
-    <Section title="Quarantine" action={count > 0 && <Text variant="number">{items}</Text>}>
-      <Footnote text="What an import could not store waits here until you correct or discard it." />
+    <Section title={t`Quarantine`} action={count > 0 && <Text variant="number">{items}</Text>}>
+      <Footnote text={t`What an import could not store waits here until you correct or discard it.`} />
       {count === 0 && (
         <Card padded>
-          <Text tone="muted">Nothing in quarantine</Text>
+          <Text tone="muted">{t`Nothing in quarantine`}</Text>
         </Card>
       )}
       {count > 1 && (
         <Columns least={108} gap={8}>
-          <Button label="Retry all" disabled={job.isBusy} onPress={retry} />
+          <Button label={t`Retry all`} disabled={job.isBusy} onPress={retry} />
           <Button
-            label="Export all"
+            label={t`Export all`}
             disabled={job.isBusy}
-            onPress={() => job.run(() => dispatch(exportQuarantine(null)))}
+            onPress={() => job.run((jobs) => dispatch(jobs.exportQuarantine(null)))}
           />
-          <DiscardButton id={null} subject={items} job={job} />
+          <DiscardButton
+            id={null}
+            question={plural(count, { one: 'Discard # item?', other: 'Discard # items?' })}
+            job={job}
+          />
         </Columns>
       )}
     </Section>

@@ -1,11 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 
-import { goBack } from '../../components/routes';
-import { Screen } from '../../components/Screen';
-import { Unloaded } from '../../components/Unloaded';
-import { useDataJob } from '../../hooks/useDataJob';
-import { useLibraryQuery } from '../../redux/library/libraryApi';
-import { useQuarantineItemQuery } from '../../redux/recovery/recoveryApi';
+import { Screen } from '@/components/ui/Screen';
+import { Unloaded } from '@/components/ui/Unloaded';
+import { goBack, openRecovery } from '@/hooks/routes';
+import { useDataJob } from '@/hooks/useDataJob';
+import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { useQuarantineItemQuery } from '@/redux/transfer/recoveryApi';
 import { CorrectionForm } from './CorrectionForm';
 import { holdsRecord, ItemFrame } from './ItemFrame';
 
@@ -17,8 +18,12 @@ export function QuarantineItemScreen() {
 
   if (!item || !library) {
     return (
-      <Screen title="In quarantine">
-        <Unloaded query={item ? libraryQuery : query} missing="This item is no longer in quarantine" />
+      <Screen onBack={goBack} title={t`In quarantine`}>
+        <Unloaded
+          query={item ? libraryQuery : query}
+          missing={t`This item is no longer in quarantine`}
+          onOpenRecovery={openRecovery}
+        />
       </Screen>
     );
   }

@@ -1,35 +1,31 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { List, ListCell } from '../../components/List';
-import { JobStatus } from '../../components/JobStatus';
-import { Notice } from '../../components/Notice';
-import { LinkRow } from '../../components/Rows';
-import { Screen } from '../../components/Screen';
-import { GUTTER } from '../../components/theme';
-import { useDataJob } from '../../hooks/useDataJob';
-import { useDisplay } from '../../hooks/useDisplay';
-import { useLoadedPages } from '../../hooks/useLoadedPages';
-import { useAppDispatch } from '../../hooks/useStore';
-import { takeManualSnapshot } from '../../redux/dataJobs';
-import { formatInstant } from '../../redux/model/dateText';
-import { describeError } from '../../redux/model/errors';
-import { joinFacts } from '../../redux/model/text';
-import { isDay } from '../../redux/model/time';
-import {
-  useLogFaultQuery,
-  useQuarantineCountQuery,
-  useQuarantineInfiniteQuery,
-} from '../../redux/recovery/recoveryApi';
-import { toastShown } from '../../redux/toast/toastSlice';
+import { GUTTER } from '@/components/theme/theme';
+import { Button } from '@/components/ui/Button';
+import { JobStatus } from '@/components/ui/JobStatus';
+import { List, ListCell } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { LinkRow } from '@/components/ui/Rows';
+import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/hooks/routes';
+import { useDataJob } from '@/hooks/useDataJob';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useLoadedPages } from '@/hooks/useLoadedPages';
+import { useAppDispatch } from '@/hooks/useStore';
+import { toastShown } from '@/redux/app/toastSlice';
+import { formatInstant } from '@/redux/model/display/dateText';
+import { describeError } from '@/redux/model/problems/errors';
+import { joinFacts } from '@/redux/model/values/text';
+import { isDay } from '@/redux/model/values/time';
+import { useLogFaultQuery, useQuarantineCountQuery, useQuarantineInfiniteQuery } from '@/redux/transfer/recoveryApi';
 import { LogFault } from './LogFault';
 import { QuarantineHeader } from './QuarantineHeader';
-import { titleOf } from './quarantineText';
+import { reasonOf, titleOf } from './quarantineText';
 import { Snapshots } from './Snapshots';
 
-/** @param {{ item: import('../../redux/recovery/recoverySql').ListedItem, index: number }} props */
+/** @param {{ item: import('@/redux/transfer/quarantine/listSql').ListedItem, index: number }} props */
 function ItemRow({ item, index }) {
   const display = useDisplay();
   const { name, pulledAt } = item;
@@ -38,7 +34,7 @@ function ItemRow({ item, index }) {
     <ListCell isFirst={index === 0}>
       <LinkRow
         title={joinFacts(titleOf(item), name, isDated && formatInstant(pulledAt, display))}
-        detail={`${item.reason}\nFrom ${item.sourceFile}`}
+        detail={`${reasonOf(item)}\n${t`From ${{ file: item.sourceFile }}`}`}
         onPress={() => router.navigate(`/quarantine/${item.id}`)}
       />
     </ListCell>
@@ -54,9 +50,9 @@ export function RecoveryScreen() {
   const { rows: items, loadMore } = useLoadedPages(quarantine);
 
   const takeSnapshot = () =>
-    job.run(async (onProgress) => {
-      await dispatch(takeManualSnapshot(onProgress));
-      dispatch(toastShown('Snapshot taken'));
+    job.run(async (jobs, onProgress) => {
+      await dispatch(jobs.takeManualSnapshot(onProgress));
+      dispatch(toastShown(t`Snapshot taken`));
     });
 
   const header = (
@@ -73,7 +69,7 @@ export function RecoveryScreen() {
       <Button
         kind="main"
 
-        label="Take snapshot"
+        label={t`Take snapshot`}
         disabled={job.isBusy || Boolean(fault)}
         onPress={takeSnapshot}
       />
@@ -81,7 +77,7 @@ export function RecoveryScreen() {
   );
 
   return (
-    <Screen title="Recovery" scrolls={false} footer={footer}>
+    <Screen onBack={goBack} title={t`Recovery`} scrolls={false} footer={footer}>
       <List
         data={items ?? []}
         keyExtractor={({ id }) => id}

@@ -1,32 +1,32 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, IconButton } from '../../components/Button';
-import { Card, Section } from '../../components/Card';
-import { Footnote } from '../../components/Footnote';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
-import { forText } from '../../components/theme';
-import { useDisplay } from '../../hooks/useDisplay';
-import { useAppDispatch } from '../../hooks/useStore';
-import { exportSnapshot, restoreSnapshot } from '../../redux/dataJobs';
-import { describeCounts } from '../../redux/model/counts';
-import { formatInstant } from '../../redux/model/dateText';
-import { describeError } from '../../redux/model/errors';
-import { MOST_SNAPSHOTS } from '../../redux/model/snapshots';
-import { useSnapshotsQuery } from '../../redux/recovery/recoveryApi';
-import { toastShown } from '../../redux/toast/toastSlice';
+import { layout } from '@/components/theme/layout';
+import { forText } from '@/components/theme/theme';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card, Section } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Footnote } from '@/components/ui/Footnote';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useAppDispatch } from '@/hooks/useStore';
+import { toastShown } from '@/redux/app/toastSlice';
+import { formatInstant } from '@/redux/model/display/dateText';
+import { MOST_SNAPSHOTS } from '@/redux/model/formats/snapshots';
+import { describeError } from '@/redux/model/problems/errors';
+import { describeCounts } from '@/redux/model/records/counts';
+import { useSnapshotsQuery } from '@/redux/transfer/recoveryApi';
 
-/** @import { Snapshot } from '../../redux/model/snapshots' */
-/** @typedef {ReturnType<typeof import('../../hooks/useDataJob').useDataJob>} Job */
+/** @import { Job } from '@/hooks/useDataJob' */
+/** @import { Snapshot } from '@/redux/model/formats/snapshots' */
 
-const REASONS = {
-  before_merge: 'Before a merge',
-  before_replace: 'Before replacing or deleting',
-  manual: 'Taken by you',
-};
+const reasonNames = () => ({
+  before_merge: t`Before a merge`,
+  before_replace: t`Before replacing or deleting`,
+  manual: t`Taken by you`,
+});
 
 const ROW = { justifyContent: /** @type {const} */ ('flex-end'), gap: 0, paddingLeft: 14 };
 const TITLES = { flexGrow: 1, flexShrink: 1, flexBasis: forText(150), paddingTop: 10 };
@@ -41,43 +41,41 @@ function SnapshotRow({ snapshot, job, canRestore, isUnreadable }) {
 
   function restore() {
     setAsking(false);
-    job.run(async (onProgress) => {
-      await dispatch(restoreSnapshot(snapshot, onProgress));
-      dispatch(toastShown('Snapshot restored'));
+    job.run(async (jobs, onProgress) => {
+      await dispatch(jobs.restoreSnapshot(snapshot, onProgress));
+      dispatch(toastShown(t`Snapshot restored`));
     });
   }
 
   const before = isUnreadable
-    ? 'The database that cannot be read is set aside, unchanged.'
-    : 'A snapshot of the present log is taken first.';
+    ? t`The database that cannot be read is set aside, unchanged.`
+    : t`A snapshot of the present log is taken first.`;
   return (
     <View style={[layout.wrap, ROW]}>
       <View accessible style={TITLES}>
-        <Text variant="caption">{REASONS[snapshot.reason]}</Text>
+        <Text variant="caption">{reasonNames()[snapshot.reason]}</Text>
         <Text variant="number">{when}</Text>
       </View>
       <View style={[layout.row, { gap: 0 }]}>
         <Button
           kind="plain"
-          label="Restore"
-          name={`Restore snapshot of ${when}, ${counts}`}
+          label={t`Restore`}
+          name={t`Restore snapshot of ${when}, ${counts}`}
           disabled={job.isBusy || !canRestore}
           onPress={() => setAsking(true)}
         />
         <IconButton
           icon="tray-arrow-up"
-          name={`Export snapshot of ${when}, ${counts}`}
-          onPress={() => job.run(() => dispatch(exportSnapshot(snapshot)))}
+          name={t`Export snapshot of ${when}, ${counts}`}
+          onPress={() => job.run((jobs) => dispatch(jobs.exportSnapshot(snapshot)))}
         />
       </View>
-      <Text variant="small" tone="muted" style={COUNTS}>
-        {counts}
-      </Text>
+      <Footnote text={counts} style={COUNTS} />
       {isAsking && (
         <ConfirmDialog
-          title="Restore this snapshot?"
-          text={`Your log becomes what it was then: ${counts}. ${before}`}
-          confirmLabel="Restore"
+          title={t`Restore this snapshot?`}
+          text={t`Your log becomes what it was then: ${counts}. ${before}`}
+          confirmLabel={t`Restore`}
           onConfirm={restore}
           onDismiss={() => setAsking(false)}
         />
@@ -90,14 +88,14 @@ function SnapshotRow({ snapshot, job, canRestore, isUnreadable }) {
 export function Snapshots(props) {
   const { data: snapshots, error } = useSnapshotsQuery();
   return (
-    <Section title="Snapshots">
+    <Section title={t`Snapshots`}>
       <Footnote
-        text={`Copies of your log on this device, taken before each import, restore and “Delete all data”. The last ${MOST_SNAPSHOTS} are kept.`}
+        text={t`Copies of your log on this device, taken before each import, restore and “Delete all data”. The last ${MOST_SNAPSHOTS} are kept.`}
       />
-      {error && <Notice isError text={`Snapshots cannot be listed. ${describeError(error)}`} />}
+      {error && <Notice isError text={t`Snapshots cannot be listed. ${{ cause: describeError(error) }}`} />}
       {snapshots && (
         <Card padded={snapshots.length === 0}>
-          {snapshots.length === 0 && <Text tone="muted">No snapshots yet</Text>}
+          {snapshots.length === 0 && <Text tone="muted">{t`No snapshots yet`}</Text>}
           {snapshots.map((snapshot) => (
             <SnapshotRow key={snapshot.id} snapshot={snapshot} {...props} />
           ))}

@@ -1,11 +1,17 @@
-import { ENTITY_NAMES } from '../../redux/model/records';
-import { countOf } from '../../redux/model/text';
+import { plural, t } from '@lingui/core/macro';
 
-/** @param {Pick<import('../../redux/recovery/quarantineSql').QuarantineItem, 'entity'>} item */
-export const titleOf = ({ entity }) => (entity === 'file' ? 'Damaged file' : ENTITY_NAMES[entity].title);
+import { describeReasons } from '@/redux/model/problems/problems';
+import { ENTITY_NAMES } from '@/redux/model/records/records';
 
-/** @param {import('../../redux/recovery/quarantineThunks').Released} released */
+/** @param {Pick<import('@/redux/transfer/quarantine/quarantineSql').QuarantineItem, 'entity'>} item */
+export const titleOf = ({ entity }) => (entity === 'file' ? t`Damaged file` : ENTITY_NAMES[entity].title());
+
+/** @param {{ reason: string }} item */
+export const reasonOf = ({ reason }) => describeReasons(JSON.parse(reason));
+
+/** @param {import('@/redux/transfer/quarantine/quarantineThunks').Released} released */
 export function describeReleased({ added, unmarked }) {
-  if (added === 0) return 'No item can be added as it is. Open one to correct it.';
-  return `${countOf(added, 'record')} added to your log.${unmarked > 0 ? ' The personal best on this device stays.' : ''}`;
+  if (added === 0) return t`No item can be added as it is. Open one to correct it.`;
+  const sentence = plural(added, { one: '# record added to your log.', other: '# records added to your log.' });
+  return unmarked > 0 ? `${sentence} ${t`The personal best on this device stays.`}` : sentence;
 }

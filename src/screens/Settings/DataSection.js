@@ -1,33 +1,35 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
-import { Card, Section } from '../../components/Card';
-import { Footnote } from '../../components/Footnote';
-import { LinkRow } from '../../components/Rows';
-import { useLastBackupLine } from '../../hooks/useLastBackupLine';
+import { Card, Section } from '@/components/ui/Card';
+import { Footnote } from '@/components/ui/Footnote';
+import { LinkRow } from '@/components/ui/Rows';
+import { openRecovery } from '@/hooks/routes';
+import { useLastBackupLine } from '@/hooks/useLastBackupLine';
 import { DeleteAllData } from './DeleteAllData';
 
 export function DataSection() {
   const lastBackup = useLastBackupLine();
   return (
-    <Section title="Your data">
+    <Section title={t`Your data`}>
       <Card>
         <LinkRow
           icon="tray-arrow-up"
-          title="Export"
-          detail="CSV, text or a JSON backup"
+          title={t`Export`}
+          detail={t`CSV, text or a JSON backup`}
           onPress={() => router.push('/export')}
         />
         <LinkRow
           icon="tray-arrow-down"
-          title="Import"
-          detail="A backup, Beanconqueror or a spreadsheet"
+          title={t`Import`}
+          detail={t`A backup, Beanconqueror or a spreadsheet`}
           onPress={() => router.push('/import')}
         />
         <LinkRow
           icon="backup-restore"
-          title="Recovery"
-          detail="Snapshots and quarantine"
-          onPress={() => router.push('/recovery')}
+          title={t`Recovery`}
+          detail={t`Snapshots and quarantine`}
+          onPress={openRecovery}
         />
         <DeleteAllData />
       </Card>

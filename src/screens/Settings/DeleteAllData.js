@@ -1,13 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
-import { Card } from '../../components/Card';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { JobStatus } from '../../components/JobStatus';
-import { LinkRow, OptionRow } from '../../components/Rows';
-import { useDataJob } from '../../hooks/useDataJob';
-import { useAppDispatch } from '../../hooks/useStore';
-import { deleteAllData, eraseEverything } from '../../redux/dataJobs';
-import { toastShown } from '../../redux/toast/toastSlice';
+import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { JobStatus } from '@/components/ui/JobStatus';
+import { LinkRow, OptionRow } from '@/components/ui/Rows';
+import { useDataJob } from '@/hooks/useDataJob';
+import { useAppDispatch } from '@/hooks/useStore';
+import { toastShown } from '@/redux/app/toastSlice';
 
 /** @param {{ onClose: () => void }} props */
 function DeleteDialog({ onClose }) {
@@ -15,20 +15,20 @@ function DeleteDialog({ onClose }) {
   const job = useDataJob();
   const [erases, setErases] = useState(false);
   const confirm = () =>
-    job.run(async (onProgress) => {
-      await dispatch(erases ? eraseEverything() : deleteAllData(onProgress));
-      dispatch(toastShown(erases ? 'All data erased' : 'All data deleted. Recovery has a snapshot.'));
+    job.run(async (jobs, onProgress) => {
+      await dispatch(erases ? jobs.eraseEverything() : jobs.deleteAllData(onProgress));
+      dispatch(toastShown(erases ? t`All data erased` : t`All data deleted. Recovery has a snapshot.`));
       onClose();
     });
   const after = erases
-    ? 'No snapshot is kept, so this cannot be undone.'
-    : 'A snapshot is taken first, and Recovery can restore it.';
+    ? t`No snapshot is kept, so this cannot be undone.`
+    : t`A snapshot is taken first, and Recovery can restore it.`;
 
   return (
     <ConfirmDialog
-      title="Delete all data?"
-      text={`Every shot, bean and piece of equipment is deleted. ${after}`}
-      confirmLabel="Delete"
+      title={t`Delete all data?`}
+      text={`${t`Every shot, bean and piece of equipment is deleted.`} ${after}`}
+      confirmLabel={t`Delete`}
       destroys
       onConfirm={confirm}
       // Once it has begun, closing the dialog would look like stopping it.
@@ -37,8 +37,8 @@ function DeleteDialog({ onClose }) {
       <Card>
         <OptionRow
           many
-          title="Erase every copy too"
-          detail="Snapshots, quarantine, drafts and cached exports"
+          title={t`Erase every copy too`}
+          detail={t`Snapshots, quarantine, drafts and cached exports`}
           checked={erases}
           onPress={() => job.isBusy || setErases(!erases)}
         />
@@ -52,7 +52,7 @@ export function DeleteAllData() {
   const [isAsking, setAsking] = useState(false);
   return (
     <>
-      <LinkRow icon="delete-outline" tone="danger" title="Delete all data" onPress={() => setAsking(true)} />
+      <LinkRow icon="delete-outline" tone="danger" title={t`Delete all data`} onPress={() => setAsking(true)} />
       {isAsking && <DeleteDialog onClose={() => setAsking(false)} />}
     </>
   );

@@ -1,17 +1,18 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
-import { Card, Section } from '../../components/Card';
-import { FieldFrame } from '../../components/FieldFrame';
-import { LinkRow } from '../../components/Rows';
-import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
-import { Text } from '../../components/Text';
-import { useDisplay } from '../../hooks/useDisplay';
-import { useAppDispatch } from '../../hooks/useStore';
-import { FIELD } from '../../redux/model/fields';
-import { formatValue } from '../../redux/model/format';
-import { DECIMAL_CHOICES } from '../../redux/model/preferences';
-import { preferencesChanged } from '../../redux/preferences/preferencesSlice';
+import { FieldFrame } from '@/components/fields/FieldFrame';
+import { Card, Section } from '@/components/ui/Card';
+import { Footnote } from '@/components/ui/Footnote';
+import { LinkRow } from '@/components/ui/Rows';
+import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useAppDispatch } from '@/hooks/useStore';
+import { preferencesChanged } from '@/redux/app/preferencesSlice';
+import { formatValue } from '@/redux/model/display/format';
+import { FIELD } from '@/redux/model/records/fields';
+import { DECIMAL_CHOICES } from '@/redux/model/records/preferences';
 import { DataSection } from './DataSection';
 import { StorageNotices } from './StorageNotices';
 
@@ -27,20 +28,23 @@ export default function SettingsScreen() {
   const dispatch = useAppDispatch();
   const display = useDisplay();
   return (
-    <Screen kind="tab" title="Settings">
-      <Section title="Numbers">
+    <Screen title={t`Settings`}>
+      <Section title={t`Numbers`}>
         <Card padded>
-          <FieldFrame label="Temperature unit">
+          <FieldFrame label={t`Temperature unit`}>
             <Segments
-              label="Temperature unit"
+              label={t`Temperature unit`}
               options={TEMP_UNITS}
               value={display.tempUnit}
               onChange={(tempUnit) => dispatch(preferencesChanged({ tempUnit }))}
             />
           </FieldFrame>
-          <FieldFrame label="Decimal places" hint={`18.25 g shows as ${formatValue(FIELD.doseG, 18.25, display)}`}>
+          <FieldFrame
+            label={t`Decimal places`}
+            hint={t`18.25 g shows as ${{ example: formatValue(FIELD.doseG, 18.25, display) }}`}
+          >
             <Segments
-              label="Decimal places"
+              label={t`Decimal places`}
               options={DECIMALS}
               value={display.decimals}
               onChange={(decimals) => dispatch(preferencesChanged({ decimals }))}
@@ -50,19 +54,18 @@ export default function SettingsScreen() {
       </Section>
       <DataSection />
 
-      <Section title="About">
+      <Section title={t`About`}>
         <Card>
           <LinkRow
             icon="message-outline"
-            title="Feedback"
-            detail="Write to the makers of the app"
+            title={t`Feedback`}
+            detail={t`Write to the makers of the app`}
             onPress={() => router.push('/feedback')}
           />
         </Card>
-        <Text variant="small" tone="muted">
-          Your log stays on this device. There is no account, advertising or tracking, and nothing is sent unless you
-          send feedback.
-        </Text>
+        <Footnote
+          text={t`Your log stays on this device. There is no account, advertising or tracking, and nothing is sent unless you send feedback.`}
+        />
       </Section>
       <StorageNotices />
     </Screen>

@@ -1,14 +1,18 @@
-import { Notice } from '../../components/Notice';
-import { useAppSelector } from '../../hooks/useStore';
+import { t } from '@lingui/core/macro';
+
+import { Notice } from '@/components/ui/Notice';
+import { useAppSelector } from '@/hooks/useStore';
 
 export function StorageNotices() {
   const { storageWasRefused, offlineWasRefused } = useAppSelector((state) => state.installation);
   return (
     <>
       {storageWasRefused && (
-        <Notice text="This browser refused persistent storage, so it may clear the log when space runs low. Browsers often grant it once the app is installed. A JSON backup is a copy outside the browser." />
+        <Notice
+          text={t`This browser refused persistent storage, so it may clear the log when space runs low. Browsers often grant it once the app is installed. A JSON backup is a copy outside the browser.`}
+        />
       )}
-      {offlineWasRefused && <Notice text="This browser could not store the app for use offline." />}
+      {offlineWasRefused && <Notice text={t`This browser could not store the app for use offline.`} />}
     </>
   );
 }

@@ -1,32 +1,32 @@
+import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import pick from 'lodash/pick';
 import { useState } from 'react';
 
-import { Button, IconButton } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Columns } from '../../components/Columns';
-import { ComparisonPanel } from '../../components/ComparisonPanel';
-import { Later } from '../../components/Later';
-import { RatingField, Ratings } from '../../components/RatingField';
-import { ReplaceBestDialog } from '../../components/ReplaceBestDialog';
-import { goBack, openShotEditor } from '../../components/routes';
-import { SwitchRow } from '../../components/Rows';
-import { Screen } from '../../components/Screen';
-import { ShotFigures } from '../../components/ShotFigures';
-import { Unloaded } from '../../components/Unloaded';
-import { useAction } from '../../hooks/useAction';
-import { useDisplay } from '../../hooks/useDisplay';
-import { useAppDispatch } from '../../hooks/useStore';
-import { describeError } from '../../redux/model/errors';
-import { FIELD, RATING_KEYS } from '../../redux/model/fields';
-import { shotsApi, useShotDetailQuery } from '../../redux/shots/shotsApi';
-import { shotDeleted, toastShown } from '../../redux/toast/toastSlice';
+import { RatingField, Ratings } from '@/components/fields/RatingField';
+import { ComparisonPanel } from '@/components/shots/ComparisonPanel';
+import { ReplaceBestDialog } from '@/components/shots/ReplaceBestDialog';
+import { ShotFigures } from '@/components/shots/ShotFigures';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
+import { Later } from '@/components/ui/Later';
+import { SwitchRow } from '@/components/ui/Rows';
+import { Screen } from '@/components/ui/Screen';
+import { Unloaded } from '@/components/ui/Unloaded';
+import { goBack, openRecovery, openShot, openShotEditor } from '@/hooks/routes';
+import { useAction } from '@/hooks/useAction';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useAppDispatch } from '@/hooks/useStore';
+import { shotDeleted, toastShown } from '@/redux/app/toastSlice';
+import { describeError } from '@/redux/model/problems/errors';
+import { FIELD, RATINGS } from '@/redux/model/records/fields';
+import { shotsApi, useShotDetailQuery } from '@/redux/shots/shotsApi';
 import { ShotFacts } from './ShotFacts';
 
-/** @import { Shot } from '../../redux/model/records' */
+/** @import { Shot } from '@/redux/model/records/records' */
 
 /** Overall is rated most often, and so has a place on the first screen. */
-const TASTE_KEYS = RATING_KEYS.filter((key) => key !== 'overall');
+const TASTES = RATINGS.filter((field) => field !== FIELD.overall);
 
 export default function ShotDetailScreen() {
   const dispatch = useAppDispatch();
@@ -38,8 +38,8 @@ export default function ShotDetailScreen() {
 
   if (!query.currentData) {
     return (
-      <Screen title="Shot">
-        <Unloaded query={query} missing="This shot is no longer in the log" />
+      <Screen onBack={goBack} title={t`Shot`}>
+        <Unloaded query={query} missing={t`This shot is no longer in the log`} onOpenRecovery={openRecovery} />
       </Screen>
     );
   }
@@ -53,7 +53,7 @@ export default function ShotDetailScreen() {
   async function change(changes, replacesBest) {
     const { data, error } = await dispatch(shotsApi.endpoints.changeShot.initiate({ id, changes, replacesBest }));
     setAsksAboutBest(data === 'bestIsTaken');
-    if (error) dispatch(toastShown(`Not saved. ${describeError(error)}`));
+    if (error) dispatch(toastShown(t`Not saved. ${{ cause: describeError(error) }}`));
   }
 
   const remove = () =>
@@ -65,48 +65,51 @@ export default function ShotDetailScreen() {
 
   return (
     <Screen
-      title="Shot"
-      actions={<IconButton icon="delete-outline" name="Delete" onPress={remove} />}
+      onBack={goBack}
+      title={t`Shot`}
+      actions={<IconButton icon="delete-outline" name={t`Delete`} onPress={remove} />}
       footer={
         <Columns least={115} gap={8}>
-          <Button grows icon="pencil-outline" label="Edit" onPress={() => openShotEditor({ edit: id })} />
-          <Button kind="main" label="Duplicate" onPress={() => openShotEditor({ copy: id })} />
+          <Button grows icon="pencil-outline" label={t`Edit`} onPress={() => openShotEditor({ edit: id })} />
+          <Button kind="main" label={t`Duplicate`} onPress={() => openShotEditor({ copy: id })} />
         </Columns>
       }
     >
       <ShotFigures title={shot.beanName} shot={shot} display={display} />
       <Card>
         <ShotFacts shot={shot} display={display} />
-        <RatingField label={FIELD.overall.label} value={shot.overall} onChange={(overall) => change({ overall })} />
+        <RatingField label={FIELD.overall.label()} value={shot.overall} onChange={(overall) => change({ overall })} />
         <SwitchRow
-          title={FIELD.isPersonalBest.label}
+          title={FIELD.isPersonalBest.label()}
           value={shot.isPersonalBest}
           onChange={(isPersonalBest) => change({ isPersonalBest })}
         />
       </Card>
       <ComparisonPanel
-        title="vs previous shot (same bean)"
-        referenceName="Previous"
-        absence="No previous shot"
+        title={t`vs previous shot (same bean)`}
+        referenceName={t`Previous`}
+        absence={t`No previous shot`}
         shot={shot}
         reference={previous}
         display={display}
+        onOpen={openShot}
       />
       <Later>
         <ComparisonPanel
-          title="vs personal best"
-          referenceName="Best"
-          absence={shot.isPersonalBest ? 'This is the marked personal best' : 'No personal best marked'}
+          title={t`vs personal best`}
+          referenceName={t`Best`}
+          absence={shot.isPersonalBest ? t`This is the marked personal best` : t`No personal best marked`}
           shot={shot}
           reference={shot.isPersonalBest ? null : best}
           display={display}
+          onOpen={openShot}
         />
         <Button
           icon="compare-horizontal"
-          label="Compare with another shot"
+          label={t`Compare with another shot`}
           onPress={() => router.push({ pathname: '/compare', params: { shot: id } })}
         />
-        <Ratings keys={TASTE_KEYS} {...pick(shot, RATING_KEYS)} onChange={change} />
+        <Ratings fields={TASTES} shot={shot} onChange={change} />
       </Later>
       {asksAboutBest && (
         <ReplaceBestDialog

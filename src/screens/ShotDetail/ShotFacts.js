@@ -1,22 +1,22 @@
-import { Facts } from '../../components/Facts';
-import { FIELD } from '../../redux/model/fields';
-import { formatRoastAge, formatValue } from '../../redux/model/format';
-import { localDayOf } from '../../redux/model/time';
+import { t } from '@lingui/core/macro';
+
+import { Facts } from '@/components/ui/Facts';
+import { formatField, formatRoastAge } from '@/redux/model/display/format';
+import { SHOT_FIELDS } from '@/redux/model/records/fields';
+import { localDayOf } from '@/redux/model/values/time';
+
+const FIELDS = SHOT_FIELDS.filter(({ headline, kind }) => !headline && kind !== 'rating' && kind !== 'note');
 
 /**
  * The fields that a shot's label leaves out.
- * @param {{ shot: import('../../redux/model/records').NamedShot, display: import('../../redux/model/format').Display }} props
+ * @param {{ shot: import('@/redux/model/records/records').NamedShot, display: import('@/redux/model/display/format').Display }} props
  */
 export const ShotFacts = ({ shot, display }) => (
   <Facts
     least={96}
     facts={[
-      [FIELD.tempC.label, formatValue(FIELD.tempC, shot.tempC, display)],
-      [FIELD.preinfusionS.label, formatValue(FIELD.preinfusionS, shot.preinfusionS, display)],
-      ['Bean age', formatRoastAge(shot.roastDate, localDayOf(shot))],
-      [FIELD.machineId.label, shot.machineName],
-      [FIELD.grinderId.label, shot.grinderName],
-      [FIELD.basketId.label, shot.basketName],
+      ...FIELDS.map((field) => /** @type {[string, string]} */ ([field.label(), formatField(field, shot, display)])),
+      [t`Bean age`, formatRoastAge(shot.roastDate, localDayOf(shot))],
     ]}
     notes={shot.notes}
   />

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { Text } from '../../components/Text';
-import { useAppSelector } from '../../hooks/useStore';
-import { elapsedAt, formatElapsed } from '../../redux/timer/timerSlice';
+import { Text } from '@/components/ui/Text';
+import { useAppSelector } from '@/hooks/useStore';
+import { elapsedAt, formatElapsed } from '@/redux/shots/timerSlice';
 
 /**
  * The timer's digits: all that redraws while it runs.

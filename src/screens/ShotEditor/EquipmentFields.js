@@ -1,22 +1,23 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { Section } from '../../components/Card';
-import { ItemPicker } from '../../components/ItemPicker';
-import { layout } from '../../components/layout';
-import { addItemAction } from '../../components/routes';
-import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '../../redux/model/records';
+import { ItemPicker } from '@/components/fields/ItemPicker';
+import { layout } from '@/components/theme/layout';
+import { Section } from '@/components/ui/Card';
+import { addItemAction } from '@/hooks/routes';
+import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 
 /**
  * @typedef {Record<'machineId' | 'grinderId' | 'basketId', string | null> & {
- *   library: import('../../redux/model/records').Library,
+ *   library: import('@/redux/model/records/records').Library,
  *   onChange: (change: Record<string, string | null>) => void,
  * }} Props
  */
 
 export const EquipmentFields = memo(function EquipmentFields(/** @type {Props} */ { library, onChange, ...ids }) {
   return (
-    <Section title="Equipment">
+    <Section title={t`Equipment`}>
       <View style={layout.stack}>
         {EQUIPMENT_KINDS.map((kind) => {
           const key = REFERENCE_KEYS[kind];

@@ -1,26 +1,27 @@
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { View } from 'react-native';
 
-import { Columns } from '../../components/Columns';
-import { layout } from '../../components/layout';
-import { SELECT_ON_FOCUS } from '../../components/selectOnFocus';
-import { Text } from '../../components/Text';
-import { NumberField, TextField } from '../../components/TextField';
-import { makeStyles } from '../../components/theme';
-import { useDisplay } from '../../hooks/useDisplay';
-import { FIELD } from '../../redux/model/fields';
-import { formatRatio, formatValue } from '../../redux/model/format';
-import { ratioOf } from '../../redux/model/numbers';
-import { scaleOf } from '../../redux/model/units';
+import { SELECT_ON_FOCUS } from '@/components/fields/selectOnFocus';
+import { NumberField, TextField } from '@/components/fields/TextField';
+import { layout } from '@/components/theme/layout';
+import { makeStyles } from '@/components/theme/theme';
+import { Columns } from '@/components/ui/Columns';
+import { Text } from '@/components/ui/Text';
+import { useDisplay } from '@/hooks/useDisplay';
+import { formatField, formatValue } from '@/redux/model/display/format';
+import { FIELD, keysOf, MEASURES } from '@/redux/model/records/fields';
+import { scaleOf } from '@/redux/model/values/units';
 
+/** @import { Shot } from '@/redux/model/records/records' */
 /** @typedef {{ current: import('react-native').TextInput | null }} InputRef */
 
 /**
  * The numbers of a shot. The four that change while dialling in fit above the keyboard.
  * @param {object} props
- * @param {ReturnType<typeof import('../../hooks/useForm').useForm<'shots'>>} props.form
- * @param {Partial<import('../../redux/model/records').Shot>} [props.last]
- * @param {import('../../redux/model/units').TempUnit} props.tempUnit
+ * @param {ReturnType<typeof import('@/hooks/useForm').useForm<'shots'>>} props.form
+ * @param {Partial<import('@/redux/model/records/records').Shot>} [props.last]
+ * @param {import('@/redux/model/values/units').TempUnit} props.tempUnit
  */
 export function RecipeFields({ form, last, tempUnit }) {
   const styles = useStyles();
@@ -28,14 +29,17 @@ export function RecipeFields({ form, last, tempUnit }) {
   const dose = /** @type {InputRef} */ (useRef(null));
   const yielded = /** @type {InputRef} */ (useRef(null));
   const time = /** @type {InputRef} */ (useRef(null));
-  const preinfusion = /** @type {InputRef} */ (useRef(null));
 
-  /** @param {'doseG' | 'yieldG' | 'timeS' | 'tempC' | 'preinfusionS' | 'grindSetting'} key */
-  const propsOf = (key) => ({ label: FIELD[key].label, unit: scaleOf(FIELD[key], tempUnit).unit, ...form.field(key) });
+  /** @param {keyof typeof FIELD & keyof Shot} key */
+  const propsOf = (key) => ({
+    label: FIELD[key].label(),
+    unit: scaleOf(FIELD[key], tempUnit).unit,
+    ...form.field(key),
+  });
 
   /** @param {'yieldG' | 'timeS'} key */
   const hintOf = (key) =>
-    typeof last?.[key] === 'number' ? `Last: ${formatValue(FIELD[key], last[key], display)}` : null;
+    typeof last?.[key] === 'number' ? t`Last: ${{ value: formatValue(FIELD[key], last[key], display) }}` : null;
 
   return (
     <View style={layout.stack}>
@@ -56,12 +60,13 @@ export function RecipeFields({ form, last, tempUnit }) {
         <NumberField large ref={time} hint={hintOf('timeS')} {...propsOf('timeS')} />
       </Columns>
       <View accessible style={[layout.spread, styles.ratio]}>
-        <Text variant="caption">Ratio</Text>
-        <Text variant="heading">{formatRatio(ratioOf(form.valid))}</Text>
+        <Text variant="caption">{t`Ratio`}</Text>
+        <Text variant="heading">{formatField(FIELD.ratio, form.valid, display)}</Text>
       </View>
       <Columns>
-        <NumberField next={preinfusion} {...propsOf('tempC')} />
-        <NumberField ref={preinfusion} {...propsOf('preinfusionS')} />
+        {keysOf(MEASURES.filter(({ range, headline }) => range && !headline)).map((key) => (
+          <NumberField key={key} {...propsOf(key)} />
+        ))}
       </Columns>
     </View>
   );

@@ -1,29 +1,30 @@
+import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { goBack } from '../../components/routes';
-import { Screen } from '../../components/Screen';
-import { Unloaded } from '../../components/Unloaded';
-import { useAppDispatch } from '../../hooks/useStore';
-import { useLibraryQuery } from '../../redux/library/libraryApi';
-import { withKnownItems } from '../../redux/model/records';
-import { openDraft } from '../../redux/shots/openDraft';
-import { shotDraftClosed } from '../../redux/shots/shotDraftsSlice';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Unloaded } from '@/components/ui/Unloaded';
+import { goBack, openRecovery } from '@/hooks/routes';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { withKnownItems } from '@/redux/model/records/records';
+import { openDraft } from '@/redux/shots/openDraft';
+import { shotDraftClosed } from '@/redux/shots/shotDraftsSlice';
 import { ShotForm } from './ShotForm';
 import { useShotTimer } from './useShotTimer';
 import { useStartingPoint } from './useStartingPoint';
 
 export default function ShotEditorScreen() {
   const dispatch = useAppDispatch();
-  const target = /** @type {import('../../redux/shots/shotDraftsSlice').EditorTarget} */ (useLocalSearchParams());
+  const target = /** @type {import('@/redux/shots/shotDraftsSlice').EditorTarget} */ (useLocalSearchParams());
   const [opened] = useState(() => dispatch(openDraft(target)));
   const [changes, setChanges] = useState(opened.draft.changes);
   const { draft, base, query } = useStartingPoint(opened.draft, changes.beanId);
   const libraryQuery = useLibraryQuery();
   useShotTimer(opened.draft.timer);
 
-  const title = draft.target.edit ? 'Edit shot' : 'New shot';
+  const title = draft.target.edit ? t`Edit shot` : t`New shot`;
   const library = libraryQuery.data;
   if (!base || !library) {
     const isGone = base === null;
@@ -33,13 +34,14 @@ export default function ShotEditorScreen() {
     };
     return (
       <Screen
-        kind="form"
+        onCancel={goBack}
         title={title}
-        footer={isGone && opened.isRestored && <Button label="Discard the edit" onPress={discard} />}
+        footer={isGone && opened.isRestored && <Button label={t`Discard the edit`} onPress={discard} />}
       >
         <Unloaded
           query={libraryQuery.error ? libraryQuery : query}
-          missing={isGone ? 'This shot is no longer in the log' : undefined}
+          missing={isGone ? t`This shot is no longer in the log` : undefined}
+          onOpenRecovery={openRecovery}
         />
       </Screen>
     );

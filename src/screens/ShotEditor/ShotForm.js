@@ -1,28 +1,29 @@
+import { t } from '@lingui/core/macro';
 import pick from 'lodash/pick';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Columns } from '../../components/Columns';
-import { DateField } from '../../components/DateField';
-import { ItemPicker } from '../../components/ItemPicker';
-import { Later } from '../../components/Later';
-import { Notice } from '../../components/Notice';
-import { Ratings } from '../../components/RatingField';
-import { ReplaceBestDialog } from '../../components/ReplaceBestDialog';
-import { addItemAction } from '../../components/routes';
-import { SwitchRow } from '../../components/Rows';
-import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useDisplay } from '../../hooks/useDisplay';
-import { useForm } from '../../hooks/useForm';
-import { useAppSelector } from '../../hooks/useStore';
-import { formatInstant } from '../../redux/model/dateText';
-import { FIELD, RATING_KEYS } from '../../redux/model/fields';
-import { REFERENCE_KEYS } from '../../redux/model/records';
-import { holdsTime } from '../../redux/timer/timerSlice';
+import { DateField } from '@/components/fields/DateField';
+import { ItemPicker } from '@/components/fields/ItemPicker';
+import { Ratings } from '@/components/fields/RatingField';
+import { TextField } from '@/components/fields/TextField';
+import { ReplaceBestDialog } from '@/components/shots/ReplaceBestDialog';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
+import { Later } from '@/components/ui/Later';
+import { Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/Rows';
+import { Screen } from '@/components/ui/Screen';
+import { addItemAction, goBack } from '@/hooks/routes';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useForm } from '@/hooks/useForm';
+import { useAppSelector } from '@/hooks/useStore';
+import { formatInstant } from '@/redux/model/display/dateText';
+import { FIELD } from '@/redux/model/records/fields';
+import { REFERENCE_KEYS } from '@/redux/model/records/records';
+import { holdsTime } from '@/redux/shots/timerSlice';
 import { Elapsed } from './Elapsed';
 import { EquipmentFields } from './EquipmentFields';
 import { RecipeFields } from './RecipeFields';
@@ -31,7 +32,7 @@ import { useAddedItem } from './useAddedItem';
 import { useSaveShot } from './useSaveShot';
 import { useStoredDraft } from './useStoredDraft';
 
-/** @import { Library, Shot } from '../../redux/model/records' */
+/** @import { Library, Shot } from '@/redux/model/records/records' */
 
 /**
  * @param {object} props
@@ -39,7 +40,7 @@ import { useStoredDraft } from './useStoredDraft';
  * @param {Shot} props.base
  
  * @param {Library} props.library
- * @param {import('../../redux/shots/shotDraftsSlice').ShotDraft} props.draft
+ * @param {import('@/redux/shots/shotDraftsSlice').ShotDraft} props.draft
  * @param {boolean} props.isRestored
  * @param {Parameters<typeof useForm>[2]} props.changesState
  */
@@ -76,41 +77,43 @@ export function ShotForm({ title, base, library, draft, isRestored, changesState
   };
   const footer = (
     <>
-      {failure ? <Notice isError text={`Not saved. ${failure}`} /> : null}
+      {failure ? <Notice isError text={t`Not saved. ${{ cause: failure }}`} /> : null}
       <Columns least={70} gap={8}>
-        <Button grows icon="timer-outline" label="Timer" onPress={openTimer}>
+        <Button grows icon="timer-outline" label={t`Timer`} onPress={openTimer}>
           {hasTime && <Elapsed variant="number" />}
         </Button>
-        <Button kind="main" label="Save" onPress={() => saving.save(form.submit())} />
+        <Button kind="main" label={t`Save`} onPress={() => saving.save(form.submit())} />
       </Columns>
     </>
   );
 
   return (
-    <Screen kind="form" title={title} footer={footer}>
-      {isRestored && <Notice text={`Your unsaved entries are back, from ${formatInstant(draft.openedAt, display)}.`} />}
+    <Screen onCancel={goBack} title={title} footer={footer}>
+      {isRestored && (
+        <Notice text={t`Your unsaved entries are back, from ${{ when: formatInstant(draft.openedAt, display) }}.`} />
+      )}
       <ItemPicker
         prominent
         kind="beans"
-        placeholder="Choose a bean"
+        placeholder={t`Choose a bean`}
         items={library.beans}
         add={addItemAction('beans')}
         {...form.field('beanId')}
         onChange={chooseBean}
       />
-      {losesMark && <Notice text="Moving this shot to another bean clears its personal best mark." />}
+      {losesMark && <Notice text={t`Moving this shot to another bean clears its personal best mark.`} />}
       <RecipeFields form={form} last={draft.carryOver?.last} tempUnit={draft.tempUnit} />
-      <Ratings {...pick(form.valid, RATING_KEYS)} onChange={change} />
+      <Ratings shot={form.valid} onChange={change} />
       <Later>
-        <TextField multiline label={FIELD.notes.label} {...form.field('notes')} />
+        <TextField multiline label={FIELD.notes.label()} {...form.field('notes')} />
         <Card>
           <SwitchRow
-            title={FIELD.isPersonalBest.label}
-            detail="At most one shot of a bean has the mark"
+            title={FIELD.isPersonalBest.label()}
+            detail={t`At most one shot of a bean has the mark`}
             {...form.field('isPersonalBest')}
           />
         </Card>
-        <DateField withTime label={FIELD.pulledAt.label} {...form.field('pulledAt')} />
+        <DateField withTime label={FIELD.pulledAt.label()} {...form.field('pulledAt')} />
         <EquipmentFields
           library={library}
           {...pick(form.valid, 'machineId', 'grinderId', 'basketId')}

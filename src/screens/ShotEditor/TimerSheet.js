@@ -1,14 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Columns } from '../../components/Columns';
-import { layout } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { confirmByTouch } from '../../redux/timer/timerEffects';
+import { layout } from '@/components/theme/layout';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { joinFacts } from '@/redux/model/values/text';
+import { confirmByTouch } from '@/redux/shots/timerEffects';
 import {
   elapsedAt,
   formatElapsed,
@@ -17,7 +19,7 @@ import {
   timerReset,
   timerStarted,
   timerStopped,
-} from '../../redux/timer/timerSlice';
+} from '@/redux/shots/timerSlice';
 import { Elapsed } from './Elapsed';
 
 /**
@@ -30,7 +32,7 @@ export function TimerSheet({ onClose }) {
   const isRunning = timer.status === 'running';
   const hasTime = holdsTime(timer);
   const isMeasured = hasTime && !isRunning && !timer.leftForeground;
-  const status = { running: 'Running', paused: 'Paused', idle: hasTime ? 'Stopped' : 'Ready' }[timer.status];
+  const status = { running: t`Running`, paused: t`Paused`, idle: hasTime ? t`Stopped` : t`Ready` }[timer.status];
 
   /** @param {(now: number) => import('@reduxjs/toolkit').UnknownAction} event */
   function send(event) {
@@ -41,19 +43,19 @@ export function TimerSheet({ onClose }) {
   }
 
   return (
-    <Sheet title="Timer" onDismiss={() => onClose(isMeasured ? formatElapsed(timer.elapsedMs) : null, false)}>
-      {timer.leftForeground && <Notice text="Paused: app left foreground" />}
+    <Sheet title={t`Timer`} onDismiss={() => onClose(isMeasured ? formatElapsed(timer.elapsedMs) : null, false)}>
+      {timer.leftForeground && <Notice text={t`Paused: app left foreground`} />}
       <Card padded>
         <View style={{ alignItems: 'center', paddingVertical: 6 }}>
-          <Text variant="caption">{`Seconds · ${status}`}</Text>
+          <Text variant="caption">{joinFacts(t`Seconds`, status)}</Text>
           <Elapsed role="timer" aria-live="off" variant="timer" style={layout.centered} />
         </View>
       </Card>
       <Columns least={90} gap={8}>
-        <Button label="Reset" disabled={!hasTime} onPress={() => send(() => timerReset())} />
-        <Button label="Stop" disabled={timer.status === 'idle'} onPress={() => send(timerStopped)} />
+        <Button label={t`Reset`} disabled={!hasTime} onPress={() => send(() => timerReset())} />
+        <Button label={t`Stop`} disabled={timer.status === 'idle'} onPress={() => send(timerStopped)} />
         <Button
-          label="Use time"
+          label={t`Use time`}
           disabled={!hasTime}
           onPress={() => onClose(formatElapsed(elapsedAt(timer, send(timerStopped))), true)}
         />
@@ -62,7 +64,7 @@ export function TimerSheet({ onClose }) {
         kind="main"
         tall
         icon={isRunning ? 'pause' : 'play'}
-        label={isRunning ? 'Pause' : 'Start'}
+        label={isRunning ? t`Pause` : t`Start`}
         onPress={() => send(isRunning ? timerPaused : timerStarted)}
       />
     </Sheet>

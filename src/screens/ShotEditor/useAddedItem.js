@@ -1,9 +1,9 @@
 import differenceBy from 'lodash/differenceBy';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { LIBRARY_KINDS } from '../../redux/model/records';
+import { LIBRARY_KINDS } from '@/redux/model/records/records';
 
-/** @import { LibraryItem, LibraryKind } from '../../redux/model/records' */
+/** @import { LibraryItem, LibraryKind } from '@/redux/model/records/records' */
 
 /**
  * Reports an item that joins the library while the editor is open: it was added from a picker, for this shot.

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useAction } from '../../hooks/useAction';
-import { useAppDispatch } from '../../hooks/useStore';
-import { preferencesChanged } from '../../redux/preferences/preferencesSlice';
-import { shotsApi } from '../../redux/shots/shotsApi';
+import { useAction } from '@/hooks/useAction';
+import { useAppDispatch } from '@/hooks/useStore';
+import { preferencesChanged } from '@/redux/app/preferencesSlice';
+import { shotsApi } from '@/redux/shots/shotsApi';
 
 /**
  * Saves, and moves on to the shot only once the write has committed.
@@ -18,7 +18,7 @@ export function useSaveShot(isEdit, close) {
   const [asksAboutBest, setAsksAboutBest] = useState(false);
 
   /**
-   * @param {import('../../redux/model/records').Shot | undefined} shot Nothing while the form has an error.
+   * @param {import('@/redux/model/records/records').Shot | undefined} shot Nothing while the form has an error.
    * @param {boolean} [replacesBest]
    */
   const save = (shot, replacesBest) =>

@@ -1,13 +1,13 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { keepScreenAwake } from '../../redux/timer/timerEffects';
-import { appLeftForeground, timerReset, timerRestored } from '../../redux/timer/timerSlice';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { keepScreenAwake } from '@/redux/shots/timerEffects';
+import { appLeftForeground, timerReset, timerRestored } from '@/redux/shots/timerSlice';
 
 /**
  * Ties the timer to an open editor, whether or not its sheet is showing.
- * @param {import('../../redux/shots/shotDraftsSlice').ShotDraft['timer']} stored
+ * @param {import('@/redux/shots/shotDraftsSlice').ShotDraft['timer']} stored
  */
 export function useShotTimer(stored) {
   const dispatch = useAppDispatch();

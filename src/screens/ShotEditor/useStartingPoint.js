@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { blankRecord } from '../../redux/model/fields';
-import { useCarryOverQuery, useShotQuery } from '../../redux/shots/shotsApi';
+import { blankRecord } from '@/redux/model/records/fields';
+import { useCarryOverQuery, useShotQuery } from '@/redux/shots/shotsApi';
 
 /**
  * The record that the form starts from: the shot to edit, or a new one with what is carried over.
- * @param {import('../../redux/shots/shotDraftsSlice').ShotDraft} opened
+ * @param {import('@/redux/shots/shotDraftsSlice').ShotDraft} opened
  * @param {string | undefined} chosenBeanId Another bean carries over its own values, into the untouched fields.
  */
 export function useStartingPoint(opened, chosenBeanId) {

@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
 
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { shotDraftChanged, shotDraftClosed } from '../../redux/shots/shotDraftsSlice';
-import { elapsedAt, holdsTime } from '../../redux/timer/timerSlice';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { shotDraftChanged, shotDraftClosed } from '@/redux/shots/shotDraftsSlice';
+import { elapsedAt, holdsTime } from '@/redux/shots/timerSlice';
 
-/** @import { ShotDraft } from '../../redux/shots/shotDraftsSlice' */
+/** @import { ShotDraft } from '@/redux/shots/shotDraftsSlice' */
 
 const RUNNING_SAVE_MS = 500;
 

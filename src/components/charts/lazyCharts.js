@@ -1,7 +1,0 @@
-// The drawing libraries load after the numbers are on screen.
-import { lazy } from '../lazy';
-
-const load = () => import('./charts');
-
-export const SeriesChart = lazy(async () => ({ default: (await load()).SeriesChart }));
-export const GrindCharts = lazy(async () => ({ default: (await load()).GrindCharts }));

@@ -1,0 +1,78 @@
+import { t } from '@lingui/core/macro';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import moment from 'moment';
+import { useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
+
+import { Icon } from '@/components/theme/Icon';
+import { layout } from '@/components/theme/layout';
+import { useColors } from '@/components/theme/theme';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useFieldBox } from './FieldFrame';
+
+/** @typedef {{ label: string, value: string, withTime?: boolean, onChange: (value: string) => void }} DateInputProps */
+
+/**
+ * Android has no picker for both, so the time follows the date. Cancelling either changes nothing.
+ * @param {Date} value
+ * @param {boolean | undefined} withTime
+ * @param {(date: Date) => void} onPicked
+ */
+function pickOnAndroid(value, withTime, onPicked) {
+  DateTimePickerAndroid.open({
+    value,
+    mode: 'date',
+    onValueChange: (_, day) =>
+      withTime
+        ? DateTimePickerAndroid.open({ value: day, mode: 'time', onValueChange: (__, time) => onPicked(time) })
+        : onPicked(day),
+  });
+}
+
+/** @param {DateInputProps} props */
+export function DateInput({ label, value, withTime, onChange }) {
+  const styles = useFieldBox();
+  const colors = useColors();
+  const [picked, setPicked] = useState(/** @type {Date | null} */ (null));
+  const shown = value ? moment(value).format(withTime ? 'D MMM YYYY, HH:mm' : 'D MMM YYYY') : t`Not set`;
+
+  const accept = (/** @type {Date} */ date) => {
+    setPicked(null);
+    onChange(moment(date).format(withTime ? 'YYYY-MM-DDTHH:mm' : 'YYYY-MM-DD'));
+  };
+  const open = () => {
+    Keyboard.dismiss();
+    const start = value ? moment(value).toDate() : new Date();
+    if (Platform.OS === 'android') pickOnAndroid(start, withTime, accept);
+    else setPicked(start);
+  };
+
+  return (
+    <>
+      <Tappable aria-label={`${label}: ${shown}`} onPress={open} style={styles.value}>
+        <Text tone={value ? 'ink' : 'muted'} style={layout.fill}>
+          {shown}
+        </Text>
+        <Icon name="calendar-blank-outline" />
+      </Tappable>
+      {picked && (
+        <Sheet
+          title={label}
+          onDismiss={() => setPicked(null)}
+          footer={<Button kind="main" label={t`Done`} onPress={() => accept(picked)} />}
+        >
+          <DateTimePicker
+            value={picked}
+            mode={withTime ? 'datetime' : 'date'}
+            display="inline"
+            accentColor={colors.accent}
+            onValueChange={(_, date) => setPicked(date)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

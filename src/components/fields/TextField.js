@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { forText, TOUCH, TYPE } from '@/components/theme/theme';
+import { Footnote } from '@/components/ui/Footnote';
+import { FieldFrame } from './FieldFrame';
+import { SELECT_ON_FOCUS } from './selectOnFocus';
+
+/**
+ * @typedef {Omit<import('react-native').TextInputProps, 'onChange' | 'selectionColor' | 'cursorColor'> & {
+ *   label: string,
+ *   value: string,
+ *   onChange: (text: string) => void,
+ *   unit?: string,
+ *   hint?: string | null,
+ *   error?: string,
+ *   large?: boolean,
+ *   showsLabel?: boolean,
+ *   next?: { current: import('react-native').TextInput | null },
+ *   ref?: import('react').Ref<any>,
+ * }} TextFieldProps
+ */
+
+/**
+ * The keyboard's Next key moves on to the next field, and leaves the keyboard open.
+ * @param {TextFieldProps['next']} next
+ * @returns {Pick<TextFieldProps, 'enterKeyHint' | 'submitBehavior' | 'blurOnSubmit' | 'onSubmitEditing'>}
+ */
+const keyboardKey = (next) =>
+  next
+    ? {
+        enterKeyHint: 'next',
+        submitBehavior: 'submit',
+        blurOnSubmit: false,
+        onSubmitEditing: () => next.current?.focus(),
+      }
+    : { enterKeyHint: 'done' };
+
+/** @param {TextFieldProps} props */
+function LabelledInput({ label, unit, hint, error, large, showsLabel = true, next, onChange, ...input }) {
+  const name = unit ? `${label} (${unit})` : label;
+  return (
+    <FieldFrame label={showsLabel ? label : undefined} unit={unit} hint={large ? null : hint} error={error}>
+      <TextInput
+        mode="outlined"
+        aria-label={name}
+        aria-invalid={Boolean(error)}
+        error={Boolean(error)}
+        onChangeText={onChange}
+        style={input.multiline ? styles.multiline : large ? styles.large : styles.single}
+        contentStyle={[
+          large ? TYPE.figure : TYPE.body,
+          styles.content,
+          input.multiline ? styles.multilineContent : styles.singleContent,
+        ]}
+        autoComplete="off"
+        // Paper would stop typed text from growing at 150%.
+        maxFontSizeMultiplier={0}
+        // iOS brings a text area above the keyboard only when the area does not scroll by itself.
+        {...(input.multiline ? { scrollEnabled: false } : keyboardKey(next))}
+        {...input}
+      />
+      {large && hint ? <Footnote text={hint} /> : null}
+    </FieldFrame>
+  );
+}
+
+/** A keystroke redraws its own field alone. */
+export const TextField = memo(LabelledInput);
+
+/**
+ * Holds text, not a number, so that "18." and "18,5" stay as typed.
+ * @param {TextFieldProps} props
+ */
+export const NumberField = (props) => <TextField inputMode="decimal" {...SELECT_ON_FOCUS} {...props} />;
+
+const styles = StyleSheet.create({
+  single: { height: Math.max(TOUCH + 2, forText(34)) },
+  large: { height: 62 },
+  multiline: { minHeight: forText(96) },
+  content: { paddingHorizontal: 12, minWidth: 0, width: '100%' },
+  // With a line height, iOS sets a single line too low and cuts it off.
+  singleContent: { lineHeight: undefined },
+  multilineContent: { paddingTop: 12, paddingBottom: 12, minHeight: forText(96) },
+});

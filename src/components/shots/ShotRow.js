@@ -1,0 +1,54 @@
+import { t } from '@lingui/core/macro';
+import { View } from 'react-native';
+
+import { layout } from '@/components/theme/layout';
+import { forText, makeStyles } from '@/components/theme/theme';
+import { Footnote } from '@/components/ui/Footnote';
+import { Stamp } from '@/components/ui/Stamp';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { formatAmount, formatField, formatValue } from '@/redux/model/display/format';
+import { FIELD } from '@/redux/model/records/fields';
+import { joinFacts } from '@/redux/model/values/text';
+
+/** @import { Shot } from '@/redux/model/records/records' */
+
+/**
+ * A shot's numbers, in two lines.
+ * @template {Shot} T
+ * @param {{ shot: T, caption: string, display: import('@/redux/model/display/format').Display, onPress: (shot: T) => void }} props
+ */
+export function ShotRow({ shot, caption, display, onPress }) {
+  const styles = useStyles();
+  const grind = shot.grindSetting !== null && t`Grind ${{ setting: shot.grindSetting }}`;
+  return (
+    <Tappable onPress={() => onPress(shot)} style={styles.row}>
+      <View style={layout.row}>
+        <Footnote text={joinFacts(caption, grind)} style={layout.fill} />
+        {shot.isPersonalBest && <Stamp label={t`Best`} />}
+      </View>
+      <View style={styles.numbers}>
+        <Text variant="number" style={styles.weights}>
+          {`${formatAmount(FIELD.doseG, shot.doseG, display)} → ${formatValue(FIELD.yieldG, shot.yieldG, display)}`}
+        </Text>
+        <Text variant="number" style={styles.figure}>
+          {formatValue(FIELD.timeS, shot.timeS, display)}
+        </Text>
+        <Text variant="number" style={styles.figure}>
+          {formatField(FIELD.ratio, shot, display)}
+        </Text>
+        <Text variant="number" tone="accent" style={styles.rating}>
+          {shot.overall === null ? '' : `${shot.overall}/5`}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  row: { gap: 3, paddingHorizontal: 14, paddingVertical: 10 },
+  numbers: { flexDirection: 'row', flexWrap: 'wrap' },
+  weights: { flexGrow: 2, flexBasis: Math.min(forText(112), 220) },
+  figure: { flexGrow: 1, flexBasis: forText(56) },
+  rating: { minWidth: forText(28), textAlign: 'right' },
+}));

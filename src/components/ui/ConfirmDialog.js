@@ -1,0 +1,63 @@
+import { t } from '@lingui/core/macro';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { Dialog } from 'react-native-paper';
+
+import { makeStyles, RADIUS } from '@/components/theme/theme';
+import { Button } from './Button';
+import { Columns } from './Columns';
+import { Overlay } from './Overlay';
+import { Heading, Text } from './Text';
+
+/**
+ * A question before a step that is hard to take back. It is open for as long as it is rendered.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} props.text
+ * @param {string} props.confirmLabel
+ * @param {() => void} props.onConfirm
+ * @param {() => void} props.onDismiss
+ * @param {string} [props.dismissLabel]
+ * @param {boolean} [props.destroys]
+ * @param {import('react').ReactNode} [props.children]
+ */
+export function ConfirmDialog({
+  title,
+  text,
+  confirmLabel,
+  onConfirm,
+  onDismiss,
+  dismissLabel = t`Cancel`,
+  destroys,
+  children,
+}) {
+  const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * 0.85;
+  return (
+    <Overlay title={title} onDismiss={onDismiss}>
+      <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+        <ScrollView style={[styles.scroll, { maxHeight }]} contentContainerStyle={styles.content}>
+          <Heading>{title}</Heading>
+          <Text tone="muted">{text}</Text>
+          {children}
+          <Columns least={115} gap={8}>
+            <Button grows label={dismissLabel} onPress={onDismiss} />
+            <Button grows kind={destroys ? 'danger' : 'filled'} label={confirmLabel} onPress={onConfirm} />
+          </Columns>
+        </ScrollView>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  dialog: {
+    width: '90%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    borderRadius: RADIUS,
+    backgroundColor: colors.paper,
+  },
+  scroll: { marginTop: 0 },
+  content: { gap: 14, padding: 20 },
+}));

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { Icon } from '@/components/theme/Icon';
+import { layout } from '@/components/theme/layout';
+import { forText, makeStyles, RADIUS, useColors } from '@/components/theme/theme';
+import { Text } from './Text';
+
+/**
+ * A sentence that stands out: something to know, or an error.
+ * @param {{ text: string, isError?: boolean, action?: import('react').ReactNode }} props
+ */
+export function Notice({ text, isError, action }) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={[layout.wrap, styles.notice, isError && styles.error]}>
+      <View role={isError ? 'alert' : 'status'} aria-live="polite" style={[layout.row, styles.message]}>
+        <Icon
+          name={isError ? 'alert-circle-outline' : 'information-outline'}
+          color={isError ? colors.danger : colors.accent}
+        />
+        <Text style={layout.fill}>{text}</Text>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  notice: {
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.edge,
+    backgroundColor: colors.tint,
+  },
+  error: { borderStyle: 'solid', borderColor: colors.danger, backgroundColor: colors.paper },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: forText(190), paddingVertical: 10 },
+}));

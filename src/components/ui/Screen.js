@@ -1,0 +1,100 @@
+import { t } from '@lingui/core/macro';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout } from '@/components/theme/layout';
+import { forText, GUTTER, makeStyles, TOUCH } from '@/components/theme/theme';
+import { Button, IconButton } from './Button';
+import { useScene } from './lastTap';
+import { Heading } from './Text';
+import { useFrontOnly } from './useFrontOnly';
+
+/** @import { ReactNode } from 'react' */
+
+const IS_WEB = Platform.OS === 'web';
+
+/**
+ * Every screen's frame: safe areas, title, scrolling, and a footer that stays above the keyboard.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {() => void} [props.onBack] A page has Back, a form has Cancel, a tab has neither.
+ * @param {() => void} [props.onCancel]
+ * @param {ReactNode} [props.actions] Beside the title.
+ * @param {ReactNode} [props.toolbar] Below the title. It does not scroll.
+ * @param {ReactNode} [props.footer]
+ * @param {boolean} [props.scrolls] False when the content is a list that scrolls by itself.
+ * @param {ReactNode} [props.children]
+ */
+export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scrolls = true, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  useScene(isFocused);
+  const frontOnly = useFrontOnly();
+  const bottom = onBack || onCancel ? insets.bottom : 0;
+
+  useEffect(() => {
+    if (IS_WEB && isFocused) document.title = t`${title} · Espresso Shot Logger`;
+  }, [isFocused, title]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the footer needs no room for it then.
+      keyboardVerticalOffset={-bottom}
+      role="main"
+      style={[styles.screen, frontOnly]}
+    >
+      <View
+        style={[
+          layout.fill,
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: bottom },
+        ]}
+      >
+        <View style={[styles.header, onBack && styles.headerWithBack]}>
+          {onBack && <IconButton icon="arrow-left" name={t`Back`} onPress={onBack} />}
+          <Heading level={1} variant="title" style={styles.title}>
+            {title}
+          </Heading>
+          {actions}
+          {onCancel && <Button kind="plain" label={t`Cancel`} onPress={onCancel} />}
+        </View>
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        {scrolls ? (
+          <ScrollView
+            // The arrow keys scroll only what can take the focus.
+            tabIndex={IS_WEB ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={layout.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: forText(70) },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    minHeight: TOUCH + 12,
+    paddingLeft: GUTTER,
+    paddingRight: 4,
+  },
+  headerWithBack: { paddingLeft: 4 },
+  toolbar: { paddingHorizontal: GUTTER, paddingBottom: 6 },
+  content: { flexGrow: 1, gap: GUTTER, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 24 },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10, borderTopWidth: 1, borderColor: colors.rule },
+}));

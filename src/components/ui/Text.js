@@ -1,0 +1,31 @@
+import { Text as NativeText } from 'react-native';
+
+import { makeStyles, TYPE } from '@/components/theme/theme';
+
+/** @typedef {keyof ReturnType<typeof useTones>} Tone */
+
+/** @param {import('react-native').TextProps & { variant?: keyof typeof TYPE, tone?: Tone }} props */
+export function Text({ variant = 'body', tone = variant === 'caption' ? 'muted' : 'ink', style, ...props }) {
+  const tones = useTones();
+  return <NativeText {...props} style={[TYPE[variant], tones[tone], style]} />;
+}
+
+/** @param {Parameters<typeof Text>[0] & { level?: number }} props */
+export const Heading = ({ level = 2, ...props }) => (
+  <Text role="heading" aria-level={level} variant="heading" {...props} />
+);
+
+/**
+ * A unit after a caption. It keeps its case, since "g" and "G" are different units.
+ * @param {{ text: string }} props
+ */
+export const Unit = ({ text }) => <NativeText style={{ textTransform: 'none' }}>{` (${text})`}</NativeText>;
+
+const useTones = makeStyles((colors) => ({
+  ink: { color: colors.ink },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  danger: { color: colors.danger },
+  onBand: { color: colors.onBand },
+  onAction: { color: colors.onAction },
+}));

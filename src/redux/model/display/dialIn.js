@@ -1,0 +1,122 @@
+// A bean's shots in order, as a table and as chart points. Nothing here ranks or predicts.
+import { t } from '@lingui/core/macro';
+import groupBy from 'lodash/groupBy';
+import max from 'lodash/max';
+import min from 'lodash/min';
+
+import { FIELD, fieldValue, HEADLINES, shortLabelOf } from '@/redux/model/records/fields';
+import { countOf } from '@/redux/model/values/countOf';
+import { formatDifference, parseNumber } from '@/redux/model/values/numbers';
+import { formatAmount, formatValue } from './format';
+
+/** @import { Field } from '@/redux/model/records/fields' */
+/** @import { Shot } from '@/redux/model/records/records' */
+/** @import { Display } from './format' */
+/** @typedef {Pick<Shot, 'id' | 'pulledAt' | 'utcOffsetMinutes' | 'grinderId' | 'grindSetting' | 'timeS'>} DialInShot With every measure. */
+/** @typedef {{ id: string, x: number, y: number | null }} Point */
+
+/**
+ * @param {string | number | null} before
+ * @param {string | number | null} value
+ */
+function differs(before, value) {
+  if (before === null || value === null) return false;
+  return typeof value === 'number' ? formatDifference(Number(before), value, 0).changed : before !== value;
+}
+
+/**
+ * One row of the dial-in table.
+ * @param {DialInShot} shot
+ * @param {DialInShot | undefined} before
+ * @param {Display} display
+ */
+export const dialInCells = (shot, before, display) =>
+  HEADLINES.map((field) => ({
+    label: shortLabelOf(field),
+    text: formatAmount(field, fieldValue(field, shot), display),
+    changed: before !== undefined && differs(fieldValue(field, before), fieldValue(field, shot)),
+  }));
+
+/**
+ * A measure over successive shots.
+ * @param {DialInShot[]} shots Oldest first.
+ * @param {Field} measure
+ * @param {number} [firstNumber]
+ * @returns {Point[]}
+ */
+export const pointsOver = (shots, measure, firstNumber = 1) =>
+  shots.map((shot, index) => ({ id: shot.id, x: firstNumber + index, y: fieldValue(measure, shot) }));
+
+/**
+ * Time against grind, apart for each grinder, since their scales differ.
+ * @param {DialInShot[]} shots
+ */
+export function grindPoints(shots) {
+  const plotted = shots
+    .map((shot) => ({
+      id: shot.id,
+      grinderId: shot.grinderId,
+      x: parseNumber(shot.grindSetting ?? '') ?? NaN,
+      y: shot.timeS,
+    }))
+    .filter(({ x, y }) => Number.isFinite(x) && y !== null);
+  return {
+    grinders: Object.values(groupBy(plotted, 'grinderId')).map((points) => ({
+      grinderId: points[0].grinderId,
+      points,
+    })),
+    leftOut: shots.length - plotted.length,
+  };
+}
+
+/**
+ * How much of a bag the logged doses account for.
+ * @param {{ bagWeightG: number | null }} bean
+ * @param {number} gramsLogged
+ * @param {Display} display
+ */
+export function describeBag({ bagWeightG }, gramsLogged, display) {
+  const grams = (/** @type {number} */ value) => formatValue(FIELD.bagWeightG, value, display);
+  const logged = t`${{ weight: grams(gramsLogged) }} logged`;
+  if (bagWeightG === null) return { logged, left: null };
+  const left = bagWeightG - gramsLogged;
+  return {
+    logged,
+    left:
+      left > -1e-9
+        ? t`${{ weight: grams(Math.max(left, 0)) }} left`
+        : t`${{ weight: grams(-left) }} more than the bag weight`,
+  };
+}
+
+const SPOKEN_POINTS = 12;
+
+/**
+ * A chart's facts as text: each point when they are few, otherwise their range.
+ * @param {Point[]} points
+ * @param {Field} measure
+ * @param {'shot' | 'grind'} across
+ * @param {string | undefined} bestId
+ * @param {Display} display
+ */
+export function describeSeries(points, measure, across, bestId, display) {
+  const amount = (/** @type {number | null} */ value = null) =>
+    value === null ? t`blank` : formatValue(measure, value, display);
+  /** @param {Point} point */
+  function speak({ id, x, y }) {
+    const value = amount(y);
+    const point = across === 'shot' ? t`shot ${x}, ${value}` : t`grind ${x}, ${value}`;
+    return id === bestId ? t`${point}, marked best` : point;
+  }
+  const label = measure.label();
+  const title = across === 'shot' ? t`${label} by shot` : t`${label} by grind`;
+  if (points.length <= SPOKEN_POINTS) return `${title}: ${points.map(speak).join('; ')}.`;
+
+  const values = points.flatMap(({ y }) => y ?? []);
+  const [shots, least, most] = [countOf(values.length, 'shots'), amount(min(values)), amount(max(values))];
+  const named = points
+    .filter(({ id }, index) => id === bestId || index === 0 || index === points.length - 1)
+    .map(speak)
+    .join('; ');
+  return t`${title}: ${shots}, from ${least} to ${most}; ${named}. The table lists every shot.`;
+}

@@ -1,0 +1,85 @@
+// How values read on screen and in the text export.
+import { plural } from '@lingui/core/macro';
+
+import { fieldValue } from '@/redux/model/records/fields';
+import { NAME_KEYS } from '@/redux/model/records/records';
+import { formatNumber } from '@/redux/model/values/numbers';
+import { MISSING } from '@/redux/model/values/text';
+import { daysBetween } from '@/redux/model/values/time';
+import { scaleOf } from '@/redux/model/values/units';
+
+/** @import { Field } from '@/redux/model/records/fields' */
+/** @import { NamedShot } from '@/redux/model/records/records' */
+/** @typedef {{ tempUnit: import('@/redux/model/values/units').TempUnit, decimals: number }} Display */
+
+/** @typedef {Display & { uses24HourClock: boolean, today: string }} ScreenDisplay */
+
+/**
+ * @param {Field} field
+ * @param {Display} display
+ */
+export const placesOf = (field, display) => field.places ?? display.decimals;
+
+/**
+ * A stored number in the user's unit, without the unit.
+ * @param {Field} field
+ * @param {string | number | null} value
+ * @param {Display} display
+ * @param {number} [places]
+ */
+export function formatAmount(field, value, display, places = placesOf(field, display)) {
+  if (typeof value !== 'number') return value ?? MISSING;
+  const digits = formatNumber(scaleOf(field, display.tempUnit).toShown(value), places);
+  return field.kind === 'ratio' ? `1:${digits}` : digits;
+}
+
+/**
+ * A field's value with its unit: "18.5 g".
+ * @param {Field} field
+ * @param {string | number | null} value
+ * @param {Display} display
+ * @param {number} [places]
+ */
+export function formatValue(field, value, display, places) {
+  if (typeof value !== 'number') return value ?? MISSING;
+  return `${formatAmount(field, value, display, places)} ${scaleOf(field, display.tempUnit).unit}`.trimEnd();
+}
+
+/**
+ * What a shot holds in a field, or null. A bean or a piece of equipment is its name.
+ * @param {Field} field
+ * @param {Partial<NamedShot>} shot
+ * @returns {string | number | null}
+ */
+export const shownValue = (field, shot) =>
+  (field.refersTo ? shot[NAME_KEYS[field.refersTo]] : fieldValue(field, shot)) ?? null;
+
+/**
+ * @param {Field} field
+ * @param {Partial<NamedShot>} shot
+ * @param {Display} display
+ */
+export const formatField = (field, shot, display) => formatValue(field, shownValue(field, shot), display);
+
+/**
+ * "Dose (g)".
+ * @param {Field} field
+ * @param {Display} display
+ */
+export function labelWithUnit(field, { tempUnit }) {
+  const { unit } = scaleOf(field, tempUnit);
+  return unit ? `${field.label()} (${unit})` : field.label();
+}
+
+/**
+ * "12 days since roast", or null without a roast date.
+ * @param {string | null} roastDate
+ * @param {string} day
+ */
+export function formatRoastAge(roastDate, day) {
+  if (roastDate === null) return null;
+  const days = daysBetween(roastDate, day);
+  return days < 0
+    ? plural({ days: -days }, { one: '# day before the roast date', other: '# days before the roast date' })
+    : plural(days, { one: '# day since roast', other: '# days since roast' });
+}

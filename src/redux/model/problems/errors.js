@@ -1,0 +1,55 @@
+import { describeProblem } from './problems';
+
+/** @import { Problem } from './problems' */
+
+/** An error that names its cause to the user. */
+export class UserError extends Error {
+  /** @param {Problem} problem */
+  constructor(problem) {
+    super(describeProblem(problem));
+    this.problem = problem;
+  }
+}
+
+/** SQLite and the file systems give their causes only as text. */
+const FOREIGN_CAUSES = /** @type {const} */ ([
+  ['diskFull', /disk is full|SQLITE_FULL|ENOSPC|no space left|quota/i],
+  ['storageFailed', /disk I\/O error/i],
+  ['logDamaged', /disk image is malformed|malformed database|not a database/i],
+]);
+
+/**
+ * The problem behind anything that was thrown, or that the store keeps of a failed query.
+ * @param {any} error
+ * @returns {Problem}
+ */
+export function problemOf(error) {
+  if (error?.problem) return error.problem;
+  const detail = String(error?.message ?? error);
+  const [code = 'foreign'] = FOREIGN_CAUSES.find(([, pattern]) => pattern.test(`${error?.name} ${detail}`)) ?? [];
+  return { code, detail };
+}
+
+/**
+ * Whether an error, or any cause behind it, has one of these codes.
+ * @param {unknown} error
+ * @param {Problem['code'][]} codes
+ * @returns {boolean}
+ */
+function isCausedBy(error, ...codes) {
+  const { code, cause } = problemOf(error);
+  return codes.includes(code) || (cause !== undefined && isCausedBy({ problem: cause }, ...codes));
+}
+
+/**
+ * Whether only a new database can hold the log again. Damage deep in the file shows on a read, not on opening.
+ * @param {unknown} error
+ */
+export const isLogUnreadable = (error) =>
+  isCausedBy(error, 'logUnopened', 'logIsNewer', 'logDamaged') && !isCausedBy(error, 'diskFull');
+
+/**
+ * The sentence that a screen shows for any error.
+ * @param {unknown} error
+ */
+export const describeError = (error) => describeProblem(problemOf(error));

@@ -1,0 +1,86 @@
+// Why a picked file is refused, or can only be merged.
+import { t } from '@lingui/core/macro';
+
+import { LIMITS } from '@/redux/model/values/limits';
+import { formatCount } from '@/redux/model/values/text';
+
+const MEGABYTES = LIMITS.fileBytes / 1_000_000;
+
+/** @param {string} sentence */
+const withWhatToBring = (sentence) =>
+  `${sentence} ${t`Choose a JSON backup from this app, a Beanconqueror backup, or a CSV file of shots.`}`;
+
+/** @param {string} sentence */
+const withHowToSave = (sentence) =>
+  `${sentence} ${t`Save the sheet with your shots as "CSV UTF-8" and choose that file.`}`;
+
+export const FILE_PROBLEMS = {
+  fileTooLarge: () => t`This file is larger than the limit of ${MEGABYTES} MB.`,
+  unzippedTooLarge: () => t`Unzipped, this file is larger than the limit of ${MEGABYTES} MB.`,
+  tooManyRecords: () => t`This file holds more than the limit of ${{ most: formatCount(LIMITS.records) }} records.`,
+  nestedTooDeep: () => t`This file is nested deeper than the limit of ${{ most: LIMITS.nesting }} levels.`,
+  /** @param {{ most: number }} values */
+  tooManyCells: ({ most }) => t`This file has more than the limit of ${{ most: formatCount(most) }} cells.`,
+  /** @param {{ most: number }} values */
+  tooManyColumns: ({ most }) => t`This file has more than the limit of ${most} columns.`,
+
+  fileEmpty: () => withWhatToBring(t`This file is empty.`),
+  notUtf8: () =>
+    t`This file is not UTF-8 text. Save it again as UTF-8 (in a spreadsheet, as "CSV UTF-8") and choose that file.`,
+  isPdf: () => withWhatToBring(t`This is a PDF document.`),
+  isPhoto: () => withWhatToBring(t`This is a photo or video.`),
+  isOldOffice: () => withHowToSave(t`This is an Excel workbook or another Office document.`),
+  isWorkbook: () => withHowToSave(t`This is a spreadsheet workbook.`),
+  isOffice: () => withWhatToBring(t`This is an Office document.`),
+  isDatabase: () => t`This is another app's database. Export the shots from that app as CSV and choose that file.`,
+  isOtherArchive: () => withWhatToBring(t`This is an archive that is not a zip. Unpack it first.`),
+  isRichText: () => withWhatToBring(t`This is a rich-text document.`),
+  isMarkup: () => withWhatToBring(t`This is a web page or an XML document.`),
+  isTextExport: () =>
+    t`This is this app's text export, which is for reading only. Choose a JSON backup or a CSV export.`,
+
+  zipDamaged: () => t`This zip is cut off or damaged. Export it again and choose the new file.`,
+  zipLocked: () => t`This zip has a password. Export it again without one.`,
+  zipOverflows: () =>
+    t`This zip unpacks to more than it states, so it is damaged or larger than the limit of ${MEGABYTES} MB.`,
+  zipOfFiles: () =>
+    t`This zip is not a Beanconqueror backup. If it holds a CSV file of shots or a JSON backup from this app, unzip it and choose that file.`,
+  zipUnknown: () => withWhatToBring(t`This zip is not a Beanconqueror backup.`),
+  /** @param {{ name: string }} values */
+  entryCutOff: ({ name }) =>
+    t`${name} in this zip is cut off before its end. Export the backup from Beanconqueror again.`,
+  /** @param {{ name: string }} values */
+  entryNotJson: ({ name }) => t`${name} in this zip is not valid JSON. Export the backup from Beanconqueror again.`,
+  /** @param {{ name: string }} values */
+  entryUnknown: ({ name }) =>
+    t`${name} in this zip is not part of a backup. Export the backup from Beanconqueror again.`,
+
+  fileCutOff: () => withWhatToBring(t`This file is cut off before its end.`),
+  fileNotJson: () => withWhatToBring(t`This file is not valid JSON.`),
+  jsonUnknown: () => withWhatToBring(t`This JSON file is not a backup from this app or from Beanconqueror.`),
+  beanconquerorCutOff: () =>
+    t`This Beanconqueror backup is cut off before its end. Export it from Beanconqueror again.`,
+  beanconquerorNotJson: () => t`This Beanconqueror backup is not valid JSON. Export it from Beanconqueror again.`,
+  beanconquerorPart: () =>
+    t`This is one part of a Beanconqueror backup. Choose the whole zip that Beanconqueror exported.`,
+
+  noTable: () => withWhatToBring(t`This file has no table of shots.`),
+  noShotColumns: () => withWhatToBring(t`This table has no column of doses, yields or times.`),
+  noRows: () => t`This file has a header, but no shots under it.`,
+  tableSideways: () =>
+    t`This table has its headers down the side. Turn it so that each shot is a row, and save it again.`,
+  /** @param {{ row: number }} values */
+  unpairedQuote: ({ row }) =>
+    t`Row ${{ row: formatCount(row) }} has a quotation mark without its pair, or the file is cut off there. Correct that row and choose the file again.`,
+  /** @param {{ row: number, most: number }} values */
+  rowTooLong: ({ row, most }) =>
+    t`Row ${{ row: formatCount(row) }} is longer than ${{ most: formatCount(most) }} characters, or has a quotation mark without its pair.`,
+
+  questionOpen: () => t`A question about this file has no answer yet.`,
+  notOurBackup: () => t`Only a backup from this app can replace the log.`,
+  unknownSchema: () => t`This version of the app does not know the schema of this backup.`,
+  noChecksum: () => t`This backup has no checksum.`,
+  wrongChecksum: () => t`The checksum does not match: the file was changed or damaged after its export.`,
+  /** @param {{ section: string }} values */
+  listAbsent: ({ section }) => t`This backup has no list of ${section}.`,
+};

@@ -1,0 +1,33 @@
+// What can go wrong with the log and its copies.
+import { t } from '@lingui/core/macro';
+
+/** @import { LibraryKind } from '@/redux/model/records/records' */
+
+export const LOG_PROBLEMS = {
+  /** @param {{ detail: string }} values */
+  foreign: ({ detail }) => detail,
+  diskFull: () => t`The device is out of storage space.`,
+  storageFailed: () => t`The storage could not be written or read. It may be full.`,
+  logDamaged: () => t`The database file is malformed.`,
+  logUnopened: () => t`The log could not be opened.`,
+  logIsNewer: () => t`This log was saved by a newer version of the app. Update the app to open it.`,
+  logInUse: () => t`The log is open in another tab. Close that tab, then reload this one.`,
+
+  /** @param {{ kind: LibraryKind }} values */
+  itemInUse: ({ kind }) =>
+    ({
+      beans: t`Shots use this bean. It can be archived, but not deleted.`,
+      machines: t`Shots use this machine. It can be archived, but not deleted.`,
+      grinders: t`Shots use this grinder. It can be archived, but not deleted.`,
+      baskets: t`Shots use this basket. It can be archived, but not deleted.`,
+    })[kind],
+  shotGone: () => t`This shot is no longer in the log.`,
+  beanOfShotGone: () => t`The shot cannot come back: its bean was deleted.`,
+
+  snapshotNotSaved: () => t`A snapshot could not be saved.`,
+  notReadBack: () => t`The file did not read back as it was written.`,
+  snapshotDamaged: () =>
+    t`This snapshot is damaged, so it was not restored. Export it, and Import shows what it still holds.`,
+  copyNotErased: () => t`The log is empty, but a copy could not be erased.`,
+  quarantinedGone: () => t`This item is no longer in quarantine.`,
+};

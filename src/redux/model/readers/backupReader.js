@@ -1,0 +1,101 @@
+// Reads a parsed backup of this app, and decides whether it may replace the log.
+import { t } from '@lingui/core/macro';
+import chunk from 'lodash/chunk';
+import isPlainObject from 'lodash/isPlainObject';
+
+import { createJsonObject, SCHEMA_VERSION } from '@/redux/model/formats/backupFormat';
+import { byEntity } from '@/redux/model/records/counts';
+import { readPreferences } from '@/redux/model/records/preferences';
+import { ENTITIES } from '@/redux/model/records/records';
+
+/** @import { Sha256 } from '@/redux/model/formats/backupFormat' */
+/** @import { Problem } from '@/redux/model/problems/problems' */
+/** @import { Preferences } from '@/redux/model/records/preferences' */
+/** @import { Pause } from './files/fileLimits' */
+/** @import { Reading } from './reading' */
+
+/**
+ * @typedef {object} BackupFacts
+ * @property {number | null} schemaVersion
+ * @property {boolean} isKnownSchema
+ * @property {string | null} createdAt
+ * @property {'valid' | 'invalid' | 'missing'} checksum
+ * @property {Problem | null} replaceBlocker Why the backup can only be merged.
+ * @property {Preferences} preferences
+ */
+
+const RECORDS_PER_PIECE = 1000;
+
+/** @param {any} json */
+export const hasData = (json) => isPlainObject(json?.data);
+
+/**
+ * @param {any} json
+ * @param {Sha256} sha256
+ * @param {Pause} pause
+ * @returns {Promise<BackupFacts['checksum']>}
+ */
+async function checkChecksum({ checksumSha256, data }, sha256, pause) {
+  if (typeof checksumSha256 !== 'string' || checksumSha256 === '') return 'missing';
+  const object = createJsonObject();
+  for (const [key, value] of Object.entries(data)) {
+    if (!Array.isArray(value)) {
+      object.addValue(key, value);
+      continue;
+    }
+    await object.addList(key, async (append) => {
+      for (const [index, records] of chunk(value, RECORDS_PER_PIECE).entries()) {
+        await pause(index * RECORDS_PER_PIECE, value.length);
+        append(records);
+      }
+    });
+  }
+  return (await sha256(object.finish())) === checksumSha256.toLowerCase() ? 'valid' : 'invalid';
+}
+
+/**
+ * @param {any} json
+ * @param {BackupFacts['checksum']} checksum
+ * @returns {Problem | null}
+ */
+function replaceBlockerOf({ schemaVersion, data }, checksum) {
+  if (schemaVersion !== SCHEMA_VERSION) return { code: 'unknownSchema' };
+  if (checksum === 'missing') return { code: 'noChecksum' };
+  if (checksum === 'invalid') return { code: 'wrongChecksum' };
+  const absent = ENTITIES.find((entity) => !Array.isArray(data[entity]));
+  return absent ? { code: 'listAbsent', section: absent } : null;
+}
+
+/**
+ * @param {any} json A backup for which `hasData` holds.
+ * @param {Sha256} sha256
+ * @param {Pause} pause
+ * @returns {Promise<{ facts: BackupFacts, reading: Reading }>}
+ */
+export async function readBackup(json, sha256, pause) {
+  const { schemaVersion, createdAt, data } = json;
+  const checksum = await checkChecksum(json, sha256, pause);
+  const isDated = typeof createdAt === 'string' && /^\d{4}-/.test(createdAt) && !Number.isNaN(Date.parse(createdAt));
+  const hasOtherSections = Object.keys(data).some((key) => ![...ENTITIES, 'preferences'].includes(key));
+  return {
+    facts: {
+      schemaVersion: Number.isFinite(schemaVersion) ? schemaVersion : null,
+      isKnownSchema: schemaVersion === SCHEMA_VERSION,
+      createdAt: isDated ? new Date(createdAt).toISOString() : null,
+      checksum,
+      replaceBlocker: replaceBlockerOf(json, checksum),
+      preferences: readPreferences(data.preferences),
+    },
+    reading: {
+      source: 'backup',
+      records: byEntity((entity) => (Array.isArray(data[entity]) ? data[entity] : [])),
+      rejected: ENTITIES.filter((entity) => !Array.isArray(data[entity] ?? [])).map((entity) => ({
+        entity,
+        raw: data[entity],
+        reasons: [{ code: 'notList', section: entity }],
+      })),
+      notices: hasOtherSections ? [t`This backup has sections that the app does not know. They are not imported.`] : [],
+      questions: [],
+    },
+  };
+}

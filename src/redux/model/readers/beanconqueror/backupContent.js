@@ -1,0 +1,124 @@
+// Takes what we use from Beanconqueror's JSON. Nothing else of it is held on to, so that its
+// GPS positions and API keys can reach neither a record nor the quarantine.
+import { isId, stableId } from '@/redux/model/values/ids';
+
+/** A larger timestamp counts milliseconds. */
+const MOST_SECONDS = 1e11;
+const DEFAULT_RATING_SCALE = 5;
+
+/** @param {unknown} value @returns {any[]} */
+const listOf = (value) => (Array.isArray(value) ? value : []);
+
+/** @param {unknown} value */
+const textOf = (value) => (typeof value === 'string' ? value.trim() : typeof value === 'number' ? String(value) : '');
+
+/**
+ * Old versions stored some numbers as typed. 0 is "not entered".
+ * @param {unknown} value
+ * @returns {number | string} The text itself, when it is no number.
+ */
+function numberOf(value) {
+  if (typeof value === 'number') return value;
+  const text = textOf(value);
+  const number = Number(text.replace(',', '.'));
+  return Number.isNaN(number) ? text : number;
+}
+
+/** @param {unknown} seconds @param {unknown} milliseconds */
+function durationOf(seconds, milliseconds) {
+  const whole = numberOf(seconds);
+  return typeof whole === 'string' ? whole : (whole * 1000 + (Number(numberOf(milliseconds)) || 0)) / 1000;
+}
+
+/** @param {unknown} uuid */
+function idOf(uuid) {
+  const text = textOf(uuid);
+  return text === '' || isId(text) ? text : stableId(text);
+}
+
+/** @param {any} record */
+function instantOf(record) {
+  const count = Number(numberOf(record?.config?.unix_timestamp));
+  const seconds = count < MOST_SECONDS ? count : count / 1000;
+  return seconds >= 1 && seconds < MOST_SECONDS ? new Date(Math.round(seconds * 1000)).toISOString() : null;
+}
+
+/** @param {any} record */
+const itemOf = (record) => ({
+  id: idOf(record?.config?.uuid),
+  createdAt: instantOf(record),
+  name: textOf(record?.name),
+  note: textOf(record?.note),
+  archived: record?.finished === true || record?.archived === true,
+});
+
+/** @param {any} bean */
+function beanOf(bean) {
+  /** @param {string} key */
+  const ofEachVariety = (key) =>
+    [...new Set([...listOf(bean?.bean_information), bean].map((part) => textOf(part?.[key])))]
+      .filter(Boolean)
+      .join(', ');
+  return {
+    ...itemOf(bean),
+    roaster: textOf(bean?.roaster),
+    origin: ofEachVariety('country'),
+    process: ofEachVariety('processing'),
+    roast: textOf(bean?.roast),
+    roastingDate: textOf(bean?.roastingDate),
+    weight: numberOf(bean?.weight),
+  };
+}
+
+/** @param {any} preparation */
+const preparationOf = (preparation) => ({
+  ...itemOf(preparation),
+  style: textOf(preparation?.style_type),
+  tools: listOf(preparation?.tools).map(itemOf),
+});
+
+/** @param {any} brew */
+function brewOf(brew) {
+  const beverage = numberOf(brew?.brew_beverage_quantity);
+  return {
+    id: idOf(brew?.config?.uuid),
+    pulledAt: instantOf(brew),
+    beanId: idOf(brew?.bean),
+    millId: idOf(brew?.mill),
+    preparationId: idOf(brew?.method_of_preparation),
+    toolIds: listOf(brew?.method_of_preparation_tools).map(idOf),
+    dose: numberOf(brew?.grind_weight),
+    yield: beverage || numberOf(brew?.brew_quantity),
+    isYieldInMl: (beverage ? brew.brew_beverage_quantity_type : brew?.brew_quantity_type) === 'ML',
+    time: durationOf(brew?.brew_time, brew?.brew_time_milliseconds),
+    preinfusion: durationOf(brew?.coffee_blooming_time, brew?.coffee_blooming_time_milliseconds),
+    temperature: numberOf(brew?.brew_temperature),
+    grind: brew?.grind_size === 0 ? '' : textOf(brew?.grind_size),
+    note: textOf(brew?.note),
+    rating: numberOf(brew?.rating),
+    isBest: brew?.best_brew === true,
+  };
+}
+
+/** @param {unknown} list */
+export const beansOf = (list) => listOf(list).map(beanOf);
+
+/** @param {unknown} list */
+export const brewsOf = (list) => listOf(list).map(brewOf);
+
+/** @param {any} json The main file. */
+export function contentOf(json) {
+  const scale = Number(numberOf((listOf(json.SETTINGS)[0] ?? json.SETTINGS)?.brew_rating));
+  return {
+    beans: beansOf(json.BEANS),
+    brews: brewsOf(json.BREWS),
+    mills: listOf(json.MILL).map(itemOf),
+    preparations: listOf(json.PREPARATION).map(preparationOf),
+    ratingScale: scale >= 1 ? scale : DEFAULT_RATING_SCALE,
+  };
+}
+
+/** @typedef {ReturnType<typeof contentOf>} Content */
+/** @typedef {ReturnType<typeof itemOf>} Item */
+/** @typedef {Content['beans'][number]} Bean */
+/** @typedef {Content['brews'][number]} Brew */

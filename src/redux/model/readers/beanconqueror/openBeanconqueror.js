@@ -1,0 +1,103 @@
+import { t } from '@lingui/core/macro';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+
+import { UserError } from '@/redux/model/problems/errors';
+import { checkListLengths, checkRecordCount, checkSize } from '@/redux/model/readers/files/fileLimits';
+import { decodeText, parseJson } from '@/redux/model/readers/files/fileText';
+import { refusalOfZip } from '@/redux/model/readers/files/refusals';
+import { listZip, unzipEntry } from '@/redux/model/readers/files/zip';
+import { beansOf, brewsOf, contentOf } from './backupContent';
+import { readBeanconqueror } from './readBeanconqueror';
+
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { ZipEntry } from '@/redux/model/readers/files/zip' */
+/** @import { Source } from '@/redux/model/readers/reading' */
+/** @import { Content } from './backupContent' */
+
+/** The main file holds this many brews and beans. The rest are in numbered files beside it. */
+const MAIN_FILE_HOLDS = 500;
+
+// A zip that was unpacked and packed again has its files in a folder.
+const MAIN_FILE = /(^|\/)Beanconqueror\.json$/i;
+const FURTHER_FILE = /^Beanconqueror_(Brews|Beans)_(\d+)\.json$/i;
+
+const ENTRY_FAULTS = /** @type {const} */ ({ cutOff: 'entryCutOff', notJson: 'entryNotJson' });
+
+/** @param {any} json */
+export const isBeanconqueror = (json) =>
+  ['BEANS', 'BREWS', 'MILL', 'PREPARATION'].some((key) => Array.isArray(json?.[key]));
+
+/**
+ * @param {Content} content
+ * @param {string[]} warnings
+ * @returns {Source}
+ */
+const sourceOf = (content, warnings) => ({
+  read: (answers, context) => readBeanconqueror(content, warnings, answers, context),
+});
+
+/** @param {unknown} json */
+export function openBeanconquerorJson(json) {
+  checkListLengths(json);
+  const content = contentOf(json);
+  const warnings = [
+    content.brews.length === MAIN_FILE_HOLDS &&
+      t`This file has exactly ${MAIN_FILE_HOLDS} brews, so it is probably only the first part of a backup. Choose the zip that Beanconqueror exported to get the rest.`,
+    content.beans.length === MAIN_FILE_HOLDS &&
+      t`This file has exactly ${MAIN_FILE_HOLDS} beans, so it is probably only the first part of a backup. Choose the zip that Beanconqueror exported to get the rest.`,
+  ].filter((warning) => warning !== false);
+  return sourceOf(content, warnings);
+}
+
+/**
+ * @param {Uint8Array} bytes
+ * @param {ZipEntry} entry
+ * @param {(json: unknown) => boolean} isExpected
+ * @param {Pause} pause
+ */
+async function readEntry(bytes, entry, isExpected, pause) {
+  const text = decodeText(await unzipEntry(bytes, entry, pause));
+  const { json, fault } = await parseJson(text, pause);
+  if (isExpected(json)) return json;
+  throw new UserError({ code: fault ? ENTRY_FAULTS[fault] : 'entryUnknown', name: entry.name });
+}
+
+/**
+ * @param {Uint8Array} bytes
+ * @param {Pause} pause
+ */
+export async function openBeanconquerorZip(bytes, pause) {
+  const entries = listZip(bytes);
+  const main = entries.find(({ name }) => MAIN_FILE.test(name));
+  if (!main) throw new UserError({ code: refusalOfZip(entries.map(({ name }) => name)) });
+  const folder = main.name.slice(0, main.name.lastIndexOf('/') + 1);
+  const parts = entries.flatMap((entry) => {
+    const match = entry.name.startsWith(folder) && FURTHER_FILE.exec(entry.name.slice(folder.length));
+    return match ? [{ entry, key: match[1].toLowerCase(), number: Number(match[2]) }] : [];
+  });
+  checkSize(main.size + sumBy(parts, ({ entry }) => entry.size), 'unzippedTooLarge');
+
+  const json = await readEntry(bytes, main, isBeanconqueror, pause);
+  checkListLengths(json);
+  const content = contentOf(json);
+  const warnings = [];
+  /** @type {Record<string, number>} */
+  const lastNumbers = { brews: 0, beans: 0 };
+  for (const { entry, key, number } of sortBy(parts, 'number')) {
+    if (number > lastNumbers[key] + 1) {
+      const { name } = entry;
+      warnings.push(
+        key === 'brews'
+          ? t`A file of brews before ${name} is missing from this zip.`
+          : t`A file of beans before ${name} is missing from this zip.`,
+      );
+    }
+    lastNumbers[key] = number;
+    const list = await readEntry(bytes, entry, Array.isArray, pause);
+    checkRecordCount(content.brews.length + content.beans.length + list.length);
+    if (key === 'brews') brewsOf(list).forEach((brew) => content.brews.push(brew));
+    else beansOf(list).forEach((bean) => content.beans.push(bean));
+  }
+  return sourceOf(content, warnings);
+}

@@ -1,0 +1,137 @@
+import { t } from '@lingui/core/macro';
+import uniqBy from 'lodash/uniqBy';
+
+import { keepOneBestPerBean } from '@/redux/model/readers/foreign/foreignValues';
+import { createLibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher';
+import { createNotices } from '@/redux/model/readers/foreign/notices';
+import { createQuestions } from '@/redux/model/readers/foreign/questions';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { stableId } from '@/redux/model/values/ids';
+import { askWhatIsABasket, askWhatIsEspresso, UNKNOWN_PREPARATION } from './choices';
+import { toItem, toShot } from './toRecords';
+
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { Notices } from '@/redux/model/readers/foreign/notices' */
+/** @import { Answers, ReadContext, Reading } from '@/redux/model/readers/reading' */
+/** @import { LibraryKind, Shot } from '@/redux/model/records/records' */
+/** @import { Brew, Content, Item } from './backupContent' */
+
+/**
+ * @template {Item} T
+ * @param {T[]} items
+ */
+const distinct = (items) => uniqBy(items, 'id').filter(({ id }) => id !== '');
+
+/**
+ * Drops exact copies. A brew without an id of its own gets one from its content.
+ * @param {Brew[]} brews
+ * @param {Notices} notices
+ * @param {Pause} pause
+ */
+async function distinctBrews(brews, notices, pause) {
+  /** @type {Map<string, Brew>} */
+  const byId = new Map();
+  await eachWithPauses(brews, pause, (brew) => {
+    const first = byId.get(brew.id);
+    if (brew.id !== '' && !first) return void byId.set(brew.id, brew);
+    const content = JSON.stringify(brew);
+    const id = stableId(content);
+    if (content === JSON.stringify(first) || byId.has(id))
+      notices.count('brews', t`Left out as a copy of another brew.`);
+    else byId.set(id, { ...brew, id });
+  });
+  return [...byId.values()];
+}
+
+/**
+ * @param {Content} content
+ * @param {string[]} warnings
+ * @param {Answers} answers
+ * @param {ReadContext} context
+ * @returns {Promise<Reading>}
+ */
+export async function readBeanconqueror(content, warnings, answers, { library, pause }) {
+  const notices = createNotices();
+  const questions = createQuestions(answers);
+  warnings.forEach(notices.add);
+  const brews = await distinctBrews(content.brews, notices, pause);
+  const preparations = distinct(content.preparations);
+  const espresso = askWhatIsEspresso(preparations, brews, questions);
+  const machines = preparations.filter(({ id }) => espresso?.has(id));
+  const baskets = askWhatIsABasket(machines, questions);
+
+  const idsInFile = new Set([content.beans, content.mills, preparations, baskets].flat().map(({ id }) => id));
+  const matcher = createLibraryMatcher(library, idsInFile, notices);
+  /** @type {Shot[]} */
+  const shots = [];
+  /** @type {Reading['rejected']} */
+  const rejected = [];
+  /** @returns {Reading} */
+  const reading = () => ({
+    source: 'beanconqueror',
+    records: { ...matcher.added, shots },
+    rejected,
+    notices: notices.list(),
+    questions: questions.list,
+  });
+  if (!espresso) return reading();
+
+  const preparationIds = new Set(preparations.map(({ id }) => id));
+  const espressoBrews = brews.filter(({ preparationId }) => {
+    const isEspresso = espresso.has(preparationIds.has(preparationId) ? preparationId : UNKNOWN_PREPARATION);
+    if (!isEspresso) notices.count('brews', t`Left out, because the preparation is not espresso.`);
+    return isEspresso;
+  });
+
+  /**
+   * Leaves out the items that only other kinds of brew use.
+   * @param {Item[]} items
+   * @param {'beanId' | 'millId'} key
+   * @param {LibraryKind} noun
+   */
+  function forEspresso(items, key, noun) {
+    const [used, usedForEspresso] = [brews, espressoBrews].map((list) => new Set(list.map((brew) => brew[key])));
+    return distinct(items).filter(({ id }) => {
+      const isKept = usedForEspresso.has(id) || !used.has(id);
+      if (!isKept) notices.count(noun, t`Left out, because only brews that are not espresso use it.`);
+      return isKept;
+    });
+  }
+
+  /** @param {LibraryKind} kind @param {Item[]} items */
+  async function localIdsOf(kind, items) {
+    /** @type {Map<string, string>} */
+    const ids = new Map();
+    await eachWithPauses(items, pause, (item) => {
+      ids.set(
+        item.id,
+        matcher.resolve(kind, item.id, () => toItem(kind, item, notices)),
+      );
+    });
+    return ids;
+  }
+  const beanIds = await localIdsOf('beans', forEspresso(content.beans, 'beanId', 'beans'));
+  const grinderIds = await localIdsOf('grinders', forEspresso(content.mills, 'millId', 'grinders'));
+  const machineIds = await localIdsOf('machines', machines);
+  const basketIds = await localIdsOf('baskets', baskets);
+
+  await eachWithPauses(espressoBrews, pause, (brew) => {
+    const ownBaskets = brew.toolIds.filter((id) => basketIds.has(id));
+    const ids = {
+      id: brew.id,
+      beanId: beanIds.get(brew.beanId) ?? brew.beanId,
+      machineId: machineIds.get(brew.preparationId) ?? null,
+      grinderId: grinderIds.get(brew.millId) ?? null,
+      basketId: basketIds.get(ownBaskets[0]) ?? null,
+    };
+    const code = !brew.pulledAt ? 'brewWithoutDate' : !beanIds.has(brew.beanId) && 'brewWithoutBean';
+    const shot = toShot(brew, ids, content.ratingScale, code ? null : notices);
+    if (code) return void rejected.push({ entity: 'shots', raw: shot, reasons: [{ code }] });
+    if (brew.millId && !ids.grinderId) notices.count('shots', t`Grinder is blank, because it is not in the backup.`);
+    if (ownBaskets.length > 1) notices.count('shots', t`Several of its tools are baskets. The first is used.`);
+    shots.push(shot);
+  });
+  keepOneBestPerBean(shots, notices);
+  notices.add(t`Photos, flow graphs, water, TDS, cupping scores, favourites, locations and settings are not imported.`);
+  return reading();
+}

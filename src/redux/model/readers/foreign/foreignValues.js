@@ -1,0 +1,208 @@
+// Fits another log's values to our limits. What does not fit goes into the notes, and never costs the record.
+import { t } from '@lingui/core/macro';
+
+import { blankRecord, FIELD } from '@/redux/model/records/fields';
+import { UNSTORABLE_CHARACTERS } from '@/redux/model/records/validation';
+import { LIMITS } from '@/redux/model/values/limits';
+import { formatCount, isLongerThan } from '@/redux/model/values/text';
+import { toCelsius } from '@/redux/model/values/units';
+
+/** @import { Field } from '@/redux/model/records/fields' */
+/** @import { Entity, Records, Shot } from '@/redux/model/records/records' */
+/** @import { Notices } from './notices' */
+
+/**
+ * @typedef {object} Fitted
+ * @property {string | number | boolean | null} value
+ * @property {string} [remark] A line for the record's notes.
+ * @property {string} [notice] What the preview says about it.
+ */
+
+/** @type {Fitted} */
+export const BLANK = { value: null };
+
+/** The creation time of a record for which the file gives none. */
+export const NO_TIME = new Date(0).toISOString();
+
+/** @param {string} text */
+export const storable = (text) => text.replace(UNSTORABLE_CHARACTERS, '');
+
+/** @param {string} text @param {number} length */
+const cutTo = (text, length) => storable(text.slice(0, length));
+
+/**
+ * A line for the notes: "Dose: 900".
+ * @param {string} label
+ * @param {string | number} original
+ */
+export const remarkOf = (label, original) => `${label}: ${original}`;
+
+/**
+ * @param {Field} field
+ * @param {string | number} original
+ * @param {(label: string) => string} explain Why the field is blank.
+ * @returns {Fitted}
+ */
+export const keptInNotes = (field, original, explain) => ({
+  value: null,
+  remark: remarkOf(field.label(), original),
+  notice: `${explain(field.label())} ${t`That value is in the notes.`}`,
+});
+
+/** @param {Field} field @param {string} original */
+export const notADate = (field, original) =>
+  keptInNotes(field, original, (label) => t`${label} is blank, because the file's value is not a date.`);
+
+/**
+ * @param {Field} field
+ * @param {number} value NaN for what is no number.
+ * @param {string | number} original
+ * @returns {Fitted}
+ */
+export function fitNumber(field, value, original) {
+  const [least, most] = field.range ?? [0, 0];
+  if (value >= least && value <= most) return { value };
+  return keptInNotes(
+    field,
+    original,
+    (label) =>
+      t`${label} is blank, because the file's value is not a number from ${least} to ${{ most: formatCount(most) }} ${{ unit: field.unit ?? '' }}.`,
+  );
+}
+
+/** @param {string} original A yield in millilitres. */
+export const millilitresAsGrams = (original) => ({
+  remark: remarkOf(FIELD.yieldG.label(), original),
+  notice: t`Yield is in millilitres in the file, and is stored as that many grams. The notes say so.`,
+});
+
+/**
+ * Without a unit the range tells it, since brewing in °C and in °F share no number. 0 is "not entered".
+ * @param {number} value
+ * @param {string | null} unit
+ * @param {string | number} original
+ * @returns {Fitted}
+ */
+export function fitTemperature(value, unit, original) {
+  if (value === 0) return BLANK;
+  const celsius = fitNumber(FIELD.tempC, unit === 'f' ? NaN : value, original);
+  if (celsius.value !== null || unit === 'c') return celsius;
+  const converted = fitNumber(FIELD.tempC, toCelsius(value), original);
+  return converted.value === null ? converted : { ...converted, notice: t`Temperature is converted from °F.` };
+}
+
+/**
+ * @param {Field} field
+ * @param {number} value 0 is unrated.
+ * @param {number} scale The top of the file's scale.
+ * @param {string | number} original
+ * @returns {Fitted}
+ */
+export function fitRating(field, value, scale, original) {
+  if (value === 0) return BLANK;
+  if (!(value > 0 && value <= scale))
+    return keptInNotes(
+      field,
+      original,
+      (label) => t`${label} is blank, because the file's value is not a rating on its scale.`,
+    );
+  const rating = Math.max(1, Math.round((value * 5) / scale));
+  if (rating === value) return { value };
+  return {
+    value: rating,
+    remark: remarkOf(field.label(), t`${value} of ${scale}`),
+    notice: t`${{ label: field.label() }} is converted to a whole number from 1 to 5. The file's rating is in the notes.`,
+  };
+}
+
+/**
+ * @param {Field} field
+ * @param {string} original
+ * @returns {Fitted}
+ */
+export function fitText(field, original) {
+  const text = storable(original);
+  if (text === '') return BLANK;
+  if (!isLongerThan(text, LIMITS.nameLength)) return { value: text };
+  const most = LIMITS.nameLength;
+  if (!field.required) {
+    return keptInNotes(
+      field,
+      text,
+      (label) => t`${label} is blank, because the file's value is not within ${most} characters.`,
+    );
+  }
+  return {
+    value: cutTo(text.trim(), LIMITS.nameLength),
+    remark: remarkOf(field.label(), text),
+    notice: t`${{ label: field.label() }} is cut to ${most} characters. The whole of it is in the notes.`,
+  };
+}
+
+/**
+ * The user's note, then the remarks. When they are too long together, the note's end gives way.
+ * @param {string} note
+ * @param {string[]} remarks
+ */
+function joinNotes(note, remarks) {
+  const whole = storable(remarks.length === 0 ? note : [note, ...remarks].filter(Boolean).join('\n'));
+  if (!isLongerThan(whole, LIMITS.noteLength)) return { notes: whole || null, isCut: false };
+  const ending = cutTo(remarks.map((remark) => `\n${remark}`).join(''), LIMITS.noteLength / 2);
+  return { notes: cutTo(note, LIMITS.noteLength - ending.length) + ending, isCut: true };
+}
+
+/**
+ * Copying a blank record is several times faster than making one.
+ * @type {Partial<Records>}
+ */
+const blanks = {};
+
+/**
+ * Builds a complete record.
+ * @template {Entity} E
+ * @param {E} entity
+ * @param {Partial<Records[E]>} known Values that need no fitting, with the user's own notes.
+ * @param {Record<string, Fitted>} fitted By field. An entry with a blank value adds only its remark.
+ * @param {Notices | null} notices
+ * @returns {Records[E]}
+ */
+export function buildRecord(entity, known, fitted, notices) {
+  /** @type {Record<string, any>} */
+  const record = Object.assign({ ...(blanks[entity] ??= { ...blankRecord(entity) }) }, known);
+  const remarks = [];
+  for (const key in fitted) {
+    const { value, remark, notice } = fitted[key];
+    if (value !== null) record[key] = value;
+    if (remark) remarks.push(remark);
+    if (notice) notices?.count(entity, notice);
+  }
+  const { notes, isCut } = joinNotes(record.notes ?? '', remarks);
+  record.notes = notes;
+  if (isCut)
+    notices?.count(
+      entity,
+      t`The notes are cut to the limit of ${{ most: formatCount(LIMITS.noteLength) }} characters.`,
+    );
+  return /** @type {Records[E]} */ (record);
+}
+
+/**
+ * Where a file marks several shots of a bean as best, the latest of them keeps the mark.
+ * @param {Shot[]} shots Changed in place.
+ * @param {Notices} notices
+ */
+export function keepOneBestPerBean(shots, notices) {
+  /** @type {Map<string, Shot>} */
+  const bests = new Map();
+  for (const shot of shots) {
+    if (!shot.isPersonalBest) continue;
+    const rival = bests.get(shot.beanId);
+    const [kept, cleared] =
+      rival && rival.pulledAt + rival.createdAt > shot.pulledAt + shot.createdAt ? [rival, shot] : [shot, rival];
+    bests.set(shot.beanId, kept);
+    if (!cleared) continue;
+    cleared.isPersonalBest = false;
+    cleared.notes = joinNotes(cleared.notes ?? '', [t`Marked as best in the imported file`]).notes;
+    notices.count('shots', t`The best mark moves to the notes, because a later shot of the same bean has it too.`);
+  }
+}

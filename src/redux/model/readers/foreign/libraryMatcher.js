@@ -1,0 +1,83 @@
+// Finds the local bean or equipment that a file means, and collects those that are new.
+import { t } from '@lingui/core/macro';
+import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
+
+import { LIBRARY_KINDS } from '@/redux/model/records/records';
+import { storable } from './foreignValues';
+
+/** @import { Library, LibraryItem, LibraryKind } from '@/redux/model/records/records' */
+/** @import { Notices } from './notices' */
+/** @typedef {{ roaster?: string | null, roastDate?: string | null }} Bag What tells two bags with one name apart. */
+
+/**
+ * A name without case or spare spaces. Going through upper case makes "ß" and "SS" one.
+ * @param {string} name
+ */
+export const nameKey = (name) =>
+  storable(name).normalize('NFC').trim().replace(/\s+/g, ' ').toUpperCase().toLowerCase();
+
+/**
+ * How many details two bags share, or -1 when one differs.
+ * @param {Bag} a
+ * @param {Bag} b
+ */
+export function likeness(a, b) {
+  const [hasDates, hasRoasters] = [Boolean(a.roastDate && b.roastDate), Boolean(a.roaster && b.roaster)];
+  if (hasDates && a.roastDate !== b.roastDate) return -1;
+  if (hasRoasters && a.roaster !== b.roaster && nameKey(a.roaster ?? '') !== nameKey(b.roaster ?? '')) return -1;
+  return Number(hasDates) + Number(hasRoasters);
+}
+
+/**
+ * @param {Library} library
+ * @param {Set<string>} idsInFile A local item with one of these ids is never taken for another by its name.
+ * @param {Notices} notices
+ */
+export function createLibraryMatcher(library, idsInFile, notices) {
+  /** @type {Record<LibraryKind, LibraryItem[]>} */
+  const added = { beans: [], machines: [], grinders: [], baskets: [] };
+  const taken = new Set(idsInFile);
+  /** @type {Map<string, string>} */
+  const resolved = new Map(LIBRARY_KINDS.flatMap((kind) => library[kind].map(({ id }) => [`${kind} ${id}`, id])));
+  /** @type {Record<string, (LibraryItem & Bag)[]>} */
+  const namesakes = Object.assign(
+    {},
+    ...LIBRARY_KINDS.map((kind) =>
+      groupBy(/** @type {LibraryItem[]} */ (library[kind]), ({ name }) => `${kind} ${nameKey(name)}`),
+    ),
+  );
+
+  /** @param {LibraryKind} kind @param {LibraryItem & Bag} item */
+  function findByName(kind, item) {
+    const fitting = (namesakes[`${kind} ${nameKey(item.name)}`] ?? []).filter(
+      (local) => !taken.has(local.id) && likeness(local, item) >= 0,
+    );
+    if (fitting.length > 1) {
+      notices.count(kind, t`Several in your library have this name. The closest and newest is used.`);
+    }
+    return maxBy(fitting, (local) => `${likeness(local, item)} ${Number(!local.archived)} ${local.createdAt}`);
+  }
+
+  return {
+    added,
+    /**
+     * The id under which an item of the file is, or will be, in the library.
+     * @param {LibraryKind} kind
+     * @param {string} id The file's id for it.
+     * @param {() => LibraryItem & Bag} build Called once, and only when the id is not local.
+     */
+    resolve(kind, id, build) {
+      const known = resolved.get(`${kind} ${id}`);
+      if (known) return known;
+      const item = build();
+      const local = findByName(kind, item);
+      if (local) taken.add(local.id);
+      else added[kind].push(item);
+      resolved.set(`${kind} ${id}`, (local ?? item).id);
+      return (local ?? item).id;
+    },
+  };
+}
+
+/** @typedef {ReturnType<typeof createLibraryMatcher>} LibraryMatcher */

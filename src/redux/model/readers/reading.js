@@ -1,0 +1,39 @@
+// What every import source yields. One plan, one preview and one apply follow, whatever the source.
+
+/** @import { Problem } from '@/redux/model/problems/problems' */
+/** @import { Entity, Library } from '@/redux/model/records/records' */
+
+/**
+ * Something that the user can, or must, decide about a file.
+ * @typedef {object} Question
+ * @property {string} id
+ * @property {string} prompt
+ * @property {'one' | 'many' | 'day' | 'text'} kind One or several of `options`, a `YYYY-MM-DD`, or typed text.
+ * @property {{ value: string, label: string, detail?: string }[]} options
+ * @property {string | string[] | null} answer What is in force: the user's answer, or else the reader's own.
+ * @property {boolean} open Nothing is imported until every open question has an answer.
+ */
+
+/** @typedef {Record<string, string | string[]>} Answers By question id. */
+
+/**
+ * @typedef {object} Reading
+ * @property {'backup' | 'beanconqueror' | 'csv'} source
+ * @property {Record<Entity, unknown[]>} records In the backup's field names. The plan validates them.
+ * @property {{ entity: Entity, raw: unknown, reasons: Problem[] }[]} rejected What cannot be a record, for quarantine.
+ * @property {string[]} notices What was left out or blanked, and why.
+ * @property {Question[]} questions
+ */
+
+/**
+ * @typedef {object} ReadContext
+ * @property {Library} library The local beans and equipment, for matching by name.
+ * @property {(done: number, total: number) => Promise<void>} pause Lets the screen draw. Await it every few hundred records.
+ */
+
+/**
+ * A file that was recognised and parsed. It is read again whenever an answer changes.
+ * @typedef {{ read: (answers: Answers, context: ReadContext) => Promise<Reading> }} Source
+ */
+
+export {};

@@ -1,0 +1,102 @@
+// Settles what a column of dates leaves unsaid: whether the day or the month comes first, and the year.
+import { t } from '@lingui/core/macro';
+import range from 'lodash/range';
+import uniqBy from 'lodash/uniqBy';
+
+import { formatDay } from '@/redux/model/display/dateText';
+import { today } from '@/redux/model/values/time';
+import { toDay } from './dateCells';
+
+/** @import { Notices } from '@/redux/model/readers/foreign/notices' */
+/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
+/** @import { Order, WrittenDate } from './dateCells' */
+
+const LEAP_YEAR = 2024;
+const YEARS_OFFERED = 15;
+/** @param {Order} order */
+const labelOf = (order) => ({ dmy: t`Day first`, mdy: t`Month first`, ymd: t`Year first` })[order];
+
+/**
+ * Whether "26-11-14" can begin with its year. With slashes or points that is rare, and shows in a
+ * first number that changes less than the last.
+ * @param {WrittenDate[]} dates
+ */
+function canStartWithYear(dates) {
+  if (!dates.every(({ parts }) => parts[2] < 100)) return false;
+  /** @param {number} place */
+  const variety = (place) => new Set(dates.map(({ parts }) => parts[place])).size;
+  return dates[0].separator === '-' || variety(0) < variety(2);
+}
+
+/**
+ * @param {(WrittenDate | null)[]} written
+ * @param {Questions} questions
+ * @param {Notices} notices
+ * @returns {Order | null} null until the user has answered.
+ */
+export function askDateOrder(written, questions, notices) {
+  const unclear = /** @type {WrittenDate[]} */ (written.filter((date) => date && !date.order));
+  const dates = uniqBy(unclear, ({ parts }) => parts[0] * 1e6 + parts[1] * 1e4 + (parts[2] ?? 0));
+  if (dates.length === 0) return 'dmy';
+  /** @type {Order[]} */
+  const orders = canStartWithYear(dates) ? ['dmy', 'mdy', 'ymd'] : ['dmy', 'mdy'];
+  const days = dates.map((date) => orders.map((order) => toDay(date, order, LEAP_YEAR)));
+  const example = days.findIndex((ways) => new Set(ways).size > 1);
+  if (example < 0) return 'dmy';
+
+  // A date that no order can read says nothing about the order.
+  const possible = orders.filter((_, index) => days.every((ways) => ways[index] || !ways.some(Boolean)));
+  const isDotted = possible.join() === 'dmy,mdy' && dates.every(({ separator }) => separator === '.');
+  const { parts, separator } = dates[example];
+  const options = orders.map((order, index) => {
+    const day = days[example][index];
+    const written = parts.join(separator);
+    const meaning = day && formatDay(day).slice(0, parts.length === 2 ? -5 : undefined);
+    return {
+      value: order,
+      label: labelOf(order),
+      detail: meaning ? t`${written} is ${meaning}` : t`${written} is no date`,
+    };
+  });
+  const answer = questions.ask(
+    { id: 'date-order', prompt: t`Does the day or the month come first in the dates?`, kind: 'one', options },
+    possible.length === 1 || isDotted ? possible[0] : null,
+  );
+  if (isDotted && answer === 'dmy')
+    notices.add(t`Dates with points are read day first: ${{ example: options[0].detail }}.`);
+  return /** @type {Order | null} */ (answer);
+}
+
+/**
+ * The day of each date. Dates without a year take it from the row before, and pass New Year with the months.
+ * @param {(WrittenDate | null)[]} dates
+ * @param {Order} order
+ * @param {Questions} questions
+ * @returns {(string | null)[] | null} null until the user has answered.
+ */
+export function toDays(dates, order, questions) {
+  let year = 0;
+  if (dates.find(Boolean)?.parts.length === 2) {
+    const thisYear = Number(today().slice(0, 4));
+    const options = range(thisYear, thisYear - YEARS_OFFERED).map((value) => ({
+      value: `${value}`,
+      label: `${value}`,
+    }));
+    const prompt = t`The dates have no year. Which year is the first row from?`;
+    year = Number(questions.ask({ id: 'year', prompt, kind: 'one', options }));
+    if (!year) return null;
+  }
+  let month = 0;
+  return dates.map((date) => {
+    const inAnyYear = date && toDay(date, order, LEAP_YEAR);
+    if (!date || !inAnyYear) return null;
+    const previousMonth = month;
+    month = Number(inAnyYear.slice(5, 7));
+    if (date.parts.length === 3) {
+      year = Number(inAnyYear.slice(0, 4));
+      return inAnyYear;
+    }
+    if (previousMonth && Math.abs(month - previousMonth) > 6) year += Math.sign(previousMonth - month);
+    return year ? toDay(date, order, year) : null;
+  });
+}

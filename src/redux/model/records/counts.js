@@ -1,0 +1,37 @@
+import { countOf } from '@/redux/model/values/countOf';
+import { formatCount } from '@/redux/model/values/text';
+import { ENTITIES, ENTITY_NAMES, LIBRARY_KINDS } from './records';
+
+/** @import { Entity } from './records' */
+/** @typedef {Record<Entity, number>} Counts */
+
+/**
+ * @template T
+ * @param {(entity: Entity, index: number) => T} valueOf
+ */
+export const byEntity = (valueOf) =>
+  /** @type {Record<Entity, T>} */ (
+    Object.fromEntries(ENTITIES.map((entity, index) => [entity, valueOf(entity, index)]))
+  );
+
+/** @param {Counts} counts */
+export const totalOf = (counts) => ENTITIES.reduce((total, entity) => total + counts[entity], 0);
+
+/** The order in which people think of them. */
+export const SHOTS_FIRST = /** @type {Entity[]} */ (['shots', ...LIBRARY_KINDS]);
+
+/**
+ * "3 shots, 2 beans, 1 grinder". Shots are named even when there are none.
+ * @param {Counts} counts
+ */
+export const describeCounts = (counts) =>
+  SHOTS_FIRST.filter((entity) => entity === 'shots' || counts[entity] > 0)
+    .map((entity) => countOf(counts[entity], entity))
+    .join(', ');
+
+/**
+ * @param {Counts} counts
+ * @returns {[label: string, count: string][]}
+ */
+export const listCounts = (counts) =>
+  SHOTS_FIRST.map((entity) => [ENTITY_NAMES[entity].titles(), formatCount(counts[entity])]);

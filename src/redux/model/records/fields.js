@@ -1,0 +1,180 @@
+// The one table of fields. Validation, SQL, forms, screens, charts and files all take their fields from it.
+import { t } from '@lingui/core/macro';
+
+import { ratioOf } from '@/redux/model/values/numbers';
+
+/** @import { Entity, LibraryKind, Records, Shot } from './records' */
+
+/**
+ * @typedef {object} Field
+ * @property {string} key
+ * @property {() => string} label
+ * @property {() => string} [shortLabel] For where room is scarce.
+ * @property {'id' | 'text' | 'note' | 'number' | 'temperature' | 'rating' | 'ratio' | 'offset' | 'flag' | 'choice' | 'day' | 'instant'} kind
+ * @property {boolean} [required]
+ * @property {string} [unit]
+ * @property {[number, number]} [range]
+ * @property {number} [places] Shown with this many, whatever the user has chosen.
+ * @property {Record<string, () => string>} [choices] The label of each stored value.
+ * @property {LibraryKind} [refersTo]
+ * @property {(shot: any) => number | null} [derive] It is worked out, and never stored.
+ * @property {string} [csv] The header of a figure in the CSV export. A released one never changes.
+ * @property {boolean} [headline] One of the figures on a shot's label, in the dial-in table and in the summary.
+ * @property {boolean} [carried] A new shot starts with the last shot's value.
+ */
+
+/**
+ * @template {Record<string, Omit<Field, 'key'>>} T
+ * @param {T} table
+ */
+const withKeys = (table) =>
+  /** @type {Record<keyof T, Field>} */ (
+    Object.fromEntries(Object.entries(table).map(([key, field]) => [key, { key, ...field }]))
+  );
+
+const RATING = /** @type {const} */ ({ kind: 'rating', places: 0 });
+
+/** What a user records of a shot, in the order in which it is shown. */
+const SHOT_TABLE = withKeys({
+  grindSetting: {
+    label: () => t`Grind setting`,
+    shortLabel: () => t`Grind`,
+    kind: 'text',
+    csv: 'grind_setting',
+    headline: true,
+    carried: true,
+  },
+  doseG: {
+    label: () => t`Dose`,
+    kind: 'number',
+    unit: 'g',
+    range: [0, 200],
+    csv: 'dose_g',
+    headline: true,
+    carried: true,
+  },
+  yieldG: { label: () => t`Yield`, kind: 'number', unit: 'g', range: [0, 200], csv: 'yield_g', headline: true },
+  timeS: { label: () => t`Time`, kind: 'number', unit: 's', range: [0, 300], csv: 'time_s', headline: true },
+  ratio: { label: () => t`Ratio`, kind: 'ratio', places: 2, derive: ratioOf, csv: 'ratio', headline: true },
+  tempC: {
+    label: () => t`Temperature`,
+    kind: 'temperature',
+    unit: '°C',
+    range: [70, 100],
+    csv: 'temperature_c',
+    carried: true,
+  },
+  preinfusionS: {
+    label: () => t`Pre-infusion`,
+    kind: 'number',
+    unit: 's',
+    range: [0, 120],
+    csv: 'preinfusion_s',
+    carried: true,
+  },
+  sweetness: { label: () => t`Sweetness`, ...RATING, csv: 'sweetness' },
+  acidity: { label: () => t`Acidity`, ...RATING, csv: 'acidity' },
+  bitterness: { label: () => t`Bitterness`, ...RATING, csv: 'bitterness' },
+  body: { label: () => t`Body`, ...RATING, csv: 'body' },
+  overall: { label: () => t`Overall`, ...RATING, csv: 'overall', headline: true },
+  machineId: { label: () => t`Machine`, kind: 'id', refersTo: 'machines', carried: true },
+  grinderId: { label: () => t`Grinder`, kind: 'id', refersTo: 'grinders', carried: true },
+  basketId: { label: () => t`Basket`, kind: 'id', refersTo: 'baskets', carried: true },
+  notes: { label: () => t`Notes`, kind: 'note' },
+});
+
+/** The fields of beans and equipment, and those that place a shot in the log. */
+const OTHER_TABLE = withKeys({
+  beanId: { label: () => t`Bean`, kind: 'id', refersTo: 'beans', required: true },
+  pulledAt: { label: () => t`Pulled at`, kind: 'instant', required: true },
+  utcOffsetMinutes: { label: () => t`UTC offset`, kind: 'offset' },
+  isPersonalBest: { label: () => t`Personal best`, kind: 'flag' },
+
+  id: { label: () => t`Id`, kind: 'id', required: true },
+  createdAt: { label: () => t`Creation time`, kind: 'instant', required: true },
+  updatedAt: { label: () => t`Update time`, kind: 'instant', required: true },
+
+  name: { label: () => t`Name`, kind: 'text', required: true },
+  archived: { label: () => t`Archived`, kind: 'flag' },
+  roaster: { label: () => t`Roaster`, kind: 'text' },
+  origin: { label: () => t`Origin`, kind: 'text' },
+  process: { label: () => t`Process`, kind: 'text' },
+  roastLevel: {
+    label: () => t`Roast level`,
+    kind: 'choice',
+    choices: { light: () => t`Light`, medium: () => t`Medium`, dark: () => t`Dark`, other: () => t`Other` },
+  },
+  roastDate: { label: () => t`Roast date`, kind: 'day' },
+  bagWeightG: { label: () => t`Bag weight`, kind: 'number', unit: 'g', range: [0, 100_000] },
+  previousBagId: { label: () => t`Previous bag`, kind: 'id' },
+  model: { label: () => t`Model`, kind: 'text' },
+  nominalDoseG: { label: () => t`Nominal dose`, kind: 'number', unit: 'g', range: [0, 200] },
+});
+
+export const FIELD = { ...SHOT_TABLE, ...OTHER_TABLE };
+
+export const SHOT_FIELDS = Object.values(SHOT_TABLE);
+
+/** The fields of a shot that are numbers, and so have differences, means and charts. */
+export const MEASURES = SHOT_FIELDS.filter(({ kind }) => ['number', 'temperature', 'rating', 'ratio'].includes(kind));
+
+export const HEADLINES = SHOT_FIELDS.filter(({ headline }) => headline);
+export const RATINGS = SHOT_FIELDS.filter(({ kind }) => kind === 'rating');
+export const SUMMARISED = MEASURES.filter(({ headline, kind }) => headline || kind === 'rating');
+export const RATING_VALUES = [1, 2, 3, 4, 5];
+
+/** @param {Field[]} fields */
+export const keysOf = (fields) => /** @type {(keyof typeof FIELD & keyof Shot)[]} */ (fields.map(({ key }) => key));
+
+/** @param {Field} field */
+export const shortLabelOf = (field) => (field.shortLabel ?? field.label)();
+
+/**
+ * @param {Field} field
+ * @param {Record<string, any>} record
+ * @returns {any}
+ */
+export const fieldValue = (field, record) => (field.derive ? field.derive(record) : record[field.key]);
+
+/** @param {(keyof typeof FIELD)[]} keys */
+const recordOf = (keys) => [FIELD.id, ...keys.map((key) => FIELD[key]), FIELD.createdAt, FIELD.updatedAt];
+
+/** @type {Record<Entity, Field[]>} */
+export const ENTITY_FIELDS = {
+  beans: recordOf([
+    'name',
+    'roaster',
+    'origin',
+    'process',
+    'roastLevel',
+    'roastDate',
+    'bagWeightG',
+    'previousBagId',
+    'notes',
+    'archived',
+  ]),
+  machines: recordOf(['name', 'model', 'notes', 'archived']),
+  grinders: recordOf(['name', 'model', 'notes', 'archived']),
+  baskets: recordOf(['name', 'model', 'nominalDoseG', 'notes', 'archived']),
+  shots: recordOf([
+    'beanId',
+    'pulledAt',
+    'utcOffsetMinutes',
+    ...keysOf(SHOT_FIELDS.filter(({ derive }) => !derive)),
+    'isPersonalBest',
+  ]),
+};
+
+/**
+ * A record with every field missing, but for those given.
+ * @template {Entity} E
+ * @param {E} entity
+ * @param {Partial<Records[E]>} [values]
+ * @returns {Records[E]}
+ */
+export function blankRecord(entity, values) {
+  /** @type {Record<string, unknown>} */
+  const record = {};
+  for (const field of ENTITY_FIELDS[entity]) record[field.key] = field.kind === 'flag' ? false : null;
+  return /** @type {Records[E]} */ (Object.assign(record, values));
+}

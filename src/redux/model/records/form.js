@@ -1,0 +1,103 @@
+// A form is a record plus the fields that the user changed. Numbers stay text until they are read,
+// and an untouched field keeps its stored value exactly.
+import { t } from '@lingui/core/macro';
+import round from 'lodash/round';
+
+import { parseNumber } from '@/redux/model/values/numbers';
+import { addDays, deviceOffsetAt, fromWallClock, isDay, today, wallClockOf } from '@/redux/model/values/time';
+import { scaleOf } from '@/redux/model/values/units';
+import { describeFault, rangeMessage } from './faults';
+import { ENTITY_FIELDS, FIELD } from './fields';
+import { validateRecord } from './validation';
+
+/** @import { TempUnit } from '@/redux/model/values/units' */
+/** @import { Field } from './fields' */
+/** @import { Entity, Records } from './records' */
+/** @typedef {Record<string, any>} FormValues Text for typed fields; the stored value for the others. */
+
+/**
+ * @param {Field} field
+ * @param {FormValues} record
+ * @param {TempUnit} tempUnit
+ */
+function toFormValue(field, record, tempUnit) {
+  const value = record[field.key];
+  if (field.key === 'pulledAt') return wallClockOf(/** @type {Records['shots']} */ (record)).slice(0, 16);
+  if (field.kind === 'rating' || field.kind === 'flag' || field.kind === 'id' || field.kind === 'choice') return value;
+  if (value === null) return '';
+  return field.kind === 'temperature' ? String(round(scaleOf(field, tempUnit).toShown(value), 2)) : String(value);
+}
+
+/**
+ * @param {Entity} entity
+ * @param {FormValues} record
+ * @param {TempUnit} tempUnit
+ * @returns {FormValues}
+ */
+const toFormValues = (entity, record, tempUnit) =>
+  Object.fromEntries(ENTITY_FIELDS[entity].map((field) => [field.key, toFormValue(field, record, tempUnit)]));
+
+/**
+ * A shot dated ahead would stay the last shot until then. Tomorrow can be today in another zone.
+ * @param {string} wallClock
+ */
+function pulledAtError(wallClock) {
+  const day = wallClock.slice(0, 10);
+  const label = FIELD.pulledAt.label();
+  if (day !== '' && !isDay(day)) return t`${label} needs a year of four digits.`;
+  return day > addDays(today(), 1) ? t`${label} is in the future.` : null;
+}
+
+/**
+ * A shot pulled in another zone is edited on that zone's clock.
+ * @param {string} wallClock
+ * @param {FormValues} shot
+ */
+function readPulledAt(wallClock, shot) {
+  if (!isDay(wallClock.slice(0, 10))) return { pulledAt: null };
+  const isElsewhere = shot.utcOffsetMinutes !== deviceOffsetAt(shot.pulledAt);
+  return fromWallClock(wallClock, isElsewhere ? shot.utcOffsetMinutes : null);
+}
+
+/**
+ * @param {Field} field
+ * @param {any} value
+ * @param {FormValues} base
+ * @param {TempUnit} tempUnit
+ */
+function readChange(field, value, base, tempUnit) {
+  if (field.key === 'pulledAt') return readPulledAt(value, base);
+  if (!field.range) return { [field.key]: typeof value === 'string' ? value.trim() : value };
+  const number = parseNumber(value);
+  return { [field.key]: number === null ? null : scaleOf(field, tempUnit).toStored(number) };
+}
+
+/**
+ * @template {Entity} E
+ * @param {E} entity
+ * @param {Records[E]} base
+ * @param {FormValues} changes
+ * @param {TempUnit} tempUnit
+ * @returns {{ values: FormValues, isChanged: boolean, errors: Record<string, string>, valid: Records[E], record?: Records[E] }}
+ *   `valid` has null for the fields at fault; `record` is there when none is.
+ */
+export function readForm(entity, base, changes, tempUnit) {
+  const initial = toFormValues(entity, base, tempUnit);
+  const changed = ENTITY_FIELDS[entity].filter(({ key }) => key in changes && changes[key] !== initial[key]);
+  const valid = Object.assign(
+    {},
+    base,
+    ...changed.map((field) => readChange(field, changes[field.key], base, tempUnit)),
+  );
+  const checked = validateRecord(entity, valid);
+  const dateError = changed.includes(FIELD.pulledAt) && pulledAtError(changes.pulledAt);
+  /** @type {Record<string, string>} */
+  const errors = Object.fromEntries((checked.faults ?? []).map((fault) => [fault.key, describeFault(fault)]));
+  if (dateError) errors.pulledAt = dateError;
+  const record = dateError ? undefined : checked.record;
+  for (const field of ENTITY_FIELDS[entity].filter(({ key }) => key in errors)) {
+    valid[field.key] = null;
+    if (field.range) errors[field.key] = rangeMessage(field, tempUnit);
+  }
+  return { values: { ...initial, ...changes }, isChanged: changed.length > 0, errors, valid, record };
+}

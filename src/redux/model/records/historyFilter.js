@@ -1,0 +1,54 @@
+import { plural, t } from '@lingui/core/macro';
+
+import { addDays, isDay } from '@/redux/model/values/time';
+
+/**
+ * @typedef {object} HistoryFilter
+ * @property {string} search
+ * @property {string | null} beanId
+ * @property {string | null} machineId
+ * @property {string | null} grinderId
+ * @property {string | null} basketId
+ * @property {string | null} fromDay Both ends are included.
+ * @property {string | null} toDay
+ * @property {number | null} minRating
+ * @property {number | null} maxRating
+ * @property {boolean} unrated
+ * @property {boolean} bestOnly
+ */
+
+/** @type {HistoryFilter} */
+export const NO_FILTER = {
+  search: '',
+  beanId: null,
+  machineId: null,
+  grinderId: null,
+  basketId: null,
+  fromDay: null,
+  toDay: null,
+  minRating: null,
+  maxRating: null,
+  unrated: false,
+  bestOnly: false,
+};
+
+/** Each value is a number of days, today included. */
+export const datePresets = () =>
+  [1, 7, 30].map((days) => ({ value: days, label: plural(days, { 1: 'Today', one: '# day', other: '# days' }) }));
+
+/**
+ * @param {number} days
+ * @param {string} lastDay
+ */
+export const daysUpTo = (days, lastDay) => ({ fromDay: addDays(lastDay, 1 - days), toDay: lastDay });
+
+/** @param {HistoryFilter} filter */
+export const isFiltering = ({ search, ...choices }) => search.trim() !== '' || Object.values(choices).some(Boolean);
+
+/** @param {HistoryFilter} filter */
+export function filterError({ fromDay, toDay, minRating, maxRating }) {
+  if ([fromDay, toDay].some((day) => day && !isDay(day))) return t`A date needs a year of four digits.`;
+  if (fromDay && toDay && fromDay > toDay) return t`The first date is after the last date.`;
+  if (minRating && maxRating && minRating > maxRating) return t`The minimum rating is above the maximum.`;
+  return null;
+}

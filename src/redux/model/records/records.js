@@ -1,0 +1,116 @@
+// The records that the log stores. Keys are those of the backup file. A missing value is null.
+import { t } from '@lingui/core/macro';
+
+/**
+ * @typedef {object} Stamps
+ * @property {string} id
+ * @property {string} createdAt An instant in UTC, as `toISOString` writes it.
+ * @property {string} updatedAt
+ */
+
+/** @typedef {Stamps & { name: string, notes: string | null, archived: boolean }} LibraryItem */
+
+/**
+ * @typedef {LibraryItem & {
+ *   roaster: string | null,
+ *   origin: string | null,
+ *   process: string | null,
+ *   roastLevel: 'light' | 'medium' | 'dark' | 'other' | null,
+ *   roastDate: string | null,
+ *   bagWeightG: number | null,
+ *   previousBagId: string | null,
+ * }} Bean
+ */
+
+/** @typedef {LibraryItem & { model: string | null }} Equipment */
+/** @typedef {LibraryItem & { model: string | null, nominalDoseG: number | null }} Basket */
+
+/**
+ * @typedef {Stamps & {
+ *   beanId: string,
+ *   machineId: string | null,
+ *   grinderId: string | null,
+ *   basketId: string | null,
+ *   pulledAt: string,
+ *   utcOffsetMinutes: number | null,
+ *   doseG: number | null,
+ *   yieldG: number | null,
+ *   timeS: number | null,
+ *   grindSetting: string | null,
+ *   tempC: number | null,
+ *   preinfusionS: number | null,
+ *   notes: string | null,
+ *   sweetness: number | null,
+ *   acidity: number | null,
+ *   bitterness: number | null,
+ *   body: number | null,
+ *   overall: number | null,
+ *   isPersonalBest: boolean,
+ * }} Shot
+ */
+
+/**
+ * A shot with what screens and exports show of the items that it refers to.
+ * @typedef {Shot & {
+ *   beanName: string,
+ *   roaster: string | null,
+ *   roastDate: string | null,
+ *   machineName: string | null,
+ *   grinderName: string | null,
+ *   basketName: string | null,
+ * }} NamedShot
+ */
+
+/** @typedef {{ beans: Bean, machines: Equipment, grinders: Equipment, baskets: Basket, shots: Shot }} Records */
+/** @typedef {keyof Records} Entity */
+/** @typedef {Exclude<Entity, 'shots'>} LibraryKind */
+/** @typedef {{ [K in LibraryKind]: Records[K][] }} Library */
+
+export const EQUIPMENT_KINDS = /** @type {const} */ (['machines', 'grinders', 'baskets']);
+
+/** @type {LibraryKind[]} */
+export const LIBRARY_KINDS = ['beans', ...EQUIPMENT_KINDS];
+
+/**
+ * Each entity comes after those that it refers to.
+ * @type {Entity[]}
+ */
+export const ENTITIES = [...LIBRARY_KINDS, 'shots'];
+
+/** @type {Record<Entity, { title: () => string, titles: () => string }>} */
+export const ENTITY_NAMES = {
+  beans: { title: () => t`Bean`, titles: () => t`Beans` },
+  machines: { title: () => t`Machine`, titles: () => t`Machines` },
+  grinders: { title: () => t`Grinder`, titles: () => t`Grinders` },
+  baskets: { title: () => t`Basket`, titles: () => t`Baskets` },
+  shots: { title: () => t`Shot`, titles: () => t`Shots` },
+};
+
+/** The key by which a shot refers to each kind. */
+export const REFERENCE_KEYS = /** @type {const} */ ({
+  beans: 'beanId',
+  machines: 'machineId',
+  grinders: 'grinderId',
+  baskets: 'basketId',
+});
+
+/**
+ * A shot's values, with a blank for any bean or equipment that has left the library.
+ * @template {Partial<Shot>} T
+ * @param {T} values
+ * @param {Record<LibraryKind, { id: string }[]>} library
+ * @returns {T}
+ */
+export const withKnownItems = (values, library) =>
+  LIBRARY_KINDS.reduce((known, kind) => {
+    const id = values[REFERENCE_KEYS[kind]];
+    return id && !library[kind].some((item) => item.id === id) ? { ...known, [REFERENCE_KEYS[kind]]: null } : known;
+  }, values);
+
+/** The key under which a NamedShot has each kind's name. */
+export const NAME_KEYS = /** @type {const} */ ({
+  beans: 'beanName',
+  machines: 'machineName',
+  grinders: 'grinderName',
+  baskets: 'basketName',
+});

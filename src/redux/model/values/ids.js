@@ -1,0 +1,20 @@
+// @ts-expect-error The package ships no types.
+import MurmurHash3 from 'imurmurhash';
+
+/** @param {string} text @param {number} seed @returns {string} */
+const hashOf = (text, seed) => MurmurHash3(text, seed).result().toString(16).padStart(8, '0');
+
+/**
+ * A UUID (version 8) that the same content always gives. Changing how it is made would
+ * make every user's next import add their whole log again.
+ * @param {string} content
+ */
+export function stableId(content) {
+  // The hash lets characters above one byte overlap, so those are spelled out.
+  const text = content.replace(/[^\0-\x7f]/g, (character) => `\\${character.charCodeAt(0)};`);
+  const [a, b, c] = [hashOf(text, 1), hashOf(text, 2), hashOf(text, 3)];
+  return `${a}-${b.slice(0, 4)}-8${b.slice(4, 7)}-8${b[7]}00-0000${c}`;
+}
+
+/** @param {string} text */
+export const isId = (text) => /^[\w-]{1,64}$/.test(text);

@@ -1,0 +1,49 @@
+import round from 'lodash/round';
+
+/** Differences beyond this place are float noise. */
+const FINEST_PLACE = 9;
+
+/**
+ * Reads a typed number, with a point or a comma for decimals.
+ * @param {string} text
+ * @returns {number | null} null when blank, NaN when it is no number.
+ */
+export function parseNumber(text) {
+  const trimmed = text.trim();
+  if (trimmed === '') return null;
+  if (!/^[+-]?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed)) return NaN;
+  // Adding 0 turns -0 into 0.
+  return Number(trimmed.replace(',', '.')) + 0;
+}
+
+/**
+ * Rounds an amount, which is never negative, as on paper (1.005 → 1.01), which toFixed alone does not.
+ * @param {number} value
+ * @param {number} places
+ */
+export const formatNumber = (value, places) => (value + 10 ** -(FINEST_PLACE + 1)).toFixed(places);
+
+/**
+ * The signed difference, with as many places as it takes for a real one to show.
+ * @param {number} reference
+ * @param {number} current
+ * @param {number} leastPlaces
+ */
+export function formatDifference(reference, current, leastPlaces) {
+  const difference = round(current - reference, FINEST_PLACE);
+  const size = Math.abs(difference);
+  /** @param {number} places */
+  const isHidden = (places) =>
+    round(size, places) === 0 || formatNumber(reference, places) === formatNumber(current, places);
+
+  let places = leastPlaces;
+  while (difference !== 0 && places < FINEST_PLACE && isHidden(places)) places += 1;
+  const sign = difference === 0 ? '±' : difference > 0 ? '+' : '−';
+  return { text: sign + formatNumber(size, places), places, changed: difference !== 0 };
+}
+
+/** @param {{ doseG: number | null, yieldG: number | null }} shot */
+export const ratioOf = ({ doseG, yieldG }) => (doseG !== null && doseG > 0 && yieldG !== null ? yieldG / doseG : null);
+
+/** @param {number} value */
+export const twoDigits = (value) => (value < 10 ? `0${value}` : String(value));

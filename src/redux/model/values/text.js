@@ -1,0 +1,39 @@
+export const MISSING = '—';
+
+/** Letters that Unicode does not decompose into a plain letter and an accent. */
+const PLAIN_LETTERS = /** @type {Record<string, string>} */ ({
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+});
+
+/**
+ * Text without case or accents, for search.
+ * @param {string} text
+ */
+export const foldText = (text) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036fßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
+
+/** @param {number} count */
+export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/**
+ * Joins the facts that are present.
+ * @param {(string | null | undefined | false)[]} facts
+ */
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+
+/**
+ * Counts an emoji as one character, without spreading a text that is far too long.
+ * @param {string} text
+ * @param {number} most
+ */
+export const isLongerThan = (text, most) => text.length > most && (text.length > 2 * most || [...text].length > most);

@@ -1,5 +1,0 @@
-/** @returns {import('./store').Thunk<string>} */
-export const newId =
-  () =>
-  (_dispatch, _getState, { device }) =>
-    device.newId();

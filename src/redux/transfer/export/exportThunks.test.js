@@ -1,0 +1,80 @@
+import Papa from 'papaparse';
+
+import { preferencesChanged } from '@/redux/app/preferencesSlice';
+import { filterChanged } from '@/redux/history/filterSlice';
+import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { backupOf } from '@/testing/backupOf';
+import { freshApps } from '@/testing/freshApps';
+import { aBean, anItem, aShot } from '@/testing/records';
+import { seededLog } from '@/testing/seededLog';
+import { exportBackup, exportShots } from './exportThunks';
+import { lastBackupApi } from './lastBackup';
+
+const { openApp } = freshApps();
+
+async function exported(app, format, filter) {
+  await app.dispatch(exportShots(format, { ...NO_FILTER, ...filter }));
+  return app.shared.at(-1).bytes.toString();
+}
+
+test('CSV holds every shot once across pages, or those of the filter, while a backup holds all', async () => {
+  const log = seededLog({ shots: 2500 });
+  const app = await openApp(log);
+  const idsIn = (csv) => Papa.parse(csv, { header: true, skipEmptyLines: true }).data.map((row) => row.shot_id);
+  const newestFirst = [...log.shots].reverse();
+  expect(idsIn(await exported(app, 'csv'))).toEqual(newestFirst.map(({ id }) => id));
+  expect(idsIn(await exported(app, 'csv', { minRating: 5 }))).toEqual(
+    newestFirst.filter(({ overall }) => overall === 5).map(({ id }) => id),
+  );
+  app.dispatch(filterChanged({ minRating: 5 }));
+  expect(JSON.parse(await app.backup()).data.shots).toEqual(log.shots);
+});
+
+test("text uses the user's units, and no line starts with the user's words", async () => {
+  const values = { doseG: 18, yieldG: 0, tempC: 93, overall: 4, grindSetting: '11', grinderId: 'grinders' };
+  const app = await openApp({
+    beans: [aBean({ name: '=Nyeri' })],
+    grinders: [anItem('grinders')],
+    shots: [aShot({ ...values, utcOffsetMinutes: 120, isPersonalBest: true, notes: 'Sweet\r\n=1+1' })],
+  });
+  app.dispatch(preferencesChanged({ tempUnit: 'F' }));
+  const lines = (await exported(app, 'text', { minRating: 3 })).split('\n');
+  expect(lines.slice(2)).toEqual([
+    '  Holds          1 shot, newest first',
+    '  Filter         Overall ≥ 3',
+    '',
+    '2026-11-01 10:00 (Personal best)',
+    '  Bean           =Nyeri',
+    '  Grinder        My grinders',
+    '  Grind setting  11',
+    '  Dose           18.0 g',
+    '  Yield          0.0 g',
+    '  Ratio          1:0.00',
+    '  Temperature    199.4 °F',
+    '  Overall        4 of 5',
+    '  Notes          Sweet',
+    '               | =1+1',
+    '',
+  ]);
+});
+
+test('an empty log exports a backup that can replace', async () => {
+  const app = await openApp();
+  expect((await app.preview(await app.backup())).backup.replaceBlocker).toBeNull();
+});
+
+test('the last backup counts only when it was shared, and imported shots count as new', async () => {
+  const app = await openApp({ beans: [aBean()], shots: [aShot()] });
+  const lastBackup = () =>
+    app.dispatch(lastBackupApi.endpoints.lastBackup.initiate(undefined, { forceRefetch: true })).unwrap();
+  jest.spyOn(app.device.sharing, 'share').mockResolvedValueOnce(false);
+  expect(await app.dispatch(exportBackup())).toBeNull();
+  expect(await lastBackup()).toEqual({ createdAt: null, shotsSince: 1 });
+
+  const { createdAt } = JSON.parse(await app.backup());
+  expect(await lastBackup()).toEqual({ createdAt, shotsSince: 0 });
+  await app.import(
+    backupOf({ shots: [aShot({ id: 'old' }), aShot({ id: 'new', createdAt: '2099-01-01T00:00:00.000Z' })] }),
+  );
+  expect(await lastBackup()).toEqual({ createdAt, shotsSince: 2 });
+});

@@ -1,0 +1,16 @@
+export const RECORDS_PER_PAGE = 2000;
+
+/**
+ * Visits page after page, until one is not full.
+ * @template T
+ * @param {(last: T | undefined) => Promise<T[]>} selectAfter
+ * @param {(page: T[]) => void | Promise<void>} visit
+ */
+export async function eachPage(selectAfter, visit) {
+  let page = await selectAfter(undefined);
+  while (page.length > 0) {
+    // The database reads the next page while this one is visited.
+    const next = page.length === RECORDS_PER_PAGE ? selectAfter(page.at(-1)) : [];
+    [page] = await Promise.all([next, visit(page)]);
+  }
+}

@@ -1,0 +1,8 @@
+// Load this only through loadJobs.js. Whatever one of these files exports is a job.
+export * from './export/exportThunks';
+export * from './import/importThunks';
+export * from './import/openImport';
+export * from './quarantine/quarantineThunks';
+export * from './recovery/deleteThunks';
+export * from './recovery/restoreThunks';
+export * from './snapshots/snapshotThunks';

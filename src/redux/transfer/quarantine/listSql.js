@@ -1,0 +1,66 @@
+// What Recovery reads of quarantine, and discarding.
+import { findRecord } from '@/redux/database/tables';
+
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { QuarantineItem } from './quarantineSql' */
+/** @typedef {Omit<QuarantineItem, 'rawJson'> & { position: number, name: string | null, pulledAt: string | null }} ListedItem */
+/** @typedef {QuarantineItem & { isCut: boolean, isIdTaken: boolean }} ShownItem */
+
+export const PAGE_SIZE = 100;
+
+/** More than any record within the limits has. A whole file can be far larger. */
+const MOST_CHARACTERS = 200_000;
+
+const FACTS = 'id, createdAt, sourceFile, entity, reason';
+
+/**
+ * A field that tells one record from another in the list, whatever the record holds there.
+ * @param {string} key
+ */
+const glimpseOf = (key) => `CASE WHEN entity <> 'file' THEN substr(rawJson ->> '$.${key}', 1, 60) END AS ${key}`;
+
+/**
+ * In the order in which they arrived.
+ * @param {Sql} sql
+ * @param {number} after A position.
+ * @returns {Promise<ListedItem[]>}
+ */
+export const selectQuarantinePage = (sql, after) =>
+  sql.all(
+    `SELECT rowid AS position, ${FACTS}, ${glimpseOf('name')}, ${glimpseOf('pulledAt')}
+     FROM quarantine WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_SIZE}`,
+    [after],
+  );
+
+/**
+ * @param {Sql} sql
+ * @param {void} _
+ * @returns {Promise<number>}
+ */
+export const countQuarantine = async (sql, _) => (await sql.all('SELECT count(*) AS count FROM quarantine'))[0].count;
+
+/**
+ * @param {Sql} sql
+ * @param {string} id
+ * @returns {Promise<ShownItem | null>}
+ */
+export async function selectQuarantineItem(sql, id) {
+  const [item] = await sql.all(
+    `SELECT ${FACTS}, substr(rawJson, 1, ${MOST_CHARACTERS}) AS rawJson, length(rawJson) > ${MOST_CHARACTERS} AS isCut
+     FROM quarantine WHERE id = ?`,
+    [id],
+  );
+  if (!item) return null;
+  const recordId = item.entity === 'file' || item.isCut ? null : JSON.parse(item.rawJson)?.id;
+  const isIdTaken = typeof recordId === 'string' && Boolean(await findRecord(sql, item.entity, recordId));
+  return { ...item, isCut: item.isCut === 1, isIdTaken };
+}
+
+/**
+ * @param {Sql} sql
+ * @param {string | null} id null for every item.
+ */
+export async function discardQuarantine(sql, id) {
+  await (id === null ? sql.run('DELETE FROM quarantine') : sql.run('DELETE FROM quarantine WHERE id = ?', [id]));
+  return null;
+}

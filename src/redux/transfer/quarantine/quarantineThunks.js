@@ -1,0 +1,145 @@
+import { t } from '@lingui/core/macro';
+
+import { findRecord } from '@/redux/database/tables';
+import { createJsonObject, toUtf8 } from '@/redux/model/formats/backupFormat';
+import { exportName } from '@/redux/model/formats/exportName';
+import { UserError } from '@/redux/model/problems/errors';
+import { describeReasons } from '@/redux/model/problems/problems';
+import { planImport } from '@/redux/model/readers/plan/plan';
+import { byEntity } from '@/redux/model/records/counts';
+import { ENTITIES } from '@/redux/model/records/records';
+import { validateRecord } from '@/redux/model/records/validation';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { nextUpdateTime } from '@/redux/model/values/time';
+import { logChanged } from '@/redux/transfer/job/jobContext';
+import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
+import { createPace } from '@/redux/transfer/job/progress';
+import { selectLocalLog, writePlan } from '@/redux/transfer/log/planSql';
+
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { RecordLists } from '@/redux/model/readers/plan/planRecords' */
+/** @import { Entity, Records } from '@/redux/model/records/records' */
+/** @import { Thunk } from '@/redux/store' */
+/** @import { OnProgress, Pace } from '@/redux/transfer/job/progress' */
+/** @import { QuarantineItem } from './quarantineSql' */
+/** @typedef {Record<Entity, Map<string, { itemId: string, record: Records[Entity] }>>} Candidates By record id. */
+
+const GONE = /** @type {const} */ ({ code: 'quarantinedGone' });
+
+/**
+ * @param {Sql} sql
+ * @param {string} condition
+ * @param {(items: QuarantineItem[]) => void | Promise<void>} visit
+ */
+const eachQuarantinePage = (sql, condition, visit) =>
+  eachPage(
+    (/** @type {QuarantineItem & { position: number } | undefined} */ last) =>
+      sql.all(
+        `SELECT rowid AS position, * FROM quarantine WHERE ${condition} AND rowid > ? ORDER BY rowid LIMIT ${RECORDS_PER_PAGE}`,
+        [last?.position ?? 0],
+      ),
+    visit,
+  );
+
+/**
+ * Moves valid records from quarantine into the log. It only adds, so it needs no snapshot: a record
+ * whose id is taken, or whose bean or equipment is missing, stays where it is.
+ * @param {Sql} sql
+ * @param {Candidates} candidates
+ * @param {Pace} pace
+ */
+async function release(sql, candidates, pace) {
+  const records = /** @type {RecordLists} */ (
+    byEntity((entity) => [...candidates[entity].values()].map(({ record }) => record))
+  );
+  const checked = { mayUpdate: false, records, rejected: [] };
+  const plan = await planImport(checked, await selectLocalLog(sql, checked, pace), pace(t`Comparing with your log`));
+  await writePlan(sql, plan, pace);
+  const itemIds = ENTITIES.flatMap((entity) => plan.writes[entity].map(({ id }) => candidates[entity].get(id)?.itemId));
+  await sql.run('DELETE FROM quarantine WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(itemIds)]);
+  return { added: itemIds.length, unmarked: plan.outcome.conflicts.length, reason: plan.quarantined[0]?.reasons[0] };
+}
+
+/** @typedef {{ added: number, unmarked: number }} Released `unmarked` shots lost a personal-best mark to the local one. */
+
+/**
+ * Adds a corrected record. If its id is taken, it gets a new one and overwrites nothing.
+ * @param {string} itemId
+ * @param {Entity} entity
+ * @param {Records[Entity]} corrected
+ * @returns {Thunk<Promise<Released>>}
+ */
+export const retryQuarantineItem =
+  (itemId, entity, corrected) =>
+  async (dispatch, _getState, { database, device }) => {
+    const released = await database.write(async (sql) => {
+      if ((await sql.all('SELECT 1 FROM quarantine WHERE id = ?', [itemId])).length === 0) throw new UserError(GONE);
+      const id = (await findRecord(sql, entity, corrected.id)) ? device.newId() : corrected.id;
+      const record = { ...corrected, id, updatedAt: nextUpdateTime(corrected.updatedAt) };
+      const candidates = byEntity((kind) => new Map(kind === entity ? [[id, { itemId, record }]] : []));
+      const result = await release(sql, candidates, createPace(device));
+      if (result.reason) throw new UserError(result.reason);
+      return result;
+    });
+    dispatch(logChanged());
+    return released;
+  };
+
+/**
+ * Adds every record that can be stored as it is, such as the shots of a bean that has since been corrected.
+ * @param {OnProgress} [onProgress]
+ * @returns {Thunk<Promise<Released>>}
+ */
+export const retryQuarantine =
+  (onProgress) =>
+  async (dispatch, _getState, { database, device }) => {
+    const pace = createPace(device, onProgress);
+    const released = await database.write(async (sql) => {
+      /** @type {QuarantineItem[]} */
+      const items = [];
+      await eachQuarantinePage(sql, "entity <> 'file'", (page) => void items.push(...page));
+      /** @type {Candidates} */
+      const candidates = byEntity(() => new Map());
+      await eachWithPauses(items, pace(t`Checking records`), ({ id: itemId, entity, rawJson }) => {
+        const kind = /** @type {Entity} */ (entity);
+        const { record } = validateRecord(kind, JSON.parse(rawJson));
+        if (record && !candidates[kind].has(record.id)) candidates[kind].set(record.id, { itemId, record });
+      });
+      return release(sql, candidates, pace);
+    });
+    dispatch(logChanged());
+    return released;
+  };
+
+/** @param {QuarantineItem} item */
+const toExported = ({ createdAt, sourceFile, entity, reason, rawJson }) => ({
+  createdAt,
+  sourceFile,
+  entity,
+  reason: describeReasons(JSON.parse(reason)),
+  ...(entity === 'file' ? { text: rawJson } : { record: JSON.parse(rawJson) }),
+});
+
+/**
+ * Shares one item, or all of them. A damaged file on its own comes back as it was, to be mended by hand.
+ * @param {string | null} id
+ * @returns {Thunk<Promise<boolean>>}
+ */
+export const exportQuarantine =
+  (id) =>
+  async (_dispatch, _getState, { database, device }) => {
+    const pieces = await database.enqueue(async (sql) => {
+      const file = createJsonObject();
+      if (id === null) {
+        await file.addList('items', (append) =>
+          eachQuarantinePage(sql, 'true', (page) => append(page.map(toExported))),
+        );
+        return file.finish();
+      }
+      const [item] = await sql.all('SELECT * FROM quarantine WHERE id = ?', [id]);
+      if (!item) throw new UserError(GONE);
+      return [toUtf8(item.entity === 'file' ? item.rawJson : JSON.stringify({ items: [toExported(item)] }, null, 2))];
+    });
+    const name = exportName('quarantine', new Date().toISOString(), 'json');
+    return device.sharing.share({ name, type: 'application/json', pieces });
+  };

@@ -1,0 +1,60 @@
+// Loaded now, so that it hears the browser's back button before the navigator does.
+import '@/hooks/useBrowserBack';
+
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { Provider } from 'react-redux';
+
+import { layout } from '@/components/theme/layout';
+import { COLUMN, makeStyles } from '@/components/theme/theme';
+import { ThemeProvider } from '@/components/theme/ThemeProvider';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { install } from '@/redux/app/installationSlice';
+import { getAppStore } from '@/redux/start/appStore';
+import { DOUBLE_TAP_GUARD } from './doubleTap';
+import { Toast } from './Toast';
+import { useCalendar } from './useCalendar';
+
+/** Storing the app for use offline waits until the first screen has drawn. */
+const INSTALL_DELAY_MS = 700;
+
+/** @typedef {{ children: import('react').ReactNode }} Props */
+
+/** @param {Props} props */
+function Column({ children }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    const timeout = setTimeout(() => dispatch(install()), INSTALL_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [dispatch]);
+  useCalendar();
+  const isLoaded = useAppSelector((state) => state.stored.isLoaded);
+  return (
+    <View style={styles.ground} {...DOUBLE_TAP_GUARD}>
+      <View style={[layout.fill, styles.column]}>
+        {isLoaded && children}
+        <Toast />
+      </View>
+    </View>
+  );
+}
+
+/**
+ * What surrounds every screen.
+ * @param {Props} props
+ */
+export const AppFrame = ({ children }) => (
+  <Provider store={getAppStore()}>
+    <ThemeProvider>
+      <StatusBar style="auto" />
+      <Column>{children}</Column>
+    </ThemeProvider>
+  </Provider>
+);
+
+const useStyles = makeStyles((colors) => ({
+  ground: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
+  column: { width: '100%', maxWidth: COLUMN },
+}));
