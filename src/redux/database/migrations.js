@@ -91,4 +91,10 @@ export const MIGRATIONS = [
 
   UPDATE quarantine SET reason = json_array(json_object('code', 'sentence', 'text', reason));
   `,
+  `
+  ALTER TABLE shots ADD COLUMN pressureBar REAL CHECK (pressureBar BETWEEN 0 AND 20);
+  ALTER TABLE shots ADD COLUMN grinderRpm REAL CHECK (grinderRpm BETWEEN 0 AND 5000);
+  ALTER TABLE shots ADD COLUMN firstDripS REAL CHECK (firstDripS BETWEEN 0 AND 300);
+  ALTER TABLE shots ADD COLUMN tdsPercent REAL CHECK (tdsPercent BETWEEN 0 AND 30);
+  `,
 ];

@@ -16,7 +16,10 @@ import { addDays, fromWallClock } from '@/redux/model/values/time';
 export const PAGE_SIZE = 40;
 
 /** Division by a zero dose gives null, which every aggregate leaves out. */
-const DERIVED = /** @type {Record<string, string>} */ ({ ratio: 'yieldG / doseG' });
+const DERIVED = /** @type {Record<string, string>} */ ({
+  ratio: 'yieldG / doseG',
+  extraction: 'yieldG / doseG * tdsPercent',
+});
 
 const AGGREGATES = SUMMARISED.flatMap(({ key, kind }) =>
   Object.entries({ n: 'count', mean: 'avg', ...(kind !== 'rating' && { min: 'min', max: 'max' }) }).map(

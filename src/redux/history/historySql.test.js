@@ -58,6 +58,8 @@ const shot = fc.record({
   machineId: maybe(fc.constant('machines')),
   grinderId: maybe(fc.constant('grinders')),
   basketId: maybe(fc.constant('baskets')),
+  tdsPercent: rarely(fc.constantFrom(0, 8.5, 11)),
+  firstDripS: rarely(amount),
   pulledAt: fc.oneof(instant, fc.constant('2026-03-31T23:30:00.000Z')),
   createdAt: fc.constantFrom('2026-04-05T00:00:00.000Z', '2026-04-06T00:00:00.000Z'),
   utcOffsetMinutes: maybe(fc.constantFrom(-720, -360, 0, 60, 345, 840)),
@@ -109,7 +111,13 @@ function summaryOf(wanted) {
     count: wanted.length,
     ratio: spreadOf(wanted.map(({ doseG, yieldG }) => (doseG && yieldG !== null ? yieldG / doseG : null))),
   };
-  for (const key of ['doseG', 'yieldG', 'timeS', ...keysOf(RATINGS)]) {
+  summary.extraction = spreadOf(
+    wanted.map(({ doseG, yieldG, tdsPercent }) =>
+      doseG && yieldG !== null && tdsPercent !== null ? (yieldG * tdsPercent) / doseG : null,
+    ),
+  );
+  const measured = ['pressureBar', 'grinderRpm', 'firstDripS', 'tdsPercent'];
+  for (const key of ['doseG', 'yieldG', 'timeS', ...measured, ...keysOf(RATINGS)]) {
     const { n, mean, ...bounds } = spreadOf(wanted.map((each) => each[key]));
     summary[key] = { n, mean, ...(keysOf(RATINGS).includes(key) ? {} : bounds) };
   }

@@ -57,7 +57,7 @@ test('Undo does not take the mark from a best that was marked since', async () =
 });
 
 test("a new shot carries the bean's recipe, or with no shot only the equipment, and never what is archived", async () => {
-  const recipe = { doseG: 18, grindSetting: '12', tempC: 93, preinfusionS: 5 };
+  const recipe = { doseG: 18, grindSetting: '12', tempC: 93, preinfusionS: 5, pressureBar: 9, grinderRpm: 800 };
   const { sql } = await openLog({
     beans,
     machines: [anItem('machines')],

@@ -25,7 +25,7 @@ import { formatCount, joinFacts } from '@/redux/model/values/text';
  * @returns {string[][]} Each a label, then a cell for each of the columns.
  */
 function rowsOf(summary, display) {
-  return SUMMARISED.map((field) => {
+  return SUMMARISED.filter(({ key, rare }) => !rare || summary[key].n > 0).map((field) => {
     const { mean, min, max, n } = summary[field.key];
     const isRating = field.kind === 'rating';
     const places = isRating ? Math.max(display.decimals, 1) : undefined;

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import { Facts } from '@/components/ui/Facts';
 import { formatField, formatRoastAge } from '@/redux/model/display/format';
-import { SHOT_FIELDS } from '@/redux/model/records/fields';
+import { appliesTo, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { localDayOf } from '@/redux/model/values/time';
 
 const FIELDS = SHOT_FIELDS.filter(({ headline, kind }) => !headline && kind !== 'rating' && kind !== 'note');
@@ -15,7 +15,9 @@ export const ShotFacts = ({ shot, display }) => (
   <Facts
     least={96}
     facts={[
-      ...FIELDS.map((field) => /** @type {[string, string]} */ ([field.label(), formatField(field, shot, display)])),
+      ...FIELDS.filter((field) => appliesTo(field, [shot])).map(
+        (field) => /** @type {[string, string]} */ ([field.label(), formatField(field, shot, display)]),
+      ),
       [t`Bean age`, formatRoastAge(shot.roastDate, localDayOf(shot))],
     ]}
     notes={shot.notes}

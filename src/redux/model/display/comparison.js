@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 
-import { FIELD, fieldValue, MEASURES, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
+import { appliesTo, FIELD, fieldValue, MEASURES, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { formatDifference } from '@/redux/model/values/numbers';
 import { MISSING } from '@/redux/model/values/text';
 import { scaleOf } from '@/redux/model/values/units';
@@ -56,5 +56,7 @@ function byText(field, shots, display) {
  */
 export function compareShots(reference, current, display) {
   const fields = reference.beanId === current.beanId ? SHOT_FIELDS : [FIELD.beanId, ...SHOT_FIELDS];
-  return fields.map((field) => (MEASURES.includes(field) ? byNumber : byText)(field, [reference, current], display));
+  return fields
+    .filter((field) => appliesTo(field, [reference, current]))
+    .map((field) => (MEASURES.includes(field) ? byNumber : byText)(field, [reference, current], display));
 }

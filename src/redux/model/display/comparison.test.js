@@ -28,6 +28,7 @@ test.each([
   [{ grindSetting: '1.205' }, { grindSetting: '11' }, { decimals: 0 }, 'Grind: 1.205 → 11 | 1.205 | 11'],
   [{ grindSetting: '11' }, { grindSetting: '11' }, {}, 'Grind same | 11 | 11'],
   [{ basketId: 'a', basketName: 'VST' }, { basketId: 'b', basketName: 'VST' }, {}, 'Basket changed | VST | VST'],
+  [{}, { doseG: 18, yieldG: 36, tdsPercent: 10 }, {}, 'Extraction — | — | 20.0 %'],
   [{ beanId: 'other' }, {}, {}, 'Bean changed | Nyeri | Nyeri'],
 ])('%j against %j with %j reads %s', (reference, current, display, row) => {
   expect(compare(reference, current, display)).toContain(row);

@@ -1,7 +1,7 @@
 // The one table of fields. Validation, SQL, forms, screens, charts and files all take their fields from it.
 import { t } from '@lingui/core/macro';
 
-import { ratioOf } from '@/redux/model/values/numbers';
+import { extractionOf, ratioOf } from '@/redux/model/values/numbers';
 
 /** @import { Entity, LibraryKind, Records, Shot } from './records' */
 
@@ -21,6 +21,7 @@ import { ratioOf } from '@/redux/model/values/numbers';
  * @property {string} [csv] The header of a figure in the CSV export. A released one never changes.
  * @property {boolean} [headline] One of the figures on a shot's label, in the dial-in table and in the summary.
  * @property {boolean} [carried] A new shot starts with the last shot's value.
+ * @property {boolean} [rare] Few people measure it, so it shows only where a shot has a value.
  */
 
 /**
@@ -72,6 +73,51 @@ const SHOT_TABLE = withKeys({
     csv: 'preinfusion_s',
     carried: true,
   },
+  pressureBar: {
+    label: () => t`Pressure`,
+    kind: 'number',
+    unit: 'bar',
+    range: [0, 20],
+    csv: 'pressure_bar',
+    carried: true,
+    rare: true,
+  },
+  grinderRpm: {
+    label: () => t`Grinder speed`,
+    kind: 'number',
+    unit: 'rpm',
+    range: [0, 5000],
+    places: 0,
+    csv: 'grinder_rpm',
+    carried: true,
+    rare: true,
+  },
+  firstDripS: {
+    label: () => t`First drip`,
+    kind: 'number',
+    unit: 's',
+    range: [0, 300],
+    csv: 'first_drip_s',
+    rare: true,
+  },
+  tdsPercent: {
+    label: () => t`TDS`,
+    kind: 'number',
+    unit: '%',
+    range: [0, 30],
+    places: 2,
+    csv: 'tds_percent',
+    rare: true,
+  },
+  extraction: {
+    label: () => t`Extraction`,
+    kind: 'number',
+    unit: '%',
+    places: 1,
+    derive: extractionOf,
+    csv: 'extraction_percent',
+    rare: true,
+  },
   sweetness: { label: () => t`Sweetness`, ...RATING, csv: 'sweetness' },
   acidity: { label: () => t`Acidity`, ...RATING, csv: 'acidity' },
   bitterness: { label: () => t`Bitterness`, ...RATING, csv: 'bitterness' },
@@ -120,7 +166,7 @@ export const MEASURES = SHOT_FIELDS.filter(({ kind }) => ['number', 'temperature
 
 export const HEADLINES = SHOT_FIELDS.filter(({ headline }) => headline);
 export const RATINGS = SHOT_FIELDS.filter(({ kind }) => kind === 'rating');
-export const SUMMARISED = MEASURES.filter(({ headline, kind }) => headline || kind === 'rating');
+export const SUMMARISED = MEASURES.filter(({ headline, rare, kind }) => headline || rare || kind === 'rating');
 export const RATING_VALUES = [1, 2, 3, 4, 5];
 
 /** @param {Field[]} fields */
@@ -135,6 +181,13 @@ export const shortLabelOf = (field) => (field.shortLabel ?? field.label)();
  * @returns {any}
  */
 export const fieldValue = (field, record) => (field.derive ? field.derive(record) : record[field.key]);
+
+/**
+ * Whether a field has a place beside these shots.
+ * @param {Field} field
+ * @param {Record<string, any>[]} shots
+ */
+export const appliesTo = (field, shots) => !field.rare || shots.some((shot) => fieldValue(field, shot) !== null);
 
 /** @param {(keyof typeof FIELD)[]} keys */
 const recordOf = (keys) => [FIELD.id, ...keys.map((key) => FIELD[key]), FIELD.createdAt, FIELD.updatedAt];

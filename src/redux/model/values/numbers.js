@@ -47,3 +47,12 @@ export const ratioOf = ({ doseG, yieldG }) => (doseG !== null && doseG > 0 && yi
 
 /** @param {number} value */
 export const twoDigits = (value) => (value < 10 ? `0${value}` : String(value));
+
+/**
+ * The share of the dose that was dissolved, in per cent.
+ * @param {{ doseG: number | null, yieldG: number | null, tdsPercent: number | null }} shot
+ */
+export function extractionOf(shot) {
+  const ratio = ratioOf(shot);
+  return ratio === null || shot.tdsPercent === null ? null : ratio * shot.tdsPercent;
+}
