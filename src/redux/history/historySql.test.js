@@ -113,7 +113,7 @@ function summaryOf(wanted) {
   };
   summary.extraction = spreadOf(
     wanted.map(({ doseG, yieldG, tdsPercent }) =>
-      doseG && yieldG !== null && tdsPercent !== null ? (yieldG * tdsPercent) / doseG : null,
+      doseG && yieldG !== null && tdsPercent !== null ? (yieldG / doseG) * tdsPercent : null,
     ),
   );
   const measured = ['pressureBar', 'grinderRpm', 'firstDripS', 'tdsPercent'];
