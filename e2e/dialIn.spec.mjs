@@ -61,7 +61,7 @@ test('a five-shot dial-in, a comparison of any two shots, and a second bag', asy
   await expect(app.region('vs chosen shot')).toContainText('Bean changed');
   await page.goto('/');
   await expect(app.text('232.0 g left')).toBeVisible();
-  await expect(app.text('Previous bag')).toHaveCount(0);
+  await expect(app.text('Previous bag')).toHaveText(['Previous bag: marked best']);
   await app.open('Bean:');
   await expect(page.getByRole('radio')).toHaveCount(1);
 });

@@ -1,10 +1,5 @@
 import { expect, test } from './support/test.mjs';
-
-const setVisibility = (page, state) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, state);
+import { setVisibility } from './support/visibility.mjs';
 
 test.beforeEach(async ({ app, page }) => {
   await page.clock.install();
@@ -25,7 +20,7 @@ test('acceptance check 3: the timer pauses in the background and never resumes b
   await setVisibility(page, 'visible');
   await page.clock.runFor(300);
   await expect(timer).toHaveText(before);
-  await expect(app.button('Start')).toBeVisible();
+  await expect(app.button('Resume')).toBeVisible();
 
   await app.tap('Use time');
   await expect(app.field('Time')).toHaveValue(before);
@@ -48,7 +43,9 @@ test('an unsaved shot survives a reload, and comes back with its timer paused', 
   await app.tap('Close');
   await expect(app.field('Dose')).toHaveValue('18,');
   await expect(app.field('Notes')).toHaveValue('half typed');
-  await app.saveShot();
+  await app.tap('Save');
+  await app.confirm('Leave blank');
+  await expect(app.title('Shot')).toBeVisible();
   await page.goto('/');
   await expect(app.text('Last shot')).toBeVisible();
   await expect(app.text('Unsaved shot')).toHaveCount(0);

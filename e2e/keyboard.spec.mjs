@@ -39,6 +39,7 @@ test('a bean is added, and a shot timed, rated and marked, by keyboard alone', a
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await press(app.button('Save'));
+  await press(page.getByRole('button', { name: /^Use [\d.]+ s/ }));
   await expect(app.text('4 of 5')).toBeVisible();
   await expect(app.text('This is the marked personal best')).toBeVisible();
   await press(app.button('Back'));

@@ -5,6 +5,7 @@ test('an item in use is archived instead of deleted, stays on its shots, and can
   await app.addBean();
   await app.tap('New shot');
   await app.pick('Basket', 'Double 18.5 g');
+  await app.fill({ Dose: 18 });
   await app.saveShot();
   await app.tap('Back');
 

@@ -10,11 +10,21 @@ const within = (folder, names) => names.map((name) => (name ? `${folder}/${name}
 const ORDER = [
   ...within('redux/model', ['values', 'records', 'problems', 'display', 'formats']),
   ...within('redux/model/readers', ['files', 'foreign', 'plan', 'beanconqueror', 'spreadsheet', '']),
-  ...within('redux', ['device', 'database', 'api.js', 'app', 'library', 'history', 'shots', 'feedback']),
+  ...within('redux', [
+    'device',
+    'database',
+    'api.js',
+    'app',
+    'library',
+    'history',
+    'shots',
+    'shots/editor',
+    'feedback',
+  ]),
   ...within('redux/transfer', ['job', 'log', 'snapshots', 'quarantine', 'export', 'import', 'recovery', '']),
   ...within('redux', ['store.js', 'start']),
   ...within('components', ['theme', 'ui', 'fields', 'shots', 'shots/charts']),
-  'hooks',
+  ...within('hooks', ['', 'shotDetail']),
 ];
 
 const unlisted = readdirSync(SOURCE, { recursive: true, withFileTypes: true })

@@ -9,7 +9,8 @@ import { fieldValue, MEASURES, SHOT_FIELDS } from '@/redux/model/records/fields'
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { ENTITIES } from '@/redux/model/records/records';
 import { selectBeanPage } from '@/redux/shots/beanSql';
-import { selectCarryOver, selectShotDetail } from '@/redux/shots/shotSql';
+import { selectCarryOver } from '@/redux/shots/editor/startSql';
+import { selectShotDetail } from '@/redux/shots/shotSql';
 import { exportShots } from '@/redux/transfer/export/exportThunks';
 import { logOfEveryField } from './everyField';
 import { freshApps } from './freshApps';
@@ -51,7 +52,7 @@ describe.each(SHOT_FIELDS)('$key', (field) => {
   });
 
   test('is carried over as its row says, and charted when it is a number', async () => {
-    const { carried } = await app.database.enqueue((sql) => selectCarryOver(sql, { sourceId: 'bean' }));
+    const carried = await app.database.enqueue((sql) => selectCarryOver(sql, 'bean'));
     expect(carried[field.key]).toBe(field.carried ? shot[field.key] : undefined);
     const { shots } = await app.database.enqueue((sql) => selectBeanPage(sql, 'bean'));
     if (MEASURES.includes(field)) expect(pointsOver(shots, field).at(-1).y).toBe(fieldValue(field, shot));

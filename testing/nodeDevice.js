@@ -55,6 +55,7 @@ export function createNodeDevice({ folder, stored = folder ? storedIn(folder) : 
     },
     sha256: async (pieces) => pieces.reduce((hash, piece) => hash.update(piece), createHash('sha256')).digest('hex'),
     nextTurn: setImmediate,
+    tick() {},
     newId: randomUUID,
     uses24HourClock: () => true,
   };

@@ -4,6 +4,9 @@ import { join } from 'node:path';
 
 import { selectPage } from '@/redux/history/historySql';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { selectDrafts } from '@/redux/shots/editor/draftSql';
+import { openEditor } from '@/redux/shots/editor/openEditor';
+import { saveDraft } from '@/redux/shots/editor/saveDraft';
 import { createStore } from '@/redux/store';
 import { restoreSnapshot } from '@/redux/transfer/recovery/restoreThunks';
 import { byId } from './dataApp';
@@ -50,14 +53,39 @@ describe.each(readdirSync(RELEASES))('release %s', (release) => {
     expect(await app.records()).toMatchObject(byId(records));
   });
 
-  test('its preferences and drafts load', async () => {
+  test('its unsaved shot comes back once, even if the browser forgets that it was moved', async () => {
+    const app = await openWith('espresso-log.db', 'espresso-log.db');
+    const drafts = {
+      ...JSON.parse(JSON.parse(readFileSync(pathOf('key-values.json'))).shotDrafts),
+      damaged: { target: null },
+    };
+    await app.device.keyValues.set('shotDrafts', drafts);
+    await app.dispatch(openEditor({ bean: preferences.lastBeanId }));
+    const { id } = await app.dispatch(saveDraft());
+    expect((await app.records()).shots).toContainEqual(
+      expect.objectContaining({
+        id,
+        yieldG: 36,
+        doseG: 18,
+        grindSetting: '11',
+        tempC: 93,
+        pulledAt: '2027-01-05T03:46:07.737Z',
+      }),
+    );
+    expect(await app.device.keyValues.get('shotDrafts')).toBeNull();
+
+    await app.device.keyValues.set('shotDrafts', drafts);
+    expect(await app.database.enqueue((sql) => selectDrafts(sql, app.device))).toEqual([]);
+  });
+
+  test('its preferences and its feedback draft load', async () => {
     const stored = JSON.parse(readFileSync(pathOf('key-values.json')));
     const device = createNodeDevice({ stored: new Map(Object.entries(stored)) });
     const store = createStore({ device });
     await device.nextTurn();
     expect(store.getState()).toMatchObject({
       preferences: { ...preferences, tempUnit: 'F', decimals: 2 },
-      shotDrafts: { [`new:${preferences.lastBeanId}`]: { changes: { yieldG: '36,' } } },
+
       feedbackDraft: { message: 'Unsent words' },
     });
   });

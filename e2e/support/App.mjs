@@ -42,10 +42,16 @@ export class App {
     await expect(this.title('Library')).toBeVisible();
   }
 
-  /** From any tab, and back on Log. */
+  /** From any tab, and back on Log, which then shows the bean. */
   async addBean(name = 'Nyeri AA', fields = {}) {
-    await this.addItem('Bean', { Name: name, ...fields });
     await this.tab('Log');
+    const picker = this.page.getByRole('button', { name: /^Bean:/ });
+    await picker.or(this.button('Add bean')).waitFor();
+    if (await picker.isVisible()) await picker.click();
+    await this.tap('Add bean');
+    await this.fill({ Name: name, ...fields });
+    await this.tap('Save');
+
     await expect(this.page.getByRole('button', { name: `Bean: ${name}` })).toBeVisible();
   }
 

@@ -83,6 +83,8 @@ export async function tour(app, look, { longNames = false } = {}) {
   await app.tap('New shot');
   await see('Shot editor', 'Equipment');
   await app.fill({ 'Grind setting': longNames ? 'g'.repeat(200) : '10.5', Yield: 138.25, Time: 301 });
+  await app.field('Grind setting').click();
+  await see('Shot editor, grind', app.button('ABC: type letters'));
   await app.open('Timer');
   await app.tap('Start');
   await app.tap('Pause');
@@ -93,7 +95,9 @@ export async function tour(app, look, { longNames = false } = {}) {
   await see('Shot editor, with an error', 'Not saved');
   await app.fill({ Time: 29.5 });
   await app.tap('Save');
-  await see('Personal best dialog', dialog);
+  await see('Time dialog', dialog);
+  await app.confirm('Keep 29.5 s');
+  await see('Personal best dialog', 'Replace current personal best?');
   await app.confirm('Replace');
   await see('Shot detail', 'This is the marked personal best');
   await app.open('Compare with');
@@ -132,6 +136,9 @@ export async function tour(app, look, { longNames = false } = {}) {
 
   await app.tab('Settings');
   await see('Settings', 'Decimal places');
+  await app.open('Fields in the editor');
+  await see('Fields sheet', dialog);
+  await app.tap('Done');
   await app.open('Delete all data');
   await see('Delete dialog', dialog);
   await app.confirm('Cancel');

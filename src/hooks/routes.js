@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 
 import { wordsFor } from '@/redux/model/display/kindWords';
 
+/** @import { EditorTarget } from '@/redux/shots/editor/openEditor' */
+
 /** A screen that was opened by its address may have nothing to go back to, and goes to Log. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
@@ -13,20 +15,21 @@ export const openBean = ({ id }) => router.push(`/bean/${id}`);
 
 /**
  * `navigate`, unlike `push`, opens one editor on a double tap.
- * @param {{ edit?: string, copy?: string, bean?: string }} params
+ * @param {EditorTarget} params
  */
 export const openShotEditor = (params) => router.navigate({ pathname: '/shot-editor', params });
 
 /**
  * @param {import('@/redux/model/records/records').LibraryKind} kind
- * @param {{ id?: string, after?: string }} [params] The item to edit, or the bag that a new bag follows.
+ * @param {{ id?: string, after?: string, forLog?: 'yes' }} [params] The item to edit, the bag that a new bag follows, or that Log is
+ *   to show the new bean.
  */
 export const openItemEditor = (kind, params) => router.navigate({ pathname: `/item/${kind}`, params });
 
-/** @param {import('@/redux/model/records/records').LibraryKind} kind */
-export const addItemAction = (kind) => ({
+/** @type {(...editor: Parameters<typeof openItemEditor>) => { label: string, onPress: () => void }} */
+export const addItemAction = (kind, params) => ({
   label: wordsFor(kind).add,
-  onPress: () => openItemEditor(kind),
+  onPress: () => openItemEditor(kind, params),
 });
 
 export const openRecovery = () => router.push('/recovery');

@@ -4,6 +4,7 @@ import { readForm } from '@/redux/model/records/form';
 
 /** @import { FormValues } from '@/redux/model/records/form' */
 /** @import { Entity, Records } from '@/redux/model/records/records' */
+/** @import { TempUnit } from '@/redux/model/values/units' */
 
 /**
  * A form over a record. A field shows its error once it was left, or once Save was tried.
@@ -14,14 +15,26 @@ import { readForm } from '@/redux/model/records/form';
  * @param {import('@/redux/model/values/units').TempUnit} [tempUnit]
  */
 export function useForm(entity, base, [changes, setChanges], tempUnit = 'C') {
-  const [left, setLeft] = useState(/** @type {Record<string, boolean>} */ ({}));
-  const [wasSubmitted, setSubmitted] = useState(false);
-  const form = readForm(entity, base, changes, tempUnit);
-
   const change = useCallback(
     (/** @type {FormValues} */ values) => setChanges((before) => ({ ...before, ...values })),
     [setChanges],
   );
+  return useFormOver(entity, base, changes, change, tempUnit);
+}
+
+/**
+ * The same, for changes that are kept elsewhere.
+ * @template {Entity} E
+ * @param {E} entity
+ * @param {Records[E]} base
+ * @param {FormValues} changes
+ * @param {(values: FormValues) => void} change It keeps its identity.
+ * @param {TempUnit} tempUnit
+ */
+export function useFormOver(entity, base, changes, change, tempUnit) {
+  const [left, setLeft] = useState(/** @type {Record<string, boolean>} */ ({}));
+  const [wasSubmitted, setSubmitted] = useState(false);
+  const form = readForm(entity, base, changes, tempUnit);
 
   // The handlers keep their identity, so a keystroke redraws only its own field.
   const [handlers] = useState(() =>

@@ -8,8 +8,10 @@ import { toastSlice } from './app/toastSlice';
 import { todaySlice } from './app/todaySlice';
 import { feedbackDraftSlice, feedbackWorkSlice } from './feedback/feedbackSlices';
 import { filterSlice } from './history/filterSlice';
-import { shotDraftsSlice } from './shots/shotDraftsSlice';
-import { timerSlice } from './shots/timerSlice';
+import { editorSlice } from './shots/editor/editorSlice';
+import { keepDraft } from './shots/editor/keepDraft';
+import { timerSlice } from './shots/editor/timerSlice';
+import { undoSlice } from './shots/undoSlice';
 
 /** @typedef {{ database: import('./database/database').Database, device: import('./device/device').Device }} Services */
 /** @typedef {ReturnType<typeof reducer>} State */
@@ -22,20 +24,21 @@ import { timerSlice } from './shots/timerSlice';
 
 const reducer = combineSlices(
   api,
+  editorSlice,
   feedbackDraftSlice,
   feedbackWorkSlice,
   filterSlice,
   installationSlice,
   preferencesSlice,
-  shotDraftsSlice,
   storedSlice,
   timerSlice,
   toastSlice,
   todaySlice,
+  undoSlice,
 );
 
 /** The slices that are kept in key-value storage, each under its own name. */
-const STORED_SLICES = /** @type {const} */ (['feedbackDraft', 'preferences', 'shotDrafts']);
+const STORED_SLICES = /** @type {const} */ (['feedbackDraft', 'preferences']);
 
 /** @param {Services} services */
 export function createStore(services) {
@@ -52,5 +55,6 @@ export function createStore(services) {
     enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
   keepStoredSlices(store, services.device.keyValues, STORED_SLICES);
+  keepDraft(store, services.database);
   return store;
 }

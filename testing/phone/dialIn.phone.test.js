@@ -68,7 +68,7 @@ test('acceptance checks 1 to 6, with a failed save and the back button', async (
   connection.exec('DROP TRIGGER no_room');
 
   await tap('Save');
-  expect(await screen.findAllByText('Dose +0.5 g')).toHaveLength(2);
+  expect(await screen.findAllByText('Dose +0.5 g')).toHaveLength(3);
   await markBest();
   await tap('Replace');
   await expectText('This is the marked personal best');

@@ -1,4 +1,6 @@
 import { t } from '@lingui/core/macro';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -8,9 +10,11 @@ import { Card, Section } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { fieldValue, RATING_VALUES, RATINGS } from '@/redux/model/records/fields';
+import { FIELD, fieldValue, keysOf, RATING_VALUES, RATINGS } from '@/redux/model/records/fields';
+import { useShownFields } from './useShownFields';
 
-/** @import { Field } from '@/redux/model/records/fields' */
+/** @import { ReactNode } from 'react' */
+/** @import { Preferences } from '@/redux/model/records/preferences' */
 /** @import { Shot } from '@/redux/model/records/records' */
 
 /**
@@ -42,31 +46,44 @@ export function RatingField({ label, name = label, value, onChange }) {
   );
 }
 
+/** Overall is rated most often, and so comes first. */
+const OVERALL_FIRST = [...new Set([FIELD.overall, ...RATINGS])];
+
 /**
- * A shot's ratings.
- * @param {{ fields?: Field[], shot: Partial<Shot>, onChange: (change: Partial<Shot>) => void }} props
+ * A shot's ratings. One that Settings hides still shows while the shot has it.
+ * @param {object} props
+ * @param {Partial<Shot>} props.shot
+ * @param {Preferences['editorFields']} props.editorFields
+ * @param {(change: Partial<Shot>) => void} props.onChange
+ * @param {ReactNode} [props.children] One more cell.
  */
-const RatingsSection = ({ fields = RATINGS, shot, onChange }) => (
-  <Section title={t`Taste`} action={<Footnote text={t`Tap a number again to clear it`} style={layout.shrink} />}>
-    <Card>
-      {fields.map((field) => (
-        <RatingField
-          key={field.key}
-          label={field.label()}
-          value={fieldValue(field, shot)}
-          onChange={(value) => onChange({ [field.key]: value })}
-        />
-      ))}
-    </Card>
-  </Section>
-);
+function RatingsSection({ shot, editorFields, onChange, children }) {
+  const fields = useShownFields(OVERALL_FIRST, editorFields, shot);
+  return (
+    <Section title={t`Taste`} action={<Footnote text={t`Tap a number again to clear it`} style={layout.shrink} />}>
+      <Card>
+        {fields.map((field) => (
+          <RatingField
+            key={field.key}
+            label={field.label()}
+            value={fieldValue(field, shot)}
+            onChange={(value) => onChange({ [field.key]: value })}
+          />
+        ))}
+        {children}
+      </Card>
+    </Section>
+  );
+}
 
 /** A keystroke elsewhere in the form does not redraw these. */
 export const Ratings = memo(
   RatingsSection,
-  (before, after) =>
-    before.onChange === after.onChange &&
-    RATINGS.every((field) => fieldValue(field, before.shot) === fieldValue(field, after.shot)),
+  ({ shot: before, ...propsBefore }, { shot: after, ...props }) =>
+    isEqual(pick(before, keysOf(RATINGS)), pick(after, keysOf(RATINGS))) &&
+    propsBefore.onChange === props.onChange &&
+    propsBefore.editorFields === props.editorFields &&
+    propsBefore.children === props.children,
 );
 
 const useStyles = makeStyles((colors) => ({

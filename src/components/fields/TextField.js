@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
@@ -5,7 +6,7 @@ import { TextInput } from 'react-native-paper';
 import { forText, TOUCH, TYPE } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
 import { FieldFrame } from './FieldFrame';
-import { SELECT_ON_FOCUS } from './selectOnFocus';
+import { selectOnFocus } from './selectOnFocus';
 
 /**
  * @typedef {Omit<import('react-native').TextInputProps, 'onChange' | 'selectionColor' | 'cursorColor'> & {
@@ -17,6 +18,7 @@ import { SELECT_ON_FOCUS } from './selectOnFocus';
  *   error?: string,
  *   large?: boolean,
  *   showsLabel?: boolean,
+ *   selectsOnFocus?: boolean,
  *   next?: { current: import('react-native').TextInput | null },
  *   ref?: import('react').Ref<any>,
  * }} TextFieldProps
@@ -37,8 +39,40 @@ const keyboardKey = (next) =>
       }
     : { enterKeyHint: 'done' };
 
+/**
+ * A longer value takes smaller type, and so stays whole.
+ * @param {string} value
+ */
+const typeFor = ({ length }) =>
+  length <= 4 ? TYPE.figure : length <= 5 ? TYPE.title : length <= 7 ? TYPE.heading : TYPE.number;
+
+/**
+ * On a phone a text area grows with its text. A browser has to be told how many rows to show.
+ * @param {string} text
+ */
+const rowsFor = (text) =>
+  process.env.EXPO_OS === 'web'
+    ? {
+        rows: Math.min(
+          sumBy(text.split('\n'), ({ length }) => 1 + Math.floor(length / 36)),
+          20,
+        ),
+      }
+    : {};
+
 /** @param {TextFieldProps} props */
-function LabelledInput({ label, unit, hint, error, large, showsLabel = true, next, onChange, ...input }) {
+function LabelledInput({
+  label,
+  unit,
+  hint,
+  error,
+  large,
+  showsLabel = true,
+  selectsOnFocus,
+  next,
+  onChange,
+  ...input
+}) {
   const name = unit ? `${label} (${unit})` : label;
   return (
     <FieldFrame label={showsLabel ? label : undefined} unit={unit} hint={large ? null : hint} error={error}>
@@ -50,18 +84,20 @@ function LabelledInput({ label, unit, hint, error, large, showsLabel = true, nex
         onChangeText={onChange}
         style={input.multiline ? styles.multiline : large ? styles.large : styles.single}
         contentStyle={[
-          large ? TYPE.figure : TYPE.body,
+          large ? typeFor(input.value) : TYPE.body,
           styles.content,
+          large && styles.largeContent,
           input.multiline ? styles.multilineContent : styles.singleContent,
         ]}
         autoComplete="off"
         // Paper would stop typed text from growing at 150%.
         maxFontSizeMultiplier={0}
         // iOS brings a text area above the keyboard only when the area does not scroll by itself.
-        {...(input.multiline ? { scrollEnabled: false } : keyboardKey(next))}
+        {...(input.multiline ? { scrollEnabled: false, ...rowsFor(input.value) } : keyboardKey(next))}
         {...input}
+        {...(selectsOnFocus && selectOnFocus(input.onFocus))}
       />
-      {large && hint ? <Footnote text={hint} /> : null}
+      {large && <Footnote text={hint} />}
     </FieldFrame>
   );
 }
@@ -73,14 +109,15 @@ export const TextField = memo(LabelledInput);
  * Holds text, not a number, so that "18." and "18,5" stay as typed.
  * @param {TextFieldProps} props
  */
-export const NumberField = (props) => <TextField inputMode="decimal" {...SELECT_ON_FOCUS} {...props} />;
+export const NumberField = (props) => <TextField inputMode="decimal" selectsOnFocus {...props} />;
 
 const styles = StyleSheet.create({
   single: { height: Math.max(TOUCH + 2, forText(34)) },
-  large: { height: 62 },
-  multiline: { minHeight: forText(96) },
+  large: { height: TOUCH + 2 },
+  largeContent: { paddingHorizontal: 10 },
+  multiline: { minHeight: forText(68) },
   content: { paddingHorizontal: 12, minWidth: 0, width: '100%' },
   // With a line height, iOS sets a single line too low and cuts it off.
   singleContent: { lineHeight: undefined },
-  multilineContent: { paddingTop: 12, paddingBottom: 12, minHeight: forText(96) },
+  multilineContent: { paddingTop: 12, paddingBottom: 12, minHeight: forText(68) },
 });

@@ -1,5 +1,8 @@
+/** @typedef {Pick<import('react-native').TextInputProps, 'selectTextOnFocus' | 'onFocus'>} FocusProps */
+
 /**
  * Props that select a field's content when it gets the focus, so that typing replaces it.
- * @type {Pick<import('react-native').TextInputProps, 'selectTextOnFocus' | 'onFocus'>}
+ * @param {FocusProps['onFocus']} onFocus
+ * @returns {FocusProps}
  */
-export const SELECT_ON_FOCUS = { selectTextOnFocus: true };
+export const selectOnFocus = (onFocus) => ({ selectTextOnFocus: true, onFocus });

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
 import { forText, makeStyles, RADIUS, TYPE } from '@/components/theme/theme';
+import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
 import { formatPulledAt } from '@/redux/model/display/dateText';
 import { formatAmount } from '@/redux/model/display/format';
@@ -10,11 +11,13 @@ import { FIELD, fieldValue, HEADLINES, shortLabelOf } from '@/redux/model/record
 import { MISSING } from '@/redux/model/values/text';
 import { scaleOf } from '@/redux/model/values/units';
 
+/** @import { NamedShot } from '@/redux/model/records/records' */
+
 const FIGURES = [...new Set([FIELD.doseG, FIELD.yieldG, FIELD.timeS, FIELD.ratio, ...HEADLINES])];
 const LARGE_FIGURES = 3;
 
-/** @param {{ label: string, value: string, unit?: string, large?: boolean }} props */
-function Cell({ label, value, unit, large }) {
+/** @param {{ label: string, value: string, unit?: string, note?: string | null, large?: boolean }} props */
+function Cell({ label, value, unit, note, large }) {
   const styles = useStyles();
   const isTight = useWindowDimensions().width < 360 || value.length > 4;
   return (
@@ -28,13 +31,14 @@ function Cell({ label, value, unit, large }) {
         {value}
         {unit && value !== MISSING ? <Text variant="number" tone="muted">{` ${unit}`}</Text> : null}
       </Text>
+      <Footnote text={note} />
     </View>
   );
 }
 
 /**
  * A shot's main numbers, ruled like the label on a bag.
- * @param {{ title: string, shot: import('@/redux/model/records/records').Shot, display: import('@/redux/model/display/format').ScreenDisplay }} props
+ * @param {{ title: string, shot: NamedShot, display: import('@/redux/model/display/format').ScreenDisplay }} props
  */
 export function ShotFigures({ title, shot, display }) {
   const styles = useStyles();
@@ -54,6 +58,7 @@ export function ShotFigures({ title, shot, display }) {
           large={index < LARGE_FIGURES}
           label={shortLabelOf(field)}
           value={formatAmount(field, fieldValue(field, shot), display)}
+          note={field.ofGrinder && shot.beanHasOtherGrinder ? shot.grinderName : null}
           unit={field.kind === 'rating' ? t`of 5` : scaleOf(field, display.tempUnit).unit}
         />
       ))}

@@ -7,7 +7,7 @@ import { Footnote } from '@/components/ui/Footnote';
 import { Stamp } from '@/components/ui/Stamp';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { formatAmount, formatField, formatValue } from '@/redux/model/display/format';
+import { formatField, formatGrind, formatValue, formatWeights } from '@/redux/model/display/format';
 import { FIELD } from '@/redux/model/records/fields';
 import { joinFacts } from '@/redux/model/values/text';
 
@@ -20,7 +20,8 @@ import { joinFacts } from '@/redux/model/values/text';
  */
 export function ShotRow({ shot, caption, display, onPress }) {
   const styles = useStyles();
-  const grind = shot.grindSetting !== null && t`Grind ${{ setting: shot.grindSetting }}`;
+  const setting = formatGrind(shot);
+  const grind = setting !== null && t`Grind ${setting}`;
   return (
     <Tappable onPress={() => onPress(shot)} style={styles.row}>
       <View style={layout.row}>
@@ -29,7 +30,7 @@ export function ShotRow({ shot, caption, display, onPress }) {
       </View>
       <View style={styles.numbers}>
         <Text variant="number" style={styles.weights}>
-          {`${formatAmount(FIELD.doseG, shot.doseG, display)} → ${formatValue(FIELD.yieldG, shot.yieldG, display)}`}
+          {formatWeights(shot, display)}
         </Text>
         <Text variant="number" style={styles.figure}>
           {formatValue(FIELD.timeS, shot.timeS, display)}

@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 import { createContext, use } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { fontScale } from './fontScale';
 
@@ -49,6 +49,11 @@ export const GUTTER = 16;
 export const RADIUS = 3;
 export const TOUCH = 48;
 export const COLUMN = 640;
+
+const WIDE_FROM = 800;
+
+/** Whether there is room for two columns, at the user's text size. */
+export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM * Math.max(1, fontScale.wanted / 1.3);
 
 /**
  * A length that holds text, and so grows with the user's text size.

@@ -17,6 +17,7 @@ import { Heading, Text } from './Text';
  * @param {() => void} props.onConfirm
  * @param {() => void} props.onDismiss
  * @param {string} [props.dismissLabel]
+ * @param {() => void} [props.onDecline] When the second button is a choice of its own, and not the way out.
  * @param {boolean} [props.destroys]
  * @param {import('react').ReactNode} [props.children]
  */
@@ -27,6 +28,7 @@ export function ConfirmDialog({
   onConfirm,
   onDismiss,
   dismissLabel = t`Cancel`,
+  onDecline = onDismiss,
   destroys,
   children,
 }) {
@@ -40,7 +42,7 @@ export function ConfirmDialog({
           <Text tone="muted">{text}</Text>
           {children}
           <Columns least={115} gap={8}>
-            <Button grows label={dismissLabel} onPress={onDismiss} />
+            <Button grows label={dismissLabel} onPress={onDecline} />
             <Button grows kind={destroys ? 'danger' : 'filled'} label={confirmLabel} onPress={onConfirm} />
           </Columns>
         </ScrollView>

@@ -97,4 +97,9 @@ export const MIGRATIONS = [
   ALTER TABLE shots ADD COLUMN firstDripS REAL CHECK (firstDripS BETWEEN 0 AND 300);
   ALTER TABLE shots ADD COLUMN tdsPercent REAL CHECK (tdsPercent BETWEEN 0 AND 30);
   `,
+  `
+  CREATE TABLE shot_drafts (id TEXT PRIMARY KEY NOT NULL, draft TEXT NOT NULL) STRICT;
+  CREATE TABLE carried_drafts (id TEXT PRIMARY KEY NOT NULL) STRICT;
+  CREATE INDEX shots_by_bean_and_grinder ON shots (beanId, grinderId) WHERE grinderId IS NOT NULL;
+  `,
 ];

@@ -51,7 +51,9 @@ export const findRecord = async (sql, entity, id) => (await selectRecords(sql, e
 const NAMED_SHOTS = `SELECT ${columnsOf('shots')},
   ${LIBRARY_KINDS.map((kind) => `(SELECT name FROM ${kind} WHERE ${kind}.id = ${REFERENCE_KEYS[kind]}) AS ${NAME_KEYS[kind]}`)},
   (SELECT roaster FROM beans WHERE beans.id = beanId) AS roaster,
-  (SELECT roastDate FROM beans WHERE beans.id = beanId) AS roastDate
+  (SELECT roastDate FROM beans WHERE beans.id = beanId) AS roastDate,
+  EXISTS (SELECT 1 FROM shots AS other WHERE other.beanId = shots.beanId AND other.grinderId < shots.grinderId) OR
+  EXISTS (SELECT 1 FROM shots AS other WHERE other.beanId = shots.beanId AND other.grinderId > shots.grinderId) AS beanHasOtherGrinder
   FROM shots`;
 
 export const OLDEST_FIRST = 'ORDER BY pulledAt, createdAt, id';

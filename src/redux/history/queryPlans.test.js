@@ -1,6 +1,7 @@
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { selectBeanPage, selectLog } from '@/redux/shots/beanSql';
-import { saveShot, selectCarryOver, selectShotDetail } from '@/redux/shots/shotSql';
+import { selectCarryOver, selectGuide, selectSettings } from '@/redux/shots/editor/startSql';
+import { addShot, placeInMinute, selectShotDetail } from '@/redux/shots/shotSql';
 import { openLog } from '@/testing/logDatabase';
 import { seededLog } from '@/testing/seededLog';
 import { selectPage, selectSummary } from './historySql';
@@ -37,8 +38,11 @@ test.each([
   ['log', (sql) => selectLog(sql, shot.beanId)],
   ['Log without a chosen bean', (sql) => selectLog(sql, null)],
   ['a shot with its previous and best', (sql) => selectShotDetail(sql, shot.id)],
-  ['the carry-over', (sql) => selectCarryOver(sql, { sourceId: 'new' })],
-  ['a save', (sql) => saveShot(sql, { shot: { ...shot, isPersonalBest: true }, replacesBest: true })],
+  ['the carry-over', (sql) => selectCarryOver(sql, 'new')],
+  ["the editor's hints", (sql) => selectGuide(sql, { draft: { carried: shot }, edited: null })],
+  ["a grinder's last setting", (sql) => selectSettings(sql, shot.beanId, shot.grinderId)],
+  ['a place within a minute', (sql) => placeInMinute(sql, shot)],
+  ['a save', (sql) => addShot(sql, { shot: { ...shot, id: 'new', isPersonalBest: true }, replacesBest: true })],
   ['the bean page', (sql) => selectBeanPage(sql, shot.beanId)],
   ['a page of History', pageOf({})],
   ["a bean's page", pageOf({ beanId: shot.beanId })],

@@ -1,12 +1,20 @@
 // What Log and the bean page show of one bean.
-import { findRecord, NEWEST_FIRST, OLDEST_FIRST, selectRecords } from '@/redux/database/tables';
+import sortBy from 'lodash/sortBy';
+
+import { findRecord, NEWEST_FIRST, OLDEST_FIRST, selectNamedShots, selectRecords } from '@/redux/database/tables';
 import { keysOf, MEASURES } from '@/redux/model/records/fields';
+import { addDays, today } from '@/redux/model/values/time';
+import { selectEarlierBag } from './bagSql';
 import { selectBest, selectLast } from './shotSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Bean } from '@/redux/model/records/records' */
 
 const RECENT_SHOTS = 8;
+const RECENT_BAGS = 4;
+const RECENT_DAYS = 30;
+
+const LAST_USE = '(SELECT max(pulledAt) FROM shots WHERE beanId = beans.id)';
 
 /**
  * @param {Sql} sql
@@ -17,7 +25,8 @@ const selectBagUse = async (sql, beanId) =>
   (await sql.all('SELECT count(*) AS shotCount, total(doseG) AS gramsLogged FROM shots WHERE beanId = ?', [beanId]))[0];
 
 /**
- * The bean that the user last chose or, when that is gone or archived, the one last used.
+ * The bean that the user last chose or, when that is gone or archived, the one last used. A bean that was
+ * only added does not take the place of another.
  * @param {Sql} sql
  * @param {string | null} chosenId
  * @returns {Promise<Bean | undefined>}
@@ -25,10 +34,17 @@ const selectBagUse = async (sql, beanId) =>
 async function selectActiveBean(sql, chosenId) {
   const chosen = await findRecord(sql, 'beans', chosenId);
   if (chosen && !chosen.archived) return chosen;
-  const lastUse = '(SELECT max(pulledAt) FROM shots WHERE beanId = beans.id)';
-  return (
-    await selectRecords(sql, 'beans', `WHERE NOT archived ORDER BY coalesce(${lastUse}, createdAt) DESC, id LIMIT 1`)
-  )[0];
+
+  return (await selectRecords(sql, 'beans', `WHERE NOT archived ORDER BY ${LAST_USE} DESC, createdAt, id LIMIT 1`))[0];
+}
+
+/**
+ * The open bags that were used last, by name, so that they keep their places from shot to shot.
+ * @param {Sql} sql
+ */
+async function selectRecentBags(sql) {
+  const clauses = `WHERE NOT archived AND ${LAST_USE} >= ? ORDER BY ${LAST_USE} DESC LIMIT ${RECENT_BAGS}`;
+  return sortBy(await selectRecords(sql, 'beans', clauses, [addDays(today(), -RECENT_DAYS)]), 'name', 'roastDate');
 }
 
 /**
@@ -36,8 +52,8 @@ async function selectActiveBean(sql, chosenId) {
  * @param {string} beanId
  */
 async function selectPreviousBag(sql, beanId) {
-  const last = await selectLast(sql, beanId);
-  return last && { last, best: await selectBest(sql, beanId) };
+  const last = await selectLast(sql, await selectEarlierBag(sql, beanId));
+  return last && { last, best: await selectBest(sql, last.beanId) };
 }
 
 /**
@@ -47,12 +63,14 @@ async function selectPreviousBag(sql, beanId) {
 export async function selectLog(sql, chosenBeanId) {
   const bean = await selectActiveBean(sql, chosenBeanId);
   if (!bean) return null;
-  const recent = await selectRecords(sql, 'shots', `WHERE beanId = ? ${NEWEST_FIRST} LIMIT ${RECENT_SHOTS}`, [bean.id]);
+  const recent = await selectNamedShots(sql, `WHERE beanId = ? ${NEWEST_FIRST} LIMIT ${RECENT_SHOTS}`, [bean.id]);
+  const best = await selectBest(sql, bean.id);
   return {
     bean,
     recent,
-    best: await selectBest(sql, bean.id),
-    previousBag: recent.length === 0 && bean.previousBagId ? await selectPreviousBag(sql, bean.previousBagId) : null,
+    best,
+    recentBags: await selectRecentBags(sql),
+    previousBag: !best && bean.previousBagId ? await selectPreviousBag(sql, bean.id) : null,
     ...(await selectBagUse(sql, bean.id)),
   };
 }

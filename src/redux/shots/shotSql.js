@@ -1,15 +1,13 @@
-import pick from 'lodash/pick';
+import isEqual from 'lodash/isEqual';
 
-import { findRecord, NEWEST_FIRST, selectNamedShots, selectRecords, upsertRecords } from '@/redux/database/tables';
+import { findRecord, NEWEST_FIRST, selectNamedShots, upsertRecords } from '@/redux/database/tables';
 import { selectLibrary } from '@/redux/library/librarySql';
 import { UserError } from '@/redux/model/problems/errors';
-import { keysOf, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS, withKnownItems } from '@/redux/model/records/records';
-import { nextUpdateTime } from '@/redux/model/values/time';
+import { MINUTE_MS, nextUpdateTime } from '@/redux/model/values/time';
 
 /** @import { Params, Sql } from '@/redux/database/database' */
-/** @import { NamedShot, Shot } from '@/redux/model/records/records' */
-/** @typedef {{ sourceId: string | null, carried: Partial<Shot>, last: Partial<Shot> }} CarryOver `last` is shown as a hint. */
+/** @import { LibraryKind, NamedShot, Shot } from '@/redux/model/records/records' */
 
 /**
  * @param {Sql} sql
@@ -39,6 +37,19 @@ export const selectBest = (sql, beanId) => firstShot(sql, 'WHERE beanId = ? AND 
 export const selectLast = (sql, beanId) => firstShot(sql, `WHERE beanId = ? ${NEWEST_FIRST}`, [beanId]);
 
 /**
+ * The shot of a bean that comes just before a place in the order.
+ * @param {Sql} sql
+ * @param {Pick<Shot, 'beanId' | 'pulledAt' | 'createdAt' | 'id'>} place
+ */
+export const selectPrevious = (sql, { beanId, pulledAt, createdAt, id }) =>
+  firstShot(sql, `WHERE beanId = ? AND (pulledAt, createdAt, id) < (?, ?, ?) ${NEWEST_FIRST}`, [
+    beanId,
+    pulledAt,
+    createdAt,
+    id,
+  ]);
+
+/**
  * A shot, with the two that it is compared against.
  * @param {Sql} sql
  * @param {string} id
@@ -46,54 +57,35 @@ export const selectLast = (sql, beanId) => firstShot(sql, `WHERE beanId = ? ${NE
 export async function selectShotDetail(sql, id) {
   const shot = await selectShot(sql, id);
   if (!shot) return null;
-  const previous = await firstShot(sql, `WHERE beanId = ? AND (pulledAt, createdAt, id) < (?, ?, ?) ${NEWEST_FIRST}`, [
-    shot.beanId,
-    shot.pulledAt,
-    shot.createdAt,
-    shot.id,
-  ]);
-  return { shot, previous, best: await selectBest(sql, shot.beanId) };
+  return { shot, previous: await selectPrevious(sql, shot), best: await selectBest(sql, shot.beanId) };
 }
 
 /**
- * What a new shot starts from: the shot to copy or else the bean's last, without archived equipment.
- * A bean without shots takes only the equipment, from the last shot of any bean.
+ * Writes a shot. When it is marked best and its bean has another, nothing is written unless the
+ * user has agreed to replace that one. A mark is not an edit, so that shot keeps its update time.
  * @param {Sql} sql
- * @param {{ sourceId: string | null, isCopy: boolean }} source The id of the shot to copy, or of the bean.
- * @returns {Promise<CarryOver>}
- */
-export async function selectCarryOver(sql, { sourceId, isCopy }) {
-  const earlier = isCopy ? await selectShot(sql, sourceId) : await selectLast(sql, sourceId);
-  const equipped = earlier ?? (await selectRecords(sql, 'shots', `${NEWEST_FIRST} LIMIT 1`))[0];
-  const [equipment] = await sql.all(
-    `SELECT (SELECT id FROM machines WHERE id = ? AND NOT archived) AS machineId,
-            (SELECT id FROM grinders WHERE id = ? AND NOT archived) AS grinderId,
-            (SELECT id FROM baskets WHERE id = ? AND NOT archived) AS basketId`,
-    EQUIPMENT_KINDS.map((kind) => equipped?.[REFERENCE_KEYS[kind]] ?? null),
-  );
-  const recipe = pick(
-    earlier,
-    'beanId',
-    ...keysOf(SHOT_FIELDS.filter(({ carried, refersTo }) => carried && !refersTo)),
-  );
-  return { sourceId, carried: { ...equipment, ...recipe }, last: pick(earlier, 'yieldG', 'timeS') };
-}
-
-/**
- * Adds or updates a shot. When it is marked best and its bean has another, nothing is written
- * unless the user has agreed to replace that one.
- * @param {Sql} sql
- * @param {{ shot: Shot, replacesBest?: boolean }} change
+ * @param {Shot} shot
+ * @param {boolean | undefined} replacesBest
  * @returns {Promise<'saved' | 'bestIsTaken'>}
  */
-export async function saveShot(sql, { shot, replacesBest }) {
+async function writeShot(sql, shot, replacesBest) {
   const best = shot.isPersonalBest ? await selectBest(sql, shot.beanId) : null;
   if (best && best.id !== shot.id) {
     if (!replacesBest) return 'bestIsTaken';
-    await upsertRecords(sql, 'shots', [{ ...best, isPersonalBest: false, updatedAt: nextUpdateTime(best.updatedAt) }]);
+    await upsertRecords(sql, 'shots', [{ ...best, isPersonalBest: false }]);
   }
-  await upsertRecords(sql, 'shots', [{ ...shot, updatedAt: nextUpdateTime(shot.updatedAt) }]);
+  await upsertRecords(sql, 'shots', [shot]);
   return 'saved';
+}
+
+/**
+ * A new shot never takes the place of a stored one.
+ * @param {Sql} sql
+ * @param {{ shot: Shot, replacesBest?: boolean }} change
+ */
+export async function addShot(sql, { shot, replacesBest }) {
+  if (await findRecord(sql, 'shots', shot.id)) throw new UserError({ code: 'shotExists' });
+  return writeShot(sql, shot, replacesBest);
 }
 
 /**
@@ -102,31 +94,52 @@ export async function saveShot(sql, { shot, replacesBest }) {
  * @param {{ id: string, changes: Partial<Shot>, replacesBest?: boolean }} change
  */
 export async function changeShot(sql, { id, changes, replacesBest }) {
-  const shot = await findRecord(sql, 'shots', id);
-  if (!shot) throw new UserError({ code: 'shotGone' });
-  return saveShot(sql, { shot: { ...shot, ...changes }, replacesBest });
+  const stored = await findRecord(sql, 'shots', id);
+  if (!stored) throw new UserError({ code: 'shotGone' });
+  const shot = { ...stored, ...changes };
+  const isEdited = !isEqual({ ...shot, isPersonalBest: stored.isPersonalBest }, stored);
+  return writeShot(sql, isEdited ? { ...shot, updatedAt: nextUpdateTime(stored.updatedAt) } : shot, replacesBest);
+}
+
+/**
+ * A date that was set by hand has no seconds. This places its shot after those of that minute that were logged before it.
+ * @param {Sql} sql
+ * @param {Shot} shot
+ */
+export async function placeInMinute(sql, { id, pulledAt, createdAt }) {
+  const [{ latest }] = await sql.all(
+    'SELECT max(pulledAt) AS latest FROM shots WHERE pulledAt >= ? AND pulledAt < ? AND createdAt <= ? AND id <> ?',
+    [pulledAt, new Date(Date.parse(pulledAt) + MINUTE_MS).toISOString(), createdAt, id],
+  );
+  return /** @type {string} */ (latest ?? pulledAt);
 }
 
 /**
  * @param {Sql} sql
  * @param {string} id
+ * @returns {Promise<Shot | undefined>} The shot as it was last stored.
  */
 export async function deleteShot(sql, id) {
+  const shot = await findRecord(sql, 'shots', id);
   await sql.run('DELETE FROM shots WHERE id = ?', [id]);
-  return null;
+  return shot;
 }
 
 /**
- * Puts deleted shots back. A best that was marked in the meantime keeps its mark.
+ * Puts a deleted shot back. A best that was marked in the meantime keeps its mark.
  * @param {Sql} sql
- * @param {Shot[]} shots
+ * @param {Shot} deleted
+ * @returns {Promise<{ lostKinds: LibraryKind[], lostMark: boolean }>}
  */
-export async function restoreShots(sql, shots) {
-  const library = await selectLibrary(sql);
-  for (const shot of shots.map((deleted) => withKnownItems(deleted, library))) {
-    if (!shot.beanId) throw new UserError({ code: 'beanOfShotGone' });
-    const isPersonalBest = shot.isPersonalBest && !(await selectBest(sql, shot.beanId));
-    await upsertRecords(sql, 'shots', [{ ...shot, isPersonalBest }]);
-  }
-  return null;
+export async function restoreShot(sql, deleted) {
+  // A restored snapshot may have brought it back already.
+  if (await findRecord(sql, 'shots', deleted.id)) return { lostKinds: [], lostMark: false };
+  const shot = withKnownItems(deleted, await selectLibrary(sql));
+  if (!shot.beanId) throw new UserError({ code: 'beanOfShotGone' });
+  const lostMark = shot.isPersonalBest && Boolean(await selectBest(sql, shot.beanId));
+  await upsertRecords(sql, 'shots', [{ ...shot, isPersonalBest: shot.isPersonalBest && !lostMark }]);
+  return {
+    lostKinds: EQUIPMENT_KINDS.filter((kind) => shot[REFERENCE_KEYS[kind]] !== deleted[REFERENCE_KEYS[kind]]),
+    lostMark,
+  };
 }

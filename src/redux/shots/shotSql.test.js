@@ -2,8 +2,10 @@ import { findRecord, selectRecords, upsertRecords } from '@/redux/database/table
 import { deleteItem } from '@/redux/library/librarySql';
 import { openLog } from '@/testing/logDatabase';
 import { aBean, anItem, aShot } from '@/testing/records';
+import { selectEarlierBag } from './bagSql';
 import { selectLog } from './beanSql';
-import { deleteShot, restoreShots, saveShot, selectCarryOver, selectShotDetail } from './shotSql';
+import { selectCarryOver } from './editor/startSql';
+import { addShot, changeShot, deleteShot, restoreShot, selectShotDetail } from './shotSql';
 
 const at = (minute) => `2026-11-02T07:${String(minute).padStart(2, '0')}:00.000Z`;
 const beans = [aBean(), aBean({ id: 'other' })];
@@ -29,18 +31,46 @@ test('a bean has one best, which is replaced only by consent', async () => {
   const shot = aShot({ id: 'b', isPersonalBest: true });
 
   await expect(upsertRecords(sql, 'shots', [shot])).rejects.toMatchObject({ code: 'SQLITE_CONSTRAINT_UNIQUE' });
-  expect(await saveShot(sql, { shot })).toBe('bestIsTaken');
+  expect(await addShot(sql, { shot })).toBe('bestIsTaken');
   expect(await findRecord(sql, 'shots', 'b')).toBeUndefined();
-  expect(await saveShot(sql, { shot, replacesBest: true })).toBe('saved');
+  expect(await addShot(sql, { shot, replacesBest: true })).toBe('saved');
   expect(await bestIds(sql)).toEqual(['b', 'x']);
-  expect((await findRecord(sql, 'shots', 'a')).updatedAt > shots[0].updatedAt).toBe(true);
+  expect((await findRecord(sql, 'shots', 'a')).updatedAt).toBe(shots[0].updatedAt);
+});
+
+test('a new shot never takes the place of a stored one', async () => {
+  const { sql } = await openLog({ beans, shots: [aShot({ doseG: 18 })] });
+  await expect(addShot(sql, { shot: aShot({ doseG: 20 }) })).rejects.toThrow('already');
+  expect(await selectRecords(sql, 'shots')).toEqual([aShot({ doseG: 18 })]);
+});
+
+test('a mark is not an edit, and a rating is', async () => {
+  const { sql } = await openLog({ beans, shots: [aShot()] });
+  await changeShot(sql, { id: 'shot', changes: { isPersonalBest: true } });
+  expect(await findRecord(sql, 'shots', 'shot')).toEqual(aShot({ isPersonalBest: true }));
+  await changeShot(sql, { id: 'shot', changes: { overall: 4 } });
+  expect((await findRecord(sql, 'shots', 'shot')).updatedAt > aShot().updatedAt).toBe(true);
+});
+
+test('a new bag starts from the latest earlier bag that has shots, even where the links form a circle', async () => {
+  const bags = ['first', 'second', 'empty', 'new'].map((id, index, ids) =>
+    aBean({ id, previousBagId: ids.at(index - 1) }),
+  );
+  const shots = [
+    aShot({ id: 'a', beanId: 'first', doseG: 17, pulledAt: at(9) }),
+    aShot({ id: 'b', beanId: 'second', doseG: 19 }),
+  ];
+  const { sql } = await openLog({ beans: bags, shots });
+  expect(await selectCarryOver(sql, 'new')).toMatchObject({ doseG: 19 });
+  await sql.run('DELETE FROM shots');
+  expect(await selectEarlierBag(sql, 'new')).toBeNull();
 });
 
 test('a save that the database refuses leaves the old best marked', async () => {
   const { sql, database } = await openLog({ beans, shots: [aShot({ id: 'a', isPersonalBest: true })] });
   for (const fault of [{ timeS: 301 }, { grinderId: 'gone' }]) {
     const shot = aShot({ id: 'b', isPersonalBest: true, ...fault });
-    await expect(database.write(() => saveShot(sql, { shot, replacesBest: true }))).rejects.toMatchObject({
+    await expect(database.write(() => addShot(sql, { shot, replacesBest: true }))).rejects.toMatchObject({
       message: expect.stringMatching(/constraint/),
     });
   }
@@ -51,8 +81,8 @@ test('Undo does not take the mark from a best that was marked since', async () =
   const first = aShot({ id: 'a', isPersonalBest: true, doseG: 18.123456789012344 });
   const { sql } = await openLog({ beans, shots: [first] });
   await deleteShot(sql, 'a');
-  await saveShot(sql, { shot: aShot({ id: 'b', isPersonalBest: true }) });
-  await restoreShots(sql, [first]);
+  await addShot(sql, { shot: aShot({ id: 'b', isPersonalBest: true }) });
+  expect(await restoreShot(sql, first)).toEqual({ lostKinds: [], lostMark: true });
   expect(await findRecord(sql, 'shots', 'a')).toEqual({ ...first, isPersonalBest: false });
 });
 
@@ -65,16 +95,8 @@ test("a new shot carries the bean's recipe, or with no shot only the equipment, 
     shots: [aShot({ ...recipe, machineId: 'machines', grinderId: 'grinders', yieldG: 36, notes: 'mine', overall: 4 })],
   });
   const equipment = { machineId: 'machines', grinderId: null, basketId: null };
-  expect((await selectCarryOver(sql, { sourceId: 'bean' })).carried).toEqual({
-    ...equipment,
-    ...recipe,
-    beanId: 'bean',
-  });
-  expect(await selectCarryOver(sql, { sourceId: 'other' })).toEqual({
-    sourceId: 'other',
-    carried: equipment,
-    last: {},
-  });
+  expect(await selectCarryOver(sql, 'bean')).toEqual({ ...equipment, ...recipe, grindSetting: null, grinderRpm: null });
+  expect(await selectCarryOver(sql, 'other')).toEqual(equipment);
 });
 
 test('Log falls back to the bean last used when the chosen one is archived or gone', async () => {

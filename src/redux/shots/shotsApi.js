@@ -1,14 +1,8 @@
 import { api, read, write } from '@/redux/api';
 import { selectBeanPage, selectLog } from './beanSql';
-import {
-  changeShot,
-  deleteShot,
-  restoreShots,
-  saveShot,
-  selectCarryOver,
-  selectShot,
-  selectShotDetail,
-} from './shotSql';
+import { changeShot, selectShot, selectShotDetail } from './shotSql';
+
+/** @import { Thunk } from '@/redux/store' */
 
 const tags = /** @type {const} */ (['log']);
 
@@ -18,12 +12,21 @@ export const shotsApi = api.injectEndpoints({
     beanPage: build.query({ queryFn: read(selectBeanPage), providesTags: tags }),
     shot: build.query({ queryFn: read(selectShot), providesTags: tags }),
     shotDetail: build.query({ queryFn: read(selectShotDetail), providesTags: tags }),
-    carryOver: build.query({ queryFn: read(selectCarryOver), providesTags: tags }),
-    saveShot: build.mutation({ queryFn: write(saveShot), invalidatesTags: tags }),
     changeShot: build.mutation({ queryFn: write(changeShot), invalidatesTags: tags }),
-    deleteShot: build.mutation({ queryFn: write(deleteShot), invalidatesTags: tags }),
-    restoreShots: build.mutation({ queryFn: write(restoreShots), invalidatesTags: tags }),
   }),
 });
 
-export const { useLogQuery, useBeanPageQuery, useShotQuery, useShotDetailQuery, useCarryOverQuery } = shotsApi;
+export const { useLogQuery, useBeanPageQuery, useShotQuery, useShotDetailQuery } = shotsApi;
+
+/**
+ * Stores a note as it is typed. Screens refresh later, on `noteFinished`.
+ * @param {string} id
+ * @param {string | null} notes
+ * @returns {Thunk<Promise<unknown>>}
+ */
+export const storeNote =
+  (id, notes) =>
+  (_dispatch, _getState, { database }) =>
+    database.write((sql) => changeShot(sql, { id, changes: { notes } }));
+
+export const noteFinished = () => api.util.invalidateTags([...tags]);

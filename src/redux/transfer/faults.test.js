@@ -8,7 +8,7 @@ import { historyApi } from '@/redux/history/historyApi';
 import { describeError, isLogUnreadable } from '@/redux/model/problems/errors';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { ENTITIES } from '@/redux/model/records/records';
-import { shotsApi } from '@/redux/shots/shotsApi';
+import { addShot } from '@/redux/shots/shotSql';
 import { bundleSource } from '@/scripts/bundleSource.cjs';
 import { backupOf } from '@/testing/backupOf';
 import { byId } from '@/testing/dataApp';
@@ -153,7 +153,7 @@ test.each([
   let saving;
   app.onCall = (_, [statement]) => {
     if (saving || !/INSERT INTO shots/.test(statement)) return;
-    saving = app.dispatch(shotsApi.endpoints.saveShot.initiate({ shot })).unwrap();
+    saving = app.database.write((sql) => addShot(sql, { shot }));
     if (ending === 'fails') throw new Error('Injected fault');
   };
   await app.import(backupOf(NEW)).catch(() => {});

@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
+import uniq from 'lodash/uniq';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -16,6 +17,7 @@ import { Unloaded } from '@/components/ui/Unloaded';
 import { goBack, openItemEditor, openRecovery, openShot, openShotEditor } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { useBeanPageQuery } from '@/redux/shots/shotsApi';
 import { BeanCharts } from './BeanCharts';
 import { BeanFacts } from './BeanFacts';
@@ -27,6 +29,7 @@ export default function BeanScreen() {
   const display = useDisplay();
   const { id } = /** @type {{ id: string }} */ (useLocalSearchParams());
   const query = useBeanPageQuery(id, useWhileFocused());
+  const grinders = useLibraryQuery().data?.grinders;
   const [isNewestFirst, setNewestFirst] = useState(false);
 
   if (!query.data) {
@@ -38,6 +41,7 @@ export default function BeanScreen() {
   }
   const { bean, shots, best, gramsLogged } = query.data;
 
+  const namesGrinder = uniq(shots.map(({ grinderId }) => grinderId)).filter(Boolean).length > 1;
   const order = (
     <Button
       kind="plain"
@@ -53,7 +57,12 @@ export default function BeanScreen() {
         <Text tone="muted">{t`No shots yet. They will show here as charts and a table.`}</Text>
       ) : (
         <>
-          <PersonalBest best={best} display={display} onOpen={openShot} />
+          <PersonalBest
+            onRepeat={(shot) => openShotEditor({ copy: shot.id })}
+            best={best}
+            display={display}
+            onOpen={openShot}
+          />
           <BeanCharts shots={shots} bestId={best?.id} display={display} />
           <Section title={t`Dial-in`} action={shots.length > 1 && order}>
             <Footnote
@@ -105,6 +114,7 @@ export default function BeanScreen() {
               before={shots[position - 1]}
               number={position + 1}
               isBest={item.id === best?.id}
+              grinderName={namesGrinder ? grinders?.find((grinder) => grinder.id === item.grinderId)?.name : undefined}
               display={display}
             />
           );

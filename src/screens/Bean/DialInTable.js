@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { forText, GUTTER, makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
+import { Footnote } from '@/components/ui/Footnote';
 import { ListCell } from '@/components/ui/List';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -28,12 +29,13 @@ export function DialInHead({ isPinned }) {
   );
 }
 
-/** @param {{ shot: DialInShot, before?: DialInShot, number: number, isBest: boolean, display: import('@/redux/model/display/format').Display }} props */
-export function DialInRow({ shot, before, number, isBest, display }) {
+/** @param {{ shot: DialInShot, before?: DialInShot, number: number, isBest: boolean, grinderName?: string, display: import('@/redux/model/display/format').Display }} props */
+export function DialInRow({ shot, before, number, isBest, grinderName, display }) {
   const styles = useStyles();
   const cells = dialInCells(shot, before, display);
   const spoken = cells
     .map(({ label, text, changed }) => (changed ? t`${label} ${text}, changed` : `${label} ${text}`))
+    .concat(grinderName ?? [])
     .join('; ');
   return (
     <ListCell isFirst={false}>
@@ -54,6 +56,7 @@ export function DialInRow({ shot, before, number, isBest, display }) {
             {text}
           </Text>
         ))}
+        <Footnote text={grinderName} style={styles.grinder} />
       </Tappable>
     </ListCell>
   );
@@ -81,5 +84,6 @@ const useStyles = makeStyles((colors) => ({
   number: { width: forText(32), textAlign: 'center' },
   cell: { flexGrow: 1, flexBasis: forText(38), minWidth: 0, textAlign: 'center' },
   value: { paddingVertical: 5, borderRadius: RADIUS },
+  grinder: { width: '100%', paddingLeft: forText(32) + 8, paddingBottom: 4 },
   changed: { backgroundColor: colors.tint },
 }));

@@ -43,7 +43,13 @@ export default function HistoryScreen() {
     <View style={layout.tight}>
       <View style={[layout.wrap, { rowGap: 0 }]}>
         {describeFilter(filter, library).map(({ label, keys }) => (
-          <Chip key={keys[0]} label={label} onRemove={() => dispatch(filterChanged(pick(NO_FILTER, keys)))} />
+          <Chip
+            key={keys[0]}
+            icon="close"
+            label={label}
+            name={t`Remove ${label}`}
+            onPress={() => dispatch(filterChanged(pick(NO_FILTER, keys)))}
+          />
         ))}
       </View>
       <SummaryBar summary={summary} error={totals.error} display={display} />

@@ -10,7 +10,7 @@ import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { formatAmount, formatValue, labelWithUnit } from '@/redux/model/display/format';
+import { formatAmount, formatRecipe, formatValue, labelWithUnit } from '@/redux/model/display/format';
 import { describeError } from '@/redux/model/problems/errors';
 import { FIELD, SUMMARISED } from '@/redux/model/records/fields';
 import { countOf } from '@/redux/model/values/countOf';
@@ -85,8 +85,7 @@ export function SummaryBar({ summary, error, display }) {
   const means =
     summary &&
     joinFacts(
-      t`Mean ${{ dose: formatAmount(FIELD.doseG, summary.doseG.mean, display) }} → ${{ beverage: formatValue(FIELD.yieldG, summary.yieldG.mean, display) }}`,
-      formatValue(FIELD.timeS, summary.timeS.mean, display),
+      t`Mean ${{ recipe: formatRecipe({ doseG: summary.doseG.mean, yieldG: summary.yieldG.mean, timeS: summary.timeS.mean }, display) }}`,
       formatValue(FIELD.ratio, summary.ratio.mean, display),
     );
   return (

@@ -16,7 +16,7 @@ import { ItemForm } from './ItemForm';
 /** Finds the record that the form starts from: a stored item, a blank one, or the next bag of a bean. */
 export default function ItemEditorScreen() {
   const dispatch = useAppDispatch();
-  const params = /** @type {{ kind: string, id?: string, after?: string }} */ (useLocalSearchParams());
+  const params = /** @type {{ kind: string, id?: string, after?: string, forLog?: string }} */ (useLocalSearchParams());
   const query = useLibraryQuery();
   const [stamps] = useState(() => {
     const now = new Date().toISOString();
@@ -41,5 +41,14 @@ export default function ItemEditorScreen() {
       </Screen>
     );
   }
-  return <ItemForm title={title} kind={kind} base={base} isStored={Boolean(params.id)} previousBag={previousBag} />;
+  return (
+    <ItemForm
+      title={title}
+      kind={kind}
+      base={base}
+      isStored={Boolean(params.id)}
+      previousBag={previousBag}
+      isForLog={Boolean(params.forLog || previousBag)}
+    />
+  );
 }

@@ -23,8 +23,8 @@ import { DeleteItemDialog } from './DeleteItemDialog';
 
 /** @import { Bean, LibraryKind, Records } from '@/redux/model/records/records' */
 
-/** @param {{ title: string, kind: LibraryKind, base: Records[LibraryKind], isStored: boolean, previousBag?: Bean }} props */
-export function ItemForm({ title, kind, base, isStored, previousBag }) {
+/** @param {{ title: string, kind: LibraryKind, base: Records[LibraryKind], isStored: boolean, previousBag?: Bean, isForLog: boolean }} props */
+export function ItemForm({ title, kind, base, isStored, previousBag, isForLog }) {
   const dispatch = useAppDispatch();
   const form = useForm(kind, base, useState({}));
   const guard = useDiscardGuard(form.isChanged);
@@ -42,7 +42,7 @@ export function ItemForm({ title, kind, base, isStored, previousBag }) {
       await dispatch(
         libraryApi.endpoints.saveItem.initiate({ kind, item: { ...record, archived }, archiveId }),
       ).unwrap();
-      if (kind === 'beans' && !isStored) dispatch(preferencesChanged({ lastBeanId: record.id }));
+      if (isForLog) dispatch(preferencesChanged({ lastBeanId: record.id }));
       const { name } = record;
       if (archived !== base.archived) dispatch(toastShown(archived ? t`Archived: ${name}` : t`Restored: ${name}`));
       guard.leave(previousBag ? () => router.dismissTo('/') : goBack);

@@ -13,20 +13,24 @@ import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { describeBag } from '@/redux/model/display/dialIn';
 import { formatRoastAge } from '@/redux/model/display/format';
 import { joinFacts } from '@/redux/model/values/text';
+import { RecentBags } from './RecentBags';
 
-/** @param {{ bean: import('@/redux/model/records/records').Bean, gramsLogged: number, display: import('@/redux/model/display/format').ScreenDisplay }} props */
-export function ActiveBean({ bean, gramsLogged, display }) {
+/** @import { Bean } from '@/redux/model/records/records' */
+
+/** @param {{ bean: import('@/redux/model/records/records').Bean, recentBags: Bean[], gramsLogged: number, display: import('@/redux/model/display/format').ScreenDisplay }} props */
+export function ActiveBean({ bean, recentBags, gramsLogged, display }) {
   const dispatch = useAppDispatch();
   const beans = useLibraryQuery().data?.beans ?? [bean];
   const bag = describeBag(bean, gramsLogged, display);
   return (
     <View style={{ marginBottom: -12 }}>
+      <RecentBags bags={recentBags} activeId={bean.id} />
       <ItemPicker
         prominent
         kind="beans"
         items={beans}
         value={bean.id}
-        add={addItemAction('beans')}
+        add={addItemAction('beans', { forLog: 'yes' })}
         onChange={(lastBeanId) => dispatch(preferencesChanged({ lastBeanId }))}
       />
       <View style={[layout.spread, { marginRight: -12 }]}>

@@ -30,7 +30,7 @@ const NoBean = () => (
         : t`Each shot belongs to a bag of coffee. Your log stays on this device.`
     }
   >
-    <Button kind="main" icon="plus" {...addItemAction('beans')} />
+    <Button kind="main" icon="plus" {...addItemAction('beans', { forLog: 'yes' })} />
     <Button kind="plain" icon="tray-arrow-down" label={t`Import a log`} onPress={() => router.push('/import')} />
   </EmptyState>
 );
@@ -60,11 +60,17 @@ export default function LogScreen() {
     >
       <UpdateNotice />
       <UnsavedShots />
-      <ActiveBean bean={bean} gramsLogged={log.gramsLogged} display={display} />
+      <ActiveBean bean={bean} recentBags={log.recentBags} gramsLogged={log.gramsLogged} display={display} />
       {recent.length > 0 ? (
         <>
           <ShotLabel title={t`Last shot`} shot={recent[0]} display={display} />
-          <PersonalBest best={best} display={display} onOpen={openShot} />
+          <PersonalBest
+            title={previousBag?.best ? t`Previous bag: marked best` : undefined}
+            best={best ?? previousBag?.best ?? null}
+            display={display}
+            onOpen={openShot}
+            onRepeat={(shot) => openShotEditor({ copy: shot.id, bean: bean.id })}
+          />
           <Later>
             {recent.length > 1 && (
               <RecentShots shots={recent} shotCount={log.shotCount} bestId={best?.id} display={display} />

@@ -6,11 +6,11 @@ import { Text } from '@/components/ui/Text';
 import { openShotEditor } from '@/hooks/routes';
 import { ShotLabel } from './ShotLabel';
 
-/** @import { Shot } from '@/redux/model/records/records' */
+/** @import { NamedShot } from '@/redux/model/records/records' */
 
 /**
  * Stands in until a new bag has a shot of its own.
- * @param {{ last: Shot, best: Shot | null, beanId: string, display: import('@/redux/model/display/format').ScreenDisplay }} props
+ * @param {{ last: NamedShot, best: NamedShot | null, beanId: string, display: import('@/redux/model/display/format').ScreenDisplay }} props
  */
 export function PreviousBag({ last, best, beanId, display }) {
   const shots = [{ title: t`Previous bag: last shot`, name: t`Duplicate into this bag: last shot`, shot: last }];

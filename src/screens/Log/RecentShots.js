@@ -8,11 +8,13 @@ import { openShot } from '@/hooks/routes';
 import { formatPulledAt } from '@/redux/model/display/dateText';
 import { FIELD } from '@/redux/model/records/fields';
 
+/** @import { NamedShot } from '@/redux/model/records/records' */
+
 const CHART_HEIGHT = 140;
 
 /**
  * @param {object} props
- * @param {import('@/redux/model/records/records').Shot[]} props.shots Newest first.
+ * @param {NamedShot[]} props.shots Newest first.
  * @param {number} props.shotCount
  * @param {string | undefined} props.bestId
  * @param {import('@/redux/model/display/format').ScreenDisplay} props.display

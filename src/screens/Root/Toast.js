@@ -1,4 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
@@ -6,8 +7,8 @@ import { TOUCH, TYPE, useColors } from '@/components/theme/theme';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { toastDismissed, undoDismissed } from '@/redux/app/toastSlice';
-import { shotsApi } from '@/redux/shots/shotsApi';
+import { toastDismissed } from '@/redux/app/toastSlice';
+import { undoDeletion, undoDismissed } from '@/redux/shots/undoSlice';
 
 /** @param {Pick<import('react-native-paper').SnackbarProps, 'duration' | 'action' | 'onDismiss'> & { text: string }} props */
 function Bar({ text, ...props }) {
@@ -21,27 +22,39 @@ function Bar({ text, ...props }) {
   );
 }
 
-export function Toast() {
+/** Undo takes back one deletion at a time, the last one first. */
+function UndoBar() {
   const dispatch = useAppDispatch();
   const { run } = useAction();
-  const { serial, message, deletedShots } = useAppSelector((state) => state.toast);
-  const count = deletedShots.length;
+  const count = useAppSelector((state) => state.deletedShots.length);
+  const isUndoing = useRef(false);
+  if (count === 0) return null;
 
-  const undo = () => run(() => dispatch(shotsApi.endpoints.restoreShots.initiate(deletedShots)).unwrap());
+  function undo() {
+    isUndoing.current = true;
+    run(() => dispatch(undoDeletion()).finally(() => (isUndoing.current = false)));
+  }
+  return (
+    <Bar
+      key={count}
+      text={plural(count, { 1: 'Shot deleted', one: '# shot deleted', other: '# shots deleted' })}
+      duration={10_000}
+      action={{ label: t`Undo`, contentStyle: { minHeight: TOUCH }, labelStyle: TYPE.strong, onPress: undo }}
+      // Paper dismisses a bar when its action is tapped, too.
+      onDismiss={() => isUndoing.current || dispatch(undoDismissed())}
+    />
+  );
+}
+
+export function Toast() {
+  const dispatch = useAppDispatch();
+  const { serial, message } = useAppSelector((state) => state.toast);
   return (
     <View style={styles.stack}>
       {message !== null && (
         <Bar key={serial} text={message} duration={6000} onDismiss={() => dispatch(toastDismissed())} />
       )}
-      {count > 0 && (
-        <Bar
-          key={`undo ${count}`}
-          text={plural(count, { 1: 'Shot deleted', one: '# shot deleted', other: '# shots deleted' })}
-          duration={10_000}
-          action={{ label: t`Undo`, contentStyle: { minHeight: TOUCH }, labelStyle: TYPE.strong, onPress: undo }}
-          onDismiss={() => dispatch(undoDismissed())}
-        />
-      )}
+      <UndoBar />
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { formatValue } from '@/redux/model/display/format';
 import { FIELD } from '@/redux/model/records/fields';
 import { DECIMAL_CHOICES } from '@/redux/model/records/preferences';
 import { DataSection } from './DataSection';
+import { EditorFields } from './EditorFields';
 import { StorageNotices } from './StorageNotices';
 
 /** @type {{ value: 'C' | 'F', label: string }[]} */
@@ -51,6 +52,7 @@ export default function SettingsScreen() {
             />
           </FieldFrame>
         </Card>
+        <EditorFields />
       </Section>
       <DataSection />
 

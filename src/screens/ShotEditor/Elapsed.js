@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/hooks/useStore';
-import { elapsedAt, formatElapsed } from '@/redux/shots/timerSlice';
+import { elapsedAt, formatElapsed } from '@/redux/model/values/timer';
 
 /**
  * The timer's digits: all that redraws while it runs.

@@ -1,39 +1,27 @@
-import { t } from '@lingui/core/macro';
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import { ItemPicker } from '@/components/fields/ItemPicker';
-import { layout } from '@/components/theme/layout';
-import { Section } from '@/components/ui/Card';
 import { addItemAction } from '@/hooks/routes';
-import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { REFERENCE_KEYS } from '@/redux/model/records/records';
 
-/**
- * @typedef {Record<'machineId' | 'grinderId' | 'basketId', string | null> & {
- *   library: import('@/redux/model/records/records').Library,
- *   onChange: (change: Record<string, string | null>) => void,
- * }} Props
- */
+/** @import { Library } from '@/redux/model/records/records' */
+/** @import { Form } from './useShotForm' */
 
-export const EquipmentFields = memo(function EquipmentFields(/** @type {Props} */ { library, onChange, ...ids }) {
-  return (
-    <Section title={t`Equipment`}>
-      <View style={layout.stack}>
-        {EQUIPMENT_KINDS.map((kind) => {
-          const key = REFERENCE_KEYS[kind];
-          return (
-            <ItemPicker
-              key={kind}
-              kind={kind}
-              items={library[kind]}
-              value={ids[key]}
-              add={addItemAction(kind)}
-              onChange={(id) => onChange({ [key]: id })}
-              onClear={() => onChange({ [key]: null })}
-            />
-          );
-        })}
-      </View>
-    </Section>
-  );
+/** The grinder stands beside its setting. */
+const KINDS = /** @type {const} */ (['machines', 'baskets']);
+
+/** @typedef {Record<'machineId' | 'basketId', string | null> & { library: Library, onChoose: Form['choose'] }} Props */
+
+export const EquipmentFields = memo(function EquipmentFields(/** @type {Props} */ { library, onChoose, ...ids }) {
+  return KINDS.map((kind) => (
+    <ItemPicker
+      key={kind}
+      kind={kind}
+      items={library[kind]}
+      value={ids[REFERENCE_KEYS[kind]]}
+      add={addItemAction(kind)}
+      onChange={(id) => onChoose(kind, id)}
+      onClear={() => onChoose(kind, null)}
+    />
+  ));
 });

@@ -1,81 +1,59 @@
-import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { View } from 'react-native';
 
-import { SELECT_ON_FOCUS } from '@/components/fields/selectOnFocus';
-import { NumberField, TextField } from '@/components/fields/TextField';
+import { NumberField } from '@/components/fields/TextField';
 import { layout } from '@/components/theme/layout';
 import { makeStyles } from '@/components/theme/theme';
 import { Columns } from '@/components/ui/Columns';
+import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
 import { useDisplay } from '@/hooks/useDisplay';
-import { formatField, formatValue } from '@/redux/model/display/format';
-import { FIELD, keysOf, MEASURES } from '@/redux/model/records/fields';
-import { scaleOf } from '@/redux/model/values/units';
+import { formatField } from '@/redux/model/display/format';
+import { appliesTo, FIELD, MEASURES } from '@/redux/model/records/fields';
+import { hintsOf, referencesOf } from './guideText';
 
-/** @import { Shot } from '@/redux/model/records/records' */
-/** @typedef {{ current: import('react-native').TextInput | null }} InputRef */
+/** @import { Guide } from '@/redux/shots/editor/startSql' */
+/** @import { InputRef } from './useGrindTools' */
+/** @import { Form } from './useShotForm' */
 
 /**
- * The numbers of a shot. The four that change while dialling in fit above the keyboard.
- * @param {object} props
- * @param {ReturnType<typeof import('@/hooks/useForm').useForm<'shots'>>} props.form
- * @param {Partial<import('@/redux/model/records/records').Shot>} [props.last]
- * @param {import('@/redux/model/values/units').TempUnit} props.tempUnit
+ * The numbers that change while dialling in. With the grind, they fit above the keyboard.
+ * @param {{ form: Form, guide: Guide, doseInput: InputRef, yieldInput: InputRef, onFocus: () => void }} props
  */
-export function RecipeFields({ form, last, tempUnit }) {
+export function RecipeFields({ form, guide, doseInput, yieldInput, onFocus }) {
   const styles = useStyles();
   const display = useDisplay();
-  const dose = /** @type {InputRef} */ (useRef(null));
-  const yielded = /** @type {InputRef} */ (useRef(null));
-  const time = /** @type {InputRef} */ (useRef(null));
+  const timeInput = /** @type {InputRef} */ (useRef(null));
 
-  /** @param {keyof typeof FIELD & keyof Shot} key */
+  /** @param {'doseG' | 'yieldG' | 'timeS'} key */
   const propsOf = (key) => ({
     label: FIELD[key].label(),
-    unit: scaleOf(FIELD[key], tempUnit).unit,
+    unit: FIELD[key].unit,
+    hint: hintsOf(FIELD[key], guide, form.valid, display).join('\n'),
+    onFocus,
     ...form.field(key),
   });
 
-  /** @param {'yieldG' | 'timeS'} key */
-  const hintOf = (key) =>
-    typeof last?.[key] === 'number' ? t`Last: ${{ value: formatValue(FIELD[key], last[key], display) }}` : null;
-
   return (
-    <View style={layout.stack}>
-      <Columns>
-        <TextField
-          large
-          {...SELECT_ON_FOCUS}
-          autoCapitalize="none"
-          autoCorrect={false}
-          {...GRIND_KEYBOARD}
-          next={dose}
-          {...propsOf('grindSetting')}
-        />
-        <NumberField large ref={dose} next={yielded} {...propsOf('doseG')} />
+    <>
+      <Columns least={88} gap={8}>
+        <NumberField large ref={doseInput} next={yieldInput} {...propsOf('doseG')} />
+        <NumberField large ref={yieldInput} next={timeInput} {...propsOf('yieldG')} />
+        <NumberField large ref={timeInput} {...propsOf('timeS')} />
       </Columns>
-      <Columns>
-        <NumberField large ref={yielded} next={time} hint={hintOf('yieldG')} {...propsOf('yieldG')} />
-        <NumberField large ref={time} hint={hintOf('timeS')} {...propsOf('timeS')} />
-      </Columns>
-      <View accessible style={[layout.spread, styles.ratio]}>
-        <Text variant="caption">{t`Ratio`}</Text>
-        <Text variant="heading">{formatField(FIELD.ratio, form.valid, display)}</Text>
-      </View>
-      <Columns>
-        {keysOf(MEASURES.filter(({ range, headline }) => range && !headline)).map((key) => (
-          <NumberField key={key} {...propsOf(key)} />
+      <Footnote text={referencesOf(guide, form.values.beanId).source} />
+      <View style={styles.derived}>
+        {MEASURES.filter((field) => field.derive && appliesTo(field, [form.valid])).map((field) => (
+          <View key={field.key} accessible style={layout.spread}>
+            <Text variant="caption">{field.label()}</Text>
+            <Text variant="heading">{formatField(field, form.valid, display)}</Text>
+          </View>
         ))}
-      </Columns>
-    </View>
+      </View>
+    </>
   );
 }
 
-/** Grind is text, and mostly digits. Only iOS has a full keyboard that opens on them. */
-const GRIND_KEYBOARD =
-  process.env.EXPO_OS === 'ios' ? { keyboardType: /** @type {const} */ ('numbers-and-punctuation') } : {};
-
 const useStyles = makeStyles((colors) => ({
-  ratio: { paddingVertical: 6, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.edge },
+  derived: { paddingVertical: 6, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.edge },
 }));

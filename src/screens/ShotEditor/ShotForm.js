@@ -1,129 +1,169 @@
 import { t } from '@lingui/core/macro';
-import pick from 'lodash/pick';
-import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { DateField } from '@/components/fields/DateField';
 import { ItemPicker } from '@/components/fields/ItemPicker';
 import { Ratings } from '@/components/fields/RatingField';
 import { TextField } from '@/components/fields/TextField';
-import { ReplaceBestDialog } from '@/components/shots/ReplaceBestDialog';
+import { layout } from '@/components/theme/layout';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { Later } from '@/components/ui/Later';
 import { Notice } from '@/components/ui/Notice';
+import { Panes } from '@/components/ui/Panes';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { addItemAction, goBack } from '@/hooks/routes';
+import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useDisplay } from '@/hooks/useDisplay';
-import { useForm } from '@/hooks/useForm';
-import { useAppSelector } from '@/hooks/useStore';
-import { formatInstant } from '@/redux/model/display/dateText';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { FIELD } from '@/redux/model/records/fields';
-import { REFERENCE_KEYS } from '@/redux/model/records/records';
-import { holdsTime } from '@/redux/shots/timerSlice';
+import { isInEditor } from '@/redux/model/records/preferences';
+import { holdsTime } from '@/redux/model/values/timer';
+import { discardDraft } from '@/redux/shots/editor/openEditor';
+import { fillBlankTime, takeTime } from '@/redux/shots/editor/timerThunks';
+import { EditorNotices } from './EditorNotices';
 import { Elapsed } from './Elapsed';
 import { EquipmentFields } from './EquipmentFields';
+import { GrindField } from './GrindField';
+import { GrindTools } from './GrindTools';
+import { MoreFields } from './MoreFields';
 import { RecipeFields } from './RecipeFields';
-import { TimerSheet } from './TimerSheet';
-import { useAddedItem } from './useAddedItem';
+import { Reminders } from './Reminders';
+import { SaveDialog } from './SaveDialog';
+import { InterruptedNotice, TimerSheet } from './TimerSheet';
+import { useGrindTools } from './useGrindTools';
 import { useSaveShot } from './useSaveShot';
-import { useStoredDraft } from './useStoredDraft';
+import { useShotForm } from './useShotForm';
+import { useShotTimer } from './useShotTimer';
 
-/** @import { Library, Shot } from '@/redux/model/records/records' */
+/** @import { Library } from '@/redux/model/records/records' */
+/** @import { Editor } from '@/redux/shots/editor/editorSlice' */
 
-/**
- * @param {object} props
- * @param {string} props.title
- * @param {Shot} props.base
- 
- * @param {Library} props.library
- * @param {import('@/redux/shots/shotDraftsSlice').ShotDraft} props.draft
- * @param {boolean} props.isRestored
- * @param {Parameters<typeof useForm>[2]} props.changesState
- */
-export function ShotForm({ title, base, library, draft, isRestored, changesState }) {
-  const display = useDisplay();
-  const form = useForm('shots', base, changesState, draft.tempUnit);
-  const stored = useStoredDraft(draft, changesState[0], form.isChanged);
-  const guard = useDiscardGuard(stored.hasEdits, stored.close);
-  const saving = useSaveShot(Boolean(draft.target.edit), (navigate) => {
-    stored.close();
-    guard.leave(navigate);
-  });
+/** @param {{ title: string, editor: Editor, library: Library }} props */
+export function ShotForm({ title, editor, library }) {
+  const dispatch = useAppDispatch();
+  const { run } = useAction();
+  const form = useShotForm(editor, library);
+  const editorFields = useAppSelector((state) => state.preferences.editorFields);
   const hasTime = useAppSelector(({ timer }) => holdsTime(timer));
-  const [showsTimer, setShowsTimer] = useState(draft.timer.leftForeground);
+  const wasInterrupted = useAppSelector(({ timer }) => timer.leftForeground);
+  const guard = useDiscardGuard(!editor.isClosed && (form.isChanged || hasTime), () =>
+    run(() => dispatch(discardDraft())),
+  );
+  const saving = useSaveShot(guard.leave);
+  const grindTools = useGrindTools(editor.guide.grinds);
+  useShotTimer();
 
-  const { change } = form;
-  const chooseBean = (/** @type {string} */ beanId) =>
-    change(base.isPersonalBest ? { beanId, isPersonalBest: beanId === base.beanId } : { beanId });
-  useAddedItem(library, (kind, id) => (kind === 'beans' ? chooseBean(id) : change({ [REFERENCE_KEYS[kind]]: id })));
-  const losesMark = base.isPersonalBest && form.values.beanId !== base.beanId && !form.values.isPersonalBest;
-  const failure = saving.error ?? form.blocker;
+  const [showsTimer, setShowsTimer] = useState(editor.draft.timer.leftForeground);
+  const yieldInput = useRef(/** @type {import('react-native').TextInput | null} */ (null));
+  const [timesTaken, setTimesTaken] = useState(0);
+  // Only once the sheet has gone can a field behind it take the focus.
+  useEffect(() => {
+    if (timesTaken > 0) yieldInput.current?.focus();
+  }, [timesTaken]);
 
-  const openTimer = () => {
+  function openTimer() {
     Keyboard.dismiss();
+    grindTools.hide();
     setShowsTimer(true);
-  };
-  // A reading that the user stopped is not lost by closing the sheet, but it replaces no typed time unasked.
-  const filledTime = useRef('');
-  const closeTimer = (/** @type {string | null} */ timeS, /** @type {boolean} */ isAsked) => {
+  }
+  function closeTimer() {
     setShowsTimer(false);
-    if (timeS === null || !(isAsked || form.values.timeS === '' || form.values.timeS === filledTime.current)) return;
-    filledTime.current = timeS;
-    change({ timeS });
-  };
+    dispatch(fillBlankTime());
+  }
+  function takeReading() {
+    dispatch(takeTime());
+    setShowsTimer(false);
+    setTimesTaken(timesTaken + 1);
+  }
+
+  const failure = saving.error ?? form.blocker;
   const footer = (
     <>
       {failure ? <Notice isError text={t`Not saved. ${{ cause: failure }}`} /> : null}
+      {wasInterrupted && !showsTimer && <InterruptedNotice />}
+      <GrindTools
+        tools={grindTools}
+        value={form.values.grindSetting}
+        onChange={(grindSetting) => form.change({ grindSetting })}
+      />
       <Columns least={70} gap={8}>
         <Button grows icon="timer-outline" label={t`Timer`} onPress={openTimer}>
           {hasTime && <Elapsed variant="number" />}
         </Button>
-        <Button kind="main" label={t`Save`} onPress={() => saving.save(form.submit())} />
+        <Button kind="main" label={t`Save`} onPress={() => form.submit() && saving.save()} />
       </Columns>
     </>
   );
 
   return (
     <Screen onCancel={goBack} title={title} footer={footer}>
-      {isRestored && (
-        <Notice text={t`Your unsaved entries are back, from ${{ when: formatInstant(draft.openedAt, display) }}.`} />
-      )}
-      <ItemPicker
-        prominent
-        kind="beans"
-        placeholder={t`Choose a bean`}
-        items={library.beans}
-        add={addItemAction('beans')}
-        {...form.field('beanId')}
-        onChange={chooseBean}
-      />
-      {losesMark && <Notice text={t`Moving this shot to another bean clears its personal best mark.`} />}
-      <RecipeFields form={form} last={draft.carryOver?.last} tempUnit={draft.tempUnit} />
-      <Ratings shot={form.valid} onChange={change} />
-      <Later>
-        <TextField multiline label={FIELD.notes.label()} {...form.field('notes')} />
-        <Card>
-          <SwitchRow
-            title={FIELD.isPersonalBest.label()}
-            detail={t`At most one shot of a bean has the mark`}
-            {...form.field('isPersonalBest')}
+      <Panes>
+        <>
+          <View style={layout.stack}>
+            <EditorNotices editor={editor} form={form} />
+            <ItemPicker
+              prominent
+              kind="beans"
+              placeholder={t`Choose a bean`}
+              items={library.beans}
+              add={addItemAction('beans')}
+              {...form.field('beanId')}
+              onChange={(id) => form.choose('beans', id)}
+            />
+            <GrindField form={form} guide={editor.guide} grinders={library.grinders} tools={grindTools} />
+            <RecipeFields
+              form={form}
+              guide={editor.guide}
+              doseInput={grindTools.next}
+              yieldInput={yieldInput}
+              onFocus={grindTools.hide}
+            />
+            <Reminders shot={form.valid} last={editor.guide.last} library={library} />
+          </View>
+          <Later>
+            <MoreFields form={form} tempUnit={editor.draft.tempUnit} editorFields={editorFields} />
+          </Later>
+        </>
+        <Later>
+          <Ratings shot={form.valid} editorFields={editorFields} onChange={form.change} />
+          <TextField multiline label={FIELD.notes.label()} {...form.field('notes')} />
+          <Card>
+            <SwitchRow
+              title={FIELD.isPersonalBest.label()}
+              detail={t`At most one shot of a bean has the mark`}
+              {...form.field('isPersonalBest')}
+            />
+          </Card>
+          <DateField withTime label={FIELD.pulledAt.label()} {...form.field('pulledAt')} />
+          <EquipmentFields
+            library={library}
+            machineId={form.valid.machineId}
+            basketId={form.valid.basketId}
+            onChoose={form.choose}
           />
-        </Card>
-        <DateField withTime label={FIELD.pulledAt.label()} {...form.field('pulledAt')} />
-        <EquipmentFields
-          library={library}
-          {...pick(form.valid, 'machineId', 'grinderId', 'basketId')}
-          onChange={change}
-        />
-      </Later>
+        </Later>
+      </Panes>
 
-      {showsTimer && <TimerSheet onClose={closeTimer} />}
-      {saving.asksAboutBest && (
-        <ReplaceBestDialog onConfirm={() => saving.save(form.record, true)} onDismiss={saving.keepBest} />
+      {showsTimer && (
+        <TimerSheet
+          guide={editor.guide}
+          beanId={form.values.beanId}
+          firstDrip={isInEditor(FIELD.firstDripS, editorFields) ? form.values.firstDripS : undefined}
+          onUse={takeReading}
+          onClose={closeTimer}
+        />
+      )}
+      {saving.question && (
+        <SaveDialog
+          question={saving.question}
+          timeS={form.values.timeS}
+          onAnswer={saving.answer}
+          onDismiss={saving.cancel}
+        />
       )}
       {guard.dialog}
     </Screen>

@@ -5,68 +5,75 @@ import { layout } from '@/components/theme/layout';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
+import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
+import { FactRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useDisplay } from '@/hooks/useDisplay';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { formatRecipe } from '@/redux/model/display/format';
 import { joinFacts } from '@/redux/model/values/text';
-import { confirmByTouch } from '@/redux/shots/timerEffects';
-import {
-  elapsedAt,
-  formatElapsed,
-  holdsTime,
-  timerPaused,
-  timerReset,
-  timerStarted,
-  timerStopped,
-} from '@/redux/shots/timerSlice';
+import { holdsTime } from '@/redux/model/values/timer';
+import { markFirstDrip, pauseTimer, resetTimer, startTimer, stopTimer } from '@/redux/shots/editor/timerThunks';
 import { Elapsed } from './Elapsed';
+import { referencesOf } from './guideText';
+
+/** @import { Guide } from '@/redux/shots/editor/startSql' */
+
+export const InterruptedNotice = () => <Notice text={t`Paused: app left foreground`} />;
 
 /**
- * @param {{ onClose: (seconds: string | null, isAsked: boolean) => void }} props There are no seconds while the timer
- *   runs, or when the background cut it short. `isAsked` is for "Use time".
+ * The large button is always the next step of a shot, and never wipes a reading.
+ * @param {object} props
+ * @param {Guide} props.guide
+ * @param {string | null} props.beanId
+ * @param {string | undefined} props.firstDrip As the form has it, when the editor shows that field.
+ * @param {() => void} props.onUse
+ * @param {() => void} props.onClose
  */
-export function TimerSheet({ onClose }) {
+export function TimerSheet({ guide, beanId, firstDrip, onUse, onClose }) {
   const dispatch = useAppDispatch();
+  const display = useDisplay();
   const timer = useAppSelector((state) => state.timer);
-  const isRunning = timer.status === 'running';
   const hasTime = holdsTime(timer);
-  const isMeasured = hasTime && !isRunning && !timer.leftForeground;
-  const status = { running: t`Running`, paused: t`Paused`, idle: hasTime ? t`Stopped` : t`Ready` }[timer.status];
 
-  /** @param {(now: number) => import('@reduxjs/toolkit').UnknownAction} event */
-  function send(event) {
-    const now = performance.now();
-    dispatch(event(now));
-    dispatch(confirmByTouch());
-    return now;
-  }
+  const start = { icon: /** @type {const} */ ('play'), label: t`Start`, onPress: () => dispatch(startTimer()) };
+  const pause = { icon: /** @type {const} */ ('pause'), label: t`Pause`, onPress: () => dispatch(pauseTimer()) };
+  const use = { icon: /** @type {const} */ ('check'), label: t`Use time`, onPress: onUse };
+  const { status, large, small } = {
+    ready: { status: t`Ready`, large: start, small: pause },
+    running: { status: t`Running`, large: use, small: pause },
+    paused: { status: t`Paused`, large: { ...start, label: t`Resume` }, small: use },
+    stopped: { status: t`Stopped`, large: use, small: start },
+  }[timer.status !== 'idle' ? timer.status : hasTime ? 'stopped' : 'ready'];
+  const references = referencesOf(guide, beanId);
 
   return (
-    <Sheet title={t`Timer`} onDismiss={() => onClose(isMeasured ? formatElapsed(timer.elapsedMs) : null, false)}>
-      {timer.leftForeground && <Notice text={t`Paused: app left foreground`} />}
-      <Card padded>
-        <View style={{ alignItems: 'center', paddingVertical: 6 }}>
+    <Sheet title={t`Timer`} onDismiss={onClose} footer={<Button kind="main" tall {...large} />}>
+      {timer.leftForeground && <InterruptedNotice />}
+      <Card>
+        <View style={{ alignItems: 'center', paddingVertical: 14 }}>
           <Text variant="caption">{joinFacts(t`Seconds`, status)}</Text>
           <Elapsed role="timer" aria-live="off" variant="timer" style={layout.centered} />
         </View>
+        {references.shots.map(({ name, shot }) => (
+          <FactRow key={name} label={name} value={formatRecipe(shot, display)} />
+        ))}
       </Card>
-      <Columns least={90} gap={8}>
-        <Button label={t`Reset`} disabled={!hasTime} onPress={() => send(() => timerReset())} />
-        <Button label={t`Stop`} disabled={timer.status === 'idle'} onPress={() => send(timerStopped)} />
+      <Footnote text={references.source} />
+      {firstDrip !== undefined && (
         <Button
-          label={t`Use time`}
-          disabled={!hasTime}
-          onPress={() => onClose(formatElapsed(elapsedAt(timer, send(timerStopped))), true)}
+          label={firstDrip ? t`First drip: ${firstDrip} s` : t`First drip`}
+          disabled={timer.status !== 'running'}
+          onPress={() => dispatch(markFirstDrip())}
         />
+      )}
+      <Columns least={84} gap={8}>
+        <Button label={t`Reset`} disabled={!hasTime} onPress={() => dispatch(resetTimer())} />
+        <Button label={t`Stop`} disabled={timer.status === 'idle'} onPress={() => dispatch(stopTimer())} />
+        <Button label={small.label} disabled={!hasTime && timer.status === 'idle'} onPress={small.onPress} />
       </Columns>
-      <Button
-        kind="main"
-        tall
-        icon={isRunning ? 'pause' : 'play'}
-        label={isRunning ? t`Pause` : t`Start`}
-        onPress={() => send(isRunning ? timerPaused : timerStarted)}
-      />
     </Sheet>
   );
 }

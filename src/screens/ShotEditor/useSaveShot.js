@@ -4,36 +4,43 @@ import { Keyboard } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
-import { preferencesChanged } from '@/redux/app/preferencesSlice';
+import { changeFields } from '@/redux/shots/editor/editDraft';
+import { saveDraft } from '@/redux/shots/editor/saveDraft';
 import { shotsApi } from '@/redux/shots/shotsApi';
 
+/** @import { FormValues } from '@/redux/model/records/form' */
+/** @import { SaveQuestion, Settled } from '@/redux/shots/editor/saveDraft' */
+
 /**
- * Saves, and moves on to the shot only once the write has committed.
- * @param {boolean} isEdit
- * @param {(navigate: () => void) => void} close
+ * Saves, asks what has to be asked, and moves on to the shot only once the write has committed.
+ * @param {(navigate: () => void) => void} leave
  */
-export function useSaveShot(isEdit, close) {
+export function useSaveShot(leave) {
   const dispatch = useAppDispatch();
   const { run, error } = useAction('inline');
-  const [asksAboutBest, setAsksAboutBest] = useState(false);
+  const [asked, setAsked] = useState(/** @type {{ question: SaveQuestion, settled: Settled } | null} */ (null));
 
-  /**
-   * @param {import('@/redux/model/records/records').Shot | undefined} shot Nothing while the form has an error.
-   * @param {boolean} [replacesBest]
-   */
-  const save = (shot, replacesBest) =>
+  /** @param {Settled} [settled] */
+  const save = (settled = []) =>
     run(async () => {
-      if (!shot) return;
-      setAsksAboutBest(false);
-      const outcome = await dispatch(shotsApi.endpoints.saveShot.initiate({ shot, replacesBest })).unwrap();
+      setAsked(null);
+      const outcome = await dispatch(saveDraft(settled));
+      if (!outcome) return;
       Keyboard.dismiss();
-      if (outcome === 'bestIsTaken') return setAsksAboutBest(true);
+      if ('about' in outcome) return setAsked({ question: outcome, settled });
 
       // With its data at hand, the detail screen draws once.
-      await dispatch(shotsApi.endpoints.shotDetail.initiate(shot.id, { subscribe: false }));
-      if (!isEdit) dispatch(preferencesChanged({ lastBeanId: shot.beanId }));
-      close(() => (isEdit ? router.dismissTo : router.replace)(`/shot/${shot.id}`));
+      await dispatch(shotsApi.endpoints.shotDetail.initiate(outcome.id, { subscribe: false }));
+      // A Shot detail behind the editor shows this shot instead, so rounds of Duplicate and Save add no screens.
+      leave(() => router.dismissTo(`/shot/${outcome.id}`));
     });
 
-  return { save, error, asksAboutBest, keepBest: () => setAsksAboutBest(false) };
+  /** @param {FormValues} [changes] What the answer puts into the form. */
+  function answer(changes) {
+    if (!asked) return;
+    if (changes) dispatch(changeFields(changes));
+    save([...asked.settled, asked.question.about]);
+  }
+
+  return { save, error, question: asked?.question, answer, cancel: () => setAsked(null) };
 }

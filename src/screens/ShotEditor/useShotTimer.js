@@ -1,22 +1,14 @@
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { keepScreenAwake } from '@/redux/shots/timerEffects';
-import { appLeftForeground, timerReset, timerRestored } from '@/redux/shots/timerSlice';
+import { appLeftForeground } from '@/redux/shots/editor/timerSlice';
+import { keepScreenAwake } from '@/redux/shots/editor/timerThunks';
 
-/**
- * Ties the timer to an open editor, whether or not its sheet is showing.
- * @param {import('@/redux/shots/shotDraftsSlice').ShotDraft['timer']} stored
- */
-export function useShotTimer(stored) {
+/** Keeps the screen awake while the timer runs, and pauses it in the background, whether or not its sheet is showing. */
+export function useShotTimer() {
   const dispatch = useAppDispatch();
   const isRunning = useAppSelector((state) => state.timer.status === 'running');
-
-  useLayoutEffect(() => {
-    dispatch(timerRestored(stored));
-    return () => void dispatch(timerReset());
-  }, [stored, dispatch]);
 
   useEffect(() => {
     if (!isRunning) return;

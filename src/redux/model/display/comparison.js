@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
+import truncate from 'lodash/truncate';
 
 import { appliesTo, FIELD, fieldValue, MEASURES, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { formatDifference } from '@/redux/model/values/numbers';
 import { MISSING } from '@/redux/model/values/text';
 import { scaleOf } from '@/redux/model/values/units';
-import { formatField, formatValue, placesOf } from './format';
+import { formatField, formatGrind, formatValue, placesOf } from './format';
 
 /** @import { Field } from '@/redux/model/records/fields' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
@@ -21,6 +22,12 @@ import { formatField, formatValue, placesOf } from './format';
  */
 
 /** @typedef {(field: Field, shots: NamedShot[], display: Display) => ComparisonRow} Comparer The reference comes first. */
+
+/**
+ * A note stands whole on its own shot.
+ * @param {string} note
+ */
+const excerptOf = (note) => truncate(note.replace(/\s+/g, ' '), { length: 22, omission: '…' });
 
 /** @type {Comparer} */
 function byNumber(field, shots, display) {
@@ -39,14 +46,31 @@ function byNumber(field, shots, display) {
  */
 function byText(field, shots, display) {
   const [from, to] = shots.map((shot) => fieldValue(field, shot));
-  const [reference, current] = shots.map((shot) => formatField(field, shot, display));
+  const [reference, current] = shots.map((shot) =>
+    field.kind === 'note' ? excerptOf(formatField(field, shot, display)) : formatField(field, shot, display),
+  );
   const row = { key: field.key, label: shortLabelOf(field), reference, current, changed: false };
   if (from === null || to === null) return { ...row, difference: MISSING };
-  if (from === to) return { ...row, difference: t`same` };
-  return field === FIELD.grindSetting
-    ? { ...row, label: `${row.label}:`, difference: `${reference} → ${current}`, changed: true }
-    : { ...row, difference: t`changed`, changed: true };
+  return { ...row, difference: from === to ? t`same` : t`changed`, changed: from !== to };
 }
+
+/**
+ * One setting on two grinders is not the same grind.
+ * @type {Comparer}
+ */
+function byGrind(field, shots, display) {
+  const row = byText(field, shots, display);
+  const isOtherGrinder = shots.every(({ grinderId }) => grinderId) && shots[0].grinderId !== shots[1].grinderId;
+  if (row.difference === MISSING || !(row.changed || isOtherGrinder)) return row;
+  const [from, to] = [
+    formatGrind(shots[0], isOtherGrinder),
+    formatGrind(shots[1], isOtherGrinder || Boolean(shots[1].beanHasOtherGrinder)),
+  ];
+  return { ...row, label: `${row.label}:`, difference: `${from} → ${to}`, changed: true };
+}
+
+/** @param {Field} field */
+const comparerOf = (field) => (field === FIELD.grindSetting ? byGrind : MEASURES.includes(field) ? byNumber : byText);
 
 /**
  * Every field of two shots, side by side, with current − reference.
@@ -58,5 +82,16 @@ export function compareShots(reference, current, display) {
   const fields = reference.beanId === current.beanId ? SHOT_FIELDS : [FIELD.beanId, ...SHOT_FIELDS];
   return fields
     .filter((field) => appliesTo(field, [reference, current]))
-    .map((field) => (MEASURES.includes(field) ? byNumber : byText)(field, [reference, current], display));
+    .map((field) => comparerOf(field)(field, [reference, current], display));
 }
+
+/**
+ * Only what differs, as "Dose +0.5 g". Notes nearly always do, and are left to the full comparison.
+ * @param {NamedShot} reference
+ * @param {NamedShot} current
+ * @param {Display} display
+ */
+export const listChanges = (reference, current, display) =>
+  compareShots(reference, current, display)
+    .filter(({ key, changed }) => changed && key !== FIELD.notes.key)
+    .map(({ label, difference }) => `${label} ${difference}`);

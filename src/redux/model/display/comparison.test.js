@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { aShot } from '@/testing/records';
 import { compareShots } from './comparison';
+import { dialInCells } from './dialIn';
 
 const NAMES = { beanName: 'Nyeri', machineName: null, grinderName: null, basketName: null };
 
@@ -29,6 +30,14 @@ test.each([
   [{ grindSetting: '11' }, { grindSetting: '11' }, {}, 'Grind same | 11 | 11'],
   [{ basketId: 'a', basketName: 'VST' }, { basketId: 'b', basketName: 'VST' }, {}, 'Basket changed | VST | VST'],
   [{}, { doseG: 18, yieldG: 36, tdsPercent: 10 }, {}, 'Extraction — | — | 20.0 %'],
+  [{ yieldG: 37.4 }, { yieldG: 38.6 }, { decimals: 0 }, 'Yield +1.2 g | 37.4 g | 38.6 g'],
+  [{ doseG: 18.5, yieldG: 38 }, { doseG: 18.5, yieldG: 36 }, {}, 'Ratio −0.108 | 1:2.054 | 1:1.946'],
+  [
+    { grindSetting: '12', grinderId: 'a', grinderName: 'Flat' },
+    { grindSetting: '12', grinderId: 'b', grinderName: 'Hand' },
+    {},
+    'Grind: 12 (Flat) → 12 (Hand) | 12 | 12',
+  ],
   [{ beanId: 'other' }, {}, {}, 'Bean changed | Nyeri | Nyeri'],
 ])('%j against %j with %j reads %s', (reference, current, display, row) => {
   expect(compare(reference, current, display)).toContain(row);
@@ -44,4 +53,25 @@ test('a real difference never shows as zero, and has the right sign', () => {
       expect(Number(size) === 0).toBe(from === to);
     }),
   );
+});
+
+test('every row of numbers adds up as it is shown', () => {
+  const amount = fc.integer({ min: 1, max: 20_000 }).map((hundredths) => hundredths / 100);
+  const shot = fc.record({ doseG: amount, yieldG: amount, tempC: amount.map((value) => 70 + value / 7) });
+  const display = fc.record({ decimals: fc.constantFrom(0, 1, 2), tempUnit: fc.constantFrom('C', 'F') });
+  const figure = (text) => Number(/[+−]?[\d.]+/.exec(text.replace('1:', ''))[0].replace('−', '-'));
+  fc.assert(
+    fc.property(shot, shot, display, (from, to, chosen) => {
+      const rows = compare(from, to, chosen).filter((row) => /^(Dose|Yield|Ratio|Temperature)/.test(row));
+      expect(rows).toHaveLength(4);
+      for (const [difference, reference, current] of rows.map((row) => row.split('|').map(figure))) {
+        expect(reference + difference).toBeCloseTo(current, 10);
+      }
+    }),
+  );
+});
+
+test('the dial-in table tints only a cell that reads otherwise than the one above', () => {
+  const cells = dialInCells(aShot({ doseG: 18.2, yieldG: 38 }), aShot({ doseG: 18.1, yieldG: 36 }), { decimals: 0 });
+  expect(cells.filter(({ changed }) => changed).map(({ label }) => label)).toEqual(['Yield', 'Ratio']);
 });

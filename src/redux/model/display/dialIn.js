@@ -6,7 +6,8 @@ import min from 'lodash/min';
 
 import { FIELD, fieldValue, HEADLINES, shortLabelOf } from '@/redux/model/records/fields';
 import { countOf } from '@/redux/model/values/countOf';
-import { formatDifference, parseNumber } from '@/redux/model/values/numbers';
+import { parseNumber } from '@/redux/model/values/numbers';
+import { MISSING } from '@/redux/model/values/text';
 import { formatAmount, formatValue } from './format';
 
 /** @import { Field } from '@/redux/model/records/fields' */
@@ -16,26 +17,18 @@ import { formatAmount, formatValue } from './format';
 /** @typedef {{ id: string, x: number, y: number | null }} Point */
 
 /**
- * @param {string | number | null} before
- * @param {string | number | null} value
- */
-function differs(before, value) {
-  if (before === null || value === null) return false;
-  return typeof value === 'number' ? formatDifference(Number(before), value, 0).changed : before !== value;
-}
-
-/**
- * One row of the dial-in table.
+ * One row of the dial-in table. A cell is changed when it reads otherwise than the one above it.
  * @param {DialInShot} shot
  * @param {DialInShot | undefined} before
  * @param {Display} display
  */
 export const dialInCells = (shot, before, display) =>
-  HEADLINES.map((field) => ({
-    label: shortLabelOf(field),
-    text: formatAmount(field, fieldValue(field, shot), display),
-    changed: before !== undefined && differs(fieldValue(field, before), fieldValue(field, shot)),
-  }));
+  HEADLINES.map((field) => {
+    const [above, text] = [before, shot].map((each) =>
+      formatAmount(field, each ? fieldValue(field, each) : null, display),
+    );
+    return { label: shortLabelOf(field), text, changed: above !== MISSING && text !== MISSING && above !== text };
+  });
 
 /**
  * A measure over successive shots.

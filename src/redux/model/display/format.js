@@ -1,15 +1,15 @@
 // How values read on screen and in the text export.
 import { plural } from '@lingui/core/macro';
 
-import { fieldValue } from '@/redux/model/records/fields';
+import { FIELD, fieldValue } from '@/redux/model/records/fields';
 import { NAME_KEYS } from '@/redux/model/records/records';
 import { formatNumber } from '@/redux/model/values/numbers';
-import { MISSING } from '@/redux/model/values/text';
+import { joinFacts, MISSING } from '@/redux/model/values/text';
 import { daysBetween } from '@/redux/model/values/time';
 import { scaleOf } from '@/redux/model/values/units';
 
 /** @import { Field } from '@/redux/model/records/fields' */
-/** @import { NamedShot } from '@/redux/model/records/records' */
+/** @import { NamedShot, Shot } from '@/redux/model/records/records' */
 /** @typedef {{ tempUnit: import('@/redux/model/values/units').TempUnit, decimals: number }} Display */
 
 /** @typedef {Display & { uses24HourClock: boolean, today: string }} ScreenDisplay */
@@ -60,6 +60,32 @@ export const shownValue = (field, shot) =>
  * @param {Display} display
  */
 export const formatField = (field, shot, display) => formatValue(field, shownValue(field, shot), display);
+
+/**
+ * A shot's grind, with its grinder when the bean has been on more than one.
+ * @param {Partial<NamedShot>} shot
+ * @param {boolean} [namesGrinder]
+ */
+export const formatGrind = (
+  { grindSetting = null, grinderName, beanHasOtherGrinder },
+  namesGrinder = Boolean(beanHasOtherGrinder),
+) => (grindSetting !== null && namesGrinder && grinderName ? `${grindSetting} (${grinderName})` : grindSetting);
+
+/**
+ * "18.0 → 36.0 g".
+ * @param {Pick<Shot, 'doseG' | 'yieldG'>} shot
+ * @param {Display} display
+ */
+export const formatWeights = ({ doseG, yieldG }, display) =>
+  `${formatAmount(FIELD.doseG, doseG, display)} → ${formatValue(FIELD.yieldG, yieldG, display)}`;
+
+/**
+ * "18.0 → 36.0 g · 28.0 s".
+ * @param {Pick<Shot, 'doseG' | 'yieldG' | 'timeS'>} shot
+ * @param {Display} display
+ */
+export const formatRecipe = (shot, display) =>
+  joinFacts(formatWeights(shot, display), formatValue(FIELD.timeS, shot.timeS, display));
 
 /**
  * "Dose (g)".

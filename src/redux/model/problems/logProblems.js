@@ -21,6 +21,7 @@ export const LOG_PROBLEMS = {
       grinders: t`Shots use this grinder. It can be archived, but not deleted.`,
       baskets: t`Shots use this basket. It can be archived, but not deleted.`,
     })[kind],
+  shotExists: () => t`The log has a shot with this id already.`,
   shotGone: () => t`This shot is no longer in the log.`,
   beanOfShotGone: () => t`The shot cannot come back: its bean was deleted.`,
 

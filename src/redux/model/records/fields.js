@@ -21,6 +21,7 @@ import { extractionOf, ratioOf } from '@/redux/model/values/numbers';
  * @property {string} [csv] The header of a figure in the CSV export. A released one never changes.
  * @property {boolean} [headline] One of the figures on a shot's label, in the dial-in table and in the summary.
  * @property {boolean} [carried] A new shot starts with the last shot's value.
+ * @property {boolean} [ofGrinder] It is a setting of the grinder, and is never carried to another.
  * @property {boolean} [rare] Few people measure it, so it shows only where a shot has a value.
  */
 
@@ -42,6 +43,7 @@ const SHOT_TABLE = withKeys({
     shortLabel: () => t`Grind`,
     kind: 'text',
     csv: 'grind_setting',
+    ofGrinder: true,
     headline: true,
     carried: true,
   },
@@ -89,6 +91,7 @@ const SHOT_TABLE = withKeys({
     range: [0, 5000],
     places: 0,
     csv: 'grinder_rpm',
+    ofGrinder: true,
     carried: true,
     rare: true,
   },
@@ -166,6 +169,10 @@ export const MEASURES = SHOT_FIELDS.filter(({ kind }) => ['number', 'temperature
 
 export const HEADLINES = SHOT_FIELDS.filter(({ headline }) => headline);
 export const RATINGS = SHOT_FIELDS.filter(({ kind }) => kind === 'rating');
+
+/** The fields that Settings can take out of the editor. */
+export const HIDEABLE = MEASURES.filter(({ headline, derive }) => !headline && !derive);
+
 export const SUMMARISED = MEASURES.filter(({ headline, rare, kind }) => headline || rare || kind === 'rating');
 export const RATING_VALUES = [1, 2, 3, 4, 5];
 

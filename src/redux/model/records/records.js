@@ -62,6 +62,7 @@ import { t } from '@lingui/core/macro';
  *   machineName: string | null,
  *   grinderName: string | null,
  *   basketName: string | null,
+ *   beanHasOtherGrinder?: 0 | 1,
  * }} NamedShot
  */
 

@@ -24,22 +24,25 @@ export function parseNumber(text) {
 export const formatNumber = (value, places) => (value + 10 ** -(FINEST_PLACE + 1)).toFixed(places);
 
 /**
- * The signed difference, with as many places as it takes for a real one to show.
+ * The signed difference, with as many places as it takes for a real one to show, and for the two
+ * values and their difference to add up as they are shown.
  * @param {number} reference
  * @param {number} current
  * @param {number} leastPlaces
  */
 export function formatDifference(reference, current, leastPlaces) {
   const difference = round(current - reference, FINEST_PLACE);
-  const size = Math.abs(difference);
   /** @param {number} places */
-  const isHidden = (places) =>
-    round(size, places) === 0 || formatNumber(reference, places) === formatNumber(current, places);
+  const shownSize = (places) =>
+    formatNumber(Math.abs(Number(formatNumber(current, places)) - Number(formatNumber(reference, places))), places);
+  /** @param {number} places */
+  const isTrue = (places) =>
+    Number(shownSize(places)) > 0 && shownSize(places) === formatNumber(Math.abs(difference), places);
 
   let places = leastPlaces;
-  while (difference !== 0 && places < FINEST_PLACE && isHidden(places)) places += 1;
+  while (difference !== 0 && places < FINEST_PLACE && !isTrue(places)) places += 1;
   const sign = difference === 0 ? '±' : difference > 0 ? '+' : '−';
-  return { text: sign + formatNumber(size, places), places, changed: difference !== 0 };
+  return { text: sign + shownSize(places), places, changed: difference !== 0 };
 }
 
 /** @param {{ doseG: number | null, yieldG: number | null }} shot */

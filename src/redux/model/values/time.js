@@ -1,6 +1,6 @@
 // Date arithmetic that runs once per record, so it does without moment.
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
 /** @typedef {{ pulledAt: string, utcOffsetMinutes: number | null }} Moment */

@@ -84,7 +84,12 @@ describe('Merge', () => {
     await app.import(file);
     expect(app.getState().preferences).toMatchObject({ tempUnit: 'C', decimals: 2 });
     await app.import(file, 'replace');
-    expect(await app.device.keyValues.get('preferences')).toEqual({ tempUnit: 'F', decimals: 0, lastBeanId: null });
+    expect(await app.device.keyValues.get('preferences')).toEqual({
+      tempUnit: 'F',
+      decimals: 0,
+      lastBeanId: null,
+      editorFields: {},
+    });
   });
 });
 

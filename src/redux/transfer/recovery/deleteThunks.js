@@ -1,16 +1,24 @@
-import { everythingErased } from '@/redux/app/erasing';
+import { everythingErased, logEmptied } from '@/redux/app/erasing';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { FEEDBACK_FOLDER } from '@/redux/feedback/feedbackSlices';
 import { filterCleared } from '@/redux/history/filterSlice';
 import { problemOf, UserError } from '@/redux/model/problems/errors';
+import { deleteDrafts } from '@/redux/shots/editor/draftSql';
 import { LAST_BACKUP_KEY } from '@/redux/transfer/export/lastBackup';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
 import { deleteRecords } from '@/redux/transfer/log/planSql';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
 import { removeAllSnapshots } from '@/redux/transfer/snapshots/snapshotFiles';
 
+/** @import { Sql } from '@/redux/database/database' */
 /** @import { Thunk } from '@/redux/store' */
 /** @import { OnProgress } from '@/redux/transfer/job/progress' */
+
+/** @param {Sql} sql */
+async function emptyLog(sql) {
+  await deleteRecords(sql);
+  await deleteDrafts(sql);
+}
 
 /**
  * Empties the log, after a snapshot.
@@ -21,7 +29,8 @@ export const deleteAllData =
   (onProgress) =>
   async (dispatch, getState, { database, device }) => {
     const context = contextOf(getState(), device, onProgress);
-    await database.enqueue((sql) => guardedChange(sql, 'before_replace', context, () => deleteRecords(sql)));
+    await database.enqueue((sql) => guardedChange(sql, 'before_replace', context, () => emptyLog(sql)));
+    dispatch(logEmptied());
     dispatch(preferencesChanged({ lastBeanId: null }));
     dispatch(filterCleared());
     dispatch(logChanged());
@@ -35,10 +44,11 @@ export const eraseEverything =
   () =>
   async (dispatch, _getState, { database, device }) => {
     await database.write(async (sql) => {
-      await deleteRecords(sql);
+      await emptyLog(sql);
       await sql.exec('DELETE FROM quarantine; DELETE FROM snapshots');
     });
     dispatch(preferencesChanged({ lastBeanId: null }));
+    dispatch(logEmptied());
     dispatch(everythingErased());
     const results = await Promise.allSettled([
       removeAllSnapshots(device),

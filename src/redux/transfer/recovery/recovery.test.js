@@ -5,7 +5,11 @@ import { filterChanged } from '@/redux/history/filterSlice';
 import { readForm } from '@/redux/model/records/form';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { salvageRecord } from '@/redux/model/records/salvage';
-import { shotDraftChanged } from '@/redux/shots/shotDraftsSlice';
+import { selectDrafts } from '@/redux/shots/editor/draftSql';
+import { changeFields } from '@/redux/shots/editor/editDraft';
+import { openEditor } from '@/redux/shots/editor/openEditor';
+import { addShot } from '@/redux/shots/shotSql';
+import { deleteWithUndo } from '@/redux/shots/undoSlice';
 import { keepDamagedFile } from '@/redux/transfer/import/importThunks';
 import {
   countQuarantine,
@@ -152,16 +156,20 @@ describe('Delete all data', () => {
     await app.import(backupOf({ shots: ['A private remark'] }));
     await app.backup();
     await app.device.files.write('feedback', 'screenshot.jpg', [Buffer.from('A private remark')]);
-    app.dispatch(shotDraftChanged({ target: {}, changes: { notes: 'A private remark' } }));
+    await app.dispatch(openEditor({ bean: 'bean' }));
+    app.dispatch(changeFields({ notes: 'A private remark' }));
     app.dispatch(filterChanged({ beanId: 'bean' }));
     return app;
   }
 
-  test('can be undone from its snapshot, and leaves quarantine and drafts', async () => {
+  test('can be undone from its snapshot, and leaves quarantine, but no draft and no Undo', async () => {
     const app = await openUsedApp();
+    await app.database.write((sql) => addShot(sql, { shot: aShot({ id: 'deleted' }) }));
+    await app.dispatch(deleteWithUndo('deleted'));
     await app.dispatch(deleteAllData());
     expect(await app.records()).toEqual(byId({}));
-    expect(app.getState()).toMatchObject({ filter: NO_FILTER, shotDrafts: { 'new:': expect.anything() } });
+    expect(app.getState()).toMatchObject({ filter: NO_FILTER, deletedShots: [] });
+    expect(await app.database.enqueue((sql) => selectDrafts(sql, app.device))).toEqual([]);
     expect(await app.quarantine()).toHaveLength(1);
     await app.dispatch(restoreSnapshot((await app.snapshots())[0]));
     expect(await app.records()).toEqual(byId(LOG));
@@ -173,7 +181,6 @@ describe('Delete all data', () => {
     expect(readdirSync(app.folder)).toEqual(['espresso-log.db', 'key-values.json']);
     expect(readFileSync(app.databasePath).includes('private remark')).toBe(false);
     expect(app.getState().filter).toEqual(NO_FILTER);
-    expect(await app.device.keyValues.get('shotDrafts')).toEqual({});
     expect(await app.device.keyValues.get('lastBackup')).toBeNull();
     expect(app.shared).toEqual([]);
   });

@@ -1,13 +1,5 @@
-import {
-  appLeftForeground,
-  elapsedAt,
-  formatElapsed,
-  timerPaused,
-  timerReset,
-  timerSlice,
-  timerStarted,
-  timerStopped,
-} from './timerSlice';
+import { elapsedAt, formatElapsed } from '@/redux/model/values/timer';
+import { appLeftForeground, timerPaused, timerReset, timerSlice, timerStarted, timerStopped } from './timerSlice';
 
 test.each([
   ['a pause does not count', [timerStarted(100), timerPaused(1100), timerStarted(5000)], 'running', 6000],

@@ -1,0 +1,63 @@
+import { t } from '@lingui/core/macro';
+import { View } from 'react-native';
+
+import { layout } from '@/components/theme/layout';
+import { makeStyles, RADIUS } from '@/components/theme/theme';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { listChanges } from '@/redux/model/display/comparison';
+
+/** @import { Display } from '@/redux/model/display/format' */
+/** @import { NamedShot } from '@/redux/model/records/records' */
+
+/** @param {{ title: string, changes: string[] }} props */
+function Changes({ title, changes }) {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${title}: ${changes.join(', ') || t`No differences`}`}
+      style={styles.cell}
+    >
+      <Text variant="caption">{title}</Text>
+      <View style={[layout.wrap, styles.changes]}>
+        {changes.map((change) => (
+          <Text key={change} variant="control" style={[layout.shrink, styles.change]}>
+            {change}
+          </Text>
+        ))}
+        {changes.length === 0 && <Text variant="cell" tone="muted">{t`No differences`}</Text>}
+      </View>
+    </View>
+  );
+}
+
+/**
+ * What differs from the previous shot and from the marked best, and nothing else.
+ * @param {{ shot: NamedShot, previous: NamedShot | null, best: NamedShot | null, display: Display }} props
+ */
+export function ShotChanges({ shot, previous, best, display }) {
+  const isBestPrevious = best !== null && best.id === previous?.id;
+  const showsBest = best !== null && !isBestPrevious && !shot.isPersonalBest;
+  if (!previous && !showsBest) return null;
+  return (
+    <View role="region" aria-label={t`What changed`}>
+      <Card>
+        {previous && (
+          <Changes
+            title={isBestPrevious ? t`From the previous shot, your marked best` : t`From the previous shot`}
+            changes={listChanges(previous, shot, display)}
+          />
+        )}
+        {showsBest && <Changes title={t`From the marked best`} changes={listChanges(best, shot, display)} />}
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  cell: { gap: 6, paddingHorizontal: 14, paddingVertical: 10 },
+  changes: { gap: 4 },
+  change: { paddingHorizontal: 7, paddingVertical: 3, borderRadius: RADIUS, backgroundColor: colors.tint },
+}));

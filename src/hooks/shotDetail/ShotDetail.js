@@ -1,0 +1,99 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Ratings } from '@/components/fields/RatingField';
+import { ComparisonPanel } from '@/components/shots/ComparisonPanel';
+import { ReplaceBestDialog } from '@/components/shots/ReplaceBestDialog';
+import { ShotChanges } from '@/components/shots/ShotChanges';
+import { ShotFacts } from '@/components/shots/ShotFacts';
+import { ShotFigures } from '@/components/shots/ShotFigures';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Later } from '@/components/ui/Later';
+import { Panes } from '@/components/ui/Panes';
+import { SwitchRow } from '@/components/ui/Rows';
+import { openShot } from '@/hooks/routes';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { toastShown } from '@/redux/app/toastSlice';
+import { describeError } from '@/redux/model/problems/errors';
+import { FIELD } from '@/redux/model/records/fields';
+import { shotsApi } from '@/redux/shots/shotsApi';
+import { NoteField } from './NoteField';
+
+/** @import { NamedShot, Shot } from '@/redux/model/records/records' */
+
+/** @param {{ shot: NamedShot, previous: NamedShot | null, best: NamedShot | null }} props */
+export function ShotDetail({ shot, previous, best }) {
+  const dispatch = useAppDispatch();
+  const display = useDisplay();
+  const editorFields = useAppSelector((state) => state.preferences.editorFields);
+  const [asksAboutBest, setAsksAboutBest] = useState(false);
+  const { id } = shot;
+
+  /**
+   * Not one at a time, as other actions are: quick taps on several ratings all count.
+   * @param {Partial<Shot>} changes
+   * @param {boolean} [replacesBest]
+   */
+  async function change(changes, replacesBest) {
+    const { data, error } = await dispatch(
+      shotsApi.endpoints.changeShot.initiate({ id, changes, replacesBest }, { track: false }),
+    );
+    setAsksAboutBest(data === 'bestIsTaken');
+    if (error) dispatch(toastShown(t`Not saved. ${{ cause: describeError(error) }}`));
+  }
+
+  const panel = { shot, display, onOpen: openShot };
+  return (
+    <>
+      <Panes>
+        <>
+          <ShotFigures title={shot.beanName} shot={shot} display={display} />
+          <ShotChanges shot={shot} previous={previous} best={best} display={display} />
+        </>
+        <Ratings shot={shot} editorFields={editorFields} onChange={change}>
+          <NoteField shot={shot} />
+          <SwitchRow
+            title={FIELD.isPersonalBest.label()}
+            value={shot.isPersonalBest}
+            onChange={(isPersonalBest) => change({ isPersonalBest })}
+          />
+        </Ratings>
+      </Panes>
+      <Later>
+        <Card>
+          <ShotFacts shot={shot} display={display} />
+        </Card>
+        <Panes>
+          <ComparisonPanel
+            title={t`vs previous shot (same bean)`}
+            referenceName={t`Previous`}
+            absence={t`No previous shot`}
+            reference={previous}
+            {...panel}
+          />
+          <ComparisonPanel
+            title={t`vs personal best`}
+            referenceName={t`Best`}
+            absence={shot.isPersonalBest ? t`This is the marked personal best` : t`No personal best marked`}
+            reference={shot.isPersonalBest ? null : best}
+            {...panel}
+          />
+        </Panes>
+        <Button
+          icon="compare-horizontal"
+          label={t`Compare with another shot`}
+          onPress={() => router.push({ pathname: '/compare', params: { shot: id } })}
+        />
+      </Later>
+      {asksAboutBest && (
+        <ReplaceBestDialog
+          onConfirm={() => change({ isPersonalBest: true }, true)}
+          onDismiss={() => setAsksAboutBest(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+// An unsaved shot, and the rules that turn it into a record.
+import { deviceOffsetAt } from '@/redux/model/values/time';
+import { blankRecord, fieldValue, SHOT_FIELDS } from './fields';
+import { readForm } from './form';
+
+/** @import { Moment } from '@/redux/model/values/time' */
+/** @import { TempUnit } from '@/redux/model/values/units' */
+/** @import { FormValues } from './form' */
+/** @import { Shot } from './records' */
+
+/**
+ * @typedef {object} StoredTimer
+ * @property {'idle' | 'paused'} status
+ * @property {number} elapsedMs
+ * @property {boolean} leftForeground
+ */
+
+/**
+ * @typedef {object} ShotDraft
+ * @property {string} id The id of the shot that it edits, or will become.
+ * @property {boolean} isEdit
+ * @property {string | null} copyOf The shot that it duplicates.
+ * @property {string} openedAt
+ * @property {TempUnit} tempUnit The unit in which the temperature was typed.
+ * @property {Partial<Shot>} carried What a new shot shows in its untouched fields, whatever has been logged since.
+ * @property {FormValues} changes
+ * @property {Moment | null} timedAt When the timer was last started.
+ * @property {Moment | null} measuredAt When yield or time was last entered.
+ * @property {StoredTimer} timer
+ */
+
+/** @type {StoredTimer} */
+export const NO_READING = { status: 'idle', elapsedMs: 0, leftForeground: false };
+
+/** What only a shot that has been pulled can have. */
+export const RESULT_KEYS = ['yieldG', 'timeS'];
+
+/** @returns {Moment} */
+export const momentNow = () => ({ pulledAt: new Date().toISOString(), utcOffsetMinutes: deviceOffsetAt(Date.now()) });
+
+/** @param {ShotDraft} draft */
+const hasResult = ({ changes }) => RESULT_KEYS.some((key) => changes[key]?.trim());
+
+/**
+ * Whether its recipe is that of a shot which has run, and no longer a plan.
+ * @param {ShotDraft} draft
+ */
+export const wasPulled = (draft) => hasResult(draft) || draft.timedAt !== null;
+
+/**
+ * The record under the form's changes: the stored shot, or a new one with what is carried over.
+ * @param {ShotDraft} draft
+ * @param {Shot | null} edited
+ * @param {Moment} now
+ */
+export function baseOf(draft, edited, now) {
+  if (edited) return edited;
+  const moment = draft.timedAt ?? (hasResult(draft) ? draft.measuredAt : null) ?? now;
+  return blankRecord('shots', {
+    ...draft.carried,
+    ...moment,
+    id: draft.id,
+    createdAt: now.pulledAt,
+    updatedAt: now.pulledAt,
+  });
+}
+
+/**
+ * @param {{ draft: ShotDraft, edited: Shot | null }} editor
+ * @param {Moment} now
+ */
+export const readDraftForm = ({ draft, edited }, now) =>
+  readForm('shots', baseOf(draft, edited, now), draft.changes, draft.tempUnit);
+
+/**
+ * The bean or the equipment that a draft names now.
+ * @param {{ draft: ShotDraft, edited: Partial<Shot> | null }} editor
+ * @param {'beanId' | 'grinderId'} key
+ * @returns {string | null}
+ */
+export const chosenId = ({ draft, edited }, key) => ({ ...draft.carried, ...edited, ...draft.changes })[key] ?? null;
+
+/**
+ * Equipment alone says nothing about a shot.
+ * @param {Shot} shot
+ */
+export const isBlankShot = (shot) => SHOT_FIELDS.every((field) => field.refersTo || fieldValue(field, shot) === null);

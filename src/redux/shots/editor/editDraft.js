@@ -1,0 +1,113 @@
+// What each change in the editor does to the rest of the shot.
+import omit from 'lodash/omit';
+
+import { REFERENCE_KEYS } from '@/redux/model/records/records';
+import { chosenId, momentNow, RESULT_KEYS, wasPulled } from '@/redux/model/records/shotDraft';
+import { draftChanged, editorOf, guideChanged } from './editorSlice';
+import { withoutHidden } from './openEditor';
+import { NO_SETTINGS, selectCarryOver, selectGuide, selectSettings } from './startSql';
+
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { FormValues } from '@/redux/model/records/form' */
+/** @import { LibraryKind, Shot } from '@/redux/model/records/records' */
+/** @import { Thunk } from '@/redux/store' */
+/** @import { Editor } from './editorSlice' */
+
+const CHOSEN_KEYS = /** @type {const} */ (['beanId', 'grinderId']);
+
+/**
+ * @param {FormValues} values
+ * @returns {Thunk}
+ */
+export const changeFields = (values) => (dispatch, getState) => {
+  const { changes } = editorOf(getState()).draft;
+  const isResult = RESULT_KEYS.some((key) => key in values);
+  dispatch(draftChanged({ changes: { ...changes, ...values }, ...(isResult && { measuredAt: momentNow() }) }));
+};
+
+/**
+ * Dates a new shot now, whenever it was begun.
+ * @returns {Thunk}
+ */
+export const dateNow = () => (dispatch, getState) => {
+  const { changes, timedAt } = editorOf(getState()).draft;
+  dispatch(
+    draftChanged({ changes: omit(changes, 'pulledAt'), timedAt: timedAt && momentNow(), measuredAt: momentNow() }),
+  );
+};
+
+/**
+ * Reads what follows from a choice. The answer is dropped if the user has changed the draft's bean or grinder since.
+ * @param {(sql: Sql, editor: Editor) => Promise<Partial<Shot>>} selectCarried
+ * @param {(editor: Editor) => boolean} stillApplies
+ * @returns {Thunk<Promise<void>>}
+ */
+const follow =
+  (selectCarried, stillApplies) =>
+  (dispatch, getState, { database }) =>
+    database.enqueue(async (sql) => {
+      const asked = editorOf(getState());
+      const carried = stillApplies(asked) && (await selectCarried(sql, asked));
+      const editor = editorOf(getState());
+      const isSame = CHOSEN_KEYS.every((key) => chosenId(editor, key) === chosenId(asked, key));
+      if (carried && isSame && stillApplies(editor))
+        dispatch(draftChanged({ carried: withoutHidden(carried, getState().preferences) }));
+      dispatch(guideChanged(await selectGuide(sql, editorOf(getState()))));
+    });
+
+/**
+ * Until the shot has run, a new one takes another bean's recipe into its untouched fields. A grinder
+ * stays when the user chose it, or typed a setting for it.
+ * @param {string} beanId
+ * @returns {Thunk<Promise<void>>}
+ */
+const chooseBean = (beanId) => async (dispatch, getState) => {
+  const before = editorOf(getState());
+  if (chosenId(before, 'beanId') === beanId) return;
+  const mark = before.edited?.isPersonalBest && { isPersonalBest: beanId === before.edited.beanId };
+  dispatch(changeFields({ beanId, ...mark }));
+
+  /** @type {Parameters<typeof follow>[0]} */
+  async function selectRecipe(sql, editor) {
+    const { carried, changes } = editor.draft;
+    const recipe = { ...(await selectCarryOver(sql, chosenId(editor, 'beanId'))), beanId: carried.beanId };
+    if (!('grinderId' in changes || changes.grindSetting)) return recipe;
+    return {
+      ...recipe,
+      grinderId: carried.grinderId,
+      ...(await selectSettings(sql, chosenId(editor, 'beanId'), chosenId(editor, 'grinderId'))),
+    };
+  }
+  await dispatch(follow(selectRecipe, ({ draft }) => !draft.isEdit && !draft.copyOf && !wasPulled(draft)));
+};
+
+/**
+ * A carried setting gives way to this bean's last on the new grinder. One that the user typed stays.
+ * @param {string | null} grinderId
+ * @returns {Thunk<Promise<void>>}
+ */
+const chooseGrinder = (grinderId) => async (dispatch, getState) => {
+  const before = editorOf(getState());
+  if (chosenId(before, 'grinderId') === grinderId) return;
+  const { carried, changes, isEdit } = before.draft;
+  // A field that was emptied holds nothing that the user typed.
+  const typed = isEdit || changes.grindSetting ? changes : omit(changes, 'grindSetting');
+  dispatch(draftChanged({ changes: { ...typed, grinderId }, carried: { ...carried, ...NO_SETTINGS } }));
+
+  /** @type {Parameters<typeof follow>[0]} */
+  const selectForGrinder = async (sql, editor) => ({
+    ...editor.draft.carried,
+    ...(await selectSettings(sql, chosenId(editor, 'beanId'), chosenId(editor, 'grinderId'))),
+  });
+  await dispatch(follow(selectForGrinder, () => !isEdit));
+};
+
+/**
+ * @param {LibraryKind} kind
+ * @param {string | null} id
+ * @returns {Thunk<Promise<void>>}
+ */
+export const chooseItem = (kind, id) => async (dispatch) => {
+  if (kind === 'beans') return dispatch(chooseBean(/** @type {string} */ (id)));
+  return kind === 'grinders' ? dispatch(chooseGrinder(id)) : dispatch(changeFields({ [REFERENCE_KEYS[kind]]: id }));
+};

@@ -1,0 +1,104 @@
+import omit from 'lodash/omit';
+
+import { findRecord } from '@/redux/database/tables';
+import { selectLibrary } from '@/redux/library/librarySql';
+import { HIDEABLE, keysOf } from '@/redux/model/records/fields';
+import { isInEditor } from '@/redux/model/records/preferences';
+import { withKnownItems } from '@/redux/model/records/records';
+import { chosenId, momentNow, NO_READING } from '@/redux/model/records/shotDraft';
+import { selectOpenBag } from '@/redux/shots/bagSql';
+import { deleteDraft, selectDrafts } from './draftSql';
+import { editorClosed, editorOf, editorOpened } from './editorSlice';
+import { selectCarryOver, selectGuide } from './startSql';
+
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { Preferences } from '@/redux/model/records/preferences' */
+/** @import { Shot } from '@/redux/model/records/records' */
+/** @import { ShotDraft } from '@/redux/model/records/shotDraft' */
+/** @import { Thunk } from '@/redux/store' */
+
+/**
+ * What an editor is opened for: a stored draft, a shot to edit, one to copy (maybe into another bag), or a new shot of a bean.
+ * @typedef {{ draft?: string, edit?: string, copy?: string, bean?: string }} EditorTarget
+ */
+
+/**
+ * A hidden field is never carried over unseen.
+ * @param {Partial<Shot>} values
+ * @param {Preferences} preferences
+ */
+export const withoutHidden = (values, { editorFields }) =>
+  omit(values, keysOf(HIDEABLE.filter((field) => !isInEditor(field, editorFields))));
+
+/**
+ * A draft belongs to the bean that it now names, and a duplicate to its original too.
+ * @param {Awaited<ReturnType<typeof selectDrafts>>} drafts
+ * @param {EditorTarget} target
+ * @param {string | null} beanId
+ */
+const findDraft = (drafts, target, beanId) =>
+  drafts.find(({ draft }) => draft.id === (target.draft ?? target.edit)) ??
+  drafts.find(
+    (each) =>
+      !target.edit &&
+      !each.draft.isEdit &&
+      each.draft.copyOf === (target.copy ?? null) &&
+      chosenId(each, 'beanId') === beanId,
+  );
+
+/**
+ * A draft may be older than the deletion of its bean or equipment.
+ * @param {Sql} sql
+ * @param {ShotDraft} draft
+ * @returns {Promise<ShotDraft>}
+ */
+async function withoutDeletedItems(sql, draft) {
+  const library = await selectLibrary(sql);
+  return { ...draft, carried: withKnownItems(draft.carried, library), changes: withKnownItems(draft.changes, library) };
+}
+
+/**
+ * Opens the stored draft for a target, or a new one.
+ * @param {EditorTarget} target
+ * @returns {Thunk<Promise<void>>}
+ */
+export const openEditor =
+  (target) =>
+  (dispatch, getState, { database, device }) =>
+    database.enqueue(async (sql) => {
+      const { preferences } = getState();
+      const source = await findRecord(sql, 'shots', target.edit ?? target.copy ?? null);
+      const askedBeanId = target.bean ?? source?.beanId ?? preferences.lastBeanId;
+      const beanId = target.edit ? null : await selectOpenBag(sql, askedBeanId);
+      const stored = findDraft(await selectDrafts(sql, device), target, beanId);
+
+      /** @returns {Promise<ShotDraft>} */
+      const newDraft = async () => ({
+        id: target.edit ?? device.newId(),
+        isEdit: Boolean(target.edit),
+        copyOf: target.copy ?? null,
+        openedAt: momentNow().pulledAt,
+        tempUnit: preferences.tempUnit,
+        carried: target.edit
+          ? {}
+          : { ...withoutHidden(await selectCarryOver(sql, beanId, source), preferences), ...(beanId && { beanId }) },
+        changes: {},
+        timedAt: null,
+        measuredAt: null,
+        timer: NO_READING,
+      });
+      const draft = await (stored ? withoutDeletedItems(sql, stored.draft) : newDraft());
+      const edited = stored ? stored.edited : (target.edit && source) || null;
+      const guide = await selectGuide(sql, { draft, edited });
+      const isRedirected = !stored && Boolean(target.copy && source) && beanId !== askedBeanId;
+      dispatch(editorOpened({ draft, edited, guide, isRestored: Boolean(stored), isRedirected, isClosed: false }));
+    });
+
+/** @returns {Thunk<Promise<void>>} */
+export const discardDraft =
+  () =>
+  async (dispatch, getState, { database }) => {
+    const { id } = editorOf(getState()).draft;
+    dispatch(editorClosed());
+    await database.write((sql) => deleteDraft(sql, id));
+  };

@@ -1,0 +1,106 @@
+// What a new shot starts from, and what the editor shows beside its fields.
+import pick from 'lodash/pick';
+import uniq from 'lodash/uniq';
+
+import { NEWEST_FIRST, selectRecords } from '@/redux/database/tables';
+import { keysOf, SHOT_FIELDS } from '@/redux/model/records/fields';
+import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { chosenId } from '@/redux/model/records/shotDraft';
+import { selectEarlierBag } from '@/redux/shots/bagSql';
+import { selectBest, selectLast, selectPrevious } from '@/redux/shots/shotSql';
+
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { NamedShot, Shot } from '@/redux/model/records/records' */
+/** @import { ShotDraft } from '@/redux/model/records/shotDraft' */
+
+/**
+ * @typedef {object} Guide
+ * @property {NamedShot | null} last
+ * @property {NamedShot | null} best
+ * @property {string[]} grinds The grinder's recent settings, this bean's first.
+ */
+
+const CARRIED = SHOT_FIELDS.filter(({ carried, refersTo }) => carried && !refersTo);
+const GRINDER_KEYS = keysOf(CARRIED.filter(({ ofGrinder }) => ofGrinder));
+const SHOTS_FOR_GRINDS = 30;
+
+/** What a grinder without a known setting starts from. */
+export const NO_SETTINGS = Object.fromEntries(GRINDER_KEYS.map((key) => [key, null]));
+
+/**
+ * A bean's last shot or, for a new bag, that of the latest earlier bag with one.
+ * @param {Sql} sql
+ * @param {string | null} beanId
+ */
+const selectLastOfCoffee = async (sql, beanId) =>
+  (await selectLast(sql, beanId)) ?? selectLast(sql, await selectEarlierBag(sql, beanId));
+
+/**
+ * The recipe of the shot to copy or else of the bean's last, without archived equipment. A coffee
+ * without shots takes only the equipment, from the last shot of any bean.
+ * @param {Sql} sql
+ * @param {string | null} beanId
+ * @param {Shot | null} [copied]
+ * @returns {Promise<Partial<Shot>>}
+ */
+export async function selectCarryOver(sql, beanId, copied) {
+  const earlier = copied ?? (await selectLastOfCoffee(sql, beanId));
+  const equipped = earlier ?? (await selectRecords(sql, 'shots', `${NEWEST_FIRST} LIMIT 1`))[0];
+  const [equipment] = await sql.all(
+    `SELECT ${EQUIPMENT_KINDS.map((kind) => `(SELECT id FROM ${kind} WHERE id = ? AND NOT archived) AS ${REFERENCE_KEYS[kind]}`)}`,
+    EQUIPMENT_KINDS.map((kind) => equipped?.[REFERENCE_KEYS[kind]] ?? null),
+  );
+  const losesGrinder = earlier && earlier.grinderId !== equipment.grinderId;
+  return { ...equipment, ...pick(earlier, keysOf(CARRIED)), ...(losesGrinder && NO_SETTINGS) };
+}
+
+/**
+ * A bean's last settings on a grinder.
+ * @param {Sql} sql
+ * @param {string | null} beanId
+ * @param {string | null} grinderId
+ * @returns {Promise<Partial<Shot>>}
+ */
+export async function selectSettings(sql, beanId, grinderId) {
+  const [settings = NO_SETTINGS] = await sql.all(
+    `SELECT ${GRINDER_KEYS} FROM shots INDEXED BY shots_by_bean
+     WHERE beanId = ? AND grinderId IS ? AND grindSetting IS NOT NULL ${NEWEST_FIRST} LIMIT 1`,
+    [(await selectLastOfCoffee(sql, beanId))?.beanId ?? null, grinderId],
+  );
+  return settings;
+}
+
+/**
+ * @param {Sql} sql
+ * @param {string | null} beanId
+ * @param {string | null} grinderId
+ * @returns {Promise<string[]>}
+ */
+async function selectGrinds(sql, beanId, grinderId) {
+  const recent = (/** @type {string} */ condition) =>
+    `SELECT grindSetting FROM (SELECT grindSetting, grinderId FROM shots WHERE ${condition} ORDER BY pulledAt DESC LIMIT ${SHOTS_FOR_GRINDS})
+     WHERE grinderId IS ? AND grindSetting IS NOT NULL`;
+  const rows = await sql.all(`${recent('beanId = ?')} UNION ALL ${recent('grinderId = ?')}`, [
+    beanId,
+    grinderId,
+    grinderId,
+    grinderId,
+  ]);
+  return uniq(rows.map(({ grindSetting }) => grindSetting));
+}
+
+/**
+ * @param {Sql} sql
+ * @param {{ draft: ShotDraft, edited: Shot | null }} editor
+ * @returns {Promise<Guide>}
+ */
+export async function selectGuide(sql, editor) {
+  const [beanId, grinderId] = [chosenId(editor, 'beanId'), chosenId(editor, 'grinderId')];
+  const grinds = await selectGrinds(sql, beanId, grinderId);
+  if (!beanId) return { last: null, best: null, grinds };
+  const last = await (editor.edited
+    ? selectPrevious(sql, { ...editor.edited, beanId })
+    : selectLastOfCoffee(sql, beanId));
+  const best = await selectBest(sql, last?.beanId ?? beanId);
+  return { last, best: best?.id === editor.draft.id ? null : best, grinds };
+}

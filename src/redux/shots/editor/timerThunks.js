@@ -1,0 +1,82 @@
+import { momentNow, readDraftForm } from '@/redux/model/records/shotDraft';
+import { elapsedAt, formatElapsed, holdsTime } from '@/redux/model/values/timer';
+import { changeFields } from './editDraft';
+import { draftChanged, editorOf } from './editorSlice';
+import { timerPaused, timerReset, timerStarted, timerStopped } from './timerSlice';
+
+/** @import { Timer } from '@/redux/model/values/timer' */
+/** @import { Thunk } from '@/redux/store' */
+
+/**
+ * @param {(now: number) => import('@reduxjs/toolkit').UnknownAction} event
+ * @returns {Thunk}
+ */
+const press =
+  (event) =>
+  (dispatch, _getState, { device }) => {
+    dispatch(event(performance.now()));
+    device.tick();
+  };
+
+/**
+ * Starts or resumes.
+ * @returns {Thunk}
+ */
+export const startTimer = () => (dispatch) => {
+  dispatch(press(timerStarted));
+  dispatch(draftChanged({ timedAt: momentNow() }));
+};
+
+export const pauseTimer = () => press(timerPaused);
+export const stopTimer = () => press(timerStopped);
+
+/** @returns {Thunk} */
+export const resetTimer = () => (dispatch) => {
+  dispatch(press(() => timerReset()));
+  dispatch(draftChanged({ timedAt: null }));
+};
+
+/**
+ * The timer's digits now, or null when it holds none.
+ * @param {{ timer: Timer }} state
+ */
+export const readingOf = ({ timer }) => (holdsTime(timer) ? formatElapsed(elapsedAt(timer, performance.now())) : null);
+
+/**
+ * Stops the timer, and fills in the time.
+ * @returns {Thunk}
+ */
+export const takeTime = () => (dispatch, getState) => {
+  dispatch(stopTimer());
+  dispatch(changeFields({ timeS: formatElapsed(getState().timer.elapsedMs) }));
+};
+
+/**
+ * Fills a blank time with a reading that the user has stopped or paused. One that the background cut short is no measurement.
+ * @returns {Thunk}
+ */
+export const fillBlankTime = () => (dispatch, getState) => {
+  const state = getState();
+  const timeS = state.timer.status !== 'running' && !state.timer.leftForeground && readingOf(state);
+  if (timeS && readDraftForm(editorOf(state), momentNow()).values.timeS.trim() === '')
+    dispatch(changeFields({ timeS }));
+};
+
+/** @returns {Thunk} */
+export const markFirstDrip =
+  () =>
+  (dispatch, getState, { device }) => {
+    dispatch(changeFields({ firstDripS: readingOf(getState()) ?? '' }));
+    device.tick();
+  };
+
+/**
+ * Auto-lock would send the app to the background, and so pause the shot.
+ * @param {boolean} isAwake
+ * @returns {Thunk}
+ */
+export const keepScreenAwake =
+  (isAwake) =>
+  (_dispatch, _getState, { device }) => {
+    device.setScreenAwake(isAwake);
+  };

@@ -1,0 +1,34 @@
+import { t } from '@lingui/core/macro';
+
+import { formatField } from '@/redux/model/display/format';
+import { fieldValue } from '@/redux/model/records/fields';
+
+/** @import { Display } from '@/redux/model/display/format' */
+/** @import { Field } from '@/redux/model/records/fields' */
+/** @import { Shot } from '@/redux/model/records/records' */
+/** @import { Guide } from '@/redux/shots/editor/startSql' */
+
+/**
+ * The last shot and the marked best, each under its own name.
+ * @param {Guide} guide
+ * @param {string | null} beanId
+ */
+export function referencesOf({ last, best }, beanId) {
+  const isEarlierBag = last !== null && last.beanId !== beanId;
+  return {
+    source: isEarlierBag ? t`Last and Best are of the previous bag.` : null,
+    shots: [...(last ? [{ name: t`Last`, shot: last }] : []), ...(best ? [{ name: t`Best`, shot: best }] : [])],
+  };
+}
+
+/**
+ * "Last: 36.0 g" over "Best: 38.0 g". A setting on another grinder is no guide, and is left out.
+ * @param {Field} field
+ * @param {Guide} guide
+ * @param {Shot} shot
+ * @param {Display} display
+ */
+export const hintsOf = (field, guide, { beanId, grinderId }, display) =>
+  referencesOf(guide, beanId)
+    .shots.filter(({ shot }) => fieldValue(field, shot) !== null && (!field.ofGrinder || shot.grinderId === grinderId))
+    .map(({ name, shot }) => `${name}: ${formatField(field, shot, display)}`);
