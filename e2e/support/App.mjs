@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { touch } from './touch.mjs';
+
 /** Drives the app as a person would: by roles and the names on screen. */
 export class App {
   constructor(page) {
@@ -16,11 +18,17 @@ export class App {
   title = (name) => this.page.getByRole('heading', { level: 1, name, exact: true });
   shotRows = () => this.page.getByRole('button', { name: /\d\d:\d\d.*→/ }).filter({ hasNotText: 'Mean' });
 
-  tap = (name) => this.button(name).click();
+  /** With the mouse, or after `byTouch` with a finger. */
+  press = (control) => control.click();
+  byTouch() {
+    this.press = (control) => touch(this.page, control);
+  }
+
+  tap = (name) => this.press(this.button(name));
   /** Taps the control whose name starts with these words. */
-  open = (words) => this.page.getByRole('button', { name: new RegExp(`^${words}`) }).click();
-  tab = (name) => this.page.getByRole('tab', { name }).click();
-  confirm = (name) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  open = (words) => this.press(this.page.getByRole('button', { name: new RegExp(`^${words}`) }));
+  tab = (name) => this.press(this.page.getByRole('tab', { name }));
+  confirm = (name) => this.press(this.page.getByRole('dialog').getByRole('button', { name, exact: true }));
 
   /** Fills fields by their labels. */
   async fill(fields) {
@@ -29,13 +37,13 @@ export class App {
 
   async pick(label, option) {
     await this.open(`${label}:`);
-    await this.page.getByRole('radio', { name: option }).click();
+    await this.press(this.page.getByRole('radio', { name: option }));
   }
 
   /** From any tab, and back on Library. */
   async addItem(kind, fields) {
     await this.tab('Library');
-    await this.radio(`${kind}s`).click();
+    await this.press(this.radio(`${kind}s`));
     await this.tap(`Add ${kind.toLowerCase()}`);
     await this.fill(fields);
     await this.tap('Save');
@@ -65,8 +73,8 @@ export class App {
   async openNewShot(fields, { rating, best } = {}) {
     await this.tap('New shot');
     await this.fill(fields);
-    if (rating) await this.radio(`Overall ${rating}`).click();
-    if (best) await this.toggle('Personal best').click();
+    if (rating) await this.press(this.radio(`Overall ${rating}`));
+    if (best) await this.press(this.toggle('Personal best'));
     await this.saveShot();
   }
 

@@ -2,21 +2,35 @@
 export const drawn = (page) =>
   page.evaluate(() => new Promise(requestAnimationFrame).then(() => new Promise(requestAnimationFrame)));
 
-/** The time of the last touch. Each double tap is dated well after it, so that none needs a wait. */
+/** The time of the last touch. Each tap is dated well after it, so that none needs a wait. */
 let lastTouch = 0;
 
-/** Two taps on one spot of the glass, 0.2 s apart by their own dates. The second comes once `between` is visible. */
-export async function doubleTap(page, control, between) {
-  await control.click({ trial: true });
-  const { x, y, width, height } = await control.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const touchPoints = [{ x: x + width * 0.75, y: y + height / 2 }];
-  async function tapAt(timestamp) {
+/** Returns a way to tap the spot where a control is now, at a date in seconds. */
+async function aimAt(page, control) {
+  await control.tap({ trial: true });
+  // Of a control that is taller than its list, only a part can be hit.
+  const spot = await control.evaluate((node) => {
+    const { left, top, width, height } = node.getBoundingClientRect();
+    const spots = [0.5, 0.3, 0.7, 0.1, 0.9].map((down) => ({ x: left + width * 0.75, y: top + height * down }));
+    return spots.find(({ x, y }) => node.contains(document.elementFromPoint(x, y)));
+  });
+  const touchPoints = [spot];
+  lastTouch = Math.max(Date.now() / 1000, lastTouch) + 1;
+  return async (timestamp) => {
+    const session = await page.context().newCDPSession(page);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: timestamp + 0.02 });
     await drawn(page);
-  }
-  lastTouch = Math.max(Date.now() / 1000, lastTouch) + 1;
+    await session.detach();
+  };
+}
+
+/** One tap of a finger. */
+export const touch = async (page, control) => (await aimAt(page, control))(lastTouch);
+
+/** Two taps on one spot of the glass, 0.2 s apart by their own dates. The second comes once `between` is visible. */
+export async function doubleTap(page, control, between) {
+  const tapAt = await aimAt(page, control);
   await tapAt(lastTouch - 0.2);
   await between.waitFor();
   await tapAt(lastTouch);

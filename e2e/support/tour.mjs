@@ -10,13 +10,14 @@ async function tourLog(longNames) {
   const stretch = (text) => (longNames ? `${text} `.padEnd(100, 'long name ').padEnd(200, 'W') : text);
   for (const item of [...log.beans, ...log.machines, ...log.grinders, ...log.baskets]) item.name = stretch(item.name);
   log.shots.at(-1).notes = stretch('Blackcurrant, long finish');
+  log.shots.at(-2).grinderId = log.grinders.find(({ id }) => id !== log.shots.at(-1).grinderId).id;
   log.beans[0].archived = true;
   log.shots.push({ ...log.shots[0], id: 'stray', beanId: 'unknown' }, { ...log.shots[0], id: 'heavy', doseG: 1800 });
   return log;
 }
 
 /** Walks every screen, sheet and dialog, empty and full, and calls `look` with the name of each. */
-export async function tour(app, look, { longNames = false } = {}) {
+export async function tour(app, look, { longNames = false, decimals = 1 } = {}) {
   const { page } = app;
   const see = async (name, sign) => {
     await expect((typeof sign === 'string' ? app.text(sign) : sign).first()).toBeVisible();
@@ -56,7 +57,7 @@ export async function tour(app, look, { longNames = false } = {}) {
   await see('Import, with a question', page.getByRole('radio'));
   await chooseFile(app, sample('beanconqueror.zip'));
   await see('Import, Beanconqueror', '520');
-  await chooseFile(app, fileOf('log.json', backupOf(await tourLog(longNames))));
+  await chooseFile(app, fileOf('log.json', backupOf({ ...(await tourLog(longNames)), preferences: { decimals } })));
   await see('Import, backup', app.button('Replace'));
   await app.tap('Replace');
   await see('Import, confirmation', dialog);
@@ -68,8 +69,8 @@ export async function tour(app, look, { longNames = false } = {}) {
   await app.tap('Filter');
   await app.open('Bean:');
   await see('Picker', page.getByRole('radio', { name: 'Guji' }));
-  await page.getByRole('radio', { name: 'Guji' }).click();
-  await app.radio('30 days').click();
+  await app.press(page.getByRole('radio', { name: 'Guji' }));
+  await app.press(app.radio('30 days'));
   await see('Filter sheet', dialog);
   await app.tap('Apply');
   await app.open('8 shots');
@@ -79,18 +80,18 @@ export async function tour(app, look, { longNames = false } = {}) {
   await app.tap('Erase text');
 
   await app.tab('Log');
-  await see('Log', chart);
+  await see('Log', 'Marked best');
   await app.tap('New shot');
-  await see('Shot editor', 'Equipment');
+  await see('Shot editor', 'Equipment:');
   await app.fill({ 'Grind setting': longNames ? 'g'.repeat(200) : '10.5', Yield: 138.25, Time: 301 });
-  await app.field('Grind setting').click();
+  await app.press(app.field('Grind setting'));
   await see('Shot editor, grind', app.button('ABC: type letters'));
   await app.open('Timer');
   await app.tap('Start');
   await app.tap('Pause');
   await see('Timer sheet', dialog);
   await app.tap('Close');
-  await app.toggle('Personal best').click();
+  await app.press(app.toggle('Personal best'));
   await app.tap('Save');
   await see('Shot editor, with an error', 'Not saved');
   await app.fill({ Time: 29.5 });
@@ -100,17 +101,21 @@ export async function tour(app, look, { longNames = false } = {}) {
   await see('Personal best dialog', 'Replace current personal best?');
   await app.confirm('Replace');
   await see('Shot detail', 'This is the marked personal best');
+  await app.region('vs previous shot').scrollIntoViewIfNeeded();
+  await see('Shot detail, panels', 'vs previous shot');
   await app.open('Compare with');
   await see('Compare with, list', app.shotRows());
-  await app.shotRows().first().click();
+  await app.press(app.shotRows().first());
   await see('Compare with, panel', 'vs chosen shot');
   await app.tap('Back');
   await app.tap('Back');
 
   await app.open('Dial-in');
   await see('Bean page', chart);
-  await app.radio('Grind').click();
+  await app.press(app.radio('Grind'));
   await see('Bean page, grind chart', chart);
+  await page.getByRole('button', { name: /^Shot 1[:,]/ }).scrollIntoViewIfNeeded();
+  await see('Bean page, table', 'Overall');
   await app.tap('Edit');
   await app.tap('Delete');
   await see('Archive dialog', dialog);
@@ -129,7 +134,7 @@ export async function tour(app, look, { longNames = false } = {}) {
 
   await app.tab('Library');
   await see('Library', 'In use');
-  await app.radio('Baskets').click();
+  await app.press(app.radio('Baskets'));
   await app.open('18 g basket');
   await see('Basket editor', app.field('Nominal dose'));
   await app.tap('Cancel');
@@ -144,7 +149,7 @@ export async function tour(app, look, { longNames = false } = {}) {
   await app.confirm('Cancel');
   await app.open('Export');
   await see('Export, backup', 'In the file');
-  await page.getByRole('radio', { name: 'CSV' }).click();
+  await app.press(page.getByRole('radio', { name: 'CSV' }));
   await see('Export, CSV', 'Current filter');
   await app.tap('Back');
   await app.open('Recovery');
@@ -152,8 +157,7 @@ export async function tour(app, look, { longNames = false } = {}) {
   await app.open('Restore snapshot');
   await see('Restore dialog', dialog);
   await app.confirm('Cancel');
-  await page.mouse.wheel(0, 3000);
-  await page.getByRole('button', { name: 'Dose must be' }).click();
+  await app.press(page.getByRole('button', { name: 'Dose must be' }));
   await see('Quarantined item', app.field('Dose'));
 
   await page.goto('/feedback');

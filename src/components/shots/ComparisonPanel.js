@@ -2,20 +2,32 @@ import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles, TOUCH } from '@/components/theme/theme';
+import { forText, makeStyles, roomFor, TOUCH } from '@/components/theme/theme';
 import { Card, Section } from '@/components/ui/Card';
+import { usePaneWidth } from '@/components/ui/Panes';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { compareShots } from '@/redux/model/display/comparison';
 import { formatPulledAt } from '@/redux/model/display/dateText';
 
+/** @import { ComparisonRow } from '@/redux/model/display/comparison' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
-/** @param {{ row: import('@/redux/model/display/comparison').ComparisonRow }} props */
-function Row({ row: { label, difference, reference, current, changed } }) {
+const [DIFFERENCE_WIDTH, VALUE_WIDTH, PADDING] = [108, 66, 42];
+
+/** Names and notes can be longer than this, and then get a line each. */
+const LONGEST_BESIDE = 14;
+
+/** @param {{ row: ComparisonRow, referenceName: string, isNarrow: boolean }} props */
+function Row({ row: { label, difference, reference, current, changed }, referenceName, isNarrow }) {
   const styles = useStyles();
-  // Names and notes can be long, and then get a line each.
-  const valueStyle = [styles.value, Math.max(reference.length, current.length) > 22 && styles.longValue];
+  const isStacked = isNarrow || Math.max(reference.length, current.length) > LONGEST_BESIDE;
+  const tone = changed ? 'ink' : 'muted';
+  /** @param {string} name @param {string} value */
+  const valueProps = (name, value) =>
+    isStacked
+      ? { style: styles.stacked, children: `${name}: ${value}` }
+      : { style: [styles.value, roomFor(value)], children: value };
   return (
     <View
       accessible
@@ -25,15 +37,11 @@ function Row({ row: { label, difference, reference, current, changed } }) {
     >
       <Text
         variant={changed ? 'control' : 'cell'}
-        tone={changed ? 'ink' : 'muted'}
+        tone={tone}
         style={styles.difference}
       >{`${label} ${difference}`}</Text>
-      <Text variant="cell" tone="muted" style={valueStyle}>
-        {reference}
-      </Text>
-      <Text variant="cell" tone={changed ? 'ink' : 'muted'} style={valueStyle}>
-        {current}
-      </Text>
+      <Text variant="cell" tone="muted" {...valueProps(referenceName, reference)} />
+      <Text variant="cell" tone={tone} {...valueProps(t`This`, current)} />
     </View>
   );
 }
@@ -51,6 +59,7 @@ function Row({ row: { label, difference, reference, current, changed } }) {
  */
 export function ComparisonPanel({ title, shot, reference, referenceName, absence, display, onOpen }) {
   const styles = useStyles();
+  const isNarrow = usePaneWidth() < forText(DIFFERENCE_WIDTH + 2 * VALUE_WIDTH) + PADDING;
   return (
     <Section title={title}>
       {reference ? (
@@ -63,14 +72,16 @@ export function ComparisonPanel({ title, shot, reference, referenceName, absence
             <Text variant="small" tone="accent" style={styles.difference}>
               {formatPulledAt(reference, display)}
             </Text>
-            <Text variant="caption" style={styles.value}>
-              {referenceName}
-            </Text>
-            <Text variant="caption" style={styles.value}>{t`This`}</Text>
+            {!isNarrow &&
+              [referenceName, t`This`].map((name) => (
+                <Text key={name} variant="caption" style={[styles.value, roomFor(name)]}>
+                  {name}
+                </Text>
+              ))}
           </Tappable>
           <View style={styles.rows}>
             {compareShots(reference, shot, display).map((row) => (
-              <Row key={row.key} row={row} />
+              <Row key={row.key} row={row} referenceName={referenceName} isNarrow={isNarrow} />
             ))}
           </View>
         </Card>
@@ -90,7 +101,7 @@ const useStyles = makeStyles((colors) => ({
   rows: { paddingVertical: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingHorizontal: 14, paddingVertical: 5 },
   changed: { backgroundColor: colors.tint },
-  difference: { flexGrow: 3, flexShrink: 1, flexBasis: forText(108), minWidth: 0 },
-  value: { flexGrow: 1, flexShrink: 1, flexBasis: forText(66), minWidth: 0, textAlign: 'right' },
-  longValue: { flexBasis: '100%', textAlign: 'left' },
+  difference: { flexGrow: 3, flexShrink: 1, flexBasis: forText(DIFFERENCE_WIDTH), minWidth: 0 },
+  value: { flexGrow: 1, flexShrink: 1, flexBasis: forText(VALUE_WIDTH), textAlign: 'right' },
+  stacked: { width: '100%', paddingLeft: 12 },
 }));

@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles, RADIUS, TYPE } from '@/components/theme/theme';
+import { forText, makeStyles, RADIUS, roomFor } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
+import { usePaneWidth } from '@/components/ui/Panes';
 import { Text } from '@/components/ui/Text';
 import { formatPulledAt } from '@/redux/model/display/dateText';
 import { formatAmount } from '@/redux/model/display/format';
@@ -15,21 +16,30 @@ import { scaleOf } from '@/redux/model/values/units';
 
 const FIGURES = [...new Set([FIELD.doseG, FIELD.yieldG, FIELD.timeS, FIELD.ratio, ...HEADLINES])];
 const LARGE_FIGURES = 3;
+const PADDING = 14;
 
-/** @param {{ label: string, value: string, unit?: string, note?: string | null, large?: boolean }} props */
-function Cell({ label, value, unit, note, large }) {
+/** From the largest, with the size of each. */
+const VARIANTS = /** @type {const} */ ([
+  ['figure', 30],
+  ['title', 25],
+  ['heading', 19],
+]);
+
+/** @typedef {{ value: string, unit?: string }} Figure */
+
+/** @param {Figure} figure @param {number} size */
+const widthOf = ({ value, unit }, size) => roomFor(value, size).minWidth + (unit ? forText(13) : 0) + PADDING;
+
+/** @param {Figure & { label: string, note?: string | null, type: typeof VARIANTS[number], most: number }} props */
+function Cell({ label, value, unit, note, type: [variant, size], most }) {
   const styles = useStyles();
-  const isTight = useWindowDimensions().width < 360 || value.length > 4;
+  const minWidth = Math.min(Math.max(forText(84), widthOf({ value, unit }, size)), most);
   return (
-    <View accessible style={styles.cell}>
+    <View accessible style={[styles.cell, { minWidth }]}>
       <Text variant="caption">{label}</Text>
-      <Text
-        variant={!large ? 'heading' : isTight ? 'title' : 'figure'}
-        style={large && styles.figure}
-        tone={value === MISSING ? 'muted' : 'ink'}
-      >
+      <Text variant={variant} tone={value === MISSING ? 'muted' : 'ink'}>
         {value}
-        {unit && value !== MISSING ? <Text variant="number" tone="muted">{` ${unit}`}</Text> : null}
+        {unit && value !== MISSING ? <Text variant="number" tone="muted">{`\u00a0${unit}`}</Text> : null}
       </Text>
       <Footnote text={note} />
     </View>
@@ -42,6 +52,19 @@ function Cell({ label, value, unit, note, large }) {
  */
 export function ShotFigures({ title, shot, display }) {
   const styles = useStyles();
+  const width = usePaneWidth() - 4;
+  const cells = FIGURES.map((field) => ({
+    key: field.key,
+    label: shortLabelOf(field),
+    value: formatAmount(field, fieldValue(field, shot), display),
+    unit: field.kind === 'rating' ? t`of 5` : scaleOf(field, display.tempUnit).unit,
+    note: field.ofGrinder && shot.beanHasOtherGrinder ? shot.grinderName : null,
+  }));
+  // The first row takes the largest type in which its figures keep their three equal cells.
+  const large =
+    VARIANTS.find(([, size]) =>
+      cells.slice(0, LARGE_FIGURES).every((cell) => widthOf(cell, size) <= width / LARGE_FIGURES),
+    ) ?? VARIANTS[2];
   return (
     <View style={styles.grid}>
       <View style={[layout.spread, styles.band]}>
@@ -52,15 +75,8 @@ export function ShotFigures({ title, shot, display }) {
           {formatPulledAt(shot, display)}
         </Text>
       </View>
-      {FIGURES.map((field, index) => (
-        <Cell
-          key={field.key}
-          large={index < LARGE_FIGURES}
-          label={shortLabelOf(field)}
-          value={formatAmount(field, fieldValue(field, shot), display)}
-          note={field.ofGrinder && shot.beanHasOtherGrinder ? shot.grinderName : null}
-          unit={field.kind === 'rating' ? t`of 5` : scaleOf(field, display.tempUnit).unit}
-        />
+      {cells.map(({ key, ...cell }, index) => (
+        <Cell key={key} {...cell} type={index < LARGE_FIGURES ? large : VARIANTS[2]} most={width} />
       ))}
     </View>
   );
@@ -80,13 +96,11 @@ const useStyles = makeStyles((colors) => ({
   },
   band: { width: '100%', paddingHorizontal: 14, paddingVertical: 8, backgroundColor: colors.band },
 
-  figure: { lineHeight: TYPE.figure.lineHeight },
   cell: {
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: '30%',
-    minWidth: forText(94),
-    paddingLeft: 14,
+    paddingLeft: PADDING,
     paddingVertical: 10,
     backgroundColor: colors.paper,
   },

@@ -11,10 +11,11 @@ import { ShotRow } from './ShotRow';
  * @param {Partial<Parameters<typeof List<NamedShot>>[0]> & {
  *   shots: NamedShot[],
  *   display: import('@/redux/model/display/format').ScreenDisplay,
+ *   chosenId?: string,
  *   onPress: (shot: NamedShot) => void,
  * }} props
  */
-export function ShotList({ shots, display, onPress, ...list }) {
+export function ShotList({ shots, display, chosenId, onPress, ...list }) {
   const startsDay = (/** @type {number} */ index) =>
     index === 0 || localDayOf(shots[index]) !== localDayOf(shots[index - 1]);
   return (
@@ -30,6 +31,7 @@ export function ShotList({ shots, display, onPress, ...list }) {
               shot={item}
               caption={joinFacts(formatClock(item, display), item.beanName)}
               display={display}
+              isChosen={item.id === chosenId}
               onPress={onPress}
             />
           </ListCell>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { layout } from '@/components/theme/layout';
 import { forText, makeStyles } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
+import { usePaneWidth } from '@/components/ui/Panes';
 import { Stamp } from '@/components/ui/Stamp';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -16,17 +17,24 @@ import { joinFacts } from '@/redux/model/values/text';
 /**
  * A shot's numbers, in two lines.
  * @template {Shot} T
- * @param {{ shot: T, caption: string, display: import('@/redux/model/display/format').Display, onPress: (shot: T) => void }} props
+ * @param {{ shot: T, caption: string, display: import('@/redux/model/display/format').Display, isChosen?: boolean, onPress: (shot: T) => void }} props
  */
-export function ShotRow({ shot, caption, display, onPress }) {
+export function ShotRow({ shot, caption, display, isChosen, onPress }) {
   const styles = useStyles();
+  const isNarrow = usePaneWidth() < forText(320);
+  const rating = (
+    <Text variant="number" tone="accent" style={styles.rating}>
+      {shot.overall === null ? '' : `${shot.overall}/5`}
+    </Text>
+  );
   const setting = formatGrind(shot);
   const grind = setting !== null && t`Grind ${setting}`;
   return (
-    <Tappable onPress={() => onPress(shot)} style={styles.row}>
+    <Tappable onPress={() => onPress(shot)} aria-current={isChosen} style={[styles.row, isChosen && styles.chosen]}>
       <View style={layout.row}>
         <Footnote text={joinFacts(caption, grind)} style={layout.fill} />
         {shot.isPersonalBest && <Stamp label={t`Best`} />}
+        {isNarrow && shot.overall !== null && rating}
       </View>
       <View style={styles.numbers}>
         <Text variant="number" style={styles.weights}>
@@ -38,18 +46,17 @@ export function ShotRow({ shot, caption, display, onPress }) {
         <Text variant="number" style={styles.figure}>
           {formatField(FIELD.ratio, shot, display)}
         </Text>
-        <Text variant="number" tone="accent" style={styles.rating}>
-          {shot.overall === null ? '' : `${shot.overall}/5`}
-        </Text>
+        {!isNarrow && rating}
       </View>
     </Tappable>
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles((colors) => ({
+  chosen: { backgroundColor: colors.tint },
   row: { gap: 3, paddingHorizontal: 14, paddingVertical: 10 },
-  numbers: { flexDirection: 'row', flexWrap: 'wrap' },
-  weights: { flexGrow: 2, flexBasis: Math.min(forText(112), 220) },
-  figure: { flexGrow: 1, flexBasis: forText(56) },
+  numbers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  weights: { flexGrow: 2, flexShrink: 1, minWidth: Math.min(forText(104), 220) },
+  figure: { flexGrow: 1, minWidth: forText(50) },
   rating: { minWidth: forText(28), textAlign: 'right' },
 }));

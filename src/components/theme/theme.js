@@ -50,6 +50,8 @@ export const RADIUS = 3;
 export const TOUCH = 48;
 export const COLUMN = 640;
 
+export const WIDE_COLUMN = 1200;
+
 const WIDE_FROM = 800;
 
 /** Whether there is room for two columns, at the user's text size. */
@@ -60,6 +62,22 @@ export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM * Math.m
  * @param {number} length
  */
 export const forText = (length) => length * fontScale.wanted;
+
+/** A longer word may break. */
+const LONGEST_FIGURE = 10;
+
+/**
+ * The least width in which a figure stays on one line. A flexible box alone would break it between two digits.
+ * @param {string} figure
+ * @param {number} [fontSize]
+ */
+export const roomFor = (figure, fontSize = 14.5) => ({
+  minWidth:
+    forText(
+      Math.min(figure.replace(/[.: ]/g, '').length, LONGEST_FIGURE) * 0.6 +
+        (figure.match(/[.: ]/g)?.slice(0, 3).length ?? 0) * 0.33,
+    ) * fontSize,
+});
 
 /**
  * @param {number} size
@@ -94,6 +112,7 @@ export const TYPE = StyleSheet.create({
   cell: sized(14.5, 20),
   tab: { ...sized(12.5 * LARGE, 17 * LARGE), fontWeight: '600' },
   small: sized(13, 18),
+  smallStrong: { ...sized(13, 18), fontWeight: '600' },
   hint: sized(12.5, 16),
   caption: { ...sized(11.5, 16), fontWeight: '700', letterSpacing: 0.9, textTransform: 'uppercase' },
 });

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
@@ -27,26 +27,12 @@ export function Chip({ label, name = label, icon, isChosen, onPress }) {
   );
 }
 
-/**
- * One line of chips, which scrolls sideways.
- * @param {{ label: string, children: ReactNode }} props
- */
-export function ChipRow({ label, children }) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      style={styles.row}
-      contentContainerStyle={styles.chips}
-    >
-      {children}
-    </ScrollView>
-  );
-}
+/** @param {{ label: string, children: ReactNode }} props */
+export const ChipRow = ({ label, children }) => (
+  <View role="group" aria-label={label} style={[layout.wrap, { rowGap: 0 }]}>
+    {children}
+  </View>
+);
 
 const useStyles = makeStyles((colors) => ({
   target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
@@ -60,6 +46,4 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.tint,
   },
   chosen: { borderColor: colors.action, backgroundColor: colors.action },
-  row: { flexGrow: 0 },
-  chips: { gap: 8 },
 }));

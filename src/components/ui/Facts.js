@@ -5,6 +5,9 @@ import { MISSING } from '@/redux/model/values/text';
 import { Columns } from './Columns';
 import { Text } from './Text';
 
+/** The width of the longest word of a label, "Temperature". */
+const LONGEST_CAPTION = 104;
+
 /** @param {{ label: string, value: string | null }} props */
 const Fact = ({ label, value }) => (
   <View accessible>
@@ -21,7 +24,7 @@ const Fact = ({ label, value }) => (
  */
 export const Facts = ({ facts, notes, least }) => (
   <View style={{ padding: 14, gap: 10 }}>
-    <Columns least={least} gap={10}>
+    <Columns least={Math.max(least, LONGEST_CAPTION)} gap={10}>
       {facts.map(([label, value]) => (
         <Fact key={label} label={label} value={value} />
       ))}

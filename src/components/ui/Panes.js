@@ -1,9 +1,26 @@
-import { StyleSheet, View } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { GUTTER, useIsWide } from '@/components/theme/theme';
+import { COLUMN, GUTTER, useIsWide, WIDE_COLUMN } from '@/components/theme/theme';
 
 /** @import { ReactNode } from 'react' */
+
+/** True within a pane, which is never split again. */
+const InPane = createContext(false);
+
+/** @param {{ style?: import('react-native').StyleProp<import('react-native').ViewStyle>, children: ReactNode }} props */
+export const Pane = ({ style, children }) => (
+  <InPane value={true}>
+    <View style={style}>{children}</View>
+  </InPane>
+);
+
+/** The least width that the content of a screen, or of one of its panes, has. */
+export function usePaneWidth() {
+  const { width } = useWindowDimensions();
+  return (useIsWide() ? Math.min(width, WIDE_COLUMN) / 2 : Math.min(width, COLUMN)) - 2 * GUTTER;
+}
 
 /**
  * Two parts of a screen: side by side on a tablet, and one after the other on a phone. Turning the
@@ -11,12 +28,12 @@ import { GUTTER, useIsWide } from '@/components/theme/theme';
  * @param {{ children: [ReactNode, ReactNode] }} props
  */
 export function Panes({ children: [first, second] }) {
-  const isWide = useIsWide();
+  const isWide = useIsWide() && !use(InPane);
   const pane = [styles.pane, isWide && layout.fill];
   return (
     <View style={[styles.pane, isWide && styles.beside]}>
-      <View style={pane}>{first}</View>
-      <View style={pane}>{second}</View>
+      <Pane style={pane}>{first}</Pane>
+      <Pane style={pane}>{second}</Pane>
     </View>
   );
 }

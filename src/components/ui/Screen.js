@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '@/components/theme/layout';
-import { forText, GUTTER, makeStyles, TOUCH } from '@/components/theme/theme';
+import { COLUMN, forText, GUTTER, makeStyles, TOUCH, useIsWide, WIDE_COLUMN } from '@/components/theme/theme';
 import { Button, IconButton } from './Button';
 import { useScene } from './lastTap';
 import { Heading } from './Text';
@@ -14,6 +14,19 @@ import { useFrontOnly } from './useFrontOnly';
 /** @import { ReactNode } from 'react' */
 
 const IS_WEB = Platform.OS === 'web';
+
+/**
+ * The bar for the main action.
+ * @param {{ children: ReactNode }} props
+ */
+export function Footer({ children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
 
 /**
  * Every screen's frame: safe areas, title, scrolling, and a footer that stays above the keyboard.
@@ -25,9 +38,11 @@ const IS_WEB = Platform.OS === 'web';
  * @param {ReactNode} [props.toolbar] Below the title. It does not scroll.
  * @param {ReactNode} [props.footer]
  * @param {boolean} [props.scrolls] False when the content is a list that scrolls by itself.
+ * @param {boolean} [props.widens] On a tablet it has two columns, and takes the room for them.
  * @param {ReactNode} [props.children]
  */
-export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scrolls = true, children }) {
+export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scrolls = true, widens, children }) {
+  const maxWidth = useIsWide() && widens ? WIDE_COLUMN : COLUMN;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -49,8 +64,14 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
     >
       <View
         style={[
-          layout.fill,
-          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: bottom },
+          styles.column,
+          {
+            maxWidth,
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+            paddingBottom: bottom,
+          },
         ]}
       >
         <View style={[styles.header, onBack && styles.headerWithBack]}>
@@ -74,7 +95,7 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
         ) : (
           <View style={layout.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -82,6 +103,7 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
 
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: forText(70) },
   header: {
     flexDirection: 'row',
@@ -96,5 +118,6 @@ const useStyles = makeStyles((colors) => ({
   headerWithBack: { paddingLeft: 4 },
   toolbar: { paddingHorizontal: GUTTER, paddingBottom: 6 },
   content: { flexGrow: 1, gap: GUTTER, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 24 },
-  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10, borderTopWidth: 1, borderColor: colors.rule },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: 10, borderTopWidth: 1, borderColor: colors.rule },
+  actions: { gap: 8, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
 }));

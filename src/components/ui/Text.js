@@ -1,13 +1,27 @@
 import { Text as NativeText } from 'react-native';
 
 import { makeStyles, TYPE } from '@/components/theme/theme';
+import { SHOWN_UNITS } from '@/redux/model/records/fields';
 
+/** @import { ReactNode } from 'react' */
 /** @typedef {keyof ReturnType<typeof useTones>} Tone */
 
+const SPACE_BEFORE_UNIT = new RegExp(`(\\d) (${SHOWN_UNITS.join('|')})(?!\\w)`, 'g');
+
+/**
+ * A figure keeps its unit on its line.
+ * @param {ReactNode} text
+ */
+const unbroken = (text) => (typeof text === 'string' ? text.replace(SPACE_BEFORE_UNIT, '$1\u00a0$2') : text);
+
 /** @param {import('react-native').TextProps & { variant?: keyof typeof TYPE, tone?: Tone }} props */
-export function Text({ variant = 'body', tone = variant === 'caption' ? 'muted' : 'ink', style, ...props }) {
+export function Text({ variant = 'body', tone = variant === 'caption' ? 'muted' : 'ink', style, children, ...props }) {
   const tones = useTones();
-  return <NativeText {...props} style={[TYPE[variant], tones[tone], style]} />;
+  return (
+    <NativeText {...props} style={[TYPE[variant], tones[tone], style]}>
+      {unbroken(children)}
+    </NativeText>
+  );
 }
 
 /** @param {Parameters<typeof Text>[0] & { level?: number }} props */

@@ -31,7 +31,7 @@ const selectBagUse = async (sql, beanId) =>
  * @param {string | null} chosenId
  * @returns {Promise<Bean | undefined>}
  */
-async function selectActiveBean(sql, chosenId) {
+export async function selectActiveBean(sql, chosenId) {
   const chosen = await findRecord(sql, 'beans', chosenId);
   if (chosen && !chosen.archived) return chosen;
 

@@ -18,18 +18,23 @@ import { goBack, openItemEditor, openRecovery, openShot, openShotEditor } from '
 import { useDisplay } from '@/hooks/useDisplay';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { formatRecentDay } from '@/redux/model/display/dateText';
+import { joinFacts } from '@/redux/model/values/text';
+import { localDayOf } from '@/redux/model/values/time';
 import { useBeanPageQuery } from '@/redux/shots/shotsApi';
 import { BeanCharts } from './BeanCharts';
 import { BeanFacts } from './BeanFacts';
 import { DialInHead, DialInRow } from './DialInTable';
 
-const HEAD_ROW = [0];
+const PINNED = /** @type {const} */ ({ position: 'absolute', top: 0, left: GUTTER, right: GUTTER });
 
 export default function BeanScreen() {
   const display = useDisplay();
   const { id } = /** @type {{ id: string }} */ (useLocalSearchParams());
   const query = useBeanPageQuery(id, useWhileFocused());
   const grinders = useLibraryQuery().data?.grinders;
+  const [headTop, setHeadTop] = useState(Infinity);
+  const [isHeadPinned, setHeadPinned] = useState(false);
   const [isNewestFirst, setNewestFirst] = useState(false);
 
   if (!query.data) {
@@ -51,7 +56,10 @@ export default function BeanScreen() {
     />
   );
   const header = (
-    <View style={{ gap: GUTTER, paddingTop: 2, paddingBottom: 8 }}>
+    <View
+      style={{ gap: GUTTER, paddingTop: 2, paddingBottom: 8 }}
+      onLayout={({ nativeEvent }) => setHeadTop(nativeEvent.layout.height)}
+    >
       <BeanFacts bean={bean} gramsLogged={gramsLogged} display={display} />
       {shots.length === 0 ? (
         <Text tone="muted">{t`No shots yet. They will show here as charts and a table.`}</Text>
@@ -80,6 +88,7 @@ export default function BeanScreen() {
     </View>
   );
 
+  const head = shots.length > 0 && <DialInHead display={display} />;
   const newBag = (
     <Button grows label={t`New bag of this coffee`} onPress={() => openItemEditor('beans', { after: id })} />
   );
@@ -99,27 +108,36 @@ export default function BeanScreen() {
       }
     >
       <List
-        // The first row, null, is the table's head.
-        data={shots.length === 0 ? [] : [null, ...(isNewestFirst ? [...shots].reverse() : shots)]}
-        keyExtractor={(shot) => shot?.id ?? ''}
-        getItemType={(shot) => (shot ? 'shot' : 'head')}
-        stickyHeaderIndices={shots.length === 0 ? [] : HEAD_ROW}
-        ListHeaderComponent={header}
-        renderItem={({ item, index, target }) => {
-          if (!item) return <DialInHead isPinned={target === t`StickyHeader`} />;
-          const position = isNewestFirst ? shots.length - index : index - 1;
+        data={isNewestFirst ? [...shots].reverse() : shots}
+        keyExtractor={(shot) => shot.id}
+        ListHeaderComponent={
+          <>
+            {header}
+            {head}
+          </>
+        }
+        onScroll={({ nativeEvent }) => setHeadPinned(nativeEvent.contentOffset.y > headTop)}
+        renderItem={({ item, index }) => {
+          const position = isNewestFirst ? shots.length - 1 - index : index;
+          const above = shots[position + (isNewestFirst ? 1 : -1)];
+          const startsDay = !above || localDayOf(above) !== localDayOf(item);
           return (
             <DialInRow
               shot={item}
               before={shots[position - 1]}
               number={position + 1}
               isBest={item.id === best?.id}
-              grinderName={namesGrinder ? grinders?.find((grinder) => grinder.id === item.grinderId)?.name : undefined}
+              caption={joinFacts(
+                startsDay && formatRecentDay(localDayOf(item), display),
+                namesGrinder && grinders?.find((grinder) => grinder.id === item.grinderId)?.name,
+              )}
               display={display}
             />
           );
         }}
       />
+      {/* The list's own sticky header can come too early, and cover the charts. */}
+      {isHeadPinned && <View style={PINNED}>{head}</View>}
     </Screen>
   );
 }

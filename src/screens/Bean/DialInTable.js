@@ -1,27 +1,55 @@
 import { t } from '@lingui/core/macro';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { forText, GUTTER, makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
+import { forText, makeStyles, RADIUS, roomFor, TOUCH } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
 import { ListCell } from '@/components/ui/List';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { openShot } from '@/hooks/routes';
 import { dialInCells } from '@/redux/model/display/dialIn';
+import { formatAmount } from '@/redux/model/display/format';
 import { HEADLINES, shortLabelOf } from '@/redux/model/records/fields';
 
 /** @import { DialInShot } from '@/redux/model/display/dialIn' */
+/** @import { Display } from '@/redux/model/display/format' */
 
-/** @param {{ isPinned: boolean }} props A pinned copy lies over the list, outside its padding. */
-export function DialInHead({ isPinned }) {
+/**
+ * Each column is as wide as its usual figure, so that the head and the rows line up.
+ * @param {Display} display
+ */
+function useColumns(display) {
+  const isSmall = useWindowDimensions().width < 360;
+  const fontSize = isSmall ? 13 : 14.5;
+  const usual = HEADLINES.map((field) =>
+    formatAmount(field, field.kind === 'ratio' ? 2 : 20, display, field.range || field.derive ? undefined : 2),
+  );
+  return {
+    variants: isSmall ? /** @type {const} */ (['small', 'smallStrong']) : /** @type {const} */ (['cell', 'control']),
+    /** @param {number} index @param {string} [text] */
+    styleOf: (index, text = '') => ({
+      flexBasis: roomFor(usual[index], fontSize).minWidth,
+      ...roomFor(text.split(' ')[0], fontSize),
+    }),
+  };
+}
+
+/** @param {{ display: Display }} props */
+export function DialInHead({ display }) {
   const styles = useStyles();
+  const { styleOf } = useColumns(display);
   return (
-    <View aria-hidden style={[styles.row, styles.head, isPinned && styles.pinned]}>
+    <View aria-hidden style={[styles.row, styles.head]}>
       <Text variant="hint" tone="onBand" style={styles.number}>
         #
       </Text>
-      {HEADLINES.map((field) => (
-        <Text key={field.key} variant="hint" tone="onBand" style={styles.cell}>
+      {HEADLINES.map((field, index) => (
+        <Text
+          key={field.key}
+          variant="hint"
+          tone="onBand"
+          style={[styles.cell, styleOf(index), field.kind === 'rating' && styles.rating]}
+        >
           {[shortLabelOf(field), field.unit].filter(Boolean).join('\n')}
         </Text>
       ))}
@@ -29,13 +57,22 @@ export function DialInHead({ isPinned }) {
   );
 }
 
-/** @param {{ shot: DialInShot, before?: DialInShot, number: number, isBest: boolean, grinderName?: string, display: import('@/redux/model/display/format').Display }} props */
-export function DialInRow({ shot, before, number, isBest, grinderName, display }) {
+/**
+ * @param {object} props
+ * @param {DialInShot} props.shot
+ * @param {DialInShot} [props.before]
+ * @param {number} props.number
+ * @param {boolean} props.isBest
+ * @param {string} props.caption Its day, where that is not the row above's, and its grinder when the bean has had several.
+ * @param {Display} props.display
+ */
+export function DialInRow({ shot, before, number, isBest, caption, display }) {
   const styles = useStyles();
+  const { variants, styleOf } = useColumns(display);
   const cells = dialInCells(shot, before, display);
   const spoken = cells
     .map(({ label, text, changed }) => (changed ? t`${label} ${text}, changed` : `${label} ${text}`))
-    .concat(grinderName ?? [])
+    .concat(caption || [])
     .join('; ');
   return (
     <ListCell isFirst={false}>
@@ -44,19 +81,29 @@ export function DialInRow({ shot, before, number, isBest, grinderName, display }
         onPress={() => openShot(shot)}
         style={styles.row}
       >
-        <Text variant="hint" tone={isBest ? 'ink' : 'muted'} style={styles.number}>
+        <Footnote text={caption} style={styles.caption} />
+        <Text
+          variant="hint"
+          tone={isBest ? 'ink' : 'muted'}
+          style={[styles.number, String(number).length > 3 && roomFor(String(number), 12.5)]}
+        >
           {isBest ? `${number}\n◆` : number}
         </Text>
-        {cells.map(({ label, text, changed }) => (
+        {cells.map(({ label, text, changed }, index) => (
           <Text
             key={label}
-            variant={changed ? 'control' : 'cell'}
-            style={[styles.cell, styles.value, changed && styles.changed]}
+            variant={variants[Number(changed)]}
+            style={[
+              styles.cell,
+              styleOf(index, text),
+              HEADLINES[index].kind === 'rating' && styles.rating,
+              styles.value,
+              changed && styles.changed,
+            ]}
           >
             {text}
           </Text>
         ))}
-        <Footnote text={grinderName} style={styles.grinder} />
       </Tappable>
     </ListCell>
   );
@@ -68,9 +115,9 @@ const useStyles = makeStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    gap: 2,
+    columnGap: 2,
     minHeight: TOUCH,
-    paddingHorizontal: 4,
+    padding: 4,
   },
   head: {
     alignItems: 'flex-start',
@@ -80,10 +127,10 @@ const useStyles = makeStyles((colors) => ({
     borderTopRightRadius: RADIUS,
     backgroundColor: colors.band,
   },
-  pinned: { marginHorizontal: GUTTER },
-  number: { width: forText(32), textAlign: 'center' },
-  cell: { flexGrow: 1, flexBasis: forText(38), minWidth: 0, textAlign: 'center' },
+  caption: { width: '100%', paddingHorizontal: 6, paddingBottom: 2 },
+  number: { width: forText(24), textAlign: 'center' },
+  cell: { flexGrow: 1, textAlign: 'center' },
+  rating: { flexBasis: forText(42) },
   value: { paddingVertical: 5, borderRadius: RADIUS },
-  grinder: { width: '100%', paddingLeft: forText(32) + 8, paddingBottom: 4 },
   changed: { backgroundColor: colors.tint },
 }));

@@ -6,8 +6,10 @@ import { SearchField } from '@/components/fields/SearchField';
 import { ComparisonPanel } from '@/components/shots/ComparisonPanel';
 import { ShotFigures } from '@/components/shots/ShotFigures';
 import { ShotList } from '@/components/shots/ShotList';
+import { useIsWide } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Panes } from '@/components/ui/Panes';
 import { Screen } from '@/components/ui/Screen';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { goBack, openRecovery, openShot } from '@/hooks/routes';
@@ -15,9 +17,11 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useShotPages } from '@/hooks/useShotPages';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { joinFacts } from '@/redux/model/values/text';
 import { useShotQuery } from '@/redux/shots/shotsApi';
 
 export default function CompareScreen() {
+  const isWide = useIsWide();
   const display = useDisplay();
   const { shot: id = '' } = /** @type {{ shot?: string }} */ (useLocalSearchParams());
   const [otherId, setOtherId] = useState('');
@@ -31,19 +35,25 @@ export default function CompareScreen() {
   if (shot && other) {
     return (
       <Screen
+        widens
         onBack={goBack}
         title={t`Compare with`}
         footer={<Button label={t`Choose another shot`} onPress={() => setOtherId('')} />}
       >
-        <ShotFigures title={shot.beanName} shot={shot} display={display} />
-        <ComparisonPanel
-          title={t`vs chosen shot`}
-          referenceName={t`Chosen`}
-          shot={shot}
-          reference={other}
-          display={display}
-          onOpen={openShot}
-        />
+        <Panes>
+          <>
+            <ShotFigures title={shot.beanName} shot={shot} display={display} />
+            {isWide && <ShotFigures title={joinFacts(t`Chosen`, other.beanName)} shot={other} display={display} />}
+          </>
+          <ComparisonPanel
+            title={t`vs chosen shot`}
+            referenceName={t`Chosen`}
+            shot={shot}
+            reference={other}
+            display={display}
+            onOpen={openShot}
+          />
+        </Panes>
       </Screen>
     );
   }

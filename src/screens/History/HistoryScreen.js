@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { SearchField } from '@/components/fields/SearchField';
 import { ShotList } from '@/components/shots/ShotList';
 import { layout } from '@/components/theme/layout';
+import { useIsWide } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -23,6 +24,7 @@ import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { describeFilter } from '@/redux/model/display/filterText';
 import { isFiltering, NO_FILTER } from '@/redux/model/records/historyFilter';
 import { FilterSheet } from './FilterSheet';
+import { ShotPane } from './ShotPane';
 import { SummaryBar } from './SummaryBar';
 
 export default function HistoryScreen() {
@@ -38,6 +40,10 @@ export default function HistoryScreen() {
   const library = useLibraryQuery().data;
   const searchText = useSearchText(filter.search, (search) => dispatch(filterChanged({ search })));
   const [showsFilter, setShowsFilter] = useState(false);
+
+  const isWide = useIsWide();
+  const [tappedId, setTappedId] = useState('');
+  const shownId = isWide ? (shots?.find(({ id }) => id === tappedId) ?? shots?.[0])?.id : undefined;
 
   const header = (
     <View style={layout.tight}>
@@ -69,6 +75,7 @@ export default function HistoryScreen() {
 
   return (
     <Screen
+      widens
       title={t`History`}
       scrolls={false}
       actions={<Button kind="plain" icon="filter-variant" label={t`Filter`} onPress={() => setShowsFilter(true)} />}
@@ -77,15 +84,21 @@ export default function HistoryScreen() {
       {query.error ? (
         <Unloaded query={query} onOpenRecovery={openRecovery} />
       ) : (
-        <ShotList
-          shots={shots ?? []}
-          display={display}
-          topKey={filter}
-          onPress={openShot}
-          onEndReached={loadMore}
-          ListHeaderComponent={header}
-          ListEmptyComponent={shots && <View style={{ paddingTop: 64 }}>{empty}</View>}
-        />
+        <View style={[layout.fill, { flexDirection: 'row' }]}>
+          <View style={layout.fill}>
+            <ShotList
+              shots={shots ?? []}
+              display={display}
+              topKey={filter}
+              chosenId={shownId}
+              onPress={isWide ? ({ id }) => setTappedId(id) : openShot}
+              onEndReached={loadMore}
+              ListHeaderComponent={header}
+              ListEmptyComponent={shots && <View style={{ paddingTop: 64 }}>{empty}</View>}
+            />
+          </View>
+          {shownId && <ShotPane key={shownId} id={shownId} onDeleted={() => setTappedId('')} />}
+        </View>
       )}
       {showsFilter && library && (
         <FilterSheet

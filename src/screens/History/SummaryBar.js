@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles, TOUCH } from '@/components/theme/theme';
+import { forText, makeStyles, roomFor, TOUCH } from '@/components/theme/theme';
 import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
@@ -61,7 +61,11 @@ function SummaryTable({ summary, display }) {
           </Text>
           <View style={styles.cells}>
             {cells.map((cell, index) => (
-              <Text key={columns[index]} variant={index === 0 ? 'control' : 'cell'} style={styles.cell}>
+              <Text
+                key={columns[index]}
+                variant={index === 0 ? 'control' : 'cell'}
+                style={[styles.cell, roomFor(cell.padEnd(4, '0'))]}
+              >
                 {cell}
               </Text>
             ))}
@@ -106,7 +110,15 @@ const useStyles = makeStyles((colors) => ({
   bar: { minHeight: TOUCH, paddingHorizontal: 14, paddingVertical: 7, backgroundColor: colors.tint },
   table: { paddingHorizontal: 14, paddingVertical: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 3 },
-  label: { flexBasis: forText(80), flexShrink: 1 },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, flexShrink: 1, flexBasis: forText(176), minWidth: 0 },
-  cell: { flexGrow: 1, flexBasis: 0, minWidth: forText(44), textAlign: 'right' },
+  label: { flexBasis: forText(78), flexShrink: 1 },
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: forText(178),
+    minWidth: 0,
+    columnGap: 4,
+  },
+  cell: { flexGrow: 1, flexBasis: 0, minWidth: forText(35), textAlign: 'right' },
 }));

@@ -10,9 +10,7 @@ import { addItemAction, openBean } from '@/hooks/routes';
 import { useAppDispatch } from '@/hooks/useStore';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
-import { describeBag } from '@/redux/model/display/dialIn';
-import { formatRoastAge } from '@/redux/model/display/format';
-import { joinFacts } from '@/redux/model/values/text';
+import { describeBagNow } from '@/redux/model/display/dialIn';
 import { RecentBags } from './RecentBags';
 
 /** @import { Bean } from '@/redux/model/records/records' */
@@ -21,7 +19,6 @@ import { RecentBags } from './RecentBags';
 export function ActiveBean({ bean, recentBags, gramsLogged, display }) {
   const dispatch = useAppDispatch();
   const beans = useLibraryQuery().data?.beans ?? [bean];
-  const bag = describeBag(bean, gramsLogged, display);
   return (
     <View style={{ marginBottom: -12 }}>
       <RecentBags bags={recentBags} activeId={bean.id} />
@@ -35,7 +32,7 @@ export function ActiveBean({ bean, recentBags, gramsLogged, display }) {
       />
       <View style={[layout.spread, { marginRight: -12 }]}>
         <Footnote
-          text={joinFacts(formatRoastAge(bean.roastDate, display.today), bag.left ?? bag.logged)}
+          text={describeBagNow(bean, gramsLogged, display)}
           style={{ flexGrow: 1, flexShrink: 1, flexBasis: forText(150) }}
         />
         <Button

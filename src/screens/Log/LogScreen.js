@@ -1,22 +1,22 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
-import { PersonalBest } from '@/components/shots/PersonalBest';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Later } from '@/components/ui/Later';
+import { Panes } from '@/components/ui/Panes';
 import { Screen } from '@/components/ui/Screen';
 import { Unloaded } from '@/components/ui/Unloaded';
-import { addItemAction, openRecovery, openShot, openShotEditor } from '@/hooks/routes';
+import { addItemAction, openRecovery, openShotEditor } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { useLogQuery } from '@/redux/shots/shotsApi';
 import { ActiveBean } from './ActiveBean';
-import { PreviousBag } from './PreviousBag';
+import { BagShots } from './BagShots';
+import { OpenBags, useOpenBags } from './OpenBags';
 import { RecentShots } from './RecentShots';
-import { ShotLabel } from './ShotLabel';
 import { UnsavedShots } from './UnsavedShots';
 import { UpdateNotice } from './UpdateNotice';
 
@@ -41,7 +41,10 @@ export default function LogScreen() {
     useAppSelector((state) => state.preferences.lastBeanId),
     useWhileFocused(),
   );
-  const log = query.error ? undefined : query.data;
+  // What Log read before it went behind stands until it has read again, unless that bean has gone meanwhile.
+  const isGone = useLibraryQuery().data?.beans.every(({ id, archived }) => id !== query.data?.bean.id || archived);
+  const log = query.error || (isGone && query.currentData === undefined) ? undefined : query.data;
+  const bags = useOpenBags(log);
 
   if (!log) {
     return (
@@ -52,39 +55,31 @@ export default function LogScreen() {
     );
   }
 
-  const { bean, recent, best, previousBag } = log;
+  const { bean, recent, best } = log;
+  const showsBags = bags.length > 1;
   return (
     <Screen
+      widens
       title={t`Log`}
       footer={<Button kind="main" icon="plus" label={t`New shot`} onPress={() => openShotEditor({ bean: bean.id })} />}
     >
       <UpdateNotice />
       <UnsavedShots />
-      <ActiveBean bean={bean} recentBags={log.recentBags} gramsLogged={log.gramsLogged} display={display} />
-      {recent.length > 0 ? (
-        <>
-          <ShotLabel title={t`Last shot`} shot={recent[0]} display={display} />
-          <PersonalBest
-            title={previousBag?.best ? t`Previous bag: marked best` : undefined}
-            best={best ?? previousBag?.best ?? null}
-            display={display}
-            onOpen={openShot}
-            onRepeat={(shot) => openShotEditor({ copy: shot.id, bean: bean.id })}
-          />
+      <ActiveBean
+        bean={bean}
+        recentBags={showsBags ? [] : log.recentBags}
+        gramsLogged={log.gramsLogged}
+        display={display}
+      />
+      {showsBags && <OpenBags bags={bags} />}
+      {!showsBags && recent.length < 2 && <BagShots log={log} display={display} />}
+      {!showsBags && recent.length > 1 && (
+        <Panes>
+          <BagShots log={log} display={display} />
           <Later>
-            {recent.length > 1 && (
-              <RecentShots shots={recent} shotCount={log.shotCount} bestId={best?.id} display={display} />
-            )}
+            <RecentShots shots={recent} shotCount={log.shotCount} bestId={best?.id} display={display} />
           </Later>
-        </>
-      ) : previousBag ? (
-        <PreviousBag {...previousBag} beanId={bean.id} display={display} />
-      ) : (
-        <EmptyState
-          icon="coffee-outline"
-          title={t`No shots of this bean`}
-          text={t`The numbers of its last shot will show here.`}
-        />
+        </Panes>
       )}
     </Screen>
   );

@@ -6,8 +6,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Provider } from 'react-redux';
 
-import { layout } from '@/components/theme/layout';
-import { COLUMN, makeStyles } from '@/components/theme/theme';
+import { makeStyles } from '@/components/theme/theme';
 import { ThemeProvider } from '@/components/theme/ThemeProvider';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { install } from '@/redux/app/installationSlice';
@@ -22,7 +21,7 @@ const INSTALL_DELAY_MS = 700;
 /** @typedef {{ children: import('react').ReactNode }} Props */
 
 /** @param {Props} props */
-function Column({ children }) {
+function Ground({ children }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   useEffect(() => {
@@ -33,10 +32,8 @@ function Column({ children }) {
   const isLoaded = useAppSelector((state) => state.stored.isLoaded);
   return (
     <View style={styles.ground} {...DOUBLE_TAP_GUARD}>
-      <View style={[layout.fill, styles.column]}>
-        {isLoaded && children}
-        <Toast />
-      </View>
+      {isLoaded && children}
+      <Toast />
     </View>
   );
 }
@@ -49,12 +46,11 @@ export const AppFrame = ({ children }) => (
   <Provider store={getAppStore()}>
     <ThemeProvider>
       <StatusBar style="auto" />
-      <Column>{children}</Column>
+      <Ground>{children}</Ground>
     </ThemeProvider>
   </Provider>
 );
 
 const useStyles = makeStyles((colors) => ({
-  ground: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
-  column: { width: '100%', maxWidth: COLUMN },
+  ground: { flex: 1, backgroundColor: colors.ground },
 }));

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/theme/Icon';
-import { makeStyles, useColors } from '@/components/theme/theme';
+import { COLUMN, makeStyles, useColors } from '@/components/theme/theme';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useFrontOnly } from '@/components/ui/useFrontOnly';
@@ -52,7 +52,7 @@ export function TabBar({ tabs, current, onChoose }) {
 
 const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.paper, borderTopWidth: 1, borderColor: colors.rule },
-  tabs: { flexDirection: 'row' },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
   tab: {
     flex: 1,
     minHeight: 58,

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { TOUCH, TYPE, useColors } from '@/components/theme/theme';
+import { COLUMN, TOUCH, TYPE, useColors } from '@/components/theme/theme';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -62,5 +62,5 @@ export function Toast() {
 const styles = StyleSheet.create({
   // Clear of the tab bar and the main button above it.
   stack: { position: 'absolute', left: 0, right: 0, bottom: 132, pointerEvents: 'box-none' },
-  bar: { position: 'relative' },
+  bar: { position: 'relative', maxWidth: COLUMN, alignSelf: 'center' },
 });

@@ -100,7 +100,7 @@ export function ShotForm({ title, editor, library }) {
   );
 
   return (
-    <Screen onCancel={goBack} title={title} footer={footer}>
+    <Screen widens onCancel={goBack} title={title} footer={footer}>
       <Panes>
         <>
           <View style={layout.stack}>

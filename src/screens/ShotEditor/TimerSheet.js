@@ -70,9 +70,9 @@ export function TimerSheet({ guide, beanId, firstDrip, onUse, onClose }) {
         />
       )}
       <Columns least={84} gap={8}>
-        <Button label={t`Reset`} disabled={!hasTime} onPress={() => dispatch(resetTimer())} />
-        <Button label={t`Stop`} disabled={timer.status === 'idle'} onPress={() => dispatch(stopTimer())} />
-        <Button label={small.label} disabled={!hasTime && timer.status === 'idle'} onPress={small.onPress} />
+        <Button grows label={t`Reset`} disabled={!hasTime} onPress={() => dispatch(resetTimer())} />
+        <Button grows label={t`Stop`} disabled={timer.status === 'idle'} onPress={() => dispatch(stopTimer())} />
+        <Button grows label={small.label} disabled={!hasTime && timer.status === 'idle'} onPress={small.onPress} />
       </Columns>
     </Sheet>
   );

@@ -1,9 +1,15 @@
 import sortBy from 'lodash/sortBy';
 import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
+import { forText } from '@/components/theme/theme';
 import { parseNumber } from '@/redux/model/values/numbers';
 
 const MOST_CHIPS = 5;
+const CHIP_WIDTH = 58;
+
+/** The gutters, and the button that switches the keyboard. */
+const BESIDE_CHIPS = 92;
 
 /** Only iOS has a full keyboard that opens on digits. */
 const LETTERS = process.env.EXPO_OS === 'ios' ? { keyboardType: /** @type {const} */ ('numbers-and-punctuation') } : {};
@@ -24,6 +30,8 @@ export function useGrindTools(grinds) {
   const [wantsDigits, setWantsDigits] = useState(/** @type {boolean | null} */ (null));
   const usesDigits = wantsDigits ?? (grinds.length > 0 && grinds.every((grind) => !Number.isNaN(parseNumber(grind))));
 
+  const room = Math.floor((useWindowDimensions().width - BESIDE_CHIPS) / forText(CHIP_WIDTH));
+
   useEffect(() => {
     if (wantsDigits !== null) input.current?.focus();
   }, [wantsDigits]);
@@ -34,7 +42,7 @@ export function useGrindTools(grinds) {
     isShown,
     usesDigits,
     keyboard: usesDigits ? DIGITS : LETTERS,
-    chips: sortBy(grinds.slice(0, MOST_CHIPS), (grind) => parseNumber(grind)),
+    chips: sortBy(grinds.slice(0, Math.min(room, MOST_CHIPS)), (grind) => parseNumber(grind)),
     show: () => setShown(true),
     hide: () => setShown(false),
     switchKeyboard() {

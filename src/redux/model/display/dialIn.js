@@ -7,12 +7,12 @@ import min from 'lodash/min';
 import { FIELD, fieldValue, HEADLINES, shortLabelOf } from '@/redux/model/records/fields';
 import { countOf } from '@/redux/model/values/countOf';
 import { parseNumber } from '@/redux/model/values/numbers';
-import { MISSING } from '@/redux/model/values/text';
-import { formatAmount, formatValue } from './format';
+import { joinFacts, MISSING } from '@/redux/model/values/text';
+import { formatAmount, formatRoastAge, formatValue } from './format';
 
 /** @import { Field } from '@/redux/model/records/fields' */
-/** @import { Shot } from '@/redux/model/records/records' */
-/** @import { Display } from './format' */
+/** @import { Bean, Shot } from '@/redux/model/records/records' */
+/** @import { Display, ScreenDisplay } from './format' */
 /** @typedef {Pick<Shot, 'id' | 'pulledAt' | 'utcOffsetMinutes' | 'grinderId' | 'grindSetting' | 'timeS'>} DialInShot With every measure. */
 /** @typedef {{ id: string, x: number, y: number | null }} Point */
 
@@ -112,4 +112,15 @@ export function describeSeries(points, measure, across, bestId, display) {
     .map(speak)
     .join('; ');
   return t`${title}: ${shots}, from ${least} to ${most}; ${named}. The table lists every shot.`;
+}
+
+/**
+ * "17 days since roast · 104.7 g left".
+ * @param {Bean} bean
+ * @param {number} gramsLogged
+ * @param {ScreenDisplay} display
+ */
+export function describeBagNow(bean, gramsLogged, display) {
+  const { left, logged } = describeBag(bean, gramsLogged, display);
+  return joinFacts(formatRoastAge(bean.roastDate, display.today), left ?? logged);
 }

@@ -174,6 +174,7 @@ export const RATINGS = SHOT_FIELDS.filter(({ kind }) => kind === 'rating');
 export const HIDEABLE = MEASURES.filter(({ headline, derive }) => !headline && !derive);
 
 export const SUMMARISED = MEASURES.filter(({ headline, rare, kind }) => headline || rare || kind === 'rating');
+export const SHOWN_UNITS = [...new Set(MEASURES.flatMap(({ unit }) => unit ?? [])), '°F'];
 export const RATING_VALUES = [1, 2, 3, 4, 5];
 
 /** @param {Field[]} fields */

@@ -3,7 +3,7 @@
 import { t } from '@lingui/core/macro';
 import round from 'lodash/round';
 
-import { parseNumber } from '@/redux/model/values/numbers';
+import { parseGrouped, parseNumber } from '@/redux/model/values/numbers';
 import { addDays, deviceOffsetAt, fromWallClock, isDay, today, wallClockOf } from '@/redux/model/values/time';
 import { scaleOf } from '@/redux/model/values/units';
 import { describeFault, rangeMessage } from './faults';
@@ -68,7 +68,7 @@ function readPulledAt(wallClock, shot) {
 function readChange(field, value, base, tempUnit) {
   if (field.key === 'pulledAt') return readPulledAt(value, base);
   if (!field.range) return { [field.key]: typeof value === 'string' ? value.trim() : value };
-  const number = parseNumber(value);
+  const number = (field.range[1] >= 1000 ? parseGrouped : parseNumber)(value);
   return { [field.key]: number === null ? null : scaleOf(field, tempUnit).toStored(number) };
 }
 

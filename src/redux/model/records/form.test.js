@@ -13,6 +13,17 @@ test('the numbers of beans and baskets take a comma too', () => {
   expect(readForm('baskets', anItem('baskets'), { nominalDoseG: '18,5' }, 'C').record.nominalDoseG).toBe(18.5);
 });
 
+test('a bag weight or a grinder speed can have a grouping mark, and a dose cannot', () => {
+  const weights = ['1,000', '1.000', '1 000', '2.500', '0.250', '250,5'];
+  expect(weights.map((bagWeightG) => readForm('beans', aBean(), { bagWeightG }, 'C').record.bagWeightG)).toEqual([
+    1000, 1000, 1000, 2500, 0.25, 250.5,
+  ]);
+  expect(readShot({}, { grinderRpm: '1,400', doseG: '18.250' }).record).toMatchObject({
+    grinderRpm: 1400,
+    doseG: 18.25,
+  });
+});
+
 test.each(['301', '-1', '1e2', '0x10', '1.2.3', '28 s', '.', 'Infinity'])(
   'a time of "%s" is refused, and the text stays',
   (timeS) => {

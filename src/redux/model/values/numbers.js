@@ -17,6 +17,12 @@ export function parseNumber(text) {
 }
 
 /**
+ * Reads a number that can be in the thousands, where three digits after the one mark are no decimals: "1,000" and "1.000".
+ * @param {string} text
+ */
+export const parseGrouped = (text) => parseNumber(text.trim().replace(/^([1-9]\d{0,2})[.,\s'’](\d{3})$/, '$1$2'));
+
+/**
  * Rounds an amount, which is never negative, as on paper (1.005 → 1.01), which toFixed alone does not.
  * @param {number} value
  * @param {number} places

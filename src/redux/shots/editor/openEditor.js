@@ -7,6 +7,7 @@ import { isInEditor } from '@/redux/model/records/preferences';
 import { withKnownItems } from '@/redux/model/records/records';
 import { chosenId, momentNow, NO_READING } from '@/redux/model/records/shotDraft';
 import { selectOpenBag } from '@/redux/shots/bagSql';
+import { selectActiveBean } from '@/redux/shots/beanSql';
 import { deleteDraft, selectDrafts } from './draftSql';
 import { editorClosed, editorOf, editorOpened } from './editorSlice';
 import { selectCarryOver, selectGuide } from './startSql';
@@ -68,7 +69,8 @@ export const openEditor =
     database.enqueue(async (sql) => {
       const { preferences } = getState();
       const source = await findRecord(sql, 'shots', target.edit ?? target.copy ?? null);
-      const askedBeanId = target.bean ?? source?.beanId ?? preferences.lastBeanId;
+      const askedBeanId =
+        target.bean ?? source?.beanId ?? (await selectActiveBean(sql, preferences.lastBeanId))?.id ?? null;
       const beanId = target.edit ? null : await selectOpenBag(sql, askedBeanId);
       const stored = findDraft(await selectDrafts(sql, device), target, beanId);
 

@@ -1,0 +1,44 @@
+import { loadLog, seededLog } from './support/logs.mjs';
+import { expect, test } from './support/test.mjs';
+
+test.use({ viewport: { width: 1180, height: 820 } });
+
+async function expectSideBySide(left, right) {
+  await expect(right).toBeVisible();
+  const [first, second] = [await left.boundingBox(), await right.boundingBox()];
+  expect(first.x + first.width).toBeLessThanOrEqual(second.x);
+}
+
+test.beforeEach(async ({ app }) => {
+  await loadLog(app, await seededLog({ shots: 24, beans: 3, until: Date.now() - 3_600_000 }));
+  app.byTouch();
+});
+
+test('Log has the open bags side by side, and turning the device keeps the form', async ({ app, page }) => {
+  await expectSideBySide(app.region('Guji'), app.region('Huila'));
+  await app.open('New shot of Huila');
+  await expectSideBySide(app.field('Time'), app.region('Taste'));
+  await app.fill({ Yield: 41, Notes: 'Half a wor' });
+  await page.setViewportSize({ width: 744, height: 1133 });
+  await page.keyboard.type('d');
+  await expect(app.field('Notes')).toHaveValue('Half a word');
+  await page.setViewportSize({ width: 1133, height: 744 });
+  await app.saveShot();
+  await expectSideBySide(app.region('vs previous shot'), app.region('vs personal best'));
+  await app.tap('Back');
+  await expect(app.region('Huila')).toContainText('41.0');
+});
+
+test('History has the shot beside the list, where it is rated and deleted', async ({ app, page }) => {
+  const pane = page.getByRole('region', { name: 'Shot', exact: true });
+  await app.tab('History');
+  const row = app.shotRows().nth(2);
+  await app.press(row);
+  await expectSideBySide(row, pane);
+  await expect(row).toHaveAttribute('aria-current', 'true');
+  await app.press(app.radio('Overall 1'));
+  await expect(row).toContainText('1/5');
+  await app.tap('Delete');
+  await expect(app.text('23 shots')).toBeVisible();
+  await expect(app.title('History')).toBeVisible();
+});

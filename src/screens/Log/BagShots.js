@@ -1,0 +1,40 @@
+import { t } from '@lingui/core/macro';
+
+import { PersonalBest } from '@/components/shots/PersonalBest';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { openShot, openShotEditor } from '@/hooks/routes';
+import { PreviousBag } from './PreviousBag';
+import { ShotLabel } from './ShotLabel';
+
+/** @import { ScreenDisplay } from '@/redux/model/display/format' */
+/** @typedef {NonNullable<Awaited<ReturnType<typeof import('@/redux/shots/beanSql').selectLog>>>} BagLog */
+
+/**
+ * A bag's last shot and its marked best.
+ * @param {{ log: BagLog, display: ScreenDisplay }} props
+ */
+export function BagShots({ log: { bean, recent, best, previousBag }, display }) {
+  if (recent.length === 0) {
+    return previousBag ? (
+      <PreviousBag {...previousBag} beanId={bean.id} display={display} />
+    ) : (
+      <EmptyState
+        icon="coffee-outline"
+        title={t`No shots of this bean`}
+        text={t`The numbers of its last shot will show here.`}
+      />
+    );
+  }
+  return (
+    <>
+      <ShotLabel title={t`Last shot`} shot={recent[0]} display={display} />
+      <PersonalBest
+        title={previousBag?.best ? t`Previous bag: marked best` : undefined}
+        best={best ?? previousBag?.best ?? null}
+        display={display}
+        onOpen={openShot}
+        onRepeat={(shot) => openShotEditor({ copy: shot.id, bean: bean.id })}
+      />
+    </>
+  );
+}
