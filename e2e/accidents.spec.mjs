@@ -21,7 +21,7 @@ test('the second tap of a double tap does nothing to what the first one opened',
   await expect(app.text('No previous shot')).toBeVisible();
 
   await app.tap('Delete');
-  await expect(app.text('2 shots deleted')).toBeVisible();
+  await expect(app.text('Shot deleted')).toBeVisible();
   await app.tap('Undo');
   await expect(app.text('No shots of this bean')).toHaveCount(0);
   await expect(app.text('Shot deleted')).toBeVisible();
@@ -122,7 +122,7 @@ test('an app that stays open follows midnight', async ({ app, page }) => {
   await expect(app.text('Yesterday,')).toBeVisible();
 });
 
-test("the browser's buttons leave no sheet behind, and lose no typed bean", async ({ app, page }) => {
+test("the browser's buttons leave no sheet behind, and ask before a typed shot is lost", async ({ app, page }) => {
   await app.tab('History');
   await app.tap('Filter');
   await page.goBack();
@@ -134,9 +134,6 @@ test("the browser's buttons leave no sheet behind, and lose no typed bean", asyn
   await app.open('Bean:');
   await app.tap('Add bean');
   await app.fill({ Name: 'Half typed' });
-  const question = page.waitForEvent('dialog');
-  await page.evaluate(() => void setTimeout(() => location.reload()));
-  await (await question).dismiss();
   await app.tap('Cancel');
   await app.confirm('Discard');
 

@@ -40,6 +40,8 @@ test('a five-shot dial-in, a comparison of any two shots, and a second bag', asy
   await app.shotRows().filter({ hasText: 'Grind 14' }).click();
   await expect(app.region('vs chosen shot')).toContainText('Time +9.0 s');
   await app.tap('Back');
+  await expect(app.shotRows()).toHaveCount(4);
+  await app.tap('Back');
   await app.tap('Back');
 
   await app.tap('New bag of this coffee');

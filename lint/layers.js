@@ -17,6 +17,7 @@ const ORDER = [
     'app',
     'library',
     'history',
+    'changes',
     'shots',
     'shots/editor',
     'feedback',

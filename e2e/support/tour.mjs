@@ -78,6 +78,14 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.fill({ Search: 'zzz' });
   await see('History, without a match', 'No shots match filters');
   await app.tap('Erase text');
+  await app.tap('Select');
+  await app.tap('Select all 8');
+  await see('History, selecting', '8 selected');
+  await app.tap('Change');
+  await app.pick('Grinder', 'Hand mill');
+  await see('Change sheet', 'Nothing else changes');
+  await app.confirm('Confirm');
+  await app.tap('Undo');
 
   await app.tab('Log');
   await see('Log', 'Marked best');
@@ -107,6 +115,8 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await see('Compare with, list', app.shotRows());
   await app.press(app.shotRows().first());
   await see('Compare with, panel', 'vs chosen shot');
+  await app.tap('Choose another shot');
+  await see('Compare with, list again', app.shotRows());
   await app.tap('Back');
   await app.tap('Back');
 
@@ -120,6 +130,10 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.tap('Delete');
   await see('Archive dialog', dialog);
   await app.confirm('Cancel');
+  await app.tap('Merge into…');
+  await app.pick('Bean', 'Huila');
+  await see('Merge sheet', 'Which shot stays');
+  await app.tap('Close');
   await app.tap('Cancel');
   await app.tap('New bag of this coffee');
   await see('New bag', app.title('New bag'));
@@ -131,9 +145,21 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.button('Undo').click({ trial: true });
   await see('Undo toast', app.button('Undo'));
   await app.tap('Undo');
+  await app.tap('Dial-in and bean page');
+  await see('Bean page, new bag', 'Other bags');
+  await app.tap('Finish bag');
+  await app.tap('Back');
 
   await app.tab('Library');
-  await see('Library', 'In use');
+  await see('Library', 'since roast');
+  await app.tap('Select');
+  await see('Library, selecting', '0 selected');
+  await app.tap('Done');
+  await app.tap('Add bean');
+  await app.fill({ Name: 'gu' });
+  await see('Bean editor, with offers', 'New bag of Guji');
+  await app.tap('Cancel');
+  await app.confirm('Discard');
   await app.press(app.radio('Baskets'));
   await app.open('18 g basket');
   await see('Basket editor', app.field('Nominal dose'));

@@ -6,8 +6,8 @@ import { LIBRARY_KINDS } from '@/redux/model/records/records';
 /** @import { LibraryItem, LibraryKind } from '@/redux/model/records/records' */
 
 /**
- * Reports an item that joins the library while the editor is open: it was added from a picker, for this shot.
- * @param {Record<LibraryKind, LibraryItem[]>} library
+ * Reports an item that joins the library while a screen is open, such as one that was added from its picker.
+ * @param {Record<LibraryKind, LibraryItem[]> | undefined} library
  * @param {(kind: LibraryKind, id: string) => void} onAdded
  */
 export function useAddedItem(library, onAdded) {
@@ -15,7 +15,7 @@ export function useAddedItem(library, onAdded) {
   const report = useEffectEvent(onAdded);
   useEffect(() => {
     for (const kind of LIBRARY_KINDS) {
-      const [added] = differenceBy(library[kind], known.current[kind], 'id');
+      const [added] = library && known.current ? differenceBy(library[kind], known.current[kind], 'id') : [];
       if (added) report(kind, added.id);
     }
     known.current = library;

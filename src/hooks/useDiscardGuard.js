@@ -10,7 +10,7 @@ import { useBrowserBack } from './useBrowserBack';
 /**
  * Asks before a form with unsaved edits closes, whether by Cancel, a swipe or a back button.
  * @param {boolean} hasEdits
- * @param {() => void} [discardDraft] For a form that keeps a draft, and so loses nothing in a reload.
+ * @param {() => unknown} [discardDraft] For a form that keeps a draft, and so loses nothing in a reload.
  */
 export function useDiscardGuard(hasEdits, discardDraft) {
   const navigation = useNavigation();

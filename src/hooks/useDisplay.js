@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 
 import { readClockStyle } from '@/redux/app/preferencesSlice';
+import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { nameBags } from '@/redux/model/display/itemText';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 /**
@@ -12,8 +14,9 @@ export function useDisplay() {
   const tempUnit = useAppSelector((state) => state.preferences.tempUnit);
   const decimals = useAppSelector((state) => state.preferences.decimals);
   const today = useAppSelector((state) => state.today);
+  const beans = useLibraryQuery().data?.beans;
   return useMemo(
-    () => ({ tempUnit, decimals, today, uses24HourClock: dispatch(readClockStyle()) }),
-    [tempUnit, decimals, today, dispatch],
+    () => ({ tempUnit, decimals, today, bags: beans && nameBags(beans), uses24HourClock: dispatch(readClockStyle()) }),
+    [tempUnit, decimals, today, beans, dispatch],
   );
 }

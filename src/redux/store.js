@@ -6,12 +6,12 @@ import { preferencesSlice } from './app/preferencesSlice';
 import { keepStoredSlices, storedSlice } from './app/storedState';
 import { toastSlice } from './app/toastSlice';
 import { todaySlice } from './app/todaySlice';
+import { undoSlice } from './changes/undoSlice';
 import { feedbackDraftSlice, feedbackWorkSlice } from './feedback/feedbackSlices';
 import { filterSlice } from './history/filterSlice';
 import { editorSlice } from './shots/editor/editorSlice';
 import { keepDraft } from './shots/editor/keepDraft';
 import { timerSlice } from './shots/editor/timerSlice';
-import { undoSlice } from './shots/undoSlice';
 
 /** @typedef {{ database: import('./database/database').Database, device: import('./device/device').Device }} Services */
 /** @typedef {ReturnType<typeof reducer>} State */

@@ -1,11 +1,10 @@
-import { describeItem } from '@/redux/model/display/itemText';
+import sortBy from 'lodash/sortBy';
+
+import { describeItem, nameBags, nameBesideDetails, searchTextOf } from '@/redux/model/display/itemText';
 import { ENTITY_NAMES } from '@/redux/model/records/records';
 import { Picker } from './Picker';
 
-/** @import { Library, LibraryKind, Records } from '@/redux/model/records/records' */
-
-/** @param {Records[LibraryKind]} item */
-const toOption = (item) => ({ value: item.id, label: item.name, detail: describeItem(item) });
+/** @import { Bean, Library, LibraryKind, Records } from '@/redux/model/records/records' */
 
 /**
  * Picks a bean, machine, grinder or basket. An archived one still shows when it is the value.
@@ -14,14 +13,26 @@ const toOption = (item) => ({ value: item.id, label: item.name, detail: describe
  *   items: Library[LibraryKind],
  *   value: string | null,
  *   offersArchived?: boolean,
+ *   exceptId?: string,
  * }} props
  */
-export function ItemPicker({ kind, items, value, offersArchived, ...picker }) {
+export function ItemPicker({ kind, items, value, offersArchived, exceptId, ...picker }) {
+  const bags = kind === 'beans' ? nameBags(/** @type {Bean[]} */ (items)) : undefined;
+  /** @param {Records[LibraryKind]} item */
+  const toOption = (item) => ({
+    value: item.id,
+    label: nameBesideDetails(item, bags),
+    detail: describeItem(item),
+    keywords: searchTextOf(item),
+  });
   const chosen = items.find(({ id }) => id === value);
-  const listOptions = () => [
-    ...items.filter((item) => !item.archived).map(toOption),
-    ...items.filter((item) => item.archived && offersArchived).map(toOption),
-  ];
+  const listOptions = () =>
+    sortBy(
+      /** @type {Records[LibraryKind][]} */ (items).filter(
+        ({ id, archived }) => id !== exceptId && (offersArchived || !archived),
+      ),
+      'archived',
+    ).map(toOption);
   return (
     <Picker
       label={ENTITY_NAMES[kind].title()}

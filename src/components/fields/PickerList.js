@@ -11,7 +11,7 @@ import { useScene } from '@/components/ui/lastTap';
 import { OptionRow } from '@/components/ui/Rows';
 import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { foldText } from '@/redux/model/values/text';
+import { foldForSearch, hasWords, searchWords } from '@/redux/model/values/search';
 import { mendDropdownDialog } from './mendDropdownDialog';
 import { SearchField } from './SearchField';
 
@@ -88,8 +88,9 @@ export default function PickerList({ label, options, value, add, onChange, onClo
       }}
     />
   );
+  const words = searchWords(search);
   const matches = options.filter((option) =>
-    foldText(`${option.label} ${option.detail ?? ''}`).includes(foldText(search.trim())),
+    hasWords(foldForSearch([option.label, option.detail, option.keywords].join(' ')), words),
   );
 
   const header = (

@@ -15,14 +15,15 @@ export const hasControl = (field) =>
 
 /**
  * The control for a field of any record. A bean or a piece of equipment takes an ItemPicker instead.
- * @param {{ field: Field, value: any, error?: string, autoFocus?: boolean, onChange: (value: any) => void }} props
+ * @param {{ field: Field, value: any, error?: string, autoFocus?: boolean, onFocus?: () => void, onChange: (value: any) => void }} props
  */
-export function RecordField({ field, autoFocus, ...input }) {
+export function RecordField({ field, autoFocus, onFocus, ...input }) {
   const { kind, unit, required, choices } = field;
   const label = field.label();
   if (field.range) return <NumberField label={label} unit={unit} {...input} />;
   if (kind === 'note') return <TextField multiline label={label} {...input} />;
-  if (kind === 'text') return <TextField label={label} autoFocus={autoFocus} autoCapitalize="words" {...input} />;
+  if (kind === 'text')
+    return <TextField label={label} autoFocus={autoFocus} onFocus={onFocus} autoCapitalize="words" {...input} />;
   if (kind === 'day' || kind === 'instant')
     return <DateField label={label} withTime={kind === 'instant'} optional={!required} {...input} />;
 

@@ -21,7 +21,7 @@ export const ShotFacts = ({ shot, display }) => (
       ...FIELDS.filter((field) => appliesTo(field, [shot])).map(
         (field) => /** @type {[string, string]} */ ([field.label(), formatField(field, shot, display)]),
       ),
-      [t`Bean age`, formatRoastAge(shot.roastDate, localDayOf(shot))],
+      [t`Bean age`, formatRoastAge(display.bags?.get(shot.beanId)?.bean ?? shot, localDayOf(shot))],
     ]}
   />
 );

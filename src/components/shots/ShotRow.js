@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
 import { forText, makeStyles } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
@@ -17,9 +18,9 @@ import { joinFacts } from '@/redux/model/values/text';
 /**
  * A shot's numbers, in two lines.
  * @template {Shot} T
- * @param {{ shot: T, caption: string, display: import('@/redux/model/display/format').Display, isChosen?: boolean, onPress: (shot: T) => void }} props
+ * @param {{ shot: T, caption: string, display: import('@/redux/model/display/format').Display, isChosen?: boolean, isTicked?: boolean, onPress: (shot: T) => void }} props
  */
-export function ShotRow({ shot, caption, display, isChosen, onPress }) {
+export function ShotRow({ shot, caption, display, isChosen, isTicked, onPress }) {
   const styles = useStyles();
   const isNarrow = usePaneWidth() < forText(320);
   const rating = (
@@ -30,8 +31,14 @@ export function ShotRow({ shot, caption, display, isChosen, onPress }) {
   const setting = formatGrind(shot);
   const grind = setting !== null && t`Grind ${setting}`;
   return (
-    <Tappable onPress={() => onPress(shot)} aria-current={isChosen} style={[styles.row, isChosen && styles.chosen]}>
+    <Tappable
+      onPress={() => onPress(shot)}
+      aria-current={isChosen}
+      {...(isTicked !== undefined && { role: 'checkbox', 'aria-checked': isTicked })}
+      style={[styles.row, (isChosen || isTicked) && styles.chosen]}
+    >
       <View style={layout.row}>
+        {isTicked !== undefined && <Icon name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={18} />}
         <Footnote text={joinFacts(caption, grind)} style={layout.fill} />
         {shot.isPersonalBest && <Stamp label={t`Best`} />}
         {isNarrow && shot.overall !== null && rating}

@@ -11,13 +11,16 @@ const FIRST_DRAW = { initialDrawBatchSize: 10 };
 /**
  * A virtualised list that fills a Screen with `scrolls={false}`.
  * @template T
- * @param {import('@shopify/flash-list').FlashListProps<T> & { topKey?: unknown }} props When `topKey`
- *   changes, the list goes back to its top.
+ * @param {import('@shopify/flash-list').FlashListProps<T> & { topKey?: unknown, shownIndex?: number }} props When `topKey`
+ *   changes, the list goes back to its top, and when `shownIndex` does, to that row.
  */
-export function List({ topKey, ...props }) {
+export function List({ topKey, shownIndex = -1, ...props }) {
   const styles = useStyles();
   const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<T> | null} */ (null));
   useEffect(() => list.current?.scrollToTop({ animated: false }), [topKey]);
+  useEffect(() => {
+    if (shownIndex >= 0) list.current?.scrollToIndex({ index: shownIndex, viewPosition: 0.5, animated: false });
+  }, [shownIndex]);
   return (
     <FlashList
       ref={list}

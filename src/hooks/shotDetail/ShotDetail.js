@@ -17,6 +17,7 @@ import { openShot } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { toastShown } from '@/redux/app/toastSlice';
+import { bagNameOf } from '@/redux/model/display/itemText';
 import { describeError } from '@/redux/model/problems/errors';
 import { FIELD } from '@/redux/model/records/fields';
 import { shotsApi } from '@/redux/shots/shotsApi';
@@ -50,7 +51,7 @@ export function ShotDetail({ shot, previous, best }) {
     <>
       <Panes>
         <>
-          <ShotFigures title={shot.beanName} shot={shot} display={display} />
+          <ShotFigures title={bagNameOf(shot, display)} shot={shot} display={display} />
           <ShotChanges shot={shot} previous={previous} best={best} display={display} />
         </>
         <Ratings shot={shot} editorFields={editorFields} onChange={change}>

@@ -7,8 +7,8 @@ import { openRecovery, openShotEditor } from '@/hooks/routes';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { changesApi } from '@/redux/changes/changesApi';
 import { useShotDetailQuery } from '@/redux/shots/shotsApi';
-import { deleteWithUndo } from '@/redux/shots/undoSlice';
 import { ShotDetail } from './ShotDetail';
 
 /**
@@ -26,7 +26,12 @@ export function useShotDetail(id, onDeleted) {
     };
   }
 
-  const remove = () => run(() => dispatch(deleteWithUndo(id)).then(onDeleted));
+  const remove = () =>
+    run(() =>
+      dispatch(changesApi.endpoints.deleteShots.initiate({ ids: [id] }))
+        .unwrap()
+        .then(onDeleted),
+    );
   return {
     content: <ShotDetail {...query.data} />,
     deleteButton: <IconButton icon="delete-outline" name={t`Delete`} onPress={remove} />,

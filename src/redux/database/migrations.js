@@ -102,4 +102,21 @@ export const MIGRATIONS = [
   CREATE TABLE carried_drafts (id TEXT PRIMARY KEY NOT NULL) STRICT;
   CREATE INDEX shots_by_bean_and_grinder ON shots (beanId, grinderId) WHERE grinderId IS NOT NULL;
   `,
+  `
+  ALTER TABLE beans ADD COLUMN frozenDate TEXT;
+  ALTER TABLE beans ADD COLUMN thawedDate TEXT;
+  ALTER TABLE beans ADD COLUMN price REAL CHECK (price BETWEEN 0 AND 10000000);
+  ALTER TABLE beans DROP COLUMN searchText;
+  UPDATE shots SET searchText = replace(replace(replace(searchText, '‘', ''''), '’', ''''), 'ʼ', '''')
+  WHERE searchText GLOB '*[‘’ʼ]*';
+
+  CREATE TABLE item_drafts (id TEXT PRIMARY KEY NOT NULL, changes TEXT NOT NULL) STRICT;
+
+  CREATE TABLE changes (id INTEGER PRIMARY KEY AUTOINCREMENT, createdAt TEXT NOT NULL, summary TEXT NOT NULL) STRICT;
+  CREATE TABLE change_steps (
+    changeId INTEGER NOT NULL REFERENCES changes ON DELETE CASCADE,
+    entity TEXT NOT NULL,
+    edits TEXT NOT NULL
+  ) STRICT;
+  `,
 ];

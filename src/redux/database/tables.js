@@ -1,16 +1,13 @@
 // Records to rows and back. Columns carry the records' own keys.
 import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
 import { LIBRARY_KINDS, NAME_KEYS, REFERENCE_KEYS } from '@/redux/model/records/records';
-import { foldText } from '@/redux/model/values/text';
+import { foldForSearch } from '@/redux/model/values/search';
 
 /** @import { Entity, NamedShot, Records } from '@/redux/model/records/records' */
 /** @import { Params, Sql } from './database' */
 
-/** The fields behind each table's `searchText` column. */
-const SEARCHED_KEYS = /** @type {Partial<Record<Entity, string[]>>} */ ({
-  beans: ['name', 'roaster'],
-  shots: ['notes', 'grindSetting'],
-});
+/** The fields behind a shot's `searchText` column. */
+const SEARCHED_KEYS = ['notes', 'grindSetting'];
 
 /** @param {Entity} entity */
 const columnsOf = (entity) =>
@@ -78,11 +75,11 @@ export const selectNamedShots = async (sql, clauses, params = []) =>
  */
 export async function upsertRecords(sql, entity, records) {
   const keys = keysOf(ENTITY_FIELDS[entity]);
-  const searched = SEARCHED_KEYS[entity];
+  const searched = entity === 'shots' && SEARCHED_KEYS;
   const columns = searched ? [...keys, 'searchText'] : keys;
   const rows = records.map((/** @type {Record<string, unknown>} */ record) => {
     const row = keys.map((key) => record[key]);
-    if (searched) row.push(foldText(searched.map((key) => record[key]).join('\n')));
+    if (searched) row.push(foldForSearch(searched.map((key) => record[key]).join('\n')));
     return row;
   });
   await sql.run(

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { everythingErased } from '@/redux/app/erasing';
 import { libraryApi } from '@/redux/library/libraryApi';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
-import { REFERENCE_KEYS } from '@/redux/model/records/records';
+import { withKnownItems } from '@/redux/model/records/records';
 
 export const filterSlice = createSlice({
   name: 'filter',
@@ -16,10 +16,9 @@ export const filterSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(everythingErased, () => NO_FILTER);
-    builder.addMatcher(libraryApi.endpoints.deleteItem.matchFulfilled, (filter, { meta }) => {
-      const { kind, id } = meta.arg.originalArgs;
-      if (filter[REFERENCE_KEYS[kind]] === id) filter[REFERENCE_KEYS[kind]] = null;
-    });
+    builder.addMatcher(libraryApi.endpoints.library.matchFulfilled, (filter, { payload }) =>
+      withKnownItems(filter, payload),
+    );
   },
 });
 

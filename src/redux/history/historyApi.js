@@ -1,5 +1,5 @@
 import { api, read } from '@/redux/api';
-import { PAGE_SIZE, selectPage, selectSummary } from './historySql';
+import { PAGE_SIZE, selectGrindUse, selectPage, selectSummary } from './historySql';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
@@ -18,8 +18,9 @@ export const historyApi = api.injectEndpoints({
       providesTags: ['log'],
       keepUnusedDataFor: 0,
     }),
+    grindUse: build.query({ queryFn: read(selectGrindUse), providesTags: ['log'] }),
     summary: build.query({ queryFn: read(selectSummary), providesTags: ['log'] }),
   }),
 });
 
-export const { useHistoryInfiniteQuery, useSummaryQuery } = historyApi;
+export const { useHistoryInfiniteQuery, useSummaryQuery, useGrindUseQuery } = historyApi;

@@ -1,13 +1,12 @@
 import zipObjectDeep from 'lodash/zipObjectDeep';
 
 import { NEWEST_FIRST, selectNamedShots } from '@/redux/database/tables';
+import { summariseGrinds } from '@/redux/model/display/grindUse';
 import { SUMMARISED } from '@/redux/model/records/fields';
 import { isFiltering } from '@/redux/model/records/historyFilter';
-import { REFERENCE_KEYS } from '@/redux/model/records/records';
-import { foldText } from '@/redux/model/values/text';
-import { addDays, fromWallClock } from '@/redux/model/values/time';
+import { whereOf } from './filterSql';
 
-/** @import { Params, Sql } from '@/redux/database/database' */
+/** @import { Sql } from '@/redux/database/database' */
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @typedef {{ pulledAt: string, createdAt: string, id: string }} PageKey */
 /** @typedef {{ n: number, mean: number | null, min?: number | null, max?: number | null }} Figures A rating has no range. */
@@ -27,59 +26,6 @@ const AGGREGATES = SUMMARISED.flatMap(({ key, kind }) =>
   ),
 );
 
-/** @param {string} day */
-const deviceMidnight = (day) => fromWallClock(`${day}T00:00`).pulledAt;
-
-/**
- * @param {HistoryFilter} filter
- * @returns {[condition: string, ...params: Params][]}
- */
-function conditionsOf(filter) {
-  const { fromDay, toDay, minRating, maxRating } = filter;
-  /** @type {[string, ...Params][]} */
-  const conditions = [];
-  for (const key of Object.values(REFERENCE_KEYS)) {
-    if (filter[key]) conditions.push([`${key} = ?`, filter[key]]);
-  }
-  // The first bound of each pair is a day wider and lets the index narrow the search. localDay is
-  // null for a shot without an offset, which goes by the device's zone.
-  if (fromDay) {
-    conditions.push([
-      'pulledAt >= ? AND coalesce(localDay >= ?, pulledAt >= ?)',
-      addDays(fromDay, -1),
-      fromDay,
-      deviceMidnight(fromDay),
-    ]);
-  }
-  if (toDay) {
-    conditions.push([
-      'pulledAt < ? AND coalesce(localDay <= ?, pulledAt < ?)',
-      addDays(toDay, 2),
-      toDay,
-      deviceMidnight(addDays(toDay, 1)),
-    ]);
-  }
-  if (minRating) conditions.push(['overall >= ?', minRating]);
-  if (maxRating) conditions.push(['overall <= ?', maxRating]);
-  if (filter.unrated) conditions.push(['overall IS NULL']);
-  if (filter.bestOnly) conditions.push(['isPersonalBest = 1']);
-  // instr has no wildcards, so % and _ are plain characters.
-  for (const word of new Set(foldText(filter.search).split(/\s+/).filter(Boolean))) {
-    conditions.push([
-      '(instr(searchText, ?) OR beanId IN (SELECT id FROM beans WHERE instr(searchText, ?)))',
-      word,
-      word,
-    ]);
-  }
-  return conditions;
-}
-
-/** @param {[string, ...Params][]} conditions */
-const whereOf = (conditions) => ({
-  where: conditions.length ? `WHERE ${conditions.map(([condition]) => condition).join(' AND ')}` : '',
-  params: conditions.flatMap(([, ...params]) => params),
-});
-
 /**
  * The matching shots that come after a key, newest first.
  * @param {Sql} sql
@@ -87,10 +33,12 @@ const whereOf = (conditions) => ({
  * @param {PageKey | null} after
  * @param {number} [size]
  */
-export function selectPage(sql, filter, after, size = PAGE_SIZE) {
-  const conditions = conditionsOf(filter);
-  if (after) conditions.push(['(pulledAt, createdAt, id) < (?, ?, ?)', after.pulledAt, after.createdAt, after.id]);
-  const { where, params } = whereOf(conditions);
+export async function selectPage(sql, filter, after, size = PAGE_SIZE) {
+  const { where, params } = await whereOf(
+    sql,
+    filter,
+    after ? [['(pulledAt, createdAt, id) < (?, ?, ?)', after.pulledAt, after.createdAt, after.id]] : [],
+  );
   return selectNamedShots(sql, `${where} ${NEWEST_FIRST} LIMIT ?`, [...params, size]);
 }
 
@@ -100,9 +48,24 @@ export function selectPage(sql, filter, after, size = PAGE_SIZE) {
  * @returns {Promise<Summary>}
  */
 export async function selectSummary(sql, filter) {
-  const { where, params } = whereOf(conditionsOf(filter));
+  const { where, params } = await whereOf(sql, filter);
   // That index holds the searched text, in a third of the table's size.
   const index = where && !isFiltering({ ...filter, search: '' }) ? 'INDEXED BY shots_in_order' : '';
   const [row] = await sql.all(`SELECT count(*) AS count, ${AGGREGATES} FROM shots ${index} ${where}`, params);
   return /** @type {Summary} */ (zipObjectDeep(Object.keys(row), Object.values(row)));
+}
+
+/**
+ * Each grinder's settings among the matching shots.
+ * @param {Sql} sql
+ * @param {HistoryFilter} filter
+ */
+export async function selectGrindUse(sql, filter) {
+  const { where, params } = await whereOf(sql, filter, [['grindSetting IS NOT NULL']]);
+  return summariseGrinds(
+    await sql.all(
+      `SELECT grinderId, grindSetting, count(*) AS count FROM shots ${where} GROUP BY +grinderId, grindSetting`,
+      params,
+    ),
+  );
 }

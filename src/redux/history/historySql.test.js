@@ -1,9 +1,11 @@
 import fc from 'fast-check';
+import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
 
+import { deleteShots } from '@/redux/changes/changeSql';
 import { upsertRecords } from '@/redux/database/tables';
 import { keysOf, RATINGS } from '@/redux/model/records/fields';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
-import { deleteShot } from '@/redux/shots/shotSql';
 import { openLog } from '@/testing/logDatabase';
 import { aBean, anItem, aShot } from '@/testing/records';
 import { seededLog } from '@/testing/seededLog';
@@ -11,7 +13,8 @@ import { selectPage, selectSummary } from './historySql';
 
 const library = {
   beans: [
-    aBean({ id: 'a', name: 'Café Süß' }),
+    aBean({ id: 'a', name: 'Café Süß', origin: 'Ethiopia', process: 'Washed', roastLevel: 'light' }),
+    aBean({ id: 'c', name: 'Next', previousBagId: 'a', origin: 'ETHIOPIA ', roastLevel: 'dark', roaster: 'Joe’s' }),
     aBean({ id: 'b', name: 'Gayo', roaster: '100%_Roasters', archived: true }),
   ],
   machines: [anItem('machines')],
@@ -19,7 +22,7 @@ const library = {
   baskets: [anItem('baskets')],
 };
 
-/** What each search finds, written out by hand: notes, then beans. */
+/** What each search finds, written out by hand: notes, then beans, then the equipment that a shot must have. */
 const SEARCHES = {
   CAFÉ: [['cafe creme'], ['a']],
   cafe: [['cafe creme'], ['a']],
@@ -28,7 +31,21 @@ const SEARCHES = {
   '"it\'s"': [['"It\'s" fine'], []],
   ЧАЙ: [['чай'], []],
   zzz: [[], []],
+  'it’s': [['"It\'s" fine'], []],
+  "joe's": [[], ['c']],
+  ethiopia: [[], ['a', 'c']],
+  'washed, ethiopia light': [[], ['a']],
+  grinders: [[], [], 'grinderId'],
 };
+
+/** The beans that each value of a filter finds. */
+const BEAN_VALUES = {
+  roaster: { "joe's": ['c'] },
+  origin: { Ethiopia: ['a', 'c'] },
+  process: { washed: ['a'] },
+  roastLevel: { light: ['a'], medium: [] },
+};
+const COFFEES = { a: ['a', 'c'], b: ['b'] };
 
 const maybe = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const rarely = (arbitrary, usual = null) => fc.oneof({ weight: 5, arbitrary: fc.constant(usual) }, arbitrary);
@@ -54,7 +71,7 @@ const day = fc.constantFrom(
 );
 
 const shot = fc.record({
-  beanId: fc.constantFrom('a', 'b'),
+  beanId: fc.constantFrom('a', 'b', 'c'),
   machineId: maybe(fc.constant('machines')),
   grinderId: maybe(fc.constant('grinders')),
   basketId: maybe(fc.constant('baskets')),
@@ -73,6 +90,8 @@ const shot = fc.record({
 const filter = fc.record({
   search: rarely(fc.constantFrom(...Object.keys(SEARCHES)), ''),
   beanId: rarely(fc.constantFrom('a', 'b')),
+  allBags: fc.boolean(),
+  ...mapValues(BEAN_VALUES, (values) => rarely(fc.constantFrom(...Object.keys(values)))),
   machineId: rarely(fc.constant('machines')),
   grinderId: rarely(fc.constant('grinders')),
   basketId: rarely(fc.constant('baskets')),
@@ -90,14 +109,19 @@ function dayOf({ pulledAt, utcOffsetMinutes }, timeZone) {
 }
 
 const matches = (each, f, zone) =>
-  ['beanId', 'machineId', 'grinderId', 'basketId'].every((key) => !f[key] || each[key] === f[key]) &&
+  (!f.beanId || (f.allBags ? COFFEES[f.beanId] : [f.beanId]).includes(each.beanId)) &&
+  Object.entries(BEAN_VALUES).every(([key, beans]) => !f[key] || beans[f[key]].includes(each.beanId)) &&
+  ['machineId', 'grinderId', 'basketId'].every((key) => !f[key] || each[key] === f[key]) &&
   (!f.fromDay || dayOf(each, zone) >= f.fromDay) &&
   (!f.toDay || dayOf(each, zone) <= f.toDay) &&
   (!f.minRating || (each.overall !== null && each.overall >= f.minRating)) &&
   (!f.maxRating || (each.overall !== null && each.overall <= f.maxRating)) &&
   (!f.unrated || each.overall === null) &&
   (!f.bestOnly || each.isPersonalBest) &&
-  (!f.search || SEARCHES[f.search][0].includes(each.notes) || SEARCHES[f.search][1].includes(each.beanId));
+  (!f.search ||
+    SEARCHES[f.search][0].includes(each.notes) ||
+    SEARCHES[f.search][1].includes(each.beanId) ||
+    each[SEARCHES[f.search][2]]);
 
 function spreadOf(all) {
   const values = all.filter((value) => value !== null);
@@ -134,6 +158,12 @@ async function expectHistory(sql, shots, chosen, zone, pageSize) {
   expect(listed).toMatchObject(wanted);
 
   expect(await selectSummary(sql, chosen)).toEqual(summaryOf(wanted));
+
+  // A few random shots seldom pass every part of a filter, so each part about beans is also tried alone.
+  for (const keys of [['search'], ['beanId', 'allBags'], ...Object.keys(BEAN_VALUES).map((key) => [key])]) {
+    const part = { ...NO_FILTER, ...pick(chosen, keys) };
+    expect((await selectSummary(sql, part)).count).toBe(shots.filter((each) => matches(each, part, zone)).length);
+  }
 }
 
 test.each(['UTC', 'Europe/Berlin', 'America/Mexico_City', 'Pacific/Kiritimati'])(
@@ -154,7 +184,7 @@ test.each(['UTC', 'Europe/Berlin', 'America/Mexico_City', 'Pacific/Kiritimati'])
 
           const edited = aShot({ ...edit, id: 's0' });
           await upsertRecords(sql, 'shots', [edited]);
-          await deleteShot(sql, 's1');
+          await deleteShots(sql, { ids: ['s1'] });
           for (const chosen of [NO_FILTER, ...filters])
             await expectHistory(sql, [edited, ...shots.slice(2)], chosen, zone, pageSize);
         },
@@ -175,7 +205,7 @@ test('the summary of a long log follows every edit, deletion and addition', asyn
   await upsertRecords(sql, 'shots', [shots[5]]);
   await expectSummary();
 
-  await deleteShot(sql, shots[5].id);
+  await deleteShots(sql, { ids: [shots[5].id] });
   await sql.run('DELETE FROM shots WHERE serial BETWEEN 4000 AND 4095');
   await upsertRecords(sql, 'shots', []);
   await sql.run('DELETE FROM shots WHERE serial > 4095');

@@ -1,4 +1,5 @@
 import { api, read, write } from '@/redux/api';
+import { selectItemDraft } from './itemDrafts';
 import { deleteItem, saveItem, selectLibrary, selectUsage } from './librarySql';
 
 const invalidatesTags = /** @type {const} */ (['library', 'log']);
@@ -10,9 +11,10 @@ export const libraryApi = api.injectEndpoints({
       providesTags: ['library'],
     }),
     usage: build.query({ queryFn: read(selectUsage), providesTags: ['log'] }),
+    itemDraft: build.query({ queryFn: read(selectItemDraft), keepUnusedDataFor: 0 }),
     saveItem: build.mutation({ queryFn: write(saveItem), invalidatesTags }),
     deleteItem: build.mutation({ queryFn: write(deleteItem), invalidatesTags }),
   }),
 });
 
-export const { useLibraryQuery, useUsageQuery } = libraryApi;
+export const { useLibraryQuery, useUsageQuery, useItemDraftQuery } = libraryApi;

@@ -1,7 +1,10 @@
+import keyBy from 'lodash/keyBy';
+
 import { findRecord, selectRecords, upsertRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { nextUpdateTime } from '@/redux/model/values/time';
+import { writeItemDraft } from './itemDrafts';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Library, LibraryKind, Records } from '@/redux/model/records/records' */
@@ -17,29 +20,34 @@ export async function selectLibrary(sql) {
   return /** @type {Library} */ (Object.fromEntries(entries));
 }
 
+/** @typedef {{ shots: number, lastUse: string | null, gramsLogged: number }} Usage Only a bean's has its grams. */
+
 /**
- * How many shots use each item of a kind, by its id.
+ * How shots have used each item of a kind, by its id.
  * @param {Sql} sql
  * @param {LibraryKind} kind
- * @returns {Promise<Record<string, number>>}
+ * @returns {Promise<Record<string, Usage | undefined>>}
  */
 export async function selectUsage(sql, kind) {
+  const key = REFERENCE_KEYS[kind];
   const rows = await sql.all(
-    `SELECT id, (SELECT count(*) FROM shots WHERE ${REFERENCE_KEYS[kind]} = ${kind}.id) AS shots FROM ${kind}`,
+    `SELECT ${key} AS id, count(*) AS shots, max(pulledAt) AS lastUse, ${kind === 'beans' ? 'total(doseG)' : 0} AS gramsLogged
+     FROM shots WHERE ${key} IS NOT NULL GROUP BY ${key}`,
   );
-  return Object.fromEntries(rows.map(({ id, shots }) => [id, shots]));
+  return Object.assign(Object.create(null), keyBy(rows, 'id'));
 }
 
 /**
  * @param {Sql} sql
- * @param {{ kind: LibraryKind, item: Records[LibraryKind], archiveId?: string | null }} change
+ * @param {{ kind: LibraryKind, item: Records[LibraryKind], archiveId?: string | null, draftId?: string }} change
  *   `archiveId` is an item to archive in the same step: the bag that a new bag follows.
  * @returns {Promise<null>}
  */
-export async function saveItem(sql, { kind, item, archiveId }) {
+export async function saveItem(sql, { kind, item, archiveId, draftId }) {
   const stored = await findRecord(sql, kind, item.id);
   const updatedAt = nextUpdateTime(stored?.updatedAt);
   await upsertRecords(sql, kind, [{ ...item, createdAt: stored?.createdAt ?? updatedAt, updatedAt }]);
+  if (draftId) await writeItemDraft(sql, draftId, {});
   const previous = archiveId && (await findRecord(sql, kind, archiveId));
   if (previous) await saveItem(sql, { kind, item: { ...previous, archived: true } });
   return null;
@@ -53,5 +61,6 @@ export async function deleteItem(sql, { kind, id }) {
   const users = await sql.all(`SELECT 1 FROM shots WHERE ${REFERENCE_KEYS[kind]} = ? LIMIT 1`, [id]);
   if (users.length > 0) throw new UserError({ code: 'itemInUse', kind });
   await sql.run(`DELETE FROM ${kind} WHERE id = ?`, [id]);
+  await writeItemDraft(sql, id, {});
   return null;
 }

@@ -1,5 +1,6 @@
 // The bags of one coffee.
-import { findRecord } from '@/redux/database/tables';
+import { findRecord, selectRecords } from '@/redux/database/tables';
+import { bagsOfCoffee } from '@/redux/model/records/coffees';
 
 /** @import { Sql } from '@/redux/database/database' */
 
@@ -28,10 +29,6 @@ export async function selectEarlierBag(sql, beanId) {
 export async function selectOpenBag(sql, beanId) {
   const bean = await findRecord(sql, 'beans', beanId);
   if (!bean?.archived) return bean?.id ?? null;
-  const open = await sql.all(
-    `WITH RECURSIVE bags (id) AS (SELECT ? UNION SELECT beans.id FROM beans JOIN bags ON previousBagId = bags.id)
-     SELECT id FROM beans WHERE NOT archived AND (id IN bags OR (name = ? AND roaster IS ?))`,
-    [beanId, bean.name, bean.roaster],
-  );
+  const open = bagsOfCoffee(beanId, await selectRecords(sql, 'beans')).filter(({ archived }) => !archived);
   return open.length === 1 ? open[0].id : null;
 }

@@ -1,13 +1,10 @@
-import isEqual from 'lodash/isEqual';
-
 import { findRecord, NEWEST_FIRST, selectNamedShots, upsertRecords } from '@/redux/database/tables';
-import { selectLibrary } from '@/redux/library/librarySql';
 import { UserError } from '@/redux/model/problems/errors';
-import { EQUIPMENT_KINDS, REFERENCE_KEYS, withKnownItems } from '@/redux/model/records/records';
-import { MINUTE_MS, nextUpdateTime } from '@/redux/model/values/time';
+import { withChanges } from '@/redux/model/records/edits';
+import { MINUTE_MS } from '@/redux/model/values/time';
 
 /** @import { Params, Sql } from '@/redux/database/database' */
-/** @import { LibraryKind, NamedShot, Shot } from '@/redux/model/records/records' */
+/** @import { NamedShot, Shot } from '@/redux/model/records/records' */
 
 /**
  * @param {Sql} sql
@@ -96,9 +93,7 @@ export async function addShot(sql, { shot, replacesBest }) {
 export async function changeShot(sql, { id, changes, replacesBest }) {
   const stored = await findRecord(sql, 'shots', id);
   if (!stored) throw new UserError({ code: 'shotGone' });
-  const shot = { ...stored, ...changes };
-  const isEdited = !isEqual({ ...shot, isPersonalBest: stored.isPersonalBest }, stored);
-  return writeShot(sql, isEdited ? { ...shot, updatedAt: nextUpdateTime(stored.updatedAt) } : shot, replacesBest);
+  return writeShot(sql, withChanges(stored, changes), replacesBest);
 }
 
 /**
@@ -112,34 +107,4 @@ export async function placeInMinute(sql, { id, pulledAt, createdAt }) {
     [pulledAt, new Date(Date.parse(pulledAt) + MINUTE_MS).toISOString(), createdAt, id],
   );
   return /** @type {string} */ (latest ?? pulledAt);
-}
-
-/**
- * @param {Sql} sql
- * @param {string} id
- * @returns {Promise<Shot | undefined>} The shot as it was last stored.
- */
-export async function deleteShot(sql, id) {
-  const shot = await findRecord(sql, 'shots', id);
-  await sql.run('DELETE FROM shots WHERE id = ?', [id]);
-  return shot;
-}
-
-/**
- * Puts a deleted shot back. A best that was marked in the meantime keeps its mark.
- * @param {Sql} sql
- * @param {Shot} deleted
- * @returns {Promise<{ lostKinds: LibraryKind[], lostMark: boolean }>}
- */
-export async function restoreShot(sql, deleted) {
-  // A restored snapshot may have brought it back already.
-  if (await findRecord(sql, 'shots', deleted.id)) return { lostKinds: [], lostMark: false };
-  const shot = withKnownItems(deleted, await selectLibrary(sql));
-  if (!shot.beanId) throw new UserError({ code: 'beanOfShotGone' });
-  const lostMark = shot.isPersonalBest && Boolean(await selectBest(sql, shot.beanId));
-  await upsertRecords(sql, 'shots', [{ ...shot, isPersonalBest: shot.isPersonalBest && !lostMark }]);
-  return {
-    lostKinds: EQUIPMENT_KINDS.filter((kind) => shot[REFERENCE_KEYS[kind]] !== deleted[REFERENCE_KEYS[kind]]),
-    lostMark,
-  };
 }

@@ -1,3 +1,5 @@
+import { deleteShots } from '@/redux/changes/changeSql';
+import { undoChange } from '@/redux/changes/undoSql';
 import { findRecord, selectRecords, upsertRecords } from '@/redux/database/tables';
 import { deleteItem } from '@/redux/library/librarySql';
 import { openLog } from '@/testing/logDatabase';
@@ -5,7 +7,7 @@ import { aBean, anItem, aShot } from '@/testing/records';
 import { selectEarlierBag } from './bagSql';
 import { selectLog } from './beanSql';
 import { selectCarryOver } from './editor/startSql';
-import { addShot, changeShot, deleteShot, restoreShot, selectShotDetail } from './shotSql';
+import { addShot, changeShot, selectShotDetail } from './shotSql';
 
 const at = (minute) => `2026-11-02T07:${String(minute).padStart(2, '0')}:00.000Z`;
 const beans = [aBean(), aBean({ id: 'other' })];
@@ -80,9 +82,9 @@ test('a save that the database refuses leaves the old best marked', async () => 
 test('Undo does not take the mark from a best that was marked since', async () => {
   const first = aShot({ id: 'a', isPersonalBest: true, doseG: 18.123456789012344 });
   const { sql } = await openLog({ beans, shots: [first] });
-  await deleteShot(sql, 'a');
+  const { id } = await deleteShots(sql, { ids: ['a'] });
   await addShot(sql, { shot: aShot({ id: 'b', isPersonalBest: true }) });
-  expect(await restoreShot(sql, first)).toEqual({ lostKinds: [], lostMark: true });
+  expect(await undoChange(sql, id)).toEqual({ kinds: new Set(), marks: 1 });
   expect(await findRecord(sql, 'shots', 'a')).toEqual({ ...first, isPersonalBest: false });
 });
 

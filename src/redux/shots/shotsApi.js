@@ -1,6 +1,6 @@
 import { api, read, write } from '@/redux/api';
 import { selectBeanPage, selectLog } from './beanSql';
-import { changeShot, selectShot, selectShotDetail } from './shotSql';
+import { changeShot, selectBest, selectShot, selectShotDetail } from './shotSql';
 
 /** @import { Thunk } from '@/redux/store' */
 
@@ -11,12 +11,13 @@ export const shotsApi = api.injectEndpoints({
     log: build.query({ queryFn: read(selectLog), providesTags: tags }),
     beanPage: build.query({ queryFn: read(selectBeanPage), providesTags: tags }),
     shot: build.query({ queryFn: read(selectShot), providesTags: tags }),
+    best: build.query({ queryFn: read(selectBest), providesTags: tags }),
     shotDetail: build.query({ queryFn: read(selectShotDetail), providesTags: tags }),
     changeShot: build.mutation({ queryFn: write(changeShot), invalidatesTags: tags }),
   }),
 });
 
-export const { useLogQuery, useBeanPageQuery, useShotQuery, useShotDetailQuery } = shotsApi;
+export const { useLogQuery, useBeanPageQuery, useShotQuery, useBestQuery, useShotDetailQuery } = shotsApi;
 
 /**
  * Stores a note as it is typed. Screens refresh later, on `noteFinished`.

@@ -4,15 +4,16 @@ import { View } from 'react-native';
 import { layout } from '@/components/theme/layout';
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
-import { LinkRow } from '@/components/ui/Rows';
 import { Stamp } from '@/components/ui/Stamp';
 import { Heading, Text } from '@/components/ui/Text';
-import { openBean } from '@/hooks/routes';
 import { formatDay } from '@/redux/model/display/dateText';
 import { describeBag } from '@/redux/model/display/dialIn';
-import { formatRoastAge } from '@/redux/model/display/format';
-import { FIELD } from '@/redux/model/records/fields';
+import { formatRoastAge, formatValue } from '@/redux/model/display/format';
+import { nameBesideDetails } from '@/redux/model/display/itemText';
+import { FIELD, fieldValue } from '@/redux/model/records/fields';
 import { joinFacts } from '@/redux/model/values/text';
+
+const BAG_FIELDS = [FIELD.price, FIELD.frozenDate, FIELD.thawedDate];
 
 /**
  * @param {object} props
@@ -21,7 +22,7 @@ import { joinFacts } from '@/redux/model/values/text';
  * @param {import('@/redux/model/display/format').ScreenDisplay} props.display
  */
 export function BeanFacts({ bean, gramsLogged, display }) {
-  const { previousBagId, roastDate } = bean;
+  const { roastDate } = bean;
   const bag = describeBag(bean, gramsLogged, display);
   const origin = joinFacts(
     bean.roaster,
@@ -37,7 +38,7 @@ export function BeanFacts({ bean, gramsLogged, display }) {
       <View style={[layout.tight, { padding: 14 }]}>
         <View style={layout.spread}>
           <Heading variant="title" style={layout.shrink}>
-            {bean.name}
+            {nameBesideDetails(bean, display.bags)}
           </Heading>
           {bean.archived && <Stamp label={t`Archived`} />}
         </View>
@@ -46,15 +47,18 @@ export function BeanFacts({ bean, gramsLogged, display }) {
       <Facts
         least={140}
         facts={[
-          [
-            FIELD.roastDate.label(),
-            roastDate && `${formatDay(roastDate)}\n${formatRoastAge(roastDate, display.today)}`,
-          ],
+          [FIELD.roastDate.label(), roastDate && `${formatDay(roastDate)}\n${formatRoastAge(bean, display.today)}`],
           [t`Doses`, [bag.logged, bag.left].filter(Boolean).join('\n')],
+          ...BAG_FIELDS.filter((field) => fieldValue(field, bean) !== null).map((field) => {
+            const value = fieldValue(field, bean);
+            return /** @type {[string, string]} */ ([
+              field.label(),
+              field.kind === 'day' ? formatDay(value) : formatValue(field, value, display),
+            ]);
+          }),
         ]}
         notes={bean.notes}
       />
-      {previousBagId && <LinkRow title={FIELD.previousBagId.label()} onPress={() => openBean({ id: previousBagId })} />}
     </Card>
   );
 }

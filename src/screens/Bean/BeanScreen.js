@@ -16,6 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { goBack, openItemEditor, openRecovery, openShot, openShotEditor } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useFinishBag } from '@/hooks/useFinishBag';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { formatRecentDay } from '@/redux/model/display/dateText';
@@ -25,6 +26,7 @@ import { useBeanPageQuery } from '@/redux/shots/shotsApi';
 import { BeanCharts } from './BeanCharts';
 import { BeanFacts } from './BeanFacts';
 import { DialInHead, DialInRow } from './DialInTable';
+import { OtherBags } from './OtherBags';
 
 const PINNED = /** @type {const} */ ({ position: 'absolute', top: 0, left: GUTTER, right: GUTTER });
 
@@ -32,6 +34,7 @@ export default function BeanScreen() {
   const display = useDisplay();
   const { id } = /** @type {{ id: string }} */ (useLocalSearchParams());
   const query = useBeanPageQuery(id, useWhileFocused());
+  const finish = useFinishBag();
   const grinders = useLibraryQuery().data?.grinders;
   const [headTop, setHeadTop] = useState(Infinity);
   const [isHeadPinned, setHeadPinned] = useState(false);
@@ -61,6 +64,7 @@ export default function BeanScreen() {
       onLayout={({ nativeEvent }) => setHeadTop(nativeEvent.layout.height)}
     >
       <BeanFacts bean={bean} gramsLogged={gramsLogged} display={display} />
+      <OtherBags bean={bean} display={display} />
       {shots.length === 0 ? (
         <Text tone="muted">{t`No shots yet. They will show here as charts and a table.`}</Text>
       ) : (
@@ -97,7 +101,12 @@ export default function BeanScreen() {
       onBack={goBack}
       title={t`Bean`}
       scrolls={false}
-      actions={<IconButton icon="pencil-outline" name={t`Edit`} onPress={() => openItemEditor('beans', { id })} />}
+      actions={
+        <>
+          {!bean.archived && <Button kind="plain" label={t`Finish bag`} onPress={() => finish(bean)} />}
+          <IconButton icon="pencil-outline" name={t`Edit`} onPress={() => openItemEditor('beans', { id })} />
+        </>
+      }
       footer={
         <Columns least={115} gap={8}>
           {newBag}

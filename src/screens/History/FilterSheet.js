@@ -17,6 +17,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { datePresets, daysUpTo, filterError, NO_FILTER } from '@/redux/model/records/historyFilter';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { today } from '@/redux/model/values/time';
+import { BeanFilters } from './BeanFilters';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 
@@ -66,6 +67,7 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
   return (
     <Sheet title={t`Filter`} onDismiss={onDismiss} footer={footer}>
       {pickerOf('beans')}
+      <BeanFilters filter={filter} beans={library.beans} onChange={change} />
       <Columns least={EQUIPMENT_KINDS.some((kind) => filter[REFERENCE_KEYS[kind]]) ? 250 : 100} gap={10}>
         {EQUIPMENT_KINDS.map(pickerOf)}
       </Columns>

@@ -15,6 +15,7 @@ import { Unloaded } from '@/components/ui/Unloaded';
 import { openRecovery, openShot } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useSearchText } from '@/hooks/useSearchText';
+import { useSelection } from '@/hooks/useSelection';
 import { useShotPages } from '@/hooks/useShotPages';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
@@ -24,8 +25,11 @@ import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { describeFilter } from '@/redux/model/display/filterText';
 import { isFiltering, NO_FILTER } from '@/redux/model/records/historyFilter';
 import { FilterSheet } from './FilterSheet';
+import { SelectedShots } from './SelectedShots';
 import { ShotPane } from './ShotPane';
 import { SummaryBar } from './SummaryBar';
+
+/** @import { NamedShot } from '@/redux/model/records/records' */
 
 export default function HistoryScreen() {
   const dispatch = useAppDispatch();
@@ -41,9 +45,17 @@ export default function HistoryScreen() {
   const searchText = useSearchText(filter.search, (search) => dispatch(filterChanged({ search })));
   const [showsFilter, setShowsFilter] = useState(false);
 
+  const choosing = useSelection(filter);
   const isWide = useIsWide();
   const [tappedId, setTappedId] = useState('');
-  const shownId = isWide ? (shots?.find(({ id }) => id === tappedId) ?? shots?.[0])?.id : undefined;
+  const shownId = isWide && !choosing.isOn ? (shots?.find(({ id }) => id === tappedId) ?? shots?.[0])?.id : undefined;
+
+  /** @param {NamedShot} shot */
+  function tapRow(shot) {
+    if (choosing.isOn) choosing.toggle(shot.id);
+    else if (isWide) setTappedId(shot.id);
+    else openShot(shot);
+  }
 
   const header = (
     <View style={layout.tight}>
@@ -58,7 +70,7 @@ export default function HistoryScreen() {
           />
         ))}
       </View>
-      <SummaryBar summary={summary} error={totals.error} display={display} />
+      <SummaryBar filter={filter} summary={summary} error={totals.error} display={display} />
     </View>
   );
   const empty = isFiltering(filter) ? (
@@ -78,8 +90,22 @@ export default function HistoryScreen() {
       widens
       title={t`History`}
       scrolls={false}
-      actions={<Button kind="plain" icon="filter-variant" label={t`Filter`} onPress={() => setShowsFilter(true)} />}
-      toolbar={<SearchField {...searchText} placeholder={t`Search notes, grind, bean, roaster`} />}
+      actions={
+        choosing.isOn ? (
+          <Button kind="plain" label={t`Done`} onPress={choosing.end} />
+        ) : (
+          <>
+            {Boolean(shots?.length) && <Button kind="plain" label={t`Select`} onPress={choosing.start} />}
+            <Button kind="plain" icon="filter-variant" label={t`Filter`} onPress={() => setShowsFilter(true)} />
+          </>
+        )
+      }
+      footer={
+        choosing.isOn &&
+        library &&
+        summary && <SelectedShots choosing={choosing} filter={filter} total={summary.count} library={library} />
+      }
+      toolbar={<SearchField {...searchText} placeholder={t`Search notes, beans, equipment`} />}
     >
       {query.error ? (
         <Unloaded query={query} onOpenRecovery={openRecovery} />
@@ -91,7 +117,8 @@ export default function HistoryScreen() {
               display={display}
               topKey={filter}
               chosenId={shownId}
-              onPress={isWide ? ({ id }) => setTappedId(id) : openShot}
+              isTicked={choosing.isOn ? choosing.has : undefined}
+              onPress={tapRow}
               onEndReached={loadMore}
               ListHeaderComponent={header}
               ListEmptyComponent={shots && <View style={{ paddingTop: 64 }}>{empty}</View>}

@@ -15,9 +15,11 @@ import { describeError } from '@/redux/model/problems/errors';
 import { FIELD, SUMMARISED } from '@/redux/model/records/fields';
 import { countOf } from '@/redux/model/values/countOf';
 import { formatCount, joinFacts } from '@/redux/model/values/text';
+import { GrindUse } from './GrindUse';
 
 /** @import { Summary } from '@/redux/history/historySql' */
 /** @import { Display } from '@/redux/model/display/format' */
+/** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 
 /**
  * @param {Summary} summary
@@ -78,9 +80,9 @@ function SummaryTable({ summary, display }) {
 
 /**
  * Figures over every matching shot, not only those that are loaded.
- * @param {{ summary: Summary | undefined, error: unknown, display: Display }} props
+ * @param {{ filter: HistoryFilter, summary: Summary | undefined, error: unknown, display: Display }} props
  */
-export function SummaryBar({ summary, error, display }) {
+export function SummaryBar({ filter, summary, error, display }) {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
   if (error) return <Notice isError text={describeError(error)} />;
@@ -102,6 +104,7 @@ export function SummaryBar({ summary, error, display }) {
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
       </Tappable>
       {isOpen && summary && <SummaryTable summary={summary} display={display} />}
+      {isOpen && summary && <GrindUse filter={filter} />}
     </Card>
   );
 }

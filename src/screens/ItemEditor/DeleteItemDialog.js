@@ -17,9 +17,10 @@ export function DeleteItemDialog({ kind, item, onDelete, onArchive, onDismiss })
   const usage = useUsageQuery(kind).currentData;
   const words = wordsFor(kind);
   if (!usage) return null;
-  return usage[item.id] > 0 ? (
+  const shots = usage[item.id]?.shots ?? 0;
+  return shots > 0 ? (
     <ConfirmDialog
-      title={describeUse(kind, usage[item.id])}
+      title={describeUse(kind, shots)}
       text={words.cannotDelete}
       confirmLabel={item.archived ? t`Keep archived` : t`Archive instead`}
       onConfirm={onArchive}

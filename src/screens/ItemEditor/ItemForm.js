@@ -1,11 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { hasControl, RecordField } from '@/components/fields/RecordField';
+import { layout } from '@/components/theme/layout';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
+import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
@@ -20,16 +23,25 @@ import { libraryApi } from '@/redux/library/libraryApi';
 import { describeItem } from '@/redux/model/display/itemText';
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
 import { DeleteItemDialog } from './DeleteItemDialog';
+import { MergeSheet } from './MergeSheet';
+import { Offers } from './Offers';
+import { useItemDraft } from './useItemDraft';
 
+/** @import { FormValues } from '@/redux/model/records/form' */
 /** @import { Bean, LibraryKind, Records } from '@/redux/model/records/records' */
 
-/** @param {{ title: string, kind: LibraryKind, base: Records[LibraryKind], isStored: boolean, previousBag?: Bean, isForLog: boolean }} props */
-export function ItemForm({ title, kind, base, isStored, previousBag, isForLog }) {
+/** @param {{ title: string, kind: LibraryKind, base: Records[LibraryKind], isStored: boolean, beans: Bean[], draft: { id: string, changes: FormValues }, isForLog: boolean }} props */
+export function ItemForm({ title, kind, base, isStored, beans, draft, isForLog }) {
   const dispatch = useAppDispatch();
-  const form = useForm(kind, base, useState({}));
-  const guard = useDiscardGuard(form.isChanged);
+  const { changesState, discard } = useItemDraft(draft);
+  const form = useForm(kind, base, changesState);
+  const guard = useDiscardGuard(form.isChanged, discard);
+  const [isRestored] = useState(form.isChanged);
+  const [typedKey, setTypedKey] = useState('');
+  const previousBag = isStored ? undefined : beans.find(({ id }) => id === form.values.previousBagId);
   const { run, error } = useAction('inline');
   const [archivesPrevious, setArchivesPrevious] = useState(false);
+  const [isMerging, setMerging] = useState(false);
   const [asksToDelete, setAsksToDelete] = useState(false);
 
   /** Archiving and restoring save the form too, so that nothing typed is lost. */
@@ -38,14 +50,20 @@ export function ItemForm({ title, kind, base, isStored, previousBag, isForLog })
       setAsksToDelete(false);
       const record = form.submit();
       if (!record) return;
+      const isUnlinked = kind === 'beans' && !isStored && !previousBag;
       const archiveId = archivesPrevious ? previousBag?.id : null;
       await dispatch(
-        libraryApi.endpoints.saveItem.initiate({ kind, item: { ...record, archived }, archiveId }),
+        libraryApi.endpoints.saveItem.initiate({
+          kind,
+          item: { ...record, archived, ...(isUnlinked && { previousBagId: null }) },
+          archiveId,
+          draftId: draft.id,
+        }),
       ).unwrap();
       if (isForLog) dispatch(preferencesChanged({ lastBeanId: record.id }));
       const { name } = record;
       if (archived !== base.archived) dispatch(toastShown(archived ? t`Archived: ${name}` : t`Restored: ${name}`));
-      guard.leave(previousBag ? () => router.dismissTo('/') : goBack);
+      guard.leave('previousBagId' in base && base.previousBagId && !isStored ? () => router.dismissTo('/') : goBack);
     });
 
   const remove = () =>
@@ -65,7 +83,9 @@ export function ItemForm({ title, kind, base, isStored, previousBag, isForLog })
   );
   return (
     <Screen onCancel={goBack} title={title} footer={footer}>
-      {previousBag && (
+      {isRestored && <Footnote text={t`Your unsaved entries are back.`} />}
+      {previousBag?.archived && <Footnote text={t`A new bag of ${{ name: previousBag.name }}.`} />}
+      {previousBag && !previousBag.archived && (
         <Card>
           <SwitchRow
             title={t`Archive the previous bag`}
@@ -76,12 +96,23 @@ export function ItemForm({ title, kind, base, isStored, previousBag, isForLog })
         </Card>
       )}
       {ENTITY_FIELDS[kind].filter(hasControl).map((field) => (
-        <RecordField
-          key={field.key}
-          field={field}
-          autoFocus={field.key === 'name' && base.name === null}
-          {...form.field(/** @type {'name'} */ (field.key))}
-        />
+        <View key={field.key} style={layout.tight}>
+          <RecordField
+            field={field}
+            autoFocus={field.key === 'name' && base.name === null}
+            {...form.field(/** @type {'name'} */ (field.key))}
+            onFocus={() => setTypedKey(field.key)}
+          />
+          {kind === 'beans' && typedKey === field.key && field.kind === 'text' && (
+            <Offers
+              field={field}
+              text={form.values[field.key]}
+              beans={beans}
+              offersCoffees={!isStored && !previousBag}
+              onChange={form.change}
+            />
+          )}
+        </View>
       ))}
       {isStored && (
         <Columns gap={8}>
@@ -92,6 +123,23 @@ export function ItemForm({ title, kind, base, isStored, previousBag, isForLog })
           />
           <Button kind="danger" icon="delete-outline" label={t`Delete`} onPress={() => setAsksToDelete(true)} />
         </Columns>
+      )}
+      {isStored && (
+        <Button
+          icon="compare-horizontal"
+          label={t`Merge into…`}
+          disabled={form.isChanged}
+          onPress={() => setMerging(true)}
+        />
+      )}
+      <Footnote text={isStored && form.isChanged && t`Save or discard your changes before merging.`} />
+      {isMerging && (
+        <MergeSheet
+          kind={kind}
+          source={base}
+          onMerged={() => guard.leave(() => router.dismissTo('/library'))}
+          onDismiss={() => setMerging(false)}
+        />
       )}
       {asksToDelete && (
         <DeleteItemDialog

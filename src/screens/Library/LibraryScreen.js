@@ -1,75 +1,117 @@
 import { t } from '@lingui/core/macro';
-import sortBy from 'lodash/sortBy';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { List, ListCell, ListHeading } from '@/components/ui/List';
-import { LinkRow } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Unloaded } from '@/components/ui/Unloaded';
-import { addItemAction, openBean, openItemEditor, openRecovery } from '@/hooks/routes';
+import { addItemAction, openRecovery } from '@/hooks/routes';
+import { useAddedItem } from '@/hooks/useAddedItem';
+import { useSelection } from '@/hooks/useSelection';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useLibraryQuery, useUsageQuery } from '@/redux/library/libraryApi';
-import { describeItem } from '@/redux/model/display/itemText';
 import { wordsFor } from '@/redux/model/display/kindWords';
+import { arrangeItems } from '@/redux/model/display/libraryOrder';
 import { ENTITY_NAMES, LIBRARY_KINDS } from '@/redux/model/records/records';
-import { countOf } from '@/redux/model/values/countOf';
-import { joinFacts } from '@/redux/model/values/text';
+import { ItemList } from './ItemList';
+import { SelectedItems } from './SelectedItems';
+import { ViewChoices } from './ViewChoices';
 
 /** @import { LibraryKind, Records } from '@/redux/model/records/records' */
+/** @import { LibraryView } from './ViewChoices' */
 
-const segments = () => LIBRARY_KINDS.map((kind) => ({ value: kind, label: ENTITY_NAMES[kind].titles() }));
-
-/** @param {{ kind: LibraryKind, items: Records[LibraryKind][] }} props */
-function Items({ kind, items }) {
-  const usage = useUsageQuery(kind, useWhileFocused()).data;
-  const sorted = sortBy(items, 'archived');
-  return (
-    <List
-      data={sorted}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => {
-        const startsGroup = item.archived !== sorted[index - 1]?.archived;
-        return (
-          <>
-            {startsGroup && <ListHeading text={item.archived ? t`Archived` : t`In use`} />}
-            <ListCell isFirst={startsGroup}>
-              <LinkRow
-                title={item.name}
-                detail={joinFacts(
-                  describeItem({ ...item, archived: false }),
-                  usage && countOf(usage[item.id] ?? 0, 'shots'),
-                )}
-                onPress={() => (kind === 'beans' ? openBean(item) : openItemEditor(kind, { id: item.id }))}
-              />
-            </ListCell>
-          </>
-        );
-      }}
-    />
-  );
-}
+/** @type {LibraryView} */
+const FIRST_VIEW = { kind: 'beans', search: '', order: 'used', archived: false };
 
 export default function LibraryScreen() {
-  const [kind, setKind] = useState(/** @type {LibraryKind} */ ('beans'));
+  const [view, setView] = useState(FIRST_VIEW);
+  const { kind, search, order, archived } = view;
   const query = useLibraryQuery();
-  const items = query.data?.[kind];
-  const { none, purpose } = wordsFor(kind);
+  const focus = useWhileFocused();
+  const usageQuery = useUsageQuery(kind, focus);
+  const usage = usageQuery.data;
+  const viewKey = [kind, search, order, archived].join();
+  const choosing = useSelection([kind, search, archived].join());
+  useAddedItem(
+    query.data,
+    (added, newId) => added === kind && setView({ ...view, search: '', archived: false, newId }),
+  );
 
+  const all = /** @type {Records[LibraryKind][] | undefined} */ (query.data?.[kind]);
+  const items = useMemo(
+    () =>
+      arrangeItems(all?.filter((item) => item.archived === archived) ?? [], {
+        search,
+        order,
+        lastUseOf: (id) => usage?.[id]?.lastUse,
+      }),
+    [all, archived, search, order, usage],
+  );
+  const { none, purpose } = wordsFor(kind);
+  const change = (/** @type {Partial<LibraryView>} */ changes) => setView({ ...view, newId: undefined, ...changes });
+
+  function content() {
+    if (!all || !usage || usageQuery.error)
+      return <Unloaded query={query.error ? query : usageQuery} onOpenRecovery={openRecovery} />;
+    if (all.length === 0)
+      return (
+        <EmptyState icon={kind === 'beans' ? 'seed-outline' : 'package-variant-closed'} title={none} text={purpose} />
+      );
+    if (items.length === 0)
+      return (
+        <EmptyState
+          icon="magnify"
+          title={search ? t`Nothing matches` : archived ? t`Nothing is archived` : t`Nothing is in use`}
+        />
+      );
+    return (
+      <ItemList
+        kind={kind}
+        items={items}
+        usage={usage}
+        choosing={choosing}
+        viewKey={viewKey}
+        newId={focus.skip ? undefined : view.newId}
+      />
+    );
+  }
+
+  const toolbar = (
+    <View style={{ gap: 8 }}>
+      <Segments
+        label={t`Kind`}
+        options={LIBRARY_KINDS.map((value) => ({ value, label: ENTITY_NAMES[value].titles() }))}
+        value={kind}
+        onChange={(chosen) => setView({ ...FIRST_VIEW, kind: chosen })}
+      />
+      {Boolean(all?.length) && <ViewChoices view={view} onChange={change} />}
+    </View>
+  );
   return (
     <Screen
       title={t`Library`}
-      scrolls={!items?.length}
-      footer={items && <Button kind="main" icon="plus" {...addItemAction(kind)} />}
-      toolbar={<Segments label={t`Kind`} options={segments()} value={kind} onChange={setKind} />}
+      scrolls={items.length === 0}
+      actions={
+        items.length > 0 && (
+          <Button
+            kind="plain"
+            label={choosing.isOn ? t`Done` : t`Select`}
+            onPress={choosing.isOn ? choosing.end : choosing.start}
+          />
+        )
+      }
+      toolbar={toolbar}
+      footer={
+        choosing.isOn ? (
+          <SelectedItems choosing={choosing} kind={kind} items={items} areArchived={archived} />
+        ) : (
+          all && <Button kind="main" icon="plus" {...addItemAction(kind)} />
+        )
+      }
     >
-      {!items && <Unloaded query={query} onOpenRecovery={openRecovery} />}
-      {items?.length === 0 && (
-        <EmptyState icon={kind === 'beans' ? 'seed-outline' : 'package-variant-closed'} title={none} text={purpose} />
-      )}
-      {items && items.length > 0 && <Items key={kind} kind={kind} items={items} />}
+      {content()}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { openShot, openShotEditor } from '@/hooks/routes';
 import { PreviousBag } from './PreviousBag';
 import { ShotLabel } from './ShotLabel';
+import { UsedUp } from './UsedUp';
 
 /** @import { ScreenDisplay } from '@/redux/model/display/format' */
 /** @typedef {NonNullable<Awaited<ReturnType<typeof import('@/redux/shots/beanSql').selectLog>>>} BagLog */
@@ -13,7 +14,8 @@ import { ShotLabel } from './ShotLabel';
  * A bag's last shot and its marked best.
  * @param {{ log: BagLog, display: ScreenDisplay }} props
  */
-export function BagShots({ log: { bean, recent, best, previousBag }, display }) {
+export function BagShots({ log, display }) {
+  const { bean, recent, best, previousBag } = log;
   if (recent.length === 0) {
     return previousBag ? (
       <PreviousBag {...previousBag} beanId={bean.id} display={display} />
@@ -27,6 +29,7 @@ export function BagShots({ log: { bean, recent, best, previousBag }, display }) 
   }
   return (
     <>
+      <UsedUp log={log} />
       <ShotLabel title={t`Last shot`} shot={recent[0]} display={display} />
       <PersonalBest
         title={previousBag?.best ? t`Previous bag: marked best` : undefined}

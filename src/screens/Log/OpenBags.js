@@ -30,7 +30,7 @@ function Bag({ bean }) {
   const display = useDisplay();
   const log = useLogQuery(bean.id, useWhileFocused()).data;
   if (log?.bean.id !== bean.id) return null;
-  const { name } = bean;
+  const name = display.bags?.get(bean.id)?.name() ?? bean.name;
   return (
     <View role="region" aria-label={name} style={layout.stack}>
       <View>

@@ -2,10 +2,9 @@ import { t } from '@lingui/core/macro';
 import truncate from 'lodash/truncate';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { useDisplay } from '@/hooks/useDisplay';
 import { useAppDispatch } from '@/hooks/useStore';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
-import { formatDay } from '@/redux/model/display/dateText';
-import { joinFacts } from '@/redux/model/values/text';
 
 /** @import { Bean } from '@/redux/model/records/records' */
 
@@ -15,15 +14,15 @@ import { joinFacts } from '@/redux/model/values/text';
  */
 export function RecentBags({ bags, activeId }) {
   const dispatch = useAppDispatch();
+  const named = useDisplay().bags;
   if (bags.every(({ id }) => id === activeId)) return null;
   return (
     <ChipRow label={t`Bags used lately`}>
       {bags.map((bag) => {
-        const hasNamesake = bags.some(({ id, name }) => id !== bag.id && name === bag.name);
-        const label = joinFacts(
-          truncate(bag.name, { length: 24, omission: '…' }),
-          hasNamesake && bag.roastDate && formatDay(bag.roastDate),
-        );
+        // The end of a long name may be what tells two bags apart.
+        const whole =
+          (bags.some(({ id, name }) => id !== bag.id && name === bag.name) && named?.get(bag.id)?.name()) || bag.name;
+        const label = truncate(bag.name, { length: 24, omission: '…' }) + whole.slice(bag.name.length);
         return (
           <Chip
             key={bag.id}

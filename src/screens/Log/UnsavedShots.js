@@ -1,12 +1,10 @@
 import { t } from '@lingui/core/macro';
-import isEmpty from 'lodash/isEmpty';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { openShotEditor } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
-import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { formatInstant, formatPulledAt } from '@/redux/model/display/dateText';
 import { formatWeights } from '@/redux/model/display/format';
 import { chosenId } from '@/redux/model/records/shotDraft';
@@ -17,9 +15,9 @@ import { useDraftsQuery } from '@/redux/shots/editor/draftsApi';
 export function UnsavedShots() {
   const display = useDisplay();
   const drafts = useDraftsQuery(undefined, { ...useWhileFocused(), refetchOnMountOrArgChange: true }).currentData;
-  const beans = useLibraryQuery(undefined, { skip: isEmpty(drafts) }).data?.beans;
+
   return drafts?.map(({ draft, edited }) => {
-    const bean = beans?.find(({ id }) => id === chosenId({ draft, edited }, 'beanId'))?.name;
+    const bean = display.bags?.get(chosenId({ draft, edited }, 'beanId') ?? '')?.name();
     const text = draft.isEdit
       ? joinFacts(
           t`Unsaved edit`,

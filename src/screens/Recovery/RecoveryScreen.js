@@ -23,6 +23,7 @@ import { useLogFaultQuery, useQuarantineCountQuery, useQuarantineInfiniteQuery }
 import { LogFault } from './LogFault';
 import { QuarantineHeader } from './QuarantineHeader';
 import { reasonOf, titleOf } from './quarantineText';
+import { RecentChanges } from './RecentChanges';
 import { Snapshots } from './Snapshots';
 
 /** @param {{ item: import('@/redux/transfer/quarantine/listSql').ListedItem, index: number }} props */
@@ -58,6 +59,7 @@ export function RecoveryScreen() {
   const header = (
     <View style={{ gap: GUTTER, paddingTop: 2, paddingBottom: 8 }}>
       {fault && <LogFault fault={fault} job={job} />}
+      <RecentChanges />
       <Snapshots job={job} canRestore={!fault || fault.isUnreadable} isUnreadable={Boolean(fault?.isUnreadable)} />
       {count !== undefined && <QuarantineHeader count={count} job={job} />}
       {fault === null && quarantine.error && <Notice isError text={describeError(quarantine.error)} />}

@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -8,7 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { toastDismissed } from '@/redux/app/toastSlice';
-import { undoDeletion, undoDismissed } from '@/redux/shots/undoSlice';
+import { undo, undoDismissed } from '@/redux/changes/undoSlice';
+import { describeChange } from '@/redux/model/display/changeText';
 
 /** @param {Pick<import('react-native-paper').SnackbarProps, 'duration' | 'action' | 'onDismiss'> & { text: string }} props */
 function Bar({ text, ...props }) {
@@ -22,24 +23,25 @@ function Bar({ text, ...props }) {
   );
 }
 
-/** Undo takes back one deletion at a time, the last one first. */
+/** Undo takes back one change at a time, the last one first. */
 function UndoBar() {
   const dispatch = useAppDispatch();
   const { run } = useAction();
-  const count = useAppSelector((state) => state.deletedShots.length);
+  const change = useAppSelector((state) => state.undoable.at(-1));
   const isUndoing = useRef(false);
-  if (count === 0) return null;
+  if (!change) return null;
 
-  function undo() {
+  const { id, summary } = change;
+  function takeBack() {
     isUndoing.current = true;
-    run(() => dispatch(undoDeletion()).finally(() => (isUndoing.current = false)));
+    run(() => dispatch(undo(id)).finally(() => (isUndoing.current = false)));
   }
   return (
     <Bar
-      key={count}
-      text={plural(count, { 1: 'Shot deleted', one: '# shot deleted', other: '# shots deleted' })}
+      key={id}
+      text={describeChange(summary)}
       duration={10_000}
-      action={{ label: t`Undo`, contentStyle: { minHeight: TOUCH }, labelStyle: TYPE.strong, onPress: undo }}
+      action={{ label: t`Undo`, contentStyle: { minHeight: TOUCH }, labelStyle: TYPE.strong, onPress: takeBack }}
       // Paper dismisses a bar when its action is tapped, too.
       onDismiss={() => isUndoing.current || dispatch(undoDismissed())}
     />

@@ -6,6 +6,7 @@ import { formatDifference } from '@/redux/model/values/numbers';
 import { MISSING } from '@/redux/model/values/text';
 import { scaleOf } from '@/redux/model/values/units';
 import { formatField, formatGrind, formatValue, placesOf } from './format';
+import { bagNameOf } from './itemText';
 
 /** @import { Field } from '@/redux/model/records/fields' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
@@ -29,6 +30,12 @@ import { formatField, formatGrind, formatValue, placesOf } from './format';
  */
 const excerptOf = (note) => truncate(note.replace(/\s+/g, ' '), { length: 22, omission: '…' });
 
+/** @type {typeof formatField} */
+function textOf(field, shot, display) {
+  if (field === FIELD.beanId) return bagNameOf(/** @type {NamedShot} */ (shot), display);
+  return field.kind === 'note' ? excerptOf(formatField(field, shot, display)) : formatField(field, shot, display);
+}
+
 /** @type {Comparer} */
 function byNumber(field, shots, display) {
   const { unit, toShown } = scaleOf(field, display.tempUnit);
@@ -46,9 +53,7 @@ function byNumber(field, shots, display) {
  */
 function byText(field, shots, display) {
   const [from, to] = shots.map((shot) => fieldValue(field, shot));
-  const [reference, current] = shots.map((shot) =>
-    field.kind === 'note' ? excerptOf(formatField(field, shot, display)) : formatField(field, shot, display),
-  );
+  const [reference, current] = shots.map((shot) => textOf(field, shot, display));
   const row = { key: field.key, label: shortLabelOf(field), reference, current, changed: false };
   if (from === null || to === null) return { ...row, difference: MISSING };
   return { ...row, difference: from === to ? t`same` : t`changed`, changed: from !== to };

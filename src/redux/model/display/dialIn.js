@@ -122,5 +122,5 @@ export function describeSeries(points, measure, across, bestId, display) {
  */
 export function describeBagNow(bean, gramsLogged, display) {
   const { left, logged } = describeBag(bean, gramsLogged, display);
-  return joinFacts(formatRoastAge(bean.roastDate, display.today), left ?? logged);
+  return joinFacts(formatRoastAge(bean, display.today), left ?? logged);
 }

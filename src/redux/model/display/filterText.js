@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
 
+import { FIELD } from '@/redux/model/records/fields';
+import { BEAN_FILTERS } from '@/redux/model/records/historyFilter';
 import { ENTITY_NAMES, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { joinFacts } from '@/redux/model/values/text';
 import { formatDay } from './dateText';
-import { describeItem } from './itemText';
+import { describeItem, nameBags } from './itemText';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @import { Library } from '@/redux/model/records/records' */
@@ -27,9 +29,20 @@ export function describeFilter(filter, library) {
   const parts = LIBRARY_KINDS.map((kind) => {
     const key = REFERENCE_KEYS[kind];
     const item = library?.[kind].find(({ id }) => id === filter[key]);
-    const hasNamesake = item && library?.[kind].some(({ id, name }) => id !== item.id && name === item.name);
-    return [filter[key] && joinFacts(item?.name ?? ENTITY_NAMES[kind].title(), hasNamesake && describeItem(item)), key];
+    if (!library || !item) return [filter[key] && ENTITY_NAMES[kind].title(), key];
+    if (kind === 'beans')
+      return [
+        filter.allBags ? t`${{ name: item.name }}, all bags` : (nameBags(library.beans).get(item.id)?.name() ?? null),
+        key,
+        'allBags',
+      ];
+    const hasNamesake = library[kind].some(({ id, name }) => id !== item.id && name === item.name);
+    return [joinFacts(item.name, hasNamesake && describeItem(item)), key];
   });
+  for (const key of BEAN_FILTERS) {
+    const value = filter[key];
+    parts.push([value && `${FIELD[key].label()}: ${FIELD[key].choices?.[value]() ?? value}`, key]);
+  }
   parts.push(
     [describeDays(filter), 'fromDay', 'toDay'],
     [filter.minRating && t`Overall ≥ ${{ minRating: filter.minRating }}`, 'minRating'],

@@ -9,8 +9,9 @@ import { daysBetween } from '@/redux/model/values/time';
 import { scaleOf } from '@/redux/model/values/units';
 
 /** @import { Field } from '@/redux/model/records/fields' */
-/** @import { NamedShot, Shot } from '@/redux/model/records/records' */
-/** @typedef {{ tempUnit: import('@/redux/model/values/units').TempUnit, decimals: number }} Display */
+/** @import { Bean, NamedShot, Shot } from '@/redux/model/records/records' */
+/** @import { NamedBag } from './itemText' */
+/** @typedef {{ tempUnit: import('@/redux/model/values/units').TempUnit, decimals: number, bags?: Map<string, NamedBag> }} Display */
 
 /** @typedef {Display & { uses24HourClock: boolean, today: string }} ScreenDisplay */
 
@@ -98,14 +99,19 @@ export function labelWithUnit(field, { tempUnit }) {
 }
 
 /**
- * "12 days since roast", or null without a roast date.
- * @param {string | null} roastDate
+ * "12 days since roast", "104 days since roast, 90 frozen", or null without a roast date.
+ * @param {Pick<Bean, 'roastDate'> & Partial<Bean>} bean
  * @param {string} day
  */
-export function formatRoastAge(roastDate, day) {
+export function formatRoastAge({ roastDate, frozenDate, thawedDate }, day) {
   if (roastDate === null) return null;
   const days = daysBetween(roastDate, day);
-  return days < 0
-    ? plural({ days: -days }, { one: '# day before the roast date', other: '# days before the roast date' })
+  if (days < 0)
+    return plural({ days: -days }, { one: '# day before the roast date', other: '# days before the roast date' });
+  const frozen = frozenDate
+    ? Math.min(days, daysBetween(frozenDate, thawedDate && thawedDate < day ? thawedDate : day))
+    : 0;
+  return frozen > 0
+    ? plural(days, { one: `# day since roast, ${frozen} frozen`, other: `# days since roast, ${frozen} frozen` })
     : plural(days, { one: '# day since roast', other: '# days since roast' });
 }

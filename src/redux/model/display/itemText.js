@@ -1,11 +1,19 @@
 import { t } from '@lingui/core/macro';
+import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 
+import { FIELD } from '@/redux/model/records/fields';
+import { foldForSearch } from '@/redux/model/values/search';
 import { joinFacts } from '@/redux/model/values/text';
 import { formatDay } from './dateText';
 
+/** @import { Basket, Bean, Equipment } from '@/redux/model/records/records' */
+/** @import { Display } from './format' */
+
 /**
  * What tells a bean or a piece of equipment from another of the same name.
- * @param {Partial<import('@/redux/model/records/records').Bean & import('@/redux/model/records/records').Basket>} item
+ * @param {Partial<Bean & Basket>} item
  */
 export const describeItem = ({ roaster, roastDate, model, nominalDoseG, archived }) =>
   joinFacts(
@@ -15,3 +23,73 @@ export const describeItem = ({ roaster, roastDate, model, nominalDoseG, archived
     typeof nominalDoseG === 'number' && `${nominalDoseG} g`,
     archived && t`Archived`,
   );
+
+/** @type {WeakMap<object, string>} */
+const searchTexts = new WeakMap();
+
+/**
+ * What a search finds an item by.
+ * @param {Partial<Bean & Equipment>} item
+ */
+export function searchTextOf(item) {
+  const known = searchTexts.get(item);
+  if (known !== undefined) return known;
+  const { name, roaster, origin, process, roastLevel, model } = item;
+  const text = foldForSearch(
+    [name, roaster, origin, process, roastLevel && FIELD.roastLevel.choices?.[roastLevel](), model].join('\n'),
+  );
+  searchTexts.set(item, text);
+  return text;
+}
+
+/** @typedef {{ bean: Bean, name: () => string, number: number | null }} NamedBag `number` is there when only it tells the bag apart. */
+
+/**
+ * Bags of one name are told apart by the first of these that can do it: roast date, roaster, or the order in which they came.
+ * @param {Bean[]} namesakes
+ * @returns {NamedBag[]}
+ */
+function tellApart(namesakes) {
+  const [dates, roasters] = [countBy(namesakes, 'roastDate'), countBy(namesakes, 'roaster')];
+  return sortBy(namesakes, 'createdAt', 'id').map((bean, index) => {
+    const { roastDate, roaster } = bean;
+    if (namesakes.length === 1) return { bean, name: () => bean.name, number: null };
+    if (roastDate && dates[roastDate] === 1)
+      return { bean, name: () => `${bean.name} (${formatDay(roastDate)})`, number: null };
+    if (roaster && roasters[roaster] === 1) return { bean, name: () => `${bean.name} (${roaster})`, number: null };
+    const number = index + 1;
+    return { bean, name: () => t`${{ name: bean.name }} (bag ${number})`, number };
+  });
+}
+
+/** @type {WeakMap<Bean[], Map<string, NamedBag>>} */
+const namedLibraries = new WeakMap();
+
+/**
+ * The library's beans by id, each with a name that no other has.
+ * @param {Bean[]} beans
+ */
+export function nameBags(beans) {
+  const bags =
+    namedLibraries.get(beans) ??
+    new Map(
+      Object.values(groupBy(beans, ({ name }) => `:${name.toLowerCase()}`))
+        .flatMap(tellApart)
+        .map((bag) => [bag.bean.id, bag]),
+    );
+  namedLibraries.set(beans, bags);
+  return bags;
+}
+
+/**
+ * For where the roaster and the roast date stand beside the name.
+ * @param {{ id: string, name: string }} item
+ * @param {Map<string, NamedBag> | undefined} bags
+ */
+export const nameBesideDetails = ({ id, name }, bags) => (bags?.get(id)?.number ? bags.get(id)?.name() : null) ?? name;
+
+/**
+ * @param {{ beanId: string, beanName: string }} shot
+ * @param {Display} display
+ */
+export const bagNameOf = ({ beanId, beanName }, { bags }) => bags?.get(beanId)?.name() ?? beanName;

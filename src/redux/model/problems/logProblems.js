@@ -22,8 +22,10 @@ export const LOG_PROBLEMS = {
       baskets: t`Shots use this basket. It can be archived, but not deleted.`,
     })[kind],
   shotExists: () => t`The log has a shot with this id already.`,
+  changeGone: () => t`This change can no longer be undone.`,
+  itemGone: () => t`This item is no longer in the library.`,
   shotGone: () => t`This shot is no longer in the log.`,
-  beanOfShotGone: () => t`The shot cannot come back: its bean was deleted.`,
+  beanOfShotGone: () => t`A shot cannot come back: its bean was deleted.`,
 
   snapshotNotSaved: () => t`A snapshot could not be saved.`,
   notReadBack: () => t`The file did not read back as it was written.`,

@@ -5,6 +5,7 @@ import { FILE_PROBLEMS } from './fileProblems';
 import { LOG_PROBLEMS } from './logProblems';
 import { QUARANTINE_REASONS } from './quarantineReasons';
 
+/** @import { Values } from '@/redux/changes/journalSql' */
 /** @import { Fault } from '@/redux/model/records/faults' */
 
 const PROBLEMS = { ...FIELD_FAULTS, ...FEEDBACK_PROBLEMS, ...FILE_PROBLEMS, ...LOG_PROBLEMS, ...QUARANTINE_REASONS };

@@ -32,7 +32,10 @@ export const lengthLimitOf = ({ kind }) => (kind === 'note' ? LIMITS.noteLength 
 export function rangeMessage(field, tempUnit) {
   const { unit, toShown } = scaleOf(field, tempUnit);
   const [least, most] = (field.range ?? []).map((bound) => formatCount(toShown(bound)));
-  return t`${{ label: field.label() }} must be a number from ${least} to ${most} ${unit}.`;
+  const label = field.label();
+  return unit
+    ? t`${label} must be a number from ${least} to ${most} ${unit}.`
+    : t`${label} must be a number from ${least} to ${most}.`;
 }
 
 export const FIELD_FAULTS = {

@@ -1,6 +1,7 @@
 // A form is a record plus the fields that the user changed. Numbers stay text until they are read,
 // and an untouched field keeps its stored value exactly.
 import { t } from '@lingui/core/macro';
+import isEmpty from 'lodash/isEmpty';
 import round from 'lodash/round';
 
 import { parseGrouped, parseNumber } from '@/redux/model/values/numbers';
@@ -12,7 +13,7 @@ import { validateRecord } from './validation';
 
 /** @import { TempUnit } from '@/redux/model/values/units' */
 /** @import { Field } from './fields' */
-/** @import { Entity, Records } from './records' */
+/** @import { Bean, Entity, Records } from './records' */
 /** @typedef {Record<string, any>} FormValues Text for typed fields; the stored value for the others. */
 
 /**
@@ -34,7 +35,7 @@ function toFormValue(field, record, tempUnit) {
  * @param {TempUnit} tempUnit
  * @returns {FormValues}
  */
-const toFormValues = (entity, record, tempUnit) =>
+export const toFormValues = (entity, record, tempUnit) =>
   Object.fromEntries(ENTITY_FIELDS[entity].map((field) => [field.key, toFormValue(field, record, tempUnit)]));
 
 /**
@@ -46,6 +47,13 @@ function pulledAtError(wallClock) {
   const label = FIELD.pulledAt.label();
   if (day !== '' && !isDay(day)) return t`${label} needs a year of four digits.`;
   return day > addDays(today(), 1) ? t`${label} is in the future.` : null;
+}
+
+/** @param {Bean} bean */
+function thawedDateError({ frozenDate, thawedDate }) {
+  if (!thawedDate) return null;
+  if (!frozenDate) return t`A thawed bag needs the day on which it was frozen.`;
+  return thawedDate < frozenDate ? t`The bag was frozen after that day.` : null;
 }
 
 /**
@@ -90,11 +98,14 @@ export function readForm(entity, base, changes, tempUnit) {
     ...changed.map((field) => readChange(field, changes[field.key], base, tempUnit)),
   );
   const checked = validateRecord(entity, valid);
-  const dateError = changed.includes(FIELD.pulledAt) && pulledAtError(changes.pulledAt);
   /** @type {Record<string, string>} */
   const errors = Object.fromEntries((checked.faults ?? []).map((fault) => [fault.key, describeFault(fault)]));
+  const dateError = changed.includes(FIELD.pulledAt) && pulledAtError(changes.pulledAt);
   if (dateError) errors.pulledAt = dateError;
-  const record = dateError ? undefined : checked.record;
+  const freezeError =
+    (changed.includes(FIELD.frozenDate) || changed.includes(FIELD.thawedDate)) && thawedDateError(valid);
+  if (freezeError) errors.thawedDate ??= freezeError;
+  const record = isEmpty(errors) ? checked.record : undefined;
   for (const field of ENTITY_FIELDS[entity].filter(({ key }) => key in errors)) {
     valid[field.key] = null;
     if (field.range) errors[field.key] = rangeMessage(field, tempUnit);

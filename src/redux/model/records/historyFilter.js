@@ -6,6 +6,11 @@ import { addDays, isDay } from '@/redux/model/values/time';
  * @typedef {object} HistoryFilter
  * @property {string} search
  * @property {string | null} beanId
+ * @property {boolean} allBags Every bag of that bean's coffee.
+ * @property {string | null} roaster
+ * @property {string | null} origin
+ * @property {string | null} process
+ * @property {string | null} roastLevel
  * @property {string | null} machineId
  * @property {string | null} grinderId
  * @property {string | null} basketId
@@ -21,6 +26,11 @@ import { addDays, isDay } from '@/redux/model/values/time';
 export const NO_FILTER = {
   search: '',
   beanId: null,
+  allBags: false,
+  roaster: null,
+  origin: null,
+  process: null,
+  roastLevel: null,
   machineId: null,
   grinderId: null,
   basketId: null,
@@ -31,6 +41,9 @@ export const NO_FILTER = {
   unrated: false,
   bestOnly: false,
 };
+
+/** The fields of a bean that a filter can name a value of. */
+export const BEAN_FILTERS = /** @type {const} */ (['roaster', 'origin', 'process', 'roastLevel']);
 
 /** Each value is a number of days, today included. */
 export const datePresets = () =>
@@ -43,7 +56,8 @@ export const datePresets = () =>
 export const daysUpTo = (days, lastDay) => ({ fromDay: addDays(lastDay, 1 - days), toDay: lastDay });
 
 /** @param {HistoryFilter} filter */
-export const isFiltering = ({ search, ...choices }) => search.trim() !== '' || Object.values(choices).some(Boolean);
+export const isFiltering = ({ search, allBags, ...choices }) =>
+  search.trim() !== '' || Object.values(choices).some(Boolean);
 
 /** @param {HistoryFilter} filter */
 export function filterError({ fromDay, toDay, minRating, maxRating }) {

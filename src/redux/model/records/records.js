@@ -18,6 +18,9 @@ import { t } from '@lingui/core/macro';
  *   roastLevel: 'light' | 'medium' | 'dark' | 'other' | null,
  *   roastDate: string | null,
  *   bagWeightG: number | null,
+ *   price: number | null,
+ *   frozenDate: string | null,
+ *   thawedDate: string | null,
  *   previousBagId: string | null,
  * }} Bean
  */
@@ -101,7 +104,7 @@ export const REFERENCE_KEYS = /** @type {const} */ ({
 
 /**
  * A shot's values, with a blank for any bean or equipment that has left the library.
- * @template {Partial<Shot>} T
+ * @template {Partial<Record<(typeof REFERENCE_KEYS)[LibraryKind], string | null>>} T
  * @param {T} values
  * @param {Record<LibraryKind, { id: string }[]>} library
  * @returns {T}

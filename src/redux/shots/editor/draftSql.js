@@ -45,7 +45,7 @@ export const storeDraft = (sql, draft) =>
 export const deleteDraft = (sql, id) => sql.run('DELETE FROM shot_drafts WHERE id = ?', [id]);
 
 /** @param {Sql} sql */
-export const deleteDrafts = (sql) => sql.run('DELETE FROM shot_drafts');
+export const deleteDrafts = (sql) => sql.exec('DELETE FROM shot_drafts; DELETE FROM item_drafts');
 
 /**
  * @param {any} released A draft of release 1.0.0.

@@ -4,9 +4,10 @@ import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 
+import { changesApi } from '@/redux/changes/changesApi';
+import { undo } from '@/redux/changes/undoSlice';
 import { FIELD } from '@/redux/model/records/fields';
 import { momentNow, readDraftForm } from '@/redux/model/records/shotDraft';
-import { deleteWithUndo, undoDeletion } from '@/redux/shots/undoSlice';
 import { freshApps } from '@/testing/freshApps';
 import { aBean, anItem, aShot } from '@/testing/records';
 import { selectDrafts } from './draftSql';
@@ -80,10 +81,10 @@ const ON_LOG = {
   async remove(world, pickAt) {
     if (world.log.length === 0) return;
     world.deleted.push(...world.log.splice(pickAt % world.log.length, 1));
-    await world.app.dispatch(deleteWithUndo(world.deleted.at(-1).id));
+    await world.app.dispatch(changesApi.endpoints.deleteShots.initiate({ ids: [world.deleted.at(-1).id] }));
   },
   async undo({ app, log, deleted }) {
-    await app.dispatch(undoDeletion());
+    if (deleted.length > 0) await app.dispatch(undo(app.getState().undoable.at(-1).id));
     const shot = deleted.pop();
     const isTaken = log.some(({ beanId, isPersonalBest }) => isPersonalBest && beanId === shot?.beanId);
     if (shot) log.push({ ...shot, isPersonalBest: shot.isPersonalBest && !isTaken });

@@ -38,6 +38,7 @@ export async function selectLocalLog(sql, { records }, pace) {
 
 /** @param {Sql} sql */
 export async function deleteRecords(sql) {
+  await sql.run('DELETE FROM changes');
   for (const entity of [...ENTITIES].reverse()) await sql.run(`DELETE FROM ${entity}`);
 }
 

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { changesApi } from '@/redux/changes/changesApi';
 import { filterChanged } from '@/redux/history/filterSlice';
 import { readForm } from '@/redux/model/records/form';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
@@ -9,7 +10,6 @@ import { selectDrafts } from '@/redux/shots/editor/draftSql';
 import { changeFields } from '@/redux/shots/editor/editDraft';
 import { openEditor } from '@/redux/shots/editor/openEditor';
 import { addShot } from '@/redux/shots/shotSql';
-import { deleteWithUndo } from '@/redux/shots/undoSlice';
 import { keepDamagedFile } from '@/redux/transfer/import/importThunks';
 import {
   countQuarantine,
@@ -165,10 +165,10 @@ describe('Delete all data', () => {
   test('can be undone from its snapshot, and leaves quarantine, but no draft and no Undo', async () => {
     const app = await openUsedApp();
     await app.database.write((sql) => addShot(sql, { shot: aShot({ id: 'deleted' }) }));
-    await app.dispatch(deleteWithUndo('deleted'));
+    await app.dispatch(changesApi.endpoints.deleteShots.initiate({ ids: ['deleted'] }));
     await app.dispatch(deleteAllData());
     expect(await app.records()).toEqual(byId({}));
-    expect(app.getState()).toMatchObject({ filter: NO_FILTER, deletedShots: [] });
+    expect(app.getState()).toMatchObject({ filter: NO_FILTER, undoable: [] });
     expect(await app.database.enqueue((sql) => selectDrafts(sql, app.device))).toEqual([]);
     expect(await app.quarantine()).toHaveLength(1);
     await app.dispatch(restoreSnapshot((await app.snapshots())[0]));

@@ -1,0 +1,123 @@
+// The changes that a user can make to many records at once. Call each within a transaction.
+import { findRecord } from '@/redux/database/tables';
+import { whereOf } from '@/redux/history/filterSql';
+import { UserError } from '@/redux/model/problems/errors';
+import { gainsFrom } from '@/redux/model/records/edits';
+import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { REFERENCE_KEYS } from '@/redux/model/records/records';
+import { beginChange } from './journalSql';
+
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
+/** @import { LibraryKind } from '@/redux/model/records/records' */
+
+/**
+ * Shots by their ids or, with a filter, all that match it but those ids.
+ * @typedef {{ ids: string[], filter?: HistoryFilter }} Selection
+ */
+
+/**
+ * @param {Sql} sql
+ * @param {Selection} selection
+ * @returns {Promise<{ id: string, beanId: string, isPersonalBest: 0 | 1 }[]>}
+ */
+async function selectChosen(sql, { ids, filter }) {
+  const { where, params } = await whereOf(sql, filter ?? NO_FILTER, [
+    [`id ${filter ? 'NOT ' : ''}IN (SELECT value FROM json_each(?))`, JSON.stringify(ids)],
+  ]);
+  return sql.all(`SELECT id, beanId, isPersonalBest FROM shots ${where}`, params);
+}
+
+/** @param {{ id: string }[]} records */
+const idsOf = (records) => records.map(({ id }) => id);
+
+/**
+ * @param {Sql} sql
+ * @param {Selection} selection
+ * @returns {Promise<string[]>} The beans whose marked best is among these shots.
+ */
+export const selectChosenBests = async (sql, selection) =>
+  (await selectChosen(sql, { ...selection, filter: selection.filter && { ...selection.filter, bestOnly: true } }))
+    .filter(({ isPersonalBest }) => isPersonalBest)
+    .map(({ beanId }) => beanId);
+
+/**
+ * @template {LibraryKind} Kind
+ * @param {Sql} sql
+ * @param {Kind} kind
+ * @param {string} id
+ */
+async function selectItem(sql, kind, id) {
+  const item = await findRecord(sql, kind, id);
+  if (!item) throw new UserError({ code: 'itemGone' });
+  return item;
+}
+
+/**
+ * @param {Sql} sql
+ * @param {Selection} selection
+ */
+export async function deleteShots(sql, selection) {
+  const shots = await selectChosen(sql, selection);
+  const { change, edit } = await beginChange(sql, { did: 'delete', count: shots.length });
+  await edit('shots', idsOf(shots), () => null);
+  return change;
+}
+
+/**
+ * A best that moves to another bean loses its mark.
+ * @param {Sql} sql
+ * @param {{ selection: Selection, kind: LibraryKind, id: string }} choice
+ */
+export async function setItem(sql, { selection, kind, id }) {
+  const [{ name }, shots] = [await selectItem(sql, kind, id), await selectChosen(sql, selection)];
+  const { change, edit } = await beginChange(sql, { did: 'set', count: shots.length, kind, name });
+  await edit('shots', idsOf(shots), ({ beanId }) => ({
+    [REFERENCE_KEYS[kind]]: id,
+    ...(kind === 'beans' && beanId !== id && { isPersonalBest: false }),
+  }));
+  return change;
+}
+
+/**
+ * @param {Sql} sql
+ * @param {{ kind: LibraryKind, ids: string[], archived: boolean }} choice
+ */
+export async function archiveItems(sql, { kind, ids, archived }) {
+  const { name } = await selectItem(sql, kind, ids[0]);
+  const { change, edit } = await beginChange(sql, { did: archived ? 'archive' : 'restore', count: ids.length, name });
+  await edit(kind, ids, () => ({ archived }));
+  return change;
+}
+
+/**
+ * Moves an item's shots to another, which gains the details that it lacks, and deletes it.
+ * @param {Sql} sql
+ * @param {{ kind: LibraryKind, sourceId: string, targetId: string, bestId?: string }} choice Of two marked bests, `bestId` keeps the mark.
+ */
+export async function mergeItems(sql, { kind, sourceId, targetId, bestId }) {
+  const [source, target] = [await selectItem(sql, kind, sourceId), await selectItem(sql, kind, targetId)];
+  const key = REFERENCE_KEYS[kind];
+  const shots = await sql.all(`SELECT id FROM shots WHERE ${key} = ?`, [sourceId]);
+  const { change, edit } = await beginChange(sql, {
+    did: 'merge',
+    count: shots.length,
+    name: source.name,
+    into: target.name,
+  });
+
+  await edit(kind, [targetId], () => gainsFrom(kind, source, target));
+  if (kind === 'beans') {
+    const bests = await sql.all('SELECT id FROM shots WHERE beanId IN (?, ?) AND isPersonalBest = 1', [
+      sourceId,
+      targetId,
+    ]);
+    if (bests.length > 1) await edit('shots', idsOf(bests), ({ id }) => ({ isPersonalBest: id === bestId }));
+    await edit('beans', idsOf(await sql.all('SELECT id FROM beans WHERE previousBagId = ?', [sourceId])), () => ({
+      previousBagId: targetId,
+    }));
+  }
+  await edit('shots', idsOf(shots), () => ({ [key]: targetId }));
+  await edit(kind, [sourceId], () => null);
+  return change;
+}

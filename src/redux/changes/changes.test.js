@@ -1,0 +1,136 @@
+import { cpSync } from 'node:fs';
+
+import fc from 'fast-check';
+import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
+
+import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { changeShot } from '@/redux/shots/shotSql';
+import { byId } from '@/testing/dataApp';
+import { freshApps } from '@/testing/freshApps';
+import { aBean, anItem, aShot } from '@/testing/records';
+import { seededLog } from '@/testing/seededLog';
+import { archiveItems, deleteShots, mergeItems, setItem } from './changeSql';
+import { selectChanges } from './journalSql';
+import { undoChange } from './undoSql';
+
+const { newFolder, openApp } = freshApps();
+
+const LOG = seededLog({ shots: 60, beans: 4 });
+const [FIRST, SECOND] = LOG.beans;
+const bestOf = ({ shots }, { id }) => shots.find((shot) => shot.beanId === id && shot.isPersonalBest);
+const contentOf = (records) => mapValues(records, (list) => list.map((record) => omit(record, 'updatedAt')));
+const ofBean = ({ id }) => ({ ids: [], filter: { ...NO_FILTER, beanId: id } });
+
+const CHANGES = {
+  delete: (sql) => deleteShots(sql, ofBean(FIRST)),
+  'set the bean': (sql) => setItem(sql, { selection: { ids: [], filter: NO_FILTER }, kind: 'beans', id: SECOND.id }),
+  'set the grinder': (sql) => setItem(sql, { selection: ofBean(SECOND), kind: 'grinders', id: LOG.grinders[1].id }),
+  archive: (sql) => archiveItems(sql, { kind: 'beans', ids: LOG.beans.map(({ id }) => id), archived: true }),
+  'merge beans': (sql) =>
+    mergeItems(sql, { kind: 'beans', sourceId: FIRST.id, targetId: SECOND.id, bestId: bestOf(LOG, FIRST).id }),
+  'merge baskets': (sql) =>
+    mergeItems(sql, { kind: 'baskets', sourceId: LOG.baskets[0].id, targetId: LOG.baskets[1].id }),
+};
+
+const undoAll = (app) =>
+  app.database.write(async (sql) => {
+    for (const { id } of await selectChanges(sql)) await undoChange(sql, id);
+  });
+
+test.each(Object.entries(CHANGES))(
+  '%s, and its Undo after a restart, are whole or absent whichever call fails or is the last',
+  async (_, change) => {
+    const app = await openApp(LOG);
+    /** Fails each call in turn until the job gets through. A copy of the files at that call is what a kill leaves. */
+    async function expectAtomic(running, job) {
+      const before = await running.records();
+      running.connection.pragma('cache_size = 1');
+      for (let failing = 1; ; failing += 1) {
+        let calls = 0;
+        const killed = newFolder();
+        running.onCall = () => {
+          if ((calls += 1) !== failing) return;
+          cpSync(running.folder, killed, { recursive: true });
+          throw new Error('Injected fault');
+        };
+        const hasFailed = await job().then(
+          () => false,
+          (error) => error.message === 'Injected fault',
+        );
+        running.onCall = undefined;
+        if (!hasFailed) return expect(failing).toBeGreaterThan(5);
+        expect(await running.records()).toEqual(before);
+        expect(await (await openApp(undefined, killed)).records()).toEqual(before);
+      }
+    }
+    await expectAtomic(app, () => app.database.write(change));
+    expect(contentOf(await app.records())).not.toEqual(contentOf(byId(LOG)));
+    app.close();
+
+    const restarted = await openApp(undefined, app.folder);
+    await expectAtomic(restarted, () => undoAll(restarted));
+    expect(contentOf(await restarted.records())).toEqual(contentOf(byId(LOG)));
+  },
+);
+
+test('any run of changes, undone from the last, gives back the log', () =>
+  fc.assert(
+    fc.asyncProperty(fc.shuffledSubarray(Object.values(CHANGES)), async (changes) => {
+      const app = await openApp(LOG);
+      // A change of an item that an earlier one has merged away is refused.
+      for (const change of changes)
+        await app.database.write(change).catch((error) => expect(error.problem.code).toBe('itemGone'));
+      await undoAll(app);
+      expect(contentOf(await app.records())).toEqual(contentOf(byId(LOG)));
+    }),
+    { numRuns: 25 },
+  ));
+
+test('a merge moves the shots, fills blanks, keeps both notes and the chosen best, and mends the links', async () => {
+  const app = await openApp({
+    beans: [
+      aBean({ id: 'a', origin: 'Kenya', process: 'Washed', notes: 'From the import' }),
+      aBean({ id: 'b', process: 'Natural', notes: 'Mine', previousBagId: 'a' }),
+      aBean({ id: 'c', previousBagId: 'a' }),
+    ],
+    shots: ['a', 'b'].map((id) => aShot({ id, beanId: id, isPersonalBest: true })),
+  });
+  await app.database.write((sql) => mergeItems(sql, { kind: 'beans', sourceId: 'a', targetId: 'b', bestId: 'a' }));
+  expect(await app.records()).toMatchObject({
+    beans: [
+      { id: 'b', origin: 'Kenya', process: 'Natural', notes: 'Mine\nFrom the import', previousBagId: null },
+      { id: 'c', previousBagId: 'b' },
+    ],
+    shots: [
+      { id: 'a', beanId: 'b', isPersonalBest: true },
+      { id: 'b', isPersonalBest: false },
+    ],
+  });
+});
+
+test('Undo keeps what was edited after the change, and all but the shots that were unticked are changed', async () => {
+  const grinders = ['x', 'y', 'z'].map((id) => anItem('grinders', { id }));
+  const app = await openApp({
+    beans: [aBean()],
+    grinders,
+    shots: ['a', 'b', 'c'].map((id) => aShot({ id, grinderId: 'x' })),
+  });
+  const grindersOf = async () => (await app.records()).shots.map(({ grinderId, overall }) => [grinderId, overall]);
+  await app.database.write(async (sql) => {
+    await setItem(sql, { selection: { ids: ['c'], filter: NO_FILTER }, kind: 'grinders', id: 'y' });
+    await changeShot(sql, { id: 'a', changes: { overall: 4 } });
+    await changeShot(sql, { id: 'b', changes: { grinderId: 'z' } });
+  });
+  expect(await grindersOf()).toEqual([
+    ['y', 4],
+    ['z', null],
+    ['x', null],
+  ]);
+  await undoAll(app);
+  expect(await grindersOf()).toEqual([
+    ['x', 4],
+    ['z', null],
+    ['x', null],
+  ]);
+});

@@ -1,0 +1,106 @@
+// A filter as the WHERE clause of a query over `shots`.
+import { selectLibrary } from '@/redux/library/librarySql';
+import { searchTextOf } from '@/redux/model/display/itemText';
+import { bagsOfCoffee, valueKey } from '@/redux/model/records/coffees';
+import { BEAN_FILTERS } from '@/redux/model/records/historyFilter';
+import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { searchWords } from '@/redux/model/values/search';
+import { addDays, fromWallClock } from '@/redux/model/values/time';
+
+/** @import { Params, Sql } from '@/redux/database/database' */
+/** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
+/** @import { Library, LibraryItem, LibraryKind } from '@/redux/model/records/records' */
+/** @typedef {[condition: string, ...params: Params]} Condition */
+
+/** @param {string} day */
+const deviceMidnight = (day) => fromWallClock(`${day}T00:00`).pulledAt;
+
+/**
+ * @param {HistoryFilter} filter
+ * @returns {Condition[]}
+ */
+function conditionsOf(filter) {
+  const { fromDay, toDay, minRating, maxRating } = filter;
+  /** @type {Condition[]} */
+  const conditions = [];
+  for (const key of Object.values(REFERENCE_KEYS)) {
+    if (filter[key] && !(key === 'beanId' && filter.allBags)) conditions.push([`${key} = ?`, filter[key]]);
+  }
+  // The first bound of each pair is a day wider and lets the index narrow the search. localDay is
+  // null for a shot without an offset, which goes by the device's zone.
+  if (fromDay) {
+    conditions.push([
+      'pulledAt >= ? AND coalesce(localDay >= ?, pulledAt >= ?)',
+      addDays(fromDay, -1),
+      fromDay,
+      deviceMidnight(fromDay),
+    ]);
+  }
+  if (toDay) {
+    conditions.push([
+      'pulledAt < ? AND coalesce(localDay <= ?, pulledAt < ?)',
+      addDays(toDay, 2),
+      toDay,
+      deviceMidnight(addDays(toDay, 1)),
+    ]);
+  }
+  if (minRating) conditions.push(['overall >= ?', minRating]);
+  if (maxRating) conditions.push(['overall <= ?', maxRating]);
+  if (filter.unrated) conditions.push(['overall IS NULL']);
+  if (filter.bestOnly) conditions.push(['isPersonalBest = 1']);
+  return conditions;
+}
+
+/**
+ * @param {LibraryKind} kind
+ * @param {{ id: string }[]} items
+ * @returns {Condition}
+ */
+const amongItems = (kind, items) => [
+  `${REFERENCE_KEYS[kind]} IN (SELECT value FROM json_each(?))`,
+  JSON.stringify(items.map(({ id }) => id)),
+];
+
+/**
+ * What a filter asks of beans and equipment. They are few, so they are searched here, by the rule of the pickers.
+ * @param {HistoryFilter} filter
+ * @param {Library} library
+ * @returns {Condition[]}
+ */
+function itemConditionsOf(filter, library) {
+  const conditions = BEAN_FILTERS.filter((key) => filter[key]).map((key) =>
+    amongItems(
+      'beans',
+      library.beans.filter((bean) => valueKey(bean[key]) === valueKey(filter[key])),
+    ),
+  );
+  if (filter.beanId && filter.allBags) conditions.push(amongItems('beans', bagsOfCoffee(filter.beanId, library.beans)));
+  for (const word of searchWords(filter.search)) {
+    const inItems = LIBRARY_KINDS.flatMap((kind) => {
+      const found = /** @type {LibraryItem[]} */ (library[kind]).filter((item) => searchTextOf(item).includes(word));
+      return found.length > 0 ? [amongItems(kind, found)] : [];
+    });
+    // instr has no wildcards, so % and _ are plain characters.
+    const places = [['instr(searchText, ?)', word], ...inItems];
+    conditions.push([`(${places.map(([condition]) => condition).join(' OR ')})`, ...places.map(([, param]) => param)]);
+  }
+  return conditions;
+}
+
+/**
+ * @param {Sql} sql
+ * @param {HistoryFilter} filter
+ * @param {Condition[]} [more]
+ */
+export async function whereOf(sql, filter, more = []) {
+  const needsLibrary = filter.allBags || filter.search.trim() !== '' || BEAN_FILTERS.some((key) => filter[key]);
+  const conditions = [
+    ...conditionsOf(filter),
+    ...(needsLibrary ? itemConditionsOf(filter, await selectLibrary(sql)) : []),
+    ...more,
+  ];
+  return {
+    where: conditions.length ? `WHERE ${conditions.map(([condition]) => condition).join(' AND ')}` : '',
+    params: conditions.flatMap(([, ...params]) => params),
+  };
+}

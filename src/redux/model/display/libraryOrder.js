@@ -1,0 +1,24 @@
+import orderBy from 'lodash/orderBy';
+import sortBy from 'lodash/sortBy';
+
+import { hasWords, searchWords } from '@/redux/model/values/search';
+import { searchTextOf } from './itemText';
+
+/** @import { Bean, LibraryKind, Records } from '@/redux/model/records/records' */
+/** @typedef {'used' | 'name' | 'roasted'} LibraryOrder */
+
+/**
+ * The items that a search finds, in an order. An item that no shot uses yet counts as used when it was added.
+ * @param {(Records[LibraryKind] & Partial<Bean>)[]} items
+ * @param {{ search: string, order: LibraryOrder, lastUseOf: (id: string) => string | null | undefined }} view
+ */
+export function arrangeItems(items, { search, order, lastUseOf }) {
+  const words = searchWords(search);
+  const found = items.filter((item) => hasWords(searchTextOf(item), words));
+  if (order === 'name') return sortBy(found, searchTextOf);
+  return orderBy(
+    found,
+    (item) => (order === 'used' ? (lastUseOf(item.id) ?? item.createdAt) : (item.roastDate ?? '')),
+    'desc',
+  );
+}

@@ -1,0 +1,63 @@
+// A coffee is the bags that follow each other, or that share a name and a roaster.
+import groupBy from 'lodash/groupBy';
+import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
+
+import { foldForSearch } from '@/redux/model/values/search';
+
+/** @import { Bean } from './records' */
+/** @typedef {Pick<Bean, 'id' | 'name' | 'roaster' | 'previousBagId'>} Bag */
+
+/** @param {string | null} text */
+export const valueKey = (text) =>
+  foldForSearch(text ?? '')
+    .trim()
+    .replace(/\s+/g, ' ');
+
+/** @param {Bag} bag */
+export const coffeeKey = ({ name, roaster }) => `${valueKey(name)}\n${valueKey(roaster)}`;
+
+/**
+ * Every bag of a bean's coffee, that bean included, in the library's order.
+ * @template {Bag} T
+ * @param {string | null} beanId
+ * @param {T[]} beans
+ */
+export function bagsOfCoffee(beanId, beans) {
+  const [byId, byPrevious, byCoffee] = [
+    groupBy(beans, ({ id }) => `:${id}`),
+    groupBy(beans, ({ previousBagId }) => `:${previousBagId}`),
+    groupBy(beans, coffeeKey),
+  ];
+  const bags = new Set(byId[`:${beanId}`]);
+  // A set's loop also visits what is added on the way.
+  for (const bag of bags) {
+    const related = [byId[`:${bag.previousBagId}`], byPrevious[`:${bag.id}`], byCoffee[coffeeKey(bag)]];
+    delete byCoffee[coffeeKey(bag)];
+    for (const other of related.flatMap((list) => list ?? [])) bags.add(other);
+  }
+  return beans.filter((bean) => bags.has(bean));
+}
+
+/**
+ * The different values that beans have in a field, the most used first.
+ * @param {Bean[]} beans
+ * @param {'roaster' | 'origin' | 'process'} key
+ */
+export const valuesInUse = (beans, key) =>
+  sortBy(
+    groupBy(
+      beans.flatMap((bean) => bean[key] ?? []),
+      valueKey,
+    ),
+    ({ length }) => -length,
+  ).map(([value]) => value);
+
+/**
+ * What a new bag takes from the bag before it.
+ * @param {Bean} bag
+ */
+export const followingBag = (bag) => ({
+  ...pick(bag, 'name', 'roaster', 'origin', 'process', 'roastLevel', 'bagWeightG', 'price', 'notes'),
+  previousBagId: bag.id,
+});

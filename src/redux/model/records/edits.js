@@ -1,0 +1,44 @@
+import pick from 'lodash/pick';
+import uniq from 'lodash/uniq';
+
+import { LIMITS } from '@/redux/model/values/limits';
+import { isLongerThan } from '@/redux/model/values/text';
+import { nextUpdateTime } from '@/redux/model/values/time';
+import { ENTITY_FIELDS, keysOf } from './fields';
+
+/** @import { Entity, LibraryKind, Records } from './records' */
+
+/**
+ * A record after a change. A mark of personal best is not an edit, so alone it leaves the update time.
+ * @template {Records[Entity]} T
+ * @param {T} record
+ * @param {Partial<T>} changes
+ * @returns {T}
+ */
+export function withChanges(record, changes) {
+  const keys = /** @type {(keyof T)[]} */ (Object.keys(changes));
+  const isEdited = keys.some((key) => key !== 'isPersonalBest' && changes[key] !== record[key]);
+  return { ...record, ...changes, ...(isEdited && { updatedAt: nextUpdateTime(record.updatedAt) }) };
+}
+
+/**
+ * What an item gains from another that is merged into it: the details that it lacks, and the other's notes.
+ * @param {LibraryKind} kind
+ * @param {Record<string, any>} source
+ * @param {Record<string, any>} target
+ * @returns {Record<string, any>}
+ */
+export function gainsFrom(kind, source, target) {
+  const blanks = keysOf(ENTITY_FIELDS[kind]).filter((key) => target[key] === null && source[key] !== null);
+  const notes = uniq([target.notes, source.notes].filter(Boolean)).join('\n');
+  const gains = {
+    ...pick(source, blanks),
+    ...(notes && !isLongerThan(notes, LIMITS.noteLength) && { notes }),
+    archived: source.archived && target.archived,
+  };
+  if (kind !== 'beans') return gains;
+  const previousBagId = [target.previousBagId, source.previousBagId].find(
+    (id) => id && id !== source.id && id !== target.id,
+  );
+  return { ...gains, previousBagId: previousBagId ?? null };
+}

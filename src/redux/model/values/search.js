@@ -1,0 +1,24 @@
+// The one rule by which History, Library and the pickers search: every word, in any order, without case or accents.
+import uniq from 'lodash/uniq';
+
+import { foldText } from './text';
+
+/** Stored text has been through this, so a change here needs a migration. */
+export const foldForSearch = (/** @type {string} */ text) => foldText(text).replace(/[‘’ʼ]/g, "'");
+
+/**
+ * A comma after a word only parts it from the next.
+ * @param {string} search
+ */
+export const searchWords = (search) =>
+  uniq(
+    foldForSearch(search)
+      .split(/,*(?:\s+|$)/)
+      .filter(Boolean),
+  );
+
+/**
+ * @param {string} folded
+ * @param {string[]} words
+ */
+export const hasWords = (folded, words) => words.every((word) => folded.includes(word));

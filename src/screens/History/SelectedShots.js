@@ -1,0 +1,129 @@
+import { plural, t } from '@lingui/core/macro';
+import { useState } from 'react';
+
+import { ItemPicker } from '@/components/fields/ItemPicker';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { JobStatus } from '@/components/ui/JobStatus';
+import { SelectionBar } from '@/components/ui/SelectionBar';
+import { Sheet } from '@/components/ui/Sheet';
+import { useAction } from '@/hooks/useAction';
+import { useDisplay } from '@/hooks/useDisplay';
+import { useAppDispatch } from '@/hooks/useStore';
+import { changesApi, useChosenBestsQuery } from '@/redux/changes/changesApi';
+import { ENTITY_NAMES, LIBRARY_KINDS } from '@/redux/model/records/records';
+import { countedSentence } from '@/redux/model/values/countOf';
+
+/** @import { Choosing } from '@/hooks/useSelection' */
+/** @import { Selection } from '@/redux/changes/changeSql' */
+/** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
+/** @import { Library, LibraryKind } from '@/redux/model/records/records' */
+
+/** @param {number} count */
+const describeLostMarks = (count) =>
+  count > 0 &&
+  plural(count, {
+    1: 'One is a marked best, and loses its mark.',
+    one: '# is a marked best, and loses its mark.',
+    other: '# are marked bests, and lose their marks.',
+  });
+
+/** @param {{ selection: Selection, count: number, library: Library, onDone: () => void, onDismiss: () => void }} props */
+function ChangeSheet({ selection, count, library, onDone, onDismiss }) {
+  const dispatch = useAppDispatch();
+  const display = useDisplay();
+  const { run, isBusy, error } = useAction('inline');
+  const bests = useChosenBestsQuery(selection).data ?? [];
+  const [choice, setChoice] = useState(/** @type {{ kind: LibraryKind, id: string } | null} */ (null));
+  const name =
+    choice && (display.bags?.get(choice.id)?.name() ?? library[choice.kind].find(({ id }) => id === choice.id)?.name);
+
+  const confirm = () =>
+    choice &&
+    run(() =>
+      dispatch(changesApi.endpoints.setItem.initiate({ selection, ...choice }))
+        .unwrap()
+        .then(onDone),
+    );
+  const effects = choice &&
+    name && [
+      countedSentence(count, 'shots', t`${{ field: ENTITY_NAMES[choice.kind].title() }} becomes ${name}.`),
+
+      choice.kind === 'beans' && describeLostMarks(bests.filter((beanId) => beanId !== choice.id).length),
+      t`Nothing else changes, and it can be undone.`,
+    ];
+  const footer = (
+    <>
+      <JobStatus
+        error={error && t`Nothing was changed. ${{ cause: error }}`}
+        result={effects && !error ? effects.filter(Boolean).join(' ') : null}
+      />
+      <Button kind="main" label={t`Confirm`} disabled={!choice} busy={isBusy} onPress={confirm} />
+    </>
+  );
+  return (
+    <Sheet
+      title={plural(count, { one: 'Change # shot', other: 'Change # shots' })}
+      onDismiss={onDismiss}
+      footer={footer}
+    >
+      {LIBRARY_KINDS.map((kind) => (
+        <ItemPicker
+          key={kind}
+          offersArchived
+          kind={kind}
+          items={library[kind]}
+          placeholder={t`Unchanged`}
+          value={choice?.kind === kind ? choice.id : null}
+          onChange={(id) => setChoice({ kind, id })}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+/**
+ * History's footer while shots are being chosen.
+ * @param {{ choosing: Choosing, filter: HistoryFilter, total: number, library: Library }} props
+ */
+export function SelectedShots({ choosing, filter, total, library }) {
+  const dispatch = useAppDispatch();
+  const { run, isBusy } = useAction();
+  const [step, setStep] = useState(/** @type {'change' | 'delete' | null} */ (null));
+  const selection = { ids: choosing.ids, filter: choosing.isAll ? filter : undefined };
+  const count = choosing.countOf(total);
+  const close = () => setStep(null);
+
+  function remove() {
+    close();
+    run(() => dispatch(changesApi.endpoints.deleteShots.initiate(selection)).unwrap().then(choosing.end));
+  }
+  return (
+    <>
+      <SelectionBar count={count} total={total} isAll={choosing.isAll} onToggleAll={choosing.toggleAll}>
+        <Button
+          grows
+          kind="danger"
+          label={t`Delete`}
+          disabled={count === 0}
+          busy={isBusy}
+          onPress={() => setStep('delete')}
+        />
+        <Button kind="main" label={t`Change`} disabled={count === 0 || isBusy} onPress={() => setStep('change')} />
+      </SelectionBar>
+      {step === 'change' && (
+        <ChangeSheet selection={selection} count={count} library={library} onDone={choosing.end} onDismiss={close} />
+      )}
+      {step === 'delete' && (
+        <ConfirmDialog
+          destroys
+          title={plural(count, { one: 'Delete # shot?', other: 'Delete # shots?' })}
+          text={t`This can be undone, later too, under Recent changes in Recovery.`}
+          confirmLabel={t`Delete`}
+          onConfirm={remove}
+          onDismiss={close}
+        />
+      )}
+    </>
+  );
+}

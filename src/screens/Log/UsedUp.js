@@ -1,0 +1,23 @@
+import { t } from '@lingui/core/macro';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useFinishBag } from '@/hooks/useFinishBag';
+
+/** @import { BagLog } from './BagShots' */
+
+/**
+ * Offers to finish a bag once less is left than its last dose.
+ * @param {{ log: BagLog }} props
+ */
+export function UsedUp({ log: { bean, gramsLogged, recent } }) {
+  const finish = useFinishBag();
+  const left = (bean.bagWeightG ?? Infinity) - gramsLogged;
+  if (recent.length === 0 || (left > 0 && left >= (recent[0].doseG ?? 0))) return null;
+  return (
+    <Notice
+      text={left > 0 ? t`Less is left in this bag than its last dose.` : t`The doses add up to this bag’s weight.`}
+      action={<Button kind="plain" label={t`Finish bag`} onPress={() => finish(bean)} />}
+    />
+  );
+}
