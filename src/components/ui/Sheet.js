@@ -24,9 +24,10 @@ export function SheetHeader({ title, onDismiss }) {
 
 /**
  * A bottom sheet. It is open for as long as it is rendered.
- * @param {{ title: string, onDismiss: () => void, footer?: ReactNode, children: ReactNode }} props
+ * @param {{ title: string, onDismiss: () => void, footer?: ReactNode, scrolls?: boolean, children: ReactNode }} props
+ *   `scrolls` is false when the content is a list that scrolls by itself.
  */
-export function Sheet({ title, onDismiss, footer, children }) {
+export function Sheet({ title, onDismiss, footer, scrolls = true, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - 24;
@@ -35,9 +36,13 @@ export function Sheet({ title, onDismiss, footer, children }) {
       <Modal visible onDismiss={onDismiss} overlayAccessibilityLabel={t`Dismiss`} style={styles.backdrop}>
         <View style={[styles.sheet, { maxHeight, paddingBottom: insets.bottom }]}>
           <SheetHeader title={title} onDismiss={onDismiss} />
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {scrolls ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </Modal>

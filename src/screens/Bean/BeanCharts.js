@@ -25,7 +25,7 @@ const toOption = (field) => ({ value: field.key, label: shortLabelOf(field) });
  * @param {object} props
  * @param {import('@/redux/model/display/dialIn').DialInShot[]} props.shots
  * @param {string | undefined} props.bestId
- * @param {import('@/redux/model/display/format').Display} props.display
+ * @param {import('@/redux/model/display/format').ScreenDisplay} props.display
  */
 export function BeanCharts(props) {
   const [chart, setChart] = useState(FIELD.timeS);
