@@ -29,6 +29,8 @@ const PickerList = lazy(() => import('./PickerList'));
  * @param {string} [props.placeholder]
  * @param {string} [props.error]
  * @param {boolean} [props.prominent] A screen's subject: a larger name, and no label above it.
+ * @param {(field: { open: () => void, isOpen: boolean, name: string }) => import('react').ReactNode} [props.renderField]
+ *   In place of the box. `name` is for a screen reader: "Grinder: Niche".
  */
 export function Picker({
   label,
@@ -40,6 +42,7 @@ export function Picker({
   placeholder = t`None`,
   error,
   prominent,
+  renderField,
 }) {
   const styles = useFieldBox();
   const [isOpen, setOpen] = useState(false);
@@ -48,26 +51,33 @@ export function Picker({
     Keyboard.dismiss();
     setOpen(true);
   };
+  const name = `${label}: ${chosen ? [chosen.label, chosen.detail].filter(Boolean).join(', ') : placeholder}`;
   return (
     <FieldFrame label={prominent ? undefined : label} error={error}>
-      <View style={styles.box}>
-        <Tappable
-          aria-label={`${label}: ${chosen ? [chosen.label, chosen.detail].filter(Boolean).join(', ') : placeholder}`}
-          aria-haspopup="dialog"
-          aria-expanded={isOpen}
-          onPress={open}
-          style={styles.value}
-        >
-          <View style={layout.fill}>
-            <Text variant={prominent ? 'heading' : 'body'} tone={chosen ? 'ink' : 'muted'}>
-              {chosen?.label ?? placeholder}
-            </Text>
-            <Footnote text={chosen?.detail} />
+      <View>
+        {renderField ? (
+          renderField({ open, isOpen, name })
+        ) : (
+          <View style={styles.box}>
+            <Tappable
+              aria-label={name}
+              aria-haspopup="dialog"
+              aria-expanded={isOpen}
+              onPress={open}
+              style={styles.value}
+            >
+              <View style={layout.fill}>
+                <Text variant={prominent ? 'heading' : 'body'} tone={chosen ? 'ink' : 'muted'}>
+                  {chosen?.label ?? placeholder}
+                </Text>
+                <Footnote text={chosen?.detail} />
+              </View>
+              <Icon name="chevron-down" />
+            </Tappable>
+            {onClear && chosen && (
+              <IconButton icon="close" name={t`Remove ${{ label: label.toLowerCase() }}`} onPress={onClear} />
+            )}
           </View>
-          <Icon name="chevron-down" />
-        </Tappable>
-        {onClear && chosen && (
-          <IconButton icon="close" name={t`Remove ${{ label: label.toLowerCase() }}`} onPress={onClear} />
         )}
         {isOpen && isFocused && (
           <PickerList

@@ -1,9 +1,10 @@
-// The open list of a Picker. The dropdown library's own field and rows have no role or state, so
-// its field is hidden and its rows are replaced.
+// The open list of a Picker. It drops from the field where there is room, and is a sheet elsewhere.
+// The dropdown library's own field and rows have no role or state, so its field is hidden and its rows are replaced.
 import { t } from '@lingui/core/macro';
-import { createContext, use, useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
+import { createContext, use, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, FlatList, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, makeStyles, RADIUS, useColors } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +14,7 @@ import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { foldText } from '@/redux/model/values/text';
 import { mendDropdownDialog } from './mendDropdownDialog';
+import { placeList } from './placeList';
 import { SearchField } from './SearchField';
 
 /** @import { Option } from './Picker' */
@@ -61,96 +63,117 @@ function useVoiceOver() {
 export default function PickerList({ label, options, value, add, onChange, onClose }) {
   const styles = useStyles();
   const colors = useColors();
-  const { width, height } = useWindowDimensions();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   useScene();
   const hasVoiceOver = useVoiceOver();
+  const hasSearch = options.length >= SEARCH_FROM;
   const [search, setSearch] = useState('');
-  const dropdown = useRef(/** @type {import('react-native-element-dropdown').IDropdownRef | null} */ (null));
-  // iOS cannot present the sheet while the dropdown's own dialog is still opening.
-  useEffect(() => {
-    if (hasVoiceOver === false) dropdown.current?.open();
-  }, [hasVoiceOver]);
 
-  const [headerView, setHeaderView] = useState(/** @type {View | null} */ (null));
-  useEffect(() => mendDropdownDialog(headerView, label), [headerView, label]);
+  // Measured once, so that the keyboard cannot turn one kind of list into the other.
+  const anchor = useRef(/** @type {View | null} */ (null));
+  const [opening] = useState(window);
+  const [field, setField] = useState(/** @type {import('./placeList').Frame | null} */ (null));
+  useLayoutEffect(
+    () => anchor.current?.measureInWindow((x, y, width, height) => setField({ x, y, width, height })),
+    [],
+  );
+  const isReady = field !== null && hasVoiceOver !== null;
+  const place = isReady && !hasVoiceOver ? placeList(field, opening, insets, hasSearch) : null;
+
+  const dropdown = useRef(/** @type {import('react-native-element-dropdown').IDropdownRef | null} */ (null));
+  useEffect(() => dropdown.current?.open(), [isReady]);
+  // Turning the device moves the field away from its list.
+  const isAdrift = place !== null && window.width !== opening.width;
+  useEffect(() => void (isAdrift && onClose()), [isAdrift, onClose]);
+
+  const [toolsView, setToolsView] = useState(/** @type {View | null} */ (null));
+  useEffect(() => mendDropdownDialog(toolsView, label), [toolsView, label]);
 
   const choose = (/** @type {string} */ chosen) => {
     onClose();
     onChange(chosen);
   };
-  const addButton = add && (
-    <Button
-      icon="plus"
-      label={add.label}
-      onPress={() => {
-        onClose();
-        add.onPress();
-      }}
-    />
-  );
   const matches = options.filter((option) =>
     foldText(`${option.label} ${option.detail ?? ''}`).includes(foldText(search.trim())),
   );
-
-  const header = (
-    <View ref={setHeaderView}>
-      <SheetHeader title={label} onDismiss={onClose} />
-      <View style={styles.tools}>
-        {options.length >= SEARCH_FROM && <SearchField value={search} onChange={setSearch} />}
-        {addButton}
-        {matches.length === 0 && (
-          <Text tone="muted">{options.length ? t`Nothing matches.` : t`There is none in the library yet.`}</Text>
-        )}
-      </View>
+  const tools = (
+    <View ref={setToolsView} style={styles.tools}>
+      {hasSearch && <SearchField value={search} onChange={setSearch} />}
+      {add && (
+        <Button
+          icon="plus"
+          label={add.label}
+          onPress={() => {
+            onClose();
+            add.onPress();
+          }}
+        />
+      )}
+      {matches.length === 0 && (
+        <Text tone="muted">{options.length ? t`Nothing matches.` : t`There is none in the library yet.`}</Text>
+      )}
     </View>
   );
+  const list = /** @type {const} */ ({
+    CellRendererComponent: Row,
+    role: 'radiogroup',
+    accessibilityLabel: label,
+    initialNumToRender: 12,
+    keyboardShouldPersistTaps: 'handled',
+  });
+  // A list that shrank with its matches would sink behind the keyboard.
+  const tall = hasSearch && { height: window.height };
 
   return (
     <ChoiceContext value={{ value, choose }}>
-      {hasVoiceOver ? (
-        <Sheet title={label} onDismiss={onClose} footer={addButton}>
-          {options.map((option) => (
-            <Row key={option.value} item={option} />
-          ))}
+      <View ref={anchor} collapsable={false} style={styles.anchor}>
+        {place && (
+          <Dropdown
+            ref={dropdown}
+            // The one mode in which the library treats phones and tablets alike.
+            mode="auto"
+            dropdownPosition={place.side}
+            inverted={false}
+            maxHeight={window.height}
+            data={matches}
+            labelField="label"
+            valueField="value"
+            onChange={(option) => choose(option.value)}
+            onBlur={onClose}
+            search
+            renderInputSearch={() => (
+              <>
+                <SheetHeader title={label} onDismiss={onClose} />
+                {tools}
+              </>
+            )}
+            autoScroll={false}
+            backgroundColor={colors.backdrop}
+            style={StyleSheet.absoluteFill}
+            containerStyle={[styles.list, place.box, tall]}
+            flatListProps={list}
+          />
+        )}
+      </View>
+      {isReady && !place && (
+        <Sheet title={label} scrolls={false} onDismiss={onClose}>
+          {tools}
+          <FlatList {...list} data={matches} renderItem={null} style={tall} />
         </Sheet>
-      ) : (
-        <Dropdown
-          ref={dropdown}
-          mode="modal"
-          dropdownPosition="bottom"
-          data={matches}
-          labelField="label"
-          valueField="value"
-          onChange={(option) => choose(option.value)}
-          onBlur={onClose}
-          search
-          renderInputSearch={() => header}
-          autoScroll={false}
-          backgroundColor={colors.backdrop}
-          style={styles.hiddenField}
-          containerStyle={[styles.list, { width: Math.min(width - 2 * GUTTER, 440), maxHeight: height * 0.75 }]}
-          flatListProps={{
-            CellRendererComponent: Row,
-            role: 'radiogroup',
-            accessibilityLabel: label,
-            initialNumToRender: 12,
-          }}
-        />
       )}
     </ChoiceContext>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  hiddenField: {
-    position: 'absolute',
-    width: 1,
-    height: 1,
+  anchor: {
+    ...StyleSheet.absoluteFill,
     overflow: 'hidden',
     opacity: 0,
     ...Platform.select({ web: { visibility: 'hidden' } }),
   },
   list: { borderWidth: 0, borderRadius: RADIUS, backgroundColor: colors.paper },
   tools: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 12 },
-  row: { borderTopWidth: 1, borderColor: colors.rule },
+  row: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.paper },
 }));
