@@ -11,15 +11,10 @@ import { axisOf } from './SeriesChart';
 
 /**
  * Time against grind setting, a chart for each grinder.
- * @param {object} props
- * @param {import('@/redux/model/display/dialIn').DialInShot[]} props.shots
- * @param {import('@/redux/model/records/records').Equipment[]} props.grinders
- * @param {string | undefined} props.bestId
- * @param {import('@/redux/model/display/format').Display} props.display
- * @param {number} props.height
- * @param {(shot: { id: string }) => void} props.onOpen
+ * @param {import('./Plot').ChartProps & { grinders: import('@/redux/model/records/records').Equipment[] }} props
  */
-export default function GrindCharts({ shots, grinders, bestId, display, height, onOpen }) {
+export default function GrindCharts({ grinders, ...chart }) {
+  const { shots, bestId, display } = chart;
   const { grinders: groups, leftOut } = grindPoints(shots);
   return (
     <View style={layout.stack}>
@@ -27,12 +22,10 @@ export default function GrindCharts({ shots, grinders, bestId, display, height, 
         <View key={grinderId} style={layout.tight}>
           <Text variant="caption">{grinders.find(({ id }) => id === grinderId)?.name ?? t`No grinder`}</Text>
           <Plot
+            {...chart}
             points={points}
             x={{ title: t`Grind setting`, format: String }}
             y={axisOf(FIELD.timeS, display)}
-            bestId={bestId}
-            height={height}
-            onOpen={onOpen}
             description={describeSeries(points, FIELD.timeS, 'grind', bestId, display)}
           />
         </View>

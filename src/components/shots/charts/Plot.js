@@ -1,23 +1,36 @@
-import minBy from 'lodash/minBy';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
-import { TOUCH, useColors } from '@/components/theme/theme';
-import { diamondPath, dotsPath, linePath, scaleFor } from './plotGeometry';
+import { forText, TOUCH, useColors } from '@/components/theme/theme';
+import { Text } from '@/components/ui/Text';
+import { diamondPath, dotsPath, layOutAxes, linePath, spotsUnder } from './plotGeometry';
+import { ShotChooser } from './ShotChooser';
 
-/** @import { Axis, Spot } from './plotGeometry' */
+/** @import { Axis } from './plotGeometry' */
 
-const MARGIN = { top: 24, right: 14, bottom: 36, left: 42 };
+/**
+ * What every chart takes, and hands on to its Plot.
+ * @typedef {object} ChartProps
+ * @property {import('@/redux/model/display/dialIn').DialInShot[]} shots Oldest first.
+ * @property {string | undefined} bestId
+ * @property {import('@/redux/model/display/format').ScreenDisplay} display
+ * @property {number} height At the usual text size, titles included.
+ * @property {(shot: { id: string }) => void} onOpen
+ */
+
+/** Text in a drawing does not follow the user's text size by itself. */
+const FONT_SIZE = forText(11);
+const TITLES_HEIGHT = 32;
 const DENSE_FROM = 60;
 
-/** @param {{ x: number, y: number, anchor: 'start' | 'middle' | 'end', text: string }} props */
+/** @param {{ x: number, y: number, anchor: 'middle' | 'end', text: string }} props */
 const Label = ({ anchor, text, ...place }) => (
   <SvgText
     {...place}
     textAnchor={anchor}
     fill={useColors().muted}
-    fontSize={11}
+    fontSize={FONT_SIZE}
     fontFamily={process.env.EXPO_OS === 'web' ? 'inherit' : undefined}
   >
     {text}
@@ -25,70 +38,101 @@ const Label = ({ anchor, text, ...place }) => (
 );
 
 /**
- * Shots as dots, the marked best as a diamond. A tap opens the nearest.
- * @param {object} props
- * @param {import('@/redux/model/display/dialIn').Point[]} props.points At least one has a `y`.
- * @param {Axis} props.x
- * @param {Axis} props.y
- * @param {string | undefined} props.bestId
- * @param {string} props.description The same facts, for a screen reader.
- * @param {number} props.height
- * @param {(shot: { id: string }) => void} props.onOpen
- * @param {boolean} [props.joined] Joins successive shots.
+ * Shots as dots, the marked best as a diamond. A tap opens the nearest, or lists those that share it.
+ * @param {ChartProps & {
+ *   points: import('@/redux/model/display/dialIn').Point[],
+ *   x: Axis,
+ *   y: Axis,
+ *   description: string,
+ *   joined?: boolean,
+ * }} props At least one point has a `y`. `description` has the same facts for a screen reader, and `joined`
+ *   joins successive shots.
  */
-export function Plot({ points, x, y, bestId, description, height, joined, onOpen }) {
+export function Plot({ shots, points, x, y, bestId, display, description, height: usualHeight, joined, onOpen }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const [left, right, bottom] = [MARGIN.left, width - MARGIN.right, height - MARGIN.bottom];
-  const [xs, ys] = [points.map((point) => point.x), points.flatMap((point) => point.y ?? [])];
-  const across = scaleFor(x, xs, { from: left + 10, to: right - 4, tickCount: joined ? 6 : 4, endsOnTicks: !joined });
-  const up = scaleFor(y, ys, { from: bottom - 6, to: MARGIN.top, tickCount: height > 160 ? 4 : 3, endsOnTicks: true });
+  const [sharing, setSharing] = useState(/** @type {ChartProps['shots']} */ ([]));
+  const height = usualHeight - TITLES_HEIGHT + 3 * (FONT_SIZE - 11);
+  const { across, up, left, right } = layOutAxes(points, { x, y, joined }, { width, height, fontSize: FONT_SIZE });
   const spots = points.map((point) =>
     point.y === null ? null : { id: point.id, left: across.place(point.x), top: up.place(point.y) },
   );
   const dots = spots.filter((spot) => spot !== null);
   const best = dots.find(({ id }) => id === bestId);
   const isDense = dots.length > DENSE_FROM;
+  const radius = isDense ? 1.7 : 3.8;
 
-  /** @param {import('react-native').GestureResponderEvent} event */
-  function openNearest({ nativeEvent: { locationX, locationY } }) {
-    const distance = (/** @type {Spot} */ spot) => Math.hypot(spot.left - locationX, spot.top - locationY);
-    const nearest = minBy(dots, distance);
-    if (nearest && distance(nearest) <= TOUCH / 2) onOpen(nearest);
+  /**
+   * In a browser a press is the click itself, so none is left over to land on the screen that opens.
+   * @param {{ nativeEvent: { locationX: number, locationY: number, offsetX?: number, offsetY?: number } }} event
+   */
+  function open({ nativeEvent: { locationX, locationY, offsetX = locationX, offsetY = locationY } }) {
+    const ids = new Set(spotsUnder({ left: offsetX, top: offsetY }, dots, TOUCH / 2, radius).map(({ id }) => id));
+    const found = shots.filter(({ id }) => ids.has(id));
+    if (found.length === 1) onOpen(found[0]);
+    else setSharing(found.reverse());
   }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={description}
-      style={{ height }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
-      onResponderRelease={openNearest}
-    >
-      {width > 0 && (
-        <Svg aria-hidden width={width} height={height} pointerEvents="none">
-          <Path d={up.ticks.map((tick) => `M${left},${up.place(tick)}H${right}`).join('')} stroke={colors.rule} />
-          <Label x={0} y={11} anchor="start" text={y.title} />
-          <Label x={right} y={height - 3} anchor="end" text={x.title} />
-          {up.ticks.map((tick) => (
-            <Label key={tick} x={left - 6} y={up.place(tick) + 4} anchor="end" text={y.format(tick)} />
-          ))}
-          {across.ticks.map((tick) => (
-            <Label key={tick} x={across.place(tick)} y={bottom + 14} anchor="middle" text={x.format(tick)} />
-          ))}
-          {joined && <Path d={linePath(spots)} fill="none" stroke={colors.edge} strokeWidth={isDense ? 0.25 : 1.25} />}
-          <Path
-            d={dotsPath(
-              dots.filter((dot) => dot !== best),
-              isDense ? 1.7 : 3.8,
-            )}
-            fill={colors.accent}
-          />
-          {best && <Path d={diamondPath(best)} fill={colors.ink} stroke={colors.paper} strokeWidth={1.5} />}
-        </Svg>
+    <>
+      <View accessible role="img" aria-label={description}>
+        <Text variant="hint" tone="muted">
+          {y.title}
+        </Text>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={{ height }}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          onPress={open}
+        >
+          {width > 0 && (
+            <Svg aria-hidden width={width} height={height} pointerEvents="none">
+              <Path d={up.ticks.map((tick) => `M${left},${up.place(tick)}H${right}`).join('')} stroke={colors.rule} />
+              {up.ticks.map((tick) => (
+                <Label key={tick} x={left - 6} y={up.place(tick) + FONT_SIZE / 3} anchor="end" text={y.format(tick)} />
+              ))}
+              {across.ticks.map((tick) => (
+                <Label
+                  key={tick}
+                  x={across.place(tick)}
+                  y={height - FONT_SIZE / 3}
+                  anchor="middle"
+                  text={x.format(tick)}
+                />
+              ))}
+              {joined && (
+                <Path d={linePath(spots)} fill="none" stroke={colors.edge} strokeWidth={isDense ? 0.25 : 1.25} />
+              )}
+              <Path
+                d={dotsPath(
+                  dots.filter((dot) => dot !== best),
+                  radius,
+                )}
+                fill={colors.accent}
+              />
+              {best && <Path d={diamondPath(best)} fill={colors.ink} stroke={colors.paper} strokeWidth={1.5} />}
+            </Svg>
+          )}
+        </Pressable>
+        <Text variant="hint" tone="muted" style={styles.xTitle}>
+          {x.title}
+        </Text>
+      </View>
+      {sharing.length > 0 && (
+        <ShotChooser
+          shots={sharing}
+          bestId={bestId}
+          display={display}
+          onDismiss={() => setSharing([])}
+          onChoose={(shot) => {
+            setSharing([]);
+            onOpen(shot);
+          }}
+        />
       )}
-    </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ xTitle: { textAlign: 'right', paddingRight: 14 } });

@@ -1,0 +1,61 @@
+import { expect, test } from './support/test.mjs';
+import { drawn } from './support/touch.mjs';
+import { bestSpot, openBeanWithTwins } from './support/tours/charts.mjs';
+
+const chart = ({ page }) => page.getByRole('img').filter({ visible: true });
+const labels = (app) => chart(app).locator('text');
+
+test('a finger on a dot opens its shot, and no click lands on what it opened', async ({ app, page }) => {
+  await openBeanWithTwins(app);
+  await page.evaluate(() => {
+    window.clicks = [];
+    document.addEventListener('click', ({ target }) => window.clicks.push(Boolean(target.closest('[role=img]'))), true);
+  });
+  // From the second time on, the shot is drawn before the browser sends its click.
+  for (let time = 0; time < 3; time += 1) {
+    await page.touchscreen.tap(...(await bestSpot(app)));
+    await expect(app.button('Duplicate')).toBeVisible();
+    await expect(page).toHaveURL(/shot-1$/);
+    await drawn(page);
+    expect(await page.evaluate(() => window.clicks.splice(0))).toEqual([true]);
+    await app.tap('Back');
+    await expect(chart(app)).toBeVisible();
+    await page.evaluate(() => window.clicks.splice(0));
+  }
+});
+
+test('each of the shots that share a dot can be opened', async ({ app, page }) => {
+  await openBeanWithTwins(app);
+  await app.radio('Grind').tap();
+  for (const [row, address] of [/shot-3$/, /shot-2$/, /shot-1$/].entries()) {
+    await page.touchscreen.tap(...(await bestSpot(app)));
+    const rows = page.getByRole('dialog', { name: '3 shots at this point' }).getByRole('button', { name: 'Grind 12' });
+    await expect(rows).toHaveCount(3);
+    await rows.nth(row).click();
+    await expect(page).toHaveURL(address);
+    await app.tap('Back');
+  }
+});
+
+test('labels grow with the text, and none repeats, overlaps or leaves the chart', async ({ app, page, context }) => {
+  await page.setViewportSize({ width: 320, height: 700 });
+  await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await openBeanWithTwins(app);
+  for (const name of ['Grind', 'Time', 'Ratio']) {
+    await app.radio(name).click();
+    await expect(chart(app)).toContainText(name);
+    await expect(labels(app).first()).toHaveCSS('font-size', '22px');
+    const faults = await labels(app).evaluateAll((nodes) => {
+      const frame = nodes[0].ownerSVGElement.getBoundingClientRect();
+      const boxes = nodes.map((node) => node.getBoundingClientRect());
+      const meet = (a, b) => a !== b && a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+      const leaves = (a) =>
+        a.left < frame.left || a.right > frame.right || a.top < frame.top || a.bottom > frame.bottom;
+      return nodes.filter((_, i) => leaves(boxes[i]) || boxes.some((b) => meet(boxes[i], b))).map((n) => n.textContent);
+    });
+    expect(faults).toEqual([]);
+  }
+  const ratios = await labels(app).filter({ hasText: '1:' }).allTextContents();
+  expect(ratios.length).toBeGreaterThan(1);
+  expect([...new Set(ratios)]).toEqual(ratios);
+});
