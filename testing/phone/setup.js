@@ -8,10 +8,7 @@ jest.mock('react-native-fs', () => require('./fakeFs'));
 jest.mock('react-native-share', () => require('./fakeShare'));
 jest.mock('expo-document-picker', () => require('./fakeDocumentPicker'));
 jest.mock('expo-crypto', () => require('./fakeExpoCrypto'));
-jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ uses24hourClock: true }],
-  getLocales: () => [{ languageTag: 'en-GB' }],
-}));
+jest.mock('expo-localization', () => require('./fakeLocalization'));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { fromWallClock, wallClockOf } from '@/redux/model/values/time';
 import { useFieldBox } from './FieldFrame';
 
 /** @typedef {{ label: string, value: string, withTime?: boolean, onChange: (value: string) => void }} DateInputProps */
@@ -37,15 +38,15 @@ export function DateInput({ label, value, withTime, onChange }) {
   const styles = useFieldBox();
   const colors = useColors();
   const [picked, setPicked] = useState(/** @type {Date | null} */ (null));
-  const shown = value ? moment(value).format(withTime ? 'D MMM YYYY, HH:mm' : 'D MMM YYYY') : t`Not set`;
+  const shown = value ? moment.utc(value).format(withTime ? 'D MMM YYYY, HH:mm' : 'D MMM YYYY') : t`Not set`;
 
   const accept = (/** @type {Date} */ date) => {
     setPicked(null);
-    onChange(moment(date).format(withTime ? 'YYYY-MM-DDTHH:mm' : 'YYYY-MM-DD'));
+    onChange(wallClockOf({ pulledAt: date.toISOString(), utcOffsetMinutes: null }).slice(0, withTime ? 16 : 10));
   };
   const open = () => {
     Keyboard.dismiss();
-    const start = value ? moment(value).toDate() : new Date();
+    const start = value ? new Date(fromWallClock(withTime ? value : `${value}T12:00`).pulledAt) : new Date();
     if (Platform.OS === 'android') pickOnAndroid(start, withTime, accept);
     else setPicked(start);
   };

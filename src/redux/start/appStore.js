@@ -4,11 +4,14 @@ import once from 'lodash/once';
 
 import { openAppDatabase } from '@/redux/database/appDatabase';
 import { device } from '@/redux/device/device';
+import { systemOffsets } from '@/redux/device/timeZone';
 import { speakEnglish } from '@/redux/model/values/language';
+import { setDeviceOffsets } from '@/redux/model/values/time';
 import { createStore } from '@/redux/store';
 
 /** The running app's store, on the real database and device. */
 export const getAppStore = once(() => {
   speakEnglish();
+  setDeviceOffsets(systemOffsets());
   return createStore({ database: openAppDatabase(), device });
 });

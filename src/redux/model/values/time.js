@@ -1,15 +1,28 @@
 // Date arithmetic that runs once per record, so it does without moment.
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
 /** @typedef {{ pulledAt: string, utcOffsetMinutes: number | null }} Moment */
+
+/** @param {number} time */
+export const engineOffsetAt = (time) => 0 - Math.round(new Date(time).getTimezoneOffset());
+
+let offsetAt = engineOffsetAt;
+
+/**
+ * The device's zone is asked only through this, never through Date's or moment's local time: a phone's can be stale.
+ * @param {typeof engineOffsetAt} offsets
+ */
+export function setDeviceOffsets(offsets) {
+  offsetAt = offsets;
+}
 
 /**
  * The device's offset from UTC at an instant, in minutes.
  * @param {string | number} instant
  */
-export const deviceOffsetAt = (instant) => 0 - Math.round(new Date(instant).getTimezoneOffset());
+export const deviceOffsetAt = (instant) => offsetAt(typeof instant === 'string' ? Date.parse(instant) : instant);
 
 /**
  * The offset where a shot was pulled or, when that is unknown, the device's.
@@ -37,13 +50,24 @@ export const deviceDayOf = (instant) =>
 export const today = () => deviceDayOf(Date.now());
 
 /**
+ * Where the clocks skip or repeat a time, it is read as before the change.
+ * @param {number} clock A time on the device's clock, read as if it were UTC.
+ */
+function offsetOnClock(clock) {
+  const [before, after] = [offsetAt(clock - DAY_MS), offsetAt(clock + DAY_MS)];
+  const holds = (/** @type {number} */ offset) => offsetAt(clock - offset * MINUTE_MS) === offset;
+  return before === after || holds(before) || !holds(after) ? before : after;
+}
+
+/**
  * The moment that a clock shows `YYYY-MM-DDTHH:mm` (seconds optional).
  * @param {string} wallClock
  * @param {number | null} [offset] The clock's offset from UTC; without it, the device's zone.
  * @returns {{ pulledAt: string, utcOffsetMinutes: number }}
  */
 export function fromWallClock(wallClock, offset = null) {
-  const instant = offset === null ? Date.parse(wallClock) : Date.parse(`${wallClock}Z`) - offset * MINUTE_MS;
+  const clock = Date.parse(`${wallClock}Z`);
+  const instant = clock - (offset ?? offsetOnClock(clock)) * MINUTE_MS;
   return { pulledAt: new Date(instant).toISOString(), utcOffsetMinutes: offset ?? deviceOffsetAt(instant) };
 }
 

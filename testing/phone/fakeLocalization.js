@@ -1,0 +1,13 @@
+// expo-localization, and Hermes's clock. Its Date stays in the zone that the app started in, as Jest's does.
+// Its Intl takes the system's zone each time that a formatter is made.
+const { DateTimeFormat } = Intl;
+
+export const system = { timeZone: DateTimeFormat().resolvedOptions().timeZone };
+
+Intl.DateTimeFormat = function (locale, options) {
+  return new DateTimeFormat(locale, { timeZone: system.timeZone, ...options });
+};
+
+export const getCalendars = () => [{ uses24hourClock: true, timeZone: system.timeZone }];
+
+export const getLocales = () => [{ languageTag: 'en-GB' }];
