@@ -14,7 +14,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
-import { datePresets, daysUpTo, filterError, NO_FILTER } from '@/redux/model/records/historyFilter';
+import { datePresets, filterError, NO_FILTER, recentDays } from '@/redux/model/records/historyFilter';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { today } from '@/redux/model/values/time';
 
@@ -34,7 +34,7 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
   const { search, ...choices } = filter;
   const error = filterError(filter);
   const preset = datePresets().find(
-    ({ value }) => filter.toDay === today() && filter.fromDay === daysUpTo(value, today()).fromDay,
+    ({ value }) => filter.toDay === null && filter.fromDay === recentDays(value, today()).fromDay,
   )?.value;
 
   /** @param {import('@/redux/model/records/records').LibraryKind} kind */
@@ -75,7 +75,7 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
             label={t`Dates`}
             options={datePresets()}
             value={preset ?? null}
-            onChange={(days) => change(days === preset ? { fromDay: null, toDay: null } : daysUpTo(days, today()))}
+            onChange={(days) => change(days === preset ? { fromDay: null, toDay: null } : recentDays(days, today()))}
           />
           <Columns least={filter.fromDay || filter.toDay ? 200 : 160} gap={10}>
             <DateField

@@ -37,10 +37,11 @@ export const datePresets = () =>
   [1, 7, 30].map((days) => ({ value: days, label: plural(days, { 1: 'Today', one: '# day', other: '# days' }) }));
 
 /**
+ * It has no last day: where a shot was pulled, it may be tomorrow already.
  * @param {number} days
- * @param {string} lastDay
+ * @param {string} today
  */
-export const daysUpTo = (days, lastDay) => ({ fromDay: addDays(lastDay, 1 - days), toDay: lastDay });
+export const recentDays = (days, today) => ({ fromDay: addDays(today, 1 - days), toDay: null });
 
 /** @param {HistoryFilter} filter */
 export const isFiltering = ({ search, ...choices }) => search.trim() !== '' || Object.values(choices).some(Boolean);
