@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 
 import { appliesTo, FIELD, fieldValue, MEASURES, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
+import { isolate } from '@/redux/model/values/isolate';
 import { formatDifference } from '@/redux/model/values/numbers';
 import { MISSING } from '@/redux/model/values/text';
 import { scaleOf } from '@/redux/model/values/units';
@@ -44,7 +45,7 @@ function byText(field, shots, display) {
   if (from === null || to === null) return { ...row, difference: MISSING };
   if (from === to) return { ...row, difference: t`same` };
   return field === FIELD.grindSetting
-    ? { ...row, label: `${row.label}:`, difference: `${reference} → ${current}`, changed: true }
+    ? { ...row, label: `${row.label}:`, difference: [reference, current].map(isolate).join(' → '), changed: true }
     : { ...row, difference: t`changed`, changed: true };
 }
 

@@ -1,3 +1,5 @@
+import { isolate } from './isolate';
+
 export const MISSING = '—';
 
 /** Letters that Unicode does not decompose into a plain letter and an accent. */
@@ -26,10 +28,10 @@ export const foldText = (text) =>
 export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /**
- * Joins the facts that are present.
+ * Joins the facts that are present, for the screen.
  * @param {(string | null | undefined | false)[]} facts
  */
-export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+export const joinFacts = (...facts) => facts.flatMap((fact) => (fact ? isolate(fact) : [])).join(' · ');
 
 /**
  * Counts an emoji as one character, without spreading a text that is far too long.
