@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER, makeStyles } from '@/components/theme/theme';
+import { IN_READING_ORDER } from './readingOrder';
 import { Heading } from './Text';
 
 /** A screenful at once. By default the list draws and measures two rows at a time. */
@@ -28,6 +29,7 @@ export function List({ topKey, ...props }) {
       // Otherwise a new first row would be added out of sight, above the top.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
+      {...IN_READING_ORDER}
       {...props}
     />
   );
