@@ -54,6 +54,7 @@ export function createNodeDevice({ folder, stored = folder ? storedIn(folder) : 
       eraseCopies: async () => void shared.splice(0),
     },
     sha256: async (pieces) => pieces.reduce((hash, piece) => hash.update(piece), createHash('sha256')).digest('hex'),
+    erasePhotoCopies: async () => {},
     nextTurn: setImmediate,
     newId: randomUUID,
     uses24HourClock: () => true,

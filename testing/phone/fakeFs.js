@@ -6,11 +6,16 @@ import { join } from 'node:path';
 const container = fs.mkdtempSync(join(tmpdir(), 'espresso-phone-'));
 process.on('exit', () => fs.rmSync(container, { recursive: true, force: true }));
 
+const IS_IOS = process.env.EXPO_OS === 'ios';
+
 const plain = (path) => path.replace(/^file:\/\//, '');
 
 export default {
   DocumentDirectoryPath: join(container, 'Documents'),
   CachesDirectoryPath: join(container, 'Caches'),
+  TemporaryDirectoryPath: join(container, IS_IOS ? 'tmp/' : 'Caches'),
+  ExternalCachesDirectoryPath: IS_IOS ? undefined : join(container, 'external/cache'),
+  ExternalDirectoryPath: IS_IOS ? null : join(container, 'external/files'),
   mkdir: jest.fn(async (path) => void fs.mkdirSync(plain(path), { recursive: true })),
   exists: async (path) => fs.existsSync(plain(path)),
   stat: async (path) => ({ size: fs.statSync(plain(path)).size }),

@@ -6,6 +6,7 @@ import { files } from './files';
 import { installation } from './installation';
 import { keyValues } from './keyValues';
 import { nextTurn } from './nextTurn';
+import { erasePhotoCopies } from './photoCopies';
 import { pickDocument } from './pickDocument';
 import { setScreenAwake, tick } from './senses';
 import { sha256 } from './sha256';
@@ -14,6 +15,7 @@ import { sharing } from './sharing';
 /** @typedef {typeof device} Device */
 
 export const device = {
+  erasePhotoCopies,
   files,
   installation,
   keyValues,

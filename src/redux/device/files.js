@@ -28,6 +28,14 @@ export async function cacheFolder(name) {
   return path;
 }
 
+/** The app's own folders, in which libraries leave files. Only Android has the external ones. */
+export const SYSTEM_FOLDERS = {
+  temporary: RNFS.TemporaryDirectoryPath,
+  cache: RNFS.CachesDirectoryPath,
+  externalCache: RNFS.ExternalCachesDirectoryPath,
+  externalFiles: RNFS.ExternalDirectoryPath,
+};
+
 /** @param {string} path A file or a folder, which need not exist. */
 export async function removePath(path) {
   if (await RNFS.exists(path)) await RNFS.unlink(path);

@@ -44,6 +44,7 @@ export const eraseEverything =
       removeAllSnapshots(device),
       device.files.removeFolder(FEEDBACK_FOLDER),
       device.sharing.eraseCopies(),
+      device.erasePhotoCopies(),
       device.keyValues.set(LAST_BACKUP_KEY, null),
       database.eraseSetAside(),
       // Deleted rows stay in the file's free pages until it is rewritten.

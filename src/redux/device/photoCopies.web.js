@@ -1,0 +1,5 @@
+/**
+ * A browser reads a picked photo where it is.
+ * @type {typeof import('./photoCopies').erasePhotoCopies}
+ */
+export async function erasePhotoCopies() {}
