@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { FEEDBACK_PORT } from '../scripts/testBuild.mjs';
 import { startFeedbackServer } from '../testing/feedbackServer.cjs';
-import { aPicture, PLACE_IN_EXIF, sizeOf } from './support/pictures.mjs';
+import { aPicture, colourOf, PLACE_IN_EXIF, sizeOf } from './support/pictures.mjs';
 import { test as base, expect } from './support/test.mjs';
 
 const { version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
@@ -123,6 +123,41 @@ test('a 4xx, a 5xx and an absent server each keep the draft', async ({ app, serv
   await app.tap('Send');
   await expectDraftKept(app, 'The device is offline, or the server cannot be reached.');
   expect(server.requests).toHaveLength(2);
+});
+
+test('a redirect is no delivery, and the screen says so until the message is sent', async ({ app, page, server }) => {
+  server.status = 302;
+  await attachOne(app);
+  await app.tap('Send');
+  await expectDraftKept(app, 'The server answered with a redirect');
+
+  await page.reload();
+  const trace = app.text(/^Not sent \(.*\d\d:\d\d\)\. The server answered with a redirect/);
+  await expect(trace).toBeVisible();
+  server.status = 200;
+  await app.tap('Send');
+  await expect(toast(app, 'Feedback sent')).toBeVisible();
+  await expect(trace).toBeHidden();
+});
+
+test('what is transparent is sent on white, and a long screenshot stays wide enough to read', async ({
+  app,
+  page,
+  server,
+}) => {
+  const pictures = [
+    { colour: 'transparent', width: 1, height: 1 },
+    { colour: 'rgb(255 0 0 / 20%)' },
+    { width: 1080, height: 12_000 },
+  ];
+  await choose(app, await Promise.all(pictures.map((picture) => aPicture(page, picture))));
+  await expect(thumbnails(app)).toHaveCount(3, { timeout: 60_000 });
+  await app.tap('Send');
+  await expect(toast(app, 'Feedback sent')).toBeVisible();
+  const [clear, veiled, long] = server.requests[0].parts.slice(-3).map(({ bytes }) => bytes);
+  expect(await colourOf(page, clear)).toEqual([255, 255, 255]);
+  expect(await colourOf(page, veiled)).toEqual([255, 204, 204].map((value) => expect.closeTo(value, -1)));
+  expect(await sizeOf(page, long)).toEqual([720, 8000]);
 });
 
 test('20 s of silence ends the attempt, and nothing is retried unasked', async ({ app, page, server }) => {

@@ -20,14 +20,16 @@ const readParts = (request) =>
 
 /**
  * A stand-in for the feedback address, on loopback. It answers with `status`, or with null hangs
- * until `answer` is called. After `stop` it is absent.
+ * until `answer` is called. A redirect leads to a page that answers 200. After `stop` it is absent.
  */
 async function startFeedbackServer(port = 0) {
   const waiting = [];
   const server = createServer(async (request, response) => {
+    const headers = { 'Access-Control-Allow-Origin': '*', Location: '/welcome' };
+    if (request.url === headers.Location) return void response.writeHead(200, headers).end('Welcome');
     const parts = await readParts(request).catch(() => null);
     standIn.requests.push({ method: request.method, path: request.url, headers: request.headers, parts });
-    const answer = (status) => response.writeHead(status, { 'Access-Control-Allow-Origin': '*' }).end();
+    const answer = (status) => response.writeHead(status, headers).end();
     if (standIn.status === null) waiting.push(answer);
     else answer(parts ? standIn.status : 400);
   });

@@ -10,15 +10,15 @@ function exifSegment() {
 }
 
 /** A file for the file chooser, drawn by the browser. A JPEG gets EXIF data, as a photo has. */
-export async function aPicture(page, { width = 90, height = 160, type = 'png' } = {}) {
+export async function aPicture(page, { width = 90, height = 160, type = 'png', colour = 'tan' } = {}) {
   const mimeType = `image/${type}`;
   const dataUri = await page.evaluate(
-    ([size, format]) => {
+    ([size, format, fillStyle]) => {
       const canvas = Object.assign(document.createElement('canvas'), size);
-      Object.assign(canvas.getContext('2d'), { fillStyle: 'tan' }).fillRect(0, 0, size.width, size.height);
+      Object.assign(canvas.getContext('2d'), { fillStyle }).fillRect(0, 0, size.width, size.height);
       return canvas.toDataURL(format);
     },
-    [{ width, height }, mimeType],
+    [{ width, height }, mimeType, colour],
   );
   const bytes = Buffer.from(dataUri.split(',')[1], 'base64');
   const buffer = type === 'jpeg' ? Buffer.concat([bytes.subarray(0, 2), exifSegment(), bytes.subarray(2)]) : bytes;
@@ -31,6 +31,17 @@ export const sizeOf = (page, bytes) =>
     async (values) => {
       const { width, height } = await createImageBitmap(new Blob([new Uint8Array(values)]));
       return [width, height];
+    },
+    [...bytes],
+  );
+
+/** The red, green and blue of an encoded picture's first pixel. */
+export const colourOf = (page, bytes) =>
+  page.evaluate(
+    async (values) => {
+      const context = new OffscreenCanvas(1, 1).getContext('2d');
+      context.drawImage(await createImageBitmap(new Blob([new Uint8Array(values)])), 0, 0);
+      return [...context.getImageData(0, 0, 1, 1).data].slice(0, 3);
     },
     [...bytes],
   );

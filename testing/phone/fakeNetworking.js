@@ -30,11 +30,15 @@ export default {
     const type = `${given['content-type'] ?? 'multipart/form-data'}; boundary=${BOUNDARY}`;
     const headers = { ...given, 'content-type': type, ...(withCredentials && { cookie: 'visitor=1' }) };
 
-    const sent = request(url, { method, headers, agent: false }, (response) => {
-      events.emit('didReceiveNetworkResponse', [id, response.statusCode, response.headers, url]);
-      response.resume().on('end', () => complete(null));
-    });
-    sent.on('error', (error) => complete(error.message));
+    // Both phones follow a 302 by themselves, with a GET.
+    const open = (address, options) =>
+      request(address, { ...options, agent: false }, (response) => {
+        response.resume();
+        if (response.statusCode === 302) return void open(new URL(response.headers.location, address).href).end();
+        events.emit('didReceiveNetworkResponse', [id, response.statusCode, response.headers, address]);
+        response.on('end', () => complete(null));
+      }).on('error', (error) => complete(error.message));
+    const sent = open(url, { method, headers });
     for (const piece of form.getParts().flatMap(encodePart)) sent.write(piece);
     sent.end(`--${BOUNDARY}--\r\n`);
     requests.push(sent);

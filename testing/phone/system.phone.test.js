@@ -6,9 +6,10 @@ import { DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform } from 'react
 
 import { addScreenshots } from '@/redux/feedback/screenshots';
 import { getAppStore } from '@/redux/start/appStore';
+import { eraseEverything } from '@/redux/transfer/recovery/deleteThunks';
 import { takeManualSnapshot } from '@/redux/transfer/snapshots/snapshotThunks';
 import RNFS from './fakeFs';
-import { userPicks } from './fakeImagePicker';
+import ImagePicker, { photoCopies, userPicks } from './fakeImagePicker';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -26,6 +27,14 @@ test('everything in Documents is in a folder that is kept out of iCloud', async 
       NSURLIsExcludedFromBackupKey: true,
     });
   }
+});
+
+test('erasing every copy erases the photos that a kill left with the picker', async () => {
+  userPicks([{ width: 64, height: 64, isHeic: true }]);
+  await ImagePicker.openPicker({});
+  expect(photoCopies()).not.toEqual([]);
+  await getAppStore().dispatch(eraseEverything());
+  expect(photoCopies()).toEqual([]);
 });
 
 test("a screen's main button stays above the keyboard", async () => {

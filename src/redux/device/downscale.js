@@ -2,25 +2,41 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { UserError } from '@/redux/model/problems/errors';
 import { fittedWidth } from '@/redux/model/records/feedback';
+import { consumePicture } from './pictureFiles';
+import { hasTransparency, onWhite } from './transparency';
+
+/** @import { ImageRef } from 'expo-image-manipulator' */
+
+/** Reading all the pixels takes a phone seconds, so a small copy tells whether that is needed. */
+const SAMPLE = { width: 64, height: 64 };
+
+/** @param {ImageRef} image */
+const pngOf = async (image) => consumePicture((await image.saveAsync({ format: SaveFormat.PNG })).uri);
 
 /**
- * Writes a picture's pixels, and so none of its EXIF data, to a temporary JPEG of limited size.
+ * A picture's pixels, and so none of its EXIF data, as a JPEG of limited size.
  * @param {string} uri
- * @returns {Promise<string>} The JPEG's URI.
  */
 export async function downscale(uri) {
-  const context = ImageManipulator.manipulate(uri);
   /** @type {{ release: () => void }[]} Full-size bitmaps, which the garbage collector cannot weigh. */
-  const held = [context];
+  const held = [];
+  /** @type {(source: string | ImageRef, size?: { width: number, height?: number }) => Promise<ImageRef>} */
+  async function render(source, size) {
+    const context = ImageManipulator.manipulate(source);
+    held.push(context);
+    const image = await (size ? context.resize(size) : context).renderAsync();
+    held.push(image);
+    return image;
+  }
   try {
-    const original = await context.renderAsync().catch(() => {
+    const original = await render(uri).catch(() => {
       throw new UserError({ code: 'notPicture' });
     });
-    held.push(original);
     const width = fittedWidth(original);
-    const fitted = width === null ? original : await context.resize({ width }).renderAsync();
-    if (fitted !== original) held.push(fitted);
-    return (await fitted.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
+    const fitted = width === null ? original : await render(original, { width });
+    const isOpaque = !hasTransparency(await pngOf(await render(fitted, SAMPLE)));
+    const opaque = isOpaque ? fitted : await render(onWhite(await pngOf(fitted)));
+    return await consumePicture((await opaque.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri);
   } finally {
     for (const bitmap of held) bitmap.release();
   }

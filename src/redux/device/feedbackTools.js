@@ -5,4 +5,4 @@ export { downscale } from './downscale';
 export { postFeedback } from './http';
 export { mail } from './mail';
 export { pickPhotos } from './photoPicker';
-export { consumePicture, storedPictureUri } from './pictureFiles';
+export { storedPictureUri } from './pictureFiles';

@@ -5,8 +5,14 @@ import { UserError } from '@/redux/model/problems/errors';
 import { FEEDBACK_LIMITS } from '@/redux/model/records/feedback';
 import { jpegPart } from './jpegPart';
 
+/** @param {string} address */
+function pageOf(address) {
+  const { origin, pathname, search } = new URL(address);
+  return origin + pathname + search;
+}
+
 /**
- * Posts feedback once, as multipart/form-data. Anything but a 2xx answer is an error that names its cause.
+ * Posts feedback once, as multipart/form-data. Anything but a 2xx from this address is an error that names its cause.
  * @param {string} address
  * @param {Record<string, string>} textParts
  * @param {string[]} screenshotUris
@@ -21,15 +27,16 @@ export async function postFeedback(address, textParts, screenshotUris) {
   // On iOS a request's own timeout starts again with each byte.
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), FEEDBACK_LIMITS.waitSeconds * 1000);
-  try {
+  const { status, request } = await axios
     // Expo's fetch refuses file parts, and a phone's XMLHttpRequest sends cookies unless told not to.
-    await axios.post(address, form, { adapter: 'xhr', withCredentials: false, signal: deadline.signal });
-  } catch (error) {
-    if (deadline.signal.aborted) throw new UserError({ code: 'noAnswer', seconds: FEEDBACK_LIMITS.waitSeconds });
-    if (!axios.isAxiosError(error)) throw error;
-    const status = error.response?.status;
+    .post(address, form, { adapter: 'xhr', withCredentials: false, validateStatus: null, signal: deadline.signal })
+    .catch((error) => {
+      if (deadline.signal.aborted) throw new UserError({ code: 'noAnswer', seconds: FEEDBACK_LIMITS.waitSeconds });
+      throw axios.isAxiosError(error) ? new UserError({ code: 'offline' }) : error;
+    })
+    .finally(() => clearTimeout(timer));
+  // A request follows a redirect unasked, as a GET without the message, and gives that page's status.
+  if (pageOf(request.responseURL || address) !== pageOf(address)) throw new UserError({ code: 'redirected' });
+  if (status < 200 || status > 299)
     throw new UserError(status ? { code: 'serverRefused', status } : { code: 'offline' });
-  } finally {
-    clearTimeout(timer);
-  }
 }

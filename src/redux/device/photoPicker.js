@@ -1,6 +1,7 @@
 import ImagePicker from 'react-native-image-crop-picker';
 
 import { UserError } from '@/redux/model/problems/errors';
+import { erasePhotoCopies } from './photoCopies';
 
 /**
  * iOS gives a bare path. Android puts `file://` before it, and escapes nothing.
@@ -8,8 +9,13 @@ import { UserError } from '@/redux/model/problems/errors';
  */
 const uriOf = ({ path }) => `file://${path.replace('file://', '').split('/').map(encodeURIComponent).join('/')}`;
 
+/** What stays behind here goes with the next pick, or when everything is erased. */
+const release = () => erasePhotoCopies().catch(() => {});
+
 /** @param {{ code?: string }} error */
-function onRefusal(error) {
+async function onRefusal(error) {
+  // One bad photo fails the whole pick, after the others were copied.
+  await release();
   if (error.code === 'E_PICKER_CANCELLED') return [];
   if (error.code !== 'E_NO_LIBRARY_PERMISSION') throw error;
   throw new UserError({ code: 'noPhotoAccess' });
@@ -22,6 +28,5 @@ function onRefusal(error) {
  */
 export async function pickPhotos(most) {
   const photos = await ImagePicker.openPicker({ mediaType: 'photo', multiple: true, maxFiles: most }).catch(onRefusal);
-  // Never `cleanSingle`: up to Android 9 a path is the user's own photo. `clean` fails when it has nothing to remove.
-  return { uris: photos.map(uriOf), release: () => ImagePicker.clean().catch(() => {}) };
+  return { uris: photos.map(uriOf), release };
 }

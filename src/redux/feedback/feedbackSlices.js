@@ -1,7 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
+import attempt from 'lodash/attempt';
 
 import { everythingErased } from '@/redux/app/erasing';
 import { storedStateLoaded } from '@/redux/app/storedState';
+import { describeProblem } from '@/redux/model/problems/problems';
 import { EMPTY_DRAFT, readDraft } from '@/redux/model/records/feedback';
 
 /** @import { FeedbackDraft } from '@/redux/model/records/feedback' */
@@ -15,8 +17,15 @@ export const feedbackDraftSlice = createSlice({
   name: 'feedbackDraft',
   initialState: EMPTY_DRAFT,
   reducers: {
-    feedbackEdited(draft, /** @type {{ payload: Partial<Omit<FeedbackDraft, 'imageUris'>> }} */ { payload }) {
+    feedbackEdited(
+      draft,
+      /** @type {{ payload: Partial<Omit<FeedbackDraft, 'imageUris' | 'failure'>> }} */ { payload },
+    ) {
       Object.assign(draft, payload);
+      if (draft.message === '') draft.failure = null;
+    },
+    feedbackNotSent(draft, /** @type {{ payload: FeedbackDraft['failure'] }} */ { payload }) {
+      draft.failure = payload;
     },
     screenshotAdded(draft, /** @type {{ payload: string }} */ { payload }) {
       draft.imageUris.push(payload);
@@ -28,12 +37,17 @@ export const feedbackDraftSlice = createSlice({
     feedbackDelivered: ({ includeDiagnostics }) => ({ ...EMPTY_DRAFT, includeDiagnostics }),
   },
   extraReducers: (builder) => {
-    builder.addCase(storedStateLoaded, (_, { payload }) => readDraft(payload.feedbackDraft));
+    builder.addCase(storedStateLoaded, (_, { payload }) => {
+      const draft = readDraft(payload.feedbackDraft);
+      const hasWords = draft.failure && typeof attempt(describeProblem, draft.failure.problem) === 'string';
+      return hasWords ? draft : { ...draft, failure: null };
+    });
     builder.addCase(everythingErased, () => EMPTY_DRAFT);
   },
 });
 
-export const { feedbackEdited, screenshotAdded, screenshotRemoved, feedbackDelivered } = feedbackDraftSlice.actions;
+export const { feedbackEdited, screenshotAdded, screenshotRemoved, feedbackNotSent, feedbackDelivered } =
+  feedbackDraftSlice.actions;
 
 /** What is under way. It outlives the screen, so leaving and coming back cannot send twice, but not the app. */
 export const feedbackWorkSlice = createSlice({

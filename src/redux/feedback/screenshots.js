@@ -15,7 +15,7 @@ import { FEEDBACK_FOLDER, screenshotAdded, screenshotRemoved } from './feedbackS
 export const addScreenshots =
   () =>
   async (dispatch, getState, { device }) => {
-    const { pickPhotos, downscale, consumePicture } = await device.loadFeedbackTools();
+    const { pickPhotos, downscale } = await device.loadFeedbackTools();
     const room = () => FEEDBACK_LIMITS.screenshots - getState().feedbackDraft.imageUris.length;
 
     /** @param {string[]} uris */
@@ -25,7 +25,7 @@ export const addScreenshots =
       for (const uri of fitting) {
         try {
           const name = `screenshot-${device.newId()}.jpg`;
-          await device.files.write(FEEDBACK_FOLDER, name, [await consumePicture(await downscale(uri))]);
+          await device.files.write(FEEDBACK_FOLDER, name, [await downscale(uri)]);
           dispatch(screenshotAdded(name));
         } catch (error) {
           failures.push(error);

@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 
 import { toastShown } from '@/redux/app/toastSlice';
-import { describeError, UserError } from '@/redux/model/problems/errors';
+import { describeError, problemOf, UserError } from '@/redux/model/problems/errors';
 import { addressProblem, errorsOf, mailBodyOf, textPartsOf } from '@/redux/model/records/feedback';
 import { alone } from './alone';
-import { FEEDBACK_FOLDER, feedbackDelivered } from './feedbackSlices';
+import { FEEDBACK_FOLDER, feedbackDelivered, feedbackNotSent } from './feedbackSlices';
 import { locateScreenshot } from './screenshots';
 
 /** @import { Problem } from '@/redux/model/problems/problems' */
@@ -57,12 +57,16 @@ export const sendFeedback =
   (dispatch, _getState, { device }) =>
     dispatch(
       alone('sending', async () => {
+        const at = new Date().toISOString();
+        // This stays if the app is killed before the answer.
+        dispatch(feedbackNotSent({ at, problem: { code: 'sendingCutShort' } }));
         try {
           const { buildSettings, postFeedback } = await device.loadFeedbackTools();
           refuse(addressProblem(buildSettings.EXPO_PUBLIC_FEEDBACK_URL));
           const { draft, screenshots } = await dispatch(readValidDraft());
           await postFeedback(buildSettings.EXPO_PUBLIC_FEEDBACK_URL, textPartsOf(draft, diagnostics), screenshots);
         } catch (error) {
+          dispatch(feedbackNotSent({ at, problem: problemOf(error) }));
           dispatch(toastShown(t`Feedback could not be sent. ${{ cause: describeError(error) }} Your draft is kept.`));
           return;
         }

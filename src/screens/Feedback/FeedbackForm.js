@@ -15,6 +15,7 @@ import { describeProblem } from '@/redux/model/problems/problems';
 import { errorsOf, FEEDBACK_LIMITS, lengthOf } from '@/redux/model/records/feedback';
 import { formatCount } from '@/redux/model/values/text';
 import { DiagnosticsPreview } from './DiagnosticsPreview';
+import { LastAttempt } from './LastAttempt';
 import { MailOption } from './MailOption';
 import { Screenshots } from './Screenshots';
 
@@ -65,6 +66,7 @@ export function FeedbackForm({ setup: { addressProblem, diagnostics, mail } }) {
       {addressProblem ? (
         <Notice text={t`${{ cause: describeProblem(addressProblem) }} Send cannot deliver your message.`} />
       ) : null}
+      {draft.failure && !isSending && <LastAttempt {...draft.failure} />}
       <TextField
         ref={messageField}
         multiline

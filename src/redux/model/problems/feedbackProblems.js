@@ -20,5 +20,7 @@ export const FEEDBACK_PROBLEMS = {
     plural(seconds, { one: 'There was no answer in # second.', other: 'There was no answer in # seconds.' }),
   /** @param {{ status: number }} values */
   serverRefused: ({ status }) => t`The server answered with error ${status}.`,
+  redirected: () => t`The server answered with a redirect to another page, and did not confirm the message.`,
+  sendingCutShort: () => t`The app was closed before the server answered.`,
   offline: () => t`The device is offline, or the server cannot be reached.`,
 };

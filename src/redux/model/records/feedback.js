@@ -2,7 +2,7 @@
 import * as v from '@badrap/valita';
 import { t } from '@lingui/core/macro';
 
-import { withDefaults } from '@/redux/model/values/withDefaults';
+import { INSTANT_TEXT, withDefaults } from '@/redux/model/values/withDefaults';
 
 /** @import { Problem } from '@/redux/model/problems/problems' */
 
@@ -12,13 +12,17 @@ import { withDefaults } from '@/redux/model/values/withDefaults';
  * @property {string} email Blank when none is given.
  * @property {string[]} imageUris File names only, since the storage of an iOS app can move.
  * @property {boolean} includeDiagnostics
+ * @property {{ at: string, problem: Problem } | null} failure Why the last attempt did not send it.
  */
 /** @typedef {{ appVersion: string, os: string, deviceModel: string, locale: string }} Diagnostics */
 
-export const FEEDBACK_LIMITS = { messageLength: 2000, screenshots: 3, screenshotSide: 1600, waitSeconds: 20 };
+export const FEEDBACK_LIMITS = { messageLength: 2000, screenshots: 3, waitSeconds: 20 };
+
+/** Pixels. A long screenshot keeps a short side that can be read, for as long as a browser can draw it. */
+const PICTURE = { longSide: 1600, shortSide: 720, longestSide: 16_000 };
 
 /** @type {FeedbackDraft} */
-export const EMPTY_DRAFT = { message: '', email: '', imageUris: [], includeDiagnostics: true };
+export const EMPTY_DRAFT = { message: '', email: '', imageUris: [], includeDiagnostics: true, failure: null };
 
 /** @returns {Record<keyof Diagnostics, string>} */
 const diagnosticLabels = () => ({
@@ -39,6 +43,10 @@ export function readDraft(stored) {
     email: v.string(),
     imageUris: v.array(v.string()),
     includeDiagnostics: v.boolean(),
+    failure: v.object({
+      at: INSTANT_TEXT,
+      problem: /** @type {v.Type<any>} */ (v.object({ code: v.string() }).rest(v.unknown())),
+    }),
   };
   return withDefaults(EMPTY_DRAFT, schemas, stored);
 }
@@ -125,6 +133,7 @@ export function mailBodyOf({ message, email, includeDiagnostics }, diagnostics) 
  * @param {{ width: number, height: number }} size
  */
 export function fittedWidth({ width, height }) {
-  const scale = FEEDBACK_LIMITS.screenshotSide / Math.max(width, height);
-  return scale < 1 ? Math.max(1, Math.floor(width * scale)) : null;
+  const [short, long] = [Math.min(width, height), Math.max(width, height)];
+  const scale = Math.min(Math.max(PICTURE.longSide / long, PICTURE.shortSide / short), PICTURE.longestSide / long);
+  return scale < 1 ? Math.max(1, Math.floor(width * scale + 1e-6)) : null;
 }

@@ -61,7 +61,11 @@ test.each([
   [1179, 2556, 738],
   [4000, 3000, 1600],
   [1600, 900, null],
-  [1, 9000, 1],
+  [1080, 12_000, 720],
+  [12_000, 1080, 8000],
+  [1080, 48_000, 360],
+  [1, 9000, null],
+  [1, 60_000, 1],
 ])('a picture of %i × %i gets the width %s', (width, height, fitted) => {
   expect(fittedWidth({ width, height })).toBe(fitted);
 });
