@@ -13,6 +13,9 @@ const STEPS = {
   Jest: ['jest', '--maxWorkers', '100%'],
   'iOS and Android bundles': ['node', 'scripts/bundle-phones.mjs'],
   Browser: ['node', 'scripts/test-browser.mjs'],
+  // Last, so that what a machine has to leave out is said at the end.
+  Firefox: ['node', 'scripts/test-firefox.mjs'],
+  Hermes: ['node', 'scripts/test-hermes.mjs'],
 };
 
 for (const [name, [program, ...args]] of Object.entries(STEPS)) {

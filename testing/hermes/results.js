@@ -1,0 +1,81 @@
+// What the model makes of the sample files and of typed values. The same code runs on Node and on Hermes.
+import { toByteArray } from 'base64-js';
+import { strFromU8 } from 'fflate';
+
+import { compareShots } from '@/redux/model/display/comparison';
+import { formatPulledAt } from '@/redux/model/display/dateText';
+import { toCsvLines } from '@/redux/model/formats/csvFormat';
+import { toTextBlocks } from '@/redux/model/formats/textFormat';
+import { describeError } from '@/redux/model/problems/errors';
+import { describeProblem, describeReasons } from '@/redux/model/problems/problems';
+import { readBackup } from '@/redux/model/readers/backupReader';
+import { openFile } from '@/redux/model/readers/openFile';
+import { EMPTY_LOG, planImport } from '@/redux/model/readers/plan/plan';
+import { checkRecords } from '@/redux/model/readers/plan/planRecords';
+import { readForm } from '@/redux/model/records/form';
+import { speakEnglish } from '@/redux/model/values/language';
+import { foldText } from '@/redux/model/values/text';
+import { fromWallClock } from '@/redux/model/values/time';
+import { aShot } from '@/testing/records';
+
+const NOW = Date.parse('2027-01-05T08:00:00Z');
+const DISPLAY = { tempUnit: 'F', decimals: 2, uses24HourClock: false, today: '2027-01-05' };
+const library = { beans: [], machines: [], grinders: [], baskets: [] };
+const pause = async () => {};
+
+/** Each open question gets its first option, until none is left that has not had an answer. */
+async function readAnswering(source, answers = {}) {
+  const reading = await source.read(answers, { library, pause });
+  const question = reading.questions.find(({ id, open }) => open && !(id in answers));
+  if (!question) return reading;
+  const first = question.options[0]?.value;
+  const answer = { one: first, many: [first], day: '2026-11-14', text: 'Typed' }[question.kind];
+  return readAnswering(source, { ...answers, [question.id]: answer });
+}
+
+async function importOf(bytes) {
+  const { source, json, damage } = await openFile(bytes, pause);
+  if (damage) return { damage: describeProblem(damage) };
+  // The digest is the phone's own, so the text that it would be given is compared.
+  let hashed;
+  const sha256 = async (pieces) => (hashed = pieces.map((piece) => strFromU8(piece)).join(''));
+  const reading = source ? await readAnswering(source) : (await readBackup(json, sha256, pause)).reading;
+  const plan = await planImport(await checkRecords(reading, pause), EMPTY_LOG, pause);
+  const shots = plan.writes.shots.slice(0, 20);
+  return {
+    reading,
+    hashed,
+    plan,
+    reasons: plan.quarantined.map(({ reasons }) => describeReasons(reasons)),
+    csv: toCsvLines(shots),
+    text: toTextBlocks(shots, DISPLAY),
+    dates: shots.map((shot) => formatPulledAt(shot, DISPLAY)),
+    comparisons: shots.slice(1).map((shot, index) => compareShots(shots[index], shot, DISPLAY)),
+  };
+}
+
+/** A refusal is a result. Any other error would be the same on both engines, and so has to end the run. */
+function refusalOf(error) {
+  if (!error.problem) throw error;
+  return { refusal: describeError(error) };
+}
+
+const typed = (key, texts) => texts.map((text) => readForm('shots', aShot(), { [key]: text }, 'F'));
+
+/** @param {Record<string, string>} files Base64, by name. */
+export async function resultsOf(files) {
+  Date.now = () => NOW;
+  speakEnglish();
+  const results = {
+    numbers: typed('doseG', ['18,5', ' 18. ', ',5', '-0', '1e2', '201', '١٨', '18.005', '']),
+    temperatures: typed('tempC', ['158', '199,4', '213']),
+    times: typed('pulledAt', ['2026-07-01T07:10', '2026-02-30T07:10', '2031-01-01T00:00']),
+    clockChanges: ['03-29T01:30', '03-29T02:30', '03-29T03:30', '10-25T01:30', '10-25T02:30', '10-25T03:30'].map(
+      (clock) => fromWallClock(`2026-${clock}`),
+    ),
+    search: ['DÉCAF', 'Süße Ærø', 'İSTANBUL ΟΔΟΣ', 'ﬁne ①', '👩🏽‍🍳 浓缩'].map(foldText),
+  };
+  for (const [name, base64] of Object.entries(files))
+    results[name] = await importOf(toByteArray(base64)).catch(refusalOf);
+  return results;
+}
