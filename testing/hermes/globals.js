@@ -25,3 +25,5 @@ const Intl = {
 // React Native names its global object in all these ways.
 Object.assign(globalThis, { TextDecoder, TextEncoder, Intl, global: globalThis, window: globalThis, self: globalThis });
 globalThis.process = { env: { NODE_ENV: 'production' } };
+// A phone's cannot be made of bytes or read, so only its name is of use.
+globalThis.Blob = class {};
