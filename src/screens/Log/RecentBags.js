@@ -22,7 +22,7 @@ export function RecentBags({ bags, activeId }) {
         // The end of a long name may be what tells two bags apart.
         const whole =
           (bags.some(({ id, name }) => id !== bag.id && name === bag.name) && named?.get(bag.id)?.name()) || bag.name;
-        const label = truncate(bag.name, { length: 24, omission: '…' }) + whole.slice(bag.name.length);
+        const label = whole.replace(bag.name, () => truncate(bag.name, { length: 24, omission: '…' }));
         return (
           <Chip
             key={bag.id}

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import truncate from 'lodash/truncate';
 
 import { appliesTo, FIELD, fieldValue, MEASURES, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
+import { isolate } from '@/redux/model/values/isolate';
 import { formatDifference } from '@/redux/model/values/numbers';
 import { MISSING } from '@/redux/model/values/text';
 import { scaleOf } from '@/redux/model/values/units';
@@ -71,7 +72,12 @@ function byGrind(field, shots, display) {
     formatGrind(shots[0], isOtherGrinder),
     formatGrind(shots[1], isOtherGrinder || Boolean(shots[1].beanHasOtherGrinder)),
   ];
-  return { ...row, label: `${row.label}:`, difference: `${from} → ${to}`, changed: true };
+  return {
+    ...row,
+    label: `${row.label}:`,
+    difference: [from, to].map((grind) => isolate(String(grind))).join(' → '),
+    changed: true,
+  };
 }
 
 /** @param {Field} field */

@@ -3,6 +3,7 @@ import { plural } from '@lingui/core/macro';
 
 import { FIELD, fieldValue } from '@/redux/model/records/fields';
 import { NAME_KEYS } from '@/redux/model/records/records';
+import { isolate } from '@/redux/model/values/isolate';
 import { formatNumber } from '@/redux/model/values/numbers';
 import { joinFacts, MISSING } from '@/redux/model/values/text';
 import { daysBetween } from '@/redux/model/values/time';
@@ -70,7 +71,10 @@ export const formatField = (field, shot, display) => formatValue(field, shownVal
 export const formatGrind = (
   { grindSetting = null, grinderName, beanHasOtherGrinder },
   namesGrinder = Boolean(beanHasOtherGrinder),
-) => (grindSetting !== null && namesGrinder && grinderName ? `${grindSetting} (${grinderName})` : grindSetting);
+) =>
+  grindSetting !== null && namesGrinder && grinderName
+    ? `${isolate(grindSetting)} (${isolate(grinderName)})`
+    : grindSetting;
 
 /**
  * "18.0 → 36.0 g".

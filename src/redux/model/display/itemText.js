@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
 import { FIELD } from '@/redux/model/records/fields';
+import { isolate } from '@/redux/model/values/isolate';
 import { foldForSearch } from '@/redux/model/values/search';
 import { joinFacts } from '@/redux/model/values/text';
 import { formatDay } from './dateText';
@@ -55,8 +56,9 @@ function tellApart(namesakes) {
     const { roastDate, roaster } = bean;
     if (namesakes.length === 1) return { bean, name: () => bean.name, number: null };
     if (roastDate && dates[roastDate] === 1)
-      return { bean, name: () => `${bean.name} (${formatDay(roastDate)})`, number: null };
-    if (roaster && roasters[roaster] === 1) return { bean, name: () => `${bean.name} (${roaster})`, number: null };
+      return { bean, name: () => `${isolate(bean.name)} (${formatDay(roastDate)})`, number: null };
+    if (roaster && roasters[roaster] === 1)
+      return { bean, name: () => `${isolate(bean.name)} (${isolate(roaster)})`, number: null };
     const number = index + 1;
     return { bean, name: () => t`${{ name: bean.name }} (bag ${number})`, number };
   });

@@ -11,6 +11,7 @@ import { searchTextOf } from './itemText';
  * The items that a search finds, in an order. An item that no shot uses yet counts as used when it was added.
  * @param {(Records[LibraryKind] & Partial<Bean>)[]} items
  * @param {{ search: string, order: LibraryOrder, lastUseOf: (id: string) => string | null | undefined }} view
+ * @returns {Records[LibraryKind][]}
  */
 export function arrangeItems(items, { search, order, lastUseOf }) {
   const words = searchWords(search);
