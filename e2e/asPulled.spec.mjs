@@ -269,6 +269,7 @@ test('Undo says when equipment has gone, and a blank shot asks first', async ({ 
   await app.tab('Library');
   await app.radio('Grinders').click();
   await app.open('Hand');
+  await app.tap('Edit');
   await app.tap('Delete');
   await app.confirm('Delete');
   await app.tap('Undo');

@@ -159,7 +159,8 @@ test('a large Library is searched, sorted and archived in one go, and a new item
   page,
 }) => {
   const log = await seededLog({ shots: 3000, beans: 150 });
-  for (const [index, bean] of log.beans.entries()) Object.assign(bean, { name: `Lot ${index + 100}`, archived: false });
+  for (const [index, bean] of log.beans.entries())
+    Object.assign(bean, { name: `Lot ${index + 100}`, archived: false, bagWeightG: 1000 });
   await loadLog(app, log);
   app.byTouch();
   const rows = page.getByRole('button', { name: /^Lot/ });

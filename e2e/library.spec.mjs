@@ -12,9 +12,11 @@ test('an item in use is archived instead of deleted, stays on its shots, and can
   await app.tab('Library');
   await app.radio('Baskets').click();
   await app.open('Double');
+  await app.tap('Edit');
   await app.tap('Delete');
   await app.confirm('Archive instead');
   await expect(app.text('Archived', { exact: true })).toBeVisible();
+  await app.tap('Back');
 
   await app.tab('Log');
   await app.open('Last shot');
@@ -29,9 +31,13 @@ test('an item in use is archived instead of deleted, stays on its shots, and can
   await app.tap('Back');
 
   await app.tab('Library');
+  await app.tap('Archived');
   await app.open('Double');
+  await app.tap('Edit');
   await app.tap('Restore');
-  await expect(app.text('In use')).toBeVisible();
+  await app.tap('Back');
+  await app.tap('In use');
+  await expect(app.text('Double', { exact: true })).toBeVisible();
 });
 
 test('a bean needs a name, keeps every field, and is deleted when no shot uses it', async ({ app, page }) => {

@@ -29,6 +29,9 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await see('Log, empty', 'Add a bean to start');
   await app.tab('History');
   await see('History, empty', 'No shots yet');
+  await page.goto('/statistics');
+  await see('Statistics, empty', 'No shots yet');
+  await app.tap('Back');
   await app.tab('Library');
   await see('Library, empty', 'No beans yet');
   await app.tap('Add bean');
@@ -66,6 +69,11 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
 
   await app.tap('Open History');
   await see('History', '24 shots');
+  await app.tap('Statistics');
+  await see('Statistics', 'Shots over time');
+  await app.region('Counts and means').scrollIntoViewIfNeeded();
+  await see('Statistics, tables', 'Counts and means');
+  await app.tap('Back');
   await app.tap('Filter');
   await app.open('Bean:');
   await see('Picker', page.getByRole('radio', { name: 'Guji' }));
@@ -109,6 +117,9 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await see('Personal best dialog', 'Replace current personal best?');
   await app.confirm('Replace');
   await see('Shot detail', 'This is the marked personal best');
+  await app.tap('Share');
+  await see('Recipe sheet', dialog);
+  await app.tap('Close');
   await app.region('vs previous shot').scrollIntoViewIfNeeded();
   await see('Shot detail, panels', 'vs previous shot');
   await app.open('Compare with');
@@ -162,8 +173,11 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.confirm('Discard');
   await app.press(app.radio('Baskets'));
   await app.open('18 g basket');
+  await see('Basket page', 'Beans served');
+  await app.tap('Edit');
   await see('Basket editor', app.field('Nominal dose'));
   await app.tap('Cancel');
+  await app.tap('Back');
 
   await app.tab('Settings');
   await see('Settings', 'Decimal places');

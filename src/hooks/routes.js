@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { wordsFor } from '@/redux/model/display/kindWords';
 
+/** @import { LibraryKind } from '@/redux/model/records/records' */
 /** @import { EditorTarget } from '@/redux/shots/editor/openEditor' */
 
 /** A screen that was opened by its address may have nothing to go back to, and goes to Log. */
@@ -33,3 +34,13 @@ export const addItemAction = (kind, params) => ({
 });
 
 export const openRecovery = () => router.push('/recovery');
+
+/** @param {{ kind: LibraryKind, id: string }} item */
+export const openItem = ({ kind, id }) =>
+  kind === 'beans' ? openBean({ id }) : router.push(`/equipment/${kind}/${id}`);
+
+/**
+ * Export, set to a format and to History's filter.
+ * @param {'csv' | 'report'} format
+ */
+export const openExport = (format) => router.navigate({ pathname: '/export', params: { format } });

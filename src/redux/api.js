@@ -15,6 +15,18 @@ export const api = createApi({
 });
 
 /**
+ * What a `queryFn` returns for some work.
+ * @template Result
+ * @param {Promise<Result>} work
+ * @returns {Promise<{ data: Result } | { error: Failure }>}
+ */
+export const settle = (work) =>
+  work.then(
+    (data) => ({ data }),
+    (error) => ({ error: { problem: problemOf(error) } }),
+  );
+
+/**
  * @param {'enqueue' | 'write'} method
  * @returns {<Result, Arg = void>(job: (sql: Sql, arg: Arg) => Promise<Result>) =>
  *   (arg: Arg, context: { extra: unknown }) => Promise<{ data: Result } | { error: Failure }>}
@@ -22,13 +34,8 @@ export const api = createApi({
 const queued =
   (method) =>
   (job) =>
-  async (arg, { extra }) => {
-    try {
-      return { data: await /** @type {Services} */ (extra).database[method]((sql) => job(sql, arg)) };
-    } catch (error) {
-      return { error: { problem: problemOf(error) } };
-    }
-  };
+  (arg, { extra }) =>
+    settle(/** @type {Services} */ (extra).database[method]((sql) => job(sql, arg)));
 
 /** Makes a query's `queryFn` of a function that reads. */
 export const read = queued('enqueue');

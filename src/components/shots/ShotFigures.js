@@ -39,7 +39,7 @@ function Cell({ label, value, unit, note, type: [variant, size], most }) {
       <Text variant="caption">{label}</Text>
       <Text variant={variant} tone={value === MISSING ? 'muted' : 'ink'}>
         {value}
-        {unit && value !== MISSING ? <Text variant="number" tone="muted">{`\u00a0${unit}`}</Text> : null}
+        {unit && value !== MISSING ? <Text variant="number" tone="muted">{` ${unit}`}</Text> : null}
       </Text>
       <Footnote text={note} />
     </View>

@@ -2,24 +2,18 @@ import { Text as NativeText } from 'react-native';
 
 import { makeStyles, TYPE } from '@/components/theme/theme';
 import { SHOWN_UNITS } from '@/redux/model/records/fields';
+import { unbroken } from './unbroken';
 
-/** @import { ReactNode } from 'react' */
 /** @typedef {keyof ReturnType<typeof useTones>} Tone */
 
-const SPACE_BEFORE_UNIT = new RegExp(`(\\d) (${SHOWN_UNITS.join('|')})(?!\\w)`, 'g');
-
-/**
- * A figure keeps its unit on its line.
- * @param {ReactNode} text
- */
-const unbroken = (text) => (typeof text === 'string' ? text.replace(SPACE_BEFORE_UNIT, '$1\u00a0$2') : text);
+const FIGURE_WITH_UNIT = new RegExp(`([\\d.]+ (?:${SHOWN_UNITS.join('|')}))(?!\\w)`);
 
 /** @param {import('react-native').TextProps & { variant?: keyof typeof TYPE, tone?: Tone }} props */
 export function Text({ variant = 'body', tone = variant === 'caption' ? 'muted' : 'ink', style, children, ...props }) {
   const tones = useTones();
   return (
     <NativeText {...props} style={[TYPE[variant], tones[tone], style]}>
-      {unbroken(children)}
+      {typeof children === 'string' ? unbroken(children.split(FIGURE_WITH_UNIT)) : children}
     </NativeText>
   );
 }

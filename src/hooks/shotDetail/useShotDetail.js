@@ -9,6 +9,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { changesApi } from '@/redux/changes/changesApi';
 import { useShotDetailQuery } from '@/redux/shots/shotsApi';
+import { ShareButton } from './ShareButton';
 import { ShotDetail } from './ShotDetail';
 
 /**
@@ -34,7 +35,12 @@ export function useShotDetail(id, onDeleted) {
     );
   return {
     content: <ShotDetail {...query.data} />,
-    deleteButton: <IconButton icon="delete-outline" name={t`Delete`} onPress={remove} />,
+    actions: (
+      <>
+        <ShareButton shot={query.data.shot} />
+        <IconButton icon="delete-outline" name={t`Delete`} onPress={remove} />
+      </>
+    ),
     footer: (
       <Columns least={115} gap={8}>
         <Button grows icon="pencil-outline" label={t`Edit`} onPress={() => openShotEditor({ edit: id })} />

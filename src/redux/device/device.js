@@ -10,6 +10,7 @@ import { erasePhotoCopies } from './photoCopies';
 import { pickDocument } from './pickDocument';
 import { setScreenAwake, tick } from './senses';
 import { sha256 } from './sha256';
+import { shareText } from './shareText';
 import { sharing } from './sharing';
 
 /** @typedef {typeof device} Device */
@@ -22,6 +23,7 @@ export const device = {
   nextTurn,
   pickDocument,
   sha256,
+  shareText,
   sharing,
   setScreenAwake,
   tick,

@@ -46,6 +46,7 @@ function conditionsOf(filter) {
   }
   if (minRating) conditions.push(['overall >= ?', minRating]);
   if (maxRating) conditions.push(['overall <= ?', maxRating]);
+  if (filter.noGrinder) conditions.push(['grinderId IS NULL']);
   if (filter.unrated) conditions.push(['overall IS NULL']);
   if (filter.bestOnly) conditions.push(['isPersonalBest = 1']);
   return conditions;
@@ -62,13 +63,22 @@ const amongItems = (kind, items) => [
 ];
 
 /**
+ * The fields of a bean that must have the filter's value, which may be a blank.
+ * @param {HistoryFilter} filter
+ */
+const askedOfBeans = (filter) =>
+  BEAN_FILTERS.filter(
+    (key) => filter[key] || (key === 'roaster' && filter.noRoaster) || (key === 'origin' && filter.noOrigin),
+  );
+
+/**
  * What a filter asks of beans and equipment. They are few, so they are searched here, by the rule of the pickers.
  * @param {HistoryFilter} filter
  * @param {Library} library
  * @returns {Condition[]}
  */
 function itemConditionsOf(filter, library) {
-  const conditions = BEAN_FILTERS.filter((key) => filter[key]).map((key) =>
+  const conditions = askedOfBeans(filter).map((key) =>
     amongItems(
       'beans',
       library.beans.filter((bean) => valueKey(bean[key]) === valueKey(filter[key])),
@@ -93,7 +103,7 @@ function itemConditionsOf(filter, library) {
  * @param {Condition[]} [more]
  */
 export async function whereOf(sql, filter, more = []) {
-  const needsLibrary = filter.allBags || filter.search.trim() !== '' || BEAN_FILTERS.some((key) => filter[key]);
+  const needsLibrary = filter.allBags || filter.search.trim() !== '' || askedOfBeans(filter).length > 0;
   const conditions = [
     ...conditionsOf(filter),
     ...(needsLibrary ? itemConditionsOf(filter, await selectLibrary(sql)) : []),

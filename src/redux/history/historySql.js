@@ -15,7 +15,7 @@ import { whereOf } from './filterSql';
 export const PAGE_SIZE = 40;
 
 /** Division by a zero dose gives null, which every aggregate leaves out. */
-const DERIVED = /** @type {Record<string, string>} */ ({
+export const DERIVED = /** @type {Record<string, string>} */ ({
   ratio: 'yieldG / doseG',
   extraction: 'yieldG / doseG * tdsPercent',
 });

@@ -1,4 +1,5 @@
 import { api, read, write } from '@/redux/api';
+import { selectEquipmentPage } from './equipmentSql';
 import { selectItemDraft } from './itemDrafts';
 import { deleteItem, saveItem, selectLibrary, selectUsage } from './librarySql';
 
@@ -10,6 +11,7 @@ export const libraryApi = api.injectEndpoints({
       queryFn: read((sql, /** @type {void} */ _) => selectLibrary(sql)),
       providesTags: ['library'],
     }),
+    equipmentPage: build.query({ queryFn: read(selectEquipmentPage), providesTags: ['log'] }),
     usage: build.query({ queryFn: read(selectUsage), providesTags: ['log'] }),
     itemDraft: build.query({ queryFn: read(selectItemDraft), keepUnusedDataFor: 0 }),
     saveItem: build.mutation({ queryFn: write(saveItem), invalidatesTags }),
@@ -17,4 +19,4 @@ export const libraryApi = api.injectEndpoints({
   }),
 });
 
-export const { useLibraryQuery, useUsageQuery, useItemDraftQuery } = libraryApi;
+export const { useLibraryQuery, useUsageQuery, useEquipmentPageQuery, useItemDraftQuery } = libraryApi;

@@ -46,7 +46,7 @@ export function BeanFilters({ filter, beans, onChange }) {
                 placeholder={t`Any`}
                 listOptions={() => optionsOf(key)}
                 chosen={value ? { value, label: FIELD[key].choices?.[value]() ?? value } : undefined}
-                onChange={(chosen) => onChange({ [key]: chosen })}
+                onChange={(chosen) => onChange({ [key]: chosen, noRoaster: false, noOrigin: false })}
                 onClear={() => onChange({ [key]: null })}
               />
             );

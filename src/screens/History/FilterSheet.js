@@ -14,7 +14,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
-import { datePresets, filterError, NO_FILTER, recentDays } from '@/redux/model/records/historyFilter';
+import { datePresets, filterError, NO_FILTER } from '@/redux/model/records/historyFilter';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { today } from '@/redux/model/values/time';
 import { BeanFilters } from './BeanFilters';
@@ -34,9 +34,20 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
   // The search has its own field, and may have changed since the sheet opened.
   const { search, ...choices } = filter;
   const error = filterError(filter);
-  const preset = datePresets().find(
-    ({ value }) => filter.toDay === null && filter.fromDay === recentDays(value, today()).fromDay,
-  )?.value;
+  const presets = datePresets(today());
+  // Two presets can begin on one day, as on the first of a month.
+  const [tapped, setTapped] = useState('');
+  const fitting = presets.filter(({ fromDay }) => filter.toDay === null && filter.fromDay === fromDay);
+  const preset = fitting.find(({ label }) => label === tapped) ?? fitting[0];
+
+  /** @param {string} label */
+  function choosePreset(label) {
+    setTapped(label);
+    change({
+      fromDay: label === preset?.label ? null : presets.find((each) => each.label === label)?.fromDay,
+      toDay: null,
+    });
+  }
 
   /** @param {import('@/redux/model/records/records').LibraryKind} kind */
   function pickerOf(kind) {
@@ -49,7 +60,7 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
         placeholder={t`Any`}
         items={library[kind]}
         value={filter[key]}
-        onChange={(id) => change({ [key]: id })}
+        onChange={(id) => change({ [key]: id, ...(kind === 'grinders' && { noGrinder: false }) })}
         onClear={() => change({ [key]: null })}
       />
     );
@@ -75,9 +86,9 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
         <View style={layout.stack}>
           <Segments
             label={t`Dates`}
-            options={datePresets()}
-            value={preset ?? null}
-            onChange={(days) => change(days === preset ? { fromDay: null, toDay: null } : recentDays(days, today()))}
+            options={presets.map(({ label }) => ({ label, value: label }))}
+            value={preset?.label ?? null}
+            onChange={choosePreset}
           />
           <Columns least={filter.fromDay || filter.toDay ? 200 : 160} gap={10}>
             <DateField

@@ -27,7 +27,7 @@ export function ShotPane({ id, onDeleted }) {
       {shot.footer && (
         <Footer>
           <View style={layout.row}>
-            {shot.deleteButton}
+            {shot.actions}
             <View style={layout.fill}>{shot.footer}</View>
           </View>
         </Footer>

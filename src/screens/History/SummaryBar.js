@@ -1,16 +1,21 @@
 import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
 import { forText, makeStyles, roomFor, TOUCH } from '@/components/theme/theme';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
 import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { openExport } from '@/hooks/routes';
 import { formatAmount, formatRecipe, formatValue, labelWithUnit } from '@/redux/model/display/format';
+import { formatMean } from '@/redux/model/display/statisticsText';
 import { describeError } from '@/redux/model/problems/errors';
 import { FIELD, SUMMARISED } from '@/redux/model/records/fields';
 import { countOf } from '@/redux/model/values/countOf';
@@ -30,9 +35,8 @@ function rowsOf(summary, display) {
   return SUMMARISED.filter(({ key, rare }) => !rare || summary[key].n > 0).map((field) => {
     const { mean, min, max, n } = summary[field.key];
     const isRating = field.kind === 'rating';
-    const places = isRating ? Math.max(display.decimals, 1) : undefined;
     const range = [min, max].map((value) => (isRating ? '' : formatAmount(field, value, display)));
-    return [labelWithUnit(field, display), formatAmount(field, mean, display, places), ...range, formatCount(n)];
+    return [labelWithUnit(field, display), formatMean(field, mean, display), ...range, formatCount(n)];
   });
 }
 
@@ -105,6 +109,10 @@ export function SummaryBar({ filter, summary, error, display }) {
       </Tappable>
       {isOpen && summary && <SummaryTable summary={summary} display={display} />}
       {isOpen && summary && <GrindUse filter={filter} />}
+      <Columns least={110} gap={0}>
+        <Button kind="plain" icon="chart-line" label={t`Statistics`} onPress={() => router.navigate('/statistics')} />
+        <Button kind="plain" icon="tray-arrow-up" label={t`Export`} onPress={() => openExport('csv')} />
+      </Columns>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { List, ListCell } from '@/components/ui/List';
 import { LinkRow, OptionRow } from '@/components/ui/Rows';
-import { openBean, openItemEditor } from '@/hooks/routes';
+import { openItem } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { describeBag } from '@/redux/model/display/dialIn';
 import { formatRoastAge } from '@/redux/model/display/format';
@@ -54,10 +54,7 @@ export function ItemList({ kind, items, usage, choosing, viewKey, newId }) {
             {choosing.isOn ? (
               <OptionRow many {...titles} checked={choosing.has(item.id)} onPress={() => choosing.toggle(item.id)} />
             ) : (
-              <LinkRow
-                {...titles}
-                onPress={() => (kind === 'beans' ? openBean(item) : openItemEditor(kind, { id: item.id }))}
-              />
+              <LinkRow {...titles} onPress={() => openItem({ kind, id: item.id })} />
             )}
           </ListCell>
         );

@@ -15,7 +15,7 @@ export default function ShotDetailScreen() {
 function ShotPage({ id }) {
   const shot = useShotDetail(id, goBack);
   return (
-    <Screen widens onBack={goBack} title={t`Shot`} actions={shot.deleteButton} footer={shot.footer}>
+    <Screen widens onBack={goBack} title={t`Shot`} actions={shot.actions} footer={shot.footer}>
       {shot.content}
     </Screen>
   );

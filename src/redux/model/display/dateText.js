@@ -7,6 +7,7 @@ import { daysBetween, localDayOf, wallClockOf } from '@/redux/model/values/time'
 
 /** @import { Moment } from '@/redux/model/values/time' */
 /** @import { ScreenDisplay } from './format' */
+/** @import { Period, PeriodUnit } from './periods' */
 
 /**
  * @param {string} wallClock A day, or a day and time with `Z`.
@@ -53,3 +54,17 @@ export const formatPulledAt = (shot, display) =>
  */
 export const formatInstant = (instant, display) =>
   formatPulledAt({ pulledAt: instant, utcOffsetMinutes: null }, display);
+
+/**
+ * A day, week or month in two short lines, and in words.
+ * @param {Period} period
+ * @param {PeriodUnit} unit
+ */
+export function describePeriod({ fromDay, toDay }, unit) {
+  if (unit === 'month')
+    return { lines: formatPart(fromDay, 'MMM YYYY').split(' '), name: formatPart(fromDay, 'MMMM YYYY') };
+  return {
+    lines: formatPart(fromDay, 'D MMM').split(' '),
+    name: unit === 'day' ? formatDay(fromDay) : `${formatDay(fromDay)} – ${formatDay(toDay)}`,
+  };
+}

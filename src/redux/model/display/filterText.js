@@ -47,6 +47,9 @@ export function describeFilter(filter, library) {
     [describeDays(filter), 'fromDay', 'toDay'],
     [filter.minRating && t`Overall ≥ ${{ minRating: filter.minRating }}`, 'minRating'],
     [filter.maxRating && t`Overall ≤ ${{ maxRating: filter.maxRating }}`, 'maxRating'],
+    [filter.noRoaster && t`No roaster`, 'noRoaster'],
+    [filter.noOrigin && t`No origin`, 'noOrigin'],
+    [filter.noGrinder && t`No grinder`, 'noGrinder'],
     [filter.unrated && t`Unrated`, 'unrated'],
     [filter.bestOnly && t`Personal bests`, 'bestOnly'],
   );

@@ -1,4 +1,3 @@
-import orderBy from 'lodash/orderBy';
 import sortBy from 'lodash/sortBy';
 
 import { hasWords, searchWords } from '@/redux/model/values/search';
@@ -16,10 +15,10 @@ import { searchTextOf } from './itemText';
 export function arrangeItems(items, { search, order, lastUseOf }) {
   const words = searchWords(search);
   const found = items.filter((item) => hasWords(searchTextOf(item), words));
-  if (order === 'name') return sortBy(found, searchTextOf);
-  return orderBy(
+  if (order === 'name') return sortBy(found, (item) => searchTextOf(item));
+  return sortBy(
     found,
     (item) => (order === 'used' ? (lastUseOf(item.id) ?? item.createdAt) : (item.roastDate ?? '')),
-    'desc',
-  );
+    'createdAt',
+  ).reverse();
 }

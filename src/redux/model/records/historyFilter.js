@@ -18,6 +18,9 @@ import { addDays, isDay } from '@/redux/model/values/time';
  * @property {string | null} toDay
  * @property {number | null} minRating
  * @property {number | null} maxRating
+ * @property {boolean} noRoaster These three are set from Statistics.
+ * @property {boolean} noOrigin
+ * @property {boolean} noGrinder
  * @property {boolean} unrated
  * @property {boolean} bestOnly
  */
@@ -38,6 +41,9 @@ export const NO_FILTER = {
   toDay: null,
   minRating: null,
   maxRating: null,
+  noRoaster: false,
+  noOrigin: false,
+  noGrinder: false,
   unrated: false,
   bestOnly: false,
 };
@@ -45,16 +51,18 @@ export const NO_FILTER = {
 /** The fields of a bean that a filter can name a value of. */
 export const BEAN_FILTERS = /** @type {const} */ (['roaster', 'origin', 'process', 'roastLevel']);
 
-/** Each value is a number of days, today included. */
-export const datePresets = () =>
-  [1, 7, 30].map((days) => ({ value: days, label: plural(days, { 1: 'Today', one: '# day', other: '# days' }) }));
-
 /**
- * It has no last day: where a shot was pulled, it may be tomorrow already.
- * @param {number} days
+ * Each has a first day and no last one: where a shot was pulled, it may be tomorrow already.
  * @param {string} today
  */
-export const recentDays = (days, today) => ({ fromDay: addDays(today, 1 - days), toDay: null });
+export const datePresets = (today) => [
+  ...[1, 7, 30].map((days) => ({
+    label: plural(days, { 1: 'Today', one: '# day', other: '# days' }),
+    fromDay: addDays(today, 1 - days),
+  })),
+  { label: t`This month`, fromDay: `${today.slice(0, 7)}-01` },
+  { label: t`This year`, fromDay: `${today.slice(0, 4)}-01-01` },
+];
 
 /** @param {HistoryFilter} filter */
 export const isFiltering = ({ search, allBags, ...choices }) =>

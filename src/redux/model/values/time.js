@@ -100,3 +100,23 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
  */
 export const nextUpdateTime = (previous) =>
   new Date(Math.max(Date.now(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
+
+/**
+ * The device's offsets between two instants, each with the instant from which it holds.
+ * @param {number} from
+ * @param {number} to
+ */
+export function deviceOffsetsBetween(from, to) {
+  const spans = [{ from, offset: deviceOffsetAt(from) }];
+  for (let before = from; before < to; before += 7 * DAY_MS) {
+    const { offset } = spans[spans.length - 1];
+    let [held, changed] = [before, before + 7 * DAY_MS];
+    if (deviceOffsetAt(changed) === offset) continue;
+    while (changed - held > 1) {
+      const middle = Math.floor((held + changed) / 2);
+      [held, changed] = deviceOffsetAt(middle) === offset ? [middle, changed] : [held, middle];
+    }
+    spans.push({ from: changed, offset: deviceOffsetAt(changed) });
+  }
+  return spans;
+}

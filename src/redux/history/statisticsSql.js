@@ -1,0 +1,74 @@
+// Sums over the matching shots. They are taken a slice of the table at a time, so a tap never waits for all of them.
+import { selectLibrary } from '@/redux/library/librarySql';
+import { AVERAGED, toStatistics } from '@/redux/model/display/statistics';
+import { RATING_VALUES } from '@/redux/model/records/fields';
+import { deviceOffsetsBetween } from '@/redux/model/values/time';
+import { whereOf } from './filterSql';
+import { DERIVED } from './historySql';
+
+/** @import { Database, Params, Sql } from '@/redux/database/database' */
+/** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
+
+const SHOTS_PER_SLICE = 5000;
+
+const SUMS = [
+  'count(*) AS count',
+  ...AVERAGED.map(
+    ({ key }) => `count(${DERIVED[key] ?? key}) AS ${key}_count, total(${DERIVED[key] ?? key}) AS ${key}_sum`,
+  ),
+  ...RATING_VALUES.map((rating) => `total(overall = ${rating}) AS rated${rating}`),
+];
+
+/**
+ * A shot's day as SQL. One without an offset goes by the device's zone, which SQLite does not know.
+ * @param {string | null} first The earliest of those shots.
+ * @param {string | null} last
+ */
+function dayExpression(first, last) {
+  if (!first || !last) return 'localDay';
+  const offsets = deviceOffsetsBetween(Date.parse(first), Date.parse(last))
+    .reverse()
+    .map(({ from, offset }) => `WHEN pulledAt >= '${new Date(from).toISOString()}' THEN '${offset} minutes'`);
+  return `coalesce(localDay, date(pulledAt, CASE ${offsets.join(' ')} END))`;
+}
+
+/**
+ * @param {Sql} sql
+ * @param {string} where
+ * @param {Params} params
+ */
+async function selectSlice(sql, where, params) {
+  const groups = await sql.all(
+    `SELECT beanId, grinderId, ${SUMS}, min(iif(localDay IS NULL, pulledAt, NULL)) AS first, max(iif(localDay IS NULL, pulledAt, NULL)) AS last
+     FROM shots NOT INDEXED ${where} GROUP BY beanId, grinderId`,
+    params,
+  );
+  if (groups.length === 0) return { groups, days: [] };
+  const [first, last] = ['first', 'last'].map((key) => groups.flatMap((group) => group[key] ?? []).sort());
+  const day = dayExpression(first[0], last[last.length - 1]);
+  return {
+    groups,
+    days: await sql.all(`SELECT ${day} AS day, count(*) AS count FROM shots NOT INDEXED ${where} GROUP BY day`, params),
+  };
+}
+
+/**
+ * @param {Database} database
+ * @param {HistoryFilter} filter
+ */
+export async function selectStatistics(database, filter) {
+  const { where, params, library, lastSerial } = await database.enqueue(async (sql) => ({
+    ...(await whereOf(sql, filter, [['serial >= ? AND serial < ?']])),
+    library: await selectLibrary(sql),
+    lastSerial: (await sql.all('SELECT max(serial) AS last FROM shots'))[0].last,
+  }));
+  const slices = [];
+  for (let start = 0; start <= lastSerial; start += SHOTS_PER_SLICE) {
+    slices.push(await database.enqueue((sql) => selectSlice(sql, where, [...params, start, start + SHOTS_PER_SLICE])));
+  }
+  return toStatistics(
+    slices.flatMap(({ groups }) => groups),
+    slices.flatMap(({ days }) => days),
+    library,
+  );
+}

@@ -1,0 +1,48 @@
+import { findRecord, NEWEST_FIRST } from '@/redux/database/tables';
+import { REFERENCE_KEYS } from '@/redux/model/records/records';
+
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { LibraryKind } from '@/redux/model/records/records' */
+/** @import { Moment } from '@/redux/model/values/time' */
+/** @typedef {{ kind: Exclude<LibraryKind, 'beans'>, id: string }} EquipmentKey */
+
+/**
+ * @typedef {object} ServedBean
+ * @property {string} beanId
+ * @property {number} shots
+ * @property {number} grams
+ * @property {string} lastUse
+ * @property {string | null} latestSetting Only on a grinder's page.
+ * @property {string | null} bestSetting That of the bean's marked best, when it was ground on this grinder.
+ */
+
+const SETTINGS = `
+  (SELECT grindSetting FROM shots INDEXED BY shots_by_bean
+   WHERE beanId = served.beanId AND grinderId = ? AND grindSetting IS NOT NULL ${NEWEST_FIRST} LIMIT 1) AS latestSetting,
+  (SELECT grindSetting FROM shots INDEXED BY one_best_per_bean WHERE beanId = served.beanId AND isPersonalBest = 1 AND grinderId = ?) AS bestSetting`;
+
+/**
+ * @param {Sql} sql
+ * @param {EquipmentKey} key
+ */
+export async function selectEquipmentPage(sql, { kind, id }) {
+  const item = await findRecord(sql, kind, id);
+  if (!item) return null;
+  const isGrinder = kind === 'grinders';
+  /** @type {ServedBean[]} */
+  const beans = await sql.all(
+    `SELECT *, ${isGrinder ? SETTINGS : 'NULL AS latestSetting, NULL AS bestSetting'} FROM (
+       SELECT beanId, count(*) AS shots, total(doseG) AS grams, max(pulledAt) AS lastUse
+       FROM shots WHERE ${REFERENCE_KEYS[kind]} = ? GROUP BY +beanId
+     ) AS served ORDER BY lastUse DESC`,
+    isGrinder ? [id, id, id] : [id],
+  );
+  /** @param {string} order @returns {Promise<Moment | undefined>} */
+  const shotAt = async (order) =>
+    (
+      await sql.all(`SELECT pulledAt, utcOffsetMinutes FROM shots WHERE ${REFERENCE_KEYS[kind]} = ? ${order} LIMIT 1`, [
+        id,
+      ])
+    )[0];
+  return { item, beans, first: await shotAt('ORDER BY pulledAt'), last: await shotAt('ORDER BY pulledAt DESC') };
+}

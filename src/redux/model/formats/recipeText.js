@@ -1,0 +1,40 @@
+import { formatField, formatRoastAge } from '@/redux/model/display/format';
+import { FIELD, fieldValue, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
+import { joinFacts } from '@/redux/model/values/text';
+import { localDayOf } from '@/redux/model/values/time';
+
+/** @import { Display } from '@/redux/model/display/format' */
+/** @import { Field } from '@/redux/model/records/fields' */
+/** @import { NamedShot } from '@/redux/model/records/records' */
+
+/** What someone else needs to pull the shot again. Taste is the user's own. */
+const DETAILS = SHOT_FIELDS.filter(({ headline, kind }) => !headline && kind !== 'rating' && kind !== 'note');
+
+/**
+ * A shot as a few plain lines.
+ * @param {NamedShot} shot
+ * @param {Display} display
+ * @param {boolean} withNote
+ */
+export function toRecipeText(shot, display, withNote) {
+  /** @param {Field[]} fields */
+  const line = (fields) =>
+    joinFacts(
+      ...fields
+        .filter((field) => fieldValue(field, shot) !== null)
+        .map((field) => `${shortLabelOf(field)} ${formatField(field, shot, display)}`),
+    );
+  return [
+    joinFacts(
+      shot.beanName,
+      shot.roaster,
+      formatRoastAge(display.bags?.get(shot.beanId)?.bean ?? shot, localDayOf(shot)),
+    ),
+    line([FIELD.doseG, FIELD.yieldG, FIELD.timeS, FIELD.ratio]),
+    line([FIELD.grindSetting, ...DETAILS.filter(({ refersTo }) => !refersTo)]),
+    joinFacts(shot.machineName, shot.grinderName, shot.basketName),
+    withNote && shot.notes,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
