@@ -9,7 +9,9 @@ const within = (folder, names) => names.map((name) => (name ? `${folder}/${name}
 /** A name that ends in .js is one file. Any other is the files directly in a folder. */
 const ORDER = [
   ...within('redux/model', ['values', 'records', 'problems', 'display', 'formats']),
-  ...within('redux/model/readers', ['files', 'foreign', 'plan', 'beanconqueror', 'spreadsheet', '']),
+  ...within('redux/model/readers', ['files', 'foreign', 'plan', 'beanconqueror']),
+  ...within('redux/model/readers/spreadsheet', ['notation', 'cells', 'tables', 'columns', 'values', 'records', '']),
+  'redux/model/readers',
   ...within('redux', ['device', 'database', 'api.js', 'app', 'library', 'history', 'shots', 'feedback']),
   ...within('redux/transfer', ['job', 'log', 'snapshots', 'quarantine', 'export', 'import', 'recovery', '']),
   ...within('redux', ['store.js', 'start']),
