@@ -8,11 +8,11 @@ const MEGABYTES = LIMITS.fileBytes / 1_000_000;
 
 /** @param {string} sentence */
 const withWhatToBring = (sentence) =>
-  `${sentence} ${t`Choose a JSON backup from this app, a Beanconqueror backup, or a CSV file of shots.`}`;
+  `${sentence} ${t`Choose a JSON backup from this app, a Beanconqueror backup, or a spreadsheet of shots (.xlsx or CSV).`}`;
 
 /** @param {string} sentence */
 const withHowToSave = (sentence) =>
-  `${sentence} ${t`Save the sheet with your shots as "CSV UTF-8" and choose that file.`}`;
+  `${sentence} ${t`Save it as an Excel workbook (.xlsx) without a password, or as "CSV UTF-8", and choose that file.`}`;
 
 export const FILE_PROBLEMS = {
   fileTooLarge: () => t`This file is larger than the limit of ${MEGABYTES} MB.`,
@@ -23,14 +23,20 @@ export const FILE_PROBLEMS = {
   tooManyCells: ({ most }) => t`This file has more than the limit of ${{ most: formatCount(most) }} cells.`,
   /** @param {{ most: number }} values */
   tooManyColumns: ({ most }) => t`This file has more than the limit of ${most} columns.`,
+  /** @param {{ most: number }} values */
+  tooManyHeaders: ({ most }) => t`This file has more than the limit of ${most} different headers.`,
 
   fileEmpty: () => withWhatToBring(t`This file is empty.`),
   notUtf8: () =>
     t`This file is not UTF-8 text. Save it again as UTF-8 (in a spreadsheet, as "CSV UTF-8") and choose that file.`,
   isPdf: () => withWhatToBring(t`This is a PDF document.`),
   isPhoto: () => withWhatToBring(t`This is a photo or video.`),
-  isOldOffice: () => withHowToSave(t`This is an Excel workbook or another Office document.`),
-  isWorkbook: () => withHowToSave(t`This is a spreadsheet workbook.`),
+  isOldOffice: () => withHowToSave(t`This is an old Excel workbook, one with a password, or another Office document.`),
+  isOtherWorkbook: () => withHowToSave(t`This is a workbook in another format than .xlsx.`),
+  workbookUnread: () =>
+    t`This workbook is damaged, or has cells that cannot be read. Open it in a spreadsheet, save it again and choose the new file.`,
+  isCurve: () =>
+    t`This is the curve of one shot, with a row for each moment, and not a log. Choose a file with a row for each shot.`,
   isOffice: () => withWhatToBring(t`This is an Office document.`),
   isDatabase: () => t`This is another app's database. Export the shots from that app as CSV and choose that file.`,
   isOtherArchive: () => withWhatToBring(t`This is an archive that is not a zip. Unpack it first.`),
@@ -39,12 +45,12 @@ export const FILE_PROBLEMS = {
   isTextExport: () =>
     t`This is this app's text export, which is for reading only. Choose a JSON backup or a CSV export.`,
 
-  zipDamaged: () => t`This zip is cut off or damaged. Export it again and choose the new file.`,
+  zipDamaged: () => t`This zip or workbook is cut off or damaged. Save or export it again and choose the new file.`,
   zipLocked: () => t`This zip has a password. Export it again without one.`,
   zipOverflows: () =>
     t`This zip unpacks to more than it states, so it is damaged or larger than the limit of ${MEGABYTES} MB.`,
   zipOfFiles: () =>
-    t`This zip is not a Beanconqueror backup. If it holds a CSV file of shots or a JSON backup from this app, unzip it and choose that file.`,
+    t`This zip is not a Beanconqueror backup. If it holds a spreadsheet of shots or a JSON backup from this app, unzip it and choose that file.`,
   zipUnknown: () => withWhatToBring(t`This zip is not a Beanconqueror backup.`),
   /** @param {{ name: string }} values */
   entryCutOff: ({ name }) =>

@@ -42,6 +42,10 @@ export const QUARANTINE_REASONS = {
   rowWithoutDate: ({ row }) => t`Row ${{ row: formatCount(row) }} has no date.`,
   /** @param {{ row: number, date: string }} values */
   rowWithUnreadDate: ({ row, date }) => t`Row ${{ row: formatCount(row) }} has a date that cannot be read: “${date}”.`,
+  /** @param {{ row: number, date: string }} values */
+  rowInFuture: ({ row, date }) => t`Row ${{ row: formatCount(row) }} has a date in the future: ${date}.`,
+  /** @param {{ sheet: string }} values */
+  inSheet: ({ sheet }) => t`It is in the sheet “${sheet}”.`,
   /** @param {{ row: number, cells: number, columns: number, delimiter: string }} values */
   rowShifted: ({ row, cells, columns, delimiter }) =>
     [

@@ -12,6 +12,8 @@
  * @property {{ value: string, label: string, detail?: string }[]} options
  * @property {string | string[] | null} answer What is in force: the user's answer, or else the reader's own.
  * @property {boolean} open Nothing is imported until every open question has an answer.
+ * @property {string} [place] The table that it is about, in a file with several.
+ * @property {boolean} [isMinor] Few users will want to change it.
  */
 
 /** @typedef {Record<string, string | string[]>} Answers By question id. */

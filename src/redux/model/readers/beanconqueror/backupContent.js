@@ -4,7 +4,6 @@ import { isId, stableId } from '@/redux/model/values/ids';
 
 /** A larger timestamp counts milliseconds. */
 const MOST_SECONDS = 1e11;
-const DEFAULT_RATING_SCALE = 5;
 
 /** @param {unknown} value @returns {any[]} */
 const listOf = (value) => (Array.isArray(value) ? value : []);
@@ -97,6 +96,14 @@ function brewOf(brew) {
     note: textOf(brew?.note),
     rating: numberOf(brew?.rating),
     isBest: brew?.best_brew === true,
+    // A brew without an id gets one from the keys above, so they never change. A new value goes here.
+    details: {
+      beanWeight: numberOf(brew?.bean_weight_in),
+      firstDrip: durationOf(brew?.coffee_first_drip_time, brew?.coffee_first_drip_time_milliseconds),
+      rpm: numberOf(brew?.mill_speed),
+      tds: numberOf(brew?.tds),
+      profile: textOf(brew?.pressure_profile),
+    },
   };
 }
 
@@ -114,7 +121,7 @@ export function contentOf(json) {
     brews: brewsOf(json.BREWS),
     mills: listOf(json.MILL).map(itemOf),
     preparations: listOf(json.PREPARATION).map(preparationOf),
-    ratingScale: scale >= 1 ? scale : DEFAULT_RATING_SCALE,
+    ratingScale: scale >= 1 ? scale : null,
   };
 }
 

@@ -5,8 +5,7 @@ import sumBy from 'lodash/sumBy';
 import { UserError } from '@/redux/model/problems/errors';
 import { checkListLengths, checkRecordCount, checkSize } from '@/redux/model/readers/files/fileLimits';
 import { decodeText, parseJson } from '@/redux/model/readers/files/fileText';
-import { refusalOfZip } from '@/redux/model/readers/files/refusals';
-import { listZip, unzipEntry } from '@/redux/model/readers/files/zip';
+import { unzipEntry } from '@/redux/model/readers/files/zip';
 import { beansOf, brewsOf, contentOf } from './backupContent';
 import { readBeanconqueror } from './readBeanconqueror';
 
@@ -63,14 +62,19 @@ async function readEntry(bytes, entry, isExpected, pause) {
   throw new UserError({ code: fault ? ENTRY_FAULTS[fault] : 'entryUnknown', name: entry.name });
 }
 
+/** @param {ZipEntry} entry */
+const isMainFile = ({ name }) => MAIN_FILE.test(name);
+
+/** @param {ZipEntry[]} entries */
+export const isBeanconquerorZip = (entries) => entries.some(isMainFile);
+
 /**
  * @param {Uint8Array} bytes
+ * @param {ZipEntry[]} entries
  * @param {Pause} pause
  */
-export async function openBeanconquerorZip(bytes, pause) {
-  const entries = listZip(bytes);
-  const main = entries.find(({ name }) => MAIN_FILE.test(name));
-  if (!main) throw new UserError({ code: refusalOfZip(entries.map(({ name }) => name)) });
+export async function openBeanconquerorZip(bytes, entries, pause) {
+  const [main] = entries.filter(isMainFile);
   const folder = main.name.slice(0, main.name.lastIndexOf('/') + 1);
   const parts = entries.flatMap((entry) => {
     const match = entry.name.startsWith(folder) && FURTHER_FILE.exec(entry.name.slice(folder.length));

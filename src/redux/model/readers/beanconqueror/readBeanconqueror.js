@@ -1,17 +1,21 @@
 import { t } from '@lingui/core/macro';
 import uniqBy from 'lodash/uniqBy';
 
-import { keepOneBestPerBean } from '@/redux/model/readers/foreign/foreignValues';
+import { keepOneBestPerBean, placeItem } from '@/redux/model/readers/foreign/foreignRecords';
 import { createLibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher';
+import { askWhatIsEspresso, UNKNOWN_PREPARATION } from '@/redux/model/readers/foreign/methods';
 import { createNotices } from '@/redux/model/readers/foreign/notices';
 import { createQuestions } from '@/redux/model/readers/foreign/questions';
+import { askScale, OUR_SCALE } from '@/redux/model/readers/foreign/ratingScale';
+import { FIELD } from '@/redux/model/records/fields';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { stableId } from '@/redux/model/values/ids';
-import { askWhatIsABasket, askWhatIsEspresso, UNKNOWN_PREPARATION } from './choices';
+import { askWhatIsABasket } from './baskets';
 import { toItem, toShot } from './toRecords';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Notices } from '@/redux/model/readers/foreign/notices' */
+/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Answers, ReadContext, Reading } from '@/redux/model/readers/reading' */
 /** @import { LibraryKind, Shot } from '@/redux/model/records/records' */
 /** @import { Brew, Content, Item } from './backupContent' */
@@ -21,6 +25,9 @@ import { toItem, toShot } from './toRecords';
  * @param {T[]} items
  */
 const distinct = (items) => uniqBy(items, 'id').filter(({ id }) => id !== '');
+
+/** @param {Brew} brew */
+const identityOf = (brew) => JSON.stringify({ ...brew, details: undefined });
 
 /**
  * Drops exact copies. A brew without an id of its own gets one from its content.
@@ -34,13 +41,25 @@ async function distinctBrews(brews, notices, pause) {
   await eachWithPauses(brews, pause, (brew) => {
     const first = byId.get(brew.id);
     if (brew.id !== '' && !first) return void byId.set(brew.id, brew);
-    const content = JSON.stringify(brew);
+    const content = identityOf(brew);
     const id = stableId(content);
-    if (content === JSON.stringify(first) || byId.has(id))
+    if ((first && content === identityOf(first)) || byId.has(id))
       notices.count('brews', t`Left out as a copy of another brew.`);
     else byId.set(id, { ...brew, id });
   });
   return [...byId.values()];
+}
+
+/**
+ * Ratings were out of 10 before the scale became a setting, and the Excel export never states it.
+ * @param {Brew[]} brews
+ * @param {Questions} questions
+ */
+function askUnstatedScale(brews, questions) {
+  const highest = brews.reduce((most, { rating }) => Math.max(most, Number(rating) || 0), 0);
+  if (highest === 0) return OUR_SCALE;
+  const question = { id: 'scale:overall', label: FIELD.overall.label(), highest };
+  return askScale(question, highest > OUR_SCALE ? null : OUR_SCALE, questions) ?? OUR_SCALE;
 }
 
 /**
@@ -82,6 +101,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
     if (!isEspresso) notices.count('brews', t`Left out, because the preparation is not espresso.`);
     return isEspresso;
   });
+  const ratingScale = content.ratingScale ?? askUnstatedScale(espressoBrews, questions);
 
   /**
    * Leaves out the items that only other kinds of brew use.
@@ -105,7 +125,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
     await eachWithPauses(items, pause, (item) => {
       ids.set(
         item.id,
-        matcher.resolve(kind, item.id, () => toItem(kind, item, notices)),
+        placeItem(kind, item.id, (told) => toItem(kind, item, told), { matcher, notices }),
       );
     });
     return ids;
@@ -125,13 +145,15 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
       basketId: basketIds.get(ownBaskets[0]) ?? null,
     };
     const code = !brew.pulledAt ? 'brewWithoutDate' : !beanIds.has(brew.beanId) && 'brewWithoutBean';
-    const shot = toShot(brew, ids, content.ratingScale, code ? null : notices);
+    const shot = toShot(brew, ids, ratingScale, code ? null : notices);
     if (code) return void rejected.push({ entity: 'shots', raw: shot, reasons: [{ code }] });
     if (brew.millId && !ids.grinderId) notices.count('shots', t`Grinder is blank, because it is not in the backup.`);
     if (ownBaskets.length > 1) notices.count('shots', t`Several of its tools are baskets. The first is used.`);
     shots.push(shot);
   });
   keepOneBestPerBean(shots, notices);
-  notices.add(t`Photos, flow graphs, water, TDS, cupping scores, favourites, locations and settings are not imported.`);
+  notices.add(
+    t`Not imported: photos, flow graphs, water, cupping scores, favourites, locations and settings; a brew’s grind time, heating time, vessel, coffee type and tools other than its basket; a bean’s price, frozen and thawed dates, rating, flavours, variety and farm details.`,
+  );
   return reading();
 }

@@ -1,15 +1,15 @@
 // Beanconqueror's beans, equipment and brews as our records.
 import { t } from '@lingui/core/macro';
 
+import { buildRecord, NO_TIME } from '@/redux/model/readers/foreign/foreignRecords';
 import {
   BLANK,
-  buildRecord,
   fitNumber,
   fitRating,
   fitTemperature,
   fitText,
+  inNotes,
   millilitresAsGrams,
-  NO_TIME,
   notADate,
   storable,
 } from '@/redux/model/readers/foreign/foreignValues';
@@ -64,7 +64,7 @@ const fitBean = (bean) => ({
 /**
  * @param {LibraryKind} kind
  * @param {Item | Bean} item
- * @param {Notices} notices
+ * @param {Notices | null} notices
  */
 export function toItem(kind, item, notices) {
   const createdAt = item.createdAt ?? NO_TIME;
@@ -88,6 +88,7 @@ function fitYield(brew) {
  */
 export function toShot(brew, ids, ratingScale, notices) {
   const createdAt = brew.pulledAt ?? NO_TIME;
+  const { beanWeight, firstDrip, rpm, tds, profile } = brew.details;
   const rating = Math.max(0, Number(brew.rating));
   return buildRecord(
     'shots',
@@ -100,13 +101,19 @@ export function toShot(brew, ids, ratingScale, notices) {
       ...ids,
     },
     {
-      doseG: fitEntered(FIELD.doseG, brew.dose),
+      doseG: fitEntered(FIELD.doseG, brew.dose || beanWeight),
       yieldG: fitYield(brew),
       timeS: fitEntered(FIELD.timeS, brew.time),
       preinfusionS: fitEntered(FIELD.preinfusionS, brew.preinfusion),
       tempC: fitTemperature(Number(brew.temperature), null, brew.temperature),
       grindSetting: fitText(FIELD.grindSetting, brew.grind),
+      firstDripS: fitEntered(FIELD.firstDripS, firstDrip),
+      grinderRpm: fitEntered(FIELD.grinderRpm, rpm),
+      tdsPercent: fitEntered(FIELD.tdsPercent, tds),
       overall: fitRating(FIELD.overall, rating, ratingScale, brew.rating),
+      profile: profile
+        ? { ...inNotes(t`Profile`, profile), notice: t`The name of its profile is in the notes.` }
+        : BLANK,
     },
     notices,
   );

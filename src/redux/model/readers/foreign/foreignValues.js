@@ -1,34 +1,30 @@
 // Fits another log's values to our limits. What does not fit goes into the notes, and never costs the record.
 import { t } from '@lingui/core/macro';
 
-import { blankRecord, FIELD } from '@/redux/model/records/fields';
+import { FIELD } from '@/redux/model/records/fields';
 import { UNSTORABLE_CHARACTERS } from '@/redux/model/records/validation';
 import { LIMITS } from '@/redux/model/values/limits';
 import { formatCount, isLongerThan } from '@/redux/model/values/text';
 import { toCelsius } from '@/redux/model/values/units';
 
 /** @import { Field } from '@/redux/model/records/fields' */
-/** @import { Entity, Records, Shot } from '@/redux/model/records/records' */
-/** @import { Notices } from './notices' */
 
 /**
  * @typedef {object} Fitted
  * @property {string | number | boolean | null} value
  * @property {string} [remark] A line for the record's notes.
  * @property {string} [notice] What the preview says about it.
+ * @property {string | number} [inId] What stands for it in a row's id, where that is not the value.
  */
 
 /** @type {Fitted} */
 export const BLANK = { value: null };
 
-/** The creation time of a record for which the file gives none. */
-export const NO_TIME = new Date(0).toISOString();
-
 /** @param {string} text */
 export const storable = (text) => text.replace(UNSTORABLE_CHARACTERS, '');
 
 /** @param {string} text @param {number} length */
-const cutTo = (text, length) => storable(text.slice(0, length));
+export const cutTo = (text, length) => storable(text.slice(0, length));
 
 /**
  * A line for the notes: "Dose: 900".
@@ -38,14 +34,20 @@ const cutTo = (text, length) => storable(text.slice(0, length));
 export const remarkOf = (label, original) => `${label}: ${original}`;
 
 /**
+ * @param {string} label
+ * @param {string | number} original
+ * @returns {Fitted}
+ */
+export const inNotes = (label, original) => ({ value: null, remark: remarkOf(label, original) });
+
+/**
  * @param {Field} field
  * @param {string | number} original
  * @param {(label: string) => string} explain Why the field is blank.
  * @returns {Fitted}
  */
 export const keptInNotes = (field, original, explain) => ({
-  value: null,
-  remark: remarkOf(field.label(), original),
+  ...inNotes(field.label(), original),
   notice: `${explain(field.label())} ${t`That value is in the notes.`}`,
 });
 
@@ -137,72 +139,4 @@ export function fitText(field, original) {
     remark: remarkOf(field.label(), text),
     notice: t`${{ label: field.label() }} is cut to ${most} characters. The whole of it is in the notes.`,
   };
-}
-
-/**
- * The user's note, then the remarks. When they are too long together, the note's end gives way.
- * @param {string} note
- * @param {string[]} remarks
- */
-function joinNotes(note, remarks) {
-  const whole = storable(remarks.length === 0 ? note : [note, ...remarks].filter(Boolean).join('\n'));
-  if (!isLongerThan(whole, LIMITS.noteLength)) return { notes: whole || null, isCut: false };
-  const ending = cutTo(remarks.map((remark) => `\n${remark}`).join(''), LIMITS.noteLength / 2);
-  return { notes: cutTo(note, LIMITS.noteLength - ending.length) + ending, isCut: true };
-}
-
-/**
- * Copying a blank record is several times faster than making one.
- * @type {Partial<Records>}
- */
-const blanks = {};
-
-/**
- * Builds a complete record.
- * @template {Entity} E
- * @param {E} entity
- * @param {Partial<Records[E]>} known Values that need no fitting, with the user's own notes.
- * @param {Record<string, Fitted>} fitted By field. An entry with a blank value adds only its remark.
- * @param {Notices | null} notices
- * @returns {Records[E]}
- */
-export function buildRecord(entity, known, fitted, notices) {
-  /** @type {Record<string, any>} */
-  const record = Object.assign({ ...(blanks[entity] ??= { ...blankRecord(entity) }) }, known);
-  const remarks = [];
-  for (const key in fitted) {
-    const { value, remark, notice } = fitted[key];
-    if (value !== null) record[key] = value;
-    if (remark) remarks.push(remark);
-    if (notice) notices?.count(entity, notice);
-  }
-  const { notes, isCut } = joinNotes(record.notes ?? '', remarks);
-  record.notes = notes;
-  if (isCut)
-    notices?.count(
-      entity,
-      t`The notes are cut to the limit of ${{ most: formatCount(LIMITS.noteLength) }} characters.`,
-    );
-  return /** @type {Records[E]} */ (record);
-}
-
-/**
- * Where a file marks several shots of a bean as best, the latest of them keeps the mark.
- * @param {Shot[]} shots Changed in place.
- * @param {Notices} notices
- */
-export function keepOneBestPerBean(shots, notices) {
-  /** @type {Map<string, Shot>} */
-  const bests = new Map();
-  for (const shot of shots) {
-    if (!shot.isPersonalBest) continue;
-    const rival = bests.get(shot.beanId);
-    const [kept, cleared] =
-      rival && rival.pulledAt + rival.createdAt > shot.pulledAt + shot.createdAt ? [rival, shot] : [shot, rival];
-    bests.set(shot.beanId, kept);
-    if (!cleared) continue;
-    cleared.isPersonalBest = false;
-    cleared.notes = joinNotes(cleared.notes ?? '', [t`Marked as best in the imported file`]).notes;
-    notices.count('shots', t`The best mark moves to the notes, because a later shot of the same bean has it too.`);
-  }
 }

@@ -17,27 +17,40 @@ function validAnswer({ kind, options }, given) {
 }
 
 /**
+ * @typedef {object} Questions
+ * @property {Question[]} list
+ * @property {(id: string) => Answers[string] | undefined} answerTo
+ * @property {<K extends Question['kind']>(
+ *   question: Pick<Question, 'id' | 'prompt' | 'isMinor'> & { kind: K, options?: Question['options'] },
+ *   own?: AnswerOf<K> | null,
+ * ) => AnswerOf<K> | null} ask Adds a question, and returns the answer in force. It is open exactly when there is none.
+ *   `own` is the reader's answer, when the file makes it clear.
+ * @property {(index: number, place?: string) => Questions} about Asks into the same list, about one of several tables.
+ */
+
+/** @template K @typedef {K extends 'many' ? string[] : string} AnswerOf */
+
+/**
  * Gathers the questions of one reading.
  * @param {Answers} answers
  */
 export function createQuestions(answers) {
   /** @type {Question[]} */
   const list = [];
-  return {
-    answers,
-    list,
-    /**
-     * Adds a question, and returns the answer in force. It is open exactly when there is none.
-     * @template {Question['kind']} K
-     * @param {{ id: string, prompt: string, kind: K, options?: Question['options'] }} question
-     * @param {(K extends 'many' ? string[] : string) | null} [own] The reader's answer, when the file makes it clear.
-     */
-    ask({ options = [], ...question }, own = null) {
-      const answer = validAnswer({ kind: question.kind, options }, answers[question.id]) ?? own;
-      list.push({ ...question, options, answer, open: answer === null });
-      return /** @type {typeof own} */ (answer);
-    },
-  };
+  /** @type {Questions['about']} */
+  function about(index, place) {
+    const suffix = index > 0 ? `:${index}` : '';
+    return {
+      list,
+      about,
+      answerTo: (id) => answers[id + suffix],
+      ask({ options = [], ...question }, own = null) {
+        const id = question.id + suffix;
+        const answer = validAnswer({ kind: question.kind, options }, answers[id]) ?? own;
+        list.push({ ...question, id, place, options, answer, open: answer === null });
+        return /** @type {typeof own} */ (answer);
+      },
+    };
+  }
+  return about(0);
 }
-
-/** @typedef {ReturnType<typeof createQuestions>} Questions */

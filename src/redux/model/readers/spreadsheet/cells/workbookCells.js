@@ -1,0 +1,79 @@
+// The sheets of an .xlsx workbook, with each value as text that the later stages read in one way only.
+import { t } from '@lingui/core/macro';
+import round from 'lodash/round';
+
+import { UserError } from '@/redux/model/problems/errors';
+import { twoDigits } from '@/redux/model/values/numbers';
+import { checkSheetSize, hasContent } from './sheet';
+import { cutIntoWindows } from './workbookWindows';
+
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { ZipEntry } from '@/redux/model/readers/files/zip' */
+/** @import { Sheet } from './sheet' */
+
+const COMMENTS_PART = /^xl\/(threadedC|c)omments/;
+
+/** A spreadsheet keeps a time as a date on its day 0, which is one of these. */
+const DAY_ZERO = { 1900: Date.UTC(1899, 11, 30), 1904: Date.UTC(1904, 0, 1) };
+
+/** Spreadsheets show no more, so that a formula's float noise stays hidden. */
+const SHOWN_DIGITS = 15;
+
+/**
+ * A time of day or a duration, as "7:10:00" or "0:00:27.5".
+ * @param {number} milliseconds
+ */
+function toTimeText(milliseconds) {
+  const seconds = round(milliseconds / 1000, 2);
+  return `${Math.floor(seconds / 3600)}:${twoDigits(Math.floor(seconds / 60) % 60)}:${twoDigits(round(seconds % 60, 2))}`;
+}
+
+/** @param {Date} date Its UTC clock is the one that the cell shows. */
+function toDateText(date) {
+  const [time, year] = [date.getTime(), date.getUTCFullYear()];
+  if (Number.isNaN(time)) return '';
+  if (year <= 1904) return toTimeText(time - DAY_ZERO[year === 1904 ? 1904 : 1900]);
+  const [day, clock] = new Date(round(time, -3)).toISOString().slice(0, -5).split('T');
+  return clock === '00:00:00' ? day : `${day} ${clock}`;
+}
+
+/** @param {unknown} value */
+function toText(value) {
+  if (typeof value === 'number') return String(Number(value.toPrecision(SHOWN_DIGITS)));
+  return value instanceof Date ? toDateText(value) : String(value ?? '');
+}
+
+/**
+ * @param {Uint8Array} bytes
+ * @param {ZipEntry[]} entries
+ * @param {Pause} pause
+ * @returns {Promise<Sheet[]>}
+ */
+export async function readWorkbook(bytes, entries, pause) {
+  const windows = await cutIntoWindows(bytes, entries, pause);
+  const { default: readSheets } = await import('read-excel-file/universal');
+  const hasComments = entries.some(({ name }) => COMMENTS_PART.test(name));
+  const notices = hasComments ? [t`Comments on cells are not imported.`] : [];
+  /** @type {Sheet[]} */
+  const sheets = [];
+  let [rowCount, cellCount] = [0, 0];
+  for (const [done, { rowsBefore, pack }] of windows.entries()) {
+    const parsed = await readSheets(pack(), { trim: false }).catch(() => {
+      throw new UserError({ code: 'workbookUnread' });
+    });
+    // A sheet that is a chart has no data.
+    parsed.forEach(({ sheet: name, data = [] }, place) => {
+      const { rows } = (sheets[place] ??= { name, rows: [], delimiter: null, notices });
+      data.forEach((values, index) => {
+        const cells = values.map(toText);
+        if (!hasContent(cells)) return;
+        rows.push({ number: rowsBefore + index + 1, cells });
+        rowCount += 1;
+        cellCount += cells.length;
+      });
+    });
+    checkSheetSize(rowCount, cellCount);
+    await pause(done, windows.length);
+  }
+  return sheets;
+}

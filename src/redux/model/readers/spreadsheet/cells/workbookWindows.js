@@ -1,0 +1,98 @@
+// read-excel-file unpacks large files in a Worker, which phones lack, and parses a whole sheet without a pause.
+// So it gets a workbook as a series of small, unpacked ones, each with the next rows of every sheet.
+import { strToU8, zipSync } from 'fflate';
+import mapValues from 'lodash/mapValues';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
+
+import { UserError } from '@/redux/model/problems/errors';
+import { checkSize } from '@/redux/model/readers/files/fileLimits';
+import { decodeText } from '@/redux/model/readers/files/fileText';
+import { unzipEntry } from '@/redux/model/readers/files/zip';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { checkSheetSize, MOST_COLUMNS } from './sheet';
+
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { ZipEntry } from '@/redux/model/readers/files/zip' */
+
+const SHEET_PART = /^xl\/worksheets\/[^/]+\.xml$/;
+const BOOK_PART = 'xl/workbook.xml';
+/** The sheets' names, and the texts and formats that their cells refer to. */
+const SHARED_PART = /^xl\/(workbook\.xml|_rels\/workbook\.xml\.rels|styles\.xml|sharedStrings\.xml)$/i;
+
+const ROW_END = /<\/(?:\w+:)?row>/;
+const VALUE = /<(?:\w+:)?(?:v|is)[\s>]/;
+const FIRST_CELL = /<(?:\w+:)?c\s[^>]*?\br=["'][A-Z]+(\d+)/;
+const EACH_CELL = /(<(?:\w+:)?c\s[^>]*?\br=["'][A-Z]+)\d+/g;
+const FAR_RIGHT_VALUE = /\br=["'][A-Z]{3}\d[^<>/]*><(?:\w+:)?(?:v|is|f)[\s>]/;
+
+const LEAST_ROWS_IN_WINDOW = 500;
+const USUAL_ROW_BYTES = 400;
+
+/** @param {ZipEntry[]} entries */
+export const isWorkbook = (entries) => entries.some(({ name }) => name === BOOK_PART);
+
+/**
+ * The rows that hold a value, by the window that they are in, and numbered within it.
+ * @param {string} xml
+ * @param {number} windowRows
+ * @param {Pause} pause
+ */
+async function cutSheet(xml, windowRows, pause) {
+  const rows = xml
+    .split(ROW_END)
+    .slice(0, -1)
+    .filter((row) => VALUE.test(row));
+  checkSheetSize(rows.length, 0);
+  /** @type {Map<number, string>} */
+  const windows = new Map();
+  await eachWithPauses(rows, pause, (row) => {
+    const first = FIRST_CELL.exec(row);
+    if (!first) throw new UserError({ code: 'workbookUnread' });
+    // The library pads every row to the widest.
+    if (FAR_RIGHT_VALUE.test(row)) throw new UserError({ code: 'tooManyColumns', most: MOST_COLUMNS });
+    const place = Number(first[1]) - 1;
+    const rowsBefore = place - (place % windowRows);
+    const cells = row.slice(first.index).replace(EACH_CELL, `$01${place - rowsBefore + 1}`);
+    windows.set(rowsBefore, `${windows.get(rowsBefore) ?? ''}<row>${cells}</row>`);
+  });
+  return windows;
+}
+
+/**
+ * @param {Uint8Array} bytes
+ * @param {ZipEntry[]} entries
+ * @param {Pause} pause
+ * @returns {Promise<{ rowsBefore: number, pack: () => Uint8Array }[]>} In the order of their rows.
+ */
+export async function cutIntoWindows(bytes, entries, pause) {
+  const [sharedParts, sheetParts] = [SHARED_PART, SHEET_PART].map((part) =>
+    entries.filter(({ name }) => part.test(name)),
+  );
+  checkSize(sumBy([...sharedParts, ...sheetParts], 'size'), 'unzippedTooLarge');
+  // Every window parses the shared parts anew. One as large as they are keeps the whole work in proportion.
+  const windowRows = Math.max(LEAST_ROWS_IN_WINDOW, Math.ceil(sumBy(sharedParts, 'size') / USUAL_ROW_BYTES));
+
+  /** @type {Record<string, Uint8Array>} */
+  const shared = {};
+  for (const part of sharedParts) shared[part.name] = await unzipEntry(bytes, part, pause);
+  // The library knows only "1" for dates that count from 1904, and LibreOffice writes "true".
+  shared[BOOK_PART] = strToU8(decodeText(shared[BOOK_PART]).replace('date1904="true"', 'date1904="1"'));
+  /** @type {Record<string, Map<number, string>>} */
+  const sheets = {};
+  for (const part of sheetParts) {
+    sheets[part.name] = await cutSheet(decodeText(await unzipEntry(bytes, part, pause)), windowRows, pause);
+  }
+
+  const starts = uniq(Object.values(sheets).flatMap((windows) => [...windows.keys()]));
+  return sortBy(starts).map((rowsBefore) => ({
+    rowsBefore,
+    pack() {
+      const parts = mapValues(sheets, (windows) =>
+        strToU8(`<worksheet><sheetData>${windows.get(rowsBefore) ?? ''}</sheetData></worksheet>`),
+      );
+      return zipSync({ ...shared, ...parts }, { level: 0 });
+    },
+  }));
+}

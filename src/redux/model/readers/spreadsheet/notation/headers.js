@@ -1,0 +1,165 @@
+// Reads a column's header: the fields that it can mean, its unit and its rating scale.
+import intersection from 'lodash/intersection';
+import mapValues from 'lodash/mapValues';
+
+import { foldText } from '@/redux/model/values/text';
+import {
+  HEADER_WORDS,
+  LINKING_WORDS,
+  MEASURED_WORDS,
+  NOTE_WORDS,
+  OTHER_WORDS,
+  SPARE_WORDS,
+  UNIT_WORDS,
+  WEAK_TERMS,
+  WEIGHT_WORDS,
+} from './headerVocabulary';
+
+/** @typedef {keyof typeof HEADER_WORDS} ColumnKey */
+/** @typedef {Partial<Record<ColumnKey, number>>} Ranks The fields that words can mean. A lower rank is a closer match. */
+
+/**
+ * @typedef {object} Header
+ * @property {Ranks} ranks
+ * @property {boolean} isUnknown It has words that we do not know, so its ranks, if it has any, are a guess.
+ * @property {string | null} unit
+ * @property {number | null} scale
+ */
+
+export const UNITS = new Map(
+  Object.entries(UNIT_WORDS).flatMap(([unit, words]) => words.split(' ').map((word) => [word, unit])),
+);
+
+/** What a header that is only a unit means. */
+const BARE_UNITS = /** @type {Record<string, string>} */ ({
+  s: 'seconds',
+  c: 'degrees',
+  f: 'degrees',
+  ml: 'volume',
+  bar: 'pressure',
+  rpm: 'speed',
+});
+
+const SIGNS = /** @type {Record<string, string>} */ ({
+  º: '',
+  '#': 'number',
+  '%': 'percent',
+  '★': 'stars',
+  '⭐': 'stars',
+});
+
+const LONGEST_HEADER = 100;
+const MOST_WORDS_IN_TERM = 3;
+const [MEASURED_BONUS, LOOSE_PENALTY, GUESS_RANK] = [-100, 100, 300];
+const SCALE = /(?:\b[01]\s*(?:-|–|to|bis|a|\.\.)\s*|\/\s*|\b(?:out of|of|von|sur|su|sobre)\s+)(\d{1,3})\b/;
+
+/**
+ * Terms without their spaces, so that "Pre-infusion", "grind_size" and "GRINDSIZE" need no entries of their own.
+ * @type {Map<string, Ranks>}
+ */
+const TERMS = new Map();
+for (const [key, terms] of Object.entries(HEADER_WORDS)) {
+  terms.split(',').forEach((term, rank) => {
+    const joined = term.replace(/\s/g, '');
+    TERMS.set(joined, { ...TERMS.get(joined), [key]: rank });
+  });
+}
+
+/** @param {string} text Folded. */
+export const wordsOf = (text) =>
+  text.split(/[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/).filter((word) => word && !LINKING_WORDS.has(word));
+
+/** @param {string} text */
+const namingWordsOf = (text) => wordsOf(text).filter((word) => !UNITS.has(word) && !/^deg(rees)?$/.test(word));
+
+/**
+ * @param {string[]} words
+ * @param {string | null} unit
+ */
+function asOneTerm(words, unit) {
+  const joined = words.join('');
+  // "Dosis in g" and "Dose en g".
+  const beforeUnit = unit && /^(in|en|em)$/.test(words.at(-1) ?? '') ? words.slice(0, -1).join('') : joined;
+  return TERMS.get(beforeUnit + (unit ?? '')) ?? TERMS.get(joined) ?? TERMS.get(beforeUnit);
+}
+
+/**
+ * A header that is one term, maybe with something in brackets: "Date (roast)" is a roast date, "Grind (Niche)" a
+ * grind, and "Yield (target)" no yield.
+ * @param {string} text
+ * @param {string | null} unit
+ */
+function readAsTerm(text, unit) {
+  const bracket = text.search(/[([]|$/);
+  const [before, inside] = [text.slice(0, bracket), text.slice(bracket)].map(namingWordsOf);
+  if (before.length + inside.length === 0) return unit ? asOneTerm([BARE_UNITS[unit] ?? ''], unit) : undefined;
+  return (
+    asOneTerm([...before, ...inside], unit) ??
+    asOneTerm([...inside, ...before], unit) ??
+    (OTHER_WORDS.test(inside.join(' ')) ? undefined : asOneTerm(before, unit))
+  );
+}
+
+/**
+ * Splits words into terms, the longest first, and the words that are in none.
+ * @param {string[]} words
+ */
+function findTerms(words) {
+  const [terms, unknown] = /** @type {string[][]} */ ([[], []]);
+  for (let at = 0, length = 0; at < words.length; at += length || 1) {
+    length = Math.min(MOST_WORDS_IN_TERM, words.length - at);
+    while (length > 0 && !TERMS.has(words.slice(at, at + length).join(''))) length -= 1;
+    if (length > 0) terms.push(words.slice(at, at + length).join(''));
+    else if (!SPARE_WORDS.has(words[at])) unknown.push(words[at]);
+  }
+  return { terms, unknown };
+}
+
+/**
+ * A header of several words means what all its terms agree on: "Ajuste de molienda" is a grind, and "Roast temp" nothing.
+ * @param {string[]} words
+ * @returns {Pick<Header, 'ranks' | 'isUnknown'>}
+ */
+function readAsWords(words) {
+  if (NOTE_WORDS.test(words.join(' '))) return { ranks: { notes: LOOSE_PENALTY }, isUnknown: false };
+  if (OTHER_WORDS.test(words.join(' '))) return { ranks: {}, isUnknown: false };
+  const { terms, unknown } = findTerms(words);
+  const strong = terms.filter((term) => !WEAK_TERMS.has(term));
+  const naming = strong.length > 0 || unknown.length > 0 ? strong : terms.slice(-1);
+  const meanings = naming.map((term) => /** @type {Record<string, number>} */ (TERMS.get(term)));
+  const keys = intersection(...meanings.map(Object.keys));
+  /** @param {string} key */
+  const rankOf = (key) => (unknown.length > 0 ? GUESS_RANK : LOOSE_PENALTY + meanings[0][key]);
+  const ranks = Object.fromEntries(keys.map((key) => [key, rankOf(key)]));
+  return { ranks, isUnknown: unknown.length > 0 || keys.length === 0 };
+}
+
+/**
+ * @param {string} label
+ * @returns {Header}
+ */
+export function readHeader(label) {
+  const spaced = label
+    .slice(0, LONGEST_HEADER)
+    .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
+    .replace(/[º#%_]|[★⭐]+/g, (sign) => ` ${SIGNS[sign[0]] ?? ''} `);
+  const folded = foldText(spaced)
+    .replace(/\b(mm?|min):s(s|ec)?\b/, 's')
+    .replace(WEIGHT_WORDS, 'weight');
+  const text = folded.replace(SCALE, ' ');
+  const units = new Set(wordsOf(text).flatMap((word) => UNITS.get(word) ?? []));
+  const unit = units.size === 1 ? [...units][0] : null;
+  const scale = unit === 'percent' ? 100 : Number(SCALE.exec(folded)?.[1]);
+
+  const plain = readAsTerm(text, unit) ? text : text.replace(MEASURED_WORDS, ' ');
+  const term = readAsTerm(plain, unit);
+  const { ranks, isUnknown } = term ? { ranks: term, isUnknown: false } : readAsWords(namingWordsOf(plain));
+  const bonus = plain === text ? 0 : MEASURED_BONUS;
+  return { ranks: mapValues(ranks, (rank = 0) => rank + bonus), isUnknown, unit, scale: scale >= 2 ? scale : null };
+}
+
+/**
+ * Whether a header surely names a field.
+ * @param {Header} header
+ */
+export const namesField = ({ ranks, isUnknown }) => !isUnknown && Object.keys(ranks).length > 0;

@@ -1,0 +1,142 @@
+// Takes the tables of a file through the later stages: columns, values and records.
+import { t } from '@lingui/core/macro';
+import uniq from 'lodash/uniq';
+
+import { UserError } from '@/redux/model/problems/errors';
+import { createLibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher';
+import { createNotices } from '@/redux/model/readers/foreign/notices';
+import { createQuestions } from '@/redux/model/readers/foreign/questions';
+import { byEntity } from '@/redux/model/records/counts';
+import { settleColumns } from './columns/columnQuestions';
+import { findLayouts } from './columns/columns';
+import { askTables, mayHoldShots, placeOf } from './columns/tableQuestion';
+import { ownItemIds } from './records/ownValues';
+import { toShots } from './records/toShots';
+import { espressoRows } from './values/espressoRows';
+import { fillDown } from './values/fillDown';
+import { createCellFitter } from './values/fitCells';
+import { applyHeadings } from './values/headings';
+import { sortRows } from './values/rows';
+import { dateRows } from './values/timeline';
+import { withoutTotals } from './values/totals';
+
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
+/** @import { Answers, ReadContext, Reading, Source } from '@/redux/model/readers/reading' */
+/** @import { Settled } from './columns/columnQuestions' */
+/** @import { Layout } from './columns/columns' */
+/** @import { Table } from './tables/tables' */
+/** @import { Asking, LogRow } from './values/rows' */
+
+/**
+ * The chosen tables in the file's order, each with its columns.
+ * @param {Table[]} tables
+ * @param {Layout[]} layouts
+ * @param {Asking} asking
+ */
+function settleTables(tables, layouts, { questions, notices }) {
+  const chosen = askTables(layouts, questions, notices) ?? new Set();
+  const possible = layouts.filter(mayHoldShots);
+  const used = possible.filter((layout) => layout.tables.some((table) => chosen.has(table)));
+  /** @type {Map<Table, Settled>} */
+  const layoutOf = new Map();
+  for (const layout of used) {
+    const place = used.length > 1 ? placeOf(layout.tables[0]) : undefined;
+    const settled = settleColumns(layout, questions.about(possible.indexOf(layout), place), notices);
+    for (const table of layout.tables.filter((own) => chosen.has(own))) layoutOf.set(table, settled);
+  }
+  return tables.flatMap((table) => {
+    const layout = layoutOf.get(table);
+    return layout ? { table, layout } : [];
+  });
+}
+
+/**
+ * @param {LogRow[]} rows Changed in place.
+ * @param {Questions} questions
+ */
+function askBean(rows, questions) {
+  const nameless = rows.filter(({ bean, layout }) => !bean && !layout.matches.beanName);
+  if (nameless.length === 0) return;
+  const prompt =
+    nameless.length === rows.length
+      ? t`This file names no bean. Which bean are these shots of?`
+      : t`Some tables name no bean. Which bean are their shots of?`;
+  const bean = questions.ask({ id: 'bean', prompt, kind: 'text' })?.trim() ?? '';
+  for (const row of nameless) row.bean = bean;
+}
+
+/**
+ * @param {ReturnType<typeof settleTables>} tables
+ * @param {Asking} asking
+ */
+async function findShotRows(tables, asking) {
+  const sorted = await sortRows(tables, asking);
+  const rows = await withoutTotals(sorted.rows, asking);
+  applyHeadings(rows, asking);
+  fillDown(rows, 'date', asking);
+  fillDown(rows, 'bean', asking);
+  const shots = await espressoRows(
+    rows.filter(({ role }) => role === 'shot'),
+    asking,
+  );
+  if (!isAsking(asking.questions, /^headings$/)) askBean(shots, asking.questions);
+  return { rows: shots, shifted: sorted.shifted };
+}
+
+/** @param {Questions} questions @param {RegExp} ids */
+const isAsking = ({ list }, ids) => list.some(({ id, open }) => open && ids.test(id));
+
+/**
+ * @param {Table[]} tables
+ * @param {Layout[]} layouts
+ * @param {Answers} answers
+ * @param {ReadContext} context
+ * @returns {Promise<Reading>}
+ */
+async function readTables(tables, layouts, answers, { library, pause }) {
+  const [questions, notices] = [createQuestions(answers), createNotices()];
+  const asking = { questions, notices, pause };
+  /** @param {Partial<Reading['records']>} records @param {Reading['rejected']} rejected @returns {Reading} */
+  const result = (records = {}, rejected = []) => ({
+    source: 'csv',
+    records: { ...byEntity(() => []), ...records },
+    rejected,
+    notices: notices.list(),
+    questions: questions.list,
+  });
+
+  const settled = settleTables(tables, layouts, asking);
+  // Whether to ask for a date or a bean depends on these two.
+  if (isAsking(questions, /^column:(pulledAt|beanName)/)) return result();
+  for (const { table } of settled) table.sheet.notices.forEach(notices.add);
+
+  const { rows, shifted } = await findShotRows(settled, asking);
+  const fitters = new Map(
+    uniq(settled.map(({ layout }) => layout)).map((layout) => [
+      layout,
+      createCellFitter(
+        rows.filter((row) => row.layout === layout),
+        layout,
+      ),
+    ]),
+  );
+  const dated = await dateRows(rows, asking);
+  if (!dated || isAsking(questions, /^(headings|bean|date|year|turn-of-year)/)) return result();
+
+  const matcher = createLibraryMatcher(library, ownItemIds(rows), notices);
+  const { shots, rejected } = await toShots(dated, fitters, { matcher, notices, pause });
+  return result({ ...matcher.added, shots }, [...rejected, ...shifted]);
+}
+
+/**
+ * @param {Table[]} tables
+ * @param {Parameters<typeof findLayouts>[1]} matchColumns
+ * @param {Pause} pause
+ * @returns {Promise<Source>}
+ */
+export async function openTables(tables, matchColumns, pause) {
+  const layouts = await findLayouts(tables, matchColumns, pause);
+  if (!layouts.some(mayHoldShots)) throw new UserError({ code: 'noShotColumns' });
+  return { read: (answers, context) => readTables(tables, layouts, answers, context) };
+}

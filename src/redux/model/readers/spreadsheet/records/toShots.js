@@ -1,0 +1,104 @@
+// The last stage builds the shots, with their beans and equipment.
+import { t } from '@lingui/core/macro';
+
+import { buildRecord, keepOneBestPerBean, NO_TIME } from '@/redux/model/readers/foreign/foreignRecords';
+import { inNotes } from '@/redux/model/readers/foreign/foreignValues';
+import { nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
+import { TARGETS } from '@/redux/model/readers/spreadsheet/columns/targets';
+import { cellOf, reasonsFor, textOf } from '@/redux/model/readers/spreadsheet/values/rows';
+import { lacksDate, toMoment } from '@/redux/model/readers/spreadsheet/values/timeline';
+import { latestDay } from '@/redux/model/readers/spreadsheet/values/years';
+import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { createItemFinder } from './items';
+import { ownIdOf, ownInstantOf } from './ownValues';
+import { createCounter, createRowIds } from './rowIds';
+
+/** @import { Problem } from '@/redux/model/problems/problems' */
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { LibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher' */
+/** @import { Notices } from '@/redux/model/readers/foreign/notices' */
+/** @import { Reading } from '@/redux/model/readers/reading' */
+/** @import { Settled } from '@/redux/model/readers/spreadsheet/columns/columnQuestions' */
+/** @import { Values } from '@/redux/model/readers/spreadsheet/values/fitCells' */
+/** @import { LogRow } from '@/redux/model/readers/spreadsheet/values/rows' */
+/** @import { DatedRow } from '@/redux/model/readers/spreadsheet/values/timeline' */
+/** @import { Shot } from '@/redux/model/records/records' */
+
+/**
+ * @param {DatedRow} dated A row that lacks its bean, or a day in the past.
+ * @param {boolean} isPast
+ * @returns {Problem}
+ */
+function faultOf({ day, row: { number: row, date } }, isPast) {
+  if (day) return isPast ? { code: 'rowWithoutBean', row } : { code: 'rowInFuture', row, date: day };
+  return date ? { code: 'rowWithUnreadDate', row, date: date.slice(0, 40) } : { code: 'rowWithoutDate', row };
+}
+
+/**
+ * @param {DatedRow[]} rows Oldest first.
+ * @param {Map<Settled, (row: LogRow) => Values>} fitters
+ * @param {{ matcher: LibraryMatcher, notices: Notices, pause: Pause }} reading
+ */
+export async function toShots(rows, fitters, { matcher, notices, pause }) {
+  const items = createItemFinder({ matcher, notices });
+  const [idOfRow, countAtInstant, countOwnId] = [createRowIds(), createCounter(), createCounter()];
+  const lastDay = latestDay();
+  const noClock = t`The file gives no time of day, so it is noon or that of a row beside it. The rows' order is kept.`;
+  /** @type {Shot[]} */
+  const shots = [];
+  /** @type {Reading['rejected']} */
+  const rejected = [];
+
+  /** @param {DatedRow} dated @param {Values} values */
+  function idOf({ row, day, clock }, values) {
+    const ownId = ownIdOf(row, 'id');
+    if (ownId && countOwnId(ownId) === 0) return ownId;
+    // Rows without dates have only their notes to tell them from another day's.
+    const when = lacksDate(row) ? nameKey(cellOf(row, 'notes')) : (day ?? row.date);
+    return idOfRow(when, clock, row.bean, values);
+  }
+
+  /**
+   * Shots of one instant are ordered by their creation time.
+   * @param {string} pulledAt
+   */
+  function creationTimeAt(pulledAt) {
+    const place = countAtInstant(pulledAt);
+    return place > 0 ? new Date(Date.parse(pulledAt) + place).toISOString() : pulledAt;
+  }
+
+  await eachWithPauses(rows, pause, (dated) => {
+    const { row, day } = dated;
+    const values = fitters.get(row.layout)?.(row) ?? {};
+    const clockCell = dated.clock ? '' : cellOf(row, 'clock');
+    if (clockCell) values.clock = inNotes(TARGETS.clock.label(), clockCell);
+
+    const moment = day ? toMoment(day, dated.usedClock) : { pulledAt: row.date, utcOffsetMinutes: null };
+    const isPast = day !== null && (day <= lastDay || row.layout.isExact);
+    // A creation time in the future would outrank every later edit in a merge.
+    const createdAt = ownInstantOf(row, 'createdAt') ?? (isPast ? creationTimeAt(moment.pulledAt) : NO_TIME);
+    const beanId = items.beanOf(dated, createdAt, values);
+    /** @type {Partial<Shot>} */
+    const known = {
+      id: idOf(dated, values),
+      pulledAt: moment.pulledAt,
+      utcOffsetMinutes: moment.utcOffsetMinutes,
+      notes: textOf(row, row.layout.matches.notes),
+      createdAt,
+      updatedAt: ownInstantOf(row, 'updatedAt') ?? createdAt,
+    };
+    if (beanId) known.beanId = beanId;
+    for (const kind of EQUIPMENT_KINDS) known[REFERENCE_KEYS[kind]] = items.equipmentOf(kind, row, createdAt);
+
+    if (isPast && beanId) {
+      if (!dated.clock) notices.count('shots', noClock);
+      shots.push(buildRecord('shots', known, values, notices));
+    } else {
+      const raw = buildRecord('shots', known, values, null);
+      rejected.push({ entity: 'shots', raw, reasons: reasonsFor(row, faultOf(dated, isPast)) });
+    }
+  });
+  keepOneBestPerBean(shots, notices);
+  return { shots, rejected };
+}

@@ -1,0 +1,88 @@
+// Tells a header from the rows around it.
+import countBy from 'lodash/countBy';
+import maxBy from 'lodash/maxBy';
+import memoize from 'lodash/memoize';
+
+import { MOST_COLUMNS } from '@/redux/model/readers/spreadsheet/cells/sheet';
+import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { namesField, readHeader, UNITS } from '@/redux/model/readers/spreadsheet/notation/headers';
+import { foldText } from '@/redux/model/values/text';
+
+/** @typedef {(cells: string[]) => number} CountNames How many of the cells name a field. */
+
+/** A row that names this many fields is a header, whatever stands around it. */
+export const SURE_NAMES = 3;
+
+/** @returns {CountNames} */
+export function createNameCounter() {
+  const isName = memoize((/** @type {string} */ cell) => namesField(readHeader(cell)));
+  return (cells) => cells.slice(0, MOST_COLUMNS).filter((cell) => cell !== '' && isName(cell)).length;
+}
+
+/** @param {string[]} cells */
+export const countValues = (cells) => cells.filter(isValue).length;
+
+/** @param {string[]} cells */
+export const filledCells = (cells) => cells.map((cell) => cell.trim()).filter(Boolean);
+
+/** @param {string[][]} rows */
+export const usualLengthOf = (rows) => Number(maxBy(Object.entries(countBy(rows, 'length')), 1)?.[0] ?? 0);
+
+/**
+ * The first header names two fields. In a language that we do not know, it is the last full row of words before the values.
+ * @param {string[][]} rows The first of a sheet.
+ * @param {CountNames} countNames
+ * @returns {{ index: number, rating: number }} -1 without a header. The rating is 0 where there is no table at all.
+ */
+export function findFirstHeader(rows, countNames) {
+  const length = usualLengthOf(rows);
+  // Decimal commas make a file look evenly divided by commas, but give it no whole values.
+  const values = length < 2 ? 0 : countValues(rows.filter((cells) => cells.length === length).flat());
+  const scores = rows.map((cells) => countNames(cells) - countValues(cells));
+  const index = scores.findIndex((score) => score >= 2);
+  if (index >= 0) return { index, rating: Math.max(...scores) * 1e6 + values };
+
+  const first = rows.findIndex((cells) => cells.length >= length && countValues(cells) >= Math.min(2, length - 1));
+  const hasHeader = first > 0 && filledCells(rows[first - 1]).length >= Math.max(2, length / 2);
+  return hasHeader ? { index: first - 1, rating: values * 10 } : { index: -1, rating: first < 0 ? 0 : values };
+}
+
+/** @param {string[][]} rows */
+export const rateAsTable = (rows) => findFirstHeader(rows, createNameCounter()).rating;
+
+/**
+ * Whether a row further down is a header: it repeats the last one, or has words where the table has its values.
+ * @param {string[]} cells
+ * @param {{ labels: string[], valuesAbove: string[], isApart: boolean }} context `valuesAbove` is the last row with values.
+ * @param {CountNames} countNames
+ */
+export function isLaterHeader(cells, { labels, valuesAbove, isApart }, countNames) {
+  if (labels.length > 0 && labels.every((label, index) => label === (cells[index] ?? '').trim())) return true;
+  const values = countValues(cells);
+  if (values > 1) return false;
+  const names = countNames(cells) - values;
+  const words = cells.filter((cell, index) => /^\s*[^\d\s~≈<>?-]/.test(cell) && isValue(valuesAbove[index] ?? ''));
+  return names >= SURE_NAMES || (values === 0 && new Set(words).size >= 2 && (isApart || names >= 2));
+}
+
+/** @param {string} cell */
+const isUnit = (cell) => UNITS.has(foldText(cell).replace(/[\s()[\]°]/g, ''));
+
+/**
+ * The labels of a header that goes on in the next row, with units or with the names under a group's.
+ * @param {string[]} upper
+ * @param {string[]} lower
+ * @param {CountNames} countNames
+ * @returns {string[] | null} null when the lower row is no part of the header.
+ */
+export function joinHeaderRows(upper, lower, countNames) {
+  if (countValues(lower) > 0) return null;
+  const hasMoreNames = countNames(lower) > countNames(upper);
+  const fillsGaps = countNames(lower) >= 2 && lower.some((cell, index) => cell.trim() !== '' && !upper[index]);
+  if (!hasMoreNames && !fillsGaps && lower.filter(isUnit).length < 2) return null;
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {
+    const [above, below] = [upper[index] ?? '', (lower[index] ?? '').trim()];
+    const standsAlone = !isUnit(below) && (hasMoreNames || countNames([below]) > 0);
+    return below && standsAlone ? below : `${above} ${below}`.trim();
+  });
+}

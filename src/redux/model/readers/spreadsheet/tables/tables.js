@@ -1,0 +1,117 @@
+// The second stage cuts a sheet into tables, each under a header of its own.
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
+
+import { UserError } from '@/redux/model/problems/errors';
+import { checkRecordCount } from '@/redux/model/readers/files/fileLimits';
+import { HEAD_ROWS } from '@/redux/model/readers/spreadsheet/cells/sheet';
+import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import {
+  countValues,
+  createNameCounter,
+  filledCells,
+  findFirstHeader,
+  isLaterHeader,
+  joinHeaderRows,
+  SURE_NAMES,
+} from './headerRows';
+
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { Row, Sheet } from '@/redux/model/readers/spreadsheet/cells/sheet' */
+
+/**
+ * @typedef {object} Table
+ * @property {Sheet} sheet
+ * @property {number} start The number of its header's row, or else of its first.
+ * @property {Row[]} above Titles and remarks between the table before and its header.
+ * @property {string[]} labels None in a table without a header.
+ * @property {Row[]} rows
+ */
+
+/**
+ * Whether an empty row, or a line, stands before a row.
+ * @param {Row[]} rows
+ * @param {number} index
+ */
+export const followsGap = (rows, index) => index > 0 && rows[index].number > rows[index - 1].number + 1;
+
+/**
+ * Takes from the end of a table the rows that lead up to the next header. They lack values, and stand alone or apart.
+ * @param {Table} table Changed in place.
+ */
+function takeLeadIn({ rows }) {
+  const usualValues = Math.min(2, countValues(rows[0]?.cells ?? []));
+  let start = rows.length;
+  for (let at = rows.length - 1; at > 0 && countValues(rows[at].cells) < usualValues; at -= 1) {
+    if (followsGap(rows, at) || filledCells(rows[at].cells).length === 1) start = at;
+  }
+  return rows.splice(start);
+}
+
+/**
+ * @param {Sheet} sheet
+ * @param {Pause} pause
+ * @returns {Promise<Table[]>} None in a sheet that holds no table.
+ */
+async function tablesOfSheet(sheet, pause) {
+  const { rows } = sheet;
+  const countNames = createNameCounter();
+  const head = rows.slice(0, HEAD_ROWS).map(({ cells }) => cells);
+  const first = findFirstHeader(head, countNames);
+  if (first.rating === 0) return [];
+
+  /** @param {Row} header @param {Row[]} above @returns {Table} */
+  const under = ({ number, cells }, above) => ({
+    sheet,
+    start: number,
+    above,
+    labels: cells.map((cell) => cell.trim()),
+    rows: [],
+  });
+  const tables = [
+    first.index < 0 ? under({ ...rows[0], cells: [] }, []) : under(rows[first.index], rows.slice(0, first.index)),
+  ];
+  /** @type {string[]} */
+  let valuesAbove = [];
+  await eachWithPauses(rows, pause, (row, index) => {
+    if (index <= first.index) return;
+    const table = tables[tables.length - 1];
+    const { labels } = table;
+    const isApart = followsGap(rows, index) || rows[index - 1]?.cells !== valuesAbove;
+    const joined = row.number === table.start + 1 && joinHeaderRows(labels, row.cells, countNames);
+    if (joined) table.labels = joined;
+    else if (isLaterHeader(row.cells, { labels, valuesAbove, isApart }, countNames)) {
+      tables.push(under(row, takeLeadIn(table)));
+    } else {
+      table.rows.push(row);
+      if (row.cells.some(isValue)) valuesAbove = row.cells;
+    }
+  });
+  return tables;
+}
+
+/**
+ * @param {Sheet[]} sheets
+ * @param {Pause} pause
+ * @returns {Promise<Table[]>} Those with rows, in the file's order.
+ */
+export async function findTables(sheets, pause) {
+  const found = [];
+  for (const sheet of sheets) found.push(await tablesOfSheet(sheet, pause));
+  const tables = found.flat();
+  const rowCount = sumBy(tables, ({ rows }) => rows.length);
+  checkRecordCount(rowCount);
+  if (rowCount === 0) throw new UserError({ code: tables.length > 0 ? 'noRows' : 'noTable' });
+  return tables.filter(({ rows }) => rows.length > 0);
+}
+
+/**
+ * Whether the names of the fields run down the first column, and not along a header.
+ * @param {Table} table
+ */
+export function isSideways({ above, labels, rows }) {
+  const countNames = createNameCounter();
+  const side = [...above, { cells: labels }, ...rows.slice(0, HEAD_ROWS)].map(({ cells }) => cells[0] ?? '');
+  return countNames(labels) - countValues(labels) < 2 && countNames(uniq(side)) >= SURE_NAMES;
+}

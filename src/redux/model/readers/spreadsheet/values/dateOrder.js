@@ -1,0 +1,67 @@
+// Settles whether the day or the month comes first in a file's dates.
+import { t } from '@lingui/core/macro';
+import uniqBy from 'lodash/uniqBy';
+
+import { formatDay } from '@/redux/model/display/dateText';
+import { LEAP_YEAR, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
+
+/** @import { Notices } from '@/redux/model/readers/foreign/notices' */
+/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
+/** @import { Order, WrittenDate } from '@/redux/model/readers/spreadsheet/notation/dates' */
+
+/** @param {Order} order */
+const labelOf = (order) => ({ dmy: t`Day first`, mdy: t`Month first`, ymd: t`Year first` })[order];
+
+/**
+ * Whether "26-11-14" can begin with its year. With slashes or points that is rare, and shows in a
+ * first number that changes less than the last.
+ * @param {WrittenDate[]} dates
+ */
+function canStartWithYear(dates) {
+  if (!dates.every(({ parts }) => parts[2] < 100)) return false;
+  /** @param {number} place */
+  const variety = (place) => new Set(dates.map(({ parts }) => parts[place])).size;
+  return dates[0].separator === '-' || variety(0) < variety(2);
+}
+
+/**
+ * @param {(WrittenDate | null)[]} written
+ * @param {Questions} questions
+ * @param {Notices} notices
+ * @returns {Order | null} null until the user has answered.
+ */
+export function askDateOrder(written, questions, notices) {
+  const unclear = /** @type {WrittenDate[]} */ (written.filter((date) => date && !date.order));
+  const dates = uniqBy(unclear, ({ parts }) => parts[0] * 1e6 + parts[1] * 1e4 + (parts[2] ?? 0));
+  if (dates.length === 0) return 'dmy';
+  /** @type {Order[]} */
+  const orders = canStartWithYear(dates) ? ['dmy', 'mdy', 'ymd'] : ['dmy', 'mdy'];
+  const days = dates.map((date) => orders.map((order) => toDay(date, order, LEAP_YEAR)));
+  const example = days.findIndex((ways) => new Set(ways).size > 1);
+  if (example < 0) return 'dmy';
+
+  // A date that no order can read says nothing about the order.
+  const possible = orders.filter((_, index) => days.every((ways) => ways[index] || !ways.some(Boolean)));
+  const hasPoints = dates.every(({ separator }) => separator === '.');
+  const isDotted = hasPoints && possible.join() === 'dmy,mdy';
+  // Points are read day first unasked, so a later row must not turn the earlier ones round unasked.
+  const isClear = isDotted || (possible.length === 1 && !(hasPoints && possible[0] === 'mdy'));
+  const { parts, separator } = dates[example];
+  const options = orders.map((order, index) => {
+    const day = days[example][index];
+    const written = parts.join(separator);
+    const meaning = day && formatDay(day).slice(0, parts.length === 2 ? -5 : undefined);
+    return {
+      value: order,
+      label: labelOf(order),
+      detail: meaning ? t`${written} is ${meaning}` : t`${written} is no date`,
+    };
+  });
+  const answer = questions.ask(
+    { id: 'date-order', prompt: t`Does the day or the month come first in the dates?`, kind: 'one', options },
+    isClear ? possible[0] : null,
+  );
+  if (isDotted && answer === 'dmy')
+    notices.add(t`Dates with points are read day first: ${{ example: options[0].detail }}.`);
+  return /** @type {Order | null} */ (answer);
+}

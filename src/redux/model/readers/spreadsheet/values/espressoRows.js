@@ -1,0 +1,63 @@
+// Where a column names each row's brew method, only espresso is imported.
+import { t } from '@lingui/core/macro';
+import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
+
+import { nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
+import {
+  askWhatIsEspresso,
+  guessStyle,
+  isTooLargeForShot,
+  namesOtherMethod,
+} from '@/redux/model/readers/foreign/methods';
+import { shortened } from '@/redux/model/readers/spreadsheet/columns/columnQuestions';
+import { readAmount, readDuration } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { DITTO } from '@/redux/model/readers/spreadsheet/notation/rowVocabulary';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { cellOf } from './rows';
+
+/** @import { BrewFigures } from '@/redux/model/readers/foreign/methods' */
+/** @import { Settled } from '@/redux/model/readers/spreadsheet/columns/columnQuestions' */
+/** @import { Asking, LogRow } from './rows' */
+
+/**
+ * People without such a column write "V60" under Machine.
+ * @param {Settled} layout
+ */
+const methodKeyOf = ({ matches: { method, machineName }, isExact }) =>
+  method ? 'method' : !isExact && machineName?.samples.some(namesOtherMethod) ? 'machineName' : null;
+
+/**
+ * @param {LogRow[]} rows
+ * @param {Asking} asking
+ * @returns {Promise<LogRow[]>} All of them, until the user has answered.
+ */
+export async function espressoRows(rows, { questions, notices, pause }) {
+  const [keyOf, idOf, numberIn] = [memoize(methodKeyOf), memoize(nameKey), memoize(readAmount)];
+  /** @type {(BrewFigures & { row: LogRow, name: string })[]} */
+  const brews = [];
+  await eachWithPauses(rows, pause, (row) => {
+    const key = keyOf(row.layout);
+    if (!key) return;
+    const [dose, beverage] = ['doseG', 'yieldG'].map((figure) => numberIn(cellOf(row, figure)).value);
+    const time = readDuration(cellOf(row, 'timeS'), row.layout.matches.timeS?.unit ?? null).value;
+    const figures = { preparationId: '', dose, yield: beverage, time };
+    const [written, above] = [cellOf(row, key), brews.at(-1)?.name ?? ''];
+    // An empty cell can mean "as above" or "espresso, as usual", and the row's own size tells which.
+    const name = DITTO.test(written) || (!written && isTooLargeForShot(figures)) ? above : written;
+    brews.push({ ...figures, preparationId: `method ${idOf(name)}`, row, name });
+  });
+  if (brews.length === 0) return rows;
+
+  const methods = Object.entries(groupBy(brews, 'preparationId')).map(([id, own]) => ({
+    id,
+    name: shortened(own[0].name, 60) || t`No method`,
+    style: guessStyle(own[0].name, own),
+  }));
+  const espresso = askWhatIsEspresso(methods, brews, questions);
+  const left = new Set(
+    brews.filter(({ preparationId }) => espresso?.has(preparationId) === false).map(({ row }) => row),
+  );
+  left.forEach(() => notices.count('brews', t`Left out, because the preparation is not espresso.`));
+  return rows.filter((row) => !left.has(row));
+}

@@ -1,0 +1,147 @@
+// Turns the cells of a row into a shot's values.
+import { t } from '@lingui/core/macro';
+import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
+import round from 'lodash/round';
+
+import { BLANK, fitNumber, fitRating, fitText, inNotes, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
+import { askScale, OUR_SCALE } from '@/redux/model/readers/foreign/ratingScale';
+import { shortened } from '@/redux/model/readers/spreadsheet/columns/columnQuestions';
+import { readAmount, readRating, readRatio, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { FIELD, MEASURES, RATINGS } from '@/redux/model/records/fields';
+import { fitFlag, fitForeignGrind, fitForeignMeasure, fitMeasure, fitWithAsides } from './fitters';
+import { cellOf, textOf } from './rows';
+
+/** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
+/** @import { Settled } from '@/redux/model/readers/spreadsheet/columns/columnQuestions' */
+/** @import { Column } from '@/redux/model/readers/spreadsheet/columns/columns' */
+/** @import { Field } from '@/redux/model/records/fields' */
+/** @import { LogRow } from './rows' */
+/** @typedef {Record<string, Fitted>} Values By field. */
+
+const STORED_MEASURES = MEASURES.filter(({ range }) => range);
+const DERIVED_MEASURES = MEASURES.filter(({ derive }) => derive);
+
+/** A ratio or an extraction that was rounded to one place is this far off at most. */
+const ROUNDING = 0.051;
+
+/**
+ * The top of each rating column's scale. It is 5 only where nothing in the table points to another.
+ * @param {LogRow[]} rows
+ * @param {Settled} layout
+ */
+function askScales(rows, { matches, isExact, questions }) {
+  const rated = RATINGS.flatMap((field) => {
+    const column = matches[field.key];
+    if (!column) return [];
+    const cells = new Set(rows.map((row) => cellOf(row, field.key)));
+    const ratings = [...cells].map((cell) => readRating(withoutAsides(cell) || cell)).filter(({ value }) => value > 0);
+    const highest = ratings.reduce((most, { value, scale }) => (scale ? most : Math.max(most, value)), 0);
+    const areFractions = highest <= 1 && ratings.some(({ value, scale }) => !scale && value < 1);
+    const showsAnother =
+      (column.scale ?? highest) > OUR_SCALE || ratings.some(({ scale }) => scale && scale !== OUR_SCALE);
+    return { field, column, highest, areFractions, showsAnother };
+  });
+  const plainScale = rated.some(({ showsAnother }) => showsAnother) ? null : OUR_SCALE;
+  return rated.map(({ field, column, highest, areFractions }) => {
+    if (highest === 0 || isExact) return { field, scale: OUR_SCALE };
+    const question = { id: `scale:${field.key}`, label: shortened(column.label, 60), highest };
+    return { field, scale: askScale(question, areFractions ? null : (column.scale ?? plainScale), questions) };
+  });
+}
+
+/**
+ * A table without yields can give them by its ratios. One that starts without them may hold the ratios that were aimed at.
+ * @param {LogRow[]} rows
+ * @param {Settled} layout
+ */
+function takesYieldFromRatio(rows, { matches, isExact, questions }) {
+  const first = matches.ratio && !isExact && rows.find((row) => cellOf(row, 'ratio'));
+  if (!first || cellOf(first, 'yieldG')) return false;
+  const options = [
+    { value: 'ratio', label: t`The dose times the ratio` },
+    { value: 'blank', label: t`It stays blank` },
+  ];
+  const prompt = t`What is the yield of a row that has only a ratio?`;
+  return (
+    questions.ask({ id: 'yield-from-ratio', prompt, kind: 'one', options }, matches.yieldG ? null : 'ratio') === 'ratio'
+  );
+}
+
+/** @param {Values} values @param {string} cell @returns {Fitted} */
+function yieldFromRatio({ doseG }, cell) {
+  const { value } = fitNumber(FIELD.yieldG, round(Number(doseG?.value ?? NaN) * readRatio(cell), 2), cell);
+  const notice =
+    value === null
+      ? t`Yield is blank, because the dose and the ratio give none. The ratio is in the notes.`
+      : t`Yield is the dose times the ratio, since the file has no yields.`;
+  return { value, remark: remarkOf(FIELD.ratio.label(), cell), notice };
+}
+
+/**
+ * The app works out ratio and extraction, so the file's own is kept only where it says something else.
+ * @param {Field} field
+ * @param {Values} values
+ * @param {string} cell
+ * @returns {Fitted}
+ */
+function fitDerived(field, values, cell) {
+  const written = field.kind === 'ratio' ? readRatio(cell) : readAmount(cell).value;
+  const worked = field.derive?.(mapValues(values, 'value')) ?? NaN;
+  if (written === 0 || [written, written * 100].some((value) => Math.abs(value - worked) <= ROUNDING)) return BLANK;
+  const notice = t`${{ label: field.label() }} in the file is not what the app works out from the shot. It is in the notes.`;
+  return { ...inNotes(field.label(), cell), notice };
+}
+
+/**
+ * @param {LogRow[]} rows Those of the layout.
+ * @param {Settled} layout
+ * @returns {(row: LogRow) => Values}
+ */
+export function createCellFitter(rows, layout) {
+  const { matches, isExact, noteColumns } = layout;
+  /** @type {[string, (cell: string) => Fitted][]} */
+  const fitters = [];
+  /**
+   * A log repeats few values many times, so each is read once.
+   * @param {Field} field
+   * @param {(cell: string, column: Column) => Fitted} fit
+   */
+  function add({ key }, fit) {
+    const column = matches[key];
+    if (column) fitters.push([key, memoize((cell) => (cell === '' ? BLANK : fit(cell, column)))]);
+  }
+  for (const field of STORED_MEASURES)
+    add(field, (cell, column) => (isExact ? fitMeasure : fitForeignMeasure)(field, cell, column));
+  add(FIELD.isPersonalBest, (cell) => fitFlag(FIELD.isPersonalBest, cell));
+  for (const { field, scale } of askScales(rows, layout)) {
+    add(field, (cell) =>
+      fitWithAsides(field, cell, (text) => {
+        const rating = readRating(text);
+        return fitRating(field, rating.value, rating.scale ?? scale ?? OUR_SCALE, text);
+      }),
+    );
+  }
+  const fitGrind = memoize(
+    isExact ? (/** @type {string} */ text) => fitText(FIELD.grindSetting, text) : fitForeignGrind,
+  );
+  const usesRatio = takesYieldFromRatio(rows, layout);
+  const derived = isExact ? [] : DERIVED_MEASURES.filter(({ key }) => matches[key]);
+
+  return (row) => {
+    /** @type {Values} */
+    const values = { grindSetting: fitGrind(textOf(row, matches.grindSetting)) };
+    for (const [key, fit] of fitters) values[key] = fit(cellOf(row, key));
+    for (const field of derived) {
+      const cell = cellOf(row, field.key);
+      if (!cell) continue;
+      if (usesRatio && field === FIELD.ratio && !cellOf(row, 'yieldG')) values.yieldG = yieldFromRatio(values, cell);
+      else values[field.key] = fitDerived(field, values, cell);
+    }
+    for (const column of noteColumns) {
+      const text = textOf(row, column);
+      if (text) values[`column ${column.id}`] = inNotes(column.label, text);
+    }
+    return values;
+  };
+}

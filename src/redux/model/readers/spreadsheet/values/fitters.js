@@ -1,0 +1,119 @@
+// Turns one cell into the value of one field.
+import { t } from '@lingui/core/macro';
+import round from 'lodash/round';
+
+import {
+  BLANK,
+  fitNumber,
+  fitTemperature,
+  fitText,
+  keptInNotes,
+  millilitresAsGrams,
+  remarkOf,
+} from '@/redux/model/readers/foreign/foreignValues';
+import { unitsOf } from '@/redux/model/readers/spreadsheet/columns/targets';
+import {
+  readAmount,
+  readDuration,
+  readFlag,
+  readSetting,
+  withoutAsides,
+} from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { FIELD } from '@/redux/model/records/fields';
+
+/** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
+/** @import { Column } from '@/redux/model/readers/spreadsheet/columns/columns' */
+/** @import { Field } from '@/redux/model/records/fields' */
+/** @typedef {(field: Field, cell: string, column: Column) => Fitted} Fitter */
+
+const GRAMS_PER_OUNCE = 28.349523125;
+
+/** No coffee is this thin, so a smaller percentage is how a workbook holds one: 9.5% as 0.095. */
+const LEAST_PERCENT = 0.3;
+
+/** @type {Fitter} */
+function fitWeight(field, cell, column) {
+  const amount = readAmount(cell);
+  const unit = amount.unit ?? column.unit ?? 'g';
+  const original = amount.unit || unit === 'g' ? cell : `${cell} ${unit}`;
+  if (unit === 'ml' && field === FIELD.yieldG)
+    return { ...millilitresAsGrams(original), ...fitNumber(field, amount.value, original) };
+  if (unit !== 'oz') return fitNumber(field, unit === 'g' ? amount.value : NaN, original);
+  return {
+    remark: remarkOf(field.label(), original),
+    notice: t`${{ label: field.label() }} is converted from ounces of weight. The file's value is in the notes.`,
+    ...fitNumber(field, round(amount.value * GRAMS_PER_OUNCE, 2), original),
+  };
+}
+
+/** @type {Fitter} */
+function fitDuration(field, cell, column) {
+  const { value, wasHours } = readDuration(cell, column.unit);
+  const fitted = fitNumber(field, value, cell);
+  const notice = t`${{ label: field.label() }} is written like 0:28:00, and is read as minutes and seconds.`;
+  return wasHours ? { notice, ...fitted } : fitted;
+}
+
+/** @type {Fitter} */
+function fitDegrees(_field, cell, column) {
+  const { value, unit } = readAmount(cell);
+  return fitTemperature(unit && unit !== 'c' && unit !== 'f' ? NaN : value, unit ?? column.unit, cell);
+}
+
+/** @param {Field} field @param {string} cell @returns {Fitted} */
+export function fitFlag(field, cell) {
+  const value = readFlag(cell);
+  return value === null
+    ? keptInNotes(field, cell, (label) => t`${label} is blank, because the file's value is not yes or no.`)
+    : { value };
+}
+
+/** @type {Fitter} */
+function fitAmount(field, cell, column) {
+  const { value, unit } = readAmount(cell);
+  const isOurUnit = [unit, column.unit].every((named) => named === null || unitsOf(field).includes(named));
+  return fitNumber(field, isOurUnit ? value : NaN, cell);
+}
+
+/** @type {Record<string, Fitter>} */
+const FITTERS_BY_UNIT = { g: fitWeight, s: fitDuration, '°C': fitDegrees };
+
+/** @type {Fitter} */
+export const fitMeasure = (field, cell, column) =>
+  (FITTERS_BY_UNIT[field.unit ?? ''] ?? fitAmount)(field, cell, column);
+
+/**
+ * Where a cell is more than a value, as "~37" is, the field gets the value and the notes get the cell.
+ * @param {Field} field
+ * @param {string} cell
+ * @param {(cell: string) => Fitted} fit
+ * @returns {Fitted}
+ */
+export function fitWithAsides(field, cell, fit) {
+  const strict = fit(cell);
+  if (strict.value !== null || !strict.remark) return strict;
+  const { value } = fit(withoutAsides(cell));
+  if (value === null) return strict;
+  const notice = t`${{ label: field.label() }} has more than a number in its cell. The whole cell is in the notes.`;
+  return { value, remark: remarkOf(field.label(), cell), notice, inId: '' };
+}
+
+/**
+ * A measure in another program's file, which writes 0 for one that was not taken.
+ * @type {Fitter}
+ */
+export function fitForeignMeasure(field, cell, column) {
+  const fitted = fitWithAsides(field, cell, (text) => fitMeasure(field, text, column));
+  const { value } = fitted;
+  if (field.rare && value === 0) return BLANK;
+  if (field.unit !== '%' || typeof value !== 'number' || value >= LEAST_PERCENT || cell.includes('%')) return fitted;
+  const notice = t`${{ label: field.label() }} is written as a fraction, and is stored as a percentage.`;
+  return { notice, ...fitted, value: round(value * 100, 6) };
+}
+
+/** @param {string} cell @returns {Fitted} */
+export function fitForeignGrind(cell) {
+  const { text, clean } = readSetting(cell);
+  const fitted = fitText(FIELD.grindSetting, clean);
+  return text === clean ? fitted : { ...fitted, inId: text };
+}

@@ -1,0 +1,114 @@
+// Gives each row its moment, in a way that keeps the rows' order.
+import { t } from '@lingui/core/macro';
+import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
+import uniq from 'lodash/uniq';
+
+import { readClock, readDate } from '@/redux/model/readers/spreadsheet/notation/dates';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { fromWallClock } from '@/redux/model/values/time';
+import { askDateOrder } from './dateOrder';
+import { cellOf } from './rows';
+import { toDays, toRoastDay } from './years';
+
+/** @import { Clock, WrittenDate } from '@/redux/model/readers/spreadsheet/notation/dates' */
+/** @import { Moment } from '@/redux/model/values/time' */
+/** @import { Asking, LogRow } from './rows' */
+
+/**
+ * @typedef {object} DatedRow
+ * @property {LogRow} row
+ * @property {string | null} day null when the row has no date that can be read.
+ * @property {Clock | null} clock The row's own.
+ * @property {Clock} usedClock
+ * @property {string | null} roastDate
+ */
+
+/** Noon is the same day in the most time zones. @type {Clock} */
+export const NOON = { time: '12:00:00.000', offset: null };
+
+/** @param {DatedRow[]} rows */
+function isNewestFirst(rows) {
+  let [balance, previous] = [0, ''];
+  for (const { day, clock } of rows) {
+    if (!day) continue;
+    const current = clock ? `${day} ${clock.time}` : day;
+    if (previous && !current.startsWith(previous) && !previous.startsWith(current))
+      balance += current < previous ? 1 : -1;
+    previous = current;
+  }
+  return balance > 0;
+}
+
+/**
+ * A row without a time of day takes that of its neighbour on the same day, so that it stays beside it.
+ * @param {DatedRow[]} rows Changed in place.
+ */
+function lendClocks(rows) {
+  for (const direction of [rows, [...rows].reverse()]) {
+    direction.forEach((row, index) => {
+      const neighbour = direction[index - 1];
+      if (row.usedClock === NOON && neighbour?.day === row.day) row.usedClock = neighbour.usedClock;
+    });
+  }
+}
+
+/** @param {LogRow} row */
+export const lacksDate = ({ date, layout }) => !date && !layout.matches.pulledAt;
+
+/**
+ * @param {LogRow[]} rows
+ * @param {Asking} asking
+ * @returns {Promise<DatedRow[] | null>} Oldest first, or null while the dates cannot be read.
+ */
+export async function dateRows(rows, { questions, notices, pause }) {
+  const roastDateIn = memoize(readDate);
+  /** @type {{ row: LogRow, date: WrittenDate | null, roasted: WrittenDate | null }[]} */
+  const written = [];
+  await eachWithPauses(rows, pause, (row, index) => {
+    const date = row.date === rows[index - 1]?.date ? written[index - 1].date : readDate(row.date);
+    written.push({ row, date, roasted: roastDateIn(cellOf(row, 'roastDate')) });
+  });
+
+  const order = askDateOrder(
+    [...written.map(({ date }) => date), ...uniq(written.map(({ roasted }) => roasted))],
+    questions,
+    notices,
+  );
+  const prompt = rows.every(lacksDate)
+    ? t`This file has no dates. Which day are these shots from?`
+    : t`One table has no dates. Which day are its shots from?`;
+  const onlyDay = rows.some(lacksDate) ? questions.ask({ id: 'date', prompt, kind: 'day' }) : null;
+  if (!order) return null;
+
+  /** @type {DatedRow[][]} */
+  const sheets = [];
+  const groups = Object.values(groupBy(written, ({ row }) => `:${row.sheet.name}`));
+  for (const group of groups) {
+    const days = toDays(
+      group,
+      order,
+      questions.about(sheets.length, groups.length > 1 ? group[0].row.sheet.name : undefined),
+    );
+    /** @type {DatedRow[]} */
+    const dated = [];
+    await eachWithPauses(group, pause, ({ row, date, roasted }, index) => {
+      const clockCell = cellOf(row, 'clock');
+      const clock = (clockCell && readClock(clockCell)) || date?.clock || null;
+      const day = lacksDate(row) ? onlyDay : days[index];
+      dated.push({ row, day, clock, usedClock: clock ?? NOON, roastDate: roasted && toRoastDay(roasted, order, day) });
+    });
+    if (isNewestFirst(dated)) dated.reverse();
+    lendClocks(dated);
+    sheets.push(dated);
+  }
+  return sheets.flat();
+}
+
+/**
+ * @param {string} day
+ * @param {Clock} clock
+ * @returns {Moment}
+ */
+export const toMoment = (day, { time, offset }) =>
+  offset === 'utc' ? { pulledAt: `${day}T${time}Z`, utcOffsetMinutes: null } : fromWallClock(`${day}T${time}`, offset);

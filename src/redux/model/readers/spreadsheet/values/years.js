@@ -1,0 +1,117 @@
+// Gives a year to dates that have none.
+import { t } from '@lingui/core/macro';
+import once from 'lodash/once';
+import range from 'lodash/range';
+import sumBy from 'lodash/sumBy';
+
+import { shortened } from '@/redux/model/readers/spreadsheet/columns/columnQuestions';
+import { LEAP_YEAR, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
+import { formatCount } from '@/redux/model/values/text';
+import { addDays, daysBetween, today } from '@/redux/model/values/time';
+
+/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
+/** @import { Order, WrittenDate } from '@/redux/model/readers/spreadsheet/notation/dates' */
+/** @import { LogRow } from './rows' */
+
+const YEARS_OFFERED = 15;
+const DAYS_IN_YEAR = 366;
+
+/** A step of so many days or fewer, in either direction, is the short way round the calendar. */
+const SHORT_STEP = 62;
+
+/** A clock in another time zone can be a day ahead. Any later date is a slip. */
+export const latestDay = () => addDays(today(), 1);
+
+/** @param {string} day Of a leap year. */
+const placeInYear = (day) => daysBetween(`${LEAP_YEAR}-01-01`, day);
+
+/** @param {number} from @param {number} to */
+const shortWay = (from, to) => to - from - Math.round((to - from) / DAYS_IN_YEAR) * DAYS_IN_YEAR;
+
+/**
+ * 1 where the dates run forwards, and -1 where the newest is first. A long break says nothing of that.
+ * @param {number[]} places
+ */
+function directionOf(places) {
+  const steps = places.slice(1).map((place, index) => shortWay(places[index], place));
+  return sumBy(steps, (step) => (Math.abs(step) <= SHORT_STEP ? Math.sign(step) : 0)) < 0 ? -1 : 1;
+}
+
+/** @param {Questions} questions */
+function askFirstYear(questions) {
+  const thisYear = Number(today().slice(0, 4));
+  const options = range(thisYear, thisYear - YEARS_OFFERED).map((year) => ({ value: `${year}`, label: `${year}` }));
+  const prompt = t`The dates have no year. Which year is the first row from?`;
+  return Number(questions.ask({ id: 'year', prompt, kind: 'one', options }));
+}
+
+/**
+ * @param {LogRow} from
+ * @param {LogRow} to
+ * @param {Questions} questions
+ */
+function askTurnOfYear(from, to, questions) {
+  const prompt = t`The dates go from ${{ from: shortened(from.date, 24) }} to ${{ to: shortened(to.date, 24) }} in row ${{ row: formatCount(to.number) }}. Does the year change at such a place?`;
+  const options = [
+    { value: 'turns', label: t`Yes, it is another year` },
+    { value: 'stays', label: t`No, it is the same year` },
+  ];
+  return questions.ask({ id: 'turn-of-year', prompt, kind: 'one', options });
+}
+
+/**
+ * The day of each date of a sheet. One without a year takes it from the row before.
+ * @param {{ row: LogRow, date: WrittenDate | null }[]} rows
+ * @param {Order} order
+ * @param {Questions} questions
+ * @returns {(string | null)[]} They are only a guess while a question is open.
+ */
+export function toDays(rows, order, questions) {
+  const days = rows.map(({ date }) => date && toDay(date, order, LEAP_YEAR));
+  if (!rows.some(({ date }) => date?.parts.length === 2)) return days;
+
+  const tomorrow = latestDay();
+  const known = rows.flatMap(({ row, date }, index) => {
+    const day = days[index];
+    const hasYear = date?.parts.length === 3;
+    if (!date || !day || (hasYear && day > tomorrow)) return [];
+    return {
+      row,
+      date,
+      index,
+      year: hasYear ? Number(day.slice(0, 4)) : 0,
+      place: placeInYear(LEAP_YEAR + day.slice(4)),
+    };
+  });
+  const direction = directionOf(known.map(({ place }) => place));
+  const turnsAt = once(askTurnOfYear);
+
+  /** @param {(typeof known)[number]} from @param {(typeof known)[number]} to */
+  function yearsBetween(from, to) {
+    const [step, short] = [to.place - from.place, shortWay(from.place, to.place)];
+    if (Math.abs(short) <= SHORT_STEP) return Math.round((short - step) / DAYS_IN_YEAR);
+    if (step * direction > 0) return 0;
+    return short * direction > 0 || turnsAt(from.row, to.row, questions) === 'turns' ? direction : 0;
+  }
+
+  known.forEach((current, at) => {
+    if (current.year) return;
+    const previous = known[at - 1];
+    current.year = previous ? previous.year + yearsBetween(previous, current) : askFirstYear(questions);
+    days[current.index] = toDay(current.date, order, current.year);
+  });
+  return days;
+}
+
+/**
+ * A roast date without a year is the last such day up to the shot's.
+ * @param {WrittenDate} date
+ * @param {Order} order
+ * @param {string | null} shotDay
+ */
+export function toRoastDay(date, order, shotDay) {
+  if (date.parts.length === 3) return toDay(date, order, 0);
+  if (!shotDay) return null;
+  const year = Number(shotDay.slice(0, 4));
+  return [year, year - 1].map((each) => toDay(date, order, each)).find((day) => day && day <= shotDay) ?? null;
+}
