@@ -3,6 +3,9 @@ const { join } = require('node:path');
 
 const ROOT = join(__dirname, '..');
 
+// Lingui would look for it in the folder that the script was called from.
+process.env.LINGUI_CONFIG = join(ROOT, 'lingui.config.js');
+
 /** Turns Lingui's macros into calls, as the app's Babel does. */
 const messages = {
   name: 'messages',
