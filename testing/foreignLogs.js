@@ -1,6 +1,8 @@
 // Other people's logs of any size, the same for the same seed.
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
+import { workbookOf } from './workbookOf';
+
 const START_SECONDS = Date.UTC(2019, 0, 7, 7, 10) / 1000;
 const SPAN_SECONDS = 7 * 365 * 86_400;
 const SHOTS_PER_BAG = 14;
@@ -36,29 +38,37 @@ function inventShots(count, seed) {
 const coffeeOf = (bag) => COFFEES[bag % COFFEES.length];
 const quoted = (text) => (/[",\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text);
 
+const HEADER = 'Date,Coffee,Grinder,Grind,Dose (g),Yield (g),Ratio,Time (s),Temp (°C),Rating,Notes'.split(',');
+
+const spreadsheetRows = (count, seed) =>
+  inventShots(count, seed).map((shot) => [
+    new Date(Math.floor(shot.seconds / 60) * 60_000),
+    coffeeOf(shot.bag),
+    GRINDERS[shot.grinder],
+    shot.grind,
+    shot.dose,
+    shot.yield,
+    `1:${(shot.yield / shot.dose).toFixed(1)}`,
+    shot.time,
+    shot.temperature,
+    shot.rating || '',
+    shot.note,
+  ]);
+
 /**
  * A spreadsheet saved as CSV, which imports with no question.
  * @returns {Uint8Array}
  */
 export function spreadsheetCsv(count, seed = 1) {
-  const lines = inventShots(count, seed).map((shot) =>
-    [
-      new Date(shot.seconds * 1000).toISOString().slice(0, 16).replace('T', ' '),
-      quoted(coffeeOf(shot.bag)),
-      GRINDERS[shot.grinder],
-      shot.grind,
-      shot.dose,
-      shot.yield,
-      `1:${(shot.yield / shot.dose).toFixed(1)}`,
-      shot.time,
-      shot.temperature,
-      shot.rating || '',
-      quoted(shot.note),
-    ].join(),
+  const lines = spreadsheetRows(count, seed).map(([date, ...cells]) =>
+    [date.toISOString().slice(0, 16).replace('T', ' '), ...cells.map(String).map(quoted)].join(),
   );
-  const header = 'Date,Coffee,Grinder,Grind,Dose (g),Yield (g),Ratio,Time (s),Temp (°C),Rating,Notes';
-  return strToU8(`${[header, ...lines].join('\r\n')}\r\n`);
+  return strToU8(`${[HEADER.join(), ...lines].join('\r\n')}\r\n`);
 }
+
+/** The same spreadsheet as a workbook. */
+export const spreadsheetWorkbook = (count, seed = 1) =>
+  workbookOf({ Shots: [HEADER, ...spreadsheetRows(count, seed)] });
 
 /** A zip as Beanconqueror writes it: deflated, with data descriptors. Each file is text, or a value for JSON. */
 export function zipOf(files) {

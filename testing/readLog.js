@@ -2,8 +2,10 @@
 import { readFileSync } from 'node:fs';
 
 import { strToU8 } from 'fflate';
+import sortBy from 'lodash/sortBy';
 
 import { openFile } from '@/redux/model/readers/openFile';
+import { wallClockOf } from '@/redux/model/values/time';
 
 export const EMPTY_LIBRARY = { beans: [], machines: [], grinders: [], baskets: [] };
 
@@ -16,5 +18,22 @@ export async function readLog(file, answers = {}, library = EMPTY_LIBRARY) {
 
 /** The ids of the questions that a reading leaves open. */
 export const openQuestions = ({ questions }) => questions.filter(({ open }) => open).map(({ id }) => id);
+
+/** A reading's shots in the app's order, each with its clock time and its bean's name. */
+export const namedShots = ({ records }) =>
+  sortBy(records.shots, 'pulledAt', 'createdAt', 'id').map((shot) => ({
+    ...shot,
+    at: wallClockOf(shot).slice(0, 16),
+    bean: records.beans.find(({ id }) => id === shot.beanId).name,
+  }));
+
+/** Fails while a question is open. */
+export async function shotsOf(file, answers) {
+  const reading = await readLog(file, answers);
+  if (openQuestions(reading).length > 0) throw new Error(`Still open: ${openQuestions(reading)}`);
+  return namedShots(reading);
+}
+
+export const asked = async (file, answers) => openQuestions(await readLog(file, answers));
 
 export const sample = (name) => readFileSync(`testing/fixtures/samples/${name}`);

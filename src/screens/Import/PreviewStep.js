@@ -1,20 +1,17 @@
 import { plural, t } from '@lingui/core/macro';
 import partition from 'lodash/partition';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { LinkRow } from '@/components/ui/Rows';
-import { Sheet } from '@/components/ui/Sheet';
 import { describeProblem } from '@/redux/model/problems/problems';
 import { BackupFacts } from './BackupFacts';
+import { Choices, QuestionList } from './Choices';
 import { FileTitle } from './FileTitle';
 import { FirstShots } from './FirstShots';
 import { describeConflicts, describeQuarantined } from './outcomeText';
-import { isColumn, QuestionField } from './QuestionField';
+import { isColumn } from './QuestionField';
 import { Remarks } from './Remarks';
 import { Tallies } from './Tallies';
 
@@ -43,16 +40,7 @@ const spelledOut = (question) =>
  */
 export function PreviewStep({ preview, asked, answers, onAnswer, fileAction }) {
   const { backup, questions, notices, merge } = preview;
-  const [showsChoices, setShowsChoices] = useState(false);
   const [toAnswer, settled] = partition(questions, ({ id }) => asked.includes(id));
-  const hasColumns = settled.some(isColumn);
-  const choicesTitle = hasColumns ? t`Columns` : t`Choices`;
-
-  /** @param {Question[]} list */
-  const fields = (list) =>
-    list.map((question) => (
-      <QuestionField key={question.id} question={question} given={answers[question.id]} onAnswer={onAnswer} />
-    ));
 
   return (
     <>
@@ -68,19 +56,12 @@ export function PreviewStep({ preview, asked, answers, onAnswer, fileAction }) {
       )}
       {toAnswer.length > 0 && (
         <Section title={plural({ count: toAnswer.length }, { 1: 'One question', other: 'Questions' })}>
-          <View style={layout.stack}>{fields(toAnswer.map(spelledOut))}</View>
+          <View style={layout.stack}>
+            <QuestionList questions={toAnswer.map(spelledOut)} answers={answers} onAnswer={onAnswer} />
+          </View>
         </Section>
       )}
-      {settled.length > 0 && (
-        <Card>
-          <LinkRow
-            icon="swap-vertical"
-            title={choicesTitle}
-            detail={hasColumns ? t`Change which column is which` : t`Change what counts as espresso`}
-            onPress={() => setShowsChoices(true)}
-          />
-        </Card>
-      )}
+      {settled.length > 0 && <Choices questions={settled} answers={answers} onAnswer={onAnswer} />}
       {!questions.some(({ open }) => open) && (
         <>
           <Section title={t`With a merge`}>
@@ -91,15 +72,6 @@ export function PreviewStep({ preview, asked, answers, onAnswer, fileAction }) {
           <Remarks title={t`To quarantine`} lines={describeQuarantined(merge.quarantined)} />
           <FirstShots preview={preview} />
         </>
-      )}
-      {showsChoices && (
-        <Sheet
-          title={choicesTitle}
-          onDismiss={() => setShowsChoices(false)}
-          footer={<Button kind="filled" label={t`Done`} onPress={() => setShowsChoices(false)} />}
-        >
-          {fields(settled)}
-        </Sheet>
       )}
     </>
   );

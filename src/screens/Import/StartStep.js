@@ -16,7 +16,7 @@ export function StartStep({ refusal }) {
     <EmptyState
       icon="tray-arrow-down"
       title={t`Bring your shots`}
-      text={t`Choose a JSON backup from this app, a Beanconqueror zip, or a spreadsheet saved as CSV. You see what the file holds before anything changes.`}
+      text={t`Choose a JSON backup from this app, a Beanconqueror zip, or a spreadsheet (.xlsx or CSV). You see what the file holds before anything changes.`}
     />
   );
 }

@@ -7,9 +7,10 @@ import { describeProblem } from '@/redux/model/problems/problems';
 import { ENTITIES } from '@/redux/model/records/records';
 import { validateRecord } from '@/redux/model/records/validation';
 import { LIMITS } from '@/redux/model/values/limits';
-import { beanconquerorZip, spreadsheetCsv, zipOf } from '@/testing/foreignLogs';
+import { beanconquerorZip, spreadsheetCsv, spreadsheetWorkbook, zipOf } from '@/testing/foreignLogs';
 import { EMPTY_LIBRARY, openQuestions, readLog, sample } from '@/testing/readLog';
 import { aShot } from '@/testing/records';
+import { workbookOf } from '@/testing/workbookOf';
 import { openFile } from './openFile';
 
 const NAMED_SHOT = aShot({
@@ -57,7 +58,13 @@ describe('our own backup', () => {
 
 test.each([
   ['an empty file', ' \n', /is empty/],
-  ['a workbook', zipOf({ 'xl/workbook.xml': '<workbook/>' }), /workbook.*CSV UTF-8/],
+  ['an OpenDocument workbook', zipOf({ 'content.xml': '<office/>' }), /workbook.*\.xlsx.*CSV UTF-8/],
+  ['a workbook without a table', workbookOf({ Empty: [], Letter: [['Dear Sam']] }), /no table of shots/],
+  [
+    'a curve',
+    ['time,pressure,weight', ...Array.from({ length: 30 }, (_, at) => `${at / 2},9,${at}`)].join('\n'),
+    /curve of one shot/,
+  ],
   ['an old workbook', latin1('\xd0\xcf\x11\xe0\xa1\xb1'), /workbook.*CSV UTF-8/],
   ['a JPEG', latin1('\xff\xd8\xff\xe0'), /photo/],
   ['an iPhone photo', latin1('\0\0\0\x18ftypheic'), /photo/],
@@ -125,6 +132,7 @@ describe('limits', () => {
 
 test.each([
   ['spreadsheet', spreadsheetCsv],
+  ['workbook', spreadsheetWorkbook],
   ['Beanconqueror zip', beanconquerorZip],
 ])('a large %s is read whole, with pauses', async (_, generate) => {
   const counted = jest.fn(pause);
@@ -173,6 +181,9 @@ describe('fuzzing: a file is refused with a message, or gives valid records', ()
       'no-dates.csv',
       'scale-app.csv',
       'beanconqueror-old.json',
+      ...['sections.csv', 'second-table.csv', 'table.md', 'bc-excel.csv', 'long-break.csv'].map(
+        (name) => `misread/${name}`,
+      ),
     ];
     const piece = fc.oneof(fc.constantFrom(...'",;\n\r\t\0:/-.09e'), fc.string({ maxLength: 4 }));
     const edited = fc
@@ -191,7 +202,7 @@ describe('fuzzing: a file is refused with a message, or gives valid records', ()
 
   test('tables of odd cells', async () => {
     const header = fc.constantFrom(
-      ...'Date,Time,Bean,Dose,Yield,Rating,Temp,Notes,Roast date,Roaster,Grinder,Ratio,Best,x,shot_id,bean_id,pulled_at,created_at'.split(
+      ...'Date,Time,Bean,Dose,Yield,Rating,Temp,Notes,Roast date,Roaster,Grinder,Ratio,Best,Method,In/Out,TDS,x,shot_id,bean_id,pulled_at,created_at'.split(
         ',',
       ),
     );

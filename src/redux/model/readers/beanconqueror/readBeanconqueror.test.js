@@ -1,7 +1,7 @@
 import { describeReasons } from '@/redux/model/problems/problems';
 import { blankRecord } from '@/redux/model/records/fields';
 import { zipOf } from '@/testing/foreignLogs';
-import { EMPTY_LIBRARY, openQuestions, readLog, sample } from '@/testing/readLog';
+import { asked, EMPTY_LIBRARY, openQuestions, readLog, sample } from '@/testing/readLog';
 
 const config = (uuid, seconds = 1_760_000_000) => ({ uuid, unix_timestamp: seconds });
 const brew = (uuid, values, seconds) => ({
@@ -74,7 +74,9 @@ test('beanconqueror-old.json asks which preparations are espresso', async () => 
     detail: '2 brews · usual dose 14.0 g · usual yield 30.0 g',
   });
 
-  const answered = await readLog(sample('beanconqueror-old.json'), { espresso: [kitchen.value] });
+  const answers = { espresso: [kitchen.value] };
+  expect(await asked(sample('beanconqueror-old.json'), answers)).toEqual(['scale:overall']);
+  const answered = await readLog(sample('beanconqueror-old.json'), { ...answers, 'scale:overall': '5' });
   expect(openQuestions(answered)).toEqual([]);
   expect(answered.records.shots).toMatchObject([
     { yieldG: 30, timeS: 26 },
@@ -134,4 +136,24 @@ test('says when a backup looks incomplete', async () => {
   const { notices, records } = await readLog(zip);
   expect(notices[0]).toMatch(/missing from this zip/);
   expect(records.shots).toHaveLength(501);
+});
+
+test('measurements get their fields, the profile goes into the notes, and the rest is named', async () => {
+  const measured = { tds: 9.5, mill_speed: 800, coffee_first_drip_time: 7, coffee_first_drip_time_milliseconds: 50 };
+  const BREWS = [
+    brew('a', { ...measured, note: 'sweet', pressure_profile: 'Blooming', grind_weight: 18, bean_weight_in: 18.3 }),
+  ];
+  const { records, notices } = await read({ BREWS });
+  expect(records.shots).toMatchObject([
+    { tdsPercent: 9.5, grinderRpm: 800, firstDripS: 7.05, doseG: 18, notes: 'sweet\nProfile: Blooming' },
+  ]);
+  expect(notices).toContainEqual(expect.stringMatching(/^Not imported:.*price, frozen and thawed dates/));
+});
+
+test('nothing is said of the notes of a bean that the library has, since it stays as it is', async () => {
+  const values = { BEANS: [{ name: 'Guji', roastingDate: 'lately', config: config('bean') }], BREWS: [brew('a')] };
+  const library = { ...EMPTY_LIBRARY, beans: [blankRecord('beans', { id: 'local', name: 'Guji' })] };
+  const aboutRoast = expect.stringMatching(/Roast date is blank/);
+  expect((await read(values)).notices).toContainEqual(aboutRoast);
+  expect((await read(values, {}, library)).notices).not.toContainEqual(aboutRoast);
 });

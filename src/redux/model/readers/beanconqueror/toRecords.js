@@ -25,7 +25,7 @@ import { deviceDayOf, isDay } from '@/redux/model/values/time';
 const ROASTS = {
   light: ['CINNAMON_ROAST', 'AMERICAN_ROAST', 'NEW_ENGLAND_ROAST', 'HALF_CITY_ROAST', 'MODERATE_LIGHT_ROAST'],
   medium: ['CITY_ROAST', 'CITY_PLUS_ROAST', 'FULL_CITY_ROAST'],
-  dark: ['FULL_CITY_PLUS_ROAST', 'ITALIAN_ROAST', 'VIEANNA_ROAST', 'FRENCH_ROAST'],
+  dark: ['FULL_CITY_PLUS_ROAST', 'ITALIAN_ROAST', 'VIEANNA_ROAST', 'VIENNA_ROAST', 'FRENCH_ROAST'],
 };
 
 /** @param {Field} field @param {number | string} value */

@@ -24,7 +24,7 @@ function joinNotes(note, remarks) {
   if (!isLongerThan(whole, LIMITS.noteLength)) return { notes: whole || null, isCut: false };
   const room = Math.max(LIMITS.noteLength / 2, LIMITS.noteLength - note.length);
   const ending = cutTo(remarks.map((remark) => `\n${remark}`).join(''), room);
-  return { notes: cutTo(note, LIMITS.noteLength - ending.length) + ending, isCut: true };
+  return { notes: (cutTo(note, LIMITS.noteLength - ending.length) + ending).trimStart(), isCut: true };
 }
 
 /**

@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 
 import { countOf } from '@/redux/model/values/countOf';
+import { LIMITS } from '@/redux/model/values/limits';
 import { formatNumber } from '@/redux/model/values/numbers';
 import { foldText, joinFacts } from '@/redux/model/values/text';
 import { medianOf } from './median';
@@ -19,10 +20,13 @@ const [ESPRESSO, OTHER] = ['ESPRESSO', 'OTHER'];
 const LARGEST_SHOT = { yield: 100, time: 90 };
 
 /** @param {string} name */
-export const namesOtherMethod = (name) => OTHER_METHOD.test(foldText(name));
+const plainName = (name) => foldText(name.slice(0, LIMITS.nameLength)).replace(/[_-]/g, ' ');
 
 /** @param {string} name */
-export const namesMethod = (name) => namesOtherMethod(name) || ESPRESSO_METHOD.test(foldText(name));
+export const namesOtherMethod = (name) => OTHER_METHOD.test(plainName(name));
+
+/** @param {string} name */
+export const namesMethod = (name) => namesOtherMethod(name) || ESPRESSO_METHOD.test(plainName(name));
 
 /** @param {BrewFigures} brew */
 export const isTooLargeForShot = (brew) =>

@@ -17,6 +17,9 @@ export function askScale({ label, highest, ...question }, own, questions) {
   const tops = new Set([...SCALES.filter((top) => top > 1 || highest <= 1), own ?? OUR_SCALE]);
   const options = [...tops].map((top) => ({ value: `${top}`, label: t`Out of ${top}` }));
   const prompt = t`What is the scale of “${label}”? Its highest rating is ${highest}.`;
-  const answer = questions.ask({ ...question, prompt, kind: 'one', options }, own === null ? null : `${own}`);
+  const answer = questions.ask(
+    { ...question, prompt, kind: 'one', options, isMinor: own === OUR_SCALE },
+    own === null ? null : `${own}`,
+  );
   return answer === null ? null : Number(answer);
 }

@@ -161,7 +161,7 @@ function libraryOf([, beanSheet, methodSheet, millSheet], brews, toRoastDay) {
         ...bean,
         ...stamps(id, archived),
         roastingDate: toRoastDay(roastDate),
-        roast: roast.toUpperCase().replace('+', 'PLUS').replace(/\W+/g, '_'),
+        roast: roast.toUpperCase().replace('+', ' PLUS').replace(/\W+/g, '_'),
         country: origin,
         processing: process,
       })),

@@ -1,6 +1,5 @@
 // Takes the tables of a file through the later stages: columns, values and records.
 import { t } from '@lingui/core/macro';
-import uniq from 'lodash/uniq';
 
 import { UserError } from '@/redux/model/problems/errors';
 import { createLibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher';
@@ -12,10 +11,10 @@ import { findLayouts } from './columns/columns';
 import { askTables, mayHoldShots, placeOf } from './columns/tableQuestion';
 import { ownItemIds } from './records/ownValues';
 import { toShots } from './records/toShots';
-import { espressoRows } from './values/espressoRows';
 import { fillDown } from './values/fillDown';
-import { createCellFitter } from './values/fitCells';
+import { createRowFitter } from './values/fitCells';
 import { applyHeadings } from './values/headings';
+import { findOtherBrews } from './values/otherBrews';
 import { sortRows } from './values/rows';
 import { dateRows } from './values/timeline';
 import { withoutTotals } from './values/totals';
@@ -66,26 +65,21 @@ function askBean(rows, questions) {
   for (const row of nameless) row.bean = bean;
 }
 
+/** @param {Questions} questions @param {RegExp} ids */
+const isAsking = ({ list }, ids) => list.some(({ id, open }) => open && ids.test(id));
+
 /**
- * @param {ReturnType<typeof settleTables>} tables
+ * The rows that are brews, each with the date and the bean that apply to it.
+ * @param {LogRow[]} sorted
  * @param {Asking} asking
  */
-async function findShotRows(tables, asking) {
-  const sorted = await sortRows(tables, asking);
-  const rows = await withoutTotals(sorted.rows, asking);
+async function findBrews(sorted, asking) {
+  const rows = await withoutTotals(sorted, asking);
   applyHeadings(rows, asking);
   fillDown(rows, 'date', asking);
   fillDown(rows, 'bean', asking);
-  const shots = await espressoRows(
-    rows.filter(({ role }) => role === 'shot'),
-    asking,
-  );
-  if (!isAsking(asking.questions, /^headings$/)) askBean(shots, asking.questions);
-  return { rows: shots, shifted: sorted.shifted };
+  return rows.filter(({ role }) => role === 'shot');
 }
-
-/** @param {Questions} questions @param {RegExp} ids */
-const isAsking = ({ list }, ids) => list.some(({ id, open }) => open && ids.test(id));
 
 /**
  * @param {Table[]} tables
@@ -111,21 +105,18 @@ async function readTables(tables, layouts, answers, { library, pause }) {
   if (isAsking(questions, /^column:(pulledAt|beanName)/)) return result();
   for (const { table } of settled) table.sheet.notices.forEach(notices.add);
 
-  const { rows, shifted } = await findShotRows(settled, asking);
-  const fitters = new Map(
-    uniq(settled.map(({ layout }) => layout)).map((layout) => [
-      layout,
-      createCellFitter(
-        rows.filter((row) => row.layout === layout),
-        layout,
-      ),
-    ]),
-  );
-  const dated = await dateRows(rows, asking);
+  const { rows, shifted } = await sortRows(settled, asking);
+  const brews = await findBrews(rows, asking);
+  const others = await findOtherBrews(brews, asking);
+  const shotRows = brews.filter((row) => !others.has(row));
+  if (!isAsking(questions, /^headings/)) askBean(shotRows, questions);
+  const valuesOf = createRowFitter(shotRows);
+  // The other brews are dated too, since each row tells the next one its year.
+  const dated = (await dateRows(brews, asking))?.filter(({ row }) => !others.has(row));
   if (!dated || isAsking(questions, /^(headings|bean|date|year|turn-of-year)/)) return result();
 
-  const matcher = createLibraryMatcher(library, ownItemIds(rows), notices);
-  const { shots, rejected } = await toShots(dated, fitters, { matcher, notices, pause });
+  const matcher = createLibraryMatcher(library, ownItemIds(shotRows), notices);
+  const { shots, rejected } = await toShots(dated, valuesOf, { matcher, notices, pause });
   return result({ ...matcher.added, shots }, [...rejected, ...shifted]);
 }
 

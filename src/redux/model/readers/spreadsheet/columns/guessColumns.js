@@ -9,6 +9,7 @@ import {
   readDuration,
   withoutAsides,
 } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { meansAboveAll, namesField } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { TARGET_KEYS, TARGETS } from './targets';
 
 /** @import { ColumnKey } from '@/redux/model/readers/spreadsheet/notation/headers' */
@@ -60,12 +61,10 @@ const EVIDENCE = [
   // Names of brew methods need no header.
   (column, key) => key === 'method' && fitsContent(column, key),
   // The header can mean nothing else. Values that do not fit then go into the notes.
-  ({ ranks, isUnknown }, key) =>
-    !isUnknown &&
-    key in ranks &&
-    (key === 'beanName' || key === 'notes'
-      ? ranks[key] === Math.min(...Object.values(ranks))
-      : Object.keys(ranks).length === 1),
+  (column, key) =>
+    namesField(column) &&
+    meansAboveAll(column, key) &&
+    (key === 'beanName' || key === 'notes' || Object.keys(column.ranks).length === 1),
 ];
 
 /**

@@ -1,11 +1,11 @@
 // Lets the user say which sheets and tables of a file hold the shots.
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { filledCells } from '@/redux/model/readers/spreadsheet/tables/headerRows';
-import { countedSentence, countOf } from '@/redux/model/values/countOf';
+import { countOf } from '@/redux/model/values/countOf';
 import { formatCount, joinFacts } from '@/redux/model/values/text';
 import { shortened } from './columnQuestions';
 import { isCurve } from './curves';
@@ -19,8 +19,13 @@ import { isCurve } from './curves';
 const FIGURE_KEYS = ['doseG', 'yieldG', 'timeS', 'grindSetting'];
 const LABELS_SHOWN = 5;
 
-/** @param {Layout} layout @param {string[]} keys */
-const countFields = ({ matches, doubts }, keys) => keys.filter((key) => matches[key] || doubts.has(key)).length;
+/**
+ * One unknown column of numbers casts doubt on several fields, so all doubts count as one.
+ * @param {Layout} layout
+ * @param {string[]} keys
+ */
+const countFields = ({ matches, doubts }, keys) =>
+  keys.filter((key) => matches[key]).length + Number(keys.some((key) => !matches[key] && doubts.has(key)));
 
 /**
  * A list of beans, with their ratings, passes this too.
@@ -31,13 +36,12 @@ export const mayHoldShots = (layout) =>
   (Boolean(layout.matches.pulledAt && layout.matches.beanName) || countFields(layout, [...FIGURE_KEYS, 'overall']) > 0);
 
 /** @param {Layout} layout */
-const holdsShots = (layout) =>
-  countFields(layout, FIGURE_KEYS) > 0 && countFields(layout, [...FIGURE_KEYS, 'pulledAt']) > 1;
+const holdsShots = (layout) => countFields(layout, FIGURE_KEYS) + countFields(layout, ['pulledAt']) > 1;
 
 /** @param {Table} table */
 export function placeOf({ sheet, start }) {
   const row = formatCount(start);
-  return sheet.name ? t`${{ sheet: sheet.name }}, from row ${row}` : t`From row ${row}`;
+  return sheet.name ? t`“${{ sheet: sheet.name }}”, table at row ${row}` : t`Table at row ${row}`;
 }
 
 /** @param {Part} part */
@@ -93,8 +97,12 @@ export function askTables(layouts, questions, notices) {
     chosen = possible.filter((_, index) => answer.includes(`${index}`));
   }
   for (const part of parts.filter((other) => !chosen.includes(other))) {
+    const place = placeOf(part.tables[0]);
     notices.add(
-      countedSentence(countRows(part), 'rows', t`Left out as another table (${{ place: placeOf(part.tables[0]) }}).`),
+      plural(
+        { count: countRows(part) },
+        { one: `${place}: # row not imported.`, other: `${place}: # rows not imported.` },
+      ),
     );
   }
   return new Set(chosen.flatMap(({ tables }) => tables));

@@ -22,7 +22,7 @@ export const HEADER_WORDS = {
     bohnenmenge, pulver, rein, poids cafe, dose cafe, entree, entrada, peso caffe, ingresso, coffee, beans, kaffee,
     bohnen, cafe, caffe, koffie`,
   yieldG: `yield, output, out, weight out, out weight, coffee out, dose out, liquid out, yield out, yield weight,
-    output weight, beverage weight, beverage, beverage quantity, drink weight, shot weight, brew weight, total weight,
+    output weight, beverage weight, beverage, beverage quantity, drink weight, shot weight, espresso weight, brew weight, total weight,
     final weight, end weight, liquid, liquid weight, in cup, cup weight, ausbeute, ertrag, bezugsmenge, bezugsgewicht,
     ausgabe, auswaage, getrankemenge, espressomenge, raus, rendement, sortie, poids tasse, poids en tasse, en tasse,
     rendimiento, salida, bebida, peso en taza, en taza, resa, in tazza, peso in tazza, uscita, bevanda, rendimento,

@@ -163,3 +163,10 @@ export function readHeader(label) {
  * @param {Header} header
  */
 export const namesField = ({ ranks, isUnknown }) => !isUnknown && Object.keys(ranks).length > 0;
+
+/**
+ * Whether a field is the first thing that a header means: "Coffee" is a bean before it is a dose.
+ * @param {Header} header
+ * @param {ColumnKey} key
+ */
+export const meansAboveAll = ({ ranks }, key) => ranks[key] === Math.min(...Object.values(ranks));

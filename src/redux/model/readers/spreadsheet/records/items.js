@@ -95,19 +95,16 @@ export function createItemFinder(reading) {
    * @param {{ id: string, createdAt: string }} stamps
    * @param {Values} details
    */
-  const place = (kind, name, { id, createdAt }, details) =>
-    placeItem(
-      kind,
-      id,
-      (notices) =>
-        buildRecord(
-          kind,
-          { id, createdAt, updatedAt: createdAt },
-          { name: fitText(FIELD.name, name), ...details },
-          notices,
-        ),
-      reading,
-    );
+  function place(kind, name, { id, createdAt }, details) {
+    /** @param {Notices | null} notices */
+    function build(notices) {
+      const values = { name: fitText(FIELD.name, name), ...pickBy(details, ({ value }) => value !== null) };
+      const item = buildRecord(kind, { id, createdAt, updatedAt: createdAt }, values, notices);
+      if (kind === 'beans' && !beans.has(id)) beans.set(id, item);
+      return item;
+    }
+    return placeItem(kind, id, build, reading);
+  }
 
   return {
     /**
@@ -117,7 +114,7 @@ export function createItemFinder(reading) {
      */
     equipmentOf(kind, row, createdAt) {
       const name = textOf(row, row.layout.matches[NAME_KEYS[kind]]);
-      if (keyOf(name) === '') return null;
+      if (name === '' || keyOf(name) === '') return null;
       const id = idOfBag(`${kind} ${keyOf(name)}`, {}, ownIdOf(row, REFERENCE_KEYS[kind]));
       return place(kind, name, { id, createdAt }, {});
     },
@@ -134,14 +131,7 @@ export function createItemFinder(reading) {
       const bag = { roaster: textOf(row, row.layout.matches.roaster), roastDate };
       const id = idOfBag(`beans ${keyOf(row.bean)}`, bag, ownIdOf(row, 'beanId'));
       const details = detailsOf(dated);
-      const beanId = place(
-        'beans',
-        row.bean,
-        { id, createdAt },
-        pickBy(details, ({ value }) => value !== null),
-      );
-      const newest = reading.matcher.added.beans.at(-1);
-      if (!beans.has(id)) beans.set(id, newest?.id === id ? newest : {});
+      const beanId = place('beans', row.bean, { id, createdAt }, details);
 
       const bean = beans.get(id) ?? {};
       for (const [key, detail] of Object.entries(details)) {

@@ -19,7 +19,6 @@ import { createCounter, createRowIds } from './rowIds';
 /** @import { LibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher' */
 /** @import { Notices } from '@/redux/model/readers/foreign/notices' */
 /** @import { Reading } from '@/redux/model/readers/reading' */
-/** @import { Settled } from '@/redux/model/readers/spreadsheet/columns/columnQuestions' */
 /** @import { Values } from '@/redux/model/readers/spreadsheet/values/fitCells' */
 /** @import { LogRow } from '@/redux/model/readers/spreadsheet/values/rows' */
 /** @import { DatedRow } from '@/redux/model/readers/spreadsheet/values/timeline' */
@@ -37,10 +36,10 @@ function faultOf({ day, row: { number: row, date } }, isPast) {
 
 /**
  * @param {DatedRow[]} rows Oldest first.
- * @param {Map<Settled, (row: LogRow) => Values>} fitters
+ * @param {(row: LogRow) => Values} valuesOf
  * @param {{ matcher: LibraryMatcher, notices: Notices, pause: Pause }} reading
  */
-export async function toShots(rows, fitters, { matcher, notices, pause }) {
+export async function toShots(rows, valuesOf, { matcher, notices, pause }) {
   const items = createItemFinder({ matcher, notices });
   const [idOfRow, countAtInstant, countOwnId] = [createRowIds(), createCounter(), createCounter()];
   const lastDay = latestDay();
@@ -70,7 +69,7 @@ export async function toShots(rows, fitters, { matcher, notices, pause }) {
 
   await eachWithPauses(rows, pause, (dated) => {
     const { row, day } = dated;
-    const values = fitters.get(row.layout)?.(row) ?? {};
+    const values = valuesOf(row);
     const clockCell = dated.clock ? '' : cellOf(row, 'clock');
     if (clockCell) values.clock = inNotes(TARGETS.clock.label(), clockCell);
 

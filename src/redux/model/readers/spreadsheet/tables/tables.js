@@ -37,16 +37,51 @@ import {
 export const followsGap = (rows, index) => index > 0 && rows[index].number > rows[index - 1].number + 1;
 
 /**
- * Takes from the end of a table the rows that lead up to the next header. They lack values, and stand alone or apart.
- * @param {Table} table Changed in place.
+ * @param {Sheet} sheet
+ * @param {Row} header
+ * @param {Row[]} above
+ * @returns {Table}
  */
-function takeLeadIn({ rows }) {
-  const usualValues = Math.min(2, countValues(rows[0]?.cells ?? []));
+const tableUnder = (sheet, { number, cells }, above) => ({
+  sheet,
+  start: number,
+  above,
+  labels: cells.map((cell) => cell.trim()),
+  rows: [],
+});
+
+/**
+ * Takes from the end of a table the rows that lead up to the next header. They lack values, and stand alone or apart.
+ * @param {Row[]} rows Changed in place.
+ */
+function takeLeadIn(rows) {
+  const usualValues = Math.min(2, countValues(rows[0].cells));
   let start = rows.length;
   for (let at = rows.length - 1; at > 0 && countValues(rows[at].cells) < usualValues; at -= 1) {
     if (followsGap(rows, at) || filledCells(rows[at].cells).length === 1) start = at;
   }
   return rows.splice(start);
+}
+
+/**
+ * Starts a table under a later header. A last table without any value was only lines such as "Bean: Kenya".
+ * @param {Table[]} tables Changed in place.
+ * @param {Row} header
+ */
+function startTable(tables, header) {
+  const last = tables[tables.length - 1];
+  const hasValues = last.rows.some(({ cells }) => cells.some((cell) => /^\s*\d/.test(cell)));
+  const above = hasValues
+    ? takeLeadIn(last.rows)
+    : [...last.above, { number: last.start, cells: last.labels }, ...last.rows];
+  if (!hasValues) tables.pop();
+  tables.push(
+    tableUnder(
+      last.sheet,
+      header,
+      above.filter(({ cells }) => cells.length > 0),
+    ),
+  );
 }
 
 /**
@@ -61,17 +96,8 @@ async function tablesOfSheet(sheet, pause) {
   const first = findFirstHeader(head, countNames);
   if (first.rating === 0) return [];
 
-  /** @param {Row} header @param {Row[]} above @returns {Table} */
-  const under = ({ number, cells }, above) => ({
-    sheet,
-    start: number,
-    above,
-    labels: cells.map((cell) => cell.trim()),
-    rows: [],
-  });
-  const tables = [
-    first.index < 0 ? under({ ...rows[0], cells: [] }, []) : under(rows[first.index], rows.slice(0, first.index)),
-  ];
+  const header = rows[first.index] ?? { number: rows[0].number, cells: [] };
+  const tables = [tableUnder(sheet, header, rows.slice(0, Math.max(first.index, 0)))];
   /** @type {string[]} */
   let valuesAbove = [];
   await eachWithPauses(rows, pause, (row, index) => {
@@ -82,7 +108,7 @@ async function tablesOfSheet(sheet, pause) {
     const joined = row.number === table.start + 1 && joinHeaderRows(labels, row.cells, countNames);
     if (joined) table.labels = joined;
     else if (isLaterHeader(row.cells, { labels, valuesAbove, isApart }, countNames)) {
-      tables.push(under(row, takeLeadIn(table)));
+      startTable(tables, row);
     } else {
       table.rows.push(row);
       if (row.cells.some(isValue)) valuesAbove = row.cells;

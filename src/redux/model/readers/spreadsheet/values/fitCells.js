@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import round from 'lodash/round';
+import uniq from 'lodash/uniq';
 
 import { BLANK, fitNumber, fitRating, fitText, inNotes, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
 import { askScale, OUR_SCALE } from '@/redux/model/readers/foreign/ratingScale';
@@ -98,7 +99,7 @@ function fitDerived(field, values, cell) {
  * @param {Settled} layout
  * @returns {(row: LogRow) => Values}
  */
-export function createCellFitter(rows, layout) {
+function createLayoutFitter(rows, layout) {
   const { matches, isExact, noteColumns } = layout;
   /** @type {[string, (cell: string) => Fitted][]} */
   const fitters = [];
@@ -144,4 +145,22 @@ export function createCellFitter(rows, layout) {
     }
     return values;
   };
+}
+
+/**
+ * @param {LogRow[]} rows
+ * @returns {(row: LogRow) => Values} For any of those rows.
+ */
+export function createRowFitter(rows) {
+  const layouts = uniq(rows.map(({ layout }) => layout));
+  const fitters = new Map(
+    layouts.map((layout) => [
+      layout,
+      createLayoutFitter(
+        rows.filter((row) => row.layout === layout),
+        layout,
+      ),
+    ]),
+  );
+  return (row) => fitters.get(row.layout)?.(row) ?? {};
 }

@@ -6,7 +6,7 @@ import uniq from 'lodash/uniq';
 import { shortened } from '@/redux/model/readers/spreadsheet/columns/columnQuestions';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { readDate } from '@/redux/model/readers/spreadsheet/notation/dates';
-import { readHeader, wordsOf } from '@/redux/model/readers/spreadsheet/notation/headers';
+import { meansAboveAll, namesField, readHeader, wordsOf } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { CALENDAR_WORD, LOG_WORD, TITLE_WORD } from '@/redux/model/readers/spreadsheet/notation/rowVocabulary';
 import { filledCells } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { countedSentence } from '@/redux/model/values/countOf';
@@ -26,13 +26,17 @@ const TITLES_SHOWN = 3;
 function readTitle([first, second = '']) {
   const [label, ...rest] = first.split(':');
   const labelled = rest.join(':').trim() || second;
-  const { ranks } = readHeader(label);
-  if (labelled && Object.keys(ranks).length > 0 && (rest.length > 0 || readHeader(label).isUnknown === false)) {
-    return 'beanName' in ranks && !isValue(labelled) ? { name: labelled, isPlain: true, isLabelled: true } : null;
+  const header = readHeader(label);
+  if (labelled && namesField(header)) {
+    return meansAboveAll(header, 'beanName') && !isValue(labelled)
+      ? { name: labelled, isPlain: true, isLabelled: true }
+      : null;
   }
-  const words = wordsOf(foldText(first.slice(0, LONGEST_NAME)));
-  if (words.every((word) => LOG_WORD.test(word) || TITLE_WORD.test(word) || CALENDAR_WORD.test(word))) return null;
-  return { name: first, isPlain: first.length < LONGEST_NAME && !words.some((word) => LOG_WORD.test(word)) };
+  const words = wordsOf(foldText(first.slice(0, LONGEST_NAME))).filter((word) => !CALENDAR_WORD.test(word));
+  const namesLog = words.some((word) => LOG_WORD.test(word));
+  const hasOwnWord = words.some((word) => !LOG_WORD.test(word) && !TITLE_WORD.test(word));
+  if (words.length === 0 || (namesLog && !hasOwnWord)) return null;
+  return { name: first, isPlain: hasOwnWord && !namesLog && first.length < LONGEST_NAME };
 }
 
 /** @param {string} text */

@@ -5,7 +5,7 @@ import memoize from 'lodash/memoize';
 import { unescapeFormula } from '@/redux/model/formats/csvFormat';
 import { cellIn, writtenIn } from '@/redux/model/readers/spreadsheet/columns/columns';
 import { TARGET_KEYS } from '@/redux/model/readers/spreadsheet/columns/targets';
-import { filledCells } from '@/redux/model/readers/spreadsheet/tables/headerRows';
+import { isAmount, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { followsGap } from '@/redux/model/readers/spreadsheet/tables/tables';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 
@@ -82,9 +82,12 @@ function alignCells(cells, { width, usualLength, matches }, delimiter) {
  */
 function createShotTest({ matches, isExact }) {
   const columns = TARGET_KEYS.filter((key) => !BESIDE_SHOT.includes(key)).flatMap((key) => matches[key] ?? []);
-  /** Words alone in the first column are a title, unless that column is for words. @param {LogRow} row */
-  const isTitle = ({ cells }) =>
-    !isExact && matches.notes?.index !== 0 && filledCells(cells).length === 1 && /^\s*[^\d\s]/.test(cells[0]);
+  /** Words alone in the first column are a title. In a column of notes, they must also stand apart. @param {LogRow} row */
+  const isTitle = ({ cells, isApart }) =>
+    !isExact &&
+    (isApart || matches.notes?.index !== 0) &&
+    cells.every((cell, index) => (index === 0) === (cell.trim() !== '')) &&
+    !isAmount(withoutAsides(cells[0]));
   return (row) =>
     Boolean(row.date && row.bean) || (columns.some((column) => cellIn(row.cells, column)) && !isTitle(row));
 }

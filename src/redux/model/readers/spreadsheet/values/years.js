@@ -17,7 +17,7 @@ const YEARS_OFFERED = 15;
 const DAYS_IN_YEAR = 366;
 
 /** A step of so many days or fewer, in either direction, is the short way round the calendar. */
-const SHORT_STEP = 62;
+const SHORT_STEP = 31;
 
 /** A clock in another time zone can be a day ahead. Any later date is a slip. */
 export const latestDay = () => addDays(today(), 1);

@@ -30,9 +30,9 @@ const methodKeyOf = ({ matches: { method, machineName }, isExact }) =>
 /**
  * @param {LogRow[]} rows
  * @param {Asking} asking
- * @returns {Promise<LogRow[]>} All of them, until the user has answered.
+ * @returns {Promise<Set<LogRow>>} None until the user has answered.
  */
-export async function espressoRows(rows, { questions, notices, pause }) {
+export async function findOtherBrews(rows, { questions, notices, pause }) {
   const [keyOf, idOf, numberIn] = [memoize(methodKeyOf), memoize(nameKey), memoize(readAmount)];
   /** @type {(BrewFigures & { row: LogRow, name: string })[]} */
   const brews = [];
@@ -47,7 +47,7 @@ export async function espressoRows(rows, { questions, notices, pause }) {
     const name = DITTO.test(written) || (!written && isTooLargeForShot(figures)) ? above : written;
     brews.push({ ...figures, preparationId: `method ${idOf(name)}`, row, name });
   });
-  if (brews.length === 0) return rows;
+  if (brews.length === 0) return new Set();
 
   const methods = Object.entries(groupBy(brews, 'preparationId')).map(([id, own]) => ({
     id,
@@ -59,5 +59,5 @@ export async function espressoRows(rows, { questions, notices, pause }) {
     brews.filter(({ preparationId }) => espresso?.has(preparationId) === false).map(({ row }) => row),
   );
   left.forEach(() => notices.count('brews', t`Left out, because the preparation is not espresso.`));
-  return rows.filter((row) => !left.has(row));
+  return left;
 }
