@@ -15,6 +15,10 @@ config.resolver.resolveRequest = (context, name, platform) => {
   }
   // One import of Redux Toolkit counts as a require, which would bundle a second copy.
   if (name === '@reduxjs/toolkit') return context.resolveRequest({ ...context, isESMImport: true }, name, platform);
+  // Code that two lazy chunks share loads at start, so on the web the workbook library gets fflate's other build.
+  if (name === 'fflate' && platform === 'web' && context.originModulePath.includes('read-excel-file')) {
+    return context.resolveRequest({ ...context, isESMImport: false }, name, platform);
+  }
   return context.resolveRequest(context, name, platform);
 };
 
