@@ -1,5 +1,6 @@
-import { chooseFile, confirmImport, fileOf, sample } from './support/dataSteps.mjs';
+import { chooseFile, confirmImport, fileOf, importFile, sample } from './support/dataSteps.mjs';
 import { expect, test } from './support/test.mjs';
+import { twoSheets } from './support/tours/sheets.mjs';
 
 const firstShots = (app) => app.region('First shots, as they will be stored');
 
@@ -23,6 +24,7 @@ test('an old Beanconqueror backup asks which preparations are espresso', async (
   await chooseFile(app, sample('beanconqueror-old.json'));
   await expect(app.button('Merge')).toBeDisabled();
   await app.page.getByRole('checkbox', { name: 'Kitchen machine' }).click();
+  await app.radio('Out of 10').click();
   await expect(app.region('With a merge')).toContainText('2 shots');
   await expect(firstShots(app)).toContainText('Yield30.0 g');
 });
@@ -32,7 +34,7 @@ test('a CSV without dates asks for one, and a column can be changed', async ({ a
   await chooseFile(app, sample('no-dates.csv'));
   await expect(app.button('Merge')).toBeDisabled();
   await app.page.getByLabel('Date', { exact: true }).fill('2026-11-14');
-  await expect(firstShots(app)).toHaveText(/14 Nov 2026.*Yield35\.1 gTime30\.0 s.*Yield33\.0 gTime35\.0 s/);
+  await expect(firstShots(app)).toHaveText(/14 Nov 2026.*Yield35\.1 gTime30\.0 s.*Yield33\.0 gTime35\.0 s/s);
 
   await app.open('Columns');
   await app.pick('Time', 'No column');
@@ -53,4 +55,49 @@ test('the order of day and month, and a missing bean, are asked and never guesse
   await confirmImport(app);
   await app.tap('Open History');
   await expect(app.shotRows()).toHaveText([/Guji Hambela/]);
+});
+
+test('a workbook comes in with its real dates, and only then is its library loaded', async ({ app, page }) => {
+  const scripts = [];
+  page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.text()));
+  const hasLibrary = async () => (await Promise.all(scripts)).some((code) => code.includes('InvalidSpreadsheetError'));
+  await page.goto('/import');
+  await chooseFile(app, sample('plain.csv'));
+  await expect(app.region('With a merge')).toContainText('3 added');
+  expect(await hasLibrary()).toBe(false);
+
+  await chooseFile(app, sample('misread/workbook.xlsx'));
+  await expect(firstShots(app)).toHaveText(
+    /4 Mar 2026, 07:10Dose18\.0 gYield36\.4 gTime27\.0 sGrind setting1\.5.*süß.*3 Apr 2026, 07:30.*Yield37\.0 gTime29\.5 s/,
+  );
+  expect(await hasLibrary()).toBe(true);
+  await confirmImport(app);
+  await app.tap('Open History');
+  await expect(app.shotRows()).toHaveText([/07:30.*37\.0 g/, /07:10.*36\.4 g/]);
+});
+
+test('a sheet with a section for each bean needs no answer', async ({ app }) => {
+  await importFile(app, sample('misread/sections.csv'));
+  await app.tap('Open History');
+  await expect(app.shotRows()).toHaveText([/Brazil Santos/, /Brazil Santos/, /Kenya Nyeri/, /Kenya Nyeri/]);
+});
+
+test('the sheets are asked for, a pour-over can be ticked back in, and rare fields wait behind a button', async ({
+  app,
+  page,
+}) => {
+  await app.tap('Import a log');
+  await chooseFile(app, await twoSheets());
+  await expect(app.button('Merge')).toBeDisabled();
+  await page.getByRole('checkbox', { name: 'Home' }).click();
+  await expect(app.region('Left out or changed')).toContainText('1 brew: Left out');
+
+  await app.open('Columns');
+  await page.getByRole('checkbox', { name: /^V60/ }).click();
+  await expect(page.getByRole('button', { name: /^Basket:/ })).toHaveCount(0);
+  await app.tap('More fields');
+  await app.pick('Basket', /^Water/);
+  await app.tap('Done');
+  await expect(app.region('With a merge')).toContainText('2 shots');
+  await expect(firstShots(app)).toContainText('BasketFiltered');
 });

@@ -7,10 +7,12 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Heading } from '@/components/ui/Text';
 import { isColumn, QuestionField } from './QuestionField';
 
 /** @import { Answers, Question } from '@/redux/model/readers/reading' */
+
+const PLACE = { marginTop: 8 };
 
 /** @param {Question} question */
 const isAboutColumns = (question) => isColumn(question) || question.id.startsWith('keep-in-notes');
@@ -23,7 +25,7 @@ export const QuestionList = ({ questions, answers, onAnswer }) =>
   questions.map((question, index) => (
     <Fragment key={question.id}>
       {question.place && question.place !== questions[index - 1]?.place && (
-        <Text variant="caption">{question.place}</Text>
+        <Heading style={PLACE}>{question.place}</Heading>
       )}
       <QuestionField question={question} given={answers[question.id]} onAnswer={onAnswer} />
     </Fragment>

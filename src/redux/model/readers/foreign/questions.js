@@ -3,6 +3,14 @@ import { isDay } from '@/redux/model/values/time';
 /** @import { Answers, Question } from '@/redux/model/readers/reading' */
 
 /**
+ * A file's text, to fit into a question.
+ * @param {string} text
+ * @param {number} most
+ */
+export const shortened = (text, most) =>
+  (text.length > most ? `${[...text.slice(0, most * 2)].slice(0, most - 1).join('')}…` : text).replace(/\s+/g, ' ');
+
+/**
  * The user's answer, when it is one that the question can have.
  * @param {Pick<Question, 'kind' | 'options'>} question
  * @param {Answers[string] | undefined} given

@@ -50,7 +50,7 @@ test('its first sheet is read by position, in any language and with the column o
 });
 
 test('the order of its dates and its scale are asked where they do not show', async () => {
-  const file = Papa.unparse([HEADER, brewWith({ 18: '8', 23: '03/04/2026 07:10:00' })]);
+  const file = Papa.unparse([['My brews'], HEADER, brewWith({ 18: '8', 23: '03/04/2026 07:10:00' })]);
   expect(await asked(file)).toEqual(['date-order', 'scale:overall']);
   expect(await shotsOf(file, { 'date-order': 'mdy', 'scale:overall': '10' })).toMatchObject([
     { at: '2026-03-04T07:10', overall: 4 },

@@ -40,7 +40,7 @@ function settleTables(tables, layouts, { questions, notices }) {
   /** @type {Map<Table, Settled>} */
   const layoutOf = new Map();
   for (const layout of used) {
-    const place = used.length > 1 ? placeOf(layout.tables[0]) : undefined;
+    const place = used.length > 1 ? placeOf(layout.tables[0], layouts) : undefined;
     const settled = settleColumns(layout, questions.about(possible.indexOf(layout), place), notices);
     for (const table of layout.tables.filter((own) => chosen.has(own))) layoutOf.set(table, settled);
   }

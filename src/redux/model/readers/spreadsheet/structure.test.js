@@ -28,6 +28,7 @@ describe('headings', () => {
         shot(15),
       ),
     ],
+    ['after a separator line', lines('sep=,', 'Kenya', HEADER, shot(14), '', 'Brazil', HEADER, shot(15))],
     ['with weeks in between', lines('Kenya', 'Week 1', HEADER, shot(14), '', 'Brazil', '', 'Week 2', HEADER, shot(15))],
     [
       'as the names of sheets',
@@ -43,7 +44,17 @@ describe('headings', () => {
   test.each([
     ['a single title', lines('Kitchen', HEADER, shot(14)), ['bean']],
     ['months', lines('October', HEADER, shot(14), '', 'November 2026', HEADER, shot(15)), ['bean']],
+    [
+      'a title right above the first',
+      lines('Our kitchen', 'Kenya', HEADER, shot(14), '', 'Brazil', HEADER, shot(15)),
+      ['headings-first'],
+    ],
     ['a remark between rows', lines('Kenya', HEADER, shot(14), 'descaled the machine,,,', shot(15)), ['headings']],
+    [
+      'one heading among beans',
+      lines('Date,Bean,Dose', '2026-11-14,Kenya,18', '', 'Brazil,,', '2026-11-16,,18'),
+      ['headings'],
+    ],
     ['rows before the first heading', lines(HEADER, shot(14), '', 'Brazil,,,', shot(15)), ['headings']],
   ])('are not taken for beans unasked: %s', async (_, file, ids) => expect(await asked(file)).toEqual(ids));
 

@@ -18,11 +18,14 @@ const MOST_CELLS = 20_000_000;
 /** Room for the header and what stands above it. */
 export const HEAD_ROWS = 50;
 
+/** Excel's hint of the separator, and the fence around text that was copied from a chat. */
+const MARKER = /^(sep=.?|```\w*)\s*$/;
+
 /**
  * A row of dashes is only a line.
  * @param {string[]} cells
  */
-export const hasContent = (cells) => cells.some((cell) => /[^\s:=_|+-]/.test(cell));
+export const hasContent = (cells) => cells.some((cell) => /[^\s:=_|+-]/.test(cell)) && !MARKER.test(cells[0]);
 
 /**
  * @param {number} rows

@@ -29,7 +29,7 @@ test.each(['libreoffice.xlsx', 'libreoffice-1904.xlsx'])(
     ]);
     expect((await readLog(sample(name))).notices).toEqual(
       expect.arrayContaining([
-        '“Beans”, table at row 1: 1 row not imported.',
+        'Sheet “Beans”: 1 row not imported.',
         'Comments on cells are not imported.',
         '1 row: Left out as a total or an average.',
       ]),
@@ -52,7 +52,7 @@ test('asks which sheets hold the shots, when several do', async () => {
   const [question] = (await readLog(file)).questions;
   expect(question).toMatchObject({
     open: true,
-    options: [{ label: 'Home' }, { label: 'Office', detail: '2 rows · Date, Bean, Dose, Yield, Time' }],
+    options: [{ label: 'Sheet “Home”' }, { label: 'Sheet “Office”', detail: '2 rows · Date, Bean, Dose, Yield, Time' }],
   });
   expect(await shotsOf(file, { tables: ['1'] })).toHaveLength(2);
   expect(await shotsOf(file, { tables: ['0', '1'] })).toHaveLength(3);

@@ -4,6 +4,7 @@ import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 import pickBy from 'lodash/pickBy';
 
+import { shortened } from '@/redux/model/readers/foreign/questions';
 import { TARGET_KEYS, TARGETS } from './targets';
 
 /** @import { Notices } from '@/redux/model/readers/foreign/notices' */
@@ -12,10 +13,6 @@ import { TARGET_KEYS, TARGETS } from './targets';
 /** @typedef {Layout & { noteColumns: Column[], questions: Questions }} Settled With the questions about its own columns. */
 
 const NONE = 'none';
-
-/** @param {string} text @param {number} most */
-export const shortened = (text, most) =>
-  (text.length > most ? `${[...text.slice(0, most * 2)].slice(0, most - 1).join('')}…` : text).replace(/\s+/g, ' ');
 
 /** @param {Column} column */
 const quotedLabel = ({ label }) => `“${shortened(label, 60)}”`;

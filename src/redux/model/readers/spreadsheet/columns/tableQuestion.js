@@ -4,10 +4,10 @@ import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
+import { shortened } from '@/redux/model/readers/foreign/questions';
 import { filledCells } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { countOf } from '@/redux/model/values/countOf';
 import { formatCount, joinFacts } from '@/redux/model/values/text';
-import { shortened } from './columnQuestions';
 import { isCurve } from './curves';
 
 /** @import { Notices } from '@/redux/model/readers/foreign/notices' */
@@ -38,27 +38,24 @@ export const mayHoldShots = (layout) =>
 /** @param {Layout} layout */
 const holdsShots = (layout) => countFields(layout, FIGURE_KEYS) + countFields(layout, ['pulledAt']) > 1;
 
-/** @param {Table} table */
-export function placeOf({ sheet, start }) {
-  const row = formatCount(start);
-  return sheet.name ? t`“${{ sheet: sheet.name }}”, table at row ${row}` : t`Table at row ${row}`;
+/**
+ * @param {Table} table
+ * @param {Layout[]} layouts All of the file's.
+ */
+export function placeOf({ sheet, start }, layouts) {
+  const [name, row] = [sheet.name, formatCount(start)];
+  if (!name) return t`Table at row ${row}`;
+  const ofSheet = layouts.filter(({ tables }) => tables.some((table) => table.sheet === sheet));
+  return ofSheet.length === 1 ? t`Sheet “${name}”` : t`Sheet “${name}”, table at row ${row}`;
 }
 
 /** @param {Part} part */
 const countRows = ({ tables }) => sumBy(tables, ({ rows }) => rows.length);
 
-/** @param {Part} part @param {number} index @param {Part[]} parts */
-function toOption(part, index, parts) {
-  const [table] = part.tables;
-  const sharesSheet = parts.some((other) => other !== part && other.tables[0].sheet === table.sheet);
-  return {
-    value: `${index}`,
-    label: sharesSheet ? placeOf(table) : table.sheet.name,
-    detail: joinFacts(
-      countOf(countRows(part), 'rows'),
-      shortened(filledCells(table.labels).slice(0, LABELS_SHOWN).join(', '), 60),
-    ),
-  };
+/** @param {Part} part */
+function describe(part) {
+  const labels = filledCells(part.tables[0].labels).slice(0, LABELS_SHOWN);
+  return joinFacts(countOf(countRows(part), 'rows'), shortened(labels.join(', '), 60));
 }
 
 /**
@@ -89,15 +86,20 @@ export function askTables(layouts, questions, notices) {
     const prompt = possible[0].tables[0].sheet.name
       ? t`Which sheets hold your shots?`
       : t`Which tables hold your shots?`;
+    const options = possible.map((part, index) => ({
+      value: `${index}`,
+      label: placeOf(part.tables[0], layouts),
+      detail: describe(part),
+    }));
     const answer = questions.ask(
-      { id: 'tables', prompt, kind: 'many', options: possible.map(toOption) },
+      { id: 'tables', prompt, kind: 'many', options },
       isOneLog(likely) ? likely.map((part) => `${possible.indexOf(part)}`) : null,
     );
     if (!answer) return null;
     chosen = possible.filter((_, index) => answer.includes(`${index}`));
   }
   for (const part of parts.filter((other) => !chosen.includes(other))) {
-    const place = placeOf(part.tables[0]);
+    const place = placeOf(part.tables[0], layouts);
     notices.add(
       plural(
         { count: countRows(part) },

@@ -93,12 +93,12 @@ export const LINKING_WORDS = setOf('the my to de du d l la le del della di da do
 export const MEASURED_WORDS = /\b(real|actual|measured|weighed|final|ist|reel|reelle|reale|effettivo)\b/g;
 
 /** Words that add nothing to the rest of a header. */
-export const SPARE_WORDS = setOf(`shot espresso name used amount value rating score level of label log entry drink brew
-  size grado nivel niveau livello`);
+export const SPARE_WORDS = setOf(`shot espresso name used amount value level of label log entry drink
+  grado nivel niveau livello`);
 
 /** Terms that are too common to name a field when another term, or an unknown word, stands beside them. */
-export const WEAK_TERMS = setOf(`in out uit dry name nom nombre nome start when day tag data created best coffee bean
-  beans cafe caffe kaffee koffie espresso bag rating score result quality`);
+export const WEAK_TERMS = setOf(`in out uit dry start when day tag data created best coffee bean
+  beans cafe caffe kaffee koffie bag rating score result quality`);
 
 /** Other words for "weight". */
 export const WEIGHT_WORDS = /\b(mass|wt|amt|qty)\b/g;

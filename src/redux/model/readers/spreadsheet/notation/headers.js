@@ -50,17 +50,17 @@ const SIGNS = /** @type {Record<string, string>} */ ({
 
 const LONGEST_HEADER = 100;
 const MOST_WORDS_IN_TERM = 3;
-const [MEASURED_BONUS, LOOSE_PENALTY, GUESS_RANK] = [-100, 100, 300];
+const [MEASURED_BONUS, LOOSE_PENALTY, SEVERAL_TERMS_RANK, GUESS_RANK] = [-100, 100, 200, 300];
 const SCALE = /(?:\b[01]\s*(?:-|–|to|bis|a|\.\.)\s*|\/\s*|\b(?:out of|of|von|sur|su|sobre)\s+)(\d{1,3})\b/;
 
 /**
- * Terms without their spaces, so that "Pre-infusion", "grind_size" and "GRINDSIZE" need no entries of their own.
+ * Terms with no space but before a unit, so that "Pre-infusion", "grind_size" and "GRINDSIZE" need no entries of their own.
  * @type {Map<string, Ranks>}
  */
 const TERMS = new Map();
 for (const [key, terms] of Object.entries(HEADER_WORDS)) {
   terms.split(',').forEach((term, rank) => {
-    const joined = term.replace(/\s/g, '');
+    const joined = term.trim().replace(/\s+(\S+)/g, (_, word) => (UNITS.has(word) ? ` ${word}` : word));
     TERMS.set(joined, { ...TERMS.get(joined), [key]: rank });
   });
 }
@@ -80,7 +80,7 @@ function asOneTerm(words, unit) {
   const joined = words.join('');
   // "Dosis in g" and "Dose en g".
   const beforeUnit = unit && /^(in|en|em)$/.test(words.at(-1) ?? '') ? words.slice(0, -1).join('') : joined;
-  return TERMS.get(beforeUnit + (unit ?? '')) ?? TERMS.get(joined) ?? TERMS.get(beforeUnit);
+  return TERMS.get(`${beforeUnit} ${unit}`) ?? TERMS.get(joined) ?? TERMS.get(beforeUnit);
 }
 
 /**
@@ -110,28 +110,34 @@ function findTerms(words) {
     length = Math.min(MOST_WORDS_IN_TERM, words.length - at);
     while (length > 0 && !TERMS.has(words.slice(at, at + length).join(''))) length -= 1;
     if (length > 0) terms.push(words.slice(at, at + length).join(''));
-    else if (!SPARE_WORDS.has(words[at])) unknown.push(words[at]);
+    else unknown.push(words[at]);
   }
   return { terms, unknown };
 }
 
+/** @param {Ranks} ranks @param {number} shift */
+const shifted = (ranks, shift) => mapValues(ranks, (rank = 0) => rank + shift);
+
 /**
  * A header of several words means what all its terms agree on: "Ajuste de molienda" is a grind, and "Roast temp" nothing.
- * @param {string[]} words
+ * @param {string[]} words Without the spare ones.
+ * @param {string | null} unit
  * @returns {Pick<Header, 'ranks' | 'isUnknown'>}
  */
-function readAsWords(words) {
-  if (NOTE_WORDS.test(words.join(' '))) return { ranks: { notes: LOOSE_PENALTY }, isUnknown: false };
+function readAsWords(words, unit) {
+  const term = asOneTerm(words, unit) ?? (NOTE_WORDS.test(words.join(' ')) ? { notes: 0 } : undefined);
+  if (term) return { ranks: shifted(term, LOOSE_PENALTY), isUnknown: false };
   if (OTHER_WORDS.test(words.join(' '))) return { ranks: {}, isUnknown: false };
+
   const { terms, unknown } = findTerms(words);
-  const strong = terms.filter((term) => !WEAK_TERMS.has(term));
+  const strong = terms.filter((found) => !WEAK_TERMS.has(found));
   const naming = strong.length > 0 || unknown.length > 0 ? strong : terms.slice(-1);
-  const meanings = naming.map((term) => /** @type {Record<string, number>} */ (TERMS.get(term)));
-  const keys = intersection(...meanings.map(Object.keys));
-  /** @param {string} key */
-  const rankOf = (key) => (unknown.length > 0 ? GUESS_RANK : LOOSE_PENALTY + meanings[0][key]);
-  const ranks = Object.fromEntries(keys.map((key) => [key, rankOf(key)]));
-  return { ranks, isUnknown: unknown.length > 0 || keys.length === 0 };
+  const keys = intersection(...naming.map((found) => Object.keys(TERMS.get(found) ?? {})));
+  const rank = unknown.length > 0 ? GUESS_RANK : SEVERAL_TERMS_RANK;
+  return {
+    ranks: Object.fromEntries(keys.map((key) => [key, rank])),
+    isUnknown: unknown.length > 0 || keys.length === 0,
+  };
 }
 
 /**
@@ -153,9 +159,10 @@ export function readHeader(label) {
 
   const plain = readAsTerm(text, unit) ? text : text.replace(MEASURED_WORDS, ' ');
   const term = readAsTerm(plain, unit);
-  const { ranks, isUnknown } = term ? { ranks: term, isUnknown: false } : readAsWords(namingWordsOf(plain));
+  const essential = namingWordsOf(plain).filter((word) => !SPARE_WORDS.has(word));
+  const { ranks, isUnknown } = term ? { ranks: term, isUnknown: false } : readAsWords(essential, unit);
   const bonus = plain === text ? 0 : MEASURED_BONUS;
-  return { ranks: mapValues(ranks, (rank = 0) => rank + bonus), isUnknown, unit, scale: scale >= 2 ? scale : null };
+  return { ranks: shifted(ranks, bonus), isUnknown, unit, scale: scale >= 2 ? scale : null };
 }
 
 /**

@@ -6,8 +6,8 @@ import round from 'lodash/round';
 import uniq from 'lodash/uniq';
 
 import { BLANK, fitNumber, fitRating, fitText, inNotes, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
+import { shortened } from '@/redux/model/readers/foreign/questions';
 import { askScale, OUR_SCALE } from '@/redux/model/readers/foreign/ratingScale';
-import { shortened } from '@/redux/model/readers/spreadsheet/columns/columnQuestions';
 import { readAmount, readRating, readRatio, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { FIELD, MEASURES, RATINGS } from '@/redux/model/records/fields';
 import { fitFlag, fitForeignGrind, fitForeignMeasure, fitMeasure, fitWithAsides } from './fitters';

@@ -3,7 +3,7 @@ import { plural, t } from '@lingui/core/macro';
 import countBy from 'lodash/countBy';
 import uniq from 'lodash/uniq';
 
-import { shortened } from '@/redux/model/readers/spreadsheet/columns/columnQuestions';
+import { shortened } from '@/redux/model/readers/foreign/questions';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { readDate } from '@/redux/model/readers/spreadsheet/notation/dates';
 import { meansAboveAll, namesField, readHeader, wordsOf } from '@/redux/model/readers/spreadsheet/notation/headers';
@@ -14,7 +14,16 @@ import { foldText, joinFacts } from '@/redux/model/values/text';
 
 /** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Asking, LogRow } from './rows' */
-/** @typedef {{ name: string, isPlain: boolean, isLabelled?: boolean }} Title A plain one can hardly be anything but a bean. */
+
+/**
+ * @typedef {object} Title
+ * @property {string} name
+ * @property {boolean} isPlain It can hardly be anything but a bean.
+ * @property {boolean} [isLabelled] As in "Bean: Kenya".
+ * @property {LogRow} [row] A sheet's name has none.
+ */
+
+/** @typedef {{ titles: Title[], shots: LogRow[] }} Section */
 
 const LONGEST_NAME = 80;
 const TITLES_SHOWN = 3;
@@ -44,88 +53,101 @@ const isOnlyDate = (text) =>
   readDate(text) !== null && wordsOf(foldText(text)).every((word) => CALENDAR_WORD.test(word));
 
 /**
- * The title over each shot that has no bean of its own since that title. Headings that are dates become their row's date.
+ * The titles over the shots that have no bean of their own since then. Headings that are dates become their row's date.
  * @param {LogRow[]} rows Changed in place.
- * @returns {Map<LogRow, { title: Title | null, heading: LogRow | null }>}
  */
-function findTitles(rows) {
-  const titled = new Map();
-  /** @type {{ title: Title | null, heading: LogRow | null }} */
-  let over = { title: null, heading: null };
+function findSections(rows) {
+  /** @type {Section[]} */
+  const sections = [];
   let hasBean = false;
+  /** @param {Title | null} title */
+  function start(title) {
+    sections.push({ titles: title ? [title] : [], shots: [] });
+    hasBean = false;
+  }
   rows.forEach((row, index) => {
-    if (row.sheet !== rows[index - 1]?.sheet)
-      [over, hasBean] = [{ title: readTitle([row.sheet.name]), heading: null }, false];
+    const previous = rows[index - 1];
+    if (row.sheet !== previous?.sheet) start(readTitle([row.sheet.name]));
     if (row.role !== 'shot' && !readDate(row.date)) {
       const cells = filledCells(row.cells);
       row.date = isOnlyDate(cells[0]) ? cells[0] : '';
       const title = row.bean || row.date ? null : readTitle(cells);
-      // The lines under a bean's name say more about that bean.
-      const addsToTitle = !row.isApart && over.heading && rows[index - 1].role !== 'shot' && over.title?.isPlain;
-      if (title && (title.isLabelled || !addsToTitle)) {
-        const standsOut = row.isApart || row.role === 'above';
-        [over, hasBean] = [{ title: { ...title, isPlain: title.isPlain && standsOut }, heading: row }, false];
-      }
+      const { titles } = sections[sections.length - 1];
+      // The lines right under a bean's name say more about that bean.
+      const addsToTitle = !row.isApart && previous?.role !== 'shot' && titles[0]?.row && titles[0].isPlain;
+      if (title && addsToTitle && !title.isLabelled) titles.push({ ...title, row });
+      else if (title) start({ ...title, row, isPlain: title.isPlain && (row.isApart || row.role === 'above') });
     }
     hasBean ||= row.bean !== '';
-    if (row.role === 'shot' && !hasBean && !row.layout.isExact) titled.set(row, over);
+    if (row.role === 'shot' && !hasBean && !row.layout.isExact) sections[sections.length - 1].shots.push(row);
   });
-  return titled;
+  return sections.filter(({ shots }) => shots.length > 0);
 }
 
 /**
- * A single title is more often the log's than a bean's, so then the user is asked for the bean's name.
- * @param {(Title | null)[]} titles
+ * One title over all the shots is more often the log's than a bean's, so then the user is asked for the bean's name.
+ * @param {Section[]} sections
+ * @param {LogRow | undefined} firstShot
  * @param {Questions} questions
  */
-function areBeans(titles, questions) {
+function areBeans(sections, firstShot, questions) {
+  const titles = sections.map((section) => section.titles.at(0));
   const names = uniq(titles.flatMap((title) => title?.name ?? []));
-  if (names.length === 0 || (titles.length === 1 && !titles[0]?.isLabelled)) return false;
+  const standsAlone = titles.length === 1 && !titles[0]?.isLabelled;
+  if (names.length === 0 || (standsAlone && sections[0].shots[0] === firstShot)) return false;
   const detail = joinFacts(...names.slice(0, TITLES_SHOWN).map((name) => shortened(name, 40)));
   const options = [
     { value: 'beans', label: t`Yes, of the shots under them`, detail },
     { value: 'other', label: t`No, they are something else` },
   ];
-  const own = titles.every((title) => title?.isPlain) ? 'beans' : null;
+  const own = !standsAlone && titles.every((title) => title?.isPlain) ? 'beans' : null;
   return (
     questions.ask({ id: 'headings', prompt: t`Do the headings name the beans?`, kind: 'one', options }, own) === 'beans'
   );
 }
 
 /**
+ * Where the first section has more lines than the next, the top one may be the file's own title.
+ * @param {Section[]} sections
+ * @param {Questions} questions
+ */
+function askFirstTitle([{ titles }, next], questions) {
+  if (!next || titles.length <= Math.max(1, next.titles.length) || titles[0].isLabelled) return titles[0];
+  const options = titles.map(({ name }, index) => ({ value: `${index}`, label: shortened(name, 60) }));
+  const prompt = t`Which of these lines names the first bean?`;
+  return titles[Number(questions.ask({ id: 'headings-first', prompt, kind: 'one', options }))];
+}
+
+/**
+ * @param {Section[]} sections Changed in place.
+ * @param {Asking} asking
+ */
+function nameBeans(sections, { questions, notices }) {
+  sections.forEach(({ titles, shots }, index) => {
+    const title = index === 0 ? askFirstTitle(sections, questions) : titles[0];
+    if (!title) return;
+    for (const row of title.row ? [title.row, ...shots] : shots) row.bean = title.name;
+    const sentence = title.row
+      ? t`The bean is taken from the heading above.`
+      : t`The bean is taken from the sheet's name.`;
+    shots.forEach(() => notices.count('rows', sentence));
+  });
+}
+
+/**
  * @param {LogRow[]} rows Changed in place.
  * @param {Asking} asking
  */
-export function applyHeadings(rows, { questions, notices }) {
-  const titled = findTitles(rows);
-  if (
-    areBeans(
-      [...new Set(titled.values())].map(({ title }) => title),
-      questions,
-    )
-  ) {
-    for (const [row, { title, heading }] of titled) {
-      if (!title) continue;
-      row.bean = title.name;
-      if (heading) heading.bean = title.name;
-      notices.count(
-        'rows',
-        heading ? t`The bean is taken from the heading above.` : t`The bean is taken from the sheet's name.`,
-      );
-    }
-  }
-  const unused = countBy(
-    rows.filter(({ role, date, bean }) => role !== 'shot' && !date && !bean),
-    'role',
-  );
-  if (unused.above) {
-    notices.add(
-      plural(
-        { count: unused.above },
-        { one: '# row above the header: not imported.', other: '# rows above the header: not imported.' },
-      ),
+export function applyHeadings(rows, asking) {
+  const sections = findSections(rows);
+  const firstShot = rows.find(({ role }) => role === 'shot');
+  if (areBeans(sections, firstShot, asking.questions)) nameBeans(sections, asking);
+
+  const unused = rows.filter(({ role, date, bean }) => role !== 'shot' && !date && !bean);
+  const { above: count, heading } = countBy(unused, 'role');
+  if (count)
+    asking.notices.add(
+      plural(count, { one: '# row above the header: not imported.', other: '# rows above the header: not imported.' }),
     );
-  }
-  if (unused.heading)
-    notices.add(countedSentence(unused.heading, 'rows', t`Left out, because it holds no values of a shot.`));
+  if (heading) asking.notices.add(countedSentence(heading, 'rows', t`Left out, because it holds no values of a shot.`));
 }

@@ -10,7 +10,7 @@ import {
   isTooLargeForShot,
   namesOtherMethod,
 } from '@/redux/model/readers/foreign/methods';
-import { shortened } from '@/redux/model/readers/spreadsheet/columns/columnQuestions';
+import { shortened } from '@/redux/model/readers/foreign/questions';
 import { readAmount, readDuration } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { DITTO } from '@/redux/model/readers/spreadsheet/notation/rowVocabulary';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';

@@ -4,7 +4,7 @@ import once from 'lodash/once';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
-import { shortened } from '@/redux/model/readers/spreadsheet/columns/columnQuestions';
+import { shortened } from '@/redux/model/readers/foreign/questions';
 import { LEAP_YEAR, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
 import { formatCount } from '@/redux/model/values/text';
 import { addDays, daysBetween, today } from '@/redux/model/values/time';
