@@ -122,7 +122,7 @@ const SHEETS = [
 /** @type {Format<Table[]>[]} */
 const TABLES = [
   {
-    is: (tables) => tables.every(isOwnExport),
+    is: (tables) => tables.some(isOwnExport),
     open: async (tables, pause) => ({ source: await openTables(tables, matchOwnColumns, pause) }),
   },
   { is: (tables) => tables.every(isCurve), refusal: { code: 'isCurve' } },

@@ -168,3 +168,15 @@ describe('other brews', () => {
     ['a filter name over a shot', fileOf('Method', 'paper filter,36,28')],
   ])('are a question with %s', async (_, file) => expect(await asked(file)).toEqual(['espresso']));
 });
+
+test('a table that starts in the second column has its headings there', async () => {
+  const rows = [['Grind', 'Date', 'Dose'], ['Kenya'], [12, '2026-11-14', 18], [], ['Brazil'], [13, '2026-11-15', 18]];
+  expect(await beansOf(workbookOf({ Sheet1: rows.map((row) => ['', ...row]) }))).toEqual(['Kenya', 'Brazil']);
+});
+
+test('a Markdown table in a note leaves the file a CSV', async () => {
+  const note = 'Said ""so"":\na | b\n--- | ---\n1 | 2';
+  expect(await shotsOf(`Date,Bean,Notes\n2026-11-14,A,"${note}"`)).toMatchObject([
+    { notes: note.replaceAll('""', '"') },
+  ]);
+});

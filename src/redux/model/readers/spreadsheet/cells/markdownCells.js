@@ -9,11 +9,15 @@ import { checkSheetSize, hasContent } from './sheet';
 
 const SEARCHED_CHARACTERS = 65_536;
 const RULE_UNDER_HEADER = /^[ |:]*-[ :-]*\|[ |:-]*-[ |:]*\r?$/m;
+const QUOTED_CELL = /(^|[,;\t\n])("[^"]*("|$))+/g;
 const HEADING = /^#+ /;
 const EMPHASIS = /(\*\*|__|`)(?=\S)([^*_`]+)\1/g;
 
-/** @param {string} text */
-export const isMarkdown = (text) => RULE_UNDER_HEADER.test(text.slice(0, SEARCHED_CHARACTERS));
+/**
+ * A table inside a quoted cell of a CSV file does not count.
+ * @param {string} text
+ */
+export const isMarkdown = (text) => RULE_UNDER_HEADER.test(text.slice(0, SEARCHED_CHARACTERS).replace(QUOTED_CELL, ''));
 
 /** @param {string} cell */
 const plainCell = (cell) =>

@@ -105,3 +105,18 @@ describe('refuses', () => {
     ],
   ])('%s', (_, file, message) => expect(readLog(file())).rejects.toThrow(message));
 });
+
+test('our own CSV keeps its ids in a workbook with another sheet', async () => {
+  const Shots = [
+    ['pulled_at', 'bean', 'dose_g', 'shot_id', 'bean_id'],
+    ['2026-11-14T07:10:00.000Z', 'Guji', 18, 'shot', 'bean'],
+  ];
+  const file = workbookOf({
+    Shots,
+    Prices: [
+      ['Coffee', 'Roaster', 'Price'],
+      ['Guji', 'Quay', 14],
+    ],
+  });
+  expect(await shotsOf(file)).toMatchObject([{ id: 'shot', beanId: 'bean' }]);
+});

@@ -6,7 +6,7 @@ import { UserError } from '@/redux/model/problems/errors';
 import { MOST_COLUMNS } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { isAmount, isBlank, splitPair, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { namesField, readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
-import { usualLengthOf } from '@/redux/model/readers/spreadsheet/tables/headerRows';
+import { loneCellOf, usualLengthOf } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { TARGETS } from './targets';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -117,9 +117,8 @@ function toLayout(tables, match) {
     ? labels.length || usualLength
     : rows.reduce((most, { cells }) => Math.max(most, cells.length), labels.length);
   if (width > MOST_COLUMNS) throw new UserError({ code: 'tooManyColumns', most: MOST_COLUMNS });
-  // A title in the first column says nothing of what that column holds.
-  const isTitle = (/** @type {Row} */ { cells }) => width > 2 && !cells.some((cell, index) => index > 0 && cell !== '');
-  const sampled = rows.filter((row) => !isTitle(row));
+  // A title says nothing of what its column holds.
+  const sampled = width > 2 ? rows.filter(({ cells }) => loneCellOf(cells, labels) === null) : rows;
   const columns = Array.from({ length: width }, (_, index) => columnsAt(labels[index] ?? '', index, sampled)).flat();
   return { tables, width, usualLength, columns, ...match(columns) };
 }

@@ -86,3 +86,13 @@ export function joinHeaderRows(upper, lower, countNames) {
     return below && standsAlone ? below : `${above} ${below}`.trim();
   });
 }
+
+/**
+ * The only cell of a row, when it stands at the table's left edge, as a title does.
+ * @param {string[]} cells
+ * @param {string[]} labels
+ */
+export function loneCellOf(cells, labels) {
+  const edge = Math.max(0, labels.findIndex(Boolean));
+  return cells.some((cell, index) => index > edge && cell.trim() !== '') ? null : filledCells(cells)[0];
+}

@@ -70,18 +70,12 @@ function takeLeadIn(rows) {
  */
 function startTable(tables, header) {
   const last = tables[tables.length - 1];
-  const hasValues = last.rows.some(({ cells }) => cells.some((cell) => /^\s*\d/.test(cell)));
-  const above = hasValues
-    ? takeLeadIn(last.rows)
-    : [...last.above, { number: last.start, cells: last.labels }, ...last.rows];
-  if (!hasValues) tables.pop();
-  tables.push(
-    tableUnder(
-      last.sheet,
-      header,
-      above.filter(({ cells }) => cells.length > 0),
-    ),
-  );
+  if (last.rows.some(({ cells }) => cells.some((cell) => /^\s*\d/.test(cell)))) {
+    return void tables.push(tableUnder(last.sheet, header, takeLeadIn(last.rows)));
+  }
+  if (last.labels.length > 0) last.above.push({ number: last.start, cells: last.labels });
+  last.rows.forEach((row) => last.above.push(row));
+  tables[tables.length - 1] = tableUnder(last.sheet, header, last.above);
 }
 
 /**

@@ -143,7 +143,10 @@ export function applyHeadings(rows, asking) {
   const firstShot = rows.find(({ role }) => role === 'shot');
   if (areBeans(sections, firstShot, asking.questions)) nameBeans(sections, asking);
 
-  const unused = rows.filter(({ role, date, bean }) => role !== 'shot' && !date && !bean);
+  /** @param {LogRow} row */
+  const isUsed = ({ role, date, bean, cells }) =>
+    Boolean(date || bean) && (role === 'above' || filledCells(cells).length === 1);
+  const unused = rows.filter((row) => row.role !== 'shot' && !isUsed(row));
   const { above: count, heading } = countBy(unused, 'role');
   if (count)
     asking.notices.add(

@@ -6,6 +6,7 @@ import { unescapeFormula } from '@/redux/model/formats/csvFormat';
 import { cellIn, writtenIn } from '@/redux/model/readers/spreadsheet/columns/columns';
 import { TARGET_KEYS } from '@/redux/model/readers/spreadsheet/columns/targets';
 import { isAmount, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { loneCellOf } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { followsGap } from '@/redux/model/readers/spreadsheet/tables/tables';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 
@@ -80,14 +81,14 @@ function alignCells(cells, { width, usualLength, matches }, delimiter) {
  * @param {Settled} layout
  * @returns {(row: LogRow) => boolean}
  */
-function createShotTest({ matches, isExact }) {
+function createShotTest({ tables, matches, isExact }) {
   const columns = TARGET_KEYS.filter((key) => !BESIDE_SHOT.includes(key)).flatMap((key) => matches[key] ?? []);
-  /** Words alone in the first column are a title. In a column of notes, they must also stand apart. @param {LogRow} row */
-  const isTitle = ({ cells, isApart }) =>
-    !isExact &&
-    (isApart || matches.notes?.index !== 0) &&
-    cells.every((cell, index) => (index === 0) === (cell.trim() !== '')) &&
-    !isAmount(withoutAsides(cells[0]));
+  const [{ labels }] = tables;
+  /** Words alone at the left edge are a title. In a column of notes, they must also stand apart. @param {LogRow} row */
+  function isTitle(row) {
+    const lone = isExact ? null : loneCellOf(row.cells, labels);
+    return lone !== null && !isAmount(withoutAsides(lone)) && (row.isApart || !cellOf(row, 'notes'));
+  }
   return (row) =>
     Boolean(row.date && row.bean) || (columns.some((column) => cellIn(row.cells, column)) && !isTitle(row));
 }
@@ -133,7 +134,7 @@ export async function sortRows(tables, { notices, pause }) {
       const row = rowAt(table.rows, index);
       row.cells = cells;
       row.date = cellOf(row, 'pulledAt');
-      row.bean = layout.isExact ? textOf(row, layout.matches.beanName) : cellOf(row, 'beanName');
+      row.bean = cellOf(row, 'beanId') ? textOf(row, layout.matches.beanName) : cellOf(row, 'beanName');
       row.role = isShot(row) ? 'shot' : 'heading';
       if (row.role === 'shot' && delimiter && cells.length < Math.min(layout.width, layout.usualLength)) {
         notices.count('rows', t`It has fewer cells than the header. The last fields are blank.`);
