@@ -131,6 +131,7 @@ describe('totals without a label', () => {
 
   test.each([
     ['sums', ',,54.5,109,90'],
+    ['sums under a label that we do not know', ',So far,54.5,109,90'],
     ['one sum', ',,54.5,,'],
     ['long means', ',,18.17,36.333,30'],
     ['a sum among means', ',,54.5,36.3,30'],
@@ -145,6 +146,10 @@ describe('totals without a label', () => {
     expect(await asked(file)).toEqual(['averages']);
     expect(await shotsOf(file, { averages: 'averages' })).toHaveLength(3);
     expect(await shotsOf(file, { averages: 'shots' })).toHaveLength(4);
+  });
+
+  test('a double after two singles is a question', async () => {
+    expect(await asked(lines('Date,Bean,Dose,Yield', '2026-11-14,A,8,16', ',,8,16', ',,16,32'))).toEqual(['averages']);
   });
 
   test('equal shots are no means', async () => {

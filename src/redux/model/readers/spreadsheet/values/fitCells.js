@@ -1,7 +1,5 @@
 // Turns the cells of a row into a shot's values.
 import { t } from '@lingui/core/macro';
-import mapValues from 'lodash/mapValues';
-import memoize from 'lodash/memoize';
 import round from 'lodash/round';
 import uniq from 'lodash/uniq';
 
@@ -25,6 +23,16 @@ const DERIVED_MEASURES = MEASURES.filter(({ derive }) => derive);
 
 /** A ratio or an extraction that was rounded to one place is this far off at most. */
 const ROUNDING = 0.051;
+
+/**
+ * A log repeats few values many times, so each is fitted once. lodash's memoize is slow with keys that are numbers.
+ * @param {(cell: string) => Fitted} fit
+ * @returns {(cell: string) => Fitted}
+ */
+function onceForEach(fit) {
+  const cache = new Map([['', BLANK]]);
+  return (cell) => cache.get(cell) ?? /** @type {Fitted} */ (cache.set(cell, fit(cell)).get(cell));
+}
 
 /**
  * The top of each rating column's scale. It is 5 only where nothing in the table points to another.
@@ -88,7 +96,10 @@ function yieldFromRatio({ doseG }, cell) {
  */
 function fitDerived(field, values, cell) {
   const written = field.kind === 'ratio' ? readRatio(cell) : readAmount(cell).value;
-  const worked = field.derive?.(mapValues(values, 'value')) ?? NaN;
+  /** @type {Record<string, unknown>} */
+  const shot = {};
+  for (const key in values) shot[key] = values[key].value;
+  const worked = field.derive?.(shot) ?? NaN;
   if (written === 0 || [written, written * 100].some((value) => Math.abs(value - worked) <= ROUNDING)) return BLANK;
   const notice = t`${{ label: field.label() }} in the file is not what the app works out from the shot. It is in the notes.`;
   return { ...inNotes(field.label(), cell), notice };
@@ -104,13 +115,12 @@ function createLayoutFitter(rows, layout) {
   /** @type {[string, (cell: string) => Fitted][]} */
   const fitters = [];
   /**
-   * A log repeats few values many times, so each is read once.
    * @param {Field} field
    * @param {(cell: string, column: Column) => Fitted} fit
    */
   function add({ key }, fit) {
     const column = matches[key];
-    if (column) fitters.push([key, memoize((cell) => (cell === '' ? BLANK : fit(cell, column)))]);
+    if (column) fitters.push([key, onceForEach((cell) => fit(cell, column))]);
   }
   for (const field of STORED_MEASURES)
     add(field, (cell, column) => (isExact ? fitMeasure : fitForeignMeasure)(field, cell, column));
@@ -123,9 +133,7 @@ function createLayoutFitter(rows, layout) {
       }),
     );
   }
-  const fitGrind = memoize(
-    isExact ? (/** @type {string} */ text) => fitText(FIELD.grindSetting, text) : fitForeignGrind,
-  );
+  const fitGrind = onceForEach(isExact ? (text) => fitText(FIELD.grindSetting, text) : fitForeignGrind);
   const usesRatio = takesYieldFromRatio(rows, layout);
   const derived = isExact ? [] : DERIVED_MEASURES.filter(({ key }) => matches[key]);
 

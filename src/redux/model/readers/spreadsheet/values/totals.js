@@ -2,11 +2,12 @@
 import { plural, t } from '@lingui/core/macro';
 import memoize from 'lodash/memoize';
 
+import { shortened } from '@/redux/model/readers/foreign/questions';
 import { readAmount, readDuration } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { readDate } from '@/redux/model/readers/spreadsheet/notation/dates';
 import { TOTALS_LABEL } from '@/redux/model/readers/spreadsheet/notation/rowVocabulary';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
-import { foldText, formatCount } from '@/redux/model/values/text';
+import { foldText } from '@/redux/model/values/text';
 import { cellOf } from './rows';
 
 /** @import { Questions } from '@/redux/model/readers/foreign/questions' */
@@ -15,7 +16,7 @@ import { cellOf } from './rows';
 /** @typedef {{ value: number, places: number } | null} Figure */
 
 const FIGURE_KEYS = ['doseG', 'yieldG', 'timeS'];
-const ROWS_NAMED = 5;
+const LARGEST_DOSE = 25;
 
 /** @returns {Tally[]} */
 const newTallies = () => FIGURE_KEYS.map(() => ({ count: 0, sum: 0, least: Infinity, most: 0, places: 0 }));
@@ -40,10 +41,11 @@ function addTo(tallies, figures) {
 }
 
 /**
- * How a row's figures stand to those above. A sum, or a mean with more places than anyone typed, is no shot's.
+ * How a row's figures stand to those above. Sums, or means with more places than anyone typed, are no shot's,
+ * unless the dose is still that of a double after two singles.
  * @param {Figure[]} figures
  * @param {Tally[]} tallies
- * @returns {'total' | 'maybeMean' | null}
+ * @returns {'total' | 'maybe' | null}
  */
 function compare(figures, tallies) {
   const kinds = figures.flatMap((figure, index) => {
@@ -56,8 +58,9 @@ function compare(figures, tallies) {
     return least === most ? 'same' : figure.places > places + 1 ? 'longMean' : 'mean';
   });
   if (kinds.includes('other')) return null;
-  if (kinds.includes('sum') || kinds.includes('longMean')) return 'total';
-  return kinds.includes('mean') ? 'maybeMean' : null;
+  const mayBeDouble = kinds[0] === 'sum' && Number(figures[0]?.value) <= LARGEST_DOSE;
+  if ((kinds.includes('sum') && !mayBeDouble) || kinds.includes('longMean')) return 'total';
+  return mayBeDouble || kinds.includes('mean') ? 'maybe' : null;
 }
 
 /** @param {string} cell */
@@ -68,25 +71,21 @@ const hasTotalsLabel = ({ cells, date }) =>
   (isTotalsLabel(cells.find((cell) => cell.trim() !== '')?.trim() ?? '') || isTotalsLabel(date)) && !readDate(date);
 
 /** @param {LogRow} row */
-const hasOnlyNumbers = ({ cells, date, bean }) => !date && !bean && cells.every((cell) => !/^\s*[^\d\s#-]/.test(cell));
+const hasOnlyNumbers = ({ cells }) => cells.every((cell) => !/^\s*[^\d\s#-]/.test(cell));
 
 /**
- * @param {LogRow[]} means
+ * @param {LogRow[]} rows
  * @param {Questions} questions
  */
-function areAverages(means, questions) {
-  const numbers =
-    means
-      .slice(0, ROWS_NAMED)
-      .map(({ number }) => formatCount(number))
-      .join(', ') + (means.length > ROWS_NAMED ? ', …' : '');
-  const prompt = plural(means.length, {
-    one: `Row ${numbers} has the averages of the rows above it. Is it a shot?`,
-    other: `Rows ${numbers} have the averages of the rows above them. Are they shots?`,
+function areTotals(rows, questions) {
+  const numbers = shortened(rows.map(({ number }) => number).join(', '), 40);
+  const prompt = plural(rows.length, {
+    one: `Row ${numbers} equals the averages or totals of the rows above it. Is it a shot?`,
+    other: `Rows ${numbers} equal the averages or totals of the rows above them. Are they shots?`,
   });
   const options = [
-    { value: 'averages', label: t`No, only averages` },
-    { value: 'shots', label: t`Yes, import as shots` },
+    { value: 'shots', label: t`Yes, import` },
+    { value: 'averages', label: t`No, leave out` },
   ];
   return questions.ask({ id: 'averages', prompt, kind: 'one', options }) === 'averages';
 }
@@ -97,7 +96,7 @@ function areAverages(means, questions) {
  */
 export async function withoutTotals(rows, { questions, notices, pause }) {
   const figureIn = memoize(readFigure);
-  const [totals, means] = /** @type {LogRow[][]} */ ([[], []]);
+  const [totals, doubtful] = /** @type {LogRow[][]} */ ([[], []]);
   // A total can cover its sheet, its table or the block of rows above it.
   let [ofSheet, ofTable, ofBlock] = [newTallies(), newTallies(), newTallies()];
   await eachWithPauses(rows, pause, (row, index) => {
@@ -108,16 +107,16 @@ export async function withoutTotals(rows, { questions, notices, pause }) {
     if (row.role !== 'shot' || row.layout.isExact) return;
 
     const figures = FIGURE_KEYS.map((key) => figureIn(cellOf(row, key)));
-    const kinds = hasOnlyNumbers(row) ? [ofSheet, ofTable, ofBlock].map((tallies) => compare(figures, tallies)) : [];
+    const kinds = row.date ? [] : [ofSheet, ofTable, ofBlock].map((tallies) => compare(figures, tallies));
     if (kinds.includes('total')) return void totals.push(row);
     const next = rows[index + 1];
     const endsBlock = row.isApart || !next || next.isApart || next.role !== 'shot' || hasTotalsLabel(next);
-    if (kinds.includes('maybeMean') && endsBlock) return void means.push(row);
+    if (kinds.includes('maybe') && endsBlock && hasOnlyNumbers(row)) return void doubtful.push(row);
     if (row.isApart || totals.at(-1) === rows[index - 1]) ofBlock = newTallies();
     for (const tallies of [ofSheet, ofTable, ofBlock]) addTo(tallies, figures);
   });
 
-  const left = new Set(means.length > 0 && areAverages(means, questions) ? [...totals, ...means] : totals);
+  const left = new Set(doubtful.length > 0 && areTotals(doubtful, questions) ? [...totals, ...doubtful] : totals);
   left.forEach(() => notices.count('rows', t`Left out as a total or an average.`));
   return rows.filter((row) => !left.has(row));
 }
