@@ -66,6 +66,9 @@ function beanOf(bean) {
     roast: textOf(bean?.roast),
     roastingDate: textOf(bean?.roastingDate),
     weight: numberOf(bean?.weight),
+    cost: numberOf(bean?.cost),
+    frozenDate: textOf(bean?.frozenDate),
+    unfrozenDate: textOf(bean?.unfrozenDate),
   };
 }
 

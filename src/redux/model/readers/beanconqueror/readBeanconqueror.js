@@ -153,7 +153,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   });
   keepOneBestPerBean(shots, notices);
   notices.add(
-    t`Not imported: photos, flow graphs, water, cupping scores, favourites, locations and settings; a brew’s grind time, heating time, vessel, coffee type and tools other than its basket; a bean’s price, frozen and thawed dates, rating, flavours, variety and farm details.`,
+    t`Not imported: photos, flow graphs, water, cupping scores, favourites, locations and settings; a brew’s grind time, heating time, vessel, coffee type and tools other than its basket; a bean’s rating, flavours, variety and farm details.`,
   );
   return reading();
 }

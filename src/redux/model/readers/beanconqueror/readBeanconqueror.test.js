@@ -1,5 +1,6 @@
 import { describeReasons } from '@/redux/model/problems/problems';
 import { blankRecord } from '@/redux/model/records/fields';
+import { deviceDayOf } from '@/redux/model/values/time';
 import { zipOf } from '@/testing/foreignLogs';
 import { asked, EMPTY_LIBRARY, openQuestions, readLog, sample } from '@/testing/readLog';
 
@@ -147,7 +148,19 @@ test('measurements get their fields, the profile goes into the notes, and the re
   expect(records.shots).toMatchObject([
     { tdsPercent: 9.5, grinderRpm: 800, firstDripS: 7.05, doseG: 18, notes: 'sweet\nProfile: Blooming' },
   ]);
-  expect(notices).toContainEqual(expect.stringMatching(/^Not imported:.*price, frozen and thawed dates/));
+  expect(notices).toContainEqual(expect.stringMatching(/^Not imported:.*heating time, vessel/));
+});
+
+test('a bag keeps its price and its days in the freezer', async () => {
+  const frozen = { frozenDate: '2025-03-01T23:30:00.000Z', unfrozenDate: '2025-05-30T10:00:00.000Z' };
+  const BEANS = [
+    { name: 'Guji', cost: 14.5, ...frozen, config: config('bean') },
+    { name: 'Gayo', cost: 0, frozenDate: 'last spring', unfrozenDate: null, config: config('other') },
+  ];
+  expect((await read({ BEANS, BREWS: [brew('a')] })).records.beans).toMatchObject([
+    { price: 14.5, frozenDate: deviceDayOf(frozen.frozenDate), thawedDate: '2025-05-30' },
+    { price: null, frozenDate: null, thawedDate: null, notes: 'Frozen on: last spring' },
+  ]);
 });
 
 test('nothing is said of the notes of a bean that the library has, since it stays as it is', async () => {

@@ -37,12 +37,12 @@ function fitRoastLevel(roast) {
   return { value: Object.entries(ROASTS).find(([, names]) => names.includes(roast))?.[0] ?? 'other' };
 }
 
-/** @param {string} text @returns {Fitted} */
-function fitRoastDate(text) {
+/** @param {Field} field @param {string} text @returns {Fitted} */
+function fitDay(field, text) {
   if (text === '') return BLANK;
   const isInstant = isDay(text.slice(0, 10)) && text[10] === 'T' && !Number.isNaN(Date.parse(text));
   const day = isInstant ? deviceDayOf(text) : text;
-  return isDay(day) ? { value: day } : notADate(FIELD.roastDate, text);
+  return isDay(day) ? { value: day } : notADate(field, text);
 }
 
 /** @param {LibraryKind} kind */
@@ -57,8 +57,11 @@ const fitBean = (bean) => ({
   origin: fitText(FIELD.origin, bean.origin),
   process: fitText(FIELD.process, bean.process),
   roastLevel: fitRoastLevel(bean.roast),
-  roastDate: fitRoastDate(bean.roastingDate),
+  roastDate: fitDay(FIELD.roastDate, bean.roastingDate),
+  frozenDate: fitDay(FIELD.frozenDate, bean.frozenDate),
+  thawedDate: fitDay(FIELD.thawedDate, bean.unfrozenDate),
   bagWeightG: fitEntered(FIELD.bagWeightG, bean.weight),
+  price: fitEntered(FIELD.price, bean.cost),
 });
 
 /**

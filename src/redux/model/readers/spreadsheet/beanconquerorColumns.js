@@ -44,6 +44,7 @@ const BEAN = {
   roastDate: 2,
   roast: 5,
   weight: 8,
+  cost: 9,
   note: 15,
   id: 18,
   archived: 19,

@@ -59,7 +59,7 @@ test('the order of its dates and its scale are asked where they do not show', as
 
 test('the whole workbook gives the styles and the bags', async () => {
   const bag = (id, roasted) =>
-    rowOf({ 1: 'Mesa', 2: 'Quay', 3: roasted, 6: 'City+ Roast', 9: 250, 19: id, 21: 'Peru' });
+    rowOf({ 1: 'Mesa', 2: 'Quay', 3: roasted, 6: 'City+ Roast', 9: 250, 10: 12.5, 19: id, 21: 'Peru' });
   const file = workbookOf({
     Brühungen: [
       UNKNOWN_HEADER,
@@ -80,7 +80,7 @@ test('the whole workbook gives the styles and the bags', async () => {
   expect(reading.records).toMatchObject({
     shots: [{ beanId: 'b-1' }, { beanId: 'b-2' }],
     beans: [
-      { roaster: 'Quay', roastDate: '2026-03-01', roastLevel: 'medium', bagWeightG: 250, origin: 'Peru' },
+      { roaster: 'Quay', roastDate: '2026-03-01', roastLevel: 'medium', bagWeightG: 250, price: 12.5, origin: 'Peru' },
       { roastDate: '2026-04-14' },
     ],
     machines: [{ name: 'Lever' }],
