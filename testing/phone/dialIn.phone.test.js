@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { AppState, Share } from 'react-native';
 
 import { openSqlite } from '@/testing/sqliteDriver';
 import RNFS from './fakeFs';
@@ -23,7 +23,7 @@ const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
 const goTo = (state) =>
   act(() => AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state)));
 
-test('acceptance checks 1 to 6, with a failed save and the back button', async () => {
+test('acceptance checks 1 to 6, with a failed save, the back button and the share sheet', async () => {
   AppState.addEventListener.mockReturnValue({ remove() {} });
   renderRouter('./src/navigations');
   await expectText('Add a bean to start');
@@ -76,4 +76,10 @@ test('acceptance checks 1 to 6, with a failed save and the back button', async (
     { doseG: 18, timeS: 3, isPersonalBest: 0 },
     { doseG: 18.5, timeS: null, isPersonalBest: 1 },
   ]);
+
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
+  await tap('Share');
+  await tap('Share recipe');
+  expect(Share.share).toHaveBeenCalledWith({ message: 'Nyeri AA\nDose 18.5 g' });
+  expect(screen.queryByText('Recipe copied')).toBeNull();
 });

@@ -1,0 +1,75 @@
+// What a keen user kept a spreadsheet for: totals, equipment and a recipe to pass on.
+import { loadSource } from '../scripts/loadSource.mjs';
+import { loadLog } from './support/logs.mjs';
+import { expect, test } from './support/test.mjs';
+
+const { aBean, anItem, aShot } = await loadSource('testing/records');
+
+const shot = (id, day, values) =>
+  aShot({ id, pulledAt: `2026-03-${day}T08:00:00.000Z`, utcOffsetMinutes: 0, doseG: 18, yieldG: 36, ...values });
+
+const LOG = {
+  beans: [
+    aBean({ id: 'house', name: 'House <b>', roaster: 'Quay', bagWeightG: 1000, price: 25 }),
+    aBean({ id: 'decaf', name: 'Decaf' }),
+  ],
+  grinders: [anItem('grinders', { id: 'flat', name: 'Flat' })],
+  shots: [
+    shot('a', '02', { beanId: 'house', grinderId: 'flat', grindSetting: '10', overall: 5, isPersonalBest: true }),
+    shot('b', '02', { beanId: 'house', grinderId: 'flat', grindSetting: '11', yieldG: 40, overall: 3 }),
+    shot('c', '04', { beanId: 'house', grinderId: 'flat', grindSetting: '12', timeS: 28, notes: 'Private' }),
+    shot('d', '09', { beanId: 'decaf', doseG: 16, yieldG: 48 }),
+  ].map((each, index) => ({ ...each, createdAt: `2026-03-10T08:0${index}:00.000Z` })),
+  preferences: { lastBeanId: 'house' },
+};
+
+test.beforeEach(async ({ app }) => {
+  await loadLog(app, LOG);
+  app.byTouch();
+});
+
+test('Statistics counts the filter’s shots, and a bar or a row opens its own', async ({ app }) => {
+  await app.tab('History');
+  await app.tap('Statistics');
+  await expect(app.region('Totals')).toContainText(/Shots4Coffee0\.070 kg.*Bags2.*1\.35.*0\.45/);
+  await expect(app.button('Rated 4: 0 shots')).toBeDisabled();
+  await expect(app.page.getByRole('button', { name: /^Decaf/ })).toContainText('16.0 → 48.0 g');
+
+  await app.open('House');
+  await expect(app.shotRows()).toHaveCount(3);
+  await app.tap('Statistics');
+  await expect(app.region('Totals')).toContainText(/House <b>.*Shots3/);
+  await app.press(app.page.getByRole('button', { name: /2 Mar.*: 2 shots$/ }));
+  await expect(app.shotRows()).toHaveCount(2);
+  await app.tap('Statistics');
+  await app.tap('Rated 5: 1 shot');
+  await expect(app.shotRows()).toHaveText([/Grind 10/]);
+});
+
+test('a grinder’s page gives its use, and each bean’s latest and best setting', async ({ app, page }) => {
+  await app.tab('Library');
+  await app.press(app.radio('Grinders'));
+  await app.open('Flat');
+  await expect(page.getByRole('main').last()).toContainText(
+    /Shots3Coffee0\.054 kgFirst use2 Mar 2026Last use4 Mar 2026/,
+  );
+  await expect(app.text('3 shots · Latest setting 12 · Marked best 10')).toBeVisible();
+  await app.open('House');
+  await expect(app.shotRows()).toHaveCount(3);
+});
+
+test('a recipe is copied without its note, unless that is asked for', async ({ app, page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const copied = () => page.evaluate(() => navigator.clipboard.readText());
+  const recipe = 'House <b> · Quay\nDose 18.0 g · Yield 36.0 g · Time 28.0 s · Ratio 1:2.00\nGrind 12\nFlat';
+  await app.open('Last shot');
+  await app.tap('Share');
+  await app.tap('Copy recipe');
+  await expect(app.text('Recipe copied')).toBeVisible();
+  expect(await copied()).toBe(recipe);
+
+  await app.tap('Share');
+  await app.press(app.toggle('Include the note'));
+  await app.tap('Copy recipe');
+  await expect.poll(copied).toBe(`${recipe}\nPrivate`);
+});
