@@ -119,4 +119,18 @@ export const MIGRATIONS = [
     edits TEXT NOT NULL
   ) STRICT;
   `,
+  `
+  CREATE TABLE imported (
+    entity TEXT NOT NULL,
+    id TEXT NOT NULL,
+    localId TEXT NOT NULL,
+    source TEXT NOT NULL,
+    seen TEXT,
+    UNIQUE (entity, id)
+  ) STRICT;
+
+  -- A quarantined row of another app's file now has the row's own id. Release 1.0.0's reasons tell those rows.
+  UPDATE OR IGNORE quarantine SET id = rawJson ->> '$.id'
+  WHERE entity = 'shots' AND (reason ->> '$[0].text' GLOB 'Row *' OR reason ->> '$[0].text' GLOB 'This brew*');
+  `,
 ];
