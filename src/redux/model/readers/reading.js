@@ -23,6 +23,9 @@
  * @property {{ entity: Entity, raw: unknown, reasons: Problem[] }[]} rejected What cannot be a record, for quarantine.
  * @property {string[]} notices What was left out or blanked, and why.
  * @property {Question[]} questions
+ * @property {import('./foreign/libraryMatcher').Matched[]} [matched] The file's items that the library has already.
+ * @property {boolean} [isOurCsv] Its rows have the shots' own ids and update times.
+ * @property {import('./plan/memory').Memory[]} [memories] What a backup's log remembered of its imports.
  */
 
 /**

@@ -70,6 +70,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   const reading = () => ({
     source: 'beanconqueror',
     records: { ...matcher.added, shots },
+    matched: matcher.matched,
     rejected,
     notices: notices.list(),
     questions: questions.list,

@@ -9,6 +9,7 @@ import { storable } from './foreignValues';
 /** @import { Library, LibraryItem, LibraryKind } from '@/redux/model/records/records' */
 /** @import { Notices } from './notices' */
 /** @typedef {{ roaster?: string | null, roastDate?: string | null }} Bag What tells two bags with one name apart. */
+/** @typedef {{ kind: LibraryKind, item: LibraryItem, localId: string }} Matched `item` is the file's version. */
 
 /**
  * A name without case or spare spaces. Going through upper case makes "ß" and "SS" one.
@@ -37,9 +38,12 @@ export function likeness(a, b) {
 export function createLibraryMatcher(library, idsInFile, notices) {
   /** @type {Record<LibraryKind, LibraryItem[]>} */
   const added = { beans: [], machines: [], grinders: [], baskets: [] };
+  /** @type {Matched[]} */
+  const matched = [];
   const taken = new Set(idsInFile);
   /** @type {Map<string, string>} */
-  const resolved = new Map(LIBRARY_KINDS.flatMap((kind) => library[kind].map(({ id }) => [`${kind} ${id}`, id])));
+  const resolved = new Map();
+  const stored = new Set(LIBRARY_KINDS.flatMap((kind) => library[kind].map(({ id }) => `${kind} ${id}`)));
   /** @type {Record<string, (LibraryItem & Bag)[]>} */
   const namesakes = Object.assign(
     {},
@@ -61,21 +65,24 @@ export function createLibraryMatcher(library, idsInFile, notices) {
 
   return {
     added,
+    matched,
     /**
      * The id under which an item of the file is, or will be, in the library.
      * @param {LibraryKind} kind
      * @param {string} id The file's id for it.
-     * @param {() => LibraryItem & Bag} build Called once, and only when the id is not local.
+     * @param {() => LibraryItem & Bag} build Called once.
      */
     resolve(kind, id, build) {
       const known = resolved.get(`${kind} ${id}`);
       if (known) return known;
       const item = build();
-      const local = findByName(kind, item);
-      if (local) taken.add(local.id);
+      const isStored = stored.has(`${kind} ${id}`);
+      const localId = isStored ? id : findByName(kind, item)?.id;
+      if (localId && !isStored) taken.add(localId);
+      if (localId) matched.push({ kind, item, localId });
       else added[kind].push(item);
-      resolved.set(`${kind} ${id}`, (local ?? item).id);
-      return (local ?? item).id;
+      resolved.set(`${kind} ${id}`, localId ?? id);
+      return localId ?? id;
     },
   };
 }

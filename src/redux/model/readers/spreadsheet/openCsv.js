@@ -47,6 +47,8 @@ async function readCsv(table, guess, answers, { library, pause }) {
   const result = (shots, rejected) => ({
     source: 'csv',
     records: { ...matcher.added, shots },
+    matched: matcher.matched,
+    isOurCsv: table.isOurs,
     rejected,
     notices: notices.list(),
     questions: questions.list,
