@@ -16,5 +16,8 @@ export function stableId(content) {
   return `${a}-${b.slice(0, 4)}-8${b.slice(4, 7)}-8${b[7]}00-0000${c}`;
 }
 
+/** @param {string} id */
+export const isStableId = (id) => /^\w{8}-\w{4}-8\w{3}-8\w00-0000\w{8}$/.test(id);
+
 /** @param {string} text */
 export const isId = (text) => /^[\w-]{1,64}$/.test(text);

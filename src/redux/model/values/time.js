@@ -100,3 +100,9 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
  */
 export const nextUpdateTime = (previous) =>
   new Date(Math.max(Date.now(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
+
+/**
+ * By more than two sound clocks differ.
+ * @param {string} instant
+ */
+export const isInFuture = (instant) => Date.parse(instant) > Date.now() + 5 * MINUTE_MS;
