@@ -1,12 +1,16 @@
 // Reads a parsed backup of this app, and decides whether it may replace the log.
-import { t } from '@lingui/core/macro';
+import { plural } from '@lingui/core/macro';
 import chunk from 'lodash/chunk';
 import isPlainObject from 'lodash/isPlainObject';
+import truncate from 'lodash/truncate';
 
 import { createJsonObject, SCHEMA_VERSION } from '@/redux/model/formats/backupFormat';
 import { byEntity } from '@/redux/model/records/counts';
-import { readPreferences } from '@/redux/model/records/preferences';
+import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
+import { DEFAULT_PREFERENCES, readPreferences } from '@/redux/model/records/preferences';
 import { ENTITIES } from '@/redux/model/records/records';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { fromBackupGroup } from './plan/memory';
 
 /** @import { Sha256 } from '@/redux/model/formats/backupFormat' */
 /** @import { Problem } from '@/redux/model/problems/problems' */
@@ -25,6 +29,10 @@ import { ENTITIES } from '@/redux/model/records/records';
  */
 
 const RECORDS_PER_PIECE = 1000;
+const MOST_NAMED_KEYS = 20;
+
+/** @param {unknown} value */
+const listOf = (value) => (Array.isArray(value) ? value : []);
 
 /** @param {any} json */
 export const hasData = (json) => isPlainObject(json?.data);
@@ -67,6 +75,36 @@ function replaceBlockerOf({ schemaVersion, data }, checksum) {
 }
 
 /**
+ * Names every key of the data that no import reads, as "shots.flowRate".
+ * @param {any} data
+ * @param {Pause} pause
+ */
+async function describeUnknownKeys(data, pause) {
+  const unknown = new Set();
+  /** @param {string} path @param {unknown[]} objects @param {string[]} keys */
+  function look(path, objects, keys) {
+    const known = new Set(keys);
+    return eachWithPauses(objects, pause, (object) => {
+      if (!isPlainObject(object)) return;
+      for (const key of Object.keys(/** @type {object} */ (object))) if (!known.has(key)) unknown.add(path + key);
+    });
+  }
+  await look('', [data], [...ENTITIES, 'imported', 'preferences']);
+  await look('preferences.', [data.preferences], Object.keys(DEFAULT_PREFERENCES));
+  for (const entity of ENTITIES) await look(`${entity}.`, listOf(data[entity]), keysOf(ENTITY_FIELDS[entity]));
+  if (unknown.size === 0) return [];
+
+  const named = [...unknown].slice(0, MOST_NAMED_KEYS).map((key) => truncate(key, { length: 50, omission: '…' }));
+  const keys = [...named, ...(unknown.size > named.length ? ['…'] : [])].join(', ');
+  return [
+    plural(unknown.size, {
+      one: `# key that the app does not know is not imported: ${keys}`,
+      other: `# keys that the app does not know are not imported: ${keys}`,
+    }),
+  ];
+}
+
+/**
  * @param {any} json A backup for which `hasData` holds.
  * @param {Sha256} sha256
  * @param {Pause} pause
@@ -76,7 +114,6 @@ export async function readBackup(json, sha256, pause) {
   const { schemaVersion, createdAt, data } = json;
   const checksum = await checkChecksum(json, sha256, pause);
   const isDated = typeof createdAt === 'string' && /^\d{4}-/.test(createdAt) && !Number.isNaN(Date.parse(createdAt));
-  const hasOtherSections = Object.keys(data).some((key) => ![...ENTITIES, 'preferences'].includes(key));
   return {
     facts: {
       schemaVersion: Number.isFinite(schemaVersion) ? schemaVersion : null,
@@ -88,13 +125,14 @@ export async function readBackup(json, sha256, pause) {
     },
     reading: {
       source: 'backup',
-      records: byEntity((entity) => (Array.isArray(data[entity]) ? data[entity] : [])),
+      records: byEntity((entity) => listOf(data[entity])),
       rejected: ENTITIES.filter((entity) => !Array.isArray(data[entity] ?? [])).map((entity) => ({
         entity,
         raw: data[entity],
         reasons: [{ code: 'notList', section: entity }],
       })),
-      notices: hasOtherSections ? [t`This backup has sections that the app does not know. They are not imported.`] : [],
+      notices: await describeUnknownKeys(data, pause),
+      memories: listOf(data.imported).flatMap(fromBackupGroup),
       questions: [],
     },
   };

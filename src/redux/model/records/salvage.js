@@ -1,25 +1,48 @@
 // Turns what quarantine holds into a form: what is valid stays, and what is not waits to be corrected.
 import isPlainObject from 'lodash/isPlainObject';
+import omitBy from 'lodash/omitBy';
+import round from 'lodash/round';
 
+import { parseNumber } from '@/redux/model/values/numbers';
+import { scaleOf } from '@/redux/model/values/units';
 import { ENTITY_FIELDS } from './fields';
 import { validateRecord } from './validation';
 
+/** @import { TempUnit } from '@/redux/model/values/units' */
 /** @import { FormValues } from './form' */
 /** @import { Entity, Library, Records } from './records' */
 
 const TYPED_KINDS = ['text', 'note', 'number', 'temperature'];
+
+/** @param {unknown} raw */
+const fieldsOf = (raw) => /** @type {FormValues} */ (isPlainObject(raw) ? raw : {});
+
+/** @param {Entity} entity @param {unknown} raw */
+const faultyKeysOf = (entity, raw) => validateRecord(entity, fieldsOf(raw)).faults?.map(({ key }) => key) ?? [];
+
+/**
+ * The values of a quarantined record that are valid as they are.
+ * @param {Entity} entity
+ * @param {unknown} raw
+ * @returns {FormValues}
+ */
+export function soundValues(entity, raw) {
+  const faultyKeys = faultyKeysOf(entity, raw);
+  return omitBy(fieldsOf(raw), (value, key) => value === '' || faultyKeys.includes(key));
+}
 
 /**
  * @param {Entity} entity
  * @param {unknown} raw
  * @param {Library} library
  * @param {{ id: string, createdAt: string }} stamps For a record that lacks valid ones of its own.
+ * @param {TempUnit} [tempUnit] The form's. A file's temperature is in °C.
  * @returns {{ base: Records[Entity], changes: FormValues, faults: Record<string, string | null> }}
  *   `faults` has the file's value for each field at fault, as text.
  */
-export function salvageRecord(entity, raw, library, { id, createdAt }) {
-  const input = /** @type {FormValues} */ (isPlainObject(raw) ? raw : {});
-  const faultyKeys = validateRecord(entity, input).faults?.map(({ key }) => key) ?? [];
+export function salvageRecord(entity, raw, library, { id, createdAt }, tempUnit = 'C') {
+  const input = fieldsOf(raw);
+  const faultyKeys = faultyKeysOf(entity, raw);
   /** @type {FormValues} */
   const standIns = { id, createdAt, updatedAt: createdAt, pulledAt: createdAt };
   /** @type {[FormValues, FormValues, FormValues]} */
@@ -37,6 +60,9 @@ export function salvageRecord(entity, raw, library, { id, createdAt }) {
     // The stand-in date must not be stored unseen.
     if (key === 'pulledAt') changes[key] = '';
     if (TYPED_KINDS.includes(kind)) changes[key] = faults[key] ?? '';
+    const degrees = kind === 'temperature' ? parseNumber(changes[key]) : null;
+    if (degrees !== null && !Number.isNaN(degrees))
+      changes[key] = String(round(scaleOf(field, tempUnit).toShown(degrees), 2));
   }
   return { base: /** @type {Records[Entity]} */ (base), changes, faults };
 }

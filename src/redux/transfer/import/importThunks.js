@@ -8,14 +8,16 @@ import { checkRecords } from '@/redux/model/readers/plan/planRecords';
 import { selectCounts } from '@/redux/transfer/job/countSql';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
 import { createPace } from '@/redux/transfer/job/progress';
+import { selectLocalLog } from '@/redux/transfer/log/localLogSql';
 import { logReplaced } from '@/redux/transfer/log/logReplaced';
-import { deleteRecords, selectLocalLog } from '@/redux/transfer/log/planSql';
+import { deleteRecords } from '@/redux/transfer/log/planSql';
 import { quarantineFile } from '@/redux/transfer/quarantine/quarantineSql';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
 import { storePlan } from './storePlan';
 
 /** @import { BackupFacts } from '@/redux/model/readers/backupReader' */
-/** @import { Mode, Outcome, Plan } from '@/redux/model/readers/plan/plan' */
+/** @import { Outcome } from '@/redux/model/readers/plan/outcome' */
+/** @import { Mode, Plan } from '@/redux/model/readers/plan/plan' */
 /** @import { CheckedRecords } from '@/redux/model/readers/plan/planRecords' */
 /** @import { Answers, Question, Reading } from '@/redux/model/readers/reading' */
 /** @import { Counts } from '@/redux/model/records/counts' */
@@ -32,6 +34,7 @@ import { storePlan } from './storePlan';
  * @property {CheckedRecords} checked
  * @property {string[]} notices
  * @property {Question[]} questions
+ * @property {Answers} answers
  * @property {Library} library The local one.
  * @property {Counts} localCounts
  * @property {Plan} merge
@@ -52,25 +55,37 @@ export const previewImport =
     const library = await database.enqueue(selectLibrary);
     const reading = await source.read(answers, { library, pause: pace(t`Reading records`) });
     const checked = await checkRecords(reading, pace(t`Checking records`));
-    const [local, localCounts] = await database.enqueue(
-      async (sql) => /** @type {const} */ ([await selectLocalLog(sql, checked, pace), await selectCounts(sql)]),
-    );
     const pause = pace(t`Comparing with your log`);
-    const merge = await planImport(checked, local, pause);
+    const { merge, localCounts } = await database.enqueue(async (sql) => ({
+      merge: await planImport(checked, await selectLocalLog(sql, pace), pause, answers),
+      localCounts: await selectCounts(sql),
+    }));
     const replace = backup && !backup.replaceBlocker ? await planImport(checked, EMPTY_LOG, pause) : undefined;
     const { notices, questions } = reading;
-    return { name, source: reading.source, backup, checked, notices, questions, library, localCounts, merge, replace };
+    return {
+      name,
+      source: reading.source,
+      backup,
+      checked,
+      notices,
+      questions,
+      answers,
+      library,
+      localCounts,
+      merge,
+      replace,
+    };
   };
 
 /**
  * Plans again within the queued job, since a shot may have been saved after the preview.
- * @param {Pick<Preview, 'name' | 'backup' | 'checked' | 'questions'>} preview
+ * @param {Pick<Preview, 'name' | 'backup' | 'checked' | 'questions'> & { answers?: Answers }} preview
  * @param {Mode} mode
  * @param {OnProgress} [onProgress]
  * @returns {Thunk<Promise<Outcome>>}
  */
 export const applyImport =
-  ({ name, backup, checked, questions }, mode, onProgress) =>
+  ({ name, backup, checked, questions, answers }, mode, onProgress) =>
   async (dispatch, getState, { database, device }) => {
     const replaces = mode === 'replace';
     if (questions.some(({ open }) => open)) throw new UserError({ code: 'questionOpen' });
@@ -80,8 +95,9 @@ export const applyImport =
     const context = contextOf(getState(), device, onProgress);
     const { pace } = context;
     const written = await database.enqueue(async (sql) => {
-      const local = replaces ? EMPTY_LOG : await selectLocalLog(sql, checked, pace);
-      const plan = await planImport(checked, local, pace(t`Comparing with your log`));
+      const local = replaces ? EMPTY_LOG : await selectLocalLog(sql, pace);
+      const plan = await planImport(checked, local, pace(t`Comparing with your log`), answers);
+      if (plan.isOpen) throw new UserError({ code: 'questionOpen' });
       await guardedChange(sql, replaces ? 'before_replace' : 'before_merge', context, async () => {
         if (replaces) await deleteRecords(sql);
         await storePlan(sql, plan, name, pace);

@@ -70,11 +70,11 @@ describe('Merge', () => {
     });
   });
 
-  test('follows a mark that the other device moved', async () => {
+  test('does not follow a mark that the other device moved, and reports it', async () => {
     const app = await openApp({ beans, shots: [aShot({ id: 'old', isPersonalBest: true })] });
     const shots = [aShot({ id: 'new', isPersonalBest: true }), aShot({ id: 'old', updatedAt: LATER })];
-    expect((await app.import(backupOf({ shots }))).conflicts).toEqual([]);
-    expect(await bestsOf(app)).toEqual(['new']);
+    expect((await app.import(backupOf({ shots }))).conflicts).toMatchObject([{ beanName: 'Nyeri AA', keeps: 'local' }]);
+    expect(await bestsOf(app)).toEqual(['old']);
   });
 
   test('keeps local preferences, while Replace takes those of the file', async () => {

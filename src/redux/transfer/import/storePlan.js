@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 
 import { writePlan } from '@/redux/transfer/log/planSql';
-import { quarantineRecords } from '@/redux/transfer/quarantine/quarantineSql';
+import { quarantineRecords, removeItems } from '@/redux/transfer/quarantine/quarantineSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Plan } from '@/redux/model/readers/plan/plan' */
@@ -16,5 +16,6 @@ import { quarantineRecords } from '@/redux/transfer/quarantine/quarantineSql';
  */
 export async function storePlan(sql, plan, sourceFile, pace) {
   await writePlan(sql, plan, pace);
+  await removeItems(sql, plan.putRight);
   await quarantineRecords(sql, sourceFile, plan.quarantined, pace(t`Filling quarantine`));
 }

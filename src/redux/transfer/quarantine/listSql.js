@@ -57,10 +57,17 @@ export async function selectQuarantineItem(sql, id) {
 }
 
 /**
+ * The log remembers what was discarded, so that its file does not bring it back.
  * @param {Sql} sql
  * @param {string | null} id null for every item.
  */
 export async function discardQuarantine(sql, id) {
-  await (id === null ? sql.run('DELETE FROM quarantine') : sql.run('DELETE FROM quarantine WHERE id = ?', [id]));
+  const [where, params] = id === null ? ['', []] : ['WHERE id = ?', [id]];
+  await sql.run(
+    `INSERT OR IGNORE INTO imported (entity, id, localId, source)
+     SELECT entity, id, id, '' FROM (SELECT entity, id FROM quarantine ${where}) WHERE entity <> 'file'`,
+    params,
+  );
+  await sql.run(`DELETE FROM quarantine ${where}`, params);
   return null;
 }

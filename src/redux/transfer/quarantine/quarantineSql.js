@@ -1,13 +1,11 @@
 import chunk from 'lodash/chunk';
 
 import { UNSTORABLE_CHARACTERS } from '@/redux/model/records/validation';
-import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
-import { stableId } from '@/redux/model/values/ids';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Problem } from '@/redux/model/problems/problems' */
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
-/** @import { Rejected } from '@/redux/model/readers/plan/planRecords' */
+/** @import { Rejected } from '@/redux/model/readers/plan/planQuarantine' */
 
 /**
  * @typedef {object} QuarantineItem
@@ -26,34 +24,36 @@ const INSERT = 'INSERT INTO quarantine (id, entity, reason, rawJson, createdAt, 
 const storable = (text) => text.replace(UNSTORABLE_CHARACTERS, '\ufffd');
 
 /**
- * An item's id comes from its content and its place among identical ones, so a file adds its items once.
+ * An item that is there already keeps its place, and takes what its row says now.
  * @param {Sql} sql
  * @param {string} sourceFile
  * @param {Rejected[]} rejected
  * @param {Pause} pause
  */
 export async function quarantineRecords(sql, sourceFile, rejected, pause) {
-  /** @type {Map<string, number>} */
-  const seen = new Map();
-  /** @type {string[][]} */
-  const rows = [];
-  await eachWithPauses(rejected, pause, ({ entity, raw, reasons }) => {
-    const rawJson = JSON.stringify(raw);
-    const id = stableId(entity + rawJson);
-    const place = seen.get(id) ?? 0;
-    seen.set(id, place + 1);
-    rows.push([place ? stableId(`${id} ${place}`) : id, entity, JSON.stringify(reasons), rawJson]);
-  });
   const origin = [new Date().toISOString(), storable(sourceFile)];
-  for (const [index, some] of chunk(rows, ROWS_PER_STATEMENT).entries()) {
-    await pause(index * ROWS_PER_STATEMENT, rows.length);
+  for (const [index, some] of chunk(rejected, ROWS_PER_STATEMENT).entries()) {
+    await pause(index * ROWS_PER_STATEMENT, rejected.length);
+    const rows = some.map(({ itemId, entity, reasons, raw }) => [
+      itemId,
+      entity,
+      JSON.stringify(reasons),
+      JSON.stringify(raw),
+    ]);
     await sql.run(
       `${INSERT} SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ?, ? FROM json_each(?) WHERE true
-       ON CONFLICT DO NOTHING`,
-      [...origin, JSON.stringify(some)],
+       ON CONFLICT DO UPDATE SET reason = excluded.reason, rawJson = excluded.rawJson`,
+      [...origin, JSON.stringify(rows)],
     );
   }
 }
+
+/**
+ * @param {Sql} sql
+ * @param {string[]} ids
+ */
+export const removeItems = (sql, ids) =>
+  sql.run('DELETE FROM quarantine WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
 
 /**
  * @param {Sql} sql

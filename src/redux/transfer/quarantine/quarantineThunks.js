@@ -5,19 +5,25 @@ import { createJsonObject, toUtf8 } from '@/redux/model/formats/backupFormat';
 import { exportName } from '@/redux/model/formats/exportName';
 import { UserError } from '@/redux/model/problems/errors';
 import { describeReasons } from '@/redux/model/problems/problems';
+import { seenIn } from '@/redux/model/readers/plan/memory';
 import { planImport } from '@/redux/model/readers/plan/plan';
+import { checkRecords } from '@/redux/model/readers/plan/planRecords';
+import { contentKeys } from '@/redux/model/readers/plan/versions';
 import { byEntity } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
+import { soundValues } from '@/redux/model/records/salvage';
 import { validateRecord } from '@/redux/model/records/validation';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { nextUpdateTime } from '@/redux/model/values/time';
 import { logChanged } from '@/redux/transfer/job/jobContext';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { createPace } from '@/redux/transfer/job/progress';
-import { selectLocalLog, writePlan } from '@/redux/transfer/log/planSql';
+import { selectLocalLog } from '@/redux/transfer/log/localLogSql';
+import { remember } from '@/redux/transfer/log/memorySql';
+import { writePlan } from '@/redux/transfer/log/planSql';
+import { removeItems } from './quarantineSql';
 
 /** @import { Sql } from '@/redux/database/database' */
-/** @import { RecordLists } from '@/redux/model/readers/plan/planRecords' */
 /** @import { Entity, Records } from '@/redux/model/records/records' */
 /** @import { Thunk } from '@/redux/store' */
 /** @import { OnProgress, Pace } from '@/redux/transfer/job/progress' */
@@ -49,21 +55,26 @@ const eachQuarantinePage = (sql, condition, visit) =>
  * @param {Pace} pace
  */
 async function release(sql, candidates, pace) {
-  const records = /** @type {RecordLists} */ (
-    byEntity((entity) => [...candidates[entity].values()].map(({ record }) => record))
-  );
-  const checked = { mayUpdate: false, records, rejected: [] };
-  const plan = await planImport(checked, await selectLocalLog(sql, checked, pace), pace(t`Comparing with your log`));
+  const pause = pace(t`Comparing with your log`);
+  const local = await selectLocalLog(sql, pace);
+  for (const entity of ENTITIES) {
+    for (const id of (await local.updateTimes(entity, [...candidates[entity].keys()])).keys())
+      candidates[entity].delete(id);
+  }
+  const records = byEntity((entity) => [...candidates[entity].values()].map(({ record }) => record));
+  const plan = await planImport(await checkRecords({ source: 'backup', records, rejected: [] }, pause), local, pause);
   await writePlan(sql, plan, pace);
-  const itemIds = ENTITIES.flatMap((entity) => plan.writes[entity].map(({ id }) => candidates[entity].get(id)?.itemId));
-  await sql.run('DELETE FROM quarantine WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(itemIds)]);
+  const itemIds = ENTITIES.flatMap((entity) =>
+    plan.writes[entity].flatMap(({ id }) => candidates[entity].get(id)?.itemId ?? []),
+  );
+  await removeItems(sql, itemIds);
   return { added: itemIds.length, unmarked: plan.outcome.conflicts.length, reason: plan.quarantined[0]?.reasons[0] };
 }
 
 /** @typedef {{ added: number, unmarked: number }} Released `unmarked` shots lost a personal-best mark to the local one. */
 
 /**
- * Adds a corrected record. If its id is taken, it gets a new one and overwrites nothing.
+ * Adds a corrected record, and remembers what it came from. If its id is taken, it gets a new one and overwrites nothing.
  * @param {string} itemId
  * @param {Entity} entity
  * @param {Records[Entity]} corrected
@@ -73,12 +84,16 @@ export const retryQuarantineItem =
   (itemId, entity, corrected) =>
   async (dispatch, _getState, { database, device }) => {
     const released = await database.write(async (sql) => {
-      if ((await sql.all('SELECT 1 FROM quarantine WHERE id = ?', [itemId])).length === 0) throw new UserError(GONE);
+      const [item] = await sql.all('SELECT rawJson FROM quarantine WHERE id = ?', [itemId]);
+      if (!item) throw new UserError(GONE);
       const id = (await findRecord(sql, entity, corrected.id)) ? device.newId() : corrected.id;
       const record = { ...corrected, id, updatedAt: nextUpdateTime(corrected.updatedAt) };
       const candidates = byEntity((kind) => new Map(kind === entity ? [[id, { itemId, record }]] : []));
-      const result = await release(sql, candidates, createPace(device));
+      const pace = createPace(device);
+      const result = await release(sql, candidates, pace);
       if (result.reason) throw new UserError(result.reason);
+      const seen = seenIn(soundValues(entity, JSON.parse(item.rawJson)), contentKeys(entity));
+      await remember(sql, [{ entity, id: itemId, localId: id, source: '', seen }], pace(t`Noting what was imported`));
       return result;
     });
     dispatch(logChanged());

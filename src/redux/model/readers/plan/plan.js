@@ -1,90 +1,119 @@
 // Decides what an import does to each record. The preview shows a plan, and the import writes one.
 import { byEntity } from '@/redux/model/records/counts';
-import { ENTITIES, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { mergeBackup } from './mergeBackup';
+import { mergeRows } from './mergeRows';
+import { describePlan } from './outcome';
 import { planBests } from './planBests';
+import { findSettled, withItemIds } from './planQuarantine';
+import { ADD_AGAIN } from './versions';
+
+export { EMPTY_LOG } from './localLog';
 
 /** @import { Problem } from '@/redux/model/problems/problems' */
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
-/** @import { Bean, Entity, Records, Shot } from '@/redux/model/records/records' */
-/** @import { CheckedRecords, RecordLists, Rejected } from './planRecords' */
+/** @import { Answers, Reading } from '@/redux/model/readers/reading' */
+/** @import { LibraryKind } from '@/redux/model/records/records' */
+/** @import { LocalLog } from './localLog' */
+/** @import { Memory } from './memory' */
+/** @import { Difference, Outcome } from './outcome' */
+/** @import { Rejected } from './planQuarantine' */
+/** @import { CheckedRecords, RecordLists } from './planRecords' */
+/** @import { Step, Values } from './versions' */
 /** @typedef {'merge' | 'replace'} Mode */
-/** @typedef {{ added: number, updated: number, unchanged: number, quarantined: number }} Tally */
 
 /**
- * What a plan needs of the log on this device.
- * @typedef {object} LocalLog
- * @property {Record<Entity, Map<string, string>>} updateTimes By id.
- * @property {Shot[]} bests
+ * What the records of one kind of file become, before references, bests and quarantine are settled.
+ * @typedef {object} Merged
+ * @property {Step[]} steps
+ * @property {Rejected[]} rejected
+ * @property {Memory[]} remembered
+ * @property {Memory[]} forgotten
+ * @property {string[]} putRight Items in quarantine whose rows the file now has right.
  */
 
 /**
- * @typedef {object} Outcome
- * @property {Record<Entity, Tally>} tallies
- * @property {ReturnType<typeof planBests>['conflicts']} conflicts Shots that arrive without their personal-best mark.
- * @property {number} keptNewer Records that the file holds in an older version.
- * @property {number} unlinkedBags Beans that arrive without their link to a previous bag.
+ * @typedef {Omit<Merged, 'steps' | 'rejected'> & {
+ *   writes: RecordLists,
+ *   releasedBests: Values[],
+ *   quarantined: Rejected[],
+ *   addedShots: Values[],
+ *   differences: Difference[],
+ *   isOpen: boolean,
+ *   outcome: Outcome,
+ * }} Plan While it `isOpen`, a difference waits for the user's choice.
  */
-
-/** @typedef {{ writes: RecordLists, releasedBests: Shot[], quarantined: Rejected[], outcome: Outcome }} Plan */
 
 /**
- * Replace is a merge into this.
- * @type {LocalLog}
+ * Takes out the shots whose bean or equipment is unknown, and the links to unknown previous bags.
+ * @param {Step[]} steps Changed in place.
+ * @param {CheckedRecords['originals']} originals
+ * @param {LocalLog} local
+ * @param {Pause} pause
  */
-export const EMPTY_LOG = { updateTimes: byEntity(() => new Map()), bests: [] };
+async function checkReferences(steps, originals, local, pause) {
+  const arriving = byEntity(() => new Set());
+  for (const { entity, after } of steps) if (after && entity !== 'shots') arriving[entity].add(after.id);
+  /** @param {LibraryKind} kind @param {string | null} id */
+  const isUnknown = (kind, id) => id !== null && !arriving[kind].has(id) && !local.library[kind].has(id);
 
-/**
- * @param {Shot} shot
- * @param {(entity: Entity, id: string) => boolean} exists
- * @returns {Problem[]}
- */
-const danglingReasons = (shot, exists) =>
-  LIBRARY_KINDS.filter((kind) => {
-    const id = shot[REFERENCE_KEYS[kind]];
-    return id !== null && !exists(kind, id);
-  }).map((kind) => ({ code: 'notInLibrary', kind }));
+  /** @type {Step[]} */
+  const sound = [];
+  /** @type {Reading['rejected']} */
+  const dangling = [];
+  let unlinkedBags = 0;
+  await eachWithPauses(steps, pause, (step) => {
+    const { entity, record, after } = step;
+    // Quarantining a bean for this link alone would take all its shots along.
+    if (after && entity === 'beans' && isUnknown(entity, after.previousBagId)) {
+      step.after = { ...after, previousBagId: null };
+      unlinkedBags += 1;
+    }
+    const unknown =
+      after && entity === 'shots' ? LIBRARY_KINDS.filter((kind) => isUnknown(kind, after[REFERENCE_KEYS[kind]])) : [];
+    if (unknown.length === 0) return void sound.push(step);
+    /** @type {Problem[]} */
+    const reasons = unknown.map((kind) => ({ code: 'notInLibrary', kind }));
+    dangling.push({ entity, raw: originals.get(record) ?? record, reasons });
+  });
+  return { sound, dangling, unlinkedBags };
+}
 
 /**
  * @param {CheckedRecords} checked
  * @param {LocalLog} local
  * @param {Pause} pause
+ * @param {Answers} [answers]
  * @returns {Promise<Plan>}
  */
-export async function planImport({ mayUpdate, records, rejected }, local, pause) {
-  const tallies = byEntity(() => ({ added: 0, updated: 0, unchanged: 0, quarantined: 0 }));
-  const lists = byEntity(() => /** @type {Records[Entity][]} */ ([]));
-  const quarantined = [...rejected];
-  const incoming = byEntity((entity) => new Set(entity === 'shots' ? [] : records[entity].map(({ id }) => id)));
-  /** @param {Entity} entity @param {string} id */
-  const exists = (entity, id) => incoming[entity].has(id) || local.updateTimes[entity].has(id);
-  let keptNewer = 0;
+export async function planImport(checked, local, pause, answers = {}) {
+  const { isBackup, originals } = checked;
+  const addsAgain = answers[ADD_AGAIN] === 'yes';
+  const { steps, rejected, ...memory } = await (isBackup
+    ? mergeBackup(checked, local, pause, answers)
+    : mergeRows(checked, local, pause, answers, addsAgain));
+  const { sound, dangling, unlinkedBags } = await checkReferences(steps, originals, local, pause);
+  const shots = sound.filter(({ entity }) => entity === 'shots');
+  const bests = planBests(shots, local.bests);
+  const unfit = await withItemIds(dangling, isBackup, pause, rejected);
+  const { corrected, discarded } = await findSettled(unfit, isBackup, local);
+  const quarantined = unfit.filter((item) => !corrected.has(item) && (addsAgain || !discarded.has(item)));
 
-  for (const entity of ENTITIES) {
-    await eachWithPauses(/** @type {Records[Entity][]} */ (records[entity]), pause, (record) => {
-      const localTime = local.updateTimes[entity].get(record.id);
-      if (localTime !== undefined && !(mayUpdate && record.updatedAt > localTime)) {
-        tallies[entity].unchanged += 1;
-        if (mayUpdate && record.updatedAt < localTime) keptNewer += 1;
-        return;
-      }
-      const reasons = entity === 'shots' ? danglingReasons(/** @type {Shot} */ (record), exists) : [];
-      if (reasons.length > 0) return void quarantined.push({ entity, raw: record, reasons });
-      tallies[entity][localTime === undefined ? 'added' : 'updated'] += 1;
-      lists[entity].push(record);
-    });
-  }
-  for (const { entity } of quarantined) tallies[entity].quarantined += 1;
-
-  const writes = /** @type {RecordLists} */ (lists);
-  // Quarantining a bean for this link alone would take all its shots along.
-  const isUnlinked = (/** @type {Bean} */ bean) => bean.previousBagId !== null && !exists('beans', bean.previousBagId);
-  const beans = writes.beans.map((bean) => (isUnlinked(bean) ? { ...bean, previousBagId: null } : bean));
-  const { shots, released, conflicts } = planBests(writes.shots, local.bests);
+  const writes = byEntity(() => /** @type {Values[]} */ ([]));
+  for (const { entity, after } of sound) if (after) writes[entity].push(after);
+  const { differences, ...counts } = describePlan(sound, unfit, quarantined, isBackup || checked.isOurCsv);
+  const beans = new Map([...local.library.beans.values(), ...writes.beans].map(({ id, name }) => [id, name]));
+  const conflicts = bests.conflicts.map((conflict) => ({ ...conflict, beanName: beans.get(conflict.beanId) }));
+  const gone = discarded.size + sound.filter(({ isGone }) => isGone).length;
   return {
-    writes: { ...writes, beans, shots },
-    releasedBests: released,
+    ...memory,
+    writes: /** @type {RecordLists} */ (writes),
+    releasedBests: bests.released,
     quarantined,
-    outcome: { tallies, conflicts, keptNewer, unlinkedBags: writes.beans.filter(isUnlinked).length },
+    addedShots: shots.flatMap(({ before, after }) => (after && !before ? after : [])),
+    differences,
+    isOpen: differences.some(({ offer }) => offer?.choice === null),
+    outcome: { ...counts, conflicts, unlinkedBags, gone, addsAgain, putRight: memory.putRight.length },
   };
 }

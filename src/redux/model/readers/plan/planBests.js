@@ -1,40 +1,43 @@
-// A bean has one personal best. The local mark stays, unless the import updates that very shot.
+// A bean has one personal best. The local one stays, and a bean without one takes the file's.
 
 /** @import { Shot } from '@/redux/model/records/records' */
+/** @import { Step, Values } from './versions' */
+/** @typedef {{ beanId: string, keeps: 'local' | 'file' }} BestConflict A shot that does not get the file's mark. */
 
 /**
- * @param {Shot[]} shots Those to be written.
+ * @param {Step[]} steps Those of shots. Their marks are set in place.
  * @param {Shot[]} localBests
- * @returns {{ shots: Shot[], released: Shot[], conflicts: { beanId: string, keeps: 'local' | 'file' }[] }}
- *   `released` are the local bests among `shots`, unmarked. Writing them first frees their beans.
+ * @returns {{ released: Values[], conflicts: BestConflict[] }}
+ *   `released` are the local bests that move to another bean, unmarked. Writing them first frees their beans.
  */
-export function planBests(shots, localBests) {
-  const staying = new Map(localBests.map((shot) => [shot.id, shot]));
-  /** @type {Shot[]} */
-  const released = [];
-  /** @type {Map<string, Shot>} */
-  const winners = new Map();
-  const localBestOf = new Map(localBests.map(({ beanId, id }) => [beanId, id]));
-  /** @param {Shot} shot */
-  const isLocalBest = (shot) => localBestOf.get(shot.beanId) === shot.id;
+export function planBests(steps, localBests) {
+  /** @type {Values[]} */
+  const released = steps.flatMap(({ before, after }) =>
+    before?.isPersonalBest && after && after.beanId !== before.beanId ? { ...before, isPersonalBest: false } : [],
+  );
+  const staying = new Map(localBests.map(({ beanId, id }) => [beanId, id]));
+  for (const { beanId } of released) staying.delete(beanId);
 
-  for (const shot of shots) {
-    if (staying.delete(shot.id)) released.push({ ...shot, isPersonalBest: false });
-    if (!shot.isPersonalBest) continue;
-    const rival = winners.get(shot.beanId);
-    if (!rival || isLocalBest(shot) || (!isLocalBest(rival) && shot.updatedAt > rival.updatedAt)) {
-      winners.set(shot.beanId, shot);
-    }
+  // A mark that was given within another bean than the shot ends up in says nothing of this one.
+  const claims = steps.flatMap(({ claimsBest, record, before, after = before }) =>
+    claimsBest && after && after.beanId === record.beanId ? after : [],
+  );
+  /** @type {Map<string, Values>} */
+  const latest = new Map();
+  for (const shot of claims) {
+    if (shot.updatedAt > (latest.get(shot.beanId)?.updatedAt ?? '')) latest.set(shot.beanId, shot);
   }
-  for (const shot of staying.values()) winners.set(shot.beanId, shot);
+  /** @param {Values} shot */
+  const isBest = ({ id, beanId }) => id === (staying.get(beanId) ?? latest.get(beanId)?.id);
 
-  /** @type {ReturnType<typeof planBests>['conflicts']} */
-  const conflicts = [];
-  const planned = shots.map((shot) => {
-    const winner = shot.isPersonalBest && winners.get(shot.beanId);
-    if (!winner || winner === shot) return shot;
-    conflicts.push({ beanId: shot.beanId, keeps: isLocalBest(winner) ? 'local' : 'file' });
-    return { ...shot, isPersonalBest: false };
-  });
-  return { shots: planned, released, conflicts };
+  for (const step of steps) {
+    const shot = step.after ?? step.before;
+    if (shot && shot.isPersonalBest !== isBest(shot)) step.after = { ...shot, isPersonalBest: isBest(shot) };
+  }
+  return {
+    released,
+    conflicts: claims
+      .filter((shot) => !isBest(shot))
+      .map(({ beanId }) => ({ beanId, keeps: staying.has(beanId) ? 'local' : 'file' })),
+  };
 }

@@ -3,40 +3,58 @@ import { byEntity } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
 import { validateRecord } from '@/redux/model/records/validation';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { withItemIds } from './planQuarantine';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Reading } from '@/redux/model/readers/reading' */
 /** @import { Entity, Records } from '@/redux/model/records/records' */
+/** @import { Memory } from './memory' */
+/** @import { Rejected } from './planQuarantine' */
+/** @import { Values } from './versions' */
 /** @typedef {{ [E in Entity]: Records[E][] }} RecordLists */
-/** @typedef {Reading['rejected'][number]} Rejected */
 
 /**
  * @typedef {object} CheckedRecords
- * @property {boolean} mayUpdate Whether a newer record takes the place of the local one with its id.
+ * @property {boolean} isBackup
  * @property {RecordLists} records Valid, and each id once.
+ * @property {Map<Values, Values>} originals Each of them as the file has it.
  * @property {Rejected[]} rejected
+ * @property {Memory[]} memories Those that a backup brings.
+ * @property {NonNullable<Reading['matched']>} matched
+ * @property {boolean} isOurCsv
+ * @property {boolean} hasDates False when the user gave one day for all rows.
  */
 
 /**
  * Validates every record. Of two with one id, the one updated last is kept.
- * @param {Pick<Reading, 'source' | 'records' | 'rejected'>} reading
+ * @param {Pick<Reading, 'source' | 'records' | 'rejected'> & Partial<Reading>} reading
  * @param {Pause} pause
  * @returns {Promise<CheckedRecords>}
  */
 export async function checkRecords(reading, pause) {
   const rejected = [...reading.rejected];
   const kept = byEntity(() => /** @type {Map<string, Records[Entity]>} */ (new Map()));
+  const originals = new Map();
   for (const entity of ENTITIES) {
     await eachWithPauses(reading.records[entity], pause, (raw) => {
       const { record, faults } = validateRecord(entity, raw);
       if (!record) return void rejected.push({ entity, raw, reasons: faults });
+      originals.set(record, raw);
       const twin = kept[entity].get(record.id);
       const wins = !twin || record.updatedAt > twin.updatedAt;
       if (wins) kept[entity].set(record.id, record);
-      if (twin) rejected.push({ entity, raw: wins ? twin : record, reasons: [{ code: 'sameId', entity }] });
+      if (twin) rejected.push({ entity, raw: wins ? originals.get(twin) : raw, reasons: [{ code: 'sameId', entity }] });
     });
   }
-  const records = /** @type {RecordLists} */ (byEntity((entity) => [...kept[entity].values()]));
-  // Other apps' files have no update times of their own to compare.
-  return { mayUpdate: reading.source === 'backup', records, rejected };
+  const isBackup = reading.source === 'backup';
+  return {
+    isBackup,
+    records: /** @type {RecordLists} */ (byEntity((entity) => [...kept[entity].values()])),
+    originals,
+    rejected: await withItemIds(rejected, isBackup, pause),
+    memories: reading.memories ?? [],
+    matched: reading.matched ?? [],
+    isOurCsv: reading.isOurCsv ?? false,
+    hasDates: !reading.questions?.some(({ kind }) => kind === 'day'),
+  };
 }

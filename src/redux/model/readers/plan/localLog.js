@@ -1,0 +1,42 @@
+// What a plan asks of the log on this device. Shots are looked up, since there can be very many.
+import { byEntity } from '@/redux/model/records/counts';
+
+/** @import { Entity, LibraryKind, Shot } from '@/redux/model/records/records' */
+/** @import { Memory } from './memory' */
+/** @import { Values } from './versions' */
+/** @typedef {[from: string, to: string]} Span Days. */
+
+/**
+ * @typedef {object} LocalLog
+ * @property {Record<LibraryKind, Map<string, Values>>} library By id.
+ * @property {Shot[]} bests
+ * @property {(entity: Entity, ids: string[]) => Promise<Map<string, string>>} updateTimes Of those that exist.
+ * @property {(ids: string[]) => Promise<Map<string, Shot>>} shots
+ * @property {(span: Span) => Promise<string[]>} shotsFromRows The ids of shots that were made from a table's rows.
+ * @property {(kind: LibraryKind) => Promise<Record<string, number>>} usage How many shots use each item.
+ * @property {(entity: Entity, ids: string[]) => Promise<Map<string, Memory>>} recall By the file's id.
+ * @property {(entity: Entity, localIds: string[]) => Promise<Memory[]>} recallOf
+ * @property {(wanted: { sources: string[], span?: Span, but: string[] }) => Promise<Memory[]>} recallRows
+ *   Those of the sources, and those within the span.
+ * @property {() => Promise<Values[]>} quarantinedRows Those of other apps' files.
+ */
+
+const noMap = async () => new Map();
+const noList = async () => [];
+
+/**
+ * Replace is a merge into this.
+ * @type {LocalLog}
+ */
+export const EMPTY_LOG = {
+  library: byEntity(() => new Map()),
+  bests: [],
+  updateTimes: noMap,
+  shots: noMap,
+  shotsFromRows: noList,
+  usage: async () => ({}),
+  recall: noMap,
+  recallOf: noList,
+  recallRows: noList,
+  quarantinedRows: noList,
+};

@@ -1,0 +1,133 @@
+// Merges a backup's records by id. The later edit wins.
+import pick from 'lodash/pick';
+
+import { ENTITIES } from '@/redux/model/records/records';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { contentKeys, isBlank, justAfter, offerValues, wasEdited } from './versions';
+
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { Answers } from '@/redux/model/readers/reading' */
+/** @import { Entity, Shot } from '@/redux/model/records/records' */
+/** @import { LocalLog } from './localLog' */
+/** @import { Memory } from './memory' */
+/** @import { Merged } from './plan' */
+/** @import { CheckedRecords } from './planRecords' */
+/** @import { Step, Values } from './versions' */
+
+/** Nobody edits two shots within this time. */
+const ONE_SAVE_MS = 500;
+
+/** @param {(Shot | undefined)[]} pair */
+const wereSavedTogether = ([a, b]) =>
+  a && b && Math.abs(Date.parse(a.updatedAt) - Date.parse(b.updatedAt)) < ONE_SAVE_MS;
+
+/**
+ * Release 1.0.0 gave the old and the new best a new update time when the mark moved. Such a time tells of no edit.
+ * @param {Shot[]} inFile
+ * @param {Map<string, Shot>} here With the shots that the file marks.
+ * @param {Shot[]} localBests
+ * @returns {Set<Values>} The versions, of either log, that have such a time.
+ */
+function findMarkTimes(inFile, here, localBests) {
+  const bests = new Map(localBests.map((shot) => [shot.beanId, shot]));
+  const bestIds = new Set(localBests.map(({ id }) => id));
+  const theirs = new Map(inFile.filter(({ id }) => bestIds.has(id)).map((shot) => [shot.id, shot]));
+  const pairs = inFile.flatMap((shot) => {
+    const best = shot.isPersonalBest && bests.get(shot.beanId);
+    if (!best || best.id === shot.id) return [];
+    return [
+      [shot, theirs.get(best.id)],
+      [here.get(shot.id), here.get(best.id)],
+    ];
+  });
+  return new Set(/** @type {Shot[]} */ (pairs.filter(wereSavedTogether).flat()));
+}
+
+/**
+ * @param {Entity} entity
+ * @param {Values} record
+ * @param {Values} before
+ * @param {{ original: Values, markTimes: Set<Values>, answers: Answers }} context
+ * @returns {Pick<Step, 'after' | 'offer'>}
+ */
+function mergeVersions(entity, record, before, { original, markTimes, answers }) {
+  // An item with another creation time was made from its name in a table. Its blanks were never cleared,
+  // and until it is edited, its update time is only that of a shot.
+  const areApart = entity !== 'shots' && record.createdAt !== before.createdAt;
+  const [fileTime, localTime] = [record, before].map((one) => (areApart && !wasEdited(one) ? '' : one.updatedAt));
+  if (fileTime === localTime && !areApart) return {};
+
+  const isNewer = fileTime > localTime;
+  const differing = contentKeys(entity).filter((key) => key in original && record[key] !== before[key]);
+  const keys = areApart ? differing.filter((key) => !isBlank(record[key])) : differing;
+  const replaced = keys.filter((key) => !isBlank(before[key]));
+  const isUndated = markTimes.has(isNewer ? record : before);
+  const wins = isUndated ? replaced.length === 0 : isNewer;
+  const contested = wins ? [] : areApart ? replaced : keys;
+  const { offer, taken } = offerValues(
+    { id: `${entity} ${record.id}`, local: before, values: pick(record, keys), contested },
+    answers,
+  );
+
+  const merged = { ...before, ...taken };
+  const count = Object.keys(taken).length;
+  const result = { offer: keys.length > 0 ? { ...offer, isOlder: !isNewer && !isUndated } : undefined };
+  if (count === differing.length && (count > 0 || isNewer)) {
+    return { ...result, after: { ...merged, createdAt: record.createdAt, updatedAt: record.updatedAt } };
+  }
+  if (count === 0 && offer.choice === offer.usual) return result;
+  // A mix of the two, or one that the user chose, has to win against both in the next merge.
+  return { ...result, after: { ...merged, updatedAt: justAfter([record.updatedAt, before.updatedAt].sort()[1]) } };
+}
+
+/**
+ * What this log remembers of a record stays.
+ * @param {Memory[]} memories
+ * @param {LocalLog} local
+ */
+async function findNewMemories(memories, local) {
+  const lists = [];
+  for (const entity of ENTITIES) {
+    const ofEntity = memories.filter((memory) => memory.entity === entity);
+    const known = await local.recall(
+      entity,
+      ofEntity.map(({ id }) => id),
+    );
+    lists.push(ofEntity.filter(({ id }) => !known.has(id)));
+  }
+  return lists.flat();
+}
+
+/**
+ * @param {CheckedRecords} checked
+ * @param {LocalLog} local
+ * @param {Pause} pause
+ * @param {Answers} answers
+ * @returns {Promise<Merged>}
+ */
+export async function mergeBackup({ records, originals, rejected, memories }, local, pause, answers) {
+  const times = await local.updateTimes(
+    'shots',
+    records.shots.map(({ id }) => id),
+  );
+  const toCompare = records.shots.filter(
+    ({ id, updatedAt, isPersonalBest }) => times.has(id) && (isPersonalBest || times.get(id) !== updatedAt),
+  );
+  const shots = await local.shots([...toCompare, ...local.bests].map(({ id }) => id));
+  const stored = { ...local.library, shots };
+  const markTimes = findMarkTimes(records.shots, shots, local.bests);
+
+  /** @type {Step[]} */
+  const steps = [];
+  for (const entity of ENTITIES) {
+    await eachWithPauses(/** @type {Values[]} */ (records[entity]), pause, (record) => {
+      const before = stored[entity].get(record.id);
+      const isNew = !before && !(entity === 'shots' && times.has(record.id));
+      const step = { entity, record, before, after: isNew ? record : undefined, claimsBest: record.isPersonalBest };
+      if (!before) return void steps.push(step);
+      const original = originals.get(record) ?? record;
+      steps.push({ ...step, ...mergeVersions(entity, record, before, { original, markTimes, answers }) });
+    });
+  }
+  return { steps, rejected, remembered: await findNewMemories(memories, local), forgotten: [], putRight: [] };
+}

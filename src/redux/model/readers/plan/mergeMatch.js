@@ -1,0 +1,92 @@
+// Merges a record of another app's file, or of our CSV, with its local one, field by field:
+// what changed in the file is taken, unless that field was changed here too.
+import pick from 'lodash/pick';
+
+import { nextUpdateTime } from '@/redux/model/values/time';
+import { isSame, seenIn } from './memory';
+import { isBlank, justAfter, offerValues, wasEdited } from './versions';
+
+/** @import { Answers } from '@/redux/model/readers/reading' */
+/** @import { Entity } from '@/redux/model/records/records' */
+/** @import { Memory } from './memory' */
+/** @import { Step, Values } from './versions' */
+
+/**
+ * @typedef {object} Match
+ * @property {Entity} entity
+ * @property {string} id The one under which it is remembered.
+ * @property {Values} record
+ * @property {string[]} keys The fields that the file has for it.
+ * @property {Values} seen Their values.
+ * @property {string} [localId] Absent for a new record.
+ * @property {Values} [before] The local record, where the file may change it.
+ * @property {Memory} [memory]
+ * @property {'sure' | 'unsure'} [guess] It was found by likeness, not by an id.
+ * @property {boolean} [isGone] It was deleted or discarded here.
+ * @property {boolean} [isIdTaken]
+ * @property {boolean} [isRenamed] The row names an item that was found by likeness, and is asked about.
+ * @property {string} [itemId] The item in quarantine that this row puts right.
+ */
+
+/**
+ * The fields to take from the file, and those among them that may hold an edit made here.
+ * @param {Match} match
+ * @param {Values} before
+ * @param {boolean} isOurCsv
+ */
+function findChanges({ record, keys, seen, memory, guess }, before, isOurCsv) {
+  const here = seenIn(before, keys);
+  const differing = keys.filter((key) => key !== 'isPersonalBest' && !isSame(seen[key], here[key]));
+  const isUnedited = !wasEdited(before) || (isOurCsv && record.updatedAt >= before.updatedAt);
+  const base = memory?.seen ?? (isUnedited ? here : null);
+  if (base) {
+    const changed = differing.filter((key) => !isSame(seen[key], base[key]));
+    return { changed, contested: changed.filter((key) => !isSame(here[key], base[key])), isUnclear: false };
+  }
+  // Nothing tells which side changed. A row with a new id has changed for certain, so it fills blanks and asks for the rest.
+  const changed = differing.filter((key) => !isBlank(record[key]));
+  const contested = guess ? changed.filter((key) => !isBlank(before[key])) : changed;
+  return { changed, contested, isUnclear: Boolean(guess) && contested.length > 0 };
+}
+
+/**
+ * A change from a file is an edit made now. One that our CSV brings from another device is as old as it is there.
+ * @param {Match} match
+ * @param {Values} before
+ * @param {boolean} isOurCsv
+ */
+function updateTimeOf({ entity, record }, before, isOurCsv) {
+  if (isOurCsv && entity !== 'shots') return justAfter(before.updatedAt);
+  return isOurCsv && record.updatedAt > before.updatedAt
+    ? justAfter(record.updatedAt)
+    : nextUpdateTime(before.updatedAt);
+}
+
+/**
+ * @param {Match} match
+ * @param {Values} before
+ * @param {boolean} isOurCsv
+ * @param {Answers} answers
+ * @returns {Pick<Step, 'after' | 'offer'>}
+ */
+export function mergeMatch(match, before, isOurCsv, answers) {
+  const { entity, id, record, guess, isRenamed } = match;
+  const { changed, contested, isUnclear } = findChanges(match, before, isOurCsv);
+  if (changed.length === 0 && (guess !== 'unsure' || isRenamed)) return {};
+
+  const withOffset = (/** @type {string[]} */ keys) =>
+    keys.includes('pulledAt') ? [...keys, 'utcOffsetMinutes'] : keys;
+  const { offer, taken } = offerValues(
+    {
+      id: `${entity} ${id}`,
+      local: before,
+      values: pick(record, withOffset(changed)),
+      contested: withOffset(contested),
+      isGuess: Boolean(guess),
+      isOpen: isUnclear || guess === 'unsure',
+    },
+    answers,
+  );
+  if (Object.keys(taken).length === 0) return { offer };
+  return { offer, after: { ...before, ...taken, updatedAt: updateTimeOf(match, before, isOurCsv) } };
+}

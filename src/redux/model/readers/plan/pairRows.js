@@ -1,0 +1,137 @@
+// A row's id comes from its content, so a corrected row has a new one. This pairs rows that are not known
+// with shots whose rows have left the file.
+import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { isSame } from './memory';
+
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { Values } from './versions' */
+
+/**
+ * @typedef {object} Row
+ * @property {string} id A shot can be among the former rows twice: as its file had it, and as it is now.
+ * @property {Values} seen
+ * @property {number} place Among the rows of one instant. NaN when it is not known.
+ * @property {boolean} [isOfFile] An earlier version of this very file held it.
+ */
+
+/**
+ * @template {Row} Former
+ * @typedef {{ row: Row, former: Former, isSure: boolean, rank: number }} Pair
+ */
+
+const MEASURES = ['doseG', 'yieldG', 'timeS', 'grindSetting'];
+const IDENTITY = ['pulledAt', 'beanId', ...MEASURES];
+
+/** A row is compared with no more than this many, which keeps the work in proportion to the file. */
+const MOST_COMPARED = 100;
+
+/** @param {Row} row */
+const dayOf = ({ seen }) => String(seen.pulledAt ?? '').slice(0, 10);
+
+/**
+ * Noon and midnight stand in for a time of day that the file does not give.
+ * @param {Row} row
+ */
+const hasClock = ({ seen }) => /T(?!12:00|00:00)/.test(seen.pulledAt ?? '');
+
+/**
+ * @param {Row} row
+ * @param {Row} former
+ * @param {string[]} keys
+ */
+function likenessOf(row, former, keys) {
+  // A value that was filled in is no difference.
+  const given = keys.filter((key) => key in former.seen);
+  const agreed = given.filter((key) => isSame(row.seen[key], former.seen[key]));
+  const replaced = given.filter((key) => IDENTITY.includes(key) && !agreed.includes(key));
+  const isSamePlace = row.place === former.place;
+  return {
+    replaced: replaced.length,
+    measuresReplaced: replaced.some((key) => MEASURES.includes(key)),
+    measuresAgreed: agreed.filter((key) => MEASURES.includes(key)).length,
+    isOtherDay: given.includes('pulledAt') && dayOf(row) !== dayOf(former),
+    isSameMinute: agreed.includes('pulledAt') && hasClock(row),
+    isSamePlace,
+    rank: replaced.length * 1000 - agreed.length * 2 - Number(isSamePlace),
+  };
+}
+
+/**
+ * Shots of one bean are much alike, so likeness alone is never enough to be sure.
+ * @param {ReturnType<typeof likenessOf>} likeness
+ * @param {boolean} [isOfFile]
+ * @returns {'sure' | 'unsure' | null}
+ */
+function verdictOf({ replaced, measuresAgreed, isOtherDay, isSameMinute, isSamePlace }, isOfFile) {
+  if (isSameMinute) return replaced <= (isOfFile ? 2 : 1) ? 'sure' : 'unsure';
+  if (isOtherDay) return isOfFile && replaced === 1 && measuresAgreed >= 2 ? 'unsure' : null;
+  if (!isOfFile) return replaced <= 1 && measuresAgreed >= 1 ? 'unsure' : null;
+  if (replaced <= Number(isSamePlace)) return 'sure';
+  return replaced <= 2 || isSamePlace ? 'unsure' : null;
+}
+
+/**
+ * @template {Row} Former
+ * @param {Row[]} rows
+ * @param {Former[]} formers
+ * @param {string[]} keys The fields that the file has.
+ * @param {Pause} pause
+ * @returns {Promise<Map<string, Pair<Former>>>} By the row's id.
+ */
+export async function pairRows(rows, formers, keys, pause) {
+  /** @type {Map<string, Pair<Former>>} */
+  const pairs = new Map();
+  const paired = new Set();
+
+  /**
+   * Pairs what is left, the most alike first.
+   * @param {(row: Row) => string} groupOf Only rows of one group are compared.
+   * @param {(likeness: ReturnType<typeof likenessOf>) => boolean} [accepts]
+   */
+  async function pairWithin(groupOf, accepts = () => true) {
+    const groups = groupBy(
+      formers.filter(({ id }) => !paired.has(id)),
+      groupOf,
+    );
+    /** @type {Pair<Former>[]} */
+    const found = [];
+    await eachWithPauses(rows, pause, (row) => {
+      if (pairs.has(row.id)) return;
+      for (const former of groups[groupOf(row)]?.slice(-MOST_COMPARED) ?? []) {
+        const likeness = likenessOf(row, former, keys);
+        const verdict = accepts(likeness) && verdictOf(likeness, former.isOfFile);
+        if (verdict) found.push({ row, former, isSure: verdict === 'sure', rank: likeness.rank });
+      }
+    });
+    const distinct = [
+      ...new Map(found.map((pair) => [`${pair.rank} ${pair.row.id} ${pair.former.id}`, pair])).values(),
+    ];
+    const ofRow = countBy(distinct, ({ rank, row }) => `${rank} ${row.id}`);
+    const ofFormer = countBy(distinct, ({ rank, former }) => `${rank} ${former.id}`);
+    for (const pair of sortBy(distinct, 'rank')) {
+      const { row, former, rank } = pair;
+      if (pairs.has(row.id) || paired.has(former.id)) continue;
+      const hasRival = ofRow[`${rank} ${row.id}`] > 1 || ofFormer[`${rank} ${former.id}`] > 1;
+      pairs.set(row.id, { ...pair, isSure: pair.isSure && !hasRival });
+      paired.add(former.id);
+    }
+  }
+
+  const isDated = keys.includes('pulledAt');
+  await pairWithin(
+    ({ seen, place }) => `at ${isDated && seen.pulledAt} ${place}`,
+    ({ isSameMinute, measuresReplaced }) => isSameMinute || !measuresReplaced,
+  );
+  // Several shots, each found in its place, are the same file even though no row kept its id.
+  if (paired.size > 1 && formers.every(({ id, place }) => paired.has(id) || Number.isNaN(place))) {
+    for (const pair of pairs.values()) pair.isSure ||= !likenessOf(pair.row, pair.former, keys).measuresReplaced;
+  }
+  await pairWithin((row) => `on ${isDated && dayOf(row)}`);
+  const measures = MEASURES.filter((key) => keys.includes(key));
+  await pairWithin(({ seen }) => `with ${measures.map((key) => seen[key])}`);
+  return pairs;
+}

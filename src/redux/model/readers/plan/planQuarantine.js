@@ -1,0 +1,60 @@
+// What cannot be stored goes to quarantine once. What the user corrected or discarded there does not come back.
+import countBy from 'lodash/countBy';
+
+import { ENTITIES } from '@/redux/model/records/records';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { stableId } from '@/redux/model/values/ids';
+
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { Reading } from '@/redux/model/readers/reading' */
+/** @import { LocalLog } from './localLog' */
+/** @typedef {Omit<Reading['rejected'][number], 'raw'> & { raw: any, contentId: string, itemId: string }} Rejected */
+
+/**
+ * An item's id comes from its content and its place among identical ones, so a file adds its items once.
+ * A row of another app's file has such an id already, which outlasts changes to its reader.
+ * @param {(Reading['rejected'][number] & { raw: any })[]} rejected
+ * @param {boolean} isBackup
+ * @param {Pause} pause
+ * @param {Rejected[]} [earlier] Those of the same file that have their ids.
+ * @returns {Promise<Rejected[]>} Both.
+ */
+export async function withItemIds(rejected, isBackup, pause, earlier = []) {
+  if (rejected.length === 0) return earlier;
+  const seen = new Map(Object.entries(countBy(earlier, 'contentId')));
+  const items = [...earlier];
+  await eachWithPauses(rejected, pause, ({ entity, raw, reasons }) => {
+    const id = (!isBackup && raw?.id) || stableId(entity + JSON.stringify(raw));
+    const place = seen.get(id) ?? 0;
+    seen.set(id, place + 1);
+    items.push({ entity, raw, reasons, contentId: id, itemId: place ? stableId(`${id} ${place}`) : id });
+  });
+  return items;
+}
+
+/**
+ * @param {Rejected[]} rejected
+ * @param {boolean} isBackup
+ * @param {LocalLog} local
+ * @returns {Promise<{ corrected: Set<Rejected>, discarded: Set<Rejected> }>}
+ */
+export async function findSettled(rejected, isBackup, local) {
+  const [corrected, discarded] = [new Set(), new Set()];
+  for (const entity of ENTITIES) {
+    const items = rejected.filter((item) => item.entity === entity);
+    const memories = await local.recall(
+      entity,
+      items.map(({ itemId }) => itemId),
+    );
+    /** @param {Rejected} item */
+    const localIdOf = ({ itemId, raw }) => memories.get(itemId)?.localId ?? (typeof raw?.id === 'string' ? raw.id : '');
+    const times = await local.updateTimes(entity, items.map(localIdOf));
+    for (const item of items) {
+      const localTime = times.get(localIdOf(item));
+      if (memories.has(item.itemId)) (localTime ? corrected : discarded).add(item);
+      // Release 1.0.0 remembered nothing, but a corrected record kept its id and got a later update time.
+      else if (localTime && (!isBackup || localTime > item.raw.updatedAt)) corrected.add(item);
+    }
+  }
+  return { corrected, discarded };
+}

@@ -1,0 +1,84 @@
+import { t } from '@lingui/core/macro';
+import chunk from 'lodash/chunk';
+import memoize from 'lodash/memoize';
+
+import { selectRecords } from '@/redux/database/tables';
+import { selectLibrary, selectUsage } from '@/redux/library/librarySql';
+import { LIBRARY_KINDS } from '@/redux/model/records/records';
+import { isStableId } from '@/redux/model/values/ids';
+import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
+import { selectMemories } from './memorySql';
+
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { LocalLog } from '@/redux/model/readers/plan/localLog' */
+/** @import { Pace } from '@/redux/transfer/job/progress' */
+
+const LISTED = '(SELECT value FROM json_each(?))';
+
+/**
+ * @template {{ id: string }} T
+ * @param {T[]} rows
+ */
+const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
+
+/**
+ * The log as a plan sees it. Use it within the queued job that made it.
+ * @param {Sql} sql
+ * @param {Pace} pace
+ * @returns {Promise<LocalLog>}
+ */
+export async function selectLocalLog(sql, pace) {
+  const pause = pace(t`Comparing with your log`);
+  /**
+   * @template T
+   * @param {string[]} ids
+   * @param {(list: string) => Promise<T[]>} select
+   */
+  async function inPages(ids, select) {
+    const rows = [];
+    for (const [index, page] of chunk(ids, RECORDS_PER_PAGE).entries()) {
+      await pause(index * RECORDS_PER_PAGE, ids.length);
+      rows.push(...(await select(JSON.stringify(page))));
+    }
+    return rows;
+  }
+
+  const library = await selectLibrary(sql);
+  return {
+    library: /** @type {any} */ (
+      Object.fromEntries(LIBRARY_KINDS.map((kind) => [kind, byId(/** @type {{ id: string }[]} */ (library[kind]))]))
+    ),
+    bests: await selectRecords(sql, 'shots', 'WHERE isPersonalBest = 1'),
+    async updateTimes(entity, ids) {
+      const rows = await inPages(ids, (list) =>
+        sql.all(`SELECT id, updatedAt FROM ${entity} WHERE id IN ${LISTED}`, [list]),
+      );
+      return new Map(rows.map(({ id, updatedAt }) => [id, updatedAt]));
+    },
+    shots: async (ids) =>
+      byId(await inPages(ids, (list) => selectRecords(sql, 'shots', `WHERE id IN ${LISTED}`, [list]))),
+    shotsFromRows: async (span) =>
+      (await sql.all('SELECT id FROM shots WHERE pulledAt BETWEEN ? AND ?', span))
+        .map(({ id }) => id)
+        .filter(isStableId),
+    usage: memoize((kind) => selectUsage(sql, kind)),
+    recall: async (entity, ids) =>
+      byId(await inPages(ids, (list) => selectMemories(sql, `WHERE entity = ? AND id IN ${LISTED}`, [entity, list]))),
+    // No index serves these two, so each is one pass over the table.
+    recallOf: async (entity, localIds) =>
+      localIds.length > 0
+        ? selectMemories(sql, `WHERE entity = ? AND localId IN ${LISTED}`, [entity, JSON.stringify(localIds)])
+        : [],
+    recallRows: ({ sources, span, but }) =>
+      selectMemories(
+        sql,
+        `NOT INDEXED WHERE entity = 'shots' AND seen IS NOT NULL AND id NOT IN ${LISTED}
+         AND (source IN ${LISTED} ${span ? "OR seen ->> 'pulledAt' BETWEEN ? AND ?" : ''})`,
+        [JSON.stringify(but), JSON.stringify(sources), ...(span ?? [])],
+      ),
+    quarantinedRows: async () =>
+      (await sql.all("SELECT rawJson FROM quarantine WHERE entity = 'shots' AND id = rawJson ->> '$.id'")).map(
+        ({ rawJson }) => JSON.parse(rawJson),
+      ),
+  };
+}

@@ -1,0 +1,67 @@
+// What the log remembers of imported files. It is part of the log: backups carry it, and it goes when the records go.
+import chunk from 'lodash/chunk';
+
+import { toBackupGroups } from '@/redux/model/readers/plan/memory';
+import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
+
+/** @import { Params, Sql } from '@/redux/database/database' */
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { Memory } from '@/redux/model/readers/plan/memory' */
+
+/**
+ * @param {Sql} sql
+ * @param {string} clauses
+ * @param {Params} params
+ * @returns {Promise<Memory[]>}
+ */
+export async function selectMemories(sql, clauses, params) {
+  const rows = await sql.all(`SELECT entity, id, localId, source, seen FROM imported ${clauses}`, params);
+  for (const row of rows) row.seen = JSON.parse(row.seen);
+  return rows;
+}
+
+/**
+ * @param {Sql} sql
+ * @param {Memory[]} memories
+ * @param {Pause} pause
+ */
+export async function remember(sql, memories, pause) {
+  for (const [index, page] of chunk(memories, RECORDS_PER_PAGE).entries()) {
+    await pause(index * RECORDS_PER_PAGE, memories.length);
+    await sql.run(
+      `INSERT OR REPLACE INTO imported (entity, id, localId, source, seen)
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
+      [JSON.stringify(page.map(({ entity, id, localId, source, seen }) => [entity, id, localId, source, seen]))],
+    );
+  }
+}
+
+/**
+ * @param {Sql} sql
+ * @param {Memory[]} memories
+ */
+export const forget = (sql, memories) =>
+  sql.run('DELETE FROM imported WHERE (entity, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))', [
+    JSON.stringify(memories.map(({ entity, id }) => [entity, id])),
+  ]);
+
+/**
+ * Adds the list `imported` to a backup's data, unless it would be empty.
+ * @param {Sql} sql
+ * @param {ReturnType<typeof import('@/redux/model/formats/backupFormat').createJsonObject>} data
+ */
+export async function addMemories(sql, data) {
+  if ((await sql.all('SELECT 1 FROM imported LIMIT 1')).length === 0) return;
+  await data.addList('imported', (append) =>
+    eachPage(
+      (/** @type {Memory | undefined} */ last) =>
+        selectMemories(
+          sql,
+          `WHERE rowid > coalesce((SELECT rowid FROM imported WHERE entity = ? AND id = ?), 0)
+           ORDER BY rowid LIMIT ${RECORDS_PER_PAGE}`,
+          [last?.entity ?? '', last?.id ?? ''],
+        ),
+      (page) => append(toBackupGroups(page)),
+    ),
+  );
+}
