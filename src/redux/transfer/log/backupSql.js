@@ -5,6 +5,7 @@ import { totalOf } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
 import { selectCounts } from '@/redux/transfer/job/countSql';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
+import { addMemories } from './memorySql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Sha256 } from '@/redux/model/formats/backupFormat' */
@@ -47,6 +48,7 @@ export async function selectBackup(sql, { createdAt, preferences, sha256, pause 
   }
   // A damaged index can skip rows without an error.
   if (done !== totalOf(counts)) throw new UserError({ code: 'logDamaged' });
+  await addMemories(sql, data);
   data.addValue('preferences', preferences);
   return { counts, pieces: await wrapBackup(data.finish(), createdAt, sha256) };
 }
