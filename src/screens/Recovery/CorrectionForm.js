@@ -13,12 +13,16 @@ import { Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { addItemAction, goBack } from '@/hooks/routes';
+import { useAddedItem } from '@/hooks/useAddedItem';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDisplay } from '@/hooks/useDisplay';
 import { useForm } from '@/hooks/useForm';
 import { useAppDispatch } from '@/hooks/useStore';
 import { toastShown } from '@/redux/app/toastSlice';
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
+import { REFERENCE_KEYS } from '@/redux/model/records/records';
 import { salvageRecord } from '@/redux/model/records/salvage';
+import { scaleOf } from '@/redux/model/values/units';
 import { ItemFrame } from './ItemFrame';
 import { describeReleased } from './quarantineText';
 
@@ -33,7 +37,8 @@ import { describeReleased } from './quarantineText';
 function describeOriginal(field, value) {
   if (value === null) return t`The file has none.`;
   if (field.refersTo) return t`The one in the file is not in the library.`;
-  return t`In the file: ${{ value: truncate(value, { length: 60, omission: '…' }) }}`;
+  const shown = truncate(value, { length: 60, omission: '…' });
+  return field.kind === 'temperature' ? t`In the file, as °C: ${shown}` : t`In the file: ${{ value: shown }}`;
 }
 
 /** @param {Parameters<typeof RecordField>[0] & { library: Library }} props */
@@ -67,9 +72,13 @@ const describeTakenId = (entity) =>
 export function CorrectionForm({ item, library, job }) {
   const dispatch = useAppDispatch();
   const entity = /** @type {Entity} */ (item.entity);
-  const [{ base, changes, faults }] = useState(() => salvageRecord(entity, JSON.parse(item.rawJson), library, item));
+  const { tempUnit } = useDisplay();
+  const [{ base, changes, faults }] = useState(() =>
+    salvageRecord(entity, JSON.parse(item.rawJson), library, item, tempUnit),
+  );
   const changesState = useState(changes);
-  const form = useForm(entity, base, changesState);
+  const form = useForm(entity, base, changesState, tempUnit);
+  useAddedItem(library, (kind, id) => form.change({ [REFERENCE_KEYS[kind]]: id }));
   const guard = useDiscardGuard(!isEqual(changesState[0], changes));
   const [faulty, sound] = partition(ENTITY_FIELDS[entity].filter(hasControl), ({ key }) => key in faults);
 
@@ -88,7 +97,7 @@ export function CorrectionForm({ item, library, job }) {
       {fields.map((field) => (
         <View key={field.key} style={layout.tight}>
           <Control
-            field={field}
+            field={{ ...field, unit: scaleOf(field, tempUnit).unit }}
             library={library}
             {...form.field(/** @type {any} */ (field.key))}
             error={form.errors[field.key]}
