@@ -8,11 +8,11 @@ import { formatCount } from '@/redux/model/values/text';
 /**
  * @param {object} props
  * @param {import('@/redux/model/readers/backupReader').BackupFacts} props.backup
- * @param {import('@/redux/model/readers/plan/plan').Outcome} props.outcome
+ * @param {import('@/redux/model/readers/plan/outcome').Outcome} props.outcome
  */
 export function BackupFacts({ backup: { createdAt, schemaVersion, isKnownSchema, checksum }, outcome }) {
   const display = useDisplay();
-  const conflicts = outcome.conflicts.length + outcome.keptNewer;
+  const conflicts = outcome.conflicts.length + outcome.keptNewer + outcome.keptEdits;
   return (
     <Facts
       least={150}

@@ -16,7 +16,7 @@ export function ConfirmImport({ preview, mode, ...dialog }) {
   const plan = preview[mode];
   const effect = replaces
     ? t`The log on this device (${{ counts: describeCounts(preview.localCounts) }}) is removed, and the file’s records and settings take its place.`
-    : t`Nothing on this device is removed.`;
+    : t`No record on this device is removed.`;
   return (
     <ConfirmDialog
       title={replaces ? t`Replace your log?` : t`Merge into your log?`}

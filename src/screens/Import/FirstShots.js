@@ -55,11 +55,11 @@ function StoredShot({ shot, preview: { merge, library } }) {
 }
 
 /**
- * Every field of the first shots, so that a column in the wrong place shows before it is stored.
+ * Every field of the first new shots, so that a column in the wrong place shows before it is stored.
  * @param {{ preview: Preview }} props
  */
 export function FirstShots({ preview }) {
-  const shots = preview.merge.writes.shots.slice(0, SHOWN);
+  const shots = /** @type {Shot[]} */ (preview.merge.addedShots.slice(0, SHOWN));
   return (
     shots.length > 0 && (
       <Section title={t`First shots, as they will be stored`}>

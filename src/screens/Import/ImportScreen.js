@@ -23,7 +23,7 @@ import { useImport } from './useImport';
 
 /** @param {{ preview: Preview, isBusy: boolean, applying: Mode | null, onChoose: (mode: Mode) => void }} props */
 function ModeButtons({ preview: { backup, questions, merge, replace, localCounts }, isBusy, applying, onChoose }) {
-  const canMerge = !isBusy && !questions.some(({ open }) => open) && !holdsNothing(merge.outcome);
+  const canMerge = !isBusy && !questions.some(({ open }) => open) && !merge.isOpen && !holdsNothing(merge.outcome);
   // On a new device there is nothing to lose, and only Replace brings the settings too.
   const leadsWithReplace = Boolean(replace) && totalOf(localCounts) === 0;
   return (
@@ -99,7 +99,7 @@ export default function ImportScreen() {
           preview={stage.preview}
           asked={stage.asked}
           answers={answers}
-          onAnswer={answer}
+          onAnswers={answer}
           fileAction={chooseAnother}
         />
       )}

@@ -12,11 +12,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { describeProblem } from '@/redux/model/problems/problems';
 import { BackupFacts } from './BackupFacts';
 import { FileTitle } from './FileTitle';
-import { FirstShots } from './FirstShots';
-import { describeConflicts, describeQuarantined } from './outcomeText';
+import { MergePreview } from './MergePreview';
 import { isColumn, QuestionField } from './QuestionField';
-import { Remarks } from './Remarks';
-import { Tallies } from './Tallies';
 
 /** @import { Answers, Question } from '@/redux/model/readers/reading' */
 
@@ -38,15 +35,17 @@ const spelledOut = (question) =>
  * @param {import('@/redux/transfer/import/importThunks').Preview} props.preview
  * @param {string[]} props.asked
  * @param {Answers} props.answers
- * @param {(id: string, value: Answers[string]) => void} props.onAnswer
+ * @param {(answers: Answers) => void} props.onAnswers
  * @param {import('react').ReactNode} props.fileAction
  */
-export function PreviewStep({ preview, asked, answers, onAnswer, fileAction }) {
-  const { backup, questions, notices, merge } = preview;
+export function PreviewStep({ preview, asked, answers, onAnswers, fileAction }) {
+  const { backup, questions, merge } = preview;
   const [showsChoices, setShowsChoices] = useState(false);
   const [toAnswer, settled] = partition(questions, ({ id }) => asked.includes(id));
   const hasColumns = settled.some(isColumn);
   const choicesTitle = hasColumns ? t`Columns` : t`Choices`;
+  /** @param {string} id @param {Answers[string]} value */
+  const onAnswer = (id, value) => onAnswers({ [id]: value });
 
   /** @param {Question[]} list */
   const fields = (list) =>
@@ -82,15 +81,7 @@ export function PreviewStep({ preview, asked, answers, onAnswer, fileAction }) {
         </Card>
       )}
       {!questions.some(({ open }) => open) && (
-        <>
-          <Section title={t`With a merge`}>
-            <Tallies outcome={merge.outcome} />
-          </Section>
-          <Remarks title={t`Conflicts`} lines={describeConflicts(merge.outcome)} />
-          <Remarks title={t`Left out or changed`} lines={notices} />
-          <Remarks title={t`To quarantine`} lines={describeQuarantined(merge.quarantined)} />
-          <FirstShots preview={preview} />
-        </>
+        <MergePreview preview={preview} answers={answers} onAnswers={onAnswers} />
       )}
       {showsChoices && (
         <Sheet

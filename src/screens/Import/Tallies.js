@@ -7,7 +7,7 @@ import { SHOTS_FIRST } from '@/redux/model/records/counts';
 import { countOf } from '@/redux/model/values/countOf';
 import { describeTally, sizeOf } from './outcomeText';
 
-/** @import { Outcome, Tally } from '@/redux/model/readers/plan/plan' */
+/** @import { Outcome, Tally } from '@/redux/model/readers/plan/outcome' */
 /** @import { Entity } from '@/redux/model/records/records' */
 
 const CELL = { paddingHorizontal: 14, paddingVertical: 8 };

@@ -1,13 +1,16 @@
 import { plural, t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 
+import { formatDay } from '@/redux/model/display/dateText';
 import { describeReasons } from '@/redux/model/problems/problems';
 import { byEntity } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
 import { countedSentence } from '@/redux/model/values/countOf';
 import { joinFacts } from '@/redux/model/values/text';
+import { deviceDayOf } from '@/redux/model/values/time';
 
-/** @import { Outcome, Tally } from '@/redux/model/readers/plan/plan' */
+/** @import { Outcome, Tally } from '@/redux/model/readers/plan/outcome' */
 
 /** @param {Tally} tally */
 export const sizeOf = ({ added, updated, unchanged, quarantined }) => added + updated + unchanged + quarantined;
@@ -30,23 +33,34 @@ export const countsOf = ({ tallies }, fate) => byEntity((entity) => tallies[enti
 /** @param {Outcome} outcome */
 export const holdsNothing = ({ tallies }) => ENTITIES.every((entity) => sizeOf(tallies[entity]) === 0);
 
-/** @param {number} count */
-const countConflicts = (count) =>
-  plural(count, { one: '# personal-best conflict:', other: '# personal-best conflicts:' });
+const MOST_NAMES = 5;
+
+/**
+ * @param {Outcome['conflicts']} conflicts
+ * @param {string} sentence
+ */
+function describeBestConflicts(conflicts, sentence) {
+  const names = [...new Set(conflicts.map(({ beanName }) => beanName))];
+  const listed = [...names.slice(0, MOST_NAMES), ...(names.length > MOST_NAMES ? ['…'] : [])].join(', ');
+  const counted = plural(
+    { count: conflicts.length },
+    { one: '# personal-best conflict:', other: '# personal-best conflicts:' },
+  );
+  return conflicts.length > 0 && `${counted} ${sentence} (${listed})`;
+}
 
 /**
  * A sentence for each kind of conflict. They read the same before and after the import.
  * @param {Outcome} outcome
  */
-export function describeConflicts({ conflicts, keptNewer, unlinkedBags }) {
-  const local = conflicts.filter(({ keeps }) => keeps === 'local').length;
-  const inFile = conflicts.length - local;
+export function describeConflicts({ conflicts, keptNewer, keptEdits, unlinkedBags }) {
+  const [local, inFile] = partition(conflicts, ({ keeps }) => keeps === 'local');
   return [
-    local > 0 &&
-      `${countConflicts(local)} ${t`The personal best on this device stays, and the file’s shot is stored unmarked.`}`,
-    inFile > 0 &&
-      `${countConflicts(inFile)} ${t`The file marks several shots of one bean. The one changed last keeps the mark.`}`,
+    describeBestConflicts(local, t`The personal best on this device stays, and the file’s shot is stored unmarked.`),
+    describeBestConflicts(inFile, t`The file marks several shots of one bean. The one changed last keeps the mark.`),
     keptNewer > 0 && countedSentence(keptNewer, 'records', t`The version on this device is newer, and stays.`),
+    keptEdits > 0 &&
+      countedSentence(keptEdits, 'records', t`The file differs, but what may have been edited on this device stays.`),
     unlinkedBags > 0 &&
       countedSentence(
         unlinkedBags,
@@ -56,11 +70,30 @@ export function describeConflicts({ conflicts, keptNewer, unlinkedBags }) {
   ].filter((line) => line !== false);
 }
 
+/** @param {Outcome} outcome */
+export const describeLeftOut = ({ gone, addsAgain, putRight }) =>
+  [
+    gone > 0 &&
+      !addsAgain &&
+      countedSentence(gone, 'records', t`Deleted or discarded on this device, and not brought back.`),
+    putRight > 0 && countedSentence(putRight, 'rows', t`Corrected in the file, and so taken out of quarantine.`),
+  ].filter((line) => line !== false);
+
+/** @param {Outcome} outcome */
+export function describeFuture({ future: { count, latest } }) {
+  if (count === 0) return null;
+  const day = formatDay(deviceDayOf(latest));
+  return plural(count, {
+    one: `# record of this file has an update time in the future, on ${day}. A merge takes it for the later version.`,
+    other: `# records of this file have update times in the future, up to ${day}. A merge takes them for the later versions.`,
+  });
+}
+
 const MOST_REASONS = 5;
 
 /**
  * The first few reasons for quarantine, each with its count.
- * @param {import('@/redux/model/readers/plan/planRecords').Rejected[]} quarantined
+ * @param {import('@/redux/model/readers/plan/planQuarantine').Rejected[]} quarantined
  */
 export function describeQuarantined(quarantined) {
   const groups = Object.values(groupBy(quarantined, ({ entity, reasons }) => entity + JSON.stringify(reasons)));

@@ -3,7 +3,8 @@ import { useRef, useState } from 'react';
 import { useDataJob } from '@/hooks/useDataJob';
 import { useAppDispatch } from '@/hooks/useStore';
 
-/** @import { Mode, Outcome } from '@/redux/model/readers/plan/plan' */
+/** @import { Outcome } from '@/redux/model/readers/plan/outcome' */
+/** @import { Mode } from '@/redux/model/readers/plan/plan' */
 /** @import { Answers } from '@/redux/model/readers/reading' */
 /** @import { Preview } from '@/redux/transfer/import/importThunks' */
 /** @import { DamagedFile, ReadableFile } from '@/redux/transfer/import/openImport' */
@@ -55,10 +56,10 @@ export function useImport() {
       setStage({ step: 'preview', file, preview, asked: askedIn(preview, []) });
     });
 
-  /** @param {string} id @param {Answers[string]} value */
-  function answer(id, value) {
+  /** @param {Answers} given */
+  function answer(given) {
     if (stage.step !== 'preview' || applying) return;
-    changeAnswers({ ...latestAnswers.current, [id]: value });
+    changeAnswers({ ...latestAnswers.current, ...given });
     job.run(async (jobs, onProgress) => {
       // An answer given during a reading starts no job of its own, so the file is read until none is newer.
       for (let read = NO_ANSWERS; read !== latestAnswers.current;) {

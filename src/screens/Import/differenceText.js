@@ -1,0 +1,117 @@
+// How two versions of a record read side by side.
+import { t } from '@lingui/core/macro';
+
+import { formatClock, formatDay } from '@/redux/model/display/dateText';
+import { formatValue, placesOf } from '@/redux/model/display/format';
+import { describeItem } from '@/redux/model/display/itemText';
+import { ENTITY_FIELDS, FIELD } from '@/redux/model/records/fields';
+import { ENTITY_NAMES, LIBRARY_KINDS } from '@/redux/model/records/records';
+import { formatDifference } from '@/redux/model/values/numbers';
+import { joinFacts, MISSING } from '@/redux/model/values/text';
+import { isInFuture, localDayOf } from '@/redux/model/values/time';
+import { scaleOf } from '@/redux/model/values/units';
+
+/** @import { ScreenDisplay } from '@/redux/model/display/format' */
+/** @import { Difference } from '@/redux/model/readers/plan/outcome' */
+/** @import { Values } from '@/redux/model/readers/plan/versions' */
+/** @import { Field } from '@/redux/model/records/fields' */
+/** @import { LibraryItem, LibraryKind } from '@/redux/model/records/records' */
+/** @import { Preview } from '@/redux/transfer/import/importThunks' */
+/** @typedef {(kind: LibraryKind, id: string) => LibraryItem | undefined} FindItem */
+
+/**
+ * @typedef {object} DifferenceRow
+ * @property {string} key
+ * @property {string} label
+ * @property {string[]} texts This device's, and the file's.
+ * @property {boolean[]} holds Which of them the log has afterwards. Neither, in a row that is only there to judge by.
+ */
+
+/** What a person tells one shot from another by. */
+const TELLING = [FIELD.beanId, FIELD.pulledAt, FIELD.grindSetting, FIELD.doseG, FIELD.yieldG, FIELD.timeS];
+
+/**
+ * @param {Preview} preview
+ * @returns {FindItem}
+ */
+export function createFindItem({ library, checked }) {
+  const items = new Map(
+    LIBRARY_KINDS.flatMap((kind) =>
+      [...checked.records[kind], ...library[kind]].map((item) => /** @type {const} */ ([`${kind} ${item.id}`, item])),
+    ),
+  );
+  return (kind, id) => items.get(`${kind} ${id}`);
+}
+
+/** @param {any} moment @param {ScreenDisplay} display */
+const formatMoment = (moment, display) => `${formatDay(localDayOf(moment))}, ${formatClock(moment, display)}`;
+
+/** @param {string} instant @param {ScreenDisplay} display */
+function formatUpdateTime(instant, display) {
+  const when = formatMoment({ pulledAt: instant, utcOffsetMinutes: null }, display);
+  return isInFuture(instant) ? t`${when} (in the future)` : when;
+}
+
+/**
+ * @param {Field} field
+ * @param {Values[]} versions
+ * @param {ScreenDisplay} display
+ * @param {FindItem} findItem
+ * @returns {string[]}
+ */
+function formatBoth(field, versions, display, findItem) {
+  const values = versions.map((version) => version[field.key]);
+  const { toShown } = scaleOf(field, display.tempUnit);
+  const places = values.every((value) => typeof value === 'number')
+    ? formatDifference(toShown(values[0]), toShown(values[1]), placesOf(field, display)).places
+    : undefined;
+  return values.map((value, index) => {
+    if (value === null) return MISSING;
+    if (field === FIELD.pulledAt) return formatMoment(versions[index], display);
+    if (field.kind === 'instant') return formatUpdateTime(value, display);
+    if (field.kind === 'flag') return value ? t`Yes` : t`No`;
+    if (field.kind === 'day') return formatDay(value);
+    if (field.kind === 'offset') return t`${{ minutes: value }} min`;
+    if (field.choices) return field.choices[value]();
+    if (field.kind !== 'id') return formatValue(field, value, display, places);
+    const item = findItem(field.refersTo ?? 'beans', value);
+    return item ? joinFacts(item.name, values[0] !== values[1] && describeItem(item)) : MISSING;
+  });
+}
+
+/**
+ * @param {Difference} difference
+ * @param {{ display: ScreenDisplay, findItem: FindItem, showsTimes: boolean }} context
+ * @returns {{ title: string, detail: string, rows: DifferenceRow[] }}
+ */
+export function describeDifference(
+  { entity, local, record, offered, result, offer },
+  { display, findItem, showsTimes },
+) {
+  const versions = [local, { ...record, ...offered }];
+  /** @param {Field} field */
+  const differs = ({ key }) => key in offered && offered[key] !== local[key];
+  /** @param {Field} field */
+  const helpsToJudge = (field) =>
+    field === FIELD.updatedAt
+      ? showsTimes && offer
+      : offer?.usual === null && TELLING.includes(field) && (local[field.key] ?? record[field.key]) !== null;
+  const rows = ENTITY_FIELDS[entity]
+    .filter((field) => differs(field) || helpsToJudge(field))
+    .map((field) => {
+      const isTaken = result[field.key] !== local[field.key];
+      const isSettled = differs(field) && offer?.choice !== null;
+      return {
+        key: field.key,
+        label: field.label(),
+        texts: formatBoth(field, versions, display, findItem),
+        holds: [isSettled && !isTaken, isSettled && (isTaken || offer?.choice === 'both')],
+      };
+    });
+  const isShot = entity === 'shots';
+  return {
+    title: isShot ? (findItem('beans', local.beanId)?.name ?? MISSING) : local.name,
+    detail: joinFacts(ENTITY_NAMES[entity].title(), isShot ? formatMoment(local, display) : describeItem(local)),
+    rows,
+  };
+}
