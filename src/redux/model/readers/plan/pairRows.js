@@ -29,6 +29,9 @@ const IDENTITY = ['pulledAt', 'beanId', ...MEASURES];
 /** A row is compared with no more than this many, which keeps the work in proportion to the file. */
 const MOST_COMPARED = 100;
 
+/** @param {{ seen: Values }} row */
+export const identityOf = ({ seen }) => IDENTITY.map((key) => seen[key]).join();
+
 /** @param {Row} row */
 const dayOf = ({ seen }) => String(seen.pulledAt ?? '').slice(0, 10);
 
@@ -130,8 +133,11 @@ export async function pairRows(rows, formers, keys, pause) {
   if (paired.size > 1 && formers.every(({ id, place }) => paired.has(id) || Number.isNaN(place))) {
     for (const pair of pairs.values()) pair.isSure ||= !likenessOf(pair.row, pair.former, keys).measuresReplaced;
   }
-  await pairWithin((row) => `on ${isDated && dayOf(row)}`);
   const measures = MEASURES.filter((key) => keys.includes(key));
-  await pairWithin(({ seen }) => `with ${measures.map((key) => seen[key])}`);
+  /** @param {Row} row */
+  const byMeasures = ({ seen }) => `with ${measures.map((key) => seen[key])}`;
+  await pairWithin(byMeasures, ({ replaced }) => replaced === 0);
+  await pairWithin((row) => `on ${isDated && dayOf(row)}`);
+  await pairWithin(byMeasures);
   return pairs;
 }

@@ -1,0 +1,128 @@
+// Finds the shots, or the items in quarantine, of rows whose ids are not known.
+import { soundValues } from '@/redux/model/records/salvage';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { isStableId } from '@/redux/model/values/ids';
+import { addDays } from '@/redux/model/values/time';
+import { seenIn } from './memory';
+import { identityOf, pairRows } from './pairRows';
+
+/** @import { Span } from './localLog' */
+/** @import { Memory } from './memory' */
+/** @import { Match } from './mergeMatch' */
+/** @import { Row } from './pairRows' */
+/** @import { Context } from './recogniseShots' */
+/** @import { Values } from './versions' */
+/** @typedef {{ id: string, memory?: Memory, isOfFile: boolean }} Unclaimed */
+/** @typedef {Row & { memory?: Memory, shot?: Values, isQuarantined?: boolean }} Former */
+
+/** @type {Span} */
+const ALL_DAYS = ['0', '9'];
+
+/** @param {Values} [shot] Readers order the rows of one instant by their creation times. */
+const placeOf = (shot) => Date.parse(shot?.createdAt) - Date.parse(shot?.pulledAt);
+
+/**
+ * With a day to spare for other time zones.
+ * @param {Match[]} matches
+ * @returns {Span}
+ */
+function spanOf(matches) {
+  const days = [...new Set(matches.map(({ record }) => record.pulledAt.slice(0, 10)))].sort();
+  return [addDays(days[0], -1), addDays(days[days.length - 1], 2)];
+}
+
+/**
+ * The shots that earlier imports made from rows, and that no row of this file claims.
+ * @param {Match[]} known
+ * @param {Match[]} unknown
+ * @param {Context} context
+ * @returns {Promise<Unclaimed[]>}
+ */
+async function findUnclaimed(known, unknown, { isOurCsv, rejectedIds, local }) {
+  const claimed = new Set([...known.map(({ localId }) => localId), ...rejectedIds]);
+  const sources = new Set(known.flatMap(({ memory }) => memory?.source || []));
+  // Without a source to go by, any shot that was made from a row can be this file's.
+  const span = sources.size > 0 ? undefined : known.length > 0 ? ALL_DAYS : spanOf(unknown);
+  const but = [...known.map(({ id }) => id), ...rejectedIds];
+  const memories = (await local.recallRows({ sources: [...sources, ''], span, but })).filter(
+    ({ id, localId }) => isStableId(localId) && isStableId(id) !== isOurCsv && !claimed.has(localId),
+  );
+  const remembered = new Set(memories.map(({ localId }) => localId));
+  const others = span && !isOurCsv ? await local.shotsFromRows(span) : [];
+  const overlaps = known.length > 0;
+  return [
+    ...memories.map((memory) => ({
+      id: memory.localId,
+      memory,
+      isOfFile: memory.source ? sources.has(memory.source) : overlaps,
+    })),
+    ...others.filter((id) => !claimed.has(id) && !remembered.has(id)).map((id) => ({ id, isOfFile: overlaps })),
+  ];
+}
+
+/**
+ * Each as it is now, and as its file had it.
+ * @param {Unclaimed[]} unclaimed
+ * @param {Context} context
+ */
+async function toFormers(unclaimed, { keys, local, pause }) {
+  const shots = await local.shots(unclaimed.map(({ id }) => id));
+  /** @type {Former[]} */
+  const formers = [];
+  await eachWithPauses(unclaimed, pause, ({ id, memory, isOfFile }) => {
+    const shot = shots.get(id);
+    for (const seen of [shot && seenIn(shot, keys), memory?.seen]) {
+      if (seen) formers.push({ id, seen, place: placeOf(shot), isOfFile, memory, shot });
+    }
+  });
+  return formers;
+}
+
+/**
+ * Rows that are all alike have their ids by their order, so those shift when one of them changes.
+ * Such rows give up their shots, and are paired like the others.
+ * @param {Match[]} known Changed in place.
+ * @param {{ seen: Values }[]} changed
+ * @returns {Unclaimed[]}
+ */
+function releaseTwins(known, changed) {
+  const identities = new Set(changed.map(identityOf));
+  const twins = known.filter((match) => !match.isGone && isStableId(match.id) && identities.has(identityOf(match)));
+  const released = twins.map(({ localId, memory }) => ({ id: String(localId), memory, isOfFile: true }));
+  for (const twin of twins) Object.assign(twin, { localId: undefined, memory: undefined, isIdTaken: true });
+  return released;
+}
+
+/**
+ * @param {Match[]} matches Changed in place.
+ * @param {Context} context
+ */
+export async function findCorrections(matches, context) {
+  const { keys, rejectedIds, local, pause } = context;
+  const quarantined = new Map((await local.quarantinedRows()).map((raw) => [raw.id, raw]));
+  for (const id of rejectedIds) quarantined.delete(id);
+  for (const match of matches) if (quarantined.delete(match.record.id)) match.itemId = match.record.id;
+
+  const findUnknown = () =>
+    matches.filter(({ localId, itemId, record }) => !localId && !itemId && isStableId(record.id));
+  const [known, unknown] = [matches.filter(({ localId }) => localId), findUnknown()];
+  if (unknown.length === 0) return;
+  const formers = await toFormers(await findUnclaimed(known, unknown, context), context);
+  await eachWithPauses([...quarantined.values()], pause, (raw) => {
+    const seen = seenIn(soundValues('shots', raw), keys);
+    formers.push({ id: raw.id, seen, place: NaN, isOfFile: known.length > 0, isQuarantined: true });
+  });
+  if (formers.length === 0) return;
+  const twins = await toFormers(releaseTwins(known, [...unknown, ...formers]), context);
+
+  const rows = findUnknown().map((match) => ({ id: match.id, seen: match.seen, place: placeOf(match.record), match }));
+  const pairs = await pairRows(rows, [...formers, ...twins], keys, pause);
+  for (const { match } of rows) {
+    const { former, isSure } = pairs.get(match.id) ?? {};
+    // Without a shot there is nothing to ask about, and nothing that a new one could double.
+    if (!former || !(isSure || former.shot)) continue;
+    const { id, memory, shot, isQuarantined } = former;
+    if (isQuarantined) match.itemId = id;
+    else Object.assign(match, { memory, localId: id, before: shot, isGone: !shot, guess: isSure ? 'sure' : 'unsure' });
+  }
+}

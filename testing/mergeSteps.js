@@ -1,0 +1,71 @@
+// What a user does between two imports, on an app of `freshApps`.
+import { findRecord } from '@/redux/database/tables';
+import { saveItem } from '@/redux/library/librarySql';
+import { readForm } from '@/redux/model/records/form';
+import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { salvageRecord } from '@/redux/model/records/salvage';
+import { changeShot } from '@/redux/shots/shotSql';
+import { exportShots } from '@/redux/transfer/export/exportThunks';
+import { applyImport } from '@/redux/transfer/import/importThunks';
+import { retryQuarantineItem } from '@/redux/transfer/quarantine/quarantineThunks';
+
+/** Call it at the top of a test file. Each reading of the clock is then a second after the last. */
+export function tickingClock() {
+  let clock;
+  beforeEach(() => {
+    let now = Date.UTC(2027, 0, 5);
+    clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 1000));
+  });
+  afterEach(() => clock.mockRestore());
+}
+
+export const edit = (app, id, changes) =>
+  app.database.write((sql) => changeShot(sql, { id, changes, replacesBest: true }));
+
+export const mark = (app, id) => edit(app, id, { isPersonalBest: true });
+
+export const editItem = (app, kind, id, changes) =>
+  app.database.write(async (sql) =>
+    saveItem(sql, { kind, item: { ...(await findRecord(sql, kind, id)), ...changes } }),
+  );
+
+export async function exportCsv(app) {
+  await app.dispatch(exportShots('csv', NO_FILTER));
+  return app.shared.at(-1).bytes.toString();
+}
+
+/** Merges a file, and returns the plan that its preview showed. */
+export async function merge(app, file, answers) {
+  const preview = await app.preview(file, answers);
+  await app.dispatch(applyImport(preview, 'merge'));
+  return preview.merge;
+}
+
+/** Merges a file with one choice for every record that offers it. */
+export async function mergeChoosing(app, file, choice) {
+  const { differences } = (await app.preview(file)).merge;
+  const ids = differences.flatMap(({ offer }) => (offer?.choices.includes(choice) ? offer.id : []));
+  return merge(app, file, Object.fromEntries(ids.map((id) => [id, choice])));
+}
+
+/** Oldest first, each with its bean's name. */
+export async function shotsOf(app) {
+  const { beans, shots } = await app.records();
+  const order = ({ pulledAt, createdAt }) => pulledAt + createdAt;
+  return shots
+    .map((shot) => ({ ...shot, bean: beans.find(({ id }) => id === shot.beanId).name }))
+    .sort((a, b) => order(a).localeCompare(order(b)));
+}
+
+export const bestsOf = async (app) =>
+  (await app.records()).shots.filter(({ isPersonalBest }) => isPersonalBest).map(({ id }) => id);
+
+/** Types into an item's correction form, and retries. */
+export async function correctItem(app, item, typed) {
+  const { base, changes } = salvageRecord(item.entity, JSON.parse(item.rawJson), await app.records(), item);
+  const { record } = readForm(item.entity, base, { ...changes, ...typed }, 'C');
+  await app.dispatch(retryQuarantineItem(item.id, item.entity, record));
+}
+
+/** Leaves the log as release 1.0.0 would have, which remembered nothing of its imports. */
+export const forgetImports = (app) => app.connection.exec('DELETE FROM imported');
