@@ -15,6 +15,7 @@ import { quarantineFile } from '@/redux/transfer/quarantine/quarantineSql';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
 import { storePlan } from './storePlan';
 
+/** @import { Sql } from '@/redux/database/database' */
 /** @import { BackupFacts } from '@/redux/model/readers/backupReader' */
 /** @import { Outcome } from '@/redux/model/readers/plan/outcome' */
 /** @import { Mode, Plan } from '@/redux/model/readers/plan/plan' */
@@ -38,8 +39,12 @@ import { storePlan } from './storePlan';
  * @property {Library} library The local one.
  * @property {Counts} localCounts
  * @property {Plan} merge
+ * @property {number} writeCount The database's, when `merge` was planned.
  * @property {Plan} [replace] Absent when the file can only be merged.
  */
+
+/** @param {Sql} sql @returns {Promise<number>} */
+const selectWriteCount = async (sql) => (await sql.all('SELECT total_changes() AS count'))[0].count;
 
 /**
  * What importing a file would do. It changes nothing.
@@ -56,9 +61,10 @@ export const previewImport =
     const reading = await source.read(answers, { library, pause: pace(t`Reading records`) });
     const checked = await checkRecords(reading, pace(t`Checking records`));
     const pause = pace(t`Comparing with your log`);
-    const { merge, localCounts } = await database.enqueue(async (sql) => ({
+    const planned = await database.enqueue(async (sql) => ({
       merge: await planImport(checked, await selectLocalLog(sql, pace), pause, answers),
       localCounts: await selectCounts(sql),
+      writeCount: await selectWriteCount(sql),
     }));
     const replace = backup && !backup.replaceBlocker ? await planImport(checked, EMPTY_LOG, pause) : undefined;
     const { notices, questions } = reading;
@@ -71,21 +77,20 @@ export const previewImport =
       questions,
       answers,
       library,
-      localCounts,
-      merge,
+      ...planned,
       replace,
     };
   };
 
 /**
- * Plans again within the queued job, since a shot may have been saved after the preview.
- * @param {Pick<Preview, 'name' | 'backup' | 'checked' | 'questions'> & { answers?: Answers }} preview
+ * Writes the preview's plan. If a shot was saved since, it plans again within the queued job.
+ * @param {Pick<Preview, 'name' | 'backup' | 'checked' | 'questions'> & Partial<Preview>} preview
  * @param {Mode} mode
  * @param {OnProgress} [onProgress]
  * @returns {Thunk<Promise<Outcome>>}
  */
 export const applyImport =
-  ({ name, backup, checked, questions, answers }, mode, onProgress) =>
+  ({ name, backup, checked, questions, answers, writeCount, ...plans }, mode, onProgress) =>
   async (dispatch, getState, { database, device }) => {
     const replaces = mode === 'replace';
     if (questions.some(({ open }) => open)) throw new UserError({ code: 'questionOpen' });
@@ -96,7 +101,8 @@ export const applyImport =
     const { pace } = context;
     const written = await database.enqueue(async (sql) => {
       const local = replaces ? EMPTY_LOG : await selectLocalLog(sql, pace);
-      const plan = await planImport(checked, local, pace(t`Comparing with your log`), answers);
+      const previewed = replaces || writeCount === (await selectWriteCount(sql)) ? plans[mode] : undefined;
+      const plan = previewed ?? (await planImport(checked, local, pace(t`Comparing with your log`), answers));
       if (plan.isOpen) throw new UserError({ code: 'questionOpen' });
       await guardedChange(sql, replaces ? 'before_replace' : 'before_merge', context, async () => {
         if (replaces) await deleteRecords(sql);

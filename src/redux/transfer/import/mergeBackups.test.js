@@ -5,6 +5,7 @@ import { backupOf } from '@/testing/backupOf';
 import { freshApps } from '@/testing/freshApps';
 import { bestsOf, edit, editItem, exportCsv, mark, merge, mergeChoosing, tickingClock } from '@/testing/mergeSteps';
 import { aBean, anItem, aShot } from '@/testing/records';
+import { applyImport } from './importThunks';
 
 const { openApp } = freshApps();
 tickingClock();
@@ -172,6 +173,14 @@ describe('the preview', () => {
       { local: { doseG: null }, offered: { doseG: 18 }, result: { doseG: 18 } },
     ]);
     expect(outcome.future).toEqual({ count: 1, latest: '2062-01-01T08:00:00.000Z' });
+  });
+
+  test('gives way to an edit that was saved after it', async () => {
+    const app = await openApp({ beans, shots: [Y] });
+    const preview = await app.preview(backupOf({ shots: [{ ...Y, notes: 'file', updatedAt: on(20) }] }));
+    await edit(app, 'y', { notes: 'since' });
+    await app.dispatch(applyImport(preview, 'merge'));
+    expect((await shotOf(app, 'y')).notes).toBe('since');
   });
 
   test.each([

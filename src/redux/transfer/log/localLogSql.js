@@ -50,10 +50,8 @@ export async function selectLocalLog(sql, pace) {
     ),
     bests: await selectRecords(sql, 'shots', 'WHERE isPersonalBest = 1'),
     async updateTimes(entity, ids) {
-      const rows = await inPages(ids, (list) =>
-        sql.all(`SELECT id, updatedAt FROM ${entity} WHERE id IN ${LISTED}`, [list]),
-      );
-      return new Map(rows.map(({ id, updatedAt }) => [id, updatedAt]));
+      const query = `SELECT json_group_array(json_array(id, updatedAt)) AS times FROM ${entity} WHERE id IN ${LISTED}`;
+      return new Map(await inPages(ids, async (list) => JSON.parse((await sql.all(query, [list]))[0].times)));
     },
     shots: async (ids) =>
       byId(await inPages(ids, (list) => selectRecords(sql, 'shots', `WHERE id IN ${LISTED}`, [list]))),

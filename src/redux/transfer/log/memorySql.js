@@ -9,15 +9,25 @@ import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 /** @import { Memory } from '@/redux/model/readers/plan/memory' */
 
 /**
+ * As one text, which the web's SQLite hands over several times faster than rows.
  * @param {Sql} sql
  * @param {string} clauses
  * @param {Params} params
  * @returns {Promise<Memory[]>}
  */
 export async function selectMemories(sql, clauses, params) {
-  const rows = await sql.all(`SELECT entity, id, localId, source, seen FROM imported ${clauses}`, params);
-  for (const row of rows) row.seen = JSON.parse(row.seen);
-  return rows;
+  const [{ list }] = await sql.all(
+    `SELECT json_group_array(json_array(entity, id, localId, source, json(seen))) AS list
+     FROM (SELECT * FROM imported ${clauses})`,
+    params,
+  );
+  return JSON.parse(list).map((/** @type {any[]} */ [entity, id, localId, source, seen]) => ({
+    entity,
+    id,
+    localId,
+    source,
+    seen,
+  }));
 }
 
 /**

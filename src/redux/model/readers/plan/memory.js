@@ -49,6 +49,10 @@ export function seenIn(record, keys) {
  */
 export const isSame = (a, b) => a === b || Math.abs(a - b) < 1e-4;
 
+/** @param {{ keys: string[], seen: Values, memory?: Memory }} match */
+export const isAsSeen = ({ keys, seen, memory }) =>
+  keys.every((key) => memory?.seen && isSame(seen[key], memory.seen[key]));
+
 /**
  * As a backup holds them: in groups, which count as one record each against the limit on files.
  * @param {Memory[]} memories

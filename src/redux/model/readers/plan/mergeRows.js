@@ -1,11 +1,10 @@
 // Merges a table or another app's log, which may have been imported before in another version.
-import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { stableId } from '@/redux/model/values/ids';
-import { seenIn } from './memory';
+import { isAsSeen, seenIn } from './memory';
 import { mergeMatch } from './mergeMatch';
 import { findRenamedItems, recallItems } from './recogniseItems';
 import { recogniseShots } from './recogniseShots';
@@ -105,12 +104,13 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
   }
 
   /** @param {Match} match */
-  function remember({ entity, id, localId, keys, seen: now, memory }) {
+  function remember(match) {
+    const { entity, id, localId, keys, memory } = match;
     // Our CSV names its items by their own ids, under which another file may be remembered.
     if (!localId || (isOurCsv && entity !== 'shots')) return;
-    const seen = memory?.seen ? { ...omit(memory.seen, keys), ...now } : now;
-    if (memory && memory.id !== id) merged.forgotten.push(memory);
-    else if (memory && isEqual(seen, memory.seen)) return;
+    if (memory?.id === id && isAsSeen(match)) return;
+    if (memory) merged.forgotten.push(memory);
+    const seen = memory?.seen ? { ...omit(memory.seen, keys), ...match.seen } : match.seen;
     merged.remembered.push({ entity, id, localId, source, seen });
   }
 

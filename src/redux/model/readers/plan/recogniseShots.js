@@ -2,7 +2,7 @@
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId, stableId } from '@/redux/model/values/ids';
 import { findCorrections } from './findCorrections';
-import { isSame, seenIn } from './memory';
+import { isAsSeen, seenIn } from './memory';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { LocalLog } from './localLog' */
@@ -56,8 +56,6 @@ export async function recogniseShots(records, context) {
   await findById(matches, context);
   await findCorrections(matches, context);
 
-  /** @param {Match} match */
-  const isAsSeen = ({ seen, memory }) => seenKeys.every((key) => memory?.seen && isSame(seen[key], memory.seen[key]));
   const changed = matches.filter((match) => match.localId && !match.isGone && !match.before && !isAsSeen(match));
   const shots = await local.shots(changed.map(({ localId }) => String(localId)));
   for (const match of changed) match.before = shots.get(String(match.localId));
