@@ -3,6 +3,7 @@
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isSame } from './memory';
@@ -72,7 +73,7 @@ function likenessOf(row, former, keys) {
 function verdictOf({ replaced, measuresAgreed, isOtherDay, isSameMinute, isSamePlace }, isOfFile) {
   if (isSameMinute) return replaced <= (isOfFile ? 2 : 1) ? 'sure' : 'unsure';
   if (isOtherDay) return isOfFile && replaced === 1 && measuresAgreed >= 2 ? 'unsure' : null;
-  if (!isOfFile) return replaced <= 1 && measuresAgreed >= 1 ? 'unsure' : null;
+  if (!isOfFile) return replaced <= Math.min(measuresAgreed, isSamePlace ? 2 : 1) ? 'unsure' : null;
   if (replaced <= Number(isSamePlace)) return 'sure';
   return replaced <= 2 || isSamePlace ? 'unsure' : null;
 }
@@ -89,6 +90,7 @@ export async function pairRows(rows, formers, keys, pause) {
   /** @type {Map<string, Pair<Former>>} */
   const pairs = new Map();
   const paired = new Set();
+  let isSameFile = false;
 
   /**
    * Pairs what is left, the most alike first.
@@ -106,7 +108,7 @@ export async function pairRows(rows, formers, keys, pause) {
       if (pairs.has(row.id)) return;
       for (const former of groups[groupOf(row)]?.slice(-MOST_COMPARED) ?? []) {
         const likeness = likenessOf(row, former, keys);
-        const verdict = accepts(likeness) && verdictOf(likeness, former.isOfFile);
+        const verdict = accepts(likeness) && verdictOf(likeness, isSameFile || former.isOfFile);
         if (verdict) found.push({ row, former, isSure: verdict === 'sure', rank: likeness.rank });
       }
     });
@@ -125,17 +127,20 @@ export async function pairRows(rows, formers, keys, pause) {
   }
 
   const isDated = keys.includes('pulledAt');
+  const measures = MEASURES.filter((key) => keys.includes(key));
+  /** @param {Row} row */
+  const byMeasures = ({ seen }) => `with ${measures.map((key) => seen[key])}`;
+
   await pairWithin(
     ({ seen, place }) => `at ${isDated && seen.pulledAt} ${place}`,
     ({ isSameMinute, measuresReplaced }) => isSameMinute || !measuresReplaced,
   );
-  // Several shots, each found in its place, are the same file even though no row kept its id.
-  if (paired.size > 1 && formers.every(({ id, place }) => paired.has(id) || Number.isNaN(place))) {
-    for (const pair of pairs.values()) pair.isSure ||= !likenessOf(pair.row, pair.former, keys).measuresReplaced;
+  // Most of the shots, with different figures, each in its place: it is the same file, even if no row kept its id.
+  const inPlace = [...pairs.values()];
+  if (uniqBy(inPlace, ({ row }) => byMeasures(row)).length > 1 && paired.size * 2 > uniqBy(formers, 'id').length) {
+    isSameFile = true;
+    for (const pair of inPlace) pair.isSure ||= verdictOf(likenessOf(pair.row, pair.former, keys), true) === 'sure';
   }
-  const measures = MEASURES.filter((key) => keys.includes(key));
-  /** @param {Row} row */
-  const byMeasures = ({ seen }) => `with ${measures.map((key) => seen[key])}`;
   await pairWithin(byMeasures, ({ replaced }) => replaced === 0);
   await pairWithin((row) => `on ${isDated && dayOf(row)}`);
   await pairWithin(byMeasures);
