@@ -15,8 +15,11 @@ import { describeDifference } from './differenceText';
 /** @import { DifferenceRow, FindItem } from './differenceText' */
 /** @typedef {Choosing & { findItem: FindItem, showsTimes: boolean }} CardContext */
 
+const STRONG = /** @type {const} */ ({ variant: 'control', tone: 'ink' });
+const FAINT = /** @type {const} */ ({ variant: 'cell', tone: 'muted' });
+
 /** @param {{ row: DifferenceRow }} props */
-function Row({ row: { label, texts, holds } }) {
+function Row({ row: { label, texts, differs, holds } }) {
   const styles = useStyles();
   const [local, file] = texts.map((text, index) => (holds[index] ? t`${text} (in the log afterwards)` : text));
   return (
@@ -27,12 +30,7 @@ function Row({ row: { label, texts, holds } }) {
       <View style={styles.pair}>
         {texts.map((text, index) => (
           <View key={index} style={[layout.fill, styles.value, holds[index] && styles.holds]}>
-            <Text
-              variant={holds[index] ? 'control' : 'cell'}
-              tone={holds[1 - index] && !holds[index] ? 'muted' : 'ink'}
-            >
-              {text}
-            </Text>
+            <Text {...(differs && (holds[index] || !holds[1 - index]) ? STRONG : FAINT)}>{text}</Text>
           </View>
         ))}
       </View>
@@ -83,5 +81,5 @@ const useStyles = makeStyles((colors) => ({
   label: { paddingHorizontal: 6 },
   value: { paddingHorizontal: 6, paddingVertical: 3, borderRadius: RADIUS },
   holds: { backgroundColor: colors.tint },
-  choice: { paddingHorizontal: 6, paddingVertical: 4 },
+  choice: { paddingTop: 4 },
 }));

@@ -9,7 +9,7 @@ import { ADD_AGAIN } from '@/redux/model/readers/plan/versions';
 import { Differences } from './Differences';
 import { createFindItem } from './differenceText';
 import { FirstShots } from './FirstShots';
-import { describeConflicts, describeFuture, describeLeftOut, describeQuarantined } from './outcomeText';
+import { describeConflicts, describeFuture, describePutRight, describeQuarantined } from './outcomeText';
 import { Remarks } from './Remarks';
 import { Tallies } from './Tallies';
 
@@ -69,7 +69,7 @@ export function MergePreview({ preview, answers, onAnswers }) {
             differences={groups.local ?? []}
             {...context}
           />
-          <Remarks title={t`Left out or changed`} lines={[...describeLeftOut(outcome), ...preview.notices]} />
+          <Remarks title={t`Left out or changed`} lines={[...describePutRight(outcome), ...preview.notices]} />
           <Remarks title={t`To quarantine`} lines={describeQuarantined(quarantined)} />
           <FirstShots preview={preview} />
         </>

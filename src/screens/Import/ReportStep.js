@@ -7,7 +7,7 @@ import { LinkRow } from '@/components/ui/Rows';
 import { openRecovery } from '@/hooks/routes';
 import { totalOf } from '@/redux/model/records/counts';
 import { FileTitle } from './FileTitle';
-import { countsOf, describeConflicts, describeLeftOut } from './outcomeText';
+import { countsOf, describeConflicts, describeGone, describePutRight } from './outcomeText';
 import { Remarks } from './Remarks';
 import { Tallies } from './Tallies';
 
@@ -40,7 +40,10 @@ export function ReportStep({ report: { name, mode, outcome, notices }, fileActio
         />
       </Card>
       <Remarks title={t`Conflicts`} lines={describeConflicts(outcome)} />
-      <Remarks title={t`Left out or changed`} lines={[...describeLeftOut(outcome), ...notices]} />
+      <Remarks
+        title={t`Left out or changed`}
+        lines={[...describeGone(outcome), ...describePutRight(outcome), ...notices]}
+      />
     </>
   );
 }

@@ -24,7 +24,8 @@ import { scaleOf } from '@/redux/model/values/units';
  * @property {string} key
  * @property {string} label
  * @property {string[]} texts This device's, and the file's.
- * @property {boolean[]} holds Which of them the log has afterwards. Neither, in a row that is only there to judge by.
+ * @property {boolean} differs Otherwise the row is only there to judge by.
+ * @property {boolean[]} holds Which of the two the log has afterwards.
  */
 
 /** What a person tells one shot from another by. */
@@ -74,8 +75,8 @@ function formatBoth(field, versions, display, findItem) {
     if (field.kind === 'offset') return t`${{ minutes: value }} min`;
     if (field.choices) return field.choices[value]();
     if (field.kind !== 'id') return formatValue(field, value, display, places);
-    const item = findItem(field.refersTo ?? 'beans', value);
-    return item ? joinFacts(item.name, values[0] !== values[1] && describeItem(item)) : MISSING;
+    const [item, other] = [value, values[1 - index]].map((id) => findItem(field.refersTo ?? 'beans', id));
+    return item ? joinFacts(item.name, item !== other && item.name === other?.name && describeItem(item)) : MISSING;
   });
 }
 
@@ -105,6 +106,7 @@ export function describeDifference(
         key: field.key,
         label: field.label(),
         texts: formatBoth(field, versions, display, findItem),
+        differs: differs(field),
         holds: [isSettled && !isTaken, isSettled && (isTaken || offer?.choice === 'both')],
       };
     });

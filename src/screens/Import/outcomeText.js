@@ -71,13 +71,14 @@ export function describeConflicts({ conflicts, keptNewer, keptEdits, unlinkedBag
 }
 
 /** @param {Outcome} outcome */
-export const describeLeftOut = ({ gone, addsAgain, putRight }) =>
-  [
-    gone > 0 &&
-      !addsAgain &&
-      countedSentence(gone, 'records', t`Deleted or discarded on this device, and not brought back.`),
-    putRight > 0 && countedSentence(putRight, 'rows', t`Corrected in the file, and so taken out of quarantine.`),
-  ].filter((line) => line !== false);
+export const describeGone = ({ gone, addsAgain }) =>
+  gone > 0 && !addsAgain
+    ? [countedSentence(gone, 'records', t`Deleted or discarded on this device, and not brought back.`)]
+    : [];
+
+/** @param {Outcome} outcome */
+export const describePutRight = ({ putRight }) =>
+  putRight > 0 ? [countedSentence(putRight, 'rows', t`Corrected in the file, and so taken out of quarantine.`)] : [];
 
 /** @param {Outcome} outcome */
 export function describeFuture({ future: { count, latest } }) {
