@@ -10,6 +10,7 @@ import { List } from '@/components/ui/List';
 import { Overlay } from '@/components/ui/Overlay';
 import { LinkRow } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
+import { Heading } from '@/components/ui/Text';
 import { ChoiceOfVersion } from './ChoiceOfVersion';
 import { DifferenceCard } from './DifferenceCard';
 import { Lines } from './Remarks';
@@ -47,7 +48,8 @@ function AllDifferences({ title, differences, onDismiss, ...context }) {
       <View style={styles.ground}>
         <View style={styles.column}>
           <Screen
-            title={title}
+            title={t`Import`}
+            toolbar={<Heading>{title}</Heading>}
             onBack={onDismiss}
             scrolls={false}
             footer={<ChoiceForAll differences={differences} {...context} />}

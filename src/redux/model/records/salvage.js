@@ -6,7 +6,7 @@ import round from 'lodash/round';
 import { parseNumber } from '@/redux/model/values/numbers';
 import { scaleOf } from '@/redux/model/values/units';
 import { ENTITY_FIELDS } from './fields';
-import { validateRecord } from './validation';
+import { inUtc, validateRecord } from './validation';
 
 /** @import { TempUnit } from '@/redux/model/values/units' */
 /** @import { FormValues } from './form' */
@@ -28,7 +28,8 @@ const faultyKeysOf = (entity, raw) => validateRecord(entity, fieldsOf(raw)).faul
  */
 export function soundValues(entity, raw) {
   const faultyKeys = faultyKeysOf(entity, raw);
-  return omitBy(fieldsOf(raw), (value, key) => value === '' || faultyKeys.includes(key));
+  const values = omitBy(fieldsOf(raw), (value, key) => value === '' || faultyKeys.includes(key));
+  return entity === 'shots' && values.pulledAt ? { ...values, pulledAt: inUtc(values.pulledAt) } : values;
 }
 
 /**

@@ -77,7 +77,7 @@ const rulesOf = memoize((/** @type {Entity} */ entity) =>
 );
 
 /** @param {string} instant */
-const inUtc = (instant) =>
+export const inUtc = (instant) =>
   /^.{10}T.{12}Z$/.test(instant)
     ? instant
     : new Date(instant.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')).toISOString();
