@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { Card, Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/Rows';
-import { ADD_AGAIN } from '@/redux/model/readers/plan/versions';
+import { ADD_AGAIN } from '@/redux/model/readers/plan/addAgain';
 import { Differences } from './Differences';
 import { createFindItem } from './differenceText';
 import { FirstShots } from './FirstShots';

@@ -1,36 +1,17 @@
 // Turns what quarantine holds into a form: what is valid stays, and what is not waits to be corrected.
 import isPlainObject from 'lodash/isPlainObject';
-import omitBy from 'lodash/omitBy';
 import round from 'lodash/round';
 
 import { parseNumber } from '@/redux/model/values/numbers';
 import { scaleOf } from '@/redux/model/values/units';
 import { ENTITY_FIELDS } from './fields';
-import { inUtc, validateRecord } from './validation';
+import { validateRecord } from './validation';
 
 /** @import { TempUnit } from '@/redux/model/values/units' */
 /** @import { FormValues } from './form' */
 /** @import { Entity, Library, Records } from './records' */
 
 const TYPED_KINDS = ['text', 'note', 'number', 'temperature'];
-
-/** @param {unknown} raw */
-const fieldsOf = (raw) => /** @type {FormValues} */ (isPlainObject(raw) ? raw : {});
-
-/** @param {Entity} entity @param {unknown} raw */
-const faultyKeysOf = (entity, raw) => validateRecord(entity, fieldsOf(raw)).faults?.map(({ key }) => key) ?? [];
-
-/**
- * The values of a quarantined record that are valid as they are.
- * @param {Entity} entity
- * @param {unknown} raw
- * @returns {FormValues}
- */
-export function soundValues(entity, raw) {
-  const faultyKeys = faultyKeysOf(entity, raw);
-  const values = omitBy(fieldsOf(raw), (value, key) => value === '' || faultyKeys.includes(key));
-  return entity === 'shots' && values.pulledAt ? { ...values, pulledAt: inUtc(values.pulledAt) } : values;
-}
 
 /**
  * @param {Entity} entity
@@ -42,8 +23,8 @@ export function soundValues(entity, raw) {
  *   `faults` has the file's value for each field at fault, as text.
  */
 export function salvageRecord(entity, raw, library, { id, createdAt }, tempUnit = 'C') {
-  const input = fieldsOf(raw);
-  const faultyKeys = faultyKeysOf(entity, raw);
+  const input = /** @type {FormValues} */ (isPlainObject(raw) ? raw : {});
+  const faultyKeys = validateRecord(entity, input).faults?.map(({ key }) => key) ?? [];
   /** @type {FormValues} */
   const standIns = { id, createdAt, updatedAt: createdAt, pulledAt: createdAt };
   /** @type {[FormValues, FormValues, FormValues]} */

@@ -1,9 +1,8 @@
 // Finds the shots, or the items in quarantine, of rows whose ids are not known.
-import { soundValues } from '@/redux/model/records/salvage';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId } from '@/redux/model/values/ids';
 import { addDays } from '@/redux/model/values/time';
-import { seenIn } from './memory';
+import { seenIn, seenInQuarantined } from './memory';
 import { identityOf, pairRows } from './pairRows';
 
 /** @import { Span } from './localLog' */
@@ -109,7 +108,7 @@ export async function findCorrections(matches, context) {
   if (unknown.length === 0) return;
   const formers = await toFormers(await findUnclaimed(known, unknown, context), context);
   await eachWithPauses([...quarantined.values()], pause, (raw) => {
-    const seen = seenIn(soundValues('shots', raw), keys);
+    const seen = seenInQuarantined('shots', raw, keys);
     formers.push({ id: raw.id, seen, place: NaN, isOfFile: known.length > 0, isQuarantined: true });
   });
   if (formers.length === 0) return;

@@ -1,9 +1,11 @@
 // What the log remembers of imported files, so that the next version of one is recognised.
 import * as v from '@badrap/valita';
 import groupBy from 'lodash/groupBy';
+import omitBy from 'lodash/omitBy';
 
 import { nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
 import { ENTITIES } from '@/redux/model/records/records';
+import { inUtc, validateRecord } from '@/redux/model/records/validation';
 import { isId, stableId } from '@/redux/model/values/ids';
 import { wallClockOf } from '@/redux/model/values/time';
 import { isBlank } from './versions';
@@ -40,6 +42,19 @@ export function seenIn(record, keys) {
   const seen = {};
   for (const key of keys) if (!isBlank(record[key])) seen[key] = SEEN_AS[key]?.(record) ?? record[key];
   return seen;
+}
+
+/**
+ * The same for a record in quarantine, of which only the valid values count.
+ * @param {Entity} entity
+ * @param {any} raw
+ * @param {string[]} keys
+ */
+export function seenInQuarantined(entity, raw, keys) {
+  const faultyKeys = validateRecord(entity, { ...raw }).faults?.map(({ key }) => key) ?? [];
+  const values = omitBy({ ...raw }, (value, key) => value === '' || faultyKeys.includes(key));
+  if (entity === 'shots' && values.pulledAt) values.pulledAt = inUtc(values.pulledAt);
+  return seenIn(values, keys);
 }
 
 /**

@@ -2,12 +2,12 @@
 import { byEntity } from '@/redux/model/records/counts';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { ADD_AGAIN } from './addAgain';
 import { mergeBackup } from './mergeBackup';
 import { mergeRows } from './mergeRows';
 import { describePlan } from './outcome';
 import { planBests } from './planBests';
 import { findSettled, withItemIds } from './planQuarantine';
-import { ADD_AGAIN } from './versions';
 
 export { EMPTY_LOG } from './localLog';
 

@@ -33,9 +33,6 @@ import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
  * @property {boolean} [isGone] It was imported before, and deleted here.
  */
 
-/** The answer `yes` to this brings back what was deleted or discarded here. */
-export const ADD_AGAIN = 'add-again';
-
 const NO_CONTENT = ['id', 'createdAt', 'updatedAt', 'isPersonalBest'];
 
 /** The fields that an edit changes. A mark of personal best is not one: it is settled for each bean. */
