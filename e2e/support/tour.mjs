@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { backupOf } from '../../testing/backupOf.js';
 import { chooseFile, fileOf, sample } from './dataSteps.mjs';
 import { seededLog } from './logs.mjs';
+import { tourMerges } from './tours/merges.mjs';
 
 /** A small log with something for quarantine. With `longNames`, every name is at its limit. */
 async function tourLog(longNames) {
@@ -185,6 +186,8 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.confirm('Cancel');
   await app.press(page.getByRole('button', { name: 'Dose must be' }));
   await see('Quarantined item', app.field('Dose'));
+
+  await tourMerges(app, look, { longNames });
 
   await page.goto('/feedback');
   await app.fill({ Message: 'The timer is easy to read.' });
