@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { COLUMN, makeStyles } from '@/components/theme/theme';
 import { Card, Section } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
 import { List } from '@/components/ui/List';
@@ -19,6 +18,7 @@ import { Lines } from './Remarks';
 /** @import { CardContext } from './DifferenceCard' */
 
 const SHOWN = 3;
+const CELL = { paddingBottom: 8 };
 
 /** @param {Difference} difference */
 const keyOf = ({ entity, record }) => `${entity} ${record.id}`;
@@ -42,31 +42,26 @@ function ChoiceForAll({ differences, answers, onAnswers }) {
  * @param {CardContext & { title: string, differences: Difference[], onDismiss: () => void }} props
  */
 function AllDifferences({ title, differences, onDismiss, ...context }) {
-  const styles = useStyles();
   return (
     <Overlay title={title} onDismiss={onDismiss}>
-      <View style={styles.ground}>
-        <View style={styles.column}>
-          <Screen
-            title={t`Import`}
-            toolbar={<Heading>{title}</Heading>}
-            onBack={onDismiss}
-            scrolls={false}
-            footer={<ChoiceForAll differences={differences} {...context} />}
-          >
-            <List
-              data={differences}
-              extraData={context.answers}
-              keyExtractor={keyOf}
-              renderItem={({ item }) => (
-                <View style={styles.cell}>
-                  <DifferenceCard difference={item} {...context} />
-                </View>
-              )}
-            />
-          </Screen>
-        </View>
-      </View>
+      <Screen
+        title={t`Import`}
+        toolbar={<Heading>{title}</Heading>}
+        onBack={onDismiss}
+        scrolls={false}
+        footer={<ChoiceForAll differences={differences} {...context} />}
+      >
+        <List
+          data={differences}
+          extraData={context.answers}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => (
+            <View style={CELL}>
+              <DifferenceCard difference={item} {...context} />
+            </View>
+          )}
+        />
+      </Screen>
     </Overlay>
   );
 }
@@ -100,9 +95,3 @@ export function Differences({ title, lines = [], differences, ...context }) {
     </Section>
   );
 }
-
-const useStyles = makeStyles((colors) => ({
-  ground: { flex: 1, backgroundColor: colors.ground },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
-  cell: { paddingBottom: 8 },
-}));
