@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import { deleteShot } from '@/redux/shots/shotSql';
+import { deleteShots } from '@/redux/changes/changeSql';
 import { freshApps } from '@/testing/freshApps';
 import {
   bestsOf,
@@ -183,7 +183,7 @@ test('a shot that was deleted here stays away, also when its row is corrected, u
   const app = await openApp();
   await merge(app, TIMED);
   const { id } = (await shotsOf(app))[0];
-  await app.database.write((sql) => deleteShot(sql, id));
+  await app.database.write((sql) => deleteShots(sql, { ids: [id] }));
   const corrected = TIMED.replace(',73,', ',37,');
   for (const file of [TIMED, corrected]) expect((await merge(app, file)).outcome).toMatchObject({ gone: 1 });
   expect(await shotsOf(app)).toHaveLength(2);

@@ -121,6 +121,12 @@ describe('an item made from its name in our CSV', () => {
   });
 });
 
+test('a link to an unknown previous bag is no blank to fill, however often it is merged', async () => {
+  const app = await openApp({ beans });
+  await merge(app, backupOf({ beans: [aBean({ previousBagId: 'gone', createdAt: on(20), updatedAt: on(20) })] }));
+  expect((await app.records()).beans).toEqual(beans);
+});
+
 describe('keys', () => {
   const added = ['bagWeightG', 'pressureBar', 'grinderRpm', 'firstDripS', 'tdsPercent'];
   const measured = { pressureBar: 9, grinderRpm: 800, firstDripS: 7, tdsPercent: 9.5 };

@@ -13,7 +13,7 @@ import { byEntity } from '@/redux/model/records/counts';
  * @property {(entity: Entity, ids: string[]) => Promise<Map<string, string>>} updateTimes Of those that exist.
  * @property {(ids: string[]) => Promise<Map<string, Shot>>} shots
  * @property {(span: Span) => Promise<string[]>} shotsFromRows The ids of shots that were made from a table's rows.
- * @property {(kind: LibraryKind) => Promise<Record<string, number>>} usage How many shots use each item.
+ * @property {(kind: LibraryKind) => Promise<Record<string, { shots: number } | undefined>>} usage By the item's id.
  * @property {(entity: Entity, ids: string[]) => Promise<Map<string, Memory>>} recall By the file's id.
  * @property {(entity: Entity, localIds: string[]) => Promise<Memory[]>} recallOf
  * @property {(wanted: { sources: string[], span?: Span, but: string[] }) => Promise<Memory[]>} recallRows

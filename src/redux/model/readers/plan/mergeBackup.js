@@ -116,17 +116,21 @@ export async function mergeBackup({ records, originals, rejected, memories }, lo
   const shots = await local.shots([...toCompare, ...local.bests].map(({ id }) => id));
   const stored = { ...local.library, shots };
   const markTimes = findMarkTimes(records.shots, shots, local.bests);
+  const bags = new Set([null, ...local.library.beans.keys(), ...records.beans.map(({ id }) => id)]);
 
   /** @type {Step[]} */
   const steps = [];
   for (const entity of ENTITIES) {
-    await eachWithPauses(/** @type {Values[]} */ (records[entity]), pause, (record) => {
-      const before = stored[entity].get(record.id);
-      const isNew = !before && !(entity === 'shots' && times.has(record.id));
-      const step = { entity, record, before, after: isNew ? record : undefined, claimsBest: record.isPersonalBest };
-      if (!before) return void steps.push(step);
-      const original = originals.get(record) ?? record;
-      steps.push({ ...step, ...mergeVersions(entity, record, before, { original, markTimes, answers }) });
+    await eachWithPauses(/** @type {Values[]} */ (records[entity]), pause, (given) => {
+      // Quarantining a bean for this link alone would take all its shots along.
+      const isUnlinked = entity === 'beans' && !bags.has(given.previousBagId);
+      const record = isUnlinked ? { ...given, previousBagId: null } : given;
+      const before = stored[entity].get(given.id);
+      const isNew = !before && !(entity === 'shots' && times.has(given.id));
+      const original = originals.get(given) ?? given;
+      const merged = before && mergeVersions(entity, record, before, { original, markTimes, answers });
+      const after = isNew ? record : merged?.after;
+      steps.push({ entity, record, before, after, offer: merged?.offer, claimsBest: given.isPersonalBest, isUnlinked });
     });
   }
   return { steps, rejected, remembered: await findNewMemories(memories, local), forgotten: [], putRight: [] };

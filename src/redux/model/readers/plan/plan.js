@@ -46,8 +46,8 @@ export { EMPTY_LOG } from './localLog';
  */
 
 /**
- * Takes out the shots whose bean or equipment is unknown, and the links to unknown previous bags.
- * @param {Step[]} steps Changed in place.
+ * Takes out the shots whose bean or equipment is unknown.
+ * @param {Step[]} steps
  * @param {CheckedRecords['originals']} originals
  * @param {LocalLog} local
  * @param {Pause} pause
@@ -62,14 +62,8 @@ async function checkReferences(steps, originals, local, pause) {
   const sound = [];
   /** @type {Reading['rejected']} */
   const dangling = [];
-  let unlinkedBags = 0;
   await eachWithPauses(steps, pause, (step) => {
     const { entity, record, after } = step;
-    // Quarantining a bean for this link alone would take all its shots along.
-    if (after && entity === 'beans' && isUnknown(entity, after.previousBagId)) {
-      step.after = { ...after, previousBagId: null };
-      unlinkedBags += 1;
-    }
     const unknown =
       after && entity === 'shots' ? LIBRARY_KINDS.filter((kind) => isUnknown(kind, after[REFERENCE_KEYS[kind]])) : [];
     if (unknown.length === 0) return void sound.push(step);
@@ -77,7 +71,7 @@ async function checkReferences(steps, originals, local, pause) {
     const reasons = unknown.map((kind) => ({ code: 'notInLibrary', kind }));
     dangling.push({ entity, raw: originals.get(record) ?? record, reasons });
   });
-  return { sound, dangling, unlinkedBags };
+  return { sound, dangling };
 }
 
 /**
@@ -93,7 +87,7 @@ export async function planImport(checked, local, pause, answers = {}) {
   const { steps, rejected, ...memory } = await (isBackup
     ? mergeBackup(checked, local, pause, answers)
     : mergeRows(checked, local, pause, answers, addsAgain));
-  const { sound, dangling, unlinkedBags } = await checkReferences(steps, originals, local, pause);
+  const { sound, dangling } = await checkReferences(steps, originals, local, pause);
   const shots = sound.filter(({ entity }) => entity === 'shots');
   const bests = planBests(shots, local.bests);
   const unfit = await withItemIds(dangling, isBackup, pause, rejected);
@@ -105,6 +99,7 @@ export async function planImport(checked, local, pause, answers = {}) {
   const { differences, ...counts } = describePlan(sound, unfit, quarantined, isBackup || checked.isOurCsv);
   const beans = new Map([...local.library.beans.values(), ...writes.beans].map(({ id, name }) => [id, name]));
   const conflicts = bests.conflicts.map((conflict) => ({ ...conflict, beanName: beans.get(conflict.beanId) }));
+  const unlinkedBags = sound.filter(({ isUnlinked, after }) => isUnlinked && after).length;
   const gone = discarded.size + sound.filter(({ isGone }) => isGone).length;
   return {
     ...memory,

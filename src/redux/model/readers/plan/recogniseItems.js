@@ -83,7 +83,7 @@ export async function findRenamedItems(items, shots, local) {
       Object.assign(item, { localId: before.id, before, memory });
       // The rows are as they were, so it was renamed here, before anything was remembered.
       if (!memory && wasEdited(before) && !rows.some(({ guess }) => guess)) continue;
-      const isTheFiles = isStableId(before.id) && (await local.usage(kind))[before.id] <= rows.length;
+      const isTheFiles = isStableId(before.id) && ((await local.usage(kind))[before.id]?.shots ?? 0) <= rows.length;
       item.guess = isTheFiles && rows.some(({ guess }) => guess !== 'unsure') ? 'sure' : 'unsure';
     }
   }

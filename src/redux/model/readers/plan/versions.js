@@ -30,6 +30,7 @@ import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
  * @property {Values} [after] What is written.
  * @property {Offer} [offer]
  * @property {boolean} [claimsBest] The file marks this shot.
+ * @property {boolean} [isUnlinked] The bean's previous bag is unknown.
  * @property {boolean} [isGone] It was imported before, and deleted here.
  */
 
