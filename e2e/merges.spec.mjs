@@ -22,7 +22,7 @@ test('a corrected sheet shows its changes side by side, and doubles no shot', as
   await expect(row(changes, /^Name\./)).toHaveText('NameKeniaKenya');
   await expect(row(changes, /^Yield\./)).toHaveText(['Yield73.0 g37.0 g', 'Yield—36.0 g']);
   await confirmImport(app);
-  await expect(await openHistory(app)).toHaveText([/Kenya.*36\.0 g/, /Kenya.*37\.0 g/]);
+  await expect(await openHistory(app)).toHaveText([/Kenya.*36\.0\sg/, /Kenya.*37\.0\sg/]);
 });
 
 test('a row that may be another shot is asked about', async ({ app }) => {

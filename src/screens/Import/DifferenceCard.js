@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { makeStyles, RADIUS } from '@/components/theme/theme';
+import { forText, makeStyles, RADIUS } from '@/components/theme/theme';
 import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
@@ -18,18 +18,21 @@ import { describeDifference } from './differenceText';
 const STRONG = /** @type {const} */ ({ variant: 'control', tone: 'ink' });
 const FAINT = /** @type {const} */ ({ variant: 'cell', tone: 'muted' });
 
-/** @param {{ row: DifferenceRow }} props */
-function Row({ row: { label, texts, differs, holds } }) {
+const sides = () => [t`This device`, t`The file`];
+
+/** @param {{ row: DifferenceRow, isStacked: boolean }} props */
+function Row({ row: { label, texts, differs, holds }, isStacked }) {
   const styles = useStyles();
   const [local, file] = texts.map((text, index) => (holds[index] ? t`${text} (in the log afterwards)` : text));
   return (
     <View accessible role="group" aria-label={t`${label}. On this device: ${local}. In the file: ${file}.`}>
-      <Text variant="hint" tone="muted" style={styles.label}>
+      <Text variant={isStacked ? 'number' : 'hint'} tone={isStacked ? 'ink' : 'muted'} style={styles.label}>
         {label}
       </Text>
-      <View style={styles.pair}>
+      <View style={!isStacked && styles.pair}>
         {texts.map((text, index) => (
-          <View key={index} style={[layout.fill, styles.value, holds[index] && styles.holds]}>
+          <View key={index} style={[!isStacked && layout.fill, styles.value, holds[index] && styles.holds]}>
+            {isStacked && <Text variant="caption">{sides()[index]}</Text>}
             <Text {...(differs && (holds[index] || !holds[1 - index]) ? STRONG : FAINT)}>{text}</Text>
           </View>
         ))}
@@ -44,6 +47,8 @@ function Row({ row: { label, texts, differs, holds } }) {
  */
 export function DifferenceCard({ difference, findItem, showsTimes, ...choosing }) {
   const styles = useStyles();
+  // Large text leaves no room for two columns.
+  const isStacked = useWindowDimensions().width < forText(260);
   const { title, detail, rows } = describeDifference(difference, { display: useDisplay(), findItem, showsTimes });
   return (
     <View role="group" aria-label={`${title}, ${detail}`}>
@@ -53,15 +58,17 @@ export function DifferenceCard({ difference, findItem, showsTimes, ...choosing }
           <Footnote text={detail} />
         </View>
         <View style={styles.table}>
-          <View aria-hidden style={styles.pair}>
-            {[t`This device`, t`The file`].map((side) => (
-              <Text key={side} variant="caption" style={[layout.fill, styles.label]}>
-                {side}
-              </Text>
-            ))}
-          </View>
+          {!isStacked && (
+            <View aria-hidden style={styles.pair}>
+              {sides().map((side) => (
+                <Text key={side} variant="caption" style={[layout.fill, styles.label]}>
+                  {side}
+                </Text>
+              ))}
+            </View>
+          )}
           {rows.map((row) => (
-            <Row key={row.key} row={row} />
+            <Row key={row.key} row={row} isStacked={isStacked} />
           ))}
           {difference.offer && (
             <View style={styles.choice}>
