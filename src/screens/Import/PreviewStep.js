@@ -1,19 +1,16 @@
 import { plural, t } from '@lingui/core/macro';
 import partition from 'lodash/partition';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { LinkRow } from '@/components/ui/Rows';
-import { Sheet } from '@/components/ui/Sheet';
 import { describeProblem } from '@/redux/model/problems/problems';
 import { BackupFacts } from './BackupFacts';
+import { Choices, QuestionList } from './Choices';
 import { FileTitle } from './FileTitle';
 import { MergePreview } from './MergePreview';
-import { isColumn, QuestionField } from './QuestionField';
+import { isColumn } from './QuestionField';
 
 /** @import { Answers, Question } from '@/redux/model/readers/reading' */
 
@@ -40,18 +37,9 @@ const spelledOut = (question) =>
  */
 export function PreviewStep({ preview, asked, answers, onAnswers, fileAction }) {
   const { backup, questions, merge } = preview;
-  const [showsChoices, setShowsChoices] = useState(false);
   const [toAnswer, settled] = partition(questions, ({ id }) => asked.includes(id));
-  const hasColumns = settled.some(isColumn);
-  const choicesTitle = hasColumns ? t`Columns` : t`Choices`;
   /** @param {string} id @param {Answers[string]} value */
   const onAnswer = (id, value) => onAnswers({ [id]: value });
-
-  /** @param {Question[]} list */
-  const fields = (list) =>
-    list.map((question) => (
-      <QuestionField key={question.id} question={question} given={answers[question.id]} onAnswer={onAnswer} />
-    ));
 
   return (
     <>
@@ -67,30 +55,14 @@ export function PreviewStep({ preview, asked, answers, onAnswers, fileAction }) 
       )}
       {toAnswer.length > 0 && (
         <Section title={plural({ count: toAnswer.length }, { 1: 'One question', other: 'Questions' })}>
-          <View style={layout.stack}>{fields(toAnswer.map(spelledOut))}</View>
+          <View style={layout.stack}>
+            <QuestionList questions={toAnswer.map(spelledOut)} answers={answers} onAnswer={onAnswer} />
+          </View>
         </Section>
       )}
-      {settled.length > 0 && (
-        <Card>
-          <LinkRow
-            icon="swap-vertical"
-            title={choicesTitle}
-            detail={hasColumns ? t`Change which column is which` : t`Change what counts as espresso`}
-            onPress={() => setShowsChoices(true)}
-          />
-        </Card>
-      )}
+      {settled.length > 0 && <Choices questions={settled} answers={answers} onAnswer={onAnswer} />}
       {!questions.some(({ open }) => open) && (
         <MergePreview preview={preview} answers={answers} onAnswers={onAnswers} />
-      )}
-      {showsChoices && (
-        <Sheet
-          title={choicesTitle}
-          onDismiss={() => setShowsChoices(false)}
-          footer={<Button kind="filled" label={t`Done`} onPress={() => setShowsChoices(false)} />}
-        >
-          {fields(settled)}
-        </Sheet>
       )}
     </>
   );
