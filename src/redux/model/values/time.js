@@ -120,3 +120,9 @@ export function deviceOffsetsBetween(from, to) {
   }
   return spans;
 }
+
+/**
+ * By more than two sound clocks differ.
+ * @param {string} instant
+ */
+export const isInFuture = (instant) => Date.parse(instant) > Date.now() + 5 * MINUTE_MS;

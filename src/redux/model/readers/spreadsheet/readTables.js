@@ -117,7 +117,8 @@ async function readTables(tables, layouts, answers, { library, pause }) {
 
   const matcher = createLibraryMatcher(library, ownItemIds(shotRows), notices);
   const { shots, rejected } = await toShots(dated, valuesOf, { matcher, notices, pause });
-  return result({ ...matcher.added, shots }, [...rejected, ...shifted]);
+  const isOurCsv = shotRows.some(({ layout }) => layout.isExact);
+  return { ...result({ ...matcher.added, shots }, [...rejected, ...shifted]), matched: matcher.matched, isOurCsv };
 }
 
 /**

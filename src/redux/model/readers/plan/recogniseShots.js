@@ -1,0 +1,63 @@
+// Finds the local shot of each row: from memory, by its id, or as the correction of a row that has left the file.
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { isStableId, stableId } from '@/redux/model/values/ids';
+import { findCorrections } from './findCorrections';
+import { isAsSeen, seenIn } from './memory';
+
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { LocalLog } from './localLog' */
+/** @import { Match } from './mergeMatch' */
+/** @import { Values } from './versions' */
+/** @typedef {{ keys: string[], isOurCsv: boolean, rejectedIds: string[], local: LocalLog, pause: Pause }} Context */
+
+/**
+ * Sets `memory` and `localId` where a row has kept its id, and `isIdTaken` where that id is now another row's shot.
+ * @param {Match[]} matches Changed in place.
+ * @param {Context} context
+ */
+async function findById(matches, { isOurCsv, local, pause }) {
+  const memories = await local.recall(
+    'shots',
+    matches.map(({ id }) => id),
+  );
+  /** @param {Match} match */
+  const localIdOf = ({ id, record }) => memories.get(id)?.localId ?? record.id;
+  const times = await local.updateTimes('shots', matches.map(localIdOf));
+  // A row that was finished leaves its id to the next unfinished one like it.
+  const doubtful = isOurCsv ? [] : matches.map(({ id }) => id).filter((id) => times.has(id) && !memories.has(id));
+  const others = (await local.recallOf('shots', doubtful.filter(isStableId))).filter(({ id }) => isStableId(id));
+  const ofOtherRows = new Set(others.map(({ localId }) => localId));
+  const claimed = new Set();
+
+  await eachWithPauses(matches, pause, (match) => {
+    const [memory, localId] = [memories.get(match.id), localIdOf(match)];
+    if (!memory && !times.has(localId)) return;
+    if (claimed.has(localId) || (!memory && ofOtherRows.has(localId))) return void (match.isIdTaken = true);
+    claimed.add(localId);
+    Object.assign(match, { memory, localId, isGone: !times.has(localId) });
+  });
+}
+
+/**
+ * @param {Values[]} records
+ * @param {Context} context
+ * @returns {Promise<Match[]>}
+ */
+export async function recogniseShots(records, context) {
+  const { keys, isOurCsv, local, pause } = context;
+  const seenKeys = [...keys, 'isPersonalBest'];
+  /** @type {Match[]} */
+  const matches = [];
+  await eachWithPauses(records, pause, (record) => {
+    // Our CSV has the shot's own id. Each exported version of it is changed in a spreadsheet on its own.
+    const id = isOurCsv ? `${record.id} ${stableId(record.updatedAt).slice(0, 8)}` : record.id;
+    matches.push({ entity: 'shots', id, record, keys: seenKeys, seen: seenIn(record, seenKeys) });
+  });
+  await findById(matches, context);
+  await findCorrections(matches, context);
+
+  const changed = matches.filter((match) => match.localId && !match.isGone && !match.before && !isAsSeen(match));
+  const shots = await local.shots(changed.map(({ localId }) => String(localId)));
+  for (const match of changed) match.before = shots.get(String(match.localId));
+  return matches;
+}
