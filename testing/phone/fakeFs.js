@@ -8,6 +8,18 @@ process.on('exit', () => fs.rmSync(container, { recursive: true, force: true }))
 
 const plain = (path) => path.replace(/^file:\/\//, '');
 
+/** With `isFull`, writes fail as RNFSManager.m and RNFSManager.java report it. */
+export const disk = { isFull: false };
+
+function refuseIfFull(iosCode, iosMessage) {
+  if (!disk.isFull) return;
+  const [code, message] =
+    process.env.EXPO_OS === 'ios'
+      ? [iosCode, iosMessage]
+      : ['EUNSPECIFIED', 'write failed: ENOSPC (No space left on device)'];
+  throw Object.assign(new Error(message), { code });
+}
+
 export default {
   DocumentDirectoryPath: join(container, 'Documents'),
   CachesDirectoryPath: join(container, 'Caches'),
@@ -16,8 +28,15 @@ export default {
   stat: async (path) => ({ size: fs.statSync(plain(path)).size }),
   readdir: async (path) => fs.readdirSync(plain(path)),
   unlink: async (path) => fs.rmSync(plain(path), { recursive: true }),
-  writeFile: async (path, contents, encoding) => fs.writeFileSync(plain(path), contents, encoding),
-  appendFile: jest.fn(async (path, contents, encoding) => fs.appendFileSync(plain(path), contents, encoding)),
+  getFSInfo: async () => ({ totalSpace: 64e9, freeSpace: disk.isFull ? 4096 : 32e9 }),
+  async writeFile(path, contents, encoding) {
+    refuseIfFull('ENOENT', `ENOENT: no such file or directory, open '${path}'`);
+    fs.writeFileSync(plain(path), contents, encoding);
+  },
+  appendFile: jest.fn(async (path, contents, encoding) => {
+    refuseIfFull('ERNFS0', 'The operation couldn’t be completed. (RNFS error 0.)');
+    fs.appendFileSync(plain(path), contents, encoding);
+  }),
   readFile: async (path, encoding) => fs.readFileSync(plain(path), encoding),
   async read(path, length, position, encoding) {
     if (process.env.EXPO_OS === 'ios') throw new Error('Objective C type NSInteger is unsupported.');

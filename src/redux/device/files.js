@@ -3,12 +3,17 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 
+import { UserError } from '@/redux/model/problems/errors';
+import { oneAtATime } from '@/redux/model/values/oneAtATime';
 import { nextTurn } from './nextTurn';
 
 /** A multiple of 3, so that each piece is whole base64. */
 const PIECE_BYTES = 3 * 65_536;
 const PIECE_CHARACTERS = (PIECE_BYTES / 3) * 4;
 const UNFINISHED = '.unfinished';
+
+/** iOS refuses writes while it still reports some free space. */
+const NEARLY_FULL_BYTES = 100_000_000;
 
 /**
  * The absolute path of a folder in the app's own storage, which is kept out of iCloud.
@@ -37,6 +42,16 @@ export async function removePath(path) {
 export const sizeOfPath = async (path) => Number((await RNFS.stat(path)).size);
 
 /**
+ * On iOS a write to a full disk fails as "no such file", or with no cause at all.
+ * @param {any} error
+ */
+async function withCause(error) {
+  if (Platform.OS !== 'ios' || !['ENOENT', 'ERNFS0'].includes(error?.code)) return error;
+  const { freeSpace } = await RNFS.getFSInfo();
+  return new UserError({ code: freeSpace < NEARLY_FULL_BYTES ? 'diskFull' : 'storageFailed' });
+}
+
+/**
  * The file gets its name only when it is whole.
  * @param {string} path
  * @param {Uint8Array[]} pieces
@@ -53,23 +68,15 @@ async function writeWhole(path, pieces) {
     await removePath(path);
     await RNFS.moveFile(unfinished, path);
   } catch (error) {
-    await removePath(unfinished).catch(() => {});
-    throw error;
+    throw await withCause(error).finally(() => removePath(unfinished).catch(() => {}));
   }
 }
 
-/** @type {Promise<unknown>} */
-let lastWrite = Promise.resolve();
+/** A folder has one unfinished file: the next write reuses what a kill left. */
+const inTurn = oneAtATime();
 
-/**
- * One write at a time, because a folder has one unfinished file: the next write reuses what a kill left.
- * @type {typeof writeWhole}
- */
-export function writePath(path, pieces) {
-  const write = lastWrite.then(() => writeWhole(path, pieces));
-  lastWrite = write.catch(() => {});
-  return write;
-}
+/** @type {typeof writeWhole} */
+export const writePath = (path, pieces) => inTurn(() => writeWhole(path, pieces));
 
 /**
  * Android's heap cannot hold a large file as one string. On iOS, `read` declares its numbers as

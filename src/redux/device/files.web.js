@@ -1,5 +1,14 @@
 // The browser's private file system. expo-sqlite keeps a folder of its own at the root.
-const appFolder = async () => (await navigator.storage.getDirectory()).getDirectoryHandle('files', { create: true });
+import { oneAtATime } from '@/redux/model/values/oneAtATime';
+import { withWorker } from './withWorker.web';
+
+const APP_FOLDER = 'files';
+const UNFINISHED = '.unfinished';
+
+/** Reading a large file in one go holds the page while its bytes are copied. */
+const PIECE_BYTES = 4_000_000;
+
+const appFolder = async () => (await navigator.storage.getDirectory()).getDirectoryHandle(APP_FOLDER, { create: true });
 
 /** @param {string} name */
 const privateFolder = async (name) => (await appFolder()).getDirectoryHandle(name, { create: true });
@@ -9,36 +18,53 @@ function ignoreMissing(error) {
   if (error.name !== 'NotFoundError') throw error;
 }
 
-/** @type {typeof import('./files').files} */
-export const files = {
-  async write(folder, name, pieces) {
-    const handle = await (await privateFolder(folder)).getFileHandle(name, { create: true });
-    // What a stream holds reaches the file only when the stream closes.
-    const stream = await handle.createWritable();
+/** @type {typeof files.remove} */
+const remove = async (folder, name) => (await privateFolder(folder)).removeEntry(name).catch(ignoreMissing);
+
+/**
+ * The file gets its name only when it is whole.
+ * @type {typeof files.write}
+ */
+const writeWhole = (folder, name, pieces) =>
+  withWorker(async (take) => {
     try {
-      for (const piece of pieces) await stream.write(/** @type {BufferSource} */ (piece));
-      await stream.close();
+      await take('start', [APP_FOLDER, folder, UNFINISHED]);
+      for (const piece of pieces) await take('append', piece);
+      await remove(folder, name);
+      await take('finish', name);
     } catch (error) {
-      await stream.abort().catch(() => {});
+      await remove(folder, UNFINISHED).catch(() => {});
       throw error;
     }
-  },
+  });
+
+/** A folder has one unfinished file: the next write reuses what a kill left. */
+const inTurn = oneAtATime();
+
+/** @type {typeof import('./files').files} */
+export const files = {
+  write: (folder, name, pieces) => inTurn(() => writeWhole(folder, name, pieces)),
 
   async read(folder, name) {
     const file = await (await (await privateFolder(folder)).getFileHandle(name)).getFile();
-    return new Uint8Array(await file.arrayBuffer());
+    const bytes = new Uint8Array(file.size);
+    for (let start = 0; start < file.size; start += PIECE_BYTES) {
+      bytes.set(new Uint8Array(await file.slice(start, start + PIECE_BYTES).arrayBuffer()), start);
+    }
+    return bytes;
   },
 
   async list(folder) {
     const names = [];
     for await (const handle of /** @type {any} */ (await privateFolder(folder)).values()) {
-      // A write that was cut short leaves an empty file, and in Chromium its swap file.
-      if (!handle.name.endsWith('.crswap') && (await handle.getFile()).size > 0) names.push(handle.name);
+      if (handle.name === UNFINISHED) continue;
+      // Where release 1.0.0 was cut short in a write, it left an empty file.
+      if ((await handle.getFile().catch(ignoreMissing))?.size) names.push(handle.name);
     }
     return names;
   },
 
-  remove: async (folder, name) => (await privateFolder(folder)).removeEntry(name).catch(ignoreMissing),
+  remove,
 
   removeFolder: async (folder) => (await appFolder()).removeEntry(folder, { recursive: true }).catch(ignoreMissing),
 };

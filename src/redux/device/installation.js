@@ -3,6 +3,9 @@ export const installation = {
   /** Whether the system promises not to clear the app's storage by itself. */
   keepStorage: async () => true,
 
+  /** Whether the system clears the app's storage after 7 days without a visit. */
+  isClearedWhenUnused: () => false,
+
   /**
    * Stores the app for use offline.
    * @param {() => void} _onUpdateReady Called when a new version has been stored, and waits.

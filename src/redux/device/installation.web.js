@@ -7,6 +7,9 @@ let workbox;
 export const installation = {
   keepStorage: () => navigator.storage.persist(),
 
+  // Safari, and every browser on an iPhone or iPad.
+  isClearedWhenUnused: () => /^Apple/.test(navigator.vendor) && !matchMedia('(display-mode:standalone)').matches,
+
   async storeApp(onUpdateReady) {
     if (__DEV__) return;
     workbox = new Workbox('/sw.js');

@@ -13,9 +13,11 @@ export class UserError extends Error {
 
 /** SQLite and the file systems give their causes only as text. */
 const FOREIGN_CAUSES = /** @type {const} */ ([
-  ['diskFull', /disk is full|SQLITE_FULL|ENOSPC|no space left|quota/i],
-  ['storageFailed', /disk I\/O error/i],
-  ['logDamaged', /disk image is malformed|malformed database|not a database/i],
+  ['diskFull', /disk is full|SQLITE_FULL|ENOSPC|no space left|quota|ENSCOCOAERRORDOMAIN640/i],
+  ['storageFailed', /disk I\/O error|unable to open database|sqlite3_open/i],
+  ['logDamaged', /disk image is malformed|malformed database|not a database|unsupported file format/i],
+  ['fileHeld', /database is locked|NoModificationAllowedError/i],
+  ['appNotLoaded', /wasm|WebAssembly/],
 ]);
 
 /**
@@ -26,7 +28,8 @@ const FOREIGN_CAUSES = /** @type {const} */ ([
 export function problemOf(error) {
   if (error?.problem) return error.problem;
   const detail = String(error?.message ?? error);
-  const [code = 'foreign'] = FOREIGN_CAUSES.find(([, pattern]) => pattern.test(`${error?.name} ${detail}`)) ?? [];
+  const text = `${error?.name} ${error?.code} ${detail}`;
+  const [code = 'foreign'] = FOREIGN_CAUSES.find(([, pattern]) => pattern.test(text)) ?? [];
   return { code, detail };
 }
 
@@ -42,11 +45,16 @@ function isCausedBy(error, ...codes) {
 }
 
 /**
- * Whether only a new database can hold the log again. Damage deep in the file shows on a read, not on opening.
+ * Only corruption is damage. Any other failure may pass, and the log behind it is sound.
  * @param {unknown} error
  */
-export const isLogUnreadable = (error) =>
-  isCausedBy(error, 'logUnopened', 'logIsNewer', 'logDamaged') && !isCausedBy(error, 'diskFull');
+export const isLogDamaged = (error) => isCausedBy(error, 'logDamaged');
+
+/**
+ * Whether only a new database can hold the log again.
+ * @param {unknown} error
+ */
+export const isLogUnreadable = (error) => isCausedBy(error, 'logDamaged', 'logMissing');
 
 /**
  * The sentence that a screen shows for any error.

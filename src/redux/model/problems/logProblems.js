@@ -9,9 +9,15 @@ export const LOG_PROBLEMS = {
   diskFull: () => t`The device is out of storage space.`,
   storageFailed: () => t`The storage could not be written or read. It may be full.`,
   logDamaged: () => t`The database file is malformed.`,
+  logMissing: () => t`This device had a log, but its database file is missing or empty.`,
   logUnopened: () => t`The log could not be opened.`,
   logIsNewer: () => t`This log was saved by a newer version of the app. Update the app to open it.`,
-  logInUse: () => t`The log is open in another tab. Close that tab, then reload this one.`,
+  logInUse: () => t`The log is open in another tab. Close that tab, then try again.`,
+  logNotKept: () =>
+    t`This window cannot keep a log, because the browser gives it no storage. Private windows often have none: open the app in an ordinary one.`,
+  logChanged: () => t`The log changed while it was being read.`,
+  fileHeld: () => t`Another page or program still holds the file.`,
+  appNotLoaded: () => t`Part of the app did not load.`,
 
   /** @param {{ kind: LibraryKind }} values */
   itemInUse: ({ kind }) =>
@@ -25,9 +31,11 @@ export const LOG_PROBLEMS = {
   beanOfShotGone: () => t`The shot cannot come back: its bean was deleted.`,
 
   snapshotNotSaved: () => t`A snapshot could not be saved.`,
+  emptySnapshotNotKept: () => t`The log is empty, so its snapshot does not take the place of one that holds records.`,
   notReadBack: () => t`The file did not read back as it was written.`,
   snapshotDamaged: () =>
     t`This snapshot is damaged, so it was not restored. Export it, and Import shows what it still holds.`,
+  nothingReadable: () => t`No record of that log can be read.`,
   copyNotErased: () => t`The log is empty, but a copy could not be erased.`,
   quarantinedGone: () => t`This item is no longer in quarantine.`,
 };

@@ -1,0 +1,47 @@
+// A worker for what a page cannot do with bytes, or not without holding up a tap. Its access handles are the one way
+// to write a file that Chromium, Firefox and Safari before 26 all have.
+
+/** @type {{ folder: FileSystemDirectoryHandle, file: any, access: any, size: number }} */
+let open;
+
+const STEPS = {
+  /** @param {BufferSource} bytes */
+  digest: (bytes) => crypto.subtle.digest('SHA-256', bytes),
+
+  /** @param {string[]} path */
+  async start(path) {
+    let folder = await navigator.storage.getDirectory();
+    for (const name of path.slice(0, -1)) folder = await folder.getDirectoryHandle(name, { create: true });
+    const file = /** @type {any} */ (await folder.getFileHandle(path[path.length - 1], { create: true }));
+    open = { folder, file, access: await file.createSyncAccessHandle(), size: 0 };
+    open.access.truncate(0);
+  },
+
+  /** @param {Uint8Array} piece */
+  append(piece) {
+    const written = open.access.write(piece, { at: open.size });
+    open.size += written;
+    if (written < piece.length) throw new Error('ENOSPC');
+  },
+
+  /** @param {string} name */
+  async finish(name) {
+    open.access.flush();
+    open.access.close();
+    // Safari has only this form of `move`.
+    await open.file.move(open.folder, name);
+  },
+};
+
+/** @typedef {keyof typeof STEPS} Step */
+
+self.onmessage = async (/** @type {MessageEvent<[Step, any]>} */ { data: [step, value] }) => {
+  try {
+    self.postMessage({ result: await STEPS[step](value) });
+  } catch (/** @type {any} */ error) {
+    open?.access.close();
+    self.postMessage({ error: { name: error.name, message: error.message } });
+  }
+};
+
+export {};
