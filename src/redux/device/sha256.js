@@ -1,5 +1,4 @@
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-
+import { digest } from './digest';
 import { nextTurn } from './nextTurn';
 
 const BYTES_PER_TURN = 8_000_000;
@@ -24,7 +23,6 @@ async function join(pieces) {
  * @param {Uint8Array[]} pieces
  */
 export async function sha256(pieces) {
-  const bytes = /** @type {BufferSource} */ (pieces.length === 1 ? pieces[0] : await join(pieces));
-  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+  const hash = new Uint8Array(await digest(await join(pieces)));
   return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
