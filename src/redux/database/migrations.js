@@ -97,4 +97,15 @@ export const MIGRATIONS = [
   ALTER TABLE shots ADD COLUMN firstDripS REAL CHECK (firstDripS BETWEEN 0 AND 300);
   ALTER TABLE shots ADD COLUMN tdsPercent REAL CHECK (tdsPercent BETWEEN 0 AND 30);
   `,
+  `
+  CREATE TABLE backed_up_shots (id TEXT PRIMARY KEY NOT NULL) STRICT;
+  CREATE TABLE shots_in_no_backup (
+    serial INTEGER PRIMARY KEY REFERENCES shots ON DELETE CASCADE,
+    addedAtS INTEGER NOT NULL
+  ) STRICT;
+  INSERT INTO shots_in_no_backup SELECT serial, min(unixepoch(), coalesce(unixepoch(createdAt), 0)) FROM shots;
+  CREATE TRIGGER shot_arrived AFTER INSERT ON shots WHEN new.id NOT IN backed_up_shots BEGIN
+    INSERT INTO shots_in_no_backup VALUES (new.serial, unixepoch()) ON CONFLICT DO NOTHING;
+  END;
+  `,
 ];
