@@ -1,6 +1,10 @@
+const { dirname, join } = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const ICON_PACKAGE = '@react-native-vector-icons/material-design-icons';
+const SQLITE_LOADER = 'web/wa-sqlite/wa-sqlite';
+const SQLITE_FOLDER = dirname(require.resolve('expo-sqlite/package.json'));
 
 const config = getDefaultConfig(__dirname);
 
@@ -12,6 +16,13 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (name === ICON_PACKAGE) return context.resolveRequest(context, `${ICON_PACKAGE}/static`, platform);
   if (name.endsWith('glyphmaps/MaterialDesignIcons.json')) {
     return { type: 'sourceFile', filePath: require.resolve('./src/components/theme/iconGlyphs.json') };
+  }
+  // expo-sqlite's worker gets the app's loader, which wraps the package's own.
+  if (name === './wa-sqlite/wa-sqlite') {
+    return { type: 'sourceFile', filePath: require.resolve('./src/redux/database/sqliteWithPool.web.js') };
+  }
+  if (name === `expo-sqlite/${SQLITE_LOADER}`) {
+    return { type: 'sourceFile', filePath: join(SQLITE_FOLDER, `${SQLITE_LOADER}.js`) };
   }
   // One import of Redux Toolkit counts as a require, which would bundle a second copy.
   if (name === '@reduxjs/toolkit') return context.resolveRequest({ ...context, isESMImport: true }, name, platform);

@@ -16,8 +16,8 @@ export function freshApps() {
     folders.push(mkdtempSync(join(tmpdir(), 'espresso-data-')));
     return folders.at(-1);
   }
-  async function openApp(records, folder = newFolder()) {
-    apps.push(await startApp(folder, records));
+  async function openApp(records, folder = newFolder(), onCall = undefined) {
+    apps.push(await startApp(folder, records, onCall));
     return apps.at(-1);
   }
   return { newFolder, openApp };

@@ -6,7 +6,7 @@ import { openSqlite } from './sqliteDriver';
 /** The app's database on real SQLite, holding the given records. */
 export async function openLog(records = {}, path = ':memory:') {
   const sql = openSqlite(path);
-  const database = createDatabase(async () => sql);
+  const database = createDatabase({ openLog: async () => sql, markLog: async () => {} });
   await database.write(async () => {
     for (const entity of ENTITIES) await upsertRecords(sql, entity, records[entity] ?? []);
   });

@@ -5,6 +5,8 @@ export function openSqlite(path = ':memory:') {
   const connection = new Sqlite(path);
   // As in expo-sqlite, foreign keys are off until the app turns them on.
   connection.pragma('foreign_keys = OFF');
+  // Nor does expo-sqlite use the defensive mode, which ignores some pragmas.
+  connection.unsafeMode();
   return {
     connection,
     exec: async (statements) => void connection.exec(statements),

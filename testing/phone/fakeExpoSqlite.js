@@ -6,7 +6,7 @@ import { openSqlite } from '@/testing/sqliteDriver';
 const connections = new Map();
 
 export async function openDatabaseAsync(name, _options, folder) {
-  const path = `${folder}/${name}`;
+  const path = name === ':memory:' ? name : `${folder}/${name}`;
   const { exec, connection } = openSqlite(path);
   connections.set(path, connection);
   const closeAsync = async () => void connection.close();

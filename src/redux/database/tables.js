@@ -12,11 +12,11 @@ const SEARCHED_KEYS = /** @type {Partial<Record<Entity, string[]>>} */ ({
   shots: ['notes', 'grindSetting'],
 });
 
-/** @param {Entity} entity */
-const columnsOf = (entity) =>
-  keysOf(ENTITY_FIELDS[entity])
-    .map((key) => `${entity}.${key}`)
-    .join(', ');
+/**
+ * @param {Entity} entity
+ * @param {string[]} [keys]
+ */
+const columnsOf = (entity, keys = keysOf(ENTITY_FIELDS[entity])) => keys.map((key) => `${entity}.${key}`).join(', ');
 
 /**
  * @param {Entity} entity
@@ -34,10 +34,11 @@ function withBooleans(entity, rows) {
  * @param {E} entity
  * @param {string} [clauses] WHERE, ORDER BY and LIMIT.
  * @param {Params} [params]
+ * @param {string[]} [keys] For a database that is not migrated yet, those that it has.
  * @returns {Promise<Records[E][]>}
  */
-export const selectRecords = async (sql, entity, clauses = '', params = []) =>
-  withBooleans(entity, await sql.all(`SELECT ${columnsOf(entity)} FROM ${entity} ${clauses}`, params));
+export const selectRecords = async (sql, entity, clauses = '', params = [], keys = undefined) =>
+  withBooleans(entity, await sql.all(`SELECT ${columnsOf(entity, keys)} FROM ${entity} ${clauses}`, params));
 
 /**
  * @template {Entity} E

@@ -106,3 +106,14 @@ export async function selectSummary(sql, filter) {
   const [row] = await sql.all(`SELECT count(*) AS count, ${AGGREGATES} FROM shots ${index} ${where}`, params);
   return /** @type {Summary} */ (zipObjectDeep(Object.keys(row), Object.values(row)));
 }
+
+/**
+ * Counts in the table itself, to tell whether a damaged index left shots out of the pages.
+ * @param {Sql} sql
+ * @param {HistoryFilter} filter
+ * @returns {Promise<number>}
+ */
+export async function countWithoutIndex(sql, filter) {
+  const { where, params } = whereOf(conditionsOf(filter));
+  return (await sql.all(`SELECT count(*) AS count FROM shots NOT INDEXED ${where}`, params))[0].count;
+}

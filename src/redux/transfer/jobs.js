@@ -4,5 +4,8 @@ export * from './import/importThunks';
 export * from './import/openImport';
 export * from './quarantine/quarantineThunks';
 export * from './recovery/deleteThunks';
+export * from './recovery/faultThunks';
 export * from './recovery/restoreThunks';
+export * from './recovery/setAsideThunks';
+export * from './snapshots/copyThunks';
 export * from './snapshots/snapshotThunks';

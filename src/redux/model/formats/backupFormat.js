@@ -39,11 +39,10 @@ export function createJsonObject() {
 
 /**
  * The whole file around its `data`.
- * @param {Uint8Array[]} data
- * @param {string} createdAt
- * @param {Sha256} sha256
+ * @param {{ createdAt: string, checksumSha256: string, data: Uint8Array[] }} content
+ * @param {Uint8Array[]} [more] Further members, each after a comma.
  */
-export async function wrapBackup(data, createdAt, sha256) {
-  const head = { format: BACKUP_FORMAT, schemaVersion: SCHEMA_VERSION, createdAt, checksumSha256: await sha256(data) };
-  return [toUtf8(`${JSON.stringify(head).slice(0, -1)},"data":`), ...data, toUtf8('}\n')];
+export function wrapBackup({ createdAt, checksumSha256, data }, more = []) {
+  const head = { format: BACKUP_FORMAT, schemaVersion: SCHEMA_VERSION, createdAt, checksumSha256 };
+  return [toUtf8(`${JSON.stringify(head).slice(0, -1)},"data":`), ...data, ...more, toUtf8('}\n')];
 }

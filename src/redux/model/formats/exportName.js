@@ -10,3 +10,6 @@ export function exportName(subject, instant, extension) {
   const minute = wallClockOf({ pulledAt: instant, utcOffsetMinutes: null }).slice(0, 16);
   return `espresso-${subject}-${minute.replace('T', '-').replace(':', '')}.${extension}`;
 }
+
+/** @param {{ createdAt: string }} snapshot */
+export const snapshotExportName = ({ createdAt }) => exportName('snapshot', createdAt, 'json');

@@ -77,7 +77,7 @@ export const applyImport =
     if (replaces && (!backup || backup.replaceBlocker)) {
       throw new UserError(backup?.replaceBlocker ?? { code: 'notOurBackup' });
     }
-    const context = contextOf(getState(), device, onProgress);
+    const context = { ...contextOf(getState(), device, onProgress), precedes: name };
     const { pace } = context;
     const written = await database.enqueue(async (sql) => {
       const local = replaces ? EMPTY_LOG : await selectLocalLog(sql, checked, pace);

@@ -123,7 +123,7 @@ const toExported = ({ createdAt, sourceFile, entity, reason, rawJson }) => ({
 /**
  * Shares one item, or all of them. A damaged file on its own comes back as it was, to be mended by hand.
  * @param {string | null} id
- * @returns {Thunk<Promise<boolean>>}
+ * @returns {Thunk<Promise<unknown>>}
  */
 export const exportQuarantine =
   (id) =>
