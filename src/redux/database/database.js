@@ -1,7 +1,10 @@
 // One connection and one queue. expo-sqlite's own transactions let overlapping calls leave rows behind.
-import { problemOf, UserError } from '@/redux/model/problems/errors';
-import { MIGRATIONS } from './migrations';
+import { isLogDamaged, isLogUnreadable, problemOf, UserError } from '@/redux/model/problems/errors';
+import { oneAtATime } from '@/redux/model/values/oneAtATime';
+import { salvageWhole } from './salvage';
+import { LATEST_VERSION, migrate, versionOf } from './schema';
 
+/** @import { LogFiles } from './logFiles' */
 /** @typedef {(string | number | null)[]} Params */
 
 /**
@@ -13,14 +16,19 @@ import { MIGRATIONS } from './migrations';
  */
 
 /**
- * Database files beside the one in use.
- * @typedef {object} Spares
- * @property {() => Promise<Sql>} open The next file, which is not the log yet.
- * @property {() => Promise<void>} adopt Makes that file the log, and sets the one in use aside.
- * @property {() => Promise<void>} eraseSetAside
+ * @typedef {object} Listener
+ * @property {(sql: Sql) => Promise<void>} beforeMigration It has the connection to itself, at the old version.
+ * @property {(event: 'reopened' | 'repaired' | 'damaged') => void} onChange What was read before is out of date.
  */
 
 /** @typedef {ReturnType<typeof createDatabase>} Database */
+
+/** The waits before each new try at opening: a page that was just closed lets go of the files within them. */
+const RETRY_MS = [200, 600, 1500];
+
+// Large pages mean fewer reads on the web, where each one is a slow call.
+const SETTINGS =
+  'PRAGMA page_size = 16384; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY; PRAGMA cell_size_check = ON';
 
 /**
  * Runs a job whole or not at all.
@@ -41,79 +49,138 @@ export async function transaction(sql, job) {
   }
 }
 
-/** @param {Sql} sql */
-async function migrate(sql) {
-  const [{ user_version: version }] = await sql.all('PRAGMA user_version');
-  if (version > MIGRATIONS.length) {
-    throw new UserError({ code: 'logIsNewer' });
-  }
-  for (let next = version; next < MIGRATIONS.length; next += 1) {
-    await transaction(sql, () => sql.exec(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`));
-  }
-}
-
-/** @param {() => Promise<Sql>} openDriver */
-async function connect(openDriver) {
-  try {
-    const sql = await openDriver();
-    // Large pages mean fewer reads on the web, where each one is a slow call.
-    await sql.exec(
-      'PRAGMA page_size = 16384; PRAGMA foreign_keys = ON; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY',
-    );
-    await migrate(sql);
-    return sql;
-  } catch (error) {
-    throw error instanceof UserError ? error : new UserError({ code: 'logUnopened', cause: problemOf(error) });
-  }
-}
+/**
+ * @param {() => Promise<Sql>} open
+ * @returns {Promise<Sql>}
+ */
+const withRetries = (open, waits = RETRY_MS) =>
+  open().catch(async (error) => {
+    if (error instanceof UserError) throw error;
+    if (isLogDamaged(error) || waits.length === 0)
+      throw new UserError({ code: 'logUnopened', cause: problemOf(error) });
+    await new Promise((resolve) => setTimeout(resolve, waits[0]));
+    return withRetries(open, waits.slice(1));
+  });
 
 /**
- * Starts to open the database at once. If that fails, every job fails with the cause.
- * @param {() => Promise<Sql>} openDriver
- * @param {Spares} spares
+ * Starts to open the database at once. If that fails, the jobs that wait fail with the cause, and the next tries again.
+ * @param {LogFiles} files
  */
-export function createDatabase(openDriver, spares) {
-  let connection = connect(openDriver);
-  /** @type {Promise<unknown>} */
-  let lastJob = connection.catch(() => {});
+export function createDatabase(files) {
+  const inTurn = oneAtATime();
+  /** @type {Listener | undefined} */
+  let listener;
+  /** @type {Promise<Sql>} */
+  let connection;
+  let [replacements, mayReopen, mayRepair, isGivenUp] = [0, false, true, false];
+
+  async function open() {
+    const sql = await files.openLog();
+    await sql.exec(`${SETTINGS}; PRAGMA foreign_keys = ON`);
+    const version = await versionOf(sql);
+    if (version < LATEST_VERSION) {
+      if (version > 0) await listener?.beforeMigration(sql);
+      await transaction(sql, () => migrate(sql));
+    }
+    await files.markLog();
+    return sql;
+  }
+
+  /** @param {() => void} [onOpen] */
+  const connect = (onOpen) =>
+    inTurn(() => (connection = withRetries(open))).then(onOpen, (error) => (mayReopen = !isLogUnreadable(error)));
 
   /**
    * @template T
-   * @param {() => Promise<T>} job
+   * @param {(blank: Sql, old: Sql) => Promise<T>} fill It makes the tables too. Foreign keys are off.
    */
-  function inTurn(job) {
-    const result = lastJob.then(job);
-    lastJob = result.catch(() => {});
+  async function replace(fill) {
+    const { sql, result } = await files.replaceLog(async (blank, old) => {
+      await blank.exec(`${SETTINGS}; PRAGMA foreign_keys = OFF`);
+      const filled = await transaction(blank, () => fill(blank, old));
+      await blank.exec('PRAGMA foreign_keys = ON');
+      return filled;
+    });
+    [connection, replacements, mayReopen, isGivenUp] = [Promise.resolve(sql), replacements + 1, false, false];
     return result;
   }
 
+  /** Damage that costs no row is repaired, once a session. Otherwise nothing more is written to the file. */
+  async function meetDamage() {
+    isGivenUp = true;
+    if (mayRepair) await replace((blank, old) => salvageWhole(old, blank)).catch(() => {});
+    mayRepair = false;
+    if (isGivenUp) connection = connection.then(() => Promise.reject(new UserError({ code: 'logDamaged' })));
+    listener?.onChange(isGivenUp ? 'damaged' : 'repaired');
+  }
+
   /**
-   * Runs a job with the connection to itself, after those before it.
+   * Runs a job with the connection to itself, after those before it. After a repair it runs again.
    * @template T
    * @param {(sql: Sql) => Promise<T>} job
    */
-  const enqueue = (job) => inTurn(async () => job(await connection));
+  function enqueue(job) {
+    if (mayReopen) connect(() => listener?.onChange('reopened'));
+    mayReopen = false;
+    /** @returns {Promise<T>} */
+    const attempt = () =>
+      connection.then(job).catch((error) => {
+        if (isGivenUp || !isLogDamaged(error)) throw error;
+        return meetDamage().then(attempt);
+      });
+    return inTurn(attempt);
+  }
 
-  /**
-   * Runs a job as one queued transaction.
-   * @template T
-   * @param {(sql: Sql) => Promise<T>} job
-   */
-  const write = (job) => enqueue((sql) => transaction(sql, () => job(sql)));
+  /** @param {Sql} sql */
+  const revisionOf = async (sql) => `${replacements}.${(await sql.all('SELECT total_changes() AS rows'))[0].rows}`;
 
-  /**
-   * Fills a new database, which becomes the log only once that has succeeded. The old file is not touched.
-   * @template T
-   * @param {(sql: Sql) => Promise<T>} fill
-   */
-  const rebuild = (fill) =>
-    inTurn(async () => {
-      const sql = await connect(spares.open);
-      const result = await fill(sql);
-      await spares.adopt();
-      connection = Promise.resolve(sql);
-      return result;
-    });
+  connect();
+  return {
+    enqueue,
 
-  return { enqueue, write, rebuild, eraseSetAside: () => inTurn(() => spares.eraseSetAside()) };
+    /**
+     * Runs a job as one queued transaction.
+     * @template T
+     * @param {(sql: Sql) => Promise<T>} job
+     */
+    write: (job) => enqueue((sql) => transaction(sql, () => job(sql))),
+
+    /** Differs after every write of this session. */
+    revision: () => enqueue(revisionOf),
+
+    /**
+     * For a long reading that holds up nothing: each query queues by itself, and fails once the log has been written to.
+     * @param {string} revision
+     * @returns {Sql}
+     */
+    asOf(revision) {
+      /** @type {<T>(job: (sql: Sql) => Promise<T>) => Promise<T>} */
+      const step = (job) =>
+        enqueue(async (sql) => {
+          if ((await revisionOf(sql)) !== revision) throw new UserError({ code: 'logChanged' });
+          return job(sql);
+        });
+      return {
+        exec: (...call) => step((sql) => sql.exec(...call)),
+        run: (...call) => step((sql) => sql.run(...call)),
+        all: (...call) => step((sql) => sql.all(...call)),
+      };
+    },
+
+    /**
+     * Fills a new database in one transaction, and only then makes it the log. The old file is set aside, unchanged.
+     * @type {typeof replace}
+     */
+    rebuild: (fill) => inTurn(() => replace(fill)),
+
+    /**
+     * Runs a job on the files beside the log, whether or not the log can be read.
+     * @template T
+     * @param {(files: Pick<LogFiles, 'mapSetAside' | 'readSetAside' | 'eraseSetAside'>) => Promise<T>} job
+     */
+    beside: (job) => inTurn(() => job(files)),
+
+    /** @param {Listener} next */
+    listen: (next) => void (listener = next),
+  };
 }

@@ -1,0 +1,21 @@
+import { UserError } from '@/redux/model/problems/errors';
+
+/** @import { Sql } from './database' */
+
+/** About 2,000 shots, whose check holds the queue for less than a frame. That of 100,000 takes a second. */
+const QUICKLY_CHECKED_PAGES = 150;
+
+/**
+ * Throws when any page is damaged, including an index that skips rows without an error.
+ * @param {Sql} sql
+ */
+export async function checkEveryPage(sql) {
+  const [{ integrity_check: verdict }] = await sql.all('PRAGMA integrity_check(1)');
+  if (verdict !== 'ok') throw new UserError({ code: 'logDamaged' });
+}
+
+/** @param {Sql} sql */
+export async function checkIfQuick(sql) {
+  const [{ page_count: pages }] = await sql.all('PRAGMA page_count');
+  if (pages <= QUICKLY_CHECKED_PAGES) await checkEveryPage(sql);
+}

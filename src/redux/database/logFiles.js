@@ -1,0 +1,157 @@
+// Which database file is the log. One that cannot be read is never overwritten: the log moves on to the next name.
+import range from 'lodash/range';
+
+import { isLogDamaged, UserError } from '@/redux/model/problems/errors';
+import { sqlOn } from './driver';
+import { versionOf } from './schema';
+
+/** @import { Device } from '@/redux/device/device' */
+/** @import { Sql } from './database' */
+/** @typedef {ReturnType<typeof createLogFiles>} LogFiles */
+/** @typedef {Sql & { close: () => Promise<void> }} OpenFile */
+
+/** It holds a file that is named after the log's generation. A browser's key-value storage is lost in a kill. */
+const MARKER_FOLDER = 'marker';
+
+/** Release 1.0.0 had only this. It also tells of a log when all the files are gone. */
+const GENERATION_KEY = 'databaseGeneration';
+
+/** @param {number} generation */
+const nameOf = (generation) => (generation === 1 ? 'espresso-log.db' : `espresso-log-${generation}.db`);
+
+/** @param {Sql} sql */
+const isBlank = (sql) =>
+  sql.all('PRAGMA page_count').then(
+    ([{ page_count: pages }]) => pages === 0,
+    (error) => (isLogDamaged(error) ? false : Promise.reject(error)),
+  );
+
+/**
+ * @param {object} edge
+ * @param {Pick<typeof import('expo-sqlite'), 'openDatabaseAsync' | 'deleteDatabaseAsync'>} edge.sqlite
+ * @param {Pick<Device, 'files' | 'keyValues'>} edge.device
+ * @param {() => Promise<string | undefined>} edge.claimFolder
+ */
+export function createLogFiles({ sqlite, device, claimFolder }) {
+  /** @type {{ folder: string | undefined, generation: number, hadLog: boolean, isMarked: boolean } | undefined} */
+  let place;
+  /** @type {OpenFile | undefined} */
+  let log;
+
+  async function findPlace() {
+    if (place) return place;
+    const folder = await claimFolder();
+    const markers = (await device.files.list(MARKER_FOLDER)).map(Number).filter(Boolean);
+    const isMarked = markers.length > 0;
+    const known = isMarked ? Math.max(...markers) : Number(await device.keyValues.get(GENERATION_KEY));
+    return (place = { folder, generation: known || 1, hadLog: known > 0, isMarked });
+  }
+
+  /** @param {number} generation */
+  async function mark(generation) {
+    await device.files.write(MARKER_FOLDER, `${generation}`, [Uint8Array.of(1)]);
+    Object.assign(await findPlace(), { generation, hadLog: true, isMarked: true });
+    await device.keyValues.set(GENERATION_KEY, generation).catch(() => {});
+  }
+
+  /**
+   * Makes the file if there is none.
+   * @param {string} name
+   * @returns {Promise<OpenFile>}
+   */
+  async function open(name) {
+    const connection = await sqlite.openDatabaseAsync(name, {}, (await findPlace()).folder);
+    return { ...sqlOn(connection), close: () => connection.closeAsync() };
+  }
+
+  const openLog = async () => (log ??= await open(nameOf((await findPlace()).generation)));
+
+  /**
+   * @template T
+   * @param {string} name
+   * @param {(sql: Sql) => Promise<T>} job
+   */
+  async function visit(name, job) {
+    const file = await open(name);
+    return job(file).finally(file.close);
+  }
+
+  /** @param {number} generation */
+  const remove = async (generation) => sqlite.deleteDatabaseAsync(nameOf(generation), (await findPlace()).folder);
+
+  /** @param {number} generation */
+  async function exists(generation) {
+    if (!(await visit(nameOf(generation), isBlank))) return true;
+    await remove(generation);
+    return false;
+  }
+
+  /** The other files that hold anything. Those after the log were filled, but a kill kept them from being marked. */
+  async function findOthers() {
+    const { generation } = await findPlace();
+    const others = [];
+    for (const earlier of range(1, generation)) if (await exists(earlier)) others.push(earlier);
+    for (let later = generation + 1; await exists(later); later += 1) others.push(later);
+    return others;
+  }
+
+  return {
+    async openLog() {
+      const sql = await openLog();
+      if ((await findPlace()).hadLog && (await versionOf(sql)) === 0) throw new UserError({ code: 'logMissing' });
+      return sql;
+    },
+
+    /** From now on, a blank file is a lost log and not a new install. If this fails, the next start does it. */
+    async markLog() {
+      const { generation, isMarked } = await findPlace();
+      if (!isMarked) await mark(generation).catch(() => {});
+    },
+
+    /**
+     * Fills a blank file, which becomes the log only once that has succeeded.
+     * @template T
+     * @param {(blank: Sql, old: Sql) => Promise<T>} fill
+     */
+    async replaceLog(fill) {
+      const old = await openLog();
+      const generation = Math.max((await findPlace()).generation, ...(await findOthers())) + 1;
+      const sql = await open(nameOf(generation));
+      try {
+        const result = await fill(sql, old);
+        await mark(generation);
+        log = sql;
+        await old.close().catch(() => {});
+        return { sql, result };
+      } catch (error) {
+        await sql.close().catch(() => {});
+        await remove(generation).catch(() => {});
+        throw error;
+      }
+    },
+
+    /**
+     * What a job finds in each file that was set aside, newest first.
+     * @template T
+     * @param {(sql: Sql, generation: number) => Promise<T>} job
+     */
+    async mapSetAside(job) {
+      const results = [];
+      for (const other of await findOthers()) results.unshift(await visit(nameOf(other), (sql) => job(sql, other)));
+      return results;
+    },
+
+    /**
+     * Runs a job on a file that was set aside, with a blank database in memory to work in.
+     * @template T
+     * @param {number} generation
+     * @param {(setAside: Sql, scratch: Sql) => Promise<T>} job
+     */
+    readSetAside: (generation, job) =>
+      visit(nameOf(generation), (setAside) => visit(':memory:', (scratch) => job(setAside, scratch))),
+
+    async eraseSetAside() {
+      for (const other of await findOthers()) await remove(other);
+    },
+  };
+}

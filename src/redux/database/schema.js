@@ -1,0 +1,64 @@
+// The database's version, and its tables whatever they are.
+import { UserError } from '@/redux/model/problems/errors';
+import { MIGRATIONS } from './migrations';
+
+/** @import { Sql } from './database' */
+/** @typedef {Record<string, string | number | null>} Row */
+
+export const LATEST_VERSION = MIGRATIONS.length;
+
+/**
+ * 0 for a blank file.
+ * @param {Sql} sql
+ * @returns {Promise<number>}
+ */
+export async function versionOf(sql) {
+  const [{ user_version: version }] = await sql.all('PRAGMA user_version');
+  if (version > LATEST_VERSION) throw new UserError({ code: 'logIsNewer' });
+  return version;
+}
+
+/**
+ * Call it within a transaction.
+ * @param {Sql} sql
+ */
+export async function migrate(sql, version = LATEST_VERSION) {
+  for (let next = await versionOf(sql); next < version; next += 1) {
+    await sql.exec(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`);
+  }
+}
+
+/**
+ * In the order in which they were made.
+ * @param {Sql} sql
+ * @returns {Promise<string[]>}
+ */
+export const listTables = async (sql) =>
+  (
+    await sql.all("SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY rowid")
+  ).map(({ name }) => name);
+
+/**
+ * Without the generated ones.
+ * @param {Sql} sql
+ * @param {string} table
+ * @returns {Promise<{ name: string, type: string }[]>}
+ */
+export const listColumns = (sql, table) => sql.all('SELECT name, type FROM pragma_table_info(?)', [table]);
+
+/**
+ * Adds rows in one statement, except those whose key is taken or that break a constraint.
+ * @param {Sql} sql
+ * @param {string} table
+ * @param {Row[]} rows
+ * @returns {Promise<number>} How many were added.
+ */
+export async function insertRows(sql, table, rows) {
+  const names = (await listColumns(sql, table)).map(({ name }) => name);
+  const { changes } = await sql.run(
+    `INSERT OR IGNORE INTO ${table} (${names.map((name) => `"${name}"`)})
+     SELECT ${names.map((_, index) => `value ->> ${index}`)} FROM json_each(?)`,
+    [JSON.stringify(rows.map((row) => names.map((name) => row[name])))],
+  );
+  return changes;
+}
