@@ -4,14 +4,16 @@ import { join } from 'node:path';
 
 import { api } from '@/redux/api';
 import { createDatabase } from '@/redux/database/database';
-import { createDriver } from '@/redux/database/driver';
+import { createLogFiles } from '@/redux/database/logFiles';
 import { selectRecords, upsertRecords } from '@/redux/database/tables';
 import { describeReasons } from '@/redux/model/problems/problems';
 import { ENTITIES } from '@/redux/model/records/records';
 import { createStore } from '@/redux/store';
 import { exportBackup } from '@/redux/transfer/export/exportThunks';
+import { guardLog } from '@/redux/transfer/guardLog';
 import { applyImport, previewImport } from '@/redux/transfer/import/importThunks';
 import { openImport } from '@/redux/transfer/import/openImport';
+import { findCopies } from '@/redux/transfer/snapshots/copyThunks';
 import { findSnapshots } from '@/redux/transfer/snapshots/snapshotThunks';
 import { createNodeDevice } from './nodeDevice';
 import * as sqlite from './phone/fakeExpoSqlite';
@@ -34,29 +36,34 @@ const watched = (app, prefix, methods, names) =>
     ]),
   );
 
-/** Starts the app on a folder. The same folder again is a restart. */
-export async function startApp(folder, records) {
-  const app = { folder, shared: [] };
+/** Starts the app on a folder. The same folder again is a restart. `onCall` is in force from the first call. */
+export async function startApp(folder, records, onCall) {
   const connections = [];
+  const app = {
+    folder,
+    shared: [],
+    onCall,
+    /** That of the log, to look inside. */
+    get connection() {
+      return connections.findLast(({ open }) => open);
+    },
+  };
   const device = createNodeDevice({ folder, shared: app.shared });
+  device.files = watched(app, 'files', device.files, Object.keys(device.files));
   async function openDatabaseAsync(...args) {
     const opened = await sqlite.openDatabaseAsync(...args);
     connections.push(opened.connection);
-    app.connection = opened.connection;
-    // No test cuts the power, and waiting for the disk would make them slow.
-    await opened.execAsync('PRAGMA synchronous = OFF');
-    return opened;
+    // No test cuts the power, and waiting for the disk would make them slow. A damaged file refuses even this.
+    await opened.execAsync('PRAGMA synchronous = OFF').catch(() => {});
+    return { ...opened, ...watched(app, 'sql', opened, ['execAsync', 'prepareAsync']) };
   }
-  const driver = createDriver({
-    sqlite: { ...sqlite, openDatabaseAsync },
-    keyValues: device.keyValues,
-    claimFolder: async () => folder,
-  });
-  const watching = (open) => async () => watched(app, 'sql', await open(), ['exec', 'run', 'all']);
-  const database = createDatabase(watching(driver.open), { ...driver.spares, open: watching(driver.spares.open) });
-  device.files = watched(app, 'files', device.files, Object.keys(device.files));
-  const { dispatch, getState } = createStore({ database, device });
-  await device.nextTurn();
+  const database = createDatabase(
+    createLogFiles({ sqlite: { ...sqlite, openDatabaseAsync }, device, claimFolder: async () => folder }),
+  );
+  const store = createStore({ database, device });
+  const { dispatch, getState } = store;
+  const rest = guardLog(store, { database, device });
+  await database.beside(() => device.nextTurn());
   if (records) {
     await database.write(async (sql) => {
       for (const entity of ENTITIES) await upsertRecords(sql, entity, records[entity] ?? []);
@@ -88,7 +95,12 @@ export async function startApp(folder, records) {
       const items = await database.enqueue((sql) => sql.all('SELECT * FROM quarantine ORDER BY rowid'));
       return items.map((item) => ({ ...item, reason: describeReasons(JSON.parse(item.reason)) }));
     },
+    /** Stores shots as the editor does, with the times that they have. */
+    log: (...shots) => database.write((sql) => upsertRecords(sql, 'shots', shots)),
     snapshots: () => dispatch(findSnapshots()),
+    copies: () => dispatch(findCopies()),
+    /** What the app does two seconds after the last tap. */
+    rest,
     close() {
       dispatch(api.util.resetApiState());
       for (const connection of connections) connection.close();

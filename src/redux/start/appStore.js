@@ -6,9 +6,13 @@ import { openAppDatabase } from '@/redux/database/appDatabase';
 import { device } from '@/redux/device/device';
 import { speakEnglish } from '@/redux/model/values/language';
 import { createStore } from '@/redux/store';
+import { callAtRest, guardLog } from '@/redux/transfer/guardLog';
 
 /** The running app's store, on the real database and device. */
 export const getAppStore = once(() => {
   speakEnglish();
-  return createStore({ database: openAppDatabase(), device });
+  const services = { database: openAppDatabase(), device };
+  const store = createStore(services);
+  callAtRest(store, guardLog(store, services));
+  return store;
 });

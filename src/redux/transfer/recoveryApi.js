@@ -35,6 +35,8 @@ const queryOf =
 export const recoveryApi = api.injectEndpoints({
   endpoints: (build) => ({
     snapshots: build.query({ queryFn: queryOf((jobs) => jobs.findSnapshots()), providesTags: tags }),
+    copies: build.query({ queryFn: queryOf((jobs) => jobs.findCopies()), providesTags: [...tags, 'copies'] }),
+    setAside: build.query({ queryFn: queryOf((jobs) => jobs.findSetAside()), providesTags: tags }),
     logFault: build.query({
       queryFn: queryOf((jobs) => jobs.findLogFault()),
       providesTags: tags,
@@ -57,6 +59,8 @@ export const recoveryApi = api.injectEndpoints({
 
 export const {
   useSnapshotsQuery,
+  useCopiesQuery,
+  useSetAsideQuery,
   useLogFaultQuery,
   useQuarantineCountQuery,
   useQuarantineInfiniteQuery,

@@ -1,38 +1,100 @@
-// A snapshot is a backup file whose name repeats its index row, so it can be listed without the database.
-import { byEntity } from '@/redux/model/records/counts';
+// A snapshot is a backup file whose name says what it holds, so it can be listed without the database.
+// An automatic copy is the same, with reasons and a folder of its own.
+import { fromByteArray, toByteArray } from 'base64-js';
+import maxBy from 'lodash/maxBy';
+
+import { byEntity, totalOf } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
+import { deviceDayOf } from '@/redux/model/values/time';
+import { toUtf8 } from './backupFormat';
 
 /** @typedef {'before_replace' | 'before_merge' | 'manual'} SnapshotReason */
+/** @typedef {'at_rest' | 'before_update'} CopyReason */
 
 /**
  * @typedef {object} Snapshot
  * @property {string} id
  * @property {string} createdAt
- * @property {SnapshotReason} reason
- * @property {string} filePath Within the snapshots folder.
+ * @property {SnapshotReason | CopyReason} reason
+ * @property {string} filePath Within its folder.
  * @property {import('@/redux/model/records/counts').Counts} counts
+ * @property {string} [precedes] The name of the file that was imported or restored next.
  */
 
 export const MOST_SNAPSHOTS = 10;
+export const NEWEST_COPIES = 3;
 
-const FILE_NAME = /^(\d{1,15})\.(before_replace|before_merge|manual)\.(\d+(?:-\d+){4})\.([\w-]+)\.json$/;
+/** In base64 it leaves the rest of a name room within a file system's 255 bytes. */
+const MOST_NAME_BYTES = 108;
+
+const FILE_NAME =
+  /^(\d{1,15})\.(before_replace|before_merge|manual|at_rest|before_update)\.(\d+(?:-\d+){4})\.([\w-]+)(?:\.((?:[\w=-]{4})+))?\.json$/;
+
+/** @param {string} name */
+function encodeName(name) {
+  const characters = [...name];
+  const cutTo = (/** @type {number} */ length) => toUtf8(`${characters.slice(0, length).join('')}…`);
+  let bytes = toUtf8(name);
+  for (let length = MOST_NAME_BYTES; bytes.length > MOST_NAME_BYTES; length -= 1) bytes = cutTo(length);
+  return fromByteArray(bytes).replaceAll('+', '-').replaceAll('/', '_');
+}
 
 /** @param {Omit<Snapshot, 'filePath'>} snapshot */
-export const snapshotFileName = ({ id, createdAt, reason, counts }) =>
-  `${Date.parse(createdAt)}.${reason}.${ENTITIES.map((entity) => counts[entity]).join('-')}.${id}.json`;
+export const snapshotFileName = ({ id, createdAt, reason, counts, precedes }) =>
+  [
+    Date.parse(createdAt),
+    reason,
+    ENTITIES.map((entity) => counts[entity]).join('-'),
+    id,
+    ...(precedes ? [encodeName(precedes)] : []),
+    'json',
+  ].join('.');
 
 /**
  * @param {string} filePath
  * @returns {Snapshot | undefined}
  */
 export function snapshotOfFile(filePath) {
-  const [, time, reason, counts, id] = FILE_NAME.exec(filePath) ?? [];
+  const [, time, reason, counts, id, precedes] = FILE_NAME.exec(filePath) ?? [];
   if (!id) return undefined;
   return {
     id,
     createdAt: new Date(Number(time)).toISOString(),
-    reason: /** @type {SnapshotReason} */ (reason),
+    reason: /** @type {Snapshot['reason']} */ (reason),
     filePath,
     counts: byEntity((_, index) => Number(counts.split('-')[index])),
+    ...(precedes && { precedes: new TextDecoder().decode(toByteArray(precedes)) }),
   };
+}
+
+/** @param {Pick<Snapshot, 'reason'>} snapshot */
+export const isAutomatic = ({ reason }) => reason === 'at_rest' || reason === 'before_update';
+
+/** @param {Pick<Snapshot, 'counts'>} snapshot */
+export const holdsRecords = ({ counts }) => totalOf(counts) > 0;
+
+/**
+ * Those beyond the limit: first the ones of an empty log, then the oldest.
+ * @param {Snapshot[]} snapshots Newest first.
+ */
+export const surplusSnapshots = (snapshots) =>
+  [...snapshots.filter(holdsRecords), ...snapshots.filter((snapshot) => !holdsRecords(snapshot))].slice(MOST_SNAPSHOTS);
+
+/**
+ * The copy with the most shots always stays, so a log that was emptied and begun again cannot push it out.
+ * @param {Snapshot[]} copies Newest first.
+ */
+export function surplusCopies(copies) {
+  const fullest = maxBy(copies, ({ counts }) => counts.shots);
+  return copies.slice(NEWEST_COPIES).filter((copy) => copy !== fullest);
+}
+
+/**
+ * Once a day, and at once when the log is another than the one that was copied: begun anew, imported into or restored.
+ * @param {{ copies: Snapshot[], snapshots: Snapshot[], firstShotAt: string, today: string }} facts Lists newest first.
+ */
+export function isCopyDue({ copies: [newest], snapshots, firstShotAt, today }) {
+  if (!newest || deviceDayOf(newest.createdAt) !== today) return true;
+  const lastChange = snapshots.find(({ reason }) => reason !== 'manual');
+  return [firstShotAt, lastChange?.createdAt ?? ''].some((instant) => instant > newest.createdAt);
 }

@@ -1,75 +1,90 @@
 import { t } from '@lingui/core/macro';
 
 import { api } from '@/redux/api';
-import { selectPage, selectSummary } from '@/redux/history/historySql';
+import { countWithoutIndex, selectPage } from '@/redux/history/historySql';
 import { selectLibrary } from '@/redux/library/librarySql';
 import { listFilter } from '@/redux/model/display/filterText';
-import { toUtf8 } from '@/redux/model/formats/backupFormat';
+import { toUtf8, wrapBackup } from '@/redux/model/formats/backupFormat';
 import { CSV_START, toCsvLines } from '@/redux/model/formats/csvFormat';
 import { exportName } from '@/redux/model/formats/exportName';
 import { textStart, toTextBlocks } from '@/redux/model/formats/textFormat';
+import { UserError } from '@/redux/model/problems/errors';
 import { totalOf } from '@/redux/model/records/counts';
 import { LIMITS } from '@/redux/model/values/limits';
 import { contextOf } from '@/redux/transfer/job/jobContext';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { selectBackup } from '@/redux/transfer/log/backupSql';
-import { LAST_BACKUP_KEY } from './lastBackup';
+import { noteBackup, selectIdsInNoBackup } from './lastBackup';
 
+/** @import { Device } from '@/redux/device/device' */
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
 /** @import { Thunk } from '@/redux/store' */
 /** @import { OnProgress } from '@/redux/transfer/job/progress' */
-/** @typedef {{ name: string, shots: number, isPastLimits?: boolean } | null} Exported null when the share sheet was closed. */
+/** @typedef {{ name: string, shots: number, isPastLimits?: boolean } | null} Exported null when the file was not saved. */
+/** @typedef {(name: string) => Promise<boolean>} AskIfSaved For when the share sheet does not tell. */
+
+/**
+ * @param {Device} device
+ * @param {import('@/redux/device/sharing').OutgoingFile} file
+ * @param {AskIfSaved} [askIfSaved]
+ */
+const deliver = async ({ sharing }, file, askIfSaved) => (await sharing.share(file)) ?? askIfSaved?.(file.name);
 
 /**
  * @param {OnProgress} [onProgress]
+ * @param {AskIfSaved} [askIfSaved]
  * @returns {Thunk<Promise<Exported>>}
  */
-export const exportBackup =
-  (onProgress) =>
-  async (dispatch, getState, { database, device }) => {
-    const { preferences, pace } = contextOf(getState(), device, onProgress);
-    const createdAt = new Date().toISOString();
-    const { counts, pieces } = await database.enqueue((sql) =>
-      selectBackup(sql, { createdAt, preferences, sha256: device.sha256, pause: pace(t`Writing the backup`) }),
-    );
-    const name = exportName('log-backup', createdAt, 'json');
-    if (!(await device.sharing.share({ name, type: 'application/json', pieces }))) return null;
-    await device.keyValues.set(LAST_BACKUP_KEY, { createdAt, shots: counts.shots });
-    dispatch(api.util.invalidateTags(['lastBackup']));
-    const bytes = pieces.reduce((length, piece) => length + piece.length, 0);
-    return { name, shots: counts.shots, isPastLimits: bytes > LIMITS.fileBytes || totalOf(counts) > LIMITS.records };
-  };
+export const exportBackup = (onProgress, askIfSaved) => async (dispatch, getState, services) => {
+  const { database, device } = services;
+  const { preferences, pace } = contextOf(getState(), device, onProgress);
+  const createdAt = new Date().toISOString();
+  const { counts, newIds, ...content } = await database.enqueue(async (sql) => ({
+    ...(await selectBackup(sql, { preferences, sha256: device.sha256, pause: pace(t`Writing the backup`) })),
+    newIds: await selectIdsInNoBackup(sql),
+  }));
+  const pieces = wrapBackup({ createdAt, ...content });
+  const name = exportName('log-backup', createdAt, 'json');
+  if (!(await deliver(device, { name, type: 'application/json', pieces }, askIfSaved))) return null;
+  // A full disk cannot take the note, and those shots then count as in no backup. The export stands.
+  await noteBackup(services, createdAt, newIds).catch(() => {});
+  dispatch(api.util.invalidateTags(['lastBackup']));
+  const bytes = pieces.reduce((length, piece) => length + piece.length, 0);
+  return { name, shots: counts.shots, isPastLimits: bytes > LIMITS.fileBytes || totalOf(counts) > LIMITS.records };
+};
 
 /**
  * @param {'csv' | 'text'} format
  * @param {HistoryFilter} filter
  * @param {OnProgress} [onProgress]
+ * @param {AskIfSaved} [askIfSaved]
  * @returns {Thunk<Promise<Exported>>}
  */
 export const exportShots =
-  (format, filter, onProgress) =>
+  (format, filter, onProgress, askIfSaved) =>
   async (_dispatch, getState, { database, device }) => {
     const { preferences, pace } = contextOf(getState(), device, onProgress);
     const pause = pace(t`Writing shots`);
     const createdAt = new Date().toISOString();
     const isCsv = format === 'csv';
-    let shots = 0;
-    const pieces = await database.enqueue(async (sql) => {
-      const { count } = await selectSummary(sql, filter);
+    const { pieces, shots } = await database.enqueue(async (sql) => {
+      const count = await countWithoutIndex(sql, filter);
       const filterLabels = listFilter(filter, await selectLibrary(sql));
       const written = [toUtf8(isCsv ? CSV_START : textStart({ createdAt, count, filterLabels }))];
+      let done = 0;
       await eachPage(
         (/** @type {NamedShot | undefined} */ last) => selectPage(sql, filter, last ?? null, RECORDS_PER_PAGE),
         (page) => {
           written.push(toUtf8(isCsv ? toCsvLines(page) : toTextBlocks(page, preferences)));
-          shots += page.length;
-          return pause(shots, count);
+          done += page.length;
+          return pause(done, count);
         },
       );
-      return written;
+      if (done !== count) throw new UserError({ code: 'logDamaged' });
+      return { pieces: written, shots: count };
     });
     const name = exportName('shots', createdAt, isCsv ? 'csv' : 'txt');
-    const isShared = await device.sharing.share({ name, type: isCsv ? 'text/csv' : 'text/plain', pieces });
-    return isShared ? { name, shots } : null;
+    const isSaved = await deliver(device, { name, type: isCsv ? 'text/csv' : 'text/plain', pieces }, askIfSaved);
+    return isSaved ? { name, shots } : null;
   };

@@ -1,39 +1,137 @@
-// When the last backup was exported. This is a fact about the device, so it is no part of a backup.
+// Which shots are in no exported backup. This is a fact about the device, so it is no part of a backup.
+// A trigger lists each shot that arrives with an id that no backup held, so counting them reads no shot.
 import * as v from '@badrap/valita';
 
 import { api, read } from '@/redux/api';
+import { transaction } from '@/redux/database/database';
+import { DAY_MS } from '@/redux/model/values/time';
 import { INSTANT_TEXT, withDefaults } from '@/redux/model/values/withDefaults';
 
+/** @import { Sql } from '@/redux/database/database' */
 /** @import { Services } from '@/redux/store' */
-
-/** @type {{ createdAt: string | null, shots: number }} */
-const NO_BACKUP = { createdAt: null, shots: 0 };
+/** @typedef {Services['device']['keyValues']} KeyValues */
 
 export const LAST_BACKUP_KEY = 'lastBackup';
+const DISMISSAL_KEY = 'backupNoticeDismissed';
+
+const NOTICE_FROM = { shots: 20, days: 30 };
 
 /**
- * Imported shots keep their old creation times, so they count by how much the rest has grown.
- * @param {import('@/redux/database/database').Sql} sql
- * @param {Services['device']} device
+ * A moment, and a number of shots then.
+ * @param {KeyValues} keyValues
+ * @param {string} key
+ * @returns {Promise<{ createdAt: string | null, shots: number }>}
  */
-async function selectLastBackup(sql, device) {
-  const schemas = { createdAt: INSTANT_TEXT.nullable(), shots: v.number() };
-  const mark = withDefaults(NO_BACKUP, schemas, await device.keyValues.get(LAST_BACKUP_KEY));
-  const [{ total, newer }] = await sql.all(
-    'SELECT count(*) AS total, count(*) FILTER (WHERE createdAt > ?) AS newer FROM shots',
-    [mark.createdAt ?? ''],
+const readMark = async (keyValues, key) =>
+  withDefaults(
+    { createdAt: /** @type {string | null} */ (null), shots: 0 },
+    { createdAt: INSTANT_TEXT.nullable(), shots: v.number() },
+    await keyValues.get(key),
   );
-  return { createdAt: mark.createdAt, shotsSince: Math.max(newer, total - mark.shots) };
+
+/**
+ * @param {Sql} sql
+ * @returns {Promise<string>} A JSON list.
+ */
+export const selectIdsInNoBackup = async (sql) =>
+  (await sql.all('SELECT json_group_array(id) AS ids FROM shots_in_no_backup JOIN shots USING (serial)'))[0].ids;
+
+/**
+ * @param {Sql} sql
+ * @param {string} ids A JSON list.
+ */
+const markBackedUp = (sql, ids) =>
+  transaction(sql, async () => {
+    await sql.run('INSERT OR IGNORE INTO backed_up_shots SELECT value FROM json_each(?)', [ids]);
+    await sql.run(
+      `DELETE FROM shots_in_no_backup
+       WHERE (SELECT id FROM shots WHERE shots.serial = shots_in_no_backup.serial) IN backed_up_shots`,
+    );
+  });
+
+/**
+ * @param {Services} services
+ * @param {string} createdAt
+ * @param {string} ids As they were when the backup was written: a shot saved while the share sheet was open is not in it.
+ */
+export async function noteBackup({ database, device }, createdAt, ids) {
+  await device.keyValues.set(LAST_BACKUP_KEY, { createdAt });
+  await database.enqueue((sql) => markBackedUp(sql, ids));
 }
+
+/**
+ * Release 1.0.0 noted only when a backup was made, and of how many shots. More shots from before then mean an
+ * import since, and then none of them is known to be in it.
+ * @param {Sql} sql
+ * @param {KeyValues} keyValues
+ * @param {Awaited<ReturnType<typeof readMark>>} mark
+ */
+async function carryOver(sql, keyValues, { createdAt, shots }) {
+  const [{ ids, count }] = await sql.all(
+    'SELECT json_group_array(id) AS ids, count(*) AS count FROM shots WHERE createdAt <= ?',
+    [createdAt],
+  );
+  if (count <= shots) await markBackedUp(sql, ids);
+  await keyValues.set(LAST_BACKUP_KEY, { createdAt });
+}
+
+/**
+ * @param {Sql} sql
+ * @param {KeyValues} keyValues
+ * @returns {Promise<{ createdAt: string | null, shotsSince: number }>}
+ */
+async function selectLastBackup(sql, keyValues) {
+  const mark = await readMark(keyValues, LAST_BACKUP_KEY);
+  if (mark.shots > 0) await carryOver(sql, keyValues, mark);
+  const [{ count }] = await sql.all('SELECT count(*) AS count FROM shots_in_no_backup');
+  return { createdAt: mark.createdAt, shotsSince: count };
+}
+
+/** @param {string | null} instant */
+const timeOf = (instant) => (instant ? Date.parse(instant) : 0);
+
+/**
+ * How many shots are in no backup, or 0 while Log says nothing of it. A dismissal starts both counts again.
+ * @param {Sql} sql
+ * @param {KeyValues} keyValues
+ */
+async function selectNotice(sql, keyValues) {
+  const { createdAt, shotsSince } = await selectLastBackup(sql, keyValues);
+  const [oldest] = await sql.all('SELECT addedAtS FROM shots_in_no_backup ORDER BY serial LIMIT 1');
+  if (!oldest) return 0;
+  const waiting = { since: Math.max(oldest.addedAtS * 1000, timeOf(createdAt)), shots: 0 };
+  const dismissal = await readMark(keyValues, DISMISSAL_KEY);
+  const dismissed = { since: timeOf(dismissal.createdAt), shots: dismissal.shots };
+  const { since, shots } = dismissed.since > waiting.since ? dismissed : waiting;
+  return shotsSince - shots >= NOTICE_FROM.shots || Date.now() - since >= NOTICE_FROM.days * DAY_MS ? shotsSince : 0;
+}
+
+/**
+ * @param {Sql} sql
+ * @param {KeyValues} keyValues
+ */
+async function dismissNotice(sql, keyValues) {
+  const { shotsSince } = await selectLastBackup(sql, keyValues);
+  await keyValues.set(DISMISSAL_KEY, { createdAt: new Date().toISOString(), shots: shotsSince });
+  return null;
+}
+
+/**
+ * A `queryFn` whose argument only tells one result from another.
+ * @template T
+ * @param {(sql: Sql, keyValues: KeyValues) => Promise<T>} job
+ */
+const withKeyValues = (job) => (/** @type {string | void} */ _, /** @type {{ extra: unknown }} */ context) =>
+  read(job)(/** @type {Services} */ (context.extra).device.keyValues, context);
+
+const providesTags = /** @type {const} */ (['log', 'lastBackup']);
 
 export const lastBackupApi = api.injectEndpoints({
   endpoints: (build) => ({
-    lastBackup: build.query({
-      queryFn: (/** @type {void} */ _, context) =>
-        read(selectLastBackup)(/** @type {Services} */ (context.extra).device, context),
-      providesTags: ['log', 'lastBackup'],
-    }),
+    lastBackup: build.query({ queryFn: withKeyValues(selectLastBackup), providesTags }),
+    backupNotice: build.query({ queryFn: withKeyValues(selectNotice), providesTags }),
+    dismissBackupNotice: build.mutation({ queryFn: withKeyValues(dismissNotice), invalidatesTags: ['lastBackup'] }),
   }),
 });
 
-export const { useLastBackupQuery } = lastBackupApi;
+export const { useLastBackupQuery, useBackupNoticeQuery } = lastBackupApi;

@@ -6,11 +6,11 @@ export const RECORDS_PER_PAGE = 2000;
  * @param {(last: T | undefined) => Promise<T[]>} selectAfter
  * @param {(page: T[]) => void | Promise<void>} visit
  */
-export async function eachPage(selectAfter, visit) {
+export async function eachPage(selectAfter, visit, size = RECORDS_PER_PAGE) {
   let page = await selectAfter(undefined);
   while (page.length > 0) {
     // The database reads the next page while this one is visited.
-    const next = page.length === RECORDS_PER_PAGE ? selectAfter(page.at(-1)) : [];
+    const next = page.length === size ? selectAfter(page.at(-1)) : [];
     [page] = await Promise.all([next, visit(page)]);
   }
 }

@@ -1,9 +1,12 @@
+import intersection from 'lodash/intersection';
+
+import { listColumns } from '@/redux/database/schema';
 import { OLDEST_FIRST, selectRecords } from '@/redux/database/tables';
-import { createJsonObject, wrapBackup } from '@/redux/model/formats/backupFormat';
+import { createJsonObject } from '@/redux/model/formats/backupFormat';
 import { UserError } from '@/redux/model/problems/errors';
-import { totalOf } from '@/redux/model/records/counts';
+import { byEntity, totalOf } from '@/redux/model/records/counts';
+import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
 import { ENTITIES } from '@/redux/model/records/records';
-import { selectCounts } from '@/redux/transfer/job/countSql';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -12,41 +15,70 @@ import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 /** @import { Preferences } from '@/redux/model/records/preferences' */
 /** @import { Entity } from '@/redux/model/records/records' */
 
+/** Counting a row takes a fraction of the time of reading it. */
+const PAGES_PER_COUNT = 8;
+
 /**
+ * Counts in the table itself, since a damaged index can skip rows without an error.
  * @param {Sql} sql
  * @param {Entity} entity
- * @param {any} last
+ * @param {number} step
  */
-function selectRecordsAfter(sql, entity, last) {
-  const limit = `LIMIT ${RECORDS_PER_PAGE}`;
-  if (entity !== 'shots') return selectRecords(sql, entity, `WHERE id > ? ORDER BY id ${limit}`, [last?.id ?? '']);
-  const key = last ? [last.pulledAt, last.createdAt, last.id] : ['', '', ''];
-  return selectRecords(sql, entity, `WHERE (pulledAt, createdAt, id) > (?, ?, ?) ${OLDEST_FIRST} ${limit}`, key);
+async function countRows(sql, entity, step) {
+  for (let [total, after] = [0, 0]; ;) {
+    const [{ count, last }] = await sql.all(
+      `SELECT count(*) AS count, max(place) AS last
+       FROM (SELECT rowid AS place FROM ${entity} NOT INDEXED WHERE rowid > ? ORDER BY rowid LIMIT ${step})`,
+      [after],
+    );
+    [total, after] = [total + count, last];
+    if (count < step) return total;
+  }
 }
 
 /**
- * The whole log as the pieces of a backup file. Call it within one queued job, so that no save falls between pages.
- * @param {Sql} sql
- * @param {{ createdAt: string, preferences: Preferences, sha256: Sha256, pause: Pause }} context
+ * @param {Entity} entity
+ * @param {any} last
+ * @returns {[clauses: string, params: string[]]}
  */
-export async function selectBackup(sql, { createdAt, preferences, sha256, pause }) {
-  const counts = await selectCounts(sql);
-  const data = createJsonObject();
+function after(entity, last) {
+  if (entity !== 'shots') return ['WHERE id > ? ORDER BY id', [last?.id ?? '']];
+  const key = last ? [last.pulledAt, last.createdAt, last.id] : ['', '', ''];
+  return [`WHERE (pulledAt, createdAt, id) > (?, ?, ?) ${OLDEST_FIRST}`, key];
+}
+
+/**
+ * The whole log as the `data` of a backup, from a database of any version. No save may fall between its pages.
+ * @param {Sql} sql
+ * @param {{ preferences: Preferences, sha256: Sha256, pause: Pause, pageSize?: number }} context
+ */
+export async function selectBackup(sql, { preferences, sha256, pause, pageSize = RECORDS_PER_PAGE }) {
+  const counts = byEntity(() => 0);
+  for (const entity of ENTITIES) counts[entity] = await countRows(sql, entity, pageSize * PAGES_PER_COUNT);
+  const object = createJsonObject();
   let done = 0;
   for (const entity of ENTITIES) {
-    await data.addList(entity, (append) =>
+    const columns = (await listColumns(sql, entity)).map(({ name }) => name);
+    const keys = intersection(keysOf(ENTITY_FIELDS[entity]), columns);
+    /** @param {unknown} last */
+    function selectAfter(last) {
+      const [clauses, params] = after(entity, last);
+      return selectRecords(sql, entity, `${clauses} LIMIT ${pageSize}`, params, keys);
+    }
+    await object.addList(entity, (append) =>
       eachPage(
-        (last) => selectRecordsAfter(sql, entity, last),
+        selectAfter,
         (/** @type {unknown[]} */ page) => {
           append(page);
           done += page.length;
           return pause(done, totalOf(counts));
         },
+        pageSize,
       ),
     );
   }
-  // A damaged index can skip rows without an error.
   if (done !== totalOf(counts)) throw new UserError({ code: 'logDamaged' });
-  data.addValue('preferences', preferences);
-  return { counts, pieces: await wrapBackup(data.finish(), createdAt, sha256) };
+  object.addValue('preferences', preferences);
+  const data = object.finish();
+  return { counts, data, checksumSha256: await sha256(data) };
 }

@@ -1,5 +1,6 @@
 import { everythingErased } from '@/redux/app/erasing';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
+import { migrate } from '@/redux/database/schema';
 import { FEEDBACK_FOLDER } from '@/redux/feedback/feedbackSlices';
 import { filterCleared } from '@/redux/history/filterSlice';
 import { problemOf, UserError } from '@/redux/model/problems/errors';
@@ -7,7 +8,7 @@ import { LAST_BACKUP_KEY } from '@/redux/transfer/export/lastBackup';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
 import { deleteRecords } from '@/redux/transfer/log/planSql';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
-import { removeAllSnapshots } from '@/redux/transfer/snapshots/snapshotFiles';
+import { COPIES, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
 
 /** @import { Thunk } from '@/redux/store' */
 /** @import { OnProgress } from '@/redux/transfer/job/progress' */
@@ -28,26 +29,20 @@ export const deleteAllData =
   };
 
 /**
- * Empties the log, and leaves no copy of it on the device.
+ * Leaves nothing of the log on the device. A new file takes its place, since deleted rows stay in free pages.
  * @returns {Thunk<Promise<void>>}
  */
 export const eraseEverything =
   () =>
   async (dispatch, _getState, { database, device }) => {
-    await database.write(async (sql) => {
-      await deleteRecords(sql);
-      await sql.exec('DELETE FROM quarantine; DELETE FROM snapshots');
-    });
+    await database.rebuild((blank) => migrate(blank));
     dispatch(preferencesChanged({ lastBeanId: null }));
     dispatch(everythingErased());
     const results = await Promise.allSettled([
-      removeAllSnapshots(device),
-      device.files.removeFolder(FEEDBACK_FOLDER),
+      ...[SNAPSHOTS, COPIES, FEEDBACK_FOLDER].map((folder) => device.files.removeFolder(folder)),
       device.sharing.eraseCopies(),
       device.keyValues.set(LAST_BACKUP_KEY, null),
-      database.eraseSetAside(),
-      // Deleted rows stay in the file's free pages until it is rewritten.
-      database.enqueue((sql) => sql.exec('VACUUM')),
+      database.beside((files) => files.eraseSetAside()),
     ]);
     dispatch(logChanged());
     const failure = results.find((result) => result.status === 'rejected');

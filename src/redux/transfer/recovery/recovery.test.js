@@ -1,12 +1,13 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { filterChanged } from '@/redux/history/filterSlice';
 import { readForm } from '@/redux/model/records/form';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { salvageRecord } from '@/redux/model/records/salvage';
 import { shotDraftChanged } from '@/redux/shots/shotDraftsSlice';
-import { keepDamagedFile } from '@/redux/transfer/import/importThunks';
+import { applyImport, keepDamagedFile } from '@/redux/transfer/import/importThunks';
 import {
   countQuarantine,
   discardQuarantine,
@@ -40,6 +41,48 @@ describe('snapshots', () => {
     ]);
   });
 
+  test('those of an empty log never push out one that holds records', async () => {
+    const app = await openApp(LOG);
+    for (let count = 0; count < 9; count += 1) await app.dispatch(takeManualSnapshot());
+    await app.dispatch(deleteAllData());
+    const real = await app.snapshots();
+    await app.dispatch(deleteAllData());
+    await expect(app.dispatch(takeManualSnapshot())).rejects.toThrow('The log is empty');
+    expect(await app.snapshots()).toEqual(real);
+  });
+
+  test.each([
+    ['Küche/Log (2).v1.json', 'Küche/Log (2).v1.json'],
+    ['😀'.repeat(200), `${'😀'.repeat(26)}…`],
+  ])('one says which file it preceded, also without the database', async (name, shown) => {
+    const app = await openApp(LOG);
+    await app.dispatch(applyImport({ ...(await app.preview(backupOf({}))), name }, 'merge'));
+    app.close();
+    rmSync(app.databasePath);
+    expect(await (await openApp(undefined, app.folder)).snapshots()).toMatchObject([{ precedes: shown }]);
+  });
+
+  test('a restore leaves the units and decimal places as they are', async () => {
+    const app = await openApp(LOG);
+    await app.dispatch(takeManualSnapshot());
+    app.dispatch(preferencesChanged({ tempUnit: 'F', decimals: 2 }));
+    await app.dispatch(restoreSnapshot((await app.snapshots())[0]));
+    expect(app.getState().preferences).toMatchObject({ tempUnit: 'F', decimals: 2 });
+  });
+
+  test('undoing an import takes its quarantine items along, and undoing that brings them back', async () => {
+    const app = await openApp(LOG);
+    await app.import(backupOf({ shots: ['earlier'] }));
+    await app.import(backupOf({ shots: ['undone'] }));
+    await app.dispatch(keepDamagedFile(await app.open(backupOf(LOG).slice(0, -50))));
+    const [earlier, undone, file] = await app.quarantine();
+
+    await app.dispatch(restoreSnapshot((await app.snapshots())[0]));
+    expect(await app.quarantine()).toEqual([file, earlier]);
+    await app.dispatch(restoreSnapshot((await app.snapshots())[0]));
+    expect(await app.quarantine()).toEqual([file, earlier, undone]);
+  });
+
   test('an exported one is a backup', async () => {
     const app = await openApp(LOG);
     await app.dispatch(takeManualSnapshot());
@@ -49,18 +92,19 @@ describe('snapshots', () => {
     expect(await other.records()).toEqual(byId(LOG));
   });
 
-  test.each([(text) => text.replace('private', 'altered'), (text) => text.slice(0, 200)])(
-    'a damaged one is not restored',
-    async (spoil) => {
-      const app = await openApp(LOG);
-      await app.dispatch(deleteAllData());
-      const [snapshot] = await app.snapshots();
-      const path = join(app.folder, 'snapshots', snapshot.filePath);
-      writeFileSync(path, spoil(readFileSync(path, 'utf8')));
-      await expect(app.dispatch(restoreSnapshot(snapshot))).rejects.toThrow('This snapshot is damaged');
-      expect(await app.records()).toEqual(byId({}));
-    },
-  );
+  test.each([
+    (text) => text.replace('private', 'altered'),
+    (text) => text.slice(0, 200),
+    (text) => text.replace('"quarantine":[', '$&{}'),
+  ])('a damaged one is not restored', async (spoil) => {
+    const app = await openApp(LOG);
+    await app.dispatch(deleteAllData());
+    const [snapshot] = await app.snapshots();
+    const path = join(app.folder, 'snapshots', snapshot.filePath);
+    writeFileSync(path, spoil(readFileSync(path, 'utf8')));
+    await expect(app.dispatch(restoreSnapshot(snapshot))).rejects.toThrow('This snapshot is damaged');
+    expect(await app.records()).toEqual(byId({}));
+  });
 });
 
 describe('quarantine', () => {
@@ -151,6 +195,7 @@ describe('Delete all data', () => {
     const app = await openApp(LOG);
     await app.import(backupOf({ shots: ['A private remark'] }));
     await app.backup();
+    await app.rest();
     await app.device.files.write('feedback', 'screenshot.jpg', [Buffer.from('A private remark')]);
     app.dispatch(shotDraftChanged({ target: {}, changes: { notes: 'A private remark' } }));
     app.dispatch(filterChanged({ beanId: 'bean' }));
@@ -170,8 +215,8 @@ describe('Delete all data', () => {
   test('with the erase choice leaves no trace in any file', async () => {
     const app = await openUsedApp();
     await app.dispatch(eraseEverything());
-    expect(readdirSync(app.folder)).toEqual(['espresso-log.db', 'key-values.json']);
-    expect(readFileSync(app.databasePath).includes('private remark')).toBe(false);
+    expect(readdirSync(app.folder)).toEqual(['espresso-log-2.db', 'key-values.json', 'marker']);
+    expect(readFileSync(app.connection.name).includes('private remark')).toBe(false);
     expect(app.getState().filter).toEqual(NO_FILTER);
     expect(await app.device.keyValues.get('shotDrafts')).toEqual({});
     expect(await app.device.keyValues.get('lastBackup')).toBeNull();

@@ -1,7 +1,10 @@
 import { api } from '@/redux/api';
-import { exportName } from '@/redux/model/formats/exportName';
+import { snapshotExportName } from '@/redux/model/formats/exportName';
+import { UserError } from '@/redux/model/problems/errors';
 import { contextOf } from '@/redux/transfer/job/jobContext';
-import { listSnapshots, pruneSnapshots, readSnapshot, takeSnapshot } from './snapshotFiles';
+import { listSaved, SNAPSHOTS } from './shelves';
+import { readSnapshot } from './snapshotFiles';
+import { pruneSnapshots, takeSnapshot } from './snapshotIndex';
 
 /** @import { Snapshot } from '@/redux/model/formats/snapshots' */
 /** @import { Thunk } from '@/redux/store' */
@@ -15,21 +18,22 @@ export const takeManualSnapshot =
   (onProgress) =>
   async (dispatch, getState, { database, device }) => {
     await database.enqueue(async (sql) => {
-      await takeSnapshot(sql, 'manual', contextOf(getState(), device, onProgress));
+      const { id } = await takeSnapshot(sql, 'manual', contextOf(getState(), device, onProgress));
       await pruneSnapshots(sql, device);
+      if ((await listSaved(device, SNAPSHOTS))[0].id !== id) throw new UserError({ code: 'emptySnapshotNotKept' });
     });
     dispatch(api.util.invalidateTags(['recovery']));
   };
 
 /**
  * @param {Snapshot} snapshot
- * @returns {Thunk<Promise<boolean>>}
+ * @returns {Thunk<Promise<unknown>>}
  */
 export const exportSnapshot =
   (snapshot) =>
   async (_dispatch, _getState, { device }) =>
     device.sharing.share({
-      name: exportName('snapshot', snapshot.createdAt, 'json'),
+      name: snapshotExportName(snapshot),
       type: 'application/json',
       pieces: [await readSnapshot(device, snapshot)],
     });
@@ -38,4 +42,4 @@ export const exportSnapshot =
 export const findSnapshots =
   () =>
   (_dispatch, _getState, { device }) =>
-    listSnapshots(device);
+    listSaved(device, SNAPSHOTS);

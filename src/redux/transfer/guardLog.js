@@ -1,0 +1,85 @@
+// Looks after the log without being asked: checks it, copies it, and tells the screens when it was repaired.
+import { t } from '@lingui/core/macro';
+
+import { toastShown } from '@/redux/app/toastSlice';
+import { checkIfQuick } from '@/redux/database/integrity';
+import { isCopyDue } from '@/redux/model/formats/snapshots';
+import { describeError, isLogDamaged, problemOf } from '@/redux/model/problems/errors';
+import { oneAtATime } from '@/redux/model/values/oneAtATime';
+import { today } from '@/redux/model/values/time';
+import { logChanged } from './job/jobContext';
+import { loadJobs } from './loadJobs';
+import { COPIES, listSaved, SNAPSHOTS } from './snapshots/shelves';
+
+/** @import { Services, Store } from '@/redux/store' */
+
+const REST_MS = 2000;
+
+/** A copy that failed, as on a full disk, is not tried again after every save. */
+const RETRY_MS = 3_600_000;
+
+/**
+ * Call it before the database has opened.
+ * @param {Store} store
+ * @param {Services} services
+ * @returns {() => Promise<void>} What to call when the app has come to rest.
+ */
+export function guardLog({ dispatch }, { database, device }) {
+  const inTurn = oneAtATime();
+  let [lastSeen, failedAt] = ['', -Infinity];
+
+  /** @param {unknown} error */
+  function report(error) {
+    failedAt = performance.now();
+    dispatch(toastShown(t`An automatic copy of the log could not be saved. ${{ cause: describeError(error) }}`));
+  }
+
+  database.listen({
+    // Damage is repaired first. Nothing else may keep the user from the log.
+    beforeMigration: (sql) =>
+      loadJobs()
+        .then((jobs) => dispatch(jobs.copyBeforeMigration(sql)))
+        .catch((error) => (isLogDamaged(error) ? Promise.reject(error) : report(error))),
+    onChange(event) {
+      dispatch(logChanged());
+      if (event === 'repaired') dispatch(toastShown(t`The database was damaged, and is repaired. Every row was read.`));
+    },
+  });
+
+  /** @param {string} revision */
+  async function copyIfDue(revision) {
+    await database.enqueue(checkIfQuick);
+    const [first] = await database.enqueue((sql) => sql.all('SELECT createdAt FROM shots ORDER BY serial LIMIT 1'));
+    if (!first) return;
+    const [copies, snapshots] = await Promise.all([listSaved(device, COPIES), listSaved(device, SNAPSHOTS)]);
+    if (isCopyDue({ copies, snapshots, firstShotAt: first.createdAt, today: today() })) {
+      await dispatch((await loadJobs()).copyInBackground(revision));
+    }
+  }
+
+  return () =>
+    inTurn(async () => {
+      // The screens say why a log does not open.
+      const revision = await database.revision().catch(() => null);
+      const seen = `${today()} ${revision}`;
+      if (!revision || seen === lastSeen || performance.now() < failedAt + RETRY_MS) return;
+      lastSeen = seen;
+      await copyIfDue(revision).catch((error) => {
+        if (!isLogDamaged(error) && problemOf(error).code !== 'logChanged') report(error);
+      });
+    });
+}
+
+/**
+ * The app is at rest when the store has heard nothing for a moment. The calendar's tick ends a rest once a minute.
+ * @param {Store} store
+ * @param {() => void} onRest
+ */
+export function callAtRest(store, onRest) {
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let timeout;
+  store.subscribe(() => {
+    clearTimeout(timeout);
+    timeout = setTimeout(onRest, REST_MS);
+  });
+}

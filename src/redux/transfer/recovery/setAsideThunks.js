@@ -1,0 +1,90 @@
+// Database files that were once the log. They are only ever read.
+import { t } from '@lingui/core/macro';
+
+import { transaction } from '@/redux/database/database';
+import { salvage } from '@/redux/database/salvage';
+import { wrapBackup } from '@/redux/model/formats/backupFormat';
+import { exportName } from '@/redux/model/formats/exportName';
+import { holdsRecords } from '@/redux/model/formats/snapshots';
+import { UserError } from '@/redux/model/problems/errors';
+import { ENTITIES } from '@/redux/model/records/records';
+import { selectCounts } from '@/redux/transfer/job/countSql';
+import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
+import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
+import { openSnapshot, selectContent, toPieces } from '@/redux/transfer/snapshots/snapshotFiles';
+import { mergeSnapshot } from './mergeSnapshot';
+import { mendReferences } from './standIns';
+
+/** @import { Database } from '@/redux/database/database' */
+/** @import { Counts } from '@/redux/model/records/counts' */
+/** @import { Thunk } from '@/redux/store' */
+/** @import { OnProgress } from '@/redux/transfer/job/progress' */
+/** @import { JobContext } from '@/redux/transfer/snapshots/snapshotFiles' */
+/** @typedef {{ number: number, counts: Counts | null }} SetAside Without counts when damage hides them. */
+/** @typedef {{ shots: number, isWhole: boolean }} Salvaged `isWhole` when every record of the file could be read. */
+
+/** @returns {Thunk<Promise<SetAside[]>>} */
+export const findSetAside =
+  () =>
+  async (_dispatch, _getState, { database }) => {
+    const logs = await database.beside((files) =>
+      files.mapSetAside(async (sql, number) => ({ number, counts: await selectCounts(sql).catch(() => null) })),
+    );
+    return logs.filter(({ counts }) => !counts || holdsRecords({ counts }));
+  };
+
+/**
+ * @param {Database} database
+ * @param {SetAside} log
+ * @param {JobContext} context
+ */
+const readSetAside = (database, { number }, context) =>
+  database.beside((files) =>
+    files.readSetAside(number, async (setAside, scratch) => {
+      const gaps = new Set();
+      const pause = context.pace(t`Reading the log that was set aside`);
+      await transaction(scratch, async () => {
+        await salvage(setAside, scratch, { onGap: (table) => gaps.add(table), pause });
+        await mendReferences(scratch);
+      });
+      const content = await selectContent(scratch, context);
+      if (!holdsRecords(content)) throw new UserError({ code: 'nothingReadable' });
+      return { content, isWhole: !ENTITIES.some((entity) => gaps.has(entity)) };
+    }),
+  );
+
+/**
+ * Merges it into the log, after a snapshot, so that what was logged since stays.
+ * @param {SetAside} log
+ * @param {OnProgress} [onProgress]
+ * @returns {Thunk<Promise<Salvaged>>} The shots that were added.
+ */
+export const bringBack =
+  (log, onProgress) =>
+  async (dispatch, getState, { database, device }) => {
+    const name = t`Earlier log ${{ number: log.number }}`;
+    const context = { ...contextOf(getState(), device, onProgress), precedes: name };
+    const { content, isWhole } = await readSetAside(database, log, context);
+    const opened = await openSnapshot(toPieces(content, new Date().toISOString()), context);
+    const { outcome } = await database.enqueue((sql) =>
+      guardedChange(sql, 'before_merge', context, () => mergeSnapshot(sql, opened, name, context.pace)),
+    );
+    dispatch(logChanged());
+    return { shots: outcome.tallies.shots.added, isWhole };
+  };
+
+/**
+ * Shares it as a JSON backup.
+ * @param {SetAside} log
+ * @param {OnProgress} [onProgress]
+ * @returns {Thunk<Promise<Salvaged>>}
+ */
+export const exportSetAside =
+  (log, onProgress) =>
+  async (_dispatch, getState, { database, device }) => {
+    const { content, isWhole } = await readSetAside(database, log, contextOf(getState(), device, onProgress));
+    const createdAt = new Date().toISOString();
+    const name = exportName(`earlier-log-${log.number}`, createdAt, 'json');
+    await device.sharing.share({ name, type: 'application/json', pieces: wrapBackup({ createdAt, ...content }) });
+    return { shots: content.counts.shots, isWhole };
+  };
