@@ -11,27 +11,28 @@ import { useAppDispatch } from './useStore';
 /** @typedef {ReturnType<typeof useDataJob>} Job */
 
 /**
- * `useAction` for an export, import or restore, which can show progress and outlast its screen.
- * The screen shows `error`; once the screen is gone, a toast does.
+ * `useAction` for an export, import or restore, which can show progress and outlast its screen. The screen
+ * shows `error` and the result. Once it is gone, a toast shows the error, or the sentence that the job returns.
+ * @param {{ isIncidental?: boolean }} [options] On a screen that is for something else, the jobs' code loads
+ *   only on a tap, and an error is always a toast.
  */
-export function useDataJob() {
+export function useDataJob({ isIncidental = false } = {}) {
   const dispatch = useAppDispatch();
-  const action = useAction('inline');
+  const action = useAction(isIncidental ? 'toast' : 'inline');
   const [progress, setProgress] = useState(/** @type {Progress | null} */ (null));
   const isMounted = useRef(false);
   useEffect(() => {
     isMounted.current = true;
     // A browser opens its file chooser only just after a tap. If this fails, `run` tries again and reports.
-    loadJobs().catch(() => {});
+    if (!isIncidental) loadJobs().catch(() => {});
     return () => {
       isMounted.current = false;
     };
-  }, []);
+  }, [isIncidental]);
 
-  /** @param {unknown} error */
-  function report(error) {
-    if (!isMounted.current) dispatch(toastShown(describeError(error)));
-    throw error;
+  /** @param {unknown} ending */
+  function tell(ending) {
+    if (!isMounted.current && typeof ending === 'string') dispatch(toastShown(ending));
   }
 
   /** @param {(jobs: Jobs, onProgress: OnProgress) => Promise<unknown>} job */
@@ -39,7 +40,10 @@ export function useDataJob() {
     action.run(() =>
       loadJobs()
         .then((jobs) => job(jobs, setProgress))
-        .catch(report)
+        .then(tell, (error) => {
+          tell(describeError(error));
+          throw error;
+        })
         .finally(() => setProgress(null)),
     );
 

@@ -1,4 +1,5 @@
 import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { sample } from '@/testing/readLog';
 import { picker } from './fakeDocumentPicker';
@@ -29,6 +30,7 @@ test('a backup is picked, merged, seen in Recovery and shared again', async () =
   await press('Back');
   await press(/Export/);
   await press('Export file');
+  if (Platform.OS === 'android') await press('Saved');
   await screen.findByText(/^Exported 3 shots/);
   expect(JSON.parse(shareSheet.received[0].bytes).data.beans.map(({ name }) => name)).toEqual([
     'Huila Décaf',

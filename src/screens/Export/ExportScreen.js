@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -9,9 +9,9 @@ import { FactRow, OptionRow } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { goBack, openRecovery } from '@/hooks/routes';
-import { useDataJob } from '@/hooks/useDataJob';
+import { describeExported, describeLimits, useExport } from '@/hooks/useExport';
 import { useLastBackupLine } from '@/hooks/useLastBackupLine';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useStore';
 import { listCounts } from '@/redux/model/records/counts';
 import { isFiltering, NO_FILTER } from '@/redux/model/records/historyFilter';
 import { countOf } from '@/redux/model/values/countOf';
@@ -28,19 +28,14 @@ const formats = () =>
     { value: 'text', title: t`Text`, detail: t`Shots in plain words, to read or send` },
   ]);
 
-/** @param {NonNullable<Exported>} exported */
-const describeExported = ({ shots, name }) =>
-  plural(shots, { one: `Exported # shot to ${name}`, other: `Exported # shots to ${name}` });
-
 export default function ExportScreen() {
-  const dispatch = useAppDispatch();
   const filter = useAppSelector((state) => state.filter);
   const query = useCountsQuery();
   const lastBackup = useLastBackupLine();
-  const job = useDataJob();
   const [format, setFormat] = useState(/** @type {ReturnType<typeof formats>[number]['value']} */ ('backup'));
   const [wantsFilter, setWantsFilter] = useState(false);
   const [exported, setExported] = useState(/** @type {Exported} */ (null));
+  const { job, exportFile, question } = useExport(setExported);
   const counts = query.data;
 
   if (!counts || query.error) {
@@ -52,29 +47,20 @@ export default function ExportScreen() {
   }
 
   const usesFilter = wantsFilter && isFiltering(filter);
-  const exportFile = () =>
-    job.run(async (jobs, onProgress) => {
-      setExported(null);
-      const shots = usesFilter ? filter : NO_FILTER;
-      setExported(
-        await dispatch(
-          format === 'backup' ? jobs.exportBackup(onProgress) : jobs.exportShots(format, shots, onProgress),
-        ),
-      );
-    });
+  function start() {
+    setExported(null);
+    exportFile({ format, filter: usesFilter ? filter : NO_FILTER });
+  }
 
   const footer = (
     <>
       <JobStatus
         progress={job.progress}
-        error={
-          exported?.isPastLimits
-            ? t`This backup is larger than Import accepts. Snapshots in Recovery have no such limit.`
-            : job.error && t`The file was not exported. ${{ cause: job.error }}`
-        }
+        error={describeLimits(exported) ?? (job.error && t`The file was not exported. ${{ cause: job.error }}`)}
         result={exported && describeExported(exported)}
       />
-      <Button kind="main" icon="tray-arrow-up" label={t`Export file`} busy={job.isBusy} onPress={exportFile} />
+      <Button kind="main" icon="tray-arrow-up" label={t`Export file`} busy={job.isBusy} onPress={start} />
+      {question}
     </>
   );
 

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER } from '@/components/theme/theme';
@@ -20,10 +21,14 @@ import { describeError } from '@/redux/model/problems/errors';
 import { joinFacts } from '@/redux/model/values/text';
 import { isDay } from '@/redux/model/values/time';
 import { useLogFaultQuery, useQuarantineCountQuery, useQuarantineInfiniteQuery } from '@/redux/transfer/recoveryApi';
+import { EarlierLogs } from './EarlierLogs';
 import { LogFault } from './LogFault';
 import { QuarantineHeader } from './QuarantineHeader';
 import { reasonOf, titleOf } from './quarantineText';
-import { Snapshots } from './Snapshots';
+import { RecoveryReport } from './RecoveryReport';
+import { AutomaticCopies, Snapshots } from './Snapshots';
+
+/** @import { Findings } from '@/redux/transfer/recovery/faultThunks' */
 
 /** @param {{ item: import('@/redux/transfer/quarantine/listSql').ListedItem, index: number }} props */
 function ItemRow({ item, index }) {
@@ -44,7 +49,8 @@ function ItemRow({ item, index }) {
 export function RecoveryScreen() {
   const dispatch = useAppDispatch();
   const job = useDataJob();
-  const fault = useLogFaultQuery().data;
+  const { data: fault, isFetching, refetch } = useLogFaultQuery();
+  const [findings, setFindings] = useState(/** @type {Findings | null} */ (null));
   const count = useQuarantineCountQuery().data;
   const quarantine = useQuarantineInfiniteQuery();
   const { rows: items, loadMore } = useLoadedPages(quarantine);
@@ -55,10 +61,16 @@ export function RecoveryScreen() {
       dispatch(toastShown(t`Snapshot taken`));
     });
 
+  const restoring = { job, canRestore: !fault || fault.isUnreadable, isUnreadable: Boolean(fault?.isUnreadable) };
   const header = (
     <View style={{ gap: GUTTER, paddingTop: 2, paddingBottom: 8 }}>
-      {fault && <LogFault fault={fault} job={job} />}
-      <Snapshots job={job} canRestore={!fault || fault.isUnreadable} isUnreadable={Boolean(fault?.isUnreadable)} />
+      {fault && (
+        <LogFault fault={fault} job={job} retry={{ busy: isFetching, onPress: refetch }} onRecovered={setFindings} />
+      )}
+      {findings && !fault && <RecoveryReport findings={findings} />}
+      <AutomaticCopies {...restoring} />
+      <Snapshots {...restoring} />
+      <EarlierLogs job={job} canMerge={!fault} />
       {count !== undefined && <QuarantineHeader count={count} job={job} />}
       {fault === null && quarantine.error && <Notice isError text={describeError(quarantine.error)} />}
     </View>
@@ -66,13 +78,7 @@ export function RecoveryScreen() {
   const footer = (
     <>
       <JobStatus progress={job.progress} error={job.error} />
-      <Button
-        kind="main"
-
-        label={t`Take snapshot`}
-        disabled={job.isBusy || Boolean(fault)}
-        onPress={takeSnapshot}
-      />
+      <Button kind="main" label={t`Take snapshot`} disabled={job.isBusy || Boolean(fault)} onPress={takeSnapshot} />
     </>
   );
 

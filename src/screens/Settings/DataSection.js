@@ -28,7 +28,7 @@ export function DataSection() {
         <LinkRow
           icon="backup-restore"
           title={t`Recovery`}
-          detail={t`Snapshots and quarantine`}
+          detail={t`Copies, snapshots and quarantine`}
           onPress={openRecovery}
         />
         <DeleteAllData />

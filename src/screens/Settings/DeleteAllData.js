@@ -21,7 +21,7 @@ function DeleteDialog({ onClose }) {
       onClose();
     });
   const after = erases
-    ? t`No snapshot is kept, so this cannot be undone.`
+    ? t`No copy is kept, so this cannot be undone.`
     : t`A snapshot is taken first, and Recovery can restore it.`;
 
   return (
@@ -38,7 +38,7 @@ function DeleteDialog({ onClose }) {
         <OptionRow
           many
           title={t`Erase every copy too`}
-          detail={t`Snapshots, quarantine, drafts and cached exports`}
+          detail={t`Automatic copies, snapshots, earlier logs, quarantine, drafts and cached exports`}
           checked={erases}
           onPress={() => job.isBusy || setErases(!erases)}
         />
