@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 
 import { useDataJob } from '@/hooks/useDataJob';
@@ -78,6 +79,7 @@ export function useImport() {
       setApplying(mode);
       const outcome = await dispatch(jobs.applyImport(preview, mode, onProgress)).finally(() => setApplying(null));
       setStage({ step: 'done', report: { name: preview.name, mode, outcome, notices: preview.notices } });
+      return t`Import complete: ${{ file: preview.name }}`;
     });
 
   /** @param {DamagedFile} file */

@@ -14,6 +14,7 @@ import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { useLogQuery } from '@/redux/shots/shotsApi';
 import { ActiveBean } from './ActiveBean';
+import { BackupNotice } from './BackupNotice';
 import { PreviousBag } from './PreviousBag';
 import { RecentShots } from './RecentShots';
 import { ShotLabel } from './ShotLabel';
@@ -60,6 +61,7 @@ export default function LogScreen() {
     >
       <UpdateNotice />
       <UnsavedShots />
+      <BackupNotice />
       <ActiveBean bean={bean} gramsLogged={log.gramsLogged} display={display} />
       {recent.length > 0 ? (
         <>
