@@ -1,4 +1,5 @@
 import { App } from './support/App.mjs';
+import { changeDatabase, readDatabase } from './support/databaseFile.mjs';
 import { download, editedBackup, importFile, sample } from './support/dataSteps.mjs';
 import { expect, test } from './support/test.mjs';
 
@@ -65,35 +66,14 @@ test('a snapshot is taken, exported and restored, and the erase choice removes i
   await expect(app.text('All data erased')).toBeVisible();
   await app.open('Recovery');
   await expect(app.text('No snapshots yet')).toBeVisible();
+  await expect(app.text('No copies yet')).toBeVisible();
 });
-
-/**
- * Runs in the page. expo-sqlite keeps each database in a file of its own naming, after a header
- * that starts with the database's name. Returns a digest of the first database, after spoiling it if asked.
- */
-async function firstDatabase(spoils) {
-  const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-  for await (const handle of folder.values()) {
-    if (!(await (await handle.getFile()).slice(0, 40).text()).startsWith('/espresso-log.db\0')) continue;
-    if (spoils) {
-      const stream = await handle.createWritable({ keepExistingData: true });
-      await stream.write({ type: 'write', position: 4096, data: 'This is no database header' });
-      await stream.close();
-    }
-    return new Uint8Array(await crypto.subtle.digest('SHA-256', await (await handle.getFile()).arrayBuffer())).join();
-  }
-  return null;
-}
 
 test('a damaged database shows an error, and a snapshot brings the log back', async ({ app, page }) => {
   await importFile(app, sample('backup.json'));
   await app.open('Recovery');
   await takeSnapshot(app);
-  // A page of the same origin that does not hold the database.
-  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-  await page.goto('/blank');
-  await expect(() => page.evaluate(firstDatabase, true)).toPass();
-  const spoiled = await page.evaluate(firstDatabase, false);
+  const spoiled = await changeDatabase(page, (bytes) => void bytes.write('This is no database header'));
 
   await page.goto('/history');
   await expect(app.text('The log cannot be read')).toBeVisible();
@@ -106,14 +86,14 @@ test('a damaged database shows an error, and a snapshot brings the log back', as
   await expect(app.shotRows()).toHaveCount(3);
   await page.reload();
   await expect(app.shotRows()).toHaveCount(3);
-  expect(await page.evaluate(firstDatabase, false)).toBe(spoiled);
+  expect(spoiled.equals(await readDatabase(page))).toBe(true);
 
   await app.tab('Settings');
   await app.tap('Delete all data');
   await page.getByRole('checkbox', { name: 'Erase every copy too' }).click();
   await app.confirm('Delete');
   await expect(app.text('All data erased')).toBeVisible();
-  expect(await page.evaluate(firstDatabase, false)).toBeNull();
+  expect(await readDatabase(page)).toBeNull();
 });
 
 test('a log that is open in another tab is not treated as damaged', async ({ app, context }) => {
@@ -123,4 +103,8 @@ test('a log that is open in another tab is not treated as damaged', async ({ app
   await expect(second.page.getByRole('alert')).toContainText('open in another tab');
   await expect(restoreButtons(second)).toBeDisabled();
   await expect(second.button('Start an empty log')).toHaveCount(0);
+
+  await app.page.close();
+  await second.tap('Try again');
+  await expect(restoreButtons(second)).toBeEnabled();
 });
