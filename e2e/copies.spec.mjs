@@ -3,11 +3,13 @@ import Papa from 'papaparse';
 
 import { backupOf } from '../testing/backupOf.js';
 import { DAMAGE, spoil } from '../testing/damage.mjs';
+import { accessFaults, adviceOn, brokenOn, cutOffOn, outOfReachOn } from './support/checks.mjs';
 import { changeDatabase } from './support/databaseFile.mjs';
 import { chooseFile, download, exportAs, fileOf } from './support/dataSteps.mjs';
-import { expect, test } from './support/killable.mjs';
+import { test } from './support/killable.mjs';
 import { loadLog, seededLog } from './support/logs.mjs';
-import { waitForCopy } from './support/tours/copies.mjs';
+import { expect } from './support/test.mjs';
+import { tour, waitForCopy } from './support/tours/copies.mjs';
 
 const spoilHeader = (bytes) => bytes.fill(7, 0, 100);
 
@@ -26,7 +28,7 @@ async function startEmptyLog(app) {
 test('the first shot is copied unasked, and comes back after a kill and a database that was emptied', async ({
   killable,
 }) => {
-  let app = await killable.open();
+  let app = await killable.start();
   await app.addBean();
   await app.logShot({ Dose: 18, Yield: 36 });
   await app.tab('Settings');
@@ -34,7 +36,7 @@ test('the first shot is copied unasked, and comes back after a kill and a databa
   await expect(app.region('Automatic copies')).toContainText('1 shot, 1 bean');
   await expect(app.text('No snapshots yet')).toBeVisible();
 
-  app = await killable.restart();
+  app = await killable.start();
   await expect(app.text('1:2.00')).toBeVisible();
   // expo-sqlite empties a file whose header is damaged.
   await changeDatabase(app.page, (bytes) => bytes.fill(7, 100, 101), { from: 0 });
@@ -43,14 +45,14 @@ test('the first shot is copied unasked, and comes back after a kill and a databa
   await app.tap('Open Recovery');
   await app.tap('Recover the log');
   await expect(app.region('Log recovered')).toContainText(/From the copy of Today.*1 shot, 1 bean/);
-  app = await killable.restart();
+  app = await killable.start();
   await expect(app.text('1:2.00')).toBeVisible();
 });
 
 test('an empty log and its new shot outlast a kill, and the old log is exported and brought back', async ({
   killable,
 }) => {
-  let app = await killable.open();
+  let app = await killable.start();
   await loadLog(app, await seededLog({ shots: 5, beans: 1 }));
   await changeDatabase(app.page, spoil('quarantine'));
   await startEmptyLog(app);
@@ -58,7 +60,7 @@ test('an empty log and its new shot outlast a kill, and the old log is exported 
   await app.addBean('Kayanza');
   await app.logShot({ Dose: 18, Yield: 45 });
 
-  app = await killable.restart('/', (page) => page.addInitScript(() => localStorage.clear()));
+  app = await killable.start('/', (page) => page.addInitScript(() => localStorage.clear()));
   await expect(app.text('1:2.50')).toBeVisible();
   await app.page.goto('/recovery');
   const exported = await download(app, () => app.tap('Export Earlier log 1'));
@@ -70,7 +72,7 @@ test('an empty log and its new shot outlast a kill, and the old log is exported 
 });
 
 test('a kill while a file is being written leaves no half of it, and the next is whole', async ({ killable }) => {
-  let app = await killable.open();
+  let app = await killable.start();
   await loadLog(app, await seededLog({ shots: 5, beans: 1 }));
   await app.page.addInitScript(() => {
     const post = Worker.prototype.postMessage;
@@ -83,7 +85,7 @@ test('a kill while a file is being written leaves no half of it, and the next is
   await app.tap('Take snapshot');
   await app.page.waitForFunction(() => window.isHeld);
 
-  app = await killable.restart('/recovery');
+  app = await killable.start('/recovery');
   await expect(app.region('Snapshots')).toContainText('Before replacing');
   await expect(app.region('Snapshots')).not.toContainText('Taken by you');
   await app.tap('Take snapshot');
@@ -161,4 +163,18 @@ test('an import that ends after its screen was left says so, and its snapshot na
   await expect(app.text('Import complete: old phone.json')).toBeVisible();
   await page.goto('/recovery');
   await expect(app.region('Snapshots')).toContainText(/Before a merge.*With old phone\.json/);
+});
+
+test('at 320 px, the notices and the steps of a recovery are whole, in reach and without advice', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const faults = [];
+  await tour(app, async (name) => {
+    for (const check of [adviceOn, accessFaults, cutOffOn, brokenOn, outOfReachOn]) {
+      faults.push(...(await check(page)).map((fault) => `${name}: ${fault}`));
+    }
+  });
+  expect(faults).toEqual([]);
 });

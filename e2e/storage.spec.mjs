@@ -4,8 +4,9 @@ import { createHash } from 'node:crypto';
 import { App } from './support/App.mjs';
 import { leaveApp } from './support/databaseFile.mjs';
 import { download, importFile, sample } from './support/dataSteps.mjs';
-import { expect, test } from './support/killable.mjs';
+import { test } from './support/killable.mjs';
 import { loadLog, seededLog } from './support/logs.mjs';
+import { expect } from './support/test.mjs';
 
 async function expectNoDamage(app, cause) {
   await expect(app.text(cause)).toBeVisible();
@@ -48,7 +49,7 @@ test('a file that another page still holds is no damage, and Try again opens the
 
 test('a first visit on a nearly full disk works once there is room', async ({ killable, origin }) => {
   let session;
-  const app = await killable.open('/', async (page) => {
+  const app = await killable.start('/', async (page) => {
     session = await page.context().newCDPSession(page);
     await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 60_000 });
   });

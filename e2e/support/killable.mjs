@@ -1,66 +1,47 @@
+import { once } from 'node:events';
+
 import { chromium } from '@playwright/test';
 
+import { launchOptions } from '../../scripts/chromium.cjs';
 import { App } from './App.mjs';
-import { test as base } from './test.mjs';
+import { test as base, expect } from './test.mjs';
 
-/** A Chromium whose profile is on disk, so that it can be killed and started again on what had reached the disk. */
-class KillableBrowser {
-  #context = null;
-  errors = [];
-
-  constructor(profile, options) {
-    Object.assign(this, { profile, options });
-  }
-
-  /** Starts the browser, and opens the app at a path. `prepare` gets the page before that. */
-  async open(path = '/', prepare = undefined) {
-    this.#context = await chromium.launchPersistentContext(this.profile, this.options);
-    const [page] = this.#context.pages();
-    page.on('pageerror', (error) => this.errors.push(error.message));
-    await prepare?.(page);
-    await page.goto(path);
-    return new App(page);
-  }
-
-  /** SIGKILL to each of its processes: nothing is flushed, and no page is told. */
-  async kill() {
-    const session = await this.#context.browser().newBrowserCDPSession();
+/** Opens the app in a browser that keeps its profile in a folder, and that `kill` ends without notice. */
+export async function openKillable(profile, baseURL, path = '/', prepare = undefined) {
+  const context = await chromium.launchPersistentContext(profile, {
+    ...launchOptions(),
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    serviceWorkers: 'block',
+  });
+  const [page] = context.pages();
+  await prepare?.(page);
+  await page.goto(path);
+  async function kill() {
+    const session = await context.browser().newBrowserCDPSession();
     const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-    const closed = this.#context.waitForEvent('close');
-    for (const { id } of processInfo) {
-      try {
-        process.kill(id, 'SIGKILL');
-      } catch (error) {
-        // It ended with its parent.
-        if (error.code !== 'ESRCH') throw error;
-      }
-    }
+    const closed = once(context, 'close');
+    process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
     await closed;
-    await this.close();
   }
-
-  /** Kills the browser, and opens the app again. */
-  async restart(path, prepare) {
-    await this.kill();
-    return this.open(path, prepare);
-  }
-
-  async close() {
-    await this.#context?.close();
-    this.#context = null;
-  }
+  return { app: new App(page), kill };
 }
 
-export { expect } from './test.mjs';
-
-/** Adds the fixture `killable`. An uncaught error in any of its pages fails the test. */
+/** Adds `killable`, whose `start(path, prepare)` kills the browser that runs, and opens the app on the same profile. */
 export const test = base.extend({
-  killable: async ({ origin, launchOptions }, provide, testInfo) => {
-    const { viewport, hasTouch, locale, timezoneId, serviceWorkers } = testInfo.project.use;
-    const options = { ...launchOptions, viewport, hasTouch, locale, timezoneId, serviceWorkers, baseURL: origin };
-    const browser = new KillableBrowser(testInfo.outputPath('profile'), options);
-    await provide(browser);
-    await browser.close();
-    base.expect(browser.errors).toEqual([]);
+  killable: async ({ origin }, provide, testInfo) => {
+    const errors = [];
+    let running;
+    async function start(path, prepare) {
+      await running?.kill();
+      running = await openKillable(testInfo.outputPath('profile'), origin, path, (page) => {
+        page.on('pageerror', (error) => errors.push(error.message));
+        return prepare?.(page);
+      });
+      return running.app;
+    }
+    await provide({ start });
+    await running?.kill();
+    expect(errors).toEqual([]);
   },
 });

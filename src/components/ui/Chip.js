@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/theme/Icon';
@@ -7,27 +6,38 @@ import { makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+/** @import { ReactNode } from 'react' */
+/** @import { IconName } from '@/components/theme/Icon' */
+
 /**
- * An active filter. A tap removes it.
- * @param {{ label: string, onRemove: () => void }} props
+ * A short choice, or an active filter that a tap removes.
+ * @param {{ label: string, name?: string, icon?: IconName, isChosen?: boolean, onPress: () => void }} props `name` is for a screen reader.
  */
-export function Chip({ label, onRemove }) {
+export function Chip({ label, name = label, icon, isChosen, onPress }) {
   const styles = useStyles();
   return (
-    <Tappable aria-label={t`Remove ${label}`} onPress={onRemove} style={styles.target}>
-      <View style={[layout.row, styles.chip]}>
-        <Text variant="control" style={layout.shrink}>
+    <Tappable aria-label={name} aria-current={isChosen} onPress={onPress} style={styles.target}>
+      <View style={[layout.row, styles.chip, isChosen && styles.chosen]}>
+        <Text variant="control" tone={isChosen ? 'onAction' : 'ink'} style={layout.shrink}>
           {label}
         </Text>
-        <Icon name="close" size={18} />
+        {icon && <Icon name={icon} size={18} />}
       </View>
     </Tappable>
   );
 }
 
+/** @param {{ label: string, children: ReactNode }} props */
+export const ChipRow = ({ label, children }) => (
+  <View role="group" aria-label={label} style={[layout.wrap, { rowGap: 0 }]}>
+    {children}
+  </View>
+);
+
 const useStyles = makeStyles((colors) => ({
-  target: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
   chip: {
+    justifyContent: 'center',
     paddingHorizontal: 10,
     paddingVertical: 7,
     borderRadius: RADIUS,
@@ -35,4 +45,5 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.edge,
     backgroundColor: colors.tint,
   },
+  chosen: { borderColor: colors.action, backgroundColor: colors.action },
 }));

@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path';
 
 import { describeError } from '@/redux/model/problems/errors';
 import { ENTITIES } from '@/redux/model/records/records';
-import { shotsApi } from '@/redux/shots/shotsApi';
+import { addShot } from '@/redux/shots/shotSql';
 import { bundleSource } from '@/scripts/bundleSource.cjs';
 import { backupOf } from '@/testing/backupOf';
 import { byId } from '@/testing/dataApp';
@@ -152,7 +152,7 @@ test.each([
   let saving;
   app.onCall = (_, [statement]) => {
     if (saving || !/INSERT INTO shots/.test(statement)) return;
-    saving = app.dispatch(shotsApi.endpoints.saveShot.initiate({ shot })).unwrap();
+    saving = app.database.write((sql) => addShot(sql, { shot }));
     if (ending === 'fails') throw new Error('Injected fault');
   };
   await app.import(backupOf(NEW)).catch(() => {});

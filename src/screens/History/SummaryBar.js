@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles, TOUCH } from '@/components/theme/theme';
+import { forText, makeStyles, roomFor, TOUCH } from '@/components/theme/theme';
 import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { formatAmount, formatValue, labelWithUnit } from '@/redux/model/display/format';
+import { formatAmount, formatRecipe, formatValue, labelWithUnit } from '@/redux/model/display/format';
 import { describeError } from '@/redux/model/problems/errors';
 import { FIELD, SUMMARISED } from '@/redux/model/records/fields';
 import { countOf } from '@/redux/model/values/countOf';
@@ -61,7 +61,11 @@ function SummaryTable({ summary, display }) {
           </Text>
           <View style={styles.cells}>
             {cells.map((cell, index) => (
-              <Text key={columns[index]} variant={index === 0 ? 'control' : 'cell'} style={styles.cell}>
+              <Text
+                key={columns[index]}
+                variant={index === 0 ? 'control' : 'cell'}
+                style={[styles.cell, roomFor(cell.padEnd(4, '0'))]}
+              >
                 {cell}
               </Text>
             ))}
@@ -85,8 +89,7 @@ export function SummaryBar({ summary, error, display }) {
   const means =
     summary &&
     joinFacts(
-      t`Mean ${{ dose: formatAmount(FIELD.doseG, summary.doseG.mean, display) }} → ${{ beverage: formatValue(FIELD.yieldG, summary.yieldG.mean, display) }}`,
-      formatValue(FIELD.timeS, summary.timeS.mean, display),
+      t`Mean ${{ recipe: formatRecipe({ doseG: summary.doseG.mean, yieldG: summary.yieldG.mean, timeS: summary.timeS.mean }, display) }}`,
       formatValue(FIELD.ratio, summary.ratio.mean, display),
     );
   return (
@@ -107,7 +110,15 @@ const useStyles = makeStyles((colors) => ({
   bar: { minHeight: TOUCH, paddingHorizontal: 14, paddingVertical: 7, backgroundColor: colors.tint },
   table: { paddingHorizontal: 14, paddingVertical: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 3 },
-  label: { flexBasis: forText(80), flexShrink: 1 },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, flexShrink: 1, flexBasis: forText(176), minWidth: 0 },
-  cell: { flexGrow: 1, flexBasis: 0, minWidth: forText(44), textAlign: 'right' },
+  label: { flexBasis: forText(78), flexShrink: 1 },
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: forText(178),
+    minWidth: 0,
+    columnGap: 4,
+  },
+  cell: { flexGrow: 1, flexBasis: 0, minWidth: forText(35), textAlign: 'right' },
 }));
