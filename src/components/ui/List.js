@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER, makeStyles } from '@/components/theme/theme';
+import { IN_READING_ORDER } from './readingOrder';
 import { Heading } from './Text';
 
 /** A screenful at once. By default the list draws and measures two rows at a time. */
@@ -11,13 +12,16 @@ const FIRST_DRAW = { initialDrawBatchSize: 10 };
 /**
  * A virtualised list that fills a Screen with `scrolls={false}`.
  * @template T
- * @param {import('@shopify/flash-list').FlashListProps<T> & { topKey?: unknown }} props When `topKey`
- *   changes, the list goes back to its top.
+ * @param {import('@shopify/flash-list').FlashListProps<T> & { topKey?: unknown, shownIndex?: number }} props When `topKey`
+ *   changes, the list goes back to its top, and when `shownIndex` does, to that row.
  */
-export function List({ topKey, ...props }) {
+export function List({ topKey, shownIndex = -1, ...props }) {
   const styles = useStyles();
   const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<T> | null} */ (null));
   useEffect(() => list.current?.scrollToTop({ animated: false }), [topKey]);
+  useEffect(() => {
+    if (shownIndex >= 0) list.current?.scrollToIndex({ index: shownIndex, viewPosition: 0.5, animated: false });
+  }, [shownIndex]);
   return (
     <FlashList
       ref={list}
@@ -28,6 +32,7 @@ export function List({ topKey, ...props }) {
       // Otherwise a new first row would be added out of sight, above the top.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
+      {...IN_READING_ORDER}
       {...props}
     />
   );

@@ -4,13 +4,16 @@ import once from 'lodash/once';
 
 import { openAppDatabase } from '@/redux/database/appDatabase';
 import { device } from '@/redux/device/device';
+import { systemOffsets } from '@/redux/device/timeZone';
 import { speakEnglish } from '@/redux/model/values/language';
+import { setDeviceOffsets } from '@/redux/model/values/time';
 import { createStore } from '@/redux/store';
 import { callAtRest, guardLog } from '@/redux/transfer/guardLog';
 
 /** The running app's store, on the real database and device. */
 export const getAppStore = once(() => {
   speakEnglish();
+  setDeviceOffsets(systemOffsets());
   const services = { database: openAppDatabase(), device };
   const store = createStore(services);
   callAtRest(store, guardLog(store, services));

@@ -14,9 +14,10 @@ import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
-import { datePresets, daysUpTo, filterError, NO_FILTER } from '@/redux/model/records/historyFilter';
+import { datePresets, filterError, NO_FILTER, recentDays } from '@/redux/model/records/historyFilter';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { today } from '@/redux/model/values/time';
+import { BeanFilters } from './BeanFilters';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 
@@ -34,7 +35,7 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
   const { search, ...choices } = filter;
   const error = filterError(filter);
   const preset = datePresets().find(
-    ({ value }) => filter.toDay === today() && filter.fromDay === daysUpTo(value, today()).fromDay,
+    ({ value }) => filter.toDay === null && filter.fromDay === recentDays(value, today()).fromDay,
   )?.value;
 
   /** @param {import('@/redux/model/records/records').LibraryKind} kind */
@@ -66,6 +67,7 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
   return (
     <Sheet title={t`Filter`} onDismiss={onDismiss} footer={footer}>
       {pickerOf('beans')}
+      <BeanFilters filter={filter} beans={library.beans} onChange={change} />
       <Columns least={EQUIPMENT_KINDS.some((kind) => filter[REFERENCE_KEYS[kind]]) ? 250 : 100} gap={10}>
         {EQUIPMENT_KINDS.map(pickerOf)}
       </Columns>
@@ -75,7 +77,7 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
             label={t`Dates`}
             options={datePresets()}
             value={preset ?? null}
-            onChange={(days) => change(days === preset ? { fromDay: null, toDay: null } : daysUpTo(days, today()))}
+            onChange={(days) => change(days === preset ? { fromDay: null, toDay: null } : recentDays(days, today()))}
           />
           <Columns least={filter.fromDay || filter.toDay ? 200 : 160} gap={10}>
             <DateField

@@ -25,6 +25,7 @@ import { EarlierLogs } from './EarlierLogs';
 import { LogFault } from './LogFault';
 import { QuarantineHeader } from './QuarantineHeader';
 import { reasonOf, titleOf } from './quarantineText';
+import { RecentChanges } from './RecentChanges';
 import { RecoveryReport } from './RecoveryReport';
 import { AutomaticCopies, Snapshots } from './Snapshots';
 
@@ -68,6 +69,7 @@ export function RecoveryScreen() {
         <LogFault fault={fault} job={job} retry={{ busy: isFetching, onPress: refetch }} onRecovered={setFindings} />
       )}
       {findings && !fault && <RecoveryReport findings={findings} />}
+      <RecentChanges />
       <AutomaticCopies {...restoring} />
       <Snapshots {...restoring} />
       <EarlierLogs job={job} canMerge={!fault} />

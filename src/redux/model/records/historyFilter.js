@@ -6,6 +6,11 @@ import { addDays, isDay } from '@/redux/model/values/time';
  * @typedef {object} HistoryFilter
  * @property {string} search
  * @property {string | null} beanId
+ * @property {boolean} allBags Every bag of that bean's coffee.
+ * @property {string | null} roaster
+ * @property {string | null} origin
+ * @property {string | null} process
+ * @property {string | null} roastLevel
  * @property {string | null} machineId
  * @property {string | null} grinderId
  * @property {string | null} basketId
@@ -21,6 +26,11 @@ import { addDays, isDay } from '@/redux/model/values/time';
 export const NO_FILTER = {
   search: '',
   beanId: null,
+  allBags: false,
+  roaster: null,
+  origin: null,
+  process: null,
+  roastLevel: null,
   machineId: null,
   grinderId: null,
   basketId: null,
@@ -32,18 +42,23 @@ export const NO_FILTER = {
   bestOnly: false,
 };
 
+/** The fields of a bean that a filter can name a value of. */
+export const BEAN_FILTERS = /** @type {const} */ (['roaster', 'origin', 'process', 'roastLevel']);
+
 /** Each value is a number of days, today included. */
 export const datePresets = () =>
   [1, 7, 30].map((days) => ({ value: days, label: plural(days, { 1: 'Today', one: '# day', other: '# days' }) }));
 
 /**
+ * It has no last day: where a shot was pulled, it may be tomorrow already.
  * @param {number} days
- * @param {string} lastDay
+ * @param {string} today
  */
-export const daysUpTo = (days, lastDay) => ({ fromDay: addDays(lastDay, 1 - days), toDay: lastDay });
+export const recentDays = (days, today) => ({ fromDay: addDays(today, 1 - days), toDay: null });
 
 /** @param {HistoryFilter} filter */
-export const isFiltering = ({ search, ...choices }) => search.trim() !== '' || Object.values(choices).some(Boolean);
+export const isFiltering = ({ search, allBags, ...choices }) =>
+  search.trim() !== '' || Object.values(choices).some(Boolean);
 
 /** @param {HistoryFilter} filter */
 export function filterError({ fromDay, toDay, minRating, maxRating }) {

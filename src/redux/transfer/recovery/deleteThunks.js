@@ -51,6 +51,7 @@ export const eraseEverything =
     const results = await Promise.allSettled([
       ...[SNAPSHOTS, COPIES, FEEDBACK_FOLDER].map((folder) => device.files.removeFolder(folder)),
       device.sharing.eraseCopies(),
+      device.erasePhotoCopies(),
       device.keyValues.set(LAST_BACKUP_KEY, null),
       database.beside((files) => files.eraseSetAside()),
     ]);

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
+import { changesApi } from '@/redux/changes/changesApi';
 import { filterChanged } from '@/redux/history/filterSlice';
 import { readForm } from '@/redux/model/records/form';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
@@ -10,7 +11,6 @@ import { selectDrafts } from '@/redux/shots/editor/draftSql';
 import { changeFields } from '@/redux/shots/editor/editDraft';
 import { openEditor } from '@/redux/shots/editor/openEditor';
 import { addShot } from '@/redux/shots/shotSql';
-import { deleteWithUndo } from '@/redux/shots/undoSlice';
 import { applyImport, keepDamagedFile } from '@/redux/transfer/import/importThunks';
 import {
   countQuarantine,
@@ -210,10 +210,10 @@ describe('Delete all data', () => {
   test('can be undone from its snapshot, and leaves quarantine, but no draft and no Undo', async () => {
     const app = await openUsedApp();
     await app.database.write((sql) => addShot(sql, { shot: aShot({ id: 'deleted' }) }));
-    await app.dispatch(deleteWithUndo('deleted'));
+    await app.dispatch(changesApi.endpoints.deleteShots.initiate({ ids: ['deleted'] }));
     await app.dispatch(deleteAllData());
     expect(await app.records()).toEqual(byId({}));
-    expect(app.getState()).toMatchObject({ filter: NO_FILTER, deletedShots: [] });
+    expect(app.getState()).toMatchObject({ filter: NO_FILTER, undoable: [] });
     expect(await app.database.enqueue((sql) => selectDrafts(sql, app.device))).toEqual([]);
     expect(await app.quarantine()).toHaveLength(1);
     await app.dispatch(restoreSnapshot((await app.snapshots())[0]));
