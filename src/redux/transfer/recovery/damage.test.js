@@ -229,7 +229,7 @@ describe('a database that cannot be read', () => {
   });
 });
 
-test('every table has rowids and plain column types, which a salvage and a snapshot rely on', async () => {
+test('every table has rowids and plain column types, which a salvage relies on', async () => {
   const { database } = await openApp();
   const odd = await database.enqueue(async (sql) => {
     const found = await sql.all("SELECT name FROM pragma_table_list WHERE wr OR type NOT IN ('table', 'view')");
