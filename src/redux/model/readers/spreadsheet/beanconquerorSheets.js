@@ -1,0 +1,80 @@
+// Beanconqueror's Excel export, or its first sheet saved as CSV, is read as the backup that it stands for.
+import { contentOf } from '@/redux/model/readers/beanconqueror/backupContent';
+import { readBeanconqueror } from '@/redux/model/readers/beanconqueror/readBeanconqueror';
+import { fitNumber } from '@/redux/model/readers/foreign/foreignValues';
+import { guessStyle } from '@/redux/model/readers/foreign/methods';
+import { createNotices } from '@/redux/model/readers/foreign/notices';
+import { createQuestions } from '@/redux/model/readers/foreign/questions';
+import { FIELD } from '@/redux/model/records/fields';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { brewRowsOf, roastDatesOf, toBackupBrew, toBackupLibrary } from './beanconquerorColumns';
+import { readAmount } from './notation/amounts';
+import { readDate, toDay } from './notation/dates';
+import { createRowIds } from './records/rowIds';
+import { askDateOrder } from './values/dateOrder';
+import { fitForeignGrind } from './values/fitters';
+import { NOON, toMoment } from './values/timeline';
+
+/** @import { Source } from '@/redux/model/readers/reading' */
+/** @import { BrewRow } from './beanconquerorColumns' */
+/** @import { Sheet } from './cells/sheet' */
+/** @import { WrittenDate } from './notation/dates' */
+/** @import { Asking } from './values/rows' */
+
+/**
+ * A brew has no id in the export. It gets that of any spreadsheet's row.
+ * @param {BrewRow} brew
+ */
+const valuesInId = ({ dose, beverage, time, grind }) => ({
+  doseG: fitNumber(FIELD.doseG, readAmount(dose).value, dose),
+  yieldG: fitNumber(FIELD.yieldG, readAmount(beverage).value, beverage),
+  timeS: fitNumber(FIELD.timeS, readAmount(time).value, time),
+  grindSetting: fitForeignGrind(grind),
+});
+
+/**
+ * @param {Sheet[]} sheets
+ * @param {Asking} asking
+ */
+async function toBackup(sheets, { questions, notices, pause }) {
+  const rows = brewRowsOf(sheets);
+  /** @type {(WrittenDate | null)[]} */
+  const dates = [];
+  await eachWithPauses(rows, pause, ({ date }) => dates.push(readDate(date)));
+  const order = askDateOrder([...dates, ...roastDatesOf(sheets).map(readDate)], questions, notices) ?? 'dmy';
+
+  const idOfRow = createRowIds();
+  /** @type {unknown[]} */
+  const brews = [];
+  await eachWithPauses(rows, pause, (row, index) => {
+    const date = dates[index];
+    const [day, clock] = [date && toDay(date, order, 0), date?.clock ?? null];
+    const seconds = day ? Date.parse(toMoment(day, clock ?? NOON).pulledAt) / 1000 : null;
+    brews.push(toBackupBrew(row, idOfRow(day ?? row.date, clock, row.bean, valuesInId(row)), seconds));
+  });
+
+  /** A bean without a roast date has words in that cell. @param {string} cell */
+  function toRoastDay(cell) {
+    const date = readDate(cell);
+    return date ? (toDay(date, order, 0) ?? cell) : '';
+  }
+  return { ...toBackupLibrary(sheets, rows, toRoastDay), BREWS: brews };
+}
+
+/**
+ * @param {Sheet[]} sheets
+ * @returns {Source}
+ */
+export const openBeanconquerorExport = (sheets) => ({
+  async read(answers, context) {
+    const [questions, notices] = [createQuestions(answers), createNotices()];
+    const content = contentOf(await toBackup(sheets, { questions, notices, pause: context.pause }));
+    // The first sheet alone has no styles.
+    for (const preparation of content.preparations.filter(({ style }) => !style)) {
+      const brews = content.brews.filter(({ preparationId }) => preparationId === preparation.id);
+      preparation.style = guessStyle(preparation.name, brews);
+    }
+    const reading = await readBeanconqueror(content, notices.list(), answers, context);
+    return { ...reading, source: 'csv', questions: [...questions.list, ...reading.questions] };
+  },
+});
