@@ -122,7 +122,7 @@ export const MIGRATIONS = [
   `
   CREATE TABLE backed_up_shots (id TEXT PRIMARY KEY NOT NULL) STRICT;
   CREATE TABLE shots_in_no_backup (
-    serial INTEGER PRIMARY KEY REFERENCES shots ON DELETE CASCADE,
+    serial INTEGER PRIMARY KEY REFERENCES shots ON DELETE CASCADE ON UPDATE CASCADE,
     addedAtS INTEGER NOT NULL
   ) STRICT;
   INSERT INTO shots_in_no_backup SELECT serial, min(unixepoch(), coalesce(unixepoch(createdAt), 0)) FROM shots;
