@@ -133,4 +133,15 @@ export const MIGRATIONS = [
   UPDATE OR IGNORE quarantine SET id = rawJson ->> '$.id'
   WHERE entity = 'shots' AND (reason ->> '$[0].text' GLOB 'Row *' OR reason ->> '$[0].text' GLOB 'This brew*');
   `,
+  `
+  CREATE TABLE backed_up_shots (id TEXT PRIMARY KEY NOT NULL) STRICT;
+  CREATE TABLE shots_in_no_backup (
+    serial INTEGER PRIMARY KEY REFERENCES shots ON DELETE CASCADE ON UPDATE CASCADE,
+    addedAtS INTEGER NOT NULL
+  ) STRICT;
+  INSERT INTO shots_in_no_backup SELECT serial, min(unixepoch(), coalesce(unixepoch(createdAt), 0)) FROM shots;
+  CREATE TRIGGER shot_arrived AFTER INSERT ON shots WHEN new.id NOT IN backed_up_shots BEGIN
+    INSERT INTO shots_in_no_backup VALUES (new.serial, unixepoch()) ON CONFLICT DO NOTHING;
+  END;
+  `,
 ];

@@ -9,11 +9,11 @@ import { foldForSearch } from '@/redux/model/values/search';
 /** The fields behind a shot's `searchText` column. */
 const SEARCHED_KEYS = ['notes', 'grindSetting'];
 
-/** @param {Entity} entity */
-const columnsOf = (entity) =>
-  keysOf(ENTITY_FIELDS[entity])
-    .map((key) => `${entity}.${key}`)
-    .join(', ');
+/**
+ * @param {Entity} entity
+ * @param {string[]} [keys]
+ */
+const columnsOf = (entity, keys = keysOf(ENTITY_FIELDS[entity])) => keys.map((key) => `${entity}.${key}`).join(', ');
 
 /**
  * @param {Entity} entity
@@ -31,10 +31,11 @@ function withBooleans(entity, rows) {
  * @param {E} entity
  * @param {string} [clauses] WHERE, ORDER BY and LIMIT.
  * @param {Params} [params]
+ * @param {string[]} [keys] For a database that is not migrated yet, those that it has.
  * @returns {Promise<Records[E][]>}
  */
-export const selectRecords = async (sql, entity, clauses = '', params = []) =>
-  withBooleans(entity, await sql.all(`SELECT ${columnsOf(entity)} FROM ${entity} ${clauses}`, params));
+export const selectRecords = async (sql, entity, clauses = '', params = [], keys = undefined) =>
+  withBooleans(entity, await sql.all(`SELECT ${columnsOf(entity, keys)} FROM ${entity} ${clauses}`, params));
 
 /**
  * @template {Entity} E

@@ -69,3 +69,14 @@ export async function selectGrindUse(sql, filter) {
     ),
   );
 }
+
+/**
+ * Counts in the table itself, to tell whether a damaged index left shots out of the pages.
+ * @param {Sql} sql
+ * @param {HistoryFilter} filter
+ * @returns {Promise<number>}
+ */
+export async function countWithoutIndex(sql, filter) {
+  const { where, params } = await whereOf(sql, filter);
+  return (await sql.all(`SELECT count(*) AS count FROM shots NOT INDEXED ${where}`, params))[0].count;
+}

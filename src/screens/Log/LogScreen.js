@@ -14,6 +14,7 @@ import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { useLogQuery } from '@/redux/shots/shotsApi';
 import { ActiveBean } from './ActiveBean';
+import { BackupNotice } from './BackupNotice';
 import { BagShots } from './BagShots';
 import { OpenBags, useOpenBags } from './OpenBags';
 import { RecentShots } from './RecentShots';
@@ -65,6 +66,7 @@ export default function LogScreen() {
     >
       <UpdateNotice />
       <UnsavedShots />
+      <BackupNotice />
       <ActiveBean
         bean={bean}
         recentBags={showsBags ? [] : log.recentBags}

@@ -3,6 +3,9 @@
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
+/** That of a stand-in for a lost item: so early that the real record wins any merge. */
+export const STAND_IN_TIME = new Date(0).toISOString();
+
 /** @typedef {{ pulledAt: string, utcOffsetMinutes: number | null }} Moment */
 
 /** @param {number} time */

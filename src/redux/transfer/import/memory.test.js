@@ -156,7 +156,7 @@ describe('the memory of imports', () => {
     const app = await used();
     expect(readFileSync(app.databasePath).includes('"yieldG":37')).toBe(true);
     await app.dispatch(eraseEverything());
-    expect(readFileSync(app.databasePath).includes('"yieldG":37')).toBe(false);
+    expect(readFileSync(app.connection.name).includes('"yieldG":37')).toBe(false);
   });
 
   test("can point a file's bean at another, which the file then leaves as it is", async () => {

@@ -60,7 +60,7 @@ export const forget = (sql, memories) =>
  * @param {Sql} sql
  * @param {ReturnType<typeof import('@/redux/model/formats/backupFormat').createJsonObject>} data
  */
-export async function addMemories(sql, data) {
+export async function addMemories(sql, data, pageSize = RECORDS_PER_PAGE) {
   if ((await sql.all('SELECT 1 FROM imported LIMIT 1')).length === 0) return;
   await data.addList('imported', (append) =>
     eachPage(
@@ -68,10 +68,11 @@ export async function addMemories(sql, data) {
         selectMemories(
           sql,
           `WHERE rowid > coalesce((SELECT rowid FROM imported WHERE entity = ? AND id = ?), 0)
-           ORDER BY rowid LIMIT ${RECORDS_PER_PAGE}`,
+           ORDER BY rowid LIMIT ${pageSize}`,
           [last?.entity ?? '', last?.id ?? ''],
         ),
       (page) => append(toBackupGroups(page)),
+      pageSize,
     ),
   );
 }

@@ -3,6 +3,7 @@ import pick from 'lodash/pick';
 
 import { ENTITIES } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { STAND_IN_TIME } from '@/redux/model/values/time';
 import { contentKeys, isBlank, justAfter, offerValues, wasEdited } from './versions';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -53,7 +54,8 @@ function findMarkTimes(inFile, here, localBests) {
 function mergeVersions(entity, record, before, { original, markTimes, answers }) {
   // An item with another creation time was made from its name in a table. Its blanks were never cleared,
   // and until it is edited, its update time is only that of a shot.
-  const areApart = entity !== 'shots' && record.createdAt !== before.createdAt;
+  const hasStandIn = [record, before].some(({ updatedAt }) => updatedAt === STAND_IN_TIME);
+  const areApart = entity !== 'shots' && !hasStandIn && record.createdAt !== before.createdAt;
   const [fileTime, localTime] = [record, before].map((one) => (areApart && !wasEdited(one) ? '' : one.updatedAt));
   if (fileTime === localTime && !areApart) return {};
 
