@@ -1,6 +1,7 @@
 // What a keen user kept a spreadsheet for: totals, equipment and a recipe to pass on.
 import { loadSource } from '../scripts/loadSource.mjs';
-import { loadLog } from './support/logs.mjs';
+import { exportAs } from './support/dataSteps.mjs';
+import { loadLog, seededLog } from './support/logs.mjs';
 import { expect, test } from './support/test.mjs';
 
 const { aBean, anItem, aShot } = await loadSource('testing/records');
@@ -56,6 +57,60 @@ test('a grinder’s page gives its use, and each bean’s latest and best settin
   await expect(app.text('3 shots · Latest setting 12 · Marked best 10')).toBeVisible();
   await app.open('House');
   await expect(app.shotRows()).toHaveCount(3);
+});
+
+test('an event is counted from, named in a comparison, edited and deleted', async ({ app, page }) => {
+  await page.goto('/equipment/grinders/flat');
+  await app.tap('Add event');
+  await app.tap('Save');
+  await expect(app.text('Not saved. Name is required.')).toBeVisible();
+  await app.fill({ Name: 'Burrs changed' });
+  await page.getByLabel('Date and time').fill('2026-03-03T12:00');
+  await app.tap('Save');
+  await expect(app.region('Events')).toContainText('Burrs changed3 Mar 2026 · 1 shot and 0.018 kg since');
+
+  await page.goto('/shot/c');
+  await expect(app.region('What changed')).toContainText('Flat: Burrs changed');
+  await expect(app.region('vs previous shot')).toContainText('Between these shotsFlat: Burrs changed');
+
+  await page.goto('/equipment/grinders/flat');
+  await app.open('Burrs changed');
+  await page.getByLabel('Date and time').fill('2026-03-01T12:00');
+  await app.tap('Save');
+  await app.open('Burrs changed 1 Mar 2026 · 3 shots');
+  await app.tap('Delete');
+  await app.confirm('Delete');
+  await expect(app.region('Events')).toContainText('Note a repair');
+});
+
+test('the report holds the filter’s totals as text', async ({ app, context }) => {
+  await app.tab('History');
+  await app.fill({ Search: 'house' });
+  await app.tap('Statistics');
+  await expect(app.region('Totals')).toContainText('Shots3');
+  await app.tap('Export a report');
+  const { name, text } = await exportAs(app);
+  expect(name).toMatch(/^espresso-report-.*\.html$/);
+  const report = await context.newPage();
+  await report.setContent(text);
+  await expect(report.getByRole('row', { name: /^House <b> 3 18\.0 37\.3/ })).toBeVisible();
+  await expect(report.getByText('Decaf')).toHaveCount(0);
+});
+
+test('the report of a long log with long names prints on one page', async ({ app, page, context }) => {
+  const log = await seededLog({ shots: 900, beans: 60 });
+  log.grinders = Array.from({ length: 9 }, (_, index) => anItem('grinders', { id: `g${index}` }));
+  log.shots.forEach((each, index) => (each.grinderId = `g${index % 9}`));
+  [...log.beans, ...log.grinders].forEach((item, index) => (item.name = `Lot ${index} `.padEnd(200, 'long name ')));
+  for (const bean of log.beans)
+    Object.assign(bean, { roaster: bean.name, origin: bean.name, price: 12, bagWeightG: 250 });
+  await loadLog(app, log);
+  await page.goto('/export?format=report');
+  const report = await context.newPage();
+  await report.setContent((await exportAs(app)).text);
+  for (const format of ['A4', 'Letter']) {
+    expect((await report.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+  }
 });
 
 test('a recipe is copied without its note, unless that is asked for', async ({ app, page, context }) => {

@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
-import { ENTITIES, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { ENTITIES, EQUIPMENT_KINDS, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 
 const character = fc.oneof(
   fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }).filter((text) => text !== '\0'),
@@ -59,6 +59,8 @@ function link([lists, picks]) {
     shot.isPersonalBest &&= !marked.has(shot.beanId);
     if (shot.isPersonalBest) marked.add(shot.beanId);
   }
+  const equipment = EQUIPMENT_KINDS.flatMap((kind) => idsOf(kind).map((id) => ({ [REFERENCE_KEYS[kind]]: id })));
+  log.events = equipment.length > 0 ? log.events.map((event) => ({ ...event, ...pickFrom(equipment) })) : [];
   return log;
 }
 

@@ -66,7 +66,7 @@ test('the released CSV columns keep their names and places, and the backup its k
   );
   const released = require('./fixtures/releases/1.0.0/backup.json').data;
   const { data } = JSON.parse(await app.backup());
-  for (const entity of ENTITIES) {
+  for (const entity of ENTITIES.filter((each) => each in released)) {
     expect(Object.keys(data[entity][0])).toEqual(expect.arrayContaining(Object.keys(released[entity][0])));
   }
 });

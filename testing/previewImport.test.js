@@ -20,6 +20,7 @@ test('prints the records and the quarantine of a backup', () => {
     '1 grinders',
     '1 baskets',
     '3 shots',
+    '0 events',
     '1 quarantined',
     '0 questions',
   ]);

@@ -10,3 +10,13 @@ export const anItem = (kind, values) =>
 
 export const aShot = (values) =>
   blankRecord('shots', { id: 'shot', beanId: 'bean', pulledAt: AT, createdAt: AT, updatedAt: AT, ...values });
+
+export const anEvent = (values) =>
+  blankRecord('events', {
+    id: 'event',
+    name: 'Burrs changed',
+    happenedAt: AT,
+    createdAt: AT,
+    updatedAt: AT,
+    ...values,
+  });

@@ -3,7 +3,9 @@ import { expect } from '@playwright/test';
 import { backupOf } from '../../testing/backupOf.js';
 import { chooseFile, fileOf, sample } from './dataSteps.mjs';
 import { seededLog } from './logs.mjs';
+import { tourCharts } from './tours/charts.mjs';
 import { tourMerges } from './tours/merges.mjs';
+import { tourSheets } from './tours/sheets.mjs';
 
 /** A small log with something for quarantine. With `longNames`, every name is at its limit. */
 async function tourLog(longNames) {
@@ -13,6 +15,9 @@ async function tourLog(longNames) {
   log.shots.at(-1).notes = stretch('Blackcurrant, long finish');
   log.shots.at(-2).grinderId = log.grinders.find(({ id }) => id !== log.shots.at(-1).grinderId).id;
   log.beans[0].archived = true;
+  const { pulledAt, createdAt, updatedAt, machineId } = log.shots.at(-1);
+  const happenedAt = new Date(Date.parse(pulledAt) + 60_000).toISOString();
+  log.events = [{ id: 'event', name: stretch('Gasket changed'), happenedAt, machineId, createdAt, updatedAt }];
   log.shots.push({ ...log.shots[0], id: 'stray', beanId: 'unknown' }, { ...log.shots[0], id: 'heavy', doseG: 1800 });
   return log;
 }
@@ -175,6 +180,11 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.press(app.radio('Baskets'));
   await app.open('18 g basket');
   await see('Basket page', 'Beans served');
+  await app.tap('Add event');
+  await app.fill({ Name: longNames ? 'Descaled '.padEnd(200, 'W') : 'Descaled' });
+  await see('Event editor', app.title('New event'));
+  await app.tap('Save');
+  await see('Basket page, with an event', 'kg since');
   await app.tap('Edit');
   await see('Basket editor', app.field('Nominal dose'));
   await app.tap('Cancel');
@@ -202,6 +212,8 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await see('Quarantined item', app.field('Dose'));
 
   await tourMerges(app, look, { longNames });
+  await tourSheets(app, look, { longNames });
+  await tourCharts(app, look);
 
   await page.goto('/feedback');
   await app.fill({ Message: 'The timer is easy to read.' });

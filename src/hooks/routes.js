@@ -44,3 +44,6 @@ export const openItem = ({ kind, id }) =>
  * @param {'csv' | 'report'} format
  */
 export const openExport = (format) => router.navigate({ pathname: '/export', params: { format } });
+
+/** @param {{ id: string } | { kind: LibraryKind, itemId: string }} params An event, or the equipment that a new one is of. */
+export const openEventEditor = (params) => router.navigate({ pathname: '/event', params });

@@ -14,9 +14,16 @@ export function useDisplay() {
   const tempUnit = useAppSelector((state) => state.preferences.tempUnit);
   const decimals = useAppSelector((state) => state.preferences.decimals);
   const today = useAppSelector((state) => state.today);
-  const beans = useLibraryQuery().data?.beans;
+  const { beans, events } = useLibraryQuery().data ?? {};
   return useMemo(
-    () => ({ tempUnit, decimals, today, bags: beans && nameBags(beans), uses24HourClock: dispatch(readClockStyle()) }),
-    [tempUnit, decimals, today, beans, dispatch],
+    () => ({
+      tempUnit,
+      decimals,
+      today,
+      bags: beans && nameBags(beans),
+      events,
+      uses24HourClock: dispatch(readClockStyle()),
+    }),
+    [tempUnit, decimals, today, beans, events, dispatch],
   );
 }

@@ -59,13 +59,15 @@ export function useExport(onExported, options) {
   const job = useDataJob(options);
   const { ask, question } = useSavedQuestion();
 
-  /** @param {{ format: 'csv' | 'text', filter: HistoryFilter } | { format: 'backup' }} file */
+  /** @param {{ format: 'csv' | 'text' | 'report', filter: HistoryFilter } | { format: 'backup' }} file */
   const exportFile = (file) =>
     job.run(async (jobs, onProgress) => {
       const exported = await dispatch(
         file.format === 'backup'
           ? jobs.exportBackup(onProgress, ask)
-          : jobs.exportShots(file.format, file.filter, onProgress, ask),
+          : file.format === 'report'
+            ? jobs.exportReport(file.filter, ask)
+            : jobs.exportShots(file.format, file.filter, onProgress, ask),
       );
       onExported(exported);
       return exported && (describeLimits(exported) ?? describeExported(exported));

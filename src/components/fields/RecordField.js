@@ -1,5 +1,5 @@
 import { Segments } from '@/components/ui/Segments';
-import { FIELD, RATING_VALUES } from '@/redux/model/records/fields';
+import { DATE_FIELDS, RATING_VALUES } from '@/redux/model/records/fields';
 import { DateField } from './DateField';
 import { FieldFrame } from './FieldFrame';
 import { NumberField, TextField } from './TextField';
@@ -11,7 +11,7 @@ import { NumberField, TextField } from './TextField';
  * @param {Field} field
  */
 export const hasControl = (field) =>
-  field === FIELD.pulledAt || Boolean(field.refersTo) || !['id', 'instant', 'offset', 'flag'].includes(field.kind);
+  DATE_FIELDS.includes(field) || Boolean(field.refersTo) || !['id', 'instant', 'offset', 'flag'].includes(field.kind);
 
 /**
  * The control for a field of any record. A bean or a piece of equipment takes an ItemPicker instead.

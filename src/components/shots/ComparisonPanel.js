@@ -9,6 +9,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { compareShots } from '@/redux/model/display/comparison';
 import { formatPulledAt } from '@/redux/model/display/dateText';
+import { listEventsBetween } from '@/redux/model/display/eventText';
 
 /** @import { ComparisonRow } from '@/redux/model/display/comparison' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
@@ -60,6 +61,7 @@ function Row({ row: { label, difference, reference, current, changed }, referenc
 export function ComparisonPanel({ title, shot, reference, referenceName, absence, display, onOpen }) {
   const styles = useStyles();
   const isNarrow = usePaneWidth() < forText(DIFFERENCE_WIDTH + 2 * VALUE_WIDTH) + PADDING;
+  const events = reference ? listEventsBetween([reference, shot], display) : [];
   return (
     <Section title={title}>
       {reference ? (
@@ -84,6 +86,12 @@ export function ComparisonPanel({ title, shot, reference, referenceName, absence
               <Row key={row.key} row={row} referenceName={referenceName} isNarrow={isNarrow} />
             ))}
           </View>
+          {events.length > 0 && (
+            <View accessible style={styles.events}>
+              <Text variant="caption">{t`Between these shots`}</Text>
+              <Text variant="cell">{events.join('\n')}</Text>
+            </View>
+          )}
         </Card>
       ) : (
         <Card padded>
@@ -100,6 +108,7 @@ const useStyles = makeStyles((colors) => ({
   head: { minHeight: TOUCH, alignItems: 'center', alignContent: 'center' },
   rows: { paddingVertical: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingHorizontal: 14, paddingVertical: 5 },
+  events: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
   changed: { backgroundColor: colors.tint },
   difference: { flexGrow: 3, flexShrink: 1, flexBasis: forText(DIFFERENCE_WIDTH), minWidth: 0 },
   value: { flexGrow: 1, flexShrink: 1, flexBasis: forText(VALUE_WIDTH), textAlign: 'right' },

@@ -22,8 +22,8 @@ function Changes({ title, changes }) {
     >
       <Text variant="caption">{title}</Text>
       <View style={[layout.wrap, styles.changes]}>
-        {changes.map((change) => (
-          <Text key={change} variant="control" style={[layout.shrink, styles.change]}>
+        {changes.map((change, index) => (
+          <Text key={index} variant="control" style={[layout.shrink, styles.change]}>
             {change}
           </Text>
         ))}

@@ -5,7 +5,8 @@ import { UserError } from '@/redux/model/problems/errors';
 import { gainsFrom } from '@/redux/model/records/edits';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { REFERENCE_KEYS } from '@/redux/model/records/records';
-import { beginChange } from './journalSql';
+import { addStep, beginChange } from './journalSql';
+import { redirectImports } from './mergedImportsSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
@@ -91,7 +92,7 @@ export async function archiveItems(sql, { kind, ids, archived }) {
 }
 
 /**
- * Moves an item's shots to another, which gains the details that it lacks, and deletes it.
+ * Moves an item's shots and events to another, which gains the details that it lacks, and deletes it.
  * @param {Sql} sql
  * @param {{ kind: LibraryKind, sourceId: string, targetId: string, bestId?: string }} choice Of two marked bests, `bestId` keeps the mark.
  */
@@ -118,6 +119,11 @@ export async function mergeItems(sql, { kind, sourceId, targetId, bestId }) {
     }));
   }
   await edit('shots', idsOf(shots), () => ({ [key]: targetId }));
+  if (kind !== 'beans')
+    await edit('events', idsOf(await sql.all(`SELECT id FROM events WHERE ${key} = ?`, [sourceId])), () => ({
+      [key]: targetId,
+    }));
   await edit(kind, [sourceId], () => null);
+  await addStep(sql, change.id, 'imported', await redirectImports(sql, { kind, sourceId, targetId }));
   return change;
 }

@@ -8,7 +8,7 @@ import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { changeShot } from '@/redux/shots/shotSql';
 import { byId } from '@/testing/dataApp';
 import { freshApps } from '@/testing/freshApps';
-import { aBean, anItem, aShot } from '@/testing/records';
+import { aBean, anEvent, anItem, aShot } from '@/testing/records';
 import { seededLog } from '@/testing/seededLog';
 import { archiveItems, deleteShots, mergeItems, setItem } from './changeSql';
 import { selectChanges } from './journalSql';
@@ -17,6 +17,7 @@ import { undoChange } from './undoSql';
 const { newFolder, openApp } = freshApps();
 
 const LOG = seededLog({ shots: 60, beans: 4 });
+LOG.events = [anEvent({ basketId: LOG.baskets[0].id })];
 const [FIRST, SECOND] = LOG.beans;
 const bestOf = ({ shots }, { id }) => shots.find((shot) => shot.beanId === id && shot.isPersonalBest);
 const contentOf = (records) => mapValues(records, (list) => list.map((record) => omit(record, 'updatedAt')));

@@ -19,10 +19,23 @@ import { withChanges } from '@/redux/model/records/edits';
  * @typedef {(entity: Entity, ids: string[], changeOf: (record: any) => Values | null) => Promise<void>} EditRecords
  */
 
-export const MOST_CHANGES = 20;
+const MOST_CHANGES = 20;
 const RECORDS_PER_STEP = 2000;
 
 export const AMONG_IDS = 'WHERE id IN (SELECT value FROM json_each(?))';
+
+/**
+ * @param {Sql} sql
+ * @param {number} changeId
+ * @param {Entity | 'imported'} table
+ * @param {unknown} edits What Undo needs.
+ */
+export const addStep = (sql, changeId, table, edits) =>
+  sql.run('INSERT INTO change_steps (changeId, entity, edits) VALUES (?, ?, ?)', [
+    changeId,
+    table,
+    JSON.stringify(edits),
+  ]);
 
 /**
  * Call it within a transaction.
@@ -56,11 +69,7 @@ export async function beginChange(sql, summary) {
       }
       await upsertRecords(sql, entity, written);
       await sql.run(`DELETE FROM ${entity} ${AMONG_IDS}`, [JSON.stringify(deleted)]);
-      await sql.run('INSERT INTO change_steps (changeId, entity, edits) VALUES (?, ?, ?)', [
-        changeId,
-        entity,
-        JSON.stringify(edits),
-      ]);
+      await addStep(sql, changeId, entity, edits);
     }
   }
   return { change: { id: changeId, createdAt, summary }, edit };

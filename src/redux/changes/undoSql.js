@@ -7,6 +7,7 @@ import { withChanges } from '@/redux/model/records/edits';
 import { blankRecord } from '@/redux/model/records/fields';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { AMONG_IDS } from './journalSql';
+import { undoRedirection } from './mergedImportsSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Entity, LibraryKind, Shot } from '@/redux/model/records/records' */
@@ -83,6 +84,10 @@ export async function undoChange(sql, changeId) {
     [changeId],
   )) {
     const [{ entity, edits }] = await sql.all('SELECT entity, edits FROM change_steps WHERE rowid = ?', [step]);
+    if (entity === 'imported') {
+      await undoRedirection(sql, JSON.parse(edits));
+      continue;
+    }
     const records = await selectReverted(sql, entity, JSON.parse(edits));
     if (entity === 'shots') await fitShots(sql, records, losses);
     // A bean has one best at every moment, so marks are taken off before they are put on.

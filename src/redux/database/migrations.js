@@ -144,4 +144,16 @@ export const MIGRATIONS = [
     INSERT INTO shots_in_no_backup VALUES (new.serial, unixepoch()) ON CONFLICT DO NOTHING;
   END;
   `,
+  `
+  CREATE TABLE events (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL CHECK (name <> ''),
+    happenedAt TEXT NOT NULL,
+    machineId TEXT REFERENCES machines ON DELETE CASCADE,
+    grinderId TEXT REFERENCES grinders ON DELETE CASCADE,
+    basketId TEXT REFERENCES baskets ON DELETE CASCADE,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
+  ) STRICT;
+  `,
 ];

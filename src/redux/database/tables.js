@@ -20,8 +20,9 @@ const columnsOf = (entity, keys = keysOf(ENTITY_FIELDS[entity])) => keys.map((ke
  * @param {any[]} rows
  */
 function withBooleans(entity, rows) {
-  const flag = entity === 'shots' ? 'isPersonalBest' : 'archived';
-  for (const row of rows) row[flag] = row[flag] === 1;
+  for (const { key } of ENTITY_FIELDS[entity].filter(({ kind }) => kind === 'flag')) {
+    for (const row of rows) row[key] = row[key] === 1;
+  }
   return rows;
 }
 

@@ -1,8 +1,9 @@
-import { findRecord, NEWEST_FIRST } from '@/redux/database/tables';
+import { findRecord, NEWEST_FIRST, selectRecords, upsertRecords } from '@/redux/database/tables';
+import { withChanges } from '@/redux/model/records/edits';
 import { REFERENCE_KEYS } from '@/redux/model/records/records';
 
 /** @import { Sql } from '@/redux/database/database' */
-/** @import { LibraryKind } from '@/redux/model/records/records' */
+/** @import { EquipmentEvent, LibraryKind } from '@/redux/model/records/records' */
 /** @import { Moment } from '@/redux/model/values/time' */
 /** @typedef {{ kind: Exclude<LibraryKind, 'beans'>, id: string }} EquipmentKey */
 
@@ -20,6 +21,29 @@ const SETTINGS = `
   (SELECT grindSetting FROM shots INDEXED BY shots_by_bean
    WHERE beanId = served.beanId AND grinderId = ? AND grindSetting IS NOT NULL ${NEWEST_FIRST} LIMIT 1) AS latestSetting,
   (SELECT grindSetting FROM shots INDEXED BY one_best_per_bean WHERE beanId = served.beanId AND isPersonalBest = 1 AND grinderId = ?) AS bestSetting`;
+
+/**
+ * Newest first, each with the shots and grams since.
+ * @param {Sql} sql
+ * @param {EquipmentKey} key
+ */
+async function selectEvents(sql, { kind, id }) {
+  const key = REFERENCE_KEYS[kind];
+  const counted = [];
+  let since = { shots: 0, grams: 0, until: '~' };
+  // Each shot is read once, for the latest event before it.
+  for (const event of await selectRecords(sql, 'events', `WHERE ${key} = ? ORDER BY happenedAt DESC, createdAt DESC`, [
+    id,
+  ])) {
+    const [{ shots, grams }] = await sql.all(
+      `SELECT count(*) AS shots, total(doseG) AS grams FROM shots WHERE ${key} = ? AND pulledAt >= ? AND pulledAt < ?`,
+      [id, event.happenedAt, since.until],
+    );
+    since = { shots: since.shots + shots, grams: since.grams + grams, until: event.happenedAt };
+    counted.push({ ...event, shots: since.shots, grams: since.grams });
+  }
+  return counted;
+}
 
 /**
  * @param {Sql} sql
@@ -44,5 +68,30 @@ export async function selectEquipmentPage(sql, { kind, id }) {
         id,
       ])
     )[0];
-  return { item, beans, first: await shotAt('ORDER BY pulledAt'), last: await shotAt('ORDER BY pulledAt DESC') };
+  return {
+    item,
+    beans,
+    events: await selectEvents(sql, { kind, id }),
+    first: await shotAt('ORDER BY pulledAt'),
+    last: await shotAt('ORDER BY pulledAt DESC'),
+  };
+}
+
+/**
+ * @param {Sql} sql
+ * @param {EquipmentEvent} event
+ */
+export async function saveEvent(sql, event) {
+  const stored = await findRecord(sql, 'events', event.id);
+  await upsertRecords(sql, 'events', [stored ? withChanges(stored, event) : event]);
+  return null;
+}
+
+/**
+ * @param {Sql} sql
+ * @param {string} id
+ */
+export async function deleteEvent(sql, id) {
+  await sql.run('DELETE FROM events WHERE id = ?', [id]);
+  return null;
 }

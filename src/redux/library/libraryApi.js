@@ -1,5 +1,5 @@
 import { api, read, write } from '@/redux/api';
-import { selectEquipmentPage } from './equipmentSql';
+import { deleteEvent, saveEvent, selectEquipmentPage } from './equipmentSql';
 import { selectItemDraft } from './itemDrafts';
 import { deleteItem, saveItem, selectLibrary, selectUsage } from './librarySql';
 
@@ -15,6 +15,8 @@ export const libraryApi = api.injectEndpoints({
     usage: build.query({ queryFn: read(selectUsage), providesTags: ['log'] }),
     itemDraft: build.query({ queryFn: read(selectItemDraft), keepUnusedDataFor: 0 }),
     saveItem: build.mutation({ queryFn: write(saveItem), invalidatesTags }),
+    saveEvent: build.mutation({ queryFn: write(saveEvent), invalidatesTags }),
+    deleteEvent: build.mutation({ queryFn: write(deleteEvent), invalidatesTags }),
     deleteItem: build.mutation({ queryFn: write(deleteItem), invalidatesTags }),
   }),
 });

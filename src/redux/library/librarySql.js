@@ -2,7 +2,7 @@ import keyBy from 'lodash/keyBy';
 
 import { findRecord, selectRecords, upsertRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
-import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { LIBRARY_LISTS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { nextUpdateTime } from '@/redux/model/values/time';
 import { writeItemDraft } from './itemDrafts';
 
@@ -11,12 +11,12 @@ import { writeItemDraft } from './itemDrafts';
 /** @typedef {{ kind: LibraryKind, id: string }} ItemKey */
 
 /**
- * Every bean and piece of equipment, archived ones too, newest first.
+ * Every bean and piece of equipment, archived ones too, and the equipment's events, newest first.
  * @param {Sql} sql
  */
 export async function selectLibrary(sql) {
   const entries = [];
-  for (const kind of LIBRARY_KINDS) entries.push([kind, await selectRecords(sql, kind, 'ORDER BY createdAt DESC, id')]);
+  for (const kind of LIBRARY_LISTS) entries.push([kind, await selectRecords(sql, kind, 'ORDER BY createdAt DESC, id')]);
   return /** @type {Library} */ (Object.fromEntries(entries));
 }
 

@@ -10,7 +10,7 @@ import { bundleSource } from '@/scripts/bundleSource.cjs';
 import { backupOf } from '@/testing/backupOf';
 import { byId } from '@/testing/dataApp';
 import { freshApps } from '@/testing/freshApps';
-import { aShot } from '@/testing/records';
+import { anEvent, aShot } from '@/testing/records';
 import { seededLog } from '@/testing/seededLog';
 import { applyImport } from './import/importThunks';
 import { deleteAllData } from './recovery/deleteThunks';
@@ -19,8 +19,9 @@ import { takeManualSnapshot } from './snapshots/snapshotThunks';
 
 const { newFolder, openApp } = freshApps();
 
-const OLD = seededLog({ shots: 12, beans: 2, seed: 1 });
-const NEW = seededLog({ shots: 9, beans: 2, seed: 2 });
+const withEvent = (log, { id } = log.grinders[0]) => ({ ...log, events: [anEvent({ id, grinderId: id })] });
+const OLD = withEvent(seededLog({ shots: 12, beans: 2, seed: 1 }));
+const NEW = withEvent(seededLog({ shots: 9, beans: 2, seed: 2 }));
 const LARGE = seededLog({ shots: 2100, beans: 5, seed: 3 });
 
 const union = (...logs) =>

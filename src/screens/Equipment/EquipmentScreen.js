@@ -30,6 +30,7 @@ import { ENTITY_NAMES, EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/rec
 import { countOf } from '@/redux/model/values/countOf';
 import { formatCount, joinFacts } from '@/redux/model/values/text';
 import { localDayOf } from '@/redux/model/values/time';
+import { Events } from './Events';
 
 /** @import { EquipmentKey, ServedBean } from '@/redux/library/equipmentSql' */
 
@@ -91,6 +92,7 @@ function EquipmentPage({ kind, id }) {
   const header = (
     <View style={{ gap: GUTTER, paddingTop: 2, paddingBottom: 8 }}>
       <EquipmentFacts page={page} />
+      <Events kind={kind} id={id} events={page.events} />
       {page.beans.length > 0 ? (
         <Heading>{t`Beans served`}</Heading>
       ) : (

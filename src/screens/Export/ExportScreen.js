@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -26,14 +27,17 @@ const formats = () =>
     { value: 'backup', title: t`JSON backup`, detail: t`The whole log, for safe keeping` },
     { value: 'csv', title: t`CSV`, detail: t`A row for each shot, for a spreadsheet` },
     { value: 'text', title: t`Text`, detail: t`Shots in plain words, to read or send` },
+    { value: 'report', title: t`Report`, detail: t`Totals and means on one page, to print or hand on` },
   ]);
 
 export default function ExportScreen() {
   const filter = useAppSelector((state) => state.filter);
   const query = useCountsQuery();
   const lastBackup = useLastBackupLine();
-  const [format, setFormat] = useState(/** @type {ReturnType<typeof formats>[number]['value']} */ ('backup'));
-  const [wantsFilter, setWantsFilter] = useState(false);
+  const params = useLocalSearchParams();
+  const asked = formats().find(({ value }) => value === params.format)?.value;
+  const [format, setFormat] = useState(asked ?? 'backup');
+  const [wantsFilter, setWantsFilter] = useState(Boolean(asked));
   const [exported, setExported] = useState(/** @type {Exported} */ (null));
   const { job, exportFile, question } = useExport(setExported);
   const counts = query.data;

@@ -5,7 +5,7 @@ import { formatClock, formatDay } from '@/redux/model/display/dateText';
 import { formatValue, placesOf } from '@/redux/model/display/format';
 import { describeItem } from '@/redux/model/display/itemText';
 import { ENTITY_FIELDS, FIELD } from '@/redux/model/records/fields';
-import { ENTITY_NAMES, LIBRARY_KINDS } from '@/redux/model/records/records';
+import { ENTITY_NAMES, isLibraryKind, LIBRARY_KINDS } from '@/redux/model/records/records';
 import { formatDifference } from '@/redux/model/values/numbers';
 import { joinFacts, MISSING } from '@/redux/model/values/text';
 import { isInFuture, localDayOf } from '@/redux/model/values/time';
@@ -113,7 +113,10 @@ export function describeDifference(
   const isShot = entity === 'shots';
   return {
     title: isShot ? (findItem('beans', local.beanId)?.name ?? MISSING) : local.name,
-    detail: joinFacts(ENTITY_NAMES[entity].title(), isShot ? formatMoment(local, display) : describeItem(local)),
+    detail: joinFacts(
+      ENTITY_NAMES[entity].title(),
+      isShot ? formatMoment(local, display) : isLibraryKind(entity) && describeItem(local),
+    ),
     rows,
   };
 }

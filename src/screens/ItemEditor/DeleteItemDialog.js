@@ -1,8 +1,9 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { useUsageQuery } from '@/redux/library/libraryApi';
+import { useLibraryQuery, useUsageQuery } from '@/redux/library/libraryApi';
 import { describeUse, wordsFor } from '@/redux/model/display/kindWords';
+import { REFERENCE_KEYS } from '@/redux/model/records/records';
 
 /**
  * An item that shots use can be archived, never deleted.
@@ -16,7 +17,10 @@ import { describeUse, wordsFor } from '@/redux/model/display/kindWords';
 export function DeleteItemDialog({ kind, item, onDelete, onArchive, onDismiss }) {
   const usage = useUsageQuery(kind).currentData;
   const words = wordsFor(kind);
-  if (!usage) return null;
+  const events = useLibraryQuery().data?.events.filter(
+    (event) => kind !== 'beans' && event[REFERENCE_KEYS[kind]] === item.id,
+  );
+  if (!usage || !events) return null;
   const shots = usage[item.id]?.shots ?? 0;
   return shots > 0 ? (
     <ConfirmDialog
@@ -30,7 +34,17 @@ export function DeleteItemDialog({ kind, item, onDelete, onArchive, onDismiss })
     <ConfirmDialog
       destroys
       title={words.askDelete}
-      text={t`No shot uses ${{ name: item.name }}.`}
+      text={[
+        t`No shot uses ${{ name: item.name }}.`,
+        events.length > 0
+          ? plural(
+              { count: events.length },
+              { one: 'Its event is deleted too.', other: 'Its # events are deleted too.' },
+            )
+          : '',
+      ]
+        .join(' ')
+        .trim()}
       confirmLabel={t`Delete`}
       onConfirm={onDelete}
       onDismiss={onDismiss}

@@ -6,6 +6,7 @@ import { isolate } from '@/redux/model/values/isolate';
 import { formatDifference } from '@/redux/model/values/numbers';
 import { MISSING } from '@/redux/model/values/text';
 import { scaleOf } from '@/redux/model/values/units';
+import { listEventsBetween } from './eventText';
 import { formatField, formatGrind, formatValue, placesOf } from './format';
 import { bagNameOf } from './itemText';
 
@@ -97,12 +98,14 @@ export function compareShots(reference, current, display) {
 }
 
 /**
- * Only what differs, as "Dose +0.5 g". Notes nearly always do, and are left to the full comparison.
+ * Only what differs, as "Dose +0.5 g", and the events between. Notes nearly always differ, and are left to the full comparison.
  * @param {NamedShot} reference
  * @param {NamedShot} current
  * @param {Display} display
  */
-export const listChanges = (reference, current, display) =>
-  compareShots(reference, current, display)
+export const listChanges = (reference, current, display) => [
+  ...compareShots(reference, current, display)
     .filter(({ key, changed }) => changed && key !== FIELD.notes.key)
-    .map(({ label, difference }) => `${label} ${difference}`);
+    .map(({ label, difference }) => `${label} ${difference}`),
+  ...listEventsBetween([reference, current], display),
+];

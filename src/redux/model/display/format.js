@@ -10,9 +10,9 @@ import { daysBetween } from '@/redux/model/values/time';
 import { scaleOf } from '@/redux/model/values/units';
 
 /** @import { Field } from '@/redux/model/records/fields' */
-/** @import { Bean, NamedShot, Shot } from '@/redux/model/records/records' */
+/** @import { Bean, EquipmentEvent, NamedShot, Shot } from '@/redux/model/records/records' */
 /** @import { NamedBag } from './itemText' */
-/** @typedef {{ tempUnit: import('@/redux/model/values/units').TempUnit, decimals: number, bags?: Map<string, NamedBag> }} Display */
+/** @typedef {{ tempUnit: import('@/redux/model/values/units').TempUnit, decimals: number, bags?: Map<string, NamedBag>, events?: EquipmentEvent[] }} Display */
 
 /** @typedef {Display & { uses24HourClock: boolean, today: string }} ScreenDisplay */
 

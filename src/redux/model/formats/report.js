@@ -2,7 +2,6 @@
 import { plural, t } from '@lingui/core/macro';
 import escape from 'lodash/escape';
 import sumBy from 'lodash/sumBy';
-import truncate from 'lodash/truncate';
 
 import { describePeriod, formatDay } from '@/redux/model/display/dateText';
 import { labelWithUnit } from '@/redux/model/display/format';
@@ -28,7 +27,8 @@ const STYLE = `
   table { width: 100%; margin: 12px 0 0; border-collapse: collapse; font-variant-numeric: tabular-nums }
   th, td { padding: 2px 6px; border-bottom: 1px solid #d5c2a1; text-align: right; unicode-bidi: plaintext }
   th { border-color: #6b3410; color: #6b3410 }
-  .named :is(th, td):first-child { width: 34%; text-align: left; overflow-wrap: anywhere }
+  .named :is(th, td):first-child { width: 38%; text-align: left; overflow-wrap: anywhere }
+  @media print { .named td:first-child { max-width: 0; overflow: hidden; white-space: nowrap; text-overflow: ellipsis } }
   .even { table-layout: fixed }
   .even :is(th, td) { text-align: center }
   .totals td { font: bold 18px Georgia, serif }`;
@@ -82,7 +82,7 @@ const tables = ({ tables: rowsOf }, display) =>
       ...rows
         .slice(0, MOST_ROWS)
         .map((row) => [
-          truncate(row.name ?? blank, { length: 40, omission: '…' }),
+          row.name ?? blank,
           formatCount(row.count),
           ...AVERAGED.map((field) => formatMean(field, row.means[field.key], display)),
         ]),

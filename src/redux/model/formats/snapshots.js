@@ -28,7 +28,7 @@ export const NEWEST_COPIES = 3;
 const MOST_NAME_BYTES = 108;
 
 const FILE_NAME =
-  /^(\d{1,15})\.(before_replace|before_merge|manual|at_rest|before_update)\.(\d+(?:-\d+){4})\.([\w-]+)(?:\.((?:[\w=-]{4})+))?\.json$/;
+  /^(\d{1,15})\.(before_replace|before_merge|manual|at_rest|before_update)\.(\d+(?:-\d+){4,})\.([\w-]+)(?:\.((?:[\w=-]{4})+))?\.json$/;
 
 /** @param {string} name */
 function encodeName(name) {
@@ -62,7 +62,7 @@ export function snapshotOfFile(filePath) {
     createdAt: new Date(Number(time)).toISOString(),
     reason: /** @type {Snapshot['reason']} */ (reason),
     filePath,
-    counts: byEntity((_, index) => Number(counts.split('-')[index])),
+    counts: byEntity((_, index) => Number(counts.split('-')[index] ?? 0)),
     ...(precedes && { precedes: new TextDecoder().decode(toByteArray(precedes)) }),
   };
 }

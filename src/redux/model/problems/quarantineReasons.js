@@ -24,6 +24,7 @@ export const QUARANTINE_REASONS = {
       grinders: t`Another grinder in the file has the same id.`,
       baskets: t`Another basket in the file has the same id.`,
       shots: t`Another shot in the file has the same id.`,
+      events: t`Another event in the file has the same id.`,
     })[entity],
   /** @param {{ section: string }} values */
   notList: ({ section }) => t`The backup's ${section} are not a list.`,

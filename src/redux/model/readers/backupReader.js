@@ -8,7 +8,7 @@ import { createJsonObject, SCHEMA_VERSION } from '@/redux/model/formats/backupFo
 import { byEntity } from '@/redux/model/records/counts';
 import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
 import { DEFAULT_PREFERENCES, readPreferences } from '@/redux/model/records/preferences';
-import { ENTITIES } from '@/redux/model/records/records';
+import { ENTITIES, isOptional } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { fromBackupGroup } from './plan/memory';
 
@@ -70,7 +70,7 @@ function replaceBlockerOf({ schemaVersion, data }, checksum) {
   if (schemaVersion !== SCHEMA_VERSION) return { code: 'unknownSchema' };
   if (checksum === 'missing') return { code: 'noChecksum' };
   if (checksum === 'invalid') return { code: 'wrongChecksum' };
-  const absent = ENTITIES.find((entity) => !Array.isArray(data[entity]));
+  const absent = ENTITIES.find((entity) => !Array.isArray(data[entity] ?? (isOptional(entity) && [])));
   return absent ? { code: 'listAbsent', section: absent } : null;
 }
 

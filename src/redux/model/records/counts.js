@@ -1,6 +1,6 @@
 import { countOf } from '@/redux/model/values/countOf';
 import { formatCount } from '@/redux/model/values/text';
-import { ENTITIES, ENTITY_NAMES, LIBRARY_KINDS } from './records';
+import { ENTITIES, ENTITY_NAMES, isOptional, LIBRARY_LISTS } from './records';
 
 /** @import { Entity } from './records' */
 /** @typedef {Record<Entity, number>} Counts */
@@ -18,7 +18,7 @@ export const byEntity = (valueOf) =>
 export const totalOf = (counts) => ENTITIES.reduce((total, entity) => total + counts[entity], 0);
 
 /** The order in which people think of them. */
-export const SHOTS_FIRST = /** @type {Entity[]} */ (['shots', ...LIBRARY_KINDS]);
+export const SHOTS_FIRST = /** @type {Entity[]} */ (['shots', ...LIBRARY_LISTS]);
 
 /**
  * "3 shots, 2 beans, 1 grinder". Shots are named even when there are none.
@@ -34,4 +34,7 @@ export const describeCounts = (counts) =>
  * @returns {[label: string, count: string][]}
  */
 export const listCounts = (counts) =>
-  SHOTS_FIRST.map((entity) => [ENTITY_NAMES[entity].titles(), formatCount(counts[entity])]);
+  SHOTS_FIRST.filter((entity) => !isOptional(entity) || counts[entity] > 0).map((entity) => [
+    ENTITY_NAMES[entity].titles(),
+    formatCount(counts[entity]),
+  ]);

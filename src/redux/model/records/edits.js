@@ -42,3 +42,6 @@ export function gainsFrom(kind, source, target) {
   );
   return { ...gains, previousBagId: previousBagId ?? null };
 }
+
+/** In the memory of imports, the source of an item that the user merged into another. */
+export const MERGED_HERE = 'merged';

@@ -40,6 +40,7 @@ export function rangeMessage(field, tempUnit) {
 
 export const FIELD_FAULTS = {
   notRecord: () => t`This is not a record with named fields.`,
+  noEquipment: () => t`An event needs a machine, a grinder or a basket.`,
   required: ofField((_, label) => t`${label} is required.`),
   notText: ofField((_, label) => t`${label} must be text.`),
   tooLong: ofField(

@@ -159,6 +159,7 @@ const OTHER_TABLE = withKeys({
   frozenDate: { label: () => t`Frozen on`, kind: 'day' },
   thawedDate: { label: () => t`Thawed on`, kind: 'day' },
   previousBagId: { label: () => t`Previous bag`, kind: 'id' },
+  happenedAt: { label: () => t`Date and time`, kind: 'instant', required: true },
   model: { label: () => t`Model`, kind: 'text' },
   nominalDoseG: { label: () => t`Nominal dose`, kind: 'number', unit: 'g', range: [0, 200] },
 });
@@ -169,6 +170,9 @@ export const SHOT_FIELDS = Object.values(SHOT_TABLE);
 
 /** The fields of a shot that are numbers, and so have differences, means and charts. */
 export const MEASURES = SHOT_FIELDS.filter(({ kind }) => ['number', 'temperature', 'rating', 'ratio'].includes(kind));
+
+/** The instants that a user sets. */
+export const DATE_FIELDS = [FIELD.pulledAt, FIELD.happenedAt];
 
 export const HEADLINES = SHOT_FIELDS.filter(({ headline }) => headline);
 export const RATINGS = SHOT_FIELDS.filter(({ kind }) => kind === 'rating');
@@ -230,6 +234,7 @@ export const ENTITY_FIELDS = {
     ...keysOf(SHOT_FIELDS.filter(({ derive }) => !derive)),
     'isPersonalBest',
   ]),
+  events: recordOf(['name', 'happenedAt', 'machineId', 'grinderId', 'basketId']),
 };
 
 /**

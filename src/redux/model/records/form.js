@@ -8,7 +8,7 @@ import { parseGrouped, parseNumber } from '@/redux/model/values/numbers';
 import { addDays, deviceOffsetAt, fromWallClock, isDay, today, wallClockOf } from '@/redux/model/values/time';
 import { scaleOf } from '@/redux/model/values/units';
 import { describeFault, rangeMessage } from './faults';
-import { ENTITY_FIELDS, FIELD } from './fields';
+import { DATE_FIELDS, ENTITY_FIELDS, FIELD } from './fields';
 import { validateRecord } from './validation';
 
 /** @import { TempUnit } from '@/redux/model/values/units' */
@@ -23,7 +23,8 @@ import { validateRecord } from './validation';
  */
 function toFormValue(field, record, tempUnit) {
   const value = record[field.key];
-  if (field.key === 'pulledAt') return wallClockOf(/** @type {Records['shots']} */ (record)).slice(0, 16);
+  if (DATE_FIELDS.includes(field))
+    return wallClockOf({ pulledAt: value, utcOffsetMinutes: record.utcOffsetMinutes ?? null }).slice(0, 16);
   if (field.kind === 'rating' || field.kind === 'flag' || field.kind === 'id' || field.kind === 'choice') return value;
   if (value === null) return '';
   return field.kind === 'temperature' ? String(round(scaleOf(field, tempUnit).toShown(value), 2)) : String(value);
@@ -40,11 +41,12 @@ export const toFormValues = (entity, record, tempUnit) =>
 
 /**
  * A shot dated ahead would stay the last shot until then. Tomorrow can be today in another zone.
+ * @param {Field} field
  * @param {string} wallClock
  */
-function pulledAtError(wallClock) {
+function dateErrorOf(field, wallClock) {
   const day = wallClock.slice(0, 10);
-  const label = FIELD.pulledAt.label();
+  const label = field.label();
   if (day !== '' && !isDay(day)) return t`${label} needs a year of four digits.`;
   return day > addDays(today(), 1) ? t`${label} is in the future.` : null;
 }
@@ -63,7 +65,7 @@ function thawedDateError({ frozenDate, thawedDate }) {
  */
 function readPulledAt(wallClock, shot) {
   if (!isDay(wallClock.slice(0, 10))) return { pulledAt: null };
-  const isElsewhere = shot.utcOffsetMinutes !== deviceOffsetAt(shot.pulledAt);
+  const isElsewhere = 'pulledAt' in shot && shot.utcOffsetMinutes !== deviceOffsetAt(shot.pulledAt);
   return fromWallClock(wallClock, isElsewhere ? shot.utcOffsetMinutes : null);
 }
 
@@ -75,6 +77,7 @@ function readPulledAt(wallClock, shot) {
  */
 function readChange(field, value, base, tempUnit) {
   if (field.key === 'pulledAt') return readPulledAt(value, base);
+  if (field.key === 'happenedAt') return { happenedAt: readPulledAt(value, {}).pulledAt };
   if (!field.range) return { [field.key]: typeof value === 'string' ? value.trim() : value };
   const number = (field.range[1] >= 1000 ? parseGrouped : parseNumber)(value);
   return { [field.key]: number === null ? null : scaleOf(field, tempUnit).toStored(number) };
@@ -100,8 +103,10 @@ export function readForm(entity, base, changes, tempUnit) {
   const checked = validateRecord(entity, valid);
   /** @type {Record<string, string>} */
   const errors = Object.fromEntries((checked.faults ?? []).map((fault) => [fault.key, describeFault(fault)]));
-  const dateError = changed.includes(FIELD.pulledAt) && pulledAtError(changes.pulledAt);
-  if (dateError) errors.pulledAt = dateError;
+  for (const field of DATE_FIELDS.filter((each) => changed.includes(each))) {
+    const dateError = dateErrorOf(field, changes[field.key]);
+    if (dateError) errors[field.key] = dateError;
+  }
   const freezeError =
     (changed.includes(FIELD.frozenDate) || changed.includes(FIELD.thawedDate)) && thawedDateError(valid);
   if (freezeError) errors.thawedDate ??= freezeError;

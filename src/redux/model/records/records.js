@@ -69,10 +69,15 @@ import { t } from '@lingui/core/macro';
  * }} NamedShot
  */
 
-/** @typedef {{ beans: Bean, machines: Equipment, grinders: Equipment, baskets: Basket, shots: Shot }} Records */
+/**
+ * Something that happened to a piece of equipment, in the user's words.
+ * @typedef {Stamps & { name: string, happenedAt: string } & Pick<Shot, 'machineId' | 'grinderId' | 'basketId'>} EquipmentEvent
+ */
+
+/** @typedef {{ beans: Bean, machines: Equipment, grinders: Equipment, baskets: Basket, shots: Shot, events: EquipmentEvent }} Records */
 /** @typedef {keyof Records} Entity */
-/** @typedef {Exclude<Entity, 'shots'>} LibraryKind */
-/** @typedef {{ [K in LibraryKind]: Records[K][] }} Library */
+/** @typedef {Exclude<Entity, 'shots' | 'events'>} LibraryKind */
+/** @typedef {{ [K in Exclude<Entity, 'shots'>]: Records[K][] }} Library All that is small enough to keep in memory. */
 
 export const EQUIPMENT_KINDS = /** @type {const} */ (['machines', 'grinders', 'baskets']);
 
@@ -83,7 +88,16 @@ export const LIBRARY_KINDS = ['beans', ...EQUIPMENT_KINDS];
  * Each entity comes after those that it refers to.
  * @type {Entity[]}
  */
-export const ENTITIES = [...LIBRARY_KINDS, 'shots'];
+export const ENTITIES = [...LIBRARY_KINDS, 'shots', 'events'];
+
+/** @type {(keyof Library)[]} */
+export const LIBRARY_LISTS = [...LIBRARY_KINDS, 'events'];
+
+/** A backup may lack this list, and has it only when it is not empty. @param {Entity} entity */
+export const isOptional = (entity) => entity === 'events';
+
+/** @param {Entity} entity */
+export const isLibraryKind = (entity) => LIBRARY_KINDS.some((kind) => kind === entity);
 
 /** @type {Record<Entity, { title: () => string, titles: () => string }>} */
 export const ENTITY_NAMES = {
@@ -92,6 +106,7 @@ export const ENTITY_NAMES = {
   grinders: { title: () => t`Grinder`, titles: () => t`Grinders` },
   baskets: { title: () => t`Basket`, titles: () => t`Baskets` },
   shots: { title: () => t`Shot`, titles: () => t`Shots` },
+  events: { title: () => t`Event`, titles: () => t`Events` },
 };
 
 /** The key by which a shot refers to each kind. */

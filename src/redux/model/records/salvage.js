@@ -4,7 +4,7 @@ import round from 'lodash/round';
 
 import { parseNumber } from '@/redux/model/values/numbers';
 import { scaleOf } from '@/redux/model/values/units';
-import { ENTITY_FIELDS } from './fields';
+import { DATE_FIELDS, ENTITY_FIELDS } from './fields';
 import { validateRecord } from './validation';
 
 /** @import { TempUnit } from '@/redux/model/values/units' */
@@ -26,7 +26,7 @@ export function salvageRecord(entity, raw, library, { id, createdAt }, tempUnit 
   const input = /** @type {FormValues} */ (isPlainObject(raw) ? raw : {});
   const faultyKeys = validateRecord(entity, input).faults?.map(({ key }) => key) ?? [];
   /** @type {FormValues} */
-  const standIns = { id, createdAt, updatedAt: createdAt, pulledAt: createdAt };
+  const standIns = { id, createdAt, updatedAt: createdAt, pulledAt: createdAt, happenedAt: createdAt };
   /** @type {[FormValues, FormValues, FormValues]} */
   const [base, changes, faults] = [{}, {}, {}];
 
@@ -40,7 +40,7 @@ export function salvageRecord(entity, raw, library, { id, createdAt }, tempUnit 
     if (!isFaulty) continue;
     faults[key] = value === null || typeof value === 'string' ? value : JSON.stringify(value);
     // The stand-in date must not be stored unseen.
-    if (key === 'pulledAt') changes[key] = '';
+    if (DATE_FIELDS.includes(field)) changes[key] = '';
     if (TYPED_KINDS.includes(kind)) changes[key] = faults[key] ?? '';
     const degrees = kind === 'temperature' ? parseNumber(changes[key]) : null;
     if (degrees !== null && !Number.isNaN(degrees))

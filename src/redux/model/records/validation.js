@@ -8,6 +8,7 @@ import { isLongerThan } from '@/redux/model/values/text';
 import { isDay } from '@/redux/model/values/time';
 import { lengthLimitOf } from './faults';
 import { ENTITY_FIELDS } from './fields';
+import { EQUIPMENT_KINDS, REFERENCE_KEYS } from './records';
 
 /** @import { Fault } from './faults' */
 /** @import { Field } from './fields' */
@@ -108,6 +109,9 @@ export function validateRecord(entity, input) {
     const result = schema.try(value);
     if (result.ok) record[field.key] = field.kind === 'instant' ? inUtc(value) : value;
     else faults.push({ code: /** @type {any} */ (result.issues[0]).message, key: field.key });
+  }
+  if (entity === 'events' && faults.length === 0 && !EQUIPMENT_KINDS.some((kind) => record[REFERENCE_KEYS[kind]])) {
+    faults.push({ code: 'noEquipment', key: REFERENCE_KEYS.machines });
   }
   return faults.length > 0 ? { faults } : { record: /** @type {Records[E]} */ (record) };
 }

@@ -7,6 +7,7 @@ const COUNTED = {
   machines: (count) => plural(count, { one: '# machine', other: '# machines' }),
   grinders: (count) => plural(count, { one: '# grinder', other: '# grinders' }),
   baskets: (count) => plural(count, { one: '# basket', other: '# baskets' }),
+  events: (count) => plural(count, { one: '# event', other: '# events' }),
   records: (count) => plural(count, { one: '# record', other: '# records' }),
   items: (count) => plural(count, { one: '# item', other: '# items' }),
   rows: (count) => plural(count, { one: '# row', other: '# rows' }),

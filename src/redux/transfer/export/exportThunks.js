@@ -2,15 +2,18 @@ import { t } from '@lingui/core/macro';
 
 import { api } from '@/redux/api';
 import { countWithoutIndex, selectPage } from '@/redux/history/historySql';
+import { selectStatistics } from '@/redux/history/statisticsSql';
 import { selectLibrary } from '@/redux/library/librarySql';
 import { listFilter } from '@/redux/model/display/filterText';
 import { toUtf8, wrapBackup } from '@/redux/model/formats/backupFormat';
 import { CSV_START, toCsvLines } from '@/redux/model/formats/csvFormat';
 import { exportName } from '@/redux/model/formats/exportName';
+import { toReport } from '@/redux/model/formats/report';
 import { textStart, toTextBlocks } from '@/redux/model/formats/textFormat';
 import { UserError } from '@/redux/model/problems/errors';
 import { totalOf } from '@/redux/model/records/counts';
 import { LIMITS } from '@/redux/model/values/limits';
+import { deviceDayOf } from '@/redux/model/values/time';
 import { contextOf } from '@/redux/transfer/job/jobContext';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { selectBackup } from '@/redux/transfer/log/backupSql';
@@ -87,4 +90,21 @@ export const exportShots =
     const name = exportName('shots', createdAt, isCsv ? 'csv' : 'txt');
     const isSaved = await deliver(device, { name, type: isCsv ? 'text/csv' : 'text/plain', pieces }, askIfSaved);
     return isSaved ? { name, shots } : null;
+  };
+
+/**
+ * @param {HistoryFilter} filter
+ * @param {AskIfSaved} [askIfSaved]
+ * @returns {Thunk<Promise<Exported>>}
+ */
+export const exportReport =
+  (filter, askIfSaved) =>
+  async (_dispatch, getState, { database, device }) => {
+    const createdAt = new Date().toISOString();
+    const statistics = await selectStatistics(database, filter);
+    const filterLabels = listFilter(filter, await database.enqueue(selectLibrary));
+    const page = toReport(statistics, { day: deviceDayOf(createdAt), filterLabels, display: getState().preferences });
+    const name = exportName('report', createdAt, 'html');
+    const isSaved = await deliver(device, { name, type: 'text/html', pieces: [toUtf8(page)] }, askIfSaved);
+    return isSaved ? { name, shots: statistics.count } : null;
   };

@@ -17,7 +17,7 @@ describe('the samples', () => {
   test('a shot with an unknown bean goes to quarantine, the rest import, and a snapshot exists', async () => {
     const app = await openApp();
     await app.import(sample('backup-unknown-bean.json'));
-    expect(Object.values(await app.records()).map((list) => list.length)).toEqual([2, 1, 1, 1, 3]);
+    expect(Object.values(await app.records()).map((list) => list.length)).toEqual([2, 1, 1, 1, 3, 0]);
     expect(await app.quarantine()).toMatchObject([
       { entity: 'shots', sourceFile: 'file.json', reason: 'Its bean is not in the library.' },
     ]);

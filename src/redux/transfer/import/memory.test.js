@@ -4,6 +4,8 @@ import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
+import { mergeItems } from '@/redux/changes/changeSql';
+import { undo } from '@/redux/changes/undoSlice';
 import { discardQuarantine } from '@/redux/transfer/quarantine/listSql';
 import { retryQuarantine } from '@/redux/transfer/quarantine/quarantineThunks';
 import { deleteAllData, eraseEverything } from '@/redux/transfer/recovery/deleteThunks';
@@ -159,16 +161,30 @@ describe('the memory of imports', () => {
     expect(readFileSync(app.connection.name).includes('"yieldG":37')).toBe(false);
   });
 
-  test("can point a file's bean at another, which the file then leaves as it is", async () => {
+  test('keeps a bean that was merged into another from coming back with its sheet or a backup, until Undo', async () => {
     const app = await openApp({ beans: [aBean()] });
     await merge(app, SHEET);
-    app.connection.exec(`
-      UPDATE imported SET localId = 'bean' WHERE entity = 'beans';
-      UPDATE shots SET beanId = 'bean';
-      DELETE FROM beans WHERE id <> 'bean'`);
+    const backup = JSON.parse(await app.backup()).data;
+    const sourceId = backup.shots[0].beanId;
+    const memories = () =>
+      app.connection.prepare("SELECT id, localId, source FROM imported WHERE entity = 'beans'").all();
+    const remembered = memories();
+    const change = await app.database.write((sql) => mergeItems(sql, { kind: 'beans', sourceId, targetId: 'bean' }));
+
     await merge(app, `${CORRECTED}2026-11-16,Kenya,18,39,\n`);
-    expect((await app.records()).beans).toEqual([aBean()]);
-    expect(await shotsOf(app)).toMatchObject([{ yieldG: 37 }, {}, { beanId: 'bean' }]);
+    await merge(
+      app,
+      backupOf({
+        ...backup,
+        shots: [...backup.shots, aShot({ id: 'later', beanId: sourceId, pulledAt: '2026-11-17T08:00:00.000Z' })],
+      }),
+    );
+    expect((await app.records()).beans).toMatchObject([{ id: 'bean', name: aBean().name }]);
+    expect(await shotsOf(app)).toMatchObject([{ yieldG: 37 }, {}, { beanId: 'bean' }, { id: 'later', beanId: 'bean' }]);
+    expect(await app.quarantine()).toEqual([]);
+
+    await app.dispatch(undo(change.id));
+    expect(memories()).toEqual(remembered);
   });
 
   test('that cannot be read costs no record', async () => {

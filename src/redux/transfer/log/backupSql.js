@@ -6,7 +6,8 @@ import { createJsonObject } from '@/redux/model/formats/backupFormat';
 import { UserError } from '@/redux/model/problems/errors';
 import { byEntity, totalOf } from '@/redux/model/records/counts';
 import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
-import { ENTITIES } from '@/redux/model/records/records';
+import { isOptional } from '@/redux/model/records/records';
+import { listEntities } from '@/redux/transfer/job/countSql';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { addMemories } from './memorySql';
 
@@ -55,10 +56,11 @@ function after(entity, last) {
  */
 export async function selectBackup(sql, { preferences, sha256, pause, pageSize = RECORDS_PER_PAGE }) {
   const counts = byEntity(() => 0);
-  for (const entity of ENTITIES) counts[entity] = await countRows(sql, entity, pageSize * PAGES_PER_COUNT);
+  const entities = await listEntities(sql);
+  for (const entity of entities) counts[entity] = await countRows(sql, entity, pageSize * PAGES_PER_COUNT);
   const object = createJsonObject();
   let done = 0;
-  for (const entity of ENTITIES) {
+  for (const entity of entities.filter((each) => !isOptional(each) || counts[each] > 0)) {
     const columns = (await listColumns(sql, entity)).map(({ name }) => name);
     const keys = intersection(keysOf(ENTITY_FIELDS[entity]), columns);
     /** @param {unknown} last */

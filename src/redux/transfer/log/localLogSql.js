@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize';
 
 import { selectRecords } from '@/redux/database/tables';
 import { selectLibrary, selectUsage } from '@/redux/library/librarySql';
-import { LIBRARY_KINDS } from '@/redux/model/records/records';
+import { LIBRARY_LISTS } from '@/redux/model/records/records';
 import { isStableId } from '@/redux/model/values/ids';
 import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { selectMemories } from './memorySql';
@@ -46,7 +46,7 @@ export async function selectLocalLog(sql, pace) {
   const library = await selectLibrary(sql);
   return {
     library: /** @type {any} */ (
-      Object.fromEntries(LIBRARY_KINDS.map((kind) => [kind, byId(/** @type {{ id: string }[]} */ (library[kind]))]))
+      Object.fromEntries(LIBRARY_LISTS.map((kind) => [kind, byId(/** @type {{ id: string }[]} */ (library[kind]))]))
     ),
     bests: await selectRecords(sql, 'shots', 'WHERE isPersonalBest = 1'),
     async updateTimes(entity, ids) {

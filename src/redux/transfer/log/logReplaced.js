@@ -1,4 +1,5 @@
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
+import { undoDismissed } from '@/redux/changes/undoSlice';
 import { filterCleared } from '@/redux/history/filterSlice';
 
 /** @import { BackupFacts } from '@/redux/model/readers/backupReader' */
@@ -17,4 +18,5 @@ export const logReplaced =
     const lastBeanId = writes.beans.find(({ id }) => id === preferences.lastBeanId)?.id ?? null;
     dispatch(preferencesChanged({ ...preferences, lastBeanId }));
     dispatch(filterCleared());
+    dispatch(undoDismissed());
   };

@@ -88,7 +88,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   /** @returns {Reading} */
   const reading = () => ({
     source: 'beanconqueror',
-    records: { ...matcher.added, shots },
+    records: { ...matcher.added, shots, events: [] },
     matched: matcher.matched,
     rejected,
     notices: notices.list(),

@@ -63,7 +63,7 @@ export function buildRecord(entity, known, fitted, notices) {
 }
 
 /**
- * The library's id for an item of the file. One that is already there stays as it is, so nothing is said of its values.
+ * The library's id for an item of the file. Only of a new one is it said what its values lost.
  * @param {LibraryKind} kind
  * @param {string} id The file's id for it.
  * @param {(notices: Notices | null) => LibraryItem} build

@@ -1,14 +1,14 @@
 // What a plan asks of the log on this device. Shots are looked up, since there can be very many.
 import { byEntity } from '@/redux/model/records/counts';
 
-/** @import { Entity, LibraryKind, Shot } from '@/redux/model/records/records' */
+/** @import { Entity, Library, LibraryKind, Shot } from '@/redux/model/records/records' */
 /** @import { Memory } from './memory' */
 /** @import { Values } from './versions' */
 /** @typedef {[from: string, to: string]} Span Days. */
 
 /**
  * @typedef {object} LocalLog
- * @property {Record<LibraryKind, Map<string, Values>>} library By id.
+ * @property {Record<keyof Library, Map<string, Values>>} library By id.
  * @property {Shot[]} bests
  * @property {(entity: Entity, ids: string[]) => Promise<Map<string, string>>} updateTimes Of those that exist.
  * @property {(ids: string[]) => Promise<Map<string, Shot>>} shots

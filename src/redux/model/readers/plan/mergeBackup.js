@@ -1,9 +1,10 @@
 // Merges a backup's records by id. The later edit wins.
 import pick from 'lodash/pick';
 
-import { ENTITIES } from '@/redux/model/records/records';
+import { ENTITIES, isLibraryKind } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { STAND_IN_TIME } from '@/redux/model/values/time';
+import { findMergedItems } from './mergedItems';
 import { contentKeys, isBlank, justAfter, offerValues, wasEdited } from './versions';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -55,7 +56,7 @@ function mergeVersions(entity, record, before, { original, markTimes, answers })
   // An item with another creation time was made from its name in a table. Its blanks were never cleared,
   // and until it is edited, its update time is only that of a shot.
   const hasStandIn = [record, before].some(({ updatedAt }) => updatedAt === STAND_IN_TIME);
-  const areApart = entity !== 'shots' && !hasStandIn && record.createdAt !== before.createdAt;
+  const areApart = isLibraryKind(entity) && !hasStandIn && record.createdAt !== before.createdAt;
   const [fileTime, localTime] = [record, before].map((one) => (areApart && !wasEdited(one) ? '' : one.updatedAt));
   if (fileTime === localTime && !areApart) return {};
 
@@ -118,6 +119,7 @@ export async function mergeBackup({ records, originals, rejected, memories }, lo
   const shots = await local.shots([...toCompare, ...local.bests].map(({ id }) => id));
   const stored = { ...local.library, shots };
   const markTimes = findMarkTimes(records.shots, shots, local.bests);
+  const { isMerged, redirect } = await findMergedItems(records, local);
   const bags = new Set([null, ...local.library.beans.keys(), ...records.beans.map(({ id }) => id)]);
 
   /** @type {Step[]} */
@@ -126,9 +128,9 @@ export async function mergeBackup({ records, originals, rejected, memories }, lo
     await eachWithPauses(/** @type {Values[]} */ (records[entity]), pause, (given) => {
       // Quarantining a bean for this link alone would take all its shots along.
       const isUnlinked = entity === 'beans' && !bags.has(given.previousBagId);
-      const record = isUnlinked ? { ...given, previousBagId: null } : given;
+      const record = redirect(isUnlinked ? { ...given, previousBagId: null } : given);
       const before = stored[entity].get(given.id);
-      const isNew = !before && !(entity === 'shots' && times.has(given.id));
+      const isNew = !before && !isMerged(entity, given) && !(entity === 'shots' && times.has(given.id));
       const original = originals.get(given) ?? given;
       const merged = before && mergeVersions(entity, record, before, { original, markTimes, answers });
       const after = isNew ? record : merged?.after;

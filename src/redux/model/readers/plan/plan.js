@@ -1,6 +1,6 @@
 // Decides what an import does to each record. The preview shows a plan, and the import writes one.
 import { byEntity } from '@/redux/model/records/counts';
-import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { isLibraryKind, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { ADD_AGAIN } from './addAgain';
 import { mergeBackup } from './mergeBackup';
@@ -8,8 +8,6 @@ import { mergeRows } from './mergeRows';
 import { describePlan } from './outcome';
 import { planBests } from './planBests';
 import { findSettled, withItemIds } from './planQuarantine';
-
-export { EMPTY_LOG } from './localLog';
 
 /** @import { Problem } from '@/redux/model/problems/problems' */
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -21,6 +19,9 @@ export { EMPTY_LOG } from './localLog';
 /** @import { Rejected } from './planQuarantine' */
 /** @import { CheckedRecords, RecordLists } from './planRecords' */
 /** @import { Step, Values } from './versions' */
+
+export { EMPTY_LOG } from './localLog';
+
 /** @typedef {'merge' | 'replace'} Mode */
 
 /**
@@ -46,7 +47,7 @@ export { EMPTY_LOG } from './localLog';
  */
 
 /**
- * Takes out the shots whose bean or equipment is unknown.
+ * Takes out the shots and events whose bean or equipment is unknown.
  * @param {Step[]} steps
  * @param {CheckedRecords['originals']} originals
  * @param {LocalLog} local
@@ -54,9 +55,9 @@ export { EMPTY_LOG } from './localLog';
  */
 async function checkReferences(steps, originals, local, pause) {
   const arriving = byEntity(() => new Set());
-  for (const { entity, after } of steps) if (after && entity !== 'shots') arriving[entity].add(after.id);
-  /** @param {LibraryKind} kind @param {string | null} id */
-  const isUnknown = (kind, id) => id !== null && !arriving[kind].has(id) && !local.library[kind].has(id);
+  for (const { entity, after } of steps) if (after && isLibraryKind(entity)) arriving[entity].add(after.id);
+  /** @param {LibraryKind} kind @param {string | null} [id] */
+  const isUnknown = (kind, id) => typeof id === 'string' && !arriving[kind].has(id) && !local.library[kind].has(id);
 
   /** @type {Step[]} */
   const sound = [];
@@ -64,8 +65,7 @@ async function checkReferences(steps, originals, local, pause) {
   const dangling = [];
   await eachWithPauses(steps, pause, (step) => {
     const { entity, record, after } = step;
-    const unknown =
-      after && entity === 'shots' ? LIBRARY_KINDS.filter((kind) => isUnknown(kind, after[REFERENCE_KEYS[kind]])) : [];
+    const unknown = after ? LIBRARY_KINDS.filter((kind) => isUnknown(kind, after[REFERENCE_KEYS[kind]])) : [];
     if (unknown.length === 0) return void sound.push(step);
     /** @type {Problem[]} */
     const reasons = unknown.map((kind) => ({ code: 'notInLibrary', kind }));

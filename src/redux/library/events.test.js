@@ -1,0 +1,85 @@
+import { selectNamedShots } from '@/redux/database/tables';
+import { listChanges } from '@/redux/model/display/comparison';
+import { restoreSnapshot } from '@/redux/transfer/recovery/restoreThunks';
+import { backupOf } from '@/testing/backupOf';
+import { freshApps } from '@/testing/freshApps';
+import { correctItem, merge } from '@/testing/mergeSteps';
+import { aBean, anEvent, anItem, aShot } from '@/testing/records';
+import { saveEvent, selectEquipmentPage } from './equipmentSql';
+import { deleteItem } from './librarySql';
+
+const { openApp } = freshApps();
+
+const on = (day, hour = '08') => `2026-11-0${day}T${hour}:00:00.000Z`;
+const LOG = {
+  beans: [aBean()],
+  grinders: ['Flat', 'Hand', 'Spare'].map((id) => anItem('grinders', { id, name: id })),
+  shots: [
+    ...[1, 2, 3, 4].map((day) =>
+      aShot({ id: `s${day}`, pulledAt: on(day), grinderId: 'Flat', doseG: day === 3 ? null : 18 }),
+    ),
+    aShot({ id: 's5', pulledAt: on(5), grinderId: 'Hand', doseG: 18 }),
+  ],
+  events: [
+    anEvent({ id: 'a', grinderId: 'Flat', happenedAt: on(1, '12') }),
+    anEvent({ id: 'b', grinderId: 'Flat', happenedAt: on(3, '12'), name: 'Cleaned' }),
+    anEvent({ id: 'c', grinderId: 'Spare', happenedAt: on(1, '13'), name: 'Bought' }),
+  ],
+};
+
+test('each event has the shots and grams of its own equipment since, newest first', async () => {
+  const app = await openApp(LOG);
+  const page = await app.database.enqueue((sql) => selectEquipmentPage(sql, { kind: 'grinders', id: 'Flat' }));
+  expect(page.events).toMatchObject([
+    { id: 'b', shots: 1, grams: 18 },
+    { id: 'a', shots: 3, grams: 36 },
+  ]);
+});
+
+test('a comparison names the events between its shots, in either order, on equipment that they used', async () => {
+  const app = await openApp(LOG);
+  const shots = await app.database.enqueue((sql) => selectNamedShots(sql, 'ORDER BY pulledAt'));
+  const changes = (a, b) => listChanges(shots[a], shots[b], { tempUnit: 'C', decimals: 1, events: LOG.events });
+  expect(changes(0, 1)).toEqual(['Flat: Burrs changed']);
+  expect(changes(1, 2)).toEqual([]);
+  expect(changes(4, 0)).toEqual(['Grinder changed', 'Flat: Burrs changed', 'Flat: Cleaned']);
+});
+
+test('the later edit of an event wins a merge, and a restore takes it back', async () => {
+  const [here, there] = [await openApp(LOG), await openApp(LOG)];
+  await there.database.write((sql) => saveEvent(sql, { ...LOG.events[0], name: 'Burrs aligned' }));
+  const { differences } = await merge(here, await there.backup());
+  expect(differences).toMatchObject([{ entity: 'events', offered: { name: 'Burrs aligned' } }]);
+  expect((await here.records()).events).toEqual((await there.records()).events);
+
+  const [snapshot] = await here.snapshots();
+  expect(snapshot.counts.events).toBe(3);
+  await here.dispatch(restoreSnapshot(snapshot));
+  expect((await here.records()).events).toEqual(LOG.events);
+});
+
+test('an event without known equipment or a date waits in quarantine, and can be corrected', async () => {
+  const app = await openApp();
+  const events = [
+    anEvent({ id: 'lost', machineId: 'unknown' }),
+    anEvent({ id: 'loose' }),
+    anEvent({ id: 'undated', grinderId: 'Flat', happenedAt: 'spring' }),
+  ];
+  await app.import(backupOf({ ...LOG, events }));
+  const items = await app.quarantine();
+  expect(items.map(({ reason }) => reason)).toEqual([
+    'An event needs a machine, a grinder or a basket.',
+    expect.stringMatching(/^Date and time must be a date/),
+    'Its machine is not in the library.',
+  ]);
+  for (const item of items) await correctItem(app, item, { grinderId: 'Hand', happenedAt: '2026-03-04T10:30' });
+  const happenedAt = new Date('2026-03-04T10:30').toISOString();
+  expect((await app.records()).events).toMatchObject(Array(3).fill({ grinderId: 'Hand', machineId: null, happenedAt }));
+});
+
+test('a backup has the list only while there are events, and they go with their equipment', async () => {
+  const app = await openApp({ ...LOG, events: [LOG.events[2]] });
+  expect(JSON.parse(await app.backup()).data.events).toEqual([LOG.events[2]]);
+  await app.database.write((sql) => deleteItem(sql, { kind: 'grinders', id: 'Spare' }));
+  expect(JSON.parse(await app.backup()).data).not.toHaveProperty('events');
+});

@@ -1,0 +1,55 @@
+import { plural, t } from '@lingui/core/macro';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Card, Section } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/Rows';
+import { Text } from '@/components/ui/Text';
+import { openEventEditor } from '@/hooks/routes';
+import { formatDay } from '@/redux/model/display/dateText';
+import { formatKilos } from '@/redux/model/display/statisticsText';
+import { joinFacts } from '@/redux/model/values/text';
+import { deviceDayOf } from '@/redux/model/values/time';
+
+/** @import { EquipmentKey } from '@/redux/library/equipmentSql' */
+/** @import { EquipmentEvent } from '@/redux/model/records/records' */
+
+const SHOWN_AT_FIRST = 3;
+
+/** @param {EquipmentKey & { events: (EquipmentEvent & { shots: number, grams: number })[] }} props */
+export function Events({ kind, id, events }) {
+  const [showsAll, setShowsAll] = useState(false);
+  const add = (
+    <Button kind="plain" icon="plus" label={t`Add event`} onPress={() => openEventEditor({ kind, itemId: id })} />
+  );
+  return (
+    <Section title={t`Events`} action={add}>
+      {events.length === 0 ? (
+        <Text tone="muted">{t`Note a repair, a cleaning or a new part, and the shots since are counted.`}</Text>
+      ) : (
+        <Card>
+          {events.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map((event) => (
+            <LinkRow
+              key={event.id}
+              title={event.name}
+              detail={joinFacts(
+                formatDay(deviceDayOf(event.happenedAt)),
+                plural(
+                  { count: event.shots },
+                  {
+                    one: `# shot and ${{ kilos: formatKilos(event.grams) }} since`,
+                    other: `# shots and ${{ kilos: formatKilos(event.grams) }} since`,
+                  },
+                ),
+              )}
+              onPress={() => openEventEditor({ id: event.id })}
+            />
+          ))}
+        </Card>
+      )}
+      {!showsAll && events.length > SHOWN_AT_FIRST && (
+        <Button kind="plain" label={t`Show all ${{ count: events.length }}`} onPress={() => setShowsAll(true)} />
+      )}
+    </Section>
+  );
+}

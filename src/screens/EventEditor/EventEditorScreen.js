@@ -1,0 +1,43 @@
+import { t } from '@lingui/core/macro';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+import { Unloaded } from '@/components/ui/Unloaded';
+import { goBack, openRecovery } from '@/hooks/routes';
+import { useAppDispatch } from '@/hooks/useStore';
+import { newId } from '@/redux/app/newId';
+import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { blankRecord } from '@/redux/model/records/fields';
+import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { EventForm } from './EventForm';
+
+/** @import { EquipmentEvent } from '@/redux/model/records/records' */
+
+/** Finds the event that the form starts from: a stored one, or one that happens now. */
+export default function EventEditorScreen() {
+  const dispatch = useAppDispatch();
+  const params = /** @type {{ id?: string, kind?: string, itemId?: string }} */ (useLocalSearchParams());
+  const query = useLibraryQuery();
+  const [base, setBase] = useState(/** @type {EquipmentEvent | undefined} */ (undefined));
+  const [stamps] = useState(() => {
+    const now = new Date().toISOString();
+    return { id: dispatch(newId()), happenedAt: now, createdAt: now, updatedAt: now };
+  });
+
+  const kind = EQUIPMENT_KINDS.find((each) => each === params.kind);
+  const found =
+    kind && query.data?.[kind].some(({ id }) => id === params.itemId)
+      ? blankRecord('events', { ...stamps, [REFERENCE_KEYS[kind]]: params.itemId })
+      : query.data?.events.find(({ id }) => id === params.id);
+  // An event that is deleted here stays on screen until the editor has closed.
+  if (found && !base) setBase(found);
+
+  const title = params.id ? t`Edit event` : t`New event`;
+  if (base) return <EventForm title={title} base={base} isStored={Boolean(params.id)} />;
+  return (
+    <Screen onCancel={goBack} title={title}>
+      <Unloaded query={query} missing={t`This event is no longer in the log`} onOpenRecovery={openRecovery} />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { t } from '@lingui/core/macro';
+import { useState } from 'react';
+
+import { RecordField } from '@/components/fields/RecordField';
+import { TextField } from '@/components/fields/TextField';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { goBack } from '@/hooks/routes';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useForm } from '@/hooks/useForm';
+import { useAppDispatch } from '@/hooks/useStore';
+import { libraryApi } from '@/redux/library/libraryApi';
+import { FIELD } from '@/redux/model/records/fields';
+
+/** @import { EquipmentEvent } from '@/redux/model/records/records' */
+
+/** @param {{ title: string, base: EquipmentEvent, isStored: boolean }} props */
+export function EventForm({ title, base, isStored }) {
+  const dispatch = useAppDispatch();
+  const form = useForm('events', base, useState({}));
+  const guard = useDiscardGuard(form.isChanged);
+  const { run, error } = useAction('inline');
+  const [asksToDelete, setAsksToDelete] = useState(false);
+
+  const save = () =>
+    run(async () => {
+      const event = form.submit();
+      if (!event) return;
+      await dispatch(libraryApi.endpoints.saveEvent.initiate(event)).unwrap();
+      guard.leave(goBack);
+    });
+  const remove = () =>
+    run(async () => {
+      setAsksToDelete(false);
+      await dispatch(libraryApi.endpoints.deleteEvent.initiate(base.id)).unwrap();
+      guard.leave(goBack);
+    });
+
+  const failure = error ?? form.blocker;
+  const footer = (
+    <>
+      {failure ? <Notice isError text={t`Not saved. ${{ cause: failure }}`} /> : null}
+      <Button kind="main" label={t`Save`} onPress={save} />
+    </>
+  );
+  return (
+    <Screen onCancel={goBack} title={title} footer={footer}>
+      <TextField
+        label={FIELD.name.label()}
+        placeholder={t`Burrs changed`}
+        autoFocus={!isStored}
+        {...form.field('name')}
+      />
+      <RecordField field={FIELD.happenedAt} {...form.field('happenedAt')} />
+      {isStored && (
+        <Button kind="danger" icon="delete-outline" label={t`Delete`} onPress={() => setAsksToDelete(true)} />
+      )}
+      {asksToDelete && (
+        <ConfirmDialog
+          destroys
+          title={t`Delete this event?`}
+          text={base.name}
+          confirmLabel={t`Delete`}
+          onConfirm={remove}
+          onDismiss={() => setAsksToDelete(false)}
+        />
+      )}
+      {guard.dialog}
+    </Screen>
+  );
+}
