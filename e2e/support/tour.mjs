@@ -184,7 +184,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.fill({ Name: longNames ? 'Descaled '.padEnd(200, 'W') : 'Descaled' });
   await see('Event editor', app.title('New event'));
   await app.tap('Save');
-  await see('Basket page, with an event', 'kg since');
+  await see('Basket page, with an event', 'No shots since');
   await app.tap('Edit');
   await see('Basket editor', app.field('Nominal dose'));
   await app.tap('Cancel');

@@ -37,6 +37,7 @@ export function Events({ kind, id, events }) {
                 plural(
                   { count: event.shots },
                   {
+                    0: 'No shots since',
                     one: `# shot and ${{ kilos: formatKilos(event.grams) }} since`,
                     other: `# shots and ${{ kilos: formatKilos(event.grams) }} since`,
                   },
