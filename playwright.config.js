@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { defineConfig } = require('@playwright/test');
 
 const { launchOptions } = require('./scripts/chromium.cjs');
@@ -6,7 +8,7 @@ module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

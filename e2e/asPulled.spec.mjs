@@ -196,7 +196,7 @@ test("a duplicate of an archived bag's shot goes to the open bag, or asks", asyn
   await page.goto('/shot/archived');
   await app.tap('Duplicate');
   await expect(app.field('Grind setting')).toHaveValue('7');
-  await expect(app.button('Bean: Gayo')).toBeVisible();
+  await expect(app.button('Bean: Gayo (bag 1)')).toBeVisible();
   await app.saveShot();
   await expect(app.region('vs previous shot')).toContainText('Grind: 6 → 7');
 
@@ -216,7 +216,7 @@ test('a bean added in Library leaves Log on its bag, and a chip or Repeat takes 
   await expect(app.text('Last: 36.0 g')).toBeVisible();
   await app.tap('Cancel');
   await app.tap('Switch to Gayo');
-  await expect(app.button('Bean: Gayo')).toBeVisible();
+  await expect(app.button('Bean: Gayo (bag 1)')).toBeVisible();
 });
 
 test('a background pause shows in the editor too, and a stopped timer comes back stopped', async ({ app, page }) => {

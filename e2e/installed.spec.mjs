@@ -88,8 +88,12 @@ for (const isGranted of [true, false]) {
 
 test('a wide screen gets a readable column', async ({ app, page }) => {
   await page.setViewportSize({ width: 1600, height: 900 });
-  await expect(app.title('Log')).toBeVisible();
-  expect(await page.getByRole('main').boundingBox()).toMatchObject({ x: 480, width: 640 });
+  await app.tab('Settings');
+  const column = page
+    .getByRole('main')
+    .filter({ has: app.title('Settings') })
+    .locator('> *');
+  expect(await column.boundingBox()).toMatchObject({ x: 480, width: 640 });
 });
 
 test('the command serves the app, and refuses a busy port', async ({ page }) => {
