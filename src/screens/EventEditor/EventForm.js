@@ -5,7 +5,7 @@ import { RecordField } from '@/components/fields/RecordField';
 import { TextField } from '@/components/fields/TextField';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { Notice } from '@/components/ui/Notice';
+import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/hooks/routes';
 import { useAction } from '@/hooks/useAction';
@@ -39,13 +39,7 @@ export function EventForm({ title, base, isStored }) {
       guard.leave(goBack);
     });
 
-  const failure = error ?? form.blocker;
-  const footer = (
-    <>
-      {failure ? <Notice isError text={t`Not saved. ${{ cause: failure }}`} /> : null}
-      <Button kind="main" label={t`Save`} onPress={save} />
-    </>
-  );
+  const footer = <SaveBar failure={error ?? form.blocker} onSave={save} />;
   return (
     <Screen onCancel={goBack} title={title} footer={footer}>
       <TextField

@@ -9,8 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { Footnote } from '@/components/ui/Footnote';
-import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/Rows';
+import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/hooks/routes';
 import { useAction } from '@/hooks/useAction';
@@ -74,13 +74,7 @@ export function ItemForm({ title, kind, base, isStored, beans, draft, isForLog }
       guard.leave(() => router.dismissTo('/library'));
     });
 
-  const failure = error ?? form.blocker;
-  const footer = (
-    <>
-      {failure ? <Notice isError text={t`Not saved. ${{ cause: failure }}`} /> : null}
-      <Button kind="main" label={t`Save`} onPress={save} />
-    </>
-  );
+  const footer = <SaveBar failure={error ?? form.blocker} onSave={save} />;
   return (
     <Screen onCancel={goBack} title={title} footer={footer}>
       {isRestored && <Footnote text={t`Your unsaved entries are back.`} />}
