@@ -1,3 +1,8 @@
+const LANGUAGES = Object.keys(require('./locales/languages.json'));
+const PERMISSION_TEXTS = require('./locales/permissions.json');
+
+const SLAB = './node_modules/@expo-google-fonts/bitter/700Bold/Bitter_700Bold.ttf';
+
 /** The stores know the app by this. Set it to a domain of your own before the first release. */
 const APP_ID = 'app.espressoshotlogger';
 
@@ -25,14 +30,14 @@ module.exports = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, { ios: PERMISSION_TEXTS[language] }])),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      NSPhotoLibraryUsageDescription: 'Choose screenshots to attach to feedback. They are sent only when you send it.',
-      // The App Store asks for this because the photo picker's library contains camera code.
-      NSCameraUsageDescription: 'The app does not use the camera. Feedback takes screenshots from the photo library.',
+      // The App Store asks for a camera text too, because the photo picker's library contains camera code.
+      ...PERMISSION_TEXTS.en,
       RCTAsyncStorageExcludeFromBackup: true,
     },
     privacyManifests: {
@@ -63,7 +68,14 @@ module.exports = {
   experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { root: './src/navigations', sitemap: false }],
-    ['expo-font', { fonts: ['./node_modules/@expo-google-fonts/bitter/700Bold/Bitter_700Bold.ttf'] }],
+    [
+      'expo-font',
+      {
+        ios: { fonts: [SLAB] },
+        android: { fonts: [{ fontFamily: 'Bitter', fontDefinitions: [{ path: SLAB, weight: 700 }] }] },
+      },
+    ],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     '@react-native-vector-icons/material-design-icons',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [

@@ -16,6 +16,8 @@ const ES_MODULE_PACKAGES = [
 
 const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`];
 
+const CATALOGUES = { '\\.po$': '<rootDir>/scripts/catalogueModule.cjs' };
+
 const moduleNameMapper = { '^@/(.*)$': ['<rootDir>/src/$1', '<rootDir>/$1'] };
 
 /** `*.phone.test.js` files run once as each phone would load them. */
@@ -25,7 +27,7 @@ const phone = (platform) => ({
   testMatch: ['<rootDir>/{src,testing}/**/*.phone.test.js'],
   setupFiles: ['<rootDir>/testing/phone/setup.js'],
   setupFilesAfterEnv: ['<rootDir>/testing/phone/language.js'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '\\.mjs$': 'babel-jest', ...CATALOGUES },
   transformIgnorePatterns,
   moduleNameMapper,
 });
@@ -39,7 +41,7 @@ module.exports = {
       testMatch: ['<rootDir>/{src,testing}/**/*.test.js'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.js$'],
       setupFiles: ['<rootDir>/testing/setup.js'],
-      transform: { '\\.[cm]?js$': 'babel-jest' },
+      transform: { '\\.[cm]?js$': 'babel-jest', ...CATALOGUES },
       transformIgnorePatterns,
       moduleNameMapper,
     },

@@ -9,6 +9,8 @@ const SQLITE_FOLDER = dirname(require.resolve('expo-sqlite/package.json'));
 const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('wasm');
+config.resolver.sourceExts.push('po');
+config.transformer.babelTransformerPath = require.resolve('./scripts/metroTransformer.cjs');
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // The icon font is linked into phone builds and trimmed for the web, so no bundle carries it,

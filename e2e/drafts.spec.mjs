@@ -83,6 +83,6 @@ test('a bean or a grinder is added from its picker without losing the form', asy
     await expect(page.getByRole('button', { name: `${kind}: ${name}` })).toBeVisible();
   }
   await expect(app.field('Yield')).toHaveValue('36');
-  await app.tap('Remove grinder');
+  await app.tap('Remove Grinder');
   await expect(app.button('Grinder: None')).toBeVisible();
 });

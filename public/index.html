@@ -17,9 +17,17 @@
     <link rel="preload" href="/fonts/icons.woff2" as="font" type="font/woff2" crossorigin />
     <style>
       @font-face {
-        font-family: Bitter-Bold;
+        font-family: Bitter;
+        font-weight: 700;
         src: url(/fonts/slab.woff2);
         font-display: swap;
+      }
+      @font-face {
+        font-family: Bitter;
+        font-weight: 700;
+        src: url(/fonts/slab-more.woff2);
+        font-display: swap;
+        unicode-range: U+180-52F, U+1E00-1EFF;
       }
       @font-face {
         font-family: MaterialDesignIcons;

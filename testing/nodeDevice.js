@@ -58,6 +58,5 @@ export function createNodeDevice({ folder, stored = folder ? storedIn(folder) : 
     nextTurn: setImmediate,
     tick() {},
     newId: randomUUID,
-    uses24HourClock: () => true,
   };
 }

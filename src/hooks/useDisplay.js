@@ -1,16 +1,14 @@
 import { useMemo } from 'react';
 
-import { readClockStyle } from '@/redux/app/preferencesSlice';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { nameBags } from '@/redux/model/display/itemText';
-import { useAppDispatch, useAppSelector } from './useStore';
+import { useAppSelector } from './useStore';
 
 /**
  * How the user wants numbers and times shown.
  * @returns {import('@/redux/model/display/format').ScreenDisplay}
  */
 export function useDisplay() {
-  const dispatch = useAppDispatch();
   const tempUnit = useAppSelector((state) => state.preferences.tempUnit);
   const decimals = useAppSelector((state) => state.preferences.decimals);
   const today = useAppSelector((state) => state.today);
@@ -22,8 +20,7 @@ export function useDisplay() {
       today,
       bags: beans && nameBags(beans),
       events,
-      uses24HourClock: dispatch(readClockStyle()),
     }),
-    [tempUnit, decimals, today, beans, events, dispatch],
+    [tempUnit, decimals, today, beans, events],
   );
 }

@@ -2,8 +2,9 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { api } from './api';
 import { installationSlice } from './app/installationSlice';
+import { languageSlice, localeSlice } from './app/localeSlices';
 import { preferencesSlice } from './app/preferencesSlice';
-import { keepStoredSlices, storedSlice } from './app/storedState';
+import { keepStoredSlices } from './app/storedState';
 import { toastSlice } from './app/toastSlice';
 import { todaySlice } from './app/todaySlice';
 import { undoSlice } from './changes/undoSlice';
@@ -29,8 +30,9 @@ const reducer = combineSlices(
   feedbackWorkSlice,
   filterSlice,
   installationSlice,
+  languageSlice,
+  localeSlice,
   preferencesSlice,
-  storedSlice,
   timerSlice,
   toastSlice,
   todaySlice,
@@ -38,7 +40,7 @@ const reducer = combineSlices(
 );
 
 /** The slices that are kept in key-value storage, each under its own name. */
-const STORED_SLICES = /** @type {const} */ (['feedbackDraft', 'preferences']);
+const STORED_SLICES = /** @type {const} */ (['feedbackDraft', 'language', 'preferences']);
 
 /** @param {Services} services */
 export function createStore(services) {
@@ -54,7 +56,7 @@ export function createStore(services) {
     // By default a query's result waits for the next frame before anything is drawn.
     enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
-  keepStoredSlices(store, services.device.keyValues, STORED_SLICES);
+  const stored = keepStoredSlices(store, services.device.keyValues, STORED_SLICES);
   keepDraft(store, services.database);
-  return store;
+  return { ...store, /** What was stored, once it has been read. */ stored };
 }

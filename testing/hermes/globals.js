@@ -15,7 +15,7 @@ class TextEncoder {
 /** As much of Intl as English messages use. */
 const Intl = {
   NumberFormat: class {
-    format = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+    format = String;
   },
   PluralRules: class {
     select = (count) => (count === 1 ? 'one' : 'other');

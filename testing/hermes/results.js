@@ -3,7 +3,6 @@ import { toByteArray } from 'base64-js';
 import { strFromU8 } from 'fflate';
 
 import { compareShots } from '@/redux/model/display/comparison';
-import { formatPulledAt } from '@/redux/model/display/dateText';
 import { toCsvLines } from '@/redux/model/formats/csvFormat';
 import { toTextBlocks } from '@/redux/model/formats/textFormat';
 import { describeError } from '@/redux/model/problems/errors';
@@ -15,11 +14,11 @@ import { checkRecords } from '@/redux/model/readers/plan/planRecords';
 import { readForm } from '@/redux/model/records/form';
 import { speakEnglish } from '@/redux/model/values/language';
 import { foldText } from '@/redux/model/values/text';
-import { fromWallClock } from '@/redux/model/values/time';
+import { fromWallClock, wallClockOf } from '@/redux/model/values/time';
 import { aShot } from '@/testing/records';
 
 const NOW = Date.parse('2027-01-05T08:00:00Z');
-const DISPLAY = { tempUnit: 'F', decimals: 2, uses24HourClock: false, today: '2027-01-05' };
+const DISPLAY = { tempUnit: 'F', decimals: 2 };
 const library = { beans: [], machines: [], grinders: [], baskets: [] };
 const pause = async () => {};
 
@@ -49,7 +48,7 @@ async function importOf(bytes) {
     reasons: plan.quarantined.map(({ reasons }) => describeReasons(reasons)),
     csv: toCsvLines(shots),
     text: toTextBlocks(shots, DISPLAY),
-    dates: shots.map((shot) => formatPulledAt(shot, DISPLAY)),
+    dates: shots.map(wallClockOf),
     comparisons: shots.slice(1).map((shot, index) => compareShots(shots[index], shot, DISPLAY)),
   };
 }
@@ -67,7 +66,7 @@ export async function resultsOf(files) {
   Date.now = () => NOW;
   speakEnglish();
   const results = {
-    numbers: typed('doseG', ['18,5', ' 18. ', ',5', '-0', '1e2', '201', '١٨', '18.005', '']),
+    numbers: typed('doseG', ['18,5', ' 18. ', ',5', '-0', '1e2', '201', '١٨', '１８．５', '18.005', '']),
     temperatures: typed('tempC', ['158', '199,4', '213']),
     times: typed('pulledAt', ['2026-07-01T07:10', '2026-02-30T07:10', '2031-01-01T00:00']),
     clockChanges: ['03-29T01:30', '03-29T02:30', '03-29T03:30', '10-25T01:30', '10-25T02:30', '10-25T03:30'].map(

@@ -19,7 +19,7 @@ const permissionsOf = (manifest) =>
   (manifest['uses-permission'] ?? []).map(({ $ }) => ({ ...$, name: $['android:name'].split('.').pop() }));
 
 beforeAll(() => {
-  for (const name of ['package.json', 'app.config.js', 'assets', 'plugins']) {
+  for (const name of ['package.json', 'app.config.js', 'assets', 'locales', 'plugins']) {
     cpSync(join(ROOT, name), join(project, name), { recursive: true });
   }
   symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'), 'junction');
@@ -28,6 +28,8 @@ beforeAll(() => {
 });
 
 afterAll(() => rmSync(project, { recursive: true }));
+
+const LANGUAGES = Object.keys(require('@/locales/languages.json'));
 
 describe('Android', () => {
   test('cloud backup and over-the-air updates are off', async () => {
@@ -64,13 +66,19 @@ describe('Android', () => {
   });
 
   test.each([
-    'assets/fonts/Bitter_700Bold.ttf',
+    'res/font/bitter_700bold.ttf',
+    'res/font/xml_bitter.xml',
     'res/mipmap-xxxhdpi/ic_launcher_foreground.webp',
     'res/mipmap-xxxhdpi/ic_launcher_monochrome.webp',
     'res/drawable-xxxhdpi/splashscreen_logo.png',
     'res/drawable-night-xxxhdpi/splashscreen_logo.png',
   ])('the project has %s', (path) => {
     expect(existsSync(join(ANDROID, path))).toBe(true);
+  });
+
+  test('every language is declared', () => {
+    const declared = readFileSync(join(ANDROID, 'res/xml/locales_config.xml'), 'utf8').match(/(?<=name=")[^"]+/g);
+    expect(declared).toEqual(LANGUAGES);
   });
 
   test('system dialogs take the accent, in light and in dark', () => {
@@ -91,6 +99,14 @@ describe('iOS', () => {
     });
     // The last one belongs to the development client.
     expect(readFileSync(`${IOS}.xcodeproj/project.pbxproj`, 'utf8')).toContain('Strip Local Network Keys for Release');
+  });
+
+  test('every language is declared, with permission texts of its own', () => {
+    expect(readPlist('Info.plist').CFBundleLocalizations).toEqual(LANGUAGES);
+    const texts = LANGUAGES.flatMap((language) =>
+      readFileSync(join(IOS, `Supporting/${language}.lproj/InfoPlist.strings`), 'utf8').match(/UsageDescription.*/g),
+    );
+    expect(new Set(texts).size).toBe(2 * LANGUAGES.length);
   });
 
   test('nothing goes to iCloud, shows in Files, runs in the background or travels unencrypted', () => {

@@ -2,12 +2,25 @@
 // Its Intl takes the system's zone each time that a formatter is made.
 const { DateTimeFormat } = Intl;
 
-export const system = { timeZone: DateTimeFormat().resolvedOptions().timeZone };
+export const system = {
+  timeZone: DateTimeFormat().resolvedOptions().timeZone,
+  calendar: { uses24hourClock: true, firstWeekday: 2 },
+  locales: [
+    {
+      languageTag: 'en-GB',
+      languageCode: 'en',
+      regionCode: 'GB',
+      decimalSeparator: '.',
+      digitGroupingSeparator: ',',
+      temperatureUnit: 'celsius',
+    },
+  ],
+};
 
 Intl.DateTimeFormat = function (locale, options) {
   return new DateTimeFormat(locale, { timeZone: system.timeZone, ...options });
 };
 
-export const getCalendars = () => [{ uses24hourClock: true, timeZone: system.timeZone }];
+export const getCalendars = () => [{ ...system.calendar, timeZone: system.timeZone }];
 
-export const getLocales = () => [{ languageTag: 'en-GB' }];
+export const getLocales = () => system.locales;

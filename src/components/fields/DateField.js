@@ -16,11 +16,7 @@ export function DateField({ error, optional, ...input }) {
       <View style={styles.box}>
         <DateInput {...input} />
         {optional && input.value !== '' && (
-          <IconButton
-            icon="close"
-            name={t`Remove ${{ label: input.label.toLowerCase() }}`}
-            onPress={() => input.onChange('')}
-          />
+          <IconButton icon="close" name={t`Remove ${{ label: input.label }}`} onPress={() => input.onChange('')} />
         )}
       </View>
     </FieldFrame>

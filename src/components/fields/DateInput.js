@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import moment from 'moment';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
@@ -11,6 +10,8 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { formatDay, formatWallClock } from '@/redux/model/display/dateText';
+import { deviceFormats } from '@/redux/model/values/deviceFormats';
 import { fromWallClock, wallClockOf } from '@/redux/model/values/time';
 import { useFieldBox } from './FieldFrame';
 
@@ -23,12 +24,19 @@ import { useFieldBox } from './FieldFrame';
  * @param {(date: Date) => void} onPicked
  */
 function pickOnAndroid(value, withTime, onPicked) {
+  const { firstWeekday, uses24HourClock: is24Hour } = deviceFormats();
   DateTimePickerAndroid.open({
     value,
+    firstDayOfWeek: /** @type {0} */ (firstWeekday),
     mode: 'date',
     onValueChange: (_, day) =>
       withTime
-        ? DateTimePickerAndroid.open({ value: day, mode: 'time', onValueChange: (__, time) => onPicked(time) })
+        ? DateTimePickerAndroid.open({
+            value: day,
+            mode: 'time',
+            is24Hour,
+            onValueChange: (__, time) => onPicked(time),
+          })
         : onPicked(day),
   });
 }
@@ -38,7 +46,7 @@ export function DateInput({ label, value, withTime, onChange }) {
   const styles = useFieldBox();
   const colors = useColors();
   const [picked, setPicked] = useState(/** @type {Date | null} */ (null));
-  const shown = value ? moment.utc(value).format(withTime ? 'D MMM YYYY, HH:mm' : 'D MMM YYYY') : t`Not set`;
+  const shown = value ? (withTime ? formatWallClock : formatDay)(value) : t`Not set`;
 
   const accept = (/** @type {Date} */ date) => {
     setPicked(null);

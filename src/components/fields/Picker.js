@@ -63,9 +63,7 @@ export function Picker({
             </View>
             <Icon name="chevron-down" />
           </Tappable>
-          {onClear && chosen && (
-            <IconButton icon="close" name={t`Remove ${{ label: label.toLowerCase() }}`} onPress={onClear} />
-          )}
+          {onClear && chosen && <IconButton icon="close" name={t`Remove ${label}`} onPress={onClear} />}
         </View>
         {isOpen && isFocused && (
           <PickerList

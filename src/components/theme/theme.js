@@ -74,8 +74,8 @@ const LONGEST_FIGURE = 10;
 export const roomFor = (figure, fontSize = 14.5) => ({
   minWidth:
     forText(
-      Math.min(figure.replace(/[.: ]/g, '').length, LONGEST_FIGURE) * 0.6 +
-        (figure.match(/[.: ]/g)?.slice(0, 3).length ?? 0) * 0.33,
+      Math.min(figure.replace(/[.,: ]/g, '').length, LONGEST_FIGURE) * 0.6 +
+        (figure.match(/[.,: ]/g)?.slice(0, 3).length ?? 0) * 0.33,
     ) * fontSize,
 });
 
@@ -90,22 +90,21 @@ const sized = (size, lineHeight) => ({
   fontVariant: ['tabular-nums'],
 });
 
-// Android knows a font by its file's name, iOS by the name inside it.
-const fontFamily = Platform.select({
-  android: 'Bitter_700Bold',
-  ios: 'Bitter-Bold',
-  default: 'Bitter-Bold, Georgia, serif',
+/** Bitter has Latin and Cyrillic. Any other script comes from the system, in the same weight. */
+const SLAB = /** @type {const} */ ({
+  fontFamily: Platform.select({ web: 'Bitter, Georgia, serif', default: 'Bitter' }),
+  fontWeight: '700',
 });
 
 /** Text that is large already grows less, as it does on the phones themselves. */
 const LARGE = Math.min(1, 1.35 / fontScale.wanted);
 
 export const TYPE = StyleSheet.create({
-  timer: { ...sized(82 * LARGE, 100 * LARGE), fontFamily },
-  figure: { ...sized(30 * LARGE, 40 * LARGE), fontFamily },
-  title: { ...sized(25 * LARGE, 32 * LARGE), fontFamily },
-  heading: { ...sized(19, 26), fontFamily },
-  number: { ...sized(16, 22), fontFamily },
+  timer: { ...sized(82 * LARGE, 100 * LARGE), ...SLAB },
+  figure: { ...sized(30 * LARGE, 40 * LARGE), ...SLAB },
+  title: { ...sized(25 * LARGE, 32 * LARGE), ...SLAB },
+  heading: { ...sized(19, 26), ...SLAB },
+  number: { ...sized(16, 22), ...SLAB },
   body: sized(16, 22),
   strong: { ...sized(16, 22), fontWeight: '600' },
   control: { ...sized(14.5, 20), fontWeight: '600' },

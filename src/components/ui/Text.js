@@ -6,7 +6,7 @@ import { unbroken } from './unbroken';
 
 /** @typedef {keyof ReturnType<typeof useTones>} Tone */
 
-const FIGURE_WITH_UNIT = new RegExp(`([\\d.]+ (?:${SHOWN_UNITS.join('|')}))(?!\\w)`);
+const FIGURE_WITH_UNIT = new RegExp(`([\\d.,]+ (?:${SHOWN_UNITS.join('|')}))(?!\\w)`);
 
 /** @param {import('react-native').TextProps & { variant?: keyof typeof TYPE, tone?: Tone }} props */
 export function Text({ variant = 'body', tone = variant === 'caption' ? 'muted' : 'ink', style, children, ...props }) {

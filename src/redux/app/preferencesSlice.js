@@ -4,6 +4,7 @@ import { DEFAULT_PREFERENCES, readPreferences } from '@/redux/model/records/pref
 import { storedStateLoaded } from './storedState';
 
 /** @import { Preferences } from '@/redux/model/records/preferences' */
+/** @import { Thunk } from '@/redux/store' */
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -20,8 +21,16 @@ export const preferencesSlice = createSlice({
 
 export const { preferencesChanged } = preferencesSlice.actions;
 
-/** @returns {import('@/redux/store').Thunk<boolean>} */
-export const readClockStyle =
+/**
+ * A new log starts in the device's temperature unit. One that has a bean keeps the unit that it has shown so far.
+ * @returns {Thunk<Promise<void>>}
+ */
+export const takeDeviceUnit =
   () =>
-  (_dispatch, _getState, { device }) =>
-    device.uses24HourClock();
+  async (dispatch, _getState, { database, device }) => {
+    const { tempUnit } = device.readLocale();
+    if (tempUnit === DEFAULT_PREFERENCES.tempUnit) return;
+    // The screens say why a log does not open.
+    const beans = await database.enqueue((sql) => sql.all('SELECT 1 FROM beans LIMIT 1')).catch(() => null);
+    if (beans?.length === 0) dispatch(preferencesChanged({ tempUnit }));
+  };

@@ -1,25 +1,12 @@
 // Loads the small slices that outlive the app from key-value storage, and writes each change back.
 import { t } from '@lingui/core/macro';
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction } from '@reduxjs/toolkit';
 
 import { describeError } from '@/redux/model/problems/errors';
 import { toastShown } from './toastSlice';
 
-export const storedSlice = createSlice({
-  name: 'stored',
-  initialState: { isLoaded: false },
-  reducers: {
-    /**
-     * @param {{ isLoaded: boolean }} state
-     * @param {{ payload: Record<string, unknown> }} _action What was stored, by slice name: null when nothing was.
-     */
-    storedStateLoaded(state, _action) {
-      state.isLoaded = true;
-    },
-  },
-});
-
-export const { storedStateLoaded } = storedSlice.actions;
+/** @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<Record<string, unknown>>} By slice name: null when nothing was stored. */
+export const storedStateLoaded = createAction('storedStateLoaded');
 
 /**
  * @template {Record<string, unknown>} State
@@ -36,7 +23,8 @@ export async function keepStoredSlices(store, keyValues, names) {
   const unread = report((cause) => t`Settings or a draft could not be read. ${cause}`);
   const unstored = report((cause) => t`Settings or a draft could not be stored. ${cause}`);
   const entries = await Promise.all(names.map(async (name) => [name, await keyValues.get(name).catch(unread)]));
-  store.dispatch(storedStateLoaded(Object.fromEntries(entries)));
+  const stored = Object.fromEntries(entries);
+  store.dispatch(storedStateLoaded(stored));
 
   let saved = store.getState();
   store.subscribe(() => {
@@ -45,4 +33,5 @@ export async function keepStoredSlices(store, keyValues, names) {
     saved = state;
     for (const name of changed) keyValues.set(name, state[name]).catch(unstored);
   });
+  return stored;
 }

@@ -1,13 +1,14 @@
 // Everything that the app asks of the phone or browser. A `.web.js` twin takes the type of its native file.
 import { randomUUID } from 'expo-crypto';
-import { getCalendars } from 'expo-localization';
 
 import { files } from './files';
 import { installation } from './installation';
 import { keyValues } from './keyValues';
+import { loadCatalogue } from './loadCatalogue';
 import { nextTurn } from './nextTurn';
 import { erasePhotoCopies } from './photoCopies';
 import { pickDocument } from './pickDocument';
+import { readLocale } from './readLocale';
 import { setScreenAwake, tick } from './senses';
 import { sha256 } from './sha256';
 import { shareText } from './shareText';
@@ -20,7 +21,9 @@ export const device = {
   files,
   installation,
   keyValues,
+  loadCatalogue,
   nextTurn,
+  readLocale,
   pickDocument,
   sha256,
   shareText,
@@ -29,5 +32,4 @@ export const device = {
   tick,
   loadFeedbackTools: () => import('./feedbackTools'),
   newId: () => randomUUID(),
-  uses24HourClock: () => getCalendars()[0].uses24hourClock !== false,
 };

@@ -35,7 +35,7 @@ let store;
 
 async function startApp() {
   store = createStore({ device });
-  await waitFor(() => expect(store.getState().stored.isLoaded).toBe(true), { interval: 1 });
+  await store.stored;
 }
 
 const draft = () => store.getState().feedbackDraft;

@@ -2,6 +2,8 @@ import '@/redux/device/pluralRules';
 
 import once from 'lodash/once';
 
+import { followLocale } from '@/redux/app/localeSlices';
+import { takeDeviceUnit } from '@/redux/app/preferencesSlice';
 import { openAppDatabase } from '@/redux/database/appDatabase';
 import { device } from '@/redux/device/device';
 import { systemOffsets } from '@/redux/device/timeZone';
@@ -17,5 +19,9 @@ export const getAppStore = once(() => {
   const services = { database: openAppDatabase(), device };
   const store = createStore(services);
   callAtRest(store, guardLog(store, services));
+  store.stored.then(({ preferences }) => {
+    store.dispatch(followLocale());
+    if (!preferences) store.dispatch(takeDeviceUnit());
+  });
   return store;
 });

@@ -7,12 +7,12 @@ import { Facts } from '@/components/ui/Facts';
 import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
 import { useDisplay } from '@/hooks/useDisplay';
-import { formatClock, formatDay } from '@/redux/model/display/dateText';
+import { formatWallClock } from '@/redux/model/display/dateText';
 import { formatField } from '@/redux/model/display/format';
 import { FIELD, fieldValue, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { REFERENCE_KEYS } from '@/redux/model/records/records';
 import { joinFacts } from '@/redux/model/values/text';
-import { localDayOf } from '@/redux/model/values/time';
+import { wallClockOf } from '@/redux/model/values/time';
 
 /** @import { LibraryItem, LibraryKind, Shot } from '@/redux/model/records/records' */
 /** @import { Preview } from '@/redux/transfer/import/importThunks' */
@@ -43,10 +43,7 @@ function StoredShot({ shot, preview: { merge, library } }) {
       <View style={{ paddingHorizontal: 14, paddingVertical: 10 }}>
         <Text variant="number">{nameOf('beans')}</Text>
         <Footnote
-          text={joinFacts(
-            `${formatDay(localDayOf(shot))}, ${formatClock(shot, display)}`,
-            shot.isPersonalBest && FIELD.isPersonalBest.label(),
-          )}
+          text={joinFacts(formatWallClock(wallClockOf(shot)), shot.isPersonalBest && FIELD.isPersonalBest.label())}
         />
       </View>
       <Facts least={96} facts={facts} notes={truncate(shot.notes ?? '', { length: NOTE_LENGTH, omission: '…' })} />

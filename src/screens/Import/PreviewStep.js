@@ -54,7 +54,7 @@ export function PreviewStep({ preview, asked, answers, onAnswers, fileAction }) 
         />
       )}
       {toAnswer.length > 0 && (
-        <Section title={plural({ count: toAnswer.length }, { 1: 'One question', other: 'Questions' })}>
+        <Section title={plural({ count: toAnswer.length }, { one: 'Question', other: 'Questions' })}>
           <View style={layout.stack}>
             <QuestionList questions={toAnswer.map(spelledOut)} answers={answers} onAnswer={onAnswer} />
           </View>

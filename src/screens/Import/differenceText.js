@@ -1,14 +1,14 @@
 // How two versions of a record read side by side.
 import { t } from '@lingui/core/macro';
 
-import { formatClock, formatDay } from '@/redux/model/display/dateText';
+import { formatDay, formatWallClock } from '@/redux/model/display/dateText';
 import { formatValue, placesOf } from '@/redux/model/display/format';
 import { describeItem } from '@/redux/model/display/itemText';
 import { ENTITY_FIELDS, FIELD } from '@/redux/model/records/fields';
 import { ENTITY_NAMES, isLibraryKind, LIBRARY_KINDS } from '@/redux/model/records/records';
 import { formatDifference } from '@/redux/model/values/numbers';
 import { joinFacts, MISSING } from '@/redux/model/values/text';
-import { isInFuture, localDayOf } from '@/redux/model/values/time';
+import { isInFuture, wallClockOf } from '@/redux/model/values/time';
 import { scaleOf } from '@/redux/model/values/units';
 
 /** @import { ScreenDisplay } from '@/redux/model/display/format' */
@@ -44,12 +44,12 @@ export function createFindItem({ library, checked }) {
   return (kind, id) => items.get(`${kind} ${id}`);
 }
 
-/** @param {any} moment @param {ScreenDisplay} display */
-const formatMoment = (moment, display) => `${formatDay(localDayOf(moment))}, ${formatClock(moment, display)}`;
+/** @param {any} moment */
+const formatMoment = (moment) => formatWallClock(wallClockOf(moment));
 
-/** @param {string} instant @param {ScreenDisplay} display */
-function formatUpdateTime(instant, display) {
-  const when = formatMoment({ pulledAt: instant, utcOffsetMinutes: null }, display);
+/** @param {string} instant */
+function formatUpdateTime(instant) {
+  const when = formatMoment({ pulledAt: instant, utcOffsetMinutes: null });
   return isInFuture(instant) ? t`${when} (in the future)` : when;
 }
 
@@ -68,8 +68,8 @@ function formatBoth(field, versions, display, findItem) {
     : undefined;
   return values.map((value, index) => {
     if (value === null) return MISSING;
-    if (field === FIELD.pulledAt) return formatMoment(versions[index], display);
-    if (field.kind === 'instant') return formatUpdateTime(value, display);
+    if (field === FIELD.pulledAt) return formatMoment(versions[index]);
+    if (field.kind === 'instant') return formatUpdateTime(value);
     if (field.kind === 'flag') return value ? t`Yes` : t`No`;
     if (field.kind === 'day') return formatDay(value);
     if (field.kind === 'offset') return t`${{ minutes: value }} min`;
@@ -115,7 +115,7 @@ export function describeDifference(
     title: isShot ? (findItem('beans', local.beanId)?.name ?? MISSING) : local.name,
     detail: joinFacts(
       ENTITY_NAMES[entity].title(),
-      isShot ? formatMoment(local, display) : isLibraryKind(entity) && describeItem(local),
+      isShot ? formatMoment(local) : isLibraryKind(entity) && describeItem(local),
     ),
     rows,
   };

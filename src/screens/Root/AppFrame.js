@@ -8,12 +8,13 @@ import { Provider } from 'react-redux';
 
 import { makeStyles } from '@/components/theme/theme';
 import { ThemeProvider } from '@/components/theme/ThemeProvider';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch } from '@/hooks/useStore';
 import { install } from '@/redux/app/installationSlice';
 import { getAppStore } from '@/redux/start/appStore';
 import { DOUBLE_TAP_GUARD } from './doubleTap';
 import { Toast } from './Toast';
 import { useCalendar } from './useCalendar';
+import { useLocale } from './useLocale';
 
 /** Storing the app for use offline waits until the first screen has drawn. */
 const INSTALL_DELAY_MS = 700;
@@ -29,10 +30,11 @@ function Ground({ children }) {
     return () => clearTimeout(timeout);
   }, [dispatch]);
   useCalendar();
-  const isLoaded = useAppSelector((state) => state.stored.isLoaded);
+  const locale = useLocale();
   return (
-    <View style={styles.ground} {...DOUBLE_TAP_GUARD}>
-      {isLoaded && children}
+    // React keeps every text that it has drawn, so another language needs a new tree.
+    <View key={locale} style={styles.ground} {...DOUBLE_TAP_GUARD}>
+      {locale !== '' && children}
       <Toast />
     </View>
   );

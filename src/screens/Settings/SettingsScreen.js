@@ -13,8 +13,10 @@ import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { formatValue } from '@/redux/model/display/format';
 import { FIELD } from '@/redux/model/records/fields';
 import { DECIMAL_CHOICES } from '@/redux/model/records/preferences';
+import { withMarks } from '@/redux/model/values/numbers';
 import { DataSection } from './DataSection';
 import { EditorFields } from './EditorFields';
+import { LanguagePicker } from './LanguagePicker';
 import { StorageNotices } from './StorageNotices';
 
 /** @type {{ value: 'C' | 'F', label: string }[]} */
@@ -30,8 +32,9 @@ export default function SettingsScreen() {
   const display = useDisplay();
   return (
     <Screen title={t`Settings`}>
-      <Section title={t`Numbers`}>
+      <Section title={t`Display`}>
         <Card padded>
+          <LanguagePicker />
           <FieldFrame label={t`Temperature unit`}>
             <Segments
               label={t`Temperature unit`}
@@ -42,7 +45,7 @@ export default function SettingsScreen() {
           </FieldFrame>
           <FieldFrame
             label={t`Decimal places`}
-            hint={t`18.25 g shows as ${{ example: formatValue(FIELD.doseG, 18.25, display) }}`}
+            hint={t`${{ exact: withMarks(18.25) }} g shows as ${{ example: formatValue(FIELD.doseG, 18.25, display) }}`}
           >
             <Segments
               label={t`Decimal places`}

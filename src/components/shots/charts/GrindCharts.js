@@ -6,6 +6,7 @@ import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
 import { describeSeries, grindPoints } from '@/redux/model/display/dialIn';
 import { FIELD } from '@/redux/model/records/fields';
+import { asTyped } from '@/redux/model/values/numbers';
 import { Plot } from './Plot';
 import { axisOf } from './SeriesChart';
 
@@ -24,7 +25,7 @@ export default function GrindCharts({ grinders, ...chart }) {
           <Plot
             {...chart}
             points={points}
-            x={{ title: t`Grind setting`, format: String }}
+            x={{ title: t`Grind setting`, format: asTyped }}
             y={axisOf(FIELD.timeS, display)}
             description={describeSeries(points, FIELD.timeS, 'grind', bestId, display)}
           />

@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 import { Text } from '@/components/ui/Text';
 import { describeSeries, pointsOver } from '@/redux/model/display/dialIn';
 import { formatAmount, labelWithUnit, placesOf } from '@/redux/model/display/format';
+import { withMarks } from '@/redux/model/values/numbers';
 import { formatCount } from '@/redux/model/values/text';
 import { scaleOf } from '@/redux/model/values/units';
 import { Plot } from './Plot';
@@ -19,7 +20,7 @@ import { Plot } from './Plot';
 export function axisOf(measure, display) {
   const label = measure.label();
   if (measure.kind === 'rating') return { title: `${label} (1–5)`, format: String, wholeNumbers: true, domain: [1, 5] };
-  if (measure.kind !== 'ratio') return { title: labelWithUnit(measure, display), format: String };
+  if (measure.kind !== 'ratio') return { title: labelWithUnit(measure, display), format: withMarks };
   return {
     title: t`${label} (yield ÷ dose)`,
     format: (ratio) => formatAmount(measure, ratio, display),

@@ -59,7 +59,7 @@ test('every row of numbers adds up as it is shown', () => {
   const amount = fc.integer({ min: 1, max: 20_000 }).map((hundredths) => hundredths / 100);
   const shot = fc.record({ doseG: amount, yieldG: amount, tempC: amount.map((value) => 70 + value / 7) });
   const display = fc.record({ decimals: fc.constantFrom(0, 1, 2), tempUnit: fc.constantFrom('C', 'F') });
-  const figure = (text) => Number(/[+−]?[\d.]+/.exec(text.replace('1:', ''))[0].replace('−', '-'));
+  const figure = (text) => Number(/[+−]?[\d.]+/.exec(text.replace(/1:|,/g, ''))[0].replace('−', '-'));
   fc.assert(
     fc.property(shot, shot, display, (from, to, chosen) => {
       const rows = compare(from, to, chosen).filter((row) => /^(Dose|Yield|Ratio|Temperature)/.test(row));

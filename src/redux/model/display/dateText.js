@@ -1,25 +1,46 @@
-// Dates for display. These use moment, so they are for what is on screen, not for loops over a log.
-
+// Dates for display, as the device writes them.
 import { t } from '@lingui/core/macro';
-import moment from 'moment';
+import memoize from 'lodash/memoize';
 
+import { deviceFormats } from '@/redux/model/values/deviceFormats';
 import { daysBetween, localDayOf, wallClockOf } from '@/redux/model/values/time';
 
 /** @import { Moment } from '@/redux/model/values/time' */
 /** @import { ScreenDisplay } from './format' */
 /** @import { Period, PeriodUnit } from './periods' */
 
+/** @satisfies {Record<string, Intl.DateTimeFormatOptions>} */
+const STYLES = {
+  day: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayInYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  monthInYear: { month: 'long', year: 'numeric' },
+  dayAlone: { day: 'numeric' },
+  monthAlone: { month: 'short' },
+  clock24: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+  clock12: { hour: 'numeric', minute: '2-digit', hour12: true },
+};
+
+/** On a phone each call crosses to the system, so what was written is kept. */
+const writerOf = memoize(
+  (/** @type {keyof typeof STYLES} */ style, /** @type {string} */ locale) => {
+    const format = new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: 'UTC' });
+    return memoize((/** @type {string} */ wallClock) => format.format(Date.parse(wallClock)));
+  },
+  (style, locale) => style + locale,
+);
+
 /**
  * @param {string} wallClock A day, or a day and time with `Z`.
- * @param {string} pattern
+ * @param {keyof typeof STYLES} style
  */
-const formatPart = (wallClock, pattern) => moment.utc(Date.parse(wallClock)).format(pattern);
+const formatPart = (wallClock, style) => writerOf(style, deviceFormats().dateLocale)(wallClock);
 
 /**
  * "14 Nov 2026".
  * @param {string} day
  */
-export const formatDay = (day) => formatPart(day, 'D MMM YYYY');
+export const formatDay = (day) => formatPart(day, 'day');
 
 /**
  * "Today", "Yesterday", "Sat 14 Nov", with the year when it is another.
@@ -27,17 +48,28 @@ export const formatDay = (day) => formatPart(day, 'D MMM YYYY');
  * @param {ScreenDisplay} display
  */
 export function formatRecentDay(day, { today: now }) {
-  const pattern = day.slice(0, 4) === now.slice(0, 4) ? 'ddd D MMM' : 'ddd D MMM YYYY';
-  return [t`Today`, t`Yesterday`][daysBetween(day, now)] ?? formatPart(day, pattern);
+  const style = day.slice(0, 4) === now.slice(0, 4) ? 'weekday' : 'weekdayInYear';
+  return [t`Today`, t`Yesterday`][daysBetween(day, now)] ?? formatPart(day, style);
 }
+
+/** @param {string} wallClock */
+const clockOf = (wallClock) =>
+  formatPart(`2000-01-01T${wallClock.slice(11, 16)}Z`, deviceFormats().uses24HourClock ? 'clock24' : 'clock12');
+
+/** @type {(day: string, clock: string) => string} */
+const joinDayAndClock = (day, clock) => t`${day}, ${clock}`;
 
 /**
  * The time of day where a shot was pulled.
  * @param {Moment} shot
- * @param {ScreenDisplay} display
  */
-export const formatClock = (shot, { uses24HourClock }) =>
-  formatPart(`${wallClockOf(shot)}Z`, uses24HourClock ? 'HH:mm' : 'h:mm a');
+export const formatClock = (shot) => clockOf(wallClockOf(shot));
+
+/**
+ * "14 Nov 2026, 07:10".
+ * @param {string} wallClock
+ */
+export const formatWallClock = (wallClock) => joinDayAndClock(formatDay(wallClock.slice(0, 10)), clockOf(wallClock));
 
 /**
  * "Today, 07:10".
@@ -45,7 +77,7 @@ export const formatClock = (shot, { uses24HourClock }) =>
  * @param {ScreenDisplay} display
  */
 export const formatPulledAt = (shot, display) =>
-  `${formatRecentDay(localDayOf(shot), display)}, ${formatClock(shot, display)}`;
+  joinDayAndClock(formatRecentDay(localDayOf(shot), display), formatClock(shot));
 
 /**
  * Any instant, on the device's clock.
@@ -61,10 +93,10 @@ export const formatInstant = (instant, display) =>
  * @param {PeriodUnit} unit
  */
 export function describePeriod({ fromDay, toDay }, unit) {
-  if (unit === 'month')
-    return { lines: formatPart(fromDay, 'MMM YYYY').split(' '), name: formatPart(fromDay, 'MMMM YYYY') };
+  const month = formatPart(fromDay, 'monthAlone');
+  if (unit === 'month') return { lines: [month, fromDay.slice(0, 4)], name: formatPart(fromDay, 'monthInYear') };
   return {
-    lines: formatPart(fromDay, 'D MMM').split(' '),
+    lines: [formatPart(fromDay, 'dayAlone'), month],
     name: unit === 'day' ? formatDay(fromDay) : `${formatDay(fromDay)} – ${formatDay(toDay)}`,
   };
 }

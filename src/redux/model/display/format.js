@@ -14,7 +14,7 @@ import { scaleOf } from '@/redux/model/values/units';
 /** @import { NamedBag } from './itemText' */
 /** @typedef {{ tempUnit: import('@/redux/model/values/units').TempUnit, decimals: number, bags?: Map<string, NamedBag>, events?: EquipmentEvent[] }} Display */
 
-/** @typedef {Display & { uses24HourClock: boolean, today: string }} ScreenDisplay */
+/** @typedef {Display & { today: string }} ScreenDisplay */
 
 /**
  * @param {Field} field

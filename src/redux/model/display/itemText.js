@@ -1,10 +1,13 @@
 import { t } from '@lingui/core/macro';
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 
 import { FIELD } from '@/redux/model/records/fields';
 import { isolate } from '@/redux/model/values/isolate';
+import { spokenLanguage } from '@/redux/model/values/language';
+import { withMarks } from '@/redux/model/values/numbers';
 import { foldForSearch } from '@/redux/model/values/search';
 import { joinFacts } from '@/redux/model/values/text';
 import { formatDay } from './dateText';
@@ -21,18 +24,21 @@ export const describeItem = ({ roaster, roastDate, model, nominalDoseG, archived
     roaster,
     roastDate && t`Roasted ${{ day: formatDay(roastDate) }}`,
     model,
-    typeof nominalDoseG === 'number' && `${nominalDoseG} g`,
+    typeof nominalDoseG === 'number' && `${withMarks(nominalDoseG)} g`,
     archived && t`Archived`,
   );
 
-/** @type {WeakMap<object, string>} */
-const searchTexts = new WeakMap();
+/** A roast level is found by its name in the language in use. */
+const searchTextsIn = memoize(
+  (/** @type {string} */ _language) => /** @type {WeakMap<object, string>} */ (new WeakMap()),
+);
 
 /**
  * What a search finds an item by.
  * @param {Partial<Bean & Equipment>} item
  */
 export function searchTextOf(item) {
+  const searchTexts = searchTextsIn(spokenLanguage());
   const known = searchTexts.get(item);
   if (known !== undefined) return known;
   const { name, roaster, origin, process, roastLevel, model } = item;

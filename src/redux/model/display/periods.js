@@ -1,16 +1,17 @@
+import { deviceFormats } from '@/redux/model/values/deviceFormats';
 import { addDays, daysBetween } from '@/redux/model/values/time';
 
 /** @typedef {'day' | 'week' | 'month'} PeriodUnit */
 /** @typedef {{ fromDay: string, toDay: string, count: number }} Period */
 
 /**
- * The first day of the period that holds a day. A week begins on Monday.
+ * The first day of the period that holds a day.
  * @param {string} day
  * @param {PeriodUnit} unit
  */
 function startOf(day, unit) {
   if (unit === 'month') return `${day.slice(0, 7)}-01`;
-  return unit === 'week' ? addDays(day, -((new Date(day).getUTCDay() + 6) % 7)) : day;
+  return unit === 'week' ? addDays(day, -((new Date(day).getUTCDay() + 7 - deviceFormats().firstWeekday) % 7)) : day;
 }
 
 /**

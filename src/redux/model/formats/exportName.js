@@ -1,3 +1,5 @@
+import moment from 'moment';
+
 import { wallClockOf } from '@/redux/model/values/time';
 
 /**
@@ -7,8 +9,8 @@ import { wallClockOf } from '@/redux/model/values/time';
  * @param {string} extension
  */
 export function exportName(subject, instant, extension) {
-  const minute = wallClockOf({ pulledAt: instant, utcOffsetMinutes: null }).slice(0, 16);
-  return `espresso-${subject}-${minute.replace('T', '-').replace(':', '')}.${extension}`;
+  const minute = moment.utc(wallClockOf({ pulledAt: instant, utcOffsetMinutes: null })).format('YYYY-MM-DD-HHmm');
+  return `espresso-${subject}-${minute}.${extension}`;
 }
 
 /** @param {{ createdAt: string }} snapshot */

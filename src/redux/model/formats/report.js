@@ -9,6 +9,7 @@ import { periodsUpTo, spanOf } from '@/redux/model/display/periods';
 import { AVERAGED } from '@/redux/model/display/statistics';
 import { describeCostBase, formatMean, listTotals, tableWords } from '@/redux/model/display/statisticsText';
 import { RATING_VALUES } from '@/redux/model/records/fields';
+import { spokenLanguage } from '@/redux/model/values/language';
 import { formatCount, joinFacts } from '@/redux/model/values/text';
 
 /** @import { Display } from '@/redux/model/display/format' */
@@ -61,7 +62,9 @@ function charts({ days, ratings, unrated }) {
     ]),
     paragraph(
       [
-        { day: t`Shots by day.`, week: t`Shots by week, from each Monday.`, month: t`Shots by month.` }[span.unit],
+        { day: t`Shots by day.`, week: t`Shots by week, each under its first day.`, month: t`Shots by month.` }[
+          span.unit
+        ],
         rest > 0 ? plural(rest, { one: '# shot came earlier.', other: '# shots came earlier.' }) : '',
       ].join(' '),
     ),
@@ -108,7 +111,7 @@ export function toReport(statistics, { day, filterLabels, display }) {
   const span = statistics.count > 0 && spanOf(statistics.days);
   return [
     // eslint-disable-next-line lingui/no-unlocalized-strings -- HTML.
-    '<!doctype html>\n<meta charset="utf-8">\n<meta name="viewport" content="width=device-width">\n',
+    `<!doctype html>\n<html lang="${spokenLanguage()}">\n<meta charset="utf-8">\n<meta name="viewport" content="width=device-width">\n`,
     element('title', title),
     element('style', STYLE),
     element('h1', title),

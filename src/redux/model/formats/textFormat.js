@@ -3,6 +3,7 @@ import { plural, t } from '@lingui/core/macro';
 
 import { formatValue, shownValue } from '@/redux/model/display/format';
 import { FIELD, SHOT_FIELDS } from '@/redux/model/records/fields';
+import { inFixedFormats } from '@/redux/model/values/deviceFormats';
 import { wallClockOf } from '@/redux/model/values/time';
 
 /** @import { Display } from '@/redux/model/display/format' */
@@ -29,9 +30,12 @@ const minuteOf = (pulledAt, utcOffsetMinutes = null) =>
  * @param {{ createdAt: string, count: number, filterLabels: string[] }} about
  */
 export const textStart = ({ createdAt, count, filterLabels }) =>
-  `${TEXT_TITLE}\n${line(t`Exported`, minuteOf(createdAt))}` +
-  line(t`Holds`, plural(count, { one: '# shot, newest first', other: '# shots, newest first' })) +
-  line(t`Filter`, filterLabels.join('; ') || null);
+  inFixedFormats(
+    () =>
+      `${TEXT_TITLE}\n${line(t`Exported`, minuteOf(createdAt))}` +
+      line(t`Holds`, plural(count, { one: '# shot, newest first', other: '# shots, newest first' })) +
+      line(t`Filter`, filterLabels.join('; ') || null),
+  );
 
 /** What was brewed, on what, and how much. The other fields follow in the table's order. */
 const FIRST_KEYS = /** @type {const} */ ([
@@ -60,12 +64,13 @@ const textOf = (field, value, display) =>
 export const toTextBlocks = (shots, display) => {
   const labels = FIELDS.map(({ label }) => label());
   const mark = ` (${FIELD.isPersonalBest.label()})`;
-  const blocks = shots.map((shot) => {
+  /** @param {NamedShot} shot */
+  function blockOf(shot) {
     const lines = FIELDS.map((field, index) => {
       const value = shownValue(field, shot);
       return value === null ? '' : line(labels[index], textOf(field, value, display));
     });
     return `\n${minuteOf(shot.pulledAt, shot.utcOffsetMinutes)}${shot.isPersonalBest ? mark : ''}\n${lines.join('')}`;
-  });
-  return blocks.join('');
+  }
+  return inFixedFormats(() => shots.map(blockOf).join(''));
 };

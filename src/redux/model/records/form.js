@@ -4,7 +4,7 @@ import { t } from '@lingui/core/macro';
 import isEmpty from 'lodash/isEmpty';
 import round from 'lodash/round';
 
-import { parseGrouped, parseNumber } from '@/redux/model/values/numbers';
+import { asTyped, parseGrouped, parseNumber } from '@/redux/model/values/numbers';
 import { addDays, deviceOffsetAt, fromWallClock, isDay, today, wallClockOf } from '@/redux/model/values/time';
 import { scaleOf } from '@/redux/model/values/units';
 import { describeFault, rangeMessage } from './faults';
@@ -27,7 +27,8 @@ function toFormValue(field, record, tempUnit) {
     return wallClockOf({ pulledAt: value, utcOffsetMinutes: record.utcOffsetMinutes ?? null }).slice(0, 16);
   if (field.kind === 'rating' || field.kind === 'flag' || field.kind === 'id' || field.kind === 'choice') return value;
   if (value === null) return '';
-  return field.kind === 'temperature' ? String(round(scaleOf(field, tempUnit).toShown(value), 2)) : String(value);
+  if (!field.range) return String(value);
+  return asTyped(field.kind === 'temperature' ? round(scaleOf(field, tempUnit).toShown(value), 2) : value);
 }
 
 /**
@@ -49,6 +50,19 @@ function dateErrorOf(field, wallClock) {
   const label = field.label();
   if (day !== '' && !isDay(day)) return t`${label} needs a year of four digits.`;
   return day > addDays(today(), 1) ? t`${label} is in the future.` : null;
+}
+
+/**
+ * @param {Field} field
+ * @param {string} typed
+ * @param {TempUnit} tempUnit
+ */
+function describeOutOfRange(field, typed, tempUnit) {
+  const message = rangeMessage(field, tempUnit);
+  const { unit, toStored } = scaleOf(field, tempUnit === 'C' ? 'F' : 'C');
+  const [stored, [least, most] = [0, 0]] = [toStored(parseNumber(typed) ?? NaN), field.range];
+  const fitsOther = field.kind === 'temperature' && stored >= least && stored <= most;
+  return fitsOther ? t`${message} ${typed} fits ${unit}, which you can choose in Settings.` : message;
 }
 
 /** @param {Bean} bean */
@@ -113,7 +127,7 @@ export function readForm(entity, base, changes, tempUnit) {
   const record = isEmpty(errors) ? checked.record : undefined;
   for (const field of ENTITY_FIELDS[entity].filter(({ key }) => key in errors)) {
     valid[field.key] = null;
-    if (field.range) errors[field.key] = rangeMessage(field, tempUnit);
+    if (field.range) errors[field.key] = describeOutOfRange(field, changes[field.key] ?? '', tempUnit);
   }
   return { values: { ...initial, ...changes }, isChanged: changed.length > 0, errors, valid, record };
 }

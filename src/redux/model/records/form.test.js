@@ -39,7 +39,23 @@ test('°F is stored as °C, within 158 to 212', () => {
     100,
     expect.closeTo(93, 9),
   ]);
-  expect(readShot({}, { tempC: '93' }, 'F').errors.tempC).toBe('Temperature must be a number from 158 to 212 °F.');
+  expect(readShot({}, { tempC: '93' }, 'F').errors.tempC).toMatch(/212 °F\. 93 fits °C, which/);
+  expect(readShot({}, { tempC: '200' }, 'C').errors.tempC).toMatch(/100 °C\. 200 fits °F, which/);
+  expect(readShot({}, { tempC: '120' }, 'F').errors.tempC).toBe('Temperature must be a number from 158 to 212 °F.');
+});
+
+test.each([
+  ['１８．５', 18.5],
+  ['１８、５', 18.5],
+  ['１，０００', 1000],
+  ['1.000,5', 1000.5],
+  ['1,000.50', 1000.5],
+  ['12\u202f500', 12_500],
+  ['1.250.000', 1_250_000],
+  ['1,000,5', undefined],
+  ['18²', undefined],
+])('a price of %s is %s', (price, stored) => {
+  expect(readForm('beans', aBean(), { price }, 'C').record?.price).toBe(stored);
 });
 
 test('an untouched °F field and date keep their stored values exactly', () => {

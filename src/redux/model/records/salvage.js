@@ -2,7 +2,7 @@
 import isPlainObject from 'lodash/isPlainObject';
 import round from 'lodash/round';
 
-import { parseNumber } from '@/redux/model/values/numbers';
+import { asTyped, parseNumber } from '@/redux/model/values/numbers';
 import { scaleOf } from '@/redux/model/values/units';
 import { DATE_FIELDS, ENTITY_FIELDS } from './fields';
 import { validateRecord } from './validation';
@@ -44,7 +44,7 @@ export function salvageRecord(entity, raw, library, { id, createdAt }, tempUnit 
     if (TYPED_KINDS.includes(kind)) changes[key] = faults[key] ?? '';
     const degrees = kind === 'temperature' ? parseNumber(changes[key]) : null;
     if (degrees !== null && !Number.isNaN(degrees))
-      changes[key] = String(round(scaleOf(field, tempUnit).toShown(degrees), 2));
+      changes[key] = asTyped(round(scaleOf(field, tempUnit).toShown(degrees), 2));
   }
   return { base: /** @type {Records[Entity]} */ (base), changes, faults };
 }

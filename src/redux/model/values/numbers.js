@@ -1,7 +1,16 @@
 import round from 'lodash/round';
 
+import { deviceFormats } from './deviceFormats';
+
 /** Differences beyond this place are float noise. */
 const FINEST_PLACE = 9;
+
+/** What Japanese and Chinese keyboards type, and the same in ASCII. */
+const [WIDE, NARROW] = ['０１２３４５６７８９＋－．。，、', '0123456789+-..,,'];
+const WIDE_CHARACTER = new RegExp(`[${WIDE}]`, 'g');
+
+/** @param {string} text */
+const withNarrowDigits = (text) => text.replace(WIDE_CHARACTER, (character) => NARROW[WIDE.indexOf(character)]);
 
 /**
  * Reads a typed number, with a point or a comma for decimals.
@@ -9,7 +18,7 @@ const FINEST_PLACE = 9;
  * @returns {number | null} null when blank, NaN when it is no number.
  */
 export function parseNumber(text) {
-  const trimmed = text.trim();
+  const trimmed = withNarrowDigits(text).trim();
   if (trimmed === '') return null;
   if (!/^[+-]?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed)) return NaN;
   // Adding 0 turns -0 into 0.
@@ -18,16 +27,43 @@ export function parseNumber(text) {
 
 /**
  * Reads a number that can be in the thousands, where three digits after the one mark are no decimals: "1,000" and "1.000".
+ * Decimals can follow after another mark: "1.000,5".
  * @param {string} text
  */
-export const parseGrouped = (text) => parseNumber(text.trim().replace(/^([1-9]\d{0,2})[.,\s'’](\d{3})$/, '$1$2'));
+export function parseGrouped(text) {
+  const [, whole, mark, decimals = ''] =
+    /^([1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)((?!\2)[.,]\d*)?$/.exec(withNarrowDigits(text).trim()) ?? [];
+  return parseNumber(whole ? whole.replaceAll(mark, '') + decimals : text);
+}
+
+/**
+ * A number as a field holds it: with the device's decimal mark, and no grouping.
+ * @param {string | number} number
+ */
+export const asTyped = (number) => String(number).replace('.', deviceFormats().decimalMark);
+
+/**
+ * A number with the device's marks.
+ * @param {string | number} number
+ */
+export function withMarks(number) {
+  const { decimalMark, groupMark } = deviceFormats();
+  const [whole, ...decimals] = String(number).split('.');
+  return [whole.length > 3 ? whole.replace(/\B(?=(\d{3})+$)/g, groupMark) : whole, ...decimals].join(decimalMark);
+}
 
 /**
  * Rounds an amount, which is never negative, as on paper (1.005 → 1.01), which toFixed alone does not.
  * @param {number} value
  * @param {number} places
  */
-export const formatNumber = (value, places) => (value + 10 ** -(FINEST_PLACE + 1)).toFixed(places);
+const toPlaces = (value, places) => (value + 10 ** -(FINEST_PLACE + 1)).toFixed(places);
+
+/**
+ * @param {number} value
+ * @param {number} places
+ */
+export const formatNumber = (value, places) => withMarks(toPlaces(value, places));
 
 /**
  * The signed difference, with as many places as it takes for a real one to show, and for the two
@@ -40,15 +76,15 @@ export function formatDifference(reference, current, leastPlaces) {
   const difference = round(current - reference, FINEST_PLACE);
   /** @param {number} places */
   const shownSize = (places) =>
-    formatNumber(Math.abs(Number(formatNumber(current, places)) - Number(formatNumber(reference, places))), places);
+    toPlaces(Math.abs(Number(toPlaces(current, places)) - Number(toPlaces(reference, places))), places);
   /** @param {number} places */
   const isTrue = (places) =>
-    Number(shownSize(places)) > 0 && shownSize(places) === formatNumber(Math.abs(difference), places);
+    Number(shownSize(places)) > 0 && shownSize(places) === toPlaces(Math.abs(difference), places);
 
   let places = leastPlaces;
   while (difference !== 0 && places < FINEST_PLACE && !isTrue(places)) places += 1;
   const sign = difference === 0 ? '±' : difference > 0 ? '+' : '−';
-  return { text: sign + shownSize(places), places, changed: difference !== 0 };
+  return { text: sign + withMarks(shownSize(places)), places, changed: difference !== 0 };
 }
 
 /** @param {{ doseG: number | null, yieldG: number | null }} shot */

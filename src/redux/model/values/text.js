@@ -1,4 +1,5 @@
 import { isolate } from './isolate';
+import { withMarks } from './numbers';
 
 export const MISSING = '—';
 
@@ -25,7 +26,7 @@ export const foldText = (text) =>
     .replace(/[\u0300-\u036fßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
 
 /** @param {number} count */
-export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+export const formatCount = (count) => withMarks(count);
 
 /**
  * Joins the facts that are present, for the screen.

@@ -1,4 +1,5 @@
 // A stopwatch on the monotonic clock.
+import { asTyped } from './numbers';
 
 /**
  * @typedef {object} Timer
@@ -21,4 +22,4 @@ export const holdsTime = (timer) => timer.status === 'running' || timer.elapsedM
  * Seconds with tenths, cut as a stopwatch cuts them.
  * @param {number} elapsedMs
  */
-export const formatElapsed = (elapsedMs) => (Math.floor(elapsedMs / 100) / 10).toFixed(1);
+export const formatElapsed = (elapsedMs) => asTyped((Math.floor(elapsedMs / 100) / 10).toFixed(1));

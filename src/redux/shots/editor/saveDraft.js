@@ -2,6 +2,7 @@ import { api } from '@/redux/api';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { transaction } from '@/redux/database/database';
 import { baseOf, isBlankShot, momentNow, readDraftForm } from '@/redux/model/records/shotDraft';
+import { parseNumber } from '@/redux/model/values/numbers';
 import { addShot, changeShot, placeInMinute } from '@/redux/shots/shotSql';
 import { deleteDraft } from './draftSql';
 import { editorClosed, editorOf } from './editorSlice';
@@ -22,7 +23,9 @@ import { readingOf } from './timerThunks';
  * @returns {SaveQuestion[]}
  */
 const questionsOn = ({ draft }, shot, reading) => [
-  ...(reading !== null && Number(reading) !== shot.timeS ? [/** @type {const} */ ({ about: 'time', reading })] : []),
+  ...(reading !== null && parseNumber(reading) !== shot.timeS
+    ? [/** @type {const} */ ({ about: 'time', reading })]
+    : []),
   ...(!draft.isEdit && isBlankShot(shot) ? [/** @type {const} */ ({ about: 'blank' })] : []),
 ];
 

@@ -12,6 +12,7 @@ import { toReport } from '@/redux/model/formats/report';
 import { textStart, toTextBlocks } from '@/redux/model/formats/textFormat';
 import { UserError } from '@/redux/model/problems/errors';
 import { totalOf } from '@/redux/model/records/counts';
+import { inFixedFormats } from '@/redux/model/values/deviceFormats';
 import { LIMITS } from '@/redux/model/values/limits';
 import { deviceDayOf } from '@/redux/model/values/time';
 import { contextOf } from '@/redux/transfer/job/jobContext';
@@ -73,7 +74,8 @@ export const exportShots =
     const isCsv = format === 'csv';
     const { pieces, shots } = await database.enqueue(async (sql) => {
       const count = await countWithoutIndex(sql, filter);
-      const filterLabels = listFilter(filter, await selectLibrary(sql));
+      const library = await selectLibrary(sql);
+      const filterLabels = inFixedFormats(() => listFilter(filter, library));
       const written = [toUtf8(isCsv ? CSV_START : textStart({ createdAt, count, filterLabels }))];
       let done = 0;
       await eachPage(

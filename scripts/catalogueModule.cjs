@@ -1,0 +1,14 @@
+const { formatter } = require('@lingui/format-po');
+
+/** A .po file's entries, by Lingui's ids. */
+const parseCatalogue = (content) => formatter().parse(content, {});
+
+/** A .po file as a module of its translations. A message that it lacks stays English. */
+function catalogueModule(content) {
+  const entries = Object.entries(parseCatalogue(content)).filter(([, { translation }]) => translation);
+  const messages = Object.fromEntries(entries.map(([id, { translation }]) => [id, translation]));
+  return `module.exports = ${JSON.stringify(messages)};`;
+}
+
+// `process` makes this Jest's transformer too.
+module.exports = { parseCatalogue, catalogueModule, process: (content) => ({ code: catalogueModule(content) }) };

@@ -1,0 +1,21 @@
+import { getLocales } from 'expo-localization';
+
+import { readCalendar } from './readCalendar';
+
+/** @import { TempUnit } from '@/redux/model/values/units' */
+
+/** What the user has set on the device. */
+export function readLocale() {
+  const locales = getLocales();
+  const [{ languageTag, regionCode, temperatureUnit, decimalSeparator, digitGroupingSeparator }] = locales;
+  return {
+    /** Most wanted first. */
+    languages: locales.flatMap(({ languageCode }) => languageCode ?? []),
+    region: regionCode,
+    tempUnit: /** @type {TempUnit} */ (temperatureUnit === 'fahrenheit' ? 'F' : 'C'),
+    // These two are the marks that can be typed.
+    decimalMark: decimalSeparator === ',' ? ',' : '.',
+    groupMark: digitGroupingSeparator ?? '',
+    ...readCalendar(languageTag),
+  };
+}

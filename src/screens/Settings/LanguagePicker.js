@@ -1,0 +1,24 @@
+import { t } from '@lingui/core/macro';
+
+import { Picker } from '@/components/fields/Picker';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { chooseLanguage, LANGUAGES } from '@/redux/app/localeSlices';
+
+const OF_DEVICE = 'device';
+
+export function LanguagePicker() {
+  const dispatch = useAppDispatch();
+  const language = useAppSelector((state) => state.language) ?? OF_DEVICE;
+  const options = [
+    { value: OF_DEVICE, label: t`The device’s language` },
+    ...Object.entries(LANGUAGES).map(([value, label]) => ({ value, label })),
+  ];
+  return (
+    <Picker
+      label={t`Language`}
+      listOptions={() => options}
+      chosen={options.find(({ value }) => value === language)}
+      onChange={(value) => dispatch(chooseLanguage(value === OF_DEVICE ? null : value))}
+    />
+  );
+}
