@@ -12,8 +12,11 @@ class TextEncoder {
   encode = (text) => Uint8Array.from(unescape(encodeURIComponent(text)), (byte) => byte.charCodeAt(0));
 }
 
-/** As much of Intl as English messages use. */
+/** This VM has no Intl. Here is as much of it as English messages and a plain date use. */
 const Intl = {
+  DateTimeFormat: class {
+    format = (time) => new Date(time).toUTCString().slice(5, 16).replace(/^0/, '').replace('Sep', 'Sept');
+  },
   NumberFormat: class {
     format = String;
   },
