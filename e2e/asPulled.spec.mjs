@@ -292,6 +292,12 @@ test('Settings chooses the optional fields, and a hidden one is not carried over
     await app.tap('New shot');
   }
   await toggleFields('TDS', 'Pressure', 'First drip');
+  await runTimer(app, 2);
+  await app.tap('First drip');
+  await app.tap('Pause');
+  await app.tap('Reset');
+  await app.tap('Close');
+  await expect(app.field('First drip')).toHaveValue('');
   await runTimer(app, 7);
   await app.tap('First drip');
   await app.tap('Use time');

@@ -45,7 +45,7 @@ test.describe('with a few bags', () => {
 
   test('History finds the settings used for light, washed Ethiopians on a grinder', async ({ app }) => {
     await app.tab('History');
-    await app.fill({ Search: "flat light, washed ethiopia joe's" });
+    await app.fill({ Search: "flat light, washed Ethiopians joe's" });
     await app.open('20 shots');
     await expect(app.text('10 to 13 · most used 11, on 10 shots')).toBeVisible();
     await app.tap('Erase text');
@@ -56,7 +56,7 @@ test.describe('with a few bags', () => {
     await expect(app.shotRows()).toHaveCount(3);
   });
 
-  test('20 shots of a filter move to another grinder in six taps, and come back after a restart', async ({
+  test('20 shots of a filter move to another grinder together, and come back after a restart', async ({
     app,
     page,
   }) => {
@@ -67,6 +67,9 @@ test.describe('with a few bags', () => {
     await app.tap('Select all 20');
     await app.tap('Change');
     await app.pick('Grinder', 'Hand');
+    await app.pick('Bean', 'Huila');
+    await expect(app.text('20 shots: Bean becomes Huila. Grinder becomes Hand.')).toBeVisible();
+    await app.tap('Remove Bean');
     await expect(app.text('20 shots: Grinder becomes Hand.')).toBeVisible();
     await app.confirm('Confirm');
     await app.fill({ Search: 'hand' });
@@ -136,7 +139,7 @@ test.describe('with a few bags', () => {
     await expect(app.field('Price')).toHaveValue('14,50');
     await app.tap('Save');
 
-    await expect(app.text('104 days since roast, 90 frozen · 1000.0 g left')).toBeVisible();
+    await expect(app.text('104 days since roast, 90 frozen · 1,000.0 g left')).toBeVisible();
     await app.tap('New shot');
     await expect(app.field('Grind setting')).toHaveValue('13');
     await app.saveShot();

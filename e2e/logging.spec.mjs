@@ -183,7 +183,7 @@ test.describe('at UTC−6', () => {
     await page.getByLabel('Pulled at').fill('2025-11-14T23:30');
     await app.fill({ Dose: 18 });
     await app.saveShot();
-    await expect(app.text('Fri 14 Nov 2025, 23:30')).toBeVisible();
+    await expect(app.text(/Fri,? 14 Nov 2025, 23:30/)).toBeVisible();
     await app.tap('Back');
     await app.tab('History');
     await expect(page.getByRole('heading', { name: 'Fri 14 Nov 2025' })).toBeVisible();

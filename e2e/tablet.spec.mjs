@@ -1,5 +1,6 @@
 import { loadLog, seededLog } from './support/logs.mjs';
 import { expect, test } from './support/test.mjs';
+import { doubleTap } from './support/touch.mjs';
 
 test.use({ viewport: { width: 1180, height: 820 } });
 
@@ -41,4 +42,30 @@ test('History has the shot beside the list, where it is rated and deleted', asyn
   await app.tap('Delete');
   await expect(app.text('23 shots')).toBeVisible();
   await expect(app.title('History')).toBeVisible();
+});
+
+test('the shot beside the list stays while a rating takes it out of the filter', async ({ app, page }) => {
+  const pane = page.getByRole('region', { name: 'Shot', exact: true });
+  await app.tab('History');
+  await app.tap('Filter');
+  await app.press(app.radio('Minimum overall 2'));
+  await app.tap('Apply');
+  for (const row of [null, app.shotRows().nth(2)]) {
+    if (row) await app.press(row);
+    await expect(app.radio('Overall 1')).not.toBeChecked();
+    const summary = await page.getByRole('button', { name: /^\d+ shots/ }).innerText();
+    await app.press(app.radio('Overall 1'));
+    await expect(page.getByRole('button', { name: /^\d+ shots/ })).not.toHaveText(summary, { useInnerText: true });
+    await expect(pane.getByRole('radio', { name: 'Overall 1' })).toBeChecked();
+  }
+});
+
+test('a double tap deletes one shot, and undoes one change', async ({ app, page }) => {
+  await app.tab('History');
+  await doubleTap(page, app.button('Delete'), app.text('23 shots'));
+  await app.tap('Delete');
+  await expect(app.text('22 shots')).toBeVisible();
+  await doubleTap(page, app.button('Undo'), app.text('23 shots'));
+  await page.goto('/history');
+  await expect(app.text('23 shots')).toBeVisible();
 });

@@ -9,7 +9,7 @@ import { toastSlice } from './app/toastSlice';
 import { todaySlice } from './app/todaySlice';
 import { undoSlice } from './changes/undoSlice';
 import { feedbackDraftSlice, feedbackWorkSlice } from './feedback/feedbackSlices';
-import { filterSlice } from './history/filterSlice';
+import { filterSlice, listedShotsSlice } from './history/filterSlice';
 import { editorSlice } from './shots/editor/editorSlice';
 import { keepDraft } from './shots/editor/keepDraft';
 import { timerSlice } from './shots/editor/timerSlice';
@@ -31,6 +31,7 @@ const reducer = combineSlices(
   filterSlice,
   installationSlice,
   languageSlice,
+  listedShotsSlice,
   localeSlice,
   preferencesSlice,
   timerSlice,

@@ -1,10 +1,13 @@
 // The changes that a user can make to many records at once. Call each within a transaction.
-import { findRecord } from '@/redux/database/tables';
+import pick from 'lodash/pick';
+
+import { findRecord, selectNamedShots, selectRecords } from '@/redux/database/tables';
 import { whereOf } from '@/redux/history/filterSql';
+import { nameBags } from '@/redux/model/display/itemText';
 import { UserError } from '@/redux/model/problems/errors';
 import { gainsFrom } from '@/redux/model/records/edits';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
-import { REFERENCE_KEYS } from '@/redux/model/records/records';
+import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { addStep, beginChange } from './journalSql';
 import { redirectImports } from './mergedImportsSql';
 
@@ -43,6 +46,7 @@ export const selectChosenBests = async (sql, selection) =>
     .map(({ beanId }) => beanId);
 
 /**
+ * An item, and a name that tells it from other bags.
  * @template {LibraryKind} Kind
  * @param {Sql} sql
  * @param {Kind} kind
@@ -51,7 +55,8 @@ export const selectChosenBests = async (sql, selection) =>
 async function selectItem(sql, kind, id) {
   const item = await findRecord(sql, kind, id);
   if (!item) throw new UserError({ code: 'itemGone' });
-  return item;
+  const bag = kind === 'beans' ? nameBags(await selectRecords(sql, 'beans')).get(id) : undefined;
+  return { item, name: bag?.name() ?? item.name };
 }
 
 /**
@@ -60,7 +65,9 @@ async function selectItem(sql, kind, id) {
  */
 export async function deleteShots(sql, selection) {
   const shots = await selectChosen(sql, selection);
-  const { change, edit } = await beginChange(sql, { did: 'delete', count: shots.length });
+  const [only] = shots.length === 1 ? await selectNamedShots(sql, 'WHERE id = ?', idsOf(shots)) : [];
+  const shot = only && pick(only, 'beanName', 'pulledAt', 'utcOffsetMinutes', 'doseG', 'yieldG');
+  const { change, edit } = await beginChange(sql, { did: 'delete', count: shots.length, shot });
   await edit('shots', idsOf(shots), () => null);
   return change;
 }
@@ -68,14 +75,18 @@ export async function deleteShots(sql, selection) {
 /**
  * A best that moves to another bean loses its mark.
  * @param {Sql} sql
- * @param {{ selection: Selection, kind: LibraryKind, id: string }} choice
+ * @param {{ selection: Selection, ids: Partial<Record<LibraryKind, string>> }} choice
  */
-export async function setItem(sql, { selection, kind, id }) {
-  const [{ name }, shots] = [await selectItem(sql, kind, id), await selectChosen(sql, selection)];
-  const { change, edit } = await beginChange(sql, { did: 'set', count: shots.length, kind, name });
+export async function setItems(sql, { selection, ids }) {
+  const kinds = LIBRARY_KINDS.filter((kind) => ids[kind]);
+  const items = [];
+  for (const kind of kinds) items.push({ kind, name: (await selectItem(sql, kind, String(ids[kind]))).name });
+  const shots = await selectChosen(sql, selection);
+  const { change, edit } = await beginChange(sql, { did: 'set', count: shots.length, items });
+  const values = Object.fromEntries(kinds.map((kind) => [REFERENCE_KEYS[kind], ids[kind]]));
   await edit('shots', idsOf(shots), ({ beanId }) => ({
-    [REFERENCE_KEYS[kind]]: id,
-    ...(kind === 'beans' && beanId !== id && { isPersonalBest: false }),
+    ...values,
+    ...(ids.beans && beanId !== ids.beans && { isPersonalBest: false }),
   }));
   return change;
 }
@@ -107,7 +118,7 @@ export async function mergeItems(sql, { kind, sourceId, targetId, bestId }) {
     into: target.name,
   });
 
-  await edit(kind, [targetId], () => gainsFrom(kind, source, target));
+  await edit(kind, [targetId], () => gainsFrom(kind, source.item, target.item));
   if (kind === 'beans') {
     const bests = await sql.all('SELECT id FROM shots WHERE beanId IN (?, ?) AND isPersonalBest = 1', [
       sourceId,

@@ -5,12 +5,15 @@ import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { changeFields } from '@/redux/shots/editor/editDraft';
+import { openEditor } from '@/redux/shots/editor/openEditor';
 import { changeShot } from '@/redux/shots/shotSql';
 import { byId } from '@/testing/dataApp';
 import { freshApps } from '@/testing/freshApps';
+import { edit, merge } from '@/testing/mergeSteps';
 import { aBean, anEvent, anItem, aShot } from '@/testing/records';
 import { seededLog } from '@/testing/seededLog';
-import { archiveItems, deleteShots, mergeItems, setItem } from './changeSql';
+import { archiveItems, deleteShots, mergeItems, setItems } from './changeSql';
 import { selectChanges } from './journalSql';
 import { undoChange } from './undoSql';
 
@@ -25,8 +28,12 @@ const ofBean = ({ id }) => ({ ids: [], filter: { ...NO_FILTER, beanId: id } });
 
 const CHANGES = {
   delete: (sql) => deleteShots(sql, ofBean(FIRST)),
-  'set the bean': (sql) => setItem(sql, { selection: { ids: [], filter: NO_FILTER }, kind: 'beans', id: SECOND.id }),
-  'set the grinder': (sql) => setItem(sql, { selection: ofBean(SECOND), kind: 'grinders', id: LOG.grinders[1].id }),
+  'set the bean': (sql) =>
+    setItems(sql, {
+      selection: { ids: [], filter: NO_FILTER },
+      ids: { beans: SECOND.id, machines: LOG.machines[0].id },
+    }),
+  'set the grinder': (sql) => setItems(sql, { selection: ofBean(SECOND), ids: { grinders: LOG.grinders[1].id } }),
   archive: (sql) => archiveItems(sql, { kind: 'beans', ids: LOG.beans.map(({ id }) => id), archived: true }),
   'merge beans': (sql) =>
     mergeItems(sql, { kind: 'beans', sourceId: FIRST.id, targetId: SECOND.id, bestId: bestOf(LOG, FIRST).id }),
@@ -119,7 +126,7 @@ test('Undo keeps what was edited after the change, and all but the shots that we
   });
   const grindersOf = async () => (await app.records()).shots.map(({ grinderId, overall }) => [grinderId, overall]);
   await app.database.write(async (sql) => {
-    await setItem(sql, { selection: { ids: ['c'], filter: NO_FILTER }, kind: 'grinders', id: 'y' });
+    await setItems(sql, { selection: { ids: ['c'], filter: NO_FILTER }, ids: { grinders: 'y' } });
     await changeShot(sql, { id: 'a', changes: { overall: 4 } });
     await changeShot(sql, { id: 'b', changes: { grinderId: 'z' } });
   });
@@ -134,4 +141,64 @@ test('Undo keeps what was edited after the change, and all but the shots that we
     ['z', null],
     ['x', null],
   ]);
+});
+
+test('changes undone in any order give back the log, since one that a later builds on has to wait', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.shuffledSubarray(Object.values(CHANGES), { minLength: 2 }),
+      fc.infiniteStream(fc.nat()),
+      async (changes, picks) => {
+        const app = await openApp(LOG);
+        for (const change of changes)
+          await app.database.write(change).catch(({ problem }) => expect(problem.code).toBe('itemGone'));
+        for (let left; (left = await app.database.enqueue(selectChanges)).length > 0;) {
+          const { id } = left[picks.next().value % left.length];
+          await app.database
+            .write((sql) => undoChange(sql, id))
+            .catch(({ problem }) => expect([problem.code, id < left[0].id]).toEqual(['laterChange', true]));
+        }
+        expect(contentOf(await app.records())).toEqual(contentOf(byId(LOG)));
+      },
+    ),
+    { numRuns: 25 },
+  ));
+
+test('a merge of two beans, or an undone change, reaches another device and leaves what was added there', async () => {
+  const [here, there] = [await openApp(LOG), await openApp(LOG)];
+  const [rated, untouched] = LOG.shots;
+  await edit(there, rated.id, { notes: 'Added there', overall: 5 });
+  await here.database.write(CHANGES['set the bean']);
+  await undoAll(here);
+  await here.database.write(CHANGES['merge beans']);
+
+  await merge(there, await here.backup());
+  await merge(here, await there.backup());
+  const shotOf = async (app, { id }) => (await app.records()).shots.find((shot) => shot.id === id);
+  expect(await shotOf(here, rated)).toMatchObject({ notes: 'Added there', overall: 5, beanId: SECOND.id });
+  expect(await shotOf(there, rated)).toMatchObject({ notes: 'Added there', overall: 5 });
+  expect(await shotOf(there, untouched)).toMatchObject({ beanId: SECOND.id });
+});
+
+test('Undo of a deletion brings back the rating, also after a file has brought back the bare shot', async () => {
+  const app = await openApp(LOG);
+  const [backup, { id }] = [await app.backup(), LOG.shots[0]];
+  await edit(app, id, { notes: 'Rated here' });
+  await app.database.write((sql) => deleteShots(sql, { ids: [id] }));
+  await merge(app, backup);
+  await undoAll(app);
+  expect((await app.records()).shots).toContainEqual(expect.objectContaining({ id, notes: 'Rated here' }));
+});
+
+test('an unsaved shot follows its bean and equipment into a merge', async () => {
+  const app = await openApp(LOG);
+  await app.dispatch(openEditor({ copy: LOG.shots.find((shot) => shot.basketId === LOG.baskets[0].id).id }));
+  app.dispatch(changeFields({ yieldG: '40' }));
+  const { id } = app.getState().editor.draft;
+  for (const name of ['merge beans', 'merge baskets']) await app.database.write(CHANGES[name]);
+  await app.dispatch(openEditor({ draft: id }));
+  expect(app.getState().editor.draft).toMatchObject({
+    id,
+    carried: { beanId: SECOND.id, basketId: LOG.baskets[1].id },
+  });
 });

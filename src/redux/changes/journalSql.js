@@ -5,7 +5,7 @@ import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 
 import { selectRecords, upsertRecords } from '@/redux/database/tables';
-import { withChanges } from '@/redux/model/records/edits';
+import { withBulkChanges } from '@/redux/model/records/edits';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { ChangeSummary } from '@/redux/model/display/changeText' */
@@ -64,7 +64,7 @@ export async function beginChange(sql, summary) {
           deleted.push(record.id);
         } else if (!isEmpty(to)) {
           edits.push({ id: record.id, from: pick(record, Object.keys(to)), to });
-          written.push(withChanges(record, to));
+          written.push(withBulkChanges(record, to));
         }
       }
       await upsertRecords(sql, entity, written);

@@ -1,5 +1,6 @@
 // An item that was merged into another must not come back with the file that brought it.
 import { MERGED_HERE } from '@/redux/model/records/edits';
+import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { LibraryKind } from '@/redux/model/records/records' */
@@ -39,4 +40,22 @@ export async function undoRedirection(sql, { kind, sourceId, before }) {
   }
   if (!before.some(({ id }) => id === sourceId))
     await sql.run('DELETE FROM imported WHERE entity = ? AND id = ?', [kind, sourceId]);
+}
+
+/**
+ * A shot's values, naming the item that took the place of each one that has been merged away.
+ * @template {Record<string, any>} T
+ * @param {Sql} sql
+ * @param {T} values
+ */
+export async function followMerges(sql, values) {
+  let followed = values;
+  for (const kind of LIBRARY_KINDS.filter((each) => values[REFERENCE_KEYS[each]])) {
+    const [merged] = await sql.all(
+      `SELECT localId FROM imported WHERE entity = ? AND id = ? AND source = ? AND id NOT IN (SELECT id FROM ${kind})`,
+      [kind, values[REFERENCE_KEYS[kind]], MERGED_HERE],
+    );
+    if (merged) followed = { ...followed, [REFERENCE_KEYS[kind]]: merged.localId };
+  }
+  return followed;
 }

@@ -11,7 +11,7 @@ import { undoChange } from './undoSql';
 /** @import { Change } from './journalSql' */
 /** @import { Losses } from './undoSql' */
 
-const { deleteShots, setItem, archiveItems, mergeItems } = changesApi.endpoints;
+const { deleteShots, setItems, archiveItems, mergeItems } = changesApi.endpoints;
 
 /** The changes that the Undo bar offers, the last one last. Recovery offers them for longer. */
 export const undoSlice = createSlice({
@@ -26,7 +26,7 @@ export const undoSlice = createSlice({
     builder.addMatcher(
       isAnyOf(
         deleteShots.matchFulfilled,
-        setItem.matchFulfilled,
+        setItems.matchFulfilled,
         archiveItems.matchFulfilled,
         mergeItems.matchFulfilled,
       ),

@@ -3,11 +3,12 @@ import sortBy from 'lodash/sortBy';
 
 import { selectRecords, upsertRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
-import { withChanges } from '@/redux/model/records/edits';
+import { withBulkChanges } from '@/redux/model/records/edits';
 import { blankRecord } from '@/redux/model/records/fields';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { AMONG_IDS } from './journalSql';
 import { undoRedirection } from './mergedImportsSql';
+import { refuseIfBuiltOn } from './undoOrderSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Entity, LibraryKind, Shot } from '@/redux/model/records/records' */
@@ -30,12 +31,15 @@ async function selectReverted(sql, entity, edits) {
     (await selectRecords(sql, entity, AMONG_IDS, [JSON.stringify(ids)])).map((record) => [record.id, record]),
   );
   return edits.flatMap((edit) => {
-    // A field that was added since the deletion is blank.
-    if ('deleted' in edit) return stored.has(edit.deleted.id) ? [] : [blankRecord(entity, edit.deleted)];
+    if ('deleted' in edit) {
+      // A file may have brought it back, without what was added to it here. A field that is new since then is blank.
+      const isNewer = (stored.get(edit.deleted.id)?.updatedAt ?? '') > edit.deleted.updatedAt;
+      return isNewer ? [] : [blankRecord(entity, edit.deleted)];
+    }
     const record = /** @type {any} */ (stored.get(edit.id));
     return record
       ? [
-          withChanges(
+          withBulkChanges(
             record,
             pickBy(edit.from, (_, key) => record[key] === edit.to[key]),
           ),
@@ -77,6 +81,7 @@ async function fitShots(sql, shots, losses) {
  * @returns {Promise<Losses>}
  */
 export async function undoChange(sql, changeId) {
+  await refuseIfBuiltOn(sql, changeId);
   /** @type {Losses} */
   const losses = { kinds: new Set(), marks: 0 };
   for (const { step } of await sql.all(

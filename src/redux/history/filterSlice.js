@@ -22,4 +22,12 @@ export const filterSlice = createSlice({
   },
 });
 
+/** The shots behind one figure of Statistics or of an equipment page. History's own filter stays as it is. */
+export const listedShotsSlice = createSlice({
+  name: 'listedShots',
+  initialState: NO_FILTER,
+  reducers: { shotsListed: (_, /** @type {{ payload: typeof NO_FILTER }} */ { payload }) => payload },
+});
+
+export const { shotsListed } = listedShotsSlice.actions;
 export const { filterChanged, filterCleared } = filterSlice.actions;

@@ -4,7 +4,7 @@ import { searchTextOf } from '@/redux/model/display/itemText';
 import { bagsOfCoffee, valueKey } from '@/redux/model/records/coffees';
 import { BEAN_FILTERS } from '@/redux/model/records/historyFilter';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
-import { searchWords } from '@/redux/model/values/search';
+import { hasWords, searchWords, spellingsOf } from '@/redux/model/values/search';
 import { addDays, fromWallClock } from '@/redux/model/values/time';
 
 /** @import { Params, Sql } from '@/redux/database/database' */
@@ -87,11 +87,11 @@ function itemConditionsOf(filter, library) {
   if (filter.beanId && filter.allBags) conditions.push(amongItems('beans', bagsOfCoffee(filter.beanId, library.beans)));
   for (const word of searchWords(filter.search)) {
     const inItems = LIBRARY_KINDS.flatMap((kind) => {
-      const found = /** @type {LibraryItem[]} */ (library[kind]).filter((item) => searchTextOf(item).includes(word));
+      const found = /** @type {LibraryItem[]} */ (library[kind]).filter((item) => hasWords(searchTextOf(item), [word]));
       return found.length > 0 ? [amongItems(kind, found)] : [];
     });
     // instr has no wildcards, so % and _ are plain characters.
-    const places = [['instr(searchText, ?)', word], ...inItems];
+    const places = [...spellingsOf(word).map((spelling) => ['instr(searchText, ?)', spelling]), ...inItems];
     conditions.push([`(${places.map(([condition]) => condition).join(' OR ')})`, ...places.map(([, param]) => param)]);
   }
   return conditions;

@@ -34,6 +34,7 @@ const SEARCHES = {
   'it’s': [['"It\'s" fine'], []],
   "joe's": [[], ['c']],
   ethiopia: [[], ['a', 'c']],
+  Ethiopians: [[], ['a', 'c']],
   'washed, ethiopia light': [[], ['a']],
   grinders: [[], [], 'grinderId'],
 };
@@ -223,5 +224,5 @@ test('every word of a search must be found, in the shot or its bean', async () =
     aShot({ id: 'y', beanId: 'b', grindSetting: '11.5' }),
   ];
   const { sql } = await openLog({ ...library, shots });
-  expect(await selectPage(sql, { ...NO_FILTER, search: ' SUSS  11.5 ' }, null)).toMatchObject([{ id: 'x' }]);
+  expect(await selectPage(sql, { ...NO_FILTER, search: ' SUSS  11,5 ' }, null)).toMatchObject([{ id: 'x' }]);
 });

@@ -1,6 +1,7 @@
 import { findRecord, NEWEST_FIRST, selectRecords, upsertRecords } from '@/redux/database/tables';
 import { withChanges } from '@/redux/model/records/edits';
 import { REFERENCE_KEYS } from '@/redux/model/records/records';
+import { writeItemDraft } from './itemDrafts';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { EquipmentEvent, LibraryKind } from '@/redux/model/records/records' */
@@ -79,9 +80,10 @@ export async function selectEquipmentPage(sql, { kind, id }) {
 
 /**
  * @param {Sql} sql
- * @param {EquipmentEvent} event
+ * @param {{ event: EquipmentEvent, draftId: string }} change
  */
-export async function saveEvent(sql, event) {
+export async function saveEvent(sql, { event, draftId }) {
+  await writeItemDraft(sql, draftId, {});
   const stored = await findRecord(sql, 'events', event.id);
   await upsertRecords(sql, 'events', [stored ? withChanges(stored, event) : event]);
   return null;
@@ -93,5 +95,6 @@ export async function saveEvent(sql, event) {
  */
 export async function deleteEvent(sql, id) {
   await sql.run('DELETE FROM events WHERE id = ?', [id]);
+  await writeItemDraft(sql, id, {});
   return null;
 }

@@ -47,7 +47,9 @@ test('a comparison names the events between its shots, in either order, on equip
 
 test('the later edit of an event wins a merge, and a restore takes it back', async () => {
   const [here, there] = [await openApp(LOG), await openApp(LOG)];
-  await there.database.write((sql) => saveEvent(sql, { ...LOG.events[0], name: 'Burrs aligned' }));
+  await there.database.write((sql) =>
+    saveEvent(sql, { event: { ...LOG.events[0], name: 'Burrs aligned' }, draftId: 'a' }),
+  );
   const { differences } = await merge(here, await there.backup());
   expect(differences).toMatchObject([{ entity: 'events', offered: { name: 'Burrs aligned' } }]);
   expect((await here.records()).events).toEqual((await there.records()).events);

@@ -1,23 +1,26 @@
 // The bags of one coffee.
 import { findRecord, selectRecords } from '@/redux/database/tables';
-import { bagsOfCoffee } from '@/redux/model/records/coffees';
+import { bagsOfCoffee, earlierBags } from '@/redux/model/records/coffees';
 
 /** @import { Sql } from '@/redux/database/database' */
 
 /**
- * The latest of a bean's earlier bags that has shots.
+ * The earlier bags of a bean's coffee that have shots, latest first.
  * @param {Sql} sql
  * @param {string | null} beanId
- * @returns {Promise<string | null>}
+ * @returns {Promise<string[]>}
  */
-export async function selectEarlierBag(sql, beanId) {
-  // UNION ends at a circle of links, which a merge of two logs can make.
-  const [bag] = await sql.all(
-    `WITH RECURSIVE bags (id) AS (SELECT ? UNION SELECT previousBagId FROM beans JOIN bags USING (id))
-     SELECT id FROM bags WHERE id <> ? AND EXISTS (SELECT 1 FROM shots WHERE beanId = bags.id) LIMIT 1`,
-    [beanId, beanId],
+export async function selectEarlierBags(sql, beanId) {
+  const [{ list }] = await sql.all(
+    `SELECT json_group_array(json_object('id', id, 'name', name, 'roaster', roaster, 'previousBagId', previousBagId, 'createdAt', createdAt)) AS list FROM beans`,
   );
-  return bag?.id ?? null;
+  const ids = earlierBags(beanId, JSON.parse(list)).map(({ id }) => id);
+  if (ids.length === 0) return [];
+  const used = await sql.all(
+    'SELECT value FROM json_each(?) WHERE EXISTS (SELECT 1 FROM shots WHERE beanId = value) ORDER BY key',
+    [JSON.stringify(ids)],
+  );
+  return used.map(({ value }) => value);
 }
 
 /**

@@ -4,14 +4,14 @@ import sortBy from 'lodash/sortBy';
 import { findRecord, NEWEST_FIRST, OLDEST_FIRST, selectNamedShots, selectRecords } from '@/redux/database/tables';
 import { keysOf, MEASURES } from '@/redux/model/records/fields';
 import { addDays, today } from '@/redux/model/values/time';
-import { selectEarlierBag } from './bagSql';
+import { selectEarlierBags } from './bagSql';
 import { selectBest, selectLast } from './shotSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Bean } from '@/redux/model/records/records' */
 
 const RECENT_SHOTS = 8;
-const RECENT_BAGS = 4;
+const RECENT_BAGS = 6;
 const RECENT_DAYS = 30;
 
 const LAST_USE = '(SELECT max(pulledAt) FROM shots WHERE beanId = beans.id)';
@@ -52,7 +52,7 @@ async function selectRecentBags(sql) {
  * @param {string} beanId
  */
 async function selectPreviousBag(sql, beanId) {
-  const last = await selectLast(sql, await selectEarlierBag(sql, beanId));
+  const last = await selectLast(sql, (await selectEarlierBags(sql, beanId))[0] ?? null);
   return last && { last, best: await selectBest(sql, last.beanId) };
 }
 
@@ -70,7 +70,7 @@ export async function selectLog(sql, chosenBeanId) {
     recent,
     best,
     recentBags: await selectRecentBags(sql),
-    previousBag: !best && bean.previousBagId ? await selectPreviousBag(sql, bean.id) : null,
+    previousBag: best ? null : await selectPreviousBag(sql, bean.id),
     ...(await selectBagUse(sql, bean.id)),
   };
 }

@@ -4,9 +4,9 @@ import { findRecord, selectRecords, upsertRecords } from '@/redux/database/table
 import { deleteItem } from '@/redux/library/librarySql';
 import { openLog } from '@/testing/logDatabase';
 import { aBean, anItem, aShot } from '@/testing/records';
-import { selectEarlierBag } from './bagSql';
+import { selectEarlierBags } from './bagSql';
 import { selectLog } from './beanSql';
-import { selectCarryOver } from './editor/startSql';
+import { selectCarryOver, selectGuide, selectSettings } from './editor/startSql';
 import { addShot, changeShot, selectShotDetail } from './shotSql';
 
 const at = (minute) => `2026-11-02T07:${String(minute).padStart(2, '0')}:00.000Z`;
@@ -65,7 +65,7 @@ test('a new bag starts from the latest earlier bag that has shots, even where th
   const { sql } = await openLog({ beans: bags, shots });
   expect(await selectCarryOver(sql, 'new')).toMatchObject({ doseG: 19 });
   await sql.run('DELETE FROM shots');
-  expect(await selectEarlierBag(sql, 'new')).toBeNull();
+  expect(await selectEarlierBags(sql, 'new')).toEqual([]);
 });
 
 test('a save that the database refuses leaves the old best marked', async () => {
@@ -115,4 +115,22 @@ test('a bean with shots cannot be deleted, and deleting a previous bag only drop
   await expect(deleteItem(sql, { kind: 'beans', id: 'bean' })).rejects.toThrow('can be archived');
   await deleteItem(sql, { kind: 'beans', id: 'other' });
   expect(await selectRecords(sql, 'beans')).toEqual([aBean()]);
+});
+
+test('a bag that was typed by hand goes on from the earlier bags of its coffee, on any grinder, with their best', async () => {
+  const bag = (id, day, name) => aBean({ id, name, createdAt: `2026-10-0${day}T08:00:00.000Z` });
+  const { sql } = await openLog({
+    beans: [bag('first', 1, 'Décaf'), bag('second', 2, 'decaf'), bag('third', 3, 'Decaf'), bag('other', 1, 'Guji')],
+    grinders: ['flat', 'hand'].map((id) => anItem('grinders', { id })),
+    shots: [
+      aShot({ id: 'a', beanId: 'first', grinderId: 'hand', grindSetting: '45', isPersonalBest: true }),
+      aShot({ id: 'b', beanId: 'second', grinderId: 'flat', grindSetting: '11' }),
+      aShot({ id: 'c', beanId: 'other', grinderId: 'hand', grindSetting: '50' }),
+    ],
+  });
+  expect(await selectEarlierBags(sql, 'first')).toEqual([]);
+  expect(await selectCarryOver(sql, 'third')).toMatchObject({ grinderId: 'flat', grindSetting: '11' });
+  expect(await selectSettings(sql, 'third', 'hand')).toMatchObject({ grindSetting: '45' });
+  const draft = { carried: { beanId: 'second' }, changes: {} };
+  expect(await selectGuide(sql, { draft, edited: null })).toMatchObject({ last: { id: 'b' }, best: { id: 'a' } });
 });

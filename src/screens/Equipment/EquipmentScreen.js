@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import sumBy from 'lodash/sumBy';
 import { View } from 'react-native';
 
@@ -17,9 +17,8 @@ import { Heading, Text } from '@/components/ui/Text';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { goBack, openItemEditor, openRecovery } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useOpenShots } from '@/hooks/useOpenShots';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
-import { filterChanged } from '@/redux/history/filterSlice';
 import { useEquipmentPageQuery } from '@/redux/library/libraryApi';
 import { formatDay } from '@/redux/model/display/dateText';
 import { describeItem } from '@/redux/model/display/itemText';
@@ -71,7 +70,7 @@ const describeService = ({ shots, latestSetting, bestSetting }) =>
 
 /** @param {EquipmentKey} key */
 function EquipmentPage({ kind, id }) {
-  const dispatch = useAppDispatch();
+  const listShots = useOpenShots();
   const display = useDisplay();
   const query = useEquipmentPageQuery({ kind, id }, useWhileFocused());
   const title = ENTITY_NAMES[kind].title();
@@ -85,10 +84,7 @@ function EquipmentPage({ kind, id }) {
   }
 
   /** @param {string} beanId */
-  function openShots(beanId) {
-    dispatch(filterChanged({ ...NO_FILTER, beanId, [REFERENCE_KEYS[kind]]: id }));
-    router.dismissTo('/history');
-  }
+  const openShots = (beanId) => listShots({ ...NO_FILTER, beanId, [REFERENCE_KEYS[kind]]: id });
   const header = (
     <View style={{ gap: GUTTER, paddingTop: 2, paddingBottom: 8 }}>
       <EquipmentFacts page={page} />

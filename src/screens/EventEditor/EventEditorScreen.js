@@ -7,7 +7,7 @@ import { Unloaded } from '@/components/ui/Unloaded';
 import { goBack, openRecovery } from '@/hooks/routes';
 import { useAppDispatch } from '@/hooks/useStore';
 import { newId } from '@/redux/app/newId';
-import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { useItemDraftQuery, useLibraryQuery } from '@/redux/library/libraryApi';
 import { blankRecord } from '@/redux/model/records/fields';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { EventForm } from './EventForm';
@@ -19,6 +19,8 @@ export default function EventEditorScreen() {
   const dispatch = useAppDispatch();
   const params = /** @type {{ id?: string, kind?: string, itemId?: string }} */ (useLocalSearchParams());
   const query = useLibraryQuery();
+  const draftId = params.id ?? `events:${params.itemId}`;
+  const draft = useItemDraftQuery(draftId, { refetchOnMountOrArgChange: true });
   const [base, setBase] = useState(/** @type {EquipmentEvent | undefined} */ (undefined));
   const [stamps] = useState(() => {
     const now = new Date().toISOString();
@@ -34,10 +36,18 @@ export default function EventEditorScreen() {
   if (found && !base) setBase(found);
 
   const title = params.id ? t`Edit event` : t`New event`;
-  if (base) return <EventForm title={title} base={base} isStored={Boolean(params.id)} />;
+  if (base && draft.data && !draft.isFetching) {
+    return (
+      <EventForm title={title} base={base} isStored={Boolean(params.id)} draft={{ id: draftId, changes: draft.data }} />
+    );
+  }
   return (
     <Screen onCancel={goBack} title={title}>
-      <Unloaded query={query} missing={t`This event is no longer in the log`} onOpenRecovery={openRecovery} />
+      <Unloaded
+        query={draft.error ? draft : query}
+        missing={base ? undefined : t`This event is no longer in the log`}
+        onOpenRecovery={openRecovery}
+      />
     </Screen>
   );
 }

@@ -5,23 +5,28 @@ import { RecordField } from '@/components/fields/RecordField';
 import { TextField } from '@/components/fields/TextField';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Footnote } from '@/components/ui/Footnote';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/hooks/routes';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useForm } from '@/hooks/useForm';
+import { useItemDraft } from '@/hooks/useItemDraft';
 import { useAppDispatch } from '@/hooks/useStore';
 import { libraryApi } from '@/redux/library/libraryApi';
 import { FIELD } from '@/redux/model/records/fields';
 
+/** @import { FormValues } from '@/redux/model/records/form' */
 /** @import { EquipmentEvent } from '@/redux/model/records/records' */
 
-/** @param {{ title: string, base: EquipmentEvent, isStored: boolean }} props */
-export function EventForm({ title, base, isStored }) {
+/** @param {{ title: string, base: EquipmentEvent, isStored: boolean, draft: { id: string, changes: FormValues } }} props */
+export function EventForm({ title, base, isStored, draft }) {
   const dispatch = useAppDispatch();
-  const form = useForm('events', base, useState({}));
-  const guard = useDiscardGuard(form.isChanged);
+  const { changesState, discard } = useItemDraft(draft);
+  const form = useForm('events', base, changesState);
+  const guard = useDiscardGuard(form.isChanged, discard);
+  const [isRestored] = useState(form.isChanged);
   const { run, error } = useAction('inline');
   const [asksToDelete, setAsksToDelete] = useState(false);
 
@@ -29,7 +34,7 @@ export function EventForm({ title, base, isStored }) {
     run(async () => {
       const event = form.submit();
       if (!event) return;
-      await dispatch(libraryApi.endpoints.saveEvent.initiate(event)).unwrap();
+      await dispatch(libraryApi.endpoints.saveEvent.initiate({ event, draftId: draft.id })).unwrap();
       guard.leave(goBack);
     });
   const remove = () =>
@@ -42,6 +47,7 @@ export function EventForm({ title, base, isStored }) {
   const footer = <SaveBar failure={error ?? form.blocker} onSave={save} />;
   return (
     <Screen onCancel={goBack} title={title} footer={footer}>
+      {isRestored && <Footnote text={t`Your unsaved entries are back.`} />}
       <TextField
         label={FIELD.name.label()}
         placeholder={t`Burrs changed`}

@@ -28,6 +28,7 @@ import { FilterSheet } from './FilterSheet';
 import { SelectedShots } from './SelectedShots';
 import { ShotPane } from './ShotPane';
 import { SummaryBar } from './SummaryBar';
+import { useShownShot } from './useShownShot';
 
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
@@ -47,13 +48,15 @@ export default function HistoryScreen() {
 
   const choosing = useSelection(filter);
   const isWide = useIsWide();
-  const [tappedId, setTappedId] = useState('');
-  const shownId = isWide && !choosing.isOn ? (shots?.find(({ id }) => id === tappedId) ?? shots?.[0])?.id : undefined;
+  const hasPane = isWide && !choosing.isOn;
+  // While the list is being read again, its first row may be of another filter, or deleted.
+  const shown = useShownShot(query.isFetching ? undefined : shots?.[0]?.id, hasPane && filter);
+  const shownId = hasPane ? shown.id : '';
 
   /** @param {NamedShot} shot */
   function tapRow(shot) {
     if (choosing.isOn) choosing.toggle(shot.id);
-    else if (isWide) setTappedId(shot.id);
+    else if (isWide) shown.show(shot.id);
     else openShot(shot);
   }
 
@@ -124,7 +127,11 @@ export default function HistoryScreen() {
               ListEmptyComponent={shots && <View style={{ paddingTop: 64 }}>{empty}</View>}
             />
           </View>
-          {shownId && <ShotPane key={shownId} id={shownId} onDeleted={() => setTappedId('')} />}
+          {shownId ? (
+            <ShotPane key={shownId} id={shownId} onDeleted={() => shown.show('')} />
+          ) : (
+            hasPane && Boolean(shots?.length) && <View style={layout.fill} />
+          )}
         </View>
       )}
       {showsFilter && library && (

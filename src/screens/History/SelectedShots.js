@@ -34,31 +34,27 @@ function ChangeSheet({ selection, count, library, onDone, onDismiss }) {
   const display = useDisplay();
   const { run, isBusy, error } = useAction('inline');
   const bests = useChosenBestsQuery(selection).data ?? [];
-  const [choice, setChoice] = useState(/** @type {{ kind: LibraryKind, id: string } | null} */ (null));
-  const name =
-    choice && (display.bags?.get(choice.id)?.name() ?? library[choice.kind].find(({ id }) => id === choice.id)?.name);
+  const [ids, setIds] = useState(/** @type {Partial<Record<LibraryKind, string>>} */ ({}));
+  const sentences = LIBRARY_KINDS.flatMap((kind) => {
+    const item = library[kind].find(({ id }) => id === ids[kind]);
+    const name = item && (display.bags?.get(item.id)?.name() ?? item.name);
+    return name ? t`${{ field: ENTITY_NAMES[kind].title() }} becomes ${name}.` : [];
+  });
 
   const confirm = () =>
-    choice &&
-    run(() =>
-      dispatch(changesApi.endpoints.setItem.initiate({ selection, ...choice }))
-        .unwrap()
-        .then(onDone),
-    );
-  const effects = choice &&
-    name && [
-      countedSentence(count, 'shots', t`${{ field: ENTITY_NAMES[choice.kind].title() }} becomes ${name}.`),
-
-      choice.kind === 'beans' && describeLostMarks(bests.filter((beanId) => beanId !== choice.id).length),
-      t`Nothing else changes, and it can be undone.`,
-    ];
+    run(() => dispatch(changesApi.endpoints.setItems.initiate({ selection, ids })).unwrap().then(onDone));
+  const effects = sentences.length > 0 && [
+    countedSentence(count, 'shots', sentences.join(' ')),
+    ids.beans && describeLostMarks(bests.filter((beanId) => beanId !== ids.beans).length),
+    t`Nothing else changes, and it can be undone.`,
+  ];
   const footer = (
     <>
       <JobStatus
         error={error && t`Nothing was changed. ${{ cause: error }}`}
         result={effects && !error ? effects.filter(Boolean).join(' ') : null}
       />
-      <Button kind="main" label={t`Confirm`} disabled={!choice} busy={isBusy} onPress={confirm} />
+      <Button kind="main" label={t`Confirm`} disabled={!effects} busy={isBusy} onPress={confirm} />
     </>
   );
   return (
@@ -74,8 +70,9 @@ function ChangeSheet({ selection, count, library, onDone, onDismiss }) {
           kind={kind}
           items={library[kind]}
           placeholder={t`Unchanged`}
-          value={choice?.kind === kind ? choice.id : null}
-          onChange={(id) => setChoice({ kind, id })}
+          value={ids[kind] ?? null}
+          onChange={(id) => setIds({ ...ids, [kind]: id })}
+          onClear={() => setIds({ ...ids, [kind]: undefined })}
         />
       ))}
     </Sheet>

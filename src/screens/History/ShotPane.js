@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
 import { GUTTER } from '@/components/theme/theme';
+import { useScene } from '@/components/ui/lastTap';
 import { Pane } from '@/components/ui/Panes';
 import { Footer } from '@/components/ui/Screen';
 import { useShotDetail } from '@/hooks/shotDetail/useShotDetail';
@@ -12,6 +13,7 @@ import { useShotDetail } from '@/hooks/shotDetail/useShotDetail';
  * @param {{ id: string, onDeleted: () => void }} props
  */
 export function ShotPane({ id, onDeleted }) {
+  useScene();
   const shot = useShotDetail(id, onDeleted);
   return (
     <Pane style={layout.fill}>

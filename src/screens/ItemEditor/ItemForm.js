@@ -16,6 +16,7 @@ import { goBack } from '@/hooks/routes';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useForm } from '@/hooks/useForm';
+import { useItemDraft } from '@/hooks/useItemDraft';
 import { useAppDispatch } from '@/hooks/useStore';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { toastShown } from '@/redux/app/toastSlice';
@@ -25,7 +26,6 @@ import { ENTITY_FIELDS } from '@/redux/model/records/fields';
 import { DeleteItemDialog } from './DeleteItemDialog';
 import { MergeSheet } from './MergeSheet';
 import { Offers } from './Offers';
-import { useItemDraft } from './useItemDraft';
 
 /** @import { FormValues } from '@/redux/model/records/form' */
 /** @import { Bean, LibraryKind, Records } from '@/redux/model/records/records' */

@@ -69,7 +69,7 @@ export function MergeSheet({ kind, source, onMerged, onDismiss }) {
         value={targetId}
         onChange={setTargetId}
       />
-      {target && <Notice text={describeMerge(kind, source, target, shots)} />}
+      {target && <Notice text={describeMerge(kind, source, target, shots, display)} />}
       {bests.length > 1 && (
         <View role="radiogroup" aria-label={t`Which shot stays the personal best?`} style={layout.tight}>
           <Text variant="strong">{t`Which shot stays the personal best?`}</Text>

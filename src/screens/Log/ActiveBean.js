@@ -21,7 +21,7 @@ export function ActiveBean({ bean, recentBags, gramsLogged, display }) {
   const beans = useLibraryQuery().data?.beans ?? [bean];
   return (
     <View style={{ marginBottom: -12 }}>
-      <RecentBags bags={recentBags} activeId={bean.id} />
+      <RecentBags bags={recentBags} active={bean} />
       <ItemPicker
         prominent
         kind="beans"

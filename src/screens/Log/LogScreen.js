@@ -73,7 +73,7 @@ export default function LogScreen() {
         gramsLogged={log.gramsLogged}
         display={display}
       />
-      {showsBags && <OpenBags bags={bags} />}
+      {showsBags && <OpenBags bags={bags} activeId={bean.id} />}
       {!showsBags && recent.length < 2 && <BagShots log={log} display={display} />}
       {!showsBags && recent.length > 1 && (
         <Panes>

@@ -25,8 +25,8 @@ import { BagShots } from './BagShots';
 const MOST_BAGS = 6;
 const LEAST_WIDTH = 350;
 
-/** @param {{ bean: Bean }} props */
-function Bag({ bean }) {
+/** @param {{ bean: Bean, isActive: boolean }} props */
+function Bag({ bean, isActive }) {
   const display = useDisplay();
   const log = useLogQuery(bean.id, useWhileFocused()).data;
   if (log?.bean.id !== bean.id) return null;
@@ -38,6 +38,7 @@ function Bag({ bean }) {
         <Footnote text={joinFacts(bean.roaster, describeBagNow(bean, log.gramsLogged, display))} />
       </View>
       <Button
+        kind={isActive ? 'filled' : undefined}
         icon="plus"
         label={t`New shot`}
         name={t`New shot of ${name}`}
@@ -61,15 +62,15 @@ export function useOpenBags(log) {
 
 /**
  * Side by side, each with its own New shot.
- * @param {{ bags: Bean[] }} props
+ * @param {{ bags: Bean[], activeId: string }} props
  */
-export function OpenBags({ bags }) {
+export function OpenBags({ bags, activeId }) {
   const perRow = Math.min(Math.floor((2 * usePaneWidth()) / forText(LEAST_WIDTH)) || 1, bags.length);
   return chunk(bags, perRow).map((row) => (
     <View key={row[0].id} style={styles.row}>
       {Array.from({ length: perRow }, (_, index) => (
         <View key={row[index]?.id ?? index} style={layout.fill}>
-          {row[index] && <Bag bean={row[index]} />}
+          {row[index] && <Bag bean={row[index]} isActive={row[index].id === activeId} />}
         </View>
       ))}
     </View>

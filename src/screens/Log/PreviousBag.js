@@ -13,9 +13,14 @@ import { ShotLabel } from './ShotLabel';
  * @param {{ last: NamedShot, best: NamedShot | null, beanId: string, display: import('@/redux/model/display/format').ScreenDisplay }} props
  */
 export function PreviousBag({ last, best, beanId, display }) {
-  const shots = [{ title: t`Previous bag: last shot`, name: t`Duplicate into this bag: last shot`, shot: last }];
-  if (best)
-    shots.push({ title: t`Previous bag: marked best`, name: t`Duplicate into this bag: marked best`, shot: best });
+  const shots = [
+    ...(best?.id === last.id
+      ? []
+      : [{ title: t`Previous bag: last shot`, name: t`Duplicate into this bag: last shot`, shot: last }]),
+    ...(best
+      ? [{ title: t`Previous bag: marked best`, name: t`Duplicate into this bag: marked best`, shot: best }]
+      : []),
+  ];
   return (
     <>
       <Text tone="muted">{t`This bag has no shots yet.`}</Text>

@@ -10,25 +10,25 @@ import { preferencesChanged } from '@/redux/app/preferencesSlice';
 
 /**
  * One tap to another of the open bags that were used lately.
- * @param {{ bags: Bean[], activeId: string }} props
+ * @param {{ bags: Bean[], active: Bean }} props
  */
-export function RecentBags({ bags, activeId }) {
+export function RecentBags({ bags, active }) {
   const dispatch = useAppDispatch();
   const named = useDisplay().bags;
-  if (bags.every(({ id }) => id === activeId)) return null;
+  if (bags.every(({ id }) => id === active.id)) return null;
   return (
     <ChipRow label={t`Bags used lately`}>
       {bags.map((bag) => {
         // The end of a long name may be what tells two bags apart.
-        const whole =
-          (bags.some(({ id, name }) => id !== bag.id && name === bag.name) && named?.get(bag.id)?.name()) || bag.name;
+        const hasNamesake = [...bags, active].some(({ id, name }) => id !== bag.id && name === bag.name);
+        const whole = (hasNamesake && named?.get(bag.id)?.name()) || bag.name;
         const label = whole.replace(bag.name, () => truncate(bag.name, { length: 24, omission: '…' }));
         return (
           <Chip
             key={bag.id}
             label={label}
             name={t`Switch to ${label}`}
-            isChosen={bag.id === activeId}
+            isChosen={bag.id === active.id}
             onPress={() => dispatch(preferencesChanged({ lastBeanId: bag.id }))}
           />
         );

@@ -7,7 +7,7 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { formatInstant, formatPulledAt } from '@/redux/model/display/dateText';
 import { formatWeights } from '@/redux/model/display/format';
-import { chosenId } from '@/redux/model/records/shotDraft';
+import { chosenId, momentNow, readDraftForm } from '@/redux/model/records/shotDraft';
 import { joinFacts } from '@/redux/model/values/text';
 import { useDraftsQuery } from '@/redux/shots/editor/draftsApi';
 
@@ -25,7 +25,12 @@ export function UnsavedShots() {
           edited && formatPulledAt(edited, display),
           edited && formatWeights(edited, display),
         )
-      : joinFacts(t`Unsaved shot`, bean, formatInstant(draft.openedAt, display));
+      : joinFacts(
+          t`Unsaved shot`,
+          bean,
+          formatInstant(draft.openedAt, display),
+          formatWeights(readDraftForm({ draft, edited }, momentNow()).valid, display),
+        );
     return (
       <Notice
         key={draft.id}

@@ -16,7 +16,7 @@ export function UsedUp({ log: { bean, gramsLogged, recent } }) {
   if (recent.length === 0 || (left > 0 && left >= (recent[0].doseG ?? 0))) return null;
   return (
     <Notice
-      text={left > 0 ? t`Less is left in this bag than its last dose.` : t`The doses add up to this bag’s weight.`}
+      text={left > 0 ? t`Less is left in this bag than its last dose.` : t`The doses have reached this bag’s weight.`}
       action={<Button kind="plain" label={t`Finish bag`} onPress={() => finish(bean)} />}
     />
   );

@@ -13,7 +13,9 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { useChangesQuery } from '@/redux/changes/changesApi';
 import { undo } from '@/redux/changes/undoSlice';
 import { describeChange } from '@/redux/model/display/changeText';
-import { formatInstant } from '@/redux/model/display/dateText';
+import { formatInstant, formatPulledAt } from '@/redux/model/display/dateText';
+import { formatWeights } from '@/redux/model/display/format';
+import { joinFacts } from '@/redux/model/values/text';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -33,10 +35,16 @@ export function RecentChanges() {
       <Card>
         {changes.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map(({ id, createdAt, summary }) => {
           const change = describeChange(summary);
+          const shot = summary.did === 'delete' && summary.shot;
           return (
             <View key={id} style={[layout.row, { paddingLeft: 14, paddingVertical: 6 }]}>
               <View accessible style={layout.fill}>
                 <Text variant="strong">{change}</Text>
+                {shot && (
+                  <Text variant="cell">
+                    {joinFacts(shot.beanName, formatPulledAt(shot, display), formatWeights(shot, display))}
+                  </Text>
+                )}
                 <Footnote text={formatInstant(createdAt, display)} />
               </View>
               <Button

@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { COLUMN, TOUCH, TYPE, useColors } from '@/components/theme/theme';
+import { noteSceneChange } from '@/components/ui/lastTap';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -29,6 +30,7 @@ function UndoBar() {
   const { run } = useAction();
   const change = useAppSelector((state) => state.undoable.at(-1));
   const isUndoing = useRef(false);
+  useEffect(noteSceneChange, [change]);
   if (!change) return null;
 
   const { id, summary } = change;

@@ -14,9 +14,13 @@ import { fieldValue } from '@/redux/model/records/fields';
  * @param {string | null} beanId
  */
 export function referencesOf({ last, best }, beanId) {
-  const isEarlierBag = last !== null && last.beanId !== beanId;
+  const [isLastEarlier, isBestEarlier] = [last, best].map((shot) => shot !== null && shot.beanId !== beanId);
   return {
-    source: isEarlierBag ? t`Last and Best are of the previous bag.` : null,
+    source: isLastEarlier
+      ? t`Last and Best are of the previous bag.`
+      : isBestEarlier
+        ? t`Best is of the previous bag.`
+        : null,
     shots: [...(last ? [{ name: t`Last`, shot: last }] : []), ...(best ? [{ name: t`Best`, shot: best }] : [])],
   };
 }

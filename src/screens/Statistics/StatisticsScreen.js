@@ -1,5 +1,4 @@
 import { plural, t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
@@ -9,9 +8,9 @@ import { Panes } from '@/components/ui/Panes';
 import { Screen } from '@/components/ui/Screen';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { goBack, openExport, openRecovery } from '@/hooks/routes';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useOpenShots } from '@/hooks/useOpenShots';
+import { useAppSelector } from '@/hooks/useStore';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
-import { filterChanged } from '@/redux/history/filterSlice';
 import { useStatisticsQuery } from '@/redux/history/statisticsApi';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { listFilter } from '@/redux/model/display/filterText';
@@ -26,17 +25,14 @@ import { Totals } from './Totals';
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 
 export default function StatisticsScreen() {
-  const dispatch = useAppDispatch();
+  const listShots = useOpenShots();
   const filter = useAppSelector((state) => state.filter);
   const library = useLibraryQuery().data;
   const query = useStatisticsQuery(filter, useWhileFocused());
   const statistics = query.error ? undefined : query.data;
 
   /** @param {Partial<HistoryFilter>} narrower */
-  function openShots(narrower) {
-    dispatch(filterChanged(narrower));
-    router.dismissTo('/history');
-  }
+  const openShots = (narrower) => listShots({ ...filter, ...narrower });
 
   function content() {
     if (!statistics)

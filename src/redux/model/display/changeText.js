@@ -2,15 +2,17 @@ import { plural, t } from '@lingui/core/macro';
 
 import { gainsFrom } from '@/redux/model/records/edits';
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
-import { ENTITY_NAMES } from '@/redux/model/records/records';
+import { ENTITY_NAMES, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { countedSentence } from '@/redux/model/values/countOf';
+import { joinFacts } from '@/redux/model/values/text';
 
-/** @import { LibraryKind } from '@/redux/model/records/records' */
+/** @import { LibraryKind, NamedShot } from '@/redux/model/records/records' */
+/** @import { Display } from './format' */
 
 /**
  * What a change did. It is stored, so a released shape never changes.
- * @typedef {{ did: 'delete', count: number }
- *   | { did: 'set', count: number, kind: LibraryKind, name: string }
+ * @typedef {{ did: 'delete', count: number, shot?: Pick<NamedShot, 'beanName' | 'pulledAt' | 'utcOffsetMinutes' | 'doseG' | 'yieldG'> }
+ *   | { did: 'set', count: number, items: { kind: LibraryKind, name: string }[] }
  *   | { did: 'archive' | 'restore', count: number, name: string }
  *   | { did: 'merge', count: number, name: string, into: string }} ChangeSummary
  */
@@ -20,9 +22,11 @@ export function describeChange(summary) {
   const { count } = summary;
   if (summary.did === 'delete')
     return plural(count, { 1: 'Shot deleted', one: '# shot deleted', other: '# shots deleted' });
+  if (summary.did === 'set') {
+    const parts = summary.items.map(({ kind, name }) => t`${{ field: ENTITY_NAMES[kind].title() }} set to ${name}`);
+    return countedSentence(count, 'shots', joinFacts(...parts));
+  }
   const { name } = summary;
-  if (summary.did === 'set')
-    return countedSentence(count, 'shots', t`${{ field: ENTITY_NAMES[summary.kind].title() }} set to ${name}`);
   if (summary.did === 'merge') return t`${name} merged into ${{ into: summary.into }}`;
   return summary.did === 'archive'
     ? plural(count, { 1: `Archived: ${name}`, one: '# item archived', other: '# items archived' })
@@ -35,19 +39,23 @@ export function describeChange(summary) {
  * @param {Record<string, any>} source
  * @param {Record<string, any>} target
  * @param {number} shots
+ * @param {Display} display
  */
-export function describeMerge(kind, source, target, shots) {
+export function describeMerge(kind, source, target, shots, { bags, events = [] }) {
   const gains = gainsFrom(kind, source, target);
   const fields = ENTITY_FIELDS[kind]
     .filter(({ key, kind: type }) => type !== 'flag' && (gains[key] ?? target[key]) !== target[key])
     .map(({ label }) => label())
     .join(', ');
-  const [name, into] = [source.name, target.name];
+  const [name, into] = [source, target].map((item) => (kind === 'beans' && bags?.get(item.id)?.name()) || item.name);
+  const hasEvents = kind !== 'beans' && events.some((event) => event[REFERENCE_KEYS[kind]] === source.id);
   return [
     plural(shots, {
       one: `# shot moves to ${into}, and ${name} is deleted.`,
       other: `# shots move to ${into}, and ${name} is deleted.`,
     }),
+    hasEvents && t`Its events move too.`,
+    target.archived && !gains.archived && t`${into} leaves the archive.`,
     fields && t`${into} gains: ${fields}.`,
     t`This can be undone.`,
   ]

@@ -31,7 +31,7 @@ test.each([
   [{ basketId: 'a', basketName: 'VST' }, { basketId: 'b', basketName: 'VST' }, {}, 'Basket changed | VST | VST'],
   [{}, { doseG: 18, yieldG: 36, tdsPercent: 10 }, {}, 'Extraction — | — | 20.0 %'],
   [{ yieldG: 37.4 }, { yieldG: 38.6 }, { decimals: 0 }, 'Yield +1.2 g | 37.4 g | 38.6 g'],
-  [{ doseG: 18.5, yieldG: 38 }, { doseG: 18.5, yieldG: 36 }, {}, 'Ratio −0.108 | 1:2.054 | 1:1.946'],
+  [{ doseG: 18.5, yieldG: 38 }, { doseG: 18.5, yieldG: 36 }, {}, 'Ratio −0.10 | 1:2.05 | 1:1.95'],
   [
     { grindSetting: '12', grinderId: 'a', grinderName: 'Flat' },
     { grindSetting: '12', grinderId: 'b', grinderName: 'Hand' },
@@ -74,4 +74,11 @@ test('every row of numbers adds up as it is shown', () => {
 test('the dial-in table tints only a cell that reads otherwise than the one above', () => {
   const cells = dialInCells(aShot({ doseG: 18.2, yieldG: 38 }), aShot({ doseG: 18.1, yieldG: 36 }), { decimals: 0 });
   expect(cells.filter(({ changed }) => changed).map(({ label }) => label)).toEqual(['Yield', 'Ratio']);
+});
+
+test('a ratio keeps its two places, also where its decimals never end', () => {
+  for (let tenths = 340; tenths <= 420; tenths += 1) {
+    const rows = compare({ doseG: 18, yieldG: 33 }, { doseG: 18, yieldG: tenths / 10 });
+    expect(rows).toContainEqual(expect.stringMatching(/^Ratio \+0\.\d\d ?\| ?1:1\.83 ?\| ?1:\d\.\d\d$/));
+  }
 });

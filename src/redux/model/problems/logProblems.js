@@ -29,6 +29,8 @@ export const LOG_PROBLEMS = {
     })[kind],
   shotExists: () => t`The log has a shot with this id already.`,
   changeGone: () => t`This change can no longer be undone.`,
+  /** @param {{ change: string }} values */
+  laterChange: ({ change }) => t`A later change builds on this one. Undo that first: ${change}`,
   itemGone: () => t`This item is no longer in the library.`,
   shotGone: () => t`This shot is no longer in the log.`,
   beanOfShotGone: () => t`A shot cannot come back: its bean was deleted.`,

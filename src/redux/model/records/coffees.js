@@ -40,6 +40,22 @@ export function bagsOfCoffee(beanId, beans) {
 }
 
 /**
+ * The bags of a bean's coffee that came before it, latest first: those that it follows, then the others by when they were added.
+ * @template {Bag & { createdAt: string }} T
+ * @param {string | null} beanId
+ * @param {T[]} beans
+ */
+export function earlierBags(beanId, beans) {
+  const bags = bagsOfCoffee(beanId, beans);
+  const chain = new Set(bags.filter(({ id }) => id === beanId));
+  // A merge of two logs can make a circle of links, at which the set stops growing.
+  for (const { previousBagId } of chain) bags.filter(({ id }) => id === previousBagId).forEach((bag) => chain.add(bag));
+  const [bean, ...followed] = chain;
+  const others = bags.filter((bag) => !chain.has(bag) && bag.createdAt < bean.createdAt);
+  return [...followed, ...sortBy(others, 'createdAt').reverse()];
+}
+
+/**
  * The different values that beans have in a field, the most used first.
  * @param {Bean[]} beans
  * @param {'roaster' | 'origin' | 'process'} key

@@ -13,13 +13,24 @@ import { ENTITY_FIELDS, keysOf } from './fields';
  * @template {Records[Entity]} T
  * @param {T} record
  * @param {Partial<T>} changes
+ * @param {(updatedAt: string) => string} [timeAfter]
  * @returns {T}
  */
-export function withChanges(record, changes) {
+export function withChanges(record, changes, timeAfter = nextUpdateTime) {
   const keys = /** @type {(keyof T)[]} */ (Object.keys(changes));
   const isEdited = keys.some((key) => key !== 'isPersonalBest' && changes[key] !== record[key]);
-  return { ...record, ...changes, ...(isEdited && { updatedAt: nextUpdateTime(record.updatedAt) }) };
+  return { ...record, ...changes, ...(isEdited && { updatedAt: timeAfter(record.updatedAt) }) };
 }
+
+/**
+ * A record after a change to many, or after its Undo. It is only just newer than it was, so in a merge it replaces an
+ * untouched copy, and never a rating or a note that another device has added.
+ * @template {Records[Entity]} T
+ * @param {T} record
+ * @param {Partial<T>} changes
+ */
+export const withBulkChanges = (record, changes) =>
+  withChanges(record, changes, (updatedAt) => new Date(Date.parse(updatedAt) + 1).toISOString());
 
 /**
  * What an item gains from another that is merged into it: the details that it lacks, and the other's notes.

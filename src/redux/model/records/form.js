@@ -124,6 +124,9 @@ export function readForm(entity, base, changes, tempUnit) {
   const freezeError =
     (changed.includes(FIELD.frozenDate) || changed.includes(FIELD.thawedDate)) && thawedDateError(valid);
   if (freezeError) errors.thawedDate ??= freezeError;
+  const isFrozenEarly = valid.frozenDate && valid.frozenDate < (valid.roastDate ?? '');
+  if (isFrozenEarly && (changed.includes(FIELD.frozenDate) || changed.includes(FIELD.roastDate)))
+    errors.frozenDate ??= t`The bag was roasted after that day.`;
   const record = isEmpty(errors) ? checked.record : undefined;
   for (const field of ENTITY_FIELDS[entity].filter(({ key }) => key in errors)) {
     valid[field.key] = null;

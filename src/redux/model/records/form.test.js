@@ -95,3 +95,8 @@ test.each([
 test('limits count characters as people do', () => {
   expect(readForm('beans', aBean(), { name: '😀'.repeat(200) }, 'C').errors).toEqual({});
 });
+
+test('a bag cannot be frozen before it was roasted', () => {
+  const { errors } = readForm('beans', aBean({ roastDate: '2026-12-20' }), { frozenDate: '2026-12-01' }, 'C');
+  expect(errors).toEqual({ frozenDate: 'The bag was roasted after that day.' });
+});

@@ -27,6 +27,7 @@ import { readForm } from './form';
  * @property {Moment | null} timedAt When the timer was last started.
  * @property {Moment | null} measuredAt When yield or time was last entered.
  * @property {StoredTimer} timer
+ * @property {string} [markedDrip] The first drip as the timer's button filled it in.
  */
 
 /** @type {StoredTimer} */

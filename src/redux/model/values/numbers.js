@@ -66,8 +66,8 @@ const toPlaces = (value, places) => (value + 10 ** -(FINEST_PLACE + 1)).toFixed(
 export const formatNumber = (value, places) => withMarks(toPlaces(value, places));
 
 /**
- * The signed difference, with as many places as it takes for a real one to show, and for the two
- * values and their difference to add up as they are shown.
+ * The signed difference of two values as they are shown, so that a row adds up. It takes as many places as a real
+ * difference needs to show at all, and up to two to be the true one, rounded.
  * @param {number} reference
  * @param {number} current
  * @param {number} leastPlaces
@@ -79,7 +79,7 @@ export function formatDifference(reference, current, leastPlaces) {
     toPlaces(Math.abs(Number(toPlaces(current, places)) - Number(toPlaces(reference, places))), places);
   /** @param {number} places */
   const isTrue = (places) =>
-    Number(shownSize(places)) > 0 && shownSize(places) === toPlaces(Math.abs(difference), places);
+    Number(shownSize(places)) > 0 && (places >= 2 || shownSize(places) === toPlaces(Math.abs(difference), places));
 
   let places = leastPlaces;
   while (difference !== 0 && places < FINEST_PLACE && !isTrue(places)) places += 1;

@@ -7,18 +7,27 @@ import { foldText } from './text';
 export const foldForSearch = (/** @type {string} */ text) => foldText(text).replace(/[‘’ʼ]/g, "'");
 
 /**
- * A comma after a word only parts it from the next.
+ * A comma after a word only parts it from the next. A long word loses its ending, so "Ethiopians" finds Ethiopia.
  * @param {string} search
  */
 export const searchWords = (search) =>
   uniq(
     foldForSearch(search)
       .split(/,*(?:\s+|$)/)
-      .filter(Boolean),
+      .filter(Boolean)
+      .map((word) => word.replace(/^([a-z]{5,}?)(?:ians?|ns?|s)$/, '$1')),
   );
+
+/**
+ * A number is found with either decimal mark.
+ * @param {string} word
+ */
+export const spellingsOf = (word) =>
+  uniq([word, ...['.', ','].map((mark) => word.replace(/(\d)[.,](?=\d)/g, `$1${mark}`))]);
 
 /**
  * @param {string} folded
  * @param {string[]} words
  */
-export const hasWords = (folded, words) => words.every((word) => folded.includes(word));
+export const hasWords = (folded, words) =>
+  words.every((word) => spellingsOf(word).some((spelling) => folded.includes(spelling)));

@@ -1,6 +1,7 @@
 // Unsaved shots. They are rows of the log's own database, so a save and the end of its draft are one commit.
 import * as v from '@badrap/valita';
 
+import { followMerges } from '@/redux/changes/mergedImportsSql';
 import { transaction } from '@/redux/database/database';
 import { findRecord } from '@/redux/database/tables';
 import { TEMP_UNIT } from '@/redux/model/records/preferences';
@@ -101,7 +102,12 @@ export async function selectDrafts(sql, device) {
   const drafts = [];
   for (const row of await sql.all('SELECT draft FROM shot_drafts WHERE json_valid(draft) ORDER BY rowid DESC')) {
     /** @type {ShotDraft} */
-    const draft = JSON.parse(row.draft);
+    const stored = JSON.parse(row.draft);
+    const draft = {
+      ...stored,
+      carried: await followMerges(sql, stored.carried),
+      changes: await followMerges(sql, stored.changes),
+    };
     drafts.push({ draft, edited: (draft.isEdit && (await findRecord(sql, 'shots', draft.id))) || null });
   }
   return drafts;

@@ -6,7 +6,7 @@ import { NEWEST_FIRST, selectRecords } from '@/redux/database/tables';
 import { keysOf, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { chosenId } from '@/redux/model/records/shotDraft';
-import { selectEarlierBag } from '@/redux/shots/bagSql';
+import { selectEarlierBags } from '@/redux/shots/bagSql';
 import { selectBest, selectLast, selectPrevious } from '@/redux/shots/shotSql';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -33,7 +33,7 @@ export const NO_SETTINGS = Object.fromEntries(GRINDER_KEYS.map((key) => [key, nu
  * @param {string | null} beanId
  */
 const selectLastOfCoffee = async (sql, beanId) =>
-  (await selectLast(sql, beanId)) ?? selectLast(sql, await selectEarlierBag(sql, beanId));
+  (await selectLast(sql, beanId)) ?? selectLast(sql, (await selectEarlierBags(sql, beanId))[0] ?? null);
 
 /**
  * The recipe of the shot to copy or else of the bean's last, without archived equipment. A coffee
@@ -55,19 +55,22 @@ export async function selectCarryOver(sql, beanId, copied) {
 }
 
 /**
- * A bean's last settings on a grinder.
+ * A bean's last settings on a grinder, or those of the latest earlier bag that was ground on it.
  * @param {Sql} sql
  * @param {string | null} beanId
  * @param {string | null} grinderId
  * @returns {Promise<Partial<Shot>>}
  */
 export async function selectSettings(sql, beanId, grinderId) {
-  const [settings = NO_SETTINGS] = await sql.all(
-    `SELECT ${GRINDER_KEYS} FROM shots INDEXED BY shots_by_bean
-     WHERE beanId = ? AND grinderId IS ? AND grindSetting IS NOT NULL ${NEWEST_FIRST} LIMIT 1`,
-    [(await selectLastOfCoffee(sql, beanId))?.beanId ?? null, grinderId],
-  );
-  return settings;
+  for (const bagId of [beanId, ...(await selectEarlierBags(sql, beanId))]) {
+    const [settings] = await sql.all(
+      `SELECT ${GRINDER_KEYS} FROM shots INDEXED BY shots_by_bean
+       WHERE beanId = ? AND grinderId IS ? AND grindSetting IS NOT NULL ${NEWEST_FIRST} LIMIT 1`,
+      [bagId, grinderId],
+    );
+    if (settings) return settings;
+  }
+  return NO_SETTINGS;
 }
 
 /**
@@ -101,6 +104,7 @@ export async function selectGuide(sql, editor) {
   const last = await (editor.edited
     ? selectPrevious(sql, { ...editor.edited, beanId })
     : selectLastOfCoffee(sql, beanId));
-  const best = await selectBest(sql, last?.beanId ?? beanId);
+  const best =
+    (await selectBest(sql, beanId)) ?? (await selectBest(sql, (await selectEarlierBags(sql, beanId))[0] ?? ''));
   return { last, best: best?.id === editor.draft.id ? null : best, grinds };
 }

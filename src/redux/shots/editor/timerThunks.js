@@ -1,3 +1,5 @@
+import omit from 'lodash/omit';
+
 import { momentNow, readDraftForm } from '@/redux/model/records/shotDraft';
 import { elapsedAt, formatElapsed, holdsTime } from '@/redux/model/values/timer';
 import { changeFields } from './editDraft';
@@ -19,10 +21,20 @@ const press =
   };
 
 /**
+ * A first drip that was marked belongs to its run. One that was typed stays.
+ * @returns {Thunk}
+ */
+const dropMarkedDrip = () => (dispatch, getState) => {
+  const { changes, markedDrip } = editorOf(getState()).draft;
+  if (markedDrip && changes.firstDripS === markedDrip) dispatch(draftChanged({ changes: omit(changes, 'firstDripS') }));
+};
+
+/**
  * Starts or resumes.
  * @returns {Thunk}
  */
-export const startTimer = () => (dispatch) => {
+export const startTimer = () => (dispatch, getState) => {
+  if (getState().timer.status === 'idle') dispatch(dropMarkedDrip());
   dispatch(press(timerStarted));
   dispatch(draftChanged({ timedAt: momentNow() }));
 };
@@ -33,6 +45,7 @@ export const stopTimer = () => press(timerStopped);
 /** @returns {Thunk} */
 export const resetTimer = () => (dispatch) => {
   dispatch(press(() => timerReset()));
+  dispatch(dropMarkedDrip());
   dispatch(draftChanged({ timedAt: null }));
 };
 
@@ -66,7 +79,9 @@ export const fillBlankTime = () => (dispatch, getState) => {
 export const markFirstDrip =
   () =>
   (dispatch, getState, { device }) => {
-    dispatch(changeFields({ firstDripS: readingOf(getState()) ?? '' }));
+    const firstDripS = readingOf(getState()) ?? '';
+    dispatch(changeFields({ firstDripS }));
+    dispatch(draftChanged({ markedDrip: firstDripS }));
     device.tick();
   };
 

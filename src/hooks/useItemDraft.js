@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { useAppDispatch } from '@/hooks/useStore';
 import { toastShown } from '@/redux/app/toastSlice';
 import { storeItemDraft } from '@/redux/library/itemDrafts';
 import { describeError } from '@/redux/model/problems/errors';
+import { useAppDispatch } from './useStore';
 
 /** @import { FormValues } from '@/redux/model/records/form' */
 
