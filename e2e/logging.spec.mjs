@@ -186,6 +186,6 @@ test.describe('at UTC−6', () => {
     await expect(app.text(/Fri,? 14 Nov 2025, 23:30/)).toBeVisible();
     await app.tap('Back');
     await app.tab('History');
-    await expect(page.getByRole('heading', { name: 'Fri 14 Nov 2025' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: /Fri,? 14 Nov 2025/ })).toBeVisible();
   });
 });
