@@ -5,20 +5,39 @@ import expected from 'expo/bundledNativeModules.json';
 import { satisfies } from 'semver';
 
 import lock from '@/package-lock.json';
-import { dependencies } from '@/package.json';
+import { bundleDependencies, dependencies, devDependencies } from '@/package.json';
 import { linkedPackages, ROOT } from './expoCommand';
+import LINKED from './linkedPackages.json';
 
 const installed = Object.entries(lock.packages)
   .filter(([path]) => path !== '')
-  .map(([path, { version, dev }]) => ({ name: path.split('node_modules/').pop(), version, dev }));
+  .map(([path, entry]) => ({ ...entry, name: path.split('node_modules/').pop() }));
+
+const namesOf = (packages) => packages.map(({ name }) => name);
+const neededBy = (name) =>
+  namesOf(
+    installed.filter(
+      (each) => name in { ...each.dependencies, ...each.optionalDependencies, ...each.peerDependencies },
+    ),
+  );
 
 const REPORTING =
   /^expo-(updates|insights|observe|app-metrics|notifications|tracking-transparency)$|analytics|telemetry|sentry|bugsnag|crashlytics|firebase|amplitude|mixpanel|posthog|datadog|appsflyer|admob|mobile-ads|fbsdk|code-push|^@segment\//;
 
 test('no package for updates, analytics, advertising or tracking can reach the app', () => {
-  const shipped = installed.filter(({ dev }) => !dev);
-  expect(shipped.map(({ name }) => name)).toContain('axios');
-  expect(shipped.filter(({ name }) => REPORTING.test(name))).toEqual([]);
+  // package.json lists the app's libraries among the tools, so every package counts.
+  expect(namesOf(installed)).toContain('axios');
+  // The one that matches is an option of the tool that writes the service worker, and nothing else needs it.
+  const option = 'workbox-google-analytics';
+  expect(namesOf(installed).filter((name) => REPORTING.test(name))).toEqual([option]);
+  expect(neededBy(option)).toEqual(['workbox-build']);
+  expect(neededBy('workbox-build')).toEqual([]);
+  expect(devDependencies).not.toHaveProperty(option);
+});
+
+test("the installed command needs only its file server: the app's libraries belong in devDependencies", () => {
+  expect(Object.keys(dependencies)).toEqual(['sirv']);
+  expect(bundleDependencies).toEqual(['sirv']);
 });
 
 test('each package that the Expo SDK pins is installed at the version that it expects', () => {
@@ -39,10 +58,12 @@ function hasNativeCode(name, platform) {
 }
 
 test.each(['ios', 'android'])('autolinking finds each native library once for %s', (platform) => {
-  const native = Object.keys(dependencies).filter((name) => hasNativeCode(name, platform));
+  const native = Object.keys(devDependencies).filter((name) => hasNativeCode(name, platform));
   expect(native).toEqual(expect.arrayContaining(['expo-sqlite', 'react-native-fs', 'react-native-image-crop-picker']));
 
   const linked = linkedPackages(platform);
   expect(native.filter((name) => !linked.some((each) => each.name === name))).toEqual([]);
   expect(linked.filter(({ duplicates }) => duplicates.length > 0)).toEqual([]);
+  // Autolinking reads devDependencies, so a tool could bring native code into the app as well.
+  expect([...new Set(namesOf(linked))].sort()).toEqual([...LINKED.both, ...LINKED[platform]].sort());
 });

@@ -1,4 +1,5 @@
 // Generates the Android and iOS projects as a phone build does, and reads them. This needs no phone SDK.
+import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -6,7 +7,7 @@ import { join } from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { linkedPackages, ROOT, runExpo } from './expoCommand';
+import { linkedPackages, ROOT } from './expoCommand';
 
 const project = mkdtempSync(join(tmpdir(), 'espresso-native-'));
 const IOS = join(project, 'ios', 'EspressoShotLogger');
@@ -19,15 +20,19 @@ const permissionsOf = (manifest) =>
   (manifest['uses-permission'] ?? []).map(({ $ }) => ({ ...$, name: $['android:name'].split('.').pop() }));
 
 beforeAll(() => {
-  for (const name of ['package.json', 'app.config.js', 'assets', 'plugins']) {
+  for (const name of ['package.json', 'app.config.js', 'assets', 'plugins', 'scripts']) {
     cpSync(join(ROOT, name), join(project, name), { recursive: true });
   }
   symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'), 'junction');
   const template = join(ROOT, 'node_modules', 'expo', 'template.tgz');
-  runExpo('cli', ['prebuild', '--no-install', '--template', template], project);
+  execFileSync(process.execPath, [join(project, 'scripts', 'prebuild.mjs'), '--template', template], { stdio: 'pipe' });
 });
 
 afterAll(() => rmSync(project, { recursive: true }));
+
+test('generating the projects leaves package.json as it was', () => {
+  expect(readFileSync(join(project, 'package.json'), 'utf8')).toBe(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+});
 
 describe('Android', () => {
   test('cloud backup and over-the-air updates are off', async () => {
