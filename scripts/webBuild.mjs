@@ -1,15 +1,25 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 
 import { trimFonts } from './fonts.mjs';
+import { replaceBuild, STAMP } from './replaceBuild.mjs';
 import { ROOT, runStep } from './run.mjs';
 import { addServiceWorker } from './serviceWorker.mjs';
 
 export const DIST = join(ROOT, 'dist');
 
 const INPUTS =
-  /^(src|public|assets|scripts|index\.js|(package(-lock)?|tsconfig)\.json|(app|babel|lingui|metro)\.config\.js|\.env.*)$/;
+  /^(src|locales|public|assets|scripts|index\.js|(package(-lock)?|tsconfig)\.json|(app|babel|lingui|metro)\.config\.js|\.env.*)$/;
 
 const filesIn = (path) =>
   statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesIn(join(path, name))) : [path];
@@ -28,11 +38,17 @@ function fingerprint(env) {
 /** Writes the production web build to a folder, unless the one there is up to date. */
 export async function buildWeb(folder, env = {}) {
   await trimFonts();
-  const stampFile = join(folder, '.fingerprint');
+  const stampFile = join(folder, STAMP);
   const stamp = fingerprint(env);
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
 
-  runStep('expo', ['export', '--platform', 'web', '--output-dir', folder], env);
-  await addServiceWorker(folder);
-  writeFileSync(stampFile, stamp);
+  // Expo empties its output folder first, and a server may be serving this one.
+  mkdirSync(join(ROOT, '.build'), { recursive: true });
+  const next = mkdtempSync(join(ROOT, '.build', 'next-'));
+  process.on('exit', () => rmSync(next, { recursive: true, force: true }));
+  runStep('expo', ['export', '--platform', 'web', '--output-dir', next], env);
+  await addServiceWorker(next);
+  writeFileSync(join(next, STAMP), stamp);
+  replaceBuild(folder, next);
+  console.error(`Moved to: ${folder}`);
 }
