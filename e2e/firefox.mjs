@@ -81,8 +81,9 @@ test('in Firefox: log, reload, snapshot, export and import', async (t) => {
   await app.goTo('/import');
   // Without a screen, Firefox cancels its file dialog at once.
   await page.evaluate(() => window.addEventListener('cancel', (event) => event.stopPropagation(), true));
-  const [chooser] = await Promise.all([page.waitForFileChooser(), app.tap('Choose file')]);
-  await chooser.accept([backupPath()]);
+  await app.tap('Choose file');
+  // Firefox 140 does not tell Puppeteer of the dialog.
+  await (await page.waitForSelector('input[type="file"]')).uploadFile(backupPath());
   await app.tap('Replace');
   await app.tap('Confirm');
   await app.sees(/Import complete/);
