@@ -13,6 +13,7 @@ const DEVICE_PACKAGES = [
   'react-native-image-crop-picker',
   'expo-document-picker',
   'expo-crypto',
+  'expo-file-system',
   'expo-image-manipulator',
   'expo-mail-composer',
   'expo-keep-awake',
