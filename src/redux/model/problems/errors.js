@@ -13,7 +13,7 @@ export class UserError extends Error {
 
 /** SQLite and the file systems give their causes only as text. */
 const FOREIGN_CAUSES = /** @type {const} */ ([
-  ['diskFull', /disk is full|SQLITE_FULL|ENOSPC|no space left|quota|ENSCOCOAERRORDOMAIN640/i],
+  ['diskFull', /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|quota|ENSCOCOAERRORDOMAIN640/i],
   ['storageFailed', /disk I\/O error|unable to open database|sqlite3_open/i],
   ['logDamaged', /disk image is malformed|malformed database|not a database|unsupported file format/i],
   ['fileHeld', /database is locked|NoModificationAllowedError/i],

@@ -15,9 +15,11 @@ const withHowToSave = (sentence) =>
   `${sentence} ${t`Save it as an Excel workbook (.xlsx) without a password, or as "CSV UTF-8", and choose that file.`}`;
 
 export const FILE_PROBLEMS = {
-  fileTooLarge: () => t`This file is larger than the limit of ${MEGABYTES} MB.`,
+  /** @param {{ most: number }} values */
+  fileTooLarge: ({ most }) => t`This file is larger than the limit of ${{ MEGABYTES: most / 1_000_000 }} MB.`,
   unzippedTooLarge: () => t`Unzipped, this file is larger than the limit of ${MEGABYTES} MB.`,
-  tooManyRecords: () => t`This file holds more than the limit of ${{ most: formatCount(LIMITS.records) }} records.`,
+  /** @param {{ most: number }} values */
+  tooManyRecords: ({ most }) => t`This file holds more than the limit of ${{ most: formatCount(most) }} records.`,
   nestedTooDeep: () => t`This file is nested deeper than the limit of ${{ most: LIMITS.nesting }} levels.`,
   /** @param {{ most: number }} values */
   tooManyCells: ({ most }) => t`This file has more than the limit of ${{ most: formatCount(most) }} cells.`,
