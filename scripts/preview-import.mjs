@@ -1,29 +1,36 @@
 // Prints what importing a file into an empty log would store, by the app's own reader and planner.
 import { createHash } from 'node:crypto';
-import { readFileSync, statSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { installPackages } from './install.mjs';
 import { loadSource } from './loadSource.mjs';
 
 const MODULES = [
-  ...['openFile', 'files/fileLimits', 'backupReader', 'plan/planRecords', 'plan/plan'].map((name) => `readers/${name}`),
+  ...['openFile', 'backupReader', 'plan/planRecords', 'plan/plan'].map((name) => `readers/${name}`),
   'problems/errors',
   'problems/problems',
 ];
 
 const pause = async () => {};
 
-const sha256 = async (pieces) => createHash('sha256').update(Buffer.concat(pieces)).digest('hex');
+async function sha256(fill) {
+  const hash = createHash('sha256');
+  await fill((piece) => hash.update(piece));
+  return hash.digest('hex');
+}
 
 async function read(app, path) {
-  app.checkSize(statSync(path).size);
-  const opened = await app.openFile(readFileSync(path), pause);
+  const file = await open(path);
+  async function slice(start, end) {
+    const { buffer, bytesRead } = await file.read(new Uint8Array(end - start), { position: start });
+    return buffer.subarray(0, bytesRead);
+  }
+  const opened = await app.openFile({ size: (await file.stat()).size, slice }, pause).finally(() => file.close());
   if (opened.damage) throw new app.UserError(opened.damage);
   if (opened.source) {
     return opened.source.read({}, { library: { beans: [], machines: [], grinders: [], baskets: [] }, pause });
   }
-  if (!app.hasData(opened.json)) throw new app.UserError({ code: 'backupWithoutData' });
   const { facts, reading } = await app.readBackup(opened.json, sha256, pause);
   if (facts.replaceBlocker) console.error(app.describeProblem(facts.replaceBlocker));
   return reading;

@@ -8,6 +8,7 @@ import { createLogFiles } from '@/redux/database/logFiles';
 import { selectRecords, upsertRecords } from '@/redux/database/tables';
 import { describeReasons } from '@/redux/model/problems/problems';
 import { ENTITIES } from '@/redux/model/records/records';
+import { fileOf } from '@/redux/model/values/byteFile';
 import { createStore } from '@/redux/store';
 import { exportBackup } from '@/redux/transfer/export/exportThunks';
 import { guardLog } from '@/redux/transfer/guardLog';
@@ -70,7 +71,7 @@ export async function startApp(folder, records, onCall) {
     });
   }
 
-  const open = (content, name = 'file.json') => dispatch(openImport({ name, bytes: Buffer.from(content) }));
+  const open = (content, name = 'file.json') => dispatch(openImport({ name, file: fileOf([Buffer.from(content)]) }));
   const preview = async (content, answers = {}) => dispatch(previewImport(await open(content), answers));
   return Object.assign(app, {
     database,

@@ -4,7 +4,15 @@ import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promise
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 
+import { fileOf } from '@/redux/model/values/byteFile';
+
 const UNFINISHED = '.unfinished';
+
+export async function sha256(fill) {
+  const hash = createHash('sha256');
+  await fill((piece) => void hash.update(piece));
+  return hash.digest('hex');
+}
 
 /** Private files, in a real folder. */
 function createFiles(root) {
@@ -18,7 +26,7 @@ function createFiles(root) {
       await writeFile(join(path, UNFINISHED), pieces);
       await rename(join(path, UNFINISHED), join(path, name));
     },
-    read: async (folder, name) => readFile(join(root, folder, name)),
+    read: async (folder, name) => fileOf([await readFile(join(root, folder, name))]),
     list: async (folder) => (await readdir(await open(folder))).filter((name) => name !== UNFINISHED),
     remove: async (folder, name) => rm(join(root, folder, name), { force: true }),
     removeFolder: async (folder) => rm(join(root, folder), { force: true, recursive: true }),
@@ -53,7 +61,7 @@ export function createNodeDevice({ folder, stored = folder ? storedIn(folder) : 
       },
       eraseCopies: async () => void shared.splice(0),
     },
-    sha256: async (pieces) => pieces.reduce((hash, piece) => hash.update(piece), createHash('sha256')).digest('hex'),
+    sha256,
     erasePhotoCopies: async () => {},
     nextTurn: setImmediate,
     tick() {},

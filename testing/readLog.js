@@ -5,14 +5,17 @@ import { strToU8 } from 'fflate';
 import sortBy from 'lodash/sortBy';
 
 import { openFile } from '@/redux/model/readers/openFile';
+import { fileOf } from '@/redux/model/values/byteFile';
 import { wallClockOf } from '@/redux/model/values/time';
 
 export const EMPTY_LIBRARY = { beans: [], machines: [], grinders: [], baskets: [] };
 
+export const asFile = (content) => fileOf([typeof content === 'string' ? strToU8(content) : new Uint8Array(content)]);
+
 /** Opens and reads a foreign log, given as text or bytes. */
 export async function readLog(file, answers = {}, library = EMPTY_LIBRARY) {
   const pause = async () => {};
-  const { source } = await openFile(typeof file === 'string' ? strToU8(file) : new Uint8Array(file), pause);
+  const { source } = await openFile(asFile(file), pause);
   return source.read(answers, { library, pause });
 }
 

@@ -13,6 +13,7 @@ import { openFile } from '@/redux/model/readers/openFile';
 import { EMPTY_LOG, planImport } from '@/redux/model/readers/plan/plan';
 import { checkRecords } from '@/redux/model/readers/plan/planRecords';
 import { readForm } from '@/redux/model/records/form';
+import { fileOf } from '@/redux/model/values/byteFile';
 import { speakEnglish } from '@/redux/model/values/language';
 import { foldText } from '@/redux/model/values/text';
 import { fromWallClock } from '@/redux/model/values/time';
@@ -34,11 +35,11 @@ async function readAnswering(source, answers = {}) {
 }
 
 async function importOf(bytes) {
-  const { source, json, damage } = await openFile(bytes, pause);
+  const { source, json, damage } = await openFile(fileOf([bytes]), pause);
   if (damage) return { damage: describeProblem(damage) };
   // The digest is the phone's own, so the text that it would be given is compared.
-  let hashed;
-  const sha256 = async (pieces) => (hashed = pieces.map((piece) => strFromU8(piece)).join(''));
+  let hashed = '';
+  const sha256 = (fill) => fill((piece) => (hashed += strFromU8(piece))).then(() => '');
   const reading = source ? await readAnswering(source) : (await readBackup(json, sha256, pause)).reading;
   const plan = await planImport(await checkRecords(reading, pause), EMPTY_LOG, pause);
   const shots = plan.writes.shots.slice(0, 20);

@@ -1,4 +1,5 @@
 // react-native-fs on real files. Where the two phones differ, it refuses what either of them refuses.
+import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -42,10 +43,16 @@ export default {
     refuseIfFull('ERNFS0', 'The operation couldn’t be completed. (RNFS error 0.)');
     fs.appendFileSync(plain(path), contents, encoding);
   }),
-  readFile: async (path, encoding) => fs.readFileSync(plain(path), encoding),
+  hash: jest.fn(async (path, algorithm) =>
+    createHash(algorithm)
+      .update(fs.readFileSync(plain(path)))
+      .digest('hex'),
+  ),
   async read(path, length, position, encoding) {
     if (process.env.EXPO_OS === 'ios') throw new Error('Objective C type NSInteger is unsupported.');
-    return fs.readFileSync(plain(path)).toString(encoding, position, position + length);
+    const bytes = fs.readFileSync(plain(path));
+    if (position >= bytes.length) throw new Error('java.lang.IllegalArgumentException: read gave -1 bytes');
+    return bytes.toString(encoding, position, position + length);
   },
   async moveFile(from, to) {
     if (fs.existsSync(plain(to))) throw new Error('An item with the same name already exists.');

@@ -5,6 +5,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-sqlite', () => require('./fakeExpoSqlite'));
 jest.mock('react-native-fs', () => require('./fakeFs'));
+jest.mock('expo-file-system', () => require('./fakeExpoFileSystem'));
 jest.mock('react-native-share', () => require('./fakeShare'));
 jest.mock('expo-document-picker', () => require('./fakeDocumentPicker'));
 jest.mock('expo-crypto', () => require('./fakeExpoCrypto'));

@@ -1,6 +1,7 @@
 import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { fileOf } from '@/redux/model/values/byteFile';
 import { getAppStore } from '@/redux/start/appStore';
 import { applyImport, previewImport } from '@/redux/transfer/import/importThunks';
 import { openImport } from '@/redux/transfer/import/openImport';
@@ -19,8 +20,8 @@ async function press(name) {
 
 test('a cancelled share is no backup, a saved one is, and Android’s user is asked which it was', async () => {
   const { dispatch } = getAppStore();
-  const bytes = Buffer.from(backupOf(seededLog({ shots: 21, beans: 2 })));
-  const preview = await dispatch(previewImport(await dispatch(openImport({ name: 'log.json', bytes })), {}));
+  const file = fileOf([Buffer.from(backupOf(seededLog({ shots: 21, beans: 2 })))]);
+  const preview = await dispatch(previewImport(await dispatch(openImport({ name: 'log.json', file })), {}));
   await dispatch(applyImport(preview, 'merge'));
   renderRouter('./src/navigations');
 

@@ -1,13 +1,9 @@
-// A worker for what a page cannot do with bytes, or not without holding up a tap. Its access handles are the one way
-// to write a file that Chromium, Firefox and Safari before 26 all have.
+// Writes a file. A worker's access handles are the one way to do that which Chromium, Firefox and Safari before 26 all have.
 
 /** @type {{ folder: FileSystemDirectoryHandle, file: any, access: any, size: number }} */
 let open;
 
 const STEPS = {
-  /** @param {BufferSource} bytes */
-  digest: (bytes) => crypto.subtle.digest('SHA-256', bytes),
-
   /** @param {string[]} path */
   async start(path) {
     let folder = await navigator.storage.getDirectory();

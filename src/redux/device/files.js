@@ -1,15 +1,18 @@
 // The only file that uses react-native-fs. Its own text conversion is slow JavaScript, so bytes cross as base64.
+// expo-file-system, which is part of Expo, does the two things that it cannot.
 import { fromByteArray, toByteArray } from 'base64-js';
+import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 
 import { UserError } from '@/redux/model/problems/errors';
+import { joinBytes } from '@/redux/model/values/byteFile';
 import { oneAtATime } from '@/redux/model/values/oneAtATime';
-import { nextTurn } from './nextTurn';
+
+/** @import { ByteFile } from '@/redux/model/values/byteFile' */
 
 /** A multiple of 3, so that each piece is whole base64. */
 const PIECE_BYTES = 3 * 65_536;
-const PIECE_CHARACTERS = (PIECE_BYTES / 3) * 4;
 const UNFINISHED = '.unfinished';
 
 /** iOS refuses writes while it still reports some free space. */
@@ -86,37 +89,72 @@ const inTurn = oneAtATime();
 /** @type {typeof writeWhole} */
 export const writePath = (path, pieces) => inTurn(() => writeWhole(path, pieces));
 
+/** @param {string} path */
+const fileAt = (path) => new File(`file://${path.split('/').map(encodeURIComponent).join('/')}`);
+
 /**
- * Android's heap cannot hold a large file as one string. On iOS, `read` declares its numbers as
- * pointers, which the New Architecture cannot pass.
- * @param {string} path
- * @returns {Promise<(index: number) => Promise<string>>}
+ * @template T
+ * @param {File} file
+ * @param {FileMode} mode
+ * @param {(handle: import('expo-file-system').FileHandle) => T} use
  */
-async function openPieces(path) {
-  if (Platform.OS === 'android') return (index) => RNFS.read(path, PIECE_BYTES, index * PIECE_BYTES, 'base64');
-  const whole = await RNFS.readFile(path, 'base64');
-  return (index) => nextTurn().then(() => whole.slice(index * PIECE_CHARACTERS, (index + 1) * PIECE_CHARACTERS));
+function withHandle(file, mode, use) {
+  const handle = file.open(mode);
+  try {
+    return use(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+/**
+ * Adds to a file, without the cost of base64. The library's own `write` crashes iOS on a full disk.
+ * @param {string} path
+ * @param {Uint8Array} bytes
+ */
+export function appendNow(path, bytes) {
+  const file = fileAt(path);
+  if (!file.exists) file.create();
+  withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
+}
+
+/** @type {(path: string, start: number, end: number) => Promise<Uint8Array>} */
+async function readRange(path, start, end) {
+  // There react-native-fs declares the numbers of `read` as pointers, which the New Architecture cannot pass.
+  if (Platform.OS === 'ios') {
+    return withHandle(fileAt(path), FileMode.ReadOnly, (handle) => {
+      handle.offset = start;
+      return handle.readBytes(end - start);
+    });
+  }
+  const pieces = [];
+  for (let at = start; at < end; at += PIECE_BYTES) {
+    pieces.push(toByteArray(await RNFS.read(path, Math.min(PIECE_BYTES, end - at), at, 'base64')));
+  }
+  return joinBytes(pieces);
 }
 
 /**
  * @param {string} path
- * @returns {Promise<Uint8Array>}
+ * @returns {Promise<ByteFile>}
  */
 export async function readPath(path) {
-  const bytes = new Uint8Array(await sizeOfPath(path));
-  const pieceAt = await openPieces(path);
-  for (let index = 0; index * PIECE_BYTES < bytes.length; index += 1) {
-    bytes.set(toByteArray(await pieceAt(index)), index * PIECE_BYTES);
-  }
-  return bytes;
+  const size = await sizeOfPath(path);
+  return { size, slice: (start, end) => readRange(path, start, Math.min(end, size)) };
 }
+
+/**
+ * Hashes on a native thread.
+ * @param {string} path
+ */
+export const sha256OfPath = (path) => RNFS.hash(path, 'sha256');
 
 /** Durable files that only this app sees, each in a named folder. */
 export const files = {
   /** @type {(folder: string, name: string, pieces: Uint8Array[]) => Promise<void>} */
   write: async (folder, name, pieces) => writePath(`${await privateFolder(folder)}/${name}`, pieces),
 
-  /** @type {(folder: string, name: string) => Promise<Uint8Array>} */
+  /** @type {(folder: string, name: string) => Promise<ByteFile>} */
   read: async (folder, name) => readPath(`${await privateFolder(folder)}/${name}`),
 
   /** @type {(folder: string) => Promise<string[]>} The names of the whole files. */

@@ -5,7 +5,10 @@ import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 
 import { describeError } from '@/redux/model/problems/errors';
+import { readWhole } from '@/redux/model/values/byteFile';
+import { openImport } from '@/redux/transfer/import/openImport';
 import { picker, PICKER_CACHE } from '@/testing/phone/fakeDocumentPicker';
+import { handles } from '@/testing/phone/fakeExpoFileSystem';
 import { disk } from '@/testing/phone/fakeFs';
 import { shareSheet } from '@/testing/phone/fakeShare';
 import { files } from './files';
@@ -17,13 +20,16 @@ import { sharing } from './sharing';
 const PIECES = [randomBytes(400_001), Buffer.from('é😀'), randomBytes(5)];
 const WHOLE = Buffer.concat(PIECES);
 
+const read = (folder, name) => files.read(folder, name).then(readWhole);
+const sha256Of = (pieces) => sha256((add) => pieces.forEach(add));
+
 test('a file of several pieces reads back exactly, from a folder that iCloud leaves out', async () => {
   await Promise.all([files.write('kept', 'a', PIECES), files.write('kept', 'b', [PIECES[1]])]);
-  expect(WHOLE.equals(await files.read('kept', 'a'))).toBe(true);
+  expect(WHOLE.equals(await read('kept', 'a'))).toBe(true);
   expect(RNFS.mkdir).toHaveBeenCalledWith(`${RNFS.DocumentDirectoryPath}/kept`, { NSURLIsExcludedFromBackupKey: true });
 
   await files.write('kept', 'a', [PIECES[2]]);
-  expect(PIECES[2].equals(await files.read('kept', 'a'))).toBe(true);
+  expect(PIECES[2].equals(await read('kept', 'a'))).toBe(true);
   await files.remove('kept', 'a');
   await files.remove('kept', 'a');
   expect(await files.list('kept')).toEqual(['b']);
@@ -39,12 +45,51 @@ test('a write that fails or is killed leaves no file to be listed', async () => 
   writeFileSync(`${RNFS.DocumentDirectoryPath}/full/.unfinished`, 'half');
   expect(await files.list('full')).toEqual([]);
   await files.write('full', 'a', PIECES);
-  expect(WHOLE.equals(await files.read('full', 'a'))).toBe(true);
+  expect(WHOLE.equals(await read('full', 'a'))).toBe(true);
 });
 
-test('SHA-256 covers the pieces in order', async () => {
-  const expected = createHash('sha256').update(WHOLE).digest('hex');
-  expect([await sha256(PIECES), await sha256([WHOLE])]).toEqual([expected, expected]);
+test('any part of a file can be read, also past its end', async () => {
+  await files.write('parts', 'a b%20', PIECES);
+  const { size, slice } = await files.read('parts', 'a b%20');
+  for (const [start, end] of [
+    [1, 3],
+    [100_001, 400_003],
+    [size - 2, size + 9],
+    [size, size + 9],
+  ]) {
+    expect(WHOLE.subarray(start, end).equals(await slice(start, end))).toBe(true);
+  }
+  expect([size, handles.count]).toEqual([WHOLE.length, 0]);
+});
+
+describe('SHA-256', () => {
+  const SCRATCH = `${RNFS.DocumentDirectoryPath}/scratch`;
+  const MANY = Array(25).fill(PIECES).flat();
+  const expectedOf = (pieces) => createHash('sha256').update(Buffer.concat(pieces)).digest('hex');
+
+  test('covers the pieces in order, and its first use removes what a kill left', async () => {
+    await files.write('scratch', 'left', PIECES);
+    const expected = expectedOf(PIECES);
+    expect([await sha256Of(PIECES), await sha256Of([WHOLE])]).toEqual([expected, expected]);
+    expect([RNFS.hash.mock.calls, readdirSync(SCRATCH)]).toEqual([[], []]);
+  });
+
+  test('of much is left to a native thread, two at once too, and no file stays', async () => {
+    const lists = [MANY, MANY.slice(1)];
+    const slowly = (pieces) =>
+      sha256(async (add) => {
+        for (const piece of pieces) add(await piece);
+      });
+    expect(await Promise.all(lists.map(slowly))).toEqual(lists.map(expectedOf));
+    expect([RNFS.hash.mock.calls.length, readdirSync(SCRATCH), handles.count]).toEqual([2, [], 0]);
+  });
+
+  test('of much names a full disk, and no file stays', async () => {
+    disk.isFull = true;
+    const message = await sha256Of(MANY).catch(describeError);
+    disk.isFull = false;
+    expect([message, readdirSync(SCRATCH), handles.count]).toEqual(['The device is out of storage space.', [], 0]);
+  });
 });
 
 test('a file is shared from the cache, which keeps only the last, and closing the sheet is no error', async () => {
@@ -63,18 +108,19 @@ test('a file is shared from the cache, which keeps only the last, and closing th
   expect(existsSync(cache)).toBe(false);
 });
 
-test('a picked file is read or refused by its size, and its copy is deleted either way', async () => {
-  const checkSize = jest.fn();
-  expect(await pickDocument(checkSize)).toBeNull();
+test('a picked file is read or refused, and its copy is deleted either way', async () => {
+  expect(await pickDocument()).toBeNull();
 
   picker.choice = { name: 'Mein Log.json (1)', bytes: WHOLE };
-  const { name, bytes } = await pickDocument(checkSize);
-  expect([name, WHOLE.equals(bytes), checkSize.mock.calls]).toEqual([picker.choice.name, true, [[WHOLE.length]]]);
+  const { name, file, release } = await pickDocument();
+  expect([name, WHOLE.equals(await readWhole(file))]).toEqual([picker.choice.name, true]);
+  await release();
 
-  checkSize.mockImplementation(() => {
-    throw new Error('Too large');
-  });
-  await expect(pickDocument(checkSize)).rejects.toThrow('Too large');
+  const open = async () => openImport(await pickDocument())(null, null, { device: { nextTurn: async () => {} } });
+  picker.choice = { name: 'Letter.pdf', bytes: '%PDF-1.7' };
+  await expect(open()).rejects.toThrow('PDF');
+  picker.choice = { name: 'Shots.csv', bytes: 'Bean,Dose\nGayo,18' };
+  expect(await open()).toHaveProperty('source');
   expect(readdirSync(PICKER_CACHE)).toEqual([]);
 });
 

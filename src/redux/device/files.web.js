@@ -5,8 +5,14 @@ import { withWorker } from './withWorker.web';
 const APP_FOLDER = 'files';
 const UNFINISHED = '.unfinished';
 
-/** Reading a large file in one go holds the page while its bytes are copied. */
-const PIECE_BYTES = 4_000_000;
+/**
+ * @param {Blob} blob
+ * @returns {import('@/redux/model/values/byteFile').ByteFile}
+ */
+export const fileOfBlob = (blob) => ({
+  size: blob.size,
+  slice: async (start, end) => new Uint8Array(await blob.slice(start, end).arrayBuffer()),
+});
 
 const appFolder = async () => (await navigator.storage.getDirectory()).getDirectoryHandle(APP_FOLDER, { create: true });
 
@@ -45,14 +51,7 @@ const inTurn = oneAtATime();
 export const files = {
   write: (folder, name, pieces) => inTurn(() => writeWhole(folder, name, pieces)),
 
-  async read(folder, name) {
-    const file = await (await (await privateFolder(folder)).getFileHandle(name)).getFile();
-    const bytes = new Uint8Array(file.size);
-    for (let start = 0; start < file.size; start += PIECE_BYTES) {
-      bytes.set(new Uint8Array(await file.slice(start, start + PIECE_BYTES).arrayBuffer()), start);
-    }
-    return bytes;
-  },
+  read: async (folder, name) => fileOfBlob(await (await (await privateFolder(folder)).getFileHandle(name)).getFile()),
 
   async list(folder) {
     const names = [];

@@ -1,10 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+import { fileOfBlob } from './files.web';
+
 /** @type {typeof import('./pickDocument').pickDocument} */
-export async function pickDocument(checkSize) {
+export async function pickDocument() {
   const asset = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0];
   if (!asset?.file) return null;
   URL.revokeObjectURL(asset.uri);
-  checkSize(asset.file.size);
-  return { name: asset.name, bytes: new Uint8Array(await asset.file.arrayBuffer()) };
+  return { name: asset.name, file: fileOfBlob(asset.file) };
 }

@@ -1,3 +1,4 @@
+import { readWhole } from '@/redux/model/values/byteFile';
 import { privateFolder, readPath, removePath, sizeOfPath } from './files';
 
 /**
@@ -6,7 +7,9 @@ import { privateFolder, readPath, removePath, sizeOfPath } from './files';
  */
 export async function consumePicture(uri) {
   const path = decodeURIComponent(uri.replace('file://', ''));
-  return readPath(path).finally(() => removePath(path));
+  return readPath(path)
+    .then(readWhole)
+    .finally(() => removePath(path));
 }
 
 /**

@@ -1,5 +1,6 @@
 import { fromByteArray } from 'base64-js';
 
+import { readWhole } from '@/redux/model/values/byteFile';
 import { files } from './files';
 
 /** @type {typeof import('./pictureFiles').consumePicture} */
@@ -14,4 +15,4 @@ export async function consumePicture(uri) {
  * @type {typeof import('./pictureFiles').storedPictureUri}
  */
 export const storedPictureUri = async (folder, name) =>
-  `data:image/jpeg;base64,${fromByteArray(await files.read(folder, name))}`;
+  `data:image/jpeg;base64,${fromByteArray(await readWhole(await files.read(folder, name)))}`;

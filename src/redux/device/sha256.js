@@ -1,28 +1,39 @@
-import { digest } from './digest';
-import { nextTurn } from './nextTurn';
+// expo-crypto hashes only a whole buffer, on the JavaScript thread. So what is large goes through a file.
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import once from 'lodash/once';
 
-const BYTES_PER_TURN = 8_000_000;
+import { joinBytes, toHex } from '@/redux/model/values/byteFile';
+import { appendNow, files, privateFolder, removePath, sha256OfPath } from './files';
+import { SCRATCH_FOLDER } from './scratchFolder';
 
-/** @param {Uint8Array[]} pieces */
-async function join(pieces) {
-  const bytes = new Uint8Array(pieces.reduce((length, piece) => length + piece.length, 0));
-  let [start, turns] = [0, 0];
-  for (const piece of pieces) {
-    bytes.set(piece, start);
-    start += piece.length;
-    if (start > (turns + 1) * BYTES_PER_TURN) {
-      turns += 1;
-      await nextTurn();
-    }
+const MOST_HELD_BYTES = 4_000_000;
+
+const removeLeftovers = once(() => files.removeFolder(SCRATCH_FOLDER).catch(() => {}));
+
+/** @param {Uint8Array<ArrayBuffer>} bytes */
+const sha256OfBytes = async (bytes) => toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
+
+/** @type {import('@/redux/model/formats/backupFormat').Sha256} */
+export async function sha256(fill) {
+  await removeLeftovers();
+  const path = `${await privateFolder(SCRATCH_FOLDER)}/${randomUUID()}`;
+  /** @type {Uint8Array[]} */
+  const held = [];
+  let [heldBytes, isInFile] = [0, false];
+  function moveToFile() {
+    appendNow(path, joinBytes(held.splice(0)));
+    [heldBytes, isInFile] = [0, true];
   }
-  return bytes;
-}
-
-/**
- * The lower-case hex digest of the pieces, joined.
- * @param {Uint8Array[]} pieces
- */
-export async function sha256(pieces) {
-  const hash = new Uint8Array(await digest(await join(pieces)));
-  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  try {
+    await fill((piece) => {
+      held.push(piece);
+      heldBytes += piece.length;
+      if (heldBytes > MOST_HELD_BYTES) moveToFile();
+    });
+    if (!isInFile) return await sha256OfBytes(joinBytes(held));
+    moveToFile();
+    return await sha256OfPath(path);
+  } finally {
+    await removePath(path);
+  }
 }

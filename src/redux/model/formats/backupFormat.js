@@ -1,19 +1,30 @@
 // The JSON backup. It is built in pieces, so that a large log never holds the screen or becomes one string.
+import { eachChunk } from '@/redux/model/values/eachChunk';
 
-/** @typedef {(pieces: Uint8Array[]) => Promise<string>} Sha256 */
+/** @typedef {(piece: Uint8Array) => void} AddPiece */
+/** @typedef {(fill: (add: AddPiece) => unknown) => Promise<string>} Sha256 The lower-case hex digest of what `fill` adds. */
+/** @typedef {ReturnType<typeof createJsonObject>} JsonObject */
 
 const BACKUP_FORMAT = 'espresso-log-backup';
 export const SCHEMA_VERSION = 1;
 
+const RECORDS_PER_PIECE = 200;
+
 /** @param {string} text */
 export const toUtf8 = (text) => new TextEncoder().encode(text);
 
-/** Builds the UTF-8 bytes that `JSON.stringify` gives for an object, a member or a few records at a time. */
-export function createJsonObject() {
-  /** @type {Uint8Array[]} */
-  const pieces = [];
-  const add = (/** @type {string} */ text) => void pieces.push(toUtf8(text));
-  const addKey = (/** @type {string} */ key) => add(`${pieces.length ? ',' : '{'}${JSON.stringify(key)}:`);
+/**
+ * Gives the UTF-8 bytes that `JSON.stringify` gives for an object, a member or a few records at a time.
+ * @param {AddPiece} addPiece
+ */
+export function createJsonObject(addPiece) {
+  let isEmpty = true;
+  const add = (/** @type {string} */ text) => addPiece(toUtf8(text));
+  /** @param {string} key */
+  function addKey(key) {
+    add(`${isEmpty ? '{' : ','}${JSON.stringify(key)}:`);
+    isEmpty = false;
+  }
   return {
     /** @param {string} key @param {unknown} value */
     addValue(key, value) {
@@ -33,9 +44,44 @@ export function createJsonObject() {
       });
       add(lead === '[' ? '[]' : ']');
     },
-    finish: () => [...pieces, toUtf8(pieces.length ? '}' : '{}')],
+    finish: () => add(isEmpty ? '{}' : '}'),
   };
 }
+
+/**
+ * The pieces of an object, and their SHA-256.
+ * @param {Sha256} sha256
+ * @param {(object: JsonObject) => Promise<void>} fill
+ */
+export async function buildJson(sha256, fill) {
+  /** @type {Uint8Array[]} */
+  const pieces = [];
+  const digest = await sha256(async (add) => {
+    const object = createJsonObject((piece) => {
+      pieces.push(piece);
+      add(piece);
+    });
+    await fill(object);
+    object.finish();
+  });
+  return { pieces, digest };
+}
+
+/**
+ * The SHA-256 of `JSON.stringify(parsed)`.
+ * @param {Sha256} sha256
+ * @param {object} parsed
+ * @param {import('@/redux/model/readers/files/fileLimits').Pause} pause
+ */
+export const digestOfJson = (sha256, parsed, pause) =>
+  sha256(async (add) => {
+    const object = createJsonObject(add);
+    for (const [key, value] of Object.entries(parsed)) {
+      if (!Array.isArray(value)) object.addValue(key, value);
+      else await object.addList(key, (append) => eachChunk(value, RECORDS_PER_PIECE, pause, append));
+    }
+    object.finish();
+  });
 
 /**
  * The whole file around its `data`.

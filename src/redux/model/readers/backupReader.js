@@ -1,10 +1,9 @@
 // Reads a parsed backup of this app, and decides whether it may replace the log.
 import { plural } from '@lingui/core/macro';
-import chunk from 'lodash/chunk';
 import isPlainObject from 'lodash/isPlainObject';
 import truncate from 'lodash/truncate';
 
-import { createJsonObject, SCHEMA_VERSION } from '@/redux/model/formats/backupFormat';
+import { digestOfJson, SCHEMA_VERSION } from '@/redux/model/formats/backupFormat';
 import { byEntity } from '@/redux/model/records/counts';
 import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
 import { DEFAULT_PREFERENCES, readPreferences } from '@/redux/model/records/preferences';
@@ -28,7 +27,6 @@ import { fromBackupGroup } from './plan/memory';
  * @property {Preferences} preferences
  */
 
-const RECORDS_PER_PIECE = 1000;
 const MOST_NAMED_KEYS = 20;
 
 /** @param {unknown} value */
@@ -45,20 +43,7 @@ export const hasData = (json) => isPlainObject(json?.data);
  */
 async function checkChecksum({ checksumSha256, data }, sha256, pause) {
   if (typeof checksumSha256 !== 'string' || checksumSha256 === '') return 'missing';
-  const object = createJsonObject();
-  for (const [key, value] of Object.entries(data)) {
-    if (!Array.isArray(value)) {
-      object.addValue(key, value);
-      continue;
-    }
-    await object.addList(key, async (append) => {
-      for (const [index, records] of chunk(value, RECORDS_PER_PIECE).entries()) {
-        await pause(index * RECORDS_PER_PIECE, value.length);
-        append(records);
-      }
-    });
-  }
-  return (await sha256(object.finish())) === checksumSha256.toLowerCase() ? 'valid' : 'invalid';
+  return (await digestOfJson(sha256, data, pause)) === checksumSha256.toLowerCase() ? 'valid' : 'invalid';
 }
 
 /**

@@ -4,14 +4,18 @@ import { strFromU8 } from 'fflate';
 
 import { TEXT_TITLE } from '@/redux/model/formats/textFormat';
 import { UserError } from '@/redux/model/problems/errors';
+import { readWhole } from '@/redux/model/values/byteFile';
+import { LIMITS } from '@/redux/model/values/limits';
+import { hasData } from './backupReader';
 import {
   isBeanconqueror,
   isBeanconquerorZip,
   openBeanconquerorJson,
   openBeanconquerorZip,
 } from './beanconqueror/openBeanconqueror';
-import { checkListLengths, checkSize } from './files/fileLimits';
-import { decodeText, parseJson } from './files/fileText';
+import { checkSize } from './files/fileLimits';
+import { decodeText, TEXT_BYTES } from './files/fileText';
+import { parseJson } from './files/jsonPieces';
 import { damagedJson, isJson, looksLikeBackup } from './files/jsonText';
 import { listZip } from './files/zip';
 import { isBeanconquerorExport } from './spreadsheet/beanconquerorColumns';
@@ -28,13 +32,15 @@ import { rateAsTable } from './spreadsheet/tables/headerRows';
 import { findTables, isSideways } from './spreadsheet/tables/tables';
 
 /** @import { Problem } from '@/redux/model/problems/problems' */
+/** @import { ByteFile } from '@/redux/model/values/byteFile' */
 /** @import { Pause } from './files/fileLimits' */
 /** @import { ZipEntry } from './files/zip' */
 /** @import { Source } from './reading' */
 /** @import { Sheet } from './spreadsheet/cells/sheet' */
 /** @import { Table } from './spreadsheet/tables/tables' */
-/** @typedef {{ source: Source } | { text: string, json: unknown } | { text: string, damage: Problem }} OpenedFile */
-/** @typedef {{ bytes: Uint8Array, start: string }} Bytes `start` has a character for each of the first bytes. */
+/** @typedef {{ source: Source } | { json: unknown } | { text: string, damage: Problem }} OpenedFile */
+/** @typedef {{ file: ByteFile, head: Uint8Array, start: string }} Bytes `start` has a character for each of the first bytes. */
+/** @typedef {{ file: ByteFile, head: string }} Text */
 /** @typedef {{ bytes: Uint8Array, entries: ZipEntry[] }} Zip */
 
 /**
@@ -60,10 +66,7 @@ const holds =
 
 /** @type {Format<Bytes>[]} */
 const FILES = [
-  {
-    is: startsLike(/^PK(\x03\x04|\x05\x06|\x07\x08)/),
-    open: ({ bytes }, pause) => openAs(ZIPS, { bytes, entries: listZip(bytes) }, pause),
-  },
+  { is: startsLike(/^PK(\x03\x04|\x05\x06|\x07\x08)/), open: openZip },
   { is: startsLike(/^%PDF-/), refusal: { code: 'isPdf' } },
   {
     is: startsLike(/^(\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF[^]{4}WEBP|II\*\0|MM\0\*|\0[^]{3}ftyp)/),
@@ -74,8 +77,8 @@ const FILES = [
   { is: startsLike(/^(\x1f\x8b|7z\xbc\xaf|Rar!\x1a)/), refusal: { code: 'isOtherArchive' } },
   { is: startsLike(/^\{\\rtf/), refusal: { code: 'isRichText' } },
   { is: startsLike(/^(\xef\xbb\xbf)?\s*<(\?xml|!doctype|html|table)/i), refusal: { code: 'isMarkup' } },
-  { is: ({ start }) => looksLikeBackup(start), open: openBackupBytes },
-  { is: anyOther, open: ({ bytes }, pause) => openAs(TEXTS, decodeText(bytes), pause) },
+  { is: ({ start }) => looksLikeBackup(start), open: ({ file }, pause) => openJson(file, pause, LIMITS.backupRecords) },
+  { is: anyOther, open: ({ file, head }, pause) => openAs(TEXTS, { file, head: decodeText(head, true) }, pause) },
 ];
 
 /** @type {Format<Zip>[]} */
@@ -94,20 +97,26 @@ const ZIPS = [
   { is: anyOther, refusal: { code: 'zipUnknown' } },
 ];
 
-/** @type {Format<string>[]} */
+/** @type {Format<Text>[]} */
 const TEXTS = [
-  { is: (text) => !/\S/.test(text), refusal: { code: 'fileEmpty' } },
-  { is: isJson, open: openJson },
+  { is: ({ file, head }) => file.size <= TEXT_BYTES && !/\S/.test(head), refusal: { code: 'fileEmpty' } },
+  { is: ({ head }) => isJson(head), open: ({ file }, pause) => openJson(file, pause) },
   // UTF-16 without a byte-order mark is valid UTF-8, full of NULs.
-  { is: (text) => text.slice(0, 16).includes('\0'), refusal: { code: 'notUtf8' } },
-  { is: (text) => new RegExp(`^${TEXT_TITLE}\\r?\\n  \\S`).test(text), refusal: { code: 'isTextExport' } },
-  { is: isMarkdown, open: async (text, pause) => openAs(SHEETS, [await readMarkdown(text, pause)], pause) },
+  { is: ({ head }) => head.slice(0, 16).includes('\0'), refusal: { code: 'notUtf8' } },
+  { is: ({ head }) => new RegExp(`^${TEXT_TITLE}\\r?\\n  \\S`).test(head), refusal: { code: 'isTextExport' } },
+  {
+    is: ({ head }) => isMarkdown(head),
+    open: async ({ file }, pause) => openAs(SHEETS, [await readMarkdown(file, pause)], pause),
+  },
   { is: anyOther, open: async (text, pause) => openAs(SHEETS, [await readCsv(text, rateAsTable, pause)], pause) },
 ];
 
-/** @type {Format<{ text: string, json: any }>[]} */
+/** @type {Format<{ file: ByteFile, json: any }>[]} */
 const JSONS = [
-  { is: ({ json }) => json.format === 'espresso-log-backup', open: openBackup },
+  {
+    is: ({ json }) => json.format === 'espresso-log-backup',
+    open: async ({ file, json }, pause) => (hasData(json) ? { json } : damagedJson(file, 'noData', pause)),
+  },
   { is: ({ json }) => isBeanconqueror(json), open: async ({ json }) => ({ source: openBeanconquerorJson(json) }) },
   { is: ({ json }) => Boolean(json[0]?.config?.uuid), refusal: { code: 'beanconquerorPart' } },
   { is: anyOther, refusal: { code: 'jsonUnknown' } },
@@ -143,45 +152,35 @@ async function openAs(formats, content, pause) {
 }
 
 /**
- * @param {string} text
+ * A zip lists its entries at its end, and is small beside what it holds, so it is read whole.
+ * @param {Bytes} zip
  * @param {Pause} pause
  * @returns {Promise<OpenedFile>}
  */
-async function openJson(text, pause) {
-  const { json, fault } = await parseJson(text, pause);
-  return fault ? damagedJson(text, fault) : openAs(JSONS, { text, json }, pause);
-}
-
-/** @param {{ text: string, json: any }} backup */
-async function openBackup(backup) {
-  checkListLengths(backup.json.data);
-  return backup;
+async function openZip({ file }, pause) {
+  const bytes = await readWhole(file);
+  return openAs(ZIPS, { bytes, entries: listZip(bytes) }, pause);
 }
 
 /**
- * @param {Bytes} file
+ * @param {ByteFile} file
  * @param {Pause} pause
+ * @param {number} [mostRecords]
  * @returns {Promise<OpenedFile>}
  */
-async function openBackupBytes({ bytes }, pause) {
-  let text;
-  try {
-    text = decodeText(bytes);
-  } catch (error) {
-    // This text is only kept in quarantine. No record is read from it.
-    text = new TextDecoder().decode(bytes);
-    if (!looksLikeBackup(text)) throw error;
-    return { text, damage: { code: 'backupNotUtf8' } };
-  }
-  return openJson(text, pause);
+async function openJson(file, pause, mostRecords) {
+  const { json, fault } = await parseJson(file, pause, mostRecords);
+  return fault ? damagedJson(file, fault, pause) : openAs(JSONS, { file, json }, pause);
 }
 
 /**
- * @param {Uint8Array} bytes
+ * @param {ByteFile} file It is not read again once this has settled.
  * @param {Pause} pause
  * @returns {Promise<OpenedFile>} Rejects with a UserError for a file that holds no log.
  */
-export async function openFile(bytes, pause) {
-  checkSize(bytes.length);
-  return openAs(FILES, { bytes, start: strFromU8(bytes.subarray(0, START_BYTES), true) }, pause);
+export async function openFile(file, pause) {
+  const head = await file.slice(0, TEXT_BYTES);
+  const start = strFromU8(head.subarray(0, START_BYTES), true);
+  checkSize(file.size, 'fileTooLarge', looksLikeBackup(start) ? LIMITS.backupBytes : LIMITS.fileBytes);
+  return openAs(FILES, { file, head, start }, pause);
 }

@@ -6,9 +6,10 @@ import { UserError } from '@/redux/model/problems/errors';
 import { describeProblem } from '@/redux/model/problems/problems';
 import { ENTITIES } from '@/redux/model/records/records';
 import { validateRecord } from '@/redux/model/records/validation';
+import { fileOf } from '@/redux/model/values/byteFile';
 import { LIMITS } from '@/redux/model/values/limits';
 import { beanconquerorZip, spreadsheetCsv, spreadsheetWorkbook, zipOf } from '@/testing/foreignLogs';
-import { EMPTY_LIBRARY, openQuestions, readLog, sample } from '@/testing/readLog';
+import { asFile, EMPTY_LIBRARY, openQuestions, readLog, sample } from '@/testing/readLog';
 import { aShot } from '@/testing/records';
 import { workbookOf } from '@/testing/workbookOf';
 import { openFile } from './openFile';
@@ -24,7 +25,7 @@ const NAMED_SHOT = aShot({
 });
 
 const pause = async () => {};
-const open = (file) => openFile(typeof file === 'string' ? strToU8(file) : new Uint8Array(file), pause);
+const open = (file) => openFile(asFile(file), pause);
 const latin1 = (text) => Buffer.from(text, 'latin1');
 
 async function expectRefusal(file, message) {
@@ -37,7 +38,7 @@ describe('our own backup', () => {
   const text = sample('backup.json').toString();
 
   test('is parsed, with or without a byte-order mark', async () => {
-    expect(await open(text)).toEqual({ text, json: JSON.parse(text) });
+    expect(await open(text)).toEqual({ json: JSON.parse(text) });
     expect((await open(`\ufeff${text}`)).json).toEqual(JSON.parse(text));
   });
 
@@ -102,7 +103,26 @@ describe('limits', () => {
     return bytes;
   };
 
-  test('size', () => expect(openFile(new Uint8Array(LIMITS.fileBytes + 1), pause)).rejects.toThrow(/150 MB/));
+  /** A file of that size, of which only the start can be read. */
+  const startingWith = (text, size) => ({
+    size,
+    slice: async (start) => (start === 0 ? strToU8(text) : Promise.reject(new Error('Read on'))),
+  });
+
+  test.each([
+    ['a backup', backupOf('[]'), LIMITS.backupBytes, /500 MB/],
+    ['any other file', 'Bean,Dose\n', LIMITS.fileBytes, /150 MB/],
+  ])('the size of %s', async (_, text, most, message) => {
+    await expect(openFile(startingWith(text, most + 1), pause)).rejects.toThrow(message);
+    await expect(openFile(startingWith(text, most), pause)).rejects.toThrow('Read on');
+  });
+
+  test('a damaged backup that is too large for quarantine is refused with its cause', async () => {
+    const start = strToU8(backupOf('[').slice(0, -2));
+    const records = strToU8(`{"notes":"${'.'.repeat(999_987)}"},`);
+    const file = fileOf([start, ...Array(LIMITS.fileBytes / records.length).fill(records)]);
+    await expect(openFile(file, pause)).rejects.toThrow('This backup is cut off');
+  });
 
   test('unzipped size, whether the zip states it or lies', async () => {
     const stored = zipSync({ 'Beanconqueror.json': strToU8('{"BEANS":[]}') }, { level: 0 });
@@ -124,10 +144,11 @@ describe('limits', () => {
   });
 
   test.each([
-    ['objects', backupOf(`[${'{},'.repeat(LIMITS.records)}{}]`)],
-    ['numbers', backupOf(`[${'0,'.repeat(LIMITS.records)}0]`)],
-    ['rows', `Bean,Dose\n${'A,18\n'.repeat(LIMITS.records + 1)}`],
-  ])('too many %s', (_, file) => expectRefusal(file, /250,000 records/));
+    ['objects', backupOf(`[${'{},'.repeat(LIMITS.backupRecords)}{}]`), /500,000 records/],
+    ['numbers', backupOf(`[${'0,'.repeat(LIMITS.backupRecords)}0]`), /500,000 records/],
+    ['brews', `{"BREWS":[${'0,'.repeat(LIMITS.records)}0]}`, /250,000 records/],
+    ['rows', `Bean,Dose\n${'A,18\n'.repeat(LIMITS.records + 1)}`, /250,000 records/],
+  ])('too many %s', (_, file, message) => expectRefusal(file, message));
 });
 
 test.each([
@@ -136,7 +157,7 @@ test.each([
   ['Beanconqueror zip', beanconquerorZip],
 ])('a large %s is read whole, with pauses', async (_, generate) => {
   const counted = jest.fn(pause);
-  const { source } = await openFile(generate(8000), counted);
+  const { source } = await openFile(asFile(generate(8000)), counted);
   const reading = await source.read({}, { library: EMPTY_LIBRARY, pause: counted });
   expect(new Set(reading.records.shots.map(({ id }) => id)).size).toBe(8000);
   expect([openQuestions(reading), reading.rejected]).toEqual([[], []]);

@@ -12,6 +12,7 @@ import { toReport } from '@/redux/model/formats/report';
 import { textStart, toTextBlocks } from '@/redux/model/formats/textFormat';
 import { UserError } from '@/redux/model/problems/errors';
 import { totalOf } from '@/redux/model/records/counts';
+import { sizeOf } from '@/redux/model/values/byteFile';
 import { LIMITS } from '@/redux/model/values/limits';
 import { deviceDayOf } from '@/redux/model/values/time';
 import { contextOf } from '@/redux/transfer/job/jobContext';
@@ -53,8 +54,8 @@ export const exportBackup = (onProgress, askIfSaved) => async (dispatch, getStat
   // A full disk cannot take the note, and those shots then count as in no backup. The export stands.
   await noteBackup(services, createdAt, newIds).catch(() => {});
   dispatch(api.util.invalidateTags(['lastBackup']));
-  const bytes = pieces.reduce((length, piece) => length + piece.length, 0);
-  return { name, shots: counts.shots, isPastLimits: bytes > LIMITS.fileBytes || totalOf(counts) > LIMITS.records };
+  const isPastLimits = sizeOf(pieces) > LIMITS.backupBytes || totalOf(counts) > LIMITS.backupRecords;
+  return { name, shots: counts.shots, isPastLimits };
 };
 
 /**

@@ -122,7 +122,7 @@ export const applyImport =
 export const keepDamagedFile =
   ({ name, text, damage }) =>
   async (dispatch, _getState, { database, device }) => {
-    const id = await device.sha256([toUtf8(text)]);
+    const id = await device.sha256((add) => add(toUtf8(text)));
     await database.write((sql) => quarantineFile(sql, { id, sourceFile: name, reasons: [damage], text }));
     dispatch(logChanged());
   };

@@ -2,7 +2,7 @@ import intersection from 'lodash/intersection';
 
 import { listColumns, listTables } from '@/redux/database/schema';
 import { OLDEST_FIRST, selectRecords } from '@/redux/database/tables';
-import { createJsonObject } from '@/redux/model/formats/backupFormat';
+import { buildJson } from '@/redux/model/formats/backupFormat';
 import { UserError } from '@/redux/model/problems/errors';
 import { byEntity, totalOf } from '@/redux/model/records/counts';
 import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
@@ -58,31 +58,31 @@ export async function selectBackup(sql, { preferences, sha256, pause, pageSize =
   const counts = byEntity(() => 0);
   const entities = await listEntities(sql);
   for (const entity of entities) counts[entity] = await countRows(sql, entity, pageSize * PAGES_PER_COUNT);
-  const object = createJsonObject();
-  let done = 0;
-  for (const entity of entities.filter((each) => !isOptional(each) || counts[each] > 0)) {
-    const columns = (await listColumns(sql, entity)).map(({ name }) => name);
-    const keys = intersection(keysOf(ENTITY_FIELDS[entity]), columns);
-    /** @param {unknown} last */
-    function selectAfter(last) {
-      const [clauses, params] = after(entity, last);
-      return selectRecords(sql, entity, `${clauses} LIMIT ${pageSize}`, params, keys);
+  const { pieces, digest } = await buildJson(sha256, async (object) => {
+    let done = 0;
+    for (const entity of entities.filter((each) => !isOptional(each) || counts[each] > 0)) {
+      const columns = (await listColumns(sql, entity)).map(({ name }) => name);
+      const keys = intersection(keysOf(ENTITY_FIELDS[entity]), columns);
+      /** @param {unknown} last */
+      function selectAfter(last) {
+        const [clauses, params] = after(entity, last);
+        return selectRecords(sql, entity, `${clauses} LIMIT ${pageSize}`, params, keys);
+      }
+      await object.addList(entity, (append) =>
+        eachPage(
+          selectAfter,
+          (/** @type {unknown[]} */ page) => {
+            append(page);
+            done += page.length;
+            return pause(done, totalOf(counts));
+          },
+          pageSize,
+        ),
+      );
     }
-    await object.addList(entity, (append) =>
-      eachPage(
-        selectAfter,
-        (/** @type {unknown[]} */ page) => {
-          append(page);
-          done += page.length;
-          return pause(done, totalOf(counts));
-        },
-        pageSize,
-      ),
-    );
-  }
-  if (done !== totalOf(counts)) throw new UserError({ code: 'logDamaged' });
-  if ((await listTables(sql)).includes('imported')) await addMemories(sql, object, pageSize);
-  object.addValue('preferences', preferences);
-  const data = object.finish();
-  return { counts, data, checksumSha256: await sha256(data) };
+    if (done !== totalOf(counts)) throw new UserError({ code: 'logDamaged' });
+    if ((await listTables(sql)).includes('imported')) await addMemories(sql, object, pageSize);
+    object.addValue('preferences', preferences);
+  });
+  return { counts, data: pieces, checksumSha256: digest };
 }

@@ -58,7 +58,7 @@ export const forget = (sql, memories) =>
 /**
  * Adds the list `imported` to a backup's data, unless it would be empty.
  * @param {Sql} sql
- * @param {ReturnType<typeof import('@/redux/model/formats/backupFormat').createJsonObject>} data
+ * @param {import('@/redux/model/formats/backupFormat').JsonObject} data
  */
 export async function addMemories(sql, data, pageSize = RECORDS_PER_PAGE) {
   if ((await sql.all('SELECT 1 FROM imported LIMIT 1')).length === 0) return;

@@ -2,7 +2,6 @@
 import chunk from 'lodash/chunk';
 
 import { insertRows, versionOf } from '@/redux/database/schema';
-import { createJsonObject } from '@/redux/model/formats/backupFormat';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -15,11 +14,11 @@ import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 const KEPT_ROWS = { quarantine: "entity IS NOT 'file'" };
 
 /**
- * The UTF-8 pieces of `{ version, TABLE: [rows] }`.
+ * Makes an object `{ version, TABLE: [rows] }`.
  * @param {Sql} sql
+ * @param {import('@/redux/model/formats/backupFormat').JsonObject} object
  */
-export async function selectSideTables(sql, pageSize = RECORDS_PER_PAGE) {
-  const object = createJsonObject();
+export async function addSideTables(sql, object, pageSize = RECORDS_PER_PAGE) {
   object.addValue('version', await versionOf(sql));
   for (const [table, isKept] of Object.entries(KEPT_ROWS)) {
     const query = `SELECT rowid AS _rowid, * FROM ${table} WHERE rowid > ? AND ${isKept} ORDER BY rowid LIMIT ?`;
@@ -31,7 +30,6 @@ export async function selectSideTables(sql, pageSize = RECORDS_PER_PAGE) {
       ),
     );
   }
-  return object.finish();
 }
 
 /**

@@ -143,12 +143,15 @@ export const exportQuarantine =
   (id) =>
   async (_dispatch, _getState, { database, device }) => {
     const pieces = await database.enqueue(async (sql) => {
-      const file = createJsonObject();
       if (id === null) {
+        /** @type {Uint8Array[]} */
+        const written = [];
+        const file = createJsonObject((piece) => void written.push(piece));
         await file.addList('items', (append) =>
           eachQuarantinePage(sql, 'true', (page) => append(page.map(toExported))),
         );
-        return file.finish();
+        file.finish();
+        return written;
       }
       const [item] = await sql.all('SELECT * FROM quarantine WHERE id = ?', [id]);
       if (!item) throw new UserError(GONE);

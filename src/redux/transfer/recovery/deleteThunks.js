@@ -1,6 +1,7 @@
 import { everythingErased, logEmptied } from '@/redux/app/erasing';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { migrate } from '@/redux/database/schema';
+import { SCRATCH_FOLDER } from '@/redux/device/scratchFolder';
 import { FEEDBACK_FOLDER } from '@/redux/feedback/feedbackSlices';
 import { filterCleared } from '@/redux/history/filterSlice';
 import { problemOf, UserError } from '@/redux/model/problems/errors';
@@ -49,7 +50,7 @@ export const eraseEverything =
     dispatch(logEmptied());
     dispatch(everythingErased());
     const results = await Promise.allSettled([
-      ...[SNAPSHOTS, COPIES, FEEDBACK_FOLDER].map((folder) => device.files.removeFolder(folder)),
+      ...[SNAPSHOTS, COPIES, FEEDBACK_FOLDER, SCRATCH_FOLDER].map((folder) => device.files.removeFolder(folder)),
       device.sharing.eraseCopies(),
       device.erasePhotoCopies(),
       device.keyValues.set(LAST_BACKUP_KEY, null),

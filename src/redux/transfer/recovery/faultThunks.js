@@ -67,7 +67,7 @@ const rebuildUnreadable = (database, fill) =>
 async function openNewest(context) {
   for (const saved of await listSaved(context.device, COPIES, SNAPSHOTS)) {
     try {
-      return { saved, ...(await openSnapshot([await readSnapshot(context.device, saved)], context)) };
+      return { saved, ...(await openSnapshot(await readSnapshot(context.device, saved), context)) };
     } catch (error) {
       if (problemOf(error).code !== 'snapshotDamaged') throw error;
     }

@@ -25,7 +25,7 @@ export const restoreSnapshot =
   async (dispatch, getState, { database, device }) => {
     const name = snapshotExportName(snapshot);
     const context = { ...contextOf(getState(), device, onProgress), precedes: name };
-    const opened = await openSnapshot([await readSnapshot(device, snapshot)], context);
+    const opened = await openSnapshot(await readSnapshot(device, snapshot), context);
     /** @param {import('@/redux/database/database').Sql} sql */
     async function store(sql) {
       await deleteSideRows(sql, opened.tables);

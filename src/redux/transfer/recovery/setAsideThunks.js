@@ -8,6 +8,7 @@ import { exportName } from '@/redux/model/formats/exportName';
 import { holdsRecords } from '@/redux/model/formats/snapshots';
 import { UserError } from '@/redux/model/problems/errors';
 import { ENTITIES } from '@/redux/model/records/records';
+import { fileOf } from '@/redux/model/values/byteFile';
 import { selectCounts } from '@/redux/transfer/job/countSql';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
@@ -65,7 +66,7 @@ export const bringBack =
     const name = t`Earlier log ${{ number: log.number }}`;
     const context = { ...contextOf(getState(), device, onProgress), precedes: name };
     const { content, isWhole } = await readSetAside(database, log, context);
-    const opened = await openSnapshot(toPieces(content, new Date().toISOString()), context);
+    const opened = await openSnapshot(fileOf(toPieces(content, new Date().toISOString())), context);
     const { outcome } = await database.enqueue((sql) =>
       guardedChange(sql, 'before_merge', context, () => mergeSnapshot(sql, opened, name, context.pace)),
     );

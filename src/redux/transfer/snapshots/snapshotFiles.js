@@ -2,20 +2,23 @@
 import { t } from '@lingui/core/macro';
 
 import { LATEST_VERSION } from '@/redux/database/schema';
-import { toUtf8, wrapBackup } from '@/redux/model/formats/backupFormat';
+import { buildJson, digestOfJson, toUtf8, wrapBackup } from '@/redux/model/formats/backupFormat';
 import { snapshotFileName } from '@/redux/model/formats/snapshots';
 import { UserError } from '@/redux/model/problems/errors';
 import { hasData, readBackup } from '@/redux/model/readers/backupReader';
+import { parseJson } from '@/redux/model/readers/files/jsonPieces';
 import { checkRecords } from '@/redux/model/readers/plan/planRecords';
+import { eachPiece, fileOf } from '@/redux/model/values/byteFile';
 import { nextUpdateTime } from '@/redux/model/values/time';
 import { selectBackup } from '@/redux/transfer/log/backupSql';
-import { selectSideTables } from '@/redux/transfer/log/sideTables';
+import { addSideTables } from '@/redux/transfer/log/sideTables';
 import { COPIES, folderOf, listSaved, SNAPSHOTS } from './shelves';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Device } from '@/redux/device/device' */
 /** @import { Snapshot } from '@/redux/model/formats/snapshots' */
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { ByteFile } from '@/redux/model/values/byteFile' */
 
 /**
  * @typedef {object} JobContext
@@ -30,6 +33,7 @@ import { COPIES, folderOf, listSaved, SNAPSHOTS } from './shelves';
 /** @typedef {Awaited<ReturnType<typeof openSnapshot>>} OpenSnapshot */
 
 const DAMAGED = /** @type {const} */ ({ code: 'snapshotDamaged' });
+const NOT_READ_BACK = /** @type {const} */ ({ code: 'notReadBack' });
 
 /**
  * @param {Sql} sql
@@ -37,8 +41,8 @@ const DAMAGED = /** @type {const} */ ({ code: 'snapshotDamaged' });
  */
 export async function selectContent(sql, { device: { sha256 }, preferences, pace, pageSize }) {
   const backup = await selectBackup(sql, { preferences, sha256, pageSize, pause: pace(t`Taking a snapshot`) });
-  const tables = await selectSideTables(sql, pageSize);
-  return { ...backup, tables, tablesSha256: await sha256(tables) };
+  const tables = await buildJson(sha256, (object) => addSideTables(sql, object, pageSize));
+  return { ...backup, tables: tables.pieces, tablesSha256: tables.digest };
 }
 
 /**
@@ -50,18 +54,17 @@ export const toPieces = ({ tables, tablesSha256, ...backup }, createdAt) =>
   wrapBackup({ createdAt, ...backup }, [toUtf8(`,"tablesSha256":"${tablesSha256}","tables":`), ...tables]);
 
 /**
- * @param {Uint8Array} bytes
- * @param {Uint8Array[]} pieces
+ * @param {ByteFile} stored
+ * @param {ByteFile} written
  * @param {Pause} pause
  */
-async function isMadeOf(bytes, pieces, pause) {
-  let at = 0;
-  for (const piece of pieces) {
-    await pause(at, bytes.length);
-    for (let index = 0; index < piece.length; index += 1) if (bytes[at + index] !== piece[index]) return false;
-    at += piece.length;
-  }
-  return at === bytes.length;
+async function checkSame(stored, written, pause) {
+  if (stored.size !== written.size) throw new UserError(NOT_READ_BACK);
+  await eachPiece(written, async (expected, start) => {
+    const found = await stored.slice(start, start + expected.length);
+    for (let at = 0; at < expected.length; at += 1) if (found[at] !== expected[at]) throw new UserError(NOT_READ_BACK);
+    await pause(start, written.size);
+  });
 }
 
 /** @param {Device} device @param {Snapshot} snapshot */
@@ -85,8 +88,7 @@ export async function writeSnapshot(content, naming, { device, pace, precedes })
   const pieces = toPieces(content, createdAt);
   try {
     await device.files.write(folderOf(snapshot), snapshot.filePath, pieces);
-    const isIntact = await isMadeOf(await readSnapshot(device, snapshot), pieces, pace(t`Reading the snapshot back`));
-    if (!isIntact) throw new UserError({ code: 'notReadBack' });
+    await checkSame(await readSnapshot(device, snapshot), fileOf(pieces), pace(t`Reading the snapshot back`));
   } catch (error) {
     await removeFile(device, snapshot).catch(() => {});
     throw error;
@@ -94,28 +96,23 @@ export async function writeSnapshot(content, naming, { device, pace, precedes })
   return snapshot;
 }
 
-/** @param {Uint8Array[]} pieces Each is whole UTF-8. */
-function parse(pieces) {
-  try {
-    return JSON.parse(pieces.map((piece) => new TextDecoder().decode(piece)).join(''));
-  } catch {
-    return null;
-  }
-}
-
 /**
  * What a file holds, unless it is damaged. Side tables of another version of the database are left out.
- * @param {Uint8Array[]} pieces
+ * @param {ByteFile} file
  * @param {JobContext} context
  */
-export async function openSnapshot(pieces, { device: { sha256 }, pace }) {
-  const json = parse(pieces);
+export async function openSnapshot(file, { device: { sha256 }, pace }) {
+  const { json } = await parseJson(file, pace(t`Reading the file`), Infinity).catch((error) => {
+    // Damage can look like deep nesting, or like one endless text.
+    throw error instanceof UserError ? new UserError(DAMAGED) : error;
+  });
+  const pause = pace(t`Checking the checksum`);
   if (!hasData(json)) throw new UserError(DAMAGED);
-  const { facts, reading } = await readBackup(json, sha256, pace(t`Checking the checksum`));
+  const { facts, reading } = await readBackup(json, sha256, pause);
   if (facts.replaceBlocker) throw new UserError(facts.isKnownSchema ? DAMAGED : facts.replaceBlocker);
   const { version, ...tables } = json.tables ?? {};
   const fits = version === LATEST_VERSION;
-  if (fits && (await sha256([toUtf8(JSON.stringify(json.tables))])) !== json.tablesSha256) throw new UserError(DAMAGED);
+  if (fits && (await digestOfJson(sha256, json.tables, pause)) !== json.tablesSha256) throw new UserError(DAMAGED);
   return {
     facts,
     checked: await checkRecords(reading, pace(t`Checking records`)),

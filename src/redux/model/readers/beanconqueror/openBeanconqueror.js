@@ -3,9 +3,10 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import { UserError } from '@/redux/model/problems/errors';
-import { checkListLengths, checkRecordCount, checkSize } from '@/redux/model/readers/files/fileLimits';
-import { decodeText, parseJson } from '@/redux/model/readers/files/fileText';
+import { checkRecordCount, checkSize } from '@/redux/model/readers/files/fileLimits';
+import { parseJson } from '@/redux/model/readers/files/jsonPieces';
 import { unzipEntry } from '@/redux/model/readers/files/zip';
+import { fileOf } from '@/redux/model/values/byteFile';
 import { beansOf, brewsOf, contentOf } from './backupContent';
 import { readBeanconqueror } from './readBeanconqueror';
 
@@ -21,7 +22,7 @@ const MAIN_FILE_HOLDS = 500;
 const MAIN_FILE = /(^|\/)Beanconqueror\.json$/i;
 const FURTHER_FILE = /^Beanconqueror_(Brews|Beans)_(\d+)\.json$/i;
 
-const ENTRY_FAULTS = /** @type {const} */ ({ cutOff: 'entryCutOff', notJson: 'entryNotJson' });
+const ENTRY_FAULTS = /** @type {const} */ ({ cutOff: 'entryCutOff', notJson: 'entryNotJson', notUtf8: 'notUtf8' });
 
 /** @param {any} json */
 export const isBeanconqueror = (json) =>
@@ -38,7 +39,6 @@ const sourceOf = (content, warnings) => ({
 
 /** @param {unknown} json */
 export function openBeanconquerorJson(json) {
-  checkListLengths(json);
   const content = contentOf(json);
   const warnings = [
     content.brews.length === MAIN_FILE_HOLDS &&
@@ -56,8 +56,7 @@ export function openBeanconquerorJson(json) {
  * @param {Pause} pause
  */
 async function readEntry(bytes, entry, isExpected, pause) {
-  const text = decodeText(await unzipEntry(bytes, entry, pause));
-  const { json, fault } = await parseJson(text, pause);
+  const { json, fault } = await parseJson(fileOf([await unzipEntry(bytes, entry, pause)]), pause);
   if (isExpected(json)) return json;
   throw new UserError({ code: fault ? ENTRY_FAULTS[fault] : 'entryUnknown', name: entry.name });
 }
@@ -83,7 +82,6 @@ export async function openBeanconquerorZip(bytes, entries, pause) {
   checkSize(main.size + sumBy(parts, ({ entry }) => entry.size), 'unzippedTooLarge');
 
   const json = await readEntry(bytes, main, isBeanconqueror, pause);
-  checkListLengths(json);
   const content = contentOf(json);
   const warnings = [];
   /** @type {Record<string, number>} */

@@ -1,16 +1,17 @@
-// Splits CSV text into rows, a window at a time.
+// Splits CSV text into rows, a piece at a time.
 import Papa from 'papaparse';
 
 import { UserError } from '@/redux/model/problems/errors';
+import { eachText, TEXT_BYTES } from '@/redux/model/readers/files/fileText';
 import { checkSheetSize, hasContent, HEAD_ROWS } from './sheet';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { ByteFile } from '@/redux/model/values/byteFile' */
 /** @import { Row, Sheet } from './sheet' */
 /** @typedef {{ delimiter: string, newline: '\n' | '\r' }} Dialect */
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const WINDOW_CHARACTERS = 65_536;
-const LONGEST_ROW = 2_000_000;
+const LONGEST_ROW = 1_000_000;
 
 /**
  * Splitting at LF also reads CRLF, and files that mix the two.
@@ -18,32 +19,27 @@ const LONGEST_ROW = 2_000_000;
  * @returns {Dialect['newline']}
  */
 function newlineOf(text) {
-  const unquoted = text.slice(0, WINDOW_CHARACTERS).replace(/"[^"]*("|$)/g, '');
+  const unquoted = text.replace(/"[^"]*("|$)/g, '');
   return unquoted.includes('\r') && !unquoted.includes('\n') ? '\r' : '\n';
 }
 
 /**
  * @param {string} text
  * @param {Dialect} dialect
- * @param {number} start
- * @param {number} length
- * @returns {Papa.ParseResult<string[]>} The whole rows in the window.
+ * @param {boolean} isLast Otherwise the text may end within a row, which is then left out.
+ * @returns {Papa.ParseResult<string[]>}
  */
-const parseWindow = (text, dialect, start, length) =>
-  new Papa.Parser({ ...dialect, fastMode: false }).parse(
-    text.slice(start, start + length),
-    0,
-    start + length < text.length,
-  );
+const parseRows = (text, dialect, isLast) => new Papa.Parser({ ...dialect, fastMode: false }).parse(text, 0, !isLast);
 
 /**
- * @param {string} text
+ * @param {string} head
+ * @param {boolean} isWhole
  * @param {(firstRows: string[][]) => number} rate How much rows look like a table.
  */
-function findDialect(text, rate) {
-  const newline = newlineOf(text);
+function findDialect(head, isWhole, rate) {
+  const newline = newlineOf(head);
   const rated = DELIMITERS.map((delimiter) => {
-    const { data } = parseWindow(text, { delimiter, newline }, 0, WINDOW_CHARACTERS);
+    const { data } = parseRows(head, { delimiter, newline }, isWhole);
     return { delimiter, rating: rate(data.filter(hasContent).slice(0, HEAD_ROWS)) };
   });
   const best = rated.reduce((a, b) => (b.rating > a.rating ? b : a));
@@ -52,25 +48,22 @@ function findDialect(text, rate) {
 }
 
 /**
- * @param {string} text
- * @param {Parameters<typeof findDialect>[1]} rate
+ * @param {{ file: ByteFile, head: string }} text
+ * @param {Parameters<typeof findDialect>[2]} rate
  * @param {Pause} pause
  * @returns {Promise<Sheet>}
  */
-export async function readCsv(text, rate, pause) {
-  const dialect = findDialect(text, rate);
+export async function readCsv({ file, head }, rate, pause) {
+  const dialect = findDialect(head, file.size <= TEXT_BYTES, rate);
   /** @type {Row[]} */
   const rows = [];
-  let [start, length, number, cellCount] = [0, WINDOW_CHARACTERS, 0, 0];
-  while (start < text.length) {
-    const isLast = start + length >= text.length;
-    const { data, errors, meta } = parseWindow(text, dialect, start, length);
+  let [unfinishedRow, number, cellCount] = ['', 0, 0];
+  await eachText(file, pause, (piece, isLast) => {
+    const text = unfinishedRow + piece;
+    const { data, errors, meta } = parseRows(text, dialect, isLast);
     // A stray quotation mark swallows the rows after it, so reading on would lose shots.
     const fault = errors.find(({ row = 0 }) => row < data.length);
-    if (fault || length > LONGEST_ROW) {
-      const row = number + (fault?.row ?? 0) + 1;
-      throw new UserError(fault ? { code: 'unpairedQuote', row } : { code: 'rowTooLong', row, most: LONGEST_ROW / 2 });
-    }
+    if (fault) throw new UserError({ code: 'unpairedQuote', row: number + (fault.row ?? 0) + 1 });
     for (const cells of data) {
       number += 1;
       cellCount += cells.length;
@@ -79,10 +72,9 @@ export async function readCsv(text, rate, pause) {
       if (hasContent(cells)) rows.push({ number, cells });
     }
     checkSheetSize(rows.length, cellCount);
-    if (isLast) break;
-    start += meta.cursor;
-    length = data.length === 0 ? length * 2 : WINDOW_CHARACTERS;
-    await pause(start, text.length);
-  }
+    unfinishedRow = text.slice(meta.cursor);
+    if (unfinishedRow.length > LONGEST_ROW)
+      throw new UserError({ code: 'rowTooLong', row: number + 1, most: LONGEST_ROW });
+  });
   return { name: '', rows, delimiter: dialect.delimiter, notices: [] };
 }

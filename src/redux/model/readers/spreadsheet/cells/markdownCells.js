@@ -1,13 +1,12 @@
 // The tables and headings of a Markdown file, a line a row.
 import { plural } from '@lingui/core/macro';
 
-import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { eachPart } from '@/redux/model/readers/files/fileText';
 import { checkSheetSize, hasContent } from './sheet';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Row, Sheet } from './sheet' */
 
-const SEARCHED_CHARACTERS = 65_536;
 const RULE_UNDER_HEADER = /^[ |:]*-[ :-]*\|[ |:-]*-[ |:]*\r?$/m;
 const QUOTED_CELL = /(^|[,;\t\n])("[^"]*("|$))+/g;
 const HEADING = /^#+ /;
@@ -15,9 +14,9 @@ const EMPHASIS = /(\*\*|__|`)(?=\S)([^*_`]+)\1/g;
 
 /**
  * A table inside a quoted cell of a CSV file does not count.
- * @param {string} text
+ * @param {string} head The file's start.
  */
-export const isMarkdown = (text) => RULE_UNDER_HEADER.test(text.slice(0, SEARCHED_CHARACTERS).replace(QUOTED_CELL, ''));
+export const isMarkdown = (head) => RULE_UNDER_HEADER.test(head.replace(QUOTED_CELL, ''));
 
 /** @param {string} cell */
 const plainCell = (cell) =>
@@ -34,21 +33,24 @@ function cellsOf(line) {
 }
 
 /**
- * @param {string} text
+ * @param {import('@/redux/model/values/byteFile').ByteFile} file
  * @param {Pause} pause
  * @returns {Promise<Sheet>}
  */
-export async function readMarkdown(text, pause) {
+export async function readMarkdown(file, pause) {
   /** @type {Row[]} */
   const rows = [];
-  let [cellCount, proseLines] = [0, 0];
-  await eachWithPauses(text.split('\n'), pause, (line, index) => {
+  let [number, cellCount, proseLines] = [0, 0, 0];
+  /** @param {string} line */
+  function addLine(line) {
+    number += 1;
     const cells = cellsOf(line.trim());
     if (!cells) proseLines += Number(hasContent([line]));
-    else if (hasContent(cells)) rows.push({ number: index + 1, cells: cells.map(plainCell) });
+    else if (hasContent(cells)) rows.push({ number, cells: cells.map(plainCell) });
     cellCount += cells?.length ?? 0;
     checkSheetSize(rows.length, cellCount);
-  });
+  }
+  addLine(await eachPart(file, '\n', pause, addLine));
   const notice = plural(proseLines, {
     one: '# line outside the tables: not imported.',
     other: '# lines outside the tables: not imported.',

@@ -8,9 +8,9 @@ import uniq from 'lodash/uniq';
 
 import { UserError } from '@/redux/model/problems/errors';
 import { checkSize } from '@/redux/model/readers/files/fileLimits';
-import { decodeText } from '@/redux/model/readers/files/fileText';
+import { decodeText, eachPart } from '@/redux/model/readers/files/fileText';
 import { unzipEntry } from '@/redux/model/readers/files/zip';
-import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { fileOf } from '@/redux/model/values/byteFile';
 import { checkSheetSize, MOST_COLUMNS } from './sheet';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -35,19 +35,17 @@ export const isWorkbook = (entries) => entries.some(({ name }) => name === BOOK_
 
 /**
  * The rows that hold a value, by the window that they are in, and numbered within it.
- * @param {string} xml
+ * @param {Uint8Array} xml
  * @param {number} windowRows
  * @param {Pause} pause
  */
 async function cutSheet(xml, windowRows, pause) {
-  const rows = xml
-    .split(ROW_END)
-    .slice(0, -1)
-    .filter((row) => VALUE.test(row));
-  checkSheetSize(rows.length, 0);
   /** @type {Map<number, string>} */
   const windows = new Map();
-  await eachWithPauses(rows, pause, (row) => {
+  let rowCount = 0;
+  await eachPart(fileOf([xml]), ROW_END, pause, (row) => {
+    if (!VALUE.test(row)) return;
+    checkSheetSize((rowCount += 1), 0);
     const first = FIRST_CELL.exec(row);
     if (!first) throw new UserError({ code: 'workbookUnread' });
     // The library pads every row to the widest.
@@ -82,7 +80,7 @@ export async function cutIntoWindows(bytes, entries, pause) {
   /** @type {Record<string, Map<number, string>>} */
   const sheets = {};
   for (const part of sheetParts) {
-    sheets[part.name] = await cutSheet(decodeText(await unzipEntry(bytes, part, pause)), windowRows, pause);
+    sheets[part.name] = await cutSheet(await unzipEntry(bytes, part, pause), windowRows, pause);
   }
 
   const starts = uniq(Object.values(sheets).flatMap((windows) => [...windows.keys()]));

@@ -1,0 +1,95 @@
+// Parses JSON in pieces, with the result and the refusals of JSON.parse, which gets every character.
+// What is large in a log is its outer lists, those that no other list holds. Their records are parsed as they
+// arrive. What lies around them is parsed last, with `[0]`, `[1]`, … in their places.
+import { problemOf, UserError } from '@/redux/model/problems/errors';
+import { LIMITS } from '@/redux/model/values/limits';
+import { checkRecordCount, checkSize } from './fileLimits';
+import { eachText } from './fileText';
+import { createBracketFinder } from './jsonBrackets';
+
+/** @import { ByteFile } from '@/redux/model/values/byteFile' */
+/** @import { Pause } from './fileLimits' */
+/** @typedef {{ json: any, fault?: 'cutOff' | 'notJson' | 'notUtf8' }} Parsed A fault never quotes the text, which can hold keys. */
+
+/** A record with all its parts holds fewer lists and objects than this. */
+const CONTAINERS_PER_RECORD = 20;
+
+/** @param {number} mostRecords In all outer lists together. */
+export function createJsonParser(mostRecords) {
+  const findBrackets = createBracketFinder();
+  /** @type {unknown[][]} */
+  const lists = [];
+  /** The text around the outer lists, and that of the open one which is not parsed yet. */
+  let [outline, waiting] = ['', ''];
+  /** `listDepth` is 0 outside a list. */
+  let [depth, listDepth, records, containers, isValid] = [0, 0, 0, 0, true];
+
+  /** After a fault nothing more is parsed, but the brackets still tell whether the file is cut off. */
+  function parse(/** @type {Parameters<typeof JSON.parse>} */ ...call) {
+    try {
+      if (isValid) return JSON.parse(...call);
+    } catch {
+      isValid = false;
+    }
+    return null;
+  }
+
+  /** @param {string} text What ends the waiting records, with a closing bracket. */
+  function addRecords(text) {
+    const list = lists[lists.length - 1];
+    // Later records start with a comma, so a null stands in for those before them.
+    const added = list.length === 0 ? parse(`[${waiting}${text}`) : parse(`[null${waiting}${text}`)?.slice(1);
+    waiting = '';
+    checkRecordCount((records += added?.length ?? 0), mostRecords);
+    for (const record of added ?? []) list.push(record);
+  }
+
+  /** @param {string} piece */
+  function push(piece) {
+    let [taken, endOfRecord] = [0, 0];
+    const takeUpTo = (/** @type {number} */ end) => piece.slice(taken, (taken = end));
+    findBrackets(piece, (bracket, end) => {
+      if (bracket === '{' || bracket === '[') {
+        if ((depth += 1) > LIMITS.nesting) throw new UserError({ code: 'nestedTooDeep' });
+        checkRecordCount((containers += 1) / CONTAINERS_PER_RECORD, mostRecords);
+        if (bracket === '{' || listDepth > 0) return;
+        outline += `${takeUpTo(end)}${lists.push([]) - 1}]`;
+        listDepth = depth;
+      } else if (depth === 0) isValid = false;
+      else if ((depth -= 1) === listDepth && listDepth > 0) endOfRecord = end;
+      else if (depth < listDepth) {
+        addRecords(takeUpTo(end));
+        listDepth = 0;
+      }
+    });
+    if (endOfRecord > taken) addRecords(`${takeUpTo(endOfRecord)}]`);
+    if (listDepth > 0) waiting += takeUpTo(piece.length);
+    else outline += takeUpTo(piece.length);
+    checkSize(outline.length + waiting.length);
+  }
+
+  /** @returns {Parsed} */
+  function finish() {
+    if (depth > 0) return { json: null, fault: 'cutOff' };
+    const json = parse(outline, (_, value) => (Array.isArray(value) ? lists[value[0]] : value));
+    return isValid ? { json } : { json: null, fault: 'notJson' };
+  }
+
+  return { push, finish };
+}
+
+/**
+ * @param {ByteFile} file
+ * @param {Pause} pause
+ * @returns {Promise<Parsed>}
+ */
+export async function parseJson(file, pause, mostRecords = LIMITS.records) {
+  const parser = createJsonParser(mostRecords);
+  try {
+    await eachText(file, pause, parser.push);
+  } catch (error) {
+    if (problemOf(error).code !== 'notUtf8') throw error;
+    return { json: null, fault: 'notUtf8' };
+  }
+  return parser.finish();
+}

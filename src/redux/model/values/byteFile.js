@@ -1,0 +1,63 @@
+/**
+ * A file that is read a part at a time, so that a large one is never in memory whole.
+ * @typedef {object} ByteFile
+ * @property {number} size
+ * @property {(start: number, end: number) => Promise<Uint8Array>} slice Shorter where the file ends sooner.
+ */
+
+/** @param {Uint8Array} bytes */
+export const toHex = (bytes) => Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+
+/** @param {Uint8Array[]} pieces */
+export const sizeOf = (pieces) => pieces.reduce((size, piece) => size + piece.length, 0);
+
+/** @param {Uint8Array[]} pieces */
+export function joinBytes(pieces) {
+  const bytes = new Uint8Array(sizeOf(pieces));
+  let at = 0;
+  for (const piece of pieces) {
+    bytes.set(piece, at);
+    at += piece.length;
+  }
+  return bytes;
+}
+
+/**
+ * @param {Uint8Array[]} pieces
+ * @returns {ByteFile}
+ */
+export const fileOf = (pieces) => ({
+  size: sizeOf(pieces),
+  async slice(start, end) {
+    const parts = [];
+    let at = 0;
+    for (const piece of pieces) {
+      if (at < end && at + piece.length > start) parts.push(piece.subarray(Math.max(start - at, 0), end - at));
+      at += piece.length;
+    }
+    return parts.length === 1 ? parts[0] : joinBytes(parts);
+  },
+});
+
+const READ_BYTES = 2 ** 20;
+
+/**
+ * Visits a file from its start to its end. The next piece is read while this one is visited.
+ * @param {ByteFile} file
+ * @param {(piece: Uint8Array, start: number) => unknown} visit
+ */
+export async function eachPiece({ size, slice }, visit) {
+  let piece = await slice(0, READ_BYTES);
+  for (let start = 0; start < size; start += READ_BYTES) {
+    const next = start + READ_BYTES;
+    const visiting = async () => visit(piece, start);
+    [piece] = await Promise.all([next < size ? slice(next, next + READ_BYTES) : piece, visiting()]);
+  }
+}
+
+/** @param {ByteFile} file */
+export async function readWhole(file) {
+  const bytes = new Uint8Array(file.size);
+  await eachPiece(file, (piece, start) => bytes.set(piece, start));
+  return bytes;
+}

@@ -1,0 +1,51 @@
+// The file handles of expo-file-system, on real files. It refuses what either phone refuses.
+import * as fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { disk } from './fakeFs';
+
+export const FileMode = { ReadOnly: 'r', Append: 'wa' };
+
+/** How many are open. */
+export const handles = { count: 0 };
+
+/** The causes as Foundation and java.nio word them. */
+const DISK_FULL =
+  process.env.EXPO_OS === 'ios'
+    ? 'The file couldn’t be saved because there isn’t enough space.'
+    : 'No space left on device';
+
+export class File {
+  constructor(uri) {
+    this.path = fileURLToPath(uri);
+  }
+
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+
+  create = () => fs.writeFileSync(this.path, '', { flag: 'wx' });
+
+  open(mode) {
+    // On iOS no mode makes a file.
+    const descriptor = fs.openSync(this.path, mode === FileMode.ReadOnly ? 'r' : 'r+');
+    handles.count += 1;
+    return {
+      offset: mode === FileMode.Append ? fs.fstatSync(descriptor).size : 0,
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset += count;
+        return bytes.slice(0, count);
+      },
+      writeBytes(bytes) {
+        if (disk.isFull) throw new Error(`Unable to write to a file handle: ${DISK_FULL}`);
+        this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
+      },
+      close() {
+        fs.closeSync(descriptor);
+        handles.count -= 1;
+      },
+    };
+  }
+}
