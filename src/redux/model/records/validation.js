@@ -7,7 +7,7 @@ import { MAX_UTC_OFFSET } from '@/redux/model/values/limits';
 import { isLongerThan } from '@/redux/model/values/text';
 import { isDay } from '@/redux/model/values/time';
 import { lengthLimitOf } from './faults';
-import { ENTITY_FIELDS } from './fields';
+import { blankRecord, ENTITY_FIELDS } from './fields';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from './records';
 
 /** @import { Fault } from './faults' */
@@ -96,14 +96,13 @@ export function validateRecord(entity, input) {
     return { faults: [{ code: 'notRecord', key: '' }] };
   }
   /** @type {Record<string, unknown>} */
-  const record = {};
+  const record = blankRecord(entity);
   /** @type {Fault[]} */
   const faults = [];
   for (const { field, schema } of rulesOf(entity)) {
     const value = /** @type {Record<string, any>} */ (input)[field.key];
     if (value === undefined || value === null || value === '') {
       if (field.required) faults.push({ code: 'required', key: field.key });
-      record[field.key] = field.kind === 'flag' ? false : null;
       continue;
     }
     const result = schema.try(value);

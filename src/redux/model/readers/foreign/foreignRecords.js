@@ -28,12 +28,6 @@ function joinNotes(note, remarks) {
 }
 
 /**
- * Copying a blank record is several times faster than making one.
- * @type {Partial<Records>}
- */
-const blanks = {};
-
-/**
  * Builds a complete record.
  * @template {Entity} E
  * @param {E} entity
@@ -44,7 +38,7 @@ const blanks = {};
  */
 export function buildRecord(entity, known, fitted, notices) {
   /** @type {Record<string, any>} */
-  const record = Object.assign({ ...(blanks[entity] ??= { ...blankRecord(entity) }) }, known);
+  const record = blankRecord(entity, known);
   const remarks = [];
   for (const key in fitted) {
     const { value, remark, notice } = fitted[key];
