@@ -66,6 +66,5 @@ export function createNodeDevice({ folder, stored = folder ? storedIn(folder) : 
     nextTurn: setImmediate,
     tick() {},
     newId: randomUUID,
-    uses24HourClock: () => true,
   };
 }
