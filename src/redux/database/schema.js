@@ -8,6 +8,12 @@ import { MIGRATIONS } from './migrations';
 export const LATEST_VERSION = MIGRATIONS.length;
 
 /**
+ * The rows of a bound JSON list of lists, whose cells are `value ->> 0` and so on. In SQLite's binary JSON a row is
+ * not looked over again for each cell, which halves the time of an import. The offset keeps it from being inlined.
+ */
+export const BOUND_ROWS = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)';
+
+/**
  * 0 for a blank file.
  * @param {Sql} sql
  * @returns {Promise<number>}
@@ -57,7 +63,7 @@ export async function insertRows(sql, table, rows) {
   const names = (await listColumns(sql, table)).map(({ name }) => name);
   const { changes } = await sql.run(
     `INSERT OR IGNORE INTO ${table} (${names.map((name) => `"${name}"`)})
-     SELECT ${names.map((_, index) => `value ->> ${index}`)} FROM json_each(?)`,
+     SELECT ${names.map((_, index) => `value ->> ${index}`)} FROM ${BOUND_ROWS}`,
     [JSON.stringify(rows.map((row) => names.map((name) => row[name])))],
   );
   return changes;

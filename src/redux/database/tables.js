@@ -2,6 +2,7 @@
 import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
 import { LIBRARY_KINDS, NAME_KEYS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { foldForSearch } from '@/redux/model/values/search';
+import { BOUND_ROWS } from './schema';
 
 /** @import { Entity, NamedShot, Records } from '@/redux/model/records/records' */
 /** @import { Params, Sql } from './database' */
@@ -86,7 +87,7 @@ export async function upsertRecords(sql, entity, records) {
   });
   await sql.run(
     `INSERT INTO ${entity} (${columns})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?) WHERE true
+     SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM ${BOUND_ROWS} WHERE true
      ON CONFLICT (id) DO UPDATE SET ${columns.slice(1).map((column) => `${column} = excluded.${column}`)}`,
     [JSON.stringify(rows)],
   );

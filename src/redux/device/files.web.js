@@ -11,7 +11,11 @@ const UNFINISHED = '.unfinished';
  */
 export const fileOfBlob = (blob) => ({
   size: blob.size,
-  slice: async (start, end) => new Uint8Array(await blob.slice(start, end).arrayBuffer()),
+  async slice(start, end) {
+    const buffer = await blob.slice(start, end).arrayBuffer();
+    // Chromium keeps the buffers that it made until its next full collection, which a whole file can pass before.
+    return new Uint8Array(buffer.transfer?.() ?? buffer);
+  },
 });
 
 const appFolder = async () => (await navigator.storage.getDirectory()).getDirectoryHandle(APP_FOLDER, { create: true });

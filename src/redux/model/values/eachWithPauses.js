@@ -1,4 +1,4 @@
-const RECORDS_PER_PAUSE = 500;
+const RECORDS_PER_PAUSE = 100;
 
 /**
  * Visits every item, and lets the screen draw in between.

@@ -1,4 +1,5 @@
-export const RECORDS_PER_PAGE = 2000;
+/** Larger pages are no quicker, hold a phone for longer, and make an engine's young heap grow. */
+export const RECORDS_PER_PAGE = 500;
 
 /**
  * Visits page after page, until one is not full.

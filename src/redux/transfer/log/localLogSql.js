@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
-import chunk from 'lodash/chunk';
 import memoize from 'lodash/memoize';
 
 import { selectRecords } from '@/redux/database/tables';
 import { selectLibrary, selectUsage } from '@/redux/library/librarySql';
 import { LIBRARY_LISTS } from '@/redux/model/records/records';
+import { eachChunk } from '@/redux/model/values/eachChunk';
 import { isStableId } from '@/redux/model/values/ids';
 import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { selectMemories } from './memorySql';
@@ -31,15 +31,15 @@ export async function selectLocalLog(sql, pace) {
   const pause = pace(t`Comparing with your log`);
   /**
    * @template T
+   * @param {string} table A first import finds it empty, and is spared the search.
    * @param {string[]} ids
    * @param {(list: string) => Promise<T[]>} select
    */
-  async function inPages(ids, select) {
+  async function inPages(table, ids, select) {
+    /** @type {T[]} */
     const rows = [];
-    for (const [index, page] of chunk(ids, RECORDS_PER_PAGE).entries()) {
-      await pause(index * RECORDS_PER_PAGE, ids.length);
-      rows.push(...(await select(JSON.stringify(page))));
-    }
+    if (ids.length === 0 || (await sql.all(`SELECT 1 FROM ${table} LIMIT 1`)).length === 0) return rows;
+    await eachChunk(ids, RECORDS_PER_PAGE, pause, async (page) => rows.push(...(await select(JSON.stringify(page)))));
     return rows;
   }
 
@@ -51,17 +51,21 @@ export async function selectLocalLog(sql, pace) {
     bests: await selectRecords(sql, 'shots', 'WHERE isPersonalBest = 1'),
     async updateTimes(entity, ids) {
       const query = `SELECT json_group_array(json_array(id, updatedAt)) AS times FROM ${entity} WHERE id IN ${LISTED}`;
-      return new Map(await inPages(ids, async (list) => JSON.parse((await sql.all(query, [list]))[0].times)));
+      return new Map(await inPages(entity, ids, async (list) => JSON.parse((await sql.all(query, [list]))[0].times)));
     },
     shots: async (ids) =>
-      byId(await inPages(ids, (list) => selectRecords(sql, 'shots', `WHERE id IN ${LISTED}`, [list]))),
+      byId(await inPages('shots', ids, (list) => selectRecords(sql, 'shots', `WHERE id IN ${LISTED}`, [list]))),
     shotsFromRows: async (span) =>
       (await sql.all('SELECT id FROM shots WHERE pulledAt BETWEEN ? AND ?', span))
         .map(({ id }) => id)
         .filter(isStableId),
     usage: memoize((kind) => selectUsage(sql, kind)),
     recall: async (entity, ids) =>
-      byId(await inPages(ids, (list) => selectMemories(sql, `WHERE entity = ? AND id IN ${LISTED}`, [entity, list]))),
+      byId(
+        await inPages('imported', ids, (list) =>
+          selectMemories(sql, `WHERE entity = ? AND id IN ${LISTED}`, [entity, list]),
+        ),
+      ),
     // No index serves these two, so each is one pass over the table.
     recallOf: async (entity, localIds) =>
       localIds.length > 0

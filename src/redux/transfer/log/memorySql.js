@@ -1,7 +1,7 @@
 // What the log remembers of imported files. It is part of the log: backups carry it, and it goes when the records go.
-import chunk from 'lodash/chunk';
-
+import { BOUND_ROWS } from '@/redux/database/schema';
 import { toBackupGroups } from '@/redux/model/readers/plan/memory';
+import { eachChunk } from '@/redux/model/values/eachChunk';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 
 /** @import { Params, Sql } from '@/redux/database/database' */
@@ -35,16 +35,14 @@ export async function selectMemories(sql, clauses, params) {
  * @param {Memory[]} memories
  * @param {Pause} pause
  */
-export async function remember(sql, memories, pause) {
-  for (const [index, page] of chunk(memories, RECORDS_PER_PAGE).entries()) {
-    await pause(index * RECORDS_PER_PAGE, memories.length);
-    await sql.run(
+export const remember = (sql, memories, pause) =>
+  eachChunk(memories, RECORDS_PER_PAGE, pause, (page) =>
+    sql.run(
       `INSERT OR REPLACE INTO imported (entity, id, localId, source, seen)
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM ${BOUND_ROWS}`,
       [JSON.stringify(page.map(({ entity, id, localId, source, seen }) => [entity, id, localId, source, seen]))],
-    );
-  }
-}
+    ),
+  );
 
 /**
  * @param {Sql} sql

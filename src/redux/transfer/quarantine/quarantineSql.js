@@ -1,6 +1,7 @@
-import chunk from 'lodash/chunk';
-
+import { BOUND_ROWS } from '@/redux/database/schema';
 import { UNSTORABLE_CHARACTERS } from '@/redux/model/records/validation';
+import { eachChunk } from '@/redux/model/values/eachChunk';
+import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Problem } from '@/redux/model/problems/problems' */
@@ -17,7 +18,6 @@ import { UNSTORABLE_CHARACTERS } from '@/redux/model/records/validation';
  * @property {string} rawJson For a whole file, its text.
  */
 
-const ROWS_PER_STATEMENT = 2000;
 const INSERT = 'INSERT INTO quarantine (id, entity, reason, rawJson, createdAt, sourceFile)';
 
 /** @param {string} text */
@@ -32,20 +32,19 @@ const storable = (text) => text.replace(UNSTORABLE_CHARACTERS, '\ufffd');
  */
 export async function quarantineRecords(sql, sourceFile, rejected, pause) {
   const origin = [new Date().toISOString(), storable(sourceFile)];
-  for (const [index, some] of chunk(rejected, ROWS_PER_STATEMENT).entries()) {
-    await pause(index * ROWS_PER_STATEMENT, rejected.length);
+  await eachChunk(rejected, RECORDS_PER_PAGE, pause, (some) => {
     const rows = some.map(({ itemId, entity, reasons, raw }) => [
       itemId,
       entity,
       JSON.stringify(reasons),
       JSON.stringify(raw),
     ]);
-    await sql.run(
-      `${INSERT} SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ?, ? FROM json_each(?) WHERE true
+    return sql.run(
+      `${INSERT} SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ?, ? FROM ${BOUND_ROWS} WHERE true
        ON CONFLICT DO UPDATE SET reason = excluded.reason, rawJson = excluded.rawJson`,
       [...origin, JSON.stringify(rows)],
     );
-  }
+  });
 }
 
 /**

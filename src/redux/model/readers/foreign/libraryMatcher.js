@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 
+import { byEntity } from '@/redux/model/records/counts';
 import { LIBRARY_KINDS } from '@/redux/model/records/records';
 import { storable } from './foreignValues';
 
@@ -41,8 +42,7 @@ export function createLibraryMatcher(library, idsInFile, notices) {
   /** @type {Matched[]} */
   const matched = [];
   const taken = new Set(idsInFile);
-  /** @type {Map<string, string>} */
-  const resolved = new Map();
+  const resolved = byEntity(() => /** @type {Map<string, string>} */ (new Map()));
   const stored = new Set(LIBRARY_KINDS.flatMap((kind) => library[kind].map(({ id }) => `${kind} ${id}`)));
   /** @type {Record<string, (LibraryItem & Bag)[]>} */
   const namesakes = Object.assign(
@@ -73,7 +73,7 @@ export function createLibraryMatcher(library, idsInFile, notices) {
      * @param {() => LibraryItem & Bag} build Called once.
      */
     resolve(kind, id, build) {
-      const known = resolved.get(`${kind} ${id}`);
+      const known = resolved[kind].get(id);
       if (known) return known;
       const item = build();
       const isStored = stored.has(`${kind} ${id}`);
@@ -81,7 +81,7 @@ export function createLibraryMatcher(library, idsInFile, notices) {
       if (localId && !isStored) taken.add(localId);
       if (localId) matched.push({ kind, item, localId });
       else added[kind].push(item);
-      resolved.set(`${kind} ${id}`, localId ?? id);
+      resolved[kind].set(id, localId ?? id);
       return localId ?? id;
     },
   };

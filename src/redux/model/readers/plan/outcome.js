@@ -54,7 +54,7 @@ const changesLocal = ({ local, offered, result }) => Object.keys(offered).some((
  * @param {boolean} hasUpdateTimes
  */
 export function describePlan(steps, unfit, quarantined, hasUpdateTimes) {
-  const differences = steps.flatMap(differenceOf);
+  const differences = steps.filter(({ before, offer }) => before || offer).flatMap(differenceOf);
   const tallies = byEntity(() => ({ added: 0, updated: 0, unchanged: 0, quarantined: 0 }));
   /** @param {{ entity: Entity }[]} list @param {keyof Tally} fate */
   function count(list, fate) {
@@ -63,7 +63,8 @@ export function describePlan(steps, unfit, quarantined, hasUpdateTimes) {
       if (fate !== 'unchanged') tallies[entity].unchanged -= 1;
     }
   }
-  count([...steps, ...unfit], 'unchanged');
+  count(steps, 'unchanged');
+  count(unfit, 'unchanged');
   count(
     steps.filter(({ before, after }) => after && !before),
     'added',
@@ -73,7 +74,9 @@ export function describePlan(steps, unfit, quarantined, hasUpdateTimes) {
 
   const kept = differences.filter(({ offer }) => offer?.usual === 'local' && offer.choice === 'local');
   const keptNewer = kept.filter(({ offer }) => offer?.isOlder).length;
-  const ahead = hasUpdateTimes ? steps.map(({ record }) => record.updatedAt).filter(isInFuture) : [];
+  const now = new Date(Date.now()).toISOString();
+  const later = hasUpdateTimes ? steps.filter(({ record }) => record.updatedAt > now) : [];
+  const ahead = later.map(({ record }) => record.updatedAt).filter(isInFuture);
   const future = { count: ahead.length, latest: ahead.reduce((a, b) => (a > b ? a : b), '') };
   return { differences, tallies, keptNewer, keptEdits: kept.length - keptNewer, future };
 }

@@ -90,6 +90,7 @@ export async function planImport(checked, local, pause, answers = {}) {
   const { sound, dangling } = await checkReferences(steps, originals, local, pause);
   const shots = sound.filter(({ entity }) => entity === 'shots');
   const bests = planBests(shots, local.bests);
+  await pause(1, 1);
   const unfit = await withItemIds(dangling, isBackup, pause, rejected);
   const { corrected, discarded } = await findSettled(unfit, isBackup, local);
   const quarantined = unfit.filter((item) => !corrected.has(item) && (addsAgain || !discarded.has(item)));
@@ -97,6 +98,7 @@ export async function planImport(checked, local, pause, answers = {}) {
   const writes = byEntity(() => /** @type {Values[]} */ ([]));
   for (const { entity, after } of sound) if (after) writes[entity].push(after);
   const { differences, ...counts } = describePlan(sound, unfit, quarantined, isBackup || checked.isOurCsv);
+  await pause(1, 1);
   const beans = new Map([...local.library.beans.values(), ...writes.beans].map(({ id, name }) => [id, name]));
   const conflicts = bests.conflicts.map((conflict) => ({ ...conflict, beanName: beans.get(conflict.beanId) }));
   const unlinkedBags = sound.filter(({ isUnlinked, after }) => isUnlinked && after).length;
@@ -106,7 +108,9 @@ export async function planImport(checked, local, pause, answers = {}) {
     writes: /** @type {RecordLists} */ (writes),
     releasedBests: bests.released,
     quarantined,
-    addedShots: shots.flatMap(({ before, after }) => (after && !before ? after : [])),
+    addedShots: /** @type {Values[]} */ (
+      shots.filter(({ before, after }) => after && !before).map(({ after }) => after)
+    ),
     differences,
     isOpen: differences.some(({ offer }) => offer?.choice === null),
     outcome: { ...counts, conflicts, unlinkedBags, gone, addsAgain, putRight: memory.putRight.length },

@@ -76,8 +76,10 @@ const isAsking = ({ list }, ids) => list.some(({ id, open }) => open && ids.test
 async function findBrews(sorted, asking) {
   const rows = await withoutTotals(sorted, asking);
   applyHeadings(rows, asking);
-  fillDown(rows, 'date', asking);
-  fillDown(rows, 'bean', asking);
+  for (const key of /** @type {const} */ (['date', 'bean'])) {
+    await asking.pause(1, 1);
+    fillDown(rows, key, asking);
+  }
   return rows.filter(({ role }) => role === 'shot');
 }
 

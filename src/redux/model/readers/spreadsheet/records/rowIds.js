@@ -1,4 +1,6 @@
 // The id of a row that has none. Users' logs hold these ids, so how they are made never changes.
+import memoize from 'lodash/memoize';
+
 import { nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
 import { stableId } from '@/redux/model/values/ids';
 
@@ -31,8 +33,9 @@ function roughly(fitted) {
  */
 export function createRowIds() {
   const countTwins = createCounter();
+  const [keyOf, rough] = [memoize(nameKey), memoize(roughly)];
   return (when, clock, bean, { doseG, yieldG, timeS, grindSetting }) => {
-    const content = `${when} ${clock?.time.slice(0, 5) ?? ''}|${nameKey(bean)}|${roughly(doseG)}|${roughly(yieldG)}|${roughly(timeS)}|${roughly(grindSetting)}`;
+    const content = `${when} ${clock?.time.slice(0, 5) ?? ''}|${keyOf(bean)}|${rough(doseG)}|${rough(yieldG)}|${rough(timeS)}|${rough(grindSetting)}`;
     return stableId(`${content}|${countTwins(content)}`);
   };
 }

@@ -85,10 +85,11 @@ export async function dateRows(rows, { questions, notices, pause }) {
   const sheets = [];
   const groups = Object.values(groupBy(written, ({ row }) => `:${row.sheet.name}`));
   for (const group of groups) {
-    const days = toDays(
+    const days = await toDays(
       group,
       order,
       questions.about(sheets.length, groups.length > 1 ? group[0].row.sheet.name : undefined),
+      pause,
     );
     /** @type {DatedRow[]} */
     const dated = [];
@@ -99,6 +100,7 @@ export async function dateRows(rows, { questions, notices, pause }) {
       dated.push({ row, day, clock, usedClock: clock ?? NOON, roastDate: roasted && toRoastDay(roasted, order, day) });
     });
     if (isNewestFirst(dated)) dated.reverse();
+    await pause(1, 1);
     lendClocks(dated);
     sheets.push(dated);
   }

@@ -6,6 +6,7 @@ import sumBy from 'lodash/sumBy';
 
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { LEAP_YEAR, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { formatCount } from '@/redux/model/values/text';
 import { addDays, daysBetween, today } from '@/redux/model/values/time';
 
@@ -64,10 +65,13 @@ function askTurnOfYear(from, to, questions) {
  * @param {{ row: LogRow, date: WrittenDate | null }[]} rows
  * @param {Order} order
  * @param {Questions} questions
- * @returns {(string | null)[]} They are only a guess while a question is open.
+ * @param {import('@/redux/model/readers/files/fileLimits').Pause} pause
+ * @returns {Promise<(string | null)[]>} They are only a guess while a question is open.
  */
-export function toDays(rows, order, questions) {
-  const days = rows.map(({ date }) => date && toDay(date, order, LEAP_YEAR));
+export async function toDays(rows, order, questions, pause) {
+  /** @type {(string | null)[]} */
+  const days = [];
+  await eachWithPauses(rows, pause, ({ date }) => days.push(date && toDay(date, order, LEAP_YEAR)));
   if (!rows.some(({ date }) => date?.parts.length === 2)) return days;
 
   const tomorrow = latestDay();
