@@ -10,6 +10,10 @@
     <meta name="theme-color" content="#EADCC3" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#1A130E" media="(prefers-color-scheme: dark)" />
     <title>Espresso Shot Logger</title>
+    <script>
+      // The first use of the browser's file system is slow, so it starts while the app downloads.
+      navigator.storage?.getDirectory().catch(() => {});
+    </script>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/favicon.svg" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />

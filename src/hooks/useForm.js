@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { readForm } from '@/redux/model/records/form';
 
@@ -32,10 +33,14 @@ export function useForm(entity, base, [changes, setChanges], tempUnit = 'C') {
  * @param {TempUnit} tempUnit
  */
 export function useFormOver(entity, base, changes, change, tempUnit) {
+  // The fields that were left with an error.
   const [left, setLeft] = useState(/** @type {Record<string, boolean>} */ ({}));
   const [wasSubmitted, setSubmitted] = useState(false);
   const form = readForm(entity, base, changes, tempUnit);
 
+  const leave = useLatestCallback((/** @type {string} */ key) => {
+    if (form.errors[key] && !left[key]) setLeft({ ...left, [key]: true });
+  });
   // The handlers keep their identity, so a keystroke redraws only its own field.
   const [handlers] = useState(() =>
     Object.fromEntries(
@@ -44,7 +49,7 @@ export function useFormOver(entity, base, changes, change, tempUnit) {
         {
           onChange: (/** @type {unknown} */ value) => change({ [key]: value }),
 
-          onBlur: () => setLeft((before) => (before[key] ? before : { ...before, [key]: true })),
+          onBlur: () => leave(key),
         },
       ]),
     ),
@@ -63,7 +68,7 @@ export function useFormOver(entity, base, changes, change, tempUnit) {
     blocker: wasSubmitted ? Object.values(form.errors)[0] : undefined,
     /** Shows every error, and returns the record when there is none. */
     submit() {
-      setSubmitted(true);
+      if (!form.record) setSubmitted(true);
       return form.record;
     },
   };

@@ -1,4 +1,6 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
 import { List, ListCell, ListHeading } from '@/components/ui/List';
 import { formatClock, formatPulledAt, formatRecentDay } from '@/redux/model/display/dateText';
@@ -7,6 +9,7 @@ import { joinFacts } from '@/redux/model/values/text';
 import { localDayOf } from '@/redux/model/values/time';
 import { ShotRow } from './ShotRow';
 
+/** @import { ScreenDisplay } from '@/redux/model/display/format' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
 /**
@@ -19,10 +22,32 @@ function headingsOf(shots) {
 }
 
 /**
+ * @param {Omit<Parameters<typeof ShotRow<NamedShot>>[0], 'caption'> & { display: ScreenDisplay, day: string, startsDay: boolean }} props
+ */
+function ShotOfDay({ day, startsDay, ...row }) {
+  const { shot, display } = row;
+  const when = (localDayOf(shot) === day ? formatClock : formatPulledAt)(shot, display);
+  return (
+    <>
+      {startsDay && <ListHeading text={formatRecentDay(day, display)} />}
+      <ListCell isFirst={startsDay}>
+        <ShotRow caption={joinFacts(when, bagNameOf(shot, display))} {...row} />
+      </ListCell>
+    </>
+  );
+}
+
+// A list that is read again has new objects for the same shots.
+const ListedShot = memo(
+  ShotOfDay,
+  ({ shot, ...props }, { shot: next, ...nextProps }) => shallowEqual(shot, next) && shallowEqual(props, nextProps),
+);
+
+/**
  * Shots of any beans, under a heading for each day.
  * @param {Partial<Parameters<typeof List<NamedShot>>[0]> & {
  *   shots: NamedShot[],
- *   display: import('@/redux/model/display/format').ScreenDisplay,
+ *   display: ScreenDisplay,
  *   chosenId?: string,
  *   isTicked?: (id: string) => boolean,
  *   onPress: (shot: NamedShot) => void,
@@ -30,29 +55,22 @@ function headingsOf(shots) {
  */
 export function ShotList({ shots, display, chosenId, isTicked, onPress, ...list }) {
   const headings = useMemo(() => headingsOf(shots), [shots]);
-  const startsDay = (/** @type {number} */ index) => headings[index] !== headings[index - 1];
+  const pressRow = useLatestCallback(onPress);
   return (
     <List
       data={shots}
       keyExtractor={({ id }) => id}
       onEndReachedThreshold={2}
       renderItem={({ item, index }) => (
-        <>
-          {startsDay(index) && <ListHeading text={formatRecentDay(headings[index], display)} />}
-          <ListCell isFirst={startsDay(index)}>
-            <ShotRow
-              shot={item}
-              caption={joinFacts(
-                (localDayOf(item) === headings[index] ? formatClock : formatPulledAt)(item, display),
-                bagNameOf(item, display),
-              )}
-              display={display}
-              isChosen={item.id === chosenId}
-              isTicked={isTicked?.(item.id)}
-              onPress={onPress}
-            />
-          </ListCell>
-        </>
+        <ListedShot
+          shot={item}
+          day={headings[index]}
+          startsDay={headings[index] !== headings[index - 1]}
+          display={display}
+          isChosen={item.id === chosenId}
+          isTicked={isTicked?.(item.id)}
+          onPress={pressRow}
+        />
       )}
       {...list}
     />

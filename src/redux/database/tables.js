@@ -46,7 +46,8 @@ export const selectRecords = async (sql, entity, clauses = '', params = [], keys
  * @param {string | null} id
  * @returns {Promise<Records[E] | undefined>}
  */
-export const findRecord = async (sql, entity, id) => (await selectRecords(sql, entity, 'WHERE id = ?', [id]))[0];
+export const findRecord = async (sql, entity, id) =>
+  id === null ? undefined : (await selectRecords(sql, entity, 'WHERE id = ?', [id]))[0];
 
 const NAMED_SHOTS = `SELECT ${columnsOf('shots')},
   ${LIBRARY_KINDS.map((kind) => `(SELECT name FROM ${kind} WHERE ${kind}.id = ${REFERENCE_KEYS[kind]}) AS ${NAME_KEYS[kind]}`)},

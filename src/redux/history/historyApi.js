@@ -1,5 +1,6 @@
 import { api, read } from '@/redux/api';
-import { PAGE_SIZE, selectGrindUse, selectPage, selectSummary } from './historySql';
+import { readAhead } from '@/redux/app/readAhead';
+import { PAGE_SIZE, selectGrindUse, selectMeans, selectPage, selectSummary } from './historySql';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
@@ -19,8 +20,13 @@ export const historyApi = api.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     grindUse: build.query({ queryFn: read(selectGrindUse), providesTags: ['log'] }),
+    means: build.query({ queryFn: read(selectMeans), providesTags: ['log'] }),
     summary: build.query({ queryFn: read(selectSummary), providesTags: ['log'] }),
   }),
 });
 
-export const { useHistoryInfiniteQuery, useSummaryQuery, useGrindUseQuery } = historyApi;
+export const { useHistoryInfiniteQuery, useMeansQuery, useSummaryQuery, useGrindUseQuery } = historyApi;
+
+/** @param {HistoryFilter} filter */
+export const readHistoryAhead = (filter) =>
+  readAhead(historyApi.endpoints.history.initiate(filter), historyApi.endpoints.means.initiate(filter));

@@ -20,9 +20,11 @@ export const DERIVED = /** @type {Record<string, string>} */ ({
   extraction: 'yieldG / doseG * tdsPercent',
 });
 
+const MEANS = ['doseG', 'yieldG', 'timeS', 'ratio'].map((key) => `avg(${DERIVED[key] ?? key}) AS "${key}.mean"`);
+
 const AGGREGATES = SUMMARISED.flatMap(({ key, kind }) =>
   Object.entries({ n: 'count', mean: 'avg', ...(kind !== 'rating' && { min: 'min', max: 'max' }) }).map(
-    ([name, aggregate]) => `${aggregate}(${DERIVED[key] ?? key}) AS "${key}.${name}"`,
+    ([name, sqlName]) => `${sqlName}(${DERIVED[key] ?? key}) AS "${key}.${name}"`,
   ),
 );
 
@@ -46,14 +48,21 @@ export async function selectPage(sql, filter, after, size = PAGE_SIZE) {
  * @param {Sql} sql
  * @param {HistoryFilter} filter
  * @returns {Promise<Summary>}
+ * @param {string[]} columns
  */
-export async function selectSummary(sql, filter) {
+async function aggregate(sql, filter, columns) {
   const { where, params } = await whereOf(sql, filter);
   // That index holds the searched text, in a third of the table's size.
   const index = where && !isFiltering({ ...filter, search: '' }) ? 'INDEXED BY shots_in_order' : '';
-  const [row] = await sql.all(`SELECT count(*) AS count, ${AGGREGATES} FROM shots ${index} ${where}`, params);
+  const [row] = await sql.all(`SELECT count(*) AS count, ${columns} FROM shots ${index} ${where}`, params);
   return /** @type {Summary} */ (zipObjectDeep(Object.keys(row), Object.values(row)));
 }
+
+/** The count, and the means of the recipe alone. @type {(sql: Sql, filter: HistoryFilter) => Promise<Summary>} */
+export const selectMeans = (sql, filter) => aggregate(sql, filter, MEANS);
+
+/** @type {typeof selectMeans} */
+export const selectSummary = (sql, filter) => aggregate(sql, filter, AGGREGATES);
 
 /**
  * Each grinder's settings among the matching shots.

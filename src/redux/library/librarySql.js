@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy';
+import zipObject from 'lodash/zipObject';
 
 import { findRecord, selectRecords, upsertRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
@@ -15,9 +16,8 @@ import { writeItemDraft } from './itemDrafts';
  * @param {Sql} sql
  */
 export async function selectLibrary(sql) {
-  const entries = [];
-  for (const kind of LIBRARY_LISTS) entries.push([kind, await selectRecords(sql, kind, 'ORDER BY createdAt DESC, id')]);
-  return /** @type {Library} */ (Object.fromEntries(entries));
+  const lists = await Promise.all(LIBRARY_LISTS.map((kind) => selectRecords(sql, kind, 'ORDER BY createdAt DESC, id')));
+  return /** @type {Library} */ (zipObject(LIBRARY_LISTS, lists));
 }
 
 /** @typedef {{ shots: number, lastUse: string | null, gramsLogged: number }} Usage Only a bean's has its grams. */

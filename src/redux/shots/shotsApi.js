@@ -1,4 +1,5 @@
 import { api, read, write } from '@/redux/api';
+import { readAhead } from '@/redux/app/readAhead';
 import { selectBeanPage, selectLog } from './beanSql';
 import { changeShot, selectBest, selectShot, selectShotDetail } from './shotSql';
 
@@ -18,6 +19,9 @@ export const shotsApi = api.injectEndpoints({
 });
 
 export const { useLogQuery, useBeanPageQuery, useShotQuery, useBestQuery, useShotDetailQuery } = shotsApi;
+
+/** @param {string} id */
+export const readShotAhead = (id) => readAhead(shotsApi.endpoints.shotDetail.initiate(id, { forceRefetch: true }));
 
 /**
  * Stores a note as it is typed. Screens refresh later, on `noteFinished`.

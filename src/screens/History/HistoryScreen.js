@@ -18,9 +18,8 @@ import { useSearchText } from '@/hooks/useSearchText';
 import { useSelection } from '@/hooks/useSelection';
 import { useShotPages } from '@/hooks/useShotPages';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { filterChanged, filterCleared } from '@/redux/history/filterSlice';
-import { useSummaryQuery } from '@/redux/history/historyApi';
+import { readHistoryAhead, useMeansQuery } from '@/redux/history/historyApi';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { describeFilter } from '@/redux/model/display/filterText';
 import { isFiltering, NO_FILTER } from '@/redux/model/records/historyFilter';
@@ -28,6 +27,7 @@ import { FilterSheet } from './FilterSheet';
 import { SelectedShots } from './SelectedShots';
 import { ShotPane } from './ShotPane';
 import { SummaryBar } from './SummaryBar';
+import { useFigures } from './useFigures';
 import { useShownShot } from './useShownShot';
 
 /** @import { NamedShot } from '@/redux/model/records/records' */
@@ -38,10 +38,7 @@ export default function HistoryScreen() {
   const filter = useAppSelector((state) => state.filter);
   const { query, shots, loadMore } = useShotPages(filter);
   // Asked for after the rows, since they share one queue.
-  const focus = useWhileFocused();
-  const totals = useSummaryQuery(filter, focus);
-  // Behind another screen the last figures stay; in front, another filter's must not.
-  const summary = focus.skip ? totals.data : totals.currentData;
+  const { summary, error } = useFigures(useMeansQuery, filter);
   const library = useLibraryQuery().data;
   const searchText = useSearchText(filter.search, (search) => dispatch(filterChanged({ search })));
   const [showsFilter, setShowsFilter] = useState(false);
@@ -73,7 +70,7 @@ export default function HistoryScreen() {
           />
         ))}
       </View>
-      <SummaryBar filter={filter} summary={summary} error={totals.error} display={display} />
+      <SummaryBar filter={filter} summary={summary} error={error} display={display} />
     </View>
   );
   const empty = isFiltering(filter) ? (
@@ -139,7 +136,8 @@ export default function HistoryScreen() {
           filter={filter}
           library={library}
           onDismiss={() => setShowsFilter(false)}
-          onApply={(chosen) => {
+          onApply={async (chosen) => {
+            await dispatch(readHistoryAhead({ ...filter, ...chosen }));
             setShowsFilter(false);
             dispatch(filterChanged(chosen));
           }}

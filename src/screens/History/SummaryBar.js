@@ -14,6 +14,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { openExport } from '@/hooks/routes';
+import { useSummaryQuery } from '@/redux/history/historyApi';
 import { formatAmount, formatRecipe, formatValue, labelWithUnit } from '@/redux/model/display/format';
 import { formatMean } from '@/redux/model/display/statisticsText';
 import { describeError } from '@/redux/model/problems/errors';
@@ -21,6 +22,7 @@ import { FIELD, SUMMARISED } from '@/redux/model/records/fields';
 import { countOf } from '@/redux/model/values/countOf';
 import { formatCount, joinFacts } from '@/redux/model/values/text';
 import { GrindUse } from './GrindUse';
+import { useFigures } from './useFigures';
 
 /** @import { Summary } from '@/redux/history/historySql' */
 /** @import { Display } from '@/redux/model/display/format' */
@@ -40,9 +42,13 @@ function rowsOf(summary, display) {
   });
 }
 
-/** @param {{ summary: Summary, display: Display }} props */
-function SummaryTable({ summary, display }) {
+/** @param {{ filter: HistoryFilter, display: Display }} props */
+function SummaryTable({ filter, display }) {
   const styles = useStyles();
+  const { summary, error } = useFigures(useSummaryQuery, filter);
+  if (error) return <Notice isError text={describeError(error)} />;
+  if (!summary) return null;
+
   const columns = [t`Mean`, t`Min`, t`Max`, t({ message: 'n', comment: 'How many shots a mean is of' })];
   return (
     <View style={styles.table}>
@@ -107,7 +113,7 @@ export function SummaryBar({ filter, summary, error, display }) {
         </View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
       </Tappable>
-      {isOpen && summary && <SummaryTable summary={summary} display={display} />}
+      {isOpen && summary && <SummaryTable filter={filter} display={display} />}
       {isOpen && summary && <GrindUse filter={filter} />}
       <Columns least={110} gap={0}>
         <Button kind="plain" icon="chart-line" label={t`Statistics`} onPress={() => router.navigate('/statistics')} />

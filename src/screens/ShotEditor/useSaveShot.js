@@ -6,7 +6,6 @@ import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import { changeFields } from '@/redux/shots/editor/editDraft';
 import { saveDraft } from '@/redux/shots/editor/saveDraft';
-import { shotsApi } from '@/redux/shots/shotsApi';
 
 /** @import { FormValues } from '@/redux/model/records/form' */
 /** @import { SaveQuestion, Settled } from '@/redux/shots/editor/saveDraft' */
@@ -29,8 +28,6 @@ export function useSaveShot(leave) {
       Keyboard.dismiss();
       if ('about' in outcome) return setAsked({ question: outcome, settled });
 
-      // With its data at hand, the detail screen draws once.
-      await dispatch(shotsApi.endpoints.shotDetail.initiate(outcome.id, { subscribe: false }));
       // A Shot detail behind the editor shows this shot instead, so rounds of Duplicate and Save add no screens.
       leave(() => router.dismissTo(`/shot/${outcome.id}`));
     });

@@ -3,6 +3,7 @@ import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { transaction } from '@/redux/database/database';
 import { baseOf, isBlankShot, momentNow, readDraftForm } from '@/redux/model/records/shotDraft';
 import { parseNumber } from '@/redux/model/values/numbers';
+import { readShotAhead } from '@/redux/shots/shotsApi';
 import { addShot, changeShot, placeInMinute } from '@/redux/shots/shotSql';
 import { deleteDraft } from './draftSql';
 import { editorClosed, editorOf } from './editorSlice';
@@ -73,6 +74,9 @@ export const saveDraft =
     });
     if (outcome === 'bestIsTaken') return { about: 'best' };
     if (!editor.edited) dispatch(preferencesChanged({ lastBeanId: record.beanId }));
+    // Shot detail is read first: the screens behind it are refreshed only when no query is under way.
+    const detail = dispatch(readShotAhead(record.id));
     dispatch(api.util.invalidateTags(['log']));
+    await detail;
     return { id: record.id };
   };
