@@ -1,3 +1,4 @@
+import { loadLog, seededLog } from './support/logs.mjs';
 import { expect, test } from './support/test.mjs';
 import { drawn } from './support/touch.mjs';
 import { bestSpot, openBeanWithTwins } from './support/tours/charts.mjs';
@@ -58,4 +59,28 @@ test('labels grow with the text, and none repeats, overlaps or leaves the chart'
   const ratios = await labels(app).filter({ hasText: '1:' }).allTextContents();
   expect(ratios.length).toBeGreaterThan(1);
   expect([...new Set(ratios)]).toEqual(ratios);
+});
+
+test('a bean with very many shots and grinders shows the latest of each, and the rest when asked', async ({
+  app,
+  page,
+}) => {
+  const log = await seededLog({ shots: 600, beans: 1 });
+  log.grinders = [1, 2, 3, 4].map((number) => ({ ...log.grinders[0], id: `mill-${number}`, name: `Mill ${number}` }));
+  log.shots.forEach((shot, index) => Object.assign(shot, { grinderId: `mill-${(index % 4) + 1}`, timeS: 28 }));
+  await loadLog(app, log);
+  await app.tap('Dial-in and bean page');
+  const row = (number) => page.getByRole('button', { name: new RegExp(`^Shot ${number}[:,]`) });
+  await expect(app.text('The charts and the table show the shots from number 101 on.')).toBeVisible();
+  await expect(chart(app)).toHaveAccessibleName(/500 shots.*shot 101,.*shot 600,/);
+  await expect(row(101)).toBeAttached();
+  await app.tap('Show all');
+  await expect(chart(app)).toHaveAccessibleName(/600 shots.*shot 1,.*shot 600,/);
+  await expect(row(1)).toBeAttached();
+
+  await app.radio('Grind').click();
+  const names = app.region('Charts').getByText(/^Mill/);
+  await expect(names).toHaveText(['Mill 4', 'Mill 3']);
+  await app.tap('Show more');
+  await expect(names).toHaveText(['Mill 4', 'Mill 3', 'Mill 2', 'Mill 1']);
 });

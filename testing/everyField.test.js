@@ -54,7 +54,7 @@ describe.each(SHOT_FIELDS)('$key', (field) => {
   test('is carried over as its row says, and charted when it is a number', async () => {
     const carried = await app.database.enqueue((sql) => selectCarryOver(sql, 'bean'));
     expect(carried[field.key]).toBe(field.carried ? shot[field.key] : undefined);
-    const { shots } = await app.database.enqueue((sql) => selectBeanPage(sql, 'bean'));
+    const { shots } = await app.database.enqueue((sql) => selectBeanPage(sql, { beanId: 'bean' }));
     if (MEASURES.includes(field)) expect(pointsOver(shots, field).at(-1).y).toBe(fieldValue(field, shot));
   });
 });

@@ -156,4 +156,9 @@ export const MIGRATIONS = [
     updatedAt TEXT NOT NULL
   ) STRICT;
   `,
+  `
+  -- Long notes are searched where they are. One with other letters than ASCII's keeps its copy until it is saved again.
+  UPDATE shots SET searchText = char(9) || substr(searchText, length(notes) + 1)
+  WHERE length(notes) > 200 AND substr(searchText, 1, length(notes) + 1) = lower(notes) || char(10);
+  `,
 ];

@@ -1,14 +1,11 @@
 // Records to rows and back. Columns carry the records' own keys.
 import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
 import { LIBRARY_KINDS, NAME_KEYS, REFERENCE_KEYS } from '@/redux/model/records/records';
-import { foldForSearch } from '@/redux/model/values/search';
 import { BOUND_ROWS } from './schema';
+import { searchColumnOf } from './searchText';
 
 /** @import { Entity, NamedShot, Records } from '@/redux/model/records/records' */
 /** @import { Params, Sql } from './database' */
-
-/** The fields behind a shot's `searchText` column. */
-const SEARCHED_KEYS = ['notes', 'grindSetting'];
 
 /**
  * @param {Entity} entity
@@ -79,11 +76,11 @@ export const selectNamedShots = async (sql, clauses, params = []) =>
  */
 export async function upsertRecords(sql, entity, records) {
   const keys = keysOf(ENTITY_FIELDS[entity]);
-  const searched = entity === 'shots' && SEARCHED_KEYS;
-  const columns = searched ? [...keys, 'searchText'] : keys;
+  const isSearched = entity === 'shots';
+  const columns = isSearched ? [...keys, 'searchText'] : keys;
   const rows = records.map((/** @type {Record<string, unknown>} */ record) => {
     const row = keys.map((key) => record[key]);
-    if (searched) row.push(foldForSearch(searched.map((key) => record[key]).join('\n')));
+    if (isSearched) row.push(searchColumnOf(/** @type {any} */ (record)));
     return row;
   });
   await sql.run(

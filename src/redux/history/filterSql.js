@@ -1,4 +1,5 @@
 // A filter as the WHERE clause of a query over `shots`.
+import { placesOfWord } from '@/redux/database/searchText';
 import { selectLibrary } from '@/redux/library/librarySql';
 import { searchTextOf } from '@/redux/model/display/itemText';
 import { bagsOfCoffee, valueKey } from '@/redux/model/records/coffees';
@@ -90,8 +91,7 @@ function itemConditionsOf(filter, library) {
       const found = /** @type {LibraryItem[]} */ (library[kind]).filter((item) => hasWords(searchTextOf(item), [word]));
       return found.length > 0 ? [amongItems(kind, found)] : [];
     });
-    // instr has no wildcards, so % and _ are plain characters.
-    const places = [...spellingsOf(word).map((spelling) => ['instr(searchText, ?)', spelling]), ...inItems];
+    const places = [...spellingsOf(word).flatMap(placesOfWord), ...inItems];
     conditions.push([`(${places.map(([condition]) => condition).join(' OR ')})`, ...places.map(([, param]) => param)]);
   }
   return conditions;

@@ -43,7 +43,7 @@ test.each([
   ["a grinder's last setting", (sql) => selectSettings(sql, shot.beanId, shot.grinderId)],
   ['a place within a minute', (sql) => placeInMinute(sql, shot)],
   ['a save', (sql) => addShot(sql, { shot: { ...shot, id: 'new', isPersonalBest: true }, replacesBest: true })],
-  ['the bean page', (sql) => selectBeanPage(sql, shot.beanId)],
+  ['the bean page', (sql) => selectBeanPage(sql, shot)],
   ['a page of History', pageOf({})],
   ["a bean's page", pageOf({ beanId: shot.beanId })],
   ["a grinder's page", pageOf({ grinderId: shot.grinderId })],

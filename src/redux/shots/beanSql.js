@@ -1,7 +1,7 @@
 // What Log and the bean page show of one bean.
 import sortBy from 'lodash/sortBy';
 
-import { findRecord, NEWEST_FIRST, OLDEST_FIRST, selectNamedShots, selectRecords } from '@/redux/database/tables';
+import { findRecord, NEWEST_FIRST, selectNamedShots, selectRecords } from '@/redux/database/tables';
 import { keysOf, MEASURES } from '@/redux/model/records/fields';
 import { addDays, today } from '@/redux/model/values/time';
 import { selectEarlierBags } from './bagSql';
@@ -11,6 +11,7 @@ import { selectBest, selectLast } from './shotSql';
 /** @import { Bean } from '@/redux/model/records/records' */
 
 const RECENT_SHOTS = 8;
+const SHOTS_OF_PAGE = 500;
 const RECENT_BAGS = 6;
 const RECENT_DAYS = 30;
 
@@ -74,16 +75,16 @@ export async function selectLog(sql, chosenBeanId) {
 
 /**
  * @param {Sql} sql
- * @param {string} beanId
+ * @param {{ beanId: string, isWhole?: boolean }} asked Unless it is whole, a page has the latest shots alone.
  */
-export async function selectBeanPage(sql, beanId) {
+export async function selectBeanPage(sql, { beanId, isWhole }) {
   const bean = await findRecord(sql, 'beans', beanId);
   if (!bean) return null;
   /** @type {import('@/redux/model/display/dialIn').DialInShot[]} */
   const shots = await sql.all(
     `SELECT id, pulledAt, utcOffsetMinutes, grinderId, grindSetting, ${keysOf(MEASURES.filter(({ derive }) => !derive))}
-     FROM shots WHERE beanId = ? ${OLDEST_FIRST}`,
-    [beanId],
+     FROM shots WHERE beanId = ? ${NEWEST_FIRST} LIMIT ?`,
+    [beanId, isWhole ? -1 : SHOTS_OF_PAGE],
   );
-  return { bean, shots, best: await selectBest(sql, beanId), ...(await selectBagUse(sql, beanId)) };
+  return { bean, shots: shots.reverse(), best: await selectBest(sql, beanId), ...(await selectBagUse(sql, beanId)) };
 }

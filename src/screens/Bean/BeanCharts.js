@@ -24,10 +24,11 @@ const toOption = (field) => ({ value: field.key, label: shortLabelOf(field) });
 /**
  * @param {object} props
  * @param {import('@/redux/model/display/dialIn').DialInShot[]} props.shots
+ * @param {number} props.firstNumber
  * @param {string | undefined} props.bestId
  * @param {import('@/redux/model/display/format').ScreenDisplay} props.display
  */
-export function BeanCharts(props) {
+export function BeanCharts({ firstNumber, ...props }) {
   const [chart, setChart] = useState(FIELD.timeS);
   const others = MEASURES.filter(
     (field) => !FIRST_CHARTS.includes(field) && props.shots.some((shot) => fieldValue(field, shot) !== null),
@@ -51,7 +52,7 @@ export function BeanCharts(props) {
           {chart === FIELD.grindSetting ? (
             <GrindCharts {...props} grinders={grinders} height={HEIGHT} onOpen={openShot} />
           ) : (
-            <SeriesChart {...props} measure={chart} height={HEIGHT} onOpen={openShot} />
+            <SeriesChart {...props} firstNumber={firstNumber} measure={chart} height={HEIGHT} onOpen={openShot} />
           )}
         </View>
       </Card>

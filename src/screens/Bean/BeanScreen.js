@@ -11,6 +11,7 @@ import { Section } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { Footnote } from '@/components/ui/Footnote';
 import { List } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Unloaded } from '@/components/ui/Unloaded';
@@ -20,7 +21,7 @@ import { useFinishBag } from '@/hooks/useFinishBag';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { formatRecentDay } from '@/redux/model/display/dateText';
-import { joinFacts } from '@/redux/model/values/text';
+import { formatCount, joinFacts } from '@/redux/model/values/text';
 import { localDayOf } from '@/redux/model/values/time';
 import { useBeanPageQuery } from '@/redux/shots/shotsApi';
 import { BeanCharts } from './BeanCharts';
@@ -33,7 +34,8 @@ const PINNED = /** @type {const} */ ({ position: 'absolute', top: 0, left: GUTTE
 export default function BeanScreen() {
   const display = useDisplay();
   const { id } = /** @type {{ id: string }} */ (useLocalSearchParams());
-  const query = useBeanPageQuery(id, useWhileFocused());
+  const [isWhole, setWhole] = useState(false);
+  const query = useBeanPageQuery({ beanId: id, isWhole }, useWhileFocused());
   const finish = useFinishBag();
   const grinders = useLibraryQuery().data?.grinders;
   const [headTop, setHeadTop] = useState(Infinity);
@@ -47,7 +49,8 @@ export default function BeanScreen() {
       </Screen>
     );
   }
-  const { bean, shots, best, gramsLogged } = query.data;
+  const { bean, shots, best, gramsLogged, shotCount } = query.data;
+  const firstNumber = shotCount - shots.length + 1;
 
   const namesGrinder = uniq(shots.map(({ grinderId }) => grinderId)).filter(Boolean).length > 1;
   const order = (
@@ -75,11 +78,19 @@ export default function BeanScreen() {
             display={display}
             onOpen={openShot}
           />
-          <BeanCharts shots={shots} bestId={best?.id} display={display} />
+          {firstNumber > 1 && (
+            <Notice
+              text={t`The charts and the table show the shots from number ${{ number: formatCount(firstNumber) }} on.`}
+              action={
+                <Button kind="plain" label={t`Show all`} busy={query.isFetching} onPress={() => setWhole(true)} />
+              }
+            />
+          )}
+          <BeanCharts firstNumber={firstNumber} shots={shots} bestId={best?.id} display={display} />
           <Section title={t`Dial-in`} action={shots.length > 1 && order}>
             <Footnote
               text={plural(
-                { count: shots.length },
+                { count: shotCount },
                 {
                   one: '# shot. A tint marks a change from the shot before.',
                   other: '# shots. A tint marks a change from the shot before.',
@@ -134,7 +145,7 @@ export default function BeanScreen() {
             <DialInRow
               shot={item}
               before={shots[position - 1]}
-              number={position + 1}
+              number={firstNumber + position}
               isBest={item.id === best?.id}
               caption={joinFacts(
                 startsDay && formatRecentDay(localDayOf(item), display),

@@ -1,7 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
+import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
 import { describeSeries, grindPoints } from '@/redux/model/display/dialIn';
@@ -10,6 +12,9 @@ import { asTyped } from '@/redux/model/values/numbers';
 import { Plot } from './Plot';
 import { axisOf } from './SeriesChart';
 
+const CHARTS_AT_FIRST = 2;
+const CHARTS_A_TAP = 10;
+
 /**
  * Time against grind setting, a chart for each grinder.
  * @param {import('./Plot').ChartProps & { grinders: import('@/redux/model/records/records').Equipment[] }} props
@@ -17,9 +22,10 @@ import { axisOf } from './SeriesChart';
 export default function GrindCharts({ grinders, ...chart }) {
   const { shots, bestId, display } = chart;
   const { grinders: groups, leftOut } = grindPoints(shots);
+  const [shown, setShown] = useState(CHARTS_AT_FIRST);
   return (
     <View style={layout.stack}>
-      {groups.map(({ grinderId, points }) => (
+      {groups.slice(0, shown).map(({ grinderId, points }) => (
         <View key={grinderId} style={layout.tight}>
           <Text variant="caption">{grinders.find(({ id }) => id === grinderId)?.name ?? t`No grinder`}</Text>
           <Plot
@@ -31,6 +37,9 @@ export default function GrindCharts({ grinders, ...chart }) {
           />
         </View>
       ))}
+      {groups.length > shown && (
+        <Button kind="plain" label={t`Show more`} onPress={() => setShown(shown + CHARTS_A_TAP)} />
+      )}
       {leftOut > 0 && (
         <Footnote
           text={plural(leftOut, {

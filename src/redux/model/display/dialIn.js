@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
 import min from 'lodash/min';
+import sortBy from 'lodash/sortBy';
 
 import { FIELD, fieldValue, HEADLINES, shortLabelOf } from '@/redux/model/records/fields';
 import { countOf } from '@/redux/model/values/countOf';
@@ -41,20 +42,21 @@ export const pointsOver = (shots, measure, firstNumber = 1) =>
   shots.map((shot, index) => ({ id: shot.id, x: firstNumber + index, y: fieldValue(measure, shot) }));
 
 /**
- * Time against grind, apart for each grinder, since their scales differ.
+ * Time against grind, apart for each grinder, since their scales differ. The grinder that was used last comes first.
  * @param {DialInShot[]} shots
  */
 export function grindPoints(shots) {
   const plotted = shots
-    .map((shot) => ({
+    .map((shot, index) => ({
       id: shot.id,
+      index,
       grinderId: shot.grinderId,
       x: parseNumber(shot.grindSetting ?? '') ?? NaN,
       y: shot.timeS,
     }))
     .filter(({ x, y }) => Number.isFinite(x) && y !== null);
   return {
-    grinders: Object.values(groupBy(plotted, 'grinderId')).map((points) => ({
+    grinders: sortBy(groupBy(plotted, 'grinderId'), (points) => -(points.at(-1)?.index ?? 0)).map((points) => ({
       grinderId: points[0].grinderId,
       points,
     })),

@@ -1,0 +1,36 @@
+// The column in which a shot's own text is searched. The index of History holds it too, so a search reads no table.
+import uniq from 'lodash/uniq';
+
+import { foldForSearch } from '@/redux/model/values/search';
+
+/** A longer note is searched where it is, and not stored twice more. */
+const LONGEST_COPIED_NOTE = 200;
+
+/** It starts the column of a shot with such a note. No word of a search holds a tab. */
+const LONG_NOTE_MARK = '\t';
+
+/** What SQLite's `lower` does. */
+const lowerAscii = (/** @type {string} */ text) => text.replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
+
+/**
+ * The words of a note that `lower` alone does not make searchable.
+ * @param {string} note
+ */
+const foreignWordsOf = (note) =>
+  uniq(note.split(/\s+/).filter((word) => /[^ -~]/.test(word) && foldForSearch(word) !== lowerAscii(word)));
+
+/** @param {Pick<import('@/redux/model/records/records').Shot, 'notes' | 'grindSetting'>} shot */
+export function searchColumnOf({ notes, grindSetting }) {
+  const copied = notes && notes.length > LONGEST_COPIED_NOTE ? LONG_NOTE_MARK + foreignWordsOf(notes).join(' ') : notes;
+  return foldForSearch([copied, grindSetting].join('\n'));
+}
+
+/**
+ * The conditions under which a shot's own text holds a folded word. `instr` has no wildcards, so % and _ are plain.
+ * @param {string} word
+ * @returns {[condition: string, param: string][]}
+ */
+export const placesOfWord = (word) => [
+  ['instr(searchText, ?)', word],
+  [`(unicode(searchText) = ${LONG_NOTE_MARK.charCodeAt(0)} AND instr(lower(notes), ?))`, word],
+];
