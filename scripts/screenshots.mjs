@@ -41,6 +41,8 @@ await take('bean', 'dark');
 await app.tap('Back');
 await app.tab('History');
 await take('history', 'dark');
+await page.setViewportSize({ width: 1180, height: 820 });
+await take('tablet', 'light');
 
 await browser.close();
 server.close();

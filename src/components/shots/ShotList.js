@@ -1,5 +1,5 @@
+import isEqual from 'lodash/isEqual';
 import { memo, useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 
 import { List, ListCell, ListHeading } from '@/components/ui/List';
@@ -38,10 +38,7 @@ function ShotOfDay({ day, startsDay, ...row }) {
 }
 
 // A list that is read again has new objects for the same shots.
-const ListedShot = memo(
-  ShotOfDay,
-  ({ shot, ...props }, { shot: next, ...nextProps }) => shallowEqual(shot, next) && shallowEqual(props, nextProps),
-);
+const ListedShot = memo(ShotOfDay, isEqual);
 
 /**
  * Shots of any beans, under a heading for each day.

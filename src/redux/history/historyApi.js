@@ -27,6 +27,13 @@ export const historyApi = api.injectEndpoints({
 
 export const { useHistoryInfiniteQuery, useMeansQuery, useSummaryQuery, useGrindUseQuery } = historyApi;
 
-/** @param {HistoryFilter} filter */
-export const readHistoryAhead = (filter) =>
-  readAhead(historyApi.endpoints.history.initiate(filter), historyApi.endpoints.means.initiate(filter));
+/**
+ * @param {Partial<HistoryFilter>} [changes] That are about to be made to the filter.
+ * @returns {import('@/redux/store').Thunk<Promise<void>>}
+ */
+export const readHistoryAhead = (changes) => (dispatch, getState) => {
+  const filter = { ...getState().filter, ...changes };
+  return dispatch(
+    readAhead(historyApi.endpoints.history.initiate(filter), historyApi.endpoints.means.initiate(filter)),
+  );
+};

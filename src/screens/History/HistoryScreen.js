@@ -137,7 +137,7 @@ export default function HistoryScreen() {
           library={library}
           onDismiss={() => setShowsFilter(false)}
           onApply={async (chosen) => {
-            await dispatch(readHistoryAhead({ ...filter, ...chosen }));
+            await dispatch(readHistoryAhead(chosen));
             setShowsFilter(false);
             dispatch(filterChanged(chosen));
           }}

@@ -6,6 +6,8 @@ import { COLUMN, makeStyles, useColors } from '@/components/theme/theme';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useFrontOnly } from '@/components/ui/useFrontOnly';
+import { useAppDispatch } from '@/hooks/useStore';
+import { readHistoryAhead } from '@/redux/history/historyApi';
 
 /** @typedef {{ name: string, label: string, icon: import('@/components/theme/Icon').IconName }} Tab */
 
@@ -18,6 +20,12 @@ import { useFrontOnly } from '@/components/ui/useFrontOnly';
 export function TabBar({ tabs, current, onChoose }) {
   const styles = useStyles();
   const colors = useColors();
+  const dispatch = useAppDispatch();
+  /** @param {string} name */
+  async function choose(name) {
+    if (name === 'history') await dispatch(readHistoryAhead());
+    onChoose(name);
+  }
 
   const frontOnly = useFrontOnly();
   const { bottom, left, right } = useSafeAreaInsets();
@@ -35,7 +43,7 @@ export function TabBar({ tabs, current, onChoose }) {
               role="tab"
               aria-label={label}
               aria-selected={name === current}
-              onPress={() => onChoose(name)}
+              onPress={() => choose(name)}
               style={[styles.tab, name === current && styles.current]}
             >
               <Icon name={icon} size={24} color={colors[tone]} />
