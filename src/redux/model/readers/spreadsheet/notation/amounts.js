@@ -3,12 +3,15 @@ import { parseNumber } from '@/redux/model/values/numbers';
 import { UNITS } from './headers';
 
 const BLANK_CELL = /^([-–—?.]*|n\/?a|null|nan|none|#(n\/a|nv|div\/0!|value!|ref!))$/i;
-const AMOUNT = /^([+-]?[\d.,]+)(?:e([+-]?\d+))? ?°? ?([a-z]*|%)\.?$/;
-const MINUTES_AND_SECONDS = /^(\d{1,2})? ?(?::|'|′|m|min) ?(\d{1,2}(?:[.,]\d+)?) ?(?:s|sec|"|′′|min)?$/;
+const AMOUNT = /^([+-]?[\d.,]+)(?:e([+-]?\d+))? ?°? ?([a-z\u3040-\ud7ff]*|%)\.?$/;
+const MINUTES_AND_SECONDS = /^(\d{1,2})? ?(?::|'|′|m|min|分) ?(\d{1,2}(?:[.,]\d+)?) ?(?:s|sec|"|′′|min|秒)?$/;
 const HOURS_MINUTES_AND_SECONDS = /^(\d{1,2}):(\d\d):(\d\d(?:[.,]\d+)?)$/;
-const RATING = /^([+-]?[\d.,]+) ?(?:(?:\/|of|out of|von|sur|su|de) ?(\d+)|(%))? ?(stars?|sterne?|[★⭐*])?$/;
+const RATING = /^([+-]?[\d.,]+) ?(?:(?:\/|of|out of|von|sur|su|de) ?(\d+)|(%))? ?(stars?|sterne?|[★⭐*点分星])?$/;
 const STARS = /^([★⭐🌟*]*)(½?)([☆✩]*)$/u;
-const VALUE = /^\s*[-+]?\d[\d\s.,:/T+Z-]*[a-z]{0,2}\s*$/i;
+const YES =
+  /^(true|yes|y|x|1|best|pb|ja|wahr|oui|vrai|s[iíì]m?|vero|verdadero|verdadeiro|waar|tak|prawda|はい|[*★⭐✓✔✅是○◎])$/;
+const NO = /^(false|no|n|0|nein|falsch|non|faux|falso|não|nee|onwaar|nie|fałsz|いいえ|否)$/;
+const VALUE = /^\s*[-+]?\d[\d\s.,:/T+Z-]*[a-z秒克]{0,2}\s*$/i;
 const BEFORE_VALUE = /^(?:[~≈∼±*_`\s]|(?:circa|ca|approx|about|around|etwa|env|aprox)\b\.?)+/;
 const AFTER_VALUE = /[?!*_`~\s]*(?:[([].*|(?:\s[-–]|[,;])\s\D*|-?ish)?$/;
 const PAIR_SIGN = /->|=>|[/→➔>:]|\bin\b[ ,/]*(?=\d)/;
@@ -133,8 +136,8 @@ export function readRatio(cell) {
  */
 export function readFlag(cell) {
   const text = plainText(cell).replace('\ufe0f', '');
-  if (/^(true|yes|y|x|1|best|pb|ja|wahr|oui|vrai|s[iíì]m?|vero|verdadero|waar|[*★⭐✓✔✅])$/.test(text)) return true;
-  return /^(false|no|n|0|nein|falsch|non|faux|falso|não|nee|onwaar)$/.test(text) ? false : null;
+  if (YES.test(text)) return true;
+  return NO.test(text) ? false : null;
 }
 
 /**

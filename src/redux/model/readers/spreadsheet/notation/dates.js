@@ -17,18 +17,18 @@ import { plainText } from './amounts';
  */
 
 const MONTHS = [
-  /^(jan|ene|gen)/,
-  /^(feb|fev)/,
-  /^(mar(s|z|ch|zo|co)?$|maart|maer|mrz|mrt)/,
-  /^(apr|avr|abr)/,
-  /^(may|mai|mag|mei)/,
-  /^(jun|juin|giu)/,
-  /^(jul|juil|lug)/,
-  /^(aug|aou|ago)/,
-  /^(sep|set)/,
-  /^(oct|okt|ott|out)/,
-  /^nov/,
-  /^(dec|dez|dic)/,
+  /^(jan|ene|gen|sty(cz|$))/,
+  /^(feb|fev|lut(y|ego)?$)/,
+  /^(mar(s|z|ch|zo|co|zec|ca)?$|maart|maer|mrz|mrt)/,
+  /^(apr|avr|abr|kwi(e[tc]|$))/,
+  /^(may|mai|mag|mei|maja?$)/,
+  /^(jun|juin|giu|cze(rw|$))/,
+  /^(jul|juil|lug|lip(iec|ca)?$)/,
+  /^(aug|aou|ago|sie(rp|$))/,
+  /^(sep|set|wrz)/,
+  /^(oct|okt|ott|out|paz(dz|$))/,
+  /^(nov|lis(top|$))/,
+  /^(dec|dez|dic|gru(d[nz]|$))/,
 ];
 
 const CLOCK =
@@ -48,6 +48,7 @@ const SERIAL = { epoch: Date.UTC(1899, 11, 30), least: 30_000, most: 80_000 };
  */
 const withPlainClock = (text) =>
   text
+    .replace(/(\d)[時时点](?:(\d\d?)分?|(半))?/, (_, h, m = '0', half) => `${h}:${half ? 30 : m.padStart(2, '0')}`)
     .replace(
       /(上午|午前|오전|下午|午後|오후) ?([\d:]+)/,
       (_, half, time) => ` ${time} ${/[上前전]/.test(half) ? 'am' : 'pm'}`,
@@ -121,14 +122,20 @@ function readNumeric(text, clock) {
  */
 function readWorded(text, clock) {
   const folded = foldText(text.replace(/\(.*\)/, '').replace(/[年月년월] ?/g, '-'));
-  const figures = folded.replace(/^\D+|[^\d.]+$/g, '');
+  const figures = folded.replace(/^\D+|[^\d.]+$| ?r\.$/g, '');
   const numbers = folded.match(/\d+/g) ?? [];
   // The last, because "mar." before a date is a Tuesday.
   const month = (folded.match(/[a-z]{3,}/g) ?? [])
     .map((word) => MONTHS.findIndex((name) => name.test(word)) + 1)
     .filter(Boolean)
     .at(-1);
-  if (!month || numbers.length === 3) return readNumeric(figures, clock);
+  if (!month || numbers.length === 3) {
+    const date = readNumeric(figures, clock);
+    // With its month and day marked, as in "11月3日", a date runs from the largest part down.
+    return date && /[月월] ?\d+ ?[日号일]/.test(text)
+      ? { ...date, order: date.parts.length > 2 ? 'ymd' : 'mdy' }
+      : date;
+  }
   if (numbers.length === 0 || numbers.length > 2) return null;
   const [day, year] = numbers[0]?.length === 4 ? [numbers[1], numbers[0]] : numbers;
   if (!day || (year && year.length % 2 === 1)) return null;

@@ -26,8 +26,11 @@ import {
  * @property {number | null} scale
  */
 
+/** Each spelling as it is, for cells, and folded, for headers. */
 export const UNITS = new Map(
-  Object.entries(UNIT_WORDS).flatMap(([unit, words]) => words.split(' ').map((word) => [word, unit])),
+  Object.entries(UNIT_WORDS).flatMap(([unit, words]) =>
+    `${words} ${foldText(words)}`.split(' ').map((word) => [word, unit]),
+  ),
 );
 
 /** What a header that is only a unit means. */
@@ -51,7 +54,8 @@ const SIGNS = /** @type {Record<string, string>} */ ({
 const LONGEST_HEADER = 100;
 const MOST_WORDS_IN_TERM = 3;
 const [MEASURED_BONUS, LOOSE_PENALTY, SEVERAL_TERMS_RANK, GUESS_RANK] = [-100, 100, 200, 300];
-const SCALE = /(?:\b[01]\s*(?:-|–|to|bis|a|\.\.)\s*|\/\s*|\b(?:out of|of|von|sur|su|sobre)\s+)(\d{1,3})\b/;
+const SCALE =
+  /(?:\b[01]\s*(?:[-–~〜]|to|bis|a|tot|do|\.\.)\s*|\/\s*|\b(?:out of|of|von|sur|su|sobre)\s+|满分|\b(?=\d+(?:点満点|段階|分制)))(\d{1,3})\b/;
 
 /**
  * Terms with no space but before a unit, so that "Pre-infusion", "grind_size" and "GRINDSIZE" need no entries of their own.
@@ -60,14 +64,14 @@ const SCALE = /(?:\b[01]\s*(?:-|–|to|bis|a|\.\.)\s*|\/\s*|\b(?:out of|of|von|s
 const TERMS = new Map();
 for (const [key, terms] of Object.entries(HEADER_WORDS)) {
   terms.split(',').forEach((term, rank) => {
-    const joined = term.trim().replace(/\s+(\S+)/g, (_, word) => (UNITS.has(word) ? ` ${word}` : word));
+    const joined = foldText(term.trim()).replace(/\s+(\S+)/g, (_, word) => (UNITS.has(word) ? ` ${word}` : word));
     TERMS.set(joined, { ...TERMS.get(joined), [key]: rank });
   });
 }
 
-/** @param {string} text Folded. */
+/** @param {string} text Folded. A change of script ends a word too, as in "粉量g". */
 export const wordsOf = (text) =>
-  text.split(/[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/).filter((word) => word && !LINKING_WORDS.has(word));
+  (text.match(/[a-z0-9\u00c0-\u1fff]+|[\u3040-\ud7ff]+/g) ?? []).filter((word) => !LINKING_WORDS.has(word));
 
 /** @param {string} text */
 const namingWordsOf = (text) => wordsOf(text).filter((word) => !UNITS.has(word) && !/^deg(rees)?$/.test(word));
@@ -79,7 +83,7 @@ const namingWordsOf = (text) => wordsOf(text).filter((word) => !UNITS.has(word) 
 function asOneTerm(words, unit) {
   const joined = words.join('');
   // "Dosis in g" and "Dose en g".
-  const beforeUnit = unit && /^(in|en|em)$/.test(words.at(-1) ?? '') ? words.slice(0, -1).join('') : joined;
+  const beforeUnit = unit && /^(in|en|em|w)$/.test(words.at(-1) ?? '') ? words.slice(0, -1).join('') : joined;
   return TERMS.get(`${beforeUnit} ${unit}`) ?? TERMS.get(joined) ?? TERMS.get(beforeUnit);
 }
 
@@ -90,7 +94,7 @@ function asOneTerm(words, unit) {
  * @param {string | null} unit
  */
 function readAsTerm(text, unit) {
-  const bracket = text.search(/[([]|$/);
+  const bracket = text.search(/[([【]|$/);
   const [before, inside] = [text.slice(0, bracket), text.slice(bracket)].map(namingWordsOf);
   if (before.length + inside.length === 0) return unit ? asOneTerm([BARE_UNITS[unit] ?? ''], unit) : undefined;
   return (

@@ -26,14 +26,17 @@ import { ownIdOf } from './ownValues';
 const MOST_OPEN_BAGS = 20;
 
 const ROAST_LEVELS = Object.entries({
-  light: /^(light|hell|claire?|claro|chiar[ao])$/,
-  medium: /^(medium|med|mittel|moyenne?|medi[ao])$/,
-  dark: /^(dark|dunkel|foncee?|oscuro|scur[ao])$/,
+  light: /^(light|helle?|claire?|clar[ao]|chiar[ao]|lichte?|jasn[aeo]|浅煎り?|浅度?烘焙?)$/,
+  medium: /^(medium|med|mittel|mittlere|moyen(ne)?|medi[ao]|sredni[aeo]|中煎り?|中度?烘焙?)$/,
+  dark: /^(dark|dunkel|dunkle|foncee?|[eo]?scur[ao]|donkere?|ciemn[aeo]|深煎り?|深度?烘焙?)$/,
 });
 
 /** @param {string} cell @returns {Fitted} */
 function fitRoastLevel(cell) {
-  const word = foldText(cell).replace(/ roast$/, '');
+  const word = foldText(cell).replace(
+    / (roast|rostung|branding|palon[ae])$|^(torrefaction|tueste|tostatura|torra) /,
+    '',
+  );
   const level = ROAST_LEVELS.find(([, pattern]) => pattern.test(word))?.[0];
   return level ? { value: level } : { value: 'other', remark: remarkOf(FIELD.roastLevel.label(), cell) };
 }
