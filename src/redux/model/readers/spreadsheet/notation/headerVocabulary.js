@@ -1,6 +1,6 @@
-// What people call each column, in English, German, French, Spanish, Italian, Portuguese and Dutch.
-// A term is written without case and accents, and ends in a unit only if it needs one. Earlier terms win over
-// later ones, and a term under several fields goes to the one that the column's content fits.
+// What people call each column, in each of the app's languages.
+// A term is written without case, accents and linking words, and ends in a unit only if it needs one. Earlier terms
+// win over later ones, and a term under several fields goes to the one that the column's content fits.
 
 export const HEADER_WORDS = {
   timeS: `shot time, total time, extraction time, brew time, pull time, duration, shot duration, total duration,
@@ -8,118 +8,110 @@ export const HEADER_WORDS = {
     durchlaufzeit, extraktionszeit, bruhzeit, bruehzeit, gesamtzeit, laufzeit, dauer, temps extraction, temps total,
     temps ecoulement, duree, duree extraction, tiempo extraccion, tiempo total, duracion, tempo estrazione,
     tempo erogazione, tempo totale, durata, tempo extracao, duracao, doorlooptijd, extractietijd, duur, time, timer,
-    seconds, zeit, temps, tiempo, tempo, tijd, shot s, extraction s, total s, pull s, brew s, t s`,
+    seconds, zeit, temps, tiempo, tempo, tijd, shot s, extraction s, total s, pull s, brew s, t s, duree ecoulement,
+    tiempo erogacion, durata estrazione, zettijd, totale tijd, czas ekstrakcji, czas parzenia, czas shota,
+    czas calkowity, czas, 抽出時間, 抽出秒数, 秒数, タイム, 時間, 萃取时间, 萃取时长, 总时间, 时长, 用时, 耗时, 时间,
+    extraccion s, estrazione s, extracao s`,
   pulledAt: `pulled at, date time, datetime, date and time, shot date, brew date, date, timestamp, time stamp,
     date brewed, date pulled, brewed at, brewed on, brewed, pulled, pulled on, logged, logged at, started at,
     creation date, created at, created, start time, start, datum uhrzeit, datum zeit, datum, zeitstempel, zeitpunkt,
     date heure, horodateur, fecha hora, fecha, marca temporal, data ora, data hora, data, when, day, tag, jour, dia,
-    giorno, dag, time, zeit`,
+    giorno, dag, time, zeit, bezogen am, date shot, fecha shot, data shot, carimbo data hora, datum en tijd,
+    datum tijd, gezet op, tijdstempel, data i godzina, data shota, data parzenia, sygnatura czasowa, dzien, czas,
+    抽出日時, 抽出日, 日時, 日付, 年月日, 月日, タイムスタンプ, 時間, 萃取于, 萃取日期, 日期和时间, 日期时间, 日期,
+    时间戳, 时间`,
   clock: `time of day, clock, clock time, uhrzeit, heure, hora, ora, orario, tijdstip, hour, start time, start, time,
-    zeit, tijd, timestamp, when`,
+    zeit, tijd, timestamp, when, horario, godzina, godz, czas, 時刻, 時間, 时刻, 时间`,
   doseG: `dose, dose in, dose weight, dosage, dosing, coffee in, weight in, in, input, input weight, in weight,
     dry weight, dry dose, dry, grounds, grounds weight, ground coffee, ground weight, grind weight, coffee weight,
     bean weight, beans in, dosis, dosierung, einwaage, kaffeemenge, kaffeemehl, mehlmenge, mahlgut, mahlmenge,
     bohnenmenge, pulver, rein, poids cafe, dose cafe, entree, entrada, peso caffe, ingresso, coffee, beans, kaffee,
-    bohnen, cafe, caffe, koffie`,
+    bohnen, cafe, caffe, koffie, dosage cafe, cafe moulu, cafe molido, peso cafe, caffe macinato, cafe moido, po cafe,
+    po g, dosagem, dosering, gemalen koffie, doza, dawka, waga kawy, ilosc kawy, wejscie, kawa, 粉量, 粉の量, 豆量,
+    豆の量, ドース, ドーズ, ドース量, ドーズ量, 粉重, 咖啡粉量, 咖啡粉重, 咖啡粉, 粉, 豆`,
   yieldG: `yield, output, out, weight out, out weight, coffee out, dose out, liquid out, yield out, yield weight,
-    output weight, beverage weight, beverage, beverage quantity, drink weight, shot weight, espresso weight, brew weight, total weight,
-    final weight, end weight, liquid, liquid weight, in cup, cup weight, ausbeute, ertrag, bezugsmenge, bezugsgewicht,
-    ausgabe, auswaage, getrankemenge, espressomenge, raus, rendement, sortie, poids tasse, poids en tasse, en tasse,
-    rendimiento, salida, bebida, peso en taza, en taza, resa, in tazza, peso in tazza, uscita, bevanda, rendimento,
-    saida, opbrengst, uit, espresso, volume,
-    shot g, shot ml, cup g, drink g, extraction g, extraction yield g`,
+    output weight, beverage weight, beverage, beverage quantity, drink weight, shot weight, espresso weight,
+    brew weight, total weight, final weight, end weight, liquid, liquid weight, in cup, cup weight, ausbeute, ertrag,
+    bezugsmenge, bezugsgewicht, ausgabe, auswaage, getrankemenge, espressomenge, raus, rendement, sortie, poids tasse,
+    poids en tasse, en tasse, rendimiento, salida, bebida, peso en taza, en taza, resa, in tazza, peso in tazza,
+    uscita, bevanda, rendimento, saida, opbrengst, uit, espresso, volume, shot g, shot ml, cup g, drink g,
+    extraction g, extraction yield g, peso bebida, na xicara, peso na xicara, in kopje, uzysk, wyjscie, napar,
+    waga naparu, w filizance, 抽出量, 抽出液量, 収量, 液量, 液重, 萃取量, 萃取液重, 咖啡液重, 出液量, 咖啡液`,
   grindSetting: `grind setting, grinder setting, grind size, grind, grind level, grind number, grind no, setting,
     grind clicks, clicks, grinder clicks, mahlgrad, mahlstufe, einstellung, mouture, reglage, reglage moulin,
     reglage mouture, molienda, molido, ajuste, macinatura, macinazione, grado macinatura, moagem, maalgraad, maling,
-    grinder, mill, muhle`,
+    grinder, mill, muhle, finesse mouture, cran, punto molienda, regolazione, granulometria, cliques, maalstand,
+    mielenie, stopien mielenia, grubosc mielenia, przemial, ustawienie mlynka, kliki, 挽き目, 挽目, 挽き具合, 粒度,
+    メッシュ, 目盛り, 目盛, ダイヤル, 研磨度, 研磨刻度, 研磨, 磨豆机刻度, 刻度, mlynek,
+    グラインダー, ミル, 磨豆机`,
   tempC: `temperature, temp, brew temperature, brew temp, water temperature, water temp, pid, pid temp, boiler temp,
     boiler temperature, group temp, temperatur, bruhtemperatur, bruehtemperatur, wassertemperatur, temperature eau,
-    temperatura, temperatura agua, temperatura acqua, temperatuur, degrees, t c, t f, water c, water f`,
+    temperatura, temperatura agua, temperatura acqua, temperatuur, degrees, t c, t f, water c, water f,
+    watertemperatuur, zettemperatuur, temperatura wody, temperatura parzenia, 温度, 湯温, 抽出温度, 水温, 萃取温度`,
   preinfusionS: `preinfusion, preinfusion time, preinfusion duration, preinf, pi, pi time, bloom, bloom time,
-    prainfusion, praeinfusion, vorbruhzeit, vorbruhen, preinfusione, preinfusao, preinfusie`,
+    prainfusion, praeinfusion, vorbruhzeit, vorbruhen, preinfusione, preinfusao, preinfusie, temps preinfusion,
+    tiempo preinfusion, tempo preinfusione, tempo preinfusao, preinfuzja, czas preinfuzji, 蒸らし, 蒸らし時間,
+    プレインフュージョン, 预浸泡, 预浸泡时间, 预浸, 预浸时间`,
   pressureBar: `pressure, brew pressure, peak pressure, max pressure, druck, bruhdruck, pression, presion, pressione,
-    pressao, druk`,
-  grinderRpm: `grinder speed, grind speed, mill speed, burr speed, speed rpm, grinder rpm, grind rpm, mill rpm, drehzahl,
-    vitesse moulin, velocidad molino, giri, toerental`,
+    pressao, druk, cisnienie, 圧力, 抽出圧, 抽出圧力, 压力, 萃取压力`,
+  grinderRpm: `grinder speed, grind speed, mill speed, burr speed, speed rpm, grinder rpm, grind rpm, mill rpm,
+    drehzahl, vitesse moulin, velocidad molino, giri, toerental, velocita macine, rotacao moedor, rotacao,
+    obroty mlynka, obroty, 回転数, 磨豆机转速, 转速`,
   firstDripS: `first drip, first drop, first drips, first drops, first drip time, first drop time, time first drip,
     time first drop, 1st drip, 1st drop, erster tropfen, premiere goutte, primera gota, prima goccia, primeira gota,
-    eerste druppel`,
-  tdsPercent: 'tds, total dissolved solids, dissolved solids',
+    eerste druppel, pierwsza kropla, 落ち始め, ファーストドロップ, 首滴, 首滴时间, 第一滴, 出液时间`,
+  tdsPercent: 'tds, total dissolved solids, dissolved solids, 濃度, 浓度',
   extraction: `ey, extraction yield, extraction percent, yield percent, extraktion percent, extraccion percent,
-    estrazione percent`,
+    estrazione percent, extracao percent, extractie percent, ekstrakcja percent, 収率, 抽出率, 萃取率`,
   overall: `overall, overall rating, overall impression, overall score, rating, score, stars, star rating,
     taste rating, taste score, enjoyment, tasty, grade, bewertung, gesamt, gesamteindruck, wertung, sterne, punkte,
     note globale, evaluation, etoiles, valoracion, puntuacion, calificacion, estrellas, voto, valutazione, punteggio,
-    stelle, avaliacao, beoordeling, cijfer, quality, taste, geschmack, gout, sabor, gusto, note, nota`,
-  sweetness: 'sweetness, sweet, susse, suesse, douceur, sucrosite, dulzor, dulzura, dolcezza, docura, zoetheid',
-  acidity: 'acidity, acid, sourness, sour, saure, saeure, acidite, acidez, acidita, zuurgraad',
-  bitterness: 'bitterness, bitter, bitterkeit, amertume, amargor, amargura, amarezza, amaro, bitterheid',
-  body: 'body, mouthfeel, korper, koerper, corps, cuerpo, corpo',
-  isPersonalBest:
-    'personal best, is personal best, best, pb, best brew, bester, bestleistung, meilleur, mejor, migliore',
-  beanName: `bean, beans, bean name, coffee name, coffee bean, coffee beans, bean type, coffee, bohne, bohnen, kaffee, kaffeesorte, sorte,
-    cafe, grain, grains, grano, granos, caffe, miscela, chicchi, grao, boon, bonen, koffie, blend, bag, name, nom,
-    nombre, nome, espresso, roast`,
+    stelle, avaliacao, beoordeling, cijfer, quality, taste, geschmack, gout, sabor, gusto, note, nota,
+    gesamtbewertung, evaluation globale, valoracion general, giudizio complessivo, avaliacao geral, nota geral,
+    giudizio, global, general, geral, pontuacao, estrelas, eindscore, waardering, sterren, ocena ogolna, ocena,
+    総合評価, 総合, 評価, 点数, 总评, 综合评分, 总分, 评分, 打分, 评价, smaak, smak, 味, 口味`,
+  sweetness: `sweetness, sweet, susse, suesse, douceur, sucrosite, dulzor, dulzura, dolcezza, docura, zoetheid,
+    slodycz, 甘味, 甘み, 甘さ, 甜度, 甜感`,
+  acidity: `acidity, acid, sourness, sour, saure, saeure, acidite, acidez, acidita, zuurgraad, aciditeit, kwasowosc,
+    酸味, 酸度, 酸质`,
+  bitterness: `bitterness, bitter, bitterkeit, amertume, amargor, amargura, amarezza, amaro, bitterheid, gorycz, 苦味,
+    苦み, 苦度`,
+  body: 'body, mouthfeel, korper, koerper, corps, cuerpo, corpo, cialo, ボディ, コク, 醇厚度',
+  isPersonalBest: `personal best, is personal best, best, pb, best brew, bester, bestleistung, meilleur, mejor,
+    migliore, favorit, melhor, beste, najlepszy, 自己ベスト, ベスト, 个人最佳, 最佳`,
+  beanName: `bean, beans, bean name, coffee name, coffee bean, coffee beans, bean type, coffee, bohne, bohnen, kaffee,
+    kaffeesorte, sorte, cafe, grain, grains, grano, granos, caffe, miscela, chicchi, grao, boon, bonen, koffie, blend,
+    bag, name, nom, nombre, nome, espresso, roast, graos, koffieboon, koffiebonen, naam, kawa, nazwa kawy, ziarno,
+    ziarna, nazwa, 豆, コーヒー豆, 豆の名前, 豆の種類, 豆名, 銘柄, コーヒー, 名前, 咖啡豆, 豆子, 咖啡豆名称, 咖啡,
+    名称`,
   roaster: `roaster, roastery, roasted by, bean brand, brand, roster, roester, rosterei, roesterei, torrefacteur,
-    tostador, tostaduria, torrefazione, torrefattore, branderij`,
+    tostador, tostaduria, torrefazione, torrefattore, branderij, torrefacao, torrefador, brander, koffiebrander,
+    palarnia, ロースター, 焙煎所, 焙煎店, 烘焙商, 烘焙品牌, 品牌`,
   roastDate: `roast date, roasting date, roasted, roasted on, date roasted, rostdatum, roestdatum, date torrefaction,
-    fecha tueste, fecha tostado, data tostatura, data torra, branddatum, roast`,
-  roastLevel: 'roast level, roast, roast degree, rostgrad, rostung, torrefaction, tueste, tostatura, torra',
-  origin: 'origin, country, herkunft, land, origine, pays, origen, pais, provenienza, origem, herkomst',
-  process: 'process, processing, aufbereitung, procede, traitement, proceso, processo, lavorazione',
-  machineName: 'machine, coffee machine, maschine, espressomaschine, siebtrager, maquina, cafetera, macchina',
+    fecha tueste, fecha tostado, data tostatura, data torra, branddatum, roast, gerostet am, torrefie, tostado el,
+    tostato il, torrado em, gebrand op, data palenia, data wypalenia, 焙煎日, 烘焙日期, 烘焙日`,
+  roastLevel: `roast level, roast, roast degree, rostgrad, rostung, torrefaction, tueste, tostatura, torra, branding,
+    brandgraad, stopien palenia, stopien wypalenia, palenie, 焙煎度, 焙煎度合い, 焙煎, 烘焙度, 烘焙程度`,
+  origin: `origin, country, herkunft, land, origine, pays, origen, pais, provenienza, origem, herkomst, pochodzenie,
+    kraj, 産地, 生産国, 原産国, 产地, 产区`,
+  process: `process, processing, aufbereitung, procede, traitement, proceso, processo, lavorazione, verwerking,
+    obrobka, 精製方法, 精製, 精選方法, プロセス, 处理法, 处理方式`,
+  machineName: `machine, coffee machine, maschine, espressomaschine, siebtrager, maquina, cafetera, macchina,
+    machine cafe, maquina cafe, macchina caffe, espressomachine, ekspres, マシン, エスプレッソマシン, 咖啡机, 机器`,
   grinderName: `grinder, grinder model, mill, muhle, muehle, kaffeemuhle, moulin, molino, molinillo, macinacaffe,
-    macinino, macinadosatore, moedor, molen`,
+    macinino, macinadosatore, moedor, molen, moulin cafe, moinho, koffiemolen, mlynek, グラインダー, ミル, 磨豆机`,
   method: `method, brew method, brewing method, preparation method, preparation, brewer, brew type, methode,
-    bruhmethode, zubereitung, zubereitungsart, metodo, preparacion, preparazione, preparo, zetmethode`,
-  basketName: 'basket, basket size, filter basket, sieb, panier, filtre, cesta, canasta, cestello, filtro, bakje',
+    bruhmethode, zubereitung, zubereitungsart, metodo, preparacion, preparazione, preparo, zetmethode,
+    methode extraction, metodo extraccion, metodo estrazione, metodo extracao, bereiding, metoda parzenia, metoda,
+    抽出方法, 淹れ方, 抽出器具, 冲煮方式, 萃取方式, 冲煮方法, 制作方式`,
+  basketName: `basket, basket size, filter basket, sieb, panier, filtre, cesta, canasta, cestello, filtro, bakje,
+    canastilla, cestillo, cacillo, cesto, filterbakje, sitko, koszyk, バスケット, 粉碗`,
   notes: `notes, note, comments, comment, tasting notes, taste notes, remarks, observations, notizen, notiz,
     bemerkung, bemerkungen, kommentar, anmerkung, anmerkungen, commentaire, commentaires, remarques, remarque, notas,
     nota, comentarios, comentario, observaciones, commenti, commento, observacoes, notities, opmerkingen, description,
-    impressions, thoughts, taste, tasting, flavour, flavor, result, geschmack, gout, sabor, gusto`,
-  ratio: 'ratio, brew ratio, verhaltnis, bruhverhaltnis, rapport, rapporto, relacion, proporcion, verhouding',
-};
-
-/** A header with one of these words, which is no term above, is a column of notes. */
-export const NOTE_WORDS = /\b(notes?|comments?|remarks?|\w*notiz(en)?)\b/;
-
-/** @param {string} words */
-const setOf = (words) => new Set(words.split(/\s+/));
-
-/** Words that only join others. */
-export const LINKING_WORDS = setOf('the my to de du d l la le del della di da do et y e und');
-
-/** Words that mark what was measured, as against what was aimed at. */
-export const MEASURED_WORDS = /\b(real|actual|measured|weighed|final|ist|reel|reelle|reale|effettivo)\b/g;
-
-/** Words that add nothing to the rest of a header. */
-export const SPARE_WORDS = setOf(`shot espresso name used amount value level of label log entry drink
-  grado nivel niveau livello`);
-
-/** Terms that are too common to name a field when another term, or an unknown word, stands beside them. */
-export const WEAK_TERMS = setOf(`in out uit dry start when day tag data created best coffee bean
-  beans cafe caffe kaffee koffie bag rating score result quality`);
-
-/** Other words for "weight". */
-export const WEIGHT_WORDS = /\b(mass|wt|amt|qty)\b/g;
-
-/** A header with one of these words, which is no term above, is about something that a shot has no field for. */
-export const OTHER_WORDS =
-  /\b(target|goal|planned|expected|next|previous|prev|change|diff|delta|avg|average|ziel\w*|soll\w*|cible|objetivo|obiettivo|id|no|nr|number|count|index|flow\w*|water|milk|steam\w*|days?|age|price|cost|humidity|room|ambient|tamp\w*|retention|grind\w* (time|duration))\b/;
-
-/** Each unit, by its spellings in headers and cells. */
-export const UNIT_WORDS = {
-  g: 'g gr gm gms grs gram grams gramm gramme grammes gramos grammi gramas',
-  ml: 'ml cc',
-  oz: 'oz ounce ounces',
-  s: 's sec secs second seconds sek sekunden secondes seg segs segundos secondi seconden ss',
-  ms: 'ms millis milliseconds',
-  min: 'min mins minute minutes minuten',
-  bar: 'bar bars',
-  psi: 'psi',
-  rpm: 'rpm',
-  ppm: 'ppm',
-  percent: 'percent pct',
-  c: 'c celsius degc',
-  f: 'f fahrenheit degf',
+    impressions, thoughts, taste, tasting, flavour, flavor, result, geschmack, gout, sabor, gusto, osservazioni,
+    appunti, anotacoes, observacao, obs, opmerking, notatki, notatka, uwagi, komentarz, メモ, 備考, 感想, コメント,
+    备注, 笔记, 风味, 风味描述, 口感, smaak, smak, 味, 口味, 评价`,
+  ratio: `ratio, brew ratio, verhaltnis, bruhverhaltnis, rapport, rapporto, relacion, proporcion, verhouding,
+    proporcao, razao, proporcja, stosunek, 比率, 抽出比率, レシオ, ブリューレシオ, 粉液比, 粉水比, 水粉比, 比例`,
 };

@@ -3,8 +3,8 @@ import intersection from 'lodash/intersection';
 import mapValues from 'lodash/mapValues';
 
 import { foldText } from '@/redux/model/values/text';
+import { HEADER_WORDS } from './headerVocabulary';
 import {
-  HEADER_WORDS,
   LINKING_WORDS,
   MEASURED_WORDS,
   NOTE_WORDS,
@@ -13,7 +13,7 @@ import {
   UNIT_WORDS,
   WEAK_TERMS,
   WEIGHT_WORDS,
-} from './headerVocabulary';
+} from './qualifierVocabulary';
 
 /** @typedef {keyof typeof HEADER_WORDS} ColumnKey */
 /** @typedef {Partial<Record<ColumnKey, number>>} Ranks The fields that words can mean. A lower rank is a closer match. */
