@@ -58,11 +58,13 @@ export default function LogScreen() {
 
   const { bean, recent, best } = log;
   const showsBags = bags.length > 1;
+  // Just after another bean was chosen, Log still shows the old one. Without a bean, the editor takes the chosen one.
+  const target = query.currentData ? { bean: bean.id } : {};
   return (
     <Screen
       widens
       title={t`Log`}
-      footer={<Button kind="main" icon="plus" label={t`New shot`} onPress={() => openShotEditor({ bean: bean.id })} />}
+      footer={<Button kind="main" icon="plus" label={t`New shot`} onPress={() => openShotEditor(target)} />}
     >
       <UpdateNotice />
       <UnsavedShots />

@@ -35,4 +35,4 @@ export function referencesOf({ last, best }, beanId) {
 export const hintsOf = (field, guide, { beanId, grinderId }, display) =>
   referencesOf(guide, beanId)
     .shots.filter(({ shot }) => fieldValue(field, shot) !== null && (!field.ofGrinder || shot.grinderId === grinderId))
-    .map(({ name, shot }) => `${name}: ${formatField(field, shot, display)}`);
+    .map(({ name, shot }) => t`${{ label: name }}: ${{ value: formatField(field, shot, display) }}`);
