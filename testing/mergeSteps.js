@@ -1,4 +1,5 @@
 // What a user does between two imports, on an app of `freshApps`.
+import { mergeItems } from '@/redux/changes/changeSql';
 import { findRecord } from '@/redux/database/tables';
 import { saveItem } from '@/redux/library/librarySql';
 import { readForm } from '@/redux/model/records/form';
@@ -7,6 +8,7 @@ import { salvageRecord } from '@/redux/model/records/salvage';
 import { changeShot } from '@/redux/shots/shotSql';
 import { exportShots } from '@/redux/transfer/export/exportThunks';
 import { applyImport } from '@/redux/transfer/import/importThunks';
+import { selectQuarantineItem } from '@/redux/transfer/quarantine/listSql';
 import { retryQuarantineItem } from '@/redux/transfer/quarantine/quarantineThunks';
 
 /** Call it at the top of a test file. Each reading of the clock is then a second after the last. */
@@ -29,6 +31,10 @@ export const editItem = (app, kind, id, changes) =>
     saveItem(sql, { kind, item: { ...(await findRecord(sql, kind, id)), ...changes } }),
   );
 
+/** "Merge into…". It returns the change, for Undo. */
+export const mergeInto = (app, kind, sourceId, targetId, bestId) =>
+  app.database.write((sql) => mergeItems(sql, { kind, sourceId, targetId, bestId }));
+
 export async function exportCsv(app) {
   await app.dispatch(exportShots('csv', NO_FILTER));
   return app.shared.at(-1).bytes.toString();
@@ -40,6 +46,9 @@ export async function merge(app, file, answers) {
   await app.dispatch(applyImport(preview, 'merge'));
   return preview.merge;
 }
+
+/** Merges one device's backup into another. */
+export const send = async (from, to) => merge(to, await from.backup());
 
 /** Merges a file with one choice for every record that offers it. */
 export async function mergeChoosing(app, file, choice) {
@@ -62,7 +71,8 @@ export const bestsOf = async (app) =>
 
 /** Types into an item's correction form, and retries. */
 export async function correctItem(app, item, typed) {
-  const { base, changes } = salvageRecord(item.entity, JSON.parse(item.rawJson), await app.records(), item);
+  const { record: shown } = await app.database.enqueue((sql) => selectQuarantineItem(sql, item.id));
+  const { base, changes } = salvageRecord(item.entity, shown, await app.records(), item);
   const { record } = readForm(item.entity, base, { ...changes, ...typed }, 'C');
   await app.dispatch(retryQuarantineItem(item.id, item.entity, record));
 }

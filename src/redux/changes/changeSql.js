@@ -9,7 +9,7 @@ import { gainsFrom } from '@/redux/model/records/edits';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { addStep, beginChange } from './journalSql';
-import { redirectImports } from './mergedImportsSql';
+import { decideMerge } from './mergedItemsSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
@@ -135,6 +135,11 @@ export async function mergeItems(sql, { kind, sourceId, targetId, bestId }) {
       [key]: targetId,
     }));
   await edit(kind, [sourceId], () => null);
-  await addStep(sql, change.id, 'imported', await redirectImports(sql, { kind, sourceId, targetId }));
+  await addStep(
+    sql,
+    change.id,
+    'merged_items',
+    await decideMerge(sql, { entity: kind, id: sourceId, intoId: targetId }),
+  );
   return change;
 }

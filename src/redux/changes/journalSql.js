@@ -9,6 +9,7 @@ import { withBulkChanges } from '@/redux/model/records/edits';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { ChangeSummary } from '@/redux/model/display/changeText' */
+/** @import { BulkEdit } from '@/redux/model/records/edits' */
 /** @import { Entity, Records } from '@/redux/model/records/records' */
 /** @typedef {Record<string, any>} Values */
 /** @typedef {{ deleted: Values } | { id: string, from: Values, to: Values }} Edit */
@@ -27,7 +28,7 @@ export const AMONG_IDS = 'WHERE id IN (SELECT value FROM json_each(?))';
 /**
  * @param {Sql} sql
  * @param {number} changeId
- * @param {Entity | 'imported'} table
+ * @param {Entity | 'merged_items'} table
  * @param {unknown} edits What Undo needs.
  */
 export const addStep = (sql, changeId, table, edits) =>
@@ -44,7 +45,7 @@ export const addStep = (sql, changeId, table, edits) =>
  * @returns {Promise<{ change: Change, edit: EditRecords }>}
  */
 export async function beginChange(sql, summary) {
-  const createdAt = new Date().toISOString();
+  const createdAt = new Date(Date.now()).toISOString();
   const [{ id: changeId }] = await sql.all('INSERT INTO changes (createdAt, summary) VALUES (?, ?) RETURNING id', [
     createdAt,
     JSON.stringify(summary),
@@ -73,6 +74,32 @@ export async function beginChange(sql, summary) {
     }
   }
   return { change: { id: changeId, createdAt, summary }, edit };
+}
+
+/**
+ * The values that changes have replaced from an instant on, oldest first.
+ * @param {Sql} sql
+ * @param {string} instant
+ * @returns {Promise<BulkEdit[]>}
+ */
+export async function selectEditsSince(sql, instant) {
+  const steps = await sql.all(
+    `SELECT entity, edits, createdAt AS madeAt FROM change_steps JOIN changes ON id = changeId
+     WHERE entity <> 'merged_items' AND createdAt >= ? AND json_valid(edits) ORDER BY change_steps.rowid`,
+    [instant],
+  );
+  return steps.flatMap(({ edits, ...step }) =>
+    JSON.parse(edits).flatMap((/** @type {Edit} */ edit) => ('to' in edit ? { ...step, ...edit } : [])),
+  );
+}
+
+/**
+ * After a salvage, a change with nothing left to put back is no longer on offer.
+ * @param {Sql} sql
+ */
+export async function dropUnreadableSteps(sql) {
+  await sql.run('DELETE FROM change_steps WHERE NOT json_valid(edits)');
+  await sql.run('DELETE FROM changes WHERE id NOT IN (SELECT changeId FROM change_steps)');
 }
 
 /**

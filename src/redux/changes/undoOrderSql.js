@@ -13,7 +13,7 @@ import { selectChanges } from './journalSql';
  * @returns {Promise<Edit[]>}
  */
 const selectEdits = async (sql, changeId) =>
-  (await sql.all("SELECT edits FROM change_steps WHERE changeId = ? AND entity <> 'imported'", [changeId])).flatMap(
+  (await sql.all("SELECT edits FROM change_steps WHERE changeId = ? AND entity <> 'merged_items'", [changeId])).flatMap(
     ({ edits }) => JSON.parse(edits),
   );
 

@@ -7,7 +7,7 @@ import { withBulkChanges } from '@/redux/model/records/edits';
 import { blankRecord } from '@/redux/model/records/fields';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { AMONG_IDS } from './journalSql';
-import { undoRedirection } from './mergedImportsSql';
+import { decideMerge } from './mergedItemsSql';
 import { refuseIfBuiltOn } from './undoOrderSql';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -89,8 +89,8 @@ export async function undoChange(sql, changeId) {
     [changeId],
   )) {
     const [{ entity, edits }] = await sql.all('SELECT entity, edits FROM change_steps WHERE rowid = ?', [step]);
-    if (entity === 'imported') {
-      await undoRedirection(sql, JSON.parse(edits));
+    if (entity === 'merged_items') {
+      await decideMerge(sql, JSON.parse(edits));
       continue;
     }
     const records = await selectReverted(sql, entity, JSON.parse(edits));

@@ -13,22 +13,24 @@ import { deviceDayOf } from '@/redux/model/values/time';
 /** @import { Outcome, Tally } from '@/redux/model/readers/plan/outcome' */
 
 /** @param {Tally} tally */
-export const sizeOf = ({ added, updated, unchanged, quarantined }) => added + updated + unchanged + quarantined;
+export const sizeOf = ({ added, updated, unchanged, quarantined, leftOut = 0 }) =>
+  added + updated + unchanged + quarantined + leftOut;
 
 /**
  * "500 added · 20 unchanged".
  * @param {Tally} tally
  */
-export const describeTally = ({ added, updated, unchanged, quarantined }) =>
+export const describeTally = ({ added, updated, unchanged, quarantined, leftOut = 0 }) =>
   joinFacts(
     added > 0 && plural(added, { one: '# added', other: '# added' }),
     updated > 0 && plural(updated, { one: '# updated', other: '# updated' }),
     unchanged > 0 && plural(unchanged, { one: '# unchanged', other: '# unchanged' }),
+    leftOut > 0 && plural(leftOut, { one: '# left out', other: '# left out' }),
     quarantined > 0 && plural(quarantined, { one: '# quarantined', other: '# quarantined' }),
   );
 
 /** @param {Outcome} outcome @param {keyof Tally} fate */
-export const countsOf = ({ tallies }, fate) => byEntity((entity) => tallies[entity][fate]);
+export const countsOf = ({ tallies }, fate) => byEntity((entity) => tallies[entity][fate] ?? 0);
 
 /** @param {Outcome} outcome */
 export const holdsNothing = ({ tallies }) => ENTITIES.every((entity) => sizeOf(tallies[entity]) === 0);

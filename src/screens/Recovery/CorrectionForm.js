@@ -74,9 +74,7 @@ export function CorrectionForm({ item, library, job }) {
   const dispatch = useAppDispatch();
   const entity = /** @type {Entity} */ (item.entity);
   const { tempUnit } = useDisplay();
-  const [{ base, changes, faults }] = useState(() =>
-    salvageRecord(entity, JSON.parse(item.rawJson), library, item, tempUnit),
-  );
+  const [{ base, changes, faults }] = useState(() => salvageRecord(entity, item.record, library, item, tempUnit));
   const changesState = useState(changes);
   const form = useForm(entity, base, changesState, tempUnit);
   useAddedItem(library, (kind, id) => form.change({ [REFERENCE_KEYS[kind]]: id }));

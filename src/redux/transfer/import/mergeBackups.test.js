@@ -3,7 +3,17 @@ import omit from 'lodash/omit';
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
 import { backupOf } from '@/testing/backupOf';
 import { freshApps } from '@/testing/freshApps';
-import { bestsOf, edit, editItem, exportCsv, mark, merge, mergeChoosing, tickingClock } from '@/testing/mergeSteps';
+import {
+  bestsOf,
+  edit,
+  editItem,
+  exportCsv,
+  mark,
+  merge,
+  mergeChoosing,
+  send,
+  tickingClock,
+} from '@/testing/mergeSteps';
 import { aBean, anItem, aShot } from '@/testing/records';
 import { applyImport } from './importThunks';
 
@@ -15,7 +25,6 @@ const shotOn = (day, values) => aShot({ pulledAt: on(day), createdAt: on(day), u
 const [X, Y] = [shotOn(10, { id: 'x', notes: 'first', isPersonalBest: true }), shotOn(11, { id: 'y' })];
 const beans = [aBean()];
 const twoDevices = async (log = { beans, shots: [X, Y] }) => [await openApp(log), await openApp(log)];
-const send = async (from, to) => merge(to, await from.backup());
 const shotOf = async (app, id) => (await app.records()).shots.find((shot) => shot.id === id);
 
 describe('a mark of personal best', () => {

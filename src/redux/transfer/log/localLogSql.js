@@ -1,15 +1,18 @@
 import { t } from '@lingui/core/macro';
 import memoize from 'lodash/memoize';
 
+import { selectEditsSince } from '@/redux/changes/journalSql';
+import { selectMerges } from '@/redux/changes/mergedItemsSql';
 import { selectRecords } from '@/redux/database/tables';
 import { selectLibrary, selectUsage } from '@/redux/library/librarySql';
+import { createFollower, withItemsOf } from '@/redux/model/records/merges';
 import { LIBRARY_LISTS } from '@/redux/model/records/records';
 import { eachChunk } from '@/redux/model/values/eachChunk';
 import { isStableId } from '@/redux/model/values/ids';
 import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { selectMemories } from './memorySql';
 
-/** @import { Sql } from '@/redux/database/database' */
+/** @import { Params, Sql } from '@/redux/database/database' */
 /** @import { LocalLog } from '@/redux/model/readers/plan/localLog' */
 /** @import { Pace } from '@/redux/transfer/job/progress' */
 
@@ -43,11 +46,29 @@ export async function selectLocalLog(sql, pace) {
     return rows;
   }
 
-  const library = await selectLibrary(sql);
+  const lists = await selectLibrary(sql);
+  /** @type {LocalLog['library']} */
+  const library = /** @type {any} */ (
+    Object.fromEntries(LIBRARY_LISTS.map((kind) => [kind, byId(/** @type {{ id: string }[]} */ (lists[kind]))]))
+  );
+  const merges = await selectMerges(sql);
+  const follow = createFollower(merges, (kind, id) => library[kind].has(id));
+  /**
+   * What a file said of an item that has been merged since holds for the other one, as it does for the file's rows.
+   * @param {string} clauses
+   * @param {Params} params
+   */
+  async function recallWhere(clauses, params) {
+    const memories = await selectMemories(sql, clauses, params);
+    if (merges.length > 0) for (const memory of memories) memory.seen = withItemsOf(memory.seen, follow);
+    return memories;
+  }
+
   return {
-    library: /** @type {any} */ (
-      Object.fromEntries(LIBRARY_LISTS.map((kind) => [kind, byId(/** @type {{ id: string }[]} */ (library[kind]))]))
-    ),
+    library,
+    merges,
+    follow,
+    editsSince: (instant) => selectEditsSince(sql, instant),
     bests: await selectRecords(sql, 'shots', 'WHERE isPersonalBest = 1'),
     async updateTimes(entity, ids) {
       const query = `SELECT json_group_array(json_array(id, updatedAt)) AS times FROM ${entity} WHERE id IN ${LISTED}`;
@@ -62,25 +83,24 @@ export async function selectLocalLog(sql, pace) {
     usage: memoize((kind) => selectUsage(sql, kind)),
     recall: async (entity, ids) =>
       byId(
-        await inPages('imported', ids, (list) =>
-          selectMemories(sql, `WHERE entity = ? AND id IN ${LISTED}`, [entity, list]),
-        ),
+        await inPages('imported', ids, (list) => recallWhere(`WHERE entity = ? AND id IN ${LISTED}`, [entity, list])),
       ),
-    // No index serves these two, so each is one pass over the table.
+    // No index serves these three, so each is one pass over the table.
+    recallMoved: (entity) =>
+      recallWhere("WHERE entity = ? AND id <> localId AND instr(id, localId || ' ') <> 1", [entity]),
     recallOf: async (entity, localIds) =>
       localIds.length > 0
-        ? selectMemories(sql, `WHERE entity = ? AND localId IN ${LISTED}`, [entity, JSON.stringify(localIds)])
+        ? recallWhere(`WHERE entity = ? AND localId IN ${LISTED}`, [entity, JSON.stringify(localIds)])
         : [],
     recallRows: ({ sources, span, but }) =>
-      selectMemories(
-        sql,
+      recallWhere(
         `NOT INDEXED WHERE entity = 'shots' AND seen IS NOT NULL AND id NOT IN ${LISTED}
          AND (source IN ${LISTED} ${span ? "OR seen ->> 'pulledAt' BETWEEN ? AND ?" : ''})`,
         [JSON.stringify(but), JSON.stringify(sources), ...(span ?? [])],
       ),
     quarantinedRows: async () =>
       (await sql.all("SELECT rawJson FROM quarantine WHERE entity = 'shots' AND id = rawJson ->> '$.id'")).map(
-        ({ rawJson }) => JSON.parse(rawJson),
+        ({ rawJson }) => withItemsOf(JSON.parse(rawJson), follow),
       ),
   };
 }

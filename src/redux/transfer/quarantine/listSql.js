@@ -1,10 +1,12 @@
 // What Recovery reads of quarantine, and discarding.
+import { selectFollower } from '@/redux/changes/mergedItemsSql';
 import { findRecord } from '@/redux/database/tables';
+import { withItemsOf } from '@/redux/model/records/merges';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { QuarantineItem } from './quarantineSql' */
 /** @typedef {Omit<QuarantineItem, 'rawJson'> & { position: number, name: string | null, pulledAt: string | null }} ListedItem */
-/** @typedef {QuarantineItem & { isCut: boolean, isIdTaken: boolean }} ShownItem */
+/** @typedef {QuarantineItem & { isCut: boolean, isIdTaken: boolean, record: unknown }} ShownItem `record` has followed its items' merges. */
 
 export const PAGE_SIZE = 100;
 
@@ -51,9 +53,9 @@ export async function selectQuarantineItem(sql, id) {
     [id],
   );
   if (!item) return null;
-  const recordId = item.entity === 'file' || item.isCut ? null : JSON.parse(item.rawJson)?.id;
-  const isIdTaken = typeof recordId === 'string' && Boolean(await findRecord(sql, item.entity, recordId));
-  return { ...item, isCut: item.isCut === 1, isIdTaken };
+  const record = item.entity === 'file' || item.isCut ? null : JSON.parse(item.rawJson);
+  const isIdTaken = typeof record?.id === 'string' && Boolean(await findRecord(sql, item.entity, record.id));
+  return { ...item, isCut: item.isCut === 1, isIdTaken, record: withItemsOf(record, await selectFollower(sql)) };
 }
 
 /**

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 
+import { selectFollower } from '@/redux/changes/mergedItemsSql';
 import { findRecord } from '@/redux/database/tables';
 import { createJsonObject, toUtf8 } from '@/redux/model/formats/backupFormat';
 import { exportName } from '@/redux/model/formats/exportName';
@@ -61,7 +62,8 @@ async function release(sql, candidates, pace) {
       candidates[entity].delete(id);
   }
   const records = byEntity((entity) => [...candidates[entity].values()].map(({ record }) => record));
-  const plan = await planImport(await checkRecords({ source: 'backup', records, rejected: [] }, pause), local, pause);
+  const checked = await checkRecords({ source: 'backup', records, rejected: [] }, pause);
+  const plan = await planImport({ ...checked, hasLocalIds: true }, local, pause);
   await writePlan(sql, plan, pace);
   const itemIds = ENTITIES.flatMap((entity) =>
     plan.writes[entity].flatMap(({ id }) => candidates[entity].get(id)?.itemId ?? []),
@@ -85,7 +87,8 @@ export const retryQuarantineItem =
     const released = await database.write(async (sql) => {
       const [item] = await sql.all('SELECT rawJson FROM quarantine WHERE id = ?', [itemId]);
       if (!item) throw new UserError(GONE);
-      const id = (await findRecord(sql, entity, corrected.id)) ? device.newId() : corrected.id;
+      const isMerged = (await selectFollower(sql))(entity, corrected.id) !== corrected.id;
+      const id = isMerged || (await findRecord(sql, entity, corrected.id)) ? device.newId() : corrected.id;
       const record = { ...corrected, id, updatedAt: nextUpdateTime(corrected.updatedAt) };
       const candidates = byEntity((kind) => new Map(kind === entity ? [[id, { itemId, record }]] : []));
       const pace = createPace(device);

@@ -1,6 +1,8 @@
 // What a plan asks of the log on this device. Shots are looked up, since there can be very many.
 import { byEntity } from '@/redux/model/records/counts';
 
+/** @import { BulkEdit } from '@/redux/model/records/edits' */
+/** @import { ItemIdOf, ItemMerge } from '@/redux/model/records/merges' */
 /** @import { Entity, Library, LibraryKind, Shot } from '@/redux/model/records/records' */
 /** @import { Memory } from './memory' */
 /** @import { Values } from './versions' */
@@ -9,12 +11,16 @@ import { byEntity } from '@/redux/model/records/counts';
 /**
  * @typedef {object} LocalLog
  * @property {Record<keyof Library, Map<string, Values>>} library By id.
+ * @property {ItemMerge[]} merges
+ * @property {ItemIdOf} follow To the item that took the place of one that was merged away.
+ * @property {(instant: string) => Promise<BulkEdit[]>} editsSince As far as Undo still has them.
  * @property {Shot[]} bests
  * @property {(entity: Entity, ids: string[]) => Promise<Map<string, string>>} updateTimes Of those that exist.
  * @property {(ids: string[]) => Promise<Map<string, Shot>>} shots
  * @property {(span: Span) => Promise<string[]>} shotsFromRows The ids of shots that were made from a table's rows.
  * @property {(kind: LibraryKind) => Promise<Record<string, { shots: number } | undefined>>} usage By the item's id.
  * @property {(entity: Entity, ids: string[]) => Promise<Map<string, Memory>>} recall By the file's id.
+ * @property {(entity: Entity) => Promise<Memory[]>} recallMoved Those for which `isMoved` holds.
  * @property {(entity: Entity, localIds: string[]) => Promise<Memory[]>} recallOf
  * @property {(wanted: { sources: string[], span?: Span, but: string[] }) => Promise<Memory[]>} recallRows
  *   Those of the sources, and those within the span.
@@ -30,12 +36,16 @@ const noList = async () => [];
  */
 export const EMPTY_LOG = {
   library: byEntity(() => new Map()),
+  merges: [],
+  follow: (_, id) => id,
+  editsSince: noList,
   bests: [],
   updateTimes: noMap,
   shots: noMap,
   shotsFromRows: noList,
   usage: async () => ({}),
   recall: noMap,
+  recallMoved: noList,
   recallOf: noList,
   recallRows: noList,
   quarantinedRows: noList,

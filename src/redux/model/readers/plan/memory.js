@@ -17,11 +17,17 @@ import { isBlank } from './versions';
  * "That record of a file is this local one". Where the local one is gone, it was deleted or discarded here.
  * @typedef {object} Memory
  * @property {Entity} entity
- * @property {string} id The file's id for the record, or that of its item in quarantine.
+ * @property {string} id The file's id for the record, that of its item in quarantine, or a link (links.js).
  * @property {string} localId
  * @property {string} source The same for all versions of one file. Empty when it is not known.
  * @property {Values | null} seen What the file said last, as `seenIn` gives it.
  */
+
+/**
+ * Whether the local record has another id than the file gives it. A row of our CSV is remembered as "id version".
+ * @param {Memory} memory
+ */
+export const isMoved = ({ id, localId }) => id !== localId && !id.startsWith(`${localId} `);
 
 /** @type {Record<string, (record: any) => string>} */
 const SEEN_AS = {

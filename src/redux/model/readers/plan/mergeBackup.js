@@ -4,24 +4,21 @@ import pick from 'lodash/pick';
 import { ENTITIES, isLibraryKind } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { STAND_IN_TIME } from '@/redux/model/values/time';
-import { findMergedItems } from './mergedItems';
-import { contentKeys, isBlank, justAfter, offerValues, wasEdited } from './versions';
+import { findOvertaken } from './bulkChanges';
+import { inLocalIds } from './inLocalIds';
+import { mergeMemories } from './mergeMemories';
+import { areSavesApart, contentKeys, isBlank, justAfter, offerValues, wasEdited } from './versions';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Answers } from '@/redux/model/readers/reading' */
 /** @import { Entity, Shot } from '@/redux/model/records/records' */
 /** @import { LocalLog } from './localLog' */
-/** @import { Memory } from './memory' */
 /** @import { Merged } from './plan' */
 /** @import { CheckedRecords } from './planRecords' */
 /** @import { Step, Values } from './versions' */
 
-/** Nobody edits two shots within this time. */
-const ONE_SAVE_MS = 500;
-
 /** @param {(Shot | undefined)[]} pair */
-const wereSavedTogether = ([a, b]) =>
-  a && b && Math.abs(Date.parse(a.updatedAt) - Date.parse(b.updatedAt)) < ONE_SAVE_MS;
+const wereSavedTogether = ([a, b]) => a && b && !areSavesApart(a, b);
 
 /**
  * Release 1.0.0 gave the old and the new best a new update time when the mark moved. Such a time tells of no edit.
@@ -49,14 +46,14 @@ function findMarkTimes(inFile, here, localBests) {
  * @param {Entity} entity
  * @param {Values} record
  * @param {Values} before
- * @param {{ original: Values, markTimes: Set<Values>, answers: Answers }} context
+ * @param {{ original: Values, isFirstMeeting: boolean, markTimes: Set<Values>, answers: Answers }} context
  * @returns {Pick<Step, 'after' | 'offer'>}
  */
-function mergeVersions(entity, record, before, { original, markTimes, answers }) {
+function mergeVersions(entity, record, before, { original, isFirstMeeting, markTimes, answers }) {
   // An item with another creation time was made from its name in a table. Its blanks were never cleared,
-  // and until it is edited, its update time is only that of a shot.
+  // and until it is edited, its update time is only that of a shot. The same holds for what each log made of one row.
   const hasStandIn = [record, before].some(({ updatedAt }) => updatedAt === STAND_IN_TIME);
-  const areApart = isLibraryKind(entity) && !hasStandIn && record.createdAt !== before.createdAt;
+  const areApart = !hasStandIn && (isFirstMeeting || (isLibraryKind(entity) && record.createdAt !== before.createdAt));
   const [fileTime, localTime] = [record, before].map((one) => (areApart && !wasEdited(one) ? '' : one.updatedAt));
   if (fileTime === localTime && !areApart) return {};
 
@@ -64,7 +61,7 @@ function mergeVersions(entity, record, before, { original, markTimes, answers })
   const differing = contentKeys(entity).filter((key) => key in original && record[key] !== before[key]);
   const keys = areApart ? differing.filter((key) => !isBlank(record[key])) : differing;
   const replaced = keys.filter((key) => !isBlank(before[key]));
-  const isUndated = markTimes.has(isNewer ? record : before);
+  const isUndated = markTimes.has(isNewer ? record : before) && areSavesApart(record, before);
   const wins = isUndated ? replaced.length === 0 : isNewer;
   const contested = wins ? [] : areApart ? replaced : keys;
   const { offer, taken } = offerValues(
@@ -78,27 +75,10 @@ function mergeVersions(entity, record, before, { original, markTimes, answers })
   if (count === differing.length && (count > 0 || isNewer)) {
     return { ...result, after: { ...merged, createdAt: record.createdAt, updatedAt: record.updatedAt } };
   }
-  if (count === 0 && offer.choice === offer.usual) return result;
+  const wouldLoseNext = isFirstMeeting && differing.length > 0 && record.updatedAt >= before.updatedAt;
+  if (count === 0 && offer.choice === offer.usual && !wouldLoseNext) return result;
   // A mix of the two, or one that the user chose, has to win against both in the next merge.
   return { ...result, after: { ...merged, updatedAt: justAfter([record.updatedAt, before.updatedAt].sort()[1]) } };
-}
-
-/**
- * What this log remembers of a record stays.
- * @param {Memory[]} memories
- * @param {LocalLog} local
- */
-async function findNewMemories(memories, local) {
-  const lists = [];
-  for (const entity of ENTITIES) {
-    const ofEntity = memories.filter((memory) => memory.entity === entity);
-    const known = await local.recall(
-      entity,
-      ofEntity.map(({ id }) => id),
-    );
-    lists.push(ofEntity.filter(({ id }) => !known.has(id)));
-  }
-  return lists.flat();
 }
 
 /**
@@ -108,34 +88,47 @@ async function findNewMemories(memories, local) {
  * @param {Answers} answers
  * @returns {Promise<Merged>}
  */
-export async function mergeBackup({ records, originals, rejected, memories }, local, pause, answers) {
+export async function mergeBackup(checked, local, pause, answers) {
+  const { arrivals, memories, merges } = await inLocalIds(checked, local, pause);
+  const inFile = /** @type {Shot[]} */ (arrivals.shots.map(({ record }) => record));
   const times = await local.updateTimes(
     'shots',
-    records.shots.map(({ id }) => id),
+    inFile.map(({ id }) => id),
   );
-  const toCompare = records.shots.filter(
-    ({ id, updatedAt, isPersonalBest }) => times.has(id) && (isPersonalBest || times.get(id) !== updatedAt),
+  const toCompare = arrivals.shots.filter(
+    ({ record: { id, updatedAt, isPersonalBest }, isFirstMeeting }) =>
+      times.has(id) && (isPersonalBest || isFirstMeeting || times.get(id) !== updatedAt),
   );
-  const shots = await local.shots([...toCompare, ...local.bests].map(({ id }) => id));
+  const shots = await local.shots([...toCompare.map(({ record }) => record), ...local.bests].map(({ id }) => id));
   const stored = { ...local.library, shots };
-  const markTimes = findMarkTimes(records.shots, shots, local.bests);
-  const { isMerged, redirect } = await findMergedItems(records, local);
-  const bags = new Set([null, ...local.library.beans.keys(), ...records.beans.map(({ id }) => id)]);
+  const markTimes = findMarkTimes(inFile, shots, local.bests);
+  const overtaken = await findOvertaken(arrivals, stored, local);
+  const bags = new Set([null, ...local.library.beans.keys(), ...arrivals.beans.map(({ record }) => record.id)]);
 
   /** @type {Step[]} */
   const steps = [];
   for (const entity of ENTITIES) {
-    await eachWithPauses(/** @type {Values[]} */ (records[entity]), pause, (given) => {
+    await eachWithPauses(arrivals[entity], pause, ({ record: given, original, isFirstMeeting, isMerged }) => {
       // Quarantining a bean for this link alone would take all its shots along.
       const isUnlinked = entity === 'beans' && !bags.has(given.previousBagId);
-      const record = redirect(isUnlinked ? { ...given, previousBagId: null } : given);
-      const before = stored[entity].get(given.id);
-      const isNew = !before && !isMerged(entity, given) && !(entity === 'shots' && times.has(given.id));
-      const original = originals.get(given) ?? given;
-      const merged = before && mergeVersions(entity, record, before, { original, markTimes, answers });
-      const after = isNew ? record : merged?.after;
-      steps.push({ entity, record, before, after, offer: merged?.offer, claimsBest: given.isPersonalBest, isUnlinked });
+      const changed = overtaken.get(given) ?? given;
+      const record = isUnlinked ? { ...changed, previousBagId: null } : changed;
+      const before = stored[entity].get(record.id);
+      const isNew = !before && !isMerged && !(entity === 'shots' && times.has(record.id));
+      const merged = before && mergeVersions(entity, record, before, { original, isFirstMeeting, markTimes, answers });
+      steps.push({
+        entity,
+        record,
+        original,
+        before,
+        after: isNew ? record : merged?.after,
+        offer: merged?.offer,
+        claimsBest: record.isPersonalBest && record.beanId === given.beanId,
+        isUnlinked,
+        isGone: isMerged,
+      });
     });
   }
-  return { steps, rejected, remembered: await findNewMemories(memories, local), forgotten: [], putRight: [] };
+  const remembered = await mergeMemories(memories, steps, local);
+  return { steps, remembered, merges, rejected: checked.rejected, forgotten: [], putRight: [] };
 }

@@ -23,10 +23,14 @@ import { isBlank, justAfter, offerValues, wasEdited } from './versions';
  * @property {Memory} [memory]
  * @property {'sure' | 'unsure'} [guess] It was found by likeness, not by an id.
  * @property {boolean} [isGone] It was deleted or discarded here.
+ * @property {boolean} [isMerged] Its item was merged into the one with `localId`. Undo can end that, so it is not remembered.
  * @property {boolean} [isIdTaken]
  * @property {boolean} [isRenamed] The row names an item that was found by likeness, and is asked about.
  * @property {string} [itemId] The item in quarantine that this row puts right.
  */
+
+/** Release 1.0.0 lacked these, so a record that it imported has them blank whatever was edited there. */
+const LATER_KEYS = ['pressureBar', 'grinderRpm', 'firstDripS', 'tdsPercent', 'price', 'frozenDate', 'thawedDate'];
 
 /**
  * The fields to take from the file, and those among them that may hold an edit made here.
@@ -45,7 +49,9 @@ function findChanges({ record, keys, seen, memory, guess }, before, isOurCsv) {
   }
   // Nothing tells which side changed. A row with a new id has changed for certain, so it fills blanks and asks for the rest.
   const changed = differing.filter((key) => !isBlank(record[key]));
-  const contested = guess ? changed.filter((key) => !isBlank(before[key])) : changed;
+  /** @param {string} key */
+  const fills = (key) => isBlank(before[key]) && (guess || (!isOurCsv && LATER_KEYS.includes(key)));
+  const contested = changed.filter((key) => !fills(key));
   return { changed, contested, isUnclear: Boolean(guess) && contested.length > 0 };
 }
 

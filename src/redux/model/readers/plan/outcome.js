@@ -6,7 +6,11 @@ import { isInFuture } from '@/redux/model/values/time';
 /** @import { BestConflict } from './planBests' */
 /** @import { Rejected } from './planQuarantine' */
 /** @import { Offer, Step, Values } from './versions' */
-/** @typedef {{ added: number, updated: number, unchanged: number, quarantined: number }} Tally */
+
+/**
+ * @typedef {{ added: number, updated: number, unchanged: number, quarantined: number, leftOut?: number }} Tally
+ *   `leftOut`, where there are any: deleted, discarded or merged away here, and not brought back.
+ */
 
 /**
  * A local record that changes, or that the file has in another version.
@@ -49,17 +53,17 @@ const changesLocal = ({ local, offered, result }) => Object.keys(offered).some((
 
 /**
  * @param {Step[]} steps
- * @param {Rejected[]} unfit
- * @param {Rejected[]} quarantined Those of them that were not settled before.
+ * @param {{ unfit: Rejected[], leftOut: Rejected[], quarantined: Rejected[] }} rejected
+ *   An unfit record that is neither has been corrected here.
  * @param {boolean} hasUpdateTimes
  */
-export function describePlan(steps, unfit, quarantined, hasUpdateTimes) {
+export function describePlan(steps, { unfit, leftOut, quarantined }, hasUpdateTimes) {
   const differences = steps.filter(({ before, offer }) => before || offer).flatMap(differenceOf);
-  const tallies = byEntity(() => ({ added: 0, updated: 0, unchanged: 0, quarantined: 0 }));
+  const tallies = byEntity(() => /** @type {Tally} */ ({ added: 0, updated: 0, unchanged: 0, quarantined: 0 }));
   /** @param {{ entity: Entity }[]} list @param {keyof Tally} fate */
   function count(list, fate) {
     for (const { entity } of list) {
-      tallies[entity][fate] += 1;
+      tallies[entity][fate] = (tallies[entity][fate] ?? 0) + 1;
       if (fate !== 'unchanged') tallies[entity].unchanged -= 1;
     }
   }
@@ -71,6 +75,7 @@ export function describePlan(steps, unfit, quarantined, hasUpdateTimes) {
   );
   count(differences.filter(changesLocal), 'updated');
   count(quarantined, 'quarantined');
+  count([...steps.filter(({ isGone, after }) => isGone && !after), ...leftOut], 'leftOut');
 
   const kept = differences.filter(({ offer }) => offer?.usual === 'local' && offer.choice === 'local');
   const keptNewer = kept.filter(({ offer }) => offer?.isOlder).length;

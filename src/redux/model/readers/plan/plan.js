@@ -12,6 +12,7 @@ import { findSettled, withItemIds } from './planQuarantine';
 /** @import { Problem } from '@/redux/model/problems/problems' */
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Answers, Reading } from '@/redux/model/readers/reading' */
+/** @import { ItemMerge } from '@/redux/model/records/merges' */
 /** @import { LibraryKind } from '@/redux/model/records/records' */
 /** @import { LocalLog } from './localLog' */
 /** @import { Memory } from './memory' */
@@ -31,6 +32,7 @@ export { EMPTY_LOG } from './localLog';
  * @property {Rejected[]} rejected
  * @property {Memory[]} remembered
  * @property {Memory[]} forgotten
+ * @property {ItemMerge[]} [merges] Those that this log takes over from a backup.
  * @property {string[]} putRight Items in quarantine whose rows the file now has right.
  */
 
@@ -64,12 +66,12 @@ async function checkReferences(steps, originals, local, pause) {
   /** @type {Reading['rejected']} */
   const dangling = [];
   await eachWithPauses(steps, pause, (step) => {
-    const { entity, record, after } = step;
+    const { entity, record, original, after } = step;
     const unknown = after ? LIBRARY_KINDS.filter((kind) => isUnknown(kind, after[REFERENCE_KEYS[kind]])) : [];
     if (unknown.length === 0) return void sound.push(step);
     /** @type {Problem[]} */
     const reasons = unknown.map((kind) => ({ code: 'notInLibrary', kind }));
-    dangling.push({ entity, raw: originals.get(record) ?? record, reasons });
+    dangling.push({ entity, raw: original ?? originals.get(record) ?? record, reasons });
   });
   return { sound, dangling };
 }
@@ -94,15 +96,16 @@ export async function planImport(checked, local, pause, answers = {}) {
   const unfit = await withItemIds(dangling, isBackup, pause, rejected);
   const { corrected, discarded } = await findSettled(unfit, isBackup, local);
   const quarantined = unfit.filter((item) => !corrected.has(item) && (addsAgain || !discarded.has(item)));
+  const rejects = { unfit, quarantined, leftOut: addsAgain ? [] : [...discarded] };
 
   const writes = byEntity(() => /** @type {Values[]} */ ([]));
   for (const { entity, after } of sound) if (after) writes[entity].push(after);
-  const { differences, ...counts } = describePlan(sound, unfit, quarantined, isBackup || checked.isOurCsv);
+  const { differences, ...counts } = describePlan(sound, rejects, isBackup || checked.isOurCsv);
   await pause(1, 1);
   const beans = new Map([...local.library.beans.values(), ...writes.beans].map(({ id, name }) => [id, name]));
   const conflicts = bests.conflicts.map((conflict) => ({ ...conflict, beanName: beans.get(conflict.beanId) }));
   const unlinkedBags = sound.filter(({ isUnlinked, after }) => isUnlinked && after).length;
-  const gone = discarded.size + sound.filter(({ isGone }) => isGone).length;
+  const gone = discarded.size + shots.filter(({ isGone }) => isGone).length;
   return {
     ...memory,
     writes: /** @type {RecordLists} */ (writes),

@@ -20,6 +20,8 @@ import { withItemIds } from './planQuarantine';
  * @property {Map<Values, Values>} originals Each of them as the file has it.
  * @property {Rejected[]} rejected
  * @property {Memory[]} memories Those that a backup brings.
+ * @property {NonNullable<Reading['merges']>} merges
+ * @property {boolean} [hasLocalIds] The records come from this very log.
  * @property {NonNullable<Reading['matched']>} matched
  * @property {boolean} isOurCsv
  * @property {boolean} hasDates False when the user gave one day for all rows.
@@ -53,6 +55,7 @@ export async function checkRecords(reading, pause) {
     originals,
     rejected: await withItemIds(rejected, isBackup, pause),
     memories: reading.memories ?? [],
+    merges: reading.merges ?? [],
     matched: reading.matched ?? [],
     isOurCsv: reading.isOurCsv ?? false,
     hasDates: !reading.questions?.some(({ kind }) => kind === 'day'),

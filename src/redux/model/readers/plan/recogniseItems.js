@@ -35,10 +35,13 @@ export async function recallItems({ records, matched, isOurCsv }, local) {
     for (const { item, localId: referredAs } of items) {
       const record = /** @type {Values} */ (item);
       const memory = memories.get(record.id);
-      const before = library.get(memory?.localId ?? '') ?? library.get(referredAs);
+      const knownId = memory?.localId ?? record.id;
+      const intoId = local.follow(entity, knownId);
+      const isMerged = intoId !== knownId;
+      const before = (memory || isMerged ? library.get(intoId) : undefined) ?? library.get(referredAs);
       const isRemembered = memory?.seen && memory.localId === before?.id && !isOurCsv;
       // A file that only names an item has no say in one that the user made, or that it was merged into.
-      const hasSay = isRemembered || before?.id === record.id || (!memory && isStableId(before?.id ?? ''));
+      const hasSay = isRemembered || before?.id === record.id || (!memory && !isMerged && isStableId(before?.id ?? ''));
       // A file's blank is no reason to clear anything.
       const keys = contentKeys(entity).filter((key) => !isBlank(record[key]));
       matches.push({
@@ -51,6 +54,7 @@ export async function recallItems({ records, matched, isOurCsv }, local) {
         memory: isRemembered ? memory : undefined,
         localId: before?.id ?? memory?.localId,
         before: hasSay ? before : undefined,
+        isMerged,
         isGone: Boolean(memory) && !before,
       });
     }

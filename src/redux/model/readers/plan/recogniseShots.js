@@ -2,6 +2,7 @@
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId, stableId } from '@/redux/model/values/ids';
 import { findCorrections } from './findCorrections';
+import { findLinkedShots } from './links';
 import { isAsSeen, seenIn } from './memory';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -20,8 +21,9 @@ async function findById(matches, { isOurCsv, local, pause }) {
     'shots',
     matches.map(({ id }) => id),
   );
+  const linked = isOurCsv ? await findLinkedShots(local) : undefined;
   /** @param {Match} match */
-  const localIdOf = ({ id, record }) => memories.get(id)?.localId ?? record.id;
+  const localIdOf = ({ id, record }) => memories.get(id)?.localId ?? linked?.get(record.id) ?? record.id;
   const times = await local.updateTimes('shots', matches.map(localIdOf));
   // A row that was finished leaves its id to the next unfinished one like it.
   const doubtful = isOurCsv ? [] : matches.map(({ id }) => id).filter((id) => times.has(id) && !memories.has(id));

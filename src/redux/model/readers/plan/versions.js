@@ -26,13 +26,21 @@ import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
  * @typedef {object} Step
  * @property {Entity} entity
  * @property {Values} record The file's version.
+ * @property {Values} [original] That as the file has it, where `record` is in this log's ids.
  * @property {Values} [before] The local one. It is read only where something may change.
  * @property {Values} [after] What is written.
  * @property {Offer} [offer]
  * @property {boolean} [claimsBest] The file marks this shot.
  * @property {boolean} [isUnlinked] The bean's previous bag is unknown.
- * @property {boolean} [isGone] It was imported before, and deleted here.
+ * @property {boolean} [isGone] It was here before, and was deleted or merged into another.
  */
+
+/** Nobody edits two shots, or one shot twice, within this time. */
+const ONE_SAVE_MS = 500;
+
+/** Closer times come from one save, or from changes to many records, which tell nothing of when they were made. */
+export const areSavesApart = (/** @type {Values} */ a, /** @type {Values} */ b) =>
+  Math.abs(Date.parse(a.updatedAt) - Date.parse(b.updatedAt)) >= ONE_SAVE_MS;
 
 const NO_CONTENT = ['id', 'createdAt', 'updatedAt', 'isPersonalBest'];
 
