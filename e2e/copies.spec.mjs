@@ -123,6 +123,32 @@ test('a damaged table page is recovered from the readable rows and the copy', as
   expect(shots).toMatchObject([...log.shots, { yieldG: 45 }]);
 });
 
+test('shots come back from the copy into the bean that theirs was merged into since', async ({ app, page }) => {
+  const log = await seededLog({ shots: 200, beans: 2 });
+  const [source, target] = log.beans.map((bean, index) =>
+    Object.assign(bean, { name: ['Kenia', 'Kenya'][index], archived: false }),
+  );
+  for (const shot of log.shots) shot.isPersonalBest = false;
+  await loadLog(app, log);
+  await waitForCopy(app, '200 shots');
+  await page.goto('/library');
+  await app.open(source.name);
+  await app.tap('Edit');
+  await app.tap('Merge into…');
+  await app.pick('Bean', target.name);
+  await app.confirm('Confirm');
+  await expect(app.text('200 shots').first()).toBeVisible();
+  await changeDatabase(page, spoil('shots', DAMAGE.zeroed, 0));
+
+  await page.goto('/history');
+  await app.tap('Open Recovery');
+  await app.tap('Recover the log');
+  await expect(app.region('Log recovered')).toBeVisible();
+  await page.goto('/export');
+  const { beans, shots } = JSON.parse((await exportAs(app, 'JSON backup')).text).data;
+  expect([beans, shots]).toMatchObject([[{ id: target.id }], log.shots.map(({ id }) => ({ id, beanId: target.id }))]);
+});
+
 test('a seventh recovery works like the first', async ({ app, page }) => {
   await expect(app.text('Add a bean to start')).toBeVisible();
   for (let round = 1; round <= 7; round += 1) {

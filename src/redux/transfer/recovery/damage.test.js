@@ -1,8 +1,12 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { deleteShots, mergeItems, setItems } from '@/redux/changes/changeSql';
+import { selectChanges } from '@/redux/changes/journalSql';
+import { undoChange } from '@/redux/changes/undoSql';
 import { listColumns, listTables } from '@/redux/database/schema';
 import { historyApi } from '@/redux/history/historyApi';
+import { deleteItem } from '@/redux/library/librarySql';
 import { describeError } from '@/redux/model/problems/errors';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { exportShots } from '@/redux/transfer/export/exportThunks';
@@ -11,6 +15,7 @@ import { backupOf } from '@/testing/backupOf';
 import { DAMAGE, leavesOf, PAGE_BYTES, pageOf, spoil } from '@/testing/damage.mjs';
 import { byId } from '@/testing/dataApp';
 import { freshApps } from '@/testing/freshApps';
+import { anEvent } from '@/testing/records';
 import { seededLog } from '@/testing/seededLog';
 import { findLogFault, recoverLog, startEmptyLog } from './faultThunks';
 import { restoreSnapshot } from './restoreThunks';
@@ -43,32 +48,115 @@ async function recover(app) {
   return app.dispatch(recoverLog());
 }
 
-test.each(Object.keys(DAMAGE))(
-  'with each page %s in turn, the app notices or is unharmed, and all up to the last copy comes back',
-  async (kind) => {
-    const log = seededLog({ shots: 120, beans: 3 });
-    const template = await openApp();
-    await template.import(backupOf({ ...log, shots: [...log.shots, 'not a shot'] }));
-    await template.backup();
-    await template.rest();
-    const quarantine = await template.quarantine();
-    const outcomes = new Set();
-    for (let number = 1; number <= readFileSync(template.databasePath).length / PAGE_BYTES; number += 1) {
-      const app = await restartAfter(template, (bytes) => void DAMAGE[kind](pageOf(bytes, number)));
-      await app.rest();
-      const isStopped = await app.records().then(
-        () => false,
-        () => true,
-      );
-      if (isStopped) await recover(app);
-      outcomes.add(isStopped ? 'recovered' : (app.getState().toast.message ?? 'unharmed'));
-      await expectLog(app, log);
-      expect(await app.quarantine()).toEqual(quarantine);
-      app.close();
-    }
-    expect([...outcomes]).toEqual(expect.arrayContaining(['recovered', expect.stringContaining('is repaired')]));
-  },
-);
+/** Merges, moves and deletes, and then deletes the items that this has left unused. */
+const changeInBulk = (app, { beans, grinders, baskets }) =>
+  app.database.write(async (sql) => {
+    const those = (filter) => ({ ids: [], filter: { ...NO_FILTER, ...filter } });
+    const [best] = await sql.all('SELECT id FROM shots WHERE isPersonalBest AND beanId = ?', [beans[0].id]);
+    await mergeItems(sql, { kind: 'beans', sourceId: beans[0].id, targetId: beans[1].id, bestId: best.id });
+    await mergeItems(sql, { kind: 'grinders', sourceId: grinders[0].id, targetId: grinders[1].id });
+    await setItems(sql, { selection: those({ basketId: baskets[0].id }), ids: { baskets: baskets[1].id } });
+    await deleteItem(sql, { kind: 'baskets', id: baskets[0].id });
+    await deleteShots(sql, those({ beanId: beans[2].id }));
+    await deleteItem(sql, { kind: 'beans', id: beans[2].id });
+  });
+
+function usedLog() {
+  const log = seededLog({ shots: 120, beans: 4 });
+  log.beans[0].notes = 'Only this bag has a note';
+  log.events = [anEvent({ id: 'a', grinderId: log.grinders[0].id }), anEvent({ id: 'b', basketId: log.baskets[0].id })];
+  return log;
+}
+
+describe.each([
+  ['a log', async () => {}],
+  ['a log that was changed in bulk since its copy', changeInBulk],
+])('%s', (_, change) => {
+  test.each(Object.keys(DAMAGE))(
+    'with each page %s in turn, the app notices or is unharmed, and all up to the last copy comes back',
+    async (kind) => {
+      const log = usedLog();
+      const template = await openApp();
+      await template.import(backupOf({ ...log, shots: [...log.shots, 'not a shot'] }));
+      await template.backup();
+      await template.rest();
+      await change(template, log);
+      const [records, quarantine] = [await template.records(), await template.quarantine()];
+      const outcomes = new Set();
+      for (let number = 1; number <= readFileSync(template.databasePath).length / PAGE_BYTES; number += 1) {
+        const app = await restartAfter(template, (bytes) => void DAMAGE[kind](pageOf(bytes, number)));
+        await app.rest();
+        const isStopped = await app.records().then(
+          () => false,
+          () => true,
+        );
+        const findings = isStopped && (await recover(app));
+        outcomes.add(isStopped ? 'recovered' : (app.getState().toast.message ?? 'unharmed'));
+        // A file without its first page tells nothing of what happened since the copy.
+        await expectLog(app, number === 1 && findings?.read?.shots === 0 ? log : records);
+        expect(await app.quarantine()).toEqual(quarantine);
+        app.close();
+      }
+      expect([...outcomes]).toEqual(expect.arrayContaining(['recovered', expect.stringContaining('is repaired')]));
+    },
+  );
+});
+
+describe('damage after changes in bulk', () => {
+  async function damaged(...names) {
+    const log = usedLog();
+    const first = await openApp(log);
+    await first.rest();
+    await changeInBulk(first, log);
+    const records = await first.records();
+    const app = await restartAfter(first, (bytes) => {
+      const pages = names.map((name) => pageOf(bytes, leavesOf(bytes, name)[0]));
+      pages.forEach(DAMAGE.overwritten);
+    });
+    await app.rest();
+    return { app, log, records, findings: await recover(app) };
+  }
+  const idsOf = (records) => records.map(({ id }) => id);
+
+  test.each([
+    ['the journal', ['changes']],
+    ['the journal and the merges', ['changes', 'merged_items']],
+    ['their indexes', ['sqlite_autoindex_shots_1', 'shots_in_order', 'shots_by_bean', 'sqlite_autoindex_events_1']],
+  ])('to shots, events and %s costs none of them, and quarantines none', async (_, names) => {
+    const { app, records, findings } = await damaged('shots', 'events', ...names);
+    const { shots, events } = await app.records();
+    expect(idsOf([...shots, ...events])).toEqual(expect.arrayContaining(idsOf([...records.shots, ...records.events])));
+    expect([findings.shotsLost, findings.standIns, await app.quarantine()]).toEqual([0, 0, []]);
+  });
+
+  test('costs no shot that one index has silently lost as well', async () => {
+    const first = await openApp(SMALL);
+    await first.rest();
+    const app = await restartAfter(first, (bytes) => {
+      spoil('sqlite_autoindex_shots_1', DAMAGE['short of a row'])(bytes);
+      spoil('shots')(bytes);
+    });
+    await recover(app);
+    await expectLog(app, SMALL);
+  });
+
+  test('leaves a merge that can still be undone, for the shots from the copy too', async () => {
+    const { app, log } = await damaged('shots');
+    const [merge] = (await app.database.enqueue(selectChanges)).slice(-1);
+    await app.database.write(async (sql) => {
+      await sql.run('DELETE FROM changes WHERE id > ?', [merge.id]);
+      await undoChange(sql, merge.id);
+    });
+    const ofFirstBean = ({ shots }) => idsOf(shots.filter(({ beanId }) => beanId === log.beans[0].id)).sort();
+    expect(ofFirstBean(await app.records())).toEqual(ofFirstBean(log));
+  });
+
+  test('to the journal leaves no Undo that would do nothing', async () => {
+    const { app } = await damaged('change_steps');
+    const empty = 'SELECT * FROM changes WHERE id NOT IN (SELECT changeId FROM change_steps)';
+    expect(app.connection.prepare(empty).all()).toEqual([]);
+  });
+});
 
 describe.each(['overwritten', 'short of a row'])('an index page that is %s', (kind) => {
   const exportsOf = {

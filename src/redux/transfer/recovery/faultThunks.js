@@ -1,29 +1,23 @@
 // A log that cannot be used: why, and the ways on from there.
 import { t } from '@lingui/core/macro';
-import pickBy from 'lodash/pickBy';
 
+import { dropUnreadableSteps } from '@/redux/changes/journalSql';
 import { checkEveryPage, checkIfQuick } from '@/redux/database/integrity';
 import { salvage } from '@/redux/database/salvage';
 import { migrate } from '@/redux/database/schema';
-import { snapshotExportName } from '@/redux/model/formats/exportName';
 import { isLogUnreadable, problemOf } from '@/redux/model/problems/errors';
-import { byEntity } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
 import { selectCounts } from '@/redux/transfer/job/countSql';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
-import { COPIES, listSaved, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
-import { openSnapshot, readSnapshot } from '@/redux/transfer/snapshots/snapshotFiles';
 import { pruneSnapshots } from '@/redux/transfer/snapshots/snapshotIndex';
-import { mergeSnapshot } from './mergeSnapshot';
+import { fillGaps } from './fillGaps';
 import { mendReferences } from './standIns';
 
 /** @import { Database, Sql } from '@/redux/database/database' */
 /** @import { Problem } from '@/redux/model/problems/problems' */
-/** @import { RecordLists } from '@/redux/model/readers/plan/planRecords' */
 /** @import { Counts } from '@/redux/model/records/counts' */
 /** @import { Thunk } from '@/redux/store' */
 /** @import { OnProgress } from '@/redux/transfer/job/progress' */
-/** @import { JobContext } from '@/redux/transfer/snapshots/snapshotFiles' */
 
 /**
  * @typedef {object} Findings
@@ -61,39 +55,6 @@ const rebuildUnreadable = (database, fill) =>
   );
 
 /**
- * The newest copy or snapshot that is intact.
- * @param {JobContext} context
- */
-async function openNewest(context) {
-  for (const saved of await listSaved(context.device, COPIES, SNAPSHOTS)) {
-    try {
-      return { saved, ...(await openSnapshot(await readSnapshot(context.device, saved), context)) };
-    } catch (error) {
-      if (problemOf(error).code !== 'snapshotDamaged') throw error;
-    }
-  }
-  return null;
-}
-
-/**
- * A table that was read whole takes nothing from the copy, so what was deleted from it since stays deleted.
- * @param {Sql} sql
- * @param {Map<string, number>} gaps By table.
- * @param {JobContext} context
- * @returns {Promise<Findings['copy']>}
- */
-async function fillGaps(sql, gaps, context) {
-  const copy = await openNewest(context);
-  if (!copy) return null;
-  const records = /** @type {RecordLists} */ (
-    byEntity((entity) => (gaps.has(entity) ? copy.checked.records[entity] : []))
-  );
-  const parts = { checked: { ...copy.checked, records }, tables: pickBy(copy.tables, (_, table) => gaps.has(table)) };
-  const { tallies } = (await mergeSnapshot(sql, parts, snapshotExportName(copy.saved), context.pace)).outcome;
-  return { createdAt: copy.saved.createdAt, added: byEntity((entity) => tallies[entity].added) };
-}
-
-/**
  * Makes a new log of every row that can still be read, and of the newest copy for the rest.
  * @param {OnProgress} [onProgress]
  * @returns {Thunk<Promise<Findings | null>>} null when the log needed nothing.
@@ -106,8 +67,9 @@ export const recoverLog =
       const gaps = new Map();
       const pause = context.pace(t`Reading the damaged log`);
       await salvage(damaged, sql, { onGap: (table, rowsOnce) => gaps.set(table, rowsOnce), pause });
+      await dropUnreadableSteps(sql);
       const read = await selectCounts(sql);
-      const copy = await fillGaps(sql, gaps, context);
+      const copy = await fillGaps(sql, damaged, gaps, context);
       const shotsLost = Math.max(0, (gaps.get('shots') ?? 0) - (await selectCounts(sql)).shots);
       const isWhole = !ENTITIES.some((entity) => gaps.has(entity));
       return { read, isWhole, copy, shotsLost, standIns: await mendReferences(sql) };

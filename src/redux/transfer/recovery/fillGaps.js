@@ -1,0 +1,115 @@
+// What a damaged log takes from its newest copy: the records that it has lost, and no others.
+import pickBy from 'lodash/pickBy';
+
+import { selectEditsSince } from '@/redux/changes/journalSql';
+import { listIndexedIds } from '@/redux/database/salvage';
+import { selectLibrary } from '@/redux/library/librarySql';
+import { snapshotExportName } from '@/redux/model/formats/exportName';
+import { problemOf } from '@/redux/model/problems/errors';
+import { byEntity } from '@/redux/model/records/counts';
+import { withBulkChanges } from '@/redux/model/records/edits';
+import { ENTITIES, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { COPIES, listSaved, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
+import { openSnapshot, readSnapshot } from '@/redux/transfer/snapshots/snapshotFiles';
+import { mergeSnapshot } from './mergeSnapshot';
+
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { RecordLists } from '@/redux/model/readers/plan/planRecords' */
+/** @import { Entity } from '@/redux/model/records/records' */
+/** @import { JobContext } from '@/redux/transfer/snapshots/snapshotFiles' */
+/** @typedef {Record<Entity, Map<string, any>>} ById */
+
+/**
+ * The newest copy or snapshot that is intact.
+ * @param {JobContext} context
+ */
+async function openNewest(context) {
+  for (const saved of await listSaved(context.device, COPIES, SNAPSHOTS)) {
+    try {
+      return { saved, ...(await openSnapshot(await readSnapshot(context.device, saved), context)) };
+    } catch (error) {
+      if (problemOf(error).code !== 'snapshotDamaged') throw error;
+    }
+  }
+  return null;
+}
+
+/**
+ * A record that no index lists any more was deleted on purpose. Without a sound index, any may be lost.
+ * @param {Sql} sql
+ * @param {Sql} damaged
+ * @param {Entity} entity
+ * @param {{ id: string }[]} inCopy
+ */
+async function findLost(sql, damaged, entity, inCopy) {
+  const read = new Set((await sql.all(`SELECT id FROM ${entity}`)).map(({ id }) => id));
+  const listed = await listIndexedIds(damaged, entity);
+  const isSound = listed && [...read].every((id) => listed.has(id));
+  return inCopy.filter(({ id }) => !read.has(id) && (!isSound || listed.has(id)));
+}
+
+/**
+ * Makes the changes to many records that came after the copy in its records too.
+ * @param {Sql} sql
+ * @param {ById} lost Changed in place.
+ * @param {string} since
+ * @param {(kind: Entity, id: string) => boolean} isKnown
+ */
+async function redoChanges(sql, lost, since, isKnown) {
+  const changed = byEntity(() => new Map());
+  for (const { entity, id, to } of await selectEditsSince(sql, since)) {
+    const record = changed[entity].get(id) ?? lost[entity].get(id);
+    if (record) changed[entity].set(id, withBulkChanges(record, to));
+  }
+  for (const entity of ENTITIES) {
+    for (const [id, record] of changed[entity]) {
+      if (itemsNamedBy(record).every((item) => isKnown(...item))) lost[entity].set(id, record);
+    }
+  }
+}
+
+/**
+ * @param {Record<string, any>} record
+ * @returns {[Entity, string][]}
+ */
+const itemsNamedBy = (record) =>
+  LIBRARY_KINDS.flatMap((kind) => (record[REFERENCE_KEYS[kind]] ? [[kind, record[REFERENCE_KEYS[kind]]]] : []));
+
+/**
+ * @param {Sql} sql The new log, with what could be read.
+ * @param {Sql} damaged
+ * @param {{ has: (table: string) => boolean }} gaps The tables that lost rows.
+ * @param {JobContext} context
+ */
+export async function fillGaps(sql, damaged, gaps, context) {
+  const copy = await openNewest(context);
+  if (!copy) return null;
+  const { records, memories } = copy.checked;
+  /** @param {{ id: string }[]} list */
+  const byId = (list) => new Map(list.map((record) => [record.id, record]));
+  const library = await selectLibrary(sql);
+  const here = byEntity((entity) => byId(entity === 'shots' ? [] : library[entity]));
+  const inCopy = byEntity((entity) => byId(entity === 'shots' ? [] : records[entity]));
+
+  const lost = byEntity(() => new Map());
+  for (const entity of ENTITIES.filter((each) => gaps.has(each))) {
+    lost[entity] = byId(await findLost(sql, damaged, entity, records[entity]));
+  }
+  await redoChanges(sql, lost, copy.saved.createdAt, (kind, id) => here[kind].has(id) || inCopy[kind].has(id));
+  // A shot or an event needs its items, even one that was deleted since. The merge leaves out one that was merged away.
+  for (const record of [...lost.shots.values(), ...lost.events.values()]) {
+    for (const [kind, id] of itemsNamedBy(record)) {
+      if (!here[kind].has(id) && !lost[kind].has(id)) lost[kind].set(id, inCopy[kind].get(id));
+    }
+  }
+
+  const checked = {
+    ...copy.checked,
+    records: /** @type {RecordLists} */ (byEntity((entity) => [...lost[entity].values()].filter(Boolean))),
+    memories: gaps.has('imported') ? memories : [],
+    hasLocalIds: true,
+  };
+  const tables = pickBy(copy.tables, (_, table) => gaps.has(table));
+  const { outcome } = await mergeSnapshot(sql, { checked, tables }, snapshotExportName(copy.saved), context.pace);
+  return { createdAt: copy.saved.createdAt, added: byEntity((entity) => outcome.tallies[entity].added) };
+}
