@@ -156,4 +156,13 @@ export const MIGRATIONS = [
     updatedAt TEXT NOT NULL
   ) STRICT;
   `,
+  `
+  CREATE TABLE merged_items (
+    entity TEXT NOT NULL,
+    id TEXT NOT NULL,
+    intoId TEXT,
+    decidedAt TEXT NOT NULL,
+    UNIQUE (entity, id)
+  ) STRICT;
+  `,
 ];

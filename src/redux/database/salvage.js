@@ -123,6 +123,23 @@ export async function salvage(damaged, blank, { onGap, pause }) {
 }
 
 /**
+ * The ids that a table held, as far as its indexes tell. They outlast damage to the table's own pages.
+ * @param {Sql} damaged
+ * @param {string} table
+ * @returns {Promise<Set<string> | null>} null when none of them can be read.
+ */
+export async function listIndexedIds(damaged, table) {
+  const query = `SELECT list.name FROM pragma_index_list(?) AS list, pragma_index_info(list.name) AS info
+    WHERE info.name = 'id' AND NOT list.partial`;
+  const lists = [];
+  for (const { name } of (await unlessDamaged(damaged.all(query, [table]))) ?? []) {
+    const rows = await unlessDamaged(damaged.all(`SELECT id FROM ${table} INDEXED BY ${name}`));
+    if (rows) lists.push(rows.map(({ id }) => id));
+  }
+  return lists.length > 0 ? new Set(lists.flat()) : null;
+}
+
+/**
  * A salvage that fails unless it saves everything.
  * @param {Sql} damaged
  * @param {Sql} blank

@@ -10,6 +10,7 @@ import { DEFAULT_PREFERENCES, readPreferences } from '@/redux/model/records/pref
 import { ENTITIES, isOptional } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { fromBackupGroup } from './plan/memory';
+import { fromBackupMerge } from './plan/mergedItems';
 
 /** @import { Sha256 } from '@/redux/model/formats/backupFormat' */
 /** @import { Problem } from '@/redux/model/problems/problems' */
@@ -74,7 +75,7 @@ async function describeUnknownKeys(data, pause) {
       for (const key of Object.keys(/** @type {object} */ (object))) if (!known.has(key)) unknown.add(path + key);
     });
   }
-  await look('', [data], [...ENTITIES, 'imported', 'preferences']);
+  await look('', [data], [...ENTITIES, 'imported', 'mergedItems', 'preferences']);
   await look('preferences.', [data.preferences], Object.keys(DEFAULT_PREFERENCES));
   for (const entity of ENTITIES) await look(`${entity}.`, listOf(data[entity]), keysOf(ENTITY_FIELDS[entity]));
   if (unknown.size === 0) return [];
@@ -118,6 +119,7 @@ export async function readBackup(json, sha256, pause) {
       })),
       notices: await describeUnknownKeys(data, pause),
       memories: listOf(data.imported).flatMap(fromBackupGroup),
+      merges: listOf(data.mergedItems).flatMap(fromBackupMerge),
       questions: [],
     },
   };

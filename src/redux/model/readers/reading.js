@@ -28,6 +28,7 @@
  * @property {import('./foreign/libraryMatcher').Matched[]} [matched] The file's items that the library has already.
  * @property {boolean} [isOurCsv] Its rows have the shots' own ids and update times.
  * @property {import('./plan/memory').Memory[]} [memories] What a backup's log remembered of its imports.
+ * @property {import('@/redux/model/records/merges').ItemMerge[]} [merges] The items that were merged in a backup's log.
  */
 
 /**

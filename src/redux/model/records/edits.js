@@ -1,5 +1,4 @@
 import pick from 'lodash/pick';
-import uniq from 'lodash/uniq';
 
 import { LIMITS } from '@/redux/model/values/limits';
 import { isLongerThan } from '@/redux/model/values/text';
@@ -7,6 +6,11 @@ import { nextUpdateTime } from '@/redux/model/values/time';
 import { ENTITY_FIELDS, keysOf } from './fields';
 
 /** @import { Entity, LibraryKind, Records } from './records' */
+
+/**
+ * What a change to many records did to one of them.
+ * @typedef {{ entity: Entity, id: string, from: Record<string, any>, to: Record<string, any>, madeAt: string }} BulkEdit
+ */
 
 /**
  * A record after a change. A mark of personal best is not an edit, so alone it leaves the update time.
@@ -41,7 +45,9 @@ export const withBulkChanges = (record, changes) =>
  */
 export function gainsFrom(kind, source, target) {
   const blanks = keysOf(ENTITY_FIELDS[kind]).filter((key) => target[key] === null && source[key] !== null);
-  const notes = uniq([target.notes, source.notes].filter(Boolean)).join('\n');
+  // It has them already when the same merge came from another device.
+  const hasNotes = `\n${target.notes ?? ''}\n`.includes(`\n${source.notes}\n`);
+  const notes = [target.notes, !hasNotes && source.notes].filter(Boolean).join('\n');
   const gains = {
     ...pick(source, blanks),
     ...(notes && !isLongerThan(notes, LIMITS.noteLength) && { notes }),
@@ -53,6 +59,3 @@ export function gainsFrom(kind, source, target) {
   );
   return { ...gains, previousBagId: previousBagId ?? null };
 }
-
-/** In the memory of imports, the source of an item that the user merged into another. */
-export const MERGED_HERE = 'merged';

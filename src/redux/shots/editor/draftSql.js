@@ -1,9 +1,10 @@
 // Unsaved shots. They are rows of the log's own database, so a save and the end of its draft are one commit.
 import * as v from '@badrap/valita';
 
-import { followMerges } from '@/redux/changes/mergedImportsSql';
+import { selectFollower } from '@/redux/changes/mergedItemsSql';
 import { transaction } from '@/redux/database/database';
 import { findRecord } from '@/redux/database/tables';
+import { withItemsOf } from '@/redux/model/records/merges';
 import { TEMP_UNIT } from '@/redux/model/records/preferences';
 import { INSTANT_TEXT } from '@/redux/model/values/withDefaults';
 
@@ -99,14 +100,15 @@ async function carryOverDrafts(sql, { keyValues, newId }) {
 export async function selectDrafts(sql, device) {
   // On a full disk they wait where they are.
   await carryOverDrafts(sql, device).catch(() => {});
+  const follow = await selectFollower(sql);
   const drafts = [];
   for (const row of await sql.all('SELECT draft FROM shot_drafts WHERE json_valid(draft) ORDER BY rowid DESC')) {
     /** @type {ShotDraft} */
     const stored = JSON.parse(row.draft);
     const draft = {
       ...stored,
-      carried: await followMerges(sql, stored.carried),
-      changes: await followMerges(sql, stored.changes),
+      carried: withItemsOf(stored.carried, follow),
+      changes: withItemsOf(stored.changes, follow),
     };
     drafts.push({ draft, edited: (draft.isEdit && (await findRecord(sql, 'shots', draft.id))) || null });
   }

@@ -1,5 +1,6 @@
 import intersection from 'lodash/intersection';
 
+import { selectMerges } from '@/redux/changes/mergedItemsSql';
 import { listColumns, listTables } from '@/redux/database/schema';
 import { OLDEST_FIRST, selectRecords } from '@/redux/database/tables';
 import { buildJson } from '@/redux/model/formats/backupFormat';
@@ -81,7 +82,10 @@ export async function selectBackup(sql, { preferences, sha256, pause, pageSize =
       );
     }
     if (done !== totalOf(counts)) throw new UserError({ code: 'logDamaged' });
-    if ((await listTables(sql)).includes('imported')) await addMemories(sql, object, pageSize);
+    const tables = await listTables(sql);
+    if (tables.includes('imported')) await addMemories(sql, object, pageSize);
+    const merges = tables.includes('merged_items') ? await selectMerges(sql) : [];
+    if (merges.length > 0) object.addValue('mergedItems', merges);
     object.addValue('preferences', preferences);
   });
   return { counts, data: pieces, checksumSha256: digest };

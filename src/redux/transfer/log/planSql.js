@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import chunk from 'lodash/chunk';
 
+import { storeMerges } from '@/redux/changes/mergedItemsSql';
 import { upsertRecords } from '@/redux/database/tables';
 import { byEntity, totalOf } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
@@ -17,6 +18,7 @@ export async function deleteRecords(sql) {
   await sql.run('DELETE FROM changes');
   for (const entity of [...ENTITIES].reverse()) await sql.run(`DELETE FROM ${entity}`);
   await sql.run('DELETE FROM imported');
+  await sql.run('DELETE FROM merged_items');
 }
 
 /**
@@ -25,7 +27,7 @@ export async function deleteRecords(sql) {
  * @param {Plan} plan
  * @param {Pace} pace
  */
-export async function writePlan(sql, { writes, releasedBests, remembered, forgotten }, pace) {
+export async function writePlan(sql, { writes, releasedBests, remembered, forgotten, merges }, pace) {
   const pause = pace(t`Writing records`);
   const total = totalOf(byEntity((entity) => writes[entity].length));
   let done = 0;
@@ -38,6 +40,7 @@ export async function writePlan(sql, { writes, releasedBests, remembered, forgot
       done += records.length;
     }
   }
+  if (merges?.length) await storeMerges(sql, merges);
   if (forgotten.length > 0) await forget(sql, forgotten);
   await remember(sql, remembered, pace(t`Noting what was imported`));
 }

@@ -94,7 +94,7 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
     const { entity, record, before } = match;
     const { after, offer } = (before && mergeMatch(match, before, isOurCsv, answers)) ?? {};
     if (offer?.choice === 'both') Object.assign(match, { localId: undefined, before: undefined, memory: undefined });
-    return { entity, record, before: match.before, after, offer };
+    return { entity, record, before: match.before, after, offer, isGone: match.isGone || match.isMerged };
   }
 
   /** @param {Match} match @param {Step} step Changed in place. */
@@ -107,7 +107,7 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
   function remember(match) {
     const { entity, id, localId, keys, memory } = match;
     // Our CSV names its items by their own ids, under which another file may be remembered.
-    if (!localId || (isOurCsv && entity !== 'shots')) return;
+    if (!localId || match.isMerged || (isOurCsv && entity !== 'shots')) return;
     if (memory?.id === id && isAsSeen(match)) return;
     if (memory) merged.forgotten.push(memory);
     const seen = memory?.seen ? { ...omit(memory.seen, keys), ...match.seen } : match.seen;
@@ -122,7 +122,6 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
     const record = repoint(match.record);
     if (record !== match.record) Object.assign(match, { record, seen: seenIn(record, match.keys), isRenamed: true });
     const step = stepOf(match);
-    step.isGone = match.isGone;
     const isAdded = match.isGone ? addsAgain : !match.localId;
     if (isAdded) add(match, step);
     // A mark that the file has had before was settled then.
