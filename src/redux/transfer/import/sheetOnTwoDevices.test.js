@@ -114,7 +114,7 @@ test("the other device's CSV finds the shot too", async () => {
 });
 
 test('a change that came from the sheet by way of a backup is no edit against the next one', async () => {
-  const withNote = (note) => `Date,Bean,Dose,Yield,Notes\n2026-11-01,Kenya,18,36,${note}\n`;
+  const withNote = (note) => `Date,Bean,Dose,Yield,Notes\n2026-11-01 07:10,Kenya,18,36,${note}\n`;
   const [a, b] = [await imported(['thin', 'sour'].map(withNote)), await imported([withNote('thin')])];
   await send(a, b);
   await merge(b, withNote('sweet'));
