@@ -161,4 +161,13 @@ export const MIGRATIONS = [
   UPDATE shots SET searchText = char(9) || substr(searchText, length(notes) + 1)
   WHERE length(notes) > 200 AND substr(searchText, 1, length(notes) + 1) = lower(notes) || char(10);
   `,
+  `
+  CREATE TABLE merged_items (
+    entity TEXT NOT NULL,
+    id TEXT NOT NULL,
+    intoId TEXT,
+    decidedAt TEXT NOT NULL,
+    UNIQUE (entity, id)
+  ) STRICT;
+  `,
 ];
