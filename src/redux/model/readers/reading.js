@@ -19,6 +19,16 @@
 /** @typedef {Record<string, string | string[]>} Answers By question id. */
 
 /**
+ * What a spreadsheet's shots do not show: which of their values the file itself gave.
+ * @typedef {object} TableFacts
+ * @property {Map<string, { hasClock: boolean, namesBag: boolean, ownLength?: number }>} rows By the shot's id.
+ *   `ownLength` is that of the user's own note, where remarks follow it.
+ * @property {boolean} hasNotes
+ * @property {string[]} remarkLabels Those that its columns can put into the notes.
+ * @property {boolean} hasOpenDates Another answer would give other dates.
+ */
+
+/**
  * @typedef {object} Reading
  * @property {'backup' | 'beanconqueror' | 'csv'} source
  * @property {Record<Entity, unknown[]>} records In the backup's field names. The plan validates them.
@@ -27,6 +37,7 @@
  * @property {Question[]} questions
  * @property {import('./foreign/libraryMatcher').Matched[]} [matched] The file's items that the library has already.
  * @property {boolean} [isOurCsv] Its rows have the shots' own ids and update times.
+ * @property {TableFacts} [table] Of another app's spreadsheet.
  * @property {import('./plan/memory').Memory[]} [memories] What a backup's log remembered of its imports.
  */
 

@@ -24,6 +24,8 @@ import { isBlank, justAfter, offerValues, wasEdited } from './versions';
  * @property {'sure' | 'unsure'} [guess] It was found by likeness, not by an id.
  * @property {boolean} [isGone] It was deleted or discarded here.
  * @property {boolean} [isIdTaken]
+ * @property {string} [spareId] The id under which it is remembered, if its own turns out to be another file's row.
+ * @property {number} [ownLength] That of the user's own note, where remarks follow it.
  * @property {boolean} [isRenamed] The row names an item that was found by likeness, and is asked about.
  * @property {string} [itemId] The item in quarantine that this row puts right.
  */

@@ -22,6 +22,7 @@ import { withItemIds } from './planQuarantine';
  * @property {Memory[]} memories Those that a backup brings.
  * @property {NonNullable<Reading['matched']>} matched
  * @property {boolean} isOurCsv
+ * @property {Reading['table']} table
  * @property {boolean} hasDates False when the user gave one day for all rows.
  */
 
@@ -55,6 +56,7 @@ export async function checkRecords(reading, pause) {
     memories: reading.memories ?? [],
     matched: reading.matched ?? [],
     isOurCsv: reading.isOurCsv ?? false,
+    table: reading.table,
     hasDates: !reading.questions?.some(({ kind }) => kind === 'day'),
   };
 }

@@ -2,13 +2,15 @@
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId, stableId } from '@/redux/model/values/ids';
 import { findCorrections } from './findCorrections';
-import { isAsSeen, seenIn } from './memory';
+import { seenInRow } from './keepUnsaid';
+import { isAsSeen } from './memory';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+/** @import { TableFacts } from '@/redux/model/readers/reading' */
 /** @import { LocalLog } from './localLog' */
 /** @import { Match } from './mergeMatch' */
 /** @import { Values } from './versions' */
-/** @typedef {{ keys: string[], isOurCsv: boolean, rejectedIds: string[], local: LocalLog, pause: Pause }} Context */
+/** @typedef {{ keys: string[], isOurCsv: boolean, table?: TableFacts, rejectedIds: string[], local: LocalLog, pause: Pause }} Context */
 
 /**
  * Sets `memory` and `localId` where a row has kept its id, and `isIdTaken` where that id is now another row's shot.
@@ -41,7 +43,7 @@ async function findById(matches, { isOurCsv, local, pause }) {
 /**
  * @param {Values[]} records
  * @param {Context} context
- * @returns {Promise<Match[]>}
+ * @returns {Promise<{ shots: Match[], left: string[] }>} `left` is what `findCorrections` returns.
  */
 export async function recogniseShots(records, context) {
   const { keys, isOurCsv, local, pause } = context;
@@ -51,13 +53,13 @@ export async function recogniseShots(records, context) {
   await eachWithPauses(records, pause, (record) => {
     // Our CSV has the shot's own id. Each exported version of it is changed in a spreadsheet on its own.
     const id = isOurCsv ? `${record.id} ${stableId(record.updatedAt).slice(0, 8)}` : record.id;
-    matches.push({ entity: 'shots', id, record, keys: seenKeys, seen: seenIn(record, seenKeys) });
+    matches.push({ entity: 'shots', id, record, keys: seenKeys, seen: seenInRow(record, seenKeys, context.table) });
   });
   await findById(matches, context);
-  await findCorrections(matches, context);
+  const left = await findCorrections(matches, context);
 
   const changed = matches.filter((match) => match.localId && !match.isGone && !match.before && !isAsSeen(match));
   const shots = await local.shots(changed.map(({ localId }) => String(localId)));
   for (const match of changed) match.before = shots.get(String(match.localId));
-  return matches;
+  return { shots: matches, left };
 }
