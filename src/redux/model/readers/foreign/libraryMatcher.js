@@ -5,6 +5,9 @@ import maxBy from 'lodash/maxBy';
 
 import { byEntity } from '@/redux/model/records/counts';
 import { LIBRARY_KINDS } from '@/redux/model/records/records';
+import { isStableId } from '@/redux/model/values/ids';
+import { addDays } from '@/redux/model/values/time';
+import { NO_TIME } from './foreignRecords';
 import { storable } from './foreignValues';
 
 /** @import { Library, LibraryItem, LibraryKind } from '@/redux/model/records/records' */
@@ -32,6 +35,17 @@ export function likeness(a, b) {
 }
 
 /**
+ * Whether a bag without a roast date was in use before another was roasted, with a day to spare for time zones.
+ * @param {Bag & { createdAt?: string }} bag Made with its first shot, or before it.
+ * @param {Bag} other
+ */
+export const isUsedBefore = ({ roastDate, createdAt = NO_TIME }, other) =>
+  !roastDate &&
+  createdAt > NO_TIME &&
+  Boolean(other.roastDate) &&
+  addDays(createdAt.slice(0, 10), 1) < String(other.roastDate);
+
+/**
  * @param {Library} library
  * @param {Set<string>} idsInFile A local item with one of these ids is never taken for another by its name.
  * @param {Notices} notices
@@ -55,7 +69,11 @@ export function createLibraryMatcher(library, idsInFile, notices) {
   /** @param {LibraryKind} kind @param {LibraryItem & Bag} item */
   function findByName(kind, item) {
     const fitting = (namesakes[`${kind} ${nameKey(item.name)}`] ?? []).filter(
-      (local) => !taken.has(local.id) && likeness(local, item) >= 0,
+      (local) =>
+        !taken.has(local.id) &&
+        likeness(local, item) >= 0 &&
+        !isUsedBefore(item, local) &&
+        !(isStableId(local.id) && isUsedBefore(local, item)),
     );
     if (fitting.length > 1) {
       notices.count(kind, t`Several in your library have this name. The closest and newest is used.`);

@@ -1,9 +1,12 @@
 // Finds the shots, or the items in quarantine, of rows whose ids are not known.
+import uniqBy from 'lodash/uniqBy';
+
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId } from '@/redux/model/values/ids';
 import { addDays } from '@/redux/model/values/time';
 import { seenIn, seenInQuarantined } from './memory';
 import { identityOf, pairRows } from './pairRows';
+import { tellSharedIdsApart } from './sharedIds';
 
 /** @import { Span } from './localLog' */
 /** @import { Memory } from './memory' */
@@ -37,11 +40,11 @@ function spanOf(matches) {
  * @param {Context} context
  * @returns {Promise<Unclaimed[]>}
  */
-async function findUnclaimed(known, unknown, { isOurCsv, rejectedIds, local }) {
+async function findUnclaimed(known, unknown, { isOurCsv, table, rejectedIds, local }) {
   const claimed = new Set([...known.map(({ localId }) => localId), ...rejectedIds]);
   const sources = new Set(known.flatMap(({ memory }) => memory?.source || []));
   // Without a source to go by, any shot that was made from a row can be this file's.
-  const span = sources.size > 0 ? undefined : known.length > 0 ? ALL_DAYS : spanOf(unknown);
+  const span = sources.size > 0 ? undefined : known.length > 0 || table?.hasOpenDates ? ALL_DAYS : spanOf(unknown);
   const but = [...known.map(({ id }) => id), ...rejectedIds];
   const memories = (await local.recallRows({ sources: [...sources, ''], span, but })).filter(
     ({ id, localId }) => isStableId(localId) && isStableId(id) !== isOurCsv && !claimed.has(localId),
@@ -78,7 +81,18 @@ async function toFormers(unclaimed, { keys, local, pause }) {
 }
 
 /**
- * Rows that are all alike have their ids by their order, so those shift when one of them changes.
+ * The rows that have the note that another row with the same figures had.
+ * @param {Match[]} matches
+ */
+function findShuffled(matches) {
+  const noted = matches.filter(({ seen, memory }) => seen.notes !== memory?.seen?.notes);
+  if (!noted.some(({ memory }) => memory)) return [];
+  const earlier = new Set(noted.map((match) => `${identityOf(match)} ${match.memory?.seen?.notes}`));
+  return noted.filter((match) => match.seen.notes && earlier.has(`${identityOf(match)} ${match.seen.notes}`));
+}
+
+/**
+ * Rows that are all alike have their ids by their order, so those shift when one of them changes or moves.
  * Such rows give up their shots, and are paired like the others.
  * @param {Match[]} known Changed in place.
  * @param {{ seen: Values }[]} changed
@@ -95,6 +109,7 @@ function releaseTwins(known, changed) {
 /**
  * @param {Match[]} matches Changed in place.
  * @param {Context} context
+ * @returns {Promise<string[]>} The source of each shot that an earlier version of the file held, and this one lacks.
  */
 export async function findCorrections(matches, context) {
   const { keys, rejectedIds, local, pause } = context;
@@ -105,23 +120,28 @@ export async function findCorrections(matches, context) {
   const findUnknown = () =>
     matches.filter(({ localId, itemId, record }) => !localId && !itemId && isStableId(record.id));
   const [known, unknown] = [matches.filter(({ localId }) => localId), findUnknown()];
-  if (unknown.length === 0) return;
+  await tellSharedIdsApart(known, local);
+  const shuffled = findShuffled(matches);
+  if (unknown.length + shuffled.length === 0) return [];
   const formers = await toFormers(await findUnclaimed(known, unknown, context), context);
   await eachWithPauses([...quarantined.values()], pause, (raw) => {
     const seen = seenInQuarantined('shots', raw, keys);
     formers.push({ id: raw.id, seen, place: NaN, isOfFile: known.length > 0, isQuarantined: true });
   });
-  if (formers.length === 0) return;
-  const twins = await toFormers(releaseTwins(known, [...unknown, ...formers]), context);
+  if (formers.length + shuffled.length === 0) return [];
+  const twins = await toFormers(releaseTwins(known, [...unknown, ...shuffled, ...formers]), context);
 
   const rows = findUnknown().map((match) => ({ id: match.id, seen: match.seen, place: placeOf(match.record), match }));
-  const pairs = await pairRows(rows, [...formers, ...twins], keys, pause);
+  const pairs = await pairRows(rows, [...formers, ...twins], context);
   for (const { match } of rows) {
-    const { former, isSure } = pairs.get(match.id) ?? {};
+    const { former, isSure, isRedated } = pairs.get(match.id) ?? {};
     // Without a shot there is nothing to ask about, and nothing that a new one could double.
-    if (!former || !(isSure || former.shot)) continue;
+    if (!former || !(isSure || isRedated || former.shot)) continue;
     const { id, memory, shot, isQuarantined } = former;
     if (isQuarantined) match.itemId = id;
     else Object.assign(match, { memory, localId: id, before: shot, isGone: !shot, guess: isSure ? 'sure' : 'unsure' });
   }
+  const paired = new Set([...pairs.values()].map(({ former }) => former.id));
+  const left = formers.filter(({ id, isOfFile, shot }) => isOfFile && shot && !paired.has(id));
+  return uniqBy(left, 'id').map(({ memory }) => memory?.source ?? '');
 }

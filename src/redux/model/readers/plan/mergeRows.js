@@ -1,13 +1,16 @@
 // Merges a table or another app's log, which may have been imported before in another version.
 import omit from 'lodash/omit';
 
-import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { stableId } from '@/redux/model/values/ids';
-import { isAsSeen, seenIn } from './memory';
+import { createBagFinder } from './bagInUse';
+import { createNeedTest, createRepointer } from './itemReferences';
+import { keepUnsaid, seenInRow } from './keepUnsaid';
+import { isAsSeen } from './memory';
 import { mergeMatch } from './mergeMatch';
 import { findRenamedItems, recallItems } from './recogniseItems';
 import { recogniseShots } from './recogniseShots';
+import { confirmSameFile, doubtRenames } from './sameFile';
 import { contentKeys, isBlank } from './versions';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -16,7 +19,6 @@ import { contentKeys, isBlank } from './versions';
 /** @import { Match } from './mergeMatch' */
 /** @import { Merged } from './plan' */
 /** @import { CheckedRecords } from './planRecords' */
-/** @import { ItemMatch } from './recogniseItems' */
 /** @import { Step, Values } from './versions' */
 
 /**
@@ -32,37 +34,6 @@ const keysInFile = ({ records, hasDates }) =>
   );
 
 /**
- * Gives a shot the local ids of these items, and returns the same object when it has none of them.
- * @param {ItemMatch[]} items
- * @returns {(shot: any) => any}
- */
-function createRepointer(items) {
-  const moved = items.filter(({ localId, referredAs }) => localId && localId !== referredAs);
-  const localIds = new Map(moved.map((item) => [`${item.entity} ${item.referredAs}`, item.localId]));
-  const kinds = LIBRARY_KINDS.filter((kind) => moved.some(({ entity }) => entity === kind));
-  return (shot) =>
-    kinds.reduce((pointed, kind) => {
-      const localId = localIds.get(`${kind} ${shot?.[REFERENCE_KEYS[kind]]}`);
-      return localId ? { ...pointed, [REFERENCE_KEYS[kind]]: localId } : pointed;
-    }, shot);
-}
-
-/**
- * An item comes with the shots that are written. One that no row uses comes unless it was deleted here.
- * @param {Step[]} shots
- * @param {Values[]} rejected
- * @returns {(item: ItemMatch) => boolean}
- */
-function createNeedTest(shots, rejected) {
-  const written = [...shots.map(({ after }) => after), ...rejected];
-  const [needed, named] = [written, shots.map(({ record }) => record)].map((list) =>
-    Object.fromEntries(LIBRARY_KINDS.map((kind) => [kind, new Set(list.map((shot) => shot?.[REFERENCE_KEYS[kind]]))])),
-  );
-  return ({ entity, id, localId = id, isGone }) =>
-    needed[entity].has(localId) || !(isGone || named[entity].has(localId));
-}
-
-/**
  * @param {CheckedRecords} checked
  * @param {LocalLog} local
  * @param {Pause} pause
@@ -71,17 +42,22 @@ function createNeedTest(shots, rejected) {
  * @returns {Promise<Merged>}
  */
 export async function mergeRows(checked, local, pause, answers, addsAgain) {
-  const { isOurCsv } = checked;
+  const { isOurCsv, table } = checked;
   const items = await recallItems(checked, local);
   const rejectedIds = checked.rejected.map(({ itemId }) => itemId);
-  const context = { keys: keysInFile(checked), isOurCsv, rejectedIds, local, pause };
-  const shots = await recogniseShots(checked.records.shots.map(createRepointer(items)), context);
+  const context = { keys: keysInFile(checked), isOurCsv, table, rejectedIds, local, pause };
+  const { shots, left } = await recogniseShots(checked.records.shots.map(createRepointer(items)), context);
   const unmatched = items.filter(({ localId }) => !localId);
   await findRenamedItems(items, shots, local);
-
+  if (isOurCsv) await doubtRenames(items, shots, local);
+  for (const match of shots) match.ownLength = table?.rows.get(match.record.id)?.ownLength;
+  /** @param {Match} match */
+  const asSaid = (match) => (table && match.entity === 'shots' ? keepUnsaid(match, table) : match);
+  const renamed = unmatched.filter(({ localId }) => localId);
   const source =
-    shots.find(({ memory, guess }) => memory?.source && !guess)?.memory?.source ??
-    stableId(shots[0]?.id ?? '').slice(0, 8);
+    confirmSameFile(shots, renamed, left, asSaid) ??
+    stableId(JSON.stringify([shots[0]?.seen, shots.at(-1)?.seen])).slice(0, 8);
+  const bags = createBagFinder(local.library.beans, checked.records.beans);
   /** @type {Merged} */
   const merged = { steps: [], rejected: [], remembered: [], forgotten: [], putRight: [] };
 
@@ -92,8 +68,12 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
    */
   function stepOf(match) {
     const { entity, record, before } = match;
-    const { after, offer } = (before && mergeMatch(match, before, isOurCsv, answers)) ?? {};
-    if (offer?.choice === 'both') Object.assign(match, { localId: undefined, before: undefined, memory: undefined });
+    const said = asSaid(match);
+    const { after, offer } = (before && mergeMatch(said, before, isOurCsv, answers)) ?? {};
+    if (offer?.choice === 'both') {
+      Object.assign(match, { localId: undefined, before: undefined, memory: undefined });
+      if (match.spareId) Object.assign(match, { id: match.spareId, isIdTaken: true });
+    } else if (said !== match) Object.assign(match, said);
     return { entity, record, before: match.before, after, offer };
   }
 
@@ -110,21 +90,32 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
     if (!localId || (isOurCsv && entity !== 'shots')) return;
     if (memory?.id === id && isAsSeen(match)) return;
     if (memory) merged.forgotten.push(memory);
-    const seen = memory?.seen ? { ...omit(memory.seen, keys), ...match.seen } : match.seen;
+    const seen = memory?.seen
+      ? { ...omit(memory.seen, keys, keys.includes('notes') ? 'ownLength' : []), ...match.seen }
+      : match.seen;
+    if (match.ownLength !== undefined && keys.includes('notes')) seen.ownLength = match.ownLength;
     merged.remembered.push({ entity, id, localId, source, seen });
   }
 
   const itemSteps = items.map(stepOf);
-  const repoint = createRepointer(unmatched);
+  const parted = items.filter(({ isIdTaken }) => isIdTaken);
+  for (const item of parted) Object.assign(item, { localId: item.id, isGone: true });
+  const repoint = createRepointer([...unmatched, ...parted]);
   /** @type {Step[]} */
   const shotSteps = [];
   await eachWithPauses(shots, pause, (match) => {
     const record = repoint(match.record);
-    if (record !== match.record) Object.assign(match, { record, seen: seenIn(record, match.keys), isRenamed: true });
+    if (record !== match.record)
+      Object.assign(match, { record, seen: seenInRow(record, match.keys, table), isRenamed: true });
     const step = stepOf(match);
     step.isGone = match.isGone;
     const isAdded = match.isGone ? addsAgain : !match.localId;
     if (isAdded) add(match, step);
+    // The file's own bean is what is remembered, so a later import leaves the shot in its bag.
+    if (step.after && step.after.beanId !== step.before?.beanId && table?.rows.get(record.id)?.namesBag === false) {
+      const beanId = bags.bagOf(step.after);
+      if (beanId !== step.after.beanId) step.after = { ...step.after, beanId };
+    }
     // A mark that the file has had before was settled then.
     const { isPersonalBest: wasMarked, beanId } = match.memory?.seen ?? {};
     step.claimsBest = record.isPersonalBest && (isAdded || !wasMarked || beanId !== record.beanId);
@@ -143,5 +134,6 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
     if ((match.isGone || !match.localId) && isNeeded(match)) add(match, itemSteps[index]);
     remember(match);
   });
+  for (const record of bags.added.values()) itemSteps.push({ entity: 'beans', record, after: record });
   return { ...merged, steps: [...itemSteps, ...shotSteps] };
 }

@@ -21,7 +21,8 @@ import { isSame } from './memory';
 
 /**
  * @template {Row} Former
- * @typedef {{ row: Row, former: Former, isSure: boolean, rank: number }} Pair
+ * @typedef {{ row: Row, former: Former, isSure: boolean, rank: number, isRedated?: boolean }} Pair
+ *   `isRedated`: they differ only as two readings of one date do.
  */
 
 const MEASURES = ['doseG', 'yieldG', 'timeS', 'grindSetting'];
@@ -38,9 +39,15 @@ const dayOf = ({ seen }) => String(seen.pulledAt ?? '').slice(0, 10);
 
 /**
  * Noon and midnight stand in for a time of day that the file does not give.
- * @param {Row} row
+ * @param {{ seen: Values }} row
  */
-const hasClock = ({ seen }) => /T(?!12:00|00:00)/.test(seen.pulledAt ?? '');
+export const hasClock = ({ seen }) => /T(?!12:00|00:00)/.test(seen.pulledAt ?? '');
+
+/**
+ * What stays of a date when it is read in another year, or in another order: its numbers.
+ * @type {((row: Row) => string)[]}
+ */
+const DATE_NUMBERS = [5, 2].map((from) => (row) => dayOf(row).slice(from).split('-').sort().join());
 
 /**
  * @param {Row} row
@@ -59,6 +66,7 @@ function likenessOf(row, former, keys) {
     measuresAgreed: agreed.filter((key) => MEASURES.includes(key)).length,
     isOtherDay: given.includes('pulledAt') && dayOf(row) !== dayOf(former),
     isSameMinute: agreed.includes('pulledAt') && hasClock(row),
+    isSameNote: agreed.includes('notes'),
     isSamePlace,
     rank: replaced.length * 1000 - agreed.length * 2 - Number(isSamePlace),
   };
@@ -82,11 +90,10 @@ function verdictOf({ replaced, measuresAgreed, isOtherDay, isSameMinute, isSameP
  * @template {Row} Former
  * @param {Row[]} rows
  * @param {Former[]} formers
- * @param {string[]} keys The fields that the file has.
- * @param {Pause} pause
+ * @param {{ keys: string[], table?: { hasOpenDates: boolean }, pause: Pause }} file `keys` are the fields that it has.
  * @returns {Promise<Map<string, Pair<Former>>>} By the row's id.
  */
-export async function pairRows(rows, formers, keys, pause) {
+export async function pairRows(rows, formers, { keys, table, pause }) {
   /** @type {Map<string, Pair<Former>>} */
   const pairs = new Map();
   const paired = new Set();
@@ -96,8 +103,12 @@ export async function pairRows(rows, formers, keys, pause) {
    * Pairs what is left, the most alike first.
    * @param {(row: Row) => string} groupOf Only rows of one group are compared.
    * @param {(likeness: ReturnType<typeof likenessOf>) => boolean} [accepts]
+   * @param {typeof verdictOf} [judge]
+   * @returns {Promise<Pair<Former>[]>} The new pairs.
    */
-  async function pairWithin(groupOf, accepts = () => true) {
+  async function pairWithin(groupOf, accepts = () => true, judge = verdictOf) {
+    const before = pairs.size;
+    if (before === rows.length) return [];
     const groups = groupBy(
       formers.filter(({ id }) => !paired.has(id)),
       groupOf,
@@ -108,7 +119,7 @@ export async function pairRows(rows, formers, keys, pause) {
       if (pairs.has(row.id)) return;
       for (const former of groups[groupOf(row)]?.slice(-MOST_COMPARED) ?? []) {
         const likeness = likenessOf(row, former, keys);
-        const verdict = accepts(likeness) && verdictOf(likeness, isSameFile || former.isOfFile);
+        const verdict = accepts(likeness) && judge(likeness, isSameFile || former.isOfFile);
         if (verdict) found.push({ row, former, isSure: verdict === 'sure', rank: likeness.rank });
       }
     });
@@ -124,6 +135,7 @@ export async function pairRows(rows, formers, keys, pause) {
       pairs.set(row.id, { ...pair, isSure: pair.isSure && !hasRival });
       paired.add(former.id);
     }
+    return [...pairs.values()].slice(before);
   }
 
   const isDated = keys.includes('pulledAt');
@@ -131,6 +143,13 @@ export async function pairRows(rows, formers, keys, pause) {
   /** @param {Row} row */
   const byMeasures = ({ seen }) => `with ${measures.map((key) => seen[key])}`;
 
+  // A note tells apart the rows that are alike in all else, wherever they stand now.
+  const moved = await pairWithin(
+    (row) => (row.seen.notes ? `as ${identityOf(row)} ${row.seen.notes}` : `alone ${row.id}`),
+    ({ replaced, isSameNote }) => replaced === 0 && isSameNote,
+    (_, isOfFile) => (isOfFile ? 'sure' : null),
+  );
+  for (const pair of moved) pair.isSure = true;
   await pairWithin(
     ({ seen, place }) => `at ${isDated && seen.pulledAt} ${place}`,
     ({ isSameMinute, measuresReplaced }) => isSameMinute || !measuresReplaced,
@@ -142,6 +161,22 @@ export async function pairRows(rows, formers, keys, pause) {
     for (const pair of inPlace) pair.isSure ||= verdictOf(likenessOf(pair.row, pair.former, keys), true) === 'sure';
   }
   await pairWithin(byMeasures, ({ replaced }) => replaced === 0);
+  for (const numbersOf of table?.hasOpenDates ? DATE_NUMBERS : []) {
+    const redated = await pairWithin(
+      (row) => `${byMeasures(row)} on ${numbersOf(row)}`,
+      // With the roast date, the bag can be another too.
+      ({ isOtherDay, replaced, measuresAgreed }) => isOtherDay && (replaced === 1 || measuresAgreed >= 2),
+      () => 'unsure',
+    );
+    for (const pair of redated) pair.isRedated = true;
+    if (redated.length < 2) continue;
+    // Then the dates were read in another way, and so was that of a row that was also corrected.
+    await pairWithin(
+      numbersOf,
+      ({ isOtherDay, replaced }) => isOtherDay && replaced <= 2,
+      () => 'unsure',
+    );
+  }
   await pairWithin((row) => `on ${isDated && dayOf(row)}`);
   await pairWithin(byMeasures);
   return pairs;

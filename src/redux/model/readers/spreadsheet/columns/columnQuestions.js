@@ -94,3 +94,15 @@ export function settleColumns(layout, questions, notices) {
   const spare = layout.columns.filter((column) => !stored.has(column) && column.samples.length > 0);
   return { ...layout, matches, noteColumns: askNoteColumns(spare, questions, notices), questions };
 }
+
+/**
+ * The parts of the notes that a file's columns can write. An empty column writes none.
+ * @param {Settled[]} layouts
+ */
+export const describeNotes = (layouts) => ({
+  hasNotes: layouts.some(({ matches }) => matches.notes?.samples.length),
+  remarkLabels: layouts.flatMap(({ matches, noteColumns }) => [
+    ...TARGET_KEYS.filter((key) => matches[key]?.samples.length).map((key) => TARGETS[key].label()),
+    ...noteColumns.map(({ label }) => label),
+  ]),
+});

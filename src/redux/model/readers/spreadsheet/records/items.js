@@ -1,18 +1,18 @@
 // The beans and equipment that the rows name.
 import { t } from '@lingui/core/macro';
 import findLast from 'lodash/findLast';
+import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import pickBy from 'lodash/pickBy';
 
-import { buildRecord, placeItem } from '@/redux/model/readers/foreign/foreignRecords';
+import { buildRecord, NO_TIME, placeItem } from '@/redux/model/readers/foreign/foreignRecords';
 import { fitText, inNotes, notADate, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
-import { likeness, nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
+import { isUsedBefore, likeness, nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
 import { textOf } from '@/redux/model/readers/spreadsheet/values/rows';
 import { FIELD } from '@/redux/model/records/fields';
-import { NAME_KEYS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { NAME_KEYS } from '@/redux/model/records/records';
 import { stableId } from '@/redux/model/values/ids';
 import { foldText } from '@/redux/model/values/text';
-import { ownIdOf } from './ownValues';
 
 /** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
 /** @import { Bag, LibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher' */
@@ -21,6 +21,9 @@ import { ownIdOf } from './ownValues';
 /** @import { LogRow } from '@/redux/model/readers/spreadsheet/values/rows' */
 /** @import { DatedRow } from '@/redux/model/readers/spreadsheet/values/timeline' */
 /** @import { LibraryKind } from '@/redux/model/records/records' */
+
+/** @import { OwnItems } from './ownItems' */
+/** @typedef {Bag & { id: string, createdAt?: string }} KnownBag */
 
 /** How many earlier bags of a name a row is compared with. An older one is still found by its id. */
 const MOST_OPEN_BAGS = 20;
@@ -62,10 +65,21 @@ function detailsOf(dated) {
   return details;
 }
 
-/** @param {{ matcher: LibraryMatcher, notices: Notices }} reading */
+/**
+ * Whether a row can be of a bag: they agree, and no shot would be older than its roast.
+ * @param {KnownBag} bag
+ * @param {Bag & { createdAt: string }} row
+ */
+const fitsBag = (bag, row) =>
+  likeness(bag, row) >= 0 &&
+  !isUsedBefore(bag, row) &&
+  !(isUsedBefore(row, bag) && row.createdAt < (bag.createdAt ?? '9'));
+
+/** @param {{ matcher: LibraryMatcher, notices: Notices, own: OwnItems }} reading */
 export function createItemFinder(reading) {
-  /** The bags of each kind and name, the one in use last. @type {Map<string, (Bag & { id: string })[]>} */
-  const bagsByName = new Map();
+  const { own } = reading;
+  /** The bags of each kind and name, the one in use last. @type {Map<string, KnownBag[]>} */
+  const bagsByName = new Map(Object.entries(groupBy(own.items, ({ kind, name }) => `${kind} ${nameKey(name)}`)));
   /** The beans that this file describes, by its id for them. @type {Map<string, Record<string, unknown>>} */
   const beans = new Map();
   const keyOf = memoize(nameKey);
@@ -73,15 +87,16 @@ export function createItemFinder(reading) {
   /**
    * A row that leaves the roaster or the roast date blank means the bag that was in use. Equipment has one "bag".
    * @param {string} name With its kind.
-   * @param {Bag} details
+   * @param {Bag & { createdAt: string }} details
    * @param {string | null} ownId
    */
   function idOfBag(name, details, ownId) {
     const bags = bagsByName.get(name) ?? [];
-    /** @type {Bag & { id: string }} */
-    const bag = findLast(bags, (known) => (ownId ? known.id === ownId : likeness(known, details) >= 0)) ?? {
+    /** @type {KnownBag} */
+    const bag = findLast(bags, (known) => (ownId ? known.id === ownId : fitsBag(known, details))) ?? {
       id: ownId ?? stableId(`${name} ${nameKey(details.roaster ?? '')} ${details.roastDate ?? ''}`),
     };
+    if (details.createdAt > NO_TIME) bag.createdAt ??= details.createdAt;
     bag.roaster ||= details.roaster;
     bag.roastDate ||= details.roastDate;
     if (bags.at(-1) !== bag)
@@ -115,21 +130,22 @@ export function createItemFinder(reading) {
     equipmentOf(kind, row, createdAt) {
       const name = textOf(row, row.layout.matches[NAME_KEYS[kind]]);
       if (name === '' || keyOf(name) === '') return null;
-      const id = idOfBag(`${kind} ${keyOf(name)}`, {}, ownIdOf(row, REFERENCE_KEYS[kind]));
+      const id = idOfBag(`${kind} ${keyOf(name)}`, { createdAt }, own.idOf(kind, row));
       return place(kind, name, { id, createdAt }, {});
     },
 
     /**
      * A later row can tell what a bean's first row left blank. What the bean cannot hold goes into the shot's notes.
-     * @param {DatedRow} dated
+     * @param {DatedRow} written
      * @param {string} createdAt
      * @param {Values} shot Changed in place.
      */
-    beanOf(dated, createdAt, shot) {
+    beanOf(written, createdAt, shot) {
+      const dated = own.withoutLeftovers(written);
       const { row, roastDate } = dated;
       if (keyOf(row.bean) === '') return null;
-      const bag = { roaster: textOf(row, row.layout.matches.roaster), roastDate };
-      const id = idOfBag(`beans ${keyOf(row.bean)}`, bag, ownIdOf(row, 'beanId'));
+      const bag = { roaster: textOf(row, row.layout.matches.roaster), roastDate, createdAt };
+      const id = idOfBag(`beans ${keyOf(row.bean)}`, bag, own.idOf('beans', written.row));
       const details = detailsOf(dated);
       const beanId = place('beans', row.bean, { id, createdAt }, details);
 

@@ -1,11 +1,7 @@
 // What only this app's CSV has: ids, and the times of creation and update. In any other file these find nothing.
-import compact from 'lodash/compact';
-import uniq from 'lodash/uniq';
-
 import { readDate, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
 import { cellOf, textOf } from '@/redux/model/readers/spreadsheet/values/rows';
 import { toMoment } from '@/redux/model/readers/spreadsheet/values/timeline';
-import { REFERENCE_KEYS } from '@/redux/model/records/records';
 import { isId } from '@/redux/model/values/ids';
 import { isDay } from '@/redux/model/values/time';
 
@@ -18,12 +14,6 @@ export function ownIdOf(row, key) {
   const column = row.layout.matches[key];
   const id = column ? textOf(row, column).trim() : '';
   return id && isId(id) ? id : null;
-}
-
-/** @param {LogRow[]} rows */
-export function ownItemIds(rows) {
-  const own = rows.filter(({ layout }) => layout.isExact);
-  return new Set(Object.values(REFERENCE_KEYS).flatMap((key) => compact(uniq(own.map((row) => ownIdOf(row, key))))));
 }
 
 /** @param {LogRow} row @param {'createdAt' | 'updatedAt'} key */

@@ -2,8 +2,9 @@
 import { t } from '@lingui/core/macro';
 
 import { buildRecord, keepOneBestPerBean, NO_TIME } from '@/redux/model/readers/foreign/foreignRecords';
-import { inNotes } from '@/redux/model/readers/foreign/foreignValues';
+import { inNotes, storable } from '@/redux/model/readers/foreign/foreignValues';
 import { nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
+import { cellIn } from '@/redux/model/readers/spreadsheet/columns/columns';
 import { TARGETS } from '@/redux/model/readers/spreadsheet/columns/targets';
 import { cellOf, reasonsFor, textOf } from '@/redux/model/readers/spreadsheet/values/rows';
 import { lacksDate, toMoment } from '@/redux/model/readers/spreadsheet/values/timeline';
@@ -37,10 +38,10 @@ function faultOf({ day, row: { number: row, date } }, isPast) {
 /**
  * @param {DatedRow[]} rows Oldest first.
  * @param {(row: LogRow) => Values} valuesOf
- * @param {{ matcher: LibraryMatcher, notices: Notices, pause: Pause }} reading
+ * @param {{ matcher: LibraryMatcher, notices: Notices, own: import('./ownItems').OwnItems, pause: Pause }} reading
  */
-export async function toShots(rows, valuesOf, { matcher, notices, pause }) {
-  const items = createItemFinder({ matcher, notices });
+export async function toShots(rows, valuesOf, { matcher, notices, own, pause }) {
+  const items = createItemFinder({ matcher, notices, own });
   const [idOfRow, countAtInstant, countOwnId] = [createRowIds(), createCounter(), createCounter()];
   const lastDay = latestDay();
   const noClock = t`The file gives no time of day, so it is noon or that of a row beside it. The rows' order is kept.`;
@@ -48,14 +49,18 @@ export async function toShots(rows, valuesOf, { matcher, notices, pause }) {
   const shots = [];
   /** @type {Reading['rejected']} */
   const rejected = [];
+  /** @type {import('@/redux/model/readers/reading').TableFacts['rows']} */
+  const facts = new Map();
 
   /** @param {DatedRow} dated @param {Values} values */
   function idOf({ row, day, clock }, values) {
     const ownId = ownIdOf(row, 'id');
     if (ownId && countOwnId(ownId) === 0) return ownId;
     // Rows without dates have only their notes to tell them from another day's.
-    const when = lacksDate(row) ? nameKey(cellOf(row, 'notes')) : (day ?? row.date);
-    return idOfRow(when, clock, row.bean, values);
+    const when = lacksDate(row)
+      ? nameKey(cellIn(row.written ?? row.cells, row.layout.matches.notes))
+      : (day ?? row.date);
+    return idOfRow(when, clock, row.bean, row.written ? valuesOf({ ...row, cells: row.written }) : values);
   }
 
   /**
@@ -78,12 +83,13 @@ export async function toShots(rows, valuesOf, { matcher, notices, pause }) {
     // A creation time in the future would outrank every later edit in a merge.
     const createdAt = ownInstantOf(row, 'createdAt') ?? (isPast ? creationTimeAt(moment.pulledAt) : NO_TIME);
     const beanId = items.beanOf(dated, createdAt, values);
+    const note = textOf(row, row.layout.matches.notes);
     /** @type {Partial<Shot>} */
     const known = {
       id: idOf(dated, values),
       pulledAt: moment.pulledAt,
       utcOffsetMinutes: moment.utcOffsetMinutes,
-      notes: textOf(row, row.layout.matches.notes),
+      notes: note,
       createdAt,
       updatedAt: ownInstantOf(row, 'updatedAt') ?? createdAt,
     };
@@ -92,12 +98,19 @@ export async function toShots(rows, valuesOf, { matcher, notices, pause }) {
 
     if (isPast && beanId) {
       if (!dated.clock) notices.count('shots', noClock);
-      shots.push(buildRecord('shots', known, values, notices));
+      const shot = buildRecord('shots', known, values, notices);
+      const ownLength = (shot.notes ?? '') === note ? undefined : storable(note).length;
+      facts.set(shot.id, {
+        hasClock: dated.clock !== null,
+        namesBag: dated.roastDate !== null,
+        ownLength,
+      });
+      shots.push(shot);
     } else {
       const raw = buildRecord('shots', known, values, null);
       rejected.push({ entity: 'shots', raw, reasons: reasonsFor(row, faultOf(dated, isPast)) });
     }
   });
   keepOneBestPerBean(shots, notices);
-  return { shots, rejected };
+  return { shots, rejected, facts };
 }

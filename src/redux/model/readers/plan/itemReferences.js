@@ -1,0 +1,36 @@
+// Which beans and equipment the shots of a file refer to, once those are matched.
+import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+
+/** @import { ItemMatch } from './recogniseItems' */
+/** @import { Step, Values } from './versions' */
+
+/**
+ * Gives a shot the local ids of these items, and returns the same object when it has none of them.
+ * @param {ItemMatch[]} items
+ * @returns {(shot: any) => any}
+ */
+export function createRepointer(items) {
+  const moved = items.filter(({ localId, referredAs }) => localId && localId !== referredAs);
+  const localIds = new Map(moved.map((item) => [`${item.entity} ${item.referredAs}`, item.localId]));
+  const kinds = LIBRARY_KINDS.filter((kind) => moved.some(({ entity }) => entity === kind));
+  return (shot) =>
+    kinds.reduce((pointed, kind) => {
+      const localId = localIds.get(`${kind} ${shot?.[REFERENCE_KEYS[kind]]}`);
+      return localId ? { ...pointed, [REFERENCE_KEYS[kind]]: localId } : pointed;
+    }, shot);
+}
+
+/**
+ * An item comes with the shots that are written. One that no row uses comes unless it was deleted here.
+ * @param {Step[]} shots
+ * @param {Values[]} rejected
+ * @returns {(item: ItemMatch) => boolean}
+ */
+export function createNeedTest(shots, rejected) {
+  const written = [...shots.map(({ after }) => after), ...rejected];
+  const [needed, named] = [written, shots.map(({ record }) => record)].map((list) =>
+    Object.fromEntries(LIBRARY_KINDS.map((kind) => [kind, new Set(list.map((shot) => shot?.[REFERENCE_KEYS[kind]]))])),
+  );
+  return ({ entity, id, localId = id, isGone }) =>
+    needed[entity].has(localId) || !(isGone || named[entity].has(localId));
+}

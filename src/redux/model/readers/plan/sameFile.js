@@ -1,0 +1,88 @@
+// Two sheets can share a row by chance, so a shared row does not make one the corrected version of the other.
+import countBy from 'lodash/countBy';
+
+import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { isStableId, stableId } from '@/redux/model/values/ids';
+import { isSame, seenIn } from './memory';
+import { hasClock } from './pairRows';
+import { wasEdited } from './versions';
+
+/** @import { LocalLog } from './localLog' */
+/** @import { Values } from './versions' */
+/** @import { Match } from './mergeMatch' */
+/** @import { ItemMatch } from './recogniseItems' */
+/** @typedef {{ match: Match, source: string, differs: boolean, vote: number }} Witness `vote` is 1, or less for each value that it replaces. */
+
+const EQUIPMENT_KEYS = EQUIPMENT_KINDS.map((kind) => /** @type {string} */ (REFERENCE_KEYS[kind]));
+
+/**
+ * What a row tells of its file. A value that was filled in, or another name for the bean, is no disagreement.
+ * @param {Match} match
+ * @param {Values} seen What it says.
+ * @param {Set<string | undefined>} renamedHere
+ * @returns {Witness}
+ */
+function toWitness(match, seen, renamedHere) {
+  const { keys, memory, before, guess } = match;
+  const source = memory?.source ?? '';
+  // A shot that was edited here, and of which nothing is remembered, keeps its values anyway.
+  const base = before && (memory?.seen ?? (wasEdited(before) ? null : seenIn(before, keys)));
+  if (!base || !isStableId(match.id)) return { match, source, differs: false, vote: guess === 'unsure' ? -1 : 1 };
+  const changed = keys.filter(
+    (key) => key !== 'isPersonalBest' && !isSame(seen[key], base[key]) && !renamedHere.has(base[key]),
+  );
+  const replaced = changed.filter((key) => key in base && key !== 'beanId');
+  const isSameMinute = hasClock(match) && seen.pulledAt === base.pulledAt;
+  const isCertain = isSameMinute && !replaced.some((key) => EQUIPMENT_KEYS.includes(key));
+  const against = Math.max(isCertain ? 0 : replaced.length, Number(guess === 'unsure'));
+  return { match, source, differs: changed.length > 0 && !isCertain, vote: -against || 1 };
+}
+
+/**
+ * A file is a version of an earlier one when the rows that it has as they were make up for those that it lacks and
+ * the values that it replaces. Any other changes nothing unasked. Rows with ids of their own leave no doubt.
+ * @param {Match[]} shots Changed in place.
+ * @param {ItemMatch[]} renamed The items that were found by their rows. Changed in place.
+ * @param {string[]} left The source of each shot whose row has left the file.
+ * @param {(match: Match) => Match} asSaid
+ * @returns {string | undefined} The source that this file is a version of.
+ */
+export function confirmSameFile(shots, renamed, left, asSaid) {
+  const renamedHere = new Set(renamed.filter(({ guess }) => !guess).map(({ localId }) => localId));
+  const witnesses = shots
+    .filter(({ localId }) => localId)
+    .map((match) => toWitness(match, asSaid(match).seen, renamedHere));
+  const balances = countBy(left);
+  for (const source in balances) balances[source] *= -1;
+  let whole = -left.length;
+  for (const { source, vote } of witnesses) {
+    balances[source] = (balances[source] ?? 0) + vote;
+    whole += vote;
+  }
+  /** @param {Witness} witness */
+  const isTrusted = ({ match, source }) => !isStableId(match.id) || (source ? balances[source] : whole) >= 0;
+
+  const doubted = witnesses.filter((witness) => witness.differs && !isTrusted(witness)).map(({ match }) => match);
+  for (const match of doubted) match.guess = 'unsure';
+  for (const item of renamed) {
+    if (item.guess && doubted.some(({ record }) => record[REFERENCE_KEYS[item.entity]] === item.id))
+      item.guess = 'unsure';
+  }
+  return witnesses.find((witness) => witness.source && witness.match.guess !== 'unsure' && isTrusted(witness))?.source;
+}
+
+/**
+ * Our CSV may hold only some of an item's shots. Another name in those is then no reason to rename it for the rest.
+ * @param {ItemMatch[]} items Changed in place.
+ * @param {Match[]} shots
+ * @param {LocalLog} local
+ */
+export async function doubtRenames(items, shots, local) {
+  for (const item of items) {
+    const { entity, id, before, seen } = item;
+    if (!before || wasEdited(before) || seenIn(before, ['name']).name === seen.name) continue;
+    const rows = shots.filter(({ localId, record }) => localId && record[REFERENCE_KEYS[entity]] === before.id);
+    if (((await local.usage(entity))[before.id]?.shots ?? 0) <= rows.length) continue;
+    Object.assign(item, { guess: 'unsure', spareId: stableId(`${id} ${seen.name}`) });
+  }
+}

@@ -1,0 +1,55 @@
+// Rows of two sheets that agree in day, bean and figures have one id. Where the user kept both, the later one is
+// remembered under a spare id.
+import countBy from 'lodash/countBy';
+import maxBy from 'lodash/maxBy';
+
+import { isStableId, stableId } from '@/redux/model/values/ids';
+import { isAsSeen } from './memory';
+
+/** @import { LocalLog } from './localLog' */
+/** @import { Memory } from './memory' */
+/** @import { Match } from './mergeMatch' */
+
+/**
+ * Sets each row's first `spareId` that is free.
+ * @param {Match[]} rows Changed in place.
+ * @param {LocalLog} local
+ * @returns {Promise<Map<Match, Memory[]>>} What is remembered under the others.
+ */
+async function recallSpares(rows, local) {
+  const spares = new Map();
+  for (let count = 1, open = rows; open.length > 0; count += 1) {
+    const ids = open.map((match) => (match.spareId = stableId(`${match.id} spare ${count}`)));
+    const memories = await local.recall('shots', ids);
+    open = open.filter(({ spareId = '' }) => memories.has(spareId));
+    for (const match of open) spares.set(match, [...(spares.get(match) ?? []), memories.get(match.spareId ?? '')]);
+  }
+  return spares;
+}
+
+/**
+ * Gives each row the shot that it equals, or else that of the sheet from which most of the other rows came.
+ * @param {Match[]} known Changed in place.
+ * @param {LocalLog} local
+ */
+export async function tellSharedIdsApart(known, local) {
+  const changed = known.filter((match) => isStableId(match.id) && !isAsSeen(match));
+  const spares = await recallSpares(changed, local);
+  if (spares.size === 0) return;
+
+  /** @param {Match} match */
+  const memoriesOf = (match) => [match.memory, ...(spares.get(match) ?? [])];
+  const equals = new Map(
+    known.map((match) => [match, memoriesOf(match).find((memory) => isAsSeen({ ...match, memory }))]),
+  );
+  const votes = countBy([...equals.values()].flatMap((memory) => memory?.source || []));
+  const times = await local.updateTimes(
+    'shots',
+    [...spares.values()].flat().map(({ localId }) => localId),
+  );
+  for (const match of spares.keys()) {
+    const memory = equals.get(match) ?? maxBy(memoriesOf(match), (each) => votes[each?.source ?? ''] ?? 0);
+    if (!memory || memory === match.memory) continue;
+    Object.assign(match, { id: memory.id, memory, localId: memory.localId, isGone: !times.has(memory.localId) });
+  }
+}
