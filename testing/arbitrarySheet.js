@@ -36,8 +36,8 @@ const step = fc.record({
   daysLater: fc.constantFrom(0, 0, 1, 1, 2, 9, 40, 230),
   nextBean: fc.option(fc.constantFrom(...BEANS), { freq: 2 }),
   isFilter: fc.constantFrom(false, false, false, true),
-  grindSetting: tenths(1, 20).map(String),
-  doseG: tenths(17, 19),
+  grindSetting: fc.oneof(fc.constant(12), tenths(1, 20)).map(String),
+  doseG: fc.oneof(fc.constant(18), tenths(17, 19)),
   yieldG: tenths(30, 45),
   timeS: maybe(fc.integer({ min: 20, max: 45 })),
   tdsPercent: maybe(tenths(8, 11)),
@@ -64,7 +64,9 @@ const header = fc.record({
 export const arbitraryShape = fc.record({
   headers: fc.array(header, { minLength: 1, maxLength: 2 }),
   /** What stands where the bean changes. */
-  sections: fc.constantFrom('nothing', 'gap', 'header', 'heading', 'headingAndHeader'),
+  sections: fc.constantFrom('nothing', 'gap', 'header', 'heading', 'headingAndHeader', 'card', 'cardAndHeader'),
+  /** What stands for a grind or a dose that is the same as above. */
+  ditto: fc.constantFrom(null, null, '"', '〃', 'same', '↑'),
   hasTitle: fc.boolean(),
   hasSums: fc.boolean(),
   isSparse: fc.boolean(),
@@ -89,8 +91,8 @@ function sumsOf(brews) {
 }
 
 function rowsOf(brews, shape) {
-  const { headers, sections, hasTitle, hasSums, isSparse } = shape;
-  const [hasHeadings, repeatsHeader] = [sections.startsWith('heading'), /header/i.test(sections)];
+  const { headers, sections, hasTitle, hasSums, isSparse, ditto } = shape;
+  const [hasHeadings, repeatsHeader] = [/^(heading|card)/.test(sections), /header/i.test(sections)];
   const rows = hasTitle ? [['My espresso log'], []] : [];
   let [keys, section, count] = [[], [], 0];
   const write = (values) => rows.push(keys.map((key) => cellOf(values, key, shape)));
@@ -99,7 +101,8 @@ function rowsOf(brews, shape) {
     const above = brews[index - 1];
     if (!above || (above.bean !== brew.bean && sections !== 'nothing')) {
       if (above) rows.push([]);
-      if (hasHeadings) rows.push([brew.bean]);
+      if (sections.startsWith('card')) rows.push(['Bean', brew.bean], ['Roast date', '2018-11-01']);
+      else if (hasHeadings) rows.push([brew.bean]);
       if (!above || repeatsHeader) {
         const { order, labels } = headers[count++ % headers.length];
         keys = order.filter((key) => key !== 'bean' || !hasHeadings);
@@ -108,7 +111,8 @@ function rowsOf(brews, shape) {
       section = [];
     }
     const repeated = (key) => isSparse && section.at(-1)?.[key] === brew[key] && { [key]: '' };
-    write({ ...brew, ...repeated('day'), ...repeated('bean') });
+    const marked = (key) => ditto && !hasSums && section.at(-1)?.[key] === brew[key] && { [key]: ditto };
+    write({ ...brew, ...repeated('day'), ...repeated('bean'), ...marked('grindSetting'), ...marked('doseG') });
     section.push(brew);
     const next = brews[index + 1];
     const endsSection = !next || (next.bean !== brew.bean && sections !== 'nothing');
@@ -119,9 +123,9 @@ function rowsOf(brews, shape) {
 
 function markdownOf(rows) {
   const lines = rows.map((cells) =>
-    cells.length > 1 ? `| ${cells.join(' | ')} |` : cells.map((title) => `## ${title}`).join(),
+    cells.length > 2 ? `| ${cells.join(' | ')} |` : cells.length > 0 ? `## ${cells.join(': ')}` : '',
   );
-  const header = rows.findIndex((cells) => cells.length > 1);
+  const header = rows.findIndex((cells) => cells.length > 2);
   lines.splice(header + 1, 0, `|${':--|'.repeat(rows[header].length)}`);
   return lines.join('\n');
 }

@@ -1,21 +1,24 @@
 // Takes the tables of a file through the later stages: columns, values and records.
 import { t } from '@lingui/core/macro';
+import uniq from 'lodash/uniq';
 
 import { UserError } from '@/redux/model/problems/errors';
 import { createLibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher';
 import { createNotices } from '@/redux/model/readers/foreign/notices';
 import { createQuestions } from '@/redux/model/readers/foreign/questions';
 import { byEntity } from '@/redux/model/records/counts';
-import { settleColumns } from './columns/columnQuestions';
+import { describeNotes, settleColumns } from './columns/columnQuestions';
 import { findLayouts } from './columns/columns';
 import { askTables, mayHoldShots, placeOf } from './columns/tableQuestion';
-import { ownItemIds } from './records/ownValues';
+import { findOwnItems } from './records/ownItems';
 import { toShots } from './records/toShots';
 import { fillDown } from './values/fillDown';
 import { createRowFitter } from './values/fitCells';
 import { applyHeadings } from './values/headings';
 import { findOtherBrews } from './values/otherBrews';
+import { repeatCells } from './values/repeatedCells';
 import { sortRows } from './values/rows';
+import { withoutTemplateRows } from './values/templateRows';
 import { dateRows } from './values/timeline';
 import { withoutTotals } from './values/totals';
 
@@ -74,7 +77,8 @@ const isAsking = ({ list }, ids) => list.some(({ id, open }) => open && ids.test
  * @param {Asking} asking
  */
 async function findBrews(sorted, asking) {
-  const rows = await withoutTotals(sorted, asking);
+  const rows = await withoutTemplateRows(await withoutTotals(sorted, asking), asking);
+  await repeatCells(rows, asking);
   applyHeadings(rows, asking);
   for (const key of /** @type {const} */ (['date', 'bean'])) {
     await asking.pause(1, 1);
@@ -117,10 +121,18 @@ async function readTables(tables, layouts, answers, { library, pause }) {
   const dated = (await dateRows(brews, asking))?.filter(({ row }) => !others.has(row));
   if (!dated || isAsking(questions, /^(headings|bean|date|year|turn-of-year)/)) return result();
 
-  const matcher = createLibraryMatcher(library, ownItemIds(shotRows), notices);
-  const { shots, rejected } = await toShots(dated, valuesOf, { matcher, notices, pause });
+  const own = await findOwnItems(dated, library, pause);
+  const matcher = createLibraryMatcher(library, new Set(own.items.map(({ id }) => id)), notices);
+  const { shots, rejected, facts } = await toShots(dated, valuesOf, { matcher, notices, own, pause });
+  const hasOpenDates = questions.list.some(({ id }) => /^(date-|year|turn-of-year)/.test(id));
+  const table = { rows: facts, hasOpenDates, ...describeNotes(uniq(settled.map(({ layout }) => layout))) };
   const isOurCsv = shotRows.some(({ layout }) => layout.isExact);
-  return { ...result({ ...matcher.added, shots }, [...rejected, ...shifted]), matched: matcher.matched, isOurCsv };
+  return {
+    ...result({ ...matcher.added, shots }, [...rejected, ...shifted]),
+    matched: matcher.matched,
+    isOurCsv,
+    table: isOurCsv ? undefined : table,
+  };
 }
 
 /**

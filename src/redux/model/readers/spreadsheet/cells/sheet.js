@@ -2,7 +2,12 @@
 import { UserError } from '@/redux/model/problems/errors';
 import { checkRecordCount } from '@/redux/model/readers/files/fileLimits';
 
-/** @typedef {{ number: number, cells: string[] }} Row `number` is the row's number in a spreadsheet. */
+/**
+ * @typedef {object} Row
+ * @property {number} number As a spreadsheet counts it.
+ * @property {string[]} cells
+ * @property {Record<number, string>} [merged] By column, the values of merged cells that begin in a row above.
+ */
 
 /**
  * @typedef {object} Sheet

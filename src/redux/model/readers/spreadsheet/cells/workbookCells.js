@@ -4,8 +4,9 @@ import round from 'lodash/round';
 
 import { UserError } from '@/redux/model/problems/errors';
 import { twoDigits } from '@/redux/model/values/numbers';
+import { markMerged } from './mergedCells';
 import { checkSheetSize, hasContent } from './sheet';
-import { cutIntoWindows } from './workbookWindows';
+import { cutIntoWindows, MERGES } from './workbookWindows';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { ZipEntry } from '@/redux/model/readers/files/zip' */
@@ -37,11 +38,12 @@ function toDateText(date) {
   return clock === '00:00:00' ? day : `${day} ${clock}`;
 }
 
+/** @param {string} number As the workbook has it. A short one keeps its last zeros. */
+const toNumberText = (number) =>
+  /^-?\d{1,6}(\.0*[1-9]\d{0,5})?$/.test(number) ? number : String(Number(Number(number).toPrecision(SHOWN_DIGITS)));
+
 /** @param {unknown} value */
-function toText(value) {
-  if (typeof value === 'number') return String(Number(value.toPrecision(SHOWN_DIGITS)));
-  return value instanceof Date ? toDateText(value) : String(value ?? '');
-}
+const toText = (value) => (value instanceof Date ? toDateText(value) : String(value ?? ''));
 
 /**
  * @param {Uint8Array} bytes
@@ -58,12 +60,13 @@ export async function readWorkbook(bytes, entries, pause) {
   const sheets = [];
   let [rowCount, cellCount] = [0, 0];
   for (const [done, { rowsBefore, pack }] of windows.entries()) {
-    const parsed = await readSheets(pack(), { trim: false }).catch(() => {
+    const parsed = await readSheets(pack(), { trim: false, parseNumber: toNumberText }).catch(() => {
       throw new UserError({ code: 'workbookUnread' });
     });
     // A sheet that is a chart has no data.
     parsed.forEach(({ sheet: name, data = [] }, place) => {
       const { rows } = (sheets[place] ??= { name, rows: [], delimiter: null, notices });
+      if (rowsBefore === MERGES) return markMerged(rows, toText(data[0]?.[0]));
       data.forEach((values, index) => {
         const cells = values.map(toText);
         if (!hasContent(cells)) return;

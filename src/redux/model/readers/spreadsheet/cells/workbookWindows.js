@@ -11,6 +11,8 @@ import { checkSize } from '@/redux/model/readers/files/fileLimits';
 import { decodeText, eachPart } from '@/redux/model/readers/files/fileText';
 import { unzipEntry } from '@/redux/model/readers/files/zip';
 import { fileOf } from '@/redux/model/values/byteFile';
+import { createPadder } from './fixedPlaces';
+import { mergedRangesIn } from './mergedCells';
 import { checkSheetSize, MOST_COLUMNS } from './sheet';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -27,6 +29,9 @@ const FIRST_CELL = /<(?:\w+:)?c\s[^>]*?\br=["'][A-Z]+(\d+)/;
 const EACH_CELL = /(<(?:\w+:)?c\s[^>]*?\br=["'][A-Z]+)\d+/g;
 const FAR_RIGHT_VALUE = /\br=["'][A-Z]{3}\d[^<>/]*><(?:\w+:)?(?:v|is|f)[\s>]/;
 
+/** The last window, which holds in one cell each sheet's merged ranges. The library reads none, but knows whose they are. */
+export const MERGES = Infinity;
+
 const LEAST_ROWS_IN_WINDOW = 500;
 const USUAL_ROW_BYTES = 400;
 
@@ -37,13 +42,14 @@ export const isWorkbook = (entries) => entries.some(({ name }) => name === BOOK_
  * The rows that hold a value, by the window that they are in, and numbered within it.
  * @param {Uint8Array} xml
  * @param {number} windowRows
+ * @param {(row: string) => string} pad
  * @param {Pause} pause
  */
-async function cutSheet(xml, windowRows, pause) {
+async function cutSheet(xml, windowRows, pad, pause) {
   /** @type {Map<number, string>} */
   const windows = new Map();
   let rowCount = 0;
-  await eachPart(fileOf([xml]), ROW_END, pause, (row) => {
+  const end = await eachPart(fileOf([xml]), ROW_END, pause, (row) => {
     if (!VALUE.test(row)) return;
     checkSheetSize((rowCount += 1), 0);
     const first = FIRST_CELL.exec(row);
@@ -52,9 +58,12 @@ async function cutSheet(xml, windowRows, pause) {
     if (FAR_RIGHT_VALUE.test(row)) throw new UserError({ code: 'tooManyColumns', most: MOST_COLUMNS });
     const place = Number(first[1]) - 1;
     const rowsBefore = place - (place % windowRows);
-    const cells = row.slice(first.index).replace(EACH_CELL, `$01${place - rowsBefore + 1}`);
+    const cells = pad(row.slice(first.index)).replace(EACH_CELL, `$01${place - rowsBefore + 1}`);
     windows.set(rowsBefore, `${windows.get(rowsBefore) ?? ''}<row>${cells}</row>`);
   });
+  const ranges = mergedRangesIn(end);
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- XML.
+  if (ranges) windows.set(MERGES, `<row><c r="A1" t="str"><v>${ranges}</v></c></row>`);
   return windows;
 }
 
@@ -79,8 +88,9 @@ export async function cutIntoWindows(bytes, entries, pause) {
   shared[BOOK_PART] = strToU8(decodeText(shared[BOOK_PART]).replace('date1904="true"', 'date1904="1"'));
   /** @type {Record<string, Map<number, string>>} */
   const sheets = {};
+  const pad = createPadder(decodeText(shared['xl/styles.xml'] ?? new Uint8Array()));
   for (const part of sheetParts) {
-    sheets[part.name] = await cutSheet(await unzipEntry(bytes, part, pause), windowRows, pause);
+    sheets[part.name] = await cutSheet(await unzipEntry(bytes, part, pause), windowRows, pad, pause);
   }
 
   const starts = uniq(Object.values(sheets).flatMap((windows) => [...windows.keys()]));

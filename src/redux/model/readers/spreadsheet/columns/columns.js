@@ -5,6 +5,7 @@ import groupBy from 'lodash/groupBy';
 import { UserError } from '@/redux/model/problems/errors';
 import { MOST_COLUMNS } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { isAmount, isBlank, splitPair, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { isDitto } from '@/redux/model/readers/spreadsheet/notation/dittos';
 import { namesField, readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { loneCellOf, usualLengthOf } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { TARGETS } from './targets';
@@ -56,6 +57,7 @@ export function cellIn(cells, column) {
 }
 
 /**
+ * A ditto mark says nothing of what its column holds, unless nothing stands above it.
  * @param {Row[]} rows
  * @param {Pick<Column, 'index' | 'side'>} column
  */
@@ -63,7 +65,7 @@ function samplesOf(rows, column) {
   const samples = [];
   for (let at = 0; at < rows.length && samples.length < SAMPLE_SIZE; at += 1) {
     const cell = cellIn(rows[at].cells, column);
-    if (cell) samples.push(cell);
+    if (cell && !(samples.length > 0 && isDitto(cell))) samples.push(cell);
   }
   return samples;
 }
@@ -118,7 +120,7 @@ function toLayout(tables, match) {
     : rows.reduce((most, { cells }) => Math.max(most, cells.length), labels.length);
   if (width > MOST_COLUMNS) throw new UserError({ code: 'tooManyColumns', most: MOST_COLUMNS });
   // A title says nothing of what its column holds.
-  const sampled = width > 2 ? rows.filter(({ cells }) => loneCellOf(cells, labels) === null) : rows;
+  const sampled = width > 2 ? rows.filter(({ cells, isCard }) => !isCard && loneCellOf(cells, labels) === null) : rows;
   const columns = Array.from({ length: width }, (_, index) => columnsAt(labels[index] ?? '', index, sampled)).flat();
   return { tables, width, usualLength, columns, ...match(columns) };
 }

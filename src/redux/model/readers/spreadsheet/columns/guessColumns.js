@@ -91,7 +91,7 @@ function mayBe(column, key) {
 }
 
 /** @param {Column[]} columns */
-export function guessColumns(columns) {
+function matchColumns(columns) {
   /** @type {Matches} */
   const matches = {};
   /** @type {Set<string>} */
@@ -122,4 +122,20 @@ export function guessColumns(columns) {
     if (!matches[key]?.samples.length && open.some((column) => mayBe(column, key))) doubts.add(key);
   }
   return { matches, doubts, isExact: false };
+}
+
+/**
+ * The file may have been imported when it was shorter. Where its first cells alone give a field another column,
+ * the user is asked.
+ * @param {Column[]} columns
+ */
+export function guessColumns(columns) {
+  const guess = matchColumns(columns);
+  for (let count = 1; columns.some(({ samples }) => samples.length > count); count *= 2) {
+    const earlier = matchColumns(columns.map((column) => ({ ...column, samples: column.samples.slice(0, count) })));
+    for (const [key, column] of Object.entries(earlier.matches)) {
+      if (key !== 'method' && column?.id !== guess.matches[key]?.id && !earlier.doubts.has(key)) guess.doubts.add(key);
+    }
+  }
+  return guess;
 }

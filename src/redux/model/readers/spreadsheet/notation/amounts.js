@@ -11,6 +11,8 @@ const STARS = /^([★⭐🌟*]*)(½?)([☆✩]*)$/u;
 const VALUE = /^\s*[-+]?\d[\d\s.,:/T+Z-]*[a-z]{0,2}\s*$/i;
 const BEFORE_VALUE = /^(?:[~≈∼±*_`\s]|(?:circa|ca|approx|about|around|etwa|env|aprox)\b\.?)+/;
 const AFTER_VALUE = /[?!*_`~\s]*(?:[([].*|(?:\s[-–]|[,;])\s\D*|-?ish)?$/;
+/** What a spreadsheet makes of "1:2" and "1:2.5": "01:02", "1:02:00 AM", "01:02.5" or "0:01:02.5". */
+const RATIO_AS_TIME = /^(?:1:(\d\d):00|(?:0?0:)?01:(\d\d(?:[.,]\d+)?)(?::00)?)(?: am)?$/;
 const PAIR_SIGN = /->|=>|[/→➔>:]|\bin\b[ ,/]*(?=\d)/;
 
 /** A float of 32 bits holds this many digits truly. */
@@ -118,12 +120,19 @@ export function readRating(cell) {
   return { value: numberIn(digits), scale: percent ? 100 : Number(scale) || null };
 }
 
+/** @param {string} cell */
+export const isRatioAsTime = (cell) => RATIO_AS_TIME.test(plainText(cell));
+
 /**
  * "1:2.1" or "2.1", as grams of yield for a gram of dose.
  * @param {string} cell
  */
 export function readRatio(cell) {
-  const ratio = numberIn(plainText(cell).replace(/^1 ?[:/] ?/, ''));
+  const ratio = numberIn(
+    plainText(cell)
+      .replace(RATIO_AS_TIME, '$1$2')
+      .replace(/^1 ?[:/] ?/, ''),
+  );
   return ratio >= 1 && ratio <= 10 ? ratio : NaN;
 }
 

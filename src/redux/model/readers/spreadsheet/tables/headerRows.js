@@ -5,6 +5,7 @@ import memoize from 'lodash/memoize';
 
 import { MOST_COLUMNS } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { isDitto } from '@/redux/model/readers/spreadsheet/notation/dittos';
 import { namesField, readHeader, UNITS } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { foldText } from '@/redux/model/values/text';
 
@@ -61,7 +62,9 @@ export function isLaterHeader(cells, { labels, valuesAbove, isApart }, countName
   const values = countValues(cells);
   if (values > 1) return false;
   const names = countNames(cells) - values;
-  const words = cells.filter((cell, index) => /^\s*[^\d\s~≈<>?-]/.test(cell) && isValue(valuesAbove[index] ?? ''));
+  const words = cells.filter(
+    (cell, index) => /^\s*[^\d\s~≈<>?-]/.test(cell) && isValue(valuesAbove[index] ?? '') && !isDitto(cell.trim()),
+  );
   return names >= SURE_NAMES || (values === 0 && new Set(words).size >= 2 && (isApart || names >= 2));
 }
 
@@ -78,6 +81,9 @@ const isUnit = (cell) => UNITS.has(foldText(cell).replace(/[\s()[\]°]/g, ''));
 export function joinHeaderRows(upper, lower, countNames) {
   if (countValues(lower) > 0) return null;
   const hasMoreNames = countNames(lower) > countNames(upper);
+  // "Bean, Huila, Roaster, Onyx" over a whole header is a line of its own.
+  const edge = upper.findIndex(Boolean);
+  if (hasMoreNames && upper[edge + 1] && countNames([upper[edge], lower[edge] ?? '']) === 2) return null;
   const fillsGaps = countNames(lower) >= 2 && lower.some((cell, index) => cell.trim() !== '' && !upper[index]);
   if (!hasMoreNames && !fillsGaps && lower.filter(isUnit).length < 2) return null;
   return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {

@@ -7,6 +7,7 @@ import { checkRecordCount } from '@/redux/model/readers/files/fileLimits';
 import { HEAD_ROWS } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { countCardLines } from './cards';
 import {
   countValues,
   createNameCounter,
@@ -19,6 +20,7 @@ import {
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Row, Sheet } from '@/redux/model/readers/spreadsheet/cells/sheet' */
+/** @typedef {Row & { isCard?: boolean }} TableRow */
 
 /**
  * @typedef {object} Table
@@ -26,7 +28,7 @@ import {
  * @property {number} start The number of its header's row, or else of its first.
  * @property {Row[]} above Titles and remarks between the table before and its header.
  * @property {string[]} labels None in a table without a header.
- * @property {Row[]} rows
+ * @property {TableRow[]} rows
  */
 
 /**
@@ -51,14 +53,14 @@ const tableUnder = (sheet, { number, cells }, above) => ({
 });
 
 /**
- * Takes from the end of a table the rows that lead up to the next header. They lack values, and stand alone or apart.
- * @param {Row[]} rows Changed in place.
+ * Takes from the end of a table the rows that lead up to the next header. They lack values, and are a card or stand alone or apart.
+ * @param {TableRow[]} rows Changed in place.
  */
 function takeLeadIn(rows) {
   const usualValues = Math.min(2, countValues(rows[0].cells));
   let start = rows.length;
-  for (let at = rows.length - 1; at > 0 && countValues(rows[at].cells) < usualValues; at -= 1) {
-    if (followsGap(rows, at) || filledCells(rows[at].cells).length === 1) start = at;
+  for (let at = rows.length - 1; at > 0 && (rows[at].isCard || countValues(rows[at].cells) < usualValues); at -= 1) {
+    if (rows[at].isCard || followsGap(rows, at) || filledCells(rows[at].cells).length === 1) start = at;
   }
   return rows.splice(start);
 }
@@ -94,18 +96,22 @@ async function tablesOfSheet(sheet, pause) {
   const tables = [tableUnder(sheet, header, rows.slice(0, Math.max(first.index, 0)))];
   /** @type {string[]} */
   let valuesAbove = [];
+  let cardEnd = 0;
   await eachWithPauses(rows, pause, (row, index) => {
     if (index <= first.index) return;
     const table = tables[tables.length - 1];
     const { labels } = table;
     const isApart = followsGap(rows, index) || rows[index - 1]?.cells !== valuesAbove;
+    const hasValues = row.cells.some(isValue);
+    const isHeader = isLaterHeader(row.cells, { labels, valuesAbove, isApart }, countNames);
     const joined = row.number === table.start + 1 && joinHeaderRows(labels, row.cells, countNames);
+    if (index >= cardEnd && !hasValues && !joined) cardEnd = index + countCardLines(rows, index, isHeader, countNames);
     if (joined) table.labels = joined;
-    else if (isLaterHeader(row.cells, { labels, valuesAbove, isApart }, countNames)) {
-      startTable(tables, row);
-    } else {
+    else if (index < cardEnd) table.rows.push({ ...row, isCard: true });
+    else if (isHeader) startTable(tables, row);
+    else {
       table.rows.push(row);
-      if (row.cells.some(isValue)) valuesAbove = row.cells;
+      if (hasValues) valuesAbove = row.cells;
     }
   });
   return tables;

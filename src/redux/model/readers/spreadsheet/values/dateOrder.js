@@ -65,3 +65,27 @@ export function askDateOrder(written, questions, notices) {
     notices.add(t`Dates with points are read day first: ${{ example: options[0].detail }}.`);
   return /** @type {Order | null} */ (answer);
 }
+
+/**
+ * A spreadsheet that expects the other order makes 3 October of "10/03", and leaves "13/03" as text.
+ * @param {{ date: WrittenDate | null }[]} rows Of a workbook. Changed in place.
+ * @param {Questions} questions
+ */
+export function askSwappedDates(rows, questions) {
+  /** @param {{ date: WrittenDate | null }} row */
+  const fitsPattern = ({ date }) =>
+    !date || (date.order ? date.order === 'ymd' && date.parts[2] <= 12 : Math.max(...date.parts.slice(0, 2)) > 12);
+  if (!rows.every(fitsPattern) || !rows.some(({ date }) => date && !date.order)) return;
+  const real = rows.flatMap(({ date }) => (date?.order && date.parts[1] !== date.parts[2] ? date : []));
+  if (real.length === 0) return;
+  /** @param {WrittenDate} date @returns {WrittenDate} */
+  const swapped = (date) => ({ ...date, parts: [date.parts[0], date.parts[2], date.parts[1]] });
+  const [held, typed] = [real[0], swapped(real[0])].map((date) => formatDay(toDay(date, 'ymd', 0) ?? ''));
+  const prompt = t`The spreadsheet may have swapped day and month in some dates. Which day is meant?`;
+  const options = [
+    { value: 'held', label: held },
+    { value: 'swapped', label: typed },
+  ];
+  if (questions.ask({ id: 'date-swapped', prompt, kind: 'one', options }) !== 'swapped') return;
+  for (const row of rows) if (row.date?.order) row.date = swapped(row.date);
+}

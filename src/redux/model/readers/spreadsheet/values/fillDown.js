@@ -1,7 +1,7 @@
 // Some people write a date or a bean only where it changes.
 import { t } from '@lingui/core/macro';
 
-import { DITTO } from '@/redux/model/readers/spreadsheet/notation/rowVocabulary';
+import { isDitto } from '@/redux/model/readers/spreadsheet/notation/dittos';
 
 /** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Asking, LogRow } from './rows' */
@@ -72,7 +72,7 @@ export function fillDown(rows, key, { questions, notices }) {
   const { taken } = WORDS[key]();
   eachWithAbove(rows, key, (row, above) => {
     const cell = row[key];
-    const repeats = cell === '' ? fillsBlanks || !row.layout.matches[KEYS[key]] : cell.length < 6 && DITTO.test(cell);
+    const repeats = cell === '' ? fillsBlanks || !row.layout.matches[KEYS[key]] : isDitto(cell);
     if (!above || !repeats) return;
     row[key] = above;
     notices.count('rows', taken);

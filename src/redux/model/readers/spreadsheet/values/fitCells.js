@@ -6,8 +6,15 @@ import uniq from 'lodash/uniq';
 import { BLANK, fitNumber, fitRating, fitText, inNotes, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { askScale, OUR_SCALE } from '@/redux/model/readers/foreign/ratingScale';
-import { readAmount, readRating, readRatio, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import {
+  isRatioAsTime,
+  readAmount,
+  readRating,
+  readRatio,
+  withoutAsides,
+} from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { FIELD, MEASURES, RATINGS } from '@/redux/model/records/fields';
+import { createRestorer } from './convertedCells';
 import { fitFlag, fitForeignGrind, fitForeignMeasure, fitMeasure, fitWithAsides } from './fitters';
 import { cellOf, textOf } from './rows';
 
@@ -84,7 +91,8 @@ function yieldFromRatio({ doseG }, cell) {
     value === null
       ? t`Yield is blank, because the dose and the ratio give none. The ratio is in the notes.`
       : t`Yield is the dose times the ratio, since the file has no yields.`;
-  return { value, remark: remarkOf(FIELD.ratio.label(), cell), notice };
+  // Release 1.0.0 got no yield from such a ratio, and the row keeps its id.
+  return { value, remark: remarkOf(FIELD.ratio.label(), cell), notice, ...(isRatioAsTime(cell) && { inId: '' }) };
 }
 
 /**
@@ -122,18 +130,22 @@ function createLayoutFitter(rows, layout) {
     const column = matches[key];
     if (column) fitters.push([key, onceForEach((cell) => fit(cell, column))]);
   }
+  const restore = createRestorer(rows, layout);
+  const fitOne = isExact ? fitMeasure : fitForeignMeasure;
   for (const field of STORED_MEASURES)
-    add(field, (cell, column) => (isExact ? fitMeasure : fitForeignMeasure)(field, cell, column));
+    add(field, (cell, column) => restore(field, cell, (text) => fitOne(field, text, column)));
   add(FIELD.isPersonalBest, (cell) => fitFlag(FIELD.isPersonalBest, cell));
   for (const { field, scale } of askScales(rows, layout)) {
-    add(field, (cell) =>
-      fitWithAsides(field, cell, (text) => {
-        const rating = readRating(text);
-        return fitRating(field, rating.value, rating.scale ?? scale ?? OUR_SCALE, text);
-      }),
-    );
+    /** @param {string} text */
+    const fit = (text) => {
+      const rating = readRating(text);
+      return fitRating(field, rating.value, rating.scale ?? scale ?? OUR_SCALE, text);
+    };
+    add(field, (cell) => restore(field, cell, (text) => fitWithAsides(field, text, fit)));
   }
-  const fitGrind = onceForEach(isExact ? (text) => fitText(FIELD.grindSetting, text) : fitForeignGrind);
+  const fitGrind = onceForEach((cell) =>
+    restore(FIELD.grindSetting, cell, isExact ? (text) => fitText(FIELD.grindSetting, text) : fitForeignGrind),
+  );
   const usesRatio = takesYieldFromRatio(rows, layout);
   const derived = isExact ? [] : DERIVED_MEASURES.filter(({ key }) => matches[key]);
 

@@ -12,7 +12,6 @@ import {
 } from '@/redux/model/readers/foreign/methods';
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { readAmount, readDuration } from '@/redux/model/readers/spreadsheet/notation/amounts';
-import { DITTO } from '@/redux/model/readers/spreadsheet/notation/rowVocabulary';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { cellOf } from './rows';
 
@@ -44,7 +43,7 @@ export async function findOtherBrews(rows, { questions, notices, pause }) {
     const figures = { preparationId: '', dose, yield: beverage, time };
     const [written, above] = [cellOf(row, key), brews.at(-1)?.name ?? ''];
     // An empty cell can mean "as above" or "espresso, as usual", and the row's own size tells which.
-    const name = DITTO.test(written) || (!written && isTooLargeForShot(figures)) ? above : written;
+    const name = !written && isTooLargeForShot(figures) ? above : written;
     brews.push({ ...figures, preparationId: `method ${idOf(name)}`, row, name });
   });
   if (brews.length === 0) return new Set();

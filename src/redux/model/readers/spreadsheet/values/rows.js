@@ -24,10 +24,12 @@ import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
  * @typedef {object} LogRow
  * @property {number} number
  * @property {string[]} cells
+ * @property {string[]} [written] The file's own, where a later step has changed `cells`. A row's id comes from these.
+ * @property {Record<number, string>} [merged] As in `Row`.
  * @property {Sheet} sheet
  * @property {Settled} layout
  * @property {boolean} isApart An empty row, a header or the sheet's top is before it.
- * @property {'shot' | 'heading' | 'above'} role A heading has no values of a shot, and neither has a row above a header.
+ * @property {'shot' | 'heading' | 'above'} role A heading has no values of a shot, and neither has a card or a row above a header.
  * @property {string} date As written. Later steps fill in what a row takes from above.
  * @property {string} bean
  */
@@ -79,18 +81,26 @@ function alignCells(cells, { width, usualLength, matches }, delimiter) {
 
 /**
  * @param {Settled} layout
- * @returns {(row: LogRow) => boolean}
+ * @returns {(row: LogRow, previous?: LogRow) => boolean}
  */
 function createShotTest({ tables, matches, isExact }) {
   const columns = TARGET_KEYS.filter((key) => !BESIDE_SHOT.includes(key)).flatMap((key) => matches[key] ?? []);
   const [{ labels }] = tables;
-  /** Words alone at the left edge are a title. In a column of notes, they must also stand apart. @param {LogRow} row */
-  function isTitle(row) {
+  /**
+   * Words alone at the left edge are a title. In a column of notes, they must not stand right under a shot.
+   * @param {LogRow} row
+   * @param {LogRow} [previous]
+   */
+  function isTitle(row, previous) {
     const lone = isExact ? null : loneCellOf(row.cells, labels);
-    return lone !== null && !isAmount(withoutAsides(lone)) && (row.isApart || !cellOf(row, 'notes'));
+    return (
+      lone !== null &&
+      !isAmount(withoutAsides(lone)) &&
+      (row.isApart || previous?.role !== 'shot' || !cellOf(row, 'notes'))
+    );
   }
-  return (row) =>
-    Boolean(row.date && row.bean) || (columns.some((column) => cellIn(row.cells, column)) && !isTitle(row));
+  return (row, previous) =>
+    Boolean(row.date && row.bean) || (columns.some((column) => cellIn(row.cells, column)) && !isTitle(row, previous));
 }
 
 /**
@@ -124,7 +134,8 @@ export async function sortRows(tables, { notices, pause }) {
     };
     above.forEach((_, index) => rows.push(rowAt(above, index)));
 
-    await eachWithPauses(table.rows, pause, ({ number, cells: written }, index) => {
+    await eachWithPauses(table.rows, pause, ({ number, cells: written, merged, isCard }, index) => {
+      if (isCard) return void rows.push(rowAt(table.rows, index));
       const cells = alignCells(written, layout, delimiter);
       if (!cells) {
         const reason = { row: number, cells: written.length, columns: layout.width, delimiter };
@@ -133,9 +144,10 @@ export async function sortRows(tables, { notices, pause }) {
       }
       const row = rowAt(table.rows, index);
       row.cells = cells;
+      if (merged) row.merged = merged;
       row.date = cellOf(row, 'pulledAt');
       row.bean = cellOf(row, 'beanId') ? textOf(row, layout.matches.beanName) : cellOf(row, 'beanName');
-      row.role = isShot(row) ? 'shot' : 'heading';
+      row.role = isShot(row, rows.at(-1)) ? 'shot' : 'heading';
       if (row.role === 'shot' && delimiter && cells.length < Math.min(layout.width, layout.usualLength)) {
         notices.count('rows', t`It has fewer cells than the header. The last fields are blank.`);
       }

@@ -7,7 +7,7 @@ import uniq from 'lodash/uniq';
 import { readClock, readDate } from '@/redux/model/readers/spreadsheet/notation/dates';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { fromWallClock } from '@/redux/model/values/time';
-import { askDateOrder } from './dateOrder';
+import { askDateOrder, askSwappedDates } from './dateOrder';
 import { cellOf } from './rows';
 import { toDays, toRoastDay } from './years';
 
@@ -85,12 +85,10 @@ export async function dateRows(rows, { questions, notices, pause }) {
   const sheets = [];
   const groups = Object.values(groupBy(written, ({ row }) => `:${row.sheet.name}`));
   for (const group of groups) {
-    const days = await toDays(
-      group,
-      order,
-      questions.about(sheets.length, groups.length > 1 ? group[0].row.sheet.name : undefined),
-      pause,
-    );
+    const { name } = group[0].row.sheet;
+    const ofSheet = questions.about(sheets.length, groups.length > 1 ? name : undefined);
+    if (name) askSwappedDates(group, ofSheet);
+    const days = await toDays(group, order, ofSheet, pause);
     /** @type {DatedRow[]} */
     const dated = [];
     await eachWithPauses(group, pause, ({ row, date, roasted }, index) => {

@@ -1,0 +1,96 @@
+// A spreadsheet program takes "2.5" or "2-5" for a date, and "2:30" for a time of day. This gets back what was typed.
+import { t } from '@lingui/core/macro';
+import once from 'lodash/once';
+
+import { keptInNotes, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
+import { plainText } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { LEAP_YEAR, readDate, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
+import { FIELD } from '@/redux/model/records/fields';
+
+/** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
+/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
+/** @import { Field } from '@/redux/model/records/fields' */
+/** @import { LogRow } from './rows' */
+
+/** As a workbook holds it, and as it is saved in a CSV: "02.05.2026", "2-May" or "02. Mai". */
+const DATE = /^(\d{4}-\d\d-\d\d|\d\d?[./]\d\d?[./]\d{4}|\d\d?(-|\. )[a-zà-ÿ]{3,4}\.?)$/;
+const TIME = /^0?(\d+:\d\d):00( am)?$/;
+/** "28:00" was 28 seconds, and became 28 hours. */
+const HOURS = /^([1-9]\d):00:00$/;
+
+/** @type {Record<string, (day: number, month: number) => string>} */
+const SPELLINGS = {
+  'd.m': (day, month) => `${day}.${month}`,
+  'd-m': (day, month) => `${day}-${month}`,
+  'm-d': (day, month) => `${month}-${day}`,
+};
+
+/**
+ * @param {string} cell
+ * @param {number[]} numbers Its day and month.
+ * @param {Questions} questions
+ */
+function askSpelling(cell, [day, month], questions) {
+  const prompt = t`A grind setting is “${cell}”, as a spreadsheet writes a date. What was typed?`;
+  const spelled = Object.entries(SPELLINGS).map(([value, spell]) => ({ value, label: spell(day, month) }));
+  const options = [...spelled, { value: 'written', label: t`It stays as it is written` }];
+  return SPELLINGS[questions.ask({ id: 'grind-as-date', prompt, kind: 'one', options }) ?? ''];
+}
+
+/** @param {LogRow[]} rows */
+const yearsOf = (rows) =>
+  new Set(
+    [...new Set(rows.map(({ date }) => date))].flatMap((text) => {
+      const date = readDate(text);
+      return date?.parts.length === 3 ? date.parts[date.order === 'ymd' ? 0 : 2] % 100 : [];
+    }),
+  );
+
+/**
+ * @param {LogRow[]} rows Those of one layout.
+ * @param {{ questions: Questions, isExact: boolean }} layout In our own CSV, any text can be a grind setting.
+ * @returns {(field: Field, cell: string, fit: (cell: string) => Fitted) => Fitted}
+ */
+export function createRestorer(rows, { questions, isExact }) {
+  const [logYears, spellingFor] = [once(() => yearsOf(rows)), once(askSpelling)];
+
+  /**
+   * Two numbers get the year in which they were typed. Another year was a third number, or stood in place of the day.
+   * @param {NonNullable<ReturnType<typeof readDate>>} date
+   */
+  function dayAndMonthOf(date) {
+    const day = date.separator === '/' ? null : toDay(date, 'dmy', LEAP_YEAR);
+    const [year, month, dayOfMonth] = day?.split('-').map(Number) ?? [];
+    const isOfLog = date.parts.length === 2 || [0, 1].some((since) => logYears().has((year - since) % 100));
+    return day && isOfLog ? [dayOfMonth, month] : null;
+  }
+
+  return (field, cell, fit) => {
+    const [text, asWritten] = [plainText(cell), fit(cell)];
+    const isGrind = field === FIELD.grindSetting;
+    /** A row keeps the id that it had while the cell was misread. @param {Fitted} fitted */
+    const withSameId = (fitted) => ({ ...fitted, inId: isGrind ? cell : '' });
+    /** @param {string} typed */
+    function restored(typed) {
+      const { value } = fit(typed);
+      const notice = t`${{ label: field.label() }} was turned into a date or a time by the spreadsheet, and is turned back. The file's value is in the notes.`;
+      return value === null ? asWritten : withSameId({ value, remark: remarkOf(field.label(), cell), notice });
+    }
+
+    if (isGrind && !isExact && TIME.test(text)) return restored(text.replace(TIME, '$1'));
+    if (field.unit === 's' && HOURS.test(text)) return restored(text.replace(HOURS, '$1'));
+    const date = (isGrind || asWritten.value === null) && DATE.test(text) ? readDate(text) : null;
+    if (!date) return asWritten;
+    const numbers = dayAndMonthOf(date);
+    if (field.kind === 'rating') {
+      // "4/5" and "4.5" become the same date, so only "7/10" is certain.
+      return numbers && Math.max(...numbers) === 10 ? restored(`${Math.min(...numbers)}/10`) : asWritten;
+    }
+    if (!numbers) {
+      if (isExact || !isGrind) return asWritten;
+      return withSameId(keptInNotes(field, cell, (label) => t`${label} is blank, because the file's value is a date.`));
+    }
+    const spell = isGrind ? spellingFor(cell, numbers, questions) : SPELLINGS['d.m'];
+    return spell ? restored(spell(numbers[0], numbers[1])) : asWritten;
+  };
+}
