@@ -1,10 +1,8 @@
-// What people write in rows that are no shots, and in cells that repeat another. Without case and accents.
+// What people write in rows that are no shots. Without case and accents.
 
 /** "Ø", the sign for an average, folds to "o". */
 export const TOTALS_LABEL =
   /^(grand )?(totals?|totale?s?|sum|summe|summary|gesamt|averages?|avg|mean|median|min|max|count|durchschnitt|mittelwert|schnitt|moyenne|promedio|media|gemiddelde?|o)\b[\s:.]*(\(.*\))?$/;
-
-export const DITTO = /^("|''|〃|“|”|„|\^|same|ditto|dito|idem)$/i;
 
 /** A word for the log itself, or for a part of it. */
 export const LOG_WORD =
