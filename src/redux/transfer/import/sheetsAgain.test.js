@@ -124,6 +124,12 @@ describe('a column that is removed', () => {
     }),
   );
 
+  test.each(AGES)('and added again after %s imported the rest joins the notes unasked', async (_, age) => {
+    const app = await imported(sheetOf(without('Water')), { age });
+    await merge(app, sheetOf(COLUMNS));
+    expect((await valuesOf(app, 'notes'))[1]).toBe('thin\nOverall: 8 of 10\nWater: hard');
+  });
+
   test('leaves the other parts of the notes to follow the sheet', async () => {
     const app = await imported(sheetOf(COLUMNS));
     await merge(app, sheetOf(without('Water')));

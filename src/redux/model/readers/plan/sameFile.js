@@ -1,5 +1,7 @@
 // Two sheets can share a row by chance, so a shared row does not make one the corrected version of the other.
 import countBy from 'lodash/countBy';
+import difference from 'lodash/difference';
+import memoize from 'lodash/memoize';
 
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { isStableId, stableId } from '@/redux/model/values/ids';
@@ -8,34 +10,38 @@ import { hasClock } from './pairRows';
 import { wasEdited } from './versions';
 
 /** @import { LocalLog } from './localLog' */
-/** @import { Values } from './versions' */
 /** @import { Match } from './mergeMatch' */
 /** @import { ItemMatch } from './recogniseItems' */
 /** @typedef {{ match: Match, source: string, differs: boolean, vote: number }} Witness `vote` is 1, or less for each value that it replaces. */
 
 const EQUIPMENT_KEYS = EQUIPMENT_KINDS.map((kind) => /** @type {string} */ (REFERENCE_KEYS[kind]));
 
+/** @param {string | null} notes @param {string | null} earlier */
+const hasLinesOf = (notes, earlier) => difference(earlier?.split('\n'), notes?.split('\n') ?? []).length === 0;
+
 /**
- * What a row tells of its file. A value that was filled in, or another name for the bean, is no disagreement.
+ * What a row tells of its file. A value or a line of the notes that was added, or another name for the bean, is no
+ * disagreement.
  * @param {Match} match
- * @param {Values} seen What it says.
  * @param {Set<string | undefined>} renamedHere
- * @returns {Witness}
+ * @returns {Omit<Witness, 'match'>}
  */
-function toWitness(match, seen, renamedHere) {
-  const { keys, memory, before, guess } = match;
+function testimonyOf(match, renamedHere) {
+  const { record, keys, seen, memory, before, guess } = match;
   const source = memory?.source ?? '';
   // A shot that was edited here, and of which nothing is remembered, keeps its values anyway.
   const base = before && (memory?.seen ?? (wasEdited(before) ? null : seenIn(before, keys)));
-  if (!base || !isStableId(match.id)) return { match, source, differs: false, vote: guess === 'unsure' ? -1 : 1 };
+  if (!base || !isStableId(match.id)) return { source, differs: false, vote: guess === 'unsure' ? -1 : 1 };
   const changed = keys.filter(
     (key) => key !== 'isPersonalBest' && !isSame(seen[key], base[key]) && !renamedHere.has(base[key]),
   );
-  const replaced = changed.filter((key) => key in base && key !== 'beanId');
+  const replaced = changed.filter(
+    (key) => key in base && key !== 'beanId' && !(key === 'notes' && hasLinesOf(record.notes, before?.notes)),
+  );
   const isSameMinute = hasClock(match) && seen.pulledAt === base.pulledAt;
   const isCertain = isSameMinute && !replaced.some((key) => EQUIPMENT_KEYS.includes(key));
   const against = Math.max(isCertain ? 0 : replaced.length, Number(guess === 'unsure'));
-  return { match, source, differs: changed.length > 0 && !isCertain, vote: -against || 1 };
+  return { source, differs: changed.length > 0 && !isCertain, vote: -against || 1 };
 }
 
 /**
@@ -51,7 +57,7 @@ export function confirmSameFile(shots, renamed, left, asSaid) {
   const renamedHere = new Set(renamed.filter(({ guess }) => !guess).map(({ localId }) => localId));
   const witnesses = shots
     .filter(({ localId }) => localId)
-    .map((match) => toWitness(match, asSaid(match).seen, renamedHere));
+    .map((match) => ({ match, ...testimonyOf(asSaid(match), renamedHere) }));
   const balances = countBy(left);
   for (const source in balances) balances[source] *= -1;
   let whole = -left.length;
@@ -64,10 +70,8 @@ export function confirmSameFile(shots, renamed, left, asSaid) {
 
   const doubted = witnesses.filter((witness) => witness.differs && !isTrusted(witness)).map(({ match }) => match);
   for (const match of doubted) match.guess = 'unsure';
-  for (const item of renamed) {
-    if (item.guess && doubted.some(({ record }) => record[REFERENCE_KEYS[item.entity]] === item.id))
-      item.guess = 'unsure';
-  }
+  const inDoubt = new Set(doubted.flatMap(({ record }) => Object.values(REFERENCE_KEYS).map((key) => record[key])));
+  for (const item of renamed) if (item.guess && inDoubt.has(item.id)) item.guess = 'unsure';
   return witnesses.find((witness) => witness.source && witness.match.guess !== 'unsure' && isTrusted(witness))?.source;
 }
 
@@ -78,11 +82,14 @@ export function confirmSameFile(shots, renamed, left, asSaid) {
  * @param {LocalLog} local
  */
 export async function doubtRenames(items, shots, local) {
+  const rowsBy = memoize((/** @type {string} */ key) =>
+    countBy(shots, ({ localId, record }) => localId && record[key]),
+  );
   for (const item of items) {
     const { entity, id, before, seen } = item;
     if (!before || wasEdited(before) || seenIn(before, ['name']).name === seen.name) continue;
-    const rows = shots.filter(({ localId, record }) => localId && record[REFERENCE_KEYS[entity]] === before.id);
-    if (((await local.usage(entity))[before.id]?.shots ?? 0) <= rows.length) continue;
+    const rows = rowsBy(REFERENCE_KEYS[entity])[before.id] ?? 0;
+    if (((await local.usage(entity))[before.id]?.shots ?? 0) <= rows) continue;
     Object.assign(item, { guess: 'unsure', spareId: stableId(`${id} ${seen.name}`) });
   }
 }

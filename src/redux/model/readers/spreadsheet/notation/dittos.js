@@ -11,7 +11,8 @@ const LONGEST = 14;
 export const isDittoMark = (cell) => MARK.test(cell);
 
 /** @param {string} cell Trimmed. */
-export const isDitto = (cell) => cell.length <= LONGEST && (MARK.test(cell) || UP.test(cell) || WORD.test(cell));
+export const isDitto = (cell) =>
+  cell.length <= LONGEST && !(cell >= '0' && cell < ':') && (MARK.test(cell) || UP.test(cell) || WORD.test(cell));
 
 /** @param {string} cell Trimmed. */
 export const pointsUp = (cell) => UP.test(cell);

@@ -72,7 +72,9 @@ export async function findOwnItems(rows, library, pause) {
     rows.filter(({ row }) => row.layout.isExact),
     pause,
   );
-  const locals = LIBRARY_KINDS.flatMap((kind) => library[kind].map((item) => ({ ...item, kind })));
+  const locals = (versions.length > 0 ? LIBRARY_KINDS : []).flatMap((kind) =>
+    library[kind].map((item) => ({ ...item, kind })),
+  );
   const stored = new Map(locals.map((item) => [`${item.kind} ${item.id}`, item]));
   const namesakes = groupBy([...locals, ...versions], ({ kind, name }) => `${kind} ${nameKey(name)}`);
 

@@ -59,8 +59,8 @@ export const rateAsTable = (rows) => findFirstHeader(rows, createNameCounter()).
  */
 export function isLaterHeader(cells, { labels, valuesAbove, isApart }, countNames) {
   if (labels.length > 0 && labels.every((label, index) => label === (cells[index] ?? '').trim())) return true;
+  if (cells.findIndex(isValue) !== cells.findLastIndex(isValue)) return false;
   const values = countValues(cells);
-  if (values > 1) return false;
   const names = countNames(cells) - values;
   const words = cells.filter(
     (cell, index) => /^\s*[^\d\s~≈<>?-]/.test(cell) && isValue(valuesAbove[index] ?? '') && !isDitto(cell.trim()),

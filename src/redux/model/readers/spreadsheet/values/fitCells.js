@@ -1,5 +1,6 @@
 // Turns the cells of a row into a shot's values.
 import { t } from '@lingui/core/macro';
+import memoize from 'lodash/memoize';
 import round from 'lodash/round';
 import uniq from 'lodash/uniq';
 
@@ -100,10 +101,10 @@ function yieldFromRatio({ doseG }, cell) {
  * @param {Field} field
  * @param {Values} values
  * @param {string} cell
+ * @param {number} written Its number.
  * @returns {Fitted}
  */
-function fitDerived(field, values, cell) {
-  const written = field.kind === 'ratio' ? readRatio(cell) : readAmount(cell).value;
+function fitDerived(field, values, cell, written) {
   /** @type {Record<string, unknown>} */
   const shot = {};
   for (const key in values) shot[key] = values[key].value;
@@ -147,6 +148,7 @@ function createLayoutFitter(rows, layout) {
     restore(FIELD.grindSetting, cell, isExact ? (text) => fitText(FIELD.grindSetting, text) : fitForeignGrind),
   );
   const usesRatio = takesYieldFromRatio(rows, layout);
+  const ratioIn = memoize(readRatio);
   const derived = isExact ? [] : DERIVED_MEASURES.filter(({ key }) => matches[key]);
 
   return (row) => {
@@ -157,7 +159,13 @@ function createLayoutFitter(rows, layout) {
       const cell = cellOf(row, field.key);
       if (!cell) continue;
       if (usesRatio && field === FIELD.ratio && !cellOf(row, 'yieldG')) values.yieldG = yieldFromRatio(values, cell);
-      else values[field.key] = fitDerived(field, values, cell);
+      else
+        values[field.key] = fitDerived(
+          field,
+          values,
+          cell,
+          field.kind === 'ratio' ? ratioIn(cell) : readAmount(cell).value,
+        );
     }
     for (const column of noteColumns) {
       const text = textOf(row, column);
