@@ -101,3 +101,16 @@ test('the sheets are asked for, a pour-over can be ticked back in, and rare fiel
   await expect(app.region('With a merge')).toContainText('2 shots');
   await expect(firstShots(app)).toContainText('BasketFiltered');
 });
+
+test('a grind that became a date is asked about, and rows that are filled in ahead are left out', async ({ app }) => {
+  await app.tap('Import a log');
+  await chooseFile(
+    app,
+    fileOf('log.csv', 'Date;Bean;Grind;Dose;Yield\n14.11.2026;Guji;02. Mai;18;37\n;;;18;\n;;;18;\n'),
+  );
+  await expect(app.button('Merge')).toBeDisabled();
+  await app.radio('2.5').click();
+  await expect(app.region('With a merge')).toContainText('1 added');
+  await expect(app.region('Left out or changed')).toContainText('2 rows');
+  await expect(firstShots(app)).toContainText('Grind setting2.5');
+});

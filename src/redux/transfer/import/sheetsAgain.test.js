@@ -290,3 +290,21 @@ test.each(AGES)('a row without a time of day keeps the one that %s gave it, unti
   await mergeAnswering(app, sheetOf(' 07:05', ' 07:20'), 'file');
   expect(Date.parse(pulledAt) - Date.parse(await timeNow())).toBe(5 * 60_000);
 });
+
+test('two sheets with rows of the same figures can grow in turn, whichever way they run', async () => {
+  const app = await openApp();
+  const sheetOf = (machine, rows) =>
+    lines(
+      'Date,Bean,Machine,Yield,Notes',
+      rows.map((row) => `2026-11-0${row[0]},Kenya,${machine},36,${row}`),
+    );
+  const versions = [
+    ['Flair', '3a'],
+    ['Gaggia', '3b', '3c'],
+    ['Flair', '3a', '3d', '2e'],
+    ['Gaggia', '3b', '3c', '1f'],
+    ['Flair', '3a', '3d', '2e', '2g'],
+  ];
+  for (const [machine, ...rows] of versions) await mergeAnswering(app, sheetOf(machine, rows), 'both');
+  expect((await valuesOf(app, 'notes')).sort()).toEqual(['1f', '2e', '2g', '3a', '3b', '3c', '3d']);
+});

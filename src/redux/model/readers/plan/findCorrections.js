@@ -129,6 +129,7 @@ export async function findCorrections(matches, context) {
     formers.push({ id: raw.id, seen, place: NaN, isOfFile: known.length > 0, isQuarantined: true });
   });
   if (formers.length + shuffled.length === 0) return [];
+  const held = new Map(known.filter(({ spareId }) => spareId).map((match) => [match, String(match.localId)]));
   const twins = await toFormers(releaseTwins(known, [...unknown, ...shuffled, ...formers]), context);
 
   const rows = findUnknown().map((match) => ({ id: match.id, seen: match.seen, place: placeOf(match.record), match }));
@@ -142,6 +143,8 @@ export async function findCorrections(matches, context) {
     else Object.assign(match, { memory, localId: id, before: shot, isGone: !shot, guess: isSure ? 'sure' : 'unsure' });
   }
   const paired = new Set([...pairs.values()].map(({ former }) => former.id));
+  // A row that gave up another sheet's shot leaves that sheet its id.
+  for (const [match, id] of held) if (id !== match.localId && !paired.has(id)) match.id = match.spareId ?? match.id;
   const left = formers.filter(({ id, isOfFile, shot }) => isOfFile && shot && !paired.has(id));
   return uniqBy(left, 'id').map(({ memory }) => memory?.source ?? '');
 }

@@ -5,6 +5,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
+import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isSame } from './memory';
 
@@ -27,12 +28,13 @@ import { isSame } from './memory';
 
 const MEASURES = ['doseG', 'yieldG', 'timeS', 'grindSetting'];
 const IDENTITY = ['pulledAt', 'beanId', ...MEASURES];
+export const EQUIPMENT_KEYS = EQUIPMENT_KINDS.map((kind) => /** @type {string} */ (REFERENCE_KEYS[kind]));
 
 /** A row is compared with no more than this many, which keeps the work in proportion to the file. */
 const MOST_COMPARED = 100;
 
 /** @param {{ seen: Values }} row */
-export const identityOf = ({ seen }) => IDENTITY.map((key) => seen[key]).join();
+export const identityOf = ({ seen }) => [...IDENTITY, ...EQUIPMENT_KEYS].map((key) => seen[key]).join();
 
 /** @param {Row} row */
 const dayOf = ({ seen }) => String(seen.pulledAt ?? '').slice(0, 10);
@@ -66,6 +68,7 @@ function likenessOf(row, former, keys) {
     measuresAgreed: agreed.filter((key) => MEASURES.includes(key)).length,
     isOtherDay: given.includes('pulledAt') && dayOf(row) !== dayOf(former),
     isSameMinute: agreed.includes('pulledAt') && hasClock(row),
+    isOtherEquipment: given.some((key) => EQUIPMENT_KEYS.includes(key) && !agreed.includes(key)),
     isSameNote: agreed.includes('notes'),
     isSamePlace,
     rank: replaced.length * 1000 - agreed.length * 2 - Number(isSamePlace),
@@ -78,11 +81,11 @@ function likenessOf(row, former, keys) {
  * @param {boolean} [isOfFile]
  * @returns {'sure' | 'unsure' | null}
  */
-function verdictOf({ replaced, measuresAgreed, isOtherDay, isSameMinute, isSamePlace }, isOfFile) {
+function verdictOf({ replaced, measuresAgreed, isOtherDay, isOtherEquipment, isSameMinute, isSamePlace }, isOfFile) {
   if (isSameMinute) return replaced <= (isOfFile ? 2 : 1) ? 'sure' : 'unsure';
   if (isOtherDay) return isOfFile && replaced === 1 && measuresAgreed >= 2 ? 'unsure' : null;
   if (!isOfFile) return replaced <= Math.min(measuresAgreed, isSamePlace ? 2 : 1) ? 'unsure' : null;
-  if (replaced <= Number(isSamePlace)) return 'sure';
+  if (replaced <= Number(isSamePlace) && !isOtherEquipment) return 'sure';
   return replaced <= 2 || isSamePlace ? 'unsure' : null;
 }
 
@@ -131,7 +134,10 @@ export async function pairRows(rows, formers, { keys, table, pause }) {
     for (const pair of sortBy(distinct, 'rank')) {
       const { row, former, rank } = pair;
       if (pairs.has(row.id) || paired.has(former.id)) continue;
-      const hasRival = ofRow[`${rank} ${row.id}`] > 1 || ofFormer[`${rank} ${former.id}`] > 1;
+      // Among rows that are equal in everything, it does not matter which is which.
+      const hasRival =
+        (ofRow[`${rank} ${row.id}`] > 1 || ofFormer[`${rank} ${former.id}`] > 1) &&
+        !keys.every((key) => isSame(row.seen[key], former.seen[key]));
       pairs.set(row.id, { ...pair, isSure: pair.isSure && !hasRival });
       paired.add(former.id);
     }
@@ -144,15 +150,14 @@ export async function pairRows(rows, formers, { keys, table, pause }) {
   const byMeasures = ({ seen }) => `with ${measures.map((key) => seen[key])}`;
 
   // A note tells apart the rows that are alike in all else, wherever they stand now.
-  const moved = await pairWithin(
+  await pairWithin(
     (row) => (row.seen.notes ? `as ${identityOf(row)} ${row.seen.notes}` : `alone ${row.id}`),
     ({ replaced, isSameNote }) => replaced === 0 && isSameNote,
     (_, isOfFile) => (isOfFile ? 'sure' : null),
   );
-  for (const pair of moved) pair.isSure = true;
   await pairWithin(
     ({ seen, place }) => `at ${isDated && seen.pulledAt} ${place}`,
-    ({ isSameMinute, measuresReplaced }) => isSameMinute || !measuresReplaced,
+    ({ isSameMinute, measuresReplaced, isOtherEquipment }) => isSameMinute || !(measuresReplaced || isOtherEquipment),
   );
   // Most of the shots, with different figures, each in its place: it is the same file, even if no row kept its id.
   const inPlace = [...pairs.values()];

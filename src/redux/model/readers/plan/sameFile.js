@@ -3,18 +3,16 @@ import countBy from 'lodash/countBy';
 import difference from 'lodash/difference';
 import memoize from 'lodash/memoize';
 
-import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { REFERENCE_KEYS } from '@/redux/model/records/records';
 import { isStableId, stableId } from '@/redux/model/values/ids';
 import { isSame, seenIn } from './memory';
-import { hasClock } from './pairRows';
+import { EQUIPMENT_KEYS, hasClock } from './pairRows';
 import { wasEdited } from './versions';
 
 /** @import { LocalLog } from './localLog' */
 /** @import { Match } from './mergeMatch' */
 /** @import { ItemMatch } from './recogniseItems' */
 /** @typedef {{ match: Match, source: string, differs: boolean, vote: number }} Witness `vote` is 1, or less for each value that it replaces. */
-
-const EQUIPMENT_KEYS = EQUIPMENT_KINDS.map((kind) => /** @type {string} */ (REFERENCE_KEYS[kind]));
 
 /** @param {string | null} notes @param {string | null} earlier */
 const hasLinesOf = (notes, earlier) => difference(earlier?.split('\n'), notes?.split('\n') ?? []).length === 0;

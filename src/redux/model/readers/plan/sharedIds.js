@@ -4,7 +4,7 @@ import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 
 import { isStableId, stableId } from '@/redux/model/values/ids';
-import { isAsSeen } from './memory';
+import { isAsSeen, isSame } from './memory';
 
 /** @import { LocalLog } from './localLog' */
 /** @import { Memory } from './memory' */
@@ -48,7 +48,11 @@ export async function tellSharedIdsApart(known, local) {
     [...spares.values()].flat().map(({ localId }) => localId),
   );
   for (const match of spares.keys()) {
-    const memory = equals.get(match) ?? maxBy(memoriesOf(match), (each) => votes[each?.source ?? ''] ?? 0);
+    /** Likeness only breaks a tie. @param {Memory | undefined} each */
+    const weightOf = (each) =>
+      (votes[each?.source ?? ''] ?? 0) * 100 +
+      match.keys.filter((key) => !each?.seen || isSame(match.seen[key], each.seen[key])).length;
+    const memory = equals.get(match) ?? maxBy(memoriesOf(match), weightOf);
     if (!memory || memory === match.memory) continue;
     Object.assign(match, { id: memory.id, memory, localId: memory.localId, isGone: !times.has(memory.localId) });
   }
