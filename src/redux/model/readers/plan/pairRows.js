@@ -5,6 +5,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
+import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isSame } from './memory';
 
@@ -21,26 +22,34 @@ import { isSame } from './memory';
 
 /**
  * @template {Row} Former
- * @typedef {{ row: Row, former: Former, isSure: boolean, rank: number }} Pair
+ * @typedef {{ row: Row, former: Former, isSure: boolean, rank: number, isRedated?: boolean }} Pair
+ *   `isRedated`: they differ only as two readings of one date do.
  */
 
 const MEASURES = ['doseG', 'yieldG', 'timeS', 'grindSetting'];
 const IDENTITY = ['pulledAt', 'beanId', ...MEASURES];
+export const EQUIPMENT_KEYS = EQUIPMENT_KINDS.map((kind) => /** @type {string} */ (REFERENCE_KEYS[kind]));
 
 /** A row is compared with no more than this many, which keeps the work in proportion to the file. */
 const MOST_COMPARED = 100;
 
 /** @param {{ seen: Values }} row */
-export const identityOf = ({ seen }) => IDENTITY.map((key) => seen[key]).join();
+export const identityOf = ({ seen }) => [...IDENTITY, ...EQUIPMENT_KEYS].map((key) => seen[key]).join();
 
 /** @param {Row} row */
 const dayOf = ({ seen }) => String(seen.pulledAt ?? '').slice(0, 10);
 
 /**
  * Noon and midnight stand in for a time of day that the file does not give.
- * @param {Row} row
+ * @param {{ seen: Values }} row
  */
-const hasClock = ({ seen }) => /T(?!12:00|00:00)/.test(seen.pulledAt ?? '');
+export const hasClock = ({ seen }) => /T(?!12:00|00:00)/.test(seen.pulledAt ?? '');
+
+/**
+ * What stays of a date when it is read in another year, or in another order: its numbers.
+ * @type {((row: Row) => string)[]}
+ */
+const DATE_NUMBERS = [5, 2].map((from) => (row) => dayOf(row).slice(from).split('-').sort().join());
 
 /**
  * @param {Row} row
@@ -59,6 +68,8 @@ function likenessOf(row, former, keys) {
     measuresAgreed: agreed.filter((key) => MEASURES.includes(key)).length,
     isOtherDay: given.includes('pulledAt') && dayOf(row) !== dayOf(former),
     isSameMinute: agreed.includes('pulledAt') && hasClock(row),
+    isOtherEquipment: given.some((key) => EQUIPMENT_KEYS.includes(key) && !agreed.includes(key)),
+    isSameNote: agreed.includes('notes'),
     isSamePlace,
     rank: replaced.length * 1000 - agreed.length * 2 - Number(isSamePlace),
   };
@@ -70,11 +81,11 @@ function likenessOf(row, former, keys) {
  * @param {boolean} [isOfFile]
  * @returns {'sure' | 'unsure' | null}
  */
-function verdictOf({ replaced, measuresAgreed, isOtherDay, isSameMinute, isSamePlace }, isOfFile) {
+function verdictOf({ replaced, measuresAgreed, isOtherDay, isOtherEquipment, isSameMinute, isSamePlace }, isOfFile) {
   if (isSameMinute) return replaced <= (isOfFile ? 2 : 1) ? 'sure' : 'unsure';
   if (isOtherDay) return isOfFile && replaced === 1 && measuresAgreed >= 2 ? 'unsure' : null;
   if (!isOfFile) return replaced <= Math.min(measuresAgreed, isSamePlace ? 2 : 1) ? 'unsure' : null;
-  if (replaced <= Number(isSamePlace)) return 'sure';
+  if (replaced <= Number(isSamePlace) && !isOtherEquipment) return 'sure';
   return replaced <= 2 || isSamePlace ? 'unsure' : null;
 }
 
@@ -82,11 +93,10 @@ function verdictOf({ replaced, measuresAgreed, isOtherDay, isSameMinute, isSameP
  * @template {Row} Former
  * @param {Row[]} rows
  * @param {Former[]} formers
- * @param {string[]} keys The fields that the file has.
- * @param {Pause} pause
+ * @param {{ keys: string[], table?: { hasOpenDates: boolean }, pause: Pause }} file `keys` are the fields that it has.
  * @returns {Promise<Map<string, Pair<Former>>>} By the row's id.
  */
-export async function pairRows(rows, formers, keys, pause) {
+export async function pairRows(rows, formers, { keys, table, pause }) {
   /** @type {Map<string, Pair<Former>>} */
   const pairs = new Map();
   const paired = new Set();
@@ -96,8 +106,12 @@ export async function pairRows(rows, formers, keys, pause) {
    * Pairs what is left, the most alike first.
    * @param {(row: Row) => string} groupOf Only rows of one group are compared.
    * @param {(likeness: ReturnType<typeof likenessOf>) => boolean} [accepts]
+   * @param {typeof verdictOf} [judge]
+   * @returns {Promise<Pair<Former>[]>} The new pairs.
    */
-  async function pairWithin(groupOf, accepts = () => true) {
+  async function pairWithin(groupOf, accepts = () => true, judge = verdictOf) {
+    const before = pairs.size;
+    if (before === rows.length) return [];
     const groups = groupBy(
       formers.filter(({ id }) => !paired.has(id)),
       groupOf,
@@ -108,7 +122,7 @@ export async function pairRows(rows, formers, keys, pause) {
       if (pairs.has(row.id)) return;
       for (const former of groups[groupOf(row)]?.slice(-MOST_COMPARED) ?? []) {
         const likeness = likenessOf(row, former, keys);
-        const verdict = accepts(likeness) && verdictOf(likeness, isSameFile || former.isOfFile);
+        const verdict = accepts(likeness) && judge(likeness, isSameFile || former.isOfFile);
         if (verdict) found.push({ row, former, isSure: verdict === 'sure', rank: likeness.rank });
       }
     });
@@ -120,10 +134,14 @@ export async function pairRows(rows, formers, keys, pause) {
     for (const pair of sortBy(distinct, 'rank')) {
       const { row, former, rank } = pair;
       if (pairs.has(row.id) || paired.has(former.id)) continue;
-      const hasRival = ofRow[`${rank} ${row.id}`] > 1 || ofFormer[`${rank} ${former.id}`] > 1;
+      // Among rows that are equal in everything, it does not matter which is which.
+      const hasRival =
+        (ofRow[`${rank} ${row.id}`] > 1 || ofFormer[`${rank} ${former.id}`] > 1) &&
+        !keys.every((key) => isSame(row.seen[key], former.seen[key]));
       pairs.set(row.id, { ...pair, isSure: pair.isSure && !hasRival });
       paired.add(former.id);
     }
+    return [...pairs.values()].slice(before);
   }
 
   const isDated = keys.includes('pulledAt');
@@ -131,9 +149,15 @@ export async function pairRows(rows, formers, keys, pause) {
   /** @param {Row} row */
   const byMeasures = ({ seen }) => `with ${measures.map((key) => seen[key])}`;
 
+  // A note tells apart the rows that are alike in all else, wherever they stand now.
+  await pairWithin(
+    (row) => (row.seen.notes ? `as ${identityOf(row)} ${row.seen.notes}` : `alone ${row.id}`),
+    ({ replaced, isSameNote }) => replaced === 0 && isSameNote,
+    (_, isOfFile) => (isOfFile ? 'sure' : null),
+  );
   await pairWithin(
     ({ seen, place }) => `at ${isDated && seen.pulledAt} ${place}`,
-    ({ isSameMinute, measuresReplaced }) => isSameMinute || !measuresReplaced,
+    ({ isSameMinute, measuresReplaced, isOtherEquipment }) => isSameMinute || !(measuresReplaced || isOtherEquipment),
   );
   // Most of the shots, with different figures, each in its place: it is the same file, even if no row kept its id.
   const inPlace = [...pairs.values()];
@@ -142,6 +166,22 @@ export async function pairRows(rows, formers, keys, pause) {
     for (const pair of inPlace) pair.isSure ||= verdictOf(likenessOf(pair.row, pair.former, keys), true) === 'sure';
   }
   await pairWithin(byMeasures, ({ replaced }) => replaced === 0);
+  for (const numbersOf of table?.hasOpenDates ? DATE_NUMBERS : []) {
+    const redated = await pairWithin(
+      (row) => `${byMeasures(row)} on ${numbersOf(row)}`,
+      // With the roast date, the bag can be another too.
+      ({ isOtherDay, replaced, measuresAgreed }) => isOtherDay && (replaced === 1 || measuresAgreed >= 2),
+      () => 'unsure',
+    );
+    for (const pair of redated) pair.isRedated = true;
+    if (redated.length < 2) continue;
+    // Then the dates were read in another way, and so was that of a row that was also corrected.
+    await pairWithin(
+      numbersOf,
+      ({ isOtherDay, replaced }) => isOtherDay && replaced <= 2,
+      () => 'unsure',
+    );
+  }
   await pairWithin((row) => `on ${isDated && dayOf(row)}`);
   await pairWithin(byMeasures);
   return pairs;

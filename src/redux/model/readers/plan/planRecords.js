@@ -24,6 +24,7 @@ import { withItemIds } from './planQuarantine';
  * @property {boolean} [hasLocalIds] The records come from this very log.
  * @property {NonNullable<Reading['matched']>} matched
  * @property {boolean} isOurCsv
+ * @property {Reading['table']} table
  * @property {boolean} hasDates False when the user gave one day for all rows.
  */
 
@@ -58,6 +59,7 @@ export async function checkRecords(reading, pause) {
     merges: reading.merges ?? [],
     matched: reading.matched ?? [],
     isOurCsv: reading.isOurCsv ?? false,
+    table: reading.table,
     hasDates: !reading.questions?.some(({ kind }) => kind === 'day'),
   };
 }

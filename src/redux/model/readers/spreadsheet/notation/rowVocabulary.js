@@ -1,11 +1,9 @@
-// What people write in rows that are no shots, and in cells that repeat another. Without case and accents.
+// What people write in rows that are no shots. Without case and accents.
 import { orWords } from '@/redux/model/readers/foreign/orWords';
 
 /** "Ø", the sign for an average, folds to "o". */
 export const TOTALS_LABEL =
   /^(grand )?(totals?|totale?s?|sum|summe|summary|gesamt|averages?|avg|mean|median|min|max|count|durchschnitt|mittelwert|schnitt|moyenne|promedio|media|gemiddelde?|o|summen|totaux|somme|moyennes|medias|totali|somma|medie|totais|totaal|totalen|suma|sumy|razem|lacznie|srednia|srednio|maks|[合総总小][計计]|(平均|最大|最小)[値值]?)[\s:.]*(\(.*\))?$/;
-
-export const DITTO = /^("|''|〃|“|”|„|\^|same|ditto|dito|idem|j\.?w\.?|同上)$/i;
 
 /** A word for the log itself, or for a part of it. */
 export const LOG_WORD = orWords(

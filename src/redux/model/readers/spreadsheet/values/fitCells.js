@@ -1,13 +1,21 @@
 // Turns the cells of a row into a shot's values.
 import { t } from '@lingui/core/macro';
+import memoize from 'lodash/memoize';
 import round from 'lodash/round';
 import uniq from 'lodash/uniq';
 
 import { BLANK, fitNumber, fitRating, fitText, inNotes, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { askScale, OUR_SCALE } from '@/redux/model/readers/foreign/ratingScale';
-import { readAmount, readRating, readRatio, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import {
+  isRatioAsTime,
+  readAmount,
+  readRating,
+  readRatio,
+  withoutAsides,
+} from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { FIELD, MEASURES, RATINGS } from '@/redux/model/records/fields';
+import { createRestorer } from './convertedCells';
 import { fitFlag, fitForeignGrind, fitForeignMeasure, fitMeasure, fitWithAsides } from './fitters';
 import { cellOf, textOf } from './rows';
 
@@ -84,7 +92,8 @@ function yieldFromRatio({ doseG }, cell) {
     value === null
       ? t`Yield is blank, because the dose and the ratio give none. The ratio is in the notes.`
       : t`Yield is the dose times the ratio, since the file has no yields.`;
-  return { value, remark: remarkOf(FIELD.ratio.label(), cell), notice };
+  // Release 1.0.0 got no yield from such a ratio, and the row keeps its id.
+  return { value, remark: remarkOf(FIELD.ratio.label(), cell), notice, ...(isRatioAsTime(cell) && { inId: '' }) };
 }
 
 /**
@@ -92,10 +101,10 @@ function yieldFromRatio({ doseG }, cell) {
  * @param {Field} field
  * @param {Values} values
  * @param {string} cell
+ * @param {number} written Its number.
  * @returns {Fitted}
  */
-function fitDerived(field, values, cell) {
-  const written = field.kind === 'ratio' ? readRatio(cell) : readAmount(cell).value;
+function fitDerived(field, values, cell, written) {
   /** @type {Record<string, unknown>} */
   const shot = {};
   for (const key in values) shot[key] = values[key].value;
@@ -122,19 +131,24 @@ function createLayoutFitter(rows, layout) {
     const column = matches[key];
     if (column) fitters.push([key, onceForEach((cell) => fit(cell, column))]);
   }
+  const restore = createRestorer(rows, layout);
+  const fitOne = isExact ? fitMeasure : fitForeignMeasure;
   for (const field of STORED_MEASURES)
-    add(field, (cell, column) => (isExact ? fitMeasure : fitForeignMeasure)(field, cell, column));
+    add(field, (cell, column) => restore(field, cell, (text) => fitOne(field, text, column)));
   add(FIELD.isPersonalBest, (cell) => fitFlag(FIELD.isPersonalBest, cell));
   for (const { field, scale } of askScales(rows, layout)) {
-    add(field, (cell) =>
-      fitWithAsides(field, cell, (text) => {
-        const rating = readRating(text);
-        return fitRating(field, rating.value, rating.scale ?? scale ?? OUR_SCALE, text);
-      }),
-    );
+    /** @param {string} text */
+    const fit = (text) => {
+      const rating = readRating(text);
+      return fitRating(field, rating.value, rating.scale ?? scale ?? OUR_SCALE, text);
+    };
+    add(field, (cell) => restore(field, cell, (text) => fitWithAsides(field, text, fit)));
   }
-  const fitGrind = onceForEach(isExact ? (text) => fitText(FIELD.grindSetting, text) : fitForeignGrind);
+  const fitGrind = onceForEach((cell) =>
+    restore(FIELD.grindSetting, cell, isExact ? (text) => fitText(FIELD.grindSetting, text) : fitForeignGrind),
+  );
   const usesRatio = takesYieldFromRatio(rows, layout);
+  const ratioIn = memoize(readRatio);
   const derived = isExact ? [] : DERIVED_MEASURES.filter(({ key }) => matches[key]);
 
   return (row) => {
@@ -145,7 +159,13 @@ function createLayoutFitter(rows, layout) {
       const cell = cellOf(row, field.key);
       if (!cell) continue;
       if (usesRatio && field === FIELD.ratio && !cellOf(row, 'yieldG')) values.yieldG = yieldFromRatio(values, cell);
-      else values[field.key] = fitDerived(field, values, cell);
+      else
+        values[field.key] = fitDerived(
+          field,
+          values,
+          cell,
+          field.kind === 'ratio' ? ratioIn(cell) : readAmount(cell).value,
+        );
     }
     for (const column of noteColumns) {
       const text = textOf(row, column);
