@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
 import { makeStyles, RADIUS } from '@/components/theme/theme';
 import { Button } from './Button';
@@ -10,6 +10,7 @@ import { Heading, Text } from './Text';
 
 /**
  * A question before a step that is hard to take back. It is open for as long as it is rendered.
+ * Paper's own Dialog names its backdrop in English.
  * @param {object} props
  * @param {string} props.title
  * @param {string} props.text
@@ -36,8 +37,8 @@ export function ConfirmDialog({
   const maxHeight = useWindowDimensions().height * 0.85;
   return (
     <Overlay title={title} onDismiss={onDismiss}>
-      <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-        <ScrollView style={[styles.scroll, { maxHeight }]} contentContainerStyle={styles.content}>
+      <Modal visible onDismiss={onDismiss} overlayAccessibilityLabel={t`Dismiss`} contentContainerStyle={styles.dialog}>
+        <ScrollView style={{ maxHeight }} contentContainerStyle={styles.content}>
           <Heading>{title}</Heading>
           <Text tone="muted">{text}</Text>
           {children}
@@ -46,7 +47,7 @@ export function ConfirmDialog({
             <Button grows kind={destroys ? 'danger' : 'filled'} label={confirmLabel} onPress={onConfirm} />
           </Columns>
         </ScrollView>
-      </Dialog>
+      </Modal>
     </Overlay>
   );
 }
@@ -56,10 +57,8 @@ const useStyles = makeStyles((colors) => ({
     width: '90%',
     maxWidth: 420,
     alignSelf: 'center',
-    marginHorizontal: 0,
     borderRadius: RADIUS,
     backgroundColor: colors.paper,
   },
-  scroll: { marginTop: 0 },
   content: { gap: 14, padding: 20 },
 }));
