@@ -18,7 +18,8 @@ const STYLES = {
   dayAlone: { day: 'numeric' },
   monthAlone: { month: 'short' },
   clock24: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
-  clock12: { hour: 'numeric', minute: '2-digit', hour12: true },
+  // With `hour12`, Hermes can write noon as 0:00 where 24 hours are usual.
+  clock12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
 };
 
 /** On a phone each call crosses to the system, so what was written is kept. */
