@@ -48,6 +48,10 @@
       #root {
         display: flex;
       }
+      /* Japanese has no spaces, so a heading would break within a word. */
+      [role='heading']:lang(ja) {
+        word-break: auto-phrase;
+      }
       ::selection {
         background: rgb(185 119 47 / 35%);
       }

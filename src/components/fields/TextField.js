@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { textWidth } from '@/components/theme/textWidth';
 import { forText, TOUCH, TYPE } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
 import { FieldFrame } from './FieldFrame';
@@ -110,6 +111,12 @@ export const TextField = memo(LabelledInput);
  * @param {TextFieldProps} props
  */
 export const NumberField = (props) => <TextField inputMode="decimal" selectsOnFocus {...props} />;
+
+/**
+ * For `Columns`: a label on two lines would set its field lower than the one beside it.
+ * @param {TextFieldProps} props
+ */
+NumberField.leastWidth = ({ label, unit }) => textWidth(label.toUpperCase() + (unit ? ` (${unit})` : ''), TYPE.caption);
 
 const styles = StyleSheet.create({
   single: { height: Math.max(TOUCH + 2, forText(34)) },

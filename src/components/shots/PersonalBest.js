@@ -63,6 +63,6 @@ export function PersonalBest({ title = t`Marked best`, best, display, onOpen, on
 
 const styles = StyleSheet.create({
   label: { gap: 4, paddingHorizontal: 14, paddingVertical: 10 },
-  figures: { alignItems: 'flex-start', rowGap: 6 },
+  figures: { alignItems: 'flex-start', rowGap: 6, columnGap: 8 },
   figure: { maxWidth: '100%' },
 });

@@ -2,7 +2,8 @@ import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles, RADIUS, roomFor } from '@/components/theme/theme';
+import { textWidth } from '@/components/theme/textWidth';
+import { forText, makeStyles, RADIUS, roomFor, TYPE } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
 import { usePaneWidth } from '@/components/ui/Panes';
 import { Text } from '@/components/ui/Text';
@@ -30,13 +31,15 @@ const VARIANTS = /** @type {const} */ ([
 /** @param {Figure} figure @param {number} size */
 const widthOf = ({ value, unit }, size) => roomFor(value, size).minWidth + (unit ? forText(13) : 0) + PADDING;
 
-/** @param {Figure & { label: string, note?: string | null, type: typeof VARIANTS[number], most: number }} props */
-function Cell({ label, value, unit, note, type: [variant, size], most }) {
+/** @param {Figure & { label: string, note?: string | null, type: typeof VARIANTS[number], most: number, isTight: boolean }} props */
+function Cell({ label, value, unit, note, type: [variant, size], most, isTight }) {
   const styles = useStyles();
   const minWidth = Math.min(Math.max(forText(84), widthOf({ value, unit }, size)), most);
   return (
     <View accessible style={[styles.cell, { minWidth }]}>
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" style={isTight && styles.tight}>
+        {label}
+      </Text>
       <Text variant={variant} tone={value === MISSING ? 'muted' : 'ink'}>
         {value}
         {unit && value !== MISSING ? <Text variant="number" tone="muted">{` ${unit}`}</Text> : null}
@@ -65,6 +68,10 @@ export function ShotFigures({ title, shot, display }) {
     VARIANTS.find(([, size]) =>
       cells.slice(0, LARGE_FIGURES).every((cell) => widthOf(cell, size) <= width / LARGE_FIGURES),
     ) ?? VARIANTS[2];
+  // Long captions give up their letter spacing, and so stay whole.
+  const isTight = cells.some(
+    ({ label }) => textWidth(label.toUpperCase(), TYPE.caption) + PADDING + 4 > width / LARGE_FIGURES,
+  );
   return (
     <View style={styles.grid}>
       <View style={[layout.spread, styles.band]}>
@@ -76,7 +83,7 @@ export function ShotFigures({ title, shot, display }) {
         </Text>
       </View>
       {cells.map(({ key, ...cell }, index) => (
-        <Cell key={key} {...cell} type={index < LARGE_FIGURES ? large : VARIANTS[2]} most={width} />
+        <Cell key={key} {...cell} type={index < LARGE_FIGURES ? large : VARIANTS[2]} most={width} isTight={isTight} />
       ))}
     </View>
   );
@@ -95,7 +102,7 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   band: { width: '100%', paddingHorizontal: 14, paddingVertical: 8, backgroundColor: colors.band },
-
+  tight: { letterSpacing: 0 },
   cell: {
     flexGrow: 1,
     flexShrink: 1,

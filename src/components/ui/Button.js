@@ -3,7 +3,8 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
-import { makeStyles, RADIUS, TOUCH, useColors } from '@/components/theme/theme';
+import { textWidth } from '@/components/theme/textWidth';
+import { makeStyles, RADIUS, TOUCH, TYPE, useColors } from '@/components/theme/theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -65,6 +66,14 @@ export function Button({
     </TouchableRipple>
   );
 }
+
+/**
+ * For `Columns`: its longest word, its padding and its icon.
+ * @param {Parameters<typeof Button>[0]} props
+ */
+Button.leastWidth = ({ label, kind, icon }) =>
+  Math.max(...label.split(' ').map((word) => textWidth(word, kind === 'main' ? TYPE.heading : TYPE.strong))) +
+  (icon ? 52 : 26);
 
 /** @param {{ icon: IconName, name: string, onPress: () => void }} props */
 export function IconButton({ icon, name, onPress }) {

@@ -5,9 +5,11 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '@/components/theme/layout';
-import { COLUMN, forText, GUTTER, makeStyles, TOUCH, useIsWide, WIDE_COLUMN } from '@/components/theme/theme';
+import { textWidth } from '@/components/theme/textWidth';
+import { COLUMN, forText, GUTTER, makeStyles, TOUCH, TYPE, useIsWide, WIDE_COLUMN } from '@/components/theme/theme';
 import { Button, IconButton } from './Button';
 import { useScene } from './lastTap';
+import { usePaneWidth } from './Panes';
 import { Heading } from './Text';
 import { useFrontOnly } from './useFrontOnly';
 
@@ -48,6 +50,9 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
   const isFocused = useIsFocused();
   useScene(isFocused);
   const frontOnly = useFrontOnly();
+  // A form's title takes smaller type where that keeps it on one line beside Cancel.
+  const room = usePaneWidth() - textWidth(t`Cancel`, TYPE.strong) - 8;
+  const isCrowded = onCancel && textWidth(title, TYPE.title) > room && textWidth(title, TYPE.heading) <= room;
   const bottom = onBack || onCancel ? insets.bottom : 0;
 
   useEffect(() => {
@@ -76,7 +81,7 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
       >
         <View style={[styles.header, onBack && styles.headerWithBack]}>
           {onBack && <IconButton icon="arrow-left" name={t`Back`} onPress={onBack} />}
-          <Heading level={1} variant="title" style={styles.title}>
+          <Heading level={1} variant={isCrowded ? 'heading' : 'title'} style={styles.title}>
             {title}
           </Heading>
           {actions}
@@ -104,7 +109,7 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   column: { flex: 1, width: '100%', alignSelf: 'center' },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: forText(70) },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: forText(70), paddingVertical: 6 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -58,7 +58,7 @@ const useStyles = makeStyles((colors) => ({
     minHeight: TOUCH,
     minWidth: TOUCH,
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
     backgroundColor: colors.paper,
   },
   chosen: { backgroundColor: colors.action },

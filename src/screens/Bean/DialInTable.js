@@ -4,31 +4,49 @@ import { useWindowDimensions, View } from 'react-native';
 import { forText, makeStyles, RADIUS, roomFor, TOUCH } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
 import { ListCell } from '@/components/ui/List';
+import { usePaneWidth } from '@/components/ui/Panes';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { openShot } from '@/hooks/routes';
 import { dialInCells } from '@/redux/model/display/dialIn';
 import { formatAmount } from '@/redux/model/display/format';
 import { HEADLINES, shortLabelOf } from '@/redux/model/records/fields';
+import { fitColumns } from './dialInColumns';
 
 /** @import { DialInShot } from '@/redux/model/display/dialIn' */
 /** @import { Display } from '@/redux/model/display/format' */
 
+const NUMBER_WIDTH = 24;
+const PADDING_AND_GAPS = 22;
+
 /**
- * Each column is as wide as its usual figure, so that the head and the rows line up.
+ * Each column is as wide as its usual figure and its head, so that the head and the rows line up.
  * @param {Display} display
  */
 function useColumns(display) {
   const isSmall = useWindowDimensions().width < 360;
   const fontSize = isSmall ? 13 : 14.5;
-  const usual = HEADLINES.map((field) =>
-    formatAmount(field, field.kind === 'ratio' ? 2 : 20, display, field.range || field.derive ? undefined : 2),
+  const columns = fitColumns(
+    HEADLINES.map((field) => {
+      const usual = formatAmount(
+        field,
+        field.kind === 'ratio' ? 2 : 20,
+        display,
+        field.range || field.derive ? undefined : 2,
+      );
+      return {
+        head: shortLabelOf(field),
+        width: field.kind === 'rating' ? forText(24) : roomFor(usual, fontSize).minWidth,
+      };
+    }),
+    usePaneWidth() - forText(NUMBER_WIDTH) - PADDING_AND_GAPS,
   );
   return {
+    columns,
     variants: isSmall ? /** @type {const} */ (['small', 'smallStrong']) : /** @type {const} */ (['cell', 'control']),
     /** @param {number} index @param {string} [text] */
     styleOf: (index, text = '') => ({
-      flexBasis: roomFor(usual[index], fontSize).minWidth,
+      flexBasis: columns[index].width,
       ...roomFor(text.split(' ')[0], fontSize),
     }),
   };
@@ -37,20 +55,15 @@ function useColumns(display) {
 /** @param {{ display: Display }} props */
 export function DialInHead({ display }) {
   const styles = useStyles();
-  const { styleOf } = useColumns(display);
+  const { columns, styleOf } = useColumns(display);
   return (
     <View aria-hidden style={[styles.row, styles.head]}>
       <Text variant="hint" tone="onBand" style={styles.number}>
         #
       </Text>
       {HEADLINES.map((field, index) => (
-        <Text
-          key={field.key}
-          variant="hint"
-          tone="onBand"
-          style={[styles.cell, styleOf(index), field.kind === 'rating' && styles.rating]}
-        >
-          {[shortLabelOf(field), field.unit].filter(Boolean).join('\n')}
+        <Text key={field.key} variant="hint" tone="onBand" style={[styles.cell, styleOf(index)]}>
+          {[columns[index].head, field.unit].filter(Boolean).join('\n')}
         </Text>
       ))}
     </View>
@@ -93,13 +106,7 @@ export function DialInRow({ shot, before, number, isBest, caption, display }) {
           <Text
             key={label}
             variant={variants[Number(changed)]}
-            style={[
-              styles.cell,
-              styleOf(index, text),
-              HEADLINES[index].kind === 'rating' && styles.rating,
-              styles.value,
-              changed && styles.changed,
-            ]}
+            style={[styles.cell, styleOf(index, text), styles.value, changed && styles.changed]}
           >
             {text}
           </Text>
@@ -128,9 +135,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.band,
   },
   caption: { width: '100%', paddingHorizontal: 6, paddingBottom: 2 },
-  number: { width: forText(24), textAlign: 'center' },
+  number: { width: forText(NUMBER_WIDTH), textAlign: 'center' },
   cell: { flexGrow: 1, textAlign: 'center' },
-  rating: { flexBasis: forText(42) },
   value: { paddingVertical: 5, borderRadius: RADIUS },
   changed: { backgroundColor: colors.tint },
 }));

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
+import { forText } from '@/components/theme/theme';
 import { Heading, Text } from '@/components/ui/Text';
 
 /**
@@ -10,7 +11,7 @@ import { Heading, Text } from '@/components/ui/Text';
 export const FileTitle = ({ caption, name, action }) => (
   <View style={{ paddingLeft: 14, paddingRight: 2, paddingBottom: 14 }}>
     <View style={layout.spread}>
-      <Text variant="caption" style={[layout.shrink, { paddingVertical: 8 }]}>
+      <Text variant="caption" style={[layout.shrink, { flexGrow: 1, flexBasis: forText(120), paddingVertical: 8 }]}>
         {caption}
       </Text>
       {action}

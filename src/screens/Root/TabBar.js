@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/theme/Icon';
-import { COLUMN, makeStyles, useColors } from '@/components/theme/theme';
+import { textWidth } from '@/components/theme/textWidth';
+import { COLUMN, makeStyles, TYPE, useColors } from '@/components/theme/theme';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useFrontOnly } from '@/components/ui/useFrontOnly';
@@ -36,7 +37,7 @@ export function TabBar({ tabs, current, onChoose }) {
               aria-label={label}
               aria-selected={name === current}
               onPress={() => onChoose(name)}
-              style={[styles.tab, name === current && styles.current]}
+              style={[styles.tab, { minWidth: textWidth(label, TYPE.tab) + 10 }, name === current && styles.current]}
             >
               <Icon name={icon} size={24} color={colors[tone]} />
               <Text variant="tab" tone={tone}>

@@ -36,7 +36,7 @@ export function RecipeFields({ form, guide, doseInput, yieldInput, onFocus }) {
 
   return (
     <>
-      <Columns least={88} gap={8}>
+      <Columns least={82} gap={8}>
         <NumberField large ref={doseInput} next={yieldInput} {...propsOf('doseG')} />
         <NumberField large ref={yieldInput} next={timeInput} {...propsOf('yieldG')} />
         <NumberField large ref={timeInput} {...propsOf('timeS')} />

@@ -1,0 +1,44 @@
+// The widths and heads of the dial-in table's columns, which have to fit a small phone in every language.
+import maxBy from 'lodash/maxBy';
+import memoize from 'lodash/memoize';
+import sumBy from 'lodash/sumBy';
+
+import { textWidth } from '@/components/theme/textWidth';
+import { TYPE } from '@/components/theme/theme';
+
+/** @typedef {{ head: string, width: number }} Column */
+
+/**
+ * The next shorter abbreviation, which ends in a consonant and keeps four letters: "Mahlgrad", "Mahlgr.", "Mahlg.", "Mahl.".
+ * @param {string} head
+ */
+const shorten = (head) => /^(.{3,}[^aeiouyàáãéèíóú .]).{2,}$/.exec(head)?.[1].concat('.');
+
+/** The heads are not bold. @param {string} head */
+const widthOf = (head) => 0.95 * textWidth(head, TYPE.hint);
+
+/**
+ * Widens each column to its head. Where that takes more than the room, the heads that stick out most are abbreviated.
+ * @param {Column[]} columns Each as wide as its usual figure.
+ * @param {number} room
+ * @returns {Column[]}
+ */
+function fit(columns, room) {
+  const widened = columns.map(({ head, width }) => ({ head, width: Math.max(width, widthOf(head)) }));
+  // With large text the figures take several lines anyway.
+  if (sumBy(widened, 'width') <= room || sumBy(columns, 'width') > room) return widened;
+  const longest = maxBy(
+    columns.filter(({ head, width }) => widthOf(head) > width && shorten(head)),
+    ({ head, width }) => widthOf(head) - width,
+  );
+  const head = longest && shorten(longest.head);
+  return head
+    ? fit(
+        columns.map((column) => (column === longest ? { ...column, head } : column)),
+        room,
+      )
+    : widened;
+}
+
+/** Every row asks. */
+export const fitColumns = memoize(fit, (...args) => JSON.stringify(args));
