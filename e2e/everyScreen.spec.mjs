@@ -1,15 +1,17 @@
 import { accessFaults, adviceOn, brokenOn, cutOffOn, outOfReachOn } from './support/checks.mjs';
+import { leftInEnglishFor } from './support/leftInEnglish.mjs';
 import { expect, test } from './support/test.mjs';
 import { tour } from './support/tour.mjs';
+import { tour as tourCopies } from './support/tours/copies.mjs';
 
 test.setTimeout(240_000);
 
-async function faultsOfTour(app, checks, options) {
+async function faultsOfTour(app, checks, options, walk = tour) {
   const faults = [];
-  await tour(
+  await walk(
     app,
     async (name) => {
-      for (const check of checks) faults.push(...(await check(app.page)).map((fault) => `${name}: ${fault}`));
+      for (const check of checks) faults.push(...(await check(app.page, name)).map((fault) => `${name}: ${fault}`));
     },
     options,
   );
@@ -61,6 +63,33 @@ test('at 320 px, with text at 200%, nothing is cut off', async ({ app, page, con
   expect(await faultsOfTour(app, [cutOffOn, brokenOn])).toEqual([]);
 });
 
+for (const locale of ['de-DE', 'pl-PL', 'ja-JP']) {
+  test.describe(`in ${locale}, at 320 px`, () => {
+    test.use({ locale, viewport: { width: 320, height: 568 } });
+    const [language] = locale.split('-');
+
+    for (const [screens, walk] of [
+      ['every screen', tour],
+      ['each step of a recovery', tourCopies],
+    ]) {
+      test(`${screens} is whole and in reach, with nothing left in English`, async ({ app }) => {
+        app.inLanguage(language);
+        const checks = [cutOffOn, brokenOn, outOfReachOn, leftInEnglishFor(language)];
+        expect(await faultsOfTour(app, checks, {}, walk)).toEqual([]);
+      });
+    }
+
+    test('planted English is noticed: a message, text that is in none, a label and a month', async ({ app, page }) => {
+      app.inLanguage(language);
+      const planted = ['No shots yet', 'Pull to refresh', '14 March', 'Close modal'];
+      await app.title('Log').evaluate((title, [message, text, month, label]) => {
+        title.insertAdjacentHTML('afterend', `<p>${message}<p>${text}<p>${month}<p aria-label="${label}">`);
+      }, planted);
+      expect(await leftInEnglishFor(language)(page)).toEqual(planted.map((line) => `in English: ${line}`));
+    });
+  });
+}
+
 test('each check notices a planted fault', async ({ app, page }) => {
   await app
     .title('Log')
@@ -77,10 +106,10 @@ test('each check notices a planted fault', async ({ app, page }) => {
     .evaluate((title) =>
       title.insertAdjacentHTML(
         'afterend',
-        '<p style="width: 40px">31.20 s</p><input aria-label="Far" style="position: fixed; left: 900px">',
+        '<p style="width: 40px">31.20 s</p><p style="width: 90px; overflow-wrap: anywhere">Zusammenführen</p><input aria-label="Far" style="position: fixed; left: 900px">',
       ),
     );
-  expect(await brokenOn(page)).toEqual(['broken: 31.20 s']);
+  expect(await brokenOn(page)).toEqual(['broken: 31.20 s', 'broken: Zusammenführen']);
   expect(await outOfReachOn(page)).toEqual(['out of reach: Far']);
   expect(await accessFaults(page)).toEqual(['label: <input>']);
 });

@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
+import escapeRegExp from 'lodash/escapeRegExp.js';
 
 import { touch } from './touch.mjs';
+import { translatorTo } from './translator.mjs';
 
 /** Drives the app as a person would: by roles and the names on screen. */
 export class App {
@@ -8,14 +10,24 @@ export class App {
     this.page = page;
   }
 
+  /** What the app calls these English words, as a name to look for and as the source of a pattern. */
+  say = (words) => words;
+  #pattern = (words) => words;
+  /** For a browser that is set to another language. */
+  inLanguage(language) {
+    this.say = translatorTo(language);
+    this.#pattern = (words) => this.say(words).source ?? escapeRegExp(this.say(words));
+  }
+
   /** Screens behind the one in front stay in the page, hidden. */
-  text = (text, options) => this.page.getByText(text, options).filter({ visible: true });
-  button = (name) => this.page.getByRole('button', { name, exact: true });
-  radio = (name) => this.page.getByRole('radio', { name, exact: true });
-  toggle = (name) => this.page.getByRole('switch', { name });
-  field = (name) => this.page.getByRole('textbox', { name: new RegExp(`^${name}( \\(|$)`) });
-  region = (name) => this.page.getByRole('region', { name });
-  title = (name) => this.page.getByRole('heading', { level: 1, name, exact: true });
+  text = (text, options) => this.page.getByText(this.say(text), options).filter({ visible: true });
+  button = (name) => this.page.getByRole('button', { name: this.say(name), exact: true });
+  radio = (name) => this.page.getByRole('radio', { name: this.say(name), exact: true });
+  toggle = (name) => this.page.getByRole('switch', { name: this.say(name) });
+  field = (name) => this.page.getByRole('textbox', { name: new RegExp(`^${this.#pattern(name)}( \\(|$)`) });
+  region = (name) => this.page.getByRole('region', { name: this.say(name) });
+  title = (name) => this.page.getByRole('heading', { level: 1, name: this.say(name), exact: true });
+  picker = (label) => this.page.getByRole('button', { name: new RegExp(`^${this.#pattern(label)}:`) });
   shotRows = () => this.page.getByRole('button', { name: /\d\d:\d\d.*→/ }).filter({ hasNotText: 'Mean' });
 
   /** With the mouse, or after `byTouch` with a finger. */
@@ -26,9 +38,10 @@ export class App {
 
   tap = (name) => this.press(this.button(name));
   /** Taps the control whose name starts with these words. */
-  open = (words) => this.press(this.page.getByRole('button', { name: new RegExp(`^${words}`) }));
-  tab = (name) => this.press(this.page.getByRole('tab', { name }));
-  confirm = (name) => this.press(this.page.getByRole('dialog').getByRole('button', { name, exact: true }));
+  open = (words) => this.press(this.page.getByRole('button', { name: new RegExp(`^${this.#pattern(words)}`) }));
+  tab = (name) => this.press(this.page.getByRole('tab', { name: this.say(name) }));
+  confirm = (name) =>
+    this.press(this.page.getByRole('dialog').getByRole('button', { name: this.say(name), exact: true }));
 
   /** Fills fields by their labels. */
   async fill(fields) {
@@ -36,7 +49,7 @@ export class App {
   }
 
   async pick(label, option) {
-    await this.open(`${label}:`);
+    await this.press(this.picker(label));
     await this.press(this.page.getByRole('radio', { name: option }));
   }
 
@@ -53,7 +66,7 @@ export class App {
   /** From any tab, and back on Log, which then shows the bean. */
   async addBean(name = 'Nyeri AA', fields = {}) {
     await this.tab('Log');
-    const picker = this.page.getByRole('button', { name: /^Bean:/ });
+    const picker = this.picker('Bean');
     await picker.or(this.button('Add bean')).waitFor();
     if (await picker.isVisible()) await picker.click();
     await this.tap('Add bean');

@@ -14,15 +14,16 @@ export async function accessFaults(page) {
 }
 
 /** What is drawn, and what a screen reader is told. */
-export const adviceOn = async (page) =>
-  findAdvice(
-    await page.evaluate(() => {
-      const labels = [...document.querySelectorAll('[aria-label], [placeholder]')].map(
-        (node) => `${node.ariaLabel} ${node.placeholder}`,
-      );
-      return [document.title, document.body.innerText, ...labels].join('\n');
-    }),
-  );
+export const textOn = (page) =>
+  page.evaluate(() => {
+    const labels = [...document.querySelectorAll('[aria-label], [placeholder]')].flatMap((node) => [
+      node.ariaLabel,
+      node.placeholder,
+    ]);
+    return [document.title, document.body.innerText, ...labels].join('\n');
+  });
+
+export const adviceOn = async (page) => findAdvice(await textOn(page));
 
 /** Text that sticks out of the screen or of a box that clips it, and controls too small for a thumb. */
 export const cutOffOn = (page) =>
@@ -38,6 +39,7 @@ export const cutOffOn = (page) =>
       const { left, right, top, bottom } = range.getBoundingClientRect();
       // Spaces at the end of a line hang outside it.
       const slack = parseFloat(getComputedStyle(text.parentElement).fontSize) / 3;
+      const hanging = /\s/.test(text.data) ? slack : 0.5;
       let scrolls = false;
       for (let box = text.parentElement; box; box = box.parentElement) {
         const edge = box.getBoundingClientRect();
@@ -45,7 +47,7 @@ export const cutOffOn = (page) =>
         scrolls ||= overflowY === 'auto';
         if (display === 'inline' || display === 'contents' || edge.height === 0 || box instanceof SVGTextContentElement)
           continue;
-        const spills = left < edge.left - slack || right > edge.right + slack;
+        const spills = left < edge.left - hanging || right > edge.right + hanging;
         const isClipped =
           !scrolls && overflowY === 'hidden' && (top < edge.top - slack || bottom > edge.bottom + slack);
         if (spills || isClipped) {
@@ -62,7 +64,7 @@ export const cutOffOn = (page) =>
     return faults;
   });
 
-/** Figures, with their units, and short words that are drawn on two lines. */
+/** Figures, with their units, and words that are drawn on two lines. */
 export const brokenOn = (page) =>
   page.evaluate(() => {
     const root = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
@@ -77,7 +79,7 @@ export const brokenOn = (page) =>
       )
         continue;
       for (const { 0: word, index } of text.data.matchAll(
-        /(?<![\w.-])(\d[\d.:]{0,8}(\s(g|s|°[CF]|%))?|[a-z]{2,12})(?![\w-])/gi,
+        /(?<![\w\p{sc=Latin}.-])(\d[\d.,:]{0,8}(\s(g|s|°[CF]|%))?|\p{sc=Latin}{2,30})(?![\w\p{sc=Latin}-])/giu,
       )) {
         const range = document.createRange();
         range.setStart(text, index);
@@ -97,7 +99,7 @@ export const outOfReachOn = (page) =>
     return [...controls].flatMap((control) => {
       if (
         !control.checkVisibility({ visibilityProperty: true, opacityProperty: true }) ||
-        control.matches('[aria-label=Dismiss], [aria-label="Close modal"], :disabled, [aria-disabled=true]')
+        control.matches('[data-testid=modal-backdrop], :disabled, [aria-disabled=true]')
       )
         return [];
       const { left, top, width, height } = control.getBoundingClientRect();

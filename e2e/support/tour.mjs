@@ -31,6 +31,8 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   };
   const chart = page.getByRole('img').locator('svg');
   const dialog = page.getByRole('dialog');
+  // A trial click waits for the toast to stop moving.
+  const toastAtRest = () => app.button('Undo').click({ trial: true });
 
   await see('Log, empty', 'Add a bean to start');
   await app.tab('History');
@@ -49,7 +51,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.confirm('Keep editing');
   await app.tap('Save');
   await app.open('Gayo');
-  await see('Bean page, empty', 'No shots yet');
+  await see('Bean page, empty', 'No shots yet.');
   await app.tap('Back');
   await app.tab('Log');
   await see('Log, without shots', 'No shots of this bean');
@@ -79,9 +81,12 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await see('Statistics', 'Shots over time');
   await app.region('Counts and means').scrollIntoViewIfNeeded();
   await see('Statistics, tables', 'Counts and means');
+  await app.press(app.region('Counts and means').getByRole('button', { name: 'Guji' }));
+  await see('Listed shots', app.shotRows());
+  await app.tap('Back');
   await app.tap('Back');
   await app.tap('Filter');
-  await app.open('Bean:');
+  await app.press(app.picker('Bean'));
   await see('Picker', page.getByRole('radio', { name: 'Guji' }));
   await app.press(page.getByRole('radio', { name: 'Guji' }));
   await app.press(app.radio('30 days'));
@@ -116,7 +121,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.press(app.toggle('Personal best'));
   await app.tap('Save');
   await see('Shot editor, with an error', 'Not saved');
-  await app.fill({ Time: 29.5 });
+  await app.fill({ Time: app.say('29.5') });
   await app.tap('Save');
   await see('Time dialog', dialog);
   await app.confirm('Keep 29.5 s');
@@ -128,7 +133,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.tap('Close');
   await app.region('vs previous shot').scrollIntoViewIfNeeded();
   await see('Shot detail, panels', 'vs previous shot');
-  await app.open('Compare with');
+  await app.tap('Compare with another shot');
   await see('Compare with, list', app.shotRows());
   await app.press(app.shotRows().first());
   await see('Compare with, panel', 'vs chosen shot');
@@ -137,11 +142,12 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.tap('Back');
   await app.tap('Back');
 
-  await app.open('Dial-in');
+  await app.tap('Dial-in and bean page');
   await see('Bean page', chart);
   await app.press(app.radio('Grind'));
   await see('Bean page, grind chart', chart);
-  await page.getByRole('button', { name: /^Shot 1[:,]/ }).scrollIntoViewIfNeeded();
+  // The row of shot 1, in any language.
+  await page.getByRole('button', { name: /^\D+1\D.*; / }).scrollIntoViewIfNeeded();
   await see('Bean page, table', 'Overall');
   await app.tap('Edit');
   await app.tap('Delete');
@@ -156,15 +162,15 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await see('New bag', app.title('New bag'));
   await app.tap('Save');
   await see('Log, previous bag', 'This bag has no shots yet.');
-  await app.open('Previous bag: last shot');
+  await app.open('Previous bag: marked best');
   await app.tap('Delete');
-  // A trial click waits for the toast to stop moving.
-  await app.button('Undo').click({ trial: true });
+  await toastAtRest();
   await see('Undo toast', app.button('Undo'));
   await app.tap('Undo');
   await app.tap('Dial-in and bean page');
   await see('Bean page, new bag', 'Other bags');
   await app.tap('Finish bag');
+  await toastAtRest();
   await app.tap('Back');
 
   await app.tab('Library');
@@ -174,7 +180,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.tap('Done');
   await app.tap('Add bean');
   await app.fill({ Name: 'gu' });
-  await see('Bean editor, with offers', 'New bag of Guji');
+  await see('Bean editor, with offers', 'New bag of Guji Hambela');
   await app.tap('Cancel');
   await app.confirm('Discard');
   await app.press(app.radio('Baskets'));
@@ -192,9 +198,19 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
 
   await app.tab('Settings');
   await see('Settings', 'Decimal places');
+  await app.press(app.picker('Language'));
+  await see('Language picker', page.getByRole('radio', { name: 'Deutsch' }));
+  await app.press(app.radio('The device’s language'));
   await app.open('Fields in the editor');
   await see('Fields sheet', dialog);
+  for (const field of await page.getByRole('switch').all()) if (!(await field.isChecked())) await app.press(field);
   await app.tap('Done');
+  await app.tab('Log');
+  await app.tap('New shot');
+  await app.field('Grinder speed').scrollIntoViewIfNeeded();
+  await see('Shot editor, with every field', app.field('Grinder speed'));
+  await app.tap('Cancel');
+  await app.tab('Settings');
   await app.open('Delete all data');
   await see('Delete dialog', dialog);
   await app.confirm('Cancel');
@@ -208,7 +224,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.open('Restore snapshot');
   await see('Restore dialog', dialog);
   await app.confirm('Cancel');
-  await app.press(page.getByRole('button', { name: 'Dose must be' }));
+  await app.press(page.getByRole('button', { name: app.say('must be a number from') }));
   await see('Quarantined item', app.field('Dose'));
 
   await tourMerges(app, look, { longNames });

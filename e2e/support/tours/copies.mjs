@@ -7,7 +7,7 @@ import { loadLog, seededLog } from '../logs.mjs';
 /** Opens Recovery, and waits there for the app to take its copy. */
 export async function waitForCopy(app, counts) {
   await app.page.goto('/recovery');
-  await expect(app.region('Automatic copies')).toContainText(counts);
+  await expect(app.region('Automatic copies')).toContainText(app.say(counts));
 }
 
 /** Log's notices, and Recovery with a log that is damaged, recovered, and open elsewhere. */
@@ -44,5 +44,5 @@ export async function tour(app, look) {
   await page.goto('/');
   await see('Log, in a private window', app.button('Try again'));
   await app.tap('Open Recovery');
-  await see('Recovery, in a private window', page.getByRole('alert').filter({ hasText: 'cannot keep a log' }));
+  await see('Recovery, in a private window', page.getByRole('alert').filter({ hasText: app.say('cannot keep a log') }));
 }

@@ -40,7 +40,7 @@ export async function tourMerges(app, look, { longNames = false } = {}) {
   await importFile(app, dateless);
   await app.open('Recovery');
   await app.page.mouse.wheel(0, 3000);
-  await app.page.getByRole('button', { name: 'cannot be read' }).click();
+  await app.page.getByRole('button', { name: app.say('a date that cannot be read') }).click();
   await app.tap('Discard');
   await app.confirm('Discard');
   await expect(app.title('Recovery')).toBeVisible();

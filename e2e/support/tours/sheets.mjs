@@ -37,9 +37,9 @@ export async function tourSheets(app, look, { longNames = false } = {}) {
   await page.getByRole('checkbox', { name: 'Home' }).click();
   await page.getByRole('checkbox', { name: 'Office' }).click();
   await see('Import, a workbook', app.text('House Blend'));
-  await app.open('Columns');
+  await app.open('Columns and choices');
   await see('Import, columns and choices', page.getByRole('checkbox', { name: /^V60/ }));
   await app.tap('More fields');
-  await see('Import, more fields', page.getByRole('button', { name: /^TDS:/ }));
+  await see('Import, more fields', app.picker('TDS'));
   await app.tap('Done');
 }
