@@ -73,7 +73,7 @@ export function Button({
  */
 Button.leastWidth = ({ label, kind, icon }) =>
   Math.max(...label.split(' ').map((word) => textWidth(word, kind === 'main' ? TYPE.heading : TYPE.strong))) +
-  (icon ? 52 : 26);
+  (icon ? 54 : 28);
 
 /** @param {{ icon: IconName, name: string, onPress: () => void }} props */
 export function IconButton({ icon, name, onPress }) {

@@ -2,6 +2,7 @@
 import maxBy from 'lodash/maxBy';
 import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
+import upperFirst from 'lodash/upperFirst';
 
 import { textWidth } from '@/components/theme/textWidth';
 import { TYPE } from '@/components/theme/theme';
@@ -9,10 +10,14 @@ import { TYPE } from '@/components/theme/theme';
 /** @typedef {{ head: string, width: number }} Column */
 
 /**
- * The next shorter abbreviation, which ends in a consonant and keeps four letters: "Mahlgrad", "Mahlgr.", "Mahlg.", "Mahl.".
+ * The next shorter form. "En tasse" becomes "Tasse".
+ * A word ends in a consonant and keeps four letters: "Mahlgr.", "Mahlg.", "Mahl.".
  * @param {string} head
  */
-const shorten = (head) => /^(.{3,}[^aeiouyàáãéèíóú .]).{2,}$/.exec(head)?.[1].concat('.');
+const shorten = (head) =>
+  head.includes(' ')
+    ? upperFirst(head.split(' ').at(-1))
+    : /^(.{3,}[^aeiouyàáãéèíóú.]).{2,}$/.exec(head)?.[1].concat('.');
 
 /** The heads are not bold. @param {string} head */
 const widthOf = (head) => 0.95 * textWidth(head, TYPE.hint);
