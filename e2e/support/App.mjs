@@ -16,7 +16,7 @@ export class App {
   /** For a browser that is set to another language. */
   inLanguage(language) {
     this.say = translatorTo(language);
-    this.#pattern = (words) => this.say(words).source ?? escapeRegExp(this.say(words));
+    this.#pattern = (words) => this.say(words).source ?? escapeRegExp(this.say(words)).replace(/\s/g, '\\s');
   }
 
   /** Screens behind the one in front stay in the page, hidden. */

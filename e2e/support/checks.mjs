@@ -64,7 +64,7 @@ export const cutOffOn = (page) =>
     return faults;
   });
 
-/** Figures, with their units, and words that are drawn on two lines. */
+/** Figures, with their units, and words that are drawn on two lines. A file’s name may be. */
 export const brokenOn = (page) =>
   page.evaluate(() => {
     const root = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
@@ -79,7 +79,7 @@ export const brokenOn = (page) =>
       )
         continue;
       for (const { 0: word, index } of text.data.matchAll(
-        /(?<![\w\p{sc=Latin}.-])(\d[\d.,:]{0,8}(\s(g|s|°[CF]|%))?|\p{sc=Latin}{2,30})(?![\w\p{sc=Latin}-])/giu,
+        /(?<![\w\p{sc=Latin}.-])(\d[\d.,:]{0,8}(\s(g|s|°[CF]|%))?|\p{sc=Latin}{2,30})(?![\w\p{sc=Latin}-]|\.[a-z])/giu,
       )) {
         const range = document.createRange();
         range.setStart(text, index);
