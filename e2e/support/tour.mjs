@@ -142,7 +142,10 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.tap('Back');
   await app.tap('Back');
 
+  // Log catches up once it is in front again, which can move its controls under a finger.
+  await expect(app.text('25 shots are in no backup')).toBeVisible();
   await app.tap('Dial-in and bean page');
+  await expect(app.title('Bean')).toBeVisible();
   await see('Bean page', chart);
   await app.press(app.radio('Grind'));
   await see('Bean page, grind chart', chart);
