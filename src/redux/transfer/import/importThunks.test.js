@@ -1,4 +1,5 @@
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
+import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { backupOf } from '@/testing/backupOf';
 import { byId } from '@/testing/dataApp';
 import { freshApps } from '@/testing/freshApps';
@@ -159,5 +160,7 @@ test('a log of several pages makes the round trip, with progress', async () => {
   await app.dispatch(applyImport(preview, 'replace', (progress) => reports.push(progress)));
   clock.mockRestore();
   expect(await app.records()).toEqual(byId(log));
-  expect(reports.filter(({ step }) => step === 'Writing records').at(-1).fraction).toBeCloseTo(0.5, 1);
+  // The last report comes before the last page.
+  const { fraction } = reports.findLast(({ step }) => step === 'Writing records');
+  expect(fraction).toBeCloseTo(1 - RECORDS_PER_PAGE / log.shots.length, 1);
 });
