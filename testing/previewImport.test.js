@@ -35,7 +35,7 @@ const withShots = (text) => backupOf({}).replace('"shots":[]', `"shots":${text}`
 
 test.each([
   ['150 MB', () => '', 150_000_001],
-  ['500,000 records', () => withShots(`[${'{},'.repeat(5_000_000)}{}]`)],
+  ['250,000 records', () => withShots(`[${'{},'.repeat(5_000_000)}{}]`)],
   ['32 levels', () => withShots('['.repeat(5_000_000) + ']'.repeat(5_000_000))],
   ['cut off', () => backupOf({}).slice(0, -9)],
 ])('refuses a file within a small heap: %s', (cause, content, size = 0) => {

@@ -13,12 +13,6 @@ import { useAppDispatch } from './useStore';
 export const describeExported = ({ shots, name }) =>
   plural(shots, { one: `Exported # shot to ${name}`, other: `Exported # shots to ${name}` });
 
-/** @param {Exported} exported */
-export const describeLimits = (exported) =>
-  exported?.isPastLimits
-    ? t`This backup is larger than Import accepts. Snapshots in Recovery have no such limit.`
-    : null;
-
 /** Android's share sheet often does not tell whether a file was saved, so the user is asked. */
 function useSavedQuestion() {
   const dispatch = useAppDispatch();
@@ -70,7 +64,7 @@ export function useExport(onExported, options) {
             : jobs.exportShots(file.format, file.filter, onProgress, ask),
       );
       onExported(exported);
-      return exported && (describeLimits(exported) ?? describeExported(exported));
+      return exported && describeExported(exported);
     });
 
   return { job, exportFile, question };

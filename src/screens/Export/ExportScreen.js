@@ -10,7 +10,7 @@ import { FactRow, OptionRow } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { goBack, openRecovery } from '@/hooks/routes';
-import { describeExported, describeLimits, useExport } from '@/hooks/useExport';
+import { describeExported, useExport } from '@/hooks/useExport';
 import { useLastBackupLine } from '@/hooks/useLastBackupLine';
 import { useAppSelector } from '@/hooks/useStore';
 import { listCounts } from '@/redux/model/records/counts';
@@ -60,7 +60,7 @@ export default function ExportScreen() {
     <>
       <JobStatus
         progress={job.progress}
-        error={describeLimits(exported) ?? (job.error && t`The file was not exported. ${{ cause: job.error }}`)}
+        error={job.error && t`The file was not exported. ${{ cause: job.error }}`}
         result={exported && describeExported(exported)}
       />
       <Button kind="main" icon="tray-arrow-up" label={t`Export file`} busy={job.isBusy} onPress={start} />

@@ -6,7 +6,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { LongNotice } from '@/components/ui/LongNotice';
 import { Notice } from '@/components/ui/Notice';
 import { useAction } from '@/hooks/useAction';
-import { describeExported, describeLimits, useExport } from '@/hooks/useExport';
+import { describeExported, useExport } from '@/hooks/useExport';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { clearingNoted } from '@/redux/app/installationSlice';
@@ -22,7 +22,7 @@ function ShotsInNoBackup({ shots }) {
   const dispatch = useAppDispatch();
   const { run } = useAction();
   const { job, exportFile, question } = useExport(
-    (exported) => exported && dispatch(toastShown(describeLimits(exported) ?? describeExported(exported))),
+    (exported) => exported && dispatch(toastShown(describeExported(exported))),
     { isIncidental: true },
   );
   const dismiss = () => run(() => dispatch(lastBackupApi.endpoints.dismissBackupNotice.initiate()).unwrap());

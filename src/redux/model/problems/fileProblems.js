@@ -15,8 +15,7 @@ const withHowToSave = (sentence) =>
   `${sentence} ${t`Save it as an Excel workbook (.xlsx) without a password, or as "CSV UTF-8", and choose that file.`}`;
 
 export const FILE_PROBLEMS = {
-  /** @param {{ most: number }} values */
-  fileTooLarge: ({ most }) => t`This file is larger than the limit of ${{ MEGABYTES: most / 1_000_000 }} MB.`,
+  fileTooLarge: () => t`This file is larger than the limit of ${MEGABYTES} MB.`,
   unzippedTooLarge: () => t`Unzipped, this file is larger than the limit of ${MEGABYTES} MB.`,
   /** @param {{ most: number }} values */
   tooManyRecords: ({ most }) => t`This file holds more than the limit of ${{ most: formatCount(most) }} records.`,

@@ -77,7 +77,7 @@ const FILES = [
   { is: startsLike(/^(\x1f\x8b|7z\xbc\xaf|Rar!\x1a)/), refusal: { code: 'isOtherArchive' } },
   { is: startsLike(/^\{\\rtf/), refusal: { code: 'isRichText' } },
   { is: startsLike(/^(\xef\xbb\xbf)?\s*<(\?xml|!doctype|html|table)/i), refusal: { code: 'isMarkup' } },
-  { is: ({ start }) => looksLikeBackup(start), open: ({ file }, pause) => openJson(file, pause, LIMITS.backupRecords) },
+  { is: ({ start }) => looksLikeBackup(start), open: openBackup },
   { is: anyOther, open: ({ file, head }, pause) => openAs(TEXTS, { file, head: decodeText(head, true) }, pause) },
 ];
 
@@ -174,6 +174,15 @@ async function openJson(file, pause, mostRecords) {
 }
 
 /**
+ * A log has no limit, so its backup has none, as long as what it holds are records.
+ * @param {Bytes} backup
+ * @param {Pause} pause
+ */
+function openBackup({ file }, pause) {
+  return openJson(file, pause, Math.max(LIMITS.records, Math.floor(file.size / LIMITS.leastRecordBytes)));
+}
+
+/**
  * @param {ByteFile} file It is not read again once this has settled.
  * @param {Pause} pause
  * @returns {Promise<OpenedFile>} Rejects with a UserError for a file that holds no log.
@@ -181,6 +190,6 @@ async function openJson(file, pause, mostRecords) {
 export async function openFile(file, pause) {
   const head = await file.slice(0, TEXT_BYTES);
   const start = strFromU8(head.subarray(0, START_BYTES), true);
-  checkSize(file.size, 'fileTooLarge', looksLikeBackup(start) ? LIMITS.backupBytes : LIMITS.fileBytes);
+  if (!looksLikeBackup(start)) checkSize(file.size);
   return openAs(FILES, { file, head, start }, pause);
 }

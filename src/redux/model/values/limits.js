@@ -1,9 +1,8 @@
 export const LIMITS = {
   fileBytes: 150_000_000,
   records: 250_000,
-  /** A backup has room for what the largest import becomes, and for a life of shots after it. */
-  backupBytes: 500_000_000,
-  backupRecords: 500_000,
+  /** The app writes more than this for any record, so every backup of its own passes. */
+  leastRecordBytes: 100,
   nesting: 32,
   nameLength: 200,
   noteLength: 20_000,

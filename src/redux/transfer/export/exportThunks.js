@@ -11,10 +11,7 @@ import { exportName } from '@/redux/model/formats/exportName';
 import { toReport } from '@/redux/model/formats/report';
 import { textStart, toTextBlocks } from '@/redux/model/formats/textFormat';
 import { UserError } from '@/redux/model/problems/errors';
-import { totalOf } from '@/redux/model/records/counts';
-import { sizeOf } from '@/redux/model/values/byteFile';
 import { inFixedFormats } from '@/redux/model/values/deviceFormats';
-import { LIMITS } from '@/redux/model/values/limits';
 import { deviceDayOf } from '@/redux/model/values/time';
 import { contextOf } from '@/redux/transfer/job/jobContext';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
@@ -26,7 +23,7 @@ import { noteBackup, selectIdsInNoBackup } from './lastBackup';
 /** @import { NamedShot } from '@/redux/model/records/records' */
 /** @import { Thunk } from '@/redux/store' */
 /** @import { OnProgress } from '@/redux/transfer/job/progress' */
-/** @typedef {{ name: string, shots: number, isPastLimits?: boolean } | null} Exported null when the file was not saved. */
+/** @typedef {{ name: string, shots: number } | null} Exported null when the file was not saved. */
 /** @typedef {(name: string) => Promise<boolean>} AskIfSaved For when the share sheet does not tell. */
 
 /**
@@ -55,8 +52,7 @@ export const exportBackup = (onProgress, askIfSaved) => async (dispatch, getStat
   // A full disk cannot take the note, and those shots then count as in no backup. The export stands.
   await noteBackup(services, createdAt, newIds).catch(() => {});
   dispatch(api.util.invalidateTags(['lastBackup']));
-  const isPastLimits = sizeOf(pieces) > LIMITS.backupBytes || totalOf(counts) > LIMITS.backupRecords;
-  return { name, shots: counts.shots, isPastLimits };
+  return { name, shots: counts.shots };
 };
 
 /**

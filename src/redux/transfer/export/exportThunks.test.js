@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { filterChanged } from '@/redux/history/filterSlice';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { LIMITS } from '@/redux/model/values/limits';
 import { backupOf } from '@/testing/backupOf';
 import { freshApps } from '@/testing/freshApps';
 import { aBean, anItem, aShot } from '@/testing/records';
@@ -61,6 +62,15 @@ test("text uses the user's units, and no line starts with the user's words", asy
 test('an empty log exports a backup that can replace', async () => {
   const app = await openApp();
   expect((await app.preview(await app.backup())).backup.replaceBlocker).toBeNull();
+});
+
+test('a backup past the limits on other files can replace, also when its records are the smallest', async () => {
+  const machines = Array.from({ length: 300 }, (_, at) => anItem('machines', { id: `${at}`, name: 'M' }));
+  const app = await openApp({ machines });
+  const file = await app.backup();
+  const limits = [jest.replaceProperty(LIMITS, 'records', 10), jest.replaceProperty(LIMITS, 'fileBytes', 10_000)];
+  const { replace } = await app.preview(file).finally(() => limits.forEach((limit) => limit.restore()));
+  expect(replace.writes.machines).toHaveLength(machines.length);
 });
 
 test('the last backup counts only when it was shared, and imported shots count as new', async () => {

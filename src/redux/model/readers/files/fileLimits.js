@@ -8,8 +8,8 @@ import { LIMITS } from '@/redux/model/values/limits';
  * @param {number} bytes
  * @param {'fileTooLarge' | 'unzippedTooLarge'} [code]
  */
-export function checkSize(bytes, code = 'fileTooLarge', most = LIMITS.fileBytes) {
-  if (bytes > most) throw new UserError({ code, most });
+export function checkSize(bytes, code = 'fileTooLarge') {
+  if (bytes > LIMITS.fileBytes) throw new UserError({ code });
 }
 
 /** @param {number} count */
