@@ -17,13 +17,19 @@ import { withItemIds } from './planQuarantine';
  * @typedef {object} CheckedRecords
  * @property {boolean} isBackup
  * @property {RecordLists} records Valid, and each id once.
- * @property {Map<Values, Values>} originals Each of them as the file has it.
+ * @property {Map<Values, Values>} originals How the file has those that it has otherwise.
  * @property {Rejected[]} rejected
  * @property {Memory[]} memories Those that a backup brings.
  * @property {NonNullable<Reading['matched']>} matched
  * @property {boolean} isOurCsv
  * @property {boolean} hasDates False when the user gave one day for all rows.
  */
+
+/** @param {Values} record @param {any} raw */
+function isAlike(record, raw) {
+  const keys = Object.keys(record);
+  return Object.keys(raw).length === keys.length && keys.every((key) => record[key] === raw[key]);
+}
 
 /**
  * Validates every record. Of two with one id, the one updated last is kept.
@@ -37,13 +43,20 @@ export async function checkRecords(reading, pause) {
   const originals = new Map();
   for (const entity of ENTITIES) {
     await eachWithPauses(reading.records[entity], pause, (raw) => {
-      const { record, faults } = validateRecord(entity, raw);
-      if (!record) return void rejected.push({ entity, raw, reasons: faults });
-      originals.set(record, raw);
+      const { record: valid, faults } = validateRecord(entity, raw);
+      if (!valid) return void rejected.push({ entity, raw, reasons: faults });
+      // Nearly every record is in its stored form already, and a second of each would double a large file in memory.
+      const record = isAlike(valid, raw) ? /** @type {typeof valid} */ (raw) : valid;
+      if (record !== raw) originals.set(record, raw);
       const twin = kept[entity].get(record.id);
       const wins = !twin || record.updatedAt > twin.updatedAt;
       if (wins) kept[entity].set(record.id, record);
-      if (twin) rejected.push({ entity, raw: wins ? originals.get(twin) : raw, reasons: [{ code: 'sameId', entity }] });
+      if (twin)
+        rejected.push({
+          entity,
+          raw: wins ? (originals.get(twin) ?? twin) : raw,
+          reasons: [{ code: 'sameId', entity }],
+        });
     });
   }
   const isBackup = reading.source === 'backup';
