@@ -1,6 +1,5 @@
 // What the model makes of the sample files and of typed values. The same code runs on Node and on Hermes.
 import { toByteArray } from 'base64-js';
-import { strFromU8 } from 'fflate';
 
 import { compareShots } from '@/redux/model/display/comparison';
 import { toCsvLines } from '@/redux/model/formats/csvFormat';
@@ -38,7 +37,7 @@ async function importOf(bytes) {
   if (damage) return { damage: describeProblem(damage) };
   // The digest is the phone's own, so the text that it would be given is compared.
   let hashed = '';
-  const sha256 = (fill) => fill((piece) => (hashed += strFromU8(piece))).then(() => '');
+  const sha256 = (fill) => fill((text) => (hashed += text)).then(() => '');
   const reading = source ? await readAnswering(source) : (await readBackup(json, sha256, pause)).reading;
   const plan = await planImport(await checkRecords(reading, pause), EMPTY_LOG, pause);
   const shots = plan.writes.shots.slice(0, 20);

@@ -21,7 +21,6 @@ const PIECES = [randomBytes(400_001), Buffer.from('é😀'), randomBytes(5)];
 const WHOLE = Buffer.concat(PIECES);
 
 const read = (folder, name) => files.read(folder, name).then(readWhole);
-const sha256Of = (pieces) => sha256((add) => pieces.forEach(add));
 
 test('a file of several pieces reads back exactly, from a folder that iCloud leaves out', async () => {
   await Promise.all([files.write('kept', 'a', PIECES), files.write('kept', 'b', [PIECES[1]])]);
@@ -64,13 +63,15 @@ test('any part of a file can be read, also past its end', async () => {
 
 describe('SHA-256', () => {
   const SCRATCH = `${RNFS.DocumentDirectoryPath}/scratch`;
-  const MANY = Array(25).fill(PIECES).flat();
-  const expectedOf = (pieces) => createHash('sha256').update(Buffer.concat(pieces)).digest('hex');
+  const TEXTS = [PIECES[0].toString('hex'), 'é😀\0', 'end'];
+  const MANY = Array(9).fill(TEXTS).flat();
+  const sha256Of = (texts) => sha256((add) => texts.forEach((text) => add(text)));
+  const expectedOf = (texts) => createHash('sha256').update(texts.join('')).digest('hex');
 
   test('covers the pieces in order, and its first use removes what a kill left', async () => {
     await files.write('scratch', 'left', PIECES);
-    const expected = expectedOf(PIECES);
-    expect([await sha256Of(PIECES), await sha256Of([WHOLE])]).toEqual([expected, expected]);
+    const expected = expectedOf(TEXTS);
+    expect([await sha256Of(TEXTS), await sha256Of([TEXTS.join('')])]).toEqual([expected, expected]);
     expect([RNFS.hash.mock.calls, readdirSync(SCRATCH)]).toEqual([[], []]);
   });
 

@@ -1,4 +1,5 @@
 // The browser's private file system. expo-sqlite keeps a folder of its own at the root.
+import { joinBytes } from '@/redux/model/values/byteFile';
 import { oneAtATime } from '@/redux/model/values/oneAtATime';
 import { withWorker } from './withWorker.web';
 
@@ -11,10 +12,12 @@ const UNFINISHED = '.unfinished';
  */
 export const fileOfBlob = (blob) => ({
   size: blob.size,
-  async slice(start, end) {
+  async slice(start, end, room) {
     const buffer = await blob.slice(start, end).arrayBuffer();
-    // Chromium keeps the buffers that it made until its next full collection, which a whole file can pass before.
-    return new Uint8Array(buffer.transfer?.() ?? buffer);
+    const bytes = joinBytes([new Uint8Array(buffer)], room);
+    // This frees it at once.
+    buffer.transfer?.(0);
+    return bytes;
   },
 });
 

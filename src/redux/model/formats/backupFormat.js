@@ -1,8 +1,8 @@
 // The JSON backup. It is built in pieces, so that a large log never holds the screen or becomes one string.
 import { eachChunk } from '@/redux/model/values/eachChunk';
 
-/** @typedef {(piece: Uint8Array) => void} AddPiece */
-/** @typedef {(fill: (add: AddPiece) => unknown) => Promise<string>} Sha256 The lower-case hex digest of what `fill` adds. */
+/** @typedef {(text: string) => void} AddText */
+/** @typedef {(fill: (add: AddText) => unknown) => Promise<string>} Sha256 The lower-case hex digest of what `fill` adds, as UTF-8. */
 /** @typedef {ReturnType<typeof createJsonObject>} JsonObject */
 
 const BACKUP_FORMAT = 'espresso-log-backup';
@@ -14,12 +14,11 @@ const RECORDS_PER_PIECE = 200;
 export const toUtf8 = (text) => new TextEncoder().encode(text);
 
 /**
- * Gives the UTF-8 bytes that `JSON.stringify` gives for an object, a member or a few records at a time.
- * @param {AddPiece} addPiece
+ * Gives the text that `JSON.stringify` gives for an object, a member or a few records at a time.
+ * @param {AddText} add
  */
-export function createJsonObject(addPiece) {
+export function createJsonObject(add) {
   let isEmpty = true;
-  const add = (/** @type {string} */ text) => addPiece(toUtf8(text));
   /** @param {string} key */
   function addKey(key) {
     add(`${isEmpty ? '{' : ','}${JSON.stringify(key)}:`);
@@ -57,9 +56,9 @@ export async function buildJson(sha256, fill) {
   /** @type {Uint8Array[]} */
   const pieces = [];
   const digest = await sha256(async (add) => {
-    const object = createJsonObject((piece) => {
-      pieces.push(piece);
-      add(piece);
+    const object = createJsonObject((text) => {
+      pieces.push(toUtf8(text));
+      add(text);
     });
     await fill(object);
     object.finish();

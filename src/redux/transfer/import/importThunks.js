@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 
 import { selectLibrary } from '@/redux/library/librarySql';
-import { toUtf8 } from '@/redux/model/formats/backupFormat';
 import { UserError } from '@/redux/model/problems/errors';
 import { EMPTY_LOG, planImport } from '@/redux/model/readers/plan/plan';
 import { checkRecords } from '@/redux/model/readers/plan/planRecords';
@@ -122,7 +121,7 @@ export const applyImport =
 export const keepDamagedFile =
   ({ name, text, damage }) =>
   async (dispatch, _getState, { database, device }) => {
-    const id = await device.sha256((add) => add(toUtf8(text)));
+    const id = await device.sha256((add) => add(text));
     await database.write((sql) => quarantineFile(sql, { id, sourceFile: name, reasons: [damage], text }));
     dispatch(logChanged());
   };

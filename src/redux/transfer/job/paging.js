@@ -15,3 +15,11 @@ export async function eachPage(selectAfter, visit, size = RECORDS_PER_PAGE) {
     [page] = await Promise.all([next, visit(page)]);
   }
 }
+
+/**
+ * For a step of one pass over the whole log, which would fill SQLite's cache with pages that it does not read again.
+ * @template T
+ * @param {import('@/redux/database/database').Sql} sql
+ * @param {() => Promise<T>} select
+ */
+export const uncached = (sql, select) => sql.exec('PRAGMA shrink_memory').then(select);

@@ -8,7 +8,7 @@ import { byEntity, totalOf } from '@/redux/model/records/counts';
 import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
 import { isOptional } from '@/redux/model/records/records';
 import { listEntities } from '@/redux/transfer/job/countSql';
-import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
+import { eachPage, RECORDS_PER_PAGE, uncached } from '@/redux/transfer/job/paging';
 import { addMemories } from './memorySql';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -28,10 +28,12 @@ const PAGES_PER_COUNT = 8;
  */
 async function countRows(sql, entity, step) {
   for (let [total, after] = [0, 0]; ;) {
-    const [{ count, last }] = await sql.all(
-      `SELECT count(*) AS count, max(place) AS last
+    const [{ count, last }] = await uncached(sql, () =>
+      sql.all(
+        `SELECT count(*) AS count, max(place) AS last
        FROM (SELECT rowid AS place FROM ${entity} NOT INDEXED WHERE rowid > ? ORDER BY rowid LIMIT ${step})`,
-      [after],
+        [after],
+      ),
     );
     [total, after] = [total + count, last];
     if (count < step) return total;
@@ -66,7 +68,7 @@ export async function selectBackup(sql, { preferences, sha256, pause, pageSize =
       /** @param {unknown} last */
       function selectAfter(last) {
         const [clauses, params] = after(entity, last);
-        return selectRecords(sql, entity, `${clauses} LIMIT ${pageSize}`, params, keys);
+        return uncached(sql, () => selectRecords(sql, entity, `${clauses} LIMIT ${pageSize}`, params, keys));
       }
       await object.addList(entity, (append) =>
         eachPage(

@@ -146,7 +146,7 @@ export const exportQuarantine =
       if (id === null) {
         /** @type {Uint8Array[]} */
         const written = [];
-        const file = createJsonObject((piece) => void written.push(piece));
+        const file = createJsonObject((text) => void written.push(toUtf8(text)));
         await file.addList('items', (append) =>
           eachQuarantinePage(sql, 'true', (page) => append(page.map(toExported))),
         );

@@ -1,7 +1,6 @@
 // Automatic copies. guardLog.js says when.
 import { api } from '@/redux/api';
 import { checkEveryPage } from '@/redux/database/integrity';
-import { toUtf8 } from '@/redux/model/formats/backupFormat';
 import { holdsRecords, surplusCopies } from '@/redux/model/formats/snapshots';
 import { isLogDamaged } from '@/redux/model/problems/errors';
 import { contextOf } from '@/redux/transfer/job/jobContext';
@@ -25,7 +24,7 @@ const BACKGROUND_PAGE_SIZE = 200;
 async function takeCopy(sql, reason, context) {
   const { device } = context;
   const content = await selectContent(sql, context);
-  const id = await device.sha256((add) => add(toUtf8(content.checksumSha256 + content.tablesSha256)));
+  const id = await device.sha256((add) => add(content.checksumSha256 + content.tablesSha256));
   if (!holdsRecords(content) || id === (await listSaved(device, COPIES))[0]?.id) return;
   const copy = await writeSnapshot(content, { id, reason }, context);
   // This fails if the log changed meanwhile. It may have been erased, and then no copy must appear afterwards.

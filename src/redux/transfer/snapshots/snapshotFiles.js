@@ -8,7 +8,7 @@ import { UserError } from '@/redux/model/problems/errors';
 import { hasData, readBackup } from '@/redux/model/readers/backupReader';
 import { parseJson } from '@/redux/model/readers/files/jsonPieces';
 import { checkRecords } from '@/redux/model/readers/plan/planRecords';
-import { eachPiece, fileOf } from '@/redux/model/values/byteFile';
+import { eachPiece, fileOf, roomForPiece } from '@/redux/model/values/byteFile';
 import { nextUpdateTime } from '@/redux/model/values/time';
 import { selectBackup } from '@/redux/transfer/log/backupSql';
 import { addSideTables } from '@/redux/transfer/log/sideTables';
@@ -60,8 +60,9 @@ export const toPieces = ({ tables, tablesSha256, ...backup }, createdAt) =>
  */
 async function checkSame(stored, written, pause) {
   if (stored.size !== written.size) throw new UserError(NOT_READ_BACK);
+  const room = roomForPiece(stored);
   await eachPiece(written, async (expected, start) => {
-    const found = await stored.slice(start, start + expected.length);
+    const found = await stored.slice(start, start + expected.length, room);
     for (let at = 0; at < expected.length; at += 1) if (found[at] !== expected[at]) throw new UserError(NOT_READ_BACK);
     await pause(start, written.size);
   });

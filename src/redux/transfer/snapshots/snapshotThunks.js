@@ -1,7 +1,7 @@
 import { api } from '@/redux/api';
 import { snapshotExportName } from '@/redux/model/formats/exportName';
 import { UserError } from '@/redux/model/problems/errors';
-import { readWhole } from '@/redux/model/values/byteFile';
+import { readPieces } from '@/redux/model/values/byteFile';
 import { contextOf } from '@/redux/transfer/job/jobContext';
 import { listSaved, SNAPSHOTS } from './shelves';
 import { readSnapshot } from './snapshotFiles';
@@ -36,7 +36,7 @@ export const exportSnapshot =
     device.sharing.share({
       name: snapshotExportName(snapshot),
       type: 'application/json',
-      pieces: [await readWhole(await readSnapshot(device, snapshot))],
+      pieces: await readPieces(await readSnapshot(device, snapshot)),
     });
 
 /** @returns {Thunk<Promise<Snapshot[]>>} */
