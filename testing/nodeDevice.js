@@ -63,6 +63,7 @@ export function createNodeDevice({ folder, stored = folder ? storedIn(folder) : 
     },
     sha256,
     erasePhotoCopies: async () => {},
+    erasePickedCopies: async () => {},
     nextTurn: setImmediate,
     tick() {},
     newId: randomUUID,

@@ -1,13 +1,16 @@
 // How the app meets the system: the keyboard, the back button and iCloud.
-import { readdirSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 
 import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform } from 'react-native';
 
+import { files } from '@/redux/device/files';
+import { pickDocument } from '@/redux/device/pickDocument';
 import { addScreenshots } from '@/redux/feedback/screenshots';
 import { getAppStore } from '@/redux/start/appStore';
 import { eraseEverything } from '@/redux/transfer/recovery/deleteThunks';
 import { takeManualSnapshot } from '@/redux/transfer/snapshots/snapshotThunks';
+import { picker, PICKER_CACHE } from './fakeDocumentPicker';
 import RNFS from './fakeFs';
 import ImagePicker, { photoCopies, userPicks } from './fakeImagePicker';
 
@@ -35,6 +38,14 @@ test('erasing every copy erases the photos that a kill left with the picker', as
   expect(photoCopies()).not.toEqual([]);
   await getAppStore().dispatch(eraseEverything());
   expect(photoCopies()).toEqual([]);
+});
+
+test('erasing every copy erases what a kill left of a picked file, and of a text that was being hashed', async () => {
+  picker.choice = { name: 'Backup.json', bytes: 'A private remark' };
+  await pickDocument();
+  await files.write('scratch', 'left', [Buffer.from('A private remark')]);
+  await getAppStore().dispatch(eraseEverything());
+  expect([PICKER_CACHE, `${RNFS.DocumentDirectoryPath}/scratch`].filter(existsSync)).toEqual([]);
 });
 
 test("a screen's main button stays above the keyboard", async () => {

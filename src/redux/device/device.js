@@ -7,7 +7,7 @@ import { keyValues } from './keyValues';
 import { loadCatalogue } from './loadCatalogue';
 import { nextTurn } from './nextTurn';
 import { erasePhotoCopies } from './photoCopies';
-import { pickDocument } from './pickDocument';
+import { erasePickedCopies, pickDocument } from './pickDocument';
 import { readLocale } from './readLocale';
 import { setScreenAwake, tick } from './senses';
 import { sha256 } from './sha256';
@@ -18,6 +18,7 @@ import { sharing } from './sharing';
 
 export const device = {
   erasePhotoCopies,
+  erasePickedCopies,
   files,
   installation,
   keyValues,

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { readPath, removePath } from './files';
+import { readPath, removePath, SYSTEM_FOLDERS } from './files';
 
 /**
  * @typedef {object} PickedFile
@@ -8,6 +8,10 @@ import { readPath, removePath } from './files';
  * @property {import('@/redux/model/values/byteFile').ByteFile} file
  * @property {() => Promise<void>} [release] Call it once the file has been read.
  */
+
+/** The picker copies a file before the app can read it, and a kill leaves that copy behind. */
+// eslint-disable-next-line lingui/no-unlocalized-strings -- A folder.
+export const erasePickedCopies = () => removePath(`${SYSTEM_FOLDERS.cache}/DocumentPicker`);
 
 /**
  * Offers files of every type, since Android greys out a .json that it takes for something else.

@@ -9,3 +9,9 @@ export async function pickDocument() {
   URL.revokeObjectURL(asset.uri);
   return { name: asset.name, file: fileOfBlob(asset.file) };
 }
+
+/**
+ * A browser reads the picked file itself.
+ * @type {typeof import('./pickDocument').erasePickedCopies}
+ */
+export async function erasePickedCopies() {}

@@ -53,6 +53,7 @@ export const eraseEverything =
       ...[SNAPSHOTS, COPIES, FEEDBACK_FOLDER, SCRATCH_FOLDER].map((folder) => device.files.removeFolder(folder)),
       device.sharing.eraseCopies(),
       device.erasePhotoCopies(),
+      device.erasePickedCopies(),
       device.keyValues.set(LAST_BACKUP_KEY, null),
       database.beside((files) => files.eraseSetAside()),
     ]);
