@@ -75,7 +75,9 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   warnings.forEach(notices.add);
   const brews = await distinctBrews(content.brews, notices, pause);
   const preparations = distinct(content.preparations);
+  await pause(1, 1);
   const espresso = askWhatIsEspresso(preparations, brews, questions);
+  await pause(1, 1);
   const machines = preparations.filter(({ id }) => espresso?.has(id));
   const baskets = askWhatIsABasket(machines, questions);
 
@@ -102,6 +104,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
     if (!isEspresso) notices.count('brews', t`Left out, because the preparation is not espresso.`);
     return isEspresso;
   });
+  await pause(1, 1);
   const ratingScale = content.ratingScale ?? askUnstatedScale(espressoBrews, questions);
 
   /**

@@ -1,6 +1,7 @@
 // Merges a table or another app's log, which may have been imported before in another version.
 import omit from 'lodash/omit';
 
+import { byEntity } from '@/redux/model/records/counts';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { stableId } from '@/redux/model/values/ids';
@@ -51,13 +52,18 @@ function createRepointer(items) {
  * An item comes with the shots that are written. One that no row uses comes unless it was deleted here.
  * @param {Step[]} shots
  * @param {Values[]} rejected
- * @returns {(item: ItemMatch) => boolean}
+ * @param {Pause} pause
+ * @returns {Promise<(item: ItemMatch) => boolean>}
  */
-function createNeedTest(shots, rejected) {
-  const written = [...shots.map(({ after }) => after), ...rejected];
-  const [needed, named] = [written, shots.map(({ record }) => record)].map((list) =>
-    Object.fromEntries(LIBRARY_KINDS.map((kind) => [kind, new Set(list.map((shot) => shot?.[REFERENCE_KEYS[kind]]))])),
-  );
+async function createNeedTest(shots, rejected, pause) {
+  const [needed, named] = [byEntity(() => new Set()), byEntity(() => new Set())];
+  /** @param {typeof needed} ids @param {Values} [shot] */
+  const note = (ids, shot) => LIBRARY_KINDS.forEach((kind) => ids[kind].add(shot?.[REFERENCE_KEYS[kind]]));
+  await eachWithPauses(rejected, pause, (shot) => note(needed, shot));
+  await eachWithPauses(shots, pause, ({ after, record }) => {
+    note(needed, after);
+    note(named, record);
+  });
   return ({ entity, id, localId = id, isGone }) =>
     needed[entity].has(localId) || !(isGone || named[entity].has(localId));
 }
@@ -135,9 +141,10 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
 
   const repointAll = createRepointer(items);
   merged.rejected = checked.rejected.map((item) => ({ ...item, raw: repointAll(item.raw) }));
-  const isNeeded = createNeedTest(
+  const isNeeded = await createNeedTest(
     shotSteps,
     merged.rejected.map(({ raw }) => raw),
+    pause,
   );
   items.forEach((match, index) => {
     if ((match.isGone || !match.localId) && isNeeded(match)) add(match, itemSteps[index]);
