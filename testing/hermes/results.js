@@ -1,5 +1,6 @@
 // What the model makes of the sample files and of typed values. The same code runs on Node and on Hermes.
 import { toByteArray } from 'base64-js';
+import { strToU8 } from 'fflate';
 
 import { compareShots } from '@/redux/model/display/comparison';
 import { toCsvLines } from '@/redux/model/formats/csvFormat';
@@ -7,6 +8,8 @@ import { toTextBlocks } from '@/redux/model/formats/textFormat';
 import { describeError } from '@/redux/model/problems/errors';
 import { describeProblem, describeReasons } from '@/redux/model/problems/problems';
 import { readBackup } from '@/redux/model/readers/backupReader';
+import { TEXT_BYTES } from '@/redux/model/readers/files/fileText';
+import { parseJson } from '@/redux/model/readers/files/jsonPieces';
 import { openFile } from '@/redux/model/readers/openFile';
 import { EMPTY_LOG, planImport } from '@/redux/model/readers/plan/plan';
 import { checkRecords } from '@/redux/model/readers/plan/planRecords';
@@ -61,6 +64,16 @@ function refusalOf(error) {
 
 const typed = (key, texts) => texts.map((text) => readForm('shots', aShot(), { [key]: text }, 'F'));
 
+/** After a byte-order mark, a piece of the file ends at each byte of a note's characters and escapes in turn. */
+async function readAcrossPieces() {
+  const list = JSON.stringify([{ notes: 'é€😀\ufeff"]\\' }, 1]);
+  const parsed = [];
+  for (let inFirst = 0; inFirst <= strToU8(list).length; inFirst += 1) {
+    parsed.push(await parseJson(fileOf([strToU8(`\ufeff${' '.repeat(TEXT_BYTES - 3 - inFirst)}${list}`)]), pause));
+  }
+  return parsed;
+}
+
 /** @param {Record<string, string>} files Base64, by name. */
 export async function resultsOf(files) {
   Date.now = () => NOW;
@@ -72,6 +85,7 @@ export async function resultsOf(files) {
     clockChanges: ['03-29T01:30', '03-29T02:30', '03-29T03:30', '10-25T01:30', '10-25T02:30', '10-25T03:30'].map(
       (clock) => fromWallClock(`2026-${clock}`),
     ),
+    acrossPieces: await readAcrossPieces(),
     search: ['DÉCAF', 'Süße Ærø', 'İSTANBUL ΟΔΟΣ', 'ﬁne ①', '👩🏽‍🍳 浓缩'].map(foldText),
   };
   for (const [name, base64] of Object.entries(files))
