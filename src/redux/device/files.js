@@ -96,12 +96,12 @@ const fileAt = (path) => new File(`file://${path.split('/').map(encodeURICompone
  * @template T
  * @param {File} file
  * @param {FileMode} mode
- * @param {(handle: import('expo-file-system').FileHandle) => T} use
+ * @param {(handle: import('expo-file-system').FileHandle) => T} work
  */
-function withHandle(file, mode, use) {
+function withHandle(file, mode, work) {
   const handle = file.open(mode);
   try {
-    return use(handle);
+    return work(handle);
   } finally {
     handle.close();
   }

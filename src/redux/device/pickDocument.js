@@ -10,7 +10,6 @@ import { readPath, removePath, SYSTEM_FOLDERS } from './files';
  */
 
 /** The picker copies a file before the app can read it, and a kill leaves that copy behind. */
-// eslint-disable-next-line lingui/no-unlocalized-strings -- A folder.
 export const erasePickedCopies = () => removePath(`${SYSTEM_FOLDERS.cache}/DocumentPicker`);
 
 /**

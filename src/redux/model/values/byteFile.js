@@ -10,7 +10,7 @@
 export const toHex = (bytes) => Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 /** @param {Uint8Array[]} pieces */
-export const sizeOf = (pieces) => pieces.reduce((size, piece) => size + piece.length, 0);
+const sizeOf = (pieces) => pieces.reduce((size, piece) => size + piece.length, 0);
 
 /**
  * @param {Uint8Array[]} pieces
