@@ -93,7 +93,7 @@ test('files are written without createWritable, which Safari lacks before versio
 
 test('a backup of over 10 MB, which is hashed and read in pieces, keeps its checksum', async ({ app, page }) => {
   const log = await seededLog({ shots: 600, beans: 1 });
-  for (const shot of log.shots) shot.notes = '.😀é'.repeat(3000);
+  for (const shot of log.shots) shot.notes = `${'.'.repeat(18_000)} ${'😀'.repeat(500)}`;
   await loadLog(app, log);
   await page.goto('/recovery');
   await app.tap('Take snapshot');
