@@ -1,8 +1,8 @@
 // Languages and formats with only the Intl that Hermes has, to which language.js cuts Node's down.
 import AndroidDateDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import AndroidTimeDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
-import PluralRules from 'intl-pluralrules/plural-rules';
 import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import PluralRules from 'intl-pluralrules/plural-rules';
 import { AppState, Platform } from 'react-native';
 
 import { followLocale } from '@/redux/app/localeSlices';

@@ -1,6 +1,9 @@
 // Which beans and equipment the shots of a file refer to, once those are matched.
+import { byEntity } from '@/redux/model/records/counts';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { ItemMatch } from './recogniseItems' */
 /** @import { Step, Values } from './versions' */
 
@@ -24,13 +27,18 @@ export function createRepointer(items) {
  * An item comes with the shots that are written. One that no row uses comes unless it was deleted here.
  * @param {Step[]} shots
  * @param {Values[]} rejected
- * @returns {(item: ItemMatch) => boolean}
+ * @param {Pause} pause
+ * @returns {Promise<(item: ItemMatch) => boolean>}
  */
-export function createNeedTest(shots, rejected) {
-  const written = [...shots.map(({ after }) => after), ...rejected];
-  const [needed, named] = [written, shots.map(({ record }) => record)].map((list) =>
-    Object.fromEntries(LIBRARY_KINDS.map((kind) => [kind, new Set(list.map((shot) => shot?.[REFERENCE_KEYS[kind]]))])),
-  );
+export async function createNeedTest(shots, rejected, pause) {
+  const [needed, named] = [byEntity(() => new Set()), byEntity(() => new Set())];
+  /** @param {typeof needed} ids @param {Values} [shot] */
+  const note = (ids, shot) => LIBRARY_KINDS.forEach((kind) => ids[kind].add(shot?.[REFERENCE_KEYS[kind]]));
+  await eachWithPauses(rejected, pause, (shot) => note(needed, shot));
+  await eachWithPauses(shots, pause, ({ after, record }) => {
+    note(needed, after);
+    note(named, record);
+  });
   return ({ entity, id, localId = id, isGone }) =>
     needed[entity].has(localId) || !(isGone || named[entity].has(localId));
 }

@@ -125,9 +125,10 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
 
   const repointAll = createRepointer(items);
   merged.rejected = checked.rejected.map((item) => ({ ...item, raw: repointAll(item.raw) }));
-  const isNeeded = createNeedTest(
+  const isNeeded = await createNeedTest(
     shotSteps,
     merged.rejected.map(({ raw }) => raw),
+    pause,
   );
   items.forEach((match, index) => {
     if ((match.isGone || !match.localId) && isNeeded(match)) add(match, itemSteps[index]);
