@@ -58,8 +58,7 @@ test('every shot field comes back unchanged', async () => {
   const shot = fc.record({
     id: fc.uuid(),
     beanId: fc.constantFrom('bag-1', '-bag-2'),
-    beanName: name,
-    grinderName: maybe(name),
+    grinderId: maybe(fc.constant('grinder')),
     pulledAt: instant,
     createdAt: instant,
     updatedAt: instant,
@@ -73,10 +72,17 @@ test('every shot field comes back unchanged', async () => {
     notes: maybe(text),
     ...Object.fromEntries(keysOf(RATINGS).map((key) => [key, maybe(fc.integer({ min: 1, max: 5 }))])),
   });
+  const list = fc.uniqueArray(shot, { minLength: 1, maxLength: 5, selector: ({ id }) => id });
+  const namesById = fc.record({ 'bag-1': name, '-bag-2': name, grinder: name });
   await fc.assert(
-    fc.asyncProperty(fc.uniqueArray(shot, { minLength: 1, maxLength: 5, selector: ({ id }) => id }), async (values) => {
+    fc.asyncProperty(list, namesById, async (values, names) => {
       const shots = values.map((value, index) =>
-        shotWith({ ...value, grinderId: value.grinderName && 'grinder', isPersonalBest: index === 0 }),
+        shotWith({
+          ...value,
+          beanName: names[value.beanId],
+          grinderName: names[value.grinderId] ?? null,
+          isPersonalBest: index === 0,
+        }),
       );
       const reading = await readLog(toCsv(shots));
       expect(byId(reading.records.shots)).toEqual(byId(shots.map(stored)));
