@@ -54,14 +54,16 @@ export function ShotDetail({ shot, previous, best }) {
           <ShotFigures title={bagNameOf(shot, display)} shot={shot} display={display} />
           <ShotChanges shot={shot} previous={previous} best={best} display={display} />
         </>
-        <Ratings shot={shot} editorFields={editorFields} onChange={change}>
-          <NoteField shot={shot} />
-          <SwitchRow
-            title={FIELD.isPersonalBest.label()}
-            value={shot.isPersonalBest}
-            onChange={(isPersonalBest) => change({ isPersonalBest })}
-          />
-        </Ratings>
+        <Later>
+          <Ratings shot={shot} editorFields={editorFields} onChange={change}>
+            <NoteField shot={shot} />
+            <SwitchRow
+              title={FIELD.isPersonalBest.label()}
+              value={shot.isPersonalBest}
+              onChange={(isPersonalBest) => change({ isPersonalBest })}
+            />
+          </Ratings>
+        </Later>
       </Panes>
       <Later>
         <Card>

@@ -13,6 +13,7 @@ export const readAhead =
   (...starts) =>
   async (dispatch) => {
     const queries = starts.map((start) => dispatch(start));
-    await Promise.race([Promise.all(queries), new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_MS))]);
-    setTimeout(() => queries.forEach((query) => query.unsubscribe()), HELD_MS);
+    const read = Promise.all(queries);
+    read.then(() => setTimeout(() => queries.forEach((query) => query.unsubscribe()), HELD_MS));
+    await Promise.race([read, new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_MS))]);
   };

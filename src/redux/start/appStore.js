@@ -4,14 +4,17 @@ import once from 'lodash/once';
 
 import { followLocale } from '@/redux/app/localeSlices';
 import { takeDeviceUnit } from '@/redux/app/preferencesSlice';
+import { readAhead } from '@/redux/app/readAhead';
 import { openAppDatabase } from '@/redux/database/appDatabase';
 import { device } from '@/redux/device/device';
 import { systemOffsets } from '@/redux/device/timeZone';
 import { libraryApi } from '@/redux/library/libraryApi';
 import { speakEnglish } from '@/redux/model/values/language';
 import { setDeviceOffsets } from '@/redux/model/values/time';
+import { draftsApi } from '@/redux/shots/editor/draftsApi';
 import { shotsApi } from '@/redux/shots/shotsApi';
 import { createStore } from '@/redux/store';
+import { lastBackupApi } from '@/redux/transfer/export/lastBackup';
 import { callAtRest, guardLog } from '@/redux/transfer/guardLog';
 
 /** The running app's store, on the real database and device. */
@@ -24,9 +27,19 @@ export const getAppStore = once(() => {
   store.stored.then(({ preferences }) => {
     store.dispatch(followLocale());
     if (!preferences) store.dispatch(takeDeviceUnit());
-    // What Log shows is read while the router starts.
-    store.dispatch(shotsApi.util.prefetch('log', store.getState().preferences.lastBeanId, {}));
-    store.dispatch(libraryApi.util.prefetch('library', undefined, {}));
+    // What Log shows is read while the router starts. Its notices come first, or they would move it under a finger.
+    const {
+      today,
+      preferences: { lastBeanId },
+    } = store.getState();
+    store.dispatch(
+      readAhead(
+        draftsApi.endpoints.drafts.initiate(),
+        lastBackupApi.endpoints.backupNotice.initiate(today),
+        libraryApi.endpoints.library.initiate(),
+        shotsApi.endpoints.log.initiate(lastBeanId),
+      ),
+    );
   });
   return store;
 });

@@ -3,7 +3,7 @@ import { selectDrafts } from './draftSql';
 
 /** @import { Services } from '@/redux/store' */
 
-export const { useDraftsQuery } = api.injectEndpoints({
+export const draftsApi = api.injectEndpoints({
   endpoints: (build) => ({
     drafts: build.query({
       queryFn: (/** @type {void} */ _, context) =>
@@ -14,3 +14,5 @@ export const { useDraftsQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useDraftsQuery } = draftsApi;
