@@ -1,4 +1,4 @@
-// In release 1.0.0, a backup and a spreadsheet were merged, each with one record that went to quarantine. Then came a
+// In each release, a backup and a spreadsheet were merged, each with one record that went to quarantine. Then came a
 // shot, a snapshot, another shot, °F, unsent feedback, a backup, and a shot that was left unsaved.
 import mapValues from 'lodash/mapValues.js';
 import sortBy from 'lodash/sortBy.js';
@@ -18,9 +18,9 @@ some day,House Blend,17.5,37,29,No date
 
 const byId = (data) => mapValues(data, (value) => (Array.isArray(value) ? sortBy(value, 'id') : value));
 
-/** The log as release 1.0.0 exported it, and today's app on what that release stored, a day later. */
-async function upgrade(page) {
-  const { createdAt, data } = await restoreBrowser(page, '1.0.0');
+/** The log as a release exported it, and today's app on what that release stored, a day later. */
+async function upgrade(page, release) {
+  const { createdAt, data } = await restoreBrowser(page, release);
   await page.clock.setSystemTime(Date.parse(createdAt) + DAY_MS);
   await page.goto('/');
   return byId(data);
@@ -31,7 +31,7 @@ test('a log of release 1.0.0 opens whole, with its unsaved shot, snapshots and q
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));
   const app = new App(page);
-  const released = await upgrade(page);
+  const released = await upgrade(page, '1.0.0');
   const exportedLog = async () => {
     await page.goto('/export');
     return byId(JSON.parse((await exportAs(app, 'JSON backup')).text).data);
@@ -102,4 +102,18 @@ test('a log of release 1.0.0 opens whole, with its unsaved shot, snapshots and q
   });
 
   expect(errors).toEqual([]);
+});
+
+test('a log of release 1.1.0 opens whole, with its drafts and copies', async ({ page }) => {
+  const app = new App(page);
+  const released = await upgrade(page, '1.1.0');
+  await app.tap('Resume');
+  await expect(app.field('Yield')).toHaveValue('36,');
+  await page.goto('/item/grinders');
+  await expect(app.field('Name')).toHaveValue('Half typed');
+  await page.goto('/recovery');
+  await expect(app.region('Quarantine')).toContainText('1 item');
+  await expect(page.getByRole('button', { name: /^Restore copy/ }).first()).toBeVisible();
+  await page.goto('/export');
+  expect(byId(JSON.parse((await exportAs(app, 'JSON backup')).text).data)).toMatchObject(released);
 });

@@ -11,8 +11,9 @@
     <meta name="theme-color" content="#1A130E" media="(prefers-color-scheme: dark)" />
     <title>Espresso Shot Logger</title>
     <script>
-      // The first use of the browser's file system is slow, so it starts while the app downloads.
+      // The first use of the browser's file system, and of Intl, is slow. Both happen while the app downloads.
       navigator.storage?.getDirectory().catch(() => {});
+      setTimeout(() => (1).toLocaleString() + new Date().toLocaleString());
     </script>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/favicon.svg" />

@@ -41,7 +41,10 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
   async function findPlace() {
     if (place) return place;
     const folder = await claimFolder();
-    const markers = (await device.files.list(MARKER_FOLDER)).map(Number).filter(Boolean);
+    // In a browser, the first database to open waits for SQLite itself to load. That starts while the markers are read.
+    const loading = sqlite.openDatabaseAsync(':memory:').then((blank) => blank.closeAsync());
+    const [names] = await Promise.all([device.files.list(MARKER_FOLDER), loading]);
+    const markers = names.map(Number).filter(Boolean);
     const isMarked = markers.length > 0;
     const known = isMarked ? Math.max(...markers) : Number(await device.keyValues.get(GENERATION_KEY));
     return (place = { folder, generation: known || 1, hadLog: known > 0, isMarked });
