@@ -32,6 +32,7 @@ async function take(name, colorScheme) {
 const now = Date.UTC(2026, 11, 1, 7, 20);
 await page.clock.setFixedTime(now);
 await loadLog(app, await seededLog({ shots: 28, beans: 4, seed: 5, until: now - 480_000 }));
+await app.open('Dismiss');
 await take('log', 'light');
 await app.openNewShot({ 'Grind setting': 10, Dose: 18.5, Yield: 38.2, Time: 30.4 }, { rating: 4 });
 await take('shot', 'light');

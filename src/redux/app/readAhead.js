@@ -1,5 +1,5 @@
 /** Behind a long job of the database, a screen opens without its data. */
-const LONGEST_WAIT_MS = 35;
+const LONGEST_WAIT_MS = 50;
 
 /** By then the screen has asked for the data itself. */
 const HELD_MS = 1000;

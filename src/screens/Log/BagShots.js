@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { memo } from 'react';
 
 import { PersonalBest } from '@/components/shots/PersonalBest';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +15,7 @@ import { UsedUp } from './UsedUp';
  * A bag's last shot and its marked best.
  * @param {{ log: BagLog, display: ScreenDisplay }} props
  */
-export function BagShots({ log, display }) {
+function LastAndBest({ log, display }) {
   const { bean, recent, best, previousBag } = log;
   if (recent.length === 0) {
     return previousBag ? (
@@ -41,3 +42,5 @@ export function BagShots({ log, display }) {
     </>
   );
 }
+
+export const BagShots = memo(LastAndBest);

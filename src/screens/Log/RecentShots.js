@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { SeriesChart } from '@/components/shots/charts/lazyCharts';
@@ -19,7 +20,7 @@ const CHART_HEIGHT = 140;
  * @param {string | undefined} props.bestId
  * @param {import('@/redux/model/display/format').ScreenDisplay} props.display
  */
-export const RecentShots = ({ shots, shotCount, bestId, display }) => (
+const RecentShotsSection = ({ shots, shotCount, bestId, display }) => (
   <Section title={t`Recent shots`}>
     <Card>
       {shots.some(({ timeS }) => timeS !== null) && (
@@ -47,3 +48,6 @@ export const RecentShots = ({ shots, shotCount, bestId, display }) => (
     </Card>
   </Section>
 );
+
+/** Log renders again whenever another screen opens in front of it. */
+export const RecentShots = memo(RecentShotsSection);
