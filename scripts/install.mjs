@@ -50,6 +50,11 @@ export function installChromium() {
     runStep('playwright', ['install', 'chromium']);
 }
 
+/** Without one, the tour in Japanese measures empty boxes. Other systems come with such a font. */
+export function installJapaneseFont() {
+  if (!spawnSync('fc-list', [':lang=ja']).stdout?.length) installFromDebian('fonts-noto-cjk');
+}
+
 /** Ends a step that this machine cannot run. In CI that is a failure. */
 export function leaveOut(step, remedy) {
   console.error(`LEFT OUT: ${step}. ${remedy}`);

@@ -39,7 +39,13 @@ export class App {
   tap = (name) => this.press(this.button(name));
   /** Taps the control whose name starts with these words. */
   open = (words) => this.press(this.page.getByRole('button', { name: new RegExp(`^${this.#pattern(words)}`) }));
-  tab = (name) => this.press(this.page.getByRole('tab', { name: this.say(name) }));
+  /** Waits for the tab's screen, since the one before it may have controls of the same names. */
+  async tab(name) {
+    const tab = this.page.getByRole('tab', { name: this.say(name) });
+    await this.press(tab);
+    await expect(tab).toHaveAttribute('aria-selected', 'true');
+  }
+
   confirm = (name) =>
     this.press(this.page.getByRole('dialog').getByRole('button', { name: this.say(name), exact: true }));
 
