@@ -19,7 +19,7 @@ import { addServiceWorker } from './serviceWorker.mjs';
 export const DIST = join(ROOT, 'dist');
 
 const INPUTS =
-  /^(src|public|assets|locales|scripts|index(\.web)?\.js|(package(-lock)?|tsconfig)\.json|(app|babel|lingui|metro)\.config\.js|\.env.*)$/;
+  /^(src|public|assets|locales|scripts|index\.js|(package(-lock)?|tsconfig)\.json|(app|babel|lingui|metro)\.config\.js|\.env.*)$/;
 
 const filesIn = (path) =>
   statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesIn(join(path, name))) : [path];
