@@ -42,7 +42,8 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
     if (place) return place;
     const folder = await claimFolder();
     // In a browser, the first database to open waits for SQLite itself to load. That starts while the markers are read.
-    const loading = sqlite.openDatabaseAsync(':memory:').then((blank) => blank.closeAsync());
+    const loading =
+      process.env.EXPO_OS === 'web' && sqlite.openDatabaseAsync(':memory:').then((blank) => blank.closeAsync());
     const [names] = await Promise.all([device.files.list(MARKER_FOLDER), loading]);
     const markers = names.map(Number).filter(Boolean);
     const isMarked = markers.length > 0;

@@ -100,9 +100,11 @@ async function carryOverDrafts(sql, { keyValues, newId }) {
 export async function selectDrafts(sql, device) {
   // On a full disk they wait where they are.
   await carryOverDrafts(sql, device).catch(() => {});
+  const rows = await sql.all('SELECT draft FROM shot_drafts WHERE json_valid(draft) ORDER BY rowid DESC');
+  if (rows.length === 0) return [];
   const follow = await selectFollower(sql);
   const drafts = [];
-  for (const row of await sql.all('SELECT draft FROM shot_drafts WHERE json_valid(draft) ORDER BY rowid DESC')) {
+  for (const row of rows) {
     /** @type {ShotDraft} */
     const stored = JSON.parse(row.draft);
     const draft = {

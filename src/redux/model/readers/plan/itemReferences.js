@@ -1,5 +1,6 @@
 // Which beans and equipment the shots of a file refer to, once those are matched.
 import { byEntity } from '@/redux/model/records/counts';
+import { keyOfItem, withItemsOf } from '@/redux/model/records/merges';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 
@@ -14,13 +15,11 @@ import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
  */
 export function createRepointer(items) {
   const moved = items.filter(({ localId, referredAs }) => localId && localId !== referredAs);
-  const localIds = new Map(moved.map((item) => [`${item.entity} ${item.referredAs}`, item.localId]));
-  const kinds = LIBRARY_KINDS.filter((kind) => moved.some(({ entity }) => entity === kind));
-  return (shot) =>
-    kinds.reduce((pointed, kind) => {
-      const localId = localIds.get(`${kind} ${shot?.[REFERENCE_KEYS[kind]]}`);
-      return localId ? { ...pointed, [REFERENCE_KEYS[kind]]: localId } : pointed;
-    }, shot);
+  if (moved.length === 0) return (shot) => shot;
+  const localIds = new Map(
+    moved.map(({ entity, referredAs, localId }) => [keyOfItem({ entity, id: referredAs }), localId]),
+  );
+  return (shot) => withItemsOf(shot, (entity, id) => localIds.get(keyOfItem({ entity, id })) ?? id);
 }
 
 /**
