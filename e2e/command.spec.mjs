@@ -20,7 +20,10 @@ const readJson = async (name) => JSON.parse(await readFile(join(ROOT, name), 'ut
 async function pack(folder) {
   await mkdir(join(folder, 'dist'), { recursive: true });
   await writeFile(join(folder, 'dist', 'earlier.js'), '');
-  await cp(TEST_BUILD, join(folder, 'next'), { recursive: true });
+  // The tests' own folder keeps the files of earlier builds too, which a new build does not have.
+  const earlier = (await readFile(join(TEST_BUILD, '.npmignore'), 'utf8')).split('\n').filter(Boolean);
+  const isCurrent = (path) => !earlier.some((name) => path === join(TEST_BUILD, name));
+  await cp(TEST_BUILD, join(folder, 'next'), { recursive: true, filter: isCurrent });
   replaceBuild(join(folder, 'dist'), join(folder, 'next'));
 
   const { packages } = await readJson('package-lock.json');
