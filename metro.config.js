@@ -3,7 +3,6 @@ const { dirname, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const ICON_PACKAGE = '@react-native-vector-icons/material-design-icons';
-const SQLITE_LOADER = 'web/wa-sqlite/wa-sqlite';
 const SQLITE_FOLDER = dirname(require.resolve('expo-sqlite/package.json'));
 
 const config = getDefaultConfig(__dirname);
@@ -23,8 +22,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (name === './wa-sqlite/wa-sqlite') {
     return { type: 'sourceFile', filePath: require.resolve('./src/redux/database/sqliteWithPool.web.js') };
   }
-  if (name === `expo-sqlite/${SQLITE_LOADER}`) {
-    return { type: 'sourceFile', filePath: join(SQLITE_FOLDER, `${SQLITE_LOADER}.js`) };
+  // The package exports none of its browser code.
+  if (name.startsWith('expo-sqlite/web/')) {
+    return context.resolveRequest(context, join(SQLITE_FOLDER, name.slice('expo-sqlite/'.length)), platform);
   }
   // One import of Redux Toolkit counts as a require, which would bundle a second copy.
   if (name === '@reduxjs/toolkit') return context.resolveRequest({ ...context, isESMImport: true }, name, platform);

@@ -2,7 +2,7 @@
 import { isLogDamaged, isLogUnreadable, problemOf, UserError } from '@/redux/model/problems/errors';
 import { oneAtATime } from '@/redux/model/values/oneAtATime';
 import { salvageWhole } from './salvage';
-import { LATEST_VERSION, migrate, versionOf } from './schema';
+import { LATEST_VERSION, migrate } from './schema';
 
 /** @import { LogFiles } from './logFiles' */
 /** @typedef {(string | number | null)[]} Params */
@@ -75,9 +75,8 @@ export function createDatabase(files) {
   let [replacements, mayReopen, mayRepair, isGivenUp] = [0, false, true, false];
 
   async function open() {
-    const sql = await files.openLog();
+    const { sql, version } = await files.openLog();
     await sql.exec(`${SETTINGS}; PRAGMA foreign_keys = ON`);
-    const version = await versionOf(sql);
     if (version < LATEST_VERSION) {
       if (version > 0) await listener?.beforeMigration(sql);
       await transaction(sql, () => migrate(sql));

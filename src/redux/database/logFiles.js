@@ -43,7 +43,7 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
     const folder = await claimFolder();
     // In a browser, the first database to open waits for SQLite itself to load. That starts while the markers are read.
     const loading =
-      process.env.EXPO_OS === 'web' && sqlite.openDatabaseAsync(':memory:').then((blank) => blank.closeAsync());
+      process.env.EXPO_OS === 'web' && sqlite.openDatabaseAsync(':memory:').then((blank) => void blank.closeAsync());
     const [names] = await Promise.all([device.files.list(MARKER_FOLDER), loading]);
     const markers = names.map(Number).filter(Boolean);
     const isMarked = markers.length > 0;
@@ -102,8 +102,9 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
   return {
     async openLog() {
       const sql = await openLog();
-      if ((await findPlace()).hadLog && (await versionOf(sql)) === 0) throw new UserError({ code: 'logMissing' });
-      return sql;
+      const version = await versionOf(sql);
+      if ((await findPlace()).hadLog && version === 0) throw new UserError({ code: 'logMissing' });
+      return { sql, version };
     },
 
     /** From now on, a blank file is a lost log and not a new install. If this fails, the next start does it. */
