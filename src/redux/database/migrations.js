@@ -170,4 +170,8 @@ export const MIGRATIONS = [
     UNIQUE (entity, id)
   ) STRICT;
   `,
+  `
+  -- The means of all shots read this, a twelfth of the table's size.
+  CREATE INDEX shots_with_recipe ON shots (serial, doseG, yieldG, timeS);
+  `,
 ];

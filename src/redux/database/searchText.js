@@ -9,11 +9,11 @@ const LONGEST_COPIED_NOTE = 200;
 /** It starts the column of a shot with such a note. No word of a search holds a tab. */
 const LONG_NOTE_MARK = '\t';
 
-/** What SQLite's `lower` does. */
+/** What SQLite's `LIKE` does. */
 const lowerAscii = (/** @type {string} */ text) => text.replace(/[A-Z]+/g, (letters) => letters.toLowerCase());
 
 /**
- * The words of a note that `lower` alone does not make searchable.
+ * The words of a note that `LIKE` alone does not make searchable.
  * @param {string} note
  */
 const foreignWordsOf = (note) =>
@@ -26,11 +26,14 @@ export function searchColumnOf({ notes, grindSetting }) {
 }
 
 /**
- * The conditions under which a shot's own text holds a folded word. `instr` has no wildcards, so % and _ are plain.
+ * The conditions under which a shot's own text holds a folded word. `LIKE` ignores the case of ASCII's letters.
  * @param {string} word
  * @returns {[condition: string, param: string][]}
  */
 export const placesOfWord = (word) => [
   ['instr(searchText, ?)', word],
-  [`(unicode(searchText) = ${LONG_NOTE_MARK.charCodeAt(0)} AND instr(lower(notes), ?))`, word],
+  [
+    `(unicode(searchText) = ${LONG_NOTE_MARK.charCodeAt(0)} AND notes LIKE ? ESCAPE '!')`,
+    `%${word.replace(/[%_!]/g, '!$&')}%`,
+  ],
 ];

@@ -4,7 +4,7 @@ import { selectCarryOver, selectGuide, selectSettings } from '@/redux/shots/edit
 import { addShot, placeInMinute, selectShotDetail } from '@/redux/shots/shotSql';
 import { openLog } from '@/testing/logDatabase';
 import { seededLog } from '@/testing/seededLog';
-import { selectPage, selectSummary } from './historySql';
+import { selectMeans, selectPage, selectSummary } from './historySql';
 
 const log = seededLog({ shots: 300 });
 const shot = log.shots[150];
@@ -52,6 +52,12 @@ test.each([
   ["a bean's summary", (sql) => selectSummary(sql, { ...NO_FILTER, beanId: shot.beanId })],
 ])('%s needs no full scan', async (_, job) => {
   expect(await slowStepsOf(job)).toEqual([]);
+});
+
+test('the means of all shots read an index, and not the table', async () => {
+  expect(await slowStepsOf((sql) => selectMeans(sql, NO_FILTER))).toEqual([
+    'SCAN shots USING COVERING INDEX shots_with_recipe',
+  ]);
 });
 
 test('the check notices a scan and a sort', async () => {
