@@ -1,6 +1,8 @@
 const { readFile } = require('node:fs/promises');
 const { join } = require('node:path');
 
+const { BABEL_PLUGINS } = require('./compileMessages.cjs');
+
 const ROOT = join(__dirname, '..');
 
 // Lingui would look for it in the folder that the script was called from.
@@ -17,7 +19,7 @@ const messages = {
         cwd: ROOT,
         filename: path,
         configFile: false,
-        plugins: [[require('@lingui/babel-plugin-lingui-macro'), { stripMessageField: false }]],
+        plugins: BABEL_PLUGINS,
       });
       return { contents: code };
     }),

@@ -1,12 +1,9 @@
 import { i18n } from '@lingui/core';
-import { compileMessage } from '@lingui/message-utils/compileMessage';
-import mapValues from 'lodash/mapValues';
-import memoize from 'lodash/memoize';
 
 import { isolate } from './isolate';
 import { formatCount } from './text';
 
-/** @typedef {Record<string, string>} Catalogue Messages by Lingui's ids. */
+/** @typedef {import('@lingui/core').Messages} Catalogue Messages by Lingui's ids, as scripts/compileMessages.cjs made them. */
 
 /** Lingui would decode what looks like an escape, such as "\\u0041", in a user's text too. */
 const LIKE_AN_ESCAPE = /\\(?=[ux][\da-f]{2})/gi;
@@ -24,29 +21,10 @@ i18n._ = (/** @type {any} */ { values: given, ...message }) => {
 };
 
 /**
- * Lingui writes a plural's "#" with the language's marks. As a value of its own, it gets the device's.
- * @param {any} tokens
- * @param {string} [count] The name of the plural around them.
- * @returns {any}
- */
-const withCountValues = (tokens, count) =>
-  tokens.map((/** @type {any} */ token) => {
-    if (typeof token === 'string') return token === '#' && count ? [`#${count}`] : token;
-    const [name, type, forms] = token;
-    return type === 'plural' ? [name, type, mapValues(forms, (form) => form && withCountValues(form, name))] : token;
-  });
-
-const compile = memoize((/** @type {string} */ message) => withCountValues(compileMessage(message)));
-
-/**
- * Each message is compiled when it is first shown.
  * @param {string} language
  * @param {Catalogue} messages
  */
-export function speak(language, messages) {
-  i18n.setMessagesCompiler(compile);
-  i18n.loadAndActivate({ locale: language, messages });
-}
+export const speak = (language, messages) => i18n.loadAndActivate({ locale: language, messages });
 
 /** English stands in the code, so it needs no catalogue. */
 export const speakEnglish = () => speak('en', {});
