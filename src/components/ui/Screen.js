@@ -11,7 +11,6 @@ import { Button, IconButton } from './Button';
 import { useScene } from './lastTap';
 import { usePaneWidth } from './Panes';
 import { Heading } from './Text';
-import { useFrontOnly } from './useFrontOnly';
 
 /** @import { ReactNode } from 'react' */
 
@@ -49,7 +48,6 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   useScene(isFocused);
-  const frontOnly = useFrontOnly();
   // A form's title takes smaller type where that keeps it on one line beside Cancel.
   const room = usePaneWidth() - textWidth(t`Cancel`, TYPE.strong) - 8;
   const isCrowded = onCancel && textWidth(title, TYPE.title) > room && textWidth(title, TYPE.heading) <= room;
@@ -65,7 +63,7 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
       // The keyboard covers the home bar, so the footer needs no room for it then.
       keyboardVerticalOffset={-bottom}
       role="main"
-      style={[styles.screen, frontOnly]}
+      style={styles.screen}
     >
       <View
         style={[

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { Tabs } from 'expo-router/js-tabs';
 
+import { TabPages } from '@/screens/Root/navigators';
 import { TabBar } from '@/screens/Root/TabBar';
 
 /** @import { Tab } from '@/screens/Root/TabBar' */
@@ -14,16 +14,5 @@ const tabs = () => [
 ];
 
 export default function TabsLayout() {
-  return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={({ state, navigation }) => (
-        <TabBar tabs={tabs()} current={state.routes[state.index].name} onChoose={(name) => navigation.navigate(name)} />
-      )}
-    >
-      {tabs().map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
-  );
+  return <TabPages names={tabs().map(({ name }) => name)} renderBar={(bar) => <TabBar tabs={tabs()} {...bar} />} />;
 }

@@ -1,16 +1,37 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { Icon } from '@/components/theme/Icon';
 import { textWidth } from '@/components/theme/textWidth';
 import { COLUMN, makeStyles, TYPE, useColors } from '@/components/theme/theme';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useFrontOnly } from '@/components/ui/useFrontOnly';
 import { useAppDispatch } from '@/hooks/useStore';
 import { readHistoryAhead } from '@/redux/history/historyApi';
 
 /** @typedef {{ name: string, label: string, icon: import('@/components/theme/Icon').IconName }} Tab */
+
+/** @param {Tab & { isCurrent: boolean, onChoose: (name: string) => void }} props */
+function TabButton({ name, label, icon, isCurrent, onChoose }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const tone = isCurrent ? 'accent' : 'muted';
+  return (
+    <Tappable
+      role="tab"
+      aria-label={label}
+      aria-selected={isCurrent}
+      style={[styles.tab, { minWidth: textWidth(label, TYPE.tab) + 10 }, isCurrent && styles.current]}
+      onPress={() => onChoose(name)}
+    >
+      <Icon name={icon} size={24} color={colors[tone]} />
+      <Text variant="tab" tone={tone}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
 
 /**
  * @param {object} props
@@ -20,40 +41,19 @@ import { readHistoryAhead } from '@/redux/history/historyApi';
  */
 export function TabBar({ tabs, current, onChoose }) {
   const styles = useStyles();
-  const colors = useColors();
   const dispatch = useAppDispatch();
-  /** @param {string} name */
-  async function choose(name) {
+  const choose = useLatestCallback(async (/** @type {string} */ name) => {
     if (name === 'history') await dispatch(readHistoryAhead());
     onChoose(name);
-  }
+  });
 
-  const frontOnly = useFrontOnly();
   const { bottom, left, right } = useSafeAreaInsets();
   return (
-    <View
-      role="navigation"
-      style={[styles.bar, frontOnly, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
-    >
+    <View role="navigation" style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, label, icon }) => {
-          const tone = name === current ? 'accent' : 'muted';
-          return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={name === current}
-              style={[styles.tab, { minWidth: textWidth(label, TYPE.tab) + 10 }, name === current && styles.current]}
-              onPress={() => choose(name)}
-            >
-              <Icon name={icon} size={24} color={colors[tone]} />
-              <Text variant="tab" tone={tone}>
-                {label}
-              </Text>
-            </Tappable>
-          );
-        })}
+        {tabs.map((tab) => (
+          <TabButton key={tab.name} {...tab} isCurrent={tab.name === current} onChoose={choose} />
+        ))}
       </View>
     </View>
   );

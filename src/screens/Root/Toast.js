@@ -1,28 +1,15 @@
 import { t } from '@lingui/core/macro';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 
-import { COLUMN, TOUCH, TYPE, useColors } from '@/components/theme/theme';
+import { TOUCH, TYPE } from '@/components/theme/theme';
 import { noteSceneChange } from '@/components/ui/lastTap';
-import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { toastDismissed } from '@/redux/app/toastSlice';
 import { undo, undoDismissed } from '@/redux/changes/undoSlice';
 import { describeChange } from '@/redux/model/display/changeText';
-
-/** @param {Pick<import('react-native-paper').SnackbarProps, 'duration' | 'action' | 'onDismiss'> & { text: string }} props */
-function Bar({ text, ...props }) {
-  const colors = useColors();
-  return (
-    <Snackbar visible wrapperStyle={styles.bar} {...props}>
-      <Text role="alert" style={{ color: colors.ground }}>
-        {text}
-      </Text>
-    </Snackbar>
-  );
-}
+import { ToastBar } from './ToastBar';
 
 /** Undo takes back one change at a time, the last one first. */
 function UndoBar() {
@@ -39,7 +26,7 @@ function UndoBar() {
     run(() => dispatch(undo(id)).finally(() => (isUndoing.current = false)));
   }
   return (
-    <Bar
+    <ToastBar
       key={id}
       text={describeChange(summary)}
       duration={10_000}
@@ -56,7 +43,7 @@ export function Toast() {
   return (
     <View style={styles.stack}>
       {message !== null && (
-        <Bar key={serial} text={message} duration={6000} onDismiss={() => dispatch(toastDismissed())} />
+        <ToastBar key={serial} text={message} duration={6000} onDismiss={() => dispatch(toastDismissed())} />
       )}
       <UndoBar />
     </View>
@@ -66,5 +53,4 @@ export function Toast() {
 const styles = StyleSheet.create({
   // Clear of the tab bar and the main button above it.
   stack: { position: 'absolute', left: 0, right: 0, bottom: 132, pointerEvents: 'box-none' },
-  bar: { position: 'relative', maxWidth: COLUMN, alignSelf: 'center' },
 });

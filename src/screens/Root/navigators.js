@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+
+/** Each screen draws its own title. */
+const NO_HEADER = { headerShown: false };
+
+export const ScreenStack = () => <Stack screenOptions={NO_HEADER} />;
+
+/**
+ * @param {object} props
+ * @param {string[]} props.names The routes, the first of which Back returns to.
+ * @param {(bar: { current: string, onChoose: (name: string) => void }) => import('react').ReactNode} props.renderBar
+ */
+export const TabPages = ({ names, renderBar }) => (
+  <Tabs
+    screenOptions={NO_HEADER}
+    tabBar={({ state, navigation }) =>
+      renderBar({ current: state.routes[state.index].name, onChoose: (name) => navigation.navigate(name) })
+    }
+  >
+    {names.map((name) => (
+      <Tabs.Screen key={name} name={name} />
+    ))}
+  </Tabs>
+);

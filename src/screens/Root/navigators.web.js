@@ -1,0 +1,60 @@
+// The phones' navigators bring headers and transitions that a browser never shows. They also take a screen that is
+// behind another out of the layout, where a long list loses its place.
+import { Navigator, TabRouter } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '@/components/theme/layout';
+
+/**
+ * Drawn from when it is first in front.
+ * @param {{ isInFront: boolean, render: () => import('react').ReactNode }} props
+ */
+function Page({ isInFront, render }) {
+  const [wasInFront, setWasInFront] = useState(isInFront);
+  if (isInFront && !wasInFront) setWasInFront(true);
+  return (
+    wasInFront && (
+      <View aria-hidden={!isInFront} style={[StyleSheet.absoluteFill, !isInFront && styles.behind]}>
+        {render()}
+      </View>
+    )
+  );
+}
+
+/** @param {Partial<Parameters<typeof TabPages>[0]>} props */
+function Pages({ renderBar }) {
+  const { state, descriptors, navigation, NavigationContent } = Navigator.useContext();
+  return (
+    <NavigationContent>
+      <View style={layout.fill}>
+        {state.routes.map(({ key }, index) => (
+          <Page key={key} isInFront={index === state.index} render={descriptors[key].render} />
+        ))}
+      </View>
+      {renderBar?.({ current: state.routes[state.index].name, onChoose: (name) => navigation.navigate(name) })}
+    </NavigationContent>
+  );
+}
+
+/** @type {typeof import('./navigators').ScreenStack} */
+export const ScreenStack = () => (
+  <Navigator>
+    <Pages />
+  </Navigator>
+);
+
+/** @type {typeof import('./navigators').TabPages} */
+export const TabPages = ({ names, renderBar }) => (
+  <Navigator router={TabRouter}>
+    {names.map((name) => (
+      <Navigator.Screen key={name} name={name} />
+    ))}
+    <Pages renderBar={renderBar} />
+  </Navigator>
+);
+
+const styles = StyleSheet.create({
+  // Out of the Tab key's reach. With the second, a browser does no work for the page until it is back.
+  behind: /** @type {{}} */ ({ visibility: 'hidden', contentVisibility: 'hidden' }),
+});
