@@ -41,6 +41,26 @@ test('acceptance check 7: a minimum rating of 3 lists one of the shots rated 2, 
   await expect(app.shotRows()).toHaveCount(3);
 });
 
+test('a list moves exactly as far as it is scrolled, with no gap, also under an open summary', async ({
+  app,
+  page,
+}) => {
+  await loadLog(app, await seededLog({ shots: 300, beans: 4 }));
+  await app.tab('History');
+  await app.open('300 shots');
+  await expect(page.getByRole('group', { name: /^Dose/ })).toBeVisible();
+  const places = () =>
+    app.shotRows().evaluateAll((rows) => rows.map((row) => [row.textContent, row.getBoundingClientRect().top]));
+  const STEP = 400;
+  await page.mouse.move(195, 700);
+  for (const distance of [...Array(15).fill(STEP), ...Array(12).fill(-STEP)]) {
+    const [text, top] = (await places()).find(([, each]) => each > (distance > 0 ? 550 : 150)) ?? (await places())[0];
+    await page.mouse.wheel(0, distance);
+    await expect.poll(async () => new Map(await places()).get(text)).toBeCloseTo(top - distance, 0);
+    await expect.poll(async () => (await places()).at(-1)[1]).toBeGreaterThan(720);
+  }
+});
+
 test('a long log pages to its end, is searched, and keeps its filter and place behind a shot', async ({
   app,
   page,

@@ -57,7 +57,7 @@ export function ShotList({ shots, display, chosenId, isTicked, onPress, ...list 
     <List
       data={shots}
       keyExtractor={({ id }) => id}
-      onEndReachedThreshold={2}
+
       renderItem={({ item, index }) => (
         <ListedShot
           shot={item}

@@ -1,38 +1,26 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER, makeStyles } from '@/components/theme/theme';
-import { IN_READING_ORDER } from './readingOrder';
 import { Heading } from './Text';
-
-/** A screenful at once. By default the list draws and measures two rows at a time. */
-const FIRST_DRAW = { initialDrawBatchSize: 10 };
+import { VirtualList } from './VirtualList';
 
 /**
  * A virtualised list that fills a Screen with `scrolls={false}`.
  * @template T
- * @param {import('@shopify/flash-list').FlashListProps<T> & { topKey?: unknown, shownIndex?: number }} props When `topKey`
- *   changes, the list goes back to its top, and when `shownIndex` does, to that row.
+ * @param {import('./VirtualList').ListProps<T> & { topKey?: unknown }} props When `topKey` changes, the list goes back to its top.
  */
-export function List({ topKey, shownIndex = -1, ...props }) {
+export function List({ topKey, ...props }) {
   const styles = useStyles();
-  const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<T> | null} */ (null));
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [topKey]);
-  useEffect(() => {
-    if (shownIndex >= 0) list.current?.scrollToIndex({ index: shownIndex, viewPosition: 0.5, animated: false });
-  }, [shownIndex]);
+  const list = useRef(/** @type {{ scrollToTop: (how: { animated: boolean }) => void } | null} */ (null));
+  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [topKey]);
   return (
-    <FlashList
+    <VirtualList
       ref={list}
-      drawDistance={120}
-      overrideProps={FIRST_DRAW}
+
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // Otherwise a new first row would be added out of sight, above the top.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      {...IN_READING_ORDER}
       {...props}
     />
   );

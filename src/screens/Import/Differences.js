@@ -53,7 +53,7 @@ function AllDifferences({ title, differences, onDismiss, ...context }) {
       >
         <List
           data={differences}
-          extraData={context.answers}
+
           keyExtractor={keyOf}
           renderItem={({ item }) => (
             <View style={CELL}>

@@ -1,0 +1,81 @@
+// FlashList lays a page out several times before its first rows show, and its recycled rows are out of order for the Tab
+// key. Here the rows stand in the page's own flow, so the first drawing is right before any is measured.
+import { useVirtualizer } from '@tanstack/react-virtual';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { forText } from '@/components/theme/theme';
+
+const usualRowHeight = () => forText(72);
+
+/** Of the window, until the list has been measured. */
+const SHARE_OF_ROWS = 0.65;
+
+/** Beyond each edge, for the Tab key and a quick finger. They follow the first drawing. */
+const SPARE_ROWS = 3;
+
+/** @type {typeof import('./VirtualList').VirtualList} */
+export function VirtualList({
+  ref,
+  data,
+  keyExtractor,
+  renderItem,
+  shownIndex = -1,
+  onEndReached,
+  ListHeaderComponent,
+  ListEmptyComponent,
+  ...scrolling
+}) {
+  const scroller = useRef(/** @type {ScrollView | null} */ (null));
+  const header = useRef(/** @type {any} */ (null));
+  const [headerHeight, setHeaderHeight] = useState(0);
+  useLayoutEffect(() => setHeaderHeight(header.current.offsetHeight), []);
+  const { width, height } = useWindowDimensions();
+  // eslint-disable-next-line react-hooks/incompatible-library -- The compiler leaves this component alone, as it must.
+  const list = useVirtualizer({
+    count: data.length,
+    getItemKey: useCallback((/** @type {number} */ index) => keyExtractor(data[index]), [data, keyExtractor]),
+    getScrollElement: () => /** @type {any} */ (scroller.current),
+    // ScrollView puts another method in the place of its element's `scrollTo`.
+    scrollToFn: (top, { adjustments = 0 }, { scrollElement }) => scrollElement?.scroll({ top: top + adjustments }),
+    estimateSize: usualRowHeight,
+    overscan: useDeferredValue(SPARE_ROWS, 0),
+    scrollMargin: headerHeight,
+    initialRect: { width, height: height * SHARE_OF_ROWS },
+  });
+  useImperativeHandle(ref, () => ({ scrollToTop: () => list.scrollToOffset(0) }), [list]);
+  useEffect(() => {
+    if (shownIndex >= 0) list.scrollToIndex(shownIndex, { align: 'center' });
+  }, [list, shownIndex]);
+
+  const rows = list.getVirtualItems();
+  const above = (rows[0]?.start ?? headerHeight) - headerHeight;
+  const below = list.getTotalSize() + headerHeight - (rows.at(-1)?.end ?? headerHeight);
+  const isNearEnd = below < height;
+  useEffect(() => void (isNearEnd && onEndReached?.()), [isNearEnd, onEndReached, data]);
+
+  return (
+    <ScrollView ref={scroller} scrollEventThrottle={16} {...scrolling}>
+      <View ref={header} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+        {ListHeaderComponent}
+      </View>
+      {data.length === 0 && ListEmptyComponent}
+      {/* The library keeps the place when a row above it turns out higher, so the browser must not. */}
+      <div style={{ paddingTop: above, paddingBottom: below, overflowAnchor: 'none' }}>
+        {rows.map(({ key, index }) => (
+          <div key={key} ref={list.measureElement} data-index={index}>
+            {renderItem({ item: data[index], index })}
+          </div>
+        ))}
+      </div>
+    </ScrollView>
+  );
+}
