@@ -1,27 +1,54 @@
 import { t } from '@lingui/core/macro';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
+import { forText, makeStyles, TYPE, useColors } from '@/components/theme/theme';
 import { IconButton } from '@/components/ui/Button';
 import { LIMITS } from '@/redux/model/values/limits';
-import { TextField } from './TextField';
+import { useFieldBox } from './FieldFrame';
 
-/** @param {{ value: string, onChange: (text: string) => void, placeholder?: string }} props */
-export const SearchField = ({ value, onChange, placeholder = t`Search` }) => (
-  <View style={[layout.row, { gap: 0 }]}>
-    <View style={layout.fill}>
-      <TextField
-        label={t`Search`}
-        showsLabel={false}
+/**
+ * Not Paper's field, whose first drawing would take as long as that of the list below it.
+ * @param {{ value: string, onChange: (text: string) => void, placeholder?: string }} props
+ */
+export function SearchField({ value, onChange, placeholder = t`Search` }) {
+  const { box } = useFieldBox();
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <View style={[layout.row, { gap: 0 }]}>
+      <TextInput
+        aria-label={t`Search`}
         placeholder={placeholder}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
         value={value}
-        onChange={onChange}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         maxLength={LIMITS.nameLength}
         autoCapitalize="none"
+        autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        style={[box, styles.input, isFocused && styles.focused]}
       />
+      {value !== '' && <IconButton icon="close" name={t`Erase text`} onPress={() => onChange('')} />}
     </View>
-    {value !== '' && <IconButton icon="close" name={t`Erase text`} onPress={() => onChange('')} />}
-  </View>
-);
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  // With a line height, iOS sets a single line too low and cuts it off.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: forText(34),
+    paddingHorizontal: 11,
+    fontSize: TYPE.body.fontSize,
+    color: colors.ink,
+  },
+  focused: { borderWidth: 2, paddingHorizontal: 10, borderColor: colors.accent, outlineWidth: 0 },
+}));

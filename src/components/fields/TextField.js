@@ -18,7 +18,6 @@ import { selectOnFocus } from './selectOnFocus';
  *   hint?: string | null,
  *   error?: string,
  *   large?: boolean,
- *   showsLabel?: boolean,
  *   selectsOnFocus?: boolean,
  *   next?: { current: import('react-native').TextInput | null },
  *   ref?: import('react').Ref<any>,
@@ -62,21 +61,10 @@ const rowsFor = (text) =>
     : {};
 
 /** @param {TextFieldProps} props */
-function LabelledInput({
-  label,
-  unit,
-  hint,
-  error,
-  large,
-  showsLabel = true,
-  selectsOnFocus,
-  next,
-  onChange,
-  ...input
-}) {
+function LabelledInput({ label, unit, hint, error, large, selectsOnFocus, next, onChange, ...input }) {
   const name = unit ? `${label} (${unit})` : label;
   return (
-    <FieldFrame label={showsLabel ? label : undefined} unit={unit} hint={large ? null : hint} error={error}>
+    <FieldFrame label={label} unit={unit} hint={large ? null : hint} error={error}>
       <TextInput
         mode="outlined"
         aria-label={name}

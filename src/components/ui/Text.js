@@ -9,10 +9,10 @@ import { unbroken } from './unbroken';
 const FIGURE_WITH_UNIT = new RegExp(`([\\d.,]+ (?:${SHOWN_UNITS.join('|')}))(?!\\w)`);
 
 /** @param {import('react-native').TextProps & { variant?: keyof typeof TYPE, tone?: Tone }} props */
-export function Text({ variant = 'body', tone = variant === 'caption' ? 'muted' : 'ink', style, children, ...props }) {
+export function Text({ variant = 'body', tone, style, children, ...props }) {
   const tones = useTones();
   return (
-    <NativeText {...props} style={[TYPE[variant], tones[tone], style]}>
+    <NativeText {...props} style={[TYPE[variant], tones[tone ?? (variant === 'caption' ? 'muted' : 'ink')], style]}>
       {typeof children === 'string' ? unbroken(children.split(FIGURE_WITH_UNIT)) : children}
     </NativeText>
   );

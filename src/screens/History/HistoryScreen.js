@@ -19,7 +19,7 @@ import { useSelection } from '@/hooks/useSelection';
 import { useShotPages } from '@/hooks/useShotPages';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { filterChanged, filterCleared } from '@/redux/history/filterSlice';
-import { readHistoryAhead, useMeansQuery } from '@/redux/history/historyApi';
+import { readHistoryAhead } from '@/redux/history/historyApi';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { describeFilter } from '@/redux/model/display/filterText';
 import { isFiltering, NO_FILTER } from '@/redux/model/records/historyFilter';
@@ -27,7 +27,7 @@ import { FilterSheet } from './FilterSheet';
 import { SelectedShots } from './SelectedShots';
 import { ShotPane } from './ShotPane';
 import { SummaryBar } from './SummaryBar';
-import { useFigures } from './useFigures';
+import { useMeans } from './useFigures';
 import { useShownShot } from './useShownShot';
 
 /** @import { NamedShot } from '@/redux/model/records/records' */
@@ -38,7 +38,7 @@ export default function HistoryScreen() {
   const filter = useAppSelector((state) => state.filter);
   const { query, shots, loadMore } = useShotPages(filter);
   // Asked for after the rows, since they share one queue.
-  const { summary, error } = useFigures(useMeansQuery, filter);
+  const { summary, error } = useMeans(filter);
   const library = useLibraryQuery().data;
   const searchText = useSearchText(filter.search, (search) => dispatch(filterChanged({ search })));
   const [showsFilter, setShowsFilter] = useState(false);
@@ -47,13 +47,13 @@ export default function HistoryScreen() {
   const isWide = useIsWide();
   const hasPane = isWide && !choosing.isOn;
   // While the list is being read again, its first row may be of another filter, or deleted.
-  const shown = useShownShot(query.isFetching ? undefined : shots?.[0]?.id, hasPane && filter);
-  const shownId = hasPane ? shown.id : '';
+  const { id: paneId, show } = useShownShot(query.isFetching ? undefined : shots?.[0]?.id, hasPane && filter);
+  const shownId = hasPane ? paneId : '';
 
   /** @param {NamedShot} shot */
   function tapRow(shot) {
     if (choosing.isOn) choosing.toggle(shot.id);
-    else if (isWide) shown.show(shot.id);
+    else if (isWide) show(shot.id);
     else openShot(shot);
   }
 
@@ -125,7 +125,7 @@ export default function HistoryScreen() {
             />
           </View>
           {shownId ? (
-            <ShotPane key={shownId} id={shownId} onDeleted={() => shown.show('')} />
+            <ShotPane key={shownId} id={shownId} onDeleted={() => show('')} />
           ) : (
             hasPane && Boolean(shots?.length) && <View style={layout.fill} />
           )}

@@ -14,7 +14,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { openExport } from '@/hooks/routes';
-import { useSummaryQuery } from '@/redux/history/historyApi';
 import { formatAmount, formatRecipe, formatValue, labelWithUnit } from '@/redux/model/display/format';
 import { formatMean } from '@/redux/model/display/statisticsText';
 import { describeError } from '@/redux/model/problems/errors';
@@ -22,7 +21,7 @@ import { FIELD, SUMMARISED } from '@/redux/model/records/fields';
 import { countOf } from '@/redux/model/values/countOf';
 import { formatCount, joinFacts } from '@/redux/model/values/text';
 import { GrindUse } from './GrindUse';
-import { useFigures } from './useFigures';
+import { useSummary } from './useFigures';
 
 /** @import { Summary } from '@/redux/history/historySql' */
 /** @import { Display } from '@/redux/model/display/format' */
@@ -45,7 +44,7 @@ function rowsOf(summary, display) {
 /** @param {{ filter: HistoryFilter, display: Display }} props */
 function SummaryTable({ filter, display }) {
   const styles = useStyles();
-  const { summary, error } = useFigures(useSummaryQuery, filter);
+  const { summary, error } = useSummary(filter);
   if (error) return <Notice isError text={describeError(error)} />;
   if (!summary) return null;
 

@@ -1,12 +1,24 @@
 import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { useMeansQuery, useSummaryQuery } from '@/redux/history/historyApi';
+
+/** @import { Summary } from '@/redux/history/historySql' */
+/** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 
 /**
- * Figures of a filter's shots. Behind another screen the last ones stay; in front, another filter's must not.
- * @param {typeof import('@/redux/history/historyApi').useSummaryQuery | typeof import('@/redux/history/historyApi').useMeansQuery} useQuery
- * @param {import('@/redux/model/records/historyFilter').HistoryFilter} filter
+ * Behind another screen the last figures stay; in front, another filter's must not.
+ * @param {{ data?: Summary, currentData?: Summary, error?: unknown }} query
+ * @param {{ skip: boolean }} focus
  */
-export function useFigures(useQuery, filter) {
+const figuresOf = ({ data, currentData, error }, { skip }) => ({ summary: skip ? data : currentData, error });
+
+/** @param {HistoryFilter} filter */
+export function useMeans(filter) {
   const focus = useWhileFocused();
-  const { data, currentData, error } = useQuery(filter, focus);
-  return { summary: focus.skip ? data : currentData, error };
+  return figuresOf(useMeansQuery(filter, focus), focus);
+}
+
+/** @param {HistoryFilter} filter */
+export function useSummary(filter) {
+  const focus = useWhileFocused();
+  return figuresOf(useSummaryQuery(filter, focus), focus);
 }

@@ -13,5 +13,6 @@ export function useShownShot(firstId, listKey) {
   const stays = shown.id !== '' && shown.listKey === listKey && (shown.wasTapped || isFocused);
   const id = stays ? shown.id : (firstId ?? '');
   if (!stays && (id !== shown.id || listKey !== shown.listKey)) setShown({ listKey, id, wasTapped: false });
-  return { id, show: (/** @type {string} */ tappedId) => setShown({ listKey, id: tappedId, wasTapped: true }) };
+  const show = (/** @type {string} */ tappedId) => setShown({ listKey, id: tappedId, wasTapped: true });
+  return { id, show };
 }
