@@ -35,13 +35,13 @@ const AGGREGATES = SUMMARISED.flatMap(({ key, kind }) =>
  * @param {PageKey | null} after
  * @param {number} [size]
  */
-export async function selectPage(sql, filter, after, size = PAGE_SIZE) {
+export async function selectPage(sql, filter, after, size = PAGE_SIZE, select = selectNamedShots) {
   const { where, params } = await whereOf(
     sql,
     filter,
     after ? [['(pulledAt, createdAt, id) < (?, ?, ?)', after.pulledAt, after.createdAt, after.id]] : [],
   );
-  return selectNamedShots(sql, `${where} ${NEWEST_FIRST} LIMIT ?`, [...params, size]);
+  return select(sql, `${where} ${NEWEST_FIRST} LIMIT ?`, [...params, size]);
 }
 
 /**
