@@ -1,9 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { appendFile, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 
+import { writersOn } from '@/redux/device/folderWriters';
 import { fileOf } from '@/redux/model/values/byteFile';
 
 const UNFINISHED = '.unfinished';
@@ -20,16 +21,21 @@ function createFiles(root) {
     await mkdir(join(root, folder), { recursive: true });
     return join(root, folder);
   }
+  async function writeWhole(folder, fill) {
+    const unfinished = join(await open(folder), UNFINISHED);
+    try {
+      await writeFile(unfinished, '');
+      const name = await fill((bytes) => appendFile(unfinished, bytes));
+      if (name !== null) await rename(unfinished, join(root, folder, name));
+    } finally {
+      await rm(unfinished, { force: true });
+    }
+  }
   return {
-    async write(folder, name, pieces) {
-      const path = await open(folder);
-      await writeFile(join(path, UNFINISHED), pieces);
-      await rename(join(path, UNFINISHED), join(path, name));
-    },
+    ...writersOn(writeWhole, (folder) => rm(join(root, folder), { force: true, recursive: true })),
     read: async (folder, name) => fileOf([await readFile(join(root, folder, name))]),
     list: async (folder) => (await readdir(await open(folder))).filter((name) => name !== UNFINISHED),
     remove: async (folder, name) => rm(join(root, folder, name), { force: true }),
-    removeFolder: async (folder) => rm(join(root, folder), { force: true, recursive: true }),
   };
 }
 
@@ -55,8 +61,13 @@ export function createNodeDevice({ folder, stored = folder ? storedIn(folder) : 
       set: async (key, value) => void stored.set(key, JSON.stringify(value)),
     },
     sharing: {
-      async share({ pieces, ...file }) {
-        shared.push({ ...file, bytes: Buffer.concat(pieces) });
+      async prepare(name, type, fill) {
+        const pieces = [];
+        await fill(async (bytes) => pieces.push(bytes));
+        return { name, type, bytes: Buffer.concat(pieces) };
+      },
+      async share(file) {
+        shared.push(file);
         return true;
       },
       eraseCopies: async () => void shared.splice(0),

@@ -37,6 +37,43 @@ export const selectRecords = async (sql, entity, clauses = '', params = [], keys
   withBooleans(entity, await sql.all(`SELECT ${columnsOf(entity, keys)} FROM ${entity} ${clauses}`, params));
 
 /**
+ * SQLite's JSON has 15 digits of a number, where 17 give back every number exactly. It refuses the bytes that damage
+ * can make of a text.
+ * @param {string} key
+ */
+const cellOf = (key) =>
+  `CASE typeof(${key}) WHEN 'real' THEN json(printf('%!.17g', ${key}))
+   WHEN 'blob' THEN CAST(${key} AS TEXT) ELSE ${key} END`;
+
+/**
+ * The rows of a query, handed over as one text. For hundreds of rows that is much quicker than cell by cell.
+ * @param {Sql} sql
+ * @param {string[]} keys
+ * @param {string} query
+ * @param {Params} params
+ * @returns {Promise<any[]>}
+ */
+async function selectAsText(sql, keys, query, params) {
+  const [{ list }] = await sql.all(
+    `SELECT json_group_array(json_array(${keys.map(cellOf)})) AS list FROM (${query})`,
+    params,
+  );
+  const blank = Object.fromEntries(keys.map((key) => [key, null]));
+  return JSON.parse(list).map((/** @type {any[]} */ cells) => {
+    const row = { ...blank };
+    for (let at = 0; at < keys.length; at += 1) row[keys[at]] = cells[at];
+    return row;
+  });
+}
+
+/**
+ * For a page of a file.
+ * @type {typeof selectRecords}
+ */
+export const selectManyRecords = async (sql, entity, clauses, params = [], keys = keysOf(ENTITY_FIELDS[entity])) =>
+  withBooleans(entity, await selectAsText(sql, keys, `SELECT ${keys} FROM ${entity} ${clauses}`, params));
+
+/**
  * @template {Entity} E
  * @param {Sql} sql
  * @param {E} entity
@@ -65,6 +102,15 @@ export const NEWEST_FIRST = 'ORDER BY pulledAt DESC, createdAt DESC, id DESC';
  */
 export const selectNamedShots = async (sql, clauses, params = []) =>
   withBooleans('shots', await sql.all(`${NAMED_SHOTS} ${clauses}`, params));
+
+/**
+ * For a page of a file, which names the grinder whether or not the bean has been on another.
+ * @type {typeof selectNamedShots}
+ */
+export async function selectManyNamedShots(sql, clauses, params = []) {
+  const keys = [...keysOf(ENTITY_FIELDS.shots), ...Object.values(NAME_KEYS), 'roaster', 'roastDate'];
+  return withBooleans('shots', await selectAsText(sql, keys, `${NAMED_SHOTS} ${clauses}`, params));
+}
 
 /**
  * Adds valid records, or updates those whose id exists, in one statement. INSERT OR REPLACE would

@@ -29,6 +29,9 @@ const STEPS = {
     // Safari has only this form of `move`.
     await open.file.move(open.folder, name);
   },
+
+  /** Lets go of the file, which cannot be removed before. */
+  close: () => open?.access.close(),
 };
 
 /** @typedef {keyof typeof STEPS} Step */
@@ -37,7 +40,6 @@ self.onmessage = async (/** @type {MessageEvent<[Step, any]>} */ { data: [step, 
   try {
     self.postMessage({ result: await STEPS[step](value) });
   } catch (/** @type {any} */ error) {
-    open?.access.close();
     self.postMessage({ error: { name: error.name, message: error.message } });
   }
 };

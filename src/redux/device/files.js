@@ -7,7 +7,7 @@ import RNFS from 'react-native-fs';
 
 import { UserError } from '@/redux/model/problems/errors';
 import { joinBytes } from '@/redux/model/values/byteFile';
-import { oneAtATime } from '@/redux/model/values/oneAtATime';
+import { writersOn } from './folderWriters';
 
 /** @import { ByteFile } from '@/redux/model/values/byteFile' */
 
@@ -63,31 +63,28 @@ async function withCause(error) {
 }
 
 /**
- * The file gets its name only when it is whole.
- * @param {string} path
- * @param {Uint8Array[]} pieces
+ * The file gets its name only when it is whole. Write one at a time into a folder.
+ * @param {string} folderPath
+ * @param {import('./folderWriters').FillAndName} fill
  */
-async function writeWhole(path, pieces) {
-  const unfinished = path.slice(0, path.lastIndexOf('/') + 1) + UNFINISHED;
+export async function writeWhole(folderPath, fill) {
+  const unfinished = `${folderPath}/${UNFINISHED}`;
   try {
     await RNFS.writeFile(unfinished, '', 'base64');
-    for (const piece of pieces) {
-      for (let start = 0; start < piece.length; start += PIECE_BYTES) {
-        await RNFS.appendFile(unfinished, fromByteArray(piece.subarray(start, start + PIECE_BYTES)), 'base64');
+    const name = await fill(async (bytes) => {
+      for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+        await RNFS.appendFile(unfinished, fromByteArray(bytes.subarray(start, start + PIECE_BYTES)), 'base64');
       }
-    }
-    await removePath(path);
-    await RNFS.moveFile(unfinished, path);
+    });
+    if (name === null) return;
+    await removePath(`${folderPath}/${name}`);
+    await RNFS.moveFile(unfinished, `${folderPath}/${name}`);
   } catch (error) {
-    throw await withCause(error).finally(() => removePath(unfinished).catch(() => {}));
+    throw await withCause(error);
+  } finally {
+    await removePath(unfinished).catch(() => {});
   }
 }
-
-/** A folder has one unfinished file: the next write reuses what a kill left. */
-const inTurn = oneAtATime();
-
-/** @type {typeof writeWhole} */
-export const writePath = (path, pieces) => inTurn(() => writeWhole(path, pieces));
 
 /** @param {string} path */
 const fileAt = (path) => new File(`file://${path.split('/').map(encodeURIComponent).join('/')}`);
@@ -151,8 +148,10 @@ export const sha256OfPath = (path) => RNFS.hash(path, 'sha256');
 
 /** Durable files that only this app sees, each in a named folder. */
 export const files = {
-  /** @type {(folder: string, name: string, pieces: Uint8Array[]) => Promise<void>} */
-  write: async (folder, name, pieces) => writePath(`${await privateFolder(folder)}/${name}`, pieces),
+  ...writersOn(
+    async (folder, fill) => writeWhole(await privateFolder(folder), fill),
+    async (folder) => removePath(await privateFolder(folder)),
+  ),
 
   /** @type {(folder: string, name: string) => Promise<ByteFile>} */
   read: async (folder, name) => readPath(`${await privateFolder(folder)}/${name}`),
@@ -162,7 +161,4 @@ export const files = {
 
   /** @type {(folder: string, name: string) => Promise<void>} */
   remove: async (folder, name) => removePath(`${await privateFolder(folder)}/${name}`),
-
-  /** @type {(folder: string) => Promise<void>} */
-  removeFolder: async (folder) => removePath(await privateFolder(folder)),
 };

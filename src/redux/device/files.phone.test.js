@@ -47,6 +47,39 @@ test('a write that fails or is killed leaves no file to be listed', async () => 
   expect(WHOLE.equals(await read('full', 'a'))).toBe(true);
 });
 
+test('a streamed file is listed only once it is whole, and one that is dropped or fails leaves nothing', async () => {
+  const fillThen = (end) => async (append) => {
+    for (const piece of PIECES) await append(piece);
+    expect(await files.list('streamed')).toEqual([]);
+    return end();
+  };
+  const failing = fillThen(() => Promise.reject(new Error('The log changed')));
+  await expect(files.stream('streamed', failing)).rejects.toThrow('The log changed');
+  expect(readdirSync(`${RNFS.DocumentDirectoryPath}/streamed`)).toEqual([]);
+  await files.stream(
+    'streamed',
+    fillThen(() => null),
+  );
+  expect(readdirSync(`${RNFS.DocumentDirectoryPath}/streamed`)).toEqual([]);
+  await files.stream(
+    'streamed',
+    fillThen(() => 'a'),
+  );
+  expect(WHOLE.equals(await read('streamed', 'a'))).toBe(true);
+});
+
+test('a slow write holds up no other folder, and its own is removed only after it', async () => {
+  let removing;
+  await files.stream('slow', async (append) => {
+    removing = files.removeFolder('slow');
+    await files.write('other', 'a', PIECES);
+    await append(WHOLE);
+    return 'a';
+  });
+  await removing;
+  expect([await files.list('slow'), await files.list('other')]).toEqual([[], ['a']]);
+});
+
 test('any part of a file can be read, also past its end', async () => {
   await files.write('parts', 'a b%20', PIECES);
   const { size, slice } = await files.read('parts', 'a b%20');
@@ -85,6 +118,13 @@ describe('SHA-256', () => {
     expect([RNFS.hash.mock.calls.length, readdirSync(SCRATCH), handles.count]).toEqual([2, [], 0]);
   });
 
+  test('takes bytes and text alike', async () => {
+    for (const texts of [TEXTS, MANY]) {
+      const mixed = texts.map((text, index) => (index % 2 ? Buffer.from(text) : text));
+      expect(await sha256Of(mixed)).toBe(expectedOf(texts));
+    }
+  });
+
   test('of much names a full disk, and no file stays', async () => {
     disk.isFull = true;
     const message = await sha256Of(MANY).catch(describeError);
@@ -95,15 +135,14 @@ describe('SHA-256', () => {
 
 test('a file is shared from the cache, which keeps only the last, and closing the sheet is no error', async () => {
   const cache = `${RNFS.CachesDirectoryPath}/exports`;
+  const share = async (name) => sharing.share(await sharing.prepare(name, 'text/csv', (append) => append(WHOLE)));
   shareSheet.receiverReports = true;
-  expect(await sharing.share({ name: 'a.csv', type: 'text/csv', pieces: PIECES })).toBe(true);
+  expect(await share('a.csv')).toBe(true);
   expect(shareSheet.received).toMatchObject([{ name: 'a.csv', type: 'text/csv' }]);
   expect(WHOLE.equals(shareSheet.received[0].bytes)).toBe(true);
 
   shareSheet.isDismissed = true;
-  expect(await sharing.share({ name: 'b.csv', type: 'text/csv', pieces: PIECES })).toBe(
-    Platform.OS === 'ios' ? false : null,
-  );
+  expect(await share('b.csv')).toBe(Platform.OS === 'ios' ? false : null);
   expect(readdirSync(cache)).toEqual(['b.csv']);
   await sharing.eraseCopies();
   expect(existsSync(cache)).toBe(false);

@@ -1,6 +1,5 @@
 // The browser's private file system. expo-sqlite keeps a folder of its own at the root.
-import { joinBytes } from '@/redux/model/values/byteFile';
-import { oneAtATime } from '@/redux/model/values/oneAtATime';
+import { writersOn } from './folderWriters';
 import { withWorker } from './withWorker.web';
 
 const APP_FOLDER = 'files';
@@ -12,13 +11,7 @@ const UNFINISHED = '.unfinished';
  */
 export const fileOfBlob = (blob) => ({
   size: blob.size,
-  async slice(start, end, room) {
-    const buffer = await blob.slice(start, end).arrayBuffer();
-    const bytes = joinBytes([new Uint8Array(buffer)], room);
-    // This frees it at once.
-    buffer.transfer?.(0);
-    return bytes;
-  },
+  slice: async (start, end) => new Uint8Array(await blob.slice(start, end).arrayBuffer()),
 });
 
 const appFolder = async () => (await navigator.storage.getDirectory()).getDirectoryHandle(APP_FOLDER, { create: true });
@@ -36,27 +29,30 @@ const remove = async (folder, name) => (await privateFolder(folder)).removeEntry
 
 /**
  * The file gets its name only when it is whole.
- * @type {typeof files.write}
+ * @type {import('./folderWriters').Stream}
  */
-const writeWhole = (folder, name, pieces) =>
+const writeWhole = (folder, fill) =>
   withWorker(async (take) => {
     try {
       await take('start', [APP_FOLDER, folder, UNFINISHED]);
-      for (const piece of pieces) await take('append', piece);
+      const name = await fill((bytes) => take('append', bytes));
+      if (name === null) return;
       await remove(folder, name);
       await take('finish', name);
-    } catch (error) {
-      await remove(folder, UNFINISHED).catch(() => {});
-      throw error;
+    } finally {
+      await take('close')
+        .then(() => remove(folder, UNFINISHED))
+        .catch(() => {});
     }
   });
 
-/** A folder has one unfinished file: the next write reuses what a kill left. */
-const inTurn = oneAtATime();
+/** @param {string} folder */
+const removeFolder = async (folder) =>
+  (await appFolder()).removeEntry(folder, { recursive: true }).catch(ignoreMissing);
 
 /** @type {typeof import('./files').files} */
 export const files = {
-  write: (folder, name, pieces) => inTurn(() => writeWhole(folder, name, pieces)),
+  ...writersOn(writeWhole, removeFolder),
 
   read: async (folder, name) => fileOfBlob(await (await (await privateFolder(folder)).getFileHandle(name)).getFile()),
 
@@ -71,6 +67,4 @@ export const files = {
   },
 
   remove,
-
-  removeFolder: async (folder) => (await appFolder()).removeEntry(folder, { recursive: true }).catch(ignoreMissing),
 };

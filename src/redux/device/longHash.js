@@ -2,7 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 import once from 'lodash/once';
 
-import { toUtf8 } from '@/redux/model/formats/backupFormat';
+import { toBytes } from '@/redux/model/formats/backupFormat';
 import { appendNow, files, privateFolder, removePath, sha256OfPath } from './files';
 import { SCRATCH_FOLDER } from './scratchFolder';
 
@@ -10,13 +10,13 @@ const removeLeftovers = once(() => files.removeFolder(SCRATCH_FOLDER).catch(() =
 
 /**
  * Lends a job a SHA-256 that holds none of its text in memory.
- * @param {(hash: { add: (text: string) => void, digest: () => Promise<string> }) => Promise<string>} job
+ * @param {(hash: { add: import('@/redux/model/formats/backupFormat').AddToHash, digest: () => Promise<string> }) => Promise<string>} job
  */
 export async function withLongHash(job) {
   await removeLeftovers();
   const path = `${await privateFolder(SCRATCH_FOLDER)}/${randomUUID()}`;
   try {
-    return await job({ add: (text) => appendNow(path, toUtf8(text)), digest: () => sha256OfPath(path) });
+    return await job({ add: (piece) => appendNow(path, toBytes(piece)), digest: () => sha256OfPath(path) });
   } finally {
     await removePath(path);
   }

@@ -1,6 +1,6 @@
 import { UserError } from '@/redux/model/problems/errors';
 
-/** @typedef {(step: import('./bytesWorker.web').Step, value: unknown) => Promise<any>} Take */
+/** @typedef {(step: import('./bytesWorker.web').Step, value?: unknown) => Promise<any>} Take */
 
 /**
  * Gives a job a worker of its own, which takes one step at a time.

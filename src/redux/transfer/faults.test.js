@@ -105,7 +105,7 @@ test.each(['merge', 'replace'])('a full disk stops %s, names the cause, and a la
 
   app.connection.pragma('max_page_count = 1000000');
   app.onCall = (name) => {
-    if (name === 'files.write') throw new Error('ENOSPC: no space left on device');
+    if (name === 'files.stream') throw new Error('ENOSPC: no space left on device');
   };
   await expect(app.import(backupOf(NEW), mode)).rejects.toThrow(
     'A snapshot could not be saved. The device is out of storage space.',

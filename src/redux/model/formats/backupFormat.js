@@ -1,9 +1,20 @@
-// The JSON backup. It is built in pieces, so that a large log never holds the screen or becomes one string.
+// The JSON backup. It is written in pieces, so that a large log never holds the screen and is never in memory whole.
 import { eachChunk } from '@/redux/model/values/eachChunk';
 
-/** @typedef {(text: string) => void} AddText */
-/** @typedef {(fill: (add: AddText) => unknown) => Promise<string>} Sha256 The lower-case hex digest of what `fill` adds, as UTF-8. */
-/** @typedef {ReturnType<typeof createJsonObject>} JsonObject */
+/** @import { Append } from '@/redux/model/values/byteFile' */
+/** @typedef {(text: string) => unknown} AddText Await it before the next. */
+/** @typedef {(piece: string | Uint8Array) => unknown} AddToHash Text counts as UTF-8. Await it. */
+/** @typedef {(fill: (add: AddToHash) => unknown) => Promise<string>} Sha256 The lower-case hex digest of what `fill` adds. */
+/** @typedef {{ size: number, digest: string }} Part A stretch of a file's bytes, with its SHA-256. */
+
+/**
+ * @typedef {object} JsonObject
+ * @property {(key: string, value: unknown) => Promise<unknown>} addValue
+ * @property {(key: string, fill: (append: (records: unknown[]) => unknown) => Promise<void>) => Promise<void>} addList
+ *   `fill` appends lists that are not empty, and awaits each.
+ */
+
+/** @typedef {(object: JsonObject) => Promise<void>} AddMembers */
 
 const BACKUP_FORMAT = 'espresso-log-backup';
 export const SCHEMA_VERSION = 1;
@@ -13,57 +24,35 @@ const RECORDS_PER_PIECE = 200;
 /** @param {string} text */
 export const toUtf8 = (text) => new TextEncoder().encode(text);
 
+/** @param {string | Uint8Array} piece */
+export const toBytes = (piece) => (typeof piece === 'string' ? toUtf8(piece) : piece);
+
 /**
  * Gives the text that `JSON.stringify` gives for an object, a member or a few records at a time.
  * @param {AddText} add
+ * @param {AddMembers} addMembers
  */
-export function createJsonObject(add) {
+export async function addObject(add, addMembers) {
   let isEmpty = true;
   /** @param {string} key */
-  function addKey(key) {
-    add(`${isEmpty ? '{' : ','}${JSON.stringify(key)}:`);
+  function keyOf(key) {
+    const text = `${isEmpty ? '{' : ','}${JSON.stringify(key)}:`;
     isEmpty = false;
+    return text;
   }
-  return {
-    /** @param {string} key @param {unknown} value */
-    addValue(key, value) {
-      addKey(key);
-      add(JSON.stringify(value));
-    },
-    /**
-     * @param {string} key
-     * @param {(append: (records: unknown[]) => void) => Promise<void>} fill Appends lists that are not empty.
-     */
+  await addMembers({
+    addValue: async (key, value) => add(keyOf(key) + JSON.stringify(value)),
     async addList(key, fill) {
-      addKey(key);
-      let lead = '[';
+      let lead = `${keyOf(key)}[`;
       await fill((records) => {
-        add(lead + JSON.stringify(records).slice(1, -1));
+        const text = lead + JSON.stringify(records).slice(1, -1);
         lead = ',';
+        return add(text);
       });
-      add(lead === '[' ? '[]' : ']');
+      await add(lead === ',' ? ']' : `${lead}]`);
     },
-    finish: () => add(isEmpty ? '{}' : '}'),
-  };
-}
-
-/**
- * The pieces of an object, and their SHA-256.
- * @param {Sha256} sha256
- * @param {(object: JsonObject) => Promise<void>} fill
- */
-export async function buildJson(sha256, fill) {
-  /** @type {Uint8Array[]} */
-  const pieces = [];
-  const digest = await sha256(async (add) => {
-    const object = createJsonObject((text) => {
-      pieces.push(toUtf8(text));
-      add(text);
-    });
-    await fill(object);
-    object.finish();
   });
-  return { pieces, digest };
+  await add(isEmpty ? '{}' : '}');
 }
 
 /**
@@ -73,21 +62,51 @@ export async function buildJson(sha256, fill) {
  * @param {import('@/redux/model/readers/files/fileLimits').Pause} pause
  */
 export const digestOfJson = (sha256, parsed, pause) =>
-  sha256(async (add) => {
-    const object = createJsonObject(add);
-    for (const [key, value] of Object.entries(parsed)) {
-      if (!Array.isArray(value)) object.addValue(key, value);
-      else await object.addList(key, (append) => eachChunk(value, RECORDS_PER_PIECE, pause, append));
-    }
-    object.finish();
-  });
+  sha256((add) =>
+    addObject(add, async (object) => {
+      for (const [key, value] of Object.entries(parsed)) {
+        if (!Array.isArray(value)) await object.addValue(key, value);
+        else await object.addList(key, (append) => eachChunk(value, RECORDS_PER_PIECE, pause, append));
+      }
+    }),
+  );
 
 /**
- * The whole file around its `data`.
- * @param {{ createdAt: string, checksumSha256: string, data: Uint8Array[] }} content
- * @param {Uint8Array[]} [more] Further members, each after a comma.
+ * Writes a backup, or with `addTables` a snapshot. A checksum follows what it covers, so nothing has to be held.
+ * @param {Append} append
+ * @param {Sha256} sha256
+ * @param {{ createdAt: string, addData: AddMembers, addTables?: AddMembers }} content
+ * @returns {Promise<{ checksums: string[], parts: Part[] }>} The parts make up the whole file.
  */
-export function wrapBackup({ createdAt, checksumSha256, data }, more = []) {
-  const head = { format: BACKUP_FORMAT, schemaVersion: SCHEMA_VERSION, createdAt, checksumSha256 };
-  return [toUtf8(`${JSON.stringify(head).slice(0, -1)},"data":`), ...data, ...more, toUtf8('}\n')];
+export async function writeBackup(append, sha256, { createdAt, addData, addTables }) {
+  /** @type {Part[]} */
+  const parts = [];
+  /** @param {(add: AddText) => unknown} fill */
+  async function writePart(fill) {
+    let size = 0;
+    const digest = await sha256((addToHash) =>
+      fill(async (text) => {
+        const bytes = toUtf8(text);
+        size += bytes.length;
+        await addToHash(bytes);
+        await append(bytes);
+      }),
+    );
+    parts.push({ size, digest });
+    return digest;
+  }
+  /** @type {(key: string, addMembers: AddMembers, checksumKey: string) => Promise<string>} */
+  async function writeSummed(key, addMembers, checksumKey) {
+    await writePart((add) => add(`,"${key}":`));
+    const checksum = await writePart((add) => addObject(add, addMembers));
+    await writePart((add) => add(`,"${checksumKey}":"${checksum}"`));
+    return checksum;
+  }
+
+  const head = { format: BACKUP_FORMAT, schemaVersion: SCHEMA_VERSION, createdAt };
+  await writePart((add) => add(JSON.stringify(head).slice(0, -1)));
+  const checksums = [await writeSummed('data', addData, 'checksumSha256')];
+  if (addTables) checksums.push(await writeSummed('tables', addTables, 'tablesSha256'));
+  await writePart((add) => add('}\n'));
+  return { checksums, parts };
 }

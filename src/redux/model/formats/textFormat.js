@@ -1,5 +1,6 @@
 // The readable text export. Every line starts with the app's own words, so none can be a formula.
 import { plural, t } from '@lingui/core/macro';
+import memoize from 'lodash/memoize';
 
 import { formatValue, shownValue } from '@/redux/model/display/format';
 import { FIELD, SHOT_FIELDS } from '@/redux/model/records/fields';
@@ -62,14 +63,17 @@ const textOf = (field, value, display) =>
  * @param {Display} display
  */
 export const toTextBlocks = (shots, display) => {
-  const labels = FIELDS.map(({ label }) => label());
+  // Shot after shot has the same bean, dose or rating, so each line is made once.
+  const linesOf = FIELDS.map((field) => {
+    const label = field.label();
+    return memoize((/** @type {string | number | null} */ value) =>
+      value === null ? '' : line(label, textOf(field, value, display)),
+    );
+  });
   const mark = ` (${FIELD.isPersonalBest.label()})`;
   /** @param {NamedShot} shot */
   function blockOf(shot) {
-    const lines = FIELDS.map((field, index) => {
-      const value = shownValue(field, shot);
-      return value === null ? '' : line(labels[index], textOf(field, value, display));
-    });
+    const lines = FIELDS.map((field, index) => linesOf[index](shownValue(field, shot)));
     return `\n${minuteOf(shot.pulledAt, shot.utcOffsetMinutes)}${shot.isPersonalBest ? mark : ''}\n${lines.join('')}`;
   }
   return inFixedFormats(() => shots.map(blockOf).join(''));

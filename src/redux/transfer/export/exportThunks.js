@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
 
 import { api } from '@/redux/api';
+import { selectManyNamedShots } from '@/redux/database/tables';
 import { countWithoutIndex, selectPage } from '@/redux/history/historySql';
 import { selectStatistics } from '@/redux/history/statisticsSql';
 import { selectLibrary } from '@/redux/library/librarySql';
 import { listFilter } from '@/redux/model/display/filterText';
-import { toUtf8, wrapBackup } from '@/redux/model/formats/backupFormat';
+import { toUtf8, writeBackup } from '@/redux/model/formats/backupFormat';
 import { CSV_START, toCsvLines } from '@/redux/model/formats/csvFormat';
 import { exportName } from '@/redux/model/formats/exportName';
 import { toReport } from '@/redux/model/formats/report';
@@ -42,17 +43,22 @@ export const exportBackup = (onProgress, askIfSaved) => async (dispatch, getStat
   const { database, device } = services;
   const { preferences, pace } = contextOf(getState(), device, onProgress);
   const createdAt = new Date().toISOString();
-  const { counts, newIds, ...content } = await database.enqueue(async (sql) => ({
-    ...(await selectBackup(sql, { preferences, sha256: device.sha256, pause: pace(t`Writing the backup`) })),
-    newIds: await selectIdsInNoBackup(sql),
-  }));
-  const pieces = wrapBackup({ createdAt, ...content });
   const name = exportName('log-backup', createdAt, 'json');
-  if (!(await deliver(device, { name, type: 'application/json', pieces }, askIfSaved))) return null;
+  const { file, shots, newIds } = await database.enqueue(async (sql) => {
+    const { counts, addData } = await selectBackup(sql, { preferences, pause: pace(t`Writing the backup`) });
+    return {
+      file: await device.sharing.prepare(name, 'application/json', (append) =>
+        writeBackup(append, device.sha256, { createdAt, addData }),
+      ),
+      shots: counts.shots,
+      newIds: await selectIdsInNoBackup(sql),
+    };
+  });
+  if (!(await deliver(device, file, askIfSaved))) return null;
   // A full disk cannot take the note, and those shots then count as in no backup. The export stands.
   await noteBackup(services, createdAt, newIds).catch(() => {});
   dispatch(api.util.invalidateTags(['lastBackup']));
-  return { name, shots: counts.shots };
+  return { name, shots };
 };
 
 /**
@@ -69,26 +75,27 @@ export const exportShots =
     const pause = pace(t`Writing shots`);
     const createdAt = new Date().toISOString();
     const isCsv = format === 'csv';
-    const { pieces, shots } = await database.enqueue(async (sql) => {
+    const name = exportName('shots', createdAt, isCsv ? 'csv' : 'txt');
+    const { file, shots } = await database.enqueue(async (sql) => {
       const count = await countWithoutIndex(sql, filter);
       const library = await selectLibrary(sql);
       const filterLabels = inFixedFormats(() => listFilter(filter, library));
-      const written = [toUtf8(isCsv ? CSV_START : textStart({ createdAt, count, filterLabels }))];
-      let done = 0;
-      await eachPage(
-        (/** @type {NamedShot | undefined} */ last) => selectPage(sql, filter, last ?? null, RECORDS_PER_PAGE),
-        (page) => {
-          written.push(toUtf8(isCsv ? toCsvLines(page) : toTextBlocks(page, preferences)));
-          done += page.length;
-          return pause(done, count);
-        },
-      );
-      if (done !== count) throw new UserError({ code: 'logDamaged' });
-      return { pieces: written, shots: count };
+      const prepared = await device.sharing.prepare(name, isCsv ? 'text/csv' : 'text/plain', async (append) => {
+        await append(toUtf8(isCsv ? CSV_START : textStart({ createdAt, count, filterLabels })));
+        let done = 0;
+        await eachPage(
+          (/** @type {NamedShot | undefined} */ last) =>
+            selectPage(sql, filter, last ?? null, RECORDS_PER_PAGE, selectManyNamedShots),
+          async (some) => {
+            await append(toUtf8(isCsv ? toCsvLines(some) : toTextBlocks(some, preferences)));
+            await pause((done += some.length), count);
+          },
+        );
+        if (done !== count) throw new UserError({ code: 'logDamaged' });
+      });
+      return { file: prepared, shots: count };
     });
-    const name = exportName('shots', createdAt, isCsv ? 'csv' : 'txt');
-    const isSaved = await deliver(device, { name, type: isCsv ? 'text/csv' : 'text/plain', pieces }, askIfSaved);
-    return isSaved ? { name, shots } : null;
+    return (await deliver(device, file, askIfSaved)) ? { name, shots } : null;
   };
 
 /**
@@ -104,6 +111,6 @@ export const exportReport =
     const filterLabels = listFilter(filter, await database.enqueue(selectLibrary));
     const page = toReport(statistics, { day: deviceDayOf(createdAt), filterLabels, display: getState().preferences });
     const name = exportName('report', createdAt, 'html');
-    const isSaved = await deliver(device, { name, type: 'text/html', pieces: [toUtf8(page)] }, askIfSaved);
-    return isSaved ? { name, shots: statistics.count } : null;
+    const file = await device.sharing.prepare(name, 'text/html', (append) => append(toUtf8(page)));
+    return (await deliver(device, file, askIfSaved)) ? { name, shots: statistics.count } : null;
   };

@@ -42,10 +42,9 @@ export const selectIdsInNoBackup = async (sql) =>
  */
 const markBackedUp = (sql, ids) =>
   transaction(sql, async () => {
-    await sql.run('INSERT OR IGNORE INTO backed_up_shots SELECT value FROM json_each(?)', [ids]);
+    await sql.run('INSERT OR IGNORE INTO backed_up_shots SELECT value FROM json_each(?) ORDER BY value', [ids]);
     await sql.run(
-      `DELETE FROM shots_in_no_backup
-       WHERE (SELECT id FROM shots WHERE shots.serial = shots_in_no_backup.serial) IN backed_up_shots`,
+      'DELETE FROM shots_in_no_backup WHERE serial IN (SELECT serial FROM backed_up_shots JOIN shots USING (id))',
     );
   });
 

@@ -2,18 +2,17 @@ import intersection from 'lodash/intersection';
 
 import { selectMerges } from '@/redux/changes/mergedItemsSql';
 import { listColumns, listTables } from '@/redux/database/schema';
-import { OLDEST_FIRST, selectRecords } from '@/redux/database/tables';
-import { buildJson } from '@/redux/model/formats/backupFormat';
+import { OLDEST_FIRST, selectManyRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
 import { byEntity, totalOf } from '@/redux/model/records/counts';
 import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
 import { isOptional } from '@/redux/model/records/records';
 import { listEntities } from '@/redux/transfer/job/countSql';
-import { eachPage, RECORDS_PER_PAGE, uncached } from '@/redux/transfer/job/paging';
+import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { addMemories } from './memorySql';
 
 /** @import { Sql } from '@/redux/database/database' */
-/** @import { Sha256 } from '@/redux/model/formats/backupFormat' */
+/** @import { AddMembers } from '@/redux/model/formats/backupFormat' */
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Preferences } from '@/redux/model/records/preferences' */
 /** @import { Entity } from '@/redux/model/records/records' */
@@ -29,12 +28,10 @@ const PAGES_PER_COUNT = 8;
  */
 async function countRows(sql, entity, step) {
   for (let [total, after] = [0, 0]; ;) {
-    const [{ count, last }] = await uncached(sql, () =>
-      sql.all(
-        `SELECT count(*) AS count, max(place) AS last
+    const [{ count, last }] = await sql.all(
+      `SELECT count(*) AS count, max(place) AS last
        FROM (SELECT rowid AS place FROM ${entity} NOT INDEXED WHERE rowid > ? ORDER BY rowid LIMIT ${step})`,
-        [after],
-      ),
+      [after],
     );
     [total, after] = [total + count, last];
     if (count < step) return total;
@@ -53,15 +50,16 @@ function after(entity, last) {
 }
 
 /**
- * The whole log as the `data` of a backup, from a database of any version. No save may fall between its pages.
+ * Counts a log of any version, for `addData` to read as the `data` of a backup. No save may fall before that ends.
  * @param {Sql} sql
- * @param {{ preferences: Preferences, sha256: Sha256, pause: Pause, pageSize?: number }} context
+ * @param {{ preferences: Preferences, pause: Pause, pageSize?: number }} context
  */
-export async function selectBackup(sql, { preferences, sha256, pause, pageSize = RECORDS_PER_PAGE }) {
+export async function selectBackup(sql, { preferences, pause, pageSize = RECORDS_PER_PAGE }) {
   const counts = byEntity(() => 0);
   const entities = await listEntities(sql);
   for (const entity of entities) counts[entity] = await countRows(sql, entity, pageSize * PAGES_PER_COUNT);
-  const { pieces, digest } = await buildJson(sha256, async (object) => {
+  /** @type {AddMembers} */
+  async function addData(object) {
     let done = 0;
     for (const entity of entities.filter((each) => !isOptional(each) || counts[each] > 0)) {
       const columns = (await listColumns(sql, entity)).map(({ name }) => name);
@@ -69,15 +67,14 @@ export async function selectBackup(sql, { preferences, sha256, pause, pageSize =
       /** @param {unknown} last */
       function selectAfter(last) {
         const [clauses, params] = after(entity, last);
-        return uncached(sql, () => selectRecords(sql, entity, `${clauses} LIMIT ${pageSize}`, params, keys));
+        return selectManyRecords(sql, entity, `${clauses} LIMIT ${pageSize}`, params, keys);
       }
       await object.addList(entity, (append) =>
         eachPage(
           selectAfter,
-          (/** @type {unknown[]} */ page) => {
-            append(page);
-            done += page.length;
-            return pause(done, totalOf(counts));
+          async (/** @type {unknown[]} */ records) => {
+            await append(records);
+            await pause((done += records.length), totalOf(counts));
           },
           pageSize,
         ),
@@ -87,8 +84,8 @@ export async function selectBackup(sql, { preferences, sha256, pause, pageSize =
     const tables = await listTables(sql);
     if (tables.includes('imported')) await addMemories(sql, object, pageSize);
     const merges = tables.includes('merged_items') ? await selectMerges(sql) : [];
-    if (merges.length > 0) object.addValue('mergedItems', merges);
-    object.addValue('preferences', preferences);
-  });
-  return { counts, data: pieces, checksumSha256: digest };
+    if (merges.length > 0) await object.addValue('mergedItems', merges);
+    await object.addValue('preferences', preferences);
+  }
+  return { counts, addData };
 }

@@ -19,7 +19,7 @@ const KEPT_ROWS = { quarantine: "entity IS NOT 'file'" };
  * @param {import('@/redux/model/formats/backupFormat').JsonObject} object
  */
 export async function addSideTables(sql, object, pageSize = RECORDS_PER_PAGE) {
-  object.addValue('version', await versionOf(sql));
+  await object.addValue('version', await versionOf(sql));
   for (const [table, isKept] of Object.entries(KEPT_ROWS)) {
     const query = `SELECT rowid AS _rowid, * FROM ${table} WHERE rowid > ? AND ${isKept} ORDER BY rowid LIMIT ?`;
     await object.addList(table, (append) =>

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 
 import { selectFollower } from '@/redux/changes/mergedItemsSql';
 import { findRecord } from '@/redux/database/tables';
-import { createJsonObject, toUtf8 } from '@/redux/model/formats/backupFormat';
+import { addObject, toUtf8 } from '@/redux/model/formats/backupFormat';
 import { exportName } from '@/redux/model/formats/exportName';
 import { UserError } from '@/redux/model/problems/errors';
 import { describeReasons } from '@/redux/model/problems/problems';
@@ -35,7 +35,7 @@ const GONE = /** @type {const} */ ({ code: 'quarantinedGone' });
 /**
  * @param {Sql} sql
  * @param {string} condition
- * @param {(items: QuarantineItem[]) => void | Promise<void>} visit
+ * @param {(items: QuarantineItem[]) => unknown} visit
  */
 const eachQuarantinePage = (sql, condition, visit) =>
   eachPage(
@@ -138,6 +138,22 @@ const toExported = ({ createdAt, sourceFile, entity, reason, rawJson }) => ({
 });
 
 /**
+ * @param {Sql} sql
+ * @param {string | null} id
+ * @param {import('@/redux/model/formats/backupFormat').AddText} add
+ */
+async function addItems(sql, id, add) {
+  if (id === null) {
+    return addObject(add, (file) =>
+      file.addList('items', (append) => eachQuarantinePage(sql, 'true', (page) => append(page.map(toExported)))),
+    );
+  }
+  const [item] = await sql.all('SELECT * FROM quarantine WHERE id = ?', [id]);
+  if (!item) throw new UserError(GONE);
+  await add(item.entity === 'file' ? item.rawJson : JSON.stringify({ items: [toExported(item)] }, null, 2));
+}
+
+/**
  * Shares one item, or all of them. A damaged file on its own comes back as it was, to be mended by hand.
  * @param {string | null} id
  * @returns {Thunk<Promise<unknown>>}
@@ -145,21 +161,9 @@ const toExported = ({ createdAt, sourceFile, entity, reason, rawJson }) => ({
 export const exportQuarantine =
   (id) =>
   async (_dispatch, _getState, { database, device }) => {
-    const pieces = await database.enqueue(async (sql) => {
-      if (id === null) {
-        /** @type {Uint8Array[]} */
-        const written = [];
-        const file = createJsonObject((text) => void written.push(toUtf8(text)));
-        await file.addList('items', (append) =>
-          eachQuarantinePage(sql, 'true', (page) => append(page.map(toExported))),
-        );
-        file.finish();
-        return written;
-      }
-      const [item] = await sql.all('SELECT * FROM quarantine WHERE id = ?', [id]);
-      if (!item) throw new UserError(GONE);
-      return [toUtf8(item.entity === 'file' ? item.rawJson : JSON.stringify({ items: [toExported(item)] }, null, 2))];
-    });
     const name = exportName('quarantine', new Date().toISOString(), 'json');
-    return device.sharing.share({ name, type: 'application/json', pieces });
+    const file = await database.enqueue((sql) =>
+      device.sharing.prepare(name, 'application/json', (append) => addItems(sql, id, (text) => append(toUtf8(text)))),
+    );
+    return device.sharing.share(file);
   };

@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 
 import { transaction } from '@/redux/database/database';
 import { salvage } from '@/redux/database/salvage';
-import { wrapBackup } from '@/redux/model/formats/backupFormat';
+import { writeBackup } from '@/redux/model/formats/backupFormat';
 import { exportName } from '@/redux/model/formats/exportName';
 import { holdsRecords } from '@/redux/model/formats/snapshots';
 import { UserError } from '@/redux/model/problems/errors';
@@ -12,7 +12,7 @@ import { fileOf } from '@/redux/model/values/byteFile';
 import { selectCounts } from '@/redux/transfer/job/countSql';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
-import { openSnapshot, selectContent, toPieces } from '@/redux/transfer/snapshots/snapshotFiles';
+import { openSnapshot, selectContent } from '@/redux/transfer/snapshots/snapshotFiles';
 import { mergeSnapshot } from './mergeSnapshot';
 import { mendReferences } from './standIns';
 
@@ -20,7 +20,7 @@ import { mendReferences } from './standIns';
 /** @import { Counts } from '@/redux/model/records/counts' */
 /** @import { Thunk } from '@/redux/store' */
 /** @import { OnProgress } from '@/redux/transfer/job/progress' */
-/** @import { JobContext } from '@/redux/transfer/snapshots/snapshotFiles' */
+/** @import { Content, JobContext } from '@/redux/transfer/snapshots/snapshotFiles' */
 /** @typedef {{ number: number, counts: Counts | null }} SetAside Without counts when damage hides them. */
 /** @typedef {{ shots: number, isWhole: boolean }} Salvaged `isWhole` when every record of the file could be read. */
 
@@ -35,11 +35,13 @@ export const findSetAside =
   };
 
 /**
+ * @template T
  * @param {Database} database
  * @param {SetAside} log
  * @param {JobContext} context
+ * @param {(content: Content & { createdAt: string }) => Promise<T>} write
  */
-const readSetAside = (database, { number }, context) =>
+const readSetAside = (database, { number }, context, write) =>
   database.beside((files) =>
     files.readSetAside(number, async (setAside, scratch) => {
       const gaps = new Set();
@@ -50,7 +52,8 @@ const readSetAside = (database, { number }, context) =>
       });
       const content = await selectContent(scratch, context);
       if (!holdsRecords(content)) throw new UserError({ code: 'nothingReadable' });
-      return { content, isWhole: !ENTITIES.some((entity) => gaps.has(entity)) };
+      const file = await write({ ...content, createdAt: new Date().toISOString() });
+      return { file, shots: content.counts.shots, isWhole: !ENTITIES.some((entity) => gaps.has(entity)) };
     }),
   );
 
@@ -65,8 +68,13 @@ export const bringBack =
   async (dispatch, getState, { database, device }) => {
     const name = t`Earlier log ${{ number: log.number }}`;
     const context = { ...contextOf(getState(), device, onProgress), precedes: name };
-    const { content, isWhole } = await readSetAside(database, log, context);
-    const opened = await openSnapshot(fileOf(toPieces(content, new Date().toISOString())), context);
+    const { file, isWhole } = await readSetAside(database, log, context, async (content) => {
+      /** @type {Uint8Array[]} */
+      const pieces = [];
+      await writeBackup(async (bytes) => pieces.push(bytes), device.sha256, content);
+      return fileOf(pieces);
+    });
+    const opened = await openSnapshot(file, context);
     const { outcome } = await database.enqueue((sql) =>
       guardedChange(sql, 'before_merge', context, () => mergeSnapshot(sql, opened, name, context.pace)),
     );
@@ -83,9 +91,12 @@ export const bringBack =
 export const exportSetAside =
   (log, onProgress) =>
   async (_dispatch, getState, { database, device }) => {
-    const { content, isWhole } = await readSetAside(database, log, contextOf(getState(), device, onProgress));
-    const createdAt = new Date().toISOString();
-    const name = exportName(`earlier-log-${log.number}`, createdAt, 'json');
-    await device.sharing.share({ name, type: 'application/json', pieces: wrapBackup({ createdAt, ...content }) });
-    return { shots: content.counts.shots, isWhole };
+    const context = contextOf(getState(), device, onProgress);
+    const { file, ...salvaged } = await readSetAside(database, log, context, ({ createdAt, addData }) =>
+      device.sharing.prepare(exportName(`earlier-log-${log.number}`, createdAt, 'json'), 'application/json', (append) =>
+        writeBackup(append, device.sha256, { createdAt, addData }),
+      ),
+    );
+    await device.sharing.share(file);
+    return salvaged;
   };

@@ -129,7 +129,7 @@ test('a save during a copy waits for one page at most, and the next copy holds i
 test('a copy that is being written while everything is erased does not appear afterwards', async () => {
   const app = await openApp(LARGE);
   app.onCall = async (name, [folder]) => {
-    if (name === 'files.write' && folder === 'copies') await app.dispatch(eraseEverything());
+    if (name === 'files.stream' && folder === 'copies') await app.dispatch(eraseEverything());
   };
   await app.rest();
   expect(readdirSync(join(app.folder, 'copies'))).toEqual([]);
@@ -148,8 +148,8 @@ describe('before a migration', () => {
   test('the log is copied as it was, and that copy restores', async () => {
     const calls = [];
     const app = await upgrade((name, [first]) => void calls.push(`${name} ${first}`));
-    expect(calls.filter((call) => /^files\.(write|read) copies|user_version = 2/.test(call))).toEqual([
-      'files.write copies',
+    expect(calls.filter((call) => /^files\.(stream|read) copies|user_version = 2/.test(call))).toEqual([
+      'files.stream copies',
       'files.read copies',
       expect.stringContaining('user_version = 2'),
     ]);
@@ -163,7 +163,7 @@ describe('before a migration', () => {
 
   test('a copy that fails does not keep the user from the log', async () => {
     const app = await upgrade((name) => {
-      if (name === 'files.write') throw new Error('ENOSPC');
+      if (name === 'files.stream') throw new Error('ENOSPC');
     });
     expect(await app.records()).toMatchObject(byId(records));
     expect(app.getState().toast.message).toMatch(/automatic copy.*out of storage space/);

@@ -24,9 +24,14 @@ const BACKGROUND_PAGE_SIZE = 200;
 async function takeCopy(sql, reason, context) {
   const { device } = context;
   const content = await selectContent(sql, context);
-  const id = await device.sha256((add) => add(content.checksumSha256 + content.tablesSha256));
-  if (!holdsRecords(content) || id === (await listSaved(device, COPIES))[0]?.id) return;
-  const copy = await writeSnapshot(content, { id, reason }, context);
+  if (!holdsRecords(content)) return;
+  /** @param {string[]} checksums */
+  async function idOf(checksums) {
+    const id = await device.sha256((add) => add(checksums.join('')));
+    return id === (await listSaved(device, COPIES))[0]?.id ? null : id;
+  }
+  const copy = await writeSnapshot(content, { reason, idOf }, context);
+  if (!copy) return;
   // This fails if the log changed meanwhile. It may have been erased, and then no copy must appear afterwards.
   await sql.all('SELECT 1').catch((error) => removeFile(device, copy).then(() => Promise.reject(error)));
   for (const old of surplusCopies(await listSaved(device, COPIES))) await removeFile(device, old);

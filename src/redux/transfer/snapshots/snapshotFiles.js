@@ -1,14 +1,15 @@
 // Writing and reading the file of a snapshot or an automatic copy.
 import { t } from '@lingui/core/macro';
+import sumBy from 'lodash/sumBy';
 
 import { LATEST_VERSION } from '@/redux/database/schema';
-import { buildJson, digestOfJson, toUtf8, wrapBackup } from '@/redux/model/formats/backupFormat';
+import { digestOfJson, writeBackup } from '@/redux/model/formats/backupFormat';
 import { snapshotFileName } from '@/redux/model/formats/snapshots';
 import { UserError } from '@/redux/model/problems/errors';
 import { hasData, readBackup } from '@/redux/model/readers/backupReader';
 import { parseJson } from '@/redux/model/readers/files/jsonPieces';
 import { checkRecords } from '@/redux/model/readers/plan/planRecords';
-import { eachPiece, fileOf, roomForPiece } from '@/redux/model/values/byteFile';
+import { eachPiece, partOf } from '@/redux/model/values/byteFile';
 import { nextUpdateTime } from '@/redux/model/values/time';
 import { selectBackup } from '@/redux/transfer/log/backupSql';
 import { addSideTables } from '@/redux/transfer/log/sideTables';
@@ -16,8 +17,8 @@ import { COPIES, folderOf, listSaved, SNAPSHOTS } from './shelves';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Device } from '@/redux/device/device' */
+/** @import { AddMembers, Part } from '@/redux/model/formats/backupFormat' */
 /** @import { Snapshot } from '@/redux/model/formats/snapshots' */
-/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { ByteFile } from '@/redux/model/values/byteFile' */
 
 /**
@@ -36,36 +37,35 @@ const DAMAGED = /** @type {const} */ ({ code: 'snapshotDamaged' });
 const NOT_READ_BACK = /** @type {const} */ ({ code: 'notReadBack' });
 
 /**
+ * What a snapshot will hold. The rows are read as it is written, so write it within the same queued job.
  * @param {Sql} sql
  * @param {JobContext} context
  */
-export async function selectContent(sql, { device: { sha256 }, preferences, pace, pageSize }) {
-  const backup = await selectBackup(sql, { preferences, sha256, pageSize, pause: pace(t`Taking a snapshot`) });
-  const tables = await buildJson(sha256, (object) => addSideTables(sql, object, pageSize));
-  return { ...backup, tables: tables.pieces, tablesSha256: tables.digest };
+export async function selectContent(sql, { preferences, pace, pageSize }) {
+  /** @type {AddMembers} */
+  const addTables = (object) => addSideTables(sql, object, pageSize);
+  return { ...(await selectBackup(sql, { preferences, pageSize, pause: pace(t`Taking a snapshot`) })), addTables };
 }
 
 /**
- * A backup, with the side tables after its `data`.
- * @param {Content} content
- * @param {string} createdAt
- */
-export const toPieces = ({ tables, tablesSha256, ...backup }, createdAt) =>
-  wrapBackup({ createdAt, ...backup }, [toUtf8(`,"tablesSha256":"${tablesSha256}","tables":`), ...tables]);
-
-/**
  * @param {ByteFile} stored
- * @param {ByteFile} written
- * @param {Pause} pause
+ * @param {Part[]} parts All that was written.
+ * @param {JobContext} context
  */
-async function checkSame(stored, written, pause) {
-  if (stored.size !== written.size) throw new UserError(NOT_READ_BACK);
-  const room = roomForPiece(stored);
-  await eachPiece(written, async (expected, start) => {
-    const found = await stored.slice(start, start + expected.length, room);
-    for (let at = 0; at < expected.length; at += 1) if (found[at] !== expected[at]) throw new UserError(NOT_READ_BACK);
-    await pause(start, written.size);
-  });
+async function checkParts(stored, parts, { device, pace }) {
+  if (stored.size !== sumBy(parts, 'size')) throw new UserError(NOT_READ_BACK);
+  const pause = pace(t`Reading the snapshot back`);
+  let from = 0;
+  for (const { size, digest } of parts) {
+    const found = await device.sha256((add) =>
+      eachPiece(partOf(stored, from, size), async (piece, start) => {
+        await add(piece);
+        await pause(from + start, stored.size);
+      }),
+    );
+    if (found !== digest) throw new UserError(NOT_READ_BACK);
+    from += size;
+  }
 }
 
 /** @param {Device} device @param {Snapshot} snapshot */
@@ -77,19 +77,27 @@ export const removeFile = ({ files }, snapshot) => files.remove(folderOf(snapsho
 /**
  * Writes the file and reads it back. A failure leaves none.
  * @param {Content} content
- * @param {Pick<Snapshot, 'id' | 'reason'>} naming
+ * @param {{ reason: Snapshot['reason'], idOf: (checksums: string[]) => Promise<string | null> }} naming
+ *   Without an id, the file is not kept.
  * @param {JobContext} context
- * @returns {Promise<Snapshot>}
  */
-export async function writeSnapshot(content, naming, { device, pace, precedes }) {
+export async function writeSnapshot({ counts, ...content }, { reason, idOf }, context) {
+  const { device, precedes } = context;
   // A clock that was set back must not make the new file the first to be pruned.
   const createdAt = nextUpdateTime((await listSaved(device, SNAPSHOTS, COPIES))[0]?.createdAt);
-  const facts = { ...naming, createdAt, counts: content.counts, precedes };
-  const snapshot = { ...facts, filePath: snapshotFileName(facts) };
-  const pieces = toPieces(content, createdAt);
+  let written = /** @type {{ snapshot: Snapshot, parts: Part[] } | null} */ (null);
+  await device.files.stream(folderOf({ reason }), async (append) => {
+    const { checksums, parts } = await writeBackup(append, device.sha256, { createdAt, ...content });
+    const id = await idOf(checksums);
+    if (id === null) return null;
+    const facts = { id, reason, createdAt, counts, precedes };
+    written = { snapshot: { ...facts, filePath: snapshotFileName(facts) }, parts };
+    return written.snapshot.filePath;
+  });
+  if (!written) return null;
+  const { snapshot, parts } = written;
   try {
-    await device.files.write(folderOf(snapshot), snapshot.filePath, pieces);
-    await checkSame(await readSnapshot(device, snapshot), fileOf(pieces), pace(t`Reading the snapshot back`));
+    await checkParts(await readSnapshot(device, snapshot), parts, context);
   } catch (error) {
     await removeFile(device, snapshot).catch(() => {});
     throw error;

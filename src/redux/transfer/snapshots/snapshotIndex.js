@@ -32,7 +32,8 @@ export async function takeSnapshot(sql, reason, context) {
   const content = await selectContent(sql, context);
   let snapshot;
   try {
-    snapshot = await writeSnapshot(content, { id: context.device.newId(), reason }, context);
+    const idOf = async () => context.device.newId();
+    snapshot = /** @type {Snapshot} */ (await writeSnapshot(content, { reason, idOf }, context));
     await indexSnapshot(sql, snapshot);
     return snapshot;
   } catch (error) {

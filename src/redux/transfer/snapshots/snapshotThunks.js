@@ -1,7 +1,7 @@
 import { api } from '@/redux/api';
 import { snapshotExportName } from '@/redux/model/formats/exportName';
 import { UserError } from '@/redux/model/problems/errors';
-import { readPieces } from '@/redux/model/values/byteFile';
+import { eachPiece } from '@/redux/model/values/byteFile';
 import { contextOf } from '@/redux/transfer/job/jobContext';
 import { listSaved, SNAPSHOTS } from './shelves';
 import { readSnapshot } from './snapshotFiles';
@@ -32,12 +32,13 @@ export const takeManualSnapshot =
  */
 export const exportSnapshot =
   (snapshot) =>
-  async (_dispatch, _getState, { device }) =>
-    device.sharing.share({
-      name: snapshotExportName(snapshot),
-      type: 'application/json',
-      pieces: await readPieces(await readSnapshot(device, snapshot)),
-    });
+  async (_dispatch, _getState, { device }) => {
+    const stored = await readSnapshot(device, snapshot);
+    const name = snapshotExportName(snapshot);
+    return device.sharing.share(
+      await device.sharing.prepare(name, 'application/json', (append) => eachPiece(stored, append)),
+    );
+  };
 
 /** @returns {Thunk<Promise<Snapshot[]>>} */
 export const findSnapshots =

@@ -1,0 +1,31 @@
+import memoize from 'lodash/memoize';
+
+import { oneAtATime } from '@/redux/model/values/oneAtATime';
+
+/** @typedef {(append: import('@/redux/model/values/byteFile').Append) => Promise<string | null>} FillAndName Gives the file's name, or null to drop it. */
+/** @typedef {(folder: string, fill: FillAndName) => Promise<void>} Stream */
+
+/**
+ * A folder has one unfinished file, so its writes take turns, and the next reuses what a kill left.
+ * Folders never wait for each other: a copy waits for the database, which a snapshot may be holding.
+ * @param {Stream} writeWhole
+ * @param {(folder: string) => Promise<void>} removeFolder
+ */
+export function writersOn(writeWhole, removeFolder) {
+  const turnsIn = memoize((/** @type {string} */ _folder) => oneAtATime());
+  /** @type {Stream} */
+  const stream = (folder, fill) => turnsIn(folder)(() => writeWhole(folder, fill));
+  return {
+    stream,
+
+    /** @type {(folder: string, name: string, pieces: Uint8Array[]) => Promise<void>} */
+    write: (folder, name, pieces) =>
+      stream(folder, async (append) => {
+        for (const piece of pieces) await append(piece);
+        return name;
+      }),
+
+    /** @type {typeof removeFolder} */
+    removeFolder: (folder) => turnsIn(folder)(() => removeFolder(folder)),
+  };
+}
