@@ -19,7 +19,7 @@ import { eachChunk } from '@/redux/model/values/eachChunk';
 const BACKUP_FORMAT = 'espresso-log-backup';
 export const SCHEMA_VERSION = 1;
 
-const RECORDS_PER_PIECE = 200;
+const RECORDS_PER_PIECE = 100;
 
 /** @param {string} text */
 export const toUtf8 = (text) => new TextEncoder().encode(text);
