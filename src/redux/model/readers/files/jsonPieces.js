@@ -14,6 +14,18 @@ import { createBracketFinder } from './jsonBrackets';
 /** A record with all its parts holds fewer lists and objects than this. */
 const CONTAINERS_PER_RECORD = 20;
 
+/**
+ * Equal texts are two in memory until one takes the other's place. Shot after shot names the same bean and equipment,
+ * whose ids would be a third of a preview.
+ * @param {any} record Changed in place.
+ * @param {any} before
+ */
+function shareTexts(record, before) {
+  if (typeof record !== 'object' || !before) return;
+  for (const key in record)
+    if (typeof before[key] === 'string' && record[key] === before[key]) record[key] = before[key];
+}
+
 /** @param {number} mostRecords In all outer lists together. */
 export function createJsonParser(mostRecords) {
   const findBrackets = createBracketFinder();
@@ -41,7 +53,10 @@ export function createJsonParser(mostRecords) {
     const added = list.length === 0 ? parse(`[${waiting}${text}`) : parse(`[null${waiting}${text}`)?.slice(1);
     waiting = '';
     checkRecordCount((records += added?.length ?? 0), mostRecords);
-    for (const record of added ?? []) list.push(record);
+    for (const record of added ?? []) {
+      shareTexts(record, list[list.length - 1]);
+      list.push(record);
+    }
   }
 
   /** @param {string} piece */
