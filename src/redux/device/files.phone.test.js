@@ -118,6 +118,16 @@ describe('SHA-256', () => {
     expect([RNFS.hash.mock.calls.length, readdirSync(SCRATCH), handles.count]).toEqual([2, [], 0]);
   });
 
+  test('is done with bytes once they are added', async () => {
+    const digest = await sha256(async (add) => {
+      for (const bytes of TEXTS.map((text) => Buffer.from(text))) {
+        await add(bytes);
+        bytes.fill(0);
+      }
+    });
+    expect(digest).toBe(expectedOf(TEXTS));
+  });
+
   test('takes bytes and text alike', async () => {
     for (const texts of [TEXTS, MANY]) {
       const mixed = texts.map((text, index) => (index % 2 ? Buffer.from(text) : text));

@@ -35,7 +35,8 @@ const writeWhole = (folder, fill) =>
   withWorker(async (take) => {
     try {
       await take('start', [APP_FOLDER, folder, UNFINISHED]);
-      const name = await fill((bytes) => take('append', bytes));
+      // A copy of each piece would stay in memory until the worker's next collection of garbage.
+      const name = await fill((bytes) => take('append', bytes, [/** @type {ArrayBuffer} */ (bytes.buffer)]));
       if (name === null) return;
       await remove(folder, name);
       await take('finish', name);

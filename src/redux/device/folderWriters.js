@@ -21,7 +21,7 @@ export function writersOn(writeWhole, removeFolder) {
     /** @type {(folder: string, name: string, pieces: Uint8Array[]) => Promise<void>} */
     write: (folder, name, pieces) =>
       stream(folder, async (append) => {
-        for (const piece of pieces) await append(piece);
+        for (const piece of pieces) await append(new Uint8Array(piece));
         return name;
       }),
 

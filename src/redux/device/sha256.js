@@ -10,15 +10,16 @@ const MOST_HELD_LENGTH = 2_000_000;
 /** @type {import('@/redux/model/formats/backupFormat').Sha256} */
 export const sha256 = (fill) =>
   withLongHash(async (long) => {
-    /** @type {(string | Uint8Array)[]} */
+    /** @type {Uint8Array[]} */
     const held = [];
     let length = 0;
     const isLong = () => length > MOST_HELD_LENGTH;
     await fill((piece) => {
-      held.push(piece);
       length += piece.length;
-      return isLong() && Promise.all(held.splice(0).map(long.add));
+      if (isLong()) return Promise.all([...held.splice(0), piece].map(long.add));
+      // Bytes are the caller's again once they are added.
+      held.push(new Uint8Array(toBytes(piece)));
     });
     if (isLong()) return long.digest();
-    return toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, joinBytes(held.map(toBytes)))));
+    return toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, joinBytes(held))));
   });

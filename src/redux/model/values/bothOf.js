@@ -4,4 +4,7 @@
  * @param {A} first
  * @param {B} second
  */
-export const bothOf = (first, second) => Promise.allSettled([first, second]).then(() => Promise.all([first, second]));
+export async function bothOf(first, second) {
+  await Promise.all([first, second].map((one) => Promise.resolve(one).catch(() => {})));
+  return Promise.all([first, second]);
+}

@@ -7,7 +7,11 @@ import { bothOf } from './bothOf';
  * @property {(start: number, end: number) => Promise<Uint8Array>} slice Shorter where the file ends sooner.
  */
 
-/** @typedef {(bytes: Uint8Array) => Promise<unknown>} Append Adds to the end of a file. Await it before the next. */
+/**
+ * Adds to the end of a file. Await it before the next. It may take the bytes' whole buffer away.
+ * @typedef {(bytes: Uint8Array) => Promise<unknown>} Append
+ */
+
 /** @typedef {(append: Append) => Promise<unknown>} Fill Writes a file from its start to its end. */
 
 /** @param {Uint8Array} bytes */
