@@ -1,10 +1,12 @@
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
+
 const RECORDS_PER_PAUSE = 100;
 
 /**
  * Visits every item, and lets the screen draw in between.
  * @template T
  * @param {T[]} items
- * @param {import('@/redux/model/readers/files/fileLimits').Pause} pause
+ * @param {Pause} pause
  * @param {(item: T, index: number) => void} visit
  */
 export async function eachWithPauses(items, pause, visit) {
@@ -13,4 +15,30 @@ export async function eachWithPauses(items, pause, visit) {
     const end = Math.min(start + RECORDS_PER_PAUSE, items.length);
     for (let index = start; index < end; index += 1) visit(items[index], index);
   }
+}
+
+/**
+ * @template T, U
+ * @param {T[]} items
+ * @param {Pause} pause
+ * @param {(item: T) => U} map
+ */
+export async function mapWithPauses(items, pause, map) {
+  /** @type {U[]} */
+  const mapped = [];
+  await eachWithPauses(items, pause, (item) => mapped.push(map(item)));
+  return mapped;
+}
+
+/**
+ * @template T
+ * @param {T[]} items
+ * @param {Pause} pause
+ * @param {(item: T) => unknown} isKept
+ */
+export async function filterWithPauses(items, pause, isKept) {
+  /** @type {T[]} */
+  const kept = [];
+  await eachWithPauses(items, pause, (item) => isKept(item) && kept.push(item));
+  return kept;
 }

@@ -1,7 +1,7 @@
 // Finds the shots, or the items in quarantine, of rows whose ids are not known.
 import uniqBy from 'lodash/uniqBy';
 
-import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId } from '@/redux/model/values/ids';
 import { addDays } from '@/redux/model/values/time';
 import { seenIn, seenInQuarantined } from './memory';
@@ -115,14 +115,17 @@ export async function findCorrections(matches, context) {
   const { keys, rejectedIds, local, pause } = context;
   const quarantined = new Map((await local.quarantinedRows()).map((raw) => [raw.id, raw]));
   for (const id of rejectedIds) quarantined.delete(id);
-  for (const match of matches) if (quarantined.delete(match.record.id)) match.itemId = match.record.id;
+  await eachWithPauses(matches, pause, (match) => {
+    if (quarantined.delete(match.record.id)) match.itemId = match.record.id;
+  });
 
   const findUnknown = () =>
-    matches.filter(({ localId, itemId, record }) => !localId && !itemId && isStableId(record.id));
-  const [known, unknown] = [matches.filter(({ localId }) => localId), findUnknown()];
-  await tellSharedIdsApart(known, local);
+    filterWithPauses(matches, pause, ({ localId, itemId, record }) => !localId && !itemId && isStableId(record.id));
+  const [known, unknown] = [matches.filter(({ localId }) => localId), await findUnknown()];
+  await tellSharedIdsApart(known, local, pause);
   const shuffled = findShuffled(matches);
   if (unknown.length + shuffled.length === 0) return [];
+  await pause(1, 1);
   const formers = await toFormers(await findUnclaimed(known, unknown, context), context);
   await eachWithPauses([...quarantined.values()], pause, (raw) => {
     const seen = seenInQuarantined('shots', raw, keys);
@@ -132,7 +135,12 @@ export async function findCorrections(matches, context) {
   const held = new Map(known.filter(({ spareId }) => spareId).map((match) => [match, String(match.localId)]));
   const twins = await toFormers(releaseTwins(known, [...unknown, ...shuffled, ...formers]), context);
 
-  const rows = findUnknown().map((match) => ({ id: match.id, seen: match.seen, place: placeOf(match.record), match }));
+  const rows = (await findUnknown()).map((match) => ({
+    id: match.id,
+    seen: match.seen,
+    place: placeOf(match.record),
+    match,
+  }));
   const pairs = await pairRows(rows, [...formers, ...twins], context);
   for (const { match } of rows) {
     const { former, isSure, isRedated } = pairs.get(match.id) ?? {};

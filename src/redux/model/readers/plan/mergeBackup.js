@@ -2,7 +2,7 @@
 import pick from 'lodash/pick';
 
 import { ENTITIES, isLibraryKind } from '@/redux/model/records/records';
-import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
 import { STAND_IN_TIME } from '@/redux/model/values/time';
 import { findOvertaken } from './bulkChanges';
 import { inLocalIds } from './inLocalIds';
@@ -95,13 +95,16 @@ export async function mergeBackup(checked, local, pause, answers) {
     'shots',
     inFile.map(({ id }) => id),
   );
-  const toCompare = arrivals.shots.filter(
+  const toCompare = await filterWithPauses(
+    arrivals.shots,
+    pause,
     ({ record: { id, updatedAt, isPersonalBest }, isFirstMeeting }) =>
       times.has(id) && (isPersonalBest || isFirstMeeting || times.get(id) !== updatedAt),
   );
   const shots = await local.shots([...toCompare.map(({ record }) => record), ...local.bests].map(({ id }) => id));
   const stored = { ...local.library, shots };
   const markTimes = findMarkTimes(inFile, shots, local.bests);
+  await pause(1, 1);
   const overtaken = await findOvertaken(arrivals, stored, local);
   const bags = new Set([null, ...local.library.beans.keys(), ...arrivals.beans.map(({ record }) => record.id)]);
 

@@ -1,7 +1,7 @@
 // Merges a table or another app's log, which may have been imported before in another version.
 import omit from 'lodash/omit';
 
-import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { stableId } from '@/redux/model/values/ids';
 import { createBagFinder } from './bagInUse';
 import { createNeedTest, createRepointer } from './itemReferences';
@@ -24,14 +24,18 @@ import { contentKeys, isBlank } from './versions';
 /**
  * A field that is blank in every row is taken for a column that the file does not have.
  * @param {CheckedRecords} checked
+ * @param {Pause} pause
  */
-const keysInFile = ({ records, hasDates }) =>
-  contentKeys('shots').filter(
-    (key) =>
-      key !== 'utcOffsetMinutes' &&
-      (key !== 'pulledAt' || hasDates) &&
-      records.shots.some((/** @type {Values} */ shot) => !isBlank(shot[key])),
-  );
+async function keysInFile({ records, hasDates }, pause) {
+  const keys = [];
+  for (const key of contentKeys('shots').filter(
+    (each) => each !== 'utcOffsetMinutes' && (each !== 'pulledAt' || hasDates),
+  )) {
+    await pause(1, 1);
+    if (records.shots.some((/** @type {Values} */ shot) => !isBlank(shot[key]))) keys.push(key);
+  }
+  return keys;
+}
 
 /**
  * @param {CheckedRecords} checked
@@ -45,17 +49,18 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
   const { isOurCsv, table } = checked;
   const items = await recallItems(checked, local);
   const rejectedIds = checked.rejected.map(({ itemId }) => itemId);
-  const context = { keys: keysInFile(checked), isOurCsv, table, rejectedIds, local, pause };
-  const { shots, left } = await recogniseShots(checked.records.shots.map(createRepointer(items)), context);
+  const context = { keys: await keysInFile(checked, pause), isOurCsv, table, rejectedIds, local, pause };
+  const records = await mapWithPauses(checked.records.shots, pause, createRepointer(items));
+  const { shots, left } = await recogniseShots(records, context);
   const unmatched = items.filter(({ localId }) => !localId);
   await findRenamedItems(items, shots, local);
   if (isOurCsv) await doubtRenames(items, shots, local);
-  for (const match of shots) match.ownLength = table?.rows.get(match.record.id)?.ownLength;
+  await eachWithPauses(shots, pause, (match) => (match.ownLength = table?.rows.get(match.record.id)?.ownLength));
   /** @param {Match} match */
   const asSaid = (match) => (table && match.entity === 'shots' ? keepUnsaid(match, table) : match);
   const renamed = unmatched.filter(({ localId }) => localId);
   const source =
-    confirmSameFile(shots, renamed, left, asSaid) ??
+    (await confirmSameFile(shots, renamed, left, asSaid, pause)) ??
     stableId(JSON.stringify([shots[0]?.seen, shots.at(-1)?.seen])).slice(0, 8);
   const bags = createBagFinder(local.library.beans, checked.records.beans);
   /** @type {Merged} */

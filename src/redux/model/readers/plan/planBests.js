@@ -12,16 +12,16 @@
  */
 export function planBests(steps, localBests) {
   /** @type {Values[]} */
-  const released = steps.flatMap(({ before, after }) =>
-    before?.isPersonalBest && after && after.beanId !== before.beanId ? { ...before, isPersonalBest: false } : [],
-  );
+  const released = steps
+    .filter(({ before, after }) => before?.isPersonalBest && after && after.beanId !== before.beanId)
+    .map(({ before }) => ({ ...before, isPersonalBest: false }));
   const staying = new Map(localBests.map(({ beanId, id }) => [beanId, id]));
   for (const { beanId } of released) staying.delete(beanId);
 
   // A mark that was given within another bean than the shot ends up in says nothing of this one.
-  const claims = steps.flatMap(({ claimsBest, record, before, after = before }) =>
-    claimsBest && after && after.beanId === record.beanId ? after : [],
-  );
+  const claims = steps
+    .filter(({ claimsBest }) => claimsBest)
+    .flatMap(({ record, before, after = before }) => (after && after.beanId === record.beanId ? after : []));
   /** @type {Map<string, Values>} */
   const latest = new Map();
   for (const shot of claims) {

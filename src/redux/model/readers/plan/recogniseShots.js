@@ -1,5 +1,5 @@
 // Finds the local shot of each row: from memory, by its id, or as the correction of a row that has left the file.
-import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { eachWithPauses, filterWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId, stableId } from '@/redux/model/values/ids';
 import { findCorrections } from './findCorrections';
 import { seenInRow } from './keepUnsaid';
@@ -26,7 +26,7 @@ async function findById(matches, { isOurCsv, local, pause }) {
   const linked = isOurCsv ? await findLinkedShots(local) : undefined;
   /** @param {Match} match */
   const localIdOf = ({ id, record }) => memories.get(id)?.localId ?? linked?.get(record.id) ?? record.id;
-  const times = await local.updateTimes('shots', matches.map(localIdOf));
+  const times = await local.updateTimes('shots', await mapWithPauses(matches, pause, localIdOf));
   // A row that was finished leaves its id to the next unfinished one like it.
   const doubtful = isOurCsv ? [] : matches.map(({ id }) => id).filter((id) => times.has(id) && !memories.has(id));
   const others = (await local.recallOf('shots', doubtful.filter(isStableId))).filter(({ id }) => isStableId(id));
@@ -60,7 +60,11 @@ export async function recogniseShots(records, context) {
   await findById(matches, context);
   const left = await findCorrections(matches, context);
 
-  const changed = matches.filter((match) => match.localId && !match.isGone && !match.before && !isAsSeen(match));
+  const changed = await filterWithPauses(
+    matches,
+    pause,
+    (match) => match.localId && !match.isGone && !match.before && !isAsSeen(match),
+  );
   const shots = await local.shots(changed.map(({ localId }) => String(localId)));
   for (const match of changed) match.before = shots.get(String(match.localId));
   return { shots: matches, left };

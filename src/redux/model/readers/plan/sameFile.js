@@ -4,6 +4,7 @@ import difference from 'lodash/difference';
 import memoize from 'lodash/memoize';
 
 import { REFERENCE_KEYS } from '@/redux/model/records/records';
+import { mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId, stableId } from '@/redux/model/values/ids';
 import { isSame, seenIn } from './memory';
 import { EQUIPMENT_KEYS, hasClock } from './pairRows';
@@ -49,13 +50,16 @@ function testimonyOf(match, renamedHere) {
  * @param {ItemMatch[]} renamed The items that were found by their rows. Changed in place.
  * @param {string[]} left The source of each shot whose row has left the file.
  * @param {(match: Match) => Match} asSaid
- * @returns {string | undefined} The source that this file is a version of.
+ * @param {import('@/redux/model/readers/files/fileLimits').Pause} pause
+ * @returns {Promise<string | undefined>} The source that this file is a version of.
  */
-export function confirmSameFile(shots, renamed, left, asSaid) {
+export async function confirmSameFile(shots, renamed, left, asSaid, pause) {
   const renamedHere = new Set(renamed.filter(({ guess }) => !guess).map(({ localId }) => localId));
-  const witnesses = shots
-    .filter(({ localId }) => localId)
-    .map((match) => ({ match, ...testimonyOf(asSaid(match), renamedHere) }));
+  const known = shots.filter(({ localId }) => localId);
+  const witnesses = await mapWithPauses(known, pause, (match) => ({
+    match,
+    ...testimonyOf(asSaid(match), renamedHere),
+  }));
   const balances = countBy(left);
   for (const source in balances) balances[source] *= -1;
   let whole = -left.length;

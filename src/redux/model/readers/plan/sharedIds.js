@@ -3,6 +3,7 @@
 import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 
+import { filterWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId, stableId } from '@/redux/model/values/ids';
 import { isAsSeen, isSame } from './memory';
 
@@ -31,9 +32,10 @@ async function recallSpares(rows, local) {
  * Gives each row the shot that it equals, or else that of the sheet from which most of the other rows came.
  * @param {Match[]} known Changed in place.
  * @param {LocalLog} local
+ * @param {import('@/redux/model/readers/files/fileLimits').Pause} pause
  */
-export async function tellSharedIdsApart(known, local) {
-  const changed = known.filter((match) => isStableId(match.id) && !isAsSeen(match));
+export async function tellSharedIdsApart(known, local, pause) {
+  const changed = await filterWithPauses(known, pause, (match) => isStableId(match.id) && !isAsSeen(match));
   const spares = await recallSpares(changed, local);
   if (spares.size === 0) return;
 

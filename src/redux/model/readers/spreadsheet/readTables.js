@@ -80,10 +80,8 @@ async function findBrews(sorted, asking) {
   const rows = await withoutTemplateRows(await withoutTotals(sorted, asking), asking);
   await repeatCells(rows, asking);
   applyHeadings(rows, asking);
-  for (const key of /** @type {const} */ (['date', 'bean'])) {
-    await asking.pause(1, 1);
-    fillDown(rows, key, asking);
-  }
+  await fillDown(rows, 'date', asking);
+  await fillDown(rows, 'bean', asking);
   return rows.filter(({ role }) => role === 'shot');
 }
 
@@ -116,6 +114,7 @@ async function readTables(tables, layouts, answers, { library, pause }) {
   const others = await findOtherBrews(brews, asking);
   const shotRows = brews.filter((row) => !others.has(row));
   if (!isAsking(questions, /^headings/)) askBean(shotRows, questions);
+  await pause(1, 1);
   const valuesOf = createRowFitter(shotRows);
   // The other brews are dated too, since each row tells the next one its year.
   const dated = (await dateRows(brews, asking))?.filter(({ row }) => !others.has(row));

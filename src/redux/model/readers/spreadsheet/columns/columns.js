@@ -8,6 +8,7 @@ import { isAmount, isBlank, splitPair, withoutAsides } from '@/redux/model/reade
 import { isDitto } from '@/redux/model/readers/spreadsheet/notation/dittos';
 import { namesField, readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { loneCellOf, usualLengthOf } from '@/redux/model/readers/spreadsheet/tables/headerRows';
+import { filterWithPauses } from '@/redux/model/values/eachWithPauses';
 import { TARGETS } from './targets';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -108,9 +109,10 @@ function columnsAt(label, index, rows) {
 /**
  * @param {Table[]} tables With one header.
  * @param {(columns: Column[]) => Pick<Layout, 'matches' | 'doubts' | 'isExact'>} match
- * @returns {Layout}
+ * @param {Pause} pause
+ * @returns {Promise<Layout>}
  */
-function toLayout(tables, match) {
+async function toLayout(tables, match, pause) {
   const [{ labels, sheet }] = tables;
   const rows = tables.flatMap((table) => table.rows);
   const usualLength = usualLengthOf(rows.slice(0, SAMPLE_SIZE).map(({ cells }) => cells));
@@ -120,7 +122,10 @@ function toLayout(tables, match) {
     : rows.reduce((most, { cells }) => Math.max(most, cells.length), labels.length);
   if (width > MOST_COLUMNS) throw new UserError({ code: 'tooManyColumns', most: MOST_COLUMNS });
   // A title says nothing of what its column holds.
-  const sampled = width > 2 ? rows.filter(({ cells, isCard }) => !isCard && loneCellOf(cells, labels) === null) : rows;
+  const sampled =
+    width > 2
+      ? await filterWithPauses(rows, pause, ({ cells, isCard }) => !isCard && loneCellOf(cells, labels) === null)
+      : rows;
   const columns = Array.from({ length: width }, (_, index) => columnsAt(labels[index] ?? '', index, sampled)).flat();
   return { tables, width, usualLength, columns, ...match(columns) };
 }
@@ -135,7 +140,7 @@ export async function findLayouts(tables, match, pause) {
   if (groups.length > MOST_HEADERS) throw new UserError({ code: 'tooManyHeaders', most: MOST_HEADERS });
   const layouts = [];
   for (const group of groups) {
-    layouts.push(toLayout(group, match));
+    layouts.push(await toLayout(group, match, pause));
     await pause(layouts.length, groups.length);
   }
   return layouts;

@@ -2,8 +2,8 @@
 import { t } from '@lingui/core/macro';
 
 import { isDitto } from '@/redux/model/readers/spreadsheet/notation/dittos';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 
-/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Asking, LogRow } from './rows' */
 
 const KEYS = /** @type {const} */ ({ date: 'pulledAt', bean: 'beanName' });
@@ -27,11 +27,12 @@ const WORDS = {
  * Calls `visit` with each row and the nearest value above it in its sheet. A table without the column has only its headings.
  * @param {LogRow[]} rows
  * @param {keyof KEYS} key
+ * @param {Asking['pause']} pause
  * @param {(row: LogRow, above: string) => void} visit
  */
-function eachWithAbove(rows, key, visit) {
+function eachWithAbove(rows, key, pause, visit) {
   let above = '';
-  rows.forEach((row, index) => {
+  return eachWithPauses(rows, pause, (row, index) => {
     const previous = rows[index - 1];
     if (row.sheet !== previous?.sheet || (row.layout !== previous.layout && !row.layout.matches[KEYS[key]])) above = '';
     if (row.role === 'shot' && !row.layout.isExact) visit(row, above);
@@ -44,11 +45,11 @@ function eachWithAbove(rows, key, visit) {
  * value twice running by then may mean something else by leaving it out.
  * @param {LogRow[]} rows
  * @param {keyof KEYS} key
- * @param {Questions} questions
+ * @param {Asking} asking
  */
-function repeatsAbove(rows, key, questions) {
+async function repeatsAbove(rows, key, { questions, pause }) {
   let [hasBlank, hasRepeat] = [false, false];
-  eachWithAbove(rows, key, (row, above) => {
+  await eachWithAbove(rows, key, pause, (row, above) => {
     if (hasBlank || !above || !row.layout.matches[KEYS[key]]) return;
     hasBlank = row[key] === '';
     hasRepeat ||= row[key] === above;
@@ -67,10 +68,11 @@ function repeatsAbove(rows, key, questions) {
  * @param {keyof KEYS} key
  * @param {Asking} asking
  */
-export function fillDown(rows, key, { questions, notices }) {
-  const fillsBlanks = repeatsAbove(rows, key, questions);
+export async function fillDown(rows, key, asking) {
+  const { notices, pause } = asking;
+  const fillsBlanks = await repeatsAbove(rows, key, asking);
   const { taken } = WORDS[key]();
-  eachWithAbove(rows, key, (row, above) => {
+  await eachWithAbove(rows, key, pause, (row, above) => {
     const cell = row[key];
     const repeats = cell === '' ? fillsBlanks || !row.layout.matches[KEYS[key]] : isDitto(cell);
     if (!above || !repeats) return;

@@ -80,6 +80,7 @@ export async function dateRows(rows, { questions, notices, pause }) {
     : t`One table has no dates. Which day are its shots from?`;
   const onlyDay = rows.some(lacksDate) ? questions.ask({ id: 'date', prompt, kind: 'day' }) : null;
   if (!order) return null;
+  await pause(1, 1);
 
   /** @type {DatedRow[][]} */
   const sheets = [];
