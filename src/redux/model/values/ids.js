@@ -21,3 +21,9 @@ export const isStableId = (id) => /^\w{8}-\w{4}-8\w{3}-8\w00-0000\w{8}$/.test(id
 
 /** @param {string} text */
 export const isId = (text) => /^[\w-]{1,64}$/.test(text);
+
+/**
+ * @template {{ id: string }} T
+ * @param {T[]} records
+ */
+export const byId = (records) => new Map(records.map((record) => [record.id, record]));

@@ -8,7 +8,7 @@ import { selectLibrary, selectUsage } from '@/redux/library/librarySql';
 import { createFollower, withItemsOf } from '@/redux/model/records/merges';
 import { LIBRARY_LISTS } from '@/redux/model/records/records';
 import { eachChunk } from '@/redux/model/values/eachChunk';
-import { isStableId } from '@/redux/model/values/ids';
+import { byId, isStableId } from '@/redux/model/values/ids';
 import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { selectMemories } from './memorySql';
 
@@ -17,12 +17,6 @@ import { selectMemories } from './memorySql';
 /** @import { Pace } from '@/redux/transfer/job/progress' */
 
 const LISTED = '(SELECT value FROM json_each(?))';
-
-/**
- * @template {{ id: string }} T
- * @param {T[]} rows
- */
-const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 /**
  * The log as a plan sees it. Use it within the queued job that made it.

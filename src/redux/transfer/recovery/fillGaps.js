@@ -9,6 +9,7 @@ import { problemOf } from '@/redux/model/problems/errors';
 import { byEntity } from '@/redux/model/records/counts';
 import { withBulkChanges } from '@/redux/model/records/edits';
 import { ENTITIES, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { byId } from '@/redux/model/values/ids';
 import { COPIES, listSaved, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
 import { openSnapshot, readSnapshot } from '@/redux/transfer/snapshots/snapshotFiles';
 import { mergeSnapshot } from './mergeSnapshot';
@@ -85,11 +86,10 @@ export async function fillGaps(sql, damaged, gaps, context) {
   const copy = await openNewest(context);
   if (!copy) return null;
   const { records, memories } = copy.checked;
-  /** @param {{ id: string }[]} list */
-  const byId = (list) => new Map(list.map((record) => [record.id, record]));
   const library = await selectLibrary(sql);
-  const here = byEntity((entity) => byId(entity === 'shots' ? [] : library[entity]));
-  const inCopy = byEntity((entity) => byId(entity === 'shots' ? [] : records[entity]));
+  /** @param {Record<string, { id: string }[]>} lists */
+  const itemsOf = (lists) => byEntity((entity) => byId(entity === 'shots' ? [] : lists[entity]));
+  const [here, inCopy] = [itemsOf(library), itemsOf(records)];
 
   const lost = byEntity(() => new Map());
   for (const entity of ENTITIES.filter((each) => gaps.has(each))) {
