@@ -4,7 +4,8 @@ import { t } from '@lingui/core/macro';
 import { LIMITS } from '@/redux/model/values/limits';
 import { formatCount } from '@/redux/model/values/text';
 
-const MEGABYTES = LIMITS.fileBytes / 1_000_000;
+/** @param {number} bytes */
+const inMegabytes = (bytes) => formatCount(bytes / 1_000_000);
 
 /** @param {string} sentence */
 const withWhatToBring = (sentence) =>
@@ -15,8 +16,11 @@ const withHowToSave = (sentence) =>
   `${sentence} ${t`Save it as an Excel workbook (.xlsx) without a password, or as "CSV UTF-8", and choose that file.`}`;
 
 export const FILE_PROBLEMS = {
-  fileTooLarge: () => t`This file is larger than the limit of ${MEGABYTES} MB.`,
-  unzippedTooLarge: () => t`Unzipped, this file is larger than the limit of ${MEGABYTES} MB.`,
+  /** @param {{ most: number }} values */
+  fileTooLarge: ({ most }) => t`This file is larger than the limit of ${{ MEGABYTES: inMegabytes(most) }} MB.`,
+  /** @param {{ most: number }} values */
+  unzippedTooLarge: ({ most }) =>
+    t`Unzipped, this file is larger than the limit of ${{ MEGABYTES: inMegabytes(most) }} MB.`,
   /** @param {{ most: number }} values */
   tooManyRecords: ({ most }) => t`This file holds more than the limit of ${{ most: formatCount(most) }} records.`,
   nestedTooDeep: () => t`This file is nested deeper than the limit of ${{ most: LIMITS.nesting }} levels.`,

@@ -13,7 +13,7 @@ import {
   openBeanconquerorJson,
   openBeanconquerorZip,
 } from './beanconqueror/openBeanconqueror';
-import { checkSize } from './files/fileLimits';
+import { checkBackupSize, checkSize } from './files/fileLimits';
 import { decodeText, TEXT_BYTES } from './files/fileText';
 import { parseJson } from './files/jsonPieces';
 import { damagedJson, isJson, looksLikeBackup } from './files/jsonText';
@@ -174,7 +174,7 @@ async function openJson(file, pause, mostRecords) {
 }
 
 /**
- * A log has no limit, so its backup has none, as long as what it holds are records.
+ * A log can have more records than another app's file, as many as a backup of its size can hold.
  * @param {Bytes} backup
  * @param {Pause} pause
  */
@@ -190,6 +190,7 @@ function openBackup({ file }, pause) {
 export async function openFile(file, pause) {
   const head = await file.slice(0, TEXT_BYTES);
   const start = strFromU8(head.subarray(0, START_BYTES), true);
-  if (!looksLikeBackup(start)) checkSize(file.size);
+  if (looksLikeBackup(start)) checkBackupSize(file.size);
+  else checkSize(file.size);
   return openAs(FILES, { file, head, start }, pause);
 }

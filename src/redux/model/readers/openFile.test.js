@@ -109,10 +109,11 @@ describe('limits', () => {
     slice: async (start) => (start === 0 ? strToU8(text) : Promise.reject(new Error('Read on'))),
   });
 
-  test('the size of any file but a backup', async () => {
+  test('the size of a file, and the larger one of a backup', async () => {
     await expect(openFile(startingWith('Bean,Dose\n', LIMITS.fileBytes + 1), pause)).rejects.toThrow('150 MB');
     await expect(openFile(startingWith('Bean,Dose\n', LIMITS.fileBytes), pause)).rejects.toThrow('Read on');
-    await expect(openFile(startingWith(backupOf('[]'), LIMITS.fileBytes * 9), pause)).rejects.toThrow('Read on');
+    await expect(openFile(startingWith(backupOf('[]'), LIMITS.backupBytes), pause)).rejects.toThrow('Read on');
+    await expect(openFile(startingWith(backupOf('[]'), LIMITS.backupBytes + 1), pause)).rejects.toThrow('1,000 MB');
   });
 
   test('a damaged backup that is too large for quarantine is refused with its cause', async () => {

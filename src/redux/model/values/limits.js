@@ -1,5 +1,7 @@
 export const LIMITS = {
   fileBytes: 150_000_000,
+  /** About 1.5 million shots. Export writes no larger one, so that Import reads every backup that it has written. */
+  backupBytes: 1_000_000_000,
   records: 250_000,
   /** The app writes more than this for any record, so every backup of its own passes. */
   leastRecordBytes: 100,

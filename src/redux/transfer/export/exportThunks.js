@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import sumBy from 'lodash/sumBy';
 
 import { api } from '@/redux/api';
 import { selectManyNamedShots } from '@/redux/database/tables';
@@ -12,6 +13,7 @@ import { exportName } from '@/redux/model/formats/exportName';
 import { toReport } from '@/redux/model/formats/report';
 import { textStart, toTextBlocks } from '@/redux/model/formats/textFormat';
 import { UserError } from '@/redux/model/problems/errors';
+import { checkBackupSize } from '@/redux/model/readers/files/fileLimits';
 import { inFixedFormats } from '@/redux/model/values/deviceFormats';
 import { deviceDayOf } from '@/redux/model/values/time';
 import { contextOf } from '@/redux/transfer/job/jobContext';
@@ -47,9 +49,10 @@ export const exportBackup = (onProgress, askIfSaved) => async (dispatch, getStat
   const { file, shots, newIds } = await database.enqueue(async (sql) => {
     const { counts, addData } = await selectBackup(sql, { preferences, pause: pace(t`Writing the backup`) });
     return {
-      file: await device.sharing.prepare(name, 'application/json', (append) =>
-        writeBackup(append, device.sha256, { createdAt, addData }),
-      ),
+      file: await device.sharing.prepare(name, 'application/json', async (append) => {
+        const { parts } = await writeBackup(append, device.sha256, { createdAt, addData });
+        checkBackupSize(sumBy(parts, 'size'));
+      }),
       shots: counts.shots,
       newIds: await selectIdsInNoBackup(sql),
     };

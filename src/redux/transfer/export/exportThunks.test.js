@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { filterChanged } from '@/redux/history/filterSlice';
+import { problemOf } from '@/redux/model/problems/errors';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { LIMITS } from '@/redux/model/values/limits';
 import { backupOf } from '@/testing/backupOf';
@@ -71,6 +72,18 @@ test('a backup past the limits on other files can replace, also when its records
   const limits = [jest.replaceProperty(LIMITS, 'records', 10), jest.replaceProperty(LIMITS, 'fileBytes', 10_000)];
   const { replace } = await app.preview(file).finally(() => limits.forEach((limit) => limit.restore()));
   expect(replace.writes.machines).toHaveLength(machines.length);
+});
+
+test('Export writes no backup that Import would refuse for its size', async () => {
+  const app = await openApp({ beans: [aBean()], shots: [aShot()] });
+  const file = await app.backup();
+  const limit = jest.replaceProperty(LIMITS, 'backupBytes', file.length);
+  const atLimit = await app.preview(await app.backup());
+  limit.replaceValue(file.length - 1);
+  const pastLimit = await Promise.all([app.backup(), app.preview(file)].map((job) => job.catch(problemOf)));
+  limit.restore();
+  expect(atLimit.backup.checksum).toBe('valid');
+  expect([app.shared.length, pastLimit]).toMatchObject([2, [{ code: 'fileTooLarge' }, { code: 'fileTooLarge' }]]);
 });
 
 test('the last backup counts only when it was shared, and imported shots count as new', async () => {

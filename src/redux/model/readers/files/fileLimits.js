@@ -8,9 +8,12 @@ import { LIMITS } from '@/redux/model/values/limits';
  * @param {number} bytes
  * @param {'fileTooLarge' | 'unzippedTooLarge'} [code]
  */
-export function checkSize(bytes, code = 'fileTooLarge') {
-  if (bytes > LIMITS.fileBytes) throw new UserError({ code });
+export function checkSize(bytes, code = 'fileTooLarge', most = LIMITS.fileBytes) {
+  if (bytes > most) throw new UserError({ code, most });
 }
+
+/** @param {number} bytes */
+export const checkBackupSize = (bytes) => checkSize(bytes, 'fileTooLarge', LIMITS.backupBytes);
 
 /** @param {number} count */
 export function checkRecordCount(count, most = LIMITS.records) {
