@@ -9,7 +9,7 @@ import { oneAtATime } from '@/redux/model/values/oneAtATime';
 import { today } from '@/redux/model/values/time';
 import { logChanged } from './job/jobContext';
 import { loadJobs } from './loadJobs';
-import { COPIES, listSaved, SNAPSHOTS } from './snapshots/shelves';
+import { COPIES, LAST_COPY_CHECK_KEY, listSaved, SNAPSHOTS } from './snapshots/shelves';
 
 /** @import { Services, Store } from '@/redux/store' */
 
@@ -17,6 +17,9 @@ const REST_MS = 2000;
 
 /** A copy that failed, as on a full disk, is not tried again after every save. */
 const RETRY_MS = 3_600_000;
+
+const LOG_FACTS = `SELECT createdAt AS firstShotAt, (SELECT max(serial) FROM shots) AS lastSerial, total_changes() AS writes
+  FROM shots ORDER BY serial LIMIT 1`;
 
 /**
  * Call it before the database has opened.
@@ -49,12 +52,16 @@ export function guardLog({ dispatch }, { database, device }) {
   /** @param {string} revision */
   async function copyIfDue(revision) {
     await database.enqueue(checkIfQuick);
-    const [first] = await database.enqueue((sql) => sql.all('SELECT createdAt FROM shots ORDER BY serial LIMIT 1'));
-    if (!first) return;
+    const [log] = await database.enqueue((sql) => sql.all(LOG_FACTS));
+    if (!log) return;
     const [copies, snapshots] = await Promise.all([listSaved(device, COPIES), listSaved(device, SNAPSHOTS)]);
-    if (isCopyDue({ copies, snapshots, firstShotAt: first.createdAt, today: today() })) {
-      await dispatch((await loadJobs()).copyInBackground(revision));
-    }
+    if (!isCopyDue({ copies, snapshots, firstShotAt: log.firstShotAt, today: today() })) return;
+    // Only reading the whole log shows that the newest copy holds it already. That counts for the day's later starts.
+    const check = [today(), log.lastSerial, copies[0]?.id, snapshots[0]?.id].join();
+    if (copies.length > 0 && log.writes === 0 && (await device.keyValues.get(LAST_COPY_CHECK_KEY)) === check) return;
+    await dispatch((await loadJobs()).copyInBackground(revision));
+    // Without the note, the next start only reads the log again.
+    await device.keyValues.set(LAST_COPY_CHECK_KEY, check).catch(() => {});
   }
 
   return () =>

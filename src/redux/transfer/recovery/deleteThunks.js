@@ -10,7 +10,7 @@ import { LAST_BACKUP_KEY } from '@/redux/transfer/export/lastBackup';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
 import { deleteRecords } from '@/redux/transfer/log/planSql';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
-import { COPIES, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
+import { COPIES, LAST_COPY_CHECK_KEY, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Thunk } from '@/redux/store' */
@@ -54,7 +54,7 @@ export const eraseEverything =
       device.sharing.eraseCopies(),
       device.erasePhotoCopies(),
       device.erasePickedCopies(),
-      device.keyValues.set(LAST_BACKUP_KEY, null),
+      ...[LAST_BACKUP_KEY, LAST_COPY_CHECK_KEY].map((key) => device.keyValues.set(key, null)),
       database.beside((files) => files.eraseSetAside()),
     ]);
     dispatch(logChanged());

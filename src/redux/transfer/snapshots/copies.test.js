@@ -50,6 +50,49 @@ test('one is taken after the first shot, then once a day when something changed,
   expect((await again.records()).shots.map(({ id }) => id)).toEqual(['a', 'b']);
 });
 
+describe('a log that was found to be as its newest copy holds it', () => {
+  /** Starts the app again, lets it rest, and tells whether it read the log. */
+  async function restart(app) {
+    app.close();
+    const again = await openApp(undefined, app.folder);
+    let wasRead = false;
+    again.onCall = (_, [statement]) => void (wasRead ||= /FROM shots WHERE \(pulledAt/.test(statement));
+    await again.rest();
+    return Object.assign(again, { wasRead });
+  }
+  async function foundUnchanged() {
+    const app = await openApp({ beans: [aBean()] });
+    await logAndRest(app, 'a');
+    passDays(1);
+    return restart(app);
+  }
+  const edit = (app) => app.log(aShot({ id: 'a', notes: 'Edited' }));
+
+  test('is not read again by that day’s later starts, and leaves no file', async () => {
+    const first = await foundUnchanged();
+    const second = await restart(first);
+    expect([first.wasRead, second.wasRead]).toEqual([true, false]);
+    expect(readdirSync(join(first.folder, 'copies'))).toHaveLength(1);
+  });
+
+  test('is still copied after a change', async () => {
+    const app = await restart(await foundUnchanged());
+    await edit(app);
+    await app.rest();
+    expect(await shotsInCopies(app)).toEqual([1, 1]);
+  });
+
+  test.each([
+    ['a new shot', (app) => app.log(aShot({ id: 'b' })), [2, 1]],
+    ['an import', (app) => app.import(backupOf({ beans: [aBean({ id: 'other' })] })), [1, 1]],
+    ['an edit, on the next day', (app) => edit(app).then(() => passDays(1)), [1, 1]],
+  ])('is copied at the next start if the app was closed right after %s', async (_, change, expected) => {
+    const app = await foundUnchanged();
+    await change(app);
+    expect(await shotsInCopies(await restart(app))).toEqual(expected);
+  });
+});
+
 test('an import is copied the same day, and no copy pushes out a snapshot', async () => {
   const app = await openApp({ beans: [aBean()] });
   await logAndRest(app, 'a');

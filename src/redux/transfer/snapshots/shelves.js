@@ -6,6 +6,9 @@ import { isAutomatic, snapshotOfFile } from '@/redux/model/formats/snapshots';
 export const SNAPSHOTS = 'snapshots';
 export const COPIES = 'copies';
 
+/** Among the key-values: how things stood when the log was last read for a copy. */
+export const LAST_COPY_CHECK_KEY = 'lastCopyCheck';
+
 /** @param {Pick<Snapshot, 'reason'>} snapshot */
 export const folderOf = (snapshot) => (isAutomatic(snapshot) ? COPIES : SNAPSHOTS);
 
