@@ -53,7 +53,7 @@ export const FILE_PROBLEMS = {
   zipDamaged: () => t`This zip or workbook is cut off or damaged. Save or export it again and choose the new file.`,
   zipLocked: () => t`This zip has a password. Export it again without one.`,
   zipOverflows: () =>
-    t`This zip unpacks to more than it states, so it is damaged or larger than the limit of ${MEGABYTES} MB.`,
+    t`This zip unpacks to more than it states, so it is damaged or larger than the limit of ${{ MEGABYTES: inMegabytes(LIMITS.fileBytes) }} MB.`,
   zipOfFiles: () =>
     t`This zip is not a Beanconqueror backup. If it holds a spreadsheet of shots or a JSON backup from this app, unzip it and choose that file.`,
   zipUnknown: () => withWhatToBring(t`This zip is not a Beanconqueror backup.`),
