@@ -1,3 +1,5 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
 import Papa from 'papaparse';
 
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
@@ -58,6 +60,23 @@ test("text uses the user's units, and no line starts with the user's words", asy
     '               | =1+1',
     '',
   ]);
+});
+
+test('a backup has every number exactly, and a text that damage has turned into bytes', async () => {
+  const doses = [0.1 + 0.2, 100 / 3, 1e-7, 199.99999999999997, 18];
+  const shots = doses.map((doseG, at) => aShot({ id: `${at}`, doseG, notes: 'Süß "18"' }));
+  const app = await openApp({ beans: [aBean()], shots });
+  app.close();
+  const damaged = readFileSync(app.databasePath);
+  // In a row's header, 2n + 13 stands for a text of n bytes and 2n + 12 for as many bytes. The notes' type is followed
+  // by those of four empty fields.
+  const type = 2 * Buffer.byteLength(shots[0].notes) + 13;
+  const at = damaged.indexOf(Buffer.of(type, 0, 0, 0, 0), damaged.indexOf(shots[4].notes) - 400);
+  damaged[at] -= 1;
+  writeFileSync(app.databasePath, damaged);
+  const again = await openApp(undefined, app.folder);
+  expect(again.connection.prepare("SELECT id FROM shots WHERE typeof(notes) = 'blob'").all()).toHaveLength(1);
+  expect(JSON.parse(await again.backup()).data.shots).toEqual(shots);
 });
 
 test('an empty log exports a backup that can replace', async () => {

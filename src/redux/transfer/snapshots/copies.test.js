@@ -1,4 +1,4 @@
-import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { deleteAllData, eraseEverything } from '@/redux/transfer/recovery/deleteThunks';
@@ -176,6 +176,29 @@ test('a copy that is being written while everything is erased does not appear af
   };
   await app.rest();
   expect(readdirSync(join(app.folder, 'copies'))).toEqual([]);
+});
+
+test('a snapshot that is asked for during a copy is taken, and neither waits for the other for ever', async () => {
+  const app = await openApp(LARGE);
+  let snapshot;
+  app.onCall = (_, [statement]) => {
+    if (/FROM shots WHERE \(pulledAt/.test(statement)) snapshot ??= app.dispatch(takeManualSnapshot());
+  };
+  await app.rest();
+  await snapshot;
+  await app.rest();
+  expect([await shotsInCopies(app), await app.snapshots()]).toMatchObject([[1000], [{ counts: { shots: 1000 } }]]);
+});
+
+test('erasing everything halfway through a copy leaves no part of it', async () => {
+  const app = await openApp(LARGE);
+  let erasing;
+  app.onCall = (_, [statement]) => {
+    if (/FROM shots WHERE \(pulledAt/.test(statement)) erasing ??= app.dispatch(eraseEverything());
+  };
+  await app.rest();
+  await erasing;
+  expect([existsSync(join(app.folder, 'copies')), app.getState().toast.message]).toEqual([false, null]);
 });
 
 describe('before a migration', () => {

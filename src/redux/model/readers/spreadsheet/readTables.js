@@ -114,8 +114,7 @@ async function readTables(tables, layouts, answers, { library, pause }) {
   const others = await findOtherBrews(brews, asking);
   const shotRows = brews.filter((row) => !others.has(row));
   if (!isAsking(questions, /^headings/)) askBean(shotRows, questions);
-  await pause(1, 1);
-  const valuesOf = createRowFitter(shotRows);
+  const valuesOf = await createRowFitter(shotRows, pause);
   // The other brews are dated too, since each row tells the next one its year.
   const dated = (await dateRows(brews, asking))?.filter(({ row }) => !others.has(row));
   if (!dated || isAsking(questions, /^(headings|bean|date|year|turn-of-year)/)) return result();

@@ -15,10 +15,12 @@ import {
   withoutAsides,
 } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { FIELD, MEASURES, RATINGS } from '@/redux/model/records/fields';
+import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
 import { createRestorer } from './convertedCells';
 import { fitFlag, fitForeignGrind, fitForeignMeasure, fitMeasure, fitWithAsides } from './fitters';
 import { cellOf, textOf } from './rows';
 
+/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
 /** @import { Settled } from '@/redux/model/readers/spreadsheet/columns/columnQuestions' */
 /** @import { Column } from '@/redux/model/readers/spreadsheet/columns/columns' */
@@ -46,12 +48,14 @@ function onceForEach(fit) {
  * The top of each rating column's scale. It is 5 only where nothing in the table points to another.
  * @param {LogRow[]} rows
  * @param {Settled} layout
+ * @param {Pause} pause
  */
-function askScales(rows, { matches, isExact, questions }) {
+async function askScales(rows, { matches, isExact, questions }, pause) {
+  const cellsBy = new Map(RATINGS.filter(({ key }) => matches[key]).map(({ key }) => [key, new Set()]));
+  await eachWithPauses(rows, pause, (row) => cellsBy.forEach((cells, key) => cells.add(cellOf(row, key))));
   const rated = RATINGS.flatMap((field) => {
-    const column = matches[field.key];
-    if (!column) return [];
-    const cells = new Set(rows.map((row) => cellOf(row, field.key)));
+    const [column, cells] = [matches[field.key], cellsBy.get(field.key)];
+    if (!column || !cells) return [];
     const ratings = [...cells].map((cell) => readRating(withoutAsides(cell) || cell)).filter(({ value }) => value > 0);
     const highest = ratings.reduce((most, { value, scale }) => (scale ? most : Math.max(most, value)), 0);
     const areFractions = highest <= 1 && ratings.some(({ value, scale }) => !scale && value < 1);
@@ -117,9 +121,10 @@ function fitDerived(field, values, cell, written) {
 /**
  * @param {LogRow[]} rows Those of the layout.
  * @param {Settled} layout
- * @returns {(row: LogRow) => Values}
+ * @param {Pause} pause
+ * @returns {Promise<(row: LogRow) => Values>}
  */
-function createLayoutFitter(rows, layout) {
+async function createLayoutFitter(rows, layout, pause) {
   const { matches, isExact, noteColumns } = layout;
   /** @type {[string, (cell: string) => Fitted][]} */
   const fitters = [];
@@ -136,7 +141,7 @@ function createLayoutFitter(rows, layout) {
   for (const field of STORED_MEASURES)
     add(field, (cell, column) => restore(field, cell, (text) => fitOne(field, text, column)));
   add(FIELD.isPersonalBest, (cell) => fitFlag(FIELD.isPersonalBest, cell));
-  for (const { field, scale } of askScales(rows, layout)) {
+  for (const { field, scale } of await askScales(rows, layout, pause)) {
     /** @param {string} text */
     const fit = (text) => {
       const rating = readRating(text);
@@ -177,18 +182,15 @@ function createLayoutFitter(rows, layout) {
 
 /**
  * @param {LogRow[]} rows
- * @returns {(row: LogRow) => Values} For any of those rows.
+ * @param {Pause} pause
+ * @returns {Promise<(row: LogRow) => Values>} For any of those rows.
  */
-export function createRowFitter(rows) {
-  const layouts = uniq(rows.map(({ layout }) => layout));
-  const fitters = new Map(
-    layouts.map((layout) => [
-      layout,
-      createLayoutFitter(
-        rows.filter((row) => row.layout === layout),
-        layout,
-      ),
-    ]),
-  );
+export async function createRowFitter(rows, pause) {
+  /** @type {Map<Settled, (row: LogRow) => Values>} */
+  const fitters = new Map();
+  for (const layout of uniq(rows.map((row) => row.layout))) {
+    const own = await filterWithPauses(rows, pause, (row) => row.layout === layout);
+    fitters.set(layout, await createLayoutFitter(own, layout, pause));
+  }
   return (row) => fitters.get(row.layout)?.(row) ?? {};
 }
