@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 
 import { App } from './support/App.mjs';
 import { leaveApp } from './support/databaseFile.mjs';
-import { download, importFile, sample } from './support/dataSteps.mjs';
+import { download, exportAs, importFile, sample } from './support/dataSteps.mjs';
 import { test } from './support/killable.mjs';
 import { loadLog, seededLog } from './support/logs.mjs';
 import { expect } from './support/test.mjs';
@@ -80,6 +80,26 @@ test('a snapshot that does not fit names the full disk, and leaves nothing', asy
   await app.tap('Take snapshot');
   await expect(app.text('A snapshot could not be saved. The device is out of storage space.')).toBeVisible();
   await expect.poll(usage).toBe(before);
+});
+
+test('a snapshot whose writer does not load says so, and the next is taken', async ({ app, page }) => {
+  await importFile(app, sample('backup.json'));
+  await app.open('Recovery');
+  await page.route(/bytesWorker/, (route) => route.abort());
+  await app.tap('Take snapshot');
+  await expect(app.text('A snapshot could not be saved.')).toBeVisible();
+  await page.unroute(/bytesWorker/);
+  await app.tap('Take snapshot');
+  await expect(app.region('Snapshots')).toContainText('Taken by you');
+});
+
+test('a backup is exported when the site’s storage is full', async ({ app, page, context, origin }) => {
+  await importFile(app, sample('beanconqueror.zip'));
+  await app.open('Recovery');
+  await expect(app.region('Automatic copies')).toContainText('520 shots');
+  await page.goto('/export');
+  await (await context.newCDPSession(page)).send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  expect(JSON.parse((await exportAs(app, 'JSON backup')).text).data.shots).toHaveLength(520);
 });
 
 test('files are written without createWritable, which Safari lacks before version 26', async ({ app, page }) => {

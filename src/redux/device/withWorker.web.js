@@ -9,13 +9,14 @@ import { UserError } from '@/redux/model/problems/errors';
  */
 export function withWorker(job) {
   const worker = new Worker(new URL('./bytesWorker.web', window.location.href));
+  // A worker that did not load says so once, and answers no step.
+  const failure = new Promise((_, reject) => (worker.onerror = () => reject(new UserError({ code: 'appNotLoaded' }))));
   /** @type {Take} */
-  const take = (step, value, handOver = []) =>
+  const ask = (step, value, handOver = []) =>
     new Promise((resolve, reject) => {
       worker.onmessage = ({ data: { result, error } }) =>
         error ? reject(Object.assign(new Error(), error)) : resolve(result);
-      worker.onerror = () => reject(new UserError({ code: 'appNotLoaded' }));
       worker.postMessage([step, value], handOver);
     });
-  return job(take).finally(() => worker.terminate());
+  return job((...step) => Promise.race([ask(...step), failure])).finally(() => worker.terminate());
 }
