@@ -2,6 +2,20 @@ import { transaction } from '@/redux/database/database';
 import { isLogUnreadable } from '@/redux/model/problems/errors';
 import { pruneSnapshots, removeSnapshot, takeSnapshot } from './snapshotIndex';
 
+/** It holds the indexes of 100,000 shots, which a change to them all would otherwise read and write again and again. */
+const CACHE_KB = 16_384;
+
+/**
+ * @template T
+ * @param {import('@/redux/database/database').Sql} sql
+ * @param {() => Promise<T>} change
+ */
+async function withLargeCache(sql, change) {
+  const [{ cache_size: usual }] = await sql.all('PRAGMA cache_size');
+  await sql.exec(`PRAGMA cache_size = -${CACHE_KB}`);
+  return change().finally(() => sql.exec(`PRAGMA cache_size = ${usual}`).catch(() => {}));
+}
+
 /**
  * Runs a change as one transaction, after a verified snapshot. Old snapshots go only once it has
  * committed, so failed attempts never push out the one that the user is trying to restore.
@@ -13,7 +27,7 @@ import { pruneSnapshots, removeSnapshot, takeSnapshot } from './snapshotIndex';
  */
 export async function guardedChange(sql, reason, context, change) {
   const snapshot = await takeSnapshot(sql, reason, context);
-  const result = await transaction(sql, change).catch(async (error) => {
+  const result = await transaction(sql, () => withLargeCache(sql, change)).catch(async (error) => {
     // Of a database that turns out to be damaged, the snapshot is the last good copy.
     if (!isLogUnreadable(error)) await removeSnapshot(sql, context.device, snapshot).catch(() => {});
     throw error;
