@@ -1,20 +1,7 @@
 import { transaction } from '@/redux/database/database';
 import { isLogUnreadable } from '@/redux/model/problems/errors';
+import { withLargeCache } from '@/redux/transfer/job/largeCache';
 import { pruneSnapshots, removeSnapshot, takeSnapshot } from './snapshotIndex';
-
-/** It holds the indexes of 100,000 shots, which a change to them all would otherwise read and write again and again. */
-const CACHE_KB = 16_384;
-
-/**
- * @template T
- * @param {import('@/redux/database/database').Sql} sql
- * @param {() => Promise<T>} change
- */
-async function withLargeCache(sql, change) {
-  const [{ cache_size: usual }] = await sql.all('PRAGMA cache_size');
-  await sql.exec(`PRAGMA cache_size = -${CACHE_KB}`);
-  return change().finally(() => sql.exec(`PRAGMA cache_size = ${usual}`).catch(() => {}));
-}
 
 /**
  * Runs a change as one transaction, after a verified snapshot. Old snapshots go only once it has
