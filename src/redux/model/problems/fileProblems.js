@@ -4,7 +4,8 @@ import { t } from '@lingui/core/macro';
 import { LIMITS } from '@/redux/model/values/limits';
 import { formatCount } from '@/redux/model/values/text';
 
-const MEGABYTES = LIMITS.fileBytes / 1_000_000;
+/** @param {number} bytes */
+const inMegabytes = (bytes) => formatCount(bytes / 1_000_000);
 
 /** @param {string} sentence */
 const withWhatToBring = (sentence) =>
@@ -15,8 +16,11 @@ const withHowToSave = (sentence) =>
   `${sentence} ${t`Save it as an Excel workbook (.xlsx) without a password, or as "CSV UTF-8", and choose that file.`}`;
 
 export const FILE_PROBLEMS = {
-  fileTooLarge: () => t`This file is larger than the limit of ${MEGABYTES} MB.`,
-  unzippedTooLarge: () => t`Unzipped, this file is larger than the limit of ${MEGABYTES} MB.`,
+  /** @param {{ most: number }} values */
+  fileTooLarge: ({ most }) => t`This file is larger than the limit of ${{ MEGABYTES: inMegabytes(most) }} MB.`,
+  /** @param {{ most: number }} values */
+  unzippedTooLarge: ({ most }) =>
+    t`Unzipped, this file is larger than the limit of ${{ MEGABYTES: inMegabytes(most) }} MB.`,
   /** @param {{ most: number }} values */
   tooManyRecords: ({ most }) => t`This file holds more than the limit of ${{ most: formatCount(most) }} records.`,
   nestedTooDeep: () => t`This file is nested deeper than the limit of ${{ most: LIMITS.nesting }} levels.`,
@@ -49,7 +53,7 @@ export const FILE_PROBLEMS = {
   zipDamaged: () => t`This zip or workbook is cut off or damaged. Save or export it again and choose the new file.`,
   zipLocked: () => t`This zip has a password. Export it again without one.`,
   zipOverflows: () =>
-    t`This zip unpacks to more than it states, so it is damaged or larger than the limit of ${MEGABYTES} MB.`,
+    t`This zip unpacks to more than it states, so it is damaged or larger than the limit of ${{ MEGABYTES: inMegabytes(LIMITS.fileBytes) }} MB.`,
   zipOfFiles: () =>
     t`This zip is not a Beanconqueror backup. If it holds a spreadsheet of shots or a JSON backup from this app, unzip it and choose that file.`,
   zipUnknown: () => withWhatToBring(t`This zip is not a Beanconqueror backup.`),

@@ -1,7 +1,10 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
 import Papa from 'papaparse';
 
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { filterChanged } from '@/redux/history/filterSlice';
+import { problemOf } from '@/redux/model/problems/errors';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { LIMITS } from '@/redux/model/values/limits';
 import { backupOf } from '@/testing/backupOf';
@@ -59,6 +62,23 @@ test("text uses the user's units, and no line starts with the user's words", asy
   ]);
 });
 
+test('a backup has every number exactly, and a text that damage has turned into bytes', async () => {
+  const doses = [0.1 + 0.2, 100 / 3, 1e-7, 199.99999999999997, 18];
+  const shots = doses.map((doseG, at) => aShot({ id: `${at}`, doseG, notes: 'Süß "18"' }));
+  const app = await openApp({ beans: [aBean()], shots });
+  app.close();
+  const damaged = readFileSync(app.databasePath);
+  // In a row's header, 2n + 13 stands for a text of n bytes and 2n + 12 for as many bytes. The notes' type is followed
+  // by those of four empty fields.
+  const type = 2 * Buffer.byteLength(shots[0].notes) + 13;
+  const at = damaged.indexOf(Buffer.of(type, 0, 0, 0, 0), damaged.indexOf(shots[4].notes) - 400);
+  damaged[at] -= 1;
+  writeFileSync(app.databasePath, damaged);
+  const again = await openApp(undefined, app.folder);
+  expect(again.connection.prepare("SELECT id FROM shots WHERE typeof(notes) = 'blob'").all()).toHaveLength(1);
+  expect(JSON.parse(await again.backup()).data.shots).toEqual(shots);
+});
+
 test('an empty log exports a backup that can replace', async () => {
   const app = await openApp();
   expect((await app.preview(await app.backup())).backup.replaceBlocker).toBeNull();
@@ -71,6 +91,18 @@ test('a backup past the limits on other files can replace, also when its records
   const limits = [jest.replaceProperty(LIMITS, 'records', 10), jest.replaceProperty(LIMITS, 'fileBytes', 10_000)];
   const { replace } = await app.preview(file).finally(() => limits.forEach((limit) => limit.restore()));
   expect(replace.writes.machines).toHaveLength(machines.length);
+});
+
+test('Export writes no backup that Import would refuse for its size', async () => {
+  const app = await openApp({ beans: [aBean()], shots: [aShot()] });
+  const file = await app.backup();
+  const limit = jest.replaceProperty(LIMITS, 'backupBytes', file.length);
+  const atLimit = await app.preview(await app.backup());
+  limit.replaceValue(file.length - 1);
+  const pastLimit = await Promise.all([app.backup(), app.preview(file)].map((job) => job.catch(problemOf)));
+  limit.restore();
+  expect(atLimit.backup.checksum).toBe('valid');
+  expect([app.shared.length, pastLimit]).toMatchObject([2, [{ code: 'fileTooLarge' }, { code: 'fileTooLarge' }]]);
 });
 
 test('the last backup counts only when it was shared, and imported shots count as new', async () => {

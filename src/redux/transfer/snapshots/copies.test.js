@@ -1,4 +1,4 @@
-import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { deleteAllData, eraseEverything } from '@/redux/transfer/recovery/deleteThunks';
@@ -48,6 +48,49 @@ test('one is taken after the first shot, then once a day when something changed,
   expect(await shotsInCopies(again)).toEqual([4, 3, 2]);
   await again.dispatch(restoreSnapshot((await again.copies()).at(-1)));
   expect((await again.records()).shots.map(({ id }) => id)).toEqual(['a', 'b']);
+});
+
+describe('a log that was found to be as its newest copy holds it', () => {
+  /** Starts the app again, lets it rest, and tells whether it read the log. */
+  async function restart(app) {
+    app.close();
+    const again = await openApp(undefined, app.folder);
+    let wasRead = false;
+    again.onCall = (_, [statement]) => void (wasRead ||= /FROM shots WHERE \(pulledAt/.test(statement));
+    await again.rest();
+    return Object.assign(again, { wasRead });
+  }
+  async function foundUnchanged() {
+    const app = await openApp({ beans: [aBean()] });
+    await logAndRest(app, 'a');
+    passDays(1);
+    return restart(app);
+  }
+  const edit = (app) => app.log(aShot({ id: 'a', notes: 'Edited' }));
+
+  test('is not read again by that day’s later starts, and leaves no file', async () => {
+    const first = await foundUnchanged();
+    const second = await restart(first);
+    expect([first.wasRead, second.wasRead]).toEqual([true, false]);
+    expect(readdirSync(join(first.folder, 'copies'))).toHaveLength(1);
+  });
+
+  test('is still copied after a change', async () => {
+    const app = await restart(await foundUnchanged());
+    await edit(app);
+    await app.rest();
+    expect(await shotsInCopies(app)).toEqual([1, 1]);
+  });
+
+  test.each([
+    ['a new shot', (app) => app.log(aShot({ id: 'b' })), [2, 1]],
+    ['an import', (app) => app.import(backupOf({ beans: [aBean({ id: 'other' })] })), [1, 1]],
+    ['an edit, on the next day', (app) => edit(app).then(() => passDays(1)), [1, 1]],
+  ])('is copied at the next start if the app was closed right after %s', async (_, change, expected) => {
+    const app = await foundUnchanged();
+    await change(app);
+    expect(await shotsInCopies(await restart(app))).toEqual(expected);
+  });
 });
 
 test('an import is copied the same day, and no copy pushes out a snapshot', async () => {
@@ -129,10 +172,33 @@ test('a save during a copy waits for one page at most, and the next copy holds i
 test('a copy that is being written while everything is erased does not appear afterwards', async () => {
   const app = await openApp(LARGE);
   app.onCall = async (name, [folder]) => {
-    if (name === 'files.write' && folder === 'copies') await app.dispatch(eraseEverything());
+    if (name === 'files.stream' && folder === 'copies') await app.dispatch(eraseEverything());
   };
   await app.rest();
   expect(readdirSync(join(app.folder, 'copies'))).toEqual([]);
+});
+
+test('a snapshot that is asked for during a copy is taken, and neither waits for the other for ever', async () => {
+  const app = await openApp(LARGE);
+  let snapshot;
+  app.onCall = (_, [statement]) => {
+    if (/FROM shots WHERE \(pulledAt/.test(statement)) snapshot ??= app.dispatch(takeManualSnapshot());
+  };
+  await app.rest();
+  await snapshot;
+  await app.rest();
+  expect([await shotsInCopies(app), await app.snapshots()]).toMatchObject([[1000], [{ counts: { shots: 1000 } }]]);
+});
+
+test('erasing everything halfway through a copy leaves no part of it', async () => {
+  const app = await openApp(LARGE);
+  let erasing;
+  app.onCall = (_, [statement]) => {
+    if (/FROM shots WHERE \(pulledAt/.test(statement)) erasing ??= app.dispatch(eraseEverything());
+  };
+  await app.rest();
+  await erasing;
+  expect([existsSync(join(app.folder, 'copies')), app.getState().toast.message]).toEqual([false, null]);
 });
 
 describe('before a migration', () => {
@@ -148,8 +214,8 @@ describe('before a migration', () => {
   test('the log is copied as it was, and that copy restores', async () => {
     const calls = [];
     const app = await upgrade((name, [first]) => void calls.push(`${name} ${first}`));
-    expect(calls.filter((call) => /^files\.(write|read) copies|user_version = 2/.test(call))).toEqual([
-      'files.write copies',
+    expect(calls.filter((call) => /^files\.(stream|read) copies|user_version = 2/.test(call))).toEqual([
+      'files.stream copies',
       'files.read copies',
       expect.stringContaining('user_version = 2'),
     ]);
@@ -163,7 +229,7 @@ describe('before a migration', () => {
 
   test('a copy that fails does not keep the user from the log', async () => {
     const app = await upgrade((name) => {
-      if (name === 'files.write') throw new Error('ENOSPC');
+      if (name === 'files.stream') throw new Error('ENOSPC');
     });
     expect(await app.records()).toMatchObject(byId(records));
     expect(app.getState().toast.message).toMatch(/automatic copy.*out of storage space/);
