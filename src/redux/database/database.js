@@ -26,9 +26,9 @@ import { LATEST_VERSION, migrate } from './schema';
 /** The waits before each new try at opening: a page that was just closed lets go of the files within them. */
 const RETRY_MS = [200, 600, 1500];
 
-// Large pages mean fewer reads on the web, where each one is a slow call.
+// Large pages mean fewer reads on the web, where each one is a slow call. The cache holds what a search of 100,000 shots reads.
 const SETTINGS =
-  'PRAGMA page_size = 16384; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY; PRAGMA cell_size_check = ON';
+  'PRAGMA page_size = 16384; PRAGMA cache_size = -16384; PRAGMA temp_store = MEMORY; PRAGMA cell_size_check = ON';
 
 /**
  * Runs a job whole or not at all.

@@ -6,7 +6,6 @@ import { EMPTY_LOG, planImport } from '@/redux/model/readers/plan/plan';
 import { checkRecords } from '@/redux/model/readers/plan/planRecords';
 import { selectCounts } from '@/redux/transfer/job/countSql';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
-import { withLargeCache } from '@/redux/transfer/job/largeCache';
 import { createPace } from '@/redux/transfer/job/progress';
 import { selectLocalLog } from '@/redux/transfer/log/localLogSql';
 import { logReplaced } from '@/redux/transfer/log/logReplaced';
@@ -62,9 +61,7 @@ export const previewImport =
     const checked = await checkRecords(reading, pace(t`Checking records`));
     const pause = pace(t`Comparing with your log`);
     const planned = await database.enqueue(async (sql) => ({
-      merge: await withLargeCache(sql, async () =>
-        planImport(checked, await selectLocalLog(sql, pace), pause, answers),
-      ),
+      merge: await planImport(checked, await selectLocalLog(sql, pace), pause, answers),
       localCounts: await selectCounts(sql),
       writeCount: await selectWriteCount(sql),
     }));

@@ -2,7 +2,6 @@
 import { selectFollower } from '@/redux/changes/mergedItemsSql';
 import { findRecord } from '@/redux/database/tables';
 import { withItemsOf } from '@/redux/model/records/merges';
-import { withLargeCache } from '@/redux/transfer/job/largeCache';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { QuarantineItem } from './quarantineSql' */
@@ -66,12 +65,10 @@ export async function selectQuarantineItem(sql, id) {
  */
 export async function discardQuarantine(sql, id) {
   const [where, params] = id === null ? ['', []] : ['WHERE id = ?', [id]];
-  await withLargeCache(sql, () =>
-    sql.run(
-      `INSERT OR IGNORE INTO imported (entity, id, localId, source)
+  await sql.run(
+    `INSERT OR IGNORE INTO imported (entity, id, localId, source)
      SELECT entity, id, id, '' FROM (SELECT entity, id FROM quarantine ${where}) WHERE entity <> 'file'`,
-      params,
-    ),
+    params,
   );
   await sql.run(`DELETE FROM quarantine ${where}`, params);
   return null;

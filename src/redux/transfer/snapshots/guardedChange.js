@@ -1,6 +1,5 @@
 import { transaction } from '@/redux/database/database';
 import { isLogUnreadable } from '@/redux/model/problems/errors';
-import { withLargeCache } from '@/redux/transfer/job/largeCache';
 import { pruneSnapshots, removeSnapshot, takeSnapshot } from './snapshotIndex';
 
 /**
@@ -14,7 +13,7 @@ import { pruneSnapshots, removeSnapshot, takeSnapshot } from './snapshotIndex';
  */
 export async function guardedChange(sql, reason, context, change) {
   const snapshot = await takeSnapshot(sql, reason, context);
-  const result = await transaction(sql, () => withLargeCache(sql, change)).catch(async (error) => {
+  const result = await transaction(sql, change).catch(async (error) => {
     // Of a database that turns out to be damaged, the snapshot is the last good copy.
     if (!isLogUnreadable(error)) await removeSnapshot(sql, context.device, snapshot).catch(() => {});
     throw error;
