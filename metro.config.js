@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const { dirname, join } = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
@@ -40,9 +41,11 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// Metro's cache keys leave out what Expo writes into a module: the app's configuration, and EXPO_PUBLIC_ values.
-// So a new version starts a new cache, and a module that holds such values is never kept for another build.
-config.cacheVersion = require('./package.json').version;
+// Metro's cache keys leave out the app's own transforms, its configuration, and EXPO_PUBLIC_ values. So a new version or
+// transform starts a new cache, and a module that holds such values is never kept for another build.
+const TRANSFORMS = ['babel.config.js', 'scripts/compileMessages.cjs', 'scripts/catalogueModule.cjs'];
+const sources = TRANSFORMS.map((file) => readFileSync(join(__dirname, file), 'utf8'));
+config.cacheVersion = [require('./package.json').version, ...sources].join();
 const holdsSettings = ({ output }) => output.some(({ data }) => data.code?.includes('EXPO_PUBLIC_'));
 config.cacheStores = config.cacheStores.map((store) => ({
   get: (key) => store.get(key),

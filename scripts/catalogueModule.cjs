@@ -1,3 +1,5 @@
+const { hash } = require('node:crypto');
+
 const { formatter } = require('@lingui/format-po');
 
 const { compile } = require('./compileMessages.cjs');
@@ -12,5 +14,10 @@ function catalogueModule(content) {
   return `module.exports = ${JSON.stringify(messages)};`;
 }
 
-// `process` makes this Jest's transformer too.
-module.exports = { parseCatalogue, catalogueModule, process: (content) => ({ code: catalogueModule(content) }) };
+// The last two make this Jest's transformer too. Its own key would outlast a change of how messages are compiled.
+module.exports = {
+  parseCatalogue,
+  catalogueModule,
+  process: (content) => ({ code: catalogueModule(content) }),
+  getCacheKey: (content) => hash('sha256', catalogueModule(content)),
+};
