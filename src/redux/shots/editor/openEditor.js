@@ -6,6 +6,7 @@ import { HIDEABLE, keysOf } from '@/redux/model/records/fields';
 import { isInEditor } from '@/redux/model/records/preferences';
 import { withKnownItems } from '@/redux/model/records/records';
 import { chosenId, momentNow, NO_READING } from '@/redux/model/records/shotDraft';
+import { bothOf } from '@/redux/model/values/bothOf';
 import { selectOpenBag } from '@/redux/shots/bagSql';
 import { selectActiveBean } from '@/redux/shots/beanSql';
 import { deleteDraft, selectDrafts } from './draftSql';
@@ -71,8 +72,11 @@ export const openEditor =
       const source = await findRecord(sql, 'shots', target.edit ?? target.copy ?? null);
       const askedBeanId =
         target.bean ?? source?.beanId ?? (await selectActiveBean(sql, preferences.lastBeanId))?.id ?? null;
-      const beanId = target.edit ? null : await selectOpenBag(sql, askedBeanId);
-      const stored = findDraft(await selectDrafts(sql, device), target, beanId);
+      const [beanId, drafts] = await bothOf(
+        target.edit ? null : selectOpenBag(sql, askedBeanId),
+        selectDrafts(sql, device),
+      );
+      const stored = findDraft(drafts, target, beanId);
 
       /** @returns {Promise<ShotDraft>} */
       const newDraft = async () => ({
