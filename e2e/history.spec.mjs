@@ -47,6 +47,9 @@ test('a list moves exactly as far as it is scrolled, with no gap, also under an 
 }) => {
   await loadLog(app, await seededLog({ shots: 300, beans: 4 }));
   await app.tab('History');
+  const day = page.getByRole('heading', { level: 2, name: /2026$/ }).first();
+  const [heading, first] = [await day.boundingBox(), await app.shotRows().first().boundingBox()];
+  expect(first.y).toBeGreaterThanOrEqual(heading.y + heading.height);
   await app.open('300 shots');
   await expect(page.getByRole('group', { name: /^Dose/ })).toBeVisible();
   const places = () =>

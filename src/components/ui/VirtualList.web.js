@@ -22,6 +22,8 @@ const SHARE_OF_ROWS = 0.65;
 /** Beyond each edge, for the Tab key and a quick finger. They follow the first drawing. */
 const SPARE_ROWS = 3;
 
+const AS_VIEW = /** @type {const} */ ({ display: 'flex', flexDirection: 'column' });
+
 /** @type {typeof import('./VirtualList').VirtualList} */
 export function VirtualList({
   ref,
@@ -71,7 +73,7 @@ export function VirtualList({
       {/* The library keeps the place when a row above it turns out higher, so the browser must not. */}
       <div style={{ paddingTop: above, paddingBottom: below, overflowAnchor: 'none' }}>
         {rows.map(({ key, index }) => (
-          <div key={key} ref={list.measureElement} data-index={index}>
+          <div key={key} ref={list.measureElement} data-index={index} style={AS_VIEW}>
             {renderItem({ item: data[index], index })}
           </div>
         ))}
