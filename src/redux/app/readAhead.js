@@ -1,12 +1,18 @@
 /** Behind a long job of the database, a screen opens without its data. */
 const LONGEST_WAIT_MS = 50;
 
+/** For the other queries, once the first is read: less than drawing the screen twice would cost. */
+const GRACE_MS = 12;
+
 /** By then the screen has asked for the data itself. */
 const HELD_MS = 1000;
 
+/** @param {number} ms */
+const wait = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
 /**
  * Reads what a screen is about to show, so that it is drawn once, and not empty first.
- * @param {...any} starts Each what an endpoint's `initiate` gives.
+ * @param {...any} starts Each what an endpoint's `initiate` gives, the screen's main part first.
  * @returns {import('@/redux/store').Thunk<Promise<void>>}
  */
 export const readAhead =
@@ -14,6 +20,6 @@ export const readAhead =
   async (dispatch) => {
     const queries = starts.map((start) => dispatch(start));
     const read = Promise.all(queries);
-    read.then(() => setTimeout(() => queries.forEach((query) => query.unsubscribe()), HELD_MS));
-    await Promise.race([read, new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_MS))]);
+    read.then(() => wait(HELD_MS)).then(() => queries.forEach((query) => query.unsubscribe()));
+    await Promise.race([read, queries[0].then(() => wait(GRACE_MS)), wait(LONGEST_WAIT_MS)]);
   };
