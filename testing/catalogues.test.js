@@ -9,6 +9,7 @@ import LANGUAGES from '@/locales/languages.json';
 import PERMISSIONS from '@/locales/permissions.json';
 import { loadCatalogue } from '@/redux/device/loadCatalogue';
 import { parseCatalogue } from '@/scripts/catalogueModule.cjs';
+import { compile } from '@/scripts/compileMessages.cjs';
 import { findAdvice } from './advice';
 
 const entriesOf = (language) =>
@@ -79,7 +80,7 @@ describe.each(Object.keys(LANGUAGES))('%s', (language) => {
   });
 
   test('is loaded by the app', async () => {
-    const translations = Object.values(entriesOf(language)).map(({ translation }) => translation);
+    const translations = Object.values(entriesOf(language)).map(({ translation }) => compile(translation));
     expect(Object.values(await loadCatalogue(language))).toEqual(language === 'en' ? [] : translations);
   });
 });
