@@ -57,7 +57,6 @@ export function ShotList({ shots, display, chosenId, isTicked, onPress, ...list 
     <List
       data={shots}
       keyExtractor={({ id }) => id}
-
       renderItem={({ item, index }) => (
         <ListedShot
           shot={item}

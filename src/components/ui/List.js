@@ -17,7 +17,6 @@ export function List({ topKey, ...props }) {
   return (
     <VirtualList
       ref={list}
-
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -1,3 +1,5 @@
+import { wait } from '@/redux/model/values/wait';
+
 /** Behind a long job of the database, a screen opens without its data. */
 const LONGEST_WAIT_MS = 50;
 
@@ -6,9 +8,6 @@ const GRACE_MS = 12;
 
 /** By then the screen has asked for the data itself. */
 const HELD_MS = 1000;
-
-/** @param {number} ms */
-const wait = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /**
  * Reads what a screen is about to show, so that it is drawn once, and not empty first.

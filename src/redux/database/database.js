@@ -1,6 +1,7 @@
 // One connection and one queue. expo-sqlite's own transactions let overlapping calls leave rows behind.
 import { isLogDamaged, isLogUnreadable, problemOf, UserError } from '@/redux/model/problems/errors';
 import { oneAtATime } from '@/redux/model/values/oneAtATime';
+import { wait } from '@/redux/model/values/wait';
 import { salvageWhole } from './salvage';
 import { LATEST_VERSION, migrate } from './schema';
 
@@ -58,7 +59,7 @@ const withRetries = (open, waits = RETRY_MS) =>
     if (error instanceof UserError) throw error;
     if (isLogDamaged(error) || waits.length === 0)
       throw new UserError({ code: 'logUnopened', cause: problemOf(error) });
-    await new Promise((resolve) => setTimeout(resolve, waits[0]));
+    await wait(waits[0]);
     return withRetries(open, waits.slice(1));
   });
 

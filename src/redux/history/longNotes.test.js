@@ -7,8 +7,37 @@ import { openLog } from '@/testing/logDatabase';
 import { aBean, aShot } from '@/testing/records';
 import { selectMeans, selectPage } from './historySql';
 
-const WORDS = ['Thin', 'SHARP,', 'Süß', 'CAFÉ', 'it’s', 'ЧАЙ', '苦い。', 'がっかり', '１８,５', 'a_b', '50%', '\n'];
-const SEARCHES = ['thin', 'harp', 'suss', 'cafe', "it's", 'чай', '苦い', 'がっ', '18.5', '_', '%', 'b7', 'plum sharp'];
+const WORDS = [
+  'Thin',
+  'SHARP,',
+  'Süß',
+  'CAFÉ',
+  'it’s',
+  'ЧАЙ',
+  '苦い。',
+  'がっかり',
+  '１８,５',
+  'a_b',
+  '50%',
+  'wow!',
+  '\n',
+];
+const SEARCHES = [
+  'thin',
+  'harp',
+  'suss',
+  'cafe',
+  "it's",
+  'чай',
+  '苦い',
+  'がっ',
+  '18.5',
+  '_',
+  '%',
+  '!',
+  'b7',
+  'plum sharp',
+];
 const FILLER = 'Plum and Cocoa. '.repeat(15);
 
 const logOf = (notes) =>

@@ -53,7 +53,6 @@ function AllDifferences({ title, differences, onDismiss, ...context }) {
       >
         <List
           data={differences}
-
           keyExtractor={keyOf}
           renderItem={({ item }) => (
             <View style={CELL}>

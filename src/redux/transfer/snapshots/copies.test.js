@@ -24,6 +24,8 @@ async function logAndRest(app, id) {
   await app.rest();
 }
 
+const readsPageOfShots = (statement) => /FROM shots WHERE \(pulledAt/.test(statement);
+
 test('one is taken after the first shot, then once a day when something changed, and three are kept', async () => {
   const app = await openApp({ beans: [aBean()] });
   await app.rest();
@@ -56,7 +58,7 @@ describe('a log that was found to be as its newest copy holds it', () => {
     app.close();
     const again = await openApp(undefined, app.folder);
     let wasRead = false;
-    again.onCall = (_, [statement]) => void (wasRead ||= /FROM shots WHERE \(pulledAt/.test(statement));
+    again.onCall = (_, [statement]) => void (wasRead ||= readsPageOfShots(statement));
     await again.rest();
     return Object.assign(again, { wasRead });
   }
@@ -158,7 +160,7 @@ test('a save during a copy waits for one page at most, and the next copy holds i
   let [saving, pagesWaited] = [undefined, 0];
   let isSaved = false;
   app.onCall = (_, [statement]) => {
-    if (isSaved || !/FROM shots WHERE \(pulledAt/.test(statement)) return;
+    if (isSaved || !readsPageOfShots(statement)) return;
     pagesWaited += 1;
     saving ??= app.log(shot).then(() => (isSaved = true));
   };
@@ -182,7 +184,7 @@ test('a snapshot that is asked for during a copy is taken, and neither waits for
   const app = await openApp(LARGE);
   let snapshot;
   app.onCall = (_, [statement]) => {
-    if (/FROM shots WHERE \(pulledAt/.test(statement)) snapshot ??= app.dispatch(takeManualSnapshot());
+    if (readsPageOfShots(statement)) snapshot ??= app.dispatch(takeManualSnapshot());
   };
   await app.rest();
   await snapshot;
@@ -194,7 +196,7 @@ test('erasing everything halfway through a copy leaves no part of it', async () 
   const app = await openApp(LARGE);
   let erasing;
   app.onCall = (_, [statement]) => {
-    if (/FROM shots WHERE \(pulledAt/.test(statement)) erasing ??= app.dispatch(eraseEverything());
+    if (readsPageOfShots(statement)) erasing ??= app.dispatch(eraseEverything());
   };
   await app.rest();
   await erasing;
