@@ -1,4 +1,4 @@
-const { readFileSync } = require('node:fs');
+const { readdirSync, readFileSync } = require('node:fs');
 const { dirname, join } = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
@@ -36,9 +36,14 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
-// A module runs when it is first used, not at start.
+// A module runs when it is first used, not at start. That costs a lookup at every use of an import, so the code that
+// runs for each record of a file keeps its imports.
+const PER_RECORD = ['values', 'records', 'readers'].flatMap((name) => {
+  const folder = join(__dirname, 'src/redux/model', name);
+  return readdirSync(folder, { recursive: true }).map((file) => [join(folder, file), true]);
+});
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList: Object.fromEntries(PER_RECORD) } },
 });
 
 // Metro's cache keys leave out the app's own transforms, its configuration, and EXPO_PUBLIC_ values. So a new version or

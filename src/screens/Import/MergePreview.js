@@ -21,7 +21,7 @@ import { Tallies } from './Tallies';
  * @param {Choosing & { preview: Preview }} props
  */
 export function MergePreview({ preview, answers, onAnswers }) {
-  const { outcome, differences, quarantined, isOpen } = preview.merge;
+  const { outcome, differences, isOpen } = preview.merge;
   const findItem = useMemo(() => createFindItem(preview), [preview]);
   // By what holds without an answer, so that a record stays in its place when it gets one.
   const groups = useMemo(
@@ -70,7 +70,7 @@ export function MergePreview({ preview, answers, onAnswers }) {
             {...context}
           />
           <Remarks title={t`Left out or changed`} lines={[...describePutRight(outcome), ...preview.notices]} />
-          <Remarks title={t`To quarantine`} lines={describeQuarantined(quarantined)} />
+          <Remarks title={t`To quarantine`} lines={describeQuarantined(preview.causes)} />
           <FirstShots preview={preview} />
         </>
       )}

@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
-import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
+import sumBy from 'lodash/sumBy';
 
 import { formatDay } from '@/redux/model/display/dateText';
 import { describeReasons } from '@/redux/model/problems/problems';
@@ -96,14 +96,13 @@ const MOST_REASONS = 5;
 
 /**
  * The first few reasons for quarantine, each with its count.
- * @param {import('@/redux/model/readers/plan/planQuarantine').Rejected[]} quarantined
+ * @param {import('@/redux/model/readers/plan/planQuarantine').Cause[]} causes
  */
-export function describeQuarantined(quarantined) {
-  const groups = Object.values(groupBy(quarantined, ({ entity, reasons }) => entity + JSON.stringify(reasons)));
-  const lines = groups
+export function describeQuarantined(causes) {
+  const lines = causes
     .slice(0, MOST_REASONS)
-    .map((group) => countedSentence(group.length, group[0].entity, describeReasons(group[0].reasons)));
-  const others = groups.slice(MOST_REASONS).flat().length;
+    .map(({ count, entity, reasons }) => countedSentence(count, entity, describeReasons(reasons)));
+  const others = sumBy(causes.slice(MOST_REASONS), 'count');
   return others > 0
     ? [
         ...lines,

@@ -1,10 +1,10 @@
 // The readable text export. Every line starts with the app's own words, so none can be a formula.
 import { plural, t } from '@lingui/core/macro';
-import memoize from 'lodash/memoize';
 
 import { formatValue, shownValue } from '@/redux/model/display/format';
 import { FIELD, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { inFixedFormats } from '@/redux/model/values/deviceFormats';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 import { wallClockOf } from '@/redux/model/values/time';
 
 /** @import { Display } from '@/redux/model/display/format' */
@@ -66,7 +66,7 @@ export const toTextBlocks = (shots, display) => {
   // Shot after shot has the same bean, dose or rating, so each line is made once.
   const linesOf = FIELDS.map((field) => {
     const label = field.label();
-    return memoize((/** @type {string | number | null} */ value) =>
+    return onceForEach((/** @type {string | number | null} */ value) =>
       value === null ? '' : line(label, textOf(field, value, display)),
     );
   });

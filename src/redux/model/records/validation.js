@@ -1,9 +1,9 @@
 // The rules that every record meets before it is stored, whether typed or imported.
 import * as v from '@badrap/valita';
-import memoize from 'lodash/memoize';
 
 import { isId } from '@/redux/model/values/ids';
 import { MAX_UTC_OFFSET } from '@/redux/model/values/limits';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 import { isLongerThan } from '@/redux/model/values/text';
 import { isDay } from '@/redux/model/values/time';
 import { lengthLimitOf } from './faults';
@@ -73,7 +73,7 @@ function schemaOf(field) {
   }
 }
 
-const rulesOf = memoize((/** @type {Entity} */ entity) =>
+const rulesOf = onceForEach((/** @type {Entity} */ entity) =>
   ENTITY_FIELDS[entity].map((field) => ({ field, schema: schemaOf(field) })),
 );
 

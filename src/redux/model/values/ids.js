@@ -1,8 +1,15 @@
 // @ts-expect-error The package ships no types.
 import MurmurHash3 from 'imurmurhash';
 
-/** @param {string} text @param {number} seed @returns {string} */
-const hashOf = (text, seed) => MurmurHash3(text, seed).result().toString(16).padStart(8, '0');
+/** @param {number} half */
+const toDigits = (half) => half.toString(16).padStart(4, '0');
+
+/** @param {string} text @param {number} seed */
+function hashOf(text, seed) {
+  const hash = MurmurHash3(text, seed).result();
+  // Engines write a small integer many times quicker than one of 32 bits.
+  return toDigits(hash >>> 16) + toDigits(hash & 0xffff);
+}
 
 /**
  * A UUID (version 8) that the same content always gives. Changing how it is made would

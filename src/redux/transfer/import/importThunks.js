@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 import { selectLibrary } from '@/redux/library/librarySql';
 import { UserError } from '@/redux/model/problems/errors';
 import { EMPTY_LOG, planImport } from '@/redux/model/readers/plan/plan';
+import { countCauses } from '@/redux/model/readers/plan/planQuarantine';
 import { checkRecords } from '@/redux/model/readers/plan/planRecords';
 import { selectCounts } from '@/redux/transfer/job/countSql';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
@@ -18,6 +19,7 @@ import { storePlan } from './storePlan';
 /** @import { BackupFacts } from '@/redux/model/readers/backupReader' */
 /** @import { Outcome } from '@/redux/model/readers/plan/outcome' */
 /** @import { Mode, Plan } from '@/redux/model/readers/plan/plan' */
+/** @import { Cause } from '@/redux/model/readers/plan/planQuarantine' */
 /** @import { CheckedRecords } from '@/redux/model/readers/plan/planRecords' */
 /** @import { Answers, Question, Reading } from '@/redux/model/readers/reading' */
 /** @import { Counts } from '@/redux/model/records/counts' */
@@ -38,6 +40,7 @@ import { storePlan } from './storePlan';
  * @property {Library} library The local one.
  * @property {Counts} localCounts
  * @property {Plan} merge
+ * @property {Cause[]} causes Of what the merge puts in quarantine.
  * @property {number} writeCount The database's, when `merge` was planned.
  * @property {Plan} [replace] Absent when the file can only be merged.
  */
@@ -77,6 +80,7 @@ export const previewImport =
       answers,
       library,
       ...planned,
+      causes: await countCauses(planned.merge.quarantined, pause),
       replace,
     };
   };

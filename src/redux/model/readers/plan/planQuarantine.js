@@ -58,3 +58,22 @@ export async function findSettled(rejected, isBackup, local) {
   }
   return { corrected, discarded };
 }
+
+/** @typedef {Pick<Rejected, 'entity' | 'reasons'> & { count: number }} Cause */
+
+/**
+ * How many items have each set of reasons, in the order of the file.
+ * @param {Rejected[]} items
+ * @param {Pause} pause
+ */
+export async function countCauses(items, pause) {
+  /** @type {Map<string, Cause>} */
+  const causes = new Map();
+  await eachWithPauses(items, pause, ({ entity, reasons }) => {
+    const key = entity + JSON.stringify(reasons);
+    const cause = causes.get(key);
+    if (cause) cause.count += 1;
+    else causes.set(key, { entity, reasons, count: 1 });
+  });
+  return [...causes.values()];
+}

@@ -2,7 +2,6 @@
 import { t } from '@lingui/core/macro';
 import findLast from 'lodash/findLast';
 import groupBy from 'lodash/groupBy';
-import memoize from 'lodash/memoize';
 import pickBy from 'lodash/pickBy';
 
 import { buildRecord, NO_TIME, placeItem } from '@/redux/model/readers/foreign/foreignRecords';
@@ -12,6 +11,7 @@ import { textOf } from '@/redux/model/readers/spreadsheet/values/rows';
 import { FIELD } from '@/redux/model/records/fields';
 import { NAME_KEYS } from '@/redux/model/records/records';
 import { stableId } from '@/redux/model/values/ids';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 import { foldText } from '@/redux/model/values/text';
 
 /** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
@@ -21,7 +21,6 @@ import { foldText } from '@/redux/model/values/text';
 /** @import { LogRow } from '@/redux/model/readers/spreadsheet/values/rows' */
 /** @import { DatedRow } from '@/redux/model/readers/spreadsheet/values/timeline' */
 /** @import { LibraryKind } from '@/redux/model/records/records' */
-
 /** @import { OwnItems } from './ownItems' */
 /** @typedef {Bag & { id: string, createdAt?: string }} KnownBag */
 
@@ -85,7 +84,7 @@ export function createItemFinder(reading) {
   const bagsByName = new Map(Object.entries(groupBy(own.items, ({ kind, name }) => `${kind} ${nameKey(name)}`)));
   /** The beans that this file describes, by its id for them. @type {Map<string, Record<string, unknown>>} */
   const beans = new Map();
-  const keyOf = memoize(nameKey);
+  const keyOf = onceForEach(nameKey);
 
   /**
    * A row that leaves the roaster or the roast date blank means the bag that was in use. Equipment has one "bag".

@@ -1,8 +1,8 @@
 // The id of a row that has none. Users' logs hold these ids, so how they are made never changes.
-import memoize from 'lodash/memoize';
 
 import { nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
 import { stableId } from '@/redux/model/values/ids';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 
 /** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
 /** @import { Clock } from '@/redux/model/readers/spreadsheet/notation/dates' */
@@ -33,7 +33,7 @@ function roughly(fitted) {
  */
 export function createRowIds() {
   const countTwins = createCounter();
-  const [keyOf, rough] = [memoize(nameKey), memoize(roughly)];
+  const [keyOf, rough] = [onceForEach(nameKey), onceForEach(roughly)];
   return (when, clock, bean, { doseG, yieldG, timeS, grindSetting }) => {
     const content = `${when} ${clock?.time.slice(0, 5) ?? ''}|${keyOf(bean)}|${rough(doseG)}|${rough(yieldG)}|${rough(timeS)}|${rough(grindSetting)}`;
     return stableId(`${content}|${countTwins(content)}`);

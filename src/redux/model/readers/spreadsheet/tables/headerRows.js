@@ -1,12 +1,12 @@
 // Tells a header from the rows around it.
 import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
-import memoize from 'lodash/memoize';
 
 import { MOST_COLUMNS } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { isDitto } from '@/redux/model/readers/spreadsheet/notation/dittos';
 import { namesField, readHeader, UNITS } from '@/redux/model/readers/spreadsheet/notation/headers';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 import { foldText } from '@/redux/model/values/text';
 
 /** @typedef {(cells: string[]) => number} CountNames How many of the cells name a field. */
@@ -16,7 +16,7 @@ export const SURE_NAMES = 3;
 
 /** @returns {CountNames} */
 export function createNameCounter() {
-  const isName = memoize((/** @type {string} */ cell) => namesField(readHeader(cell)));
+  const isName = onceForEach((/** @type {string} */ cell) => namesField(readHeader(cell)));
   return (cells) => cells.slice(0, MOST_COLUMNS).filter((cell) => cell !== '' && isName(cell)).length;
 }
 

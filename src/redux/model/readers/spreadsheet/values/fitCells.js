@@ -1,6 +1,5 @@
 // Turns the cells of a row into a shot's values.
 import { t } from '@lingui/core/macro';
-import memoize from 'lodash/memoize';
 import round from 'lodash/round';
 import uniq from 'lodash/uniq';
 
@@ -16,6 +15,7 @@ import {
 } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { FIELD, MEASURES, RATINGS } from '@/redux/model/records/fields';
 import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 import { createRestorer } from './convertedCells';
 import { fitFlag, fitForeignGrind, fitForeignMeasure, fitMeasure, fitWithAsides } from './fitters';
 import { cellOf, textOf } from './rows';
@@ -34,15 +34,8 @@ const DERIVED_MEASURES = MEASURES.filter(({ derive }) => derive);
 /** A ratio or an extraction that was rounded to one place is this far off at most. */
 const ROUNDING = 0.051;
 
-/**
- * A log repeats few values many times, so each is fitted once. lodash's memoize is slow with keys that are numbers.
- * @param {(cell: string) => Fitted} fit
- * @returns {(cell: string) => Fitted}
- */
-function onceForEach(fit) {
-  const cache = new Map([['', BLANK]]);
-  return (cell) => cache.get(cell) ?? /** @type {Fitted} */ (cache.set(cell, fit(cell)).get(cell));
-}
+/** @param {(cell: string) => Fitted} fit */
+const fitOnce = (fit) => onceForEach((/** @type {string} */ cell) => (cell === '' ? BLANK : fit(cell)));
 
 /**
  * The top of each rating column's scale. It is 5 only where nothing in the table points to another.
@@ -134,7 +127,7 @@ async function createLayoutFitter(rows, layout, pause) {
    */
   function add({ key }, fit) {
     const column = matches[key];
-    if (column) fitters.push([key, onceForEach((cell) => fit(cell, column))]);
+    if (column) fitters.push([key, fitOnce((cell) => fit(cell, column))]);
   }
   const restore = createRestorer(rows, layout);
   const fitOne = isExact ? fitMeasure : fitForeignMeasure;
@@ -149,11 +142,11 @@ async function createLayoutFitter(rows, layout, pause) {
     };
     add(field, (cell) => restore(field, cell, (text) => fitWithAsides(field, text, fit)));
   }
-  const fitGrind = onceForEach((cell) =>
+  const fitGrind = fitOnce((cell) =>
     restore(FIELD.grindSetting, cell, isExact ? (text) => fitText(FIELD.grindSetting, text) : fitForeignGrind),
   );
   const usesRatio = takesYieldFromRatio(rows, layout);
-  const ratioIn = memoize(readRatio);
+  const ratioIn = onceForEach(readRatio);
   const derived = isExact ? [] : DERIVED_MEASURES.filter(({ key }) => matches[key]);
 
   return (row) => {

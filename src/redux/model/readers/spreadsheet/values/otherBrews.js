@@ -1,7 +1,6 @@
 // Where a column names each row's brew method, only espresso is imported.
 import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
-import memoize from 'lodash/memoize';
 
 import { nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
 import {
@@ -13,6 +12,7 @@ import {
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { readAmount, readDuration } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 import { cellOf } from './rows';
 
 /** @import { BrewFigures } from '@/redux/model/readers/foreign/methods' */
@@ -32,7 +32,7 @@ const methodKeyOf = ({ matches: { method, machineName }, isExact }) =>
  * @returns {Promise<Set<LogRow>>} None until the user has answered.
  */
 export async function findOtherBrews(rows, { questions, notices, pause }) {
-  const [keyOf, idOf, numberIn] = [memoize(methodKeyOf), memoize(nameKey), memoize(readAmount)];
+  const [keyOf, idOf, numberIn] = [onceForEach(methodKeyOf), onceForEach(nameKey), onceForEach(readAmount)];
   /** @type {(BrewFigures & { row: LogRow, name: string })[]} */
   const brews = [];
   await eachWithPauses(rows, pause, (row) => {

@@ -1,11 +1,11 @@
 // A merged cell gives its value to each of its rows, and a ditto mark stands for the value above it.
 import { t } from '@lingui/core/macro';
-import memoize from 'lodash/memoize';
 import omit from 'lodash/omit';
 
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { isDitto, isDittoMark, pointsDown, pointsUp } from '@/redux/model/readers/spreadsheet/notation/dittos';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 import { cellOf } from './rows';
 
 /** @import { Settled } from '@/redux/model/readers/spreadsheet/columns/columnQuestions' */
@@ -64,7 +64,7 @@ function dittoTestsOf(layout) {
  * @param {Asking} asking
  */
 export async function repeatCells(rows, { notices, pause }) {
-  const testsOf = memoize(dittoTestsOf);
+  const testsOf = onceForEach(dittoTestsOf);
   const shots = rows.filter(({ role }) => role === 'shot');
   /** The last value of each column. @type {string[]} */
   let above = [];

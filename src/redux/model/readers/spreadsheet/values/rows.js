@@ -1,6 +1,5 @@
 // The fourth stage settles what each row says. Its first step sorts the rows into shots, headings and faults.
 import { t } from '@lingui/core/macro';
-import memoize from 'lodash/memoize';
 
 import { unescapeFormula } from '@/redux/model/formats/csvFormat';
 import { cellIn, writtenIn } from '@/redux/model/readers/spreadsheet/columns/columns';
@@ -9,6 +8,7 @@ import { isAmount, withoutAsides } from '@/redux/model/readers/spreadsheet/notat
 import { loneCellOf } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { followsGap } from '@/redux/model/readers/spreadsheet/tables/tables';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 
 /** @import { Problem } from '@/redux/model/problems/problems' */
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -113,7 +113,7 @@ export async function sortRows(tables, { notices, pause }) {
   const rows = [];
   /** @type {Reading['rejected']} */
   const shifted = [];
-  const shotTestOf = memoize(createShotTest);
+  const shotTestOf = onceForEach(createShotTest);
   for (const [done, { table, layout }] of tables.entries()) {
     const { sheet, above } = table;
     const delimiter = sheet.delimiter ?? '';

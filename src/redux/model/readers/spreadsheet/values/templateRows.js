@@ -1,6 +1,5 @@
 // People fill in the dose, or a formula, far down a sheet. Such a row is no shot until it has a result.
 import { plural, t } from '@lingui/core/macro';
-import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 
 import { shortened } from '@/redux/model/readers/foreign/questions';
@@ -8,6 +7,7 @@ import { cellIn } from '@/redux/model/readers/spreadsheet/columns/columns';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { RATINGS } from '@/redux/model/records/fields';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 import { cellOf } from './rows';
 
 /** @import { Questions } from '@/redux/model/readers/foreign/questions' */
@@ -90,7 +90,7 @@ function areUnused(rows, questions) {
  * @param {Asking} asking
  */
 export async function withoutTemplateRows(rows, { questions, notices, pause }) {
-  const columnsOf = memoize(resultColumnsOf);
+  const columnsOf = onceForEach(resultColumnsOf);
   /** @type {Set<LogRow>} */
   const idle = new Set();
   // In a table whose results nobody fills in, a row without them is a shot like the others.

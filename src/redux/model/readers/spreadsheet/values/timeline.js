@@ -1,11 +1,11 @@
 // Gives each row its moment, in a way that keeps the rows' order.
 import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
-import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 
 import { readClock, readDate } from '@/redux/model/readers/spreadsheet/notation/dates';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 import { fromWallClock } from '@/redux/model/values/time';
 import { askDateOrder, askSwappedDates } from './dateOrder';
 import { cellOf } from './rows';
@@ -62,7 +62,7 @@ export const lacksDate = ({ date, layout }) => !date && !layout.matches.pulledAt
  * @returns {Promise<DatedRow[] | null>} Oldest first, or null while the dates cannot be read.
  */
 export async function dateRows(rows, { questions, notices, pause }) {
-  const roastDateIn = memoize(readDate);
+  const roastDateIn = onceForEach(readDate);
   /** @type {{ row: LogRow, date: WrittenDate | null, roasted: WrittenDate | null }[]} */
   const written = [];
   await eachWithPauses(rows, pause, (row, index) => {

@@ -1,12 +1,12 @@
 // Leaves out the rows that sum up others, with a label or without.
 import { plural, t } from '@lingui/core/macro';
-import memoize from 'lodash/memoize';
 
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { readAmount, readDuration } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { readDate } from '@/redux/model/readers/spreadsheet/notation/dates';
 import { TOTALS_LABEL } from '@/redux/model/readers/spreadsheet/notation/rowVocabulary';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 import { foldText } from '@/redux/model/values/text';
 import { cellOf } from './rows';
 
@@ -95,7 +95,7 @@ function areTotals(rows, questions) {
  * @param {Asking} asking
  */
 export async function withoutTotals(rows, { questions, notices, pause }) {
-  const figureIn = memoize(readFigure);
+  const figureIn = onceForEach(readFigure);
   const [totals, doubtful] = /** @type {LogRow[][]} */ ([[], []]);
   // A total can cover its sheet, its table or the block of rows above it.
   let [ofSheet, ofTable, ofBlock] = [newTallies(), newTallies(), newTallies()];
