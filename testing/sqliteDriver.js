@@ -12,5 +12,6 @@ export function openSqlite(path = ':memory:') {
     exec: async (statements) => void connection.exec(statements),
     run: async (statement, params = []) => connection.prepare(statement).run(params),
     all: async (query, params = []) => connection.prepare(query).all(params),
+    one: async (query, params = []) => connection.prepare(query).get(params),
   };
 }

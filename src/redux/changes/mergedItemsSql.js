@@ -31,10 +31,7 @@ export const storeMerges = (sql, merges) =>
  * @returns {Promise<Decision>} The one that undoes it.
  */
 export async function decideMerge(sql, decision) {
-  const [last] = await sql.all('SELECT * FROM merged_items WHERE entity = ? AND id = ?', [
-    decision.entity,
-    decision.id,
-  ]);
+  const last = await sql.one('SELECT * FROM merged_items WHERE entity = ? AND id = ?', [decision.entity, decision.id]);
   await storeMerges(sql, [{ ...decision, decidedAt: nextUpdateTime(last?.decidedAt) }]);
   return { ...decision, intoId: last?.intoId ?? null };
 }

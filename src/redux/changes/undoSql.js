@@ -88,7 +88,7 @@ export async function undoChange(sql, changeId) {
     'SELECT rowid AS step FROM change_steps WHERE changeId = ? ORDER BY rowid DESC',
     [changeId],
   )) {
-    const [{ entity, edits }] = await sql.all('SELECT entity, edits FROM change_steps WHERE rowid = ?', [step]);
+    const { entity, edits } = await sql.one('SELECT entity, edits FROM change_steps WHERE rowid = ?', [step]);
     if (entity === 'merged_items') {
       await decideMerge(sql, JSON.parse(edits));
       continue;

@@ -14,6 +14,7 @@ import { LATEST_VERSION, migrate } from './schema';
  * @property {(statements: string) => Promise<void>} exec
  * @property {(statement: string, params?: Params) => Promise<{ changes: number }>} run
  * @property {(query: string, params?: Params) => Promise<any[]>} all
+ * @property {(query: string, params?: Params) => Promise<any>} one For a query of at most one row.
  */
 
 /**
@@ -132,7 +133,7 @@ export function createDatabase(files) {
   }
 
   /** @param {Sql} sql */
-  const revisionOf = async (sql) => `${replacements}.${(await sql.all('SELECT total_changes() AS rows'))[0].rows}`;
+  const revisionOf = async (sql) => `${replacements}.${(await sql.one('SELECT total_changes() AS rows')).rows}`;
 
   connect();
   return {
@@ -164,6 +165,7 @@ export function createDatabase(files) {
         exec: (...call) => step((sql) => sql.exec(...call)),
         run: (...call) => step((sql) => sql.run(...call)),
         all: (...call) => step((sql) => sql.all(...call)),
+        one: (...call) => step((sql) => sql.one(...call)),
       };
     },
 

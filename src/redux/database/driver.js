@@ -27,5 +27,6 @@ export function sqlOn(connection) {
     exec: (statements) => connection.execAsync(statements),
     run: (statement, params = []) => execute(statement, params, async ({ changes }) => ({ changes })),
     all: (query, params = []) => execute(query, params, (result) => result.getAllAsync()),
+    one: (query, params = []) => execute(query, params, async (result) => (await result.getAllAsync())[0]),
   };
 }

@@ -10,12 +10,12 @@ const QUICKLY_CHECKED_PAGES = 150;
  * @param {Sql} sql
  */
 export async function checkEveryPage(sql) {
-  const [{ integrity_check: verdict }] = await sql.all('PRAGMA integrity_check(1)');
+  const { integrity_check: verdict } = await sql.one('PRAGMA integrity_check(1)');
   if (verdict !== 'ok') throw new UserError({ code: 'logDamaged' });
 }
 
 /** @param {Sql} sql */
 export async function checkIfQuick(sql) {
-  const [{ page_count: pages }] = await sql.all('PRAGMA page_count');
+  const { page_count: pages } = await sql.one('PRAGMA page_count');
   if (pages <= QUICKLY_CHECKED_PAGES) await checkEveryPage(sql);
 }

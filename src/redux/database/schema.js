@@ -19,7 +19,7 @@ export const BOUND_ROWS = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT
  * @returns {Promise<number>}
  */
 export async function versionOf(sql) {
-  const [{ user_version: version }] = await sql.all('PRAGMA user_version');
+  const { user_version: version } = await sql.one('PRAGMA user_version');
   if (version > LATEST_VERSION) throw new UserError({ code: 'logIsNewer' });
   return version;
 }

@@ -54,7 +54,7 @@ const cellOf = (key) =>
  * @returns {Promise<any[]>}
  */
 async function selectAsText(sql, keys, query, params) {
-  const [{ list }] = await sql.all(
+  const { list } = await sql.one(
     `SELECT json_group_array(json_array(${keys.map(cellOf)})) AS list FROM (${query})`,
     params,
   );
@@ -80,8 +80,10 @@ export const selectManyRecords = async (sql, entity, clauses, params = [], keys 
  * @param {string | null} id
  * @returns {Promise<Records[E] | undefined>}
  */
-export const findRecord = async (sql, entity, id) =>
-  id === null ? undefined : (await selectRecords(sql, entity, 'WHERE id = ?', [id]))[0];
+export async function findRecord(sql, entity, id) {
+  const row = id === null ? undefined : await sql.one(`SELECT ${columnsOf(entity)} FROM ${entity} WHERE id = ?`, [id]);
+  return row && withBooleans(entity, [row])[0];
+}
 
 const NAMED_SHOTS = `SELECT ${columnsOf('shots')},
   ${LIBRARY_KINDS.map((kind) => `(SELECT name FROM ${kind} WHERE ${kind}.id = ${REFERENCE_KEYS[kind]}) AS ${NAME_KEYS[kind]}`)},
@@ -102,6 +104,17 @@ export const NEWEST_FIRST = 'ORDER BY pulledAt DESC, createdAt DESC, id DESC';
  */
 export const selectNamedShots = async (sql, clauses, params = []) =>
   withBooleans('shots', await sql.all(`${NAMED_SHOTS} ${clauses}`, params));
+
+/**
+ * @param {Sql} sql
+ * @param {string} clauses WHERE and ORDER BY.
+ * @param {Params} params
+ * @returns {Promise<NamedShot | null>}
+ */
+export async function firstShot(sql, clauses, params) {
+  const row = await sql.one(`${NAMED_SHOTS} ${clauses} LIMIT 1`, params);
+  return row ? withBooleans('shots', [row])[0] : null;
+}
 
 /**
  * For a page of a file, which names the grinder whether or not the bean has been on another.

@@ -54,7 +54,7 @@ async function aggregate(sql, filter, columns) {
   const { where, params } = await whereOf(sql, filter);
   // That index holds the searched text, in a third of the table's size.
   const index = where && !isFiltering({ ...filter, search: '' }) ? 'INDEXED BY shots_in_order' : '';
-  const [row] = await sql.all(`SELECT count(*) AS count, ${columns} FROM shots ${index} ${where}`, params);
+  const row = await sql.one(`SELECT count(*) AS count, ${columns} FROM shots ${index} ${where}`, params);
   return /** @type {Summary} */ (zipObjectDeep(Object.keys(row), Object.values(row)));
 }
 
@@ -87,5 +87,5 @@ export async function selectGrindUse(sql, filter) {
  */
 export async function countWithoutIndex(sql, filter) {
   const { where, params } = await whereOf(sql, filter);
-  return (await sql.all(`SELECT count(*) AS count FROM shots NOT INDEXED ${where}`, params))[0].count;
+  return (await sql.one(`SELECT count(*) AS count FROM shots NOT INDEXED ${where}`, params)).count;
 }

@@ -25,7 +25,7 @@ async function slowStepsOf(job) {
     );
     return sql[method](query, params);
   };
-  await job({ all: explained('all'), run: explained('run') });
+  await job({ all: explained('all'), one: explained('one'), run: explained('run') });
   return steps;
 }
 

@@ -60,7 +60,7 @@ export async function selectStatistics(database, filter) {
   const { where, params, library, lastSerial } = await database.enqueue(async (sql) => ({
     ...(await whereOf(sql, filter, [['serial >= ? AND serial < ?']])),
     library: await selectLibrary(sql),
-    lastSerial: (await sql.all('SELECT max(serial) AS last FROM shots'))[0].last,
+    lastSerial: (await sql.one('SELECT max(serial) AS last FROM shots')).last,
   }));
   const slices = [];
   for (let start = 0; start <= lastSerial; start += SHOTS_PER_SLICE) {

@@ -36,7 +36,7 @@ async function selectEvents(sql, { kind, id }) {
   for (const event of await selectRecords(sql, 'events', `WHERE ${key} = ? ORDER BY happenedAt DESC, createdAt DESC`, [
     id,
   ])) {
-    const [{ shots, grams }] = await sql.all(
+    const { shots, grams } = await sql.one(
       `SELECT count(*) AS shots, total(doseG) AS grams FROM shots WHERE ${key} = ? AND pulledAt >= ? AND pulledAt < ?`,
       [id, event.happenedAt, since.until],
     );

@@ -25,7 +25,7 @@ export const writeItemDraft = (sql, id, changes) =>
  */
 export const selectItemDraft = async (sql, id) =>
   JSON.parse(
-    (await sql.all('SELECT changes FROM item_drafts WHERE id = ? AND json_valid(changes)', [id]))[0]?.changes ?? '{}',
+    (await sql.one('SELECT changes FROM item_drafts WHERE id = ? AND json_valid(changes)', [id]))?.changes ?? '{}',
   );
 
 /**

@@ -11,7 +11,7 @@ import { bagsOfCoffee, earlierBags } from '@/redux/model/records/coffees';
  * @returns {Promise<string[]>}
  */
 export async function selectEarlierBags(sql, beanId) {
-  const [{ list }] = await sql.all(
+  const { list } = await sql.one(
     `SELECT json_group_array(json_object('id', id, 'name', name, 'roaster', roaster, 'previousBagId', previousBagId, 'createdAt', createdAt)) AS list FROM beans`,
   );
   const ids = earlierBags(beanId, JSON.parse(list)).map(({ id }) => id);

@@ -23,7 +23,7 @@ const LAST_USE = '(SELECT max(pulledAt) FROM shots WHERE beanId = beans.id)';
  * @returns {Promise<{ shotCount: number, gramsLogged: number }>}
  */
 const selectBagUse = async (sql, beanId) =>
-  (await sql.all('SELECT count(*) AS shotCount, total(doseG) AS gramsLogged FROM shots WHERE beanId = ?', [beanId]))[0];
+  await sql.one('SELECT count(*) AS shotCount, total(doseG) AS gramsLogged FROM shots WHERE beanId = ?', [beanId]);
 
 /**
  * The bean that the user last chose or, when that is gone or archived, the one last used. A bean that was

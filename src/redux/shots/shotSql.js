@@ -1,19 +1,10 @@
-import { findRecord, NEWEST_FIRST, selectNamedShots, upsertRecords } from '@/redux/database/tables';
+import { findRecord, firstShot, NEWEST_FIRST, upsertRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
 import { withChanges } from '@/redux/model/records/edits';
 import { MINUTE_MS } from '@/redux/model/values/time';
 
-/** @import { Params, Sql } from '@/redux/database/database' */
-/** @import { NamedShot, Shot } from '@/redux/model/records/records' */
-
-/**
- * @param {Sql} sql
- * @param {string} clauses
- * @param {Params} params
- * @returns {Promise<NamedShot | null>}
- */
-const firstShot = async (sql, clauses, params) =>
-  (await selectNamedShots(sql, `${clauses} LIMIT 1`, params))[0] ?? null;
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { Shot } from '@/redux/model/records/records' */
 
 /**
  * @param {Sql} sql
@@ -103,7 +94,7 @@ export async function changeShot(sql, { id, changes, replacesBest }) {
  * @param {Shot} shot
  */
 export async function placeInMinute(sql, { id, pulledAt, createdAt }) {
-  const [{ latest }] = await sql.all(
+  const { latest } = await sql.one(
     'SELECT max(pulledAt) AS latest FROM shots WHERE pulledAt >= ? AND pulledAt < ? AND createdAt <= ? AND id <> ?',
     [pulledAt, new Date(Date.parse(pulledAt) + MINUTE_MS).toISOString(), createdAt, id],
   );

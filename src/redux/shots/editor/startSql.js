@@ -46,7 +46,7 @@ const selectLastOfCoffee = async (sql, beanId) =>
 export async function selectCarryOver(sql, beanId, copied) {
   const earlier = copied ?? (await selectLastOfCoffee(sql, beanId));
   const equipped = earlier ?? (await selectRecords(sql, 'shots', `${NEWEST_FIRST} LIMIT 1`))[0];
-  const [equipment] = await sql.all(
+  const equipment = await sql.one(
     `SELECT ${EQUIPMENT_KINDS.map((kind) => `(SELECT id FROM ${kind} WHERE id = ? AND NOT archived) AS ${REFERENCE_KEYS[kind]}`)}`,
     EQUIPMENT_KINDS.map((kind) => equipped?.[REFERENCE_KEYS[kind]] ?? null),
   );
@@ -63,7 +63,7 @@ export async function selectCarryOver(sql, beanId, copied) {
  */
 export async function selectSettings(sql, beanId, grinderId) {
   for (const bagId of [beanId, ...(await selectEarlierBags(sql, beanId))]) {
-    const [settings] = await sql.all(
+    const settings = await sql.one(
       `SELECT ${GRINDER_KEYS} FROM shots INDEXED BY shots_by_bean
        WHERE beanId = ? AND grinderId IS ? AND grindSetting IS NOT NULL ${NEWEST_FIRST} LIMIT 1`,
       [bagId, grinderId],

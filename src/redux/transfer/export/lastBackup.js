@@ -34,7 +34,7 @@ const readMark = async (keyValues, key) =>
  * @returns {Promise<string>} A JSON list.
  */
 export const selectIdsInNoBackup = async (sql) =>
-  (await sql.all('SELECT json_group_array(id) AS ids FROM shots_in_no_backup JOIN shots USING (serial)'))[0].ids;
+  (await sql.one('SELECT json_group_array(id) AS ids FROM shots_in_no_backup JOIN shots USING (serial)')).ids;
 
 /**
  * @param {Sql} sql
@@ -66,7 +66,7 @@ export async function noteBackup({ database, device }, createdAt, ids) {
  * @param {Awaited<ReturnType<typeof readMark>>} mark
  */
 async function carryOver(sql, keyValues, { createdAt, shots }) {
-  const [{ ids, count }] = await sql.all(
+  const { ids, count } = await sql.one(
     'SELECT json_group_array(id) AS ids, count(*) AS count FROM shots WHERE createdAt <= ?',
     [createdAt],
   );
@@ -82,7 +82,7 @@ async function carryOver(sql, keyValues, { createdAt, shots }) {
 async function selectLastBackup(sql, keyValues) {
   const mark = await readMark(keyValues, LAST_BACKUP_KEY);
   if (mark.shots > 0) await carryOver(sql, keyValues, mark);
-  const [{ count }] = await sql.all('SELECT count(*) AS count FROM shots_in_no_backup');
+  const { count } = await sql.one('SELECT count(*) AS count FROM shots_in_no_backup');
   return { createdAt: mark.createdAt, shotsSince: count };
 }
 
@@ -96,7 +96,7 @@ const timeOf = (instant) => (instant ? Date.parse(instant) : 0);
  */
 async function selectNotice(sql, keyValues) {
   const { createdAt, shotsSince } = await selectLastBackup(sql, keyValues);
-  const [oldest] = await sql.all('SELECT addedAtS FROM shots_in_no_backup ORDER BY serial LIMIT 1');
+  const oldest = await sql.one('SELECT addedAtS FROM shots_in_no_backup ORDER BY serial LIMIT 1');
   if (!oldest) return 0;
   const waiting = { since: Math.max(oldest.addedAtS * 1000, timeOf(createdAt)), shots: 0 };
   const dismissal = await readMark(keyValues, DISMISSAL_KEY);

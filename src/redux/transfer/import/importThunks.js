@@ -46,7 +46,7 @@ import { storePlan } from './storePlan';
  */
 
 /** @param {Sql} sql @returns {Promise<number>} */
-const selectWriteCount = async (sql) => (await sql.all('SELECT total_changes() AS count'))[0].count;
+const selectWriteCount = async (sql) => (await sql.one('SELECT total_changes() AS count')).count;
 
 /**
  * What importing a file would do. It changes nothing.

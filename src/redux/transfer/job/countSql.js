@@ -20,5 +20,5 @@ export async function listEntities(sql) {
  */
 export async function selectCounts(sql) {
   const counts = (await listEntities(sql)).map((entity) => `(SELECT count(*) FROM ${entity}) AS ${entity}`);
-  return { ...byEntity(() => 0), ...(await sql.all(`SELECT ${counts}`))[0] };
+  return { ...byEntity(() => 0), ...(await sql.one(`SELECT ${counts}`)) };
 }

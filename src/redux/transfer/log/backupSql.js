@@ -28,7 +28,7 @@ const PAGES_PER_COUNT = 8;
  */
 async function countRows(sql, entity, step) {
   for (let [total, after] = [0, 0]; ;) {
-    const [{ count, last }] = await sql.all(
+    const { count, last } = await sql.one(
       `SELECT count(*) AS count, max(place) AS last
        FROM (SELECT rowid AS place FROM ${entity} NOT INDEXED WHERE rowid > ? ORDER BY rowid LIMIT ${step})`,
       [after],

@@ -66,7 +66,7 @@ export async function selectLocalLog(sql, pace) {
     bests: await selectRecords(sql, 'shots', 'WHERE isPersonalBest = 1'),
     async updateTimes(entity, ids) {
       const query = `SELECT json_group_array(json_array(id, updatedAt)) AS times FROM ${entity} WHERE id IN ${LISTED}`;
-      return new Map(await inPages(entity, ids, async (list) => JSON.parse((await sql.all(query, [list]))[0].times)));
+      return new Map(await inPages(entity, ids, async (list) => JSON.parse((await sql.one(query, [list])).times)));
     },
     shots: async (ids) =>
       byId(await inPages('shots', ids, (list) => selectRecords(sql, 'shots', `WHERE id IN ${LISTED}`, [list]))),

@@ -16,7 +16,7 @@ import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
  * @returns {Promise<Memory[]>}
  */
 export async function selectMemories(sql, clauses, params) {
-  const [{ list }] = await sql.all(
+  const { list } = await sql.one(
     `SELECT json_group_array(json_array(entity, id, localId, source, json(seen))) AS list
      FROM (SELECT * FROM imported ${clauses})`,
     params,

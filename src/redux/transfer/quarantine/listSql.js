@@ -39,7 +39,7 @@ export const selectQuarantinePage = (sql, after) =>
  * @param {void} _
  * @returns {Promise<number>}
  */
-export const countQuarantine = async (sql, _) => (await sql.all('SELECT count(*) AS count FROM quarantine'))[0].count;
+export const countQuarantine = async (sql, _) => (await sql.one('SELECT count(*) AS count FROM quarantine')).count;
 
 /**
  * @param {Sql} sql
@@ -47,7 +47,7 @@ export const countQuarantine = async (sql, _) => (await sql.all('SELECT count(*)
  * @returns {Promise<ShownItem | null>}
  */
 export async function selectQuarantineItem(sql, id) {
-  const [item] = await sql.all(
+  const item = await sql.one(
     `SELECT ${FACTS}, substr(rawJson, 1, ${MOST_CHARACTERS}) AS rawJson, length(rawJson) > ${MOST_CHARACTERS} AS isCut
      FROM quarantine WHERE id = ?`,
     [id],

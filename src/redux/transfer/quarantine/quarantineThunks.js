@@ -85,7 +85,7 @@ export const retryQuarantineItem =
   (itemId, entity, corrected) =>
   async (dispatch, _getState, { database, device }) => {
     const released = await database.write(async (sql) => {
-      const [item] = await sql.all('SELECT rawJson FROM quarantine WHERE id = ?', [itemId]);
+      const item = await sql.one('SELECT rawJson FROM quarantine WHERE id = ?', [itemId]);
       if (!item) throw new UserError(GONE);
       const isMerged = (await selectFollower(sql))(entity, corrected.id) !== corrected.id;
       const id = isMerged || (await findRecord(sql, entity, corrected.id)) ? device.newId() : corrected.id;
@@ -148,7 +148,7 @@ async function addItems(sql, id, add) {
       file.addList('items', (append) => eachQuarantinePage(sql, 'true', (page) => append(page.map(toExported)))),
     );
   }
-  const [item] = await sql.all('SELECT * FROM quarantine WHERE id = ?', [id]);
+  const item = await sql.one('SELECT * FROM quarantine WHERE id = ?', [id]);
   if (!item) throw new UserError(GONE);
   await add(item.entity === 'file' ? item.rawJson : JSON.stringify({ items: [toExported(item)] }, null, 2));
 }
