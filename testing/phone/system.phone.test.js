@@ -43,7 +43,7 @@ test('erasing every copy erases the photos that a kill left with the picker', as
 test('erasing every copy erases what a kill left of a picked file, and of a text that was being hashed', async () => {
   picker.choice = { name: 'Backup.json', bytes: 'A private remark' };
   await pickDocument();
-  await files.write('scratch', 'left', [Buffer.from('A private remark')]);
+  await files.write('scratch', 'left', Buffer.from('A private remark'));
   await getAppStore().dispatch(eraseEverything());
   expect([PICKER_CACHE, `${RNFS.DocumentDirectoryPath}/scratch`].filter(existsSync)).toEqual([]);
 });

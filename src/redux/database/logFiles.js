@@ -53,7 +53,7 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
 
   /** @param {number} generation */
   async function mark(generation) {
-    await device.files.write(MARKER_FOLDER, `${generation}`, [Uint8Array.of(1)]);
+    await device.files.write(MARKER_FOLDER, `${generation}`, Uint8Array.of(1));
     Object.assign(await findPlace(), { generation, hadLog: true, isMarked: true });
     await device.keyValues.set(GENERATION_KEY, generation).catch(() => {});
   }

@@ -171,7 +171,7 @@ export const MIGRATIONS = [
   ) STRICT;
   `,
   `
-  -- The means of all shots read this, a twelfth of the table's size.
+  -- The means of all shots read this, a ninth of the table's size.
   CREATE INDEX shots_with_recipe ON shots (serial, doseG, yieldG, timeS);
   `,
 ];

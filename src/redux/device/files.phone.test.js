@@ -22,12 +22,17 @@ const WHOLE = Buffer.concat(PIECES);
 
 const read = (folder, name) => files.read(folder, name).then(readWhole);
 
+async function appendPieces(append) {
+  for (const piece of PIECES) await append(piece);
+  return 'a';
+}
+
 test('a file of several pieces reads back exactly, from a folder that iCloud leaves out', async () => {
-  await Promise.all([files.write('kept', 'a', PIECES), files.write('kept', 'b', [PIECES[1]])]);
+  await Promise.all([files.stream('kept', appendPieces), files.write('kept', 'b', PIECES[1])]);
   expect(WHOLE.equals(await read('kept', 'a'))).toBe(true);
   expect(RNFS.mkdir).toHaveBeenCalledWith(`${RNFS.DocumentDirectoryPath}/kept`, { NSURLIsExcludedFromBackupKey: true });
 
-  await files.write('kept', 'a', [PIECES[2]]);
+  await files.write('kept', 'a', PIECES[2]);
   expect(PIECES[2].equals(await read('kept', 'a'))).toBe(true);
   await files.remove('kept', 'a');
   await files.remove('kept', 'a');
@@ -38,12 +43,12 @@ test('a file of several pieces reads back exactly, from a folder that iCloud lea
 
 test('a write that fails or is killed leaves no file to be listed', async () => {
   RNFS.appendFile.mockRejectedValueOnce(new Error('ENOSPC: no space left on device'));
-  await expect(files.write('full', 'a', PIECES)).rejects.toThrow('ENOSPC');
+  await expect(files.write('full', 'a', WHOLE)).rejects.toThrow('ENOSPC');
   expect(readdirSync(`${RNFS.DocumentDirectoryPath}/full`)).toEqual([]);
 
   writeFileSync(`${RNFS.DocumentDirectoryPath}/full/.unfinished`, 'half');
   expect(await files.list('full')).toEqual([]);
-  await files.write('full', 'a', PIECES);
+  await files.write('full', 'a', WHOLE);
   expect(WHOLE.equals(await read('full', 'a'))).toBe(true);
 });
 
@@ -72,7 +77,7 @@ test('a slow write holds up no other folder, and its own is removed only after i
   let removing;
   await files.stream('slow', async (append) => {
     removing = files.removeFolder('slow');
-    await files.write('other', 'a', PIECES);
+    await files.write('other', 'a', WHOLE);
     await append(WHOLE);
     return 'a';
   });
@@ -81,7 +86,7 @@ test('a slow write holds up no other folder, and its own is removed only after i
 });
 
 test('any part of a file can be read, also past its end', async () => {
-  await files.write('parts', 'a b%20', PIECES);
+  await files.write('parts', 'a b%20', WHOLE);
   const { size, slice } = await files.read('parts', 'a b%20');
   for (const [start, end] of [
     [1, 3],
@@ -102,7 +107,7 @@ describe('SHA-256', () => {
   const expectedOf = (texts) => createHash('sha256').update(texts.join('')).digest('hex');
 
   test('covers the pieces in order, and its first use removes what a kill left', async () => {
-    await files.write('scratch', 'left', PIECES);
+    await files.write('scratch', 'left', WHOLE);
     const expected = expectedOf(TEXTS);
     expect([await sha256Of(TEXTS), await sha256Of([TEXTS.join('')])]).toEqual([expected, expected]);
     expect([RNFS.hash.mock.calls, readdirSync(SCRATCH)]).toEqual([[], []]);
@@ -178,7 +183,7 @@ test.each(['before', 'during'])('a disk that is full %s a write is named as the 
   const append = RNFS.appendFile.getMockImplementation();
   RNFS.appendFile.mockImplementationOnce((...call) => append(...call).then(() => (disk.isFull = true)));
   disk.isFull = moment === 'before';
-  const message = await files.write('filled', 'a', PIECES).catch(describeError);
+  const message = await files.write('filled', 'a', WHOLE).catch(describeError);
   disk.isFull = false;
   RNFS.appendFile.mockReset().mockImplementation(append);
   expect(message).toBe('The device is out of storage space.');

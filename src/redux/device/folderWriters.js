@@ -18,10 +18,10 @@ export function writersOn(writeWhole, removeFolder) {
   return {
     stream,
 
-    /** @type {(folder: string, name: string, pieces: Uint8Array[]) => Promise<void>} */
-    write: (folder, name, pieces) =>
+    /** @type {(folder: string, name: string, bytes: Uint8Array) => Promise<void>} */
+    write: (folder, name, bytes) =>
       stream(folder, async (append) => {
-        for (const piece of pieces) await append(new Uint8Array(piece));
+        await append(new Uint8Array(bytes));
         return name;
       }),
 

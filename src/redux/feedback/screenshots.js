@@ -25,7 +25,7 @@ export const addScreenshots =
       for (const uri of fitting) {
         try {
           const name = `screenshot-${device.newId()}.jpg`;
-          await device.files.write(FEEDBACK_FOLDER, name, [await downscale(uri)]);
+          await device.files.write(FEEDBACK_FOLDER, name, await downscale(uri));
           dispatch(screenshotAdded(name));
         } catch (error) {
           failures.push(error);

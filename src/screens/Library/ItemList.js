@@ -19,7 +19,8 @@ import { joinFacts } from '@/redux/model/values/text';
  * @param {ScreenDisplay} display
  */
 function detailOf(item, usage, display) {
-  const facts = joinFacts(describeItem({ ...item, archived: false }), countOf(usage?.shots ?? 0, 'shots'));
+  const count = countOf(usage?.shots ?? 0, 'shots').replaceAll(' ', '\u00a0');
+  const facts = joinFacts(describeItem({ ...item, archived: false }), count);
   const bag =
     'roastDate' in item &&
     !item.archived &&

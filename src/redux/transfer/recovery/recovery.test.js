@@ -200,7 +200,7 @@ describe('Delete all data', () => {
     await app.import(backupOf({ shots: ['A private remark'] }));
     await app.backup();
     await app.rest();
-    await app.device.files.write('feedback', 'screenshot.jpg', [Buffer.from('A private remark')]);
+    await app.device.files.write('feedback', 'screenshot.jpg', Buffer.from('A private remark'));
     await app.dispatch(openEditor({ bean: 'bean' }));
     app.dispatch(changeFields({ notes: 'A private remark' }));
     app.dispatch(filterChanged({ beanId: 'bean' }));
