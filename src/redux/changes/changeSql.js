@@ -5,7 +5,7 @@ import { findRecord, selectNamedShots, selectRecords } from '@/redux/database/ta
 import { whereOf } from '@/redux/history/filterSql';
 import { nameBags } from '@/redux/model/display/itemText';
 import { UserError } from '@/redux/model/problems/errors';
-import { gainsFrom } from '@/redux/model/records/edits';
+import { gainsFrom, joinedNotes } from '@/redux/model/records/edits';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { addStep, beginChange } from './journalSql';
@@ -109,6 +109,7 @@ export async function archiveItems(sql, { kind, ids, archived }) {
  */
 export async function mergeItems(sql, { kind, sourceId, targetId, bestId }) {
   const [source, target] = [await selectItem(sql, kind, sourceId), await selectItem(sql, kind, targetId)];
+  if (!joinedNotes(source.item, target.item).fit) throw new UserError({ code: 'notesDoNotFit' });
   const key = REFERENCE_KEYS[kind];
   const shots = await sql.all(`SELECT id FROM shots WHERE ${key} = ?`, [sourceId]);
   const { change, edit } = await beginChange(sql, {

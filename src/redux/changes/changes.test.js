@@ -117,6 +117,14 @@ test('a merge moves the shots, fills blanks, keeps both notes and the chosen bes
   });
 });
 
+test('a merge is refused when one item has no room for both notes', async () => {
+  const beans = [aBean({ id: 'a', notes: 'a'.repeat(15_000) }), aBean({ id: 'b', notes: 'b'.repeat(5000) })];
+  const app = await openApp({ beans });
+  const merging = app.database.write((sql) => mergeItems(sql, { kind: 'beans', sourceId: 'a', targetId: 'b' }));
+  await expect(merging).rejects.toThrow('more than 20,000 characters');
+  expect((await app.records()).beans).toEqual(beans);
+});
+
 test('Undo keeps what was edited after the change, and all but the shots that were unticked are changed', async () => {
   const grinders = ['x', 'y', 'z'].map((id) => anItem('grinders', { id }));
   const app = await openApp({

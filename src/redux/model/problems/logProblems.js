@@ -1,6 +1,9 @@
 // What can go wrong with the log and its copies.
 import { t } from '@lingui/core/macro';
 
+import { LIMITS } from '@/redux/model/values/limits';
+import { formatCount } from '@/redux/model/values/text';
+
 /** @import { LibraryKind } from '@/redux/model/records/records' */
 
 export const LOG_PROBLEMS = {
@@ -32,6 +35,8 @@ export const LOG_PROBLEMS = {
   /** @param {{ change: string }} values */
   laterChange: ({ change }) => t`A later change builds on this one. Undo that first: ${change}`,
   itemGone: () => t`This item is no longer in the library.`,
+  notesDoNotFit: () =>
+    t`The two notes together have more than ${{ most: formatCount(LIMITS.noteLength) }} characters. Shorten one, then merge.`,
   shotGone: () => t`This shot is no longer in the log.`,
   beanOfShotGone: () => t`A shot cannot come back: its bean was deleted.`,
 

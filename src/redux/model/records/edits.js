@@ -37,6 +37,18 @@ export const withBulkChanges = (record, changes) =>
   withChanges(record, changes, (updatedAt) => new Date(Date.parse(updatedAt) + 1).toISOString());
 
 /**
+ * The notes of an item once another is merged into it.
+ * @param {Record<string, any>} source
+ * @param {Record<string, any>} target
+ */
+export function joinedNotes(source, target) {
+  // It has them already when the same merge came from another device.
+  const hasNotes = `\n${target.notes ?? ''}\n`.includes(`\n${source.notes}\n`);
+  const notes = [target.notes, !hasNotes && source.notes].filter(Boolean).join('\n');
+  return { notes, fit: !isLongerThan(notes, LIMITS.noteLength) };
+}
+
+/**
  * What an item gains from another that is merged into it: the details that it lacks, and the other's notes.
  * @param {LibraryKind} kind
  * @param {Record<string, any>} source
@@ -45,12 +57,10 @@ export const withBulkChanges = (record, changes) =>
  */
 export function gainsFrom(kind, source, target) {
   const blanks = keysOf(ENTITY_FIELDS[kind]).filter((key) => target[key] === null && source[key] !== null);
-  // It has them already when the same merge came from another device.
-  const hasNotes = `\n${target.notes ?? ''}\n`.includes(`\n${source.notes}\n`);
-  const notes = [target.notes, !hasNotes && source.notes].filter(Boolean).join('\n');
+  const { notes, fit } = joinedNotes(source, target);
   const gains = {
     ...pick(source, blanks),
-    ...(notes && !isLongerThan(notes, LIMITS.noteLength) && { notes }),
+    ...(notes && fit && { notes }),
     archived: source.archived && target.archived,
   };
   if (kind !== 'beans') return gains;
