@@ -9,11 +9,9 @@ export const FileMode = { ReadOnly: 'r', Append: 'wa' };
 /** How many are open. */
 export const handles = { count: 0 };
 
-/** The causes as Foundation and java.nio word them. */
+/** The causes as Foundation and java.nio word them. Foundation uses the phone's language. */
 const DISK_FULL =
-  process.env.EXPO_OS === 'ios'
-    ? 'The file couldn’t be saved because there isn’t enough space.'
-    : 'No space left on device';
+  process.env.EXPO_OS === 'ios' ? 'Die Datei konnte nicht gesichert werden.' : 'No space left on device';
 
 export class File {
   constructor(uri) {

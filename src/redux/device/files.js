@@ -52,12 +52,8 @@ export async function removePath(path) {
 /** @param {string} path */
 export const sizeOfPath = async (path) => Number((await RNFS.stat(path)).size);
 
-/**
- * On iOS a write to a full disk fails as "no such file", or with no cause at all.
- * @param {any} error
- */
-async function withCause(error) {
-  if (Platform.OS !== 'ios' || !['ENOENT', 'ERNFS0'].includes(error?.code)) return error;
+/** On iOS a write to a full disk fails as "no such file", in the phone's language, or with no cause at all. */
+async function failureOnIos() {
   const { freeSpace } = await RNFS.getFSInfo();
   return new UserError({ code: freeSpace < NEARLY_FULL_BYTES ? 'diskFull' : 'storageFailed' });
 }
@@ -71,16 +67,20 @@ export async function writeWhole(folderPath, fill) {
   const unfinished = `${folderPath}/${UNFINISHED}`;
   try {
     await RNFS.writeFile(unfinished, '', 'base64');
+    let size = 0;
     const name = await fill(async (bytes) => {
+      size += bytes.length;
       for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
         await RNFS.appendFile(unfinished, fromByteArray(bytes.subarray(start, start + PIECE_BYTES)), 'base64');
       }
     });
     if (name === null) return;
+    // An append makes the file anew if the system has cleared it, and on iOS can fail without a word.
+    if ((await sizeOfPath(unfinished)) !== size) throw new UserError({ code: 'storageFailed' });
     await removePath(`${folderPath}/${name}`);
     await RNFS.moveFile(unfinished, `${folderPath}/${name}`);
-  } catch (error) {
-    throw await withCause(error);
+  } catch (/** @type {any} */ error) {
+    throw Platform.OS === 'ios' && ['ENOENT', 'ERNFS0'].includes(error?.code) ? await failureOnIos() : error;
   } finally {
     await removePath(unfinished).catch(() => {});
   }
@@ -109,10 +109,14 @@ function withHandle(file, mode, work) {
  * @param {string} path
  * @param {Uint8Array} bytes
  */
-export function appendNow(path, bytes) {
-  const file = fileAt(path);
-  if (!file.exists) file.create();
-  withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
+export async function appendNow(path, bytes) {
+  try {
+    const file = fileAt(path);
+    if (!file.exists) file.create();
+    withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
+  } catch (error) {
+    throw Platform.OS === 'ios' ? await failureOnIos() : error;
+  }
 }
 
 /** @type {(path: string, start: number, end: number) => Promise<Uint8Array>} */
@@ -141,7 +145,7 @@ export async function readPath(path) {
 }
 
 /**
- * Hashes on a native thread.
+ * Hashes on a native thread. iOS reads the file whole for that, outside the JavaScript heap.
  * @param {string} path
  */
 export const sha256OfPath = (path) => RNFS.hash(path, 'sha256');

@@ -103,7 +103,10 @@ describe('SHA-256', () => {
   const SCRATCH = `${RNFS.DocumentDirectoryPath}/scratch`;
   const TEXTS = [PIECES[0].toString('hex'), 'é😀\0', 'end'];
   const MANY = Array(9).fill(TEXTS).flat();
-  const sha256Of = (texts) => sha256((add) => texts.forEach((text) => add(text)));
+  const sha256Of = (texts) =>
+    sha256(async (add) => {
+      for (const text of texts) await add(text);
+    });
   const expectedOf = (texts) => createHash('sha256').update(texts.join('')).digest('hex');
 
   test('covers the pieces in order, and its first use removes what a kill left', async () => {
@@ -115,11 +118,7 @@ describe('SHA-256', () => {
 
   test('of much is left to a native thread, two at once too, and no file stays', async () => {
     const lists = [MANY, MANY.slice(1)];
-    const slowly = (pieces) =>
-      sha256(async (add) => {
-        for (const piece of pieces) add(await piece);
-      });
-    expect(await Promise.all(lists.map(slowly))).toEqual(lists.map(expectedOf));
+    expect(await Promise.all(lists.map(sha256Of))).toEqual(lists.map(expectedOf));
     expect([RNFS.hash.mock.calls.length, readdirSync(SCRATCH), handles.count]).toEqual([2, [], 0]);
   });
 
@@ -188,4 +187,16 @@ test.each(['before', 'during'])('a disk that is full %s a write is named as the 
   RNFS.appendFile.mockReset().mockImplementation(append);
   expect(message).toBe('The device is out of storage space.');
   expect(readdirSync(`${RNFS.DocumentDirectoryPath}/filled`)).toEqual([]);
+});
+
+test('a file that the system cleared while it was written is not passed off as whole', async () => {
+  const folder = `${RNFS.DocumentDirectoryPath}/cleared`;
+  const writing = files.stream('cleared', async (append) => {
+    await append(PIECES[0]);
+    await RNFS.unlink(`${folder}/${readdirSync(folder)[0]}`);
+    await append(PIECES[1]);
+    return 'a';
+  });
+  await expect(writing).rejects.toThrow('could not be written');
+  expect(readdirSync(folder)).toEqual([]);
 });

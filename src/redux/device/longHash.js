@@ -9,7 +9,7 @@ import { SCRATCH_FOLDER } from './scratchFolder';
 const removeLeftovers = once(() => files.removeFolder(SCRATCH_FOLDER).catch(() => {}));
 
 /**
- * Lends a job a SHA-256 that holds none of its text in memory.
+ * Lends a job a SHA-256 that holds none of its text in the JavaScript heap.
  * @param {(hash: { add: import('@/redux/model/formats/backupFormat').AddToHash, digest: () => Promise<string> }) => Promise<string>} job
  */
 export async function withLongHash(job) {
