@@ -27,9 +27,9 @@ export function Chip({ label, name = label, icon, isChosen, onPress }) {
   );
 }
 
-/** @param {{ label: string, children: ReactNode }} props */
-export const ChipRow = ({ label, children }) => (
-  <View role="group" aria-label={label} style={[layout.wrap, { rowGap: 0 }]}>
+/** @param {{ label: string, style?: import('react-native').ViewStyle, children: ReactNode }} props */
+export const ChipRow = ({ label, style, children }) => (
+  <View role="group" aria-label={label} style={[layout.wrap, { rowGap: 0 }, style]}>
     {children}
   </View>
 );

@@ -17,7 +17,7 @@ export function RecentBags({ bags, active }) {
   const named = useDisplay().bags;
   if (bags.every(({ id }) => id === active.id)) return null;
   return (
-    <ChipRow label={t`Bags used lately`}>
+    <ChipRow label={t`Bags used lately`} style={{ marginBottom: 6 }}>
       {bags.map((bag) => {
         // The end of a long name may be what tells two bags apart.
         const hasNamesake = [...bags, active].some(({ id, name }) => id !== bag.id && name === bag.name);
