@@ -69,3 +69,17 @@ test('a double tap deletes one shot, and undoes one change', async ({ app, page 
   await page.goto('/history');
   await expect(app.text('23 shots')).toBeVisible();
 });
+
+test('the shot beside the list outlasts selecting, unless it is deleted', async ({ app }) => {
+  await app.tab('History');
+  await app.press(app.shotRows().nth(2));
+  await app.tap('Select');
+  await app.tap('Done');
+  await expect(app.shotRows().nth(2)).toHaveAttribute('aria-current', 'true');
+
+  await app.tap('Select');
+  await app.press(app.page.getByRole('checkbox', { name: /→/ }).nth(2));
+  await app.tap('Delete');
+  await app.confirm('Delete');
+  await expect(app.shotRows().first()).toHaveAttribute('aria-current', 'true');
+});

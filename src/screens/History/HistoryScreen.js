@@ -47,7 +47,7 @@ export default function HistoryScreen() {
   const isWide = useIsWide();
   const hasPane = isWide && !choosing.isOn;
   // While the list is being read again, its first row may be of another filter, or deleted.
-  const { id: paneId, show } = useShownShot(query.isFetching ? undefined : shots?.[0]?.id, hasPane && filter);
+  const { id: paneId, show } = useShownShot(query.isFetching ? undefined : shots?.[0]?.id, isWide && filter);
   const shownId = hasPane ? paneId : '';
 
   /** @param {NamedShot} shot */
@@ -103,7 +103,15 @@ export default function HistoryScreen() {
       footer={
         choosing.isOn &&
         library &&
-        summary && <SelectedShots choosing={choosing} filter={filter} total={summary.count} library={library} />
+        summary && (
+          <SelectedShots
+            choosing={choosing}
+            filter={filter}
+            total={summary.count}
+            library={library}
+            onDeleted={() => choosing.has(paneId) && show('')}
+          />
+        )
       }
       toolbar={<SearchField {...searchText} placeholder={t`Search notes, beans, equipment`} />}
     >

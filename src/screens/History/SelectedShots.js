@@ -81,9 +81,9 @@ function ChangeSheet({ selection, count, library, onDone, onDismiss }) {
 
 /**
  * History's footer while shots are being chosen.
- * @param {{ choosing: Choosing, filter: HistoryFilter, total: number, library: Library }} props
+ * @param {{ choosing: Choosing, filter: HistoryFilter, total: number, library: Library, onDeleted: () => void }} props
  */
-export function SelectedShots({ choosing, filter, total, library }) {
+export function SelectedShots({ choosing, filter, total, library, onDeleted }) {
   const dispatch = useAppDispatch();
   const { run, isBusy } = useAction();
   const [step, setStep] = useState(/** @type {'change' | 'delete' | null} */ (null));
@@ -93,7 +93,9 @@ export function SelectedShots({ choosing, filter, total, library }) {
 
   function remove() {
     close();
-    run(() => dispatch(changesApi.endpoints.deleteShots.initiate(selection)).unwrap().then(choosing.end));
+    run(() =>
+      dispatch(changesApi.endpoints.deleteShots.initiate(selection)).unwrap().then(onDeleted).then(choosing.end),
+    );
   }
   return (
     <>
