@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { wordsFor } from '@/redux/model/display/kindWords';
 import { readShotAhead } from '@/redux/shots/shotsApi';
 import { getAppStore } from '@/redux/start/appStore';
+import { goOnceRead } from './goOnceRead';
 
 /** @import { LibraryKind } from '@/redux/model/records/records' */
 /** @import { EditorTarget } from '@/redux/shots/editor/openEditor' */
@@ -12,9 +13,7 @@ export const goBack = () => (router.canGoBack() ? router.back() : router.replace
 
 /** @param {{ id: string }} shot */
 export const openShot = ({ id }) =>
-  getAppStore()
-    .dispatch(readShotAhead(id))
-    .then(() => router.push(`/shot/${id}`));
+  goOnceRead(getAppStore().dispatch(readShotAhead(id)), () => router.push(`/shot/${id}`));
 
 /** @param {{ id: string }} bean */
 export const openBean = ({ id }) => router.push(`/bean/${id}`);

@@ -7,6 +7,7 @@ import { textWidth } from '@/components/theme/textWidth';
 import { COLUMN, makeStyles, TYPE, useColors } from '@/components/theme/theme';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { goOnceRead } from '@/hooks/goOnceRead';
 import { useAppDispatch } from '@/hooks/useStore';
 import { readHistoryAhead } from '@/redux/history/historyApi';
 
@@ -42,10 +43,9 @@ function TabButton({ name, label, icon, isCurrent, onChoose }) {
 export function TabBar({ tabs, current, onChoose }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const choose = useLatestCallback(async (/** @type {string} */ name) => {
-    if (name === 'history') await dispatch(readHistoryAhead());
-    onChoose(name);
-  });
+  const choose = useLatestCallback((/** @type {string} */ name) =>
+    goOnceRead(name === 'history' ? dispatch(readHistoryAhead()) : null, () => onChoose(name)),
+  );
 
   const { bottom, left, right } = useSafeAreaInsets();
   return (
