@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -38,6 +39,9 @@ export default function LibraryScreen() {
     query.data,
     (added, newId) => added === kind && setView({ ...view, search: '', archived: false, newId }),
   );
+
+  // The list goes to a new item once, not at every return.
+  useFocusEffect(useCallback(() => () => setView((left) => (left.newId ? { ...left, newId: undefined } : left)), []));
 
   const all = /** @type {Records[LibraryKind][] | undefined} */ (query.data?.[kind]);
   const items = useMemo(
