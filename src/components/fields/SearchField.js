@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
@@ -17,9 +17,15 @@ export function SearchField({ value, onChange, placeholder = t`Search` }) {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setFocused] = useState(false);
+  const input = useRef(/** @type {TextInput | null} */ (null));
+  function erase() {
+    onChange('');
+    input.current?.focus();
+  }
   return (
     <View style={[layout.row, { gap: 0 }]}>
       <TextInput
+        ref={input}
         aria-label={t`Search`}
         placeholder={placeholder}
         placeholderTextColor={colors.muted}
@@ -35,7 +41,7 @@ export function SearchField({ value, onChange, placeholder = t`Search` }) {
         enterKeyHint="search"
         style={[box, styles.input, isFocused && styles.focused]}
       />
-      {value !== '' && <IconButton icon="close" name={t`Erase text`} onPress={() => onChange('')} />}
+      {value !== '' && <IconButton icon="close" name={t`Erase text`} onPress={erase} />}
     </View>
   );
 }

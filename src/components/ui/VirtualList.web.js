@@ -22,6 +22,9 @@ const SHARE_OF_ROWS = 0.65;
 /** Beyond each edge, for the Tab key and a quick finger. They follow the first drawing. */
 const SPARE_ROWS = 3;
 
+/** A row that gets the focus stays clear of a heading that is pinned over the list. */
+const BELOW_HEADING = /** @type {{}} */ ({ scrollPaddingTop: forText(48) });
+
 const AS_VIEW = /** @type {const} */ ({ display: 'flex', flexDirection: 'column' });
 
 /** @type {typeof import('./VirtualList').VirtualList} */
@@ -58,6 +61,30 @@ export function VirtualList({
     if (shownIndex >= 0) list.scrollToIndex(shownIndex, { align: 'center' });
   }, [list, shownIndex]);
 
+  const body = useRef(/** @type {HTMLDivElement | null} */ (null));
+  const placeRow = useCallback(
+    (/** @type {HTMLDivElement} */ row) => {
+      list.measureElement(row);
+      return () => {
+        // The arrow and page keys scroll only what holds the focus.
+        if (row.contains(document.activeElement)) body.current?.focus({ preventScroll: true });
+        list.measureElement(null);
+      };
+    },
+    [list],
+  );
+
+  /**
+   * The browser's own jump stops short, since the rows on its way are not measured yet.
+   * @param {import('react').KeyboardEvent} event
+   */
+  function jumpByKey(event) {
+    if (event.key === 'Home') list.scrollToOffset(0);
+    else if (event.key === 'End') list.scrollToIndex(data.length - 1, { align: 'end' });
+    else return;
+    event.preventDefault();
+  }
+
   const rows = list.getVirtualItems();
   const above = (rows[0]?.start ?? headerHeight) - headerHeight;
   const below = list.getTotalSize() + headerHeight - (rows.at(-1)?.end ?? headerHeight);
@@ -65,15 +92,20 @@ export function VirtualList({
   useEffect(() => void (isNearEnd && onEndReached?.()), [isNearEnd, onEndReached, data]);
 
   return (
-    <ScrollView ref={scroller} scrollEventThrottle={16} {...scrolling}>
+    <ScrollView ref={scroller} scrollEventThrottle={16} style={BELOW_HEADING} {...scrolling}>
       <View ref={header} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
         {ListHeaderComponent}
       </View>
       {data.length === 0 && ListEmptyComponent}
       {/* The library keeps the place when a row above it turns out higher, so the browser must not. */}
-      <div style={{ paddingTop: above, paddingBottom: below, overflowAnchor: 'none' }}>
+      <div
+        ref={body}
+        tabIndex={-1}
+        onKeyDown={jumpByKey}
+        style={{ paddingTop: above, paddingBottom: below, overflowAnchor: 'none', outline: 'none' }}
+      >
         {rows.map(({ key, index }) => (
-          <div key={key} ref={list.measureElement} data-index={index} style={AS_VIEW}>
+          <div key={key} ref={placeRow} data-index={index} style={AS_VIEW}>
             {renderItem({ item: data[index], index })}
           </div>
         ))}

@@ -1,21 +1,29 @@
 // The phones' navigators bring headers and transitions that a browser never shows. They also take a screen that is
 // behind another out of the layout, where a long list loses its place.
 import { Navigator, TabRouter } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
 
 /**
- * Drawn from when it is first in front.
+ * Drawn from when it is first in front. The keyboard's focus comes back to it where it was.
  * @param {{ isInFront: boolean, render: () => import('react').ReactNode }} props
  */
 function Page({ isInFront, render }) {
   const [wasInFront, setWasInFront] = useState(isInFront);
   if (isInFront && !wasInFront) setWasInFront(true);
+  const focused = useRef(/** @type {any} */ (null));
+  useEffect(() => {
+    if (isInFront && document.activeElement === document.body) focused.current?.focus({ preventScroll: true });
+  }, [isInFront]);
   return (
     wasInFront && (
-      <View aria-hidden={!isInFront} style={[StyleSheet.absoluteFill, !isInFront && styles.behind]}>
+      <View
+        onFocus={({ target }) => (focused.current = target)}
+        aria-hidden={!isInFront}
+        style={[StyleSheet.absoluteFill, !isInFront && styles.behind]}
+      >
         {render()}
       </View>
     )
@@ -38,11 +46,19 @@ function Pages({ renderBar }) {
 }
 
 /** @type {typeof import('./navigators').ScreenStack} */
-export const ScreenStack = () => (
-  <Navigator>
-    <Pages />
-  </Navigator>
-);
+export function ScreenStack() {
+  // Of a navigator that is drawn with it, the router notes no keys in the browser's first entry. Back to that entry
+  // would then build every page anew.
+  const [followsRouter, setFollowsRouter] = useState(false);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- A second commit, within the same frame, is the aim.
+  useLayoutEffect(() => setFollowsRouter(true), []);
+  if (!followsRouter) return <></>;
+  return (
+    <Navigator>
+      <Pages />
+    </Navigator>
+  );
+}
 
 /** @type {typeof import('./navigators').TabPages} */
 export const TabPages = ({ names, renderBar }) => (
