@@ -92,6 +92,9 @@ async function carryOverDrafts(sql, { keyValues, newId }) {
   await keyValues.set(RELEASED_DRAFTS_KEY, null);
 }
 
+/** The connections that have them. Looking again would hold up every opening of the editor. */
+const haveReleasedDrafts = new WeakSet();
+
 /**
  * Newest first, each with the shot that it edits.
  * @param {Sql} sql
@@ -99,7 +102,11 @@ async function carryOverDrafts(sql, { keyValues, newId }) {
  */
 export async function selectDrafts(sql, device) {
   // On a full disk they wait where they are.
-  await carryOverDrafts(sql, device).catch(() => {});
+  if (!haveReleasedDrafts.has(sql))
+    await carryOverDrafts(sql, device).then(
+      () => haveReleasedDrafts.add(sql),
+      () => {},
+    );
   const rows = await sql.all('SELECT draft FROM shot_drafts WHERE json_valid(draft) ORDER BY rowid DESC');
   if (rows.length === 0) return [];
   const follow = await selectFollower(sql);
