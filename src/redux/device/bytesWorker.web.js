@@ -13,13 +13,11 @@ const STEPS = {
     open.access.truncate(0);
   },
 
-  /** @param {Uint8Array<ArrayBuffer>} piece */
+  /** @param {Uint8Array} piece */
   append(piece) {
     const written = open.access.write(piece, { at: open.size });
     open.size += written;
     if (written < piece.length) throw new Error('ENOSPC');
-    // This frees it at once.
-    piece.buffer.transfer?.(0);
   },
 
   /** @param {string} name */
