@@ -37,8 +37,8 @@ export const selectRecords = async (sql, entity, clauses = '', params = [], keys
   withBooleans(entity, await sql.all(`SELECT ${columnsOf(entity, keys)} FROM ${entity} ${clauses}`, params));
 
 /**
- * SQLite's JSON has 15 digits of a number, where 17 give back exactly any that can be measured. It refuses the bytes that damage
- * can make of a text.
+ * SQLite's JSON has 15 digits of a number, where 17 give back exactly any that can be measured. It refuses the
+ * bytes that damage can make of a text.
  * @param {string} key
  */
 const cellOf = (key) =>
