@@ -18,7 +18,7 @@ const runsLeftToRight = (element, part) =>
 test("a name's direction ends with the name, and exports hold it as typed", async ({ app, page }) => {
   const [name, roaster] = ['Kenya \u2069\u202eAA', 'קלייה'];
   await app.addItem('Bean', { Name: name, Roaster: roaster });
-  expect(await runsLeftToRight(app.text('0 shots'), '· 0 shots')).toBe(true);
+  expect(await runsLeftToRight(app.text('0 shots'), '· 0\u00a0shots')).toBe(true);
   await app.tab('Log');
   await app.tap('New shot');
   await app.fill({ 'Grind setting': 12 });

@@ -2,7 +2,7 @@
 import '@/hooks/useBrowserBack';
 
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Provider } from 'react-redux';
 
@@ -31,10 +31,15 @@ function Ground({ children }) {
   }, [dispatch]);
   useCalendar();
   const locale = useLocale();
+  // Of navigators that are drawn in its own first commit, the router notes no keys in a browser's history. Back to
+  // that entry would build every page anew.
+  const [hasRouter, setHasRouter] = useState(false);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- A second commit, within the same frame, is the aim.
+  useLayoutEffect(() => setHasRouter(true), []);
   return (
     // React keeps every text that it has drawn, so another language needs a new tree.
     <View key={locale} style={styles.ground} {...DOUBLE_TAP_GUARD}>
-      {locale !== '' && children}
+      {hasRouter && locale !== '' && children}
       <Toast />
     </View>
   );

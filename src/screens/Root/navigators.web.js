@@ -1,7 +1,7 @@
 // The phones' navigators bring headers and transitions that a browser never shows. They also take a screen that is
 // behind another out of the layout, where a long list loses its place.
 import { Navigator, TabRouter } from 'expo-router';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
@@ -46,19 +46,11 @@ function Pages({ renderBar }) {
 }
 
 /** @type {typeof import('./navigators').ScreenStack} */
-export function ScreenStack() {
-  // Of a navigator that is drawn with it, the router notes no keys in the browser's first entry. Back to that entry
-  // would then build every page anew.
-  const [followsRouter, setFollowsRouter] = useState(false);
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- A second commit, within the same frame, is the aim.
-  useLayoutEffect(() => setFollowsRouter(true), []);
-  if (!followsRouter) return <></>;
-  return (
-    <Navigator>
-      <Pages />
-    </Navigator>
-  );
-}
+export const ScreenStack = () => (
+  <Navigator>
+    <Pages />
+  </Navigator>
+);
 
 /** @type {typeof import('./navigators').TabPages} */
 export const TabPages = ({ names, renderBar }) => (
