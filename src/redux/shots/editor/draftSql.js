@@ -77,7 +77,7 @@ function fromReleased(released) {
  * @param {Device} device
  */
 async function carryOverDrafts(sql, { keyValues, newId }) {
-  const released = await keyValues.get(RELEASED_DRAFTS_KEY).catch(() => null);
+  const released = await keyValues.get(RELEASED_DRAFTS_KEY);
   if (!released) return;
   await transaction(sql, async () => {
     for (const draft of Object.values(released).flatMap((each) => fromReleased(each) ?? [])) {
