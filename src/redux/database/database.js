@@ -3,7 +3,7 @@ import { isLogDamaged, isLogUnreadable, problemOf, UserError } from '@/redux/mod
 import { oneAtATime } from '@/redux/model/values/oneAtATime';
 import { wait } from '@/redux/model/values/wait';
 import { salvageWhole } from './salvage';
-import { LATEST_VERSION, migrate } from './schema';
+import { LATEST_VERSION, migrate, selectWriteCount } from './schema';
 
 /** @import { LogFiles } from './logFiles' */
 /** @typedef {(string | number | null)[]} Params */
@@ -133,7 +133,7 @@ export function createDatabase(files) {
   }
 
   /** @param {Sql} sql */
-  const revisionOf = async (sql) => `${replacements}.${(await sql.one('SELECT total_changes() AS rows')).rows}`;
+  const revisionOf = async (sql) => `${replacements}.${await selectWriteCount(sql)}`;
 
   connect();
   return {

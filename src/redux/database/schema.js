@@ -25,6 +25,13 @@ export async function versionOf(sql) {
 }
 
 /**
+ * How many rows this connection has written.
+ * @param {Sql} sql
+ * @returns {Promise<number>}
+ */
+export const selectWriteCount = async (sql) => (await sql.one('SELECT total_changes() AS count')).count;
+
+/**
  * Call it within a transaction.
  * @param {Sql} sql
  */

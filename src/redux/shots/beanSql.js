@@ -22,8 +22,8 @@ const LAST_USE = '(SELECT max(pulledAt) FROM shots WHERE beanId = beans.id)';
  * @param {string} beanId
  * @returns {Promise<{ shotCount: number, gramsLogged: number }>}
  */
-const selectBagUse = async (sql, beanId) =>
-  await sql.one('SELECT count(*) AS shotCount, total(doseG) AS gramsLogged FROM shots WHERE beanId = ?', [beanId]);
+const selectBagUse = (sql, beanId) =>
+  sql.one('SELECT count(*) AS shotCount, total(doseG) AS gramsLogged FROM shots WHERE beanId = ?', [beanId]);
 
 /**
  * The bean that the user last chose or, when that is gone or archived, the one last used. A bean that was

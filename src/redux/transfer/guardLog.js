@@ -52,7 +52,7 @@ export function guardLog({ dispatch }, { database, device }) {
   /** @param {string} revision */
   async function copyIfDue(revision) {
     await database.enqueue(checkIfQuick);
-    const [log] = await database.enqueue((sql) => sql.all(LOG_FACTS));
+    const log = await database.enqueue((sql) => sql.one(LOG_FACTS));
     if (!log) return;
     const [copies, snapshots] = await Promise.all([listSaved(device, COPIES), listSaved(device, SNAPSHOTS)]);
     if (!isCopyDue({ copies, snapshots, firstShotAt: log.firstShotAt, today: today() })) return;

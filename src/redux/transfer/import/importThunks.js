@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 
+import { selectWriteCount } from '@/redux/database/schema';
 import { selectLibrary } from '@/redux/library/librarySql';
 import { UserError } from '@/redux/model/problems/errors';
 import { EMPTY_LOG, planImport } from '@/redux/model/readers/plan/plan';
@@ -15,7 +16,6 @@ import { quarantineFile } from '@/redux/transfer/quarantine/quarantineSql';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
 import { storePlan } from './storePlan';
 
-/** @import { Sql } from '@/redux/database/database' */
 /** @import { BackupFacts } from '@/redux/model/readers/backupReader' */
 /** @import { Outcome } from '@/redux/model/readers/plan/outcome' */
 /** @import { Mode, Plan } from '@/redux/model/readers/plan/plan' */
@@ -44,9 +44,6 @@ import { storePlan } from './storePlan';
  * @property {number} writeCount The database's, when `merge` was planned.
  * @property {Plan} [replace] Absent when the file can only be merged.
  */
-
-/** @param {Sql} sql @returns {Promise<number>} */
-const selectWriteCount = async (sql) => (await sql.one('SELECT total_changes() AS count')).count;
 
 /**
  * What importing a file would do. It changes nothing.
