@@ -168,7 +168,7 @@ test('a large Library is searched, sorted and archived in one go, and a new item
   app.byTouch();
   const rows = page.getByRole('button', { name: /^Lot/ });
   await app.tab('Library');
-  await expect(rows.first()).toContainText(/Lot 249.*20\sshots.*since roast.* g /s);
+  await expect(rows.first()).toContainText(/Lot 249.*20\u00a0shots.*since roast.* g /s);
   await app.tap('Sorted by: Last used');
   await expect(rows.first()).toContainText('Lot 100');
   await app.tap('Add bean');

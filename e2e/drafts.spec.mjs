@@ -6,6 +6,7 @@ test.beforeEach(async ({ app, page }) => {
   await page.reload();
   await app.addBean();
   await app.tap('New shot');
+  await app.field('Dose').waitFor();
 });
 
 test('acceptance check 3: the timer pauses in the background and never resumes by itself', async ({ app, page }) => {
