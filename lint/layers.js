@@ -27,8 +27,11 @@ const ORDER = [
   ...within('redux/transfer', ['job', 'log', 'snapshots', 'quarantine', 'export', 'import', 'recovery', '']),
   ...within('redux', ['store.js', 'start']),
   ...within('components', ['theme', 'ui', 'fields', 'shots', 'shots/charts']),
-  ...within('hooks', ['', 'shotDetail']),
+  'hooks',
 ];
+
+/** On a tablet, History shows Shot detail beside its list. */
+const SHOWN_IN_A_PANE = { History: ['./ShotDetail/useShotDetail.js'] };
 
 const unlisted = readdirSync(SOURCE, { recursive: true, withFileTypes: true })
   .filter((entry) => entry.isFile())
@@ -55,7 +58,7 @@ const zones = [
   ...readdirSync(join(SOURCE, 'screens')).map((screen) => ({
     target: `./src/screens/${screen}`,
     from: './src/screens',
-    except: [`./${screen}`],
+    except: [`./${screen}`, ...(SHOWN_IN_A_PANE[screen] ?? [])],
     message: 'Move what two screens share to components/ or hooks/.',
   })),
   {

@@ -6,7 +6,7 @@ import { GUTTER } from '@/components/theme/theme';
 import { useScene } from '@/components/ui/lastTap';
 import { Pane } from '@/components/ui/Panes';
 import { Footer } from '@/components/ui/Screen';
-import { useShotDetail } from '@/hooks/shotDetail/useShotDetail';
+import { useShotDetail } from '@/screens/ShotDetail/useShotDetail';
 
 /**
  * On a tablet, the chosen shot beside the list.

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/hooks/routes';
-import { useShotDetail } from '@/hooks/shotDetail/useShotDetail';
+import { useShotDetail } from './useShotDetail';
 
 export default function ShotDetailScreen() {
   const { id } = /** @type {{ id: string }} */ (useLocalSearchParams());
