@@ -27,10 +27,13 @@ async function pack(folder) {
   replaceBuild(join(folder, 'dist'), join(folder, 'next'));
 
   const { packages } = await readJson('package-lock.json');
-  const needed = Object.keys(packages).filter((path) => path !== '' && !packages[path].dev);
-  for (const path of ['bin', ...needed]) await cp(join(ROOT, path), join(folder, path), { recursive: true });
+  const bundled = Object.keys(packages).filter((path) => packages[path].inBundle);
+  for (const path of ['bin', 'scripts', ...bundled])
+    await cp(join(ROOT, path), join(folder, path), { recursive: true });
   // Its prepare script would build once more.
-  await writeFile(join(folder, 'package.json'), JSON.stringify({ ...(await readJson('package.json')), scripts: {} }));
+  const manifest = await readJson('package.json');
+  delete manifest.scripts.prepare;
+  await writeFile(join(folder, 'package.json'), JSON.stringify(manifest));
   return join(folder, (await run('npm', ['pack'], { cwd: folder })).stdout.trim());
 }
 

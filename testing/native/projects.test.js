@@ -20,12 +20,13 @@ const permissionsOf = (manifest) =>
   (manifest['uses-permission'] ?? []).map(({ $ }) => ({ ...$, name: $['android:name'].split('.').pop() }));
 
 beforeAll(() => {
-  for (const name of ['package.json', 'app.config.js', 'assets', 'locales', 'plugins', 'scripts']) {
+  for (const name of ['package.json', 'app.config.js', 'assets', 'locales', 'plugins']) {
     cpSync(join(ROOT, name), join(project, name), { recursive: true });
   }
   symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'), 'junction');
   const template = join(ROOT, 'node_modules', 'expo', 'template.tgz');
-  execFileSync(process.execPath, [join(project, 'scripts', 'prebuild.mjs'), '--template', template], { stdio: 'pipe' });
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  execFileSync('npm', ['run', 'native', '--', '--template', template], { cwd: project, env, stdio: 'pipe' });
 });
 
 afterAll(() => rmSync(project, { recursive: true }));
