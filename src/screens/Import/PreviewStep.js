@@ -18,6 +18,7 @@ const sourceNames = () => ({
   backup: t`Backup from this app`,
   beanconqueror: t`Beanconqueror backup`,
   csv: t`Table of shots`,
+  ourCsv: t`Table of shots`,
 });
 
 /**

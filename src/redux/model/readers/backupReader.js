@@ -9,7 +9,7 @@ import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
 import { DEFAULT_PREFERENCES, readPreferences } from '@/redux/model/records/preferences';
 import { ENTITIES, isOptional } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
-import { fromBackupGroup } from './plan/memory';
+import { fromBackupGroup } from './plan/importEntries';
 import { fromBackupMerge } from './plan/mergedItems';
 
 /** @import { Sha256 } from '@/redux/model/formats/backupFormat' */
@@ -118,7 +118,7 @@ export async function readBackup(json, sha256, pause) {
         reasons: [{ code: 'notList', section: entity }],
       })),
       notices: await describeUnknownKeys(data, pause),
-      memories: listOf(data.imported).flatMap(fromBackupGroup),
+      importEntries: listOf(data.imported).flatMap(fromBackupGroup),
       merges: listOf(data.mergedItems).flatMap(fromBackupMerge),
       questions: [],
     },

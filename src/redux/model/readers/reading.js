@@ -30,15 +30,15 @@
 
 /**
  * @typedef {object} Reading
- * @property {'backup' | 'beanconqueror' | 'csv'} source
+ * @property {'backup' | 'ourCsv' | 'beanconqueror' | 'csv'} source
+ *   `ourCsv` is a CSV that this app exported. Its rows have the shots' own ids and update times.
  * @property {Record<Entity, unknown[]>} records In the backup's field names. The plan validates them.
  * @property {{ entity: Entity, raw: unknown, reasons: Problem[] }[]} rejected What cannot be a record, for quarantine.
  * @property {string[]} notices What was left out or blanked, and why.
  * @property {Question[]} questions
  * @property {import('./foreign/libraryMatcher').Matched[]} [matched] The file's items that the library has already.
- * @property {boolean} [isOurCsv] Its rows have the shots' own ids and update times.
  * @property {TableFacts} [table] Of another app's spreadsheet.
- * @property {import('./plan/memory').Memory[]} [memories] What a backup's log remembered of its imports.
+ * @property {import('./plan/importEntries').ImportEntry[]} [importEntries] A backup's list `imported`.
  * @property {import('@/redux/model/records/merges').ItemMerge[]} [merges] The items that were merged in a backup's log.
  */
 

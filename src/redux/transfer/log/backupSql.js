@@ -9,7 +9,7 @@ import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
 import { isOptional } from '@/redux/model/records/records';
 import { listEntities } from '@/redux/transfer/job/countSql';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
-import { addMemories } from './memorySql';
+import { addImportEntries } from './importEntriesSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { AddMembers } from '@/redux/model/formats/backupFormat' */
@@ -82,7 +82,7 @@ export async function selectBackup(sql, { preferences, pause, pageSize = RECORDS
     }
     if (done !== totalOf(counts)) throw new UserError({ code: 'logDamaged' });
     const tables = await listTables(sql);
-    if (tables.includes('imported')) await addMemories(sql, object, pageSize);
+    if (tables.includes('imported')) await addImportEntries(sql, object, pageSize);
     const merges = tables.includes('merged_items') ? await selectMerges(sql) : [];
     if (merges.length > 0) await object.addValue('mergedItems', merges);
     await object.addValue('preferences', preferences);

@@ -10,7 +10,7 @@ import { LIBRARY_LISTS } from '@/redux/model/records/records';
 import { eachChunk } from '@/redux/model/values/eachChunk';
 import { byId, isStableId } from '@/redux/model/values/ids';
 import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
-import { selectMemories } from './memorySql';
+import { selectImportEntries } from './importEntriesSql';
 
 /** @import { Params, Sql } from '@/redux/database/database' */
 /** @import { LocalLog } from '@/redux/model/readers/plan/localLog' */
@@ -52,10 +52,10 @@ export async function selectLocalLog(sql, pace) {
    * @param {string} clauses
    * @param {Params} params
    */
-  async function recallWhere(clauses, params) {
-    const memories = await selectMemories(sql, clauses, params);
-    if (merges.length > 0) for (const memory of memories) memory.seen = withItemsOf(memory.seen, follow);
-    return memories;
+  async function entriesWhere(clauses, params) {
+    const entries = await selectImportEntries(sql, clauses, params);
+    if (merges.length > 0) for (const entry of entries) entry.fileValues = withItemsOf(entry.fileValues, follow);
+    return entries;
   }
 
   return {
@@ -75,19 +75,19 @@ export async function selectLocalLog(sql, pace) {
         .map(({ id }) => id)
         .filter(isStableId),
     usage: memoize((kind) => selectUsage(sql, kind)),
-    recall: async (entity, ids) =>
+    entriesById: async (entity, ids) =>
       byId(
-        await inPages('imported', ids, (list) => recallWhere(`WHERE entity = ? AND id IN ${LISTED}`, [entity, list])),
+        await inPages('imported', ids, (list) => entriesWhere(`WHERE entity = ? AND id IN ${LISTED}`, [entity, list])),
       ),
     // No index serves these three, so each is one pass over the table.
-    recallMoved: (entity) =>
-      recallWhere("WHERE entity = ? AND id <> localId AND instr(id, localId || ' ') <> 1", [entity]),
-    recallOf: async (entity, localIds) =>
+    entriesWithOtherId: (entity) =>
+      entriesWhere("WHERE entity = ? AND id <> localId AND instr(id, localId || ' ') <> 1", [entity]),
+    entriesByLocalId: async (entity, localIds) =>
       localIds.length > 0
-        ? recallWhere(`WHERE entity = ? AND localId IN ${LISTED}`, [entity, JSON.stringify(localIds)])
+        ? entriesWhere(`WHERE entity = ? AND localId IN ${LISTED}`, [entity, JSON.stringify(localIds)])
         : [],
-    recallRows: ({ sources, span, but }) =>
-      recallWhere(
+    entriesOfFiles: ({ sources, span, but }) =>
+      entriesWhere(
         `NOT INDEXED WHERE entity = 'shots' AND seen IS NOT NULL AND id NOT IN ${LISTED}
          AND (source IN ${LISTED} ${span ? "OR seen ->> 'pulledAt' BETWEEN ? AND ?" : ''})`,
         [JSON.stringify(but), JSON.stringify(sources), ...(span ?? [])],

@@ -6,7 +6,7 @@ import { upsertRecords } from '@/redux/database/tables';
 import { byEntity, totalOf } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
 import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
-import { forget, remember } from './memorySql';
+import { deleteImportEntries, storeImportEntries } from './importEntriesSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Plan } from '@/redux/model/readers/plan/plan' */
@@ -27,7 +27,7 @@ export async function deleteRecords(sql) {
  * @param {Plan} plan
  * @param {Pace} pace
  */
-export async function writePlan(sql, { writes, releasedBests, remembered, forgotten, merges }, pace) {
+export async function writePlan(sql, { writes, releasedBests, newEntries, obsoleteEntries, merges }, pace) {
   const pause = pace(t`Writing records`);
   const total = totalOf(byEntity((entity) => writes[entity].length));
   let done = 0;
@@ -41,6 +41,6 @@ export async function writePlan(sql, { writes, releasedBests, remembered, forgot
     }
   }
   if (merges?.length) await storeMerges(sql, merges);
-  if (forgotten.length > 0) await forget(sql, forgotten);
-  await remember(sql, remembered, pace(t`Noting what was imported`));
+  if (obsoleteEntries.length > 0) await deleteImportEntries(sql, obsoleteEntries);
+  await storeImportEntries(sql, newEntries, pace(t`Noting what was imported`));
 }

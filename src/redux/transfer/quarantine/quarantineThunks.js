@@ -6,7 +6,7 @@ import { addObject, toUtf8 } from '@/redux/model/formats/backupFormat';
 import { exportName } from '@/redux/model/formats/exportName';
 import { UserError } from '@/redux/model/problems/errors';
 import { describeReasons } from '@/redux/model/problems/problems';
-import { seenInQuarantined } from '@/redux/model/readers/plan/memory';
+import { comparableInQuarantine } from '@/redux/model/readers/plan/importEntries';
 import { planImport } from '@/redux/model/readers/plan/plan';
 import { checkRecords } from '@/redux/model/readers/plan/planRecords';
 import { contentKeys } from '@/redux/model/readers/plan/versions';
@@ -19,7 +19,7 @@ import { logChanged } from '@/redux/transfer/job/jobContext';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { createPace } from '@/redux/transfer/job/progress';
 import { selectLocalLog } from '@/redux/transfer/log/localLogSql';
-import { remember } from '@/redux/transfer/log/memorySql';
+import { storeImportEntries } from '@/redux/transfer/log/importEntriesSql';
 import { writePlan } from '@/redux/transfer/log/planSql';
 import { removeItems } from './quarantineSql';
 
@@ -94,8 +94,12 @@ export const retryQuarantineItem =
       const pace = createPace(device);
       const result = await release(sql, candidates, pace);
       if (result.reason) throw new UserError(result.reason);
-      const seen = seenInQuarantined(entity, JSON.parse(item.rawJson), contentKeys(entity));
-      await remember(sql, [{ entity, id: itemId, localId: id, source: '', seen }], pace(t`Noting what was imported`));
+      const fileValues = comparableInQuarantine(entity, JSON.parse(item.rawJson), contentKeys(entity));
+      await storeImportEntries(
+        sql,
+        [{ entity, id: itemId, localId: id, source: '', fileValues }],
+        pace(t`Noting what was imported`),
+      );
       return result;
     });
     dispatch(logChanged());

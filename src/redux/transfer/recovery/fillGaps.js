@@ -85,7 +85,7 @@ const itemsNamedBy = (record) =>
 export async function fillGaps(sql, damaged, gaps, context) {
   const copy = await openNewest(context);
   if (!copy) return null;
-  const { records, memories } = copy.checked;
+  const { records, importEntries } = copy.checked;
   const library = await selectLibrary(sql);
   /** @param {Record<string, { id: string }[]>} lists */
   const itemsOf = (lists) => byEntity((entity) => byId(entity === 'shots' ? [] : lists[entity]));
@@ -106,7 +106,7 @@ export async function fillGaps(sql, damaged, gaps, context) {
   const checked = {
     ...copy.checked,
     records: /** @type {RecordLists} */ (byEntity((entity) => [...lost[entity].values()].filter(Boolean))),
-    memories: gaps.has('imported') ? memories : [],
+    importEntries: gaps.has('imported') ? importEntries : [],
     hasLocalIds: true,
   };
   const tables = pickBy(copy.tables, (_, table) => gaps.has(table));

@@ -4,18 +4,18 @@ import uniqBy from 'lodash/uniqBy';
 import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId } from '@/redux/model/values/ids';
 import { addDays } from '@/redux/model/values/time';
-import { seenIn, seenInQuarantined } from './memory';
+import { comparable, comparableInQuarantine } from './importEntries';
 import { identityOf, pairRows } from './pairRows';
 import { tellSharedIdsApart } from './sharedIds';
 
 /** @import { Span } from './localLog' */
-/** @import { Memory } from './memory' */
+/** @import { ImportEntry } from './importEntries' */
 /** @import { Match } from './mergeMatch' */
 /** @import { Row } from './pairRows' */
 /** @import { Context } from './recogniseShots' */
 /** @import { Values } from './versions' */
-/** @typedef {{ id: string, memory?: Memory, isOfFile: boolean }} Unclaimed */
-/** @typedef {Row & { memory?: Memory, shot?: Values, isQuarantined?: boolean }} Former */
+/** @typedef {{ id: string, entry?: ImportEntry, isOfFile: boolean }} Unclaimed */
+/** @typedef {Row & { entry?: ImportEntry, shot?: Values, isQuarantined?: boolean }} Former */
 
 /** @type {Span} */
 const ALL_DAYS = ['0', '9'];
@@ -42,21 +42,21 @@ function spanOf(matches) {
  */
 async function findUnclaimed(known, unknown, { isOurCsv, table, rejectedIds, local }) {
   const claimed = new Set([...known.map(({ localId }) => localId), ...rejectedIds]);
-  const sources = new Set(known.flatMap(({ memory }) => memory?.source || []));
+  const sources = new Set(known.flatMap(({ entry }) => entry?.source || []));
   // Without a source to go by, any shot that was made from a row can be this file's.
   const span = sources.size > 0 ? undefined : known.length > 0 || table?.hasOpenDates ? ALL_DAYS : spanOf(unknown);
   const but = [...known.map(({ id }) => id), ...rejectedIds];
-  const memories = (await local.recallRows({ sources: [...sources, ''], span, but })).filter(
+  const entries = (await local.entriesOfFiles({ sources: [...sources, ''], span, but })).filter(
     ({ id, localId }) => isStableId(localId) && isStableId(id) !== isOurCsv && !claimed.has(localId),
   );
-  const remembered = new Set(memories.map(({ localId }) => localId));
+  const remembered = new Set(entries.map(({ localId }) => localId));
   const others = span && !isOurCsv ? await local.shotsFromRows(span) : [];
   const overlaps = known.length > 0;
   return [
-    ...memories.map((memory) => ({
-      id: memory.localId,
-      memory,
-      isOfFile: memory.source ? sources.has(memory.source) : overlaps,
+    ...entries.map((entry) => ({
+      id: entry.localId,
+      entry,
+      isOfFile: entry.source ? sources.has(entry.source) : overlaps,
     })),
     ...others.filter((id) => !claimed.has(id) && !remembered.has(id)).map((id) => ({ id, isOfFile: overlaps })),
   ];
@@ -71,10 +71,10 @@ async function toFormers(unclaimed, { keys, local, pause }) {
   const shots = await local.shots(unclaimed.map(({ id }) => id));
   /** @type {Former[]} */
   const formers = [];
-  await eachWithPauses(unclaimed, pause, ({ id, memory, isOfFile }) => {
+  await eachWithPauses(unclaimed, pause, ({ id, entry, isOfFile }) => {
     const shot = shots.get(id);
-    for (const seen of [shot && seenIn(shot, keys), memory?.seen]) {
-      if (seen) formers.push({ id, seen, place: placeOf(shot), isOfFile, memory, shot });
+    for (const fileValues of [shot && comparable(shot, keys), entry?.fileValues]) {
+      if (fileValues) formers.push({ id, fileValues, place: placeOf(shot), isOfFile, entry, shot });
     }
   });
   return formers;
@@ -85,24 +85,26 @@ async function toFormers(unclaimed, { keys, local, pause }) {
  * @param {Match[]} matches
  */
 function findShuffled(matches) {
-  const noted = matches.filter(({ seen, memory }) => seen.notes !== memory?.seen?.notes);
-  if (!noted.some(({ memory }) => memory)) return [];
-  const earlier = new Set(noted.map((match) => `${identityOf(match)} ${match.memory?.seen?.notes}`));
-  return noted.filter((match) => match.seen.notes && earlier.has(`${identityOf(match)} ${match.seen.notes}`));
+  const noted = matches.filter(({ fileValues, entry }) => fileValues.notes !== entry?.fileValues?.notes);
+  if (!noted.some(({ entry }) => entry)) return [];
+  const earlier = new Set(noted.map((match) => `${identityOf(match)} ${match.entry?.fileValues?.notes}`));
+  return noted.filter(
+    (match) => match.fileValues.notes && earlier.has(`${identityOf(match)} ${match.fileValues.notes}`),
+  );
 }
 
 /**
  * Rows that are all alike have their ids by their order, so those shift when one of them changes or moves.
  * Such rows give up their shots, and are paired like the others.
  * @param {Match[]} known Changed in place.
- * @param {{ seen: Values }[]} changed
+ * @param {{ fileValues: Values }[]} changed
  * @returns {Unclaimed[]}
  */
 function releaseTwins(known, changed) {
   const identities = new Set(changed.map(identityOf));
   const twins = known.filter((match) => !match.isGone && isStableId(match.id) && identities.has(identityOf(match)));
-  const released = twins.map(({ localId, memory }) => ({ id: String(localId), memory, isOfFile: true }));
-  for (const twin of twins) Object.assign(twin, { localId: undefined, memory: undefined, isIdTaken: true });
+  const released = twins.map(({ localId, entry }) => ({ id: String(localId), entry, isOfFile: true }));
+  for (const twin of twins) Object.assign(twin, { localId: undefined, entry: undefined, isIdTaken: true });
   return released;
 }
 
@@ -128,8 +130,8 @@ export async function findCorrections(matches, context) {
   await pause(1, 1);
   const formers = await toFormers(await findUnclaimed(known, unknown, context), context);
   await eachWithPauses([...quarantined.values()], pause, (raw) => {
-    const seen = seenInQuarantined('shots', raw, keys);
-    formers.push({ id: raw.id, seen, place: NaN, isOfFile: known.length > 0, isQuarantined: true });
+    const fileValues = comparableInQuarantine('shots', raw, keys);
+    formers.push({ id: raw.id, fileValues, place: NaN, isOfFile: known.length > 0, isQuarantined: true });
   });
   if (formers.length + shuffled.length === 0) return [];
   const held = new Map(known.filter(({ spareId }) => spareId).map((match) => [match, String(match.localId)]));
@@ -137,7 +139,7 @@ export async function findCorrections(matches, context) {
 
   const rows = (await findUnknown()).map((match) => ({
     id: match.id,
-    seen: match.seen,
+    fileValues: match.fileValues,
     place: placeOf(match.record),
     match,
   }));
@@ -146,13 +148,13 @@ export async function findCorrections(matches, context) {
     const { former, isSure, isRedated } = pairs.get(match.id) ?? {};
     // Without a shot there is nothing to ask about, and nothing that a new one could double.
     if (!former || !(isSure || isRedated || former.shot)) continue;
-    const { id, memory, shot, isQuarantined } = former;
+    const { id, entry, shot, isQuarantined } = former;
     if (isQuarantined) match.itemId = id;
-    else Object.assign(match, { memory, localId: id, before: shot, isGone: !shot, guess: isSure ? 'sure' : 'unsure' });
+    else Object.assign(match, { entry, localId: id, before: shot, isGone: !shot, guess: isSure ? 'sure' : 'unsure' });
   }
   const paired = new Set([...pairs.values()].map(({ former }) => former.id));
   // A row that gave up another sheet's shot leaves that sheet its id.
   for (const [match, id] of held) if (id !== match.localId && !paired.has(id)) match.id = match.spareId ?? match.id;
   const left = formers.filter(({ id, isOfFile, shot }) => isOfFile && shot && !paired.has(id));
-  return uniqBy(left, 'id').map(({ memory }) => memory?.source ?? '');
+  return uniqBy(left, 'id').map(({ entry }) => entry?.source ?? '');
 }

@@ -3,7 +3,7 @@ import { byEntity } from '@/redux/model/records/counts';
 import { withItemsOf } from '@/redux/model/records/merges';
 import { ENTITIES } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
-import { findLinks, linkMemory } from './links';
+import { findLinks, linkEntry } from './links';
 import { findMergedItems } from './mergedItems';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -26,11 +26,11 @@ import { findMergedItems } from './mergedItems';
  * @param {LocalLog} local
  * @param {Pause} pause
  */
-export async function inLocalIds({ records, originals, memories, merges, hasLocalIds }, local, pause) {
-  const memoriesOf = byEntity((entity) => memories.filter((memory) => memory.entity === entity));
+export async function inLocalIds({ records, originals, importEntries, merges, hasLocalIds }, local, pause) {
+  const entriesOf = byEntity((entity) => importEntries.filter((entry) => entry.entity === entity));
   const links = byEntity(() => /** @type {Map<string, Link>} */ (new Map()));
   for (const entity of hasLocalIds ? [] : ENTITIES) {
-    links[entity] = await findLinks(entity, records[entity], memoriesOf[entity], local);
+    links[entity] = await findLinks(entity, records[entity], entriesOf[entity], local);
   }
   const isLinked = ENTITIES.some((entity) => links[entity].size > 0);
   /** @param {Entity} entity @param {string} id */
@@ -57,13 +57,13 @@ export async function inLocalIds({ records, originals, memories, merges, hasLoca
         isMerged: isMerged(entity, record),
       });
     });
-    const brought = memoriesOf[entity].map((memory) =>
+    const brought = entriesOf[entity].map((entry) =>
       isLinked
-        ? { ...memory, localId: localIdOf(entity, memory.localId), seen: withItemsOf(memory.seen, localIdOf) }
-        : memory,
+        ? { ...entry, localId: localIdOf(entity, entry.localId), fileValues: withItemsOf(entry.fileValues, localIdOf) }
+        : entry,
     );
-    const made = [...links[entity]].map(([id, { localId }]) => linkMemory(entity, id, localId));
-    memoriesOf[entity] = [...brought, ...made];
+    const made = [...links[entity]].map(([id, { localId }]) => linkEntry(entity, id, localId));
+    entriesOf[entity] = [...brought, ...made];
   }
-  return { arrivals, memories: memoriesOf, merges: later };
+  return { arrivals, importEntries: entriesOf, merges: later };
 }

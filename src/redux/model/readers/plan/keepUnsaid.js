@@ -1,7 +1,7 @@
 // A row changes only what it says. A time of day that it lacks, and what a column that is gone put into the notes, stay.
 import { LIMITS } from '@/redux/model/values/limits';
 import { isLongerThan } from '@/redux/model/values/text';
-import { seenIn } from './memory';
+import { comparable } from './importEntries';
 import { wasEdited } from './versions';
 
 /** @import { TableFacts } from '@/redux/model/readers/reading' */
@@ -11,7 +11,7 @@ import { wasEdited } from './versions';
 /** The line break before a remark such as "Water: soft". */
 const BEFORE_REMARK = /\n(?=[^\n]{1,100}?: )/;
 
-/** @param {Values} seen */
+/** @param {Values} fileValues */
 const dayIn = ({ pulledAt }) => pulledAt?.slice(0, 10);
 /** @param {string} remark */
 const labelOf = (remark) => remark.slice(0, Math.max(0, remark.indexOf(': ')));
@@ -57,24 +57,25 @@ function joinParts(stored, written, { hasNotes, remarkLabels }) {
 /**
  * Where the user's own note ends in a stored one. Of release 1.0.0's shots, only the first label tells that.
  * @param {string} notes
- * @param {Match['memory']} memory
+ * @param {Match['entry']} entry
  */
-function ownLengthIn(notes, memory) {
-  if (memory?.seen) return memory.seen.ownLength ?? Infinity;
+function ownLengthIn(notes, entry) {
+  if (entry?.fileValues) return entry.fileValues.ownLength ?? Infinity;
   const end = `\n${notes}`.search(BEFORE_REMARK);
   return end < 0 ? Infinity : Math.max(0, end - 1);
 }
 
 /**
- * As `seenIn`, without a time of day that the row has from its neighbour, since that changes as rows are added.
+ * As `comparable`, without a time of day that the row has from its neighbour, since that changes as rows are added.
  * @param {Values} record
  * @param {string[]} keys
  * @param {TableFacts} [table]
  */
-export function seenInRow(record, keys, table) {
-  const seen = seenIn(record, keys);
-  if (seen.pulledAt && table?.rows.get(record.id)?.hasClock === false) seen.pulledAt = `${dayIn(seen)}T12:00`;
-  return seen;
+export function comparableRow(record, keys, table) {
+  const fileValues = comparable(record, keys);
+  if (fileValues.pulledAt && table?.rows.get(record.id)?.hasClock === false)
+    fileValues.pulledAt = `${dayIn(fileValues)}T12:00`;
+  return fileValues;
 }
 
 /**
@@ -85,26 +86,33 @@ export function seenInRow(record, keys, table) {
  */
 export function keepUnsaid(match, table) {
   const { before, record, keys, ownLength } = match;
-  let { memory } = match;
+  let { entry } = match;
   if (!before) return match;
-  const here = seenIn(before, ['pulledAt', 'notes']);
-  const [base, seen] = [memory?.seen ?? here, { ...match.seen }];
-  if (seen.pulledAt && dayIn(seen) === dayIn(base) && !table.rows.get(record.id)?.hasClock) {
-    seen.pulledAt = base.pulledAt;
-  } else if (memory?.seen && seen.pulledAt !== base.pulledAt && !wasEdited(before)) {
+  const here = comparable(before, ['pulledAt', 'notes']);
+  const [base, fileValues] = [entry?.fileValues ?? here, { ...match.fileValues }];
+  if (fileValues.pulledAt && dayIn(fileValues) === dayIn(base) && !table.rows.get(record.id)?.hasClock) {
+    fileValues.pulledAt = base.pulledAt;
+  } else if (entry?.fileValues && fileValues.pulledAt !== base.pulledAt && !wasEdited(before)) {
     // The shot's time of day may be a neighbour's, and is no edit.
-    memory = { ...memory, seen: { ...base, pulledAt: here.pulledAt } };
+    entry = { ...entry, fileValues: { ...base, pulledAt: here.pulledAt } };
   }
 
-  const changesNotes = before.notes && here.notes === base.notes && keys.includes('notes') && seen.notes !== base.notes;
+  const changesNotes =
+    before.notes && here.notes === base.notes && keys.includes('notes') && fileValues.notes !== base.notes;
   const joined =
     changesNotes &&
     joinParts(
-      partsOf(before.notes, ownLengthIn(before.notes, memory)),
+      partsOf(before.notes, ownLengthIn(before.notes, entry)),
       partsOf(record.notes ?? '', ownLength ?? Infinity),
       table,
     );
-  if (!joined || isLongerThan(joined.notes, LIMITS.noteLength)) return { ...match, memory, seen };
+  if (!joined || isLongerThan(joined.notes, LIMITS.noteLength)) return { ...match, entry, fileValues };
   const kept = { ...record, notes: joined.notes };
-  return { ...match, memory, record: kept, seen: { ...seen, ...seenIn(kept, ['notes']) }, ownLength: joined.ownLength };
+  return {
+    ...match,
+    entry,
+    record: kept,
+    fileValues: { ...fileValues, ...comparable(kept, ['notes']) },
+    ownLength: joined.ownLength,
+  };
 }

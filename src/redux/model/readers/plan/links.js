@@ -1,18 +1,18 @@
 // A record's id comes from the row that first brought it, so two logs can hold one record under two ids: one saw the
 // row before it was corrected, or had its bean already. What both remember of that row tells. A link then keeps it in
-// memory, since the row can change again.
+// entry, since the row can change again.
 import sortBy from 'lodash/sortBy';
 
 import { isStableId } from '@/redux/model/values/ids';
-import { isMoved } from './memory';
+import { isMoved } from './importEntries';
 
 /** @import { Entity } from '@/redux/model/records/records' */
 /** @import { LocalLog } from './localLog' */
-/** @import { Memory } from './memory' */
+/** @import { ImportEntry } from './importEntries' */
 /** @import { Values } from './versions' */
 /** @typedef {{ localId: string, isNew: boolean }} Link It `isNew` when the two versions have never met. */
 
-/** The id of a link's memory is both ids, with this between them. */
+/** The id of a link's entry is both ids, with this between them. */
 const JOINT = '=';
 
 /** @param {string} id */
@@ -22,14 +22,14 @@ const isLink = (id) => id.includes(JOINT);
  * @param {Entity} entity
  * @param {string} id
  * @param {string} localId
- * @returns {Memory}
+ * @returns {ImportEntry}
  */
-export const linkMemory = (entity, id, localId) => ({
+export const linkEntry = (entity, id, localId) => ({
   entity,
   id: [id, localId].sort().join(JOINT),
   localId,
   source: '',
-  seen: null,
+  fileValues: null,
 });
 
 /**
@@ -59,16 +59,16 @@ function withoutClashes(links, inFile, here) {
 /**
  * @param {Entity} entity
  * @param {Values[]} records A backup's.
- * @param {Memory[]} memories Those that it has of this entity.
+ * @param {ImportEntry[]} entries Those that it has of this entity.
  * @param {LocalLog} local
  * @returns {Promise<Map<string, Link>>} By the file's id.
  */
-export async function findLinks(entity, records, memories, local) {
-  const moved = [...(await local.recallMoved(entity)), ...memories.filter(isMoved)];
+export async function findLinks(entity, records, entries, local) {
+  const moved = [...(await local.entriesWithOtherId(entity)), ...entries.filter(isMoved)];
   if (moved.length === 0) return new Map();
   const inFile = new Set(records.map(({ id }) => id));
   const rows = sortBy([...new Set(moved.map(({ id }) => id))], (row) => !isLink(row));
-  const [theirs, ours] = [new Map(memories.map((memory) => [memory.id, memory])), await local.recall(entity, rows)];
+  const [theirs, ours] = [new Map(entries.map((entry) => [entry.id, entry])), await local.entriesById(entity, rows)];
   const here = await local.updateTimes(
     entity,
     moved.flatMap(({ id, localId }) => [...id.split(JOINT), localId]),
@@ -97,7 +97,7 @@ export async function findLinks(entity, records, memories, local) {
  * @param {LocalLog} local
  */
 export async function findLinkedShots(local) {
-  const links = (await local.recallMoved('shots')).filter(({ id }) => isLink(id));
+  const links = (await local.entriesWithOtherId('shots')).filter(({ id }) => isLink(id));
   const localIds = new Map(links.flatMap(({ id, localId }) => id.split(JOINT).map((end) => [end, localId])));
   for (const id of (await local.updateTimes('shots', [...localIds.keys()])).keys()) localIds.delete(id);
   return localIds;

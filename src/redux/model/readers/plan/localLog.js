@@ -4,7 +4,7 @@ import { byEntity } from '@/redux/model/records/counts';
 /** @import { BulkEdit } from '@/redux/model/records/edits' */
 /** @import { ItemIdOf, ItemMerge } from '@/redux/model/records/merges' */
 /** @import { Entity, Library, LibraryKind, Shot } from '@/redux/model/records/records' */
-/** @import { Memory } from './memory' */
+/** @import { ImportEntry } from './importEntries' */
 /** @import { Values } from './versions' */
 /** @typedef {[from: string, to: string]} Span Days. */
 
@@ -19,10 +19,10 @@ import { byEntity } from '@/redux/model/records/counts';
  * @property {(ids: string[]) => Promise<Map<string, Shot>>} shots
  * @property {(span: Span) => Promise<string[]>} shotsFromRows The ids of shots that were made from a table's rows.
  * @property {(kind: LibraryKind) => Promise<Record<string, { shots: number } | undefined>>} usage By the item's id.
- * @property {(entity: Entity, ids: string[]) => Promise<Map<string, Memory>>} recall By the file's id.
- * @property {(entity: Entity) => Promise<Memory[]>} recallMoved Those for which `isMoved` holds.
- * @property {(entity: Entity, localIds: string[]) => Promise<Memory[]>} recallOf
- * @property {(wanted: { sources: string[], span?: Span, but: string[] }) => Promise<Memory[]>} recallRows
+ * @property {(entity: Entity, ids: string[]) => Promise<Map<string, ImportEntry>>} entriesById By the file's id.
+ * @property {(entity: Entity) => Promise<ImportEntry[]>} entriesWithOtherId Those for which `isMoved` holds.
+ * @property {(entity: Entity, localIds: string[]) => Promise<ImportEntry[]>} entriesByLocalId
+ * @property {(wanted: { sources: string[], span?: Span, but: string[] }) => Promise<ImportEntry[]>} entriesOfFiles
  *   Those of the sources, and those within the span.
  * @property {() => Promise<Values[]>} quarantinedRows Those of other apps' files.
  */
@@ -44,9 +44,9 @@ export const EMPTY_LOG = {
   shots: noMap,
   shotsFromRows: noList,
   usage: async () => ({}),
-  recall: noMap,
-  recallMoved: noList,
-  recallOf: noList,
-  recallRows: noList,
+  entriesById: noMap,
+  entriesWithOtherId: noList,
+  entriesByLocalId: noList,
+  entriesOfFiles: noList,
   quarantinedRows: noList,
 };

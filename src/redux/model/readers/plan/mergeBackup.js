@@ -6,7 +6,7 @@ import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithP
 import { STAND_IN_TIME } from '@/redux/model/values/time';
 import { findOvertaken } from './bulkChanges';
 import { inLocalIds } from './inLocalIds';
-import { mergeMemories } from './mergeMemories';
+import { mergeImportEntries } from './mergeImportEntries';
 import { areSavesApart, contentKeys, isBlank, justAfter, offerValues, wasEdited } from './versions';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -89,7 +89,7 @@ function mergeVersions(entity, record, before, { original, isFirstMeeting, markT
  * @returns {Promise<Merged>}
  */
 export async function mergeBackup(checked, local, pause, answers) {
-  const { arrivals, memories, merges } = await inLocalIds(checked, local, pause);
+  const { arrivals, importEntries, merges } = await inLocalIds(checked, local, pause);
   const inFile = /** @type {Shot[]} */ (arrivals.shots.map(({ record }) => record));
   const times = await local.updateTimes(
     'shots',
@@ -132,6 +132,6 @@ export async function mergeBackup(checked, local, pause, answers) {
       });
     });
   }
-  const remembered = await mergeMemories(memories, steps, local);
-  return { steps, remembered, merges, rejected: checked.rejected, forgotten: [], putRight: [] };
+  const newEntries = await mergeImportEntries(importEntries, steps, local);
+  return { steps, newEntries, merges, rejected: checked.rejected, obsoleteEntries: [], putRight: [] };
 }

@@ -2,13 +2,13 @@
 // what changed in the file is taken, unless that field was changed here too.
 import pick from 'lodash/pick';
 
-import { nextUpdateTime } from '@/redux/model/values/time';
-import { isSame, seenIn } from './memory';
-import { isBlank, justAfter, offerValues, wasEdited } from './versions';
+import { withChanges } from '@/redux/model/records/edits';
+import { isSame, comparable } from './importEntries';
+import { isBlank, offerValues, wasEdited } from './versions';
 
 /** @import { Answers } from '@/redux/model/readers/reading' */
 /** @import { Entity } from '@/redux/model/records/records' */
-/** @import { Memory } from './memory' */
+/** @import { ImportEntry } from './importEntries' */
 /** @import { Step, Values } from './versions' */
 
 /**
@@ -17,10 +17,10 @@ import { isBlank, justAfter, offerValues, wasEdited } from './versions';
  * @property {string} id The one under which it is remembered.
  * @property {Values} record
  * @property {string[]} keys The fields that the file has for it.
- * @property {Values} seen Their values.
+ * @property {Values} fileValues Their values.
  * @property {string} [localId] Absent for a new record.
  * @property {Values} [before] The local record, where the file may change it.
- * @property {Memory} [memory]
+ * @property {ImportEntry} [entry]
  * @property {'sure' | 'unsure'} [guess] It was found by likeness, not by an id.
  * @property {boolean} [isGone] It was deleted or discarded here.
  * @property {boolean} [isMerged] Its item was merged into the one with `localId`. Undo can end that, so it is not remembered.
@@ -40,13 +40,13 @@ const LATER_KEYS = ['pressureBar', 'grinderRpm', 'firstDripS', 'tdsPercent', 'pr
  * @param {Values} before
  * @param {boolean} isOurCsv
  */
-function findChanges({ record, keys, seen, memory, guess }, before, isOurCsv) {
-  const here = seenIn(before, keys);
-  const differing = keys.filter((key) => key !== 'isPersonalBest' && !isSame(seen[key], here[key]));
+function findChanges({ record, keys, fileValues, entry, guess }, before, isOurCsv) {
+  const here = comparable(before, keys);
+  const differing = keys.filter((key) => key !== 'isPersonalBest' && !isSame(fileValues[key], here[key]));
   const isUnedited = !wasEdited(before) || (isOurCsv && record.updatedAt >= before.updatedAt);
-  const base = memory?.seen ?? (isUnedited ? here : null);
+  const base = entry?.fileValues ?? (isUnedited ? here : null);
   if (base) {
-    const changed = differing.filter((key) => !isSame(seen[key], base[key]));
+    const changed = differing.filter((key) => !isSame(fileValues[key], base[key]));
     return { changed, contested: changed.filter((key) => !isSame(here[key], base[key])), isUnclear: false };
   }
   // Nothing tells which side changed. A row with a new id has changed for certain, so it fills blanks and asks for the rest.
@@ -55,19 +55,6 @@ function findChanges({ record, keys, seen, memory, guess }, before, isOurCsv) {
   const fills = (key) => isBlank(before[key]) && (guess || (!isOurCsv && LATER_KEYS.includes(key)));
   const contested = changed.filter((key) => !fills(key));
   return { changed, contested, isUnclear: Boolean(guess) && contested.length > 0 };
-}
-
-/**
- * A change from a file is an edit made now. One that our CSV brings from another device is as old as it is there.
- * @param {Match} match
- * @param {Values} before
- * @param {boolean} isOurCsv
- */
-function updateTimeOf({ entity, record }, before, isOurCsv) {
-  if (isOurCsv && entity !== 'shots') return justAfter(before.updatedAt);
-  return isOurCsv && record.updatedAt > before.updatedAt
-    ? justAfter(record.updatedAt)
-    : nextUpdateTime(before.updatedAt);
 }
 
 /**
@@ -96,5 +83,5 @@ export function mergeMatch(match, before, isOurCsv, answers) {
     answers,
   );
   if (Object.keys(taken).length === 0) return { offer };
-  return { offer, after: { ...before, ...taken, updatedAt: updateTimeOf(match, before, isOurCsv) } };
+  return { offer, after: withChanges(/** @type {any} */ (before), taken) };
 }

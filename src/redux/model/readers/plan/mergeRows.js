@@ -5,10 +5,10 @@ import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPaus
 import { stableId } from '@/redux/model/values/ids';
 import { createBagFinder } from './bagInUse';
 import { createNeedTest, createRepointer } from './itemReferences';
-import { keepUnsaid, seenInRow } from './keepUnsaid';
-import { isAsSeen } from './memory';
+import { keepUnsaid, comparableRow } from './keepUnsaid';
+import { isUnchangedInFile } from './importEntries';
 import { mergeMatch } from './mergeMatch';
-import { findRenamedItems, recallItems } from './recogniseItems';
+import { findRenamedItems, recogniseItems } from './recogniseItems';
 import { recogniseShots } from './recogniseShots';
 import { confirmSameFile, doubtRenames } from './sameFile';
 import { contentKeys, isBlank } from './versions';
@@ -46,8 +46,9 @@ async function keysInFile({ records, hasDates }, pause) {
  * @returns {Promise<Merged>}
  */
 export async function mergeRows(checked, local, pause, answers, addsAgain) {
-  const { isOurCsv, table } = checked;
-  const items = await recallItems(checked, local);
+  const { table } = checked;
+  const isOurCsv = checked.source === 'ourCsv';
+  const items = await recogniseItems(checked, local);
   const rejectedIds = checked.rejected.map(({ itemId }) => itemId);
   const context = { keys: await keysInFile(checked, pause), isOurCsv, table, rejectedIds, local, pause };
   const records = await mapWithPauses(checked.records.shots, pause, createRepointer(items));
@@ -61,10 +62,10 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
   const renamed = unmatched.filter(({ localId }) => localId);
   const source =
     (await confirmSameFile(shots, renamed, left, asSaid, pause)) ??
-    stableId(JSON.stringify([shots[0]?.seen, shots.at(-1)?.seen])).slice(0, 8);
+    stableId(JSON.stringify([shots[0]?.fileValues, shots.at(-1)?.fileValues])).slice(0, 8);
   const bags = createBagFinder(local.library.beans, checked.records.beans);
   /** @type {Merged} */
-  const merged = { steps: [], rejected: [], remembered: [], forgotten: [], putRight: [] };
+  const merged = { steps: [], rejected: [], newEntries: [], obsoleteEntries: [], putRight: [] };
 
   /**
    * Merges a match with its local record. Where the user keeps both, it becomes a new record.
@@ -76,7 +77,7 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
     const said = asSaid(match);
     const { after, offer } = (before && mergeMatch(said, before, isOurCsv, answers)) ?? {};
     if (offer?.choice === 'both') {
-      Object.assign(match, { localId: undefined, before: undefined, memory: undefined });
+      Object.assign(match, { localId: undefined, before: undefined, entry: undefined });
       if (match.spareId) Object.assign(match, { id: match.spareId, isIdTaken: true });
     } else if (said !== match) Object.assign(match, said);
     return { entity, record, before: match.before, after, offer, isGone: match.isGone || match.isMerged };
@@ -90,16 +91,16 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
 
   /** @param {Match} match */
   function remember(match) {
-    const { entity, id, localId, keys, memory } = match;
+    const { entity, id, localId, keys, entry } = match;
     // Our CSV names its items by their own ids, under which another file may be remembered.
     if (!localId || match.isMerged || (isOurCsv && entity !== 'shots')) return;
-    if (memory?.id === id && isAsSeen(match)) return;
-    if (memory) merged.forgotten.push(memory);
-    const seen = memory?.seen
-      ? { ...omit(memory.seen, keys, keys.includes('notes') ? 'ownLength' : []), ...match.seen }
-      : match.seen;
-    if (match.ownLength !== undefined && keys.includes('notes')) seen.ownLength = match.ownLength;
-    merged.remembered.push({ entity, id, localId, source, seen });
+    if (entry?.id === id && isUnchangedInFile(match)) return;
+    if (entry) merged.obsoleteEntries.push(entry);
+    const fileValues = entry?.fileValues
+      ? { ...omit(entry.fileValues, keys, keys.includes('notes') ? 'ownLength' : []), ...match.fileValues }
+      : match.fileValues;
+    if (match.ownLength !== undefined && keys.includes('notes')) fileValues.ownLength = match.ownLength;
+    merged.newEntries.push({ entity, id, localId, source, fileValues });
   }
 
   const itemSteps = items.map(stepOf);
@@ -111,7 +112,7 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
   await eachWithPauses(shots, pause, (match) => {
     const record = repoint(match.record);
     if (record !== match.record)
-      Object.assign(match, { record, seen: seenInRow(record, match.keys, table), isRenamed: true });
+      Object.assign(match, { record, fileValues: comparableRow(record, match.keys, table), isRenamed: true });
     const step = stepOf(match);
     const isAdded = match.isGone ? addsAgain : !match.localId;
     if (isAdded) add(match, step);
@@ -121,7 +122,7 @@ export async function mergeRows(checked, local, pause, answers, addsAgain) {
       if (beanId !== step.after.beanId) step.after = { ...step.after, beanId };
     }
     // A mark that the file has had before was settled then.
-    const { isPersonalBest: wasMarked, beanId } = match.memory?.seen ?? {};
+    const { isPersonalBest: wasMarked, beanId } = match.entry?.fileValues ?? {};
     step.claimsBest = record.isPersonalBest && (isAdded || !wasMarked || beanId !== record.beanId);
     if (match.itemId) merged.putRight.push(match.itemId);
     remember(match);

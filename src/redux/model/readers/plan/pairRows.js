@@ -7,7 +7,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
-import { isSame } from './memory';
+import { isSame } from './importEntries';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Values } from './versions' */
@@ -15,7 +15,7 @@ import { isSame } from './memory';
 /**
  * @typedef {object} Row
  * @property {string} id A shot can be among the former rows twice: as its file had it, and as it is now.
- * @property {Values} seen
+ * @property {Values} fileValues
  * @property {number} place Among the rows of one instant. NaN when it is not known.
  * @property {boolean} [isOfFile] An earlier version of this very file held it.
  */
@@ -33,17 +33,17 @@ export const EQUIPMENT_KEYS = EQUIPMENT_KINDS.map((kind) => /** @type {string} *
 /** A row is compared with no more than this many, which keeps the work in proportion to the file. */
 const MOST_COMPARED = 100;
 
-/** @param {{ seen: Values }} row */
-export const identityOf = ({ seen }) => [...IDENTITY, ...EQUIPMENT_KEYS].map((key) => seen[key]).join();
+/** @param {{ fileValues: Values }} row */
+export const identityOf = ({ fileValues }) => [...IDENTITY, ...EQUIPMENT_KEYS].map((key) => fileValues[key]).join();
 
 /** @param {Row} row */
-const dayOf = ({ seen }) => String(seen.pulledAt ?? '').slice(0, 10);
+const dayOf = ({ fileValues }) => String(fileValues.pulledAt ?? '').slice(0, 10);
 
 /**
  * Noon and midnight stand in for a time of day that the file does not give.
- * @param {{ seen: Values }} row
+ * @param {{ fileValues: Values }} row
  */
-export const hasClock = ({ seen }) => /T(?!12:00|00:00)/.test(seen.pulledAt ?? '');
+export const hasClock = ({ fileValues }) => /T(?!12:00|00:00)/.test(fileValues.pulledAt ?? '');
 
 /**
  * What stays of a date when it is read in another year, or in another order: its numbers.
@@ -58,8 +58,8 @@ const DATE_NUMBERS = [5, 2].map((from) => (row) => dayOf(row).slice(from).split(
  */
 function likenessOf(row, former, keys) {
   // A value that was filled in is no difference.
-  const given = keys.filter((key) => key in former.seen);
-  const agreed = given.filter((key) => isSame(row.seen[key], former.seen[key]));
+  const given = keys.filter((key) => key in former.fileValues);
+  const agreed = given.filter((key) => isSame(row.fileValues[key], former.fileValues[key]));
   const replaced = given.filter((key) => IDENTITY.includes(key) && !agreed.includes(key));
   const isSamePlace = row.place === former.place;
   return {
@@ -137,7 +137,7 @@ export async function pairRows(rows, formers, { keys, table, pause }) {
       // Among rows that are equal in everything, it does not matter which is which.
       const hasRival =
         (ofRow[`${rank} ${row.id}`] > 1 || ofFormer[`${rank} ${former.id}`] > 1) &&
-        !keys.every((key) => isSame(row.seen[key], former.seen[key]));
+        !keys.every((key) => isSame(row.fileValues[key], former.fileValues[key]));
       pairs.set(row.id, { ...pair, isSure: pair.isSure && !hasRival });
       paired.add(former.id);
     }
@@ -147,16 +147,16 @@ export async function pairRows(rows, formers, { keys, table, pause }) {
   const isDated = keys.includes('pulledAt');
   const measures = MEASURES.filter((key) => keys.includes(key));
   /** @param {Row} row */
-  const byMeasures = ({ seen }) => `with ${measures.map((key) => seen[key])}`;
+  const byMeasures = ({ fileValues }) => `with ${measures.map((key) => fileValues[key])}`;
 
   // A note tells apart the rows that are alike in all else, wherever they stand now.
   await pairWithin(
-    (row) => (row.seen.notes ? `as ${identityOf(row)} ${row.seen.notes}` : `alone ${row.id}`),
+    (row) => (row.fileValues.notes ? `as ${identityOf(row)} ${row.fileValues.notes}` : `alone ${row.id}`),
     ({ replaced, isSameNote }) => replaced === 0 && isSameNote,
     (_, isOfFile) => (isOfFile ? 'sure' : null),
   );
   await pairWithin(
-    ({ seen, place }) => `at ${isDated && seen.pulledAt} ${place}`,
+    ({ fileValues, place }) => `at ${isDated && fileValues.pulledAt} ${place}`,
     ({ isSameMinute, measuresReplaced, isOtherEquipment }) => isSameMinute || !(measuresReplaced || isOtherEquipment),
   );
   // Most of the shots, with different figures, each in its place: it is the same file, even if no row kept its id.

@@ -4,6 +4,7 @@ import { isLibraryKind, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/reco
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { ADD_AGAIN } from './addAgain';
 import { mergeBackup } from './mergeBackup';
+import { mergeOurCsv } from './mergeOurCsv';
 import { mergeRows } from './mergeRows';
 import { describePlan } from './outcome';
 import { planBests } from './planBests';
@@ -15,7 +16,7 @@ import { findSettled, withItemIds } from './planQuarantine';
 /** @import { ItemMerge } from '@/redux/model/records/merges' */
 /** @import { LibraryKind } from '@/redux/model/records/records' */
 /** @import { LocalLog } from './localLog' */
-/** @import { Memory } from './memory' */
+/** @import { ImportEntry } from './importEntries' */
 /** @import { Difference, Outcome } from './outcome' */
 /** @import { Rejected } from './planQuarantine' */
 /** @import { CheckedRecords, RecordLists } from './planRecords' */
@@ -25,13 +26,15 @@ export { EMPTY_LOG } from './localLog';
 
 /** @typedef {'merge' | 'replace'} Mode */
 
+const MERGES = { backup: mergeBackup, ourCsv: mergeOurCsv, csv: mergeRows, beanconqueror: mergeRows };
+
 /**
  * What the records of one kind of file become, before references, bests and quarantine are settled.
  * @typedef {object} Merged
  * @property {Step[]} steps
  * @property {Rejected[]} rejected
- * @property {Memory[]} remembered
- * @property {Memory[]} forgotten
+ * @property {ImportEntry[]} newEntries
+ * @property {ImportEntry[]} obsoleteEntries
  * @property {ItemMerge[]} [merges] Those that this log takes over from a backup.
  * @property {string[]} putRight Items in quarantine whose rows the file now has right.
  */
@@ -84,11 +87,9 @@ async function checkReferences(steps, originals, local, pause) {
  * @returns {Promise<Plan>}
  */
 export async function planImport(checked, local, pause, answers = {}) {
-  const { isBackup, originals } = checked;
+  const { source, isBackup, originals } = checked;
   const addsAgain = answers[ADD_AGAIN] === 'yes';
-  const { steps, rejected, ...memory } = await (isBackup
-    ? mergeBackup(checked, local, pause, answers)
-    : mergeRows(checked, local, pause, answers, addsAgain));
+  const { steps, rejected, ...rest } = await MERGES[source](checked, local, pause, answers, addsAgain);
   const { sound, dangling } = await checkReferences(steps, originals, local, pause);
   const shots = sound.filter(({ entity }) => entity === 'shots');
   const bests = planBests(shots, local.bests);
@@ -100,14 +101,14 @@ export async function planImport(checked, local, pause, answers = {}) {
 
   const writes = byEntity(() => /** @type {Values[]} */ ([]));
   for (const { entity, after } of sound) if (after) writes[entity].push(after);
-  const { differences, ...counts } = describePlan(sound, rejects, isBackup || checked.isOurCsv);
+  const { differences, ...counts } = describePlan(sound, rejects, isBackup || source === 'ourCsv');
   await pause(1, 1);
   const beans = new Map([...local.library.beans.values(), ...writes.beans].map(({ id, name }) => [id, name]));
   const conflicts = bests.conflicts.map((conflict) => ({ ...conflict, beanName: beans.get(conflict.beanId) }));
   const unlinkedBags = sound.filter(({ isUnlinked, after }) => isUnlinked && after).length;
   const gone = discarded.size + shots.filter(({ isGone }) => isGone).length;
   return {
-    ...memory,
+    ...rest,
     writes: /** @type {RecordLists} */ (writes),
     releasedBests: bests.released,
     quarantined,
@@ -116,6 +117,6 @@ export async function planImport(checked, local, pause, answers = {}) {
     ),
     differences,
     isOpen: differences.some(({ offer }) => offer?.choice === null),
-    outcome: { ...counts, conflicts, unlinkedBags, gone, addsAgain, putRight: memory.putRight.length },
+    outcome: { ...counts, conflicts, unlinkedBags, gone, addsAgain, putRight: rest.putRight.length },
   };
 }

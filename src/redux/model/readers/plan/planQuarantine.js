@@ -21,12 +21,12 @@ import { stableId } from '@/redux/model/values/ids';
  */
 export async function withItemIds(rejected, isBackup, pause, earlier = []) {
   if (rejected.length === 0) return earlier;
-  const seen = new Map(Object.entries(countBy(earlier, 'contentId')));
+  const fileValues = new Map(Object.entries(countBy(earlier, 'contentId')));
   const items = [...earlier];
   await eachWithPauses(rejected, pause, ({ entity, raw, reasons }) => {
     const id = (!isBackup && raw?.id) || stableId(entity + JSON.stringify(raw));
-    const place = seen.get(id) ?? 0;
-    seen.set(id, place + 1);
+    const place = fileValues.get(id) ?? 0;
+    fileValues.set(id, place + 1);
     items.push({ entity, raw, reasons, contentId: id, itemId: place ? stableId(`${id} ${place}`) : id });
   });
   return items;
@@ -42,16 +42,16 @@ export async function findSettled(rejected, isBackup, local) {
   const [corrected, discarded] = [new Set(), new Set()];
   for (const entity of ENTITIES) {
     const items = rejected.filter((item) => item.entity === entity);
-    const memories = await local.recall(
+    const entries = await local.entriesById(
       entity,
       items.map(({ itemId }) => itemId),
     );
     /** @param {Rejected} item */
-    const localIdOf = ({ itemId, raw }) => memories.get(itemId)?.localId ?? (typeof raw?.id === 'string' ? raw.id : '');
+    const localIdOf = ({ itemId, raw }) => entries.get(itemId)?.localId ?? (typeof raw?.id === 'string' ? raw.id : '');
     const times = await local.updateTimes(entity, items.map(localIdOf));
     for (const item of items) {
       const localTime = times.get(localIdOf(item));
-      if (memories.has(item.itemId)) (localTime ? corrected : discarded).add(item);
+      if (entries.has(item.itemId)) (localTime ? corrected : discarded).add(item);
       // Release 1.0.0 remembered nothing, but a corrected record kept its id and got a later update time.
       else if (localTime && (!isBackup || localTime > item.raw.updatedAt)) corrected.add(item);
     }

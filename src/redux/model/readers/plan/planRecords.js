@@ -8,22 +8,22 @@ import { withItemIds } from './planQuarantine';
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Reading } from '@/redux/model/readers/reading' */
 /** @import { Entity, Records } from '@/redux/model/records/records' */
-/** @import { Memory } from './memory' */
+/** @import { ImportEntry } from './importEntries' */
 /** @import { Rejected } from './planQuarantine' */
 /** @import { Values } from './versions' */
 /** @typedef {{ [E in Entity]: Records[E][] }} RecordLists */
 
 /**
  * @typedef {object} CheckedRecords
+ * @property {Reading['source']} source
  * @property {boolean} isBackup
  * @property {RecordLists} records Valid, and each id once.
  * @property {Map<Values, Values>} originals How the file has those that it has otherwise.
  * @property {Rejected[]} rejected
- * @property {Memory[]} memories Those that a backup brings.
+ * @property {ImportEntry[]} importEntries Those that a backup brings.
  * @property {NonNullable<Reading['merges']>} merges
  * @property {boolean} [hasLocalIds] The records come from this very log.
  * @property {NonNullable<Reading['matched']>} matched
- * @property {boolean} isOurCsv
  * @property {Reading['table']} table
  * @property {boolean} hasDates False when the user gave one day for all rows.
  */
@@ -64,14 +64,14 @@ export async function checkRecords(reading, pause) {
   }
   const isBackup = reading.source === 'backup';
   return {
+    source: reading.source,
     isBackup,
     records: /** @type {RecordLists} */ (byEntity((entity) => [...kept[entity].values()])),
     originals,
     rejected: await withItemIds(rejected, isBackup, pause),
-    memories: reading.memories ?? [],
+    importEntries: reading.importEntries ?? [],
     merges: reading.merges ?? [],
     matched: reading.matched ?? [],
-    isOurCsv: reading.isOurCsv ?? false,
     table: reading.table,
     hasDates: !reading.questions?.some(({ kind }) => kind === 'day'),
   };

@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy';
 
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { isStableId } from '@/redux/model/values/ids';
-import { seenIn } from './memory';
+import { comparable } from './importEntries';
 import { contentKeys, isBlank, wasEdited } from './versions';
 
 /** @import { LibraryKind } from '@/redux/model/records/records' */
@@ -19,7 +19,8 @@ import { contentKeys, isBlank, wasEdited } from './versions';
  * @param {CheckedRecords} checked
  * @param {LocalLog} local
  */
-export async function recallItems({ records, matched, isOurCsv }, local) {
+export async function recogniseItems({ records, matched, source }, local) {
+  const isOurCsv = source === 'ourCsv';
   /** @type {ItemMatch[]} */
   const matches = [];
   for (const entity of LIBRARY_KINDS) {
@@ -27,21 +28,21 @@ export async function recallItems({ records, matched, isOurCsv }, local) {
       ...matched.filter(({ kind }) => kind === entity),
       ...records[entity].map((item) => ({ item, localId: item.id })),
     ];
-    const memories = await local.recall(
+    const entries = await local.entriesById(
       entity,
       items.map(({ item }) => item.id),
     );
     const library = local.library[entity];
     for (const { item, localId: referredAs } of items) {
       const record = /** @type {Values} */ (item);
-      const memory = memories.get(record.id);
-      const knownId = memory?.localId ?? record.id;
+      const entry = entries.get(record.id);
+      const knownId = entry?.localId ?? record.id;
       const intoId = local.follow(entity, knownId);
       const isMerged = intoId !== knownId;
-      const before = (memory || isMerged ? library.get(intoId) : undefined) ?? library.get(referredAs);
-      const isRemembered = memory?.seen && memory.localId === before?.id && !isOurCsv;
+      const before = (entry || isMerged ? library.get(intoId) : undefined) ?? library.get(referredAs);
+      const isRemembered = entry?.fileValues && entry.localId === before?.id && !isOurCsv;
       // A file that only names an item has no say in one that the user made, or that it was merged into.
-      const hasSay = isRemembered || before?.id === record.id || (!memory && !isMerged && isStableId(before?.id ?? ''));
+      const hasSay = isRemembered || before?.id === record.id || (!entry && !isMerged && isStableId(before?.id ?? ''));
       // A file's blank is no reason to clear anything.
       const keys = contentKeys(entity).filter((key) => !isBlank(record[key]));
       matches.push({
@@ -50,12 +51,12 @@ export async function recallItems({ records, matched, isOurCsv }, local) {
         referredAs,
         record,
         keys,
-        seen: seenIn(record, keys),
-        memory: isRemembered ? memory : undefined,
-        localId: before?.id ?? memory?.localId,
+        fileValues: comparable(record, keys),
+        entry: isRemembered ? entry : undefined,
+        localId: before?.id ?? entry?.localId,
         before: hasSay ? before : undefined,
         isMerged,
-        isGone: Boolean(memory) && !before,
+        isGone: Boolean(entry) && !before,
       });
     }
   }
@@ -75,7 +76,7 @@ export async function findRenamedItems(items, shots, local) {
     const ofKind = items.filter(({ entity }) => entity === kind);
     const named = new Set(ofKind.map(({ localId }) => localId));
     /** @param {Match} row */
-    const formerIdOf = ({ memory, before }) => memory?.seen?.[key] ?? before?.[key];
+    const formerIdOf = ({ entry, before }) => entry?.fileValues?.[key] ?? before?.[key];
     const rowsOf = groupBy(stored, ({ record }) => record[key]);
 
     for (const item of ofKind.filter(({ localId, id }) => !localId && Object.hasOwn(rowsOf, id))) {
@@ -83,10 +84,10 @@ export async function findRenamedItems(items, shots, local) {
       const before = local.library[kind].get(formerIdOf(rows[0]));
       if (!before || named.has(before.id)) continue;
       named.add(before.id);
-      const memory = (await local.recallOf(kind, [before.id])).findLast(({ seen }) => seen);
-      Object.assign(item, { localId: before.id, before, memory });
+      const entry = (await local.entriesByLocalId(kind, [before.id])).findLast(({ fileValues }) => fileValues);
+      Object.assign(item, { localId: before.id, before, entry });
       // The rows are as they were, so it was renamed here, before anything was remembered.
-      if (!memory && wasEdited(before) && !rows.some(({ guess }) => guess)) continue;
+      if (!entry && wasEdited(before) && !rows.some(({ guess }) => guess)) continue;
       const isTheFiles = isStableId(before.id) && ((await local.usage(kind))[before.id]?.shots ?? 0) <= rows.length;
       item.guess = isTheFiles && rows.some(({ guess }) => guess !== 'unsure') ? 'sure' : 'unsure';
     }

@@ -6,7 +6,7 @@ import memoize from 'lodash/memoize';
 import { REFERENCE_KEYS } from '@/redux/model/records/records';
 import { mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId, stableId } from '@/redux/model/values/ids';
-import { isSame, seenIn } from './memory';
+import { isSame, comparable } from './importEntries';
 import { EQUIPMENT_KEYS, hasClock } from './pairRows';
 import { wasEdited } from './versions';
 
@@ -26,18 +26,18 @@ const hasLinesOf = (notes, earlier) => difference(earlier?.split('\n'), notes?.s
  * @returns {Omit<Witness, 'match'>}
  */
 function testimonyOf(match, renamedHere) {
-  const { record, keys, seen, memory, before, guess } = match;
-  const source = memory?.source ?? '';
+  const { record, keys, fileValues, entry, before, guess } = match;
+  const source = entry?.source ?? '';
   // A shot that was edited here, and of which nothing is remembered, keeps its values anyway.
-  const base = before && (memory?.seen ?? (wasEdited(before) ? null : seenIn(before, keys)));
+  const base = before && (entry?.fileValues ?? (wasEdited(before) ? null : comparable(before, keys)));
   if (!base || !isStableId(match.id)) return { source, differs: false, vote: guess === 'unsure' ? -1 : 1 };
   const changed = keys.filter(
-    (key) => key !== 'isPersonalBest' && !isSame(seen[key], base[key]) && !renamedHere.has(base[key]),
+    (key) => key !== 'isPersonalBest' && !isSame(fileValues[key], base[key]) && !renamedHere.has(base[key]),
   );
   const replaced = changed.filter(
     (key) => key in base && key !== 'beanId' && !(key === 'notes' && hasLinesOf(record.notes, before?.notes)),
   );
-  const isSameMinute = hasClock(match) && seen.pulledAt === base.pulledAt;
+  const isSameMinute = hasClock(match) && fileValues.pulledAt === base.pulledAt;
   const isCertain = isSameMinute && !replaced.some((key) => EQUIPMENT_KEYS.includes(key));
   const against = Math.max(isCertain ? 0 : replaced.length, Number(guess === 'unsure'));
   return { source, differs: changed.length > 0 && !isCertain, vote: -against || 1 };
@@ -88,10 +88,10 @@ export async function doubtRenames(items, shots, local) {
     countBy(shots, ({ localId, record }) => localId && record[key]),
   );
   for (const item of items) {
-    const { entity, id, before, seen } = item;
-    if (!before || wasEdited(before) || seenIn(before, ['name']).name === seen.name) continue;
+    const { entity, id, before, fileValues } = item;
+    if (!before || wasEdited(before) || comparable(before, ['name']).name === fileValues.name) continue;
     const rows = rowsBy(REFERENCE_KEYS[entity])[before.id] ?? 0;
     if (((await local.usage(entity))[before.id]?.shots ?? 0) <= rows) continue;
-    Object.assign(item, { guess: 'unsure', spareId: stableId(`${id} ${seen.name}`) });
+    Object.assign(item, { guess: 'unsure', spareId: stableId(`${id} ${fileValues.name}`) });
   }
 }

@@ -124,13 +124,8 @@ async function readTables(tables, layouts, answers, { library, pause }) {
   const { shots, rejected, facts } = await toShots(dated, valuesOf, { matcher, notices, own, pause });
   const hasOpenDates = questions.list.some(({ id }) => /^(date-|year|turn-of-year)/.test(id));
   const table = { rows: facts, hasOpenDates, ...describeNotes(uniq(settled.map(({ layout }) => layout))) };
-  const isOurCsv = shotRows.some(({ layout }) => layout.isExact);
-  return {
-    ...result({ ...matcher.added, shots }, [...rejected, ...shifted]),
-    matched: matcher.matched,
-    isOurCsv,
-    table: isOurCsv ? undefined : table,
-  };
+  const reading = { ...result({ ...matcher.added, shots }, [...rejected, ...shifted]), matched: matcher.matched };
+  return shotRows.some(({ layout }) => layout.isExact) ? { ...reading, source: 'ourCsv' } : { ...reading, table };
 }
 
 /**

@@ -15,17 +15,17 @@ import { isBlank } from './versions';
 
 /**
  * "That record of a file is this local one". Where the local one is gone, it was deleted or discarded here.
- * @typedef {object} Memory
+ * @typedef {object} ImportEntry
  * @property {Entity} entity
  * @property {string} id The file's id for the record, that of its item in quarantine, or a link (links.js).
  * @property {string} localId
  * @property {string} source The same for all versions of one file. Empty when it is not known.
- * @property {Values | null} seen What the file said last, as `seenIn` gives it.
+ * @property {Values | null} fileValues What the file said last, as `comparable` gives it.
  */
 
 /**
  * Whether the local record has another id than the file gives it. A row of our CSV is remembered as "id version".
- * @param {Memory} memory
+ * @param {ImportEntry} entry
  */
 export const isMoved = ({ id, localId }) => id !== localId && !id.startsWith(`${localId} `);
 
@@ -43,11 +43,11 @@ const SEEN_AS = {
  * @param {Values} record
  * @param {string[]} keys
  */
-export function seenIn(record, keys) {
+export function comparable(record, keys) {
   /** @type {Values} */
-  const seen = {};
-  for (const key of keys) if (!isBlank(record[key])) seen[key] = SEEN_AS[key]?.(record) ?? record[key];
-  return seen;
+  const fileValues = {};
+  for (const key of keys) if (!isBlank(record[key])) fileValues[key] = SEEN_AS[key]?.(record) ?? record[key];
+  return fileValues;
 }
 
 /**
@@ -56,33 +56,37 @@ export function seenIn(record, keys) {
  * @param {any} raw
  * @param {string[]} keys
  */
-export function seenInQuarantined(entity, raw, keys) {
+export function comparableInQuarantine(entity, raw, keys) {
   const faultyKeys = validateRecord(entity, { ...raw }).faults?.map(({ key }) => key) ?? [];
   const values = omitBy({ ...raw }, (value, key) => value === '' || faultyKeys.includes(key));
   if (entity === 'shots' && values.pulledAt) values.pulledAt = inUtc(values.pulledAt);
-  return seenIn(values, keys);
+  return comparable(values, keys);
 }
 
 /**
- * Whether two seen values agree. Saving a spreadsheet makes 12 of "12.0", and 93.33333 of 93.33333333333333.
+ * Whether two fileValues values agree. Saving a spreadsheet makes 12 of "12.0", and 93.33333 of 93.33333333333333.
  * @param {any} a
  * @param {any} b
  */
 export const isSame = (a, b) => a === b || Math.abs(a - b) < 1e-4;
 
-/** @param {{ keys: string[], seen: Values, memory?: Memory }} match */
-export const isAsSeen = ({ keys, seen, memory }) =>
-  keys.every((key) => memory?.seen && isSame(seen[key], memory.seen[key]));
+/** @param {{ keys: string[], fileValues: Values, entry?: ImportEntry }} match */
+export const isUnchangedInFile = ({ keys, fileValues, entry }) =>
+  keys.every((key) => entry?.fileValues && isSame(fileValues[key], entry.fileValues[key]));
 
 /**
  * As a backup holds them: in groups, which count as one record each against the limit on files.
- * @param {Memory[]} memories
+ * @param {ImportEntry[]} entries
  */
-export const toBackupGroups = (memories) =>
-  Object.values(groupBy(memories, ({ entity, source }) => `${entity} ${source}`)).map((group) => ({
+export const toBackupGroups = (entries) =>
+  Object.values(groupBy(entries, ({ entity, source }) => `${entity} ${source}`)).map((group) => ({
     entity: group[0].entity,
     source: group[0].source,
-    records: group.map(({ id, localId, seen }) => ({ id, localId: localId === id ? undefined : localId, seen })),
+    records: group.map(({ id, localId, fileValues }) => ({
+      id,
+      localId: localId === id ? undefined : localId,
+      seen: fileValues,
+    })),
   }));
 
 const BACKUP_GROUP = v.object({
@@ -99,11 +103,11 @@ const BACKUP_GROUP = v.object({
 
 /**
  * @param {unknown} group
- * @returns {Memory[]} None, when it cannot be read.
+ * @returns {ImportEntry[]} None, when it cannot be read.
  */
 export function fromBackupGroup(group) {
   const result = BACKUP_GROUP.try(group, { mode: 'strip' });
   if (!result.ok) return [];
   const { entity, source, records } = result.value;
-  return records.map(({ id, localId = id, seen }) => ({ entity, id, localId, source, seen }));
+  return records.map(({ id, localId = id, seen }) => ({ entity, id, localId, source, fileValues: seen }));
 }

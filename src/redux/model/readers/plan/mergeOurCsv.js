@@ -1,0 +1,1 @@
+export { mergeRows as mergeOurCsv } from './mergeRows';
