@@ -143,3 +143,16 @@ test("the browser's buttons leave no sheet behind, and ask before a typed shot i
   await expect(app.title('Log')).toBeVisible();
   await expect(page).toHaveURL('/');
 });
+
+test('a roast date far ahead is saved only after a question', async ({ app, page }) => {
+  await app.tab('Library');
+  await app.tap('Add bean');
+  await app.fill({ Name: 'Gayo' });
+  await page.getByLabel('Roast date', { exact: true }).fill('2207-01-05');
+  await app.tap('Save');
+  await expect(page.getByRole('dialog')).toContainText(/Roast date: .*2207 is [\d,]+ days from now/);
+  await app.confirm('Keep editing');
+  await app.tap('Save');
+  await app.confirm('Save anyway');
+  await expect(app.text('days before the roast date')).toBeVisible();
+});

@@ -49,6 +49,12 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.tap('Cancel');
   await see('Discard dialog', dialog);
   await app.confirm('Keep editing');
+  const roastDate = page.getByLabel(app.say('Roast date'), { exact: true });
+  await roastDate.fill('2207-01-05');
+  await app.tap('Save');
+  await see('Unlikely values dialog', dialog);
+  await app.confirm('Keep editing');
+  await roastDate.fill('');
   await app.tap('Save');
   await app.open('Gayo');
   await see('Bean page, empty', 'No shots yet.');

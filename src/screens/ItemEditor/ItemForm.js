@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { hasControl, RecordField } from '@/components/fields/RecordField';
+import { UnlikelyValuesDialog } from '@/components/fields/UnlikelyValuesDialog';
 import { layout } from '@/components/theme/layout';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -22,6 +23,7 @@ import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { toastShown } from '@/redux/app/toastSlice';
 import { libraryApi } from '@/redux/library/libraryApi';
 import { describeItem } from '@/redux/model/display/itemText';
+import { describeUnlikelyValues } from '@/redux/model/display/unlikelyValues';
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
 import { DeleteItemDialog } from './DeleteItemDialog';
 import { MergeSheet } from './MergeSheet';
@@ -43,13 +45,17 @@ export function ItemForm({ title, kind, base, isStored, beans, draft, isForLog }
   const [archivesPrevious, setArchivesPrevious] = useState(false);
   const [isMerging, setMerging] = useState(false);
   const [asksToDelete, setAsksToDelete] = useState(false);
+  const [unlikely, setUnlikely] = useState(/** @type {{ text: string, archived: boolean } | null} */ (null));
 
   /** Archiving and restoring save the form too, so that nothing typed is lost. */
-  const save = (archived = base.archived) =>
+  const save = (archived = base.archived, isConfirmed = false) =>
     run(async () => {
       setAsksToDelete(false);
+      setUnlikely(null);
       const record = form.submit();
       if (!record) return;
+      const text = !isConfirmed && describeUnlikelyValues(kind, base, record);
+      if (text) return setUnlikely({ text, archived });
       const isUnlinked = kind === 'beans' && !isStored && !previousBag;
       const archiveId = archivesPrevious ? previousBag?.id : null;
       await dispatch(
@@ -142,6 +148,13 @@ export function ItemForm({ title, kind, base, isStored, beans, draft, isForLog }
           onDelete={remove}
           onArchive={() => save(true)}
           onDismiss={() => setAsksToDelete(false)}
+        />
+      )}
+      {unlikely && (
+        <UnlikelyValuesDialog
+          text={unlikely.text}
+          onConfirm={() => save(unlikely.archived, true)}
+          onDismiss={() => setUnlikely(null)}
         />
       )}
       {guard.dialog}
