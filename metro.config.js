@@ -4,7 +4,7 @@ const { dirname, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const ICON_PACKAGE = '@react-native-vector-icons/material-design-icons';
-const SQLITE_FOLDER = dirname(require.resolve('expo-sqlite/package.json'));
+const SQLITE_LOADER = join(dirname(require.resolve('expo-sqlite/package.json')), 'web/wa-sqlite/wa-sqlite');
 
 const config = getDefaultConfig(__dirname);
 
@@ -23,10 +23,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (name === './wa-sqlite/wa-sqlite') {
     return { type: 'sourceFile', filePath: require.resolve('./src/redux/database/sqliteWithPool.web.js') };
   }
-  // The package exports none of its browser code.
-  if (name.startsWith('expo-sqlite/web/')) {
-    return context.resolveRequest(context, join(SQLITE_FOLDER, name.slice('expo-sqlite/'.length)), platform);
-  }
+  // The app's loader imports the package's own, which the package does not export.
+  if (name === 'expo-sqlite/web/wa-sqlite/wa-sqlite') return context.resolveRequest(context, SQLITE_LOADER, platform);
   // One import of Redux Toolkit counts as a require, which would bundle a second copy.
   if (name === '@reduxjs/toolkit') return context.resolveRequest({ ...context, isESMImport: true }, name, platform);
   // Code that two lazy chunks share loads at start, so on the web the workbook library gets fflate's other build.

@@ -10,14 +10,29 @@ export async function openDatabaseAsync(name, _options, folder) {
   const { exec, connection } = openSqlite(path);
   connections.set(path, connection);
   const closeAsync = async () => void connection.close();
+
+  // Phones run a connection's calls on several threads. A failed call reads the connection's last error afterwards, by
+  // when another call may have cleared it (convertSqlLiteErrorToString in SQLiteModule.swift).
+  let lastError;
+  async function call(work) {
+    lastError = new Error('Error code 0: not an error');
+    try {
+      return await work();
+    } catch (error) {
+      lastError = error;
+      await Promise.resolve();
+      throw lastError;
+    }
+  }
+
   async function prepareAsync(source) {
-    const statement = connection.prepare(source);
+    const statement = await call(() => connection.prepare(source));
     let hasFailed = false;
     return {
       async executeAsync(params) {
         hasFailed = true;
-        const rows = statement.reader ? statement.all(params) : [];
-        const { changes } = statement.reader ? { changes: 0 } : statement.run(params);
+        const rows = statement.reader ? await call(() => statement.all(params)) : [];
+        const { changes } = statement.reader ? { changes: 0 } : await call(() => statement.run(params));
         hasFailed = false;
         return { changes, getAllAsync: async () => rows };
       },
@@ -27,7 +42,7 @@ export async function openDatabaseAsync(name, _options, folder) {
     };
   }
   // `connection` is there for tests to look inside.
-  return { execAsync: exec, prepareAsync, closeAsync, connection };
+  return { execAsync: (statements) => call(() => exec(statements)), prepareAsync, closeAsync, connection };
 }
 
 export async function deleteDatabaseAsync(name, folder) {

@@ -64,13 +64,15 @@ async function selectPreviousBag(sql, beanId) {
 export async function selectLog(sql, chosenBeanId) {
   const bean = await selectActiveBean(sql, chosenBeanId);
   if (!bean) return null;
-  const [recent, best, recentBags, use] = await Promise.all([
-    selectNamedShots(sql, `WHERE beanId = ? ${NEWEST_FIRST} LIMIT ${RECENT_SHOTS}`, [bean.id]),
-    selectBest(sql, bean.id),
-    selectRecentBags(sql),
-    selectBagUse(sql, bean.id),
-  ]);
-  return { bean, recent, best, recentBags, previousBag: best ? null : await selectPreviousBag(sql, bean.id), ...use };
+  const best = await selectBest(sql, bean.id);
+  return {
+    bean,
+    best,
+    recent: await selectNamedShots(sql, `WHERE beanId = ? ${NEWEST_FIRST} LIMIT ${RECENT_SHOTS}`, [bean.id]),
+    recentBags: await selectRecentBags(sql),
+    previousBag: best ? null : await selectPreviousBag(sql, bean.id),
+    ...(await selectBagUse(sql, bean.id)),
+  };
 }
 
 /**

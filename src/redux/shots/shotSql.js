@@ -45,8 +45,7 @@ export const selectPrevious = (sql, { beanId, pulledAt, createdAt, id }) =>
 export async function selectShotDetail(sql, id) {
   const shot = await selectShot(sql, id);
   if (!shot) return null;
-  const [previous, best] = await Promise.all([selectPrevious(sql, shot), selectBest(sql, shot.beanId)]);
-  return { shot, previous, best };
+  return { shot, previous: await selectPrevious(sql, shot), best: await selectBest(sql, shot.beanId) };
 }
 
 /**
