@@ -1,7 +1,7 @@
 // A user at the system's date pickers, which show the clock of the system's zone.
 import AndroidDateDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import AndroidTimeDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 const press = (name) => act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
@@ -28,7 +28,7 @@ async function pickOnAndroid(field, { day, clock, cancels }) {
 
 async function pickOnIos(field, { day, clock, cancels }) {
   await press(field);
-  const calendar = screen.UNSAFE_getByType('RNDateTimePicker');
+  const calendar = await waitFor(() => screen.UNSAFE_getByType('RNDateTimePicker'));
   const { mode, date } = calendar.props;
   expect(mode).toBe(clock ? 'datetime' : 'date');
   fireEvent(calendar, 'change', { nativeEvent: { timestamp: turn(date, { day, clock }) } });

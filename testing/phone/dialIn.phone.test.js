@@ -1,25 +1,16 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
-import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, configure, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState, Share } from 'react-native';
 
 import { openSqlite } from '@/testing/sqliteDriver';
 import RNFS from './fakeFs';
+import { tap, toggle, type, wait } from './user';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-async function tap(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-async function markBest() {
-  const toggle = await screen.findByLabelText('Personal best');
-  await act(async () => fireEvent(toggle, 'valueChange', true));
-}
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(new RegExp(`^${label}( \\(|$)`)), text);
+const markBest = () => toggle('Personal best', true);
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
-const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
 const goTo = (state) =>
   act(() => AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state)));
 

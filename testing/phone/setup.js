@@ -27,3 +27,4 @@ jest.mock('expo-device', () =>
 for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({ open: jest.fn() }));
 }
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./fakeModal'));

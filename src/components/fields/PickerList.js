@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, makeStyles, RADIUS, useColors } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
 import { useScene } from '@/components/ui/lastTap';
+import { useMayShowModal } from '@/components/ui/nativeModals';
 import { OptionRow } from '@/components/ui/Rows';
 import { Sheet, SheetHeader } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -82,7 +83,8 @@ export default function PickerList({ label, options, value, add, onChange, onClo
   const place = isReady && !hasVoiceOver ? placeList(field, opening, insets, hasSearch) : null;
 
   const dropdown = useRef(/** @type {import('react-native-element-dropdown').IDropdownRef | null} */ (null));
-  useEffect(() => dropdown.current?.open(), [isReady]);
+  const mayDrop = useMayShowModal(place !== null);
+  useEffect(() => void (mayDrop && dropdown.current?.open()), [mayDrop]);
   // Turning the device moves the field away from its list.
   const isAdrift = place !== null && window.width !== opening.width;
   useEffect(() => void (isAdrift && onClose()), [isAdrift, onClose]);
