@@ -89,6 +89,7 @@ module.exports = {
       },
     ],
     './plugins/withAndroidAccent',
+    './plugins/withLiveTextSize',
     './plugins/withStorageUpToAndroid10',
   ],
 };

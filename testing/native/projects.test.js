@@ -70,6 +70,13 @@ describe('Android', () => {
     expect(application.activity[0].$['android:windowSoftInputMode']).toBe('adjustResize');
   });
 
+  test('another text size leaves the activity running', async () => {
+    const [application] = (await readManifest(ANDROID)).application;
+    expect(application.activity[0].$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['fontScale', 'orientation']),
+    );
+  });
+
   test.each([
     'res/font/bitter_700bold.ttf',
     'res/font/xml_bitter.xml',

@@ -1,8 +1,10 @@
-import { TOUCH, TYPE, useColors } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
+import { TOUCH, useColors } from '@/components/theme/theme';
 
 /** @type {typeof import('./DateInput').DateInput} */
 export function DateInput({ label, value, withTime, onChange }) {
   const colors = useColors();
+  const { type } = useTextSize();
   return (
     <input
       type={withTime ? 'datetime-local' : 'date'}
@@ -20,7 +22,7 @@ export function DateInput({ label, value, withTime, onChange }) {
         background: 'none',
         color: value ? colors.ink : colors.muted,
         fontFamily: 'inherit',
-        fontSize: Math.min(TYPE.body.fontSize ?? 0, 22),
+        fontSize: Math.min(type.body.fontSize ?? 0, 22),
       }}
     />
   );

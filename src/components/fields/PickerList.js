@@ -6,6 +6,7 @@ import { AccessibilityInfo, FlatList, Platform, StyleSheet, useWindowDimensions,
 import { Dropdown } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTextSize } from '@/components/theme/textSize';
 import { GUTTER, makeStyles, RADIUS, useColors } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
 import { useScene } from '@/components/ui/lastTap';
@@ -66,6 +67,7 @@ export default function PickerList({ label, options, value, add, onChange, onClo
   const colors = useColors();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const textSize = useTextSize();
   useScene();
   const hasVoiceOver = useVoiceOver();
   const hasSearch = options.length >= SEARCH_FROM;
@@ -80,7 +82,7 @@ export default function PickerList({ label, options, value, add, onChange, onClo
     [],
   );
   const isReady = field !== null && hasVoiceOver !== null;
-  const place = isReady && !hasVoiceOver ? placeList(field, opening, insets, hasSearch) : null;
+  const place = isReady && !hasVoiceOver ? placeList(field, opening, insets, hasSearch, textSize) : null;
 
   const dropdown = useRef(/** @type {import('react-native-element-dropdown').IDropdownRef | null} */ (null));
   const mayDrop = useMayShowModal(place !== null);

@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
+import { makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
 import { Card, Section } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
 import { Tappable } from '@/components/ui/Tappable';
@@ -86,7 +86,7 @@ export const Ratings = memo(
     propsBefore.children === props.children,
 );
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, { forText }) => ({
   field: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 2 },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: forText(104), paddingLeft: 12, paddingVertical: 4 },
   choices: { flexDirection: 'row', flexGrow: 1 },

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles, TYPE, useColors } from '@/components/theme/theme';
+import { makeStyles, useColors } from '@/components/theme/theme';
 import { IconButton } from '@/components/ui/Button';
 import { LIMITS } from '@/redux/model/values/limits';
 import { useFieldBox } from './FieldFrame';
@@ -35,6 +35,7 @@ export function SearchField({ value, onChange, placeholder = t`Search` }) {
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         maxLength={LIMITS.nameLength}
+        allowFontScaling={false}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -46,14 +47,14 @@ export function SearchField({ value, onChange, placeholder = t`Search` }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, { forText, type }) => ({
   // With a line height, iOS sets a single line too low and cuts it off.
   input: {
     flex: 1,
     minWidth: 0,
     height: forText(34),
     paddingHorizontal: 11,
-    fontSize: TYPE.body.fontSize,
+    fontSize: type.body.fontSize,
     color: colors.ink,
   },
   focused: { borderWidth: 2, paddingHorizontal: 10, borderColor: colors.accent, outlineWidth: 0 },

@@ -1,10 +1,10 @@
 import sumBy from 'lodash/sumBy';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { useTextSize } from '@/components/theme/textSize';
 import { textWidth } from '@/components/theme/textWidth';
-import { forText, TOUCH, TYPE } from '@/components/theme/theme';
+import { makeStyles, TOUCH } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
 import { FieldFrame } from './FieldFrame';
 import { selectOnFocus } from './selectOnFocus';
@@ -43,8 +43,8 @@ const keyboardKey = (next) =>
  * A longer value takes smaller type, and so stays whole.
  * @param {string} value
  */
-const typeFor = ({ length }) =>
-  length <= 4 ? TYPE.figure : length <= 5 ? TYPE.title : length <= 7 ? TYPE.heading : TYPE.number;
+const variantFor = ({ length }) =>
+  length <= 4 ? 'figure' : length <= 5 ? 'title' : length <= 7 ? 'heading' : 'number';
 
 /**
  * On a phone a text area grows with its text. A browser has to be told how many rows to show.
@@ -62,6 +62,8 @@ const rowsFor = (text) =>
 
 /** @param {TextFieldProps} props */
 function LabelledInput({ label, unit, hint, error, large, selectsOnFocus, next, onChange, ...input }) {
+  const styles = useStyles();
+  const { type } = useTextSize();
   const name = unit ? `${label} (${unit})` : label;
   return (
     <FieldFrame label={label} unit={unit} hint={large ? null : hint} error={error}>
@@ -73,14 +75,13 @@ function LabelledInput({ label, unit, hint, error, large, selectsOnFocus, next, 
         onChangeText={onChange}
         style={input.multiline ? styles.multiline : large ? styles.large : styles.single}
         contentStyle={[
-          large ? typeFor(input.value) : TYPE.body,
+          type[large ? variantFor(input.value) : 'body'],
           styles.content,
           large && styles.largeContent,
           input.multiline ? styles.multilineContent : styles.singleContent,
         ]}
         autoComplete="off"
-        // Paper would stop typed text from growing at 150%.
-        maxFontSizeMultiplier={0}
+        allowFontScaling={false}
         // iOS brings a text area above the keyboard only when the area does not scroll by itself.
         {...(input.multiline ? { scrollEnabled: false, ...rowsFor(input.value) } : keyboardKey(next))}
         {...input}
@@ -103,10 +104,12 @@ export const NumberField = (props) => <TextField inputMode="decimal" selectsOnFo
 /**
  * For `Columns`: a label on two lines would set its field lower than the one beside it.
  * @param {TextFieldProps} props
+ * @param {import('@/components/theme/textSize').TextSize['type']} type
  */
-NumberField.leastWidth = ({ label, unit }) => textWidth(label.toUpperCase() + (unit ? ` (${unit})` : ''), TYPE.caption);
+NumberField.leastWidth = ({ label, unit }, type) =>
+  textWidth(label.toUpperCase() + (unit ? ` (${unit})` : ''), type.caption);
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((_, { forText }) => ({
   single: { height: Math.max(TOUCH + 2, forText(34)) },
   large: { height: TOUCH + 2 },
   largeContent: { paddingHorizontal: 10 },
@@ -115,4 +118,4 @@ const styles = StyleSheet.create({
   // With a line height, iOS sets a single line too low and cuts it off.
   singleContent: { lineHeight: undefined },
   multilineContent: { paddingTop: 12, paddingBottom: 12, minHeight: forText(68) },
-});
+}));

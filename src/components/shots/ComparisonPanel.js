@@ -2,7 +2,8 @@ import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles, roomFor, TOUCH } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
+import { makeStyles, TOUCH } from '@/components/theme/theme';
 import { Card, Section } from '@/components/ui/Card';
 import { usePaneWidth } from '@/components/ui/Panes';
 import { Tappable } from '@/components/ui/Tappable';
@@ -22,6 +23,7 @@ const LONGEST_BESIDE = 14;
 /** @param {{ row: ComparisonRow, referenceName: string, isNarrow: boolean }} props */
 function Row({ row: { label, difference, reference, current, changed }, referenceName, isNarrow }) {
   const styles = useStyles();
+  const { roomFor } = useTextSize();
   const isStacked = isNarrow || Math.max(reference.length, current.length) > LONGEST_BESIDE;
   const tone = changed ? 'ink' : 'muted';
   /** @param {string} name @param {string} value */
@@ -60,6 +62,7 @@ function Row({ row: { label, difference, reference, current, changed }, referenc
  */
 export function ComparisonPanel({ title, shot, reference, referenceName, absence, display, onOpen }) {
   const styles = useStyles();
+  const { forText, roomFor } = useTextSize();
   const isNarrow = usePaneWidth() < forText(DIFFERENCE_WIDTH + 2 * VALUE_WIDTH) + PADDING;
   const events = reference ? listEventsBetween([reference, shot], display) : [];
   return (
@@ -104,7 +107,7 @@ export function ComparisonPanel({ title, shot, reference, referenceName, absence
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, { forText }) => ({
   head: { minHeight: TOUCH, alignItems: 'center', alignContent: 'center' },
   rows: { paddingVertical: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingHorizontal: 14, paddingVertical: 5 },

@@ -2,8 +2,9 @@ import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
+import { useTextSize } from '@/components/theme/textSize';
 import { textWidth } from '@/components/theme/textWidth';
-import { forText, makeStyles, RADIUS, roomFor, TYPE } from '@/components/theme/theme';
+import { makeStyles, RADIUS } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
 import { usePaneWidth } from '@/components/ui/Panes';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +14,7 @@ import { FIELD, fieldValue, HEADLINES, shortLabelOf } from '@/redux/model/record
 import { MISSING } from '@/redux/model/values/text';
 import { scaleOf } from '@/redux/model/values/units';
 
+/** @import { TextSize } from '@/components/theme/textSize' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
 const FIGURES = [...new Set([FIELD.doseG, FIELD.yieldG, FIELD.timeS, FIELD.ratio, ...HEADLINES])];
@@ -28,13 +30,15 @@ const VARIANTS = /** @type {const} */ ([
 
 /** @typedef {{ value: string, unit?: string }} Figure */
 
-/** @param {Figure} figure @param {number} size */
-const widthOf = ({ value, unit }, size) => roomFor(value, size).minWidth + (unit ? forText(13) : 0) + PADDING;
+/** @param {Figure} figure @param {number} size @param {TextSize} textSize */
+const widthOf = ({ value, unit }, size, { forText, roomFor }) =>
+  roomFor(value, size).minWidth + (unit ? forText(13) : 0) + PADDING;
 
 /** @param {Figure & { label: string, note?: string | null, type: typeof VARIANTS[number], most: number, isTight: boolean }} props */
 function Cell({ label, value, unit, note, type: [variant, size], most, isTight }) {
   const styles = useStyles();
-  const minWidth = Math.min(Math.max(forText(84), widthOf({ value, unit }, size)), most);
+  const textSize = useTextSize();
+  const minWidth = Math.min(Math.max(textSize.forText(84), widthOf({ value, unit }, size, textSize)), most);
   return (
     <View accessible style={[styles.cell, { minWidth }]}>
       <Text variant="caption" style={isTight && styles.tight}>
@@ -55,6 +59,7 @@ function Cell({ label, value, unit, note, type: [variant, size], most, isTight }
  */
 export function ShotFigures({ title, shot, display }) {
   const styles = useStyles();
+  const textSize = useTextSize();
   const width = usePaneWidth() - 4;
   const cells = FIGURES.map((field) => ({
     key: field.key,
@@ -66,11 +71,11 @@ export function ShotFigures({ title, shot, display }) {
   // The first row takes the largest type in which its figures keep their three equal cells.
   const large =
     VARIANTS.find(([, size]) =>
-      cells.slice(0, LARGE_FIGURES).every((cell) => widthOf(cell, size) <= width / LARGE_FIGURES),
+      cells.slice(0, LARGE_FIGURES).every((cell) => widthOf(cell, size, textSize) <= width / LARGE_FIGURES),
     ) ?? VARIANTS[2];
   // Long captions give up their letter spacing, and so stay whole.
   const isTight = cells.some(
-    ({ label }) => textWidth(label.toUpperCase(), TYPE.caption) + PADDING + 4 > width / LARGE_FIGURES,
+    ({ label }) => textWidth(label.toUpperCase(), textSize.type.caption) + PADDING + 4 > width / LARGE_FIGURES,
   );
   return (
     <View style={styles.grid}>

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
+import { makeStyles } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
 import { usePaneWidth } from '@/components/ui/Panes';
 import { Stamp } from '@/components/ui/Stamp';
@@ -22,6 +23,7 @@ import { joinFacts } from '@/redux/model/values/text';
  */
 export function ShotRow({ shot, caption, display, isChosen, isTicked, onPress }) {
   const styles = useStyles();
+  const { forText } = useTextSize();
   const isNarrow = usePaneWidth() < forText(320);
   const rating = (
     <Text variant="number" tone="accent" style={styles.rating}>
@@ -59,7 +61,7 @@ export function ShotRow({ shot, caption, display, isChosen, isTicked, onPress })
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, { forText }) => ({
   chosen: { backgroundColor: colors.tint },
   row: { gap: 3, paddingHorizontal: 14, paddingVertical: 10 },
   numbers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },

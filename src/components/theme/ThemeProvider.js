@@ -3,7 +3,9 @@ import { useColorScheme } from 'react-native';
 // Importing MD3DarkTheme would bundle all of Paper, whose Babel plugin does not know that name.
 import { DefaultTheme as paper, PaperProvider } from 'react-native-paper';
 
+import { useFontScale } from './fontScale';
 import { Icon } from './Icon';
+import { TextSizeContext, textSizeFor } from './textSize';
 import { ColorsContext, PALETTES, RADIUS } from './theme';
 
 /** @param {'light' | 'dark'} scheme */
@@ -46,9 +48,16 @@ const PAPER_SETTINGS = {
   icon: (/** @type {any} */ { name, size, color }) => <Icon name={name} size={size} color={color} />,
 };
 
+/** @typedef {{ children: import('react').ReactNode }} Props */
+
+/** @param {Props} props */
+export function TextSizeProvider({ children }) {
+  return <TextSizeContext value={textSizeFor(useFontScale())}>{children}</TextSizeContext>;
+}
+
 /**
  * Light or dark as the system is, for the app's own parts, Paper's and the navigator's.
- * @param {{ children: import('react').ReactNode }} props
+ * @param {Props} props
  */
 export function ThemeProvider({ children }) {
   const { colors, navigation, paper } = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
@@ -56,7 +65,7 @@ export function ThemeProvider({ children }) {
     <ColorsContext value={colors}>
       <NavigationThemeProvider value={navigation}>
         <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
-          {children}
+          <TextSizeProvider>{children}</TextSizeProvider>
         </PaperProvider>
       </NavigationThemeProvider>
     </ColorsContext>

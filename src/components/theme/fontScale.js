@@ -1,4 +1,4 @@
-import { PixelRatio } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-/** How much larger the user wants text, and how much of that the platform leaves to the app. */
-export const fontScale = { wanted: PixelRatio.getFontScale(), ours: 1 };
+/** How much larger the user wants text. It can change while the app runs. */
+export const useFontScale = () => useWindowDimensions().fontScale;

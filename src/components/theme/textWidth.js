@@ -1,7 +1,5 @@
 import sumBy from 'lodash/sumBy';
 
-import { fontScale } from './fontScale';
-
 /** In ems of a bold face. The first pattern that a character matches counts. @type {[RegExp, number][]} */
 const WIDTHS = [
   [/[\u2E80-\uFFEF]/, 1],
@@ -13,9 +11,9 @@ const WIDTHS = [
 /**
  * About the room that text needs on one line. A phone's layout cannot ask for the width of a word, and would break it.
  * @param {string} text
- * @param {import('react-native').TextStyle} type One of `TYPE`.
+ * @param {import('react-native').TextStyle} style One of the text size's `type`.
  */
 export function textWidth(text, { fontSize = 0, letterSpacing = 0 }) {
   const ems = sumBy([...text], (character) => WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? 0.6);
-  return (ems * fontSize + text.length * letterSpacing) * (fontScale.wanted / fontScale.ours);
+  return ems * fontSize + text.length * letterSpacing;
 }

@@ -1,10 +1,10 @@
 import memoize from 'lodash/memoize';
-import { createContext, use } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { Dimensions, StyleSheet } from 'react-native';
 
-import { fontScale } from './fontScale';
+import { useTextSize } from './textSize';
 
-/** @import { TextStyle } from 'react-native' */
+/** @import { TextSize } from './textSize' */
 
 const light = {
   ground: '#EADCC3',
@@ -54,80 +54,41 @@ export const WIDE_COLUMN = 1200;
 
 const WIDE_FROM = 800;
 
-/** Whether there is room for two columns, at the user's text size. */
-export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM * Math.max(1, fontScale.wanted / 1.3);
+/** No phone's screen is this long on its shorter side. */
+const TABLET_FROM = 500;
 
-/**
- * A length that holds text, and so grows with the user's text size.
- * @param {number} length
- */
-export const forText = (length) => length * fontScale.wanted;
+/** @param {() => void} listener */
+function watchDimensions(listener) {
+  const subscription = Dimensions.addEventListener('change', listener);
+  return () => subscription.remove();
+}
 
-/** A longer word may break. */
-const LONGEST_FIGURE = 10;
+/** By the screen, since the keyboard makes a browser's window as low as that of a phone on its side. */
+function isTablet() {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= TABLET_FROM;
+}
 
-/**
- * The least width in which a figure stays on one line. A flexible box alone would break it between two digits.
- * @param {string} figure
- * @param {number} [fontSize]
- */
-export const roomFor = (figure, fontSize = 14.5) => ({
-  minWidth:
-    forText(
-      Math.min(figure.replace(/[.,: ]/g, '').length, LONGEST_FIGURE) * 0.6 +
-        (figure.match(/[.,: ]/g)?.slice(0, 3).length ?? 0) * 0.33,
-    ) * fontSize,
-});
-
-/**
- * @param {number} size
- * @param {number} lineHeight
- * @returns {TextStyle}
- */
-const sized = (size, lineHeight) => ({
-  fontSize: size * fontScale.ours,
-  lineHeight: lineHeight * fontScale.ours,
-  fontVariant: ['tabular-nums'],
-});
-
-/** Bitter has Latin and Cyrillic. Any other script comes from the system, in the same weight. */
-const SLAB = /** @type {const} */ ({
-  fontFamily: Platform.select({ web: 'Bitter, Georgia, serif', default: 'Bitter' }),
-  fontWeight: '700',
-});
-
-/** Text that is large already grows less, as it does on the phones themselves. */
-const LARGE = Math.min(1, 1.35 / fontScale.wanted);
-
-export const TYPE = StyleSheet.create({
-  timer: { ...sized(82 * LARGE, 100 * LARGE), ...SLAB },
-  figure: { ...sized(30 * LARGE, 40 * LARGE), ...SLAB },
-  title: { ...sized(25 * LARGE, 32 * LARGE), ...SLAB },
-  heading: { ...sized(19, 26), ...SLAB },
-  number: { ...sized(16, 22), ...SLAB },
-  body: sized(16, 22),
-  strong: { ...sized(16, 22), fontWeight: '600' },
-  control: { ...sized(14.5, 20), fontWeight: '600' },
-  cell: sized(14.5, 20),
-  tab: { ...sized(12.5 * LARGE, 17 * LARGE), fontWeight: '600' },
-  small: sized(13, 18),
-  smallStrong: { ...sized(13, 18), fontWeight: '600' },
-  hint: sized(12.5, 16),
-  caption: { ...sized(11.5, 16), fontWeight: '700', letterSpacing: 0.9, textTransform: 'uppercase' },
-});
+/** Whether there is room for two columns, at the user's text size. A phone on its side is too low for them. */
+export function useIsWide() {
+  const leastWidth = WIDE_FROM * Math.max(1, useTextSize().scale / 1.3);
+  return useSyncExternalStore(watchDimensions, () => isTablet() && Dimensions.get('window').width >= leastWidth);
+}
 
 export const ColorsContext = createContext(light);
 
 export const useColors = () => use(ColorsContext);
 
 /**
- * Returns a hook that gives a style sheet in the current colours.
+ * Returns a hook that gives a style sheet in the current colours and text size.
  * @template {StyleSheet.NamedStyles<T>} T
- * @param {(colors: Colors) => T & StyleSheet.NamedStyles<any>} define
+ * @param {(colors: Colors, textSize: TextSize) => T & StyleSheet.NamedStyles<any>} define
  */
 export function makeStyles(define) {
-  const sheetFor = memoize((/** @type {Colors} */ colors) => StyleSheet.create(define(colors)));
+  const sheetFor = memoize((/** @type {Colors} */ colors) =>
+    memoize((/** @type {TextSize} */ textSize) => StyleSheet.create(define(colors, textSize))),
+  );
   return function useStyles() {
-    return sheetFor(useColors());
+    return sheetFor(useColors())(useTextSize());
   };
 }

@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
 import { textWidth } from '@/components/theme/textWidth';
-import { makeStyles, RADIUS, TOUCH, TYPE, useColors } from '@/components/theme/theme';
+import { makeStyles, RADIUS, TOUCH, useColors } from '@/components/theme/theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -70,9 +70,10 @@ export function Button({
 /**
  * For `Columns`: its longest word, its padding and its icon.
  * @param {Parameters<typeof Button>[0]} props
+ * @param {import('@/components/theme/textSize').TextSize['type']} type
  */
-Button.leastWidth = ({ label, kind, icon }) =>
-  Math.max(...label.split(' ').map((word) => textWidth(word, kind === 'main' ? TYPE.heading : TYPE.strong))) +
+Button.leastWidth = ({ label, kind, icon }, type) =>
+  Math.max(...label.split(' ').map((word) => textWidth(word, kind === 'main' ? type.heading : type.strong))) +
   (icon ? 54 : 28);
 
 /** @param {{ icon: IconName, name: string, onPress: () => void }} props */

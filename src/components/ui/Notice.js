@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles, RADIUS, useColors } from '@/components/theme/theme';
+import { makeStyles, RADIUS, useColors } from '@/components/theme/theme';
 import { Text } from './Text';
 
 /**
@@ -26,7 +26,7 @@ export function Notice({ text, isError, action }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, { forText }) => ({
   notice: {
     justifyContent: 'flex-end',
     rowGap: 0,

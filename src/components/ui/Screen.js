@@ -5,8 +5,9 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '@/components/theme/layout';
+import { useTextSize } from '@/components/theme/textSize';
 import { textWidth } from '@/components/theme/textWidth';
-import { COLUMN, forText, GUTTER, makeStyles, TOUCH, TYPE, useIsWide, WIDE_COLUMN } from '@/components/theme/theme';
+import { COLUMN, GUTTER, makeStyles, TOUCH, useIsWide, WIDE_COLUMN } from '@/components/theme/theme';
 import { Button, IconButton } from './Button';
 import { useScene } from './lastTap';
 import { usePaneWidth } from './Panes';
@@ -46,11 +47,12 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
   const maxWidth = useIsWide() && widens ? WIDE_COLUMN : COLUMN;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { type } = useTextSize();
   const isFocused = useIsFocused();
   useScene(isFocused);
   // A form's title takes smaller type where that keeps it on one line beside Cancel.
-  const room = usePaneWidth() - textWidth(t`Cancel`, TYPE.strong) - 8;
-  const isCrowded = onCancel && textWidth(title, TYPE.title) > room && textWidth(title, TYPE.heading) <= room;
+  const room = usePaneWidth() - textWidth(t`Cancel`, type.strong) - 8;
+  const isCrowded = onCancel && textWidth(title, type.title) > room && textWidth(title, type.heading) <= room;
   const bottom = onBack || onCancel ? insets.bottom : 0;
 
   useEffect(() => {
@@ -104,7 +106,7 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, { forText }) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   column: { flex: 1, width: '100%', alignSelf: 'center' },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: forText(70), paddingVertical: 6 },

@@ -1,6 +1,7 @@
 import { Text as NativeText } from 'react-native';
 
-import { makeStyles, TYPE } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
+import { makeStyles } from '@/components/theme/theme';
 import { SHOWN_UNITS } from '@/redux/model/records/fields';
 import { unbroken } from './unbroken';
 
@@ -8,11 +9,16 @@ import { unbroken } from './unbroken';
 
 const FIGURE_WITH_UNIT = new RegExp(`([\\d.,]+ (?:${SHOWN_UNITS.join('|')}))(?!\\w)`);
 
-/** @param {import('react-native').TextProps & { variant?: keyof typeof TYPE, tone?: Tone }} props */
+/** @param {import('react-native').TextProps & { variant?: import('@/components/theme/textSize').Variant, tone?: Tone }} props */
 export function Text({ variant = 'body', tone, style, children, ...props }) {
   const tones = useTones();
+  const { type } = useTextSize();
   return (
-    <NativeText {...props} style={[TYPE[variant], tones[tone ?? (variant === 'caption' ? 'muted' : 'ink')], style]}>
+    <NativeText
+      allowFontScaling={false}
+      {...props}
+      style={[type[variant], tones[tone ?? (variant === 'caption' ? 'muted' : 'ink')], style]}
+    >
       {typeof children === 'string' ? unbroken(children.split(FIGURE_WITH_UNIT)) : children}
     </NativeText>
   );

@@ -12,9 +12,9 @@ import {
 } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { forText } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
 
-const usualRowHeight = () => forText(72);
+const USUAL_ROW_HEIGHT = 72;
 
 /** Of the window, until the list has been measured. */
 const SHARE_OF_ROWS = 0.65;
@@ -23,7 +23,7 @@ const SHARE_OF_ROWS = 0.65;
 const SPARE_ROWS = 3;
 
 /** A row that gets the focus stays clear of a heading that is pinned over the list. */
-const BELOW_HEADING = /** @type {{}} */ ({ scrollPaddingTop: forText(48) });
+const HEADING_HEIGHT = 48;
 
 const AS_VIEW = /** @type {const} */ ({ display: 'flex', flexDirection: 'column' });
 
@@ -44,6 +44,8 @@ export function VirtualList({
   const [headerHeight, setHeaderHeight] = useState(0);
   useLayoutEffect(() => setHeaderHeight(header.current.offsetHeight), []);
   const { width, height } = useWindowDimensions();
+  const { forText } = useTextSize();
+  const belowHeading = /** @type {{}} */ ({ scrollPaddingTop: forText(HEADING_HEIGHT) });
   // eslint-disable-next-line react-hooks/incompatible-library -- The compiler leaves this component alone, as it must.
   const list = useVirtualizer({
     count: data.length,
@@ -51,7 +53,7 @@ export function VirtualList({
     getScrollElement: () => /** @type {any} */ (scroller.current),
     // ScrollView puts another method in the place of its element's `scrollTo`.
     scrollToFn: (top, { adjustments = 0 }, { scrollElement }) => scrollElement?.scroll({ top: top + adjustments }),
-    estimateSize: usualRowHeight,
+    estimateSize: () => forText(USUAL_ROW_HEIGHT),
     overscan: useDeferredValue(SPARE_ROWS, 0),
     scrollMargin: headerHeight,
     initialRect: { width, height: height * SHARE_OF_ROWS },
@@ -92,7 +94,7 @@ export function VirtualList({
   useEffect(() => void (isNearEnd && onEndReached?.()), [isNearEnd, onEndReached, data]);
 
   return (
-    <ScrollView ref={scroller} scrollEventThrottle={16} style={BELOW_HEADING} {...scrolling}>
+    <ScrollView ref={scroller} scrollEventThrottle={16} style={belowHeading} {...scrolling}>
       <View ref={header} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
         {ListHeaderComponent}
       </View>

@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { useWindowDimensions, View } from 'react-native';
 
-import { forText, makeStyles, RADIUS, roomFor, TOUCH } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
+import { makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
 import { ListCell } from '@/components/ui/List';
 import { usePaneWidth } from '@/components/ui/Panes';
@@ -24,6 +25,7 @@ const PADDING_AND_GAPS = 22;
  * @param {Display} display
  */
 function useColumns(display) {
+  const { forText, roomFor, type } = useTextSize();
   const isSmall = useWindowDimensions().width < 360;
   const fontSize = isSmall ? 13 : 14.5;
   const columns = fitColumns(
@@ -40,6 +42,7 @@ function useColumns(display) {
       };
     }),
     usePaneWidth() - forText(NUMBER_WIDTH) - PADDING_AND_GAPS,
+    type.hint,
   );
   return {
     columns,
@@ -82,6 +85,7 @@ export function DialInHead({ display }) {
 export function DialInRow({ shot, before, number, isBest, caption, display }) {
   const styles = useStyles();
   const { variants, styleOf } = useColumns(display);
+  const { roomFor } = useTextSize();
   const cells = dialInCells(shot, before, display);
   const spoken = cells
     .map(({ label, text, changed }) => (changed ? t`${label} ${text}, changed` : `${label} ${text}`))
@@ -116,7 +120,7 @@ export function DialInRow({ shot, before, number, isBest, caption, display }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, { forText }) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

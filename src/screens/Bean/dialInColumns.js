@@ -5,7 +5,6 @@ import sumBy from 'lodash/sumBy';
 import upperFirst from 'lodash/upperFirst';
 
 import { textWidth } from '@/components/theme/textWidth';
-import { TYPE } from '@/components/theme/theme';
 
 /** @typedef {{ head: string, width: number }} Column */
 
@@ -19,16 +18,16 @@ const shorten = (head) =>
     ? upperFirst(head.split(' ').at(-1))
     : /^(.{3,}[^aeiouyàáãéèíóú.]).{2,}$/.exec(head)?.[1].concat('.');
 
-/** The heads are not bold. @param {string} head */
-const widthOf = (head) => 0.95 * textWidth(head, TYPE.hint);
-
 /**
  * Widens each column to its head. Where that takes more than the room, the heads that stick out most are abbreviated.
  * @param {Column[]} columns Each as wide as its usual figure.
  * @param {number} room
+ * @param {import('react-native').TextStyle} headStyle
  * @returns {Column[]}
  */
-function fit(columns, room) {
+function fit(columns, room, headStyle) {
+  // The heads are not bold.
+  const widthOf = (/** @type {string} */ head) => 0.95 * textWidth(head, headStyle);
   const widened = columns.map(({ head, width }) => ({ head, width: Math.max(width, widthOf(head)) }));
   // With large text the figures take several lines anyway.
   if (sumBy(widened, 'width') <= room || sumBy(columns, 'width') > room) return widened;
@@ -41,6 +40,7 @@ function fit(columns, room) {
     ? fit(
         columns.map((column) => (column === longest ? { ...column, head } : column)),
         room,
+        headStyle,
       )
     : widened;
 }

@@ -1,14 +1,15 @@
 import sumBy from 'lodash/sumBy';
-import { PixelRatio } from 'react-native';
 
+import { textSizeFor } from '@/components/theme/textSize';
 import { fitColumns } from './dialInColumns';
 
-/** Two columns of figures, and the room for them, in the text size of Jest's phone. */
+/** Two columns of figures, and the room for them, at twice the usual text size. */
 function fitted(heads, room) {
-  const scale = PixelRatio.getFontScale();
+  const { scale, type } = textSizeFor(2);
   const columns = fitColumns(
     heads.map((head) => ({ head, width: 28 * scale })),
     room * scale,
+    type.hint,
   );
   return { heads: columns.map(({ head }) => head), fits: sumBy(columns, 'width') <= room * scale };
 }

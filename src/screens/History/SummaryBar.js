@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles, roomFor, TOUCH } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
+import { makeStyles, TOUCH } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
@@ -44,6 +45,7 @@ function rowsOf(summary, display) {
 /** @param {{ filter: HistoryFilter, display: Display }} props */
 function SummaryTable({ filter, display }) {
   const styles = useStyles();
+  const { roomFor } = useTextSize();
   const { summary, error } = useSummary(filter);
   if (error) return <Notice isError text={describeError(error)} />;
   if (!summary) return null;
@@ -122,7 +124,7 @@ export function SummaryBar({ filter, summary, error, display }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, { forText }) => ({
   bar: { minHeight: TOUCH, paddingHorizontal: 14, paddingVertical: 7, backgroundColor: colors.tint },
   table: { paddingHorizontal: 14, paddingVertical: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 3 },

@@ -2,7 +2,8 @@ import { t } from '@lingui/core/macro';
 import { useWindowDimensions, View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles, RADIUS } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
+import { makeStyles, RADIUS } from '@/components/theme/theme';
 import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
@@ -48,6 +49,7 @@ function Row({ row: { label, texts, differs, holds }, isStacked }) {
 export function DifferenceCard({ difference, findItem, showsTimes, ...choosing }) {
   const styles = useStyles();
   // Large text leaves no room for two columns.
+  const { forText } = useTextSize();
   const isStacked = useWindowDimensions().width < forText(260);
   const { title, detail, rows } = describeDifference(difference, { display: useDisplay(), findItem, showsTimes });
   return (

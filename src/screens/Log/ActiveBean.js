@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ItemPicker } from '@/components/fields/ItemPicker';
 import { layout } from '@/components/theme/layout';
-import { forText } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import { addItemAction, openBean } from '@/hooks/routes';
@@ -17,6 +17,7 @@ import { RecentBags } from './RecentBags';
 
 /** @param {{ bean: import('@/redux/model/records/records').Bean, recentBags: Bean[], gramsLogged: number, display: import('@/redux/model/display/format').ScreenDisplay }} props */
 export function ActiveBean({ bean, recentBags, gramsLogged, display }) {
+  const { forText } = useTextSize();
   const dispatch = useAppDispatch();
   const beans = useLibraryQuery().data?.beans ?? [bean];
   return (

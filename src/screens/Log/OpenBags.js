@@ -5,7 +5,8 @@ import uniqBy from 'lodash/uniqBy';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { forText, GUTTER, useIsWide } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
+import { GUTTER, useIsWide } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import { usePaneWidth } from '@/components/ui/Panes';
@@ -65,6 +66,7 @@ export function useOpenBags(log) {
  * @param {{ bags: Bean[], activeId: string }} props
  */
 export function OpenBags({ bags, activeId }) {
+  const { forText } = useTextSize();
   const perRow = Math.min(Math.floor((2 * usePaneWidth()) / forText(LEAST_WIDTH)) || 1, bags.length);
   return chunk(bags, perRow).map((row) => (
     <View key={row[0].id} style={styles.row}>

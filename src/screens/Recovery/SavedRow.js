@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { forText } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
 
 const ROW = { justifyContent: /** @type {const} */ ('flex-end'), gap: 0, paddingLeft: 14 };
-const TITLES = { flexGrow: 1, flexShrink: 1, flexBasis: forText(150), paddingTop: 10 };
+const TITLES = { flexGrow: 1, flexShrink: 1, paddingTop: 10 };
 const DETAIL = { width: /** @type {const} */ ('100%'), paddingRight: 14, paddingBottom: 10 };
 
 /**
@@ -22,10 +22,11 @@ const DETAIL = { width: /** @type {const} */ ('100%'), paddingRight: 14, padding
  * @param {{ name: string, onPress: () => void }} props.share
  */
 export function SavedRow({ caption, title, detail, use, share }) {
+  const { forText } = useTextSize();
   const [isAsking, setAsking] = useState(false);
   return (
     <View style={[layout.wrap, ROW]}>
-      <View accessible style={TITLES}>
+      <View accessible style={[TITLES, { flexBasis: forText(150) }]}>
         <Text variant="caption">{caption}</Text>
         <Text variant="number">{title}</Text>
       </View>

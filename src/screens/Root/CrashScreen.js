@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { ScrollView } from 'react-native';
 
 import { PALETTES } from '@/components/theme/theme';
+import { TextSizeProvider } from '@/components/theme/ThemeProvider';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { describeError } from '@/redux/model/problems/errors';
@@ -11,13 +12,15 @@ import { describeError } from '@/redux/model/problems/errors';
  * @param {import('expo-router').ErrorBoundaryProps} props
  */
 export const CrashScreen = ({ error, retry }) => (
-  <ScrollView style={{ backgroundColor: PALETTES.light.ground }} contentContainerStyle={{ flexGrow: 1 }}>
-    <EmptyState
-      icon="alert-circle-outline"
-      title={t`This screen failed`}
-      text={t`Saved shots are not affected. ${{ cause: describeError(error) }}`}
-    >
-      <Button label={t`Try again`} onPress={retry} />
-    </EmptyState>
-  </ScrollView>
+  <TextSizeProvider>
+    <ScrollView style={{ backgroundColor: PALETTES.light.ground }} contentContainerStyle={{ flexGrow: 1 }}>
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t`This screen failed`}
+        text={t`Saved shots are not affected. ${{ cause: describeError(error) }}`}
+      >
+        <Button label={t`Try again`} onPress={retry} />
+      </EmptyState>
+    </ScrollView>
+  </TextSizeProvider>
 );

@@ -3,8 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
 import { Icon } from '@/components/theme/Icon';
+import { useTextSize } from '@/components/theme/textSize';
 import { textWidth } from '@/components/theme/textWidth';
-import { COLUMN, makeStyles, TYPE, useColors } from '@/components/theme/theme';
+import { COLUMN, makeStyles, useColors } from '@/components/theme/theme';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { goOnceRead } from '@/hooks/goOnceRead';
@@ -17,13 +18,14 @@ import { readHistoryAhead } from '@/redux/history/historyApi';
 function TabButton({ name, label, icon, isCurrent, onChoose }) {
   const styles = useStyles();
   const colors = useColors();
+  const { type } = useTextSize();
   const tone = isCurrent ? 'accent' : 'muted';
   return (
     <Tappable
       role="tab"
       aria-label={label}
       aria-selected={isCurrent}
-      style={[styles.tab, { minWidth: textWidth(label, TYPE.tab) + 10 }, isCurrent && styles.current]}
+      style={[styles.tab, { minWidth: textWidth(label, type.tab) + 10 }, isCurrent && styles.current]}
       onPress={() => onChoose(name)}
     >
       <Icon name={icon} size={24} color={colors[tone]} />

@@ -2,7 +2,8 @@ import { t } from '@lingui/core/macro';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TOUCH, TYPE } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
+import { TOUCH } from '@/components/theme/theme';
 import { noteSceneChange } from '@/components/ui/lastTap';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -15,6 +16,7 @@ import { ToastBar } from './ToastBar';
 function UndoBar() {
   const dispatch = useAppDispatch();
   const { run } = useAction();
+  const { type } = useTextSize();
   const change = useAppSelector((state) => state.undoable.at(-1));
   const isUndoing = useRef(false);
   useEffect(noteSceneChange, [change]);
@@ -30,7 +32,13 @@ function UndoBar() {
       key={id}
       text={describeChange(summary)}
       duration={10_000}
-      action={{ label: t`Undo`, contentStyle: { minHeight: TOUCH }, labelStyle: TYPE.strong, onPress: takeBack }}
+      action={{
+        label: t`Undo`,
+        contentStyle: { minHeight: TOUCH },
+        labelStyle: type.strong,
+        maxFontSizeMultiplier: 1,
+        onPress: takeBack,
+      }}
       // Paper dismisses a bar when its action is tapped, too.
       onDismiss={() => isUndoing.current || dispatch(undoDismissed())}
     />

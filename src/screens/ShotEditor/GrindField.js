@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ItemPicker } from '@/components/fields/ItemPicker';
 import { TextField } from '@/components/fields/TextField';
 import { layout } from '@/components/theme/layout';
-import { forText } from '@/components/theme/theme';
+import { makeStyles } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
 import { addItemAction } from '@/hooks/routes';
@@ -25,6 +25,7 @@ const [FITS_BESIDE, FITS_ALONE] = [9, 24];
  * @param {{ form: Form, guide: Guide, grinders: Equipment[], tools: Tools }} props
  */
 export function GrindField({ form, guide, grinders, tools: { input, next, keyboard, show } }) {
+  const styles = useStyles();
   const display = useDisplay();
   const field = form.field('grindSetting');
   const hints = hintsOf(FIELD.grindSetting, guide, form.valid, display);
@@ -62,9 +63,9 @@ export function GrindField({ form, guide, grinders, tools: { input, next, keyboa
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((_, { forText }) => ({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   setting: { flexGrow: 1, flexBasis: forText(114) },
   alone: { flexBasis: '100%' },
   grinder: { flexGrow: 100, flexShrink: 1, flexBasis: forText(160), minWidth: 0 },
-});
+}));

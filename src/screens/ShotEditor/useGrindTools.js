@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { forText } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
 import { parseNumber } from '@/redux/model/values/numbers';
 
 const MOST_CHIPS = 5;
@@ -30,6 +30,7 @@ export function useGrindTools(grinds) {
   const [wantsDigits, setWantsDigits] = useState(/** @type {boolean | null} */ (null));
   const usesDigits = wantsDigits ?? (grinds.length > 0 && grinds.every((grind) => !Number.isNaN(parseNumber(grind))));
 
+  const { forText } = useTextSize();
   const room = Math.floor((useWindowDimensions().width - BESIDE_CHIPS) / forText(CHIP_WIDTH));
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { forText, makeStyles, TOUCH } from '@/components/theme/theme';
+import { makeStyles, TOUCH } from '@/components/theme/theme';
 import { Card } from '@/components/ui/Card';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -42,7 +42,7 @@ export function Bars({ label, bars }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, { forText }) => ({
   bars: { flexDirection: 'row', justifyContent: 'center', paddingHorizontal: 6, paddingVertical: 12 },
   column: {
     flexGrow: 1,

@@ -4,7 +4,8 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
-import { forText, TOUCH } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
+import { TOUCH } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
@@ -24,6 +25,7 @@ export function ShotsOverTime({ days, filter, onOpen }) {
   const [unit, setUnit] = useState(span.unit);
   // The last day of each page that the user has turned back to.
   const [pages, setPages] = useState(/** @type {string[]} */ ([]));
+  const { forText } = useTextSize();
   const most = Math.max(2, Math.floor((usePaneWidth() - 14) / forText(TOUCH)));
   const periods = periodsUpTo(days, { ...span, unit, most, lastDay: pages.at(-1) ?? span.lastDay });
   if (periods.length === 0 && pages.length > 0) setPages([]);

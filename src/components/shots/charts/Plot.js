@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
-import { forText, TOUCH, useColors } from '@/components/theme/theme';
+import { useTextSize } from '@/components/theme/textSize';
+import { TOUCH, useColors } from '@/components/theme/theme';
 import { Text } from '@/components/ui/Text';
 import { diamondPath, dotsPath, layOutAxes, linePath, spotsUnder } from './plotGeometry';
 import { ShotChooser } from './ShotChooser';
@@ -19,8 +20,7 @@ import { ShotChooser } from './ShotChooser';
  * @property {(shot: { id: string }) => void} onOpen
  */
 
-/** Text in a drawing does not follow the user's text size by itself. */
-const FONT_SIZE = forText(11);
+const FONT_SIZE = 11;
 const TITLES_HEIGHT = 32;
 const DENSE_FROM = 60;
 
@@ -30,7 +30,7 @@ const Label = ({ anchor, text, ...place }) => (
     {...place}
     textAnchor={anchor}
     fill={useColors().muted}
-    fontSize={FONT_SIZE}
+    fontSize={useTextSize().forText(FONT_SIZE)}
     fontFamily={process.env.EXPO_OS === 'web' ? 'inherit' : undefined}
   >
     {text}
@@ -52,8 +52,9 @@ export function Plot({ shots, points, x, y, bestId, display, description, height
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const [sharing, setSharing] = useState(/** @type {ChartProps['shots']} */ ([]));
-  const height = usualHeight - TITLES_HEIGHT + 3 * (FONT_SIZE - 11);
-  const { across, up, left, right } = layOutAxes(points, { x, y, joined }, { width, height, fontSize: FONT_SIZE });
+  const fontSize = useTextSize().forText(FONT_SIZE);
+  const height = usualHeight - TITLES_HEIGHT + 3 * (fontSize - FONT_SIZE);
+  const { across, up, left, right } = layOutAxes(points, { x, y, joined }, { width, height, fontSize });
   const spots = points.map((point) =>
     point.y === null ? null : { id: point.id, left: across.place(point.x), top: up.place(point.y) },
   );
@@ -90,13 +91,13 @@ export function Plot({ shots, points, x, y, bestId, display, description, height
             <Svg aria-hidden width={width} height={height} pointerEvents="none">
               <Path d={up.ticks.map((tick) => `M${left},${up.place(tick)}H${right}`).join('')} stroke={colors.rule} />
               {up.ticks.map((tick) => (
-                <Label key={tick} x={left - 6} y={up.place(tick) + FONT_SIZE / 3} anchor="end" text={y.format(tick)} />
+                <Label key={tick} x={left - 6} y={up.place(tick) + fontSize / 3} anchor="end" text={y.format(tick)} />
               ))}
               {across.ticks.map((tick) => (
                 <Label
                   key={tick}
                   x={across.place(tick)}
-                  y={height - FONT_SIZE / 3}
+                  y={height - fontSize / 3}
                   anchor="middle"
                   text={x.format(tick)}
                 />
