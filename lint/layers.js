@@ -6,7 +6,7 @@ const SOURCE = join(__dirname, '..', 'src');
 
 const within = (folder, names) => names.map((name) => (name ? `${folder}/${name}` : folder));
 
-/** A name that ends in .js is one file. Any other is the files directly in a folder. */
+/** A name that ends in .js is one file. Any other name stands for the files directly in that folder. */
 const ORDER = [
   ...within('redux/model', ['values', 'records', 'problems', 'display', 'formats']),
   ...within('redux/model/readers', ['files', 'foreign', 'plan', 'beanconqueror']),

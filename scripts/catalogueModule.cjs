@@ -14,7 +14,8 @@ function catalogueModule(content) {
   return `module.exports = ${JSON.stringify(messages)};`;
 }
 
-// The last two make this Jest's transformer too. Its own key would outlast a change of how messages are compiled.
+// `process` and `getCacheKey` make this Jest's transformer too. With Jest's default cache key, a change to how messages
+// are compiled would go unnoticed.
 module.exports = {
   parseCatalogue,
   catalogueModule,

@@ -2,7 +2,10 @@
 const { compileMessageOrThrow } = require('@lingui/message-utils/compileMessage');
 const mapValues = require('lodash/mapValues');
 
-/** Lingui writes a plural's "#" with the language's marks. As a value of its own, it gets the device's (language.js). */
+/**
+ * Lingui would format a plural's "#" with the language's decimal and group marks. Turned into a value of its own, it is
+ * formatted with the device's marks instead (see language.js).
+ */
 const withCountValues = (tokens, count) =>
   tokens.map((token) => {
     if (typeof token === 'string') return token === '#' && count ? [`#${count}`] : token;

@@ -8,7 +8,10 @@ const EARLIER_LIST = '.npmignore';
 
 export const STAMP = '.fingerprint';
 
-/** Each of these vouches for the files before it. */
+/**
+ * Moved last, in this order: once one of these is in place, a browser or the next build takes the files before it to be
+ * there.
+ */
 const LAST = ['/index.html', '/sw.js', `/${STAMP}`];
 
 const pathsIn = (folder) =>

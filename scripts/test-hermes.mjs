@@ -1,4 +1,4 @@
-// Runs the readers and rules on a Hermes VM, the phones' engine, and holds the results against Node's.
+// Runs the readers and rules on a Hermes VM, the phones' engine, and compares the results with Node's.
 import { deepStrictEqual } from 'node:assert';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';

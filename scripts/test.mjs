@@ -13,7 +13,7 @@ const STEPS = {
   Jest: ['jest', '--maxWorkers', '100%'],
   'iOS and Android bundles': ['node', 'scripts/bundle-phones.mjs'],
   Browser: ['node', 'scripts/test-browser.mjs'],
-  // Last, so that what a machine has to leave out is said at the end.
+  // These come last, so that a "LEFT OUT" message stands at the end of the output.
   Firefox: ['node', 'scripts/test-firefox.mjs'],
   Hermes: ['node', 'scripts/test-hermes.mjs'],
 };

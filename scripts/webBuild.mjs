@@ -22,8 +22,8 @@ const INPUTS =
   /^(src|public|assets|locales|scripts|index(\.web)?\.js|(package(-lock)?|tsconfig)\.json|(app|babel|lingui|metro)\.config\.js|\.env.*)$/;
 
 /**
- * Without live bindings a default import too runs on first use, and the bundle is a tenth smaller.
- * No module of the web build changes an export after it has run.
+ * Without live bindings, a module that is imported by its default export also runs only on first use, and the bundle is
+ * a tenth smaller. No module of the web build changes an export after it has run.
  */
 const PLAIN_IMPORTS = { EXPO_UNSTABLE_LIVE_BINDINGS: 'false' };
 

@@ -9,7 +9,10 @@ const quoted = (characters, most) =>
 
 const string = quoted([...'a[]{},: é€😀\ufeff', '\\"', '\\\\', '\\n', '\\/', '\\u00e9', '\\ud83d', '\\u0022'], 5);
 
-/** Few, so that they come twice. Keys like integers go first in an object, whatever their place in the text. */
+/**
+ * There are few keys, so that an object often repeats one. Keys like integers go first in an object, whatever their
+ * place in the text.
+ */
 const key = fc.oneof(
   fc.constantFrom('"shots"', '"sh\\u006fts"', '"beans"', '"0"', '"7"', '"-1"', '"__proto__"', '"toJSON"', '"data"'),
   string,

@@ -25,7 +25,7 @@ export const byId = (lists) =>
     ENTITIES.map((entity) => [entity, [...(lists[entity] ?? [])].sort((a, b) => (a.id < b.id ? -1 : 1))]),
   );
 
-/** Calls `app.onCall(name, arguments)` before each method, which can so be made to fail. */
+/** Calls `app.onCall(name, arguments)` before each method, so that a test can make the method fail. */
 const watched = (app, prefix, methods, names) =>
   Object.fromEntries(
     names.map((name) => [
@@ -44,7 +44,7 @@ export async function startApp(folder, records, onCall) {
     folder,
     shared: [],
     onCall,
-    /** That of the log, to look inside. */
+    /** The connection to the log's database, for tests to query. */
     get connection() {
       return connections.findLast(({ open }) => open);
     },

@@ -26,8 +26,8 @@ export const openShotEditor = (params) => router.navigate({ pathname: '/shot-edi
 
 /**
  * @param {import('@/redux/model/records/records').LibraryKind} kind
- * @param {{ id?: string, after?: string, forLog?: 'yes' }} [params] The item to edit, the bag that a new bag follows, or that Log is
- *   to show the new bean.
+ * @param {{ id?: string, after?: string, forLog?: 'yes' }} [params] `id` is the item to edit, and `after` the bag that
+ *   a new bag follows. With `forLog`, Log switches to the new bean.
  */
 export const openItemEditor = (kind, params) => router.navigate({ pathname: `/item/${kind}`, params });
 
@@ -49,5 +49,8 @@ export const openItem = ({ kind, id }) =>
  */
 export const openExport = (format) => router.navigate({ pathname: '/export', params: { format } });
 
-/** @param {{ id: string } | { kind: LibraryKind, itemId: string }} params An event, or the equipment that a new one is of. */
+/**
+ * @param {{ id: string } | { kind: LibraryKind, itemId: string }} params The event to edit, or the equipment to add an
+ *   event to.
+ */
 export const openEventEditor = (params) => router.navigate({ pathname: '/event', params });

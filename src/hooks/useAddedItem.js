@@ -6,7 +6,7 @@ import { LIBRARY_KINDS } from '@/redux/model/records/records';
 /** @import { LibraryItem, LibraryKind } from '@/redux/model/records/records' */
 
 /**
- * Reports an item that joins the library while a screen is open, such as one that was added from its picker.
+ * Reports an item that is added to the library while a screen is open, for example from one of its pickers.
  * @param {Record<LibraryKind, LibraryItem[]> | undefined} library
  * @param {(kind: LibraryKind, id: string) => void} onAdded
  */

@@ -2,10 +2,10 @@ import { useIsFocused, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 /** @type {((event: PopStateEvent) => void) | null} */
-let onTravel = null;
+let onPopState = null;
 
 // Listeners on the window run in the order they were added, and this one has to come before the navigator's.
-window.addEventListener('popstate', (event) => onTravel?.(event));
+window.addEventListener('popstate', (event) => onPopState?.(event));
 
 /** @type {typeof import('./useBrowserBack').useBrowserBack} */
 export function useBrowserBack(isOn, onBack, asksOnUnload) {
@@ -22,7 +22,7 @@ export function useBrowserBack(isOn, onBack, asksOnUnload) {
     }
     // The navigator adds this screen's entry after it has drawn.
     const timeout = setTimeout(noteEntry);
-    onTravel = (event) => {
+    onPopState = (event) => {
       noteEntry();
       if (location.pathname === path || !entry || !stays()) return;
       event.stopImmediatePropagation();
@@ -30,7 +30,7 @@ export function useBrowserBack(isOn, onBack, asksOnUnload) {
     };
     return () => {
       clearTimeout(timeout);
-      onTravel = null;
+      onPopState = null;
     };
   }, [isOn, isFocused, path]);
 

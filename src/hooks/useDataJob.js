@@ -23,7 +23,8 @@ export function useDataJob({ isIncidental = false } = {}) {
   const isMounted = useRef(false);
   useEffect(() => {
     isMounted.current = true;
-    // A browser opens its file chooser only just after a tap. If this fails, `run` tries again and reports.
+    // Loaded ahead, since a browser opens its file chooser only right after a tap. If this fails, `run` tries again and
+    // reports.
     if (!isIncidental) loadJobs().catch(() => {});
     return () => {
       isMounted.current = false;

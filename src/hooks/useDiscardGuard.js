@@ -15,18 +15,18 @@ import { useBrowserBack } from './useBrowserBack';
 export function useDiscardGuard(hasEdits, discardDraft) {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
-  const [held, setHeld] = useState(/** @type {{ proceed: () => void } | null} */ (null));
+  const [blockedExit, setBlockedExit] = useState(/** @type {{ proceed: () => void } | null} */ (null));
 
   usePreventRemove(hasEdits, ({ data }) => {
     const proceed = () => navigation.dispatch(data.action);
     if (mayLeave.current) proceed();
-    else setHeld({ proceed });
+    else setBlockedExit({ proceed });
   });
 
   useBrowserBack(
     hasEdits,
     () => {
-      if (!mayLeave.current) setHeld({ proceed: goBack });
+      if (!mayLeave.current) setBlockedExit({ proceed: goBack });
       return !mayLeave.current;
     },
     !discardDraft,
@@ -38,18 +38,18 @@ export function useDiscardGuard(hasEdits, discardDraft) {
     navigate();
   };
 
-  const dialog = held && (
+  const dialog = blockedExit && (
     <ConfirmDialog
       title={t`Discard unsaved changes?`}
       text={t`What you entered here has not been saved.`}
       dismissLabel={t`Keep editing`}
       confirmLabel={t`Discard`}
       destroys
-      onDismiss={() => setHeld(null)}
+      onDismiss={() => setBlockedExit(null)}
       onConfirm={() => {
-        setHeld(null);
+        setBlockedExit(null);
         discardDraft?.();
-        leave(held.proceed);
+        leave(blockedExit.proceed);
       }}
     />
   );

@@ -29,7 +29,7 @@ export function useForm(entity, base, [changes, setChanges], tempUnit = 'C') {
  * @param {E} entity
  * @param {Records[E]} base
  * @param {FormValues} changes
- * @param {(values: FormValues) => void} change It keeps its identity.
+ * @param {(values: FormValues) => void} change It must be the same function on every render.
  * @param {TempUnit} tempUnit
  */
 export function useFormOver(entity, base, changes, change, tempUnit) {
@@ -41,7 +41,7 @@ export function useFormOver(entity, base, changes, change, tempUnit) {
   const leave = useLatestCallback((/** @type {string} */ key) => {
     if (form.errors[key] && !left[key]) setLeft({ ...left, [key]: true });
   });
-  // The handlers keep their identity, so a keystroke redraws only its own field.
+  // The handlers are the same on every render, so a keystroke redraws only its own field.
   const [handlers] = useState(() =>
     Object.fromEntries(
       Object.keys(base).map((key) => [

@@ -9,7 +9,7 @@ import { useAppDispatch } from './useStore';
 /** @import { FormValues } from '@/redux/model/records/form' */
 
 /**
- * A form's changes, stored as they are typed so that they survive a kill.
+ * A form's changes, stored as they are typed so that they survive the app being killed.
  * @param {{ id: string, changes: FormValues }} stored
  */
 export function useItemDraft({ id, changes: initial }) {

@@ -4,8 +4,9 @@ import { useEffect, useState } from 'react';
 const PAUSE_MS = 80;
 
 /**
- * The text of a search field, which reaches `onSearch` at once. Keys in a quick run, as when one is held, wait for a pause.
- * @param {string} search The search in force.
+ * The text of a search field, which reaches `onSearch` at once. When keys follow each other quickly, as when one is
+ * held, it waits for a pause.
+ * @param {string} search The search that is applied now.
  * @param {(text: string) => void} onSearch
  */
 export function useSearchText(search, onSearch) {

@@ -28,5 +28,5 @@ const Intl = {
 // React Native names its global object in all these ways.
 Object.assign(globalThis, { TextDecoder, TextEncoder, Intl, global: globalThis, window: globalThis, self: globalThis });
 globalThis.process = { env: { NODE_ENV: 'production' } };
-// A phone's cannot be made of bytes or read, so only its name is of use.
+// A phone's Blob cannot be made from bytes or read, so only the class's name has to exist.
 globalThis.Blob = class {};

@@ -38,7 +38,7 @@ async function readAnswering(source, answers = {}) {
 async function importOf(bytes) {
   const { source, json, damage } = await openFile(fileOf([bytes]), pause);
   if (damage) return { damage: describeProblem(damage) };
-  // The digest is the phone's own, so the text that it would be given is compared.
+  // A phone hashes in native code, which this VM lacks, so the text to be hashed is compared instead.
   let hashed = '';
   const sha256 = (fill) => fill((text) => (hashed += text)).then(() => '');
   const reading = source ? await readAnswering(source) : (await readBackup(json, sha256, pause)).reading;

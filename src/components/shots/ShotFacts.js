@@ -11,7 +11,7 @@ import { localDayOf } from '@/redux/model/values/time';
 const FIELDS = SHOT_FIELDS.filter(({ headline, kind }) => !headline && kind !== 'rating' && kind !== 'note');
 
 /**
- * The fields that a shot's label and its ratings leave out.
+ * The fields of a shot other than its main numbers, ratings and notes.
  * @param {{ shot: NamedShot, display: Display }} props
  */
 export const ShotFacts = ({ shot, display }) => (

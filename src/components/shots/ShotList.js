@@ -13,7 +13,8 @@ import { ShotRow } from './ShotRow';
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
 /**
- * The day under which each shot stands. Across time zones a later day can follow an earlier one, and then opens no heading.
+ * The day heading for each shot. After travel across time zones, an older shot can have a later local day. It then
+ * stays under the current heading, so that no day appears twice.
  * @param {NamedShot[]} shots Newest first.
  */
 function headingsOf(shots) {
@@ -37,7 +38,7 @@ function ShotOfDay({ day, startsDay, ...row }) {
   );
 }
 
-// A list that is read again has new objects for the same shots.
+// Compared deeply, since reading the list again makes new objects for the same shots.
 const ListedShot = memo(ShotOfDay, isEqual);
 
 /**

@@ -10,21 +10,21 @@ export const installationSlice = createSlice({
     storageWasRefused: false,
     offlineWasRefused: false,
     updateIsReady: false,
-    /** Whether the user knows that this browser clears an unused site, if it does. */
-    clearing: /** @type {'none' | 'untold' | 'told'} */ ('none'),
+    /** Whether the user has been told that this browser clears a site that goes unused. 'none' if it does not. */
+    clearingNotice: /** @type {'none' | 'due' | 'dismissed'} */ ('none'),
   },
   reducers: {
     storageRefused: (state) => ({ ...state, storageWasRefused: true }),
     offlineRefused: (state) => ({ ...state, offlineWasRefused: true }),
     updateStored: (state) => ({ ...state, updateIsReady: true }),
-    clearingFound: (state, /** @type {{ payload: 'untold' | 'told' }} */ { payload }) => ({
+    clearingNoticeChanged: (state, /** @type {{ payload: 'due' | 'dismissed' }} */ { payload }) => ({
       ...state,
-      clearing: payload,
+      clearingNotice: payload,
     }),
   },
 });
 
-const { storageRefused, offlineRefused, updateStored, clearingFound } = installationSlice.actions;
+const { storageRefused, offlineRefused, updateStored, clearingNoticeChanged } = installationSlice.actions;
 
 /** @returns {Thunk} */
 export const install =
@@ -37,15 +37,15 @@ export const install =
     device.keyValues
       .get(CLEARING_KEY)
       .catch(() => false)
-      .then((wasTold) => dispatch(clearingFound(wasTold ? 'told' : 'untold')));
+      .then((wasTold) => dispatch(clearingNoticeChanged(wasTold ? 'dismissed' : 'due')));
   };
 
 /** @returns {Thunk} */
-export const clearingNoted =
+export const dismissClearingNotice =
   () =>
   (dispatch, _getState, { device }) => {
-    dispatch(clearingFound('told'));
-    // If this is not stored, Log tells it once more.
+    dispatch(clearingNoticeChanged('dismissed'));
+    // If storing this fails, Log only shows the notice once more.
     device.keyValues.set(CLEARING_KEY, true).catch(() => {});
   };
 

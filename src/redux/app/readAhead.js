@@ -1,17 +1,17 @@
 import { wait } from '@/redux/model/values/wait';
 
-/** Behind a long job of the database, a screen opens without its data. */
+/** If the database is busy for longer than this, the screen opens without its data. */
 const LONGEST_WAIT_MS = 50;
 
-/** For the other queries, once the first is read: less than drawing the screen twice would cost. */
+/** How long to wait for the other queries once the first has answered. Drawing the screen twice would take longer. */
 const GRACE_MS = 12;
 
-/** By then the screen has asked for the data itself. */
-const HELD_MS = 1000;
+/** How long the results stay in the cache. By then the screen has subscribed to them itself. */
+const CACHED_MS = 1000;
 
 /**
  * Reads what a screen is about to show, so that it is drawn once, and not empty first.
- * @param {...any} starts Each what an endpoint's `initiate` gives, the screen's main part first.
+ * @param {...any} starts Actions from endpoints' `initiate`. The first is the query for the screen's main part.
  * @returns {import('@/redux/store').Thunk<Promise<void>>}
  */
 export const readAhead =
@@ -19,6 +19,6 @@ export const readAhead =
   async (dispatch) => {
     const queries = starts.map((start) => dispatch(start));
     const read = Promise.all(queries);
-    read.then(() => wait(HELD_MS)).then(() => queries.forEach((query) => query.unsubscribe()));
+    read.then(() => wait(CACHED_MS)).then(() => queries.forEach((query) => query.unsubscribe()));
     await Promise.race([read, queries[0].then(() => wait(GRACE_MS)), wait(LONGEST_WAIT_MS)]);
   };

@@ -28,7 +28,7 @@ const STEPS = {
     await open.file.move(open.folder, name);
   },
 
-  /** Lets go of the file, which cannot be removed before. */
+  /** A file cannot be removed while it is open. */
   close: () => open?.access.close(),
 };
 

@@ -1,4 +1,5 @@
-// Everything that the app asks of the phone or browser. A `.web.js` twin takes the type of its native file.
+// Everything that the app asks of the phone or browser. Where a browser differs, Metro picks the `.web.js` file of the
+// same name, which is checked against the phone file's types.
 import { randomUUID } from 'expo-crypto';
 
 import { files } from './files';
@@ -9,7 +10,7 @@ import { nextTurn } from './nextTurn';
 import { erasePhotoCopies } from './photoCopies';
 import { erasePickedCopies, pickDocument } from './pickDocument';
 import { readLocale } from './readLocale';
-import { setScreenAwake, tick } from './senses';
+import { setScreenAwake, tick } from './timerCues';
 import { sha256 } from './sha256';
 import { shareText } from './shareText';
 import { sharing } from './sharing';

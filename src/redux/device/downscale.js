@@ -7,25 +7,28 @@ import { hasTransparency, onWhite } from './transparency';
 
 /** @import { ImageRef } from 'expo-image-manipulator' */
 
-/** Reading all the pixels takes a phone seconds, so a small copy tells whether that is needed. */
+/** Reading all the pixels takes a phone seconds, so a small copy is checked for transparency first. */
 const SAMPLE = { width: 64, height: 64 };
 
 /** @param {ImageRef} image */
 const pngOf = async (image) => consumePicture((await image.saveAsync({ format: SaveFormat.PNG })).uri);
 
 /**
- * A picture's pixels, and so none of its EXIF data, as a JPEG of limited size.
+ * Redraws a picture as a JPEG of limited size. Only its pixels are kept, so its EXIF data is dropped.
  * @param {string} uri
  */
 export async function downscale(uri) {
-  /** @type {{ release: () => void }[]} Full-size bitmaps, which the garbage collector cannot weigh. */
-  const held = [];
+  /**
+   * @type {{ release: () => void }[]} Released by hand: the garbage collector does not see how large these native
+   *   bitmaps are.
+   */
+  const toRelease = [];
   /** @type {(source: string | ImageRef, size?: { width: number, height?: number }) => Promise<ImageRef>} */
   async function render(source, size) {
     const context = ImageManipulator.manipulate(source);
-    held.push(context);
+    toRelease.push(context);
     const image = await (size ? context.resize(size) : context).renderAsync();
-    held.push(image);
+    toRelease.push(image);
     return image;
   }
   try {
@@ -38,6 +41,6 @@ export async function downscale(uri) {
     const opaque = isOpaque ? fitted : await render(onWhite(await pngOf(fitted)));
     return await consumePicture((await opaque.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri);
   } finally {
-    for (const bitmap of held) bitmap.release();
+    for (const bitmap of toRelease) bitmap.release();
   }
 }

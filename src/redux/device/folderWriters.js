@@ -6,8 +6,9 @@ import { oneAtATime } from '@/redux/model/values/oneAtATime';
 /** @typedef {(folder: string, fill: FillAndName) => Promise<void>} Stream */
 
 /**
- * A folder has one unfinished file, so its writes take turns, and the next reuses what a kill left.
- * Folders never wait for each other: a copy waits for the database, which a snapshot may be holding.
+ * Each folder has one temporary file for a write in progress, so its writes take turns. If the app is killed, the next
+ * write reuses that file. One queue for all folders could deadlock: an automatic copy waits for the database, which a
+ * snapshot may be holding.
  * @param {Stream} writeWhole
  * @param {(folder: string) => Promise<void>} removeFolder
  */

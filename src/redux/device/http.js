@@ -24,7 +24,7 @@ export async function postFeedback(address, textParts, screenshotUris) {
     form.append('screenshot', await jpegPart(uri, `screenshot-${index + 1}.jpg`));
   }
 
-  // On iOS a request's own timeout starts again with each byte.
+  // On iOS a request's own timeout starts again with each byte, so the deadline is kept here.
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), FEEDBACK_LIMITS.waitSeconds * 1000);
   const { status, request } = await axios
@@ -35,7 +35,8 @@ export async function postFeedback(address, textParts, screenshotUris) {
       throw axios.isAxiosError(error) ? new UserError({ code: 'offline' }) : error;
     })
     .finally(() => clearTimeout(timer));
-  // A request follows a redirect unasked, as a GET without the message, and gives that page's status.
+  // XMLHttpRequest follows a redirect by itself, as a GET without the message, and reports the status of that other
+  // page.
   if (pageOf(request.responseURL || address) !== pageOf(address)) throw new UserError({ code: 'redirected' });
   if (status < 200 || status > 299)
     throw new UserError(status ? { code: 'serverRefused', status } : { code: 'offline' });

@@ -8,10 +8,10 @@ export const installation = {
 
   /**
    * Stores the app for use offline.
-   * @param {() => void} _onUpdateReady Called when a new version has been stored, and waits.
+   * @param {() => void} _onUpdateReady Called when a new version has been stored and is ready to start.
    */
   storeApp: async (_onUpdateReady) => {},
 
-  /** Restarts as the version that waits. */
+  /** Restarts the app as the new version that `storeApp` reported. */
   takeUpdate: () => {},
 };

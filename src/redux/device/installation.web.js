@@ -7,7 +7,7 @@ let workbox;
 export const installation = {
   keepStorage: () => navigator.storage.persist(),
 
-  // Safari, and every browser on an iPhone or iPad.
+  // The vendor is Apple in Safari, and in every browser on an iPhone or iPad.
   isClearedWhenUnused: () => /^Apple/.test(navigator.vendor) && !matchMedia('(display-mode:standalone)').matches,
 
   async storeApp(onUpdateReady) {

@@ -1,5 +1,6 @@
 // AsyncStorage is localStorage here, which reaches the disk up to a minute late, so a kill would undo a setting.
-// IndexedDB gets there at once, but misses a write that a reload cuts off. Each value goes to both, with a count.
+// IndexedDB gets there at once, but misses a write that a reload cuts off. So each value goes to both, with a count of
+// its writes that tells which is newer.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as durable from 'idb-keyval';
 

@@ -1,4 +1,4 @@
-// A phone hashes on a native thread only what is in a file.
+// A phone can hash off the JavaScript thread only by hashing a file, so the data is written to a temporary file first.
 import { randomUUID } from 'expo-crypto';
 import once from 'lodash/once';
 
@@ -9,7 +9,7 @@ import { SCRATCH_FOLDER } from './scratchFolder';
 const removeLeftovers = once(() => files.removeFolder(SCRATCH_FOLDER).catch(() => {}));
 
 /**
- * Lends a job a SHA-256 that holds none of its text in the JavaScript heap.
+ * Runs a job that feeds a SHA-256 piece by piece. The pieces are not kept in the JavaScript heap.
  * @param {(hash: { add: import('@/redux/model/formats/backupFormat').AddToHash, digest: () => Promise<string> }) => Promise<string>} job
  */
 export async function withLongHash(job) {

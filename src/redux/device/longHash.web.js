@@ -1,4 +1,4 @@
-// A browser's own digest takes only a whole buffer, and copies it.
+// A browser's own digest takes only a whole buffer, and copies it, so a large backup would be in memory twice.
 import once from 'lodash/once';
 
 import { toHex } from '@/redux/model/values/byteFile';
@@ -17,7 +17,8 @@ export function withLongHash(job) {
       const { hash, room } = await start();
       if (typeof piece !== 'string') return void hash.update(piece);
       for (let at = 0; at < piece.length;) {
-        // Half a pair at the end of such a slice finds no room, and so stays with its other half.
+        // If the slice ends inside a surrogate pair, that half does not fit into `room`, so the next round encodes the
+        // pair whole.
         const { read, written } = encoder.encodeInto(piece.slice(at, at + STEP_BYTES), room);
         hash.update(room.subarray(0, written));
         at += read;

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
 /**
- * Android stops timers while the app is in the background, where there is nothing to draw or tap either.
+ * In the background this does not wait: Android stops timers there, and there is nothing to draw or tap.
  * @returns {Promise<void>} Settles after waiting taps and drawing have had their turn.
  */
 export const nextTurn = () =>

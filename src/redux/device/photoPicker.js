@@ -9,7 +9,7 @@ import { erasePhotoCopies } from './photoCopies';
  */
 const uriOf = ({ path }) => `file://${path.replace('file://', '').split('/').map(encodeURIComponent).join('/')}`;
 
-/** What stays behind here goes with the next pick, or when everything is erased. */
+/** If this fails, the copies are removed after the next pick, or when everything is erased. */
 const release = () => erasePhotoCopies().catch(() => {});
 
 /** @param {{ code?: string }} error */
@@ -24,7 +24,8 @@ async function onRefusal(error) {
 /**
  * Lets the user choose photos. Older Android pickers ignore `most`, so more may come back.
  * @param {number} most
- * @returns {Promise<{ uris: string[], release: () => Promise<void> }>} No URIs on cancel. `release` ends their use.
+ * @returns {Promise<{ uris: string[], release: () => Promise<void> }>} No URIs on cancel. Call `release` once the
+ *   photos have been read.
  */
 export async function pickPhotos(most) {
   const photos = await ImagePicker.openPicker({ mediaType: 'photo', multiple: true, maxFiles: most }).catch(onRefusal);

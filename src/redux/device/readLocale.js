@@ -13,7 +13,7 @@ export function readLocale() {
     languages: locales.flatMap(({ languageCode }) => languageCode ?? []),
     region: regionCode,
     tempUnit: /** @type {TempUnit} */ (temperatureUnit === 'fahrenheit' ? 'F' : 'C'),
-    // These two are the marks that can be typed.
+    // Number fields accept only these two marks, so any other becomes a dot.
     decimalMark: decimalSeparator === ',' ? ',' : '.',
     groupMark: digitGroupingSeparator ?? '',
     ...readCalendar(languageTag),

@@ -1,2 +1,5 @@
-/** Among the private folders. It holds a part of the log while that is hashed, and after a kill until the next time. */
+/**
+ * A private folder for the data that longHash.js is hashing. If the app is killed meanwhile, the next hashing clears
+ * it.
+ */
 export const SCRATCH_FOLDER = 'scratch';

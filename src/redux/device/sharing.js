@@ -15,7 +15,7 @@ const inTurn = oneAtATime();
 
 export const sharing = {
   /**
-   * Writes a file to share. It stays until the next, since the other app may read it later.
+   * Writes a file to share. It stays until the next export, since the other app may read it later.
    * @type {(name: string, type: string, fill: import('@/redux/model/values/byteFile').Fill) => Promise<OutgoingFile>}
    */
   prepare: (name, type, fill) =>

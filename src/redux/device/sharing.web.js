@@ -11,7 +11,8 @@ async function toBlob(type, fill) {
   const [parts, waiting] = [[], []];
   await fill(async (bytes) => {
     if (waiting.push(/** @type {BlobPart} */ (bytes)) < PIECES_PER_PART) return;
-    // A page holds a second copy of a Blob's bytes until the browser has taken them over, which a read waits for.
+    // A page holds a second copy of a Blob's bytes until the browser has taken them over, and reading a byte waits for
+    // that.
     await parts.at(-1)?.slice(0, 1).arrayBuffer();
     parts.push(new Blob(waiting.splice(0)));
   });

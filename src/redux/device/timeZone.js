@@ -21,7 +21,7 @@ function offsetsFromIntl() {
     // Midnight may be written as 24.
     return Date.UTC(year, month - 1, day, hour % 24, minute) / MINUTE_MS - Math.floor(time / MINUTE_MS);
   }
-  // Each call crosses to the system, which is too slow for every row of an import.
+  // Intl is too slow to ask for every row of an import, so the offset is cached for each day.
   const atStartOf = memoize((/** @type {number} */ day) => measure(day * DAY_MS));
   return (time) => {
     const day = Math.floor(time / DAY_MS);

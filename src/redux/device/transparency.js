@@ -17,7 +17,7 @@ function decode(png) {
 export const hasTransparency = (png) => decode(png).pixels.some((value, at) => at % 4 === 3 && value < 250);
 
 /**
- * A BMP file of 32 bits a pixel, top row first. Compressing a PNG would take a phone several seconds.
+ * A BMP file of 32 bits a pixel, top row first. It is no PNG, since compressing one would take a phone several seconds.
  * @param {number} width
  * @param {number} height
  */

@@ -49,7 +49,10 @@ export const feedbackDraftSlice = createSlice({
 export const { feedbackEdited, screenshotAdded, screenshotRemoved, feedbackNotSent, feedbackDelivered } =
   feedbackDraftSlice.actions;
 
-/** What is under way. It outlives the screen, so leaving and coming back cannot send twice, but not the app. */
+/**
+ * The job that is running. It is in the store so that leaving the screen and coming back cannot send twice. It is not
+ * kept between starts.
+ */
 export const feedbackWorkSlice = createSlice({
   name: 'feedbackWork',
   initialState: /** @type {FeedbackWork} */ (null),

@@ -3,7 +3,7 @@ import { plural } from '@lingui/core/macro';
 import { toastShown } from '@/redux/app/toastSlice';
 import { UserError } from '@/redux/model/problems/errors';
 import { FEEDBACK_LIMITS } from '@/redux/model/records/feedback';
-import { alone } from './alone';
+import { unlessBusy } from './unlessBusy';
 import { FEEDBACK_FOLDER, screenshotAdded, screenshotRemoved } from './feedbackSlices';
 
 /** @import { Thunk } from '@/redux/store' */
@@ -48,7 +48,7 @@ export const addScreenshots =
     }
 
     const { uris, release } = await pickPhotos(room());
-    if (uris.length > 0) await dispatch(alone('adding', () => keep(uris))).finally(release);
+    if (uris.length > 0) await dispatch(unlessBusy('adding', () => keep(uris))).finally(release);
   };
 
 /**

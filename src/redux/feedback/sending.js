@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 import { toastShown } from '@/redux/app/toastSlice';
 import { describeError, problemOf, UserError } from '@/redux/model/problems/errors';
 import { addressProblem, errorsOf, mailBodyOf, textPartsOf } from '@/redux/model/records/feedback';
-import { alone } from './alone';
+import { unlessBusy } from './unlessBusy';
 import { FEEDBACK_FOLDER, feedbackDelivered, feedbackNotSent } from './feedbackSlices';
 import { locateScreenshot } from './screenshots';
 
@@ -56,9 +56,9 @@ export const sendFeedback =
   (diagnostics) =>
   (dispatch, _getState, { device }) =>
     dispatch(
-      alone('sending', async () => {
+      unlessBusy('sending', async () => {
         const at = new Date().toISOString();
-        // This stays if the app is killed before the answer.
+        // Recorded beforehand, so that the next start shows it if the app is killed before the server answers.
         dispatch(feedbackNotSent({ at, problem: { code: 'sendingCutShort' } }));
         try {
           const { buildSettings, postFeedback } = await device.loadFeedbackTools();
@@ -72,7 +72,7 @@ export const sendFeedback =
         }
         dispatch(feedbackDelivered());
         dispatch(toastShown(t`Feedback sent. Thank you.`));
-        // Files that stay behind here go with the next feedback's.
+        // If this fails, the files are removed after the next feedback is sent.
         await device.files.removeFolder(FEEDBACK_FOLDER).catch(() => {});
       }),
     );

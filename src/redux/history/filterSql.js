@@ -64,22 +64,23 @@ const amongItems = (kind, items) => [
 ];
 
 /**
- * The fields of a bean that must have the filter's value, which may be a blank.
+ * The bean fields that the filter restricts, either to a value or to being blank.
  * @param {HistoryFilter} filter
  */
-const askedOfBeans = (filter) =>
+const filteredBeanFields = (filter) =>
   BEAN_FILTERS.filter(
     (key) => filter[key] || (key === 'roaster' && filter.noRoaster) || (key === 'origin' && filter.noOrigin),
   );
 
 /**
- * What a filter asks of beans and equipment. They are few, so they are searched here, by the rule of the pickers.
+ * The conditions on beans and equipment. There are few of those, so they are matched in JavaScript, the way the
+ * pickers' search does it.
  * @param {HistoryFilter} filter
  * @param {Library} library
  * @returns {Condition[]}
  */
 function itemConditionsOf(filter, library) {
-  const conditions = askedOfBeans(filter).map((key) =>
+  const conditions = filteredBeanFields(filter).map((key) =>
     amongItems(
       'beans',
       library.beans.filter((bean) => valueKey(bean[key]) === valueKey(filter[key])),
@@ -103,7 +104,7 @@ function itemConditionsOf(filter, library) {
  * @param {Condition[]} [more]
  */
 export async function whereOf(sql, filter, more = []) {
-  const needsLibrary = filter.allBags || filter.search.trim() !== '' || askedOfBeans(filter).length > 0;
+  const needsLibrary = filter.allBags || filter.search.trim() !== '' || filteredBeanFields(filter).length > 0;
   const conditions = [
     ...conditionsOf(filter),
     ...(needsLibrary ? itemConditionsOf(filter, await selectLibrary(sql)) : []),

@@ -28,7 +28,7 @@ export const historyApi = api.injectEndpoints({
 export const { useHistoryInfiniteQuery, useMeansQuery, useSummaryQuery, useGrindUseQuery } = historyApi;
 
 /**
- * @param {Partial<HistoryFilter>} [changes] That are about to be made to the filter.
+ * @param {Partial<HistoryFilter>} [changes] Changes that are about to be made to the filter.
  * @returns {import('@/redux/store').Thunk<Promise<void>>}
  */
 export const readHistoryAhead = (changes) => (dispatch, getState) => {

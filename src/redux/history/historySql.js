@@ -52,13 +52,16 @@ export async function selectPage(sql, filter, after, size = PAGE_SIZE, select = 
  */
 async function aggregate(sql, filter, columns) {
   const { where, params } = await whereOf(sql, filter);
-  // That index holds the searched text, in a third of the table's size.
+  // With only a search, scan this index: it holds the searched text, and is a third of the table's size.
   const index = where && !isFiltering({ ...filter, search: '' }) ? 'INDEXED BY shots_in_order' : '';
   const row = await sql.one(`SELECT count(*) AS count, ${columns} FROM shots ${index} ${where}`, params);
   return /** @type {Summary} */ (zipObjectDeep(Object.keys(row), Object.values(row)));
 }
 
-/** The count, and the means of the recipe alone. @type {(sql: Sql, filter: HistoryFilter) => Promise<Summary>} */
+/**
+ * The count, and the means of dose, yield, time and ratio.
+ * @type {(sql: Sql, filter: HistoryFilter) => Promise<Summary>}
+ */
 export const selectMeans = (sql, filter) => aggregate(sql, filter, MEANS);
 
 /** @type {typeof selectMeans} */

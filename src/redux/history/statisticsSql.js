@@ -21,7 +21,7 @@ const SUMS = [
 
 /**
  * A shot's day as SQL. One without an offset goes by the device's zone, which SQLite does not know.
- * @param {string | null} first The earliest of those shots.
+ * @param {string | null} first The time of the earliest shot without an offset.
  * @param {string | null} last
  */
 function dayExpression(first, last) {

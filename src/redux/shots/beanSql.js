@@ -40,7 +40,7 @@ export async function selectActiveBean(sql, chosenId) {
 }
 
 /**
- * The open bags that were used last, by name, so that they keep their places from shot to shot.
+ * The open bags that were used last. They are sorted by name, so that they keep their places from shot to shot.
  * @param {Sql} sql
  */
 async function selectRecentBags(sql) {
@@ -77,7 +77,7 @@ export async function selectLog(sql, chosenBeanId) {
 
 /**
  * @param {Sql} sql
- * @param {{ beanId: string, isWhole?: boolean }} asked Unless it is whole, a page has the latest shots alone.
+ * @param {{ beanId: string, isWhole?: boolean }} asked Without `isWhole`, only the latest shots are read.
  */
 export async function selectBeanPage(sql, { beanId, isWhole }) {
   const bean = await findRecord(sql, 'beans', beanId);

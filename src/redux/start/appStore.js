@@ -27,7 +27,8 @@ export const getAppStore = once(() => {
   store.stored.then(({ preferences }) => {
     store.dispatch(followLocale());
     if (!preferences) store.dispatch(takeDeviceUnit());
-    // What Log shows is read while the router starts. Its notices come first, or they would move it under a finger.
+    // What Log shows is read while the router starts. The notices are read first: arriving late, they would shift the
+    // buttons under the user's finger.
     const {
       today,
       preferences: { lastBeanId },

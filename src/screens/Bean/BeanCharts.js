@@ -14,7 +14,10 @@ import { FIELD, fieldValue, MEASURES, shortLabelOf, SHOT_FIELDS } from '@/redux/
 
 const HEIGHT = 200;
 
-/** Grind stands for time against grind. The other measures are behind More, where the shots have them. */
+/**
+ * The choice "Grind" charts time against grind. The other measures are listed under More, if any shot has a value for
+ * them.
+ */
 const FIRST_CHARTS = [FIELD.timeS, FIELD.ratio, FIELD.overall, FIELD.grindSetting];
 const MORE = 'more';
 

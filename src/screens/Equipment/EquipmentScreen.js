@@ -61,7 +61,7 @@ function EquipmentFacts({ page: { item, beans, first, last } }) {
 }
 
 /** @param {ServedBean} served */
-const describeService = ({ shots, latestSetting, bestSetting }) =>
+const describeUse = ({ shots, latestSetting, bestSetting }) =>
   joinFacts(
     countOf(shots, 'shots'),
     latestSetting && t`Latest setting ${latestSetting}`,
@@ -111,7 +111,7 @@ function EquipmentPage({ kind, id }) {
           <ListCell isFirst={index === 0}>
             <LinkRow
               title={display.bags?.get(item.beanId)?.name() ?? ''}
-              detail={describeService(item)}
+              detail={describeUse(item)}
               onPress={() => openShots(item.beanId)}
             />
           </ListCell>

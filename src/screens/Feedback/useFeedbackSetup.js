@@ -5,7 +5,10 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { readFeedbackSetup } from '@/redux/feedback/sending';
 import { describeError } from '@/redux/model/problems/errors';
 
-/** What the build and the device offer. It is read again on return to the app, maybe from adding a mail account. */
+/**
+ * What the build and the device offer. It is read again when the user returns to the app, as they may have added a mail
+ * account.
+ */
 export function useFeedbackSetup() {
   const dispatch = useAppDispatch();
   const [setup, setSetup] = useState(/** @type {import('@/redux/feedback/sending').FeedbackSetup | null} */ (null));

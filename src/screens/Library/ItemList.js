@@ -34,8 +34,8 @@ function detailOf(item, usage, display) {
  * @param {Records[LibraryKind][]} props.items
  * @param {Record<string, Usage | undefined>} props.usage
  * @param {Choosing} props.choosing
- * @param {string} props.viewKey Another view starts at its top.
- * @param {string | undefined} props.newId An item to bring into sight.
+ * @param {string} props.viewKey When this changes, the list scrolls to its top.
+ * @param {string | undefined} props.newId An item to scroll to.
  */
 export function ItemList({ kind, items, usage, choosing, viewKey, newId }) {
   const display = useDisplay();

@@ -40,7 +40,7 @@ export default function LibraryScreen() {
     (added, newId) => added === kind && setView({ ...view, search: '', archived: false, newId }),
   );
 
-  // The list goes to a new item once, not at every return.
+  // The list scrolls to a new item once, not each time the user comes back to Library.
   useFocusEffect(useCallback(() => () => setView((left) => (left.newId ? { ...left, newId: undefined } : left)), []));
 
   const all = /** @type {Records[LibraryKind][] | undefined} */ (query.data?.[kind]);

@@ -9,12 +9,12 @@ import { useAction } from '@/hooks/useAction';
 import { describeExported, useExport } from '@/hooks/useExport';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
-import { clearingNoted } from '@/redux/app/installationSlice';
+import { dismissClearingNotice } from '@/redux/app/installationSlice';
 import { toastShown } from '@/redux/app/toastSlice';
 import { describeClearing } from '@/redux/model/display/storageText';
 import { lastBackupApi, useBackupNoticeQuery } from '@/redux/transfer/export/lastBackup';
 
-/** The cross reaches the notice's edge. */
+/** Moves the dismiss button out to the notice's edge. */
 const ACTIONS = { gap: 0, marginRight: -12 };
 
 /** @param {{ shots: number }} props */
@@ -48,18 +48,18 @@ function ShotsInNoBackup({ shots }) {
   );
 }
 
-/** What would be lost with this device, and the browser that clears a site by itself. */
+/** Notices about shots that are in no backup, and about a browser that clears the data of unused sites. */
 export function BackupNotice() {
   const dispatch = useAppDispatch();
   const today = useAppSelector((state) => state.today);
   const shots = useBackupNoticeQuery(today, useWhileFocused()).data;
-  const tellsOfClearing = useAppSelector((state) => state.installation.clearing === 'untold');
+  const showsClearingNotice = useAppSelector((state) => state.installation.clearingNotice === 'due');
   return (
     <>
-      {tellsOfClearing && (
+      {showsClearingNotice && (
         <LongNotice
           text={describeClearing()}
-          action={<Button kind="plain" label={t`Got it`} onPress={() => dispatch(clearingNoted())} />}
+          action={<Button kind="plain" label={t`Got it`} onPress={() => dispatch(dismissClearingNotice())} />}
         />
       )}
       {shots ? <ShotsInNoBackup shots={shots} /> : null}

@@ -42,7 +42,7 @@ export default function LogScreen() {
     useAppSelector((state) => state.preferences.lastBeanId),
     useWhileFocused(),
   );
-  // What Log read before it went behind stands until it has read again, unless that bean has gone meanwhile.
+  // On coming back, Log shows its earlier data until the new data is read, unless that bean was archived or deleted.
   const isGone = useLibraryQuery().data?.beans.every(({ id, archived }) => id !== query.data?.bean.id || archived);
   const log = query.error || (isGone && query.currentData === undefined) ? undefined : query.data;
   const bags = useOpenBags(log);
@@ -58,7 +58,8 @@ export default function LogScreen() {
 
   const { bean, recent, best } = log;
   const showsBags = bags.length > 1;
-  // Just after another bean was chosen, Log still shows the old one. Without a bean, the editor takes the chosen one.
+  // Just after another bean was chosen, Log still shows the old one. No bean is passed then, so that the editor uses
+  // the newly chosen one.
   const target = query.currentData ? { bean: bean.id } : {};
   return (
     <Screen

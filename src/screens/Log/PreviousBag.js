@@ -9,7 +9,7 @@ import { ShotLabel } from './ShotLabel';
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
 /**
- * Stands in until a new bag has a shot of its own.
+ * The previous bag's last and best shots, shown until a new bag has a shot of its own.
  * @param {{ last: NamedShot, best: NamedShot | null, beanId: string, display: import('@/redux/model/display/format').ScreenDisplay }} props
  */
 export function PreviousBag({ last, best, beanId, display }) {

@@ -9,7 +9,7 @@ import { preferencesChanged } from '@/redux/app/preferencesSlice';
 /** @import { Bean } from '@/redux/model/records/records' */
 
 /**
- * One tap to another of the open bags that were used lately.
+ * Buttons that switch to another of the open bags that were used lately.
  * @param {{ bags: Bean[], active: Bean }} props
  */
 export function RecentBags({ bags, active }) {

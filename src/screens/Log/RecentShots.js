@@ -49,5 +49,5 @@ const RecentShotsSection = ({ shots, shotCount, bestId, display }) => (
   </Section>
 );
 
-/** Log renders again whenever another screen opens in front of it. */
+/** Memoized, since Log renders again whenever another screen opens in front of it. */
 export const RecentShots = memo(RecentShotsSection);

@@ -31,13 +31,13 @@ function Ground({ children }) {
   }, [dispatch]);
   useCalendar();
   const locale = useLocale();
-  // Of navigators that are drawn in its own first commit, the router notes no keys in a browser's history. Back to
-  // that entry would build every page anew.
+  // The navigators mount one commit after the router. Otherwise it would not record their keys in the browser's first
+  // history entry, and going back to that entry would rebuild every page.
   const [hasRouter, setHasRouter] = useState(false);
   // eslint-disable-next-line react-hooks/set-state-in-effect -- A second commit, within the same frame, is the aim.
   useLayoutEffect(() => setHasRouter(true), []);
   return (
-    // React keeps every text that it has drawn, so another language needs a new tree.
+    // Components keep the texts that they have rendered, so a change of language remounts them all.
     <View key={locale} style={styles.ground} {...DOUBLE_TAP_GUARD}>
       {hasRouter && locale !== '' && children}
       <Toast />

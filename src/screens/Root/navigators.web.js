@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '@/components/theme/layout';
 
 /**
- * Drawn from when it is first in front. The keyboard's focus comes back to it where it was.
+ * A page mounts when it first comes to the front. When it returns there, the keyboard's focus goes back to where it
+ * was.
  * @param {{ isInFront: boolean, render: () => import('react').ReactNode }} props
  */
 function Page({ isInFront, render }) {
@@ -63,6 +64,6 @@ export const TabPages = ({ names, renderBar }) => (
 );
 
 const styles = StyleSheet.create({
-  // Out of the Tab key's reach. With the second, a browser does no work for the page until it is back.
+  // `visibility` keeps the Tab key out of the page, and `contentVisibility` spares the browser laying it out.
   behind: /** @type {{}} */ ({ visibility: 'hidden', contentVisibility: 'hidden' }),
 });

@@ -44,7 +44,7 @@ function ShareSheet({ shot, onClose }) {
 }
 
 /**
- * Shows the lines that would leave the device, before they do.
+ * Opens a preview of the recipe, so that the user sees the text before sharing it.
  * @param {{ shot: NamedShot }} props
  */
 export function ShareButton({ shot }) {

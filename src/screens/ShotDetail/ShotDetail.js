@@ -34,7 +34,7 @@ export function ShotDetail({ shot, previous, best }) {
   const { id } = shot;
 
   /**
-   * Not one at a time, as other actions are: quick taps on several ratings all count.
+   * This does not use `useAction`, which ignores taps while it is busy: quick taps on several ratings must all count.
    * @param {Partial<Shot>} changes
    * @param {boolean} [replacesBest]
    */

@@ -1,8 +1,8 @@
-// The JSON backup. It is written in pieces, so that a large log never holds the screen and is never in memory whole.
+// The JSON backup. It is written in pieces, so that a large log never freezes the screen and is never in memory whole.
 import { eachChunk } from '@/redux/model/values/eachChunk';
 
 /** @import { Append } from '@/redux/model/values/byteFile' */
-/** @typedef {(text: string) => unknown} AddText Await it before the next. */
+/** @typedef {(text: string) => unknown} AddText Await each call before making the next. */
 /** @typedef {(piece: string | Uint8Array) => unknown} AddToHash Text counts as UTF-8. Await it. */
 /** @typedef {(fill: (add: AddToHash) => unknown) => Promise<string>} Sha256 The lower-case hex digest of what `fill` adds. */
 /** @typedef {{ size: number, digest: string }} Part A stretch of a file's bytes, with its SHA-256. */
@@ -72,7 +72,8 @@ export const digestOfJson = (sha256, parsed, pause) =>
   );
 
 /**
- * Writes a backup, or with `addTables` a snapshot. A checksum follows what it covers, so nothing has to be held.
+ * Writes a backup, or with `addTables` a snapshot. Each checksum comes after the data that it covers, so no data has to
+ * stay in memory.
  * @param {Append} append
  * @param {Sha256} sha256
  * @param {{ createdAt: string, addData: AddMembers, addTables?: AddMembers }} content

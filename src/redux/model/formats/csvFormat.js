@@ -1,4 +1,5 @@
-// This app's own CSV. Headers are pinned apart from labels, so that rewording a label cannot change the format.
+// This app's own CSV. Headers are separate from the labels on screen, so that rewording a label cannot change the
+// format.
 import { FIELD, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { twoDigits } from '@/redux/model/values/numbers';
 import { wallClockOf } from '@/redux/model/values/time';
@@ -6,7 +7,7 @@ import { wallClockOf } from '@/redux/model/values/time';
 /** @import { Field } from '@/redux/model/records/fields' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
-/** The header of each figure, which its row of the table holds. */
+/** The headers that the table of fields gives in `csv`, by the field's key. */
 const figures = (/** @type {Field[]} */ fields) =>
   Object.fromEntries(fields.flatMap(({ key, csv }) => (csv ? [[key, csv]] : [])));
 
@@ -49,7 +50,10 @@ const LINE_END = '\r\n';
 /** The byte-order mark makes Excel read the file as UTF-8. */
 export const CSV_START = `\ufeff${Object.values(CSV_HEADERS).join(',')}${LINE_END}`;
 
-/** Text that already has apostrophes before such a start gets one more, so that removing one is always right. */
+/**
+ * How text starts that a spreadsheet would run as a formula. Such text gets a leading apostrophe even if it has some
+ * already, so that Import can always remove exactly one.
+ */
 const FORMULA_START = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 
 /** @param {string} text */

@@ -7,7 +7,7 @@ import { localDayOf } from '@/redux/model/values/time';
 /** @import { Field } from '@/redux/model/records/fields' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
-/** What someone else needs to pull the shot again. Taste is the user's own. */
+/** What someone else needs to pull the shot again. Ratings are left out, as they are personal. */
 const DETAILS = SHOT_FIELDS.filter(({ headline, kind }) => !headline && kind !== 'rating' && kind !== 'note');
 
 /**

@@ -45,13 +45,13 @@ function isCausedBy(error, ...codes) {
 }
 
 /**
- * Only corruption is damage. Any other failure may pass, and the log behind it is sound.
+ * Only corruption is damage. Any other failure may be temporary, and says nothing against the log.
  * @param {unknown} error
  */
 export const isLogDamaged = (error) => isCausedBy(error, 'logDamaged');
 
 /**
- * Whether only a new database can hold the log again.
+ * Whether the database file is damaged or gone, so that the log has to be rebuilt in a new one.
  * @param {unknown} error
  */
 export const isLogUnreadable = (error) => isCausedBy(error, 'logDamaged', 'logMissing');

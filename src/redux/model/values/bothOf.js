@@ -1,5 +1,6 @@
 /**
- * As `Promise.all`, but a failure waits for the other one, which so does nothing after its job has been cleared away.
+ * Like `Promise.all` of two, but if one fails it still waits for the other. Otherwise the other could go on using a
+ * file or the database after the caller has cleaned up.
  * @template A, B
  * @param {A} first
  * @param {B} second

@@ -8,7 +8,8 @@ import { bothOf } from './bothOf';
  */
 
 /**
- * Adds to the end of a file. Await it before the next. It may take the bytes' whole buffer away.
+ * Adds to the end of a file. Await each call before making the next. Do not use the bytes afterwards: their whole
+ * buffer may have been transferred to a worker.
  * @typedef {(bytes: Uint8Array) => Promise<unknown>} Append
  */
 

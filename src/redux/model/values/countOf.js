@@ -27,6 +27,6 @@ export const countOf = (count, what) => COUNTED[what](count);
  * "3 shots: Yield is blank."
  * @param {number} count
  * @param {Counted} what
- * @param {string} sentence What holds for each.
+ * @param {string} sentence What is true of each of them.
  */
 export const countedSentence = (count, what, sentence) => t`${{ counted: countOf(count, what) }}: ${sentence}`;

@@ -17,7 +17,7 @@ function hashOf(text, seed) {
  * @param {string} content
  */
 export function stableId(content) {
-  // The hash lets characters above one byte overlap, so those are spelled out.
+  // The hash reads one byte for each character, so wider characters could collide. They are written as their codes.
   const text = content.replace(/[^\0-\x7f]/g, (character) => `\\${character.charCodeAt(0)};`);
   const [a, b, c] = [hashOf(text, 1), hashOf(text, 2), hashOf(text, 3)];
   return `${a}-${b.slice(0, 4)}-8${b.slice(4, 7)}-8${b[7]}00-0000${c}`;

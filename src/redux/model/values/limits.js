@@ -3,7 +3,10 @@ export const LIMITS = {
   /** About 1.5 million shots. Export writes no larger one, so that Import reads every backup that it has written. */
   backupBytes: 1_000_000_000,
   records: 250_000,
-  /** The app writes more than this for any record, so every backup of its own passes. */
+  /**
+   * A large backup may hold more than `records`: one for each this many bytes of its size. The app writes more bytes
+   * than this for any record, so its own backups always pass.
+   */
   leastRecordBytes: 100,
   nesting: 32,
   nameLength: 200,

@@ -1,5 +1,6 @@
 /**
- * A log repeats few values many times, so each is worked out once. lodash's memoize takes several times as long to find one.
+ * Caches a function's result for each argument, since a log repeats a few values many times. lodash's memoize takes
+ * several times as long to look one up.
  * @template Key, Result
  * @param {(key: Key) => Result} work
  * @returns {(key: Key) => Result}

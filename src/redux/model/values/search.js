@@ -3,11 +3,11 @@ import uniq from 'lodash/uniq';
 
 import { foldText } from './text';
 
-/** Stored text has been through this, so a change here needs a migration. */
+/** The database stores text that was folded by this, so a change here needs a migration. */
 export const foldForSearch = (/** @type {string} */ text) => foldText(text).replace(/[‘’ʼ]/g, "'");
 
 /**
- * A comma after a word only parts it from the next. A long word loses its ending, so "Ethiopians" finds Ethiopia.
+ * A comma after a word only separates it from the next. A long word loses its ending, so "Ethiopians" finds Ethiopia.
  * @param {string} search
  */
 export const searchWords = (search) =>

@@ -3,7 +3,7 @@
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
-/** That of a stand-in for a lost item: so early that the real record wins any merge. */
+/** The time given to a placeholder for a lost item. It is so early that the real record wins any merge. */
 export const STAND_IN_TIME = new Date(0).toISOString();
 
 /** @typedef {{ pulledAt: string, utcOffsetMinutes: number | null }} Moment */
@@ -14,7 +14,8 @@ export const engineOffsetAt = (time) => 0 - Math.round(new Date(time).getTimezon
 let offsetAt = engineOffsetAt;
 
 /**
- * The device's zone is asked only through this, never through Date's or moment's local time: a phone's can be stale.
+ * Sets where the device's UTC offset comes from. Never use Date's or moment's local time instead: on a phone they keep
+ * the zone that the app started in.
  * @param {typeof engineOffsetAt} offsets
  */
 export function setDeviceOffsets(offsets) {
@@ -125,7 +126,7 @@ export function deviceOffsetsBetween(from, to) {
 }
 
 /**
- * By more than two sound clocks differ.
+ * Allows five minutes, by which the clocks of two devices may differ.
  * @param {string} instant
  */
 export const isInFuture = (instant) => Date.parse(instant) > Date.now() + 5 * MINUTE_MS;

@@ -6,7 +6,7 @@ import { asTyped } from './numbers';
  * @property {'idle' | 'running' | 'paused'} status
  * @property {number} elapsedMs The time counted before `startedAt`.
  * @property {number} startedAt
- * @property {boolean} leftForeground Whether that is what paused it.
+ * @property {boolean} leftForeground Whether it was paused because the app went to the background.
  */
 
 /**
@@ -19,7 +19,7 @@ export const elapsedAt = (timer, now) => timer.elapsedMs + (timer.status === 'ru
 export const holdsTime = (timer) => timer.status === 'running' || timer.elapsedMs > 0;
 
 /**
- * Seconds with tenths, cut as a stopwatch cuts them.
+ * Seconds with tenths, rounded down as on a stopwatch.
  * @param {number} elapsedMs
  */
 export const formatElapsed = (elapsedMs) => asTyped((Math.floor(elapsedMs / 100) / 10).toFixed(1));

@@ -3,7 +3,7 @@ import * as v from '@badrap/valita';
 export const INSTANT_TEXT = v.string().assert((instant) => !Number.isNaN(Date.parse(instant)));
 
 /**
- * Reads stored settings one by one, so that a missing or damaged one costs only itself.
+ * Reads stored settings one by one, so that a missing or damaged one gets its default and the others are kept.
  * @template {Record<string, unknown>} T
  * @param {T} defaults
  * @param {{ [K in keyof T]: v.Type<T[K]> }} schemas

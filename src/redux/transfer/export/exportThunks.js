@@ -58,7 +58,8 @@ export const exportBackup = (onProgress, askIfSaved) => async (dispatch, getStat
     };
   });
   if (!(await deliver(device, file, askIfSaved))) return null;
-  // A full disk cannot take the note, and those shots then count as in no backup. The export stands.
+  // On a full disk the backup cannot be recorded, so its shots still count as in no backup. The export has succeeded
+  // anyway.
   await noteBackup(services, createdAt, newIds).catch(() => {});
   dispatch(api.util.invalidateTags(['lastBackup']));
   return { name, shots };

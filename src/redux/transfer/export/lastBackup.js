@@ -17,7 +17,7 @@ const DISMISSAL_KEY = 'backupNoticeDismissed';
 const NOTICE_FROM = { shots: 20, days: 30 };
 
 /**
- * A moment, and a number of shots then.
+ * Reads when the last backup or dismissal happened, and the number of shots that was stored with it.
  * @param {KeyValues} keyValues
  * @param {string} key
  * @returns {Promise<{ createdAt: string | null, shots: number }>}
@@ -51,7 +51,8 @@ const markBackedUp = (sql, ids) =>
 /**
  * @param {Services} services
  * @param {string} createdAt
- * @param {string} ids As they were when the backup was written: a shot saved while the share sheet was open is not in it.
+ * @param {string} ids The shots that were in no backup when this one was written: a shot saved while the share sheet
+ *   was open is not in it.
  */
 export async function noteBackup({ database, device }, createdAt, ids) {
   await device.keyValues.set(LAST_BACKUP_KEY, { createdAt });
@@ -59,8 +60,8 @@ export async function noteBackup({ database, device }, createdAt, ids) {
 }
 
 /**
- * Release 1.0.0 noted only when a backup was made, and of how many shots. More shots from before then mean an
- * import since, and then none of them is known to be in it.
+ * Release 1.0.0 noted only when a backup was made, and of how many shots. If the log now has more shots from before
+ * that time, some were imported since, and no shot is known to be in that backup.
  * @param {Sql} sql
  * @param {KeyValues} keyValues
  * @param {Awaited<ReturnType<typeof readMark>>} mark
@@ -90,7 +91,8 @@ async function selectLastBackup(sql, keyValues) {
 const timeOf = (instant) => (instant ? Date.parse(instant) : 0);
 
 /**
- * How many shots are in no backup, or 0 while Log says nothing of it. A dismissal starts both counts again.
+ * How many shots are in no backup, or 0 if Log should show no notice yet. Dismissing the notice restarts the counts of
+ * shots and of days.
  * @param {Sql} sql
  * @param {KeyValues} keyValues
  */
@@ -116,7 +118,7 @@ async function dismissNotice(sql, keyValues) {
 }
 
 /**
- * A `queryFn` whose argument only tells one result from another.
+ * A `queryFn` that passes the key-value storage to its job. The query's own argument is only a cache key.
  * @template T
  * @param {(sql: Sql, keyValues: KeyValues) => Promise<T>} job
  */

@@ -1,6 +1,6 @@
 import { bothOf } from '@/redux/model/values/bothOf';
 
-/** Larger pages are no quicker, hold a phone for longer, and make an engine's young heap grow. */
+/** Larger pages are no quicker, block a phone's screen for longer, and use more memory. */
 export const RECORDS_PER_PAGE = 500;
 
 /**

@@ -1,12 +1,12 @@
 import { feedbackWorkChanged } from './feedbackSlices';
 
 /**
- * Runs a job on the draft, unless another is under way.
+ * Runs a job on the feedback draft. Does nothing while screenshots are being added or the draft is being sent.
  * @param {'adding' | 'sending'} work
  * @param {() => Promise<void>} job
  * @returns {import('@/redux/store').Thunk<Promise<void>>}
  */
-export const alone = (work, job) => async (dispatch, getState) => {
+export const unlessBusy = (work, job) => async (dispatch, getState) => {
   if (getState().feedbackWork !== null) return;
   dispatch(feedbackWorkChanged(work));
   try {

@@ -1,4 +1,4 @@
-// Comforts that a device may lack or refuse, such as a browser without a wake lock. The timer works without them.
+// Keeping the screen awake, and vibrating. A device may lack or refuse either, and the timer works without them.
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
