@@ -6,8 +6,7 @@ import { join, resolve } from 'node:path';
 
 import { ROOT, runStep } from './run.mjs';
 
-const { INIT_CWD, npm_config_dry_run, npm_config_pack_destination = '.' } = process.env;
-if (npm_config_dry_run === 'true') process.exit();
+if (process.env.npm_config_dry_run === 'true') process.exit();
 
 const { name, version, description, engines, bin, files, dependencies, bundleDependencies } = JSON.parse(
   readFileSync(join(ROOT, 'package.json'), 'utf8'),
@@ -24,7 +23,7 @@ const manifest = {
   bundleDependencies,
 };
 
-const destination = resolve(INIT_CWD, npm_config_pack_destination);
+const destination = resolve(process.env.INIT_CWD, process.env.npm_config_pack_destination ?? '.');
 const unpacked = mkdtempSync(join(tmpdir(), 'espresso-pack-'));
 process.on('exit', () => rmSync(unpacked, { recursive: true }));
 

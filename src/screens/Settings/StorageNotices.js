@@ -5,10 +5,10 @@ import { useAppSelector } from '@/hooks/useStore';
 import { describeClearing } from '@/redux/model/display/storageText';
 
 export function StorageNotices() {
-  const { storageWasRefused, offlineWasRefused, clearing } = useAppSelector((state) => state.installation);
+  const { storageWasRefused, offlineWasRefused, clearingNotice } = useAppSelector((state) => state.installation);
   return (
     <>
-      {clearing !== 'none' && <Notice text={describeClearing()} />}
+      {clearingNotice !== 'none' && <Notice text={describeClearing()} />}
       {storageWasRefused && (
         <Notice
           text={t`This browser refused persistent storage, so it may clear the log when space runs low. Browsers often grant it once the app is installed. A JSON backup is a copy outside the browser.`}
