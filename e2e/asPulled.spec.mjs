@@ -109,6 +109,7 @@ test('a form that was opened days ago dates its shot by the pull, and shows a da
   await expect(app.text('Dated')).toHaveCount(0);
   await passDays(1);
   await expect(app.text('Dated Yesterday')).toBeInViewport();
+  await app.fill({ Time: 28 });
   await app.saveShot();
   await expect(app.text('Yesterday,')).toBeVisible();
 });
@@ -142,6 +143,10 @@ test('a grind stays with its grinder, which rows name once a bean has had two', 
   await app.tap('ABC: type letters');
   await expect(grind).not.toHaveAttribute('inputmode', 'decimal');
   await expect(grind).toBeFocused();
+  await app.pick('Grinder', 'Hand');
+  await expect(grind).toHaveValue('2.4.1');
+  await app.pick('Grinder', 'Flat');
+  await grind.fill('11');
   await app.pick('Grinder', 'Hand');
   await expect(grind).toHaveValue('11');
   await app.saveShot();

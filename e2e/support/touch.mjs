@@ -28,10 +28,14 @@ async function aimAt(page, control) {
 /** One tap of a finger. */
 export const touch = async (page, control) => (await aimAt(page, control))(lastTouch);
 
-/** Two taps on one spot of the glass, 0.2 s apart by their own dates. The second comes once `between` is visible. */
-export async function doubleTap(page, control, between) {
+/**
+ * Two taps, 0.2 s apart by their own dates. The second comes once `between` is visible, on the same spot of the glass
+ * unless it has a control of its own.
+ */
+export async function doubleTap(page, control, between, secondControl) {
   const tapAt = await aimAt(page, control);
-  await tapAt(lastTouch - 0.2);
+  const timestamp = lastTouch;
+  await tapAt(timestamp - 0.2);
   await between.waitFor();
-  await tapAt(lastTouch);
+  await (secondControl ? await aimAt(page, secondControl) : tapAt)(timestamp);
 }

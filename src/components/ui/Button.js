@@ -5,6 +5,7 @@ import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
 import { textWidth } from '@/components/theme/textWidth';
 import { makeStyles, RADIUS, TOUCH, useColors } from '@/components/theme/theme';
+import { useMeaning } from './lastTap';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -45,6 +46,7 @@ export function Button({
   children,
 }) {
   const styles = useStyles();
+  useMeaning(label);
   const tone = TONES[kind];
   const color = useColors()[tone];
   return (

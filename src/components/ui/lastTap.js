@@ -1,5 +1,6 @@
-// The second tap of a double tap would land on whatever the first one opened, such as a dialog's Delete.
-import { useLayoutEffect } from 'react';
+// The second tap of a double tap would land on whatever the first one opened, such as a dialog's Delete, or on
+// what it turned a button into, such as Start into "Use time".
+import { useLayoutEffect, useRef } from 'react';
 
 /** @typedef {{ timestamp: number, pageX: number, pageY: number }} Touch */
 
@@ -16,7 +17,7 @@ export function noteTap({ timestamp, pageX, pageY }) {
   hasSceneChanged = false;
 }
 
-/** A screen, sheet or dialog has come or gone. */
+/** A screen, sheet or dialog has come or gone, or a button has changed its meaning. */
 export function noteSceneChange() {
   hasSceneChanged = true;
 }
@@ -41,4 +42,16 @@ export function useScene(isShown = true) {
     noteSceneChange();
     return noteSceneChange;
   }, [isShown]);
+}
+
+/**
+ * For controls that stay where they are, and do something else once `meaning` changes.
+ * @param {unknown} meaning
+ */
+export function useMeaning(meaning) {
+  const before = useRef(meaning);
+  useLayoutEffect(() => {
+    if (meaning !== before.current) noteSceneChange();
+    before.current = meaning;
+  }, [meaning]);
 }

@@ -1,7 +1,8 @@
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { selectBeanPage, selectLog } from '@/redux/shots/beanSql';
 import { selectCarryOver, selectGuide, selectSettings } from '@/redux/shots/editor/startSql';
-import { addShot, placeInMinute, selectShotDetail } from '@/redux/shots/shotSql';
+import { placeAfterClockChange, placeInMinute } from '@/redux/shots/orderSql';
+import { addShot, selectShotDetail } from '@/redux/shots/shotSql';
 import { openLog } from '@/testing/logDatabase';
 import { seededLog } from '@/testing/seededLog';
 import { selectMeans, selectPage, selectSummary } from './historySql';
@@ -42,6 +43,7 @@ test.each([
   ["the editor's hints", (sql) => selectGuide(sql, { draft: { carried: shot }, edited: null })],
   ["a grinder's last setting", (sql) => selectSettings(sql, shot.beanId, shot.grinderId)],
   ['a place within a minute', (sql) => placeInMinute(sql, shot)],
+  ['a place after a change of the clock', (sql) => placeAfterClockChange(sql, shot)],
   ['a save', (sql) => addShot(sql, { shot: { ...shot, id: 'new', isPersonalBest: true }, replacesBest: true })],
   ['the bean page', (sql) => selectBeanPage(sql, shot)],
   ['a page of History', pageOf({})],

@@ -68,6 +68,7 @@ export async function selectLog(sql, chosenBeanId) {
   return {
     bean,
     best,
+    last: await selectLast(sql, bean.id),
     recent: await selectNamedShots(sql, `WHERE beanId = ? ${NEWEST_FIRST} LIMIT ${RECENT_SHOTS}`, [bean.id]),
     recentBags: await selectRecentBags(sql),
     previousBag: best ? null : await selectPreviousBag(sql, bean.id),

@@ -1,7 +1,7 @@
 import { findRecord, firstShot, NEWEST_FIRST, upsertRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
 import { withChanges } from '@/redux/model/records/edits';
-import { MINUTE_MS } from '@/redux/model/values/time';
+import { whereLastOf } from './orderSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Shot } from '@/redux/model/records/records' */
@@ -22,7 +22,7 @@ export const selectBest = (sql, beanId) => firstShot(sql, 'WHERE beanId = ? AND 
  * @param {Sql} sql
  * @param {string | null} beanId
  */
-export const selectLast = (sql, beanId) => firstShot(sql, `WHERE beanId = ? ${NEWEST_FIRST}`, [beanId]);
+export const selectLast = (sql, beanId) => firstShot(sql, ...whereLastOf('shots WHERE beanId = ?', [beanId]));
 
 /**
  * The shot of a bean that comes just before a place in the order.
@@ -85,17 +85,4 @@ export async function changeShot(sql, { id, changes, replacesBest }) {
   const stored = await findRecord(sql, 'shots', id);
   if (!stored) throw new UserError({ code: 'shotGone' });
   return writeShot(sql, withChanges(stored, changes), replacesBest);
-}
-
-/**
- * A date that was set by hand has no seconds. This places its shot after those of that minute that were logged before it.
- * @param {Sql} sql
- * @param {Shot} shot
- */
-export async function placeInMinute(sql, { id, pulledAt, createdAt }) {
-  const { latest } = await sql.one(
-    'SELECT max(pulledAt) AS latest FROM shots WHERE pulledAt >= ? AND pulledAt < ? AND createdAt <= ? AND id <> ?',
-    [pulledAt, new Date(Date.parse(pulledAt) + MINUTE_MS).toISOString(), createdAt, id],
-  );
-  return /** @type {string} */ (latest ?? pulledAt);
 }

@@ -16,8 +16,8 @@ import { UsedUp } from './UsedUp';
  * @param {{ log: BagLog, display: ScreenDisplay }} props
  */
 function LastAndBest({ log, display }) {
-  const { bean, recent, best, previousBag } = log;
-  if (recent.length === 0) {
+  const { bean, last, best, previousBag } = log;
+  if (!last) {
     return previousBag ? (
       <PreviousBag {...previousBag} beanId={bean.id} display={display} />
     ) : (
@@ -31,7 +31,7 @@ function LastAndBest({ log, display }) {
   return (
     <>
       <UsedUp log={log} />
-      <ShotLabel title={t`Last shot`} shot={recent[0]} display={display} />
+      <ShotLabel title={t`Last shot`} shot={last} display={display} />
       <PersonalBest
         title={previousBag?.best ? t`Previous bag: marked best` : undefined}
         best={best ?? previousBag?.best ?? null}

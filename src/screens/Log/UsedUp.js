@@ -10,10 +10,10 @@ import { useFinishBag } from '@/hooks/useFinishBag';
  * Offers to finish a bag once less is left than its last dose.
  * @param {{ log: BagLog }} props
  */
-export function UsedUp({ log: { bean, gramsLogged, recent } }) {
+export function UsedUp({ log: { bean, gramsLogged, last } }) {
   const finish = useFinishBag();
   const left = (bean.bagWeightG ?? Infinity) - gramsLogged;
-  if (recent.length === 0 || (left > 0 && left >= (recent[0].doseG ?? 0))) return null;
+  if (!last || (left > 0 && left >= (last.doseG ?? 0))) return null;
   return (
     <Notice
       text={left > 0 ? t`Less is left in this bag than its last dose.` : t`The doses have reached this bag’s weight.`}

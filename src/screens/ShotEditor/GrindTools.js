@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { layout } from '@/components/theme/layout';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { grindKey } from '@/redux/model/values/numbers';
 
 /** @import { Tools } from './useGrindTools' */
 
@@ -23,7 +24,7 @@ export function GrindTools({ tools: { isShown, chips, usesDigits, switchKeyboard
               key={setting}
               label={truncate(setting, { length: 18, omission: '…' })}
               name={t`Use setting ${setting}`}
-              isChosen={setting === value}
+              isChosen={grindKey(setting) === grindKey(value)}
               onPress={() => onChange(setting)}
             />
           ))}

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 
+import { UnlikelyValuesDialog } from '@/components/fields/UnlikelyValuesDialog';
 import { ReplaceBestDialog } from '@/components/shots/ReplaceBestDialog';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 
@@ -9,6 +10,8 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 /** @param {{ question: SaveQuestion, timeS: string, onAnswer: (changes?: FormValues) => void, onDismiss: () => void }} props */
 export function SaveDialog({ question, timeS, onAnswer, onDismiss }) {
   if (question.about === 'best') return <ReplaceBestDialog onConfirm={() => onAnswer()} onDismiss={onDismiss} />;
+  if (question.about === 'unlikely')
+    return <UnlikelyValuesDialog text={question.text} onConfirm={() => onAnswer()} onDismiss={onDismiss} />;
   if (question.about !== 'time') {
     return (
       <ConfirmDialog

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { DateField } from '@/components/fields/DateField';
@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { Later } from '@/components/ui/Later';
+import { afterOverlayCloses } from '@/components/ui/nativeModals';
 import { Notice } from '@/components/ui/Notice';
 import { Panes } from '@/components/ui/Panes';
 import { SwitchRow } from '@/components/ui/Rows';
@@ -22,6 +23,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { FIELD } from '@/redux/model/records/fields';
 import { isInEditor } from '@/redux/model/records/preferences';
 import { holdsTime } from '@/redux/model/values/timer';
+import { chooseGrind } from '@/redux/shots/editor/editDraft';
 import { discardDraft } from '@/redux/shots/editor/openEditor';
 import { fillBlankTime, takeTime } from '@/redux/shots/editor/timerThunks';
 import { EditorNotices } from './EditorNotices';
@@ -59,11 +61,6 @@ export function ShotForm({ title, editor, library }) {
 
   const [showsTimer, setShowsTimer] = useState(editor.draft.timer.leftForeground);
   const yieldInput = useRef(/** @type {import('react-native').TextInput | null} */ (null));
-  const [timesTaken, setTimesTaken] = useState(0);
-  // Only once the sheet has gone can a field behind it take the focus.
-  useEffect(() => {
-    if (timesTaken > 0) yieldInput.current?.focus();
-  }, [timesTaken]);
 
   function openTimer() {
     Keyboard.dismiss();
@@ -77,7 +74,7 @@ export function ShotForm({ title, editor, library }) {
   function takeReading() {
     dispatch(takeTime());
     setShowsTimer(false);
-    setTimesTaken(timesTaken + 1);
+    afterOverlayCloses(() => yieldInput.current?.focus());
   }
 
   const failure = saving.error ?? form.blocker;
@@ -88,7 +85,7 @@ export function ShotForm({ title, editor, library }) {
       <GrindTools
         tools={grindTools}
         value={form.values.grindSetting}
-        onChange={(grindSetting) => form.change({ grindSetting })}
+        onChange={(grindSetting) => dispatch(chooseGrind(grindSetting))}
       />
       <Columns least={70} gap={8}>
         <Button grows icon="timer-outline" label={t`Timer`} onPress={openTimer}>

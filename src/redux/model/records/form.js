@@ -103,17 +103,14 @@ function readChange(field, value, base, tempUnit) {
  * @param {Records[E]} base
  * @param {FormValues} changes
  * @param {TempUnit} tempUnit
- * @returns {{ values: FormValues, isChanged: boolean, errors: Record<string, string>, valid: Records[E], record?: Records[E] }}
+ * @returns {{ values: FormValues, isChanged: boolean, changedKeys: string[], errors: Record<string, string>, valid: Records[E], record?: Records[E] }}
  *   `valid` has null for the fields at fault; `record` is there when none is.
  */
 export function readForm(entity, base, changes, tempUnit) {
   const initial = toFormValues(entity, base, tempUnit);
   const changed = ENTITY_FIELDS[entity].filter(({ key }) => key in changes && changes[key] !== initial[key]);
-  const valid = Object.assign(
-    {},
-    base,
-    ...changed.map((field) => readChange(field, changes[field.key], base, tempUnit)),
-  );
+  const read = Object.assign({}, ...changed.map((field) => readChange(field, changes[field.key], base, tempUnit)));
+  const valid = { ...base, ...read };
   const checked = validateRecord(entity, valid);
   /** @type {Record<string, string>} */
   const errors = Object.fromEntries((checked.faults ?? []).map((fault) => [fault.key, describeFault(fault)]));
@@ -132,5 +129,12 @@ export function readForm(entity, base, changes, tempUnit) {
     valid[field.key] = null;
     if (field.range) errors[field.key] = describeOutOfRange(field, changes[field.key] ?? '', tempUnit);
   }
-  return { values: { ...initial, ...changes }, isChanged: changed.length > 0, errors, valid, record };
+  return {
+    values: { ...initial, ...changes },
+    isChanged: changed.length > 0,
+    changedKeys: Object.keys(read),
+    errors,
+    valid,
+    record,
+  };
 }

@@ -1,5 +1,5 @@
 // An unsaved shot, and the rules that turn it into a record.
-import { deviceOffsetAt } from '@/redux/model/values/time';
+import { deviceOffsetAt, localDayOf } from '@/redux/model/values/time';
 import { blankRecord, fieldValue, SHOT_FIELDS } from './fields';
 import { readForm } from './form';
 
@@ -26,6 +26,9 @@ import { readForm } from './form';
  * @property {FormValues} changes
  * @property {Moment | null} timedAt When the timer was last started.
  * @property {Moment | null} measuredAt When yield or time was last entered.
+ * @property {Moment | null} [keptAt] Its date, once it has been worked on during another day.
+ * @property {Shot} [original] In an edit, the shot as it was stored when the changes were typed.
+ * @property {boolean} [isGrindFromChip] The grind was chosen from its grinder's recent settings, and not typed.
  * @property {StoredTimer} timer
  * @property {string} [markedDrip] The first drip as the timer's button filled it in.
  */
@@ -49,6 +52,23 @@ const hasResult = ({ changes }) => RESULT_KEYS.some((key) => changes[key]?.trim(
 export const wasPulled = (draft) => hasResult(draft) || draft.timedAt !== null;
 
 /**
+ * When the shot ran, or null while it is only a plan.
+ * @param {ShotDraft} draft
+ */
+const momentOf = (draft) => draft.keptAt ?? draft.timedAt ?? (hasResult(draft) ? draft.measuredAt : null);
+
+/**
+ * A date of another day is one that only the user changes: typing and the timer no longer do.
+ * @param {ShotDraft} draft
+ * @param {Moment} now
+ * @returns {Partial<ShotDraft>}
+ */
+export function dateToKeep(draft, now) {
+  const moment = momentOf(draft);
+  return moment && localDayOf(moment) !== localDayOf(now) ? { keptAt: moment } : {};
+}
+
+/**
  * The record under the form's changes: the stored shot, or a new one with what is carried over.
  * @param {ShotDraft} draft
  * @param {Shot | null} edited
@@ -56,10 +76,9 @@ export const wasPulled = (draft) => hasResult(draft) || draft.timedAt !== null;
  */
 export function baseOf(draft, edited, now) {
   if (edited) return edited;
-  const moment = draft.timedAt ?? (hasResult(draft) ? draft.measuredAt : null) ?? now;
   return blankRecord('shots', {
     ...draft.carried,
-    ...moment,
+    ...(momentOf(draft) ?? now),
     id: draft.id,
     createdAt: now.pulledAt,
     updatedAt: now.pulledAt,

@@ -5,12 +5,21 @@ import { deviceFormats } from './deviceFormats';
 /** Differences beyond this place are float noise. */
 const FINEST_PLACE = 9;
 
-/** What Japanese and Chinese keyboards type, and the same in ASCII. */
-const [WIDE, NARROW] = ['０１２３４５６７８９＋－．。，、', '0123456789+-..,,'];
-const WIDE_CHARACTER = new RegExp(`[${WIDE}]`, 'g');
+/** The zero of each set of digits that keyboards type: full-width, Arabic, Persian, and those of South and Southeast Asia. */
+const ZEROS = [...'０٠۰०০੦૦୦௦౦೦൦๐໐༠၀០'].map((zero) => zero.charCodeAt(0));
+
+/** The signs and marks of Japanese, Chinese and Arabic keyboards, and the same in ASCII. */
+const [MARKS, ASCII_MARKS] = ['＋－．。，、٫،٬', "+-..,,.,'"];
+
+/** @param {string} character */
+function inAscii(character) {
+  const code = character.charCodeAt(0);
+  const zero = ZEROS.find((each) => code >= each && code < each + 10);
+  return zero ? String(code - zero) : (ASCII_MARKS[MARKS.indexOf(character)] ?? character);
+}
 
 /** @param {string} text */
-const withNarrowDigits = (text) => text.replace(WIDE_CHARACTER, (character) => NARROW[WIDE.indexOf(character)]);
+const withAsciiDigits = (text) => text.replace(/[\u0600-\uffff]/g, inAscii);
 
 /**
  * Reads a typed number, with a point or a comma for decimals.
@@ -18,12 +27,23 @@ const withNarrowDigits = (text) => text.replace(WIDE_CHARACTER, (character) => N
  * @returns {number | null} null when blank, NaN when it is no number.
  */
 export function parseNumber(text) {
-  const trimmed = withNarrowDigits(text).trim();
+  const trimmed = withAsciiDigits(text).trim();
   if (trimmed === '') return null;
   if (!/^[+-]?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed)) return NaN;
   // Adding 0 turns -0 into 0.
   return Number(trimmed.replace(',', '.')) + 0;
 }
+
+/**
+ * Equal for all spellings of one grind setting: "12,5" and "１２．５", or "11" and "11.0". "1.1" and "1.10" stay apart,
+ * since some grinders count turns and clicks that way.
+ * @param {string} setting
+ */
+export const grindKey = (setting) =>
+  withAsciiDigits(setting)
+    .trim()
+    .replace(/(\d),(?=\d)/g, '$1.')
+    .replace(/^(\d+)\.0*$/, '$1');
 
 /**
  * Reads a number that can be in the thousands, where three digits after the one mark are no decimals: "1,000" and "1.000".
@@ -32,7 +52,7 @@ export function parseNumber(text) {
  */
 export function parseGrouped(text) {
   const [, whole, mark, decimals = ''] =
-    /^([1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)((?!\2)[.,]\d*)?$/.exec(withNarrowDigits(text).trim()) ?? [];
+    /^([1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)((?!\2)[.,]\d*)?$/.exec(withAsciiDigits(text).trim()) ?? [];
   return parseNumber(whole ? whole.replaceAll(mark, '') + decimals : text);
 }
 

@@ -118,6 +118,7 @@ export async function selectDrafts(sql, device) {
       ...stored,
       carried: withItemsOf(stored.carried, follow),
       changes: withItemsOf(stored.changes, follow),
+      original: stored.original && withItemsOf(stored.original, follow),
     };
     drafts.push({ draft, edited: (draft.isEdit && (await findRecord(sql, 'shots', draft.id))) || null });
   }

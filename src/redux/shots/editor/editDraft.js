@@ -2,7 +2,7 @@
 import omit from 'lodash/omit';
 
 import { REFERENCE_KEYS } from '@/redux/model/records/records';
-import { chosenId, momentNow, RESULT_KEYS, wasPulled } from '@/redux/model/records/shotDraft';
+import { chosenId, dateToKeep, momentNow, RESULT_KEYS, wasPulled } from '@/redux/model/records/shotDraft';
 import { draftChanged, editorOf, guideChanged } from './editorSlice';
 import { withoutHidden } from './openEditor';
 import { NO_SETTINGS, selectCarryOver, selectGuide, selectSettings } from './startSql';
@@ -10,10 +10,20 @@ import { NO_SETTINGS, selectCarryOver, selectGuide, selectSettings } from './sta
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { FormValues } from '@/redux/model/records/form' */
 /** @import { LibraryKind, Shot } from '@/redux/model/records/records' */
+/** @import { ShotDraft } from '@/redux/model/records/shotDraft' */
 /** @import { Thunk } from '@/redux/store' */
 /** @import { Editor } from './editorSlice' */
 
 const CHOSEN_KEYS = /** @type {const} */ (['beanId', 'grinderId']);
+
+/**
+ * For a change that can date the shot.
+ * @param {Partial<ShotDraft>} change
+ * @returns {Thunk}
+ */
+export const changeDraft = (change) => (dispatch, getState) => {
+  dispatch(draftChanged({ ...dateToKeep(editorOf(getState()).draft, momentNow()), ...change }));
+};
 
 /**
  * @param {FormValues} values
@@ -22,7 +32,23 @@ const CHOSEN_KEYS = /** @type {const} */ (['beanId', 'grinderId']);
 export const changeFields = (values) => (dispatch, getState) => {
   const { changes } = editorOf(getState()).draft;
   const isResult = RESULT_KEYS.some((key) => key in values);
-  dispatch(draftChanged({ changes: { ...changes, ...values }, ...(isResult && { measuredAt: momentNow() }) }));
+  dispatch(
+    changeDraft({
+      changes: { ...changes, ...values },
+      ...(isResult && { measuredAt: momentNow() }),
+      ...('grindSetting' in values && { isGrindFromChip: false }),
+    }),
+  );
+};
+
+/**
+ * Takes one of the grinder's recent settings.
+ * @param {string} grindSetting
+ * @returns {Thunk}
+ */
+export const chooseGrind = (grindSetting) => (dispatch) => {
+  dispatch(changeFields({ grindSetting }));
+  dispatch(draftChanged({ isGrindFromChip: true }));
 };
 
 /**
@@ -32,7 +58,12 @@ export const changeFields = (values) => (dispatch, getState) => {
 export const dateNow = () => (dispatch, getState) => {
   const { changes, timedAt } = editorOf(getState()).draft;
   dispatch(
-    draftChanged({ changes: omit(changes, 'pulledAt'), timedAt: timedAt && momentNow(), measuredAt: momentNow() }),
+    draftChanged({
+      changes: omit(changes, 'pulledAt'),
+      keptAt: null,
+      timedAt: timedAt && momentNow(),
+      measuredAt: momentNow(),
+    }),
   );
 };
 
@@ -75,6 +106,7 @@ const chooseBean = (beanId) => async (dispatch, getState) => {
     return {
       ...recipe,
       grinderId: carried.grinderId,
+      ...NO_SETTINGS,
       ...(await selectSettings(sql, chosenId(editor, 'beanId'), chosenId(editor, 'grinderId'))),
     };
   }
@@ -82,17 +114,24 @@ const chooseBean = (beanId) => async (dispatch, getState) => {
 };
 
 /**
- * A carried setting gives way to this bean's last on the new grinder. One that the user typed stays.
+ * A setting that came with the old grinder, carried or from its chips, gives way to this bean's last on the new one.
+ * One that the user typed stays, and so does one that had no grinder, unless the new grinder brings its own.
  * @param {string | null} grinderId
  * @returns {Thunk<Promise<void>>}
  */
 const chooseGrinder = (grinderId) => async (dispatch, getState) => {
   const before = editorOf(getState());
   if (chosenId(before, 'grinderId') === grinderId) return;
-  const { carried, changes, isEdit } = before.draft;
-  // A field that was emptied holds nothing that the user typed.
-  const typed = isEdit || changes.grindSetting ? changes : omit(changes, 'grindSetting');
-  dispatch(draftChanged({ changes: { ...typed, grinderId }, carried: { ...carried, ...NO_SETTINGS } }));
+  const { carried, changes, isEdit, isGrindFromChip } = before.draft;
+  const hadGrinder = chosenId(before, 'grinderId') !== null;
+  // In a new shot, a field that was emptied holds nothing that the user typed.
+  const keepsGrind = !(hadGrinder && isGrindFromChip) && (isEdit || changes.grindSetting);
+  dispatch(
+    draftChanged({
+      changes: { ...(keepsGrind ? changes : omit(changes, 'grindSetting')), grinderId },
+      carried: { ...carried, ...((hadGrinder || changes.grindSetting === '') && NO_SETTINGS) },
+    }),
+  );
 
   /** @type {Parameters<typeof follow>[0]} */
   const selectForGrinder = async (sql, editor) => ({

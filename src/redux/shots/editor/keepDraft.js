@@ -31,7 +31,7 @@ const toStored = (timer) => ({
  * @param {Database} database
  */
 export function keepDraft(store, database) {
-  let seen = store.getState();
+  let lastState = store.getState();
   let isQueued = false;
   let hasFailed = false;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
@@ -67,12 +67,15 @@ export function keepDraft(store, database) {
   }
 
   store.subscribe(() => {
-    const [before, now] = [seen, store.getState()];
-    seen = now;
+    const [before, now] = [lastState, store.getState()];
+    lastState = now;
     const isSameEditor =
       now.editor?.isClosed === false &&
       before.editor?.isClosed === false &&
       now.editor.draft.id === before.editor.draft.id;
-    if (isSameEditor && (now.editor?.draft !== before.editor?.draft || now.timer !== before.timer)) queueWrite();
+    const isTouched = isSameEditor && (now.editor?.draft !== before.editor?.draft || now.timer !== before.timer);
+    // Later changes to its shot can leave a resumed edit with nothing to save, and Log would offer it for ever.
+    const isOutdated = now.editor !== before.editor && now.editor?.isRestored && !now.editor.isClosed && !hasEdits(now);
+    if (isTouched || isOutdated) queueWrite();
   });
 }

@@ -5,6 +5,7 @@ import { selectLibrary } from '@/redux/library/librarySql';
 import { HIDEABLE, keysOf } from '@/redux/model/records/fields';
 import { isInEditor } from '@/redux/model/records/preferences';
 import { withKnownItems } from '@/redux/model/records/records';
+import { inUnit, overStoredShot } from '@/redux/model/records/resumedDraft';
 import { chosenId, momentNow, NO_READING } from '@/redux/model/records/shotDraft';
 import { bothOf } from '@/redux/model/values/bothOf';
 import { selectOpenBag } from '@/redux/shots/bagSql';
@@ -49,12 +50,14 @@ const findDraft = (drafts, target, beanId) =>
   );
 
 /**
- * A draft may be older than the deletion of its bean or equipment.
+ * A draft may be older than a change of unit, a change to its shot, or the deletion of its bean or equipment.
  * @param {Sql} sql
- * @param {ShotDraft} draft
+ * @param {{ draft: ShotDraft, edited: Shot | null }} stored
+ * @param {Preferences} preferences
  * @returns {Promise<ShotDraft>}
  */
-async function withoutDeletedItems(sql, draft) {
+async function bringUpToDate(sql, { draft: stored, edited }, { tempUnit }) {
+  const draft = inUnit(edited ? overStoredShot(stored, edited) : stored, tempUnit);
   const library = await selectLibrary(sql);
   return { ...draft, carried: withKnownItems(draft.carried, library), changes: withKnownItems(draft.changes, library) };
 }
@@ -88,12 +91,13 @@ export const openEditor =
         carried: target.edit
           ? {}
           : { ...withoutHidden(await selectCarryOver(sql, beanId, source), preferences), ...(beanId && { beanId }) },
+        original: (target.edit && source) || undefined,
         changes: {},
         timedAt: null,
         measuredAt: null,
         timer: NO_READING,
       });
-      const draft = await (stored ? withoutDeletedItems(sql, stored.draft) : newDraft());
+      const draft = await (stored ? bringUpToDate(sql, stored, preferences) : newDraft());
       const edited = stored ? stored.edited : (target.edit && source) || null;
       const guide = await selectGuide(sql, { draft, edited });
       const isRedirected = !stored && Boolean(target.copy && source) && beanId !== askedBeanId;

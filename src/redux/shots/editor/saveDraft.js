@@ -1,10 +1,14 @@
+import pick from 'lodash/pick';
+
 import { api } from '@/redux/api';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { transaction } from '@/redux/database/database';
-import { baseOf, isBlankShot, momentNow, readDraftForm } from '@/redux/model/records/shotDraft';
+import { describeUnlikelyValues } from '@/redux/model/display/unlikelyValues';
+import { isBlankShot, momentNow, readDraftForm } from '@/redux/model/records/shotDraft';
 import { parseNumber } from '@/redux/model/values/numbers';
+import { placeAfterClockChange, placeInMinute } from '@/redux/shots/orderSql';
 import { readShotAhead } from '@/redux/shots/shotsApi';
-import { addShot, changeShot, placeInMinute } from '@/redux/shots/shotSql';
+import { addShot, changeShot } from '@/redux/shots/shotSql';
 import { deleteDraft } from './draftSql';
 import { editorClosed, editorOf } from './editorSlice';
 import { readingOf } from './timerThunks';
@@ -13,7 +17,7 @@ import { readingOf } from './timerThunks';
 /** @import { Shot } from '@/redux/model/records/records' */
 /** @import { Thunk } from '@/redux/store' */
 /** @import { Editor } from './editorSlice' */
-/** @typedef {{ about: 'time', reading: string } | { about: 'blank' | 'best' }} SaveQuestion */
+/** @typedef {{ about: 'time', reading: string } | { about: 'unlikely', text: string } | { about: 'blank' | 'best' }} SaveQuestion */
 
 /** @typedef {SaveQuestion['about'][]} Settled The questions that the user has answered during this save. */
 
@@ -23,24 +27,30 @@ import { readingOf } from './timerThunks';
  * @param {string | null} reading
  * @returns {SaveQuestion[]}
  */
-const questionsOn = ({ draft }, shot, reading) => [
-  ...(reading !== null && parseNumber(reading) !== shot.timeS
-    ? [/** @type {const} */ ({ about: 'time', reading })]
-    : []),
-  ...(!draft.isEdit && isBlankShot(shot) ? [/** @type {const} */ ({ about: 'blank' })] : []),
-];
+function questionsOn({ edited }, shot, reading) {
+  const text = describeUnlikelyValues('shots', edited ?? {}, shot);
+  /** @type {SaveQuestion[]} */
+  const questions = [];
+  if (reading !== null && parseNumber(reading) !== shot.timeS) questions.push({ about: 'time', reading });
+  if (text) questions.push({ about: 'unlikely', text });
+  if (!edited && isBlankShot(shot)) questions.push({ about: 'blank' });
+  return questions;
+}
 
 /**
- * Writes the shot and ends its draft. Call it within a transaction.
+ * Writes the shot and ends its draft. An edit writes only the fields that the user changed. Call it within a transaction.
  * @param {Sql} sql
  * @param {Editor} editor
  * @param {Shot} record
- * @param {{ isDatedByHand: boolean, replacesBest: boolean }} how
+ * @param {{ changedKeys: string[], replacesBest: boolean }} how
  */
-async function writeDraft(sql, { edited }, record, { isDatedByHand, replacesBest }) {
-  const shot = isDatedByHand ? { ...record, pulledAt: await placeInMinute(sql, record) } : record;
+async function writeDraft(sql, { edited }, record, { changedKeys, replacesBest }) {
+  const place = changedKeys.includes('pulledAt')
+    ? await placeInMinute(sql, record)
+    : !edited && (await placeAfterClockChange(sql, record));
+  const shot = { ...record, ...place };
   const outcome = await (edited
-    ? changeShot(sql, { id: shot.id, changes: shot, replacesBest })
+    ? changeShot(sql, { id: shot.id, changes: pick(shot, changedKeys), replacesBest })
     : addShot(sql, { shot, replacesBest }));
   if (outcome === 'saved') await deleteDraft(sql, shot.id);
   return outcome;
@@ -55,16 +65,12 @@ export const saveDraft =
   (settled = []) =>
   async (dispatch, getState, { database }) => {
     const editor = editorOf(getState());
-    const now = momentNow();
-    const { record } = readDraftForm(editor, now);
+    const { record, changedKeys } = readDraftForm(editor, momentNow());
     if (!record) return null;
     const question = questionsOn(editor, record, readingOf(getState())).find(({ about }) => !settled.includes(about));
     if (question) return question;
 
-    const how = {
-      isDatedByHand: record.pulledAt !== baseOf(editor.draft, editor.edited, now).pulledAt,
-      replacesBest: settled.includes('best'),
-    };
+    const how = { changedKeys, replacesBest: settled.includes('best') };
     const outcome = await database.enqueue(async (sql) => {
       if (editorOf(getState()).isClosed) return 'saved';
       const written = await transaction(sql, () => writeDraft(sql, editor, record, how));

@@ -1,12 +1,14 @@
 // What a new shot starts from, and what the editor shows beside its fields.
 import pick from 'lodash/pick';
-import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 
-import { NEWEST_FIRST, selectRecords } from '@/redux/database/tables';
+import { selectRecords } from '@/redux/database/tables';
 import { keysOf, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { chosenId } from '@/redux/model/records/shotDraft';
+import { grindKey } from '@/redux/model/values/numbers';
 import { selectEarlierBags } from '@/redux/shots/bagSql';
+import { whereLastOf } from '@/redux/shots/orderSql';
 import { selectBest, selectLast, selectPrevious } from '@/redux/shots/shotSql';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -45,7 +47,7 @@ const selectLastOfCoffee = async (sql, beanId) =>
  */
 export async function selectCarryOver(sql, beanId, copied) {
   const earlier = copied ?? (await selectLastOfCoffee(sql, beanId));
-  const equipped = earlier ?? (await selectRecords(sql, 'shots', `${NEWEST_FIRST} LIMIT 1`))[0];
+  const equipped = earlier ?? (await selectRecords(sql, 'shots', ...whereLastOf('shots WHERE true', [])))[0];
   const equipment = await sql.one(
     `SELECT ${EQUIPMENT_KINDS.map((kind) => `(SELECT id FROM ${kind} WHERE id = ? AND NOT archived) AS ${REFERENCE_KEYS[kind]}`)}`,
     EQUIPMENT_KINDS.map((kind) => equipped?.[REFERENCE_KEYS[kind]] ?? null),
@@ -55,7 +57,7 @@ export async function selectCarryOver(sql, beanId, copied) {
 }
 
 /**
- * A bean's last settings on a grinder, or those of the latest earlier bag that was ground on it.
+ * A bean's last settings on a grinder, or those of the latest earlier bag that was ground on it. Empty without any.
  * @param {Sql} sql
  * @param {string | null} beanId
  * @param {string | null} grinderId
@@ -63,14 +65,14 @@ export async function selectCarryOver(sql, beanId, copied) {
  */
 export async function selectSettings(sql, beanId, grinderId) {
   for (const bagId of [beanId, ...(await selectEarlierBags(sql, beanId))]) {
-    const settings = await sql.one(
-      `SELECT ${GRINDER_KEYS} FROM shots INDEXED BY shots_by_bean
-       WHERE beanId = ? AND grinderId IS ? AND grindSetting IS NOT NULL ${NEWEST_FIRST} LIMIT 1`,
+    const [where, params] = whereLastOf(
+      'shots INDEXED BY shots_by_bean WHERE beanId = ? AND grinderId IS ? AND grindSetting IS NOT NULL',
       [bagId, grinderId],
     );
+    const settings = await sql.one(`SELECT ${GRINDER_KEYS} FROM shots ${where}`, params);
     if (settings) return settings;
   }
-  return NO_SETTINGS;
+  return {};
 }
 
 /**
@@ -89,7 +91,10 @@ async function selectGrinds(sql, beanId, grinderId) {
     grinderId,
     grinderId,
   ]);
-  return uniq(rows.map(({ grindSetting }) => grindSetting));
+  return uniqBy(
+    rows.map(({ grindSetting }) => grindSetting),
+    grindKey,
+  );
 }
 
 /**

@@ -2,7 +2,7 @@ import omit from 'lodash/omit';
 
 import { momentNow, readDraftForm } from '@/redux/model/records/shotDraft';
 import { elapsedAt, formatElapsed, holdsTime } from '@/redux/model/values/timer';
-import { changeFields } from './editDraft';
+import { changeDraft, changeFields } from './editDraft';
 import { draftChanged, editorOf } from './editorSlice';
 import { timerPaused, timerReset, timerStarted, timerStopped } from './timerSlice';
 
@@ -36,7 +36,7 @@ const dropMarkedDrip = () => (dispatch, getState) => {
 export const startTimer = () => (dispatch, getState) => {
   if (getState().timer.status === 'idle') dispatch(dropMarkedDrip());
   dispatch(press(timerStarted));
-  dispatch(draftChanged({ timedAt: momentNow() }));
+  dispatch(changeDraft({ timedAt: momentNow() }));
 };
 
 export const pauseTimer = () => press(timerPaused);
@@ -46,7 +46,7 @@ export const stopTimer = () => press(timerStopped);
 export const resetTimer = () => (dispatch) => {
   dispatch(press(() => timerReset()));
   dispatch(dropMarkedDrip());
-  dispatch(draftChanged({ timedAt: null }));
+  dispatch(changeDraft({ timedAt: null }));
 };
 
 /**
