@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = [
   'react-redux',
   'redux',
   'reselect',
+  'yoga-layout',
 ];
 
 const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`];

@@ -1,11 +1,11 @@
 // Languages and formats with only the Intl that Hermes has, to which language.js cuts Node's down.
 import AndroidDateDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import AndroidTimeDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
-import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import PluralRules from 'intl-pluralrules/plural-rules';
 import { AppState, Platform } from 'react-native';
 
-import { followLocale } from '@/redux/app/localeSlices';
+import { chooseLanguage, followLocale } from '@/redux/app/localeSlices';
 import { formatDay, formatWallClock } from '@/redux/model/display/dateText';
 import { countOf } from '@/redux/model/values/countOf';
 import { formatNumber } from '@/redux/model/values/numbers';
@@ -126,10 +126,28 @@ test('the screens and the date picker follow settings that change while the app 
   await screen.findByRole('button', { name: /^Pulled at/ });
   await pickDate(/^Pulled at/, { day: '2025-03-15', clock: '12:30' });
   expect(screen.getByRole('button', { name: /^Pulled at: Mar 15, 2025, 12:30\sPM$/ })).toBeOnTheScreen();
-  // iOS's picker reads these two settings itself.
+  // iOS's picker has no such options.
   const told = [
     AndroidDateDialog.open.mock.lastCall?.[0].firstDayOfWeek,
     AndroidTimeDialog.open.mock.lastCall?.[0].is24Hour,
   ];
   expect(told).toEqual(Platform.OS === 'android' ? [0, false] : [undefined, undefined]);
+});
+
+test("the number pad's button and the calendar speak the language that was chosen in the app", async () => {
+  await startWith('en-US', { hours: 24 });
+  await getAppStore().dispatch(chooseLanguage('de'));
+  renderRouter('./src/navigations', { initialUrl: '/shot-editor' });
+  const buttonOf = async (field) => (await screen.findByLabelText(field)).props.inputAccessoryViewButtonLabel;
+  expect([await buttonOf('Dosis (g)'), await buttonOf('Zeit (s)')]).toEqual(['Weiter', 'Fertig']);
+
+  AndroidDateDialog.open.mockResolvedValueOnce({ action: 'dismissedAction' });
+  await press(/^Bezogen am/);
+  if (Platform.OS === 'ios') {
+    const calendar = await waitFor(() => screen.UNSAFE_getByType('RNDateTimePicker'));
+    expect(calendar.props.locale).toBe('de-US-u-hc-h23');
+  } else {
+    const { positive, negative } = AndroidDateDialog.open.mock.lastCall[0].dialogButtons;
+    expect([positive.label, negative.label]).toEqual(['Fertig', 'Abbrechen']);
+  }
 });

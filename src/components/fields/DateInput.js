@@ -25,13 +25,16 @@ import { useFieldBox } from './FieldFrame';
  */
 function pickOnAndroid(value, withTime, onPicked) {
   const { firstWeekday, uses24HourClock: is24Hour } = deviceFormats();
+  const buttons = { positiveButton: { label: t`Done` }, negativeButton: { label: t`Cancel` } };
   DateTimePickerAndroid.open({
+    ...buttons,
     value,
     firstDayOfWeek: /** @type {0} */ (firstWeekday),
     mode: 'date',
     onValueChange: (_, day) =>
       withTime
         ? DateTimePickerAndroid.open({
+            ...buttons,
             value: day,
             mode: 'time',
             is24Hour,
@@ -39,6 +42,12 @@ function pickOnAndroid(value, withTime, onPicked) {
           })
         : onPicked(day),
   });
+}
+
+/** The app's language, with the phone's clock. A locale alone would bring its region's usual clock. */
+function iosCalendarLocale() {
+  const { dateLocale, uses24HourClock } = deviceFormats();
+  return `${dateLocale}-u-hc-${uses24HourClock ? 'h23' : 'h12'}`;
 }
 
 /** @param {DateInputProps} props */
@@ -77,6 +86,7 @@ export function DateInput({ label, value, withTime, onChange }) {
             value={picked}
             mode={withTime ? 'datetime' : 'date'}
             display="inline"
+            locale={iosCalendarLocale()}
             accentColor={colors.accent}
             onValueChange={(_, date) => setPicked(date)}
           />

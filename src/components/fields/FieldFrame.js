@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
 import { makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
+import { Announced } from '@/components/ui/Announced';
 import { Text, Unit } from '@/components/ui/Text';
 
 /**
@@ -25,9 +26,11 @@ export const FieldFrame = ({ label, unit, hint, error, children }) => (
     ) : null}
     {children}
     {error ? (
-      <Text role="alert" aria-live="polite" variant="small" tone="danger">
-        {error}
-      </Text>
+      <Announced isAlert text={error}>
+        <Text variant="small" tone="danger">
+          {error}
+        </Text>
+      </Announced>
     ) : null}
   </View>
 );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import sumBy from 'lodash/sumBy';
 import { memo } from 'react';
 import { TextInput } from 'react-native-paper';
@@ -26,18 +27,20 @@ import { selectOnFocus } from './selectOnFocus';
 
 /**
  * The keyboard's Next key moves on to the next field, and leaves the keyboard open.
+ * iOS's number pad has no such key. It gets a button above it, which is in English unless it is given a label.
  * @param {TextFieldProps['next']} next
- * @returns {Pick<TextFieldProps, 'enterKeyHint' | 'submitBehavior' | 'blurOnSubmit' | 'onSubmitEditing'>}
+ * @returns {Pick<TextFieldProps, 'enterKeyHint' | 'inputAccessoryViewButtonLabel' | 'submitBehavior' | 'blurOnSubmit' | 'onSubmitEditing'>}
  */
 const keyboardKey = (next) =>
   next
     ? {
         enterKeyHint: 'next',
+        inputAccessoryViewButtonLabel: t`Next`,
         submitBehavior: 'submit',
         blurOnSubmit: false,
         onSubmitEditing: () => next.current?.focus(),
       }
-    : { enterKeyHint: 'done' };
+    : { enterKeyHint: 'done', inputAccessoryViewButtonLabel: t`Done` };
 
 /**
  * A longer value takes smaller type, and so stays whole.

@@ -57,6 +57,9 @@ const WIDE_FROM = 800;
 /** No phone's screen is this long on its shorter side. */
 const TABLET_FROM = 500;
 
+/** No upright phone is this wide. */
+const SIDEWAYS_FROM = 560;
+
 /** @param {() => void} listener */
 function watchDimensions(listener) {
   const subscription = Dimensions.addEventListener('change', listener);
@@ -74,6 +77,9 @@ export function useIsWide() {
   const leastWidth = WIDE_FROM * Math.max(1, useTextSize().scale / 1.3);
   return useSyncExternalStore(watchDimensions, () => isTablet() && Dimensions.get('window').width >= leastWidth);
 }
+
+export const useIsPhoneOnItsSide = () =>
+  useSyncExternalStore(watchDimensions, () => !isTablet() && Dimensions.get('window').width >= SIDEWAYS_FROM);
 
 export const ColorsContext = createContext(light);
 

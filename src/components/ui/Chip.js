@@ -16,7 +16,14 @@ import { Text } from './Text';
 export function Chip({ label, name = label, icon, isChosen, onPress }) {
   const styles = useStyles();
   return (
-    <Tappable aria-label={name} aria-current={isChosen} onPress={onPress} style={styles.target}>
+    <Tappable
+      aria-label={name}
+      aria-current={isChosen}
+      // Phones do not read `aria-current`.
+      accessibilityState={{ selected: isChosen }}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[layout.row, styles.chip, isChosen && styles.chosen]}>
         <Text variant="control" tone={isChosen ? 'onAction' : 'ink'} style={layout.shrink}>
           {label}

@@ -34,11 +34,22 @@ export function ConfirmDialog({
   children,
 }) {
   const styles = useStyles();
-  const maxHeight = useWindowDimensions().height * 0.85;
+  const window = useWindowDimensions();
+  // Not `maxWidth`: on iOS, Paper gives that to an inner view, and paints the outer one.
+  const width = Math.min(window.width * 0.9, 420);
   return (
     <Overlay title={title} onDismiss={onDismiss}>
-      <Modal visible onDismiss={onDismiss} overlayAccessibilityLabel={t`Dismiss`} contentContainerStyle={styles.dialog}>
-        <ScrollView style={{ maxHeight }} contentContainerStyle={styles.content}>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t`Dismiss`}
+        contentContainerStyle={[styles.dialog, { width }]}
+      >
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight: window.height * 0.85 }}
+          contentContainerStyle={styles.content}
+        >
           <Heading>{title}</Heading>
           <Text tone="muted">{text}</Text>
           {children}
@@ -53,12 +64,6 @@ export function ConfirmDialog({
 }
 
 const useStyles = makeStyles((colors) => ({
-  dialog: {
-    width: '90%',
-    maxWidth: 420,
-    alignSelf: 'center',
-    borderRadius: RADIUS,
-    backgroundColor: colors.paper,
-  },
+  dialog: { alignSelf: 'center', borderRadius: RADIUS, backgroundColor: colors.paper },
   content: { gap: 14, padding: 20 },
 }));

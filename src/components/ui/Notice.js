@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
 import { makeStyles, RADIUS, useColors } from '@/components/theme/theme';
+import { Announced } from './Announced';
 import { Text } from './Text';
 
 /**
@@ -14,13 +15,13 @@ export function Notice({ text, isError, action }) {
   const colors = useColors();
   return (
     <View style={[layout.wrap, styles.notice, isError && styles.error]}>
-      <View role={isError ? 'alert' : 'status'} aria-live="polite" style={[layout.row, styles.message]}>
+      <Announced text={text} isAlert={isError} style={[layout.row, styles.message]}>
         <Icon
           name={isError ? 'alert-circle-outline' : 'information-outline'}
           color={isError ? colors.danger : colors.accent}
         />
         <Text style={layout.fill}>{text}</Text>
-      </View>
+      </Announced>
       {action}
     </View>
   );

@@ -1,8 +1,9 @@
 import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '@/components/theme/layout';
-import { COLUMN, GUTTER, useIsWide, WIDE_COLUMN } from '@/components/theme/theme';
+import { COLUMN, GUTTER, useIsPhoneOnItsSide, useIsWide, WIDE_COLUMN } from '@/components/theme/theme';
 
 /** @import { ReactNode } from 'react' */
 
@@ -19,7 +20,10 @@ export const Pane = ({ style, children }) => (
 /** The least width that the content of a screen, or of one of its panes, has. */
 export function usePaneWidth() {
   const { width } = useWindowDimensions();
-  return (useIsWide() ? Math.min(width, WIDE_COLUMN) / 2 : Math.min(width, COLUMN)) - 2 * GUTTER;
+  const { left, right } = useSafeAreaInsets();
+  const [isWide, isOnItsSide] = [useIsWide(), useIsPhoneOnItsSide()];
+  const safeWidth = width - left - right;
+  return (isWide || isOnItsSide ? Math.min(safeWidth, WIDE_COLUMN) / 2 : Math.min(safeWidth, COLUMN)) - 2 * GUTTER;
 }
 
 /**

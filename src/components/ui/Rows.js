@@ -70,7 +70,8 @@ export function SwitchRow({ value, onChange, ...titles }) {
         <Titles {...titles} />
       </Tappable>
       <Switch
-        aria-label={titles.title}
+        // On phones a Switch does not read `aria-label`.
+        accessibilityLabel={titles.title}
         accessibilityHint={titles.detail ?? undefined}
         value={value}
         onValueChange={onChange}

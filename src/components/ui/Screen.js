@@ -1,13 +1,21 @@
 import { t } from '@lingui/core/macro';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '@/components/theme/layout';
 import { useTextSize } from '@/components/theme/textSize';
 import { textWidth } from '@/components/theme/textWidth';
-import { COLUMN, GUTTER, makeStyles, TOUCH, useIsWide, WIDE_COLUMN } from '@/components/theme/theme';
+import {
+  COLUMN,
+  GUTTER,
+  makeStyles,
+  TOUCH,
+  useIsPhoneOnItsSide,
+  useIsWide,
+  WIDE_COLUMN,
+} from '@/components/theme/theme';
 import { Button, IconButton } from './Button';
 import { useScene } from './lastTap';
 import { usePaneWidth } from './Panes';
@@ -31,20 +39,41 @@ export function Footer({ children }) {
 }
 
 /**
+ * Where it could crowd out the content, or be cut off, it scrolls by itself.
+ * @param {{ isBesideContent: boolean, children: ReactNode }} props
+ */
+function Toolbar({ isBesideContent, children }) {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const hasLargeText = useTextSize().scale > 1.5;
+  if (!isBesideContent && !hasLargeText) return <View style={styles.toolbar}>{children}</View>;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={!isBesideContent && { maxHeight: 0.3 * height }}
+      contentContainerStyle={styles.toolbar}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/**
  * Every screen's frame: safe areas, title, scrolling, and a footer that stays above the keyboard.
  * @param {object} props
  * @param {string} props.title
  * @param {() => void} [props.onBack] A page has Back, a form has Cancel, a tab has neither.
  * @param {() => void} [props.onCancel]
  * @param {ReactNode} [props.actions] Beside the title.
- * @param {ReactNode} [props.toolbar] Below the title. It does not scroll.
+ * @param {ReactNode} [props.toolbar] Below the title. On a phone on its side, both are beside the content.
  * @param {ReactNode} [props.footer]
  * @param {boolean} [props.scrolls] False when the content is a list that scrolls by itself.
  * @param {boolean} [props.widens] On a tablet it has two columns, and takes the room for them.
  * @param {ReactNode} [props.children]
  */
 export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scrolls = true, widens, children }) {
-  const maxWidth = useIsWide() && widens ? WIDE_COLUMN : COLUMN;
+  const isSplit = useIsPhoneOnItsSide() && Boolean(toolbar);
+  const maxWidth = (useIsWide() && widens) || isSplit ? WIDE_COLUMN : COLUMN;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { type } = useTextSize();
@@ -70,6 +99,7 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
       <View
         style={[
           styles.column,
+          isSplit && styles.split,
           {
             maxWidth,
             paddingTop: insets.top,
@@ -79,28 +109,32 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
           },
         ]}
       >
-        <View style={[styles.header, onBack && styles.headerWithBack]}>
-          {onBack && <IconButton icon="arrow-left" name={t`Back`} onPress={onBack} />}
-          <Heading level={1} variant={isCrowded ? 'heading' : 'title'} style={styles.title}>
-            {title}
-          </Heading>
-          {actions}
-          {onCancel && <Button kind="plain" label={t`Cancel`} onPress={onCancel} />}
+        <View style={isSplit && layout.fill}>
+          <View style={[styles.header, onBack && styles.headerWithBack]}>
+            {onBack && <IconButton icon="arrow-left" name={t`Back`} onPress={onBack} />}
+            <Heading level={1} variant={isCrowded ? 'heading' : 'title'} style={styles.title}>
+              {title}
+            </Heading>
+            {actions}
+            {onCancel && <Button kind="plain" label={t`Cancel`} onPress={onCancel} />}
+          </View>
+          {toolbar ? <Toolbar isBesideContent={isSplit}>{toolbar}</Toolbar> : null}
         </View>
-        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-        {scrolls ? (
-          <ScrollView
-            // The arrow keys scroll only what can take the focus.
-            tabIndex={IS_WEB ? 0 : undefined}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={layout.fill}>{children}</View>
-        )}
-        {footer ? <Footer>{footer}</Footer> : null}
+        <View style={[layout.fill, isSplit && styles.besideTitle]}>
+          {scrolls ? (
+            <ScrollView
+              // The arrow keys scroll only what can take the focus.
+              tabIndex={IS_WEB ? 0 : undefined}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={layout.fill}>{children}</View>
+          )}
+          {footer ? <Footer>{footer}</Footer> : null}
+        </View>
       </View>
     </KeyboardAvoidingView>
   );
@@ -109,6 +143,8 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
 const useStyles = makeStyles((colors, { forText }) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   column: { flex: 1, width: '100%', alignSelf: 'center' },
+  split: { flexDirection: 'row' },
+  besideTitle: { paddingTop: 8 },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: forText(70), paddingVertical: 6 },
   header: {
     flexDirection: 'row',

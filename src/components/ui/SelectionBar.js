@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
 import { formatCount } from '@/redux/model/values/text';
+import { Announced } from './Announced';
 import { Button } from './Button';
 import { Columns } from './Columns';
 import { Text } from './Text';
@@ -13,20 +14,23 @@ import { Text } from './Text';
  * The footer of a list whose rows are being chosen.
  * @param {{ count: number, total: number, isAll: boolean, onToggleAll: () => void, children: ReactNode }} props The children are its buttons.
  */
-export const SelectionBar = ({ count, total, isAll, onToggleAll, children }) => (
-  <>
-    <View style={[layout.spread, { marginVertical: -8, marginRight: -12 }]}>
-      <Text role="status" aria-live="polite" variant="number">
-        {plural(count, { one: '# selected', other: '# selected' })}
-      </Text>
-      <Button
-        kind="plain"
-        label={isAll && count === total ? t`Select none` : t`Select all ${{ total: formatCount(total) }}`}
-        onPress={onToggleAll}
-      />
-    </View>
-    <Columns least={110} gap={8}>
-      {children}
-    </Columns>
-  </>
-);
+export function SelectionBar({ count, total, isAll, onToggleAll, children }) {
+  const selected = plural(count, { one: '# selected', other: '# selected' });
+  return (
+    <>
+      <View style={[layout.spread, { marginVertical: -8, marginRight: -12 }]}>
+        <Announced text={selected}>
+          <Text variant="number">{selected}</Text>
+        </Announced>
+        <Button
+          kind="plain"
+          label={isAll && count === total ? t`Select none` : t`Select all ${{ total: formatCount(total) }}`}
+          onPress={onToggleAll}
+        />
+      </View>
+      <Columns least={110} gap={8}>
+        {children}
+      </Columns>
+    </>
+  );
+}

@@ -30,10 +30,18 @@ export function SheetHeader({ title, onDismiss }) {
 export function Sheet({ title, onDismiss, footer, scrolls = true, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height - insets.top - 24;
+  const window = useWindowDimensions();
+  const width = Math.min(window.width - 2 * Math.max(insets.left, insets.right), COLUMN);
+  const maxHeight = window.height - insets.top - 24;
   return (
     <Overlay title={title} onDismiss={onDismiss}>
-      <Modal visible onDismiss={onDismiss} overlayAccessibilityLabel={t`Dismiss`} style={styles.backdrop}>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t`Dismiss`}
+        style={styles.backdrop}
+        contentContainerStyle={{ width, alignSelf: 'center' }}
+      >
         <View style={[styles.sheet, { maxHeight, paddingBottom: insets.bottom }]}>
           <SheetHeader title={title} onDismiss={onDismiss} />
           {scrolls ? (
@@ -52,14 +60,7 @@ export function Sheet({ title, onDismiss, footer, scrolls = true, children }) {
 
 const useStyles = makeStyles((colors) => ({
   backdrop: { justifyContent: 'flex-end', marginTop: 0, marginBottom: 0 },
-  sheet: {
-    width: '100%',
-    maxWidth: COLUMN,
-    alignSelf: 'center',
-    borderTopWidth: 3,
-    borderColor: colors.action,
-    backgroundColor: colors.ground,
-  },
+  sheet: { borderTopWidth: 3, borderColor: colors.action, backgroundColor: colors.ground },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 4 },
   content: { gap: 14, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10, borderTopWidth: 1, borderColor: colors.rule },

@@ -20,7 +20,7 @@ export function ShotPane({ id, onDeleted }) {
       <ScrollView
         tabIndex={0}
         role="region"
-        aria-label={t`Shot`}
+        accessibilityLabel={t`Shot`}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

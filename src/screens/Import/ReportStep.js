@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
-import { View } from 'react-native';
 
+import { Announced } from '@/components/ui/Announced';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LinkRow } from '@/components/ui/Rows';
@@ -16,9 +16,9 @@ export function ReportStep({ report: { name, mode, outcome, notices }, fileActio
   const quarantined = totalOf(countsOf(outcome, 'quarantined'));
   return (
     <>
-      <View role="status" aria-live="polite">
+      <Announced text={t`Import complete`}>
         <EmptyState icon="check" title={t`Import complete`} />
-      </View>
+      </Announced>
       <Card>
         <FileTitle
           caption={mode === 'merge' ? t`Merged into your log` : t`Replaced your log`}

@@ -1,15 +1,16 @@
 import { t } from '@lingui/core/macro';
-import { View } from 'react-native';
 
+import { Announced } from '@/components/ui/Announced';
 import { EmptyState } from '@/components/ui/EmptyState';
 
 /** @param {{ refusal: string | null }} props Why the last file was not opened. */
 export function StartStep({ refusal }) {
   if (refusal) {
+    const title = t`Nothing was imported`;
     return (
-      <View role="alert" aria-live="polite" style={{ flexGrow: 1 }}>
-        <EmptyState icon="alert-circle-outline" title={t`Nothing was imported`} text={refusal} />
-      </View>
+      <Announced isAlert text={`${title}. ${refusal}`} style={{ flexGrow: 1 }}>
+        <EmptyState icon="alert-circle-outline" title={title} text={refusal} />
+      </Announced>
     );
   }
   return (

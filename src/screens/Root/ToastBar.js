@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { COLUMN, useColors } from '@/components/theme/theme';
+import { Announced } from '@/components/ui/Announced';
 import { Text } from '@/components/ui/Text';
 
 /** @param {Pick<import('react-native-paper').SnackbarProps, 'duration' | 'action' | 'onDismiss'> & { text: string }} props */
@@ -9,9 +10,9 @@ export function ToastBar({ text, ...props }) {
   const colors = useColors();
   return (
     <Snackbar visible wrapperStyle={styles.bar} {...props}>
-      <Text role="alert" style={{ color: colors.ground }}>
-        {text}
-      </Text>
+      <Announced isAlert text={text}>
+        <Text style={{ color: colors.ground }}>{text}</Text>
+      </Announced>
     </Snackbar>
   );
 }

@@ -45,6 +45,7 @@ export function ShotChooser({ shots, bestId, display, onChoose, onDismiss }) {
     >
       <FlatList
         data={shots}
+        keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (
           <View style={styles.row}>
             <LinkRow
