@@ -2,7 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { api } from './api';
 import { installationSlice } from './app/installationSlice';
-import { languageSlice, localeSlice } from './app/localeSlices';
+import { localeSlice } from './app/localeSlices';
 import { preferencesSlice } from './app/preferencesSlice';
 import { keepStoredSlices } from './app/storedState';
 import { toastSlice } from './app/toastSlice';
@@ -13,6 +13,7 @@ import { filterSlice, listedShotsSlice } from './history/filterSlice';
 import { editorSlice } from './shots/editor/editorSlice';
 import { keepDraft } from './shots/editor/keepDraft';
 import { timerSlice } from './shots/editor/timerSlice';
+import { unsavedNotesSlice } from './shots/unsavedNotes';
 
 /** @typedef {{ database: import('./database/database').Database, device: import('./device/device').Device }} Services */
 /** @typedef {ReturnType<typeof reducer>} State */
@@ -30,7 +31,6 @@ const reducer = combineSlices(
   feedbackWorkSlice,
   filterSlice,
   installationSlice,
-  languageSlice,
   listedShotsSlice,
   localeSlice,
   preferencesSlice,
@@ -38,10 +38,11 @@ const reducer = combineSlices(
   toastSlice,
   todaySlice,
   undoSlice,
+  unsavedNotesSlice,
 );
 
 /** The slices that are kept in key-value storage, each under its own name. */
-const STORED_SLICES = /** @type {const} */ (['feedbackDraft', 'language', 'preferences']);
+const STORED_SLICES = /** @type {const} */ (['feedbackDraft', 'preferences', 'unsavedNotes']);
 
 /** @param {Services} services */
 export function createStore(services) {
@@ -57,7 +58,7 @@ export function createStore(services) {
     // By default a query's result waits for the next frame before anything is drawn.
     enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
   });
-  const stored = keepStoredSlices(store, services.device.keyValues, STORED_SLICES);
+  const stored = keepStoredSlices(store, services.device.keyValues, STORED_SLICES, ['language']);
   keepDraft(store, services.database);
   return { ...store, /** What was stored, once it has been read. */ stored };
 }

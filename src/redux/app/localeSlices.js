@@ -1,30 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { createSlice } from '@reduxjs/toolkit';
 
-import LANGUAGE_NAMES from '@/locales/languages.json';
 import { api } from '@/redux/api';
+import { LANGUAGES } from '@/redux/model/records/preferences';
 import { setDeviceFormats } from '@/redux/model/values/deviceFormats';
 import { speak, spokenLanguage } from '@/redux/model/values/language';
-import { storedStateLoaded } from './storedState';
+import { preferencesChanged } from './preferencesSlice';
 import { toastShown } from './toastSlice';
 
 /** @import { Thunk } from '@/redux/store' */
-
-/** Each language's name for itself, by its tag. @type {Record<string, string>} */
-export const LANGUAGES = LANGUAGE_NAMES;
-
-/** The user's choice, or null for the device's. It belongs to the device, so no backup holds it. */
-export const languageSlice = createSlice({
-  name: 'language',
-  initialState: /** @type {string | null} */ (null),
-  reducers: { languageChosen: (_, /** @type {{ payload: string | null }} */ { payload }) => payload },
-  extraReducers: (builder) => {
-    builder.addCase(
-      storedStateLoaded,
-      (_, { payload }) => Object.keys(LANGUAGES).find((tag) => tag === payload.language) ?? null,
-    );
-  },
-});
 
 /** The language and formats in force, as one key. Screens wait for the first, and are drawn anew for another. */
 export const localeSlice = createSlice({
@@ -44,11 +28,11 @@ const firstSpoken = (codes) =>
 export const followLocale =
   () =>
   async (dispatch, getState, { device }) => {
-    const chosen = getState().language;
+    const chosen = getState().preferences.language;
     const { languages, region, tempUnit: _, ...formats } = device.readLocale();
     const wanted = chosen ?? firstSpoken(languages);
     const messages = await device.loadCatalogue(wanted).catch(() => null);
-    if (getState().language !== chosen) return;
+    if (getState().preferences.language !== chosen) return;
     if (messages) speak(wanted, messages);
     else dispatch(toastShown(t`This part of the app could not be loaded.`));
 
@@ -66,6 +50,19 @@ export const followLocale =
  * @returns {Thunk<Promise<void>>}
  */
 export const chooseLanguage = (language) => (dispatch) => {
-  dispatch(languageSlice.actions.languageChosen(language));
+  dispatch(preferencesChanged({ language }));
   return dispatch(followLocale());
+};
+
+/**
+ * Switches to the language that a backup names. A backup that names none leaves the language as it is.
+ * @param {string | null} language
+ * @returns {Thunk<Promise<void>>}
+ */
+export const takeLanguageOfBackup = (language) => async (dispatch, getState) => {
+  if (language === null || language === getState().preferences.language) return;
+  const before = spokenLanguage();
+  await dispatch(chooseLanguage(language));
+  // Every screen is drawn anew in another language, so the import's own result is no longer on screen.
+  if (spokenLanguage() !== before) dispatch(toastShown(t`Import complete. The app now uses the backup’s language.`));
 };

@@ -15,7 +15,10 @@ export const preferencesSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(storedStateLoaded, (_, { payload }) => readPreferences(payload.preferences));
+    builder.addCase(storedStateLoaded, (_, { payload: { preferences, language } }) =>
+      // Release 1.1.0 stored the language under a key of its own.
+      readPreferences({ language, .../** @type {object} */ (preferences) }),
+    );
   },
 });
 

@@ -13,8 +13,9 @@ export const storedStateLoaded = createAction('storedStateLoaded');
  * @param {import('@reduxjs/toolkit').Store<State>} store
  * @param {import('@/redux/device/device').Device['keyValues']} keyValues
  * @param {readonly (keyof State & string)[]} names
+ * @param {string[]} [formerKeys] Keys of earlier releases, which are read but never written.
  */
-export async function keepStoredSlices(store, keyValues, names) {
+export async function keepStoredSlices(store, keyValues, names, formerKeys = []) {
   /** @param {(cause: string) => string} describe */
   const report = (describe) => (/** @type {unknown} */ error) => {
     store.dispatch(toastShown(describe(describeError(error))));
@@ -22,7 +23,9 @@ export async function keepStoredSlices(store, keyValues, names) {
   };
   const unread = report((cause) => t`Settings or a draft could not be read. ${cause}`);
   const unstored = report((cause) => t`Settings or a draft could not be stored. ${cause}`);
-  const entries = await Promise.all(names.map(async (name) => [name, await keyValues.get(name).catch(unread)]));
+  const entries = await Promise.all(
+    [...names, ...formerKeys].map(async (name) => [name, await keyValues.get(name).catch(unread)]),
+  );
   const stored = Object.fromEntries(entries);
   store.dispatch(storedStateLoaded(stored));
 

@@ -1,5 +1,5 @@
 // One connection and one queue. expo-sqlite's own transactions let overlapping calls leave rows behind.
-import { isLogDamaged, isLogUnreadable, problemOf, UserError } from '@/redux/model/problems/errors';
+import { isLogDamaged, isLogUnreadable, mayBeDiskFull, problemOf, UserError } from '@/redux/model/problems/errors';
 import { oneAtATime } from '@/redux/model/values/oneAtATime';
 import { wait } from '@/redux/model/values/wait';
 import { salvageWhole } from './salvage';
@@ -20,7 +20,8 @@ import { LATEST_VERSION, migrate, selectWriteCount } from './schema';
 /**
  * @typedef {object} Listener
  * @property {(sql: Sql) => Promise<void>} beforeMigration It has the connection to itself, at the old version.
- * @property {(event: 'reopened' | 'repaired' | 'damaged') => void} onChange What was read before is out of date.
+ * @property {(event: 'reopened' | 'repaired' | 'damaged' | 'readOnly') => void} onChange What was read before is out of date.
+ * @property {() => Promise<boolean>} makeRoom Frees some space if the disk is full, and says whether it did.
  */
 
 /** @typedef {ReturnType<typeof createDatabase>} Database */
@@ -52,6 +53,32 @@ export async function transaction(sql, job) {
 }
 
 /**
+ * Fills a blank database in one transaction.
+ * @template T
+ * @param {Sql} blank
+ * @param {() => Promise<T>} fill It makes the tables too. Foreign keys are off.
+ */
+async function fillBlank(blank, fill) {
+  await blank.exec(`${SETTINGS}; PRAGMA foreign_keys = OFF`);
+  const result = await transaction(blank, fill);
+  await blank.exec('PRAGMA foreign_keys = ON');
+  return result;
+}
+
+/**
+ * A read-only copy of a log in memory, at the latest version.
+ * @param {LogFiles} files
+ * @param {Sql} log
+ */
+async function copyToMemory(files, log) {
+  const copy = await files.openInMemory();
+  await fillBlank(copy, () => salvageWhole(log, copy));
+  await log.exec('PRAGMA writable_schema = OFF');
+  await copy.exec('PRAGMA query_only = ON');
+  return copy;
+}
+
+/**
  * @param {() => Promise<Sql>} open
  * @returns {Promise<Sql>}
  */
@@ -76,13 +103,44 @@ export function createDatabase(files) {
   let connection;
   let [replacements, mayReopen, mayRepair, isGivenUp] = [0, false, true, false];
 
+  /**
+   * Takes the place of a log that has no room for its migration, so that it can still be read and exported.
+   * @type {import('./logFiles').OpenFile | undefined}
+   */
+  let readOnlyCopy;
+
+  /**
+   * Runs a write again for as long as it fails on a full disk and something gives way.
+   * @template T
+   * @param {() => Promise<T>} write
+   * @returns {Promise<T>}
+   */
+  const withRoom = (write) =>
+    write().catch(async (error) => {
+      if (mayBeDiskFull(error) && (await listener?.makeRoom())) return withRoom(write);
+      throw error;
+    });
+
+  async function dropReadOnlyCopy() {
+    await readOnlyCopy?.close();
+    [readOnlyCopy, replacements] = [undefined, replacements + 1];
+  }
+
   async function open() {
     const { sql, version } = await files.openLog();
     await sql.exec(`${SETTINGS}; PRAGMA foreign_keys = ON`);
     if (version < LATEST_VERSION) {
       if (version > 0) await listener?.beforeMigration(sql);
-      await transaction(sql, () => migrate(sql));
+      try {
+        await withRoom(() => transaction(sql, () => migrate(sql)));
+      } catch (error) {
+        if (version === 0 || !mayBeDiskFull(error)) throw error;
+        readOnlyCopy ??= await copyToMemory(files, sql);
+        listener?.onChange('readOnly');
+        return readOnlyCopy;
+      }
     }
+    await dropReadOnlyCopy();
     await files.markLog();
     return sql;
   }
@@ -96,17 +154,12 @@ export function createDatabase(files) {
    * @param {(blank: Sql, old: Sql) => Promise<T>} fill It makes the tables too. Foreign keys are off.
    */
   async function replace(fill) {
-    const { sql, result } = await files.replaceLog(async (blank, old) => {
-      await blank.exec(`${SETTINGS}; PRAGMA foreign_keys = OFF`);
-      const filled = await transaction(blank, () => fill(blank, old));
-      await blank.exec('PRAGMA foreign_keys = ON');
-      return filled;
-    });
+    const { sql, result } = await files.replaceLog((blank, old) => fillBlank(blank, () => fill(blank, old)));
     [connection, replacements, mayReopen, isGivenUp] = [Promise.resolve(sql), replacements + 1, false, false];
     return result;
   }
 
-  /** Damage that costs no row is repaired, once a session. Otherwise nothing more is written to the file. */
+  /** Damage that costs no row is repaired, once after each start. Otherwise nothing more is written to the file. */
   async function meetDamage() {
     isGivenUp = true;
     if (mayRepair) await replace((blank, old) => salvageWhole(old, blank)).catch(() => {});
@@ -132,19 +185,34 @@ export function createDatabase(files) {
     return inTurn(attempt);
   }
 
+  /**
+   * Queues a job that stores what the user entered. On a full disk it runs again once an old copy has given way.
+   * @template T
+   * @param {(sql: Sql) => Promise<T>} job
+   */
+  function save(job) {
+    // There may be room for the migration by now.
+    if (readOnlyCopy) connect();
+    return enqueue((sql) => withRoom(() => job(sql)));
+  }
+
   /** @param {Sql} sql */
   const revisionOf = async (sql) => `${replacements}.${await selectWriteCount(sql)}`;
 
   connect();
   return {
     enqueue,
+    save,
+    withRoom,
 
     /**
-     * Runs a job as one queued transaction.
+     * Runs a `save` as one transaction.
      * @template T
      * @param {(sql: Sql) => Promise<T>} job
      */
-    write: (job) => enqueue((sql) => transaction(sql, () => job(sql))),
+    write: (job) => save((sql) => transaction(sql, () => job(sql))),
+
+    isReadOnly: () => Boolean(readOnlyCopy),
 
     /** Differs after every write of this session. */
     revision: () => enqueue(revisionOf),
@@ -175,10 +243,22 @@ export function createDatabase(files) {
      */
     rebuild: (fill) => inTurn(() => replace(fill)),
 
+    /** Deletes every database file, and starts an empty log. If that has no room yet, the next job tries again. */
+    erase: () =>
+      inTurn(async () => {
+        await files.beginErasing();
+        await dropReadOnlyCopy();
+        [connection, isGivenUp] = [open(), false];
+        mayReopen = await connection.then(
+          () => false,
+          () => true,
+        );
+      }),
+
     /**
      * Runs a job on the files beside the log, whether or not the log can be read.
      * @template T
-     * @param {(files: Pick<LogFiles, 'mapSetAside' | 'readSetAside' | 'eraseSetAside'>) => Promise<T>} job
+     * @param {(files: Omit<LogFiles, 'openLog' | 'replaceLog' | 'beginErasing'>) => Promise<T>} job
      */
     beside: (job) => inTurn(() => job(files)),
 

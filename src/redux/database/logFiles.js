@@ -16,6 +16,9 @@ const MARKER_FOLDER = 'marker';
 /** Release 1.0.0 had only this. It also tells of a log when all the files are gone. */
 const GENERATION_KEY = 'databaseGeneration';
 
+/** A marker that exists from the start of an erasure to its end. The generation of the new, empty log follows it. */
+const ERASING = 'erasing-before-';
+
 /** @param {number} generation */
 const nameOf = (generation) => (generation === 1 ? 'espresso-log.db' : `espresso-log-${generation}.db`);
 
@@ -33,7 +36,7 @@ const isBlank = (sql) =>
  * @param {() => Promise<string | undefined>} edge.claimFolder
  */
 export function createLogFiles({ sqlite, device, claimFolder }) {
-  /** @type {{ folder: string | undefined, generation: number, hadLog: boolean, isMarked: boolean } | undefined} */
+  /** @type {{ folder: string | undefined, generation: number, hadLog: boolean, isMarked: boolean, isErasing: boolean } | undefined} */
   let place;
   /** @type {OpenFile | undefined} */
   let log;
@@ -46,9 +49,17 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
       process.env.EXPO_OS === 'web' && sqlite.openDatabaseAsync(':memory:').then((blank) => void blank.closeAsync());
     const [names] = await Promise.all([device.files.list(MARKER_FOLDER), loading]);
     const markers = names.map(Number).filter(Boolean);
-    const isMarked = markers.length > 0;
-    const known = isMarked ? Math.max(...markers) : Number(await device.keyValues.get(GENERATION_KEY));
-    return (place = { folder, generation: known || 1, hadLog: known > 0, isMarked });
+    const known = markers.length > 0 ? Math.max(...markers) : Number(await device.keyValues.get(GENERATION_KEY));
+    const afterErasing = Math.max(0, ...names.map((name) => Number(name.split(ERASING)[1] ?? 0)));
+    const hadLog = known > 0 && known >= afterErasing;
+    const generation = Math.max(1, known, afterErasing);
+    return (place = {
+      folder,
+      generation,
+      hadLog,
+      isMarked: hadLog && markers.length > 0,
+      isErasing: afterErasing > 0,
+    });
   }
 
   /** @param {number} generation */
@@ -99,6 +110,12 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
     return others;
   }
 
+  const nextGeneration = async () => Math.max((await findPlace()).generation, ...(await findOthers())) + 1;
+
+  async function eraseSetAside() {
+    for (const other of await findOthers()) await remove(other);
+  }
+
   return {
     async openLog() {
       const sql = await openLog();
@@ -120,7 +137,7 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
      */
     async replaceLog(fill) {
       const old = await openLog();
-      const generation = Math.max((await findPlace()).generation, ...(await findOthers())) + 1;
+      const generation = await nextGeneration();
       const sql = await open(nameOf(generation));
       try {
         const result = await fill(sql, old);
@@ -141,7 +158,9 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
      * @param {(sql: Sql, generation: number) => Promise<T>} job
      */
     async mapSetAside(job) {
+      /** @type {T[]} */
       const results = [];
+      if ((await findPlace()).isErasing) return results;
       for (const other of await findOthers()) results.unshift(await visit(nameOf(other), (sql) => job(sql, other)));
       return results;
     },
@@ -155,8 +174,36 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
     readSetAside: (generation, job) =>
       visit(nameOf(generation), (setAside) => visit(':memory:', (scratch) => job(setAside, scratch))),
 
-    async eraseSetAside() {
-      for (const other of await findOthers()) await remove(other);
+    /** A blank database that is in no file. */
+    openInMemory: () => open(':memory:'),
+
+    /** Deletes every database file, so that the next `openLog` makes a new one. It needs no free space. */
+    async beginErasing() {
+      const generation = await nextGeneration();
+      const writeMarker = () => device.files.write(MARKER_FOLDER, ERASING + generation, Uint8Array.of(1));
+      // On a full disk the marker may only fit once the databases are gone.
+      await writeMarker().catch(() => {});
+      await log?.close().catch(() => {});
+      log = undefined;
+      Object.assign(await findPlace(), { generation, hadLog: false, isMarked: false, isErasing: true });
+      // Whoever finishes the erasure calls `eraseSetAside` again, and reports a failure.
+      await eraseSetAside().catch(() => {});
+      await writeMarker().catch(() => {});
+    },
+
+    /** Whether an erasure has begun and not ended, as after a kill. */
+    isErasing: async () => (await findPlace()).isErasing,
+
+    eraseSetAside,
+
+    async endErasing() {
+      const found = await findPlace();
+      // Until the new log is marked, only this marker tells that the old one is gone on purpose.
+      if (!found.isMarked) return;
+      for (const name of await device.files.list(MARKER_FOLDER)) {
+        if (name.startsWith(ERASING)) await device.files.remove(MARKER_FOLDER, name);
+      }
+      found.isErasing = false;
     },
   };
 }

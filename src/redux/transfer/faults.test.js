@@ -81,7 +81,7 @@ test.each([
       expect([error, left.length]).toEqual([null, 10]);
       const index = app.connection.prepare('SELECT * FROM snapshots ORDER BY createdAt DESC').all();
       expect(index.map((row) => ({ ...row, counts: JSON.parse(row.counts) }))).toEqual(
-        left.map(({ precedes, ...indexed }) => indexed),
+        left.map(({ precedes, serial, size, ...indexed }) => indexed),
       );
     }
   }

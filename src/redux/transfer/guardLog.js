@@ -5,10 +5,12 @@ import { toastShown } from '@/redux/app/toastSlice';
 import { checkIfQuick } from '@/redux/database/integrity';
 import { isCopyDue } from '@/redux/model/formats/snapshots';
 import { describeError, isLogDamaged, problemOf } from '@/redux/model/problems/errors';
+import { describeProblem } from '@/redux/model/problems/problems';
 import { oneAtATime } from '@/redux/model/values/oneAtATime';
 import { today } from '@/redux/model/values/time';
 import { logChanged } from './job/jobContext';
 import { loadJobs } from './loadJobs';
+import { makeRoom } from './snapshots/makeRoom';
 import { COPIES, LAST_COPY_CHECK_KEY, listSaved, SNAPSHOTS } from './snapshots/shelves';
 
 /** @import { Services, Store } from '@/redux/store' */
@@ -18,7 +20,7 @@ const REST_MS = 2000;
 /** A copy that failed, as on a full disk, is not tried again after every save. */
 const RETRY_MS = 3_600_000;
 
-const LOG_FACTS = `SELECT createdAt AS firstShotAt, (SELECT max(serial) FROM shots) AS lastSerial, total_changes() AS writes
+const LOG_FACTS = `SELECT (SELECT max(serial) FROM shots) AS lastSerial, total_changes() AS writes
   FROM shots ORDER BY serial LIMIT 1`;
 
 /**
@@ -27,7 +29,7 @@ const LOG_FACTS = `SELECT createdAt AS firstShotAt, (SELECT max(serial) FROM sho
  * @param {Services} services
  * @returns {() => Promise<void>} What to call when the app has come to rest.
  */
-export function guardLog({ dispatch }, { database, device }) {
+export function guardLog({ dispatch, stored }, { database, device }) {
   const inTurn = oneAtATime();
   let [lastSeen, failedAt] = ['', -Infinity];
 
@@ -43,11 +45,20 @@ export function guardLog({ dispatch }, { database, device }) {
       loadJobs()
         .then((jobs) => dispatch(jobs.copyBeforeMigration(sql)))
         .catch((error) => (isLogDamaged(error) ? Promise.reject(error) : report(error))),
+    makeRoom: () => dispatch(makeRoom()).catch(() => false),
     onChange(event) {
       dispatch(logChanged());
       if (event === 'repaired') dispatch(toastShown(t`The database was damaged, and is repaired. Every row was read.`));
+      if (event === 'readOnly') dispatch(toastShown(describeProblem({ code: 'logReadOnly' })));
     },
   });
+
+  inTurn(async () => {
+    // The stored settings are erased too, so they have to be loaded first.
+    await stored;
+    if (!(await database.beside((files) => files.isErasing()).catch(() => false))) return;
+    await dispatch((await loadJobs()).finishErasing());
+  }).catch((error) => dispatch(toastShown(describeError(error))));
 
   /** @param {string} revision */
   async function copyIfDue(revision) {
@@ -55,7 +66,7 @@ export function guardLog({ dispatch }, { database, device }) {
     const log = await database.enqueue((sql) => sql.one(LOG_FACTS));
     if (!log) return;
     const [copies, snapshots] = await Promise.all([listSaved(device, COPIES), listSaved(device, SNAPSHOTS)]);
-    if (!isCopyDue({ copies, snapshots, firstShotAt: log.firstShotAt, today: today() })) return;
+    if (!isCopyDue({ copies, snapshots, today: today() })) return;
     // Only reading the whole log shows that the newest copy holds it already. That counts for the day's later starts.
     const check = [today(), log.lastSerial, copies[0]?.id, snapshots[0]?.id].join();
     if (copies.length > 0 && log.writes === 0 && (await device.keyValues.get(LAST_COPY_CHECK_KEY)) === check) return;
@@ -69,7 +80,7 @@ export function guardLog({ dispatch }, { database, device }) {
       // The screens say why a log does not open.
       const revision = await database.revision().catch(() => null);
       const seen = `${today()} ${revision}`;
-      if (!revision || seen === lastSeen || performance.now() < failedAt + RETRY_MS) return;
+      if (!revision || database.isReadOnly() || seen === lastSeen || performance.now() < failedAt + RETRY_MS) return;
       lastSeen = seen;
       await copyIfDue(revision).catch((error) => {
         if (!isLogDamaged(error) && problemOf(error).code !== 'logChanged') report(error);

@@ -34,7 +34,7 @@ const queryOf =
 
 export const recoveryApi = api.injectEndpoints({
   endpoints: (build) => ({
-    snapshots: build.query({ queryFn: queryOf((jobs) => jobs.findSnapshots()), providesTags: tags }),
+    snapshots: build.query({ queryFn: queryOf((jobs) => jobs.findSnapshots()), providesTags: [...tags, 'copies'] }),
     copies: build.query({ queryFn: queryOf((jobs) => jobs.findCopies()), providesTags: [...tags, 'copies'] }),
     setAside: build.query({ queryFn: queryOf((jobs) => jobs.findSetAside()), providesTags: tags }),
     logFault: build.query({

@@ -1,6 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
+import { useState } from 'react';
 
 import { Card, Section } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Footnote } from '@/components/ui/Footnote';
 import { useAppDispatch } from '@/hooks/useStore';
 import { toastShown } from '@/redux/app/toastSlice';
@@ -14,6 +16,7 @@ import { SavedRow } from './SavedRow';
 /** @param {{ log: SetAside, job: Job, canMerge: boolean }} props */
 function EarlierLog({ log, job, canMerge }) {
   const dispatch = useAppDispatch();
+  const [isAsking, setAsking] = useState(false);
   const title = t`Earlier log ${{ number: log.number }}`;
   /** @param {string} outcome @param {boolean} isWhole */
   const tell = (outcome, isWhole) =>
@@ -38,13 +41,24 @@ function EarlierLog({ log, job, canMerge }) {
       use={{
         label: t`Bring back`,
         name: t`Bring back ${title}`,
-        question: t`Bring this log back?`,
-        effect: t`Every record that can be read is merged into your log, and nothing is removed. A snapshot is taken first.`,
         disabled: job.isBusy || !canMerge,
-        run: bringBack,
+        onPress: () => setAsking(true),
       }}
       share={{ name: t`Export ${title}`, onPress: share }}
-    />
+    >
+      {isAsking && (
+        <ConfirmDialog
+          title={t`Bring this log back?`}
+          text={t`Every record that can be read is merged into your log, and nothing is removed. A snapshot is taken first.`}
+          confirmLabel={t`Bring back`}
+          onConfirm={() => {
+            setAsking(false);
+            bringBack();
+          }}
+          onDismiss={() => setAsking(false)}
+        />
+      )}
+    </SavedRow>
   );
 }
 

@@ -62,7 +62,7 @@ export function RecoveryScreen() {
       dispatch(toastShown(t`Snapshot taken`));
     });
 
-  const restoring = { job, canRestore: !fault || fault.isUnreadable, isUnreadable: Boolean(fault?.isUnreadable) };
+  const restoring = { job, canRestore: !fault || fault.isUnreadable };
   const header = (
     <View style={{ gap: GUTTER, paddingTop: 2, paddingBottom: 8 }}>
       {fault && (

@@ -2,13 +2,14 @@ import { t } from '@lingui/core/macro';
 
 import { Picker } from '@/components/fields/Picker';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { chooseLanguage, LANGUAGES } from '@/redux/app/localeSlices';
+import { chooseLanguage } from '@/redux/app/localeSlices';
+import { LANGUAGES } from '@/redux/model/records/preferences';
 
 const OF_DEVICE = 'device';
 
 export function LanguagePicker() {
   const dispatch = useAppDispatch();
-  const language = useAppSelector((state) => state.language) ?? OF_DEVICE;
+  const language = useAppSelector((state) => state.preferences.language) ?? OF_DEVICE;
   const options = [
     { value: OF_DEVICE, label: t`The device’s language` },
     ...Object.entries(LANGUAGES).map(([value, label]) => ({ value, label })),

@@ -14,6 +14,7 @@ import { toUtf8 } from './backupFormat';
 /**
  * @typedef {object} Snapshot
  * @property {string} id
+ * @property {number} serial Each file's is higher than those before it, whatever the clock says. 0 up to release 1.1.0.
  * @property {string} createdAt
  * @property {SnapshotReason | CopyReason} reason
  * @property {string} filePath Within its folder.
@@ -24,11 +25,11 @@ import { toUtf8 } from './backupFormat';
 export const MOST_SNAPSHOTS = 10;
 export const NEWEST_COPIES = 3;
 
-/** In base64 it leaves the rest of a name room within a file system's 255 bytes. */
+/** An imported file's name is cut to this, so that in base64 the whole name stays within a file system's 255 bytes. */
 const MOST_NAME_BYTES = 108;
 
 const FILE_NAME =
-  /^(\d{1,15})\.(before_replace|before_merge|manual|at_rest|before_update)\.(\d+(?:-\d+){4,})\.([\w-]+)(?:\.((?:[\w=-]{4})+))?\.json$/;
+  /^(?:(\d{1,9})-)?(\d{1,15})\.(before_replace|before_merge|manual|at_rest|before_update)\.(\d+(?:-\d+){4,})\.([\w-]+)(?:\.((?:[\w=-]{4})+))?\.json$/;
 
 /** @param {string} name */
 function encodeName(name) {
@@ -40,9 +41,9 @@ function encodeName(name) {
 }
 
 /** @param {Omit<Snapshot, 'filePath'>} snapshot */
-export const snapshotFileName = ({ id, createdAt, reason, counts, precedes }) =>
+export const snapshotFileName = ({ id, serial, createdAt, reason, counts, precedes }) =>
   [
-    Date.parse(createdAt),
+    `${serial}-${Date.parse(createdAt)}`,
     reason,
     ENTITIES.map((entity) => counts[entity]).join('-'),
     id,
@@ -55,10 +56,11 @@ export const snapshotFileName = ({ id, createdAt, reason, counts, precedes }) =>
  * @returns {Snapshot | undefined}
  */
 export function snapshotOfFile(filePath) {
-  const [, time, reason, counts, id, precedes] = FILE_NAME.exec(filePath) ?? [];
+  const [, serial = 0, time, reason, counts, id, precedes] = FILE_NAME.exec(filePath) ?? [];
   if (!id) return undefined;
   return {
     id,
+    serial: Number(serial),
     createdAt: new Date(Number(time)).toISOString(),
     reason: /** @type {Snapshot['reason']} */ (reason),
     filePath,
@@ -66,6 +68,9 @@ export function snapshotOfFile(filePath) {
     ...(precedes && { precedes: new TextDecoder().decode(toByteArray(precedes)) }),
   };
 }
+
+/** @type {(a: Snapshot, b: Snapshot) => number} */
+export const newestFirst = (a, b) => b.serial - a.serial || (a.createdAt < b.createdAt ? 1 : -1);
 
 /** @param {Pick<Snapshot, 'reason'>} snapshot */
 export const isAutomatic = ({ reason }) => reason === 'at_rest' || reason === 'before_update';
@@ -90,11 +95,19 @@ export function surplusCopies(copies) {
 }
 
 /**
- * Once a day, and at once when the log is another than the one that was copied: begun anew, imported into or restored.
- * @param {{ copies: Snapshot[], snapshots: Snapshot[], firstShotAt: string, today: string }} facts Lists newest first.
+ * The next to give way on a full disk: the oldest, but never the newest whole copy of the log.
+ * @param {Snapshot[]} saved Snapshots and copies, newest first.
  */
-export function isCopyDue({ copies: [newest], snapshots, firstShotAt, today }) {
-  if (!newest || deviceDayOf(newest.createdAt) !== today) return true;
-  const lastChange = snapshots.find(({ reason }) => reason !== 'manual');
-  return [firstShotAt, lastChange?.createdAt ?? ''].some((instant) => instant > newest.createdAt);
+export function nextToGiveWay(saved) {
+  const newestWhole = saved.find(isAutomatic) ?? saved.find(holdsRecords);
+  return saved.filter((each) => each !== newestWhole).at(-1);
 }
+
+/**
+ * Once a day, and at once after an import, a restore or "Delete all data", each of which leaves a snapshot.
+ * @param {{ copies: Snapshot[], snapshots: Snapshot[], today: string }} facts Lists newest first.
+ */
+export const isCopyDue = ({ copies: [newest], snapshots, today }) =>
+  !newest ||
+  deviceDayOf(newest.createdAt) !== today ||
+  snapshots.some((snapshot) => snapshot.reason !== 'manual' && newestFirst(snapshot, newest) < 0);

@@ -16,6 +16,7 @@ const FOREIGN_CAUSES = /** @type {const} */ ([
   ['diskFull', /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|quota|ENSCOCOAERRORDOMAIN640/i],
   ['storageFailed', /disk I\/O error|unable to open database|sqlite3_open/i],
   ['logDamaged', /disk image is malformed|malformed database|not a database|unsupported file format/i],
+  ['logReadOnly', /readonly database/i],
   ['fileHeld', /database is locked|NoModificationAllowedError/i],
   ['appNotLoaded', /wasm|WebAssembly/],
 ]);
@@ -55,6 +56,12 @@ export const isLogDamaged = (error) => isCausedBy(error, 'logDamaged');
  * @param {unknown} error
  */
 export const isLogUnreadable = (error) => isCausedBy(error, 'logDamaged', 'logMissing');
+
+/**
+ * Whether a write may have failed for lack of space. In a browser SQLite reports that as an I/O error.
+ * @param {unknown} error
+ */
+export const mayBeDiskFull = (error) => isCausedBy(error, 'diskFull', 'storageFailed');
 
 /**
  * The sentence that a screen shows for any error.

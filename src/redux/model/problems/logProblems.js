@@ -18,6 +18,7 @@ export const LOG_PROBLEMS = {
   logInUse: () => t`The log is open in another tab. Close that tab, then try again.`,
   logNotKept: () =>
     t`This window cannot keep a log, because the browser gives it no storage. Private windows often have none: open the app in an ordinary one.`,
+  logReadOnly: () => t`Until the device has more storage space, the log can be read and exported, but not changed.`,
   logChanged: () => t`The log changed while it was being read.`,
   fileHeld: () => t`Another page or program still holds the file.`,
   appNotLoaded: () => t`Part of the app did not load.`,

@@ -90,6 +90,7 @@ describe('Merge', () => {
       decimals: 0,
       lastBeanId: null,
       editorFields: {},
+      language: null,
     });
   });
 });

@@ -1,3 +1,4 @@
+import { takeLanguageOfBackup } from '@/redux/app/localeSlices';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { undoDismissed } from '@/redux/changes/undoSlice';
 import { filterCleared } from '@/redux/history/filterSlice';
@@ -13,10 +14,11 @@ import { filterCleared } from '@/redux/history/filterSlice';
  * @returns {Thunk}
  */
 export const logReplaced =
-  ({ writes }, { preferences }) =>
+  ({ writes }, { preferences: { language, ...preferences } }) =>
   (dispatch) => {
     const lastBeanId = writes.beans.find(({ id }) => id === preferences.lastBeanId)?.id ?? null;
     dispatch(preferencesChanged({ ...preferences, lastBeanId }));
+    dispatch(takeLanguageOfBackup(language));
     dispatch(filterCleared());
     dispatch(undoDismissed());
   };

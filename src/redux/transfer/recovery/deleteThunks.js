@@ -1,6 +1,5 @@
 import { everythingErased, logEmptied } from '@/redux/app/erasing';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
-import { migrate } from '@/redux/database/schema';
 import { SCRATCH_FOLDER } from '@/redux/device/scratchFolder';
 import { FEEDBACK_FOLDER } from '@/redux/feedback/feedbackSlices';
 import { filterCleared } from '@/redux/history/filterSlice';
@@ -30,7 +29,7 @@ async function emptyLog(sql) {
 export const deleteAllData =
   (onProgress) =>
   async (dispatch, getState, { database, device }) => {
-    const context = contextOf(getState(), device, onProgress);
+    const context = { ...contextOf(getState(), device, onProgress), withDrafts: true };
     await database.enqueue((sql) => guardedChange(sql, 'before_replace', context, () => emptyLog(sql)));
     dispatch(logEmptied());
     dispatch(preferencesChanged({ lastBeanId: null }));
@@ -39,13 +38,12 @@ export const deleteAllData =
   };
 
 /**
- * Leaves nothing of the log on the device. A new file takes its place, since deleted rows stay in free pages.
+ * Erases all that is left once the database files are gone. The next start calls it if a kill cut it short.
  * @returns {Thunk<Promise<void>>}
  */
-export const eraseEverything =
+export const finishErasing =
   () =>
   async (dispatch, _getState, { database, device }) => {
-    await database.rebuild((blank) => migrate(blank));
     dispatch(preferencesChanged({ lastBeanId: null }));
     dispatch(logEmptied());
     dispatch(everythingErased());
@@ -54,10 +52,25 @@ export const eraseEverything =
       device.sharing.eraseCopies(),
       device.erasePhotoCopies(),
       device.erasePickedCopies(),
-      ...[LAST_BACKUP_KEY, LAST_COPY_CHECK_KEY].map((key) => device.keyValues.set(key, null)),
       database.beside((files) => files.eraseSetAside()),
     ]);
+    // These take a little space, so they come last. The screens say why a log does not open.
+    const keys = [LAST_BACKUP_KEY, LAST_COPY_CHECK_KEY];
+    results.push(...(await Promise.allSettled(keys.map((key) => device.keyValues.set(key, null)))));
+    await database.revision().catch(() => {});
+    await database.beside((files) => files.endErasing());
     dispatch(logChanged());
     const failure = results.find((result) => result.status === 'rejected');
     if (failure) throw new UserError({ code: 'copyNotErased', cause: problemOf(failure.reason) });
+  };
+
+/**
+ * Leaves nothing of the log on the device. Its file is deleted, since deleted rows would stay in free pages.
+ * @returns {Thunk<Promise<void>>}
+ */
+export const eraseEverything =
+  () =>
+  async (dispatch, _getState, { database }) => {
+    await database.erase();
+    await dispatch(finishErasing());
   };

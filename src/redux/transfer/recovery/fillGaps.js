@@ -10,8 +10,8 @@ import { byEntity } from '@/redux/model/records/counts';
 import { withBulkChanges } from '@/redux/model/records/edits';
 import { ENTITIES, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { byId } from '@/redux/model/values/ids';
-import { COPIES, listSaved, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
-import { openSnapshot, readSnapshot } from '@/redux/transfer/snapshots/snapshotFiles';
+import { COPIES, listSaved, readSnapshot, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
+import { openSnapshot } from '@/redux/transfer/snapshots/snapshotFiles';
 import { mergeSnapshot } from './mergeSnapshot';
 
 /** @import { Sql } from '@/redux/database/database' */

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { changesApi } from '@/redux/changes/changesApi';
 import { filterChanged } from '@/redux/history/filterSlice';
+import { selectItemDraft, storeItemDraft } from '@/redux/library/itemDrafts';
 import { readForm } from '@/redux/model/records/form';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { salvageRecord } from '@/redux/model/records/salvage';
@@ -25,7 +26,7 @@ import { byId } from '@/testing/dataApp';
 import { freshApps } from '@/testing/freshApps';
 import { aBean, aShot } from '@/testing/records';
 import { deleteAllData, eraseEverything } from './deleteThunks';
-import { restoreSnapshot } from './restoreThunks';
+import { previewRestore, restoreSnapshot } from './restoreThunks';
 
 const { openApp } = freshApps();
 
@@ -85,6 +86,14 @@ describe('snapshots', () => {
     expect(await app.quarantine()).toEqual([file, earlier]);
     await app.dispatch(restoreSnapshot((await app.snapshots())[0]));
     expect(await app.quarantine()).toEqual([file, earlier, undone]);
+  });
+
+  test('a restore first counts the shots that it removes, whatever was deleted meanwhile', async () => {
+    const app = await openApp(LOG);
+    await app.dispatch(takeManualSnapshot());
+    await app.log(aShot({ id: 'later' }), aShot({ id: 'latest' }));
+    await app.dispatch(changesApi.endpoints.deleteShots.initiate({ ids: [LOG.shots[0].id] }));
+    expect((await app.dispatch(previewRestore((await app.snapshots())[0]))).removedShots).toBe(2);
   });
 
   test('an exported one is a backup', async () => {
@@ -207,10 +216,11 @@ describe('Delete all data', () => {
     return app;
   }
 
-  test('can be undone from its snapshot, and leaves quarantine, but no draft and no Undo', async () => {
+  test('can be undone from its snapshot, unsaved entries too, and leaves quarantine, but no draft and no Undo', async () => {
     const app = await openUsedApp();
     await app.database.write((sql) => addShot(sql, { shot: aShot({ id: 'deleted' }) }));
     await app.dispatch(changesApi.endpoints.deleteShots.initiate({ ids: ['deleted'] }));
+    await app.dispatch(storeItemDraft('bean', { name: 'Half typed' }));
     await app.dispatch(deleteAllData());
     expect(await app.records()).toEqual(byId({}));
     expect(app.getState()).toMatchObject({ filter: NO_FILTER, undoable: [] });
@@ -218,6 +228,10 @@ describe('Delete all data', () => {
     expect(await app.quarantine()).toHaveLength(1);
     await app.dispatch(restoreSnapshot((await app.snapshots())[0]));
     expect(await app.records()).toEqual(byId(LOG));
+    expect(await app.database.enqueue((sql) => selectDrafts(sql, app.device))).toMatchObject([
+      { draft: { changes: { notes: 'A private remark' } } },
+    ]);
+    expect(await app.database.enqueue((sql) => selectItemDraft(sql, 'bean'))).toEqual({ name: 'Half typed' });
   });
 
   test('with the erase choice leaves no trace in any file', async () => {

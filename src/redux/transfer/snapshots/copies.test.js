@@ -122,6 +122,20 @@ test('a log that was emptied and begun again never pushes out the full one', asy
   expect(await shotsInCopies(app)).toEqual([5, 4, 3, 1000]);
 });
 
+test('a clock that was once a year ahead spoils neither the order, the dates nor the rhythm of later copies', async () => {
+  const app = await openApp({ beans: [aBean()] });
+  passDays(365);
+  await logAndRest(app, 'a');
+  await app.dispatch(takeManualSnapshot());
+  passDays(-365);
+  for (const id of 'bcd') await logAndRest(app, id);
+  expect(await shotsInCopies(app)).toEqual([2, 1]);
+  expect(Date.parse((await app.copies())[0].createdAt)).toBeLessThanOrEqual(Date.now());
+  passDays(1);
+  await app.rest();
+  expect(await shotsInCopies(app)).toEqual([4, 2, 1]);
+});
+
 test('a damaged log is not copied', async () => {
   const first = await openApp(seededLog({ shots: 2500 }));
   await first.rest();

@@ -4,8 +4,8 @@ import { checkEveryPage } from '@/redux/database/integrity';
 import { holdsRecords, surplusCopies } from '@/redux/model/formats/snapshots';
 import { isLogDamaged } from '@/redux/model/problems/errors';
 import { contextOf } from '@/redux/transfer/job/jobContext';
-import { COPIES, listSaved } from './shelves';
-import { removeFile, selectContent, writeSnapshot } from './snapshotFiles';
+import { COPIES, listSaved, listWithSizes, nextSerial, removeFile } from './shelves';
+import { selectContent, writeSnapshot } from './snapshotFiles';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { CopyReason, Snapshot } from '@/redux/model/formats/snapshots' */
@@ -30,7 +30,7 @@ async function takeCopy(sql, reason, context) {
     const id = await device.sha256((add) => add(checksums.join('')));
     return id === (await listSaved(device, COPIES))[0]?.id ? null : id;
   }
-  const copy = await writeSnapshot(content, { reason, idOf }, context);
+  const copy = await writeSnapshot(content, { serial: await nextSerial(device), reason, idOf }, context);
   if (!copy) return;
   // This fails if the log changed meanwhile. It may have been erased, and then no copy must appear afterwards.
   await sql.all('SELECT 1').catch((error) => removeFile(device, copy).then(() => Promise.reject(error)));
@@ -63,8 +63,8 @@ export const copyBeforeMigration =
   (_dispatch, getState, { device }) =>
     takeCopy(sql, 'before_update', contextOf(getState(), device));
 
-/** @returns {Thunk<Promise<Snapshot[]>>} */
+/** @returns {Thunk<Promise<(Snapshot & { size: number })[]>>} */
 export const findCopies =
   () =>
   (_dispatch, _getState, { device }) =>
-    listSaved(device, COPIES);
+    listWithSizes(device, COPIES);

@@ -2,7 +2,6 @@
 import { t } from '@lingui/core/macro';
 import sumBy from 'lodash/sumBy';
 
-import { LATEST_VERSION } from '@/redux/database/schema';
 import { digestOfJson, writeBackup } from '@/redux/model/formats/backupFormat';
 import { snapshotFileName } from '@/redux/model/formats/snapshots';
 import { UserError } from '@/redux/model/problems/errors';
@@ -10,10 +9,9 @@ import { hasData, readBackup } from '@/redux/model/readers/backupReader';
 import { parseJson } from '@/redux/model/readers/files/jsonPieces';
 import { checkRecords } from '@/redux/model/readers/plan/planRecords';
 import { eachPiece, partOf } from '@/redux/model/values/byteFile';
-import { nextUpdateTime } from '@/redux/model/values/time';
 import { selectBackup } from '@/redux/transfer/log/backupSql';
-import { addSideTables } from '@/redux/transfer/log/sideTables';
-import { COPIES, folderOf, listSaved, SNAPSHOTS } from './shelves';
+import { addSideTables, usableSideTables } from '@/redux/transfer/log/sideTables';
+import { folderOf, readSnapshot, removeFile } from './shelves';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Device } from '@/redux/device/device' */
@@ -28,6 +26,7 @@ import { COPIES, folderOf, listSaved, SNAPSHOTS } from './shelves';
  * @property {import('@/redux/transfer/job/progress').Pace} pace
  * @property {string} [precedes] The name of the file that the job imports.
  * @property {number} [pageSize]
+ * @property {boolean} [withDrafts] Whether a snapshot holds the unsaved entries too.
  */
 
 /** @typedef {Awaited<ReturnType<typeof selectContent>>} Content */
@@ -41,9 +40,9 @@ const NOT_READ_BACK = /** @type {const} */ ({ code: 'notReadBack' });
  * @param {Sql} sql
  * @param {JobContext} context
  */
-export async function selectContent(sql, { preferences, pace, pageSize }) {
+export async function selectContent(sql, { preferences, pace, pageSize, withDrafts }) {
   /** @type {AddMembers} */
-  const addTables = (object) => addSideTables(sql, object, pageSize);
+  const addTables = (object) => addSideTables(sql, object, { pageSize, withDrafts });
   return { ...(await selectBackup(sql, { preferences, pageSize, pause: pace(t`Taking a snapshot`) })), addTables };
 }
 
@@ -68,29 +67,22 @@ async function checkParts(stored, parts, { device, pace }) {
   }
 }
 
-/** @param {Device} device @param {Snapshot} snapshot */
-export const readSnapshot = ({ files }, snapshot) => files.read(folderOf(snapshot), snapshot.filePath);
-
-/** @param {Device} device @param {Snapshot} snapshot */
-export const removeFile = ({ files }, snapshot) => files.remove(folderOf(snapshot), snapshot.filePath);
-
 /**
  * Writes the file and reads it back. A failure leaves none.
  * @param {Content} content
- * @param {{ reason: Snapshot['reason'], idOf: (checksums: string[]) => Promise<string | null> }} naming
+ * @param {{ serial: number, reason: Snapshot['reason'], idOf: (checksums: string[]) => Promise<string | null> }} naming
  *   Without an id, the file is not kept.
  * @param {JobContext} context
  */
-export async function writeSnapshot({ counts, ...content }, { reason, idOf }, context) {
+export async function writeSnapshot({ counts, ...content }, { serial, reason, idOf }, context) {
   const { device, precedes } = context;
-  // A clock that was set back must not make the new file the first to be pruned.
-  const createdAt = nextUpdateTime((await listSaved(device, SNAPSHOTS, COPIES))[0]?.createdAt);
+  const createdAt = new Date(Date.now()).toISOString();
   let written = /** @type {{ snapshot: Snapshot, parts: Part[] } | null} */ (null);
   await device.files.stream(folderOf({ reason }), async (append) => {
     const { checksums, parts } = await writeBackup(append, device.sha256, { createdAt, ...content });
     const id = await idOf(checksums);
     if (id === null) return null;
-    const facts = { id, reason, createdAt, counts, precedes };
+    const facts = { id, serial, reason, createdAt, counts, precedes };
     written = { snapshot: { ...facts, filePath: snapshotFileName(facts) }, parts };
     return written.snapshot.filePath;
   });
@@ -106,7 +98,7 @@ export async function writeSnapshot({ counts, ...content }, { reason, idOf }, co
 }
 
 /**
- * What a file holds, unless it is damaged. Side tables of another version of the database are left out.
+ * What a file holds, unless it is damaged.
  * @param {ByteFile} file
  * @param {JobContext} context
  */
@@ -119,12 +111,8 @@ export async function openSnapshot(file, { device: { sha256 }, pace }) {
   if (!hasData(json)) throw new UserError(DAMAGED);
   const { facts, reading } = await readBackup(json, sha256, pause);
   if (facts.replaceBlocker) throw new UserError(facts.isKnownSchema ? DAMAGED : facts.replaceBlocker);
-  const { version, ...tables } = json.tables ?? {};
-  const fits = version === LATEST_VERSION;
-  if (fits && (await digestOfJson(sha256, json.tables, pause)) !== json.tablesSha256) throw new UserError(DAMAGED);
-  return {
-    facts,
-    checked: await checkRecords(reading, pace(t`Checking records`)),
-    tables: /** @type {import('@/redux/transfer/log/sideTables').SideTables} */ (fits ? tables : {}),
-  };
+  if (json.tables && (await digestOfJson(sha256, json.tables, pause)) !== json.tablesSha256)
+    throw new UserError(DAMAGED);
+  const checked = await checkRecords(reading, pace(t`Checking records`));
+  return { facts, checked, tables: usableSideTables(json.tables ?? {}) };
 }

@@ -1,8 +1,8 @@
 // The ten snapshots, and their index in the database.
 import { surplusSnapshots } from '@/redux/model/formats/snapshots';
 import { isLogUnreadable, problemOf, UserError } from '@/redux/model/problems/errors';
-import { listSaved, SNAPSHOTS } from './shelves';
-import { removeFile, selectContent, writeSnapshot } from './snapshotFiles';
+import { listSaved, nextSerial, removeFile, SNAPSHOTS } from './shelves';
+import { selectContent, writeSnapshot } from './snapshotFiles';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Device } from '@/redux/device/device' */
@@ -33,7 +33,8 @@ export async function takeSnapshot(sql, reason, context) {
   let snapshot;
   try {
     const idOf = async () => context.device.newId();
-    snapshot = /** @type {Snapshot} */ (await writeSnapshot(content, { reason, idOf }, context));
+    const serial = await nextSerial(context.device);
+    snapshot = /** @type {Snapshot} */ (await writeSnapshot(content, { serial, reason, idOf }, context));
     await indexSnapshot(sql, snapshot);
     return snapshot;
   } catch (error) {
@@ -55,6 +56,6 @@ export async function pruneSnapshots(sql, device) {
     for (const kept of await listSaved(device, SNAPSHOTS)) if (!indexed.delete(kept.id)) await indexSnapshot(sql, kept);
     for (const id of indexed) await sql.run('DELETE FROM snapshots WHERE id = ?', [id]);
   } catch {
-    // A spare snapshot harms nothing, and an error here would read as a failed import.
+    // One snapshot too many does no harm, and an error here would make a finished import look failed.
   }
 }

@@ -3,8 +3,7 @@ import { snapshotExportName } from '@/redux/model/formats/exportName';
 import { UserError } from '@/redux/model/problems/errors';
 import { eachPiece } from '@/redux/model/values/byteFile';
 import { contextOf } from '@/redux/transfer/job/jobContext';
-import { listSaved, SNAPSHOTS } from './shelves';
-import { readSnapshot } from './snapshotFiles';
+import { listSaved, listWithSizes, readSnapshot, removeFile, SNAPSHOTS } from './shelves';
 import { pruneSnapshots, takeSnapshot } from './snapshotIndex';
 
 /** @import { Snapshot } from '@/redux/model/formats/snapshots' */
@@ -40,8 +39,21 @@ export const exportSnapshot =
     );
   };
 
-/** @returns {Thunk<Promise<Snapshot[]>>} */
+/**
+ * It works on a full disk, and without the database.
+ * @param {Snapshot} snapshot
+ * @returns {Thunk<Promise<void>>}
+ */
+export const deleteSnapshot =
+  (snapshot) =>
+  async (dispatch, _getState, { database, device }) => {
+    await removeFile(device, snapshot);
+    await database.enqueue((sql) => pruneSnapshots(sql, device)).catch(() => {});
+    dispatch(api.util.invalidateTags(['recovery']));
+  };
+
+/** @returns {Thunk<Promise<(Snapshot & { size: number })[]>>} */
 export const findSnapshots =
   () =>
   (_dispatch, _getState, { device }) =>
-    listSaved(device, SNAPSHOTS);
+    listWithSizes(device, SNAPSHOTS);

@@ -1,0 +1,50 @@
+// On a full disk, old snapshots and copies give way to what the user saves.
+import { t } from '@lingui/core/macro';
+
+import { api } from '@/redux/api';
+import { toastShown } from '@/redux/app/toastSlice';
+import { SCRATCH_FOLDER } from '@/redux/device/scratchFolder';
+import { formatInstant } from '@/redux/model/display/dateText';
+import { isAutomatic, nextToGiveWay } from '@/redux/model/formats/snapshots';
+import { problemOf } from '@/redux/model/problems/errors';
+import { COPIES, listSaved, removeFile, SNAPSHOTS } from './shelves';
+
+/** @import { Device } from '@/redux/device/device' */
+
+/** More than any save of a shot needs, with SQLite's journal. */
+const TRIAL_BYTES = 1_000_000;
+
+/**
+ * Writes a file that is not kept. SQLite's error is no proof: it may be a fault of the storage, or a very large change.
+ * @param {Device} device
+ */
+const isDiskFull = ({ files }) =>
+  files
+    .stream(SCRATCH_FOLDER, (append) => append(new Uint8Array(TRIAL_BYTES)).then(() => null))
+    .then(
+      () => false,
+      (error) => problemOf(error).code === 'diskFull',
+    );
+
+/**
+ * Deletes one file if the disk is full, and tells the user.
+ * @returns {import('@/redux/store').Thunk<Promise<boolean>>} Whether it did.
+ */
+export const makeRoom =
+  () =>
+  async (dispatch, getState, { device }) => {
+    const oldest = nextToGiveWay(await listSaved(device, SNAPSHOTS, COPIES));
+    if (!oldest || !(await isDiskFull(device))) return false;
+    await removeFile(device, oldest);
+    const { preferences, today } = getState();
+    const when = formatInstant(oldest.createdAt, { ...preferences, today });
+    dispatch(
+      toastShown(
+        isAutomatic(oldest)
+          ? t`The device is out of storage space. To make room, the oldest automatic copy was deleted: ${when}`
+          : t`The device is out of storage space. To make room, the oldest snapshot was deleted: ${when}`,
+      ),
+    );
+    dispatch(api.util.invalidateTags(['copies']));
+    return true;
+  };
