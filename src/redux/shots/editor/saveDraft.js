@@ -71,7 +71,7 @@ export const saveDraft =
     if (question) return question;
 
     const how = { changedKeys, replacesBest: settled.includes('best') };
-    const outcome = await database.enqueue(async (sql) => {
+    const outcome = await database.save(async (sql) => {
       if (editorOf(getState()).isClosed) return 'saved';
       const written = await transaction(sql, () => writeDraft(sql, editor, record, how));
       // Within this job, or the next one in the queue could store the draft again.
