@@ -20,3 +20,6 @@ export const anEvent = (values) =>
     updatedAt: AT,
     ...values,
   });
+
+/** A record without the times at which it was made and changed. */
+export const contentOf = ({ createdAt, updatedAt, fieldTimes, ...content }) => content;

@@ -1,19 +1,25 @@
-// The changes that a user can make to many records at once. Call each within a transaction.
+// The changes that can be undone: deletions, merges of items, and changes to many records at once.
+// Call each within a transaction.
 import pick from 'lodash/pick';
 
-import { findRecord, selectNamedShots, selectRecords } from '@/redux/database/tables';
+import { findRecord, selectNamedShots, selectRecords, selectReferrers } from '@/redux/database/tables';
 import { whereOf } from '@/redux/history/filterSql';
+import { writeItemDraft } from '@/redux/library/itemDrafts';
 import { nameBags } from '@/redux/model/display/itemText';
 import { UserError } from '@/redux/model/problems/errors';
-import { gainsFrom, joinedNotes } from '@/redux/model/records/edits';
+import { withChanges, withConsequences } from '@/redux/model/records/edits';
+import { timesOf } from '@/redux/model/records/fieldTimes';
+import { withGains } from '@/redux/model/records/gains';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { referencesTo } from '@/redux/model/records/kinds';
+import { withItemsOf } from '@/redux/model/records/merges';
+import { joinNotes } from '@/redux/model/records/noteEdits';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
-import { addStep, beginChange } from './journalSql';
-import { decideMerge } from './mergedItemsSql';
+import { beginChange, idsOf } from './journalSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
-/** @import { LibraryKind } from '@/redux/model/records/records' */
+/** @import { Library, LibraryKind } from '@/redux/model/records/records' */
 
 /**
  * Shots by their ids or, with a filter, all that match it but those ids.
@@ -32,9 +38,6 @@ async function selectChosen(sql, { ids, filter }) {
   return sql.all(`SELECT id, beanId, isPersonalBest FROM shots ${where}`, params);
 }
 
-/** @param {{ id: string }[]} records */
-const idsOf = (records) => records.map(({ id }) => id);
-
 /**
  * @param {Sql} sql
  * @param {Selection} selection
@@ -47,7 +50,7 @@ export const selectChosenBests = async (sql, selection) =>
 
 /**
  * An item, and a name that tells it from other bags.
- * @template {LibraryKind} Kind
+ * @template {keyof Library} Kind
  * @param {Sql} sql
  * @param {Kind} kind
  * @param {string} id
@@ -67,8 +70,25 @@ export async function deleteShots(sql, selection) {
   const shots = await selectChosen(sql, selection);
   const [only] = shots.length === 1 ? await selectNamedShots(sql, 'WHERE id = ?', idsOf(shots)) : [];
   const shot = only && pick(only, 'beanName', 'pulledAt', 'utcOffsetMinutes', 'doseG', 'yieldG');
-  const { change, edit } = await beginChange(sql, { did: 'delete', count: shots.length, shot });
-  await edit('shots', idsOf(shots), () => null);
+  const { change, remove } = await beginChange(sql, { did: 'delete', count: shots.length, shot });
+  await remove('shots', idsOf(shots));
+  return change;
+}
+
+/**
+ * Deletes a bean, a piece of equipment or an event, unless shots use it.
+ * @param {Sql} sql
+ * @param {{ kind: keyof Library, id: string }} item
+ */
+export async function deleteItem(sql, { kind, id }) {
+  for (const reference of referencesTo(kind).filter(({ onDelete }) => onDelete === 'refuse')) {
+    if ((await selectReferrers(sql, reference, [id])).length > 0)
+      throw new UserError({ code: 'itemInUse', kind: /** @type {LibraryKind} */ (kind) });
+  }
+  const { name } = await selectItem(sql, kind, id);
+  const { change, remove } = await beginChange(sql, { did: 'deleteItem', count: 1, name });
+  await remove(kind, [id]);
+  await writeItemDraft(sql, id, {});
   return change;
 }
 
@@ -84,10 +104,9 @@ export async function setItems(sql, { selection, ids }) {
   const shots = await selectChosen(sql, selection);
   const { change, edit } = await beginChange(sql, { did: 'set', count: shots.length, items });
   const values = Object.fromEntries(kinds.map((kind) => [REFERENCE_KEYS[kind], ids[kind]]));
-  await edit('shots', idsOf(shots), ({ beanId }) => ({
-    ...values,
-    ...(ids.beans && beanId !== ids.beans && { isPersonalBest: false }),
-  }));
+  await edit('shots', idsOf(shots), (shot) =>
+    withChanges(shot, { ...values, ...(ids.beans && shot.beanId !== ids.beans && { isPersonalBest: false }) }),
+  );
   return change;
 }
 
@@ -98,7 +117,7 @@ export async function setItems(sql, { selection, ids }) {
 export async function archiveItems(sql, { kind, ids, archived }) {
   const { name } = await selectItem(sql, kind, ids[0]);
   const { change, edit } = await beginChange(sql, { did: archived ? 'archive' : 'restore', count: ids.length, name });
-  await edit(kind, ids, () => ({ archived }));
+  await edit(kind, ids, (item) => withChanges(item, { archived }));
   return change;
 }
 
@@ -109,38 +128,28 @@ export async function archiveItems(sql, { kind, ids, archived }) {
  */
 export async function mergeItems(sql, { kind, sourceId, targetId, bestId }) {
   const [source, target] = [await selectItem(sql, kind, sourceId), await selectItem(sql, kind, targetId)];
-  if (!joinedNotes(source.item, target.item).fit) throw new UserError({ code: 'notesDoNotFit' });
-  const key = REFERENCE_KEYS[kind];
-  const shots = await sql.all(`SELECT id FROM shots WHERE ${key} = ?`, [sourceId]);
-  const { change, edit } = await beginChange(sql, {
+  if (!joinNotes(target.item.notes, source.item.notes).fit) throw new UserError({ code: 'notesDoNotFit' });
+  const { change, edit, remove } = await beginChange(sql, {
     did: 'merge',
-    count: shots.length,
+    count: 1,
     name: source.name,
     into: target.name,
   });
+  await edit(kind, [targetId], (item) => withGains(kind, source.item, item));
+  const bests = await sql.all('SELECT id FROM shots WHERE beanId IN (?, ?) AND isPersonalBest = 1', [
+    sourceId,
+    targetId,
+  ]);
+  if (bests.length > 1)
+    await edit('shots', idsOf(bests), (shot) => withChanges(shot, { isPersonalBest: shot.id === bestId }));
 
-  await edit(kind, [targetId], () => gainsFrom(kind, source.item, target.item));
-  if (kind === 'beans') {
-    const bests = await sql.all('SELECT id FROM shots WHERE beanId IN (?, ?) AND isPersonalBest = 1', [
-      sourceId,
-      targetId,
-    ]);
-    if (bests.length > 1) await edit('shots', idsOf(bests), ({ id }) => ({ isPersonalBest: id === bestId }));
-    await edit('beans', idsOf(await sql.all('SELECT id FROM beans WHERE previousBagId = ?', [sourceId])), () => ({
-      previousBagId: targetId,
-    }));
+  /** @type {import('@/redux/model/records/merges').ItemIdOf} */
+  const follow = (entity, id) => (entity === kind && id === sourceId ? targetId : id);
+  for (const reference of referencesTo(kind)) {
+    await edit(reference.from, await selectReferrers(sql, reference, [sourceId]), (record) =>
+      withConsequences(record, withItemsOf(record, follow)),
+    );
   }
-  await edit('shots', idsOf(shots), () => ({ [key]: targetId }));
-  if (kind !== 'beans')
-    await edit('events', idsOf(await sql.all(`SELECT id FROM events WHERE ${key} = ?`, [sourceId])), () => ({
-      [key]: targetId,
-    }));
-  await edit(kind, [sourceId], () => null);
-  await addStep(
-    sql,
-    change.id,
-    'merged_items',
-    await decideMerge(sql, { entity: kind, id: sourceId, intoId: targetId }),
-  );
+  await remove(kind, [sourceId], { intoId: targetId, fieldTimes: timesOf(source.item) });
   return change;
 }

@@ -23,7 +23,8 @@ const LOG = seededLog({ shots: 60, beans: 4 });
 LOG.events = [anEvent({ basketId: LOG.baskets[0].id })];
 const [FIRST, SECOND] = LOG.beans;
 const bestOf = ({ shots }, { id }) => shots.find((shot) => shot.beanId === id && shot.isPersonalBest);
-const contentOf = (records) => mapValues(records, (list) => list.map((record) => omit(record, 'updatedAt')));
+const contentOf = (records) =>
+  mapValues(records, (list) => list.map((record) => omit(record, 'updatedAt', 'fieldTimes')));
 const ofBean = ({ id }) => ({ ids: [], filter: { ...NO_FILTER, beanId: id } });
 
 const CHANGES = {

@@ -1,5 +1,5 @@
 import { api, read, write } from '@/redux/api';
-import { archiveItems, deleteShots, mergeItems, selectChosenBests, setItems } from './changeSql';
+import { archiveItems, deleteItem, deleteShots, mergeItems, selectChosenBests, setItems } from './changeSql';
 import { selectChanges } from './journalSql';
 
 const everything = /** @type {const} */ (['log', 'library']);
@@ -9,6 +9,7 @@ export const changesApi = api.injectEndpoints({
     changes: build.query({ queryFn: read((sql, /** @type {void} */ _) => selectChanges(sql)), providesTags: ['log'] }),
     chosenBests: build.query({ queryFn: read(selectChosenBests), providesTags: ['log'], keepUnusedDataFor: 0 }),
     deleteShots: build.mutation({ queryFn: write(deleteShots), invalidatesTags: ['log'] }),
+    deleteItem: build.mutation({ queryFn: write(deleteItem), invalidatesTags: everything }),
     setItems: build.mutation({ queryFn: write(setItems), invalidatesTags: ['log'] }),
     archiveItems: build.mutation({ queryFn: write(archiveItems), invalidatesTags: everything }),
     mergeItems: build.mutation({ queryFn: write(mergeItems), invalidatesTags: everything }),

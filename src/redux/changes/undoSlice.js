@@ -9,16 +9,17 @@ import { undoChange } from './undoSql';
 
 /** @import { Thunk } from '@/redux/store' */
 /** @import { Change } from './journalSql' */
-/** @import { Losses } from './undoSql' */
+/** @import { Undone } from './undoSql' */
 
-const { deleteShots, setItems, archiveItems, mergeItems } = changesApi.endpoints;
+const { deleteShots, deleteItem, setItems, archiveItems, mergeItems } = changesApi.endpoints;
 
 /** The changes that the Undo bar offers, the last one last. Recovery offers them for longer. */
 export const undoSlice = createSlice({
   name: 'undoable',
   initialState: /** @type {Change[]} */ ([]),
   reducers: {
-    undone: (changes, /** @type {{ payload: number }} */ { payload }) => changes.filter(({ id }) => id !== payload),
+    undone: (changes, /** @type {{ payload: number[] }} */ { payload }) =>
+      changes.filter(({ id }) => !payload.includes(id)),
     undoDismissed: () => [],
   },
   extraReducers: (builder) => {
@@ -26,6 +27,7 @@ export const undoSlice = createSlice({
     builder.addMatcher(
       isAnyOf(
         deleteShots.matchFulfilled,
+        deleteItem.matchFulfilled,
         setItems.matchFulfilled,
         archiveItems.matchFulfilled,
         mergeItems.matchFulfilled,
@@ -37,13 +39,14 @@ export const undoSlice = createSlice({
 
 export const { undoDismissed } = undoSlice.actions;
 
-/** @param {Losses} losses */
-const describeLosses = ({ kinds, marks }) =>
+/** What an Undo did beyond putting things back. @param {Undone} undone */
+const describeUndone = ({ deletions, blanked, marksLost }) =>
   [
-    kinds.has('machines') && t`A machine has been deleted since, so that field is blank.`,
-    kinds.has('grinders') && t`A grinder has been deleted since, so that field is blank.`,
-    kinds.has('baskets') && t`A basket has been deleted since, so that field is blank.`,
-    marks > 0 && t`A personal best that was marked since keeps its mark.`,
+    ...deletions.map(({ summary }) => 'name' in summary && t`${{ name: summary.name }} is back too.`),
+    blanked.has('machines') && t`A machine has been deleted since, so that field is blank.`,
+    blanked.has('grinders') && t`A grinder has been deleted since, so that field is blank.`,
+    blanked.has('baskets') && t`A basket has been deleted since, so that field is blank.`,
+    marksLost > 0 && t`A personal best that was marked since keeps its mark.`,
   ].filter(Boolean);
 
 /**
@@ -54,8 +57,9 @@ const describeLosses = ({ kinds, marks }) =>
 export const undo =
   (changeId) =>
   async (dispatch, _getState, { database }) => {
-    const losses = describeLosses(await database.write((sql) => undoChange(sql, changeId)));
-    dispatch(undoSlice.actions.undone(changeId));
+    const undone = await database.write((sql) => undoChange(sql, changeId));
+    dispatch(undoSlice.actions.undone([changeId, ...undone.deletions.map(({ id }) => id)]));
     dispatch(api.util.invalidateTags(['log', 'library']));
-    if (losses.length > 0) dispatch(toastShown([t`Undone.`, ...losses].join(' ')));
+    const remarks = describeUndone(undone);
+    if (remarks.length > 0) dispatch(toastShown([t`Undone.`, ...remarks].join(' ')));
   };

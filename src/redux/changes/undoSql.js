@@ -1,22 +1,27 @@
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 
-import { selectRecords, upsertRecords } from '@/redux/database/tables';
+import { AMONG_IDS, selectSome, upsertRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
-import { withBulkChanges } from '@/redux/model/records/edits';
-import { blankRecord } from '@/redux/model/records/fields';
-import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
-import { AMONG_IDS } from './journalSql';
-import { decideMerge } from './mergedItemsSql';
-import { refuseIfBuiltOn } from './undoOrderSql';
+import { withChanges, withConsequences } from '@/redux/model/records/edits';
+import { blankRecord, FIELD } from '@/redux/model/records/fields';
+import { isNeeded, referencesFrom } from '@/redux/model/records/kinds';
+import { withItemsOf } from '@/redux/model/records/merges';
+import { mergeVersions } from '@/redux/model/records/mergeVersions';
+import { byId } from '@/redux/model/values/ids';
+import { markDeletions, selectFollower } from './deletionsSql';
+import { idsOf } from './journalSql';
+import { idOf, selectDeletionsInTheWay } from './undoOrderSql';
 
 /** @import { Sql } from '@/redux/database/database' */
-/** @import { Entity, LibraryKind, Shot } from '@/redux/model/records/records' */
-/** @import { Edit } from './journalSql' */
+/** @import { Entity } from '@/redux/model/records/records' */
+/** @import { Change, Edit } from './journalSql' */
 
 /**
- * What Undo could not put back as it was.
- * @typedef {{ kinds: Set<LibraryKind>, marks: number }} Losses `kinds` of item have been deleted since.
+ * @typedef {object} Undone
+ * @property {Pick<Change, 'id' | 'summary'>[]} deletions The later ones that were undone too, since their items were needed.
+ * @property {Set<Entity>} blanked Kinds of which an item is gone for good, so that its field is blank.
+ * @property {number} marksLost Shots that come back without their mark, since another has it by now.
  */
 
 /**
@@ -26,80 +31,92 @@ import { refuseIfBuiltOn } from './undoOrderSql';
  * @returns {Promise<any[]>} The records as they were, but for fields that have been changed again.
  */
 async function selectReverted(sql, entity, edits) {
-  const ids = edits.map((edit) => ('deleted' in edit ? edit.deleted.id : edit.id));
-  const stored = new Map(
-    (await selectRecords(sql, entity, AMONG_IDS, [JSON.stringify(ids)])).map((record) => [record.id, record]),
-  );
+  const stored = byId(await selectSome(sql, entity, edits.map(idOf)));
   return edits.flatMap((edit) => {
+    const record = /** @type {any} */ (stored.get(idOf(edit)));
     if ('deleted' in edit) {
-      // A file may have brought it back, without what was added to it here. A field that is new since then is blank.
-      const isNewer = (stored.get(edit.deleted.id)?.updatedAt ?? '') > edit.deleted.updatedAt;
-      return isNewer ? [] : [blankRecord(entity, edit.deleted)];
+      // A field that the app has gained since is blank. A file may have brought back another version meanwhile.
+      const deleted = blankRecord(entity, edit.deleted);
+      return record ? mergeVersions(entity, record, deleted).merged : deleted;
     }
-    const record = /** @type {any} */ (stored.get(edit.id));
-    return record
-      ? [
-          withBulkChanges(
-            record,
-            pickBy(edit.from, (_, key) => record[key] === edit.to[key]),
-          ),
-        ]
-      : [];
+    const stillAsLeft = pickBy(edit.from, (_, key) => record?.[key] === edit.to[key]);
+    return record ? withChanges(record, stillAsLeft) : [];
   });
 }
 
 /**
- * Makes shots fit the log as it is now. A best that was marked in the meantime keeps its mark.
+ * An item that the records name may have been merged by an import since, or deleted by a release that kept no Undo for it.
  * @param {Sql} sql
- * @param {Shot[]} shots Changed in place.
- * @param {Losses} losses
+ * @param {Entity} entity
+ * @param {any[]} reverted
+ * @param {Undone} undone
  */
-async function fitShots(sql, shots, losses) {
-  for (const kind of LIBRARY_KINDS) {
-    const key = REFERENCE_KEYS[kind];
-    const known = new Set((await sql.all(`SELECT id FROM ${kind}`)).map(({ id }) => id));
-    for (const shot of shots.filter((each) => each[key] !== null && !known.has(each[key]))) {
-      if (key === 'beanId') throw new UserError({ code: 'beanOfShotGone' });
-      shot[key] = null;
-      losses.kinds.add(kind);
-    }
+async function withKnownReferences(sql, entity, reverted, undone) {
+  const follow = await selectFollower(sql);
+  let records = reverted.map((record) => withConsequences(record, withItemsOf(record, follow)));
+  for (const reference of referencesFrom(entity)) {
+    const { key, to } = reference;
+    const named = JSON.stringify([...new Set(records.map((record) => record[key]))]);
+    const known = new Set([
+      null,
+      ...idsOf(records),
+      ...idsOf(await sql.all(`SELECT id FROM ${to} ${AMONG_IDS}`, [named])),
+    ]);
+    if (records.every((record) => known.has(record[key]))) continue;
+    if (FIELD[/** @type {keyof typeof FIELD} */ (key)].required) throw new UserError({ code: 'ownerGone' });
+    if (isNeeded(reference)) undone.blanked.add(to);
+    records = records.map((record) => (known.has(record[key]) ? record : withConsequences(record, { [key]: null })));
   }
-  const ids = new Set(shots.map(({ id }) => id));
+  return records;
+}
+
+/**
+ * A best that was marked in the meantime keeps its mark.
+ * @param {Sql} sql
+ * @param {any[]} records
+ * @param {Undone} undone
+ */
+async function withFreeMarks(sql, records, undone) {
+  if (!records.some(({ isPersonalBest }) => isPersonalBest)) return records;
+  const ids = new Set(idsOf(records));
   const bests = await sql.all('SELECT id, beanId FROM shots WHERE isPersonalBest = 1');
   const taken = new Set(bests.filter(({ id }) => !ids.has(id)).map(({ beanId }) => beanId));
-  for (const shot of shots.filter(({ isPersonalBest }) => isPersonalBest)) {
-    shot.isPersonalBest = !taken.has(shot.beanId);
-    losses.marks += Number(!shot.isPersonalBest);
+  const settled = records.map((shot) => {
+    if (!shot.isPersonalBest) return shot;
+    const isFree = !taken.has(shot.beanId);
     taken.add(shot.beanId);
-  }
+    undone.marksLost += Number(!isFree);
+    return withChanges(shot, { isPersonalBest: isFree });
+  });
+  // A bean has one best at every moment, so marks are taken off before they are put on.
+  return sortBy(settled, 'isPersonalBest');
 }
 
 /**
  * Call it within a transaction.
  * @param {Sql} sql
  * @param {number} changeId
- * @returns {Promise<Losses>}
+ * @param {Undone} [undone]
+ * @returns {Promise<Undone>}
  */
-export async function undoChange(sql, changeId) {
-  await refuseIfBuiltOn(sql, changeId);
-  /** @type {Losses} */
-  const losses = { kinds: new Set(), marks: 0 };
-  for (const { step } of await sql.all(
-    'SELECT rowid AS step FROM change_steps WHERE changeId = ? ORDER BY rowid DESC',
-    [changeId],
-  )) {
-    const { entity, edits } = await sql.one('SELECT entity, edits FROM change_steps WHERE rowid = ?', [step]);
-    if (entity === 'merged_items') {
-      await decideMerge(sql, JSON.parse(edits));
-      continue;
-    }
-    const records = await selectReverted(sql, entity, JSON.parse(edits));
-    if (entity === 'shots') await fitShots(sql, records, losses);
-    // A bean has one best at every moment, so marks are taken off before they are put on.
-    await upsertRecords(sql, entity, sortBy(records, 'isPersonalBest'));
+export async function undoChange(sql, changeId, undone = { deletions: [], blanked: new Set(), marksLost: 0 }) {
+  for (let [deletion] = await selectDeletionsInTheWay(sql, changeId); deletion;) {
+    await undoChange(sql, deletion.id, undone);
+    undone.deletions.push(deletion);
+    [deletion] = await selectDeletionsInTheWay(sql, changeId);
   }
-  await sql.run('UPDATE beans SET previousBagId = NULL WHERE previousBagId NOT IN (SELECT id FROM beans)');
+  const steps = await sql.all('SELECT rowid AS step FROM change_steps WHERE changeId = ? ORDER BY rowid DESC', [
+    changeId,
+  ]);
+  for (const { step } of steps) {
+    const { entity, edits: json } = await sql.one('SELECT entity, edits FROM change_steps WHERE rowid = ?', [step]);
+    /** @type {Edit[]} */
+    const edits = JSON.parse(json);
+    await markDeletions(sql, entity, edits.filter((edit) => 'deleted' in edit).map(idOf), { isUndone: true });
+    const records = await withKnownReferences(sql, entity, await selectReverted(sql, entity, edits), undone);
+    await upsertRecords(sql, entity, await withFreeMarks(sql, records, undone));
+  }
   if ((await sql.run('DELETE FROM changes WHERE id = ?', [changeId])).changes === 0)
     throw new UserError({ code: 'changeGone' });
-  return losses;
+  return undone;
 }

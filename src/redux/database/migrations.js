@@ -174,4 +174,32 @@ export const MIGRATIONS = [
   -- The means of all shots read this, a ninth of the table's size.
   CREATE INDEX shots_with_recipe ON shots (serial, doseG, yieldG, timeS);
   `,
+  `
+  ALTER TABLE beans ADD COLUMN fieldTimes TEXT;
+  ALTER TABLE machines ADD COLUMN fieldTimes TEXT;
+  ALTER TABLE grinders ADD COLUMN fieldTimes TEXT;
+  ALTER TABLE baskets ADD COLUMN fieldTimes TEXT;
+  ALTER TABLE shots ADD COLUMN fieldTimes TEXT;
+  ALTER TABLE events ADD COLUMN fieldTimes TEXT;
+
+  CREATE TABLE deletions (
+    entity TEXT NOT NULL,
+    id TEXT NOT NULL,
+    decidedAt TEXT NOT NULL,
+    isUndone INTEGER NOT NULL CHECK (isUndone IN (0, 1)),
+    intoId TEXT,
+    fieldTimes TEXT,
+    UNIQUE (entity, id)
+  ) STRICT;
+  CREATE INDEX merges_among_deletions ON deletions (intoId) WHERE intoId IS NOT NULL;
+  INSERT INTO deletions SELECT entity, id, decidedAt, intoId IS NULL, intoId, NULL FROM merged_items;
+  DROP TABLE merged_items;
+  DELETE FROM change_steps WHERE entity = 'merged_items';
+
+  -- Of the shots that were deleted before, only those among the recent changes are still known.
+  INSERT OR IGNORE INTO deletions
+  SELECT entity, edit.value ->> '$.deleted.id' AS deletedId, createdAt, 0, NULL, NULL
+  FROM change_steps JOIN changes ON changes.id = changeId, json_each(iif(json_valid(edits), edits, '[]')) AS edit
+  WHERE entity = 'shots' AND deletedId NOT NULL AND deletedId NOT IN (SELECT id FROM shots);
+  `,
 ];

@@ -1,25 +1,35 @@
 // Records to rows and back. Columns carry the records' own keys.
-import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
+import { ENTITY_FIELDS, keysOf, storedKeys } from '@/redux/model/records/fields';
 import { LIBRARY_KINDS, NAME_KEYS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { BOUND_ROWS } from './schema';
 import { searchColumnOf } from './searchText';
 
+/** @import { REFERENCES } from '@/redux/model/records/kinds' */
 /** @import { Entity, NamedShot, Records } from '@/redux/model/records/records' */
 /** @import { Params, Sql } from './database' */
 
 /**
- * @param {Entity} entity
- * @param {string[]} [keys]
+ * Columns that are worked out whenever a record is written.
+ * @type {Partial<Record<Entity, Record<string, (record: any) => string>>>}
  */
-const columnsOf = (entity, keys = keysOf(ENTITY_FIELDS[entity])) => keys.map((key) => `${entity}.${key}`).join(', ');
+const DERIVED_COLUMNS = { shots: { searchText: searchColumnOf } };
+
+export const AMONG_IDS = 'WHERE id IN (SELECT value FROM json_each(?))';
+
+/** Field times that damage has garbled count as none. @param {string} key */
+const columnOf = (key) => (key === 'fieldTimes' ? `iif(json_valid(${key}), ${key}, NULL) AS ${key}` : key);
 
 /**
  * @param {Entity} entity
  * @param {any[]} rows
  */
-function withBooleans(entity, rows) {
+function toRecords(entity, rows) {
   for (const { key } of ENTITY_FIELDS[entity].filter(({ kind }) => kind === 'flag')) {
     for (const row of rows) row[key] = row[key] === 1;
+  }
+  for (const row of rows) {
+    if (row.fieldTimes) row.fieldTimes = JSON.parse(row.fieldTimes);
+    else delete row.fieldTimes;
   }
   return rows;
 }
@@ -33,8 +43,28 @@ function withBooleans(entity, rows) {
  * @param {string[]} [keys] For a database that is not migrated yet, those that it has.
  * @returns {Promise<Records[E][]>}
  */
-export const selectRecords = async (sql, entity, clauses = '', params = [], keys = undefined) =>
-  withBooleans(entity, await sql.all(`SELECT ${columnsOf(entity, keys)} FROM ${entity} ${clauses}`, params));
+export const selectRecords = async (sql, entity, clauses = '', params = [], keys = storedKeys(entity)) =>
+  toRecords(entity, await sql.all(`SELECT ${keys.map(columnOf)} FROM ${entity} ${clauses}`, params));
+
+/**
+ * @template {Entity} E
+ * @param {Sql} sql
+ * @param {E} entity
+ * @param {string[]} ids
+ */
+export const selectSome = (sql, entity, ids) => selectManyRecords(sql, entity, AMONG_IDS, [JSON.stringify(ids)]);
+
+/**
+ * The ids of the records that name one of some others.
+ * @param {Sql} sql
+ * @param {(typeof REFERENCES)[number]} reference
+ * @param {string[]} ids
+ * @returns {Promise<string[]>}
+ */
+export async function selectReferrers(sql, { from, key }, ids) {
+  const query = `SELECT json_group_array(id) AS list FROM ${from} WHERE ${key} IN (SELECT value FROM json_each(?))`;
+  return JSON.parse((await sql.one(query, [JSON.stringify(ids)])).list);
+}
 
 /**
  * SQLite's JSON has 15 digits of a number, where 17 give back exactly any that can be measured. It refuses the
@@ -70,8 +100,8 @@ async function selectAsText(sql, keys, query, params) {
  * For a page of a file.
  * @type {typeof selectRecords}
  */
-export const selectManyRecords = async (sql, entity, clauses, params = [], keys = keysOf(ENTITY_FIELDS[entity])) =>
-  withBooleans(entity, await selectAsText(sql, keys, `SELECT ${keys} FROM ${entity} ${clauses}`, params));
+export const selectManyRecords = async (sql, entity, clauses, params = [], keys = storedKeys(entity)) =>
+  toRecords(entity, await selectAsText(sql, keys, `SELECT ${keys.map(columnOf)} FROM ${entity} ${clauses}`, params));
 
 /**
  * @template {Entity} E
@@ -81,11 +111,14 @@ export const selectManyRecords = async (sql, entity, clauses, params = [], keys 
  * @returns {Promise<Records[E] | undefined>}
  */
 export async function findRecord(sql, entity, id) {
-  const row = id === null ? undefined : await sql.one(`SELECT ${columnsOf(entity)} FROM ${entity} WHERE id = ?`, [id]);
-  return row && withBooleans(entity, [row])[0];
+  const row =
+    id === null
+      ? undefined
+      : await sql.one(`SELECT ${storedKeys(entity).map(columnOf)} FROM ${entity} WHERE id = ?`, [id]);
+  return row && toRecords(entity, [row])[0];
 }
 
-const NAMED_SHOTS = `SELECT ${columnsOf('shots')},
+const NAMED_SHOTS = `SELECT ${keysOf(ENTITY_FIELDS.shots).map((key) => `shots.${key}`)},
   ${LIBRARY_KINDS.map((kind) => `(SELECT name FROM ${kind} WHERE ${kind}.id = ${REFERENCE_KEYS[kind]}) AS ${NAME_KEYS[kind]}`)},
   (SELECT roaster FROM beans WHERE beans.id = beanId) AS roaster,
   (SELECT roastDate FROM beans WHERE beans.id = beanId) AS roastDate,
@@ -103,7 +136,7 @@ export const NEWEST_FIRST = 'ORDER BY pulledAt DESC, createdAt DESC, id DESC';
  * @returns {Promise<NamedShot[]>}
  */
 export const selectNamedShots = async (sql, clauses, params = []) =>
-  withBooleans('shots', await sql.all(`${NAMED_SHOTS} ${clauses}`, params));
+  toRecords('shots', await sql.all(`${NAMED_SHOTS} ${clauses}`, params));
 
 /**
  * @param {Sql} sql
@@ -113,7 +146,7 @@ export const selectNamedShots = async (sql, clauses, params = []) =>
  */
 export async function firstShot(sql, clauses, params) {
   const row = await sql.one(`${NAMED_SHOTS} ${clauses} LIMIT 1`, params);
-  return row ? withBooleans('shots', [row])[0] : null;
+  return row ? toRecords('shots', [row])[0] : null;
 }
 
 /**
@@ -122,7 +155,7 @@ export async function firstShot(sql, clauses, params) {
  */
 export async function selectManyNamedShots(sql, clauses, params = []) {
   const keys = [...keysOf(ENTITY_FIELDS.shots), ...Object.values(NAME_KEYS), 'roaster', 'roastDate'];
-  return withBooleans('shots', await selectAsText(sql, keys, `${NAMED_SHOTS} ${clauses}`, params));
+  return toRecords('shots', await selectAsText(sql, keys, `${NAMED_SHOTS} ${clauses}`, params));
 }
 
 /**
@@ -134,12 +167,12 @@ export async function selectManyNamedShots(sql, clauses, params = []) {
  * @param {Records[E][]} records
  */
 export async function upsertRecords(sql, entity, records) {
-  const keys = keysOf(ENTITY_FIELDS[entity]);
-  const isSearched = entity === 'shots';
-  const columns = isSearched ? [...keys, 'searchText'] : keys;
+  const keys = storedKeys(entity);
+  const derived = Object.entries(DERIVED_COLUMNS[entity] ?? {});
+  const columns = [...keys, ...derived.map(([column]) => column)];
   const rows = records.map((/** @type {Record<string, unknown>} */ record) => {
     const row = keys.map((key) => record[key]);
-    if (isSearched) row.push(searchColumnOf(/** @type {any} */ (record)));
+    for (const [, derive] of derived) row.push(derive(record));
     return row;
   });
   await sql.run(

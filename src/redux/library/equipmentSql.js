@@ -88,13 +88,3 @@ export async function saveEvent(sql, { event, draftId }) {
   await upsertRecords(sql, 'events', [stored ? withChanges(stored, event) : event]);
   return null;
 }
-
-/**
- * @param {Sql} sql
- * @param {string} id
- */
-export async function deleteEvent(sql, id) {
-  await sql.run('DELETE FROM events WHERE id = ?', [id]);
-  await writeItemDraft(sql, id, {});
-  return null;
-}

@@ -6,7 +6,7 @@ import { freshApps } from '@/testing/freshApps';
 import { correctItem, merge } from '@/testing/mergeSteps';
 import { aBean, anEvent, anItem, aShot } from '@/testing/records';
 import { saveEvent, selectEquipmentPage } from './equipmentSql';
-import { deleteItem } from './librarySql';
+import { deleteItem } from '@/redux/changes/changeSql';
 
 const { openApp } = freshApps();
 

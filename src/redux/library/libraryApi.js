@@ -1,7 +1,7 @@
 import { api, read, write } from '@/redux/api';
-import { deleteEvent, saveEvent, selectEquipmentPage } from './equipmentSql';
+import { saveEvent, selectEquipmentPage } from './equipmentSql';
 import { selectItemDraft } from './itemDrafts';
-import { deleteItem, saveItem, selectLibrary, selectUsage } from './librarySql';
+import { saveItem, selectLibrary, selectUsage } from './librarySql';
 
 const invalidatesTags = /** @type {const} */ (['library', 'log']);
 
@@ -16,8 +16,6 @@ export const libraryApi = api.injectEndpoints({
     itemDraft: build.query({ queryFn: read(selectItemDraft), keepUnusedDataFor: 0 }),
     saveItem: build.mutation({ queryFn: write(saveItem), invalidatesTags }),
     saveEvent: build.mutation({ queryFn: write(saveEvent), invalidatesTags }),
-    deleteEvent: build.mutation({ queryFn: write(deleteEvent), invalidatesTags }),
-    deleteItem: build.mutation({ queryFn: write(deleteItem), invalidatesTags }),
   }),
 });
 

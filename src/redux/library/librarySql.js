@@ -2,14 +2,13 @@ import keyBy from 'lodash/keyBy';
 import zipObject from 'lodash/zipObject';
 
 import { findRecord, selectRecords, upsertRecords } from '@/redux/database/tables';
-import { UserError } from '@/redux/model/problems/errors';
+import { withChanges } from '@/redux/model/records/edits';
 import { LIBRARY_LISTS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { nextUpdateTime } from '@/redux/model/values/time';
 import { writeItemDraft } from './itemDrafts';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Library, LibraryKind, Records } from '@/redux/model/records/records' */
-/** @typedef {{ kind: LibraryKind, id: string }} ItemKey */
 
 /**
  * Every bean and piece of equipment, archived ones too, and the equipment's events, newest first.
@@ -45,22 +44,10 @@ export async function selectUsage(sql, kind) {
  */
 export async function saveItem(sql, { kind, item, archiveId, draftId }) {
   const stored = await findRecord(sql, kind, item.id);
-  const updatedAt = nextUpdateTime(stored?.updatedAt);
-  await upsertRecords(sql, kind, [{ ...item, createdAt: stored?.createdAt ?? updatedAt, updatedAt }]);
+  const now = nextUpdateTime();
+  await upsertRecords(sql, kind, [stored ? withChanges(stored, item) : { ...item, createdAt: now, updatedAt: now }]);
   if (draftId) await writeItemDraft(sql, draftId, {});
   const previous = archiveId && (await findRecord(sql, kind, archiveId));
   if (previous) await saveItem(sql, { kind, item: { ...previous, archived: true } });
-  return null;
-}
-
-/**
- * @param {Sql} sql
- * @param {ItemKey} key
- */
-export async function deleteItem(sql, { kind, id }) {
-  const users = await sql.all(`SELECT 1 FROM shots WHERE ${REFERENCE_KEYS[kind]} = ? LIMIT 1`, [id]);
-  if (users.length > 0) throw new UserError({ code: 'itemInUse', kind });
-  await sql.run(`DELETE FROM ${kind} WHERE id = ?`, [id]);
-  await writeItemDraft(sql, id, {});
   return null;
 }

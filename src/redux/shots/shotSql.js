@@ -50,7 +50,7 @@ export async function selectShotDetail(sql, id) {
 
 /**
  * Writes a shot. When it is marked best and its bean has another, nothing is written unless the
- * user has agreed to replace that one. A mark is not an edit, so that shot keeps its update time.
+ * user has agreed to replace that one.
  * @param {Sql} sql
  * @param {Shot} shot
  * @param {boolean | undefined} replacesBest
@@ -60,7 +60,7 @@ async function writeShot(sql, shot, replacesBest) {
   const best = shot.isPersonalBest ? await selectBest(sql, shot.beanId) : null;
   if (best && best.id !== shot.id) {
     if (!replacesBest) return 'bestIsTaken';
-    await upsertRecords(sql, 'shots', [{ ...best, isPersonalBest: false }]);
+    await changeShot(sql, { id: best.id, changes: { isPersonalBest: false } });
   }
   await upsertRecords(sql, 'shots', [shot]);
   return 'saved';
@@ -79,10 +79,12 @@ export async function addShot(sql, { shot, replacesBest }) {
 /**
  * Changes some fields of a stored shot.
  * @param {Sql} sql
- * @param {{ id: string, changes: Partial<Shot>, replacesBest?: boolean }} change
+ * @param {{ id: string, changes: Partial<Shot>, replacesBest?: boolean, noteEdit?: string }} change
+ *   `noteEdit` is one id for all the saves of a note that is saved as it is typed.
+ * @returns {ReturnType<typeof writeShot>}
  */
-export async function changeShot(sql, { id, changes, replacesBest }) {
+export async function changeShot(sql, { id, changes, replacesBest, noteEdit }) {
   const stored = await findRecord(sql, 'shots', id);
   if (!stored) throw new UserError({ code: 'shotGone' });
-  return writeShot(sql, withChanges(stored, changes), replacesBest);
+  return writeShot(sql, withChanges(stored, changes, { noteEdit }), replacesBest);
 }

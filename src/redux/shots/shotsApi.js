@@ -27,11 +27,12 @@ export const readShotAhead = (id) => readAhead(shotsApi.endpoints.shotDetail.ini
  * Stores a note as it is typed. Screens refresh later, on `noteFinished`.
  * @param {string} id
  * @param {string | null} notes
+ * @param {string} noteEdit The same for every keystroke of one visit, so that they count as one edit.
  * @returns {Thunk<Promise<unknown>>}
  */
 export const storeNote =
-  (id, notes) =>
+  (id, notes, noteEdit) =>
   (_dispatch, _getState, { database }) =>
-    database.write((sql) => changeShot(sql, { id, changes: { notes } }));
+    database.write((sql) => changeShot(sql, { id, changes: { notes }, noteEdit }));
 
 export const noteFinished = () => api.util.invalidateTags([...tags]);

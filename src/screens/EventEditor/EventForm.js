@@ -14,6 +14,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useForm } from '@/hooks/useForm';
 import { useItemDraft } from '@/hooks/useItemDraft';
 import { useAppDispatch } from '@/hooks/useStore';
+import { changesApi } from '@/redux/changes/changesApi';
 import { libraryApi } from '@/redux/library/libraryApi';
 import { FIELD } from '@/redux/model/records/fields';
 
@@ -40,7 +41,7 @@ export function EventForm({ title, base, isStored, draft }) {
   const remove = () =>
     run(async () => {
       setAsksToDelete(false);
-      await dispatch(libraryApi.endpoints.deleteEvent.initiate(base.id)).unwrap();
+      await dispatch(changesApi.endpoints.deleteItem.initiate({ kind: 'events', id: base.id })).unwrap();
       guard.leave(goBack);
     });
 

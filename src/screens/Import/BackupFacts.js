@@ -12,7 +12,7 @@ import { formatCount } from '@/redux/model/values/text';
  */
 export function BackupFacts({ backup: { createdAt, schemaVersion, isKnownSchema, checksum }, outcome }) {
   const display = useDisplay();
-  const conflicts = outcome.conflicts.length + outcome.keptNewer + outcome.keptEdits;
+  const conflicts = outcome.conflicts.length + outcome.changedOnBoth + outcome.keptNewer;
   return (
     <Facts
       least={150}

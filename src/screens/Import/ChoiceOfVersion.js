@@ -13,9 +13,11 @@ import { Segments } from '@/components/ui/Segments';
 export function ChoiceOfVersion({ label, offers, answers, onAnswers }) {
   /** @type {{ value: Choice, label: string }[]} */
   const options = [
-    { value: 'local', label: t`Keep mine` },
+    { value: 'local', label: offers[0].topic === 'deleted' ? t`Keep` : t`Keep mine` },
     { value: 'file', label: t`Take the file’s` },
     { value: 'both', label: t`Keep both` },
+    { value: 'join', label: t`Join` },
+    { value: 'delete', label: t`Delete` },
   ];
   const chosen = options.find(({ value }) => offers.every(({ id, choice }) => (answers[id] ?? choice) === value));
   return (

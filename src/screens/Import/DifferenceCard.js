@@ -60,7 +60,7 @@ export function DifferenceCard({ difference, findItem, showsTimes, ...choosing }
           <Footnote text={detail} />
         </View>
         <View style={styles.table}>
-          {!isStacked && (
+          {!isStacked && rows.length > 0 && (
             <View aria-hidden style={styles.pair}>
               {sides().map((side) => (
                 <Text key={side} variant="caption" style={[layout.fill, styles.label]}>

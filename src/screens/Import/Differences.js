@@ -21,7 +21,7 @@ const SHOWN = 3;
 const CELL = { paddingBottom: 8 };
 
 /** @param {Difference} difference */
-const keyOf = ({ entity, record }) => `${entity} ${record.id}`;
+const keyOf = ({ entity, record, offer }) => offer?.id ?? `${entity} ${record.id}`;
 
 /** @param {CardContext & { differences: Difference[] }} props */
 function ChoiceForAll({ differences, answers, onAnswers }) {

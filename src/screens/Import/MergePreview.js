@@ -9,9 +9,10 @@ import { ADD_AGAIN } from '@/redux/model/readers/plan/addAgain';
 import { Differences } from './Differences';
 import { createFindItem } from './differenceText';
 import { FirstShots } from './FirstShots';
-import { describeConflicts, describeFuture, describePutRight, describeQuarantined } from './outcomeText';
+import { describeFuture, describePutRight, describeQuarantined, describeTopics } from './outcomeText';
 import { Remarks } from './Remarks';
 import { Tallies } from './Tallies';
+import { TOPICS } from './topics';
 
 /** @import { Preview } from '@/redux/transfer/import/importThunks' */
 /** @import { Choosing } from './ChoiceOfVersion' */
@@ -23,26 +24,27 @@ import { Tallies } from './Tallies';
 export function MergePreview({ preview, answers, onAnswers }) {
   const { outcome, differences, isOpen } = preview.merge;
   const findItem = useMemo(() => createFindItem(preview), [preview]);
-  // By what holds without an answer, so that a record stays in its place when it gets one.
-  const groups = useMemo(
-    () => groupBy(differences, ({ offer }) => (offer ? (offer.usual ?? 'open') : 'file')),
-    [differences],
-  );
+  const groups = useMemo(() => groupBy(differences, ({ offer }) => offer?.topic ?? 'change'), [differences]);
   const context = { answers, onAnswers, findItem, showsTimes: Boolean(preview.backup) };
   const future = describeFuture(outcome);
+  const lines = describeTopics(outcome);
+  /** @param {boolean} areOpen */
+  const sections = (areOpen) =>
+    Object.entries(TOPICS)
+      .filter(([, topic]) => Boolean(topic.isOpen) === areOpen)
+      .map(([name, { title, line }]) => (
+        <Differences
+          key={name}
+          title={title()}
+          lines={[...(line && groups[name] ? [line()] : []), ...(lines[name] ?? [])]}
+          differences={groups[name] ?? []}
+          {...context}
+        />
+      ));
 
   return (
     <>
-      <Differences
-        title={t`The same, or another?`}
-        lines={
-          groups.open && [
-            t`The file has records that are like yours, but not the same. If one is a correction, choose its version. If it is another record, keep both.`,
-          ]
-        }
-        differences={groups.open ?? []}
-        {...context}
-      />
+      {sections(true)}
       {!isOpen && (
         <>
           {future && <Notice text={future} />}
@@ -62,13 +64,7 @@ export function MergePreview({ preview, answers, onAnswers }) {
               </Card>
             )}
           </Section>
-          <Differences title={t`Changes to your log`} differences={groups.file ?? []} {...context} />
-          <Differences
-            title={t`Conflicts`}
-            lines={describeConflicts(outcome)}
-            differences={groups.local ?? []}
-            {...context}
-          />
+          {sections(false)}
           <Remarks title={t`Left out or changed`} lines={[...describePutRight(outcome), ...preview.notices]} />
           <Remarks title={t`To quarantine`} lines={describeQuarantined(preview.causes)} />
           <FirstShots preview={preview} />

@@ -7,13 +7,14 @@ import { LinkRow } from '@/components/ui/Rows';
 import { openRecovery } from '@/hooks/routes';
 import { totalOf } from '@/redux/model/records/counts';
 import { FileTitle } from './FileTitle';
-import { countsOf, describeConflicts, describeGone, describePutRight } from './outcomeText';
+import { countsOf, describeGone, describePutRight, describeTopics } from './outcomeText';
 import { Remarks } from './Remarks';
 import { Tallies } from './Tallies';
 
 /** @param {{ report: import('./useImport').Report, fileAction: import('react').ReactNode }} props */
 export function ReportStep({ report: { name, mode, outcome, notices }, fileAction }) {
   const quarantined = totalOf(countsOf(outcome, 'quarantined'));
+  const { best, conflict, change, deleted } = describeTopics(outcome);
   return (
     <>
       <Announced text={t`Import complete`}>
@@ -39,10 +40,10 @@ export function ReportStep({ report: { name, mode, outcome, notices }, fileActio
           onPress={openRecovery}
         />
       </Card>
-      <Remarks title={t`Conflicts`} lines={describeConflicts(outcome)} />
+      <Remarks title={t`Conflicts`} lines={[...best, ...conflict]} />
       <Remarks
         title={t`Left out or changed`}
-        lines={[...describeGone(outcome), ...describePutRight(outcome), ...notices]}
+        lines={[...change, ...deleted, ...describeGone(outcome), ...describePutRight(outcome), ...notices]}
       />
     </>
   );

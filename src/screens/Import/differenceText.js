@@ -1,10 +1,12 @@
 // How two versions of a record read side by side.
 import { t } from '@lingui/core/macro';
+import max from 'lodash/max';
 
 import { formatDay, formatWallClock } from '@/redux/model/display/dateText';
-import { formatValue, placesOf } from '@/redux/model/display/format';
+import { formatValue, formatWeights, placesOf } from '@/redux/model/display/format';
 import { describeItem } from '@/redux/model/display/itemText';
 import { ENTITY_FIELDS, FIELD } from '@/redux/model/records/fields';
+import { timeOf } from '@/redux/model/records/fieldTimes';
 import { ENTITY_NAMES, isLibraryKind, LIBRARY_KINDS } from '@/redux/model/records/records';
 import { formatDifference } from '@/redux/model/values/numbers';
 import { joinFacts, MISSING } from '@/redux/model/values/text';
@@ -30,6 +32,9 @@ import { scaleOf } from '@/redux/model/values/units';
 
 /** What a person tells one shot from another by. */
 const TELLING = [FIELD.beanId, FIELD.pulledAt, FIELD.grindSetting, FIELD.doseG, FIELD.yieldG, FIELD.timeS];
+
+/** The topics in which the later change wins. */
+const WITH_TIMES = ['unclear', 'cleared', 'change', 'conflict', 'older'];
 
 /**
  * @param {Preview} preview
@@ -89,33 +94,41 @@ export function describeDifference(
   { entity, local, record, offered, result, offer },
   { display, findItem, showsTimes },
 ) {
-  const versions = [local, { ...record, ...offered }];
+  const topic = offer?.topic;
+  /** The time of the fields that the card is about, in place of that of the whole record. @param {any} version */
+  const timed = (version) => ({ ...version, updatedAt: max(Object.keys(offered).map((key) => timeOf(version, key))) });
+  const versions = [timed(local), { ...timed(record), ...offered }];
   /** @param {Field} field */
   const differs = ({ key }) => key in offered && offered[key] !== local[key];
   /** @param {Field} field */
   const helpsToJudge = (field) =>
     field === FIELD.updatedAt
-      ? showsTimes && offer
-      : offer?.usual === null && TELLING.includes(field) && (local[field.key] ?? record[field.key]) !== null;
+      ? showsTimes && topic && WITH_TIMES.includes(topic)
+      : (topic === 'sameRecord' || topic === 'best') &&
+        TELLING.includes(field) &&
+        (local[field.key] ?? record[field.key]) !== null;
   const rows = ENTITY_FIELDS[entity]
     .filter((field) => differs(field) || helpsToJudge(field))
     .map((field) => {
       const isTaken = result[field.key] !== local[field.key];
-      const isSettled = differs(field) && offer?.choice !== null;
+      const isSettled = differs(field) && offer?.choice !== null && topic !== 'twin';
+      const keepsBoth = offer?.choice === 'both';
       return {
         key: field.key,
-        label: field.label(),
+        label: field === FIELD.updatedAt ? t`Changed` : field.label(),
         texts: formatBoth(field, versions, display, findItem),
         differs: differs(field),
-        holds: [isSettled && !isTaken, isSettled && (isTaken || offer?.choice === 'both')],
+        holds: [isSettled && (!isTaken || keepsBoth), isSettled && (isTaken || keepsBoth)],
       };
     });
-  const isShot = entity === 'shots';
+  const bean = 'beanId' in local && findItem('beans', local.beanId);
   return {
-    title: isShot ? (findItem('beans', local.beanId)?.name ?? MISSING) : local.name,
+    title: local.name ?? (bean ? bean.name : MISSING),
     detail: joinFacts(
       ENTITY_NAMES[entity].title(),
-      isShot ? formatMoment(local) : isLibraryKind(entity) && describeItem(local),
+      'pulledAt' in local && topic !== 'best' && formatMoment(local),
+      topic === 'deleted' && 'doseG' in local && formatWeights(/** @type {any} */ (local), display),
+      isLibraryKind(entity) && describeItem(local),
     ),
     rows,
   };

@@ -1,10 +1,12 @@
 import { plural, t } from '@lingui/core/macro';
+import compact from 'lodash/compact';
+import mapValues from 'lodash/mapValues';
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
 import { formatDay } from '@/redux/model/display/dateText';
 import { describeReasons } from '@/redux/model/problems/problems';
-import { byEntity } from '@/redux/model/records/counts';
+import { byEntity, totalOf } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
 import { countedSentence } from '@/redux/model/values/countOf';
 import { joinFacts } from '@/redux/model/values/text';
@@ -52,24 +54,37 @@ function describeBestConflicts(conflicts, sentence) {
 }
 
 /**
- * A sentence for each kind of conflict. They read the same before and after the import.
+ * Sentences about a merge, by the topic under which the preview shows them. They read the same before and after the import.
  * @param {Outcome} outcome
+ * @returns {Record<string, string[]>}
  */
-export function describeConflicts({ conflicts, keptNewer, keptEdits, unlinkedBags }) {
+export function describeTopics({ conflicts, changedOnBoth, keptNewer, keptEdits, unlinkedBags, deleted, mergedItems }) {
   const [local, inFile] = partition(conflicts, ({ keeps }) => keeps === 'local');
-  return [
-    describeBestConflicts(local, t`The personal best on this device stays, and the file’s shot is stored unmarked.`),
-    describeBestConflicts(inFile, t`The file marks several shots of one bean. The one changed last keeps the mark.`),
-    keptNewer > 0 && countedSentence(keptNewer, 'records', t`The version on this device is newer, and stays.`),
-    keptEdits > 0 &&
-      countedSentence(keptEdits, 'records', t`The file differs, but what may have been edited on this device stays.`),
-    unlinkedBags > 0 &&
-      countedSentence(
-        unlinkedBags,
-        'beans',
-        t`The previous bag is not in the library, so the link to it is left blank.`,
+  /** @param {number} count @param {string} sentence */
+  const ofRecords = (count, sentence) => count > 0 && countedSentence(count, 'records', sentence);
+  const lines = {
+    best: [
+      describeBestConflicts(local, t`The personal best on this device stays, and the file’s shot is stored unmarked.`),
+      describeBestConflicts(inFile, t`The file marks several shots of one bean. The one changed last keeps the mark.`),
+    ],
+    conflict: [
+      ofRecords(
+        changedOnBoth,
+        t`The same field was changed here and in the file. Unless you choose otherwise, the later change stays, and so do both notes.`,
       ),
-  ].filter((line) => line !== false);
+      ofRecords(keptNewer, t`The version on this device is newer, and stays.`),
+      ofRecords(keptEdits, t`The file differs, but what may have been edited on this device stays.`),
+      unlinkedBags > 0 &&
+        countedSentence(
+          unlinkedBags,
+          'beans',
+          t`The previous bag is not in the library, so the link to it is left blank.`,
+        ),
+    ],
+    deleted: [ofRecords(totalOf(deleted), t`Deleted here too. Recovery can undo that.`)],
+    change: mergedItems.map(({ name, into }) => t`${name} is merged into ${into}, as on the other device.`),
+  };
+  return mapValues(lines, compact);
 }
 
 /** @param {Outcome} outcome */

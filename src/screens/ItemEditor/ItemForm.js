@@ -21,6 +21,7 @@ import { useItemDraft } from '@/hooks/useItemDraft';
 import { useAppDispatch } from '@/hooks/useStore';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { toastShown } from '@/redux/app/toastSlice';
+import { changesApi } from '@/redux/changes/changesApi';
 import { libraryApi } from '@/redux/library/libraryApi';
 import { describeItem } from '@/redux/model/display/itemText';
 import { describeUnlikelyValues } from '@/redux/model/display/unlikelyValues';
@@ -75,8 +76,7 @@ export function ItemForm({ title, kind, base, isStored, beans, draft, isForLog }
   const remove = () =>
     run(async () => {
       setAsksToDelete(false);
-      await dispatch(libraryApi.endpoints.deleteItem.initiate({ kind, id: base.id })).unwrap();
-      dispatch(toastShown(t`Deleted: ${{ name: base.name }}`));
+      await dispatch(changesApi.endpoints.deleteItem.initiate({ kind, id: base.id })).unwrap();
       guard.leave(() => router.dismissTo('/library'));
     });
 

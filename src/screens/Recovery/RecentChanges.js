@@ -6,6 +6,7 @@ import { layout } from '@/components/theme/layout';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
+import { useMeaning } from '@/components/ui/lastTap';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -26,6 +27,8 @@ export function RecentChanges() {
   const { run, isBusy } = useAction();
   const [showsAll, setShowsAll] = useState(false);
   const { data: changes, error } = useChangesQuery();
+  // After an Undo, the next change's button moves under the finger.
+  useMeaning(changes?.length);
   if (!changes?.length || error) return null;
   const more = !showsAll && changes.length > SHOWN_AT_FIRST && (
     <Button kind="plain" label={t`Show all ${{ count: changes.length }}`} onPress={() => setShowsAll(true)} />

@@ -9,6 +9,7 @@ import { TextField } from '@/components/fields/TextField';
 import { Button } from '@/components/ui/Button';
 import { FoldedText, isLongText } from '@/components/ui/FoldedText';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { newId } from '@/redux/app/newId';
 import { toastShown } from '@/redux/app/toastSlice';
 import { describeError } from '@/redux/model/problems/errors';
 import { FIELD } from '@/redux/model/records/fields';
@@ -29,6 +30,7 @@ export function NoteField({ shot }) {
   const [typed, setTyped] = useState(/** @type {string | null} */ (null));
   const unsaved = useAppSelector((state) => state.unsavedNotes[shot.id]);
   const [isUnfolded, setUnfolded] = useState(false);
+  const [noteEdit] = useState(() => dispatch(newId()).slice(0, 8));
   const [refresh] = useState(() => debounce(() => dispatch(noteFinished()), REFRESH_MS));
   const onLeave = useEffectEvent(() => {
     refresh.flush();
@@ -45,7 +47,7 @@ export function NoteField({ shot }) {
     const keep = (cause) => dispatch(noteNotSaved({ id: shot.id, text, replaces: shot.notes, cause }));
     const { record, errors } = readForm('shots', shot, { notes: text }, 'C');
     if (!record) return keep(errors.notes);
-    await dispatch(storeNote(shot.id, record.notes)).then(
+    await dispatch(storeNote(shot.id, record.notes, noteEdit)).then(
       () => dispatch(noteSaved(shot.id)),
       (error) => keep(describeError(error)),
     );

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 
-import { gainsFrom } from '@/redux/model/records/edits';
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
+import { detailsLeftBehind, gainsFrom } from '@/redux/model/records/gains';
 import { ENTITY_NAMES, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { countedSentence } from '@/redux/model/values/countOf';
 import { joinFacts } from '@/redux/model/values/text';
@@ -13,7 +13,8 @@ import { joinFacts } from '@/redux/model/values/text';
  * What a change did. It is stored, so a released shape never changes.
  * @typedef {{ did: 'delete', count: number, shot?: Pick<NamedShot, 'beanName' | 'pulledAt' | 'utcOffsetMinutes' | 'doseG' | 'yieldG'> }
  *   | { did: 'set', count: number, items: { kind: LibraryKind, name: string }[] }
- *   | { did: 'archive' | 'restore', count: number, name: string }
+ *   | { did: 'deleteByImport', count: number }
+ *   | { did: 'archive' | 'restore' | 'deleteItem', count: number, name: string }
  *   | { did: 'merge', count: number, name: string, into: string }} ChangeSummary
  */
 
@@ -26,7 +27,10 @@ export function describeChange(summary) {
     const parts = summary.items.map(({ kind, name }) => t`${{ field: ENTITY_NAMES[kind].title() }} set to ${name}`);
     return countedSentence(count, 'shots', joinFacts(...parts));
   }
+  if (summary.did === 'deleteByImport')
+    return plural(count, { one: '# record deleted by an import', other: '# records deleted by an import' });
   const { name } = summary;
+  if (summary.did === 'deleteItem') return t`Deleted: ${name}`;
   if (summary.did === 'merge') return t`${name} merged into ${{ into: summary.into }}`;
   return summary.did === 'archive'
     ? plural(count, { 1: `Archived: ${name}`, one: '# item archived', other: '# items archived' })
@@ -36,17 +40,21 @@ export function describeChange(summary) {
 /**
  * What merging one item into another will do.
  * @param {LibraryKind} kind
- * @param {Record<string, any>} source
- * @param {Record<string, any>} target
+ * @param {any} source
+ * @param {any} target
  * @param {number} shots
  * @param {Display} display
  */
 export function describeMerge(kind, source, target, shots, { bags, events = [] }) {
   const gains = gainsFrom(kind, source, target);
-  const fields = ENTITY_FIELDS[kind]
-    .filter(({ key, kind: type }) => type !== 'flag' && (gains[key] ?? target[key]) !== target[key])
-    .map(({ label }) => label())
-    .join(', ');
+  /** @param {(field: import('@/redux/model/records/fields').Field) => boolean} test */
+  const labelsOf = (test) =>
+    ENTITY_FIELDS[kind]
+      .filter(test)
+      .map(({ label }) => label())
+      .join(', ');
+  const fields = labelsOf(({ key, kind: type }) => type !== 'flag' && (gains[key] ?? target[key]) !== target[key]);
+  const leftBehind = labelsOf(({ key }) => detailsLeftBehind(kind, source, target).includes(key));
   const [name, into] = [source, target].map((item) => (kind === 'beans' && bags?.get(item.id)?.name()) || item.name);
   const hasEvents = kind !== 'beans' && events.some((event) => event[REFERENCE_KEYS[kind]] === source.id);
   return [
@@ -57,6 +65,7 @@ export function describeMerge(kind, source, target, shots, { bags, events = [] }
     hasEvents && t`Its events move too.`,
     target.archived && !gains.archived && t`${into} leaves the archive.`,
     fields && t`${into} gains: ${fields}.`,
+    leftBehind && t`Not carried over from ${name}: ${{ fields: leftBehind }}.`,
     t`This can be undone.`,
   ]
     .filter(Boolean)

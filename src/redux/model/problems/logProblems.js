@@ -39,7 +39,7 @@ export const LOG_PROBLEMS = {
   notesDoNotFit: () =>
     t`The two notes together have more than ${{ most: formatCount(LIMITS.noteLength) }} characters. Shorten one, then merge.`,
   shotGone: () => t`This shot is no longer in the log.`,
-  beanOfShotGone: () => t`A shot cannot come back: its bean was deleted.`,
+  ownerGone: () => t`This cannot be undone, because what it belonged to has been deleted.`,
 
   snapshotNotSaved: () => t`A snapshot could not be saved.`,
   emptySnapshotNotKept: () => t`The log is empty, so its snapshot does not take the place of one that holds records.`,

@@ -3,19 +3,19 @@ import { plural, t } from '@lingui/core/macro';
 
 import { formatCount } from '@/redux/model/values/text';
 
-/** @import { Entity, LibraryKind } from '@/redux/model/records/records' */
+/** @import { Entity } from '@/redux/model/records/records' */
 
 export const QUARANTINE_REASONS = {
   /** @param {{ text: string }} values Release 1.0.0 stored its reasons as sentences. */
   sentence: ({ text }) => text,
-  /** @param {{ kind: LibraryKind }} values */
+  /** @param {{ kind: Entity }} values */
   notInLibrary: ({ kind }) =>
-    ({
+    /** @type {Partial<Record<Entity, string>>} */ ({
       beans: t`Its bean is not in the library.`,
       machines: t`Its machine is not in the library.`,
       grinders: t`Its grinder is not in the library.`,
       baskets: t`Its basket is not in the library.`,
-    })[kind],
+    })[kind] ?? t`The record that it belongs to is not in the log.`,
   /** @param {{ entity: Entity }} values */
   sameId: ({ entity }) =>
     ({

@@ -5,12 +5,12 @@ import truncate from 'lodash/truncate';
 
 import { digestOfJson, SCHEMA_VERSION } from '@/redux/model/formats/backupFormat';
 import { byEntity } from '@/redux/model/records/counts';
-import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
+import { readDeletion, readMergedItem } from '@/redux/model/records/deletions';
+import { storedKeys } from '@/redux/model/records/fields';
 import { DEFAULT_PREFERENCES, readPreferences } from '@/redux/model/records/preferences';
 import { ENTITIES, isOptional } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { fromBackupGroup } from './plan/importEntries';
-import { fromBackupMerge } from './plan/mergedItems';
 
 /** @import { Sha256 } from '@/redux/model/formats/backupFormat' */
 /** @import { Problem } from '@/redux/model/problems/problems' */
@@ -75,9 +75,9 @@ async function describeUnknownKeys(data, pause) {
       for (const key of Object.keys(/** @type {object} */ (object))) if (!known.has(key)) unknown.add(path + key);
     });
   }
-  await look('', [data], [...ENTITIES, 'imported', 'mergedItems', 'preferences']);
+  await look('', [data], [...ENTITIES, 'imported', 'deletions', 'mergedItems', 'preferences']);
   await look('preferences.', [data.preferences], Object.keys(DEFAULT_PREFERENCES));
-  for (const entity of ENTITIES) await look(`${entity}.`, listOf(data[entity]), keysOf(ENTITY_FIELDS[entity]));
+  for (const entity of ENTITIES) await look(`${entity}.`, listOf(data[entity]), storedKeys(entity));
   if (unknown.size === 0) return [];
 
   const named = [...unknown].slice(0, MOST_NAMED_KEYS).map((key) => truncate(key, { length: 50, omission: '…' }));
@@ -119,7 +119,7 @@ export async function readBackup(json, sha256, pause) {
       })),
       notices: await describeUnknownKeys(data, pause),
       importEntries: listOf(data.imported).flatMap(fromBackupGroup),
-      merges: listOf(data.mergedItems).flatMap(fromBackupMerge),
+      deletions: [...listOf(data.deletions).flatMap(readDeletion), ...listOf(data.mergedItems).flatMap(readMergedItem)],
       questions: [],
     },
   };

@@ -39,7 +39,7 @@
  * @property {import('./foreign/libraryMatcher').Matched[]} [matched] The file's items that the library has already.
  * @property {TableFacts} [table] Of another app's spreadsheet.
  * @property {import('./plan/importEntries').ImportEntry[]} [importEntries] A backup's list `imported`.
- * @property {import('@/redux/model/records/merges').ItemMerge[]} [merges] The items that were merged in a backup's log.
+ * @property {import('@/redux/model/records/deletions').Deletion[]} [deletions] What was deleted or merged in a backup's log.
  */
 
 /**

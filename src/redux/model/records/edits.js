@@ -1,71 +1,118 @@
+// The one way to change a stored record: the editors, changes to many records, Undo, "Merge into…" and imports use it.
+import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
-import { LIMITS } from '@/redux/model/values/limits';
-import { isLongerThan } from '@/redux/model/values/text';
 import { nextUpdateTime } from '@/redux/model/values/time';
-import { ENTITY_FIELDS, keysOf } from './fields';
+import { timeKeyOf, timeOf, timesOf, withTimes } from './fieldTimes';
+import { noteEditId, withNoteEdit } from './noteEdits';
 
-/** @import { Entity, LibraryKind, Records } from './records' */
+/** @import { Timed } from './fieldTimes' */
+/** @typedef {Record<string, any>} Values */
+
+const BOOKKEEPING = ['id', 'createdAt', 'updatedAt', 'fieldTimes'];
 
 /**
- * What a change to many records did to one of them.
- * @typedef {{ entity: Entity, id: string, from: Record<string, any>, to: Record<string, any>, madeAt: string }} BulkEdit
+ * The keys of the changes that give a record another value.
+ * @param {Values} record
+ * @param {Values} changes
+ */
+export const changedKeys = (record, changes) =>
+  Object.keys(changes).filter((key) => key in record && !BOOKKEEPING.includes(key) && changes[key] !== record[key]);
+
+/**
+ * Whether two versions of a record agree in every value and every time.
+ * @param {Values} a
+ * @param {Values} b
+ */
+export const isSameVersion = (a, b) =>
+  changedKeys(a, b).length === 0 && BOOKKEEPING.every((key) => isEqual(a[key], b[key]));
+
+/**
+ * @typedef {object} How
+ * @property {string} [at] When the change was made, if not now.
+ * @property {string} [noteEdit] One id for all the saves of a note that is saved as it is typed.
  */
 
 /**
- * A record after a change. A mark of personal best is not an edit, so alone it leaves the update time.
- * @template {Records[Entity]} T
+ * Sets fields, each with a later time than it had, whatever the clock says.
+ * @template {Timed} T
  * @param {T} record
- * @param {Partial<T>} changes
- * @param {(updatedAt: string) => string} [timeAfter]
+ * @param {Values} values
+ * @param {How} [how]
  * @returns {T}
  */
-export function withChanges(record, changes, timeAfter = nextUpdateTime) {
-  const keys = /** @type {(keyof T)[]} */ (Object.keys(changes));
-  const isEdited = keys.some((key) => key !== 'isPersonalBest' && changes[key] !== record[key]);
-  return { ...record, ...changes, ...(isEdited && { updatedAt: timeAfter(record.updatedAt) }) };
+export function withValues(record, values, { at, noteEdit } = {}) {
+  const times = timesOf(record);
+  const changed = { ...times.changed };
+  for (const key in values) changed[timeKeyOf(key)] = nextUpdateTime(timeOf(record, key), at);
+  const noteEdits =
+    'notes' in values
+      ? withNoteEdit(times.noteEdits, noteEdit ?? noteEditId(changed.notes, values.notes))
+      : times.noteEdits;
+  return withTimes({ ...record, ...values }, { ...times, changed, noteEdits });
 }
 
 /**
- * A record after a change to many, or after its Undo. It is only just newer than it was, so in a merge it replaces an
- * untouched copy, and never a rating or a note that another device has added.
- * @template {Records[Entity]} T
+ * A record after a change. Only the fields that get another value get a new time.
+ * @template {Timed} T
  * @param {T} record
  * @param {Partial<T>} changes
+ * @param {How} [how]
+ * @returns {T}
  */
-export const withBulkChanges = (record, changes) =>
-  withChanges(record, changes, (updatedAt) => new Date(Date.parse(updatedAt) + 1).toISOString());
-
-/**
- * The notes of an item once another is merged into it.
- * @param {Record<string, any>} source
- * @param {Record<string, any>} target
- */
-export function joinedNotes(source, target) {
-  // It has them already when the same merge came from another device.
-  const hasNotes = `\n${target.notes ?? ''}\n`.includes(`\n${source.notes}\n`);
-  const notes = [target.notes, !hasNotes && source.notes].filter(Boolean).join('\n');
-  return { notes, fit: !isLongerThan(notes, LIMITS.noteLength) };
+export function withChanges(record, changes, how) {
+  const keys = changedKeys(record, changes);
+  return keys.length > 0 ? withValues(record, pick(changes, keys), how) : record;
 }
 
 /**
- * What an item gains from another that is merged into it: the details that it lacks, and the other's notes.
- * @param {LibraryKind} kind
- * @param {Record<string, any>} source
- * @param {Record<string, any>} target
- * @returns {Record<string, any>}
+ * For a change that only follows from another, as when a shot follows its bean into a merge. Each field keeps its
+ * place in time, so that it never replaces what someone has typed into it on another device.
+ * @template {Timed} T
+ * @param {T} record
+ * @param {Values} changes
+ * @returns {T}
  */
-export function gainsFrom(kind, source, target) {
-  const blanks = keysOf(ENTITY_FIELDS[kind]).filter((key) => target[key] === null && source[key] !== null);
-  const { notes, fit } = joinedNotes(source, target);
-  const gains = {
-    ...pick(source, blanks),
-    ...(notes && fit && { notes }),
-    archived: source.archived && target.archived,
-  };
-  if (kind !== 'beans') return gains;
-  const previousBagId = [target.previousBagId, source.previousBagId].find(
-    (id) => id && id !== source.id && id !== target.id,
+export const withConsequences = (record, changes) =>
+  changedKeys(record, changes).reduce(
+    (result, key) => withValues(result, { [key]: changes[key] }, { at: timeOf(result, key) }),
+    record,
   );
-  return { ...gains, previousBagId: previousBagId ?? null };
+
+/**
+ * The record with some fields as another version has them, and with that version's times for them.
+ * @template {Timed} T
+ * @param {T} record
+ * @param {T} version
+ * @param {string[]} keys
+ * @returns {T}
+ */
+export function withFieldsOf(record, version, keys) {
+  const times = timesOf(record);
+  const changed = { ...times.changed };
+  for (const key of keys) {
+    changed[timeKeyOf(key)] = timeOf(version, key);
+  }
+  const { noteEdits } = keys.includes('notes') ? timesOf(version) : times;
+  return withTimes({ ...record, ...pick(version, keys) }, { ...times, changed, noteEdits });
 }
+
+/**
+ * Notes that another device's value of a field was shown and not taken.
+ * @template {Timed} T
+ * @param {T} record
+ * @param {string} key
+ * @param {string} time That value's.
+ * @returns {T}
+ */
+export function withTurnedDown(record, key, time) {
+  const times = timesOf(record);
+  return withTimes(record, { ...times, turnedDown: { ...times.turnedDown, [key]: time } });
+}
+
+/**
+ * @param {Timed} record
+ * @param {string} key
+ * @param {string} time
+ */
+export const hasTurnedDown = ({ fieldTimes }, key, time) => fieldTimes?.turnedDown?.[key] === time;

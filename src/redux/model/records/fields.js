@@ -1,7 +1,10 @@
 // The one table of fields. Validation, SQL, forms, screens, charts and files all take their fields from it.
 import { t } from '@lingui/core/macro';
+import groupBy from 'lodash/groupBy';
 
 import { extractionOf, ratioOf } from '@/redux/model/values/numbers';
+import { onceForEach } from '@/redux/model/values/onceForEach';
+import { BEST, timeKeyOf } from './fieldTimes';
 
 /** @import { Entity, LibraryKind, Records, Shot } from './records' */
 
@@ -236,6 +239,22 @@ export const ENTITY_FIELDS = {
   ]),
   events: recordOf(['name', 'happenedAt', 'machineId', 'grinderId', 'basketId']),
 };
+
+/** The keys that a stored record can have. @param {Entity} entity @returns {string[]} */
+export const storedKeys = (entity) => [...keysOf(ENTITY_FIELDS[entity]), 'fieldTimes'];
+
+/** The fields that an edit changes. A mark of personal best is not one: it is settled for each bean. */
+export const contentKeys = onceForEach((/** @type {Entity} */ entity) =>
+  storedKeys(entity).filter((key) => !['id', 'createdAt', 'updatedAt', 'fieldTimes', BEST].includes(key)),
+);
+
+/** The same keys, with those together that have one change time. */
+export const timedGroupsOf = onceForEach((/** @type {Entity} */ entity) =>
+  Object.values(groupBy(contentKeys(entity), timeKeyOf)),
+);
+
+/** @param {unknown} value */
+export const isBlank = (value) => value === null || value === undefined || value === false;
 
 /**
  * A copy of one is quicker to make than a record that gets its keys one by one, and takes a sixth of the memory.

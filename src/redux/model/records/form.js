@@ -8,12 +8,13 @@ import { asTyped, parseGrouped, parseNumber } from '@/redux/model/values/numbers
 import { addDays, deviceOffsetAt, fromWallClock, isDay, today, wallClockOf } from '@/redux/model/values/time';
 import { scaleOf } from '@/redux/model/values/units';
 import { describeFault, rangeMessage } from './faults';
-import { DATE_FIELDS, ENTITY_FIELDS, FIELD } from './fields';
+import { FIELD_GROUPS } from './fieldGroups';
+import { DATE_FIELDS, ENTITY_FIELDS } from './fields';
 import { validateRecord } from './validation';
 
 /** @import { TempUnit } from '@/redux/model/values/units' */
 /** @import { Field } from './fields' */
-/** @import { Bean, Entity, Records } from './records' */
+/** @import { Entity, Records } from './records' */
 /** @typedef {Record<string, any>} FormValues Text for typed fields; the stored value for the others. */
 
 /**
@@ -65,13 +66,6 @@ function describeOutOfRange(field, typed, tempUnit) {
   return fitsOther ? t`${message} ${typed} fits ${unit}, which you can choose in Settings.` : message;
 }
 
-/** @param {Bean} bean */
-function thawedDateError({ frozenDate, thawedDate }) {
-  if (!thawedDate) return null;
-  if (!frozenDate) return t`A thawed bag needs the day on which it was frozen.`;
-  return thawedDate < frozenDate ? t`The bag was frozen after that day.` : null;
-}
-
 /**
  * A shot pulled in another zone is edited on that zone's clock.
  * @param {string} wallClock
@@ -118,12 +112,9 @@ export function readForm(entity, base, changes, tempUnit) {
     const dateError = dateErrorOf(field, changes[field.key]);
     if (dateError) errors[field.key] = dateError;
   }
-  const freezeError =
-    (changed.includes(FIELD.frozenDate) || changed.includes(FIELD.thawedDate)) && thawedDateError(valid);
-  if (freezeError) errors.thawedDate ??= freezeError;
-  const isFrozenEarly = valid.frozenDate && valid.frozenDate < (valid.roastDate ?? '');
-  if (isFrozenEarly && (changed.includes(FIELD.frozenDate) || changed.includes(FIELD.roastDate)))
-    errors.frozenDate ??= t`The bag was roasted after that day.`;
+  for (const { keys, at, isBroken, describe } of FIELD_GROUPS.flatMap(({ rules }) => rules)) {
+    if (keys.some((key) => key in read) && isBroken(valid)) errors[at] ??= describe();
+  }
   const record = isEmpty(errors) ? checked.record : undefined;
   for (const field of ENTITY_FIELDS[entity].filter(({ key }) => key in errors)) {
     valid[field.key] = null;

@@ -1,11 +1,12 @@
 // The records that the log stores. Keys are those of the backup file. A missing value is null.
-import { t } from '@lingui/core/macro';
+import { isPaged, KINDS } from './kinds';
 
 /**
  * @typedef {object} Stamps
  * @property {string} id
  * @property {string} createdAt An instant in UTC, as `toISOString` writes it.
- * @property {string} updatedAt
+ * @property {string} updatedAt That of the latest change to any field.
+ * @property {import('./fieldTimes').FieldTimes} [fieldTimes]
  */
 
 /** @typedef {Stamps & { name: string, notes: string | null, archived: boolean }} LibraryItem */
@@ -84,30 +85,19 @@ export const EQUIPMENT_KINDS = /** @type {const} */ (['machines', 'grinders', 'b
 /** @type {LibraryKind[]} */
 export const LIBRARY_KINDS = ['beans', ...EQUIPMENT_KINDS];
 
-/**
- * Each entity comes after those that it refers to.
- * @type {Entity[]}
- */
-export const ENTITIES = [...LIBRARY_KINDS, 'shots', 'events'];
+/** Each comes after those that it refers to. */
+export const ENTITIES = /** @type {Entity[]} */ (Object.keys(KINDS));
 
-/** @type {(keyof Library)[]} */
-export const LIBRARY_LISTS = [...LIBRARY_KINDS, 'events'];
+export const LIBRARY_LISTS = /** @type {(keyof Library)[]} */ (ENTITIES.filter((entity) => !isPaged(entity)));
 
-/** A backup may lack this list, and has it only when it is not empty. @param {Entity} entity */
-export const isOptional = (entity) => entity === 'events';
+/** @param {Entity} entity */
+export const isOptional = (entity) => KINDS[entity].isOptional === true;
 
 /** @param {Entity} entity */
 export const isLibraryKind = (entity) => LIBRARY_KINDS.some((kind) => kind === entity);
 
 /** @type {Record<Entity, { title: () => string, titles: () => string }>} */
-export const ENTITY_NAMES = {
-  beans: { title: () => t`Bean`, titles: () => t`Beans` },
-  machines: { title: () => t`Machine`, titles: () => t`Machines` },
-  grinders: { title: () => t`Grinder`, titles: () => t`Grinders` },
-  baskets: { title: () => t`Basket`, titles: () => t`Baskets` },
-  shots: { title: () => t`Shot`, titles: () => t`Shots` },
-  events: { title: () => t`Event`, titles: () => t`Events` },
-};
+export const ENTITY_NAMES = KINDS;
 
 /** The key by which a shot refers to each kind. */
 export const REFERENCE_KEYS = /** @type {const} */ ({

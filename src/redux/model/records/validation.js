@@ -8,7 +8,8 @@ import { isLongerThan } from '@/redux/model/values/text';
 import { isDay } from '@/redux/model/values/time';
 import { lengthLimitOf } from './faults';
 import { blankRecord, ENTITY_FIELDS } from './fields';
-import { EQUIPMENT_KINDS, REFERENCE_KEYS } from './records';
+import { readFieldTimes } from './fieldTimes';
+import { referencesFrom } from './kinds';
 
 /** @import { Fault } from './faults' */
 /** @import { Field } from './fields' */
@@ -77,6 +78,11 @@ const rulesOf = onceForEach((/** @type {Entity} */ entity) =>
   ENTITY_FIELDS[entity].map((field) => ({ field, schema: schemaOf(field) })),
 );
 
+/** A record that can have one of several owners needs at least one. */
+const ownerKeysOf = onceForEach((/** @type {Entity} */ entity) =>
+  referencesFrom(entity).flatMap(({ key, onDelete }) => (onDelete === 'delete' ? key : [])),
+);
+
 /** @param {string} instant */
 export const inUtc = (instant) =>
   /^.{10}T.{12}Z$/.test(instant)
@@ -109,8 +115,11 @@ export function validateRecord(entity, input) {
     if (result.ok) record[field.key] = field.kind === 'instant' ? inUtc(value) : value;
     else faults.push({ code: /** @type {any} */ (result.issues[0]).message, key: field.key });
   }
-  if (entity === 'events' && faults.length === 0 && !EQUIPMENT_KINDS.some((kind) => record[REFERENCE_KEYS[kind]])) {
-    faults.push({ code: 'noEquipment', key: REFERENCE_KEYS.machines });
+  const owners = ownerKeysOf(entity);
+  if (faults.length === 0 && owners.length > 0 && !owners.some((key) => record[key])) {
+    faults.push({ code: 'noEquipment', key: owners[0] });
   }
+  const fieldTimes = 'fieldTimes' in input && readFieldTimes(input.fieldTimes, String(record.updatedAt));
+  if (fieldTimes) record.fieldTimes = fieldTimes;
   return faults.length > 0 ? { faults } : { record: /** @type {Records[E]} */ (record) };
 }

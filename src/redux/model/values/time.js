@@ -98,12 +98,13 @@ export const addDays = (day, days) => new Date(Date.parse(day) + days * DAY_MS).
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /**
- * The update time for a record changed now. It always moves forward, so that an edit wins a
- * merge even after the clock was set back.
+ * The time of a change. It is always later than the time that it replaces, so that an edit wins a merge even after the
+ * clock was set back.
  * @param {string | null} [previous]
+ * @param {string} [at] When the change was made, if not now.
  */
-export const nextUpdateTime = (previous) =>
-  new Date(Math.max(Date.now(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
+export const nextUpdateTime = (previous, at) =>
+  new Date(Math.max(at ? Date.parse(at) : Date.now(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
 
 /**
  * The device's offsets between two instants, each with the instant from which it holds.

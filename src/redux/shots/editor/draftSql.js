@@ -1,7 +1,7 @@
 // Unsaved shots. They are rows of the log's own database, so a save and the end of its draft are one commit.
 import * as v from '@badrap/valita';
 
-import { selectFollower } from '@/redux/changes/mergedItemsSql';
+import { selectFollower } from '@/redux/changes/deletionsSql';
 import { transaction } from '@/redux/database/database';
 import { findRecord } from '@/redux/database/tables';
 import { withItemsOf } from '@/redux/model/records/merges';

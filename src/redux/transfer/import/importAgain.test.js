@@ -26,6 +26,7 @@ const TIMED = `Date,Bean,Grinder,Dose,Yield,Time,Grind,Notes
 2026-11-15 08:05,Huila,Flat 64,17,35,25,13,milk
 `;
 const DAYS_ONLY = TIMED.replace(/ 0\d:\d\d/g, '');
+const NEW_TIMES = { updatedAt: expect.any(String), fieldTimes: expect.any(Object) };
 const namesOf = async (app, kind = 'beans') => (await app.records())[kind].map(({ name }) => name).sort();
 const openIn = async (app, file) => (await app.preview(file)).merge.differences.filter(({ offer }) => !offer.choice);
 
@@ -53,12 +54,12 @@ describe.each([
     expect(outcome.tallies.shots).toEqual({ added: 0, updated: 1, unchanged: 2, quarantined: 0 });
     expect(differences).toMatchObject([{ local: { id: first[index].id } }]);
     const second = await shotsOf(app);
-    expect(second).toEqual(first.with(index, { ...first[index], ...changes, updatedAt: expect.any(String) }));
+    expect(second).toEqual(first.with(index, { ...first[index], ...changes, ...NEW_TIMES }));
 
     expect((await merge(app, sheet.replace(from, to))).differences).toEqual([]);
     expect(await shotsOf(app)).toEqual(second);
     await merge(app, sheet);
-    expect(await shotsOf(app)).toEqual(first.with(index, { ...first[index], updatedAt: expect.any(String) }));
+    expect(await shotsOf(app)).toEqual(first.with(index, { ...first[index], ...NEW_TIMES }));
   });
 
   test.each([

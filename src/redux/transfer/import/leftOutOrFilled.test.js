@@ -1,6 +1,5 @@
 // What a file does, when it is imported again, with blanks here and with what was deleted here.
-import { deleteShots } from '@/redux/changes/changeSql';
-import { deleteItem } from '@/redux/library/librarySql';
+import { deleteItem, deleteShots } from '@/redux/changes/changeSql';
 import { discardQuarantine } from '@/redux/transfer/quarantine/listSql';
 import { freshApps } from '@/testing/freshApps';
 import { edit, exportCsv, forgetImports, merge, shotsOf, tickingClock } from '@/testing/mergeSteps';

@@ -1,11 +1,12 @@
 // Where "Merge into…" and its Undo meet files, quarantine and another device.
-import { setItems } from '@/redux/changes/changeSql';
+import { deleteItem, setItems } from '@/redux/changes/changeSql';
 import { undo } from '@/redux/changes/undoSlice';
-import { deleteItem } from '@/redux/library/librarySql';
+import { ADD_AGAIN } from '@/redux/model/readers/plan/addAgain';
 import { retryQuarantine } from '@/redux/transfer/quarantine/quarantineThunks';
 import { backupOf } from '@/testing/backupOf';
 import { freshApps } from '@/testing/freshApps';
 import {
+  bestsOf,
   correctItem,
   edit,
   editItem,
@@ -51,12 +52,14 @@ describe('a backup', () => {
     expect(outcome).toMatchObject({ gone: 0, tallies: { beans: { unchanged: 2, leftOut: 1 } } });
   });
 
-  test('brings two merged beans back as one, once that one was deleted', async () => {
+  test('brings two merged beans back as one, when asked, once that one was deleted', async () => {
     const app = await openApp({ beans: [aBean({ id: 'kenia', origin: 'Nyeri' }), aBean({ id: 'kenya' })] });
     const old = await app.backup();
     await mergeInto(app, 'beans', 'kenia', 'kenya');
     await app.database.write((sql) => deleteItem(sql, { kind: 'beans', id: 'kenya' }));
     await merge(app, old);
+    expect(await beansOf(app)).toEqual([]);
+    await merge(app, old, { [ADD_AGAIN]: 'yes' });
     expect((await app.records()).beans).toMatchObject([{ id: 'kenya', origin: 'Nyeri' }]);
   });
 
@@ -82,7 +85,7 @@ describe('a backup', () => {
     ];
     await merge(app, backupOf({ mergedItems: [null, { entity: 'shots', id: 7 }, ...circle] }));
     await merge(app, backupOf(LOG));
-    expect(await beansOfShots(app)).toEqual(['kenia', 'kenia', 'kenya']);
+    expect(await beansOfShots(app)).toEqual(Array(3).fill('kenya'));
   });
 });
 
@@ -132,24 +135,24 @@ describe('on another device', () => {
     expect((await shotsOf(a))[2].bean).toBe('kenya');
   });
 
-  test('a best that moved is not taken for a mark of release 1.0.0, though its shots are of one minute', async () => {
+  test('the best that was chosen of two is the best there too', async () => {
     const log = { ...LOG, shots: LOG.shots.slice(1).map((shot) => ({ ...shot, isPersonalBest: true })) };
     const [a, b] = [await openApp(log), await openApp(log)];
     await mergeInto(a, 'beans', 'kenia', 'kenya', 'kenia-2');
     await send(a, b);
-    expect(await beansOfShots(b)).toEqual(['kenya', 'kenya']);
+    expect([await beansOfShots(b), await bestsOf(b)]).toEqual([['kenya', 'kenya'], ['kenia-2']]);
   });
 
   test('the same merge adds the notes once', async () => {
     const log = { beans: LOG.beans.map((bean) => ({ ...bean, notes: `Of ${bean.id}` })) };
     const [a, b] = [await openApp(log), await openApp(log)];
     await mergeInto(a, 'beans', 'kenia', 'kenya');
-    await send(a, b);
     await mergeInto(b, 'beans', 'kenia', 'kenya');
+    await send(a, b);
     expect((await b.records()).beans[0].notes).toBe('Of kenya\nOf kenia');
   });
 
-  test('the opposite merge costs no shot', async () => {
+  test('the opposite merge costs no shot, and the later of the two holds', async () => {
     const [a, b] = [await openApp(LOG), await openApp(LOG)];
     await mergeInto(a, 'beans', 'kenia', 'kenya');
     await mergeInto(b, 'beans', 'kenya', 'kenia');
@@ -159,7 +162,7 @@ describe('on another device', () => {
       [b, a],
     ])
       await send(from, to);
-    expect([await beansOfShots(a), await beansOfShots(b)]).toEqual([Array(3).fill('kenya'), Array(3).fill('kenia')]);
+    expect([await beansOfShots(a), await beansOfShots(b)]).toEqual([Array(3).fill('kenia'), Array(3).fill('kenia')]);
   });
 });
 

@@ -1,4 +1,4 @@
-// Two devices edit, mark, export and merge in any order. A model of who typed what, and when, judges each merge.
+// Two devices edit, mark and merge in any order, through backups and through CSV files. manyDevices.test.js has the rest.
 import fc from 'fast-check';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
@@ -25,10 +25,10 @@ const START = {
   ],
 };
 
-const ACTIONS = ['note', 'rate', 'clear', 'bean', 'add', 'mark', 'mark', 'backup', 'csv', 'merge', 'merge', 'send'];
+const ACTIONS = ['weigh', 'weigh', 'weigh', 'bean', 'add', 'mark', 'mark', 'backup', 'csv', 'merge', 'merge', 'send'];
 const action = fc.record({ kind: fc.constantFrom(...ACTIONS), device: fc.nat(1), pick: fc.nat(11) });
 
-const contentOf = (record) => omit(record, 'createdAt', 'updatedAt', 'isPersonalBest');
+const contentOf = (record) => omit(record, 'createdAt', 'updatedAt', 'fieldTimes', 'isPersonalBest');
 const everyRecord = (log) => ENTITIES.flatMap((entity) => log[entity]);
 const bestsByBean = ({ shots }) => shots.filter((shot) => shot.isPersonalBest).map(({ beanId, id }) => [beanId, id]);
 
@@ -45,7 +45,7 @@ async function checkedMerge({ app, edits }, file) {
     const theirs = everyRecord(file.log).find(({ id }) => id === old.id);
     const isLater = (file.edits[old.id] ?? 0) > (edits[old.id] ?? 0);
     expect(contentOf(now)).toEqual(contentOf(isLater ? theirs : old));
-    if (isEqual(omit(now, 'updatedAt'), omit(old, 'updatedAt'))) continue;
+    if (isEqual(omit(now, 'updatedAt', 'fieldTimes'), omit(old, 'updatedAt', 'fieldTimes'))) continue;
     expect(differences).toContainEqual(
       expect.objectContaining({ local: old, result: { ...now, updatedAt: expect.any(String) } }),
     );
@@ -77,11 +77,9 @@ test('a best stays, an edit goes only for a later one that the preview showed, a
         const [here, turn] = [devices[device], index + 1];
         const { beans, shots } = await here.app.records();
         const [shot, bean] = [shots[pick % shots.length], beans[pick % 2]];
-        const changes = { note: { notes: `turn ${turn}` }, rate: { doseG: turn }, clear: { notes: null, timeS: turn } }[
-          kind
-        ];
+        const changes = kind === 'weigh' && { doseG: turn };
         if (changes) await edit(here.app, shot.id, changes);
-        if (kind === 'bean') await editItem(here.app, 'beans', bean.id, { process: `turn ${turn}`, origin: null });
+        if (kind === 'bean') await editItem(here.app, 'beans', bean.id, { process: `turn ${turn}` });
         if (changes || kind === 'bean') here.edits[changes ? shot.id : bean.id] = turn;
         if (kind === 'mark') await mark(here.app, shot.id);
         if (kind === 'add') {

@@ -1,11 +1,12 @@
 import intersection from 'lodash/intersection';
 
-import { selectMerges } from '@/redux/changes/mergedItemsSql';
+import { selectDeletions } from '@/redux/changes/deletionsSql';
 import { listColumns, listTables } from '@/redux/database/schema';
-import { OLDEST_FIRST, selectManyRecords } from '@/redux/database/tables';
+import { selectManyRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
 import { byEntity, totalOf } from '@/redux/model/records/counts';
-import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
+import { storedKeys } from '@/redux/model/records/fields';
+import { KINDS } from '@/redux/model/records/kinds';
 import { isOptional } from '@/redux/model/records/records';
 import { listEntities } from '@/redux/transfer/job/countSql';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
@@ -44,9 +45,25 @@ async function countRows(sql, entity, step) {
  * @returns {[clauses: string, params: string[]]}
  */
 function after(entity, last) {
-  if (entity !== 'shots') return ['WHERE id > ? ORDER BY id', [last?.id ?? '']];
-  const key = last ? [last.pulledAt, last.createdAt, last.id] : ['', '', ''];
-  return [`WHERE (pulledAt, createdAt, id) > (?, ?, ?) ${OLDEST_FIRST}`, key];
+  const keys = KINDS[entity].pagedBy ?? ['id'];
+  return [`WHERE (${keys}) > (${keys.map(() => '?')}) ORDER BY ${keys}`, keys.map((key) => last?.[key] ?? '')];
+}
+
+/**
+ * Adds the list `deletions` to a backup's data, unless it would be empty.
+ * @param {Sql} sql
+ * @param {Parameters<AddMembers>[0]} data
+ * @param {number} pageSize
+ */
+async function addDeletions(sql, data, pageSize) {
+  /** @param {import('@/redux/model/records/deletions').Deletion} [last] */
+  const selectAfter = (last) =>
+    selectDeletions(sql, `WHERE (entity, id) > (?, ?) ORDER BY entity, id LIMIT ${pageSize}`, [
+      last?.entity ?? '',
+      last?.id ?? '',
+    ]);
+  if (await sql.one('SELECT 1 FROM deletions LIMIT 1'))
+    await data.addList('deletions', (append) => eachPage(selectAfter, append, pageSize));
 }
 
 /**
@@ -63,7 +80,7 @@ export async function selectBackup(sql, { preferences, pause, pageSize = RECORDS
     let done = 0;
     for (const entity of entities.filter((each) => !isOptional(each) || counts[each] > 0)) {
       const columns = (await listColumns(sql, entity)).map(({ name }) => name);
-      const keys = intersection(keysOf(ENTITY_FIELDS[entity]), columns);
+      const keys = intersection(storedKeys(entity), columns);
       /** @param {unknown} last */
       function selectAfter(last) {
         const [clauses, params] = after(entity, last);
@@ -83,8 +100,10 @@ export async function selectBackup(sql, { preferences, pause, pageSize = RECORDS
     if (done !== totalOf(counts)) throw new UserError({ code: 'logDamaged' });
     const tables = await listTables(sql);
     if (tables.includes('imported')) await addImportEntries(sql, object, pageSize);
-    const merges = tables.includes('merged_items') ? await selectMerges(sql) : [];
-    if (merges.length > 0) await object.addValue('mergedItems', merges);
+    if (tables.includes('deletions')) await addDeletions(sql, object, pageSize);
+    // The copy before an update reads a database of release 1.1.0.
+    if (tables.includes('merged_items'))
+      await object.addValue('mergedItems', await sql.all('SELECT * FROM merged_items'));
     await object.addValue('preferences', preferences);
   }
   return { counts, addData };

@@ -1,11 +1,10 @@
 import { t } from '@lingui/core/macro';
 import memoize from 'lodash/memoize';
 
-import { selectEditsSince } from '@/redux/changes/journalSql';
-import { selectMerges } from '@/redux/changes/mergedItemsSql';
-import { selectRecords } from '@/redux/database/tables';
+import { selectDeletions } from '@/redux/changes/deletionsSql';
+import { selectRecords, selectReferrers, selectSome } from '@/redux/database/tables';
 import { selectLibrary, selectUsage } from '@/redux/library/librarySql';
-import { createFollower, withItemsOf } from '@/redux/model/records/merges';
+import { createFollower, keyOfItem, withItemsOf } from '@/redux/model/records/merges';
 import { LIBRARY_LISTS } from '@/redux/model/records/records';
 import { eachChunk } from '@/redux/model/values/eachChunk';
 import { byId, isStableId } from '@/redux/model/values/ids';
@@ -30,13 +29,13 @@ export async function selectLocalLog(sql, pace) {
    * @template T
    * @param {string} table A first import finds it empty, and is spared the search.
    * @param {string[]} ids
-   * @param {(list: string) => Promise<T[]>} select
+   * @param {(page: string[]) => Promise<T[]>} select
    */
   async function inPages(table, ids, select) {
     /** @type {T[]} */
     const rows = [];
     if (ids.length === 0 || (await sql.all(`SELECT 1 FROM ${table} LIMIT 1`)).length === 0) return rows;
-    await eachChunk(ids, RECORDS_PER_PAGE, pause, async (page) => rows.push(...(await select(JSON.stringify(page)))));
+    await eachChunk(ids, RECORDS_PER_PAGE, pause, async (page) => rows.push(...(await select(page))));
     return rows;
   }
 
@@ -45,8 +44,11 @@ export async function selectLocalLog(sql, pace) {
   const library = /** @type {any} */ (
     Object.fromEntries(LIBRARY_LISTS.map((kind) => [kind, byId(/** @type {{ id: string }[]} */ (lists[kind]))]))
   );
-  const merges = await selectMerges(sql);
-  const follow = createFollower(merges, (kind, id) => library[kind].has(id));
+  const deletions = await selectDeletions(sql);
+  const merges = deletions.filter(({ intoId }) => intoId);
+  const follow = createFollower(merges, (kind, id) => library[/** @type {'beans'} */ (kind)]?.has(id));
+  /** @type {LocalLog['records']} */
+  const records = async (entity, ids) => byId(await inPages(entity, ids, (page) => selectSome(sql, entity, page)));
   /**
    * What a file said of an item that has been merged since holds for the other one, as it does for the file's rows.
    * @param {string} clauses
@@ -60,16 +62,18 @@ export async function selectLocalLog(sql, pace) {
 
   return {
     library,
-    merges,
+    deletions: new Map(deletions.map((deletion) => [keyOfItem(deletion), deletion])),
     follow,
-    editsSince: (instant) => selectEditsSince(sql, instant),
     bests: await selectRecords(sql, 'shots', 'WHERE isPersonalBest = 1'),
     async updateTimes(entity, ids) {
       const query = `SELECT json_group_array(json_array(id, updatedAt)) AS times FROM ${entity} WHERE id IN ${LISTED}`;
-      return new Map(await inPages(entity, ids, async (list) => JSON.parse((await sql.one(query, [list])).times)));
+      return new Map(
+        await inPages(entity, ids, async (page) => JSON.parse((await sql.one(query, [JSON.stringify(page)])).times)),
+      );
     },
-    shots: async (ids) =>
-      byId(await inPages('shots', ids, (list) => selectRecords(sql, 'shots', `WHERE id IN ${LISTED}`, [list]))),
+    records,
+    referrers: async (reference, ids) =>
+      ids.length > 0 ? [...(await records(reference.from, await selectReferrers(sql, reference, ids))).values()] : [],
     shotsFromRows: async (span) =>
       (await sql.all('SELECT id FROM shots WHERE pulledAt BETWEEN ? AND ?', span))
         .map(({ id }) => id)
@@ -77,7 +81,9 @@ export async function selectLocalLog(sql, pace) {
     usage: memoize((kind) => selectUsage(sql, kind)),
     entriesById: async (entity, ids) =>
       byId(
-        await inPages('imported', ids, (list) => entriesWhere(`WHERE entity = ? AND id IN ${LISTED}`, [entity, list])),
+        await inPages('imported', ids, (page) =>
+          entriesWhere(`WHERE entity = ? AND id IN ${LISTED}`, [entity, JSON.stringify(page)]),
+        ),
       ),
     // No index serves these three, so each is one pass over the table.
     entriesWithOtherId: (entity) =>

@@ -1,10 +1,13 @@
 import { t } from '@lingui/core/macro';
 import chunk from 'lodash/chunk';
+import partition from 'lodash/partition';
 
-import { storeMerges } from '@/redux/changes/mergedItemsSql';
+import { storeDeletions } from '@/redux/changes/deletionsSql';
+import { beginChange, idsOf } from '@/redux/changes/journalSql';
 import { upsertRecords } from '@/redux/database/tables';
 import { byEntity, totalOf } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
+import { eachChunk } from '@/redux/model/values/eachChunk';
 import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { deleteImportEntries, storeImportEntries } from './importEntriesSql';
 
@@ -18,7 +21,21 @@ export async function deleteRecords(sql) {
   await sql.run('DELETE FROM changes');
   for (const entity of [...ENTITIES].reverse()) await sql.run(`DELETE FROM ${entity}`);
   await sql.run('DELETE FROM imported');
-  await sql.run('DELETE FROM merged_items');
+  await sql.run('DELETE FROM deletions');
+}
+
+/**
+ * What the user chose to delete can be undone like any deletion. A merged item has nothing left that names it.
+ * @param {Sql} sql
+ * @param {Plan['removals']} removals
+ */
+async function removeRecords(sql, removals) {
+  const [merged, deleted] = partition(removals, 'isMerged');
+  for (const { entity, id } of merged) await sql.run(`DELETE FROM ${entity} WHERE id = ?`, [id]);
+  if (deleted.length === 0) return;
+  const { remove } = await beginChange(sql, { did: 'deleteByImport', count: deleted.length });
+  for (const entity of [...ENTITIES].reverse())
+    await remove(entity, idsOf(deleted.filter((each) => each.entity === entity)));
 }
 
 /**
@@ -27,20 +44,24 @@ export async function deleteRecords(sql) {
  * @param {Plan} plan
  * @param {Pace} pace
  */
-export async function writePlan(sql, { writes, releasedBests, newEntries, obsoleteEntries, merges }, pace) {
+export async function writePlan(
+  sql,
+  { writes, releasedBests, newEntries, obsoleteEntries, removals, deletions },
+  pace,
+) {
   const pause = pace(t`Writing records`);
   const total = totalOf(byEntity((entity) => writes[entity].length));
   let done = 0;
+  if (releasedBests.length > 0) await upsertRecords(sql, 'shots', /** @type {Shot[]} */ (releasedBests));
   for (const entity of ENTITIES) {
-    if (entity === 'shots' && releasedBests.length > 0)
-      await upsertRecords(sql, entity, /** @type {Shot[]} */ (releasedBests));
     for (const records of chunk(/** @type {Records[Entity][]} */ (writes[entity]), RECORDS_PER_PAGE)) {
       await pause(done, total);
       await upsertRecords(sql, entity, records);
       done += records.length;
     }
   }
-  if (merges?.length) await storeMerges(sql, merges);
+  await removeRecords(sql, removals);
+  await eachChunk(deletions, RECORDS_PER_PAGE, pause, (some) => storeDeletions(sql, some));
   if (obsoleteEntries.length > 0) await deleteImportEntries(sql, obsoleteEntries);
   await storeImportEntries(sql, newEntries, pace(t`Noting what was imported`));
 }

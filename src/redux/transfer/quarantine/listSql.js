@@ -1,5 +1,5 @@
 // What Recovery reads of quarantine, and discarding.
-import { selectFollower } from '@/redux/changes/mergedItemsSql';
+import { selectFollower } from '@/redux/changes/deletionsSql';
 import { findRecord } from '@/redux/database/tables';
 import { withItemsOf } from '@/redux/model/records/merges';
 

@@ -1,15 +1,16 @@
 import { t } from '@lingui/core/macro';
 
-import { selectFollower } from '@/redux/changes/mergedItemsSql';
+import { selectFollower } from '@/redux/changes/deletionsSql';
 import { findRecord } from '@/redux/database/tables';
 import { addObject, toUtf8 } from '@/redux/model/formats/backupFormat';
 import { exportName } from '@/redux/model/formats/exportName';
 import { UserError } from '@/redux/model/problems/errors';
 import { describeReasons } from '@/redux/model/problems/problems';
 import { comparableInQuarantine } from '@/redux/model/readers/plan/importEntries';
+import { ADD_AGAIN } from '@/redux/model/readers/plan/addAgain';
 import { planImport } from '@/redux/model/readers/plan/plan';
 import { checkRecords } from '@/redux/model/readers/plan/planRecords';
-import { contentKeys } from '@/redux/model/readers/plan/versions';
+import { contentKeys } from '@/redux/model/records/fields';
 import { byEntity } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
 import { validateRecord } from '@/redux/model/records/validation';
@@ -63,7 +64,7 @@ async function release(sql, candidates, pace) {
   }
   const records = byEntity((entity) => [...candidates[entity].values()].map(({ record }) => record));
   const checked = await checkRecords({ source: 'backup', records, rejected: [] }, pause);
-  const plan = await planImport({ ...checked, hasLocalIds: true }, local, pause);
+  const plan = await planImport({ ...checked, hasLocalIds: true }, local, pause, { [ADD_AGAIN]: 'yes' });
   await writePlan(sql, plan, pace);
   const itemIds = ENTITIES.flatMap((entity) =>
     plan.writes[entity].flatMap(({ id }) => candidates[entity].get(id)?.itemId ?? []),

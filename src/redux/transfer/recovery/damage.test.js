@@ -1,12 +1,11 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { deleteShots, mergeItems, setItems } from '@/redux/changes/changeSql';
+import { deleteShots, mergeItems, setItems, deleteItem } from '@/redux/changes/changeSql';
 import { selectChanges } from '@/redux/changes/journalSql';
 import { undoChange } from '@/redux/changes/undoSql';
 import { listColumns, listTables } from '@/redux/database/schema';
 import { historyApi } from '@/redux/history/historyApi';
-import { deleteItem } from '@/redux/library/librarySql';
 import { describeError } from '@/redux/model/problems/errors';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { exportShots } from '@/redux/transfer/export/exportThunks';
@@ -120,7 +119,7 @@ describe('damage after changes in bulk', () => {
 
   test.each([
     ['the journal', ['changes']],
-    ['the journal and the merges', ['changes', 'merged_items']],
+    ['the journal and the merges', ['changes', 'deletions']],
     ['their indexes', ['sqlite_autoindex_shots_1', 'shots_in_order', 'shots_by_bean', 'sqlite_autoindex_events_1']],
   ])('to shots, events and %s costs none of them, and quarantines none', async (_, names) => {
     const { app, records, findings } = await damaged('shots', 'events', ...names);

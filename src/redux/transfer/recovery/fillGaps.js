@@ -1,13 +1,11 @@
 // What a damaged log takes from its newest copy: the records that it has lost, and no others.
 import pickBy from 'lodash/pickBy';
 
-import { selectEditsSince } from '@/redux/changes/journalSql';
 import { listIndexedIds } from '@/redux/database/salvage';
 import { selectLibrary } from '@/redux/library/librarySql';
 import { snapshotExportName } from '@/redux/model/formats/exportName';
 import { problemOf } from '@/redux/model/problems/errors';
 import { byEntity } from '@/redux/model/records/counts';
-import { withBulkChanges } from '@/redux/model/records/edits';
 import { ENTITIES, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { byId } from '@/redux/model/values/ids';
 import { COPIES, listSaved, readSnapshot, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
@@ -18,7 +16,6 @@ import { mergeSnapshot } from './mergeSnapshot';
 /** @import { RecordLists } from '@/redux/model/readers/plan/planRecords' */
 /** @import { Entity } from '@/redux/model/records/records' */
 /** @import { JobContext } from '@/redux/transfer/snapshots/snapshotFiles' */
-/** @typedef {Record<Entity, Map<string, any>>} ById */
 
 /**
  * The newest copy or snapshot that is intact.
@@ -50,26 +47,6 @@ async function findLost(sql, damaged, entity, inCopy) {
 }
 
 /**
- * Makes the changes to many records that came after the copy in its records too.
- * @param {Sql} sql
- * @param {ById} lost Changed in place.
- * @param {string} since
- * @param {(kind: Entity, id: string) => boolean} isKnown
- */
-async function redoChanges(sql, lost, since, isKnown) {
-  const changed = byEntity(() => new Map());
-  for (const { entity, id, to } of await selectEditsSince(sql, since)) {
-    const record = changed[entity].get(id) ?? lost[entity].get(id);
-    if (record) changed[entity].set(id, withBulkChanges(record, to));
-  }
-  for (const entity of ENTITIES) {
-    for (const [id, record] of changed[entity]) {
-      if (itemsNamedBy(record).every((item) => isKnown(...item))) lost[entity].set(id, record);
-    }
-  }
-}
-
-/**
  * @param {Record<string, any>} record
  * @returns {[Entity, string][]}
  */
@@ -95,7 +72,6 @@ export async function fillGaps(sql, damaged, gaps, context) {
   for (const entity of ENTITIES.filter((each) => gaps.has(each))) {
     lost[entity] = byId(await findLost(sql, damaged, entity, records[entity]));
   }
-  await redoChanges(sql, lost, copy.saved.createdAt, (kind, id) => here[kind].has(id) || inCopy[kind].has(id));
   // A shot or an event needs its items, even one that was deleted since. The merge leaves out one that was merged away.
   for (const record of [...lost.shots.values(), ...lost.events.values()]) {
     for (const [kind, id] of itemsNamedBy(record)) {

@@ -68,7 +68,10 @@ async function findUnclaimed(known, unknown, { isOurCsv, table, rejectedIds, loc
  * @param {Context} context
  */
 async function toFormers(unclaimed, { keys, local, pause }) {
-  const shots = await local.shots(unclaimed.map(({ id }) => id));
+  const shots = await local.records(
+    'shots',
+    unclaimed.map(({ id }) => id),
+  );
   /** @type {Former[]} */
   const formers = [];
   await eachWithPauses(unclaimed, pause, ({ id, entry, isOfFile }) => {

@@ -8,7 +8,7 @@ import { ENTITIES } from '@/redux/model/records/records';
 import { inUtc, validateRecord } from '@/redux/model/records/validation';
 import { isId, stableId } from '@/redux/model/values/ids';
 import { wallClockOf } from '@/redux/model/values/time';
-import { isBlank } from './versions';
+import { isBlank } from '@/redux/model/records/fields';
 
 /** @import { Entity, Shot } from '@/redux/model/records/records' */
 /** @import { Values } from './versions' */

@@ -1,9 +1,10 @@
 // What a plan asks of the log on this device. Shots are looked up, since there can be very many.
 import { byEntity } from '@/redux/model/records/counts';
 
-/** @import { BulkEdit } from '@/redux/model/records/edits' */
-/** @import { ItemIdOf, ItemMerge } from '@/redux/model/records/merges' */
-/** @import { Entity, Library, LibraryKind, Shot } from '@/redux/model/records/records' */
+/** @import { Deletion } from '@/redux/model/records/deletions' */
+/** @import { REFERENCES } from '@/redux/model/records/kinds' */
+/** @import { ItemIdOf } from '@/redux/model/records/merges' */
+/** @import { Entity, Library, LibraryKind, Records, Shot } from '@/redux/model/records/records' */
 /** @import { ImportEntry } from './importEntries' */
 /** @import { Values } from './versions' */
 /** @typedef {[from: string, to: string]} Span Days. */
@@ -11,12 +12,12 @@ import { byEntity } from '@/redux/model/records/counts';
 /**
  * @typedef {object} LocalLog
  * @property {Record<keyof Library, Map<string, Values>>} library By id.
- * @property {ItemMerge[]} merges
+ * @property {Map<string, Deletion>} deletions By `keyOfItem`.
  * @property {ItemIdOf} follow To the item that took the place of one that was merged away.
- * @property {(instant: string) => Promise<BulkEdit[]>} editsSince As far as Undo still has them.
  * @property {Shot[]} bests
  * @property {(entity: Entity, ids: string[]) => Promise<Map<string, string>>} updateTimes Of those that exist.
- * @property {(ids: string[]) => Promise<Map<string, Shot>>} shots
+ * @property {<E extends Entity>(entity: E, ids: string[]) => Promise<Map<string, Records[E]>>} records
+ * @property {(reference: (typeof REFERENCES)[number], ids: string[]) => Promise<Values[]>} referrers The records that name one of these.
  * @property {(span: Span) => Promise<string[]>} shotsFromRows The ids of shots that were made from a table's rows.
  * @property {(kind: LibraryKind) => Promise<Record<string, { shots: number } | undefined>>} usage By the item's id.
  * @property {(entity: Entity, ids: string[]) => Promise<Map<string, ImportEntry>>} entriesById By the file's id.
@@ -36,12 +37,12 @@ const noList = async () => [];
  */
 export const EMPTY_LOG = {
   library: byEntity(() => new Map()),
-  merges: [],
+  deletions: new Map(),
   follow: (_, id) => id,
-  editsSince: noList,
   bests: [],
   updateTimes: noMap,
-  shots: noMap,
+  records: noMap,
+  referrers: noList,
   shotsFromRows: noList,
   usage: async () => ({}),
   entriesById: noMap,

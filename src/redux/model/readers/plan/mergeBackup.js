@@ -1,84 +1,43 @@
-// Merges a backup's records by id. The later edit wins.
-import pick from 'lodash/pick';
-
+// Merges a backup's records by id, and each record field by field.
+import { rankOf } from '@/redux/model/records/deletions';
+import { isSameVersion } from '@/redux/model/records/edits';
+import { mergeVersions } from '@/redux/model/records/mergeVersions';
+import { keyOfItem } from '@/redux/model/records/merges';
 import { ENTITIES, isLibraryKind } from '@/redux/model/records/records';
 import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
-import { STAND_IN_TIME } from '@/redux/model/values/time';
-import { findOvertaken } from './bulkChanges';
+import { mergeWithOffers } from './fieldOffers';
 import { inLocalIds } from './inLocalIds';
+import { findItemMerges, planItemMerges } from './itemMerges';
 import { mergeImportEntries } from './mergeImportEntries';
-import { areSavesApart, contentKeys, isBlank, justAfter, offerValues, wasEdited } from './versions';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Answers } from '@/redux/model/readers/reading' */
-/** @import { Entity, Shot } from '@/redux/model/records/records' */
+/** @import { Entity } from '@/redux/model/records/records' */
+/** @import { Arrival } from './inLocalIds' */
 /** @import { LocalLog } from './localLog' */
 /** @import { Merged } from './plan' */
 /** @import { CheckedRecords } from './planRecords' */
-/** @import { Step, Values } from './versions' */
-
-/** @param {(Shot | undefined)[]} pair */
-const wereSavedTogether = ([a, b]) => a && b && !areSavesApart(a, b);
+/** @import { Step } from './versions' */
 
 /**
- * Release 1.0.0 gave the old and the new best a new update time when the mark moved. Such a time tells of no edit.
- * @param {Shot[]} inFile
- * @param {Map<string, Shot>} here With the shots that the file marks.
- * @param {Shot[]} localBests
- * @returns {Set<Values>} The versions, of either log, that have such a time.
- */
-function findMarkTimes(inFile, here, localBests) {
-  const bests = new Map(localBests.map((shot) => [shot.beanId, shot]));
-  const bestIds = new Set(localBests.map(({ id }) => id));
-  const theirs = new Map(inFile.filter(({ id }) => bestIds.has(id)).map((shot) => [shot.id, shot]));
-  const pairs = inFile.flatMap((shot) => {
-    const best = shot.isPersonalBest && bests.get(shot.beanId);
-    if (!best || best.id === shot.id) return [];
-    return [
-      [shot, theirs.get(best.id)],
-      [here.get(shot.id), here.get(best.id)],
-    ];
-  });
-  return new Set(/** @type {Shot[]} */ (pairs.filter(wereSavedTogether).flat()));
-}
-
-/**
+ * Most shots of a backup are here already, untouched on both sides. Only the others are read.
  * @param {Entity} entity
- * @param {Values} record
- * @param {Values} before
- * @param {{ original: Values, isFirstMeeting: boolean, markTimes: Set<Values>, answers: Answers }} context
- * @returns {Pick<Step, 'after' | 'offer'>}
+ * @param {Arrival[]} arrivals
+ * @param {LocalLog} local
+ * @param {Pause} pause
  */
-function mergeVersions(entity, record, before, { original, isFirstMeeting, markTimes, answers }) {
-  // An item with another creation time was made from its name in a table. Its blanks were never cleared,
-  // and until it is edited, its update time is only that of a shot. The same holds for what each log made of one row.
-  const hasStandIn = [record, before].some(({ updatedAt }) => updatedAt === STAND_IN_TIME);
-  const areApart = !hasStandIn && (isFirstMeeting || (isLibraryKind(entity) && record.createdAt !== before.createdAt));
-  const [fileTime, localTime] = [record, before].map((one) => (areApart && !wasEdited(one) ? '' : one.updatedAt));
-  if (fileTime === localTime && !areApart) return {};
-
-  const isNewer = fileTime > localTime;
-  const differing = contentKeys(entity).filter((key) => key in original && record[key] !== before[key]);
-  const keys = areApart ? differing.filter((key) => !isBlank(record[key])) : differing;
-  const replaced = keys.filter((key) => !isBlank(before[key]));
-  const isUndated = markTimes.has(isNewer ? record : before) && areSavesApart(record, before);
-  const wins = isUndated ? replaced.length === 0 : isNewer;
-  const contested = wins ? [] : areApart ? replaced : keys;
-  const { offer, taken } = offerValues(
-    { id: `${entity} ${record.id}`, local: before, values: pick(record, keys), contested },
-    answers,
+async function findStored(entity, arrivals, local, pause) {
+  /** @param {Arrival[]} some */
+  const idsOf = (some) => some.map(({ record }) => record.id);
+  const times = await local.updateTimes(entity, idsOf(arrivals));
+  const toCompare = await filterWithPauses(
+    arrivals,
+    pause,
+    ({ record: { id, updatedAt, fieldTimes, isPersonalBest }, isFirstMeeting }) =>
+      times.has(id) &&
+      (isLibraryKind(entity) || fieldTimes || isPersonalBest || isFirstMeeting || times.get(id) !== updatedAt),
   );
-
-  const merged = { ...before, ...taken };
-  const count = Object.keys(taken).length;
-  const result = { offer: keys.length > 0 ? { ...offer, isOlder: !isNewer && !isUndated } : undefined };
-  if (count === differing.length && (count > 0 || isNewer)) {
-    return { ...result, after: { ...merged, createdAt: record.createdAt, updatedAt: record.updatedAt } };
-  }
-  const wouldLoseNext = isFirstMeeting && differing.length > 0 && record.updatedAt >= before.updatedAt;
-  if (count === 0 && offer.choice === offer.usual && !wouldLoseNext) return result;
-  // A mix of the two, or one that the user chose, has to win against both in the next merge.
-  return { ...result, after: { ...merged, updatedAt: justAfter([record.updatedAt, before.updatedAt].sort()[1]) } };
+  return { times, stored: await local.records(entity, idsOf(toCompare)) };
 }
 
 /**
@@ -89,49 +48,43 @@ function mergeVersions(entity, record, before, { original, isFirstMeeting, markT
  * @returns {Promise<Merged>}
  */
 export async function mergeBackup(checked, local, pause, answers) {
-  const { arrivals, importEntries, merges } = await inLocalIds(checked, local, pause);
-  const inFile = /** @type {Shot[]} */ (arrivals.shots.map(({ record }) => record));
-  const times = await local.updateTimes(
-    'shots',
-    inFile.map(({ id }) => id),
-  );
-  const toCompare = await filterWithPauses(
-    arrivals.shots,
-    pause,
-    ({ record: { id, updatedAt, isPersonalBest }, isFirstMeeting }) =>
-      times.has(id) && (isPersonalBest || isFirstMeeting || times.get(id) !== updatedAt),
-  );
-  const shots = await local.shots([...toCompare.map(({ record }) => record), ...local.bests].map(({ id }) => id));
-  const stored = { ...local.library, shots };
-  const markTimes = findMarkTimes(inFile, shots, local.bests);
-  await pause(1, 1);
-  const overtaken = await findOvertaken(arrivals, stored, local);
-  const bags = new Set([null, ...local.library.beans.keys(), ...arrivals.beans.map(({ record }) => record.id)]);
+  const { arrivals, importEntries, deletions } = await inLocalIds(checked, local, pause);
+  const itemMerges = findItemMerges(arrivals, deletions, local, checked.hasLocalIds ? null : answers);
+  const { afterMerges } = itemMerges;
 
   /** @type {Step[]} */
   const steps = [];
   for (const entity of ENTITIES) {
-    await eachWithPauses(arrivals[entity], pause, ({ record: given, original, isFirstMeeting, isMerged }) => {
-      // Quarantining a bean for this link alone would take all its shots along.
-      const isUnlinked = entity === 'beans' && !bags.has(given.previousBagId);
-      const changed = overtaken.get(given) ?? given;
-      const record = isUnlinked ? { ...changed, previousBagId: null } : changed;
-      const before = stored[entity].get(record.id);
-      const isNew = !before && !isMerged && !(entity === 'shots' && times.has(record.id));
-      const merged = before && mergeVersions(entity, record, before, { original, isFirstMeeting, markTimes, answers });
-      steps.push({
-        entity,
-        record,
-        original,
-        before,
-        after: isNew ? record : merged?.after,
-        offer: merged?.offer,
-        claimsBest: record.isPersonalBest && record.beanId === given.beanId,
-        isUnlinked,
-        isGone: isMerged,
-      });
+    const { times, stored } = await findStored(entity, arrivals[entity], local, pause);
+    await eachWithPauses(arrivals[entity], pause, ({ record: given, original, isFirstMeeting }) => {
+      const [record, before] = [afterMerges(given), stored.get(given.id)];
+      /** @type {Step} */
+      const step = { entity, record, original, before, claimsBest: record.isPersonalBest };
+      steps.push(step);
+      if (!times.has(record.id)) step.after = record;
+      if (!before) return;
+      // An item with another creation time was made from its name in a CSV file.
+      const wereMadeApart = isFirstMeeting || (isLibraryKind(entity) && record.createdAt !== before.createdAt);
+      const ours = afterMerges(before);
+      const { merged, offers } = isSameVersion(ours, record)
+        ? { merged: ours, offers: [] }
+        : checked.hasLocalIds
+          ? { ...mergeVersions(entity, /** @type {any} */ (ours), record), offers: [] }
+          : mergeWithOffers(entity, ours, record, { original, wereMadeApart, answers });
+      Object.assign(step, { offers, after: isSameVersion(merged, before) ? undefined : merged });
     });
   }
-  const newEntries = await mergeImportEntries(importEntries, steps, local);
-  return { steps, newEntries, merges, rejected: checked.rejected, obsoleteEntries: [], putRight: [] };
+  const mergedItems = await planItemMerges(steps, itemMerges, local);
+
+  const laterDecisions = deletions.filter((each) => rankOf(each) > rankOf(local.deletions.get(keyOfItem(each))));
+  return {
+    steps,
+    newEntries: await mergeImportEntries(importEntries, steps, local),
+    deletions: [...laterDecisions, ...itemMerges.decided],
+    follow: itemMerges.follow,
+    mergedItems,
+    rejected: checked.rejected,
+    obsoleteEntries: [],
+    putRight: [],
+  };
 }

@@ -1,3 +1,4 @@
+import { changedKeys } from '@/redux/model/records/edits';
 import { ENTITIES } from '@/redux/model/records/records';
 
 /** @import { Entity } from '@/redux/model/records/records' */
@@ -14,12 +15,16 @@ import { ENTITIES } from '@/redux/model/records/records';
  * @returns {Promise<ImportEntry[]>}
  */
 export async function mergeImportEntries(entries, steps, local) {
-  const taken = steps.filter(({ offer }) => offer?.choice === 'file');
+  const changed = steps.filter(({ before, after }) => before && after);
   /** Each log has its own token for a file. A row that both remember gives the local one. */
   const sources = new Map();
   const merged = [];
   for (const entity of ENTITIES) {
-    const takenIds = new Set(taken.filter((step) => step.entity === entity).map(({ record }) => record.id));
+    const takenKeys = new Map(
+      changed
+        .filter((step) => step.entity === entity)
+        .map(({ before = {}, after = {} }) => [after.id, changedKeys(before, after)]),
+    );
     const known = await local.entriesById(
       entity,
       entries[entity].map(({ id }) => id),
@@ -27,7 +32,8 @@ export async function mergeImportEntries(entries, steps, local) {
     for (const entry of entries[entity]) {
       const ours = known.get(entry.id);
       if (entity === 'shots' && entry.source && ours?.source) sources.set(entry.source, ours.source);
-      if (!ours || takenIds.has(entry.localId)) merged.push(entry);
+      const isNewer = takenKeys.get(entry.localId)?.some((key) => entry.fileValues?.[key] !== ours?.fileValues?.[key]);
+      if (!ours || isNewer) merged.push(entry);
     }
   }
   return merged.map((entry) => ({ ...entry, source: sources.get(entry.source) ?? entry.source }));

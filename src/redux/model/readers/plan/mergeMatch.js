@@ -4,7 +4,8 @@ import pick from 'lodash/pick';
 
 import { withChanges } from '@/redux/model/records/edits';
 import { isSame, comparable } from './importEntries';
-import { isBlank, offerValues, wasEdited } from './versions';
+import { isBlank } from '@/redux/model/records/fields';
+import { offerValues, wasEdited } from './versions';
 
 /** @import { Answers } from '@/redux/model/readers/reading' */
 /** @import { Entity } from '@/redux/model/records/records' */

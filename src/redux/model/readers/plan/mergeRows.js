@@ -11,7 +11,7 @@ import { mergeMatch } from './mergeMatch';
 import { findRenamedItems, recogniseItems } from './recogniseItems';
 import { recogniseShots } from './recogniseShots';
 import { confirmSameFile, doubtRenames } from './sameFile';
-import { contentKeys, isBlank } from './versions';
+import { contentKeys, isBlank } from '@/redux/model/records/fields';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Answers } from '@/redux/model/readers/reading' */

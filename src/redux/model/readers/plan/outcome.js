@@ -1,7 +1,11 @@
 // What the user is told of a plan.
 import { byEntity } from '@/redux/model/records/counts';
+import { changedKeys } from '@/redux/model/records/edits';
+import { isLibraryKind } from '@/redux/model/records/records';
 import { isInFuture } from '@/redux/model/values/time';
 
+/** @import { Reading } from '@/redux/model/readers/reading' */
+/** @import { Counts } from '@/redux/model/records/counts' */
 /** @import { Entity } from '@/redux/model/records/records' */
 /** @import { BestConflict } from './planBests' */
 /** @import { Rejected } from './planQuarantine' */
@@ -27,8 +31,11 @@ import { isInFuture } from '@/redux/model/values/time';
  * @typedef {object} Outcome
  * @property {Record<Entity, Tally>} tallies
  * @property {(BestConflict & { beanName: string })[]} conflicts
- * @property {number} keptNewer Records that the file holds in an older version.
- * @property {number} keptEdits Other records whose local values stay, since they may be edits.
+ * @property {number} changedOnBoth Records in which one field was changed both here and in the backup.
+ * @property {number} keptNewer Other records that the backup holds in an older version.
+ * @property {number} keptEdits Records of any other file whose local values stay, since they may be edits.
+ * @property {Counts} deleted Local records that go, as they went on the other device.
+ * @property {{ name: string, into: string }[]} mergedItems Local items that are merged, as they were on the other device.
  * @property {{ count: number, latest: string }} future The file's update times that are still to come.
  * @property {number} unlinkedBags Beans that arrive without their link to a previous bag.
  * @property {number} gone Records of the file that were deleted or discarded here.
@@ -40,48 +47,71 @@ import { isInFuture } from '@/redux/model/values/time';
  * @param {Step} step
  * @returns {Difference[]}
  */
-function differenceOf({ entity, record, before, after, offer }) {
-  const local = offer?.local ?? before;
-  if (!local) return [];
-  const result = (before && after) ?? local;
-  const mark = result.isPersonalBest === local.isPersonalBest ? null : { isPersonalBest: result.isPersonalBest };
-  return offer || mark ? [{ entity, local, record, offered: { ...offer?.values, ...mark }, result, offer }] : [];
+function differencesOf({ entity, record, before, after, offer: whole, offers = [], isLocalOnly }) {
+  /** @type {Difference[]} */
+  const differences = [...(whole ? [whole] : []), ...offers].map((offer) => {
+    const result = (before?.id === offer.local.id && after) || offer.local;
+    return { entity, local: offer.local, record, offered: offer.values, result, offer };
+  });
+  const isNewMark = before && after && after.isPersonalBest !== before.isPersonalBest;
+  if (!isNewMark || isLocalOnly || offers.some(({ topic }) => topic === 'best')) return differences;
+  const [first = { entity, local: before, record, offered: {}, result: after }, ...others] = differences;
+  return [{ ...first, offered: { ...first.offered, isPersonalBest: after.isPersonalBest } }, ...others];
 }
 
-/** @param {Difference} difference */
-const changesLocal = ({ local, offered, result }) => Object.keys(offered).some((key) => result[key] !== local[key]);
+/**
+ * @param {Step} step
+ * @returns {keyof Tally}
+ */
+function fateOf({ before, after, isGone }) {
+  if (!after) return isGone ? 'leftOut' : 'unchanged';
+  if (!before) return 'added';
+  return changedKeys(before, after).length > 0 ? 'updated' : 'unchanged';
+}
 
 /**
  * @param {Step[]} steps
- * @param {{ unfit: Rejected[], leftOut: Rejected[], quarantined: Rejected[] }} rejected
- *   An unfit record that is neither has been corrected here.
- * @param {boolean} hasUpdateTimes
+ * @param {{ unfit: Rejected[], quarantined: Rejected[], discarded: Set<Rejected>, addsAgain: boolean }} rejected
+ *   An unfit record that is neither quarantined nor discarded has been corrected here.
+ * @param {Reading['source']} source
  */
-export function describePlan(steps, { unfit, leftOut, quarantined }, hasUpdateTimes) {
-  const differences = steps.filter(({ before, offer }) => before || offer).flatMap(differenceOf);
+export function describePlan(steps, { unfit, quarantined, discarded, addsAgain }, source) {
   const tallies = byEntity(() => /** @type {Tally} */ ({ added: 0, updated: 0, unchanged: 0, quarantined: 0 }));
-  /** @param {{ entity: Entity }[]} list @param {keyof Tally} fate */
-  function count(list, fate) {
-    for (const { entity } of list) {
-      tallies[entity][fate] = (tallies[entity][fate] ?? 0) + 1;
-      if (fate !== 'unchanged') tallies[entity].unchanged -= 1;
-    }
+  /** @param {Entity} entity @param {keyof Tally} fate */
+  const count = (entity, fate) => (tallies[entity][fate] = (tallies[entity][fate] ?? 0) + 1);
+  for (const step of steps) if (!step.isLocalOnly) count(step.entity, fateOf(step));
+  const isQuarantined = new Set(quarantined);
+  for (const item of unfit) {
+    count(
+      item.entity,
+      isQuarantined.has(item) ? 'quarantined' : discarded.has(item) && !addsAgain ? 'leftOut' : 'unchanged',
+    );
   }
-  count(steps, 'unchanged');
-  count(unfit, 'unchanged');
-  count(
-    steps.filter(({ before, after }) => after && !before),
-    'added',
-  );
-  count(differences.filter(changesLocal), 'updated');
-  count(quarantined, 'quarantined');
-  count([...steps.filter(({ isGone, after }) => isGone && !after), ...leftOut], 'leftOut');
 
-  const kept = differences.filter(({ offer }) => offer?.usual === 'local' && offer.choice === 'local');
-  const keptNewer = kept.filter(({ offer }) => offer?.isOlder).length;
+  const compared = steps.filter(({ before, offer, offers }) => before || offer || offers);
+  /** @param {(offer: Offer) => unknown} test */
+  const recordsWith = (test) =>
+    compared.filter(({ offer, offers = [] }) => (offer && test(offer)) || offers.some(test)).length;
+  const isBackup = source === 'backup';
   const now = new Date(Date.now()).toISOString();
-  const later = hasUpdateTimes ? steps.filter(({ record }) => record.updatedAt > now) : [];
+  const later =
+    isBackup || source === 'ourCsv' ? steps.filter((step) => step.record.updatedAt > now && !step.isLocalOnly) : [];
   const ahead = later.map(({ record }) => record.updatedAt).filter(isInFuture);
-  const future = { count: ahead.length, latest: ahead.reduce((a, b) => (a > b ? a : b), '') };
-  return { differences, tallies, keptNewer, keptEdits: kept.length - keptNewer, future };
+  return {
+    differences: compared.flatMap(differencesOf),
+    tallies,
+    changedOnBoth: isBackup
+      ? recordsWith(({ topic, isOlder }) => (topic === 'conflict' && !isOlder) || topic === 'unclear')
+      : 0,
+    keptNewer: recordsWith(({ isOlder, choice }) => isOlder && choice === 'local'),
+    keptEdits: isBackup ? 0 : recordsWith(({ topic, choice }) => topic === 'conflict' && choice === 'local'),
+    deleted: byEntity(
+      (entity) => compared.filter((step) => step.entity === entity && step.isRemoved && !step.isGone).length,
+    ),
+    future: { count: ahead.length, latest: ahead.reduce((a, b) => (a > b ? a : b), '') },
+    unlinkedBags: steps.filter(({ isUnlinked }) => isUnlinked).length,
+    gone:
+      discarded.size +
+      steps.filter((step) => step.isDeletedHere || (step.isGone && !isLibraryKind(step.entity))).length,
+  };
 }

@@ -1,43 +1,102 @@
-// A bean has one personal best. The local one stays, and a bean without one takes the file's.
+// A bean has one personal best. The local one stays unless the user takes the file's, and a bean without one takes the file's.
+import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
 
+import { hasTurnedDown, withChanges, withTurnedDown } from '@/redux/model/records/edits';
+import { BEST, editTimeOf } from '@/redux/model/records/fieldTimes';
+import { makeOffer } from './versions';
+
+/** @import { Answers } from '@/redux/model/readers/reading' */
+/** @import { ItemIdOf } from '@/redux/model/records/merges' */
 /** @import { Shot } from '@/redux/model/records/records' */
 /** @import { Step, Values } from './versions' */
 /** @typedef {{ beanId: string, keeps: 'local' | 'file' }} BestConflict A shot that does not get the file's mark. */
 
+/** The record as the import leaves it. @param {Step} step @returns {any} */
+const resultOf = ({ before, after, isRemoved }) => (isRemoved ? undefined : (after ?? before));
+
 /**
- * @param {Step[]} steps Those of shots. Their marks are set in place.
+ * @param {Step[]} steps Their marks are set in place. A step is added for each local best that has none.
  * @param {Shot[]} localBests
+ * @param {object} context
+ * @param {ItemIdOf} context.follow To the bean that one is merged into.
+ * @param {boolean} context.hasTimes The file is a backup, so each step has the later of the two marks already.
+ * @param {Answers | null} context.answers null when the file is a copy of this log, whose later marks hold unasked.
  * @returns {{ released: Values[], conflicts: BestConflict[] }}
- *   `released` are the local bests that move to another bean, unmarked. Writing them first frees their beans.
+ *   `released` are the local bests that lose their mark or their bean, unmarked. Writing them first frees their beans.
  */
-export function planBests(steps, localBests) {
-  /** @type {Values[]} */
-  const released = steps
-    .filter(({ before, after }) => before?.isPersonalBest && after && after.beanId !== before.beanId)
-    .map(({ before }) => ({ ...before, isPersonalBest: false }));
-  const staying = new Map(localBests.map(({ beanId, id }) => [beanId, id]));
-  for (const { beanId } of released) staying.delete(beanId);
+export function planBests(steps, localBests, { follow, hasTimes, answers }) {
+  const bests = new Map(localBests.map((shot) => [shot.id, shot]));
+  const marked = steps.filter(
+    ({ entity, record, before, after, claimsBest }) =>
+      claimsBest || after?.[BEST] || (entity === 'shots' && bests.has((before ?? record).id)),
+  );
+  const byId = new Map(marked.map((step) => [(step.before ?? step.record).id, step]));
+  const ours = localBests.map((shot) => {
+    const known = byId.get(shot.id);
+    if (known) return Object.assign(known, { before: shot });
+    const step = /** @type {Step} */ ({ entity: 'shots', record: shot, before: shot, isLocalOnly: true });
+    for (const list of [steps, marked]) list.push(step);
+    return step;
+  });
 
+  /** @param {Step} step */
+  const beanOf = (step) => resultOf(step)?.beanId;
   // A mark that was given within another bean than the shot ends up in says nothing of this one.
-  const claims = steps
-    .filter(({ claimsBest }) => claimsBest)
-    .flatMap(({ record, before, after = before }) => (after && after.beanId === record.beanId ? after : []));
-  /** @type {Map<string, Values>} */
-  const latest = new Map();
-  for (const shot of claims) {
-    if (shot.updatedAt > (latest.get(shot.beanId)?.updatedAt ?? '')) latest.set(shot.beanId, shot);
-  }
-  /** @param {Values} shot */
-  const isBest = ({ id, beanId }) => id === (staying.get(beanId) ?? latest.get(beanId)?.id);
+  const holders = groupBy(
+    ours.filter((step) => beanOf(step) === follow('beans', step.before?.beanId)),
+    beanOf,
+  );
+  const claims = groupBy(
+    marked.filter((step) => step.claimsBest && beanOf(step) === step.record.beanId),
+    beanOf,
+  );
+  /** @type {BestConflict[]} */
+  const conflicts = [];
 
-  for (const step of steps) {
-    const shot = step.after ?? step.before;
-    if (shot && shot.isPersonalBest !== isBest(shot)) step.after = { ...shot, isPersonalBest: isBest(shot) };
+  /** @param {string} beanId @returns {Step | undefined} */
+  function settle(beanId) {
+    const claim = maxBy(claims[beanId], (step) => resultOf(step).updatedAt);
+    // After "Merge into…" there can be two.
+    const holder = maxBy(holders[beanId], (step) => (step === claim ? 2 : Number(step.before?.beanId === beanId)));
+    const others = (claims[beanId] ?? []).filter((step) => step !== claim && step !== holder);
+    conflicts.push(...others.map(() => /** @type {const} */ ({ beanId, keeps: holder ? 'local' : 'file' })));
+    if (!holder) return claim && (!hasTimes || resultOf(claim)[BEST]) ? claim : undefined;
+    const wasUnmarked = !resultOf(holder)[BEST];
+    if (!claim || claim === holder) return wasUnmarked ? undefined : holder;
+    if (!answers && wasUnmarked) return claim;
+
+    const markedAt = editTimeOf(/** @type {any} */ (claim.record), BEST) ?? claim.record.createdAt;
+    if (claim.before && hasTurnedDown(/** @type {any} */ (claim.before), BEST, markedAt)) return holder;
+    const offer = makeOffer(
+      {
+        id: `${beanId} best`,
+        topic: 'best',
+        local: resultOf(holder),
+        values: {},
+        choices: ['local', 'file'],
+        usual: 'local',
+      },
+      answers ?? {},
+    );
+    claim.offers = [...(claim.offers ?? []), offer];
+    if (offer.choice === 'file') {
+      holder.after = withChanges(resultOf(holder), { [BEST]: false });
+      return claim;
+    }
+    conflicts.push({ beanId, keeps: 'local' });
+    if (hasTimes && answers) claim.after = withTurnedDown(resultOf(claim), BEST, markedAt);
+    return holder;
   }
-  return {
-    released,
-    conflicts: claims
-      .filter((shot) => !isBest(shot))
-      .map(({ beanId }) => ({ beanId, keeps: staying.has(beanId) ? 'local' : 'file' })),
-  };
+  const winners = new Set(Object.keys({ ...holders, ...claims }).map(settle));
+
+  for (const step of marked) {
+    const [shot, isBest] = [resultOf(step), winners.has(step)];
+    if (!shot || shot[BEST] === isBest) continue;
+    // A shot that only keeps or lacks the mark that it had here is no news to another device.
+    const isNews = isBest && !step.before?.[BEST];
+    step.after = isNews ? withChanges(shot, { [BEST]: true }) : { ...shot, [BEST]: isBest };
+  }
+  const released = ours.filter((step) => !winners.has(step) || beanOf(step) !== step.before?.beanId);
+  return { released: released.map(({ before }) => ({ ...before, [BEST]: false })), conflicts };
 }

@@ -21,8 +21,8 @@ import { withItemIds } from './planQuarantine';
  * @property {Map<Values, Values>} originals How the file has those that it has otherwise.
  * @property {Rejected[]} rejected
  * @property {ImportEntry[]} importEntries Those that a backup brings.
- * @property {NonNullable<Reading['merges']>} merges
- * @property {boolean} [hasLocalIds] The records come from this very log.
+ * @property {NonNullable<Reading['deletions']>} deletions
+ * @property {boolean} [hasLocalIds] The records come from this very log, so its deletions and later marks hold unasked.
  * @property {NonNullable<Reading['matched']>} matched
  * @property {Reading['table']} table
  * @property {boolean} hasDates False when the user gave one day for all rows.
@@ -70,7 +70,7 @@ export async function checkRecords(reading, pause) {
     originals,
     rejected: await withItemIds(rejected, isBackup, pause),
     importEntries: reading.importEntries ?? [],
-    merges: reading.merges ?? [],
+    deletions: reading.deletions ?? [],
     matched: reading.matched ?? [],
     table: reading.table,
     hasDates: !reading.questions?.some(({ kind }) => kind === 'day'),

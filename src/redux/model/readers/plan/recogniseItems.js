@@ -5,7 +5,8 @@ import maxBy from 'lodash/maxBy';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { isStableId } from '@/redux/model/values/ids';
 import { comparable } from './importEntries';
-import { contentKeys, isBlank, wasEdited } from './versions';
+import { contentKeys, isBlank } from '@/redux/model/records/fields';
+import { wasEdited } from './versions';
 
 /** @import { LibraryKind } from '@/redux/model/records/records' */
 /** @import { LocalLog } from './localLog' */

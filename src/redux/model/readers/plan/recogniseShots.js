@@ -73,7 +73,10 @@ export async function recogniseShots(records, context) {
     pause,
     (match) => match.localId && !match.isGone && !match.before && !isUnchangedInFile(match),
   );
-  const shots = await local.shots(changed.map(({ localId }) => String(localId)));
+  const shots = await local.records(
+    'shots',
+    changed.map(({ localId }) => String(localId)),
+  );
   for (const match of changed) match.before = shots.get(String(match.localId));
   return { shots: matches, left };
 }

@@ -1,63 +1,55 @@
 // Two versions of one record: what they differ in, and which values the user wants.
-import memoize from 'lodash/memoize';
 import omit from 'lodash/omit';
-
-import { ENTITY_FIELDS, keysOf } from '@/redux/model/records/fields';
 
 /** @import { Answers } from '@/redux/model/readers/reading' */
 /** @import { Entity } from '@/redux/model/records/records' */
 /** @typedef {Record<string, any>} Values A record of any entity, or a part of one. */
-/** @typedef {'local' | 'file' | 'both'} Choice With `both`, they are two records after all. */
+/** @typedef {'local' | 'file' | 'both' | 'join' | 'delete'} Choice With `both`, two records or two notes both stay. */
 
 /**
- * What the file would change in a local record.
+ * A choice in the preview, about a local record.
  * @typedef {object} Offer
  * @property {string} id The key of the user's answer.
+ * @property {'sameRecord' | 'unclear' | 'cleared' | 'change' | 'conflict' | 'older' | 'best' | 'deleted' | 'twin'} topic
+ *   The part of the preview that shows it. screens/Import/topics.js says what each means.
  * @property {Values} local
  * @property {Values} values The file's.
  * @property {Choice[]} choices
  * @property {Choice | null} usual What holds without an answer. With null, nothing is imported until there is one.
  * @property {Choice | null} choice
- * @property {boolean} [isOlder] The file's version has an earlier update time.
+ * @property {boolean} [isOlder] All that is known of the file's version is that its time is earlier.
  */
 
 /**
- * What an import does with one valid record of the file.
+ * What an import does with one record.
  * @typedef {object} Step
  * @property {Entity} entity
  * @property {Values} record The file's version.
  * @property {Values} [original] That as the file has it, where `record` is in this log's ids.
  * @property {Values} [before] The local one. It is read only where something may change.
  * @property {Values} [after] What is written.
- * @property {Offer} [offer]
+ * @property {Offer} [offer] About the record as a whole.
+ * @property {Offer[]} [offers] About some of its fields.
  * @property {boolean} [claimsBest] The file marks this shot.
  * @property {boolean} [isUnlinked] The bean's previous bag is unknown.
  * @property {boolean} [isGone] It was here before, and was deleted or merged into another.
+ * @property {boolean} [isDeletedHere] Only "Bring back what you removed" adds it.
+ * @property {boolean} [isLocalOnly] The file does not have it, and `record` is the local one.
+ * @property {boolean} [isRemoved] The import takes the local one out.
  */
-
-/** Nobody edits two shots, or one shot twice, within this time. */
-const ONE_SAVE_MS = 500;
-
-/** Closer times come from one save, or from changes to many records, which tell nothing of when they were made. */
-export const areSavesApart = (/** @type {Values} */ a, /** @type {Values} */ b) =>
-  Math.abs(Date.parse(a.updatedAt) - Date.parse(b.updatedAt)) >= ONE_SAVE_MS;
-
-const NO_CONTENT = ['id', 'createdAt', 'updatedAt', 'isPersonalBest'];
-
-/** The fields that an edit changes. A mark of personal best is not one: it is settled for each bean. */
-export const contentKeys = memoize(
-  /** @param {Entity} entity @returns {string[]} */
-  (entity) => keysOf(ENTITY_FIELDS[entity]).filter((key) => !NO_CONTENT.includes(key)),
-);
-
-/** @param {unknown} value */
-export const isBlank = (value) => value === null || value === undefined || value === false;
 
 /** @param {Values} record */
 export const wasEdited = ({ createdAt, updatedAt }) => updatedAt !== createdAt;
 
-/** @param {string} instant */
-export const justAfter = (instant) => new Date(Date.parse(instant) + 1).toISOString();
+/**
+ * @param {Omit<Offer, 'choice'>} offer
+ * @param {Answers} answers
+ * @returns {Offer}
+ */
+export const makeOffer = (offer, answers) => ({
+  ...offer,
+  choice: offer.choices.find((choice) => choice === answers[offer.id]) ?? offer.usual,
+});
 
 /**
  * Offers the file's values. Without an answer they are taken, but for the contested ones.
@@ -70,7 +62,9 @@ export function offerValues({ id, local, values, contested, isGuess, isOpen }, a
   /** @type {Choice[]} */
   const choices = isGuess ? ['local', 'file', 'both'] : ['local', 'file'];
   const usual = isOpen ? null : contested.length > 0 ? 'local' : 'file';
-  const choice = choices.find((each) => each === answers[id]) ?? usual;
+  const topic = isOpen ? 'sameRecord' : usual === 'local' ? 'conflict' : 'change';
+  const offer = makeOffer({ id, topic, local, values, choices, usual }, answers);
+  const { choice } = offer;
   const taken = choice === 'file' ? values : choice === 'local' && usual === 'local' ? omit(values, contested) : {};
-  return { offer: { id, local, values, choices, usual, choice }, taken };
+  return { offer, taken };
 }

@@ -1,0 +1,50 @@
+// Fields that only make sense together. The editor, a merge of two devices and "Merge into…" all check them here.
+import { t } from '@lingui/core/macro';
+
+/** @typedef {Record<string, any>} Values */
+
+/**
+ * @typedef {object} FieldGroup
+ * @property {string[]} keys
+ * @property {{ keys: string[], at: string, isBroken: (record: Values) => unknown, describe: () => string }[]} rules
+ *   A rule reads the fields in `keys`, and the editor shows its message `at` one of them.
+ */
+
+/** @type {FieldGroup[]} */
+export const FIELD_GROUPS = [
+  { keys: ['bagWeightG', 'price'], rules: [] },
+  {
+    keys: ['roastDate', 'frozenDate', 'thawedDate'],
+    rules: [
+      {
+        keys: ['frozenDate', 'thawedDate'],
+        at: 'thawedDate',
+        isBroken: ({ frozenDate, thawedDate }) => thawedDate && !frozenDate,
+        describe: () => t`A thawed bag needs the day on which it was frozen.`,
+      },
+      {
+        keys: ['frozenDate', 'thawedDate'],
+        at: 'thawedDate',
+        isBroken: ({ frozenDate, thawedDate }) => thawedDate && frozenDate && thawedDate < frozenDate,
+        describe: () => t`The bag was frozen after that day.`,
+      },
+      {
+        keys: ['roastDate', 'frozenDate'],
+        at: 'frozenDate',
+        isBroken: ({ roastDate, frozenDate }) => frozenDate && roastDate && frozenDate < roastDate,
+        describe: () => t`The bag was roasted after that day.`,
+      },
+    ],
+  },
+];
+
+/**
+ * Whether a mix of two records breaks a rule of the group that neither of them broke.
+ * @param {FieldGroup} group
+ * @param {Values} mix
+ * @param {Values[]} sources
+ */
+export const isBadMix = ({ rules }, mix, sources) =>
+  rules.some(
+    ({ keys, isBroken }) => isBroken(mix) && !sources.some((source) => keys.every((key) => source[key] === mix[key])),
+  );

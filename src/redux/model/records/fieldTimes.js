@@ -1,0 +1,82 @@
+// When each field of a record was last changed. A merge compares these times field by field.
+import * as v from '@badrap/valita';
+import isEmpty from 'lodash/isEmpty';
+import pickBy from 'lodash/pickBy';
+
+/** @import { Stamps } from './records' */
+
+/**
+ * A record that was never changed has none: all of its fields have the time `updatedAt`.
+ * @typedef {object} FieldTimes
+ * @property {string} base The time of every field that is not in `changed`.
+ * @property {Record<string, string>} changed By the field's key.
+ * @property {import('./noteEdits').NoteEdits} [noteEdits]
+ * @property {Record<string, string>} [turnedDown] By the field's key, the time of another device's value that a merge
+ *   showed and did not take. It is not shown again.
+ */
+
+/** @typedef {Pick<Stamps, 'updatedAt' | 'fieldTimes'>} Timed */
+
+/** A mark of personal best has a time, but it is not an edit of its shot, and so does not move `updatedAt`. */
+export const BEST = 'isPersonalBest';
+
+/** The offset is a part of the moment, so both have one time. @param {string} key */
+export const timeKeyOf = (key) => (key === 'utcOffsetMinutes' ? 'pulledAt' : key);
+
+/** @param {Timed} record @returns {FieldTimes} */
+export const timesOf = ({ fieldTimes, updatedAt }) => fieldTimes ?? { base: updatedAt, changed: {} };
+
+/**
+ * Undefined for a field that has not been changed since its record was made or migrated.
+ * @param {Timed} record
+ * @param {string} key
+ */
+export const editTimeOf = ({ fieldTimes }, key) => fieldTimes?.changed[timeKeyOf(key)];
+
+/**
+ * @param {Timed} record
+ * @param {string} key
+ */
+export const timeOf = (record, key) => editTimeOf(record, key) ?? record.fieldTimes?.base ?? record.updatedAt;
+
+/** @param {string} a @param {string} b */
+export const laterOf = (a, b) => (a > b ? a : b);
+
+/** @param {FieldTimes} times */
+const latestEditIn = ({ base, changed }) =>
+  Object.keys(changed).reduce((latest, key) => (key === BEST ? latest : laterOf(latest, changed[key])), base);
+
+/**
+ * The record with these times in their shortest form, and with the `updatedAt` that follows from them.
+ * @template {Timed} T
+ * @param {T} record
+ * @param {FieldTimes} times
+ * @returns {T}
+ */
+export function withTimes({ fieldTimes: _, ...record }, { base, changed: all, ...optional }) {
+  const changed = pickBy(all, (time, key) => time !== base || key === BEST);
+  const fieldTimes = { base, changed, ...pickBy(optional, (part) => !isEmpty(part)) };
+  const saysMore = !isEmpty(changed) || Object.keys(fieldTimes).length > 2;
+  return /** @type {T} */ ({ ...record, updatedAt: latestEditIn(fieldTimes), ...(saysMore && { fieldTimes }) });
+}
+
+export const UTC_INSTANT = v.string().assert((text) => new Date(text).toJSON() === text);
+
+export const FIELD_TIMES = v.object({
+  base: UTC_INSTANT,
+  changed: v.record(UTC_INSTANT),
+  noteEdits: v.record(v.number().assert(Number.isSafeInteger)).optional(),
+  turnedDown: v.record(UTC_INSTANT).optional(),
+});
+
+/**
+ * The field times that a file gives for a record. They count only while they agree with its `updatedAt`: another one
+ * means that a program that does not know them has changed the record.
+ * @param {unknown} given
+ * @param {string} updatedAt
+ * @returns {FieldTimes | undefined}
+ */
+export function readFieldTimes(given, updatedAt) {
+  const result = FIELD_TIMES.try(given, { mode: 'strip' });
+  return result.ok && latestEditIn(result.value) === updatedAt ? result.value : undefined;
+}

@@ -1,0 +1,70 @@
+// The one table of record kinds. Backups, merging, copies, Undo, "Merge into…", quarantine, salvage and erasing follow it.
+import { t } from '@lingui/core/macro';
+
+/** @import { Entity } from './records' */
+
+/**
+ * A field that holds the id of another record.
+ * @typedef {object} Reference
+ * @property {Entity} to
+ * @property {'refuse' | 'delete' | 'clear'} onDelete What deleting that record does. With `delete` it owns this one.
+ */
+
+/**
+ * @typedef {object} Kind
+ * @property {() => string} title
+ * @property {() => string} titles
+ * @property {Record<string, Reference>} [references] By the field's key.
+ * @property {string[]} [pagedBy] There can be very many, so they are read in pages, in this order. Other kinds are held in memory.
+ * @property {boolean} [isOptional] A backup has this list only when it is not empty.
+ * @property {string[]} [sameIf] Two records that agree in these fields may be one, typed on two devices.
+ */
+
+/** @param {Reference['onDelete']} onDelete */
+const toEquipment = (onDelete) =>
+  /** @type {const} */ ({
+    machineId: { to: 'machines', onDelete },
+    grinderId: { to: 'grinders', onDelete },
+    basketId: { to: 'baskets', onDelete },
+  });
+
+/**
+ * A kind's key names its table and its list in a backup. It comes after the kinds that it refers to, and a new one
+ * comes last, because the names of snapshots hold the counts in this order.
+ * @type {Record<Entity, Kind>}
+ */
+export const KINDS = {
+  beans: {
+    title: () => t`Bean`,
+    titles: () => t`Beans`,
+    references: { previousBagId: { to: 'beans', onDelete: 'clear' } },
+    sameIf: ['name', 'roaster', 'roastDate'],
+  },
+  machines: { title: () => t`Machine`, titles: () => t`Machines`, sameIf: ['name', 'model'] },
+  grinders: { title: () => t`Grinder`, titles: () => t`Grinders`, sameIf: ['name', 'model'] },
+  baskets: { title: () => t`Basket`, titles: () => t`Baskets`, sameIf: ['name', 'model', 'nominalDoseG'] },
+  shots: {
+    title: () => t`Shot`,
+    titles: () => t`Shots`,
+    references: { beanId: { to: 'beans', onDelete: 'refuse' }, ...toEquipment('refuse') },
+    pagedBy: ['pulledAt', 'createdAt', 'id'],
+  },
+  events: { title: () => t`Event`, titles: () => t`Events`, references: toEquipment('delete'), isOptional: true },
+};
+
+/** @type {(Reference & { from: Entity, key: string })[]} */
+export const REFERENCES = Object.entries(KINDS).flatMap(([from, { references = {} }]) =>
+  Object.entries(references).map(([key, reference]) => ({ ...reference, from: /** @type {Entity} */ (from), key })),
+);
+
+/** @param {Entity} entity */
+export const referencesFrom = (entity) => REFERENCES.filter(({ from }) => from === entity);
+
+/** @param {Entity} entity */
+export const referencesTo = (entity) => REFERENCES.filter(({ to }) => to === entity);
+
+/** Whether a record cannot be stored without the one that it refers to. @param {Reference} reference */
+export const isNeeded = ({ onDelete }) => onDelete !== 'clear';
+
+/** @param {Entity} entity */
+export const isPaged = (entity) => KINDS[entity].pagedBy !== undefined;
