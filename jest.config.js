@@ -25,6 +25,7 @@ const moduleNameMapper = { '^@/(.*)$': ['<rootDir>/src/$1', '<rootDir>/$1'] };
 const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
+  testEnvironment: './testing/phone/environment.js',
   testMatch: ['<rootDir>/{src,testing}/**/*.phone.test.js'],
   setupFiles: ['<rootDir>/testing/phone/setup.js'],
   setupFilesAfterEnv: ['<rootDir>/testing/phone/language.js'],

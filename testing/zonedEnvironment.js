@@ -1,8 +1,12 @@
 const { TestEnvironment } = require('jest-environment-node');
 
-/** Gives tests `setDeviceZone`, which lasts until the test ends.
- * A test's own `process.env` is a copy, which the clock does not follow. */
-module.exports = class ZonedEnvironment extends TestEnvironment {
+const { withTimersStopped } = require('./withTimersStopped');
+
+/**
+ * Gives tests `setDeviceZone`, which lasts until the test ends.
+ * A test cannot set TZ itself: its `process.env` is a copy, which Date does not read.
+ */
+module.exports = class ZonedEnvironment extends withTimersStopped(TestEnvironment) {
   async setup() {
     await super.setup();
     this.zone = process.env.TZ;
