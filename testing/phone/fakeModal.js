@@ -2,7 +2,7 @@
 import { createContext, use, useLayoutEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 
-const { default: JestModal } = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal');
+const NativeModal = 'Modal';
 
 // Read now, since a Modal can finish leaving after its test has ended.
 const { addEventListener } = AppState;
@@ -42,9 +42,10 @@ export default function Modal({ children, ...props }) {
     };
   }, [animationType, presenter, visible]);
 
+  if (!visible) return null;
   return (
-    <JestModal {...props}>
+    <NativeModal {...props}>
       <Presenter value={self}>{children}</Presenter>
-    </JestModal>
+    </NativeModal>
   );
 }

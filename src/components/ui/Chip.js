@@ -42,7 +42,7 @@ export const ChipRow = ({ label, style, children }) => (
 );
 
 const useStyles = makeStyles((colors) => ({
-  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center', paddingVertical: 3 },
   chip: {
     justifyContent: 'center',
     paddingHorizontal: 10,

@@ -50,7 +50,7 @@ function Toolbar({ isBesideContent, children }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      style={!isBesideContent && { maxHeight: 0.3 * height }}
+      style={!isBesideContent && [styles.aboveContent, { maxHeight: 0.3 * height }]}
       contentContainerStyle={styles.toolbar}
     >
       {children}
@@ -158,6 +158,7 @@ const useStyles = makeStyles((colors, { forText }) => ({
   },
   headerWithBack: { paddingLeft: 4 },
   toolbar: { paddingHorizontal: GUTTER, paddingBottom: 6 },
+  aboveContent: { flexGrow: 0, marginBottom: 6, borderBottomWidth: 1, borderColor: colors.rule },
   content: { flexGrow: 1, gap: GUTTER, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 24 },
   footer: { paddingHorizontal: GUTTER, paddingVertical: 10, borderTopWidth: 1, borderColor: colors.rule },
   actions: { gap: 8, width: '100%', maxWidth: COLUMN, alignSelf: 'center' },

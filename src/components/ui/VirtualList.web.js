@@ -20,7 +20,7 @@ const USUAL_ROW_HEIGHT = 72;
 const SHARE_OF_ROWS = 0.65;
 
 /** Beyond each edge, for the Tab key and a quick finger. They follow the first drawing. */
-const SPARE_ROWS = 3;
+const EXTRA_ROWS = 3;
 
 /** A row that gets the focus stays clear of a heading that is pinned over the list. */
 const HEADING_HEIGHT = 48;
@@ -54,7 +54,7 @@ export function VirtualList({
     // ScrollView puts another method in the place of its element's `scrollTo`.
     scrollToFn: (top, { adjustments = 0 }, { scrollElement }) => scrollElement?.scroll({ top: top + adjustments }),
     estimateSize: () => forText(USUAL_ROW_HEIGHT),
-    overscan: useDeferredValue(SPARE_ROWS, 0),
+    overscan: useDeferredValue(EXTRA_ROWS, 0),
     scrollMargin: headerHeight,
     initialRect: { width, height: height * SHARE_OF_ROWS },
   });
