@@ -79,3 +79,13 @@ export async function correctItem(app, item, typed) {
 
 /** Leaves the log as release 1.0.0 would have, which remembered nothing of its imports. */
 export const forgetImports = (app) => app.connection.exec('DELETE FROM imported');
+
+/** Merges each device's backup into the other, and returns the two plans. */
+export const exchange = async (a, b) => [await send(a, b), await send(b, a)];
+
+/** Runs a change that can be undone, such as `setItems`, and returns it. */
+export const change = (app, job, choice) => app.database.write((sql) => job(sql, choice));
+
+/** What a plan shows, as "topic: the fields". */
+export const shownIn = ({ differences }) =>
+  differences.map(({ offer, offered }) => `${offer?.topic}: ${Object.keys(offered)}`);

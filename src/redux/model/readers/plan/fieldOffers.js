@@ -23,10 +23,11 @@ import { makeOffer } from './versions';
 
 /**
  * @param {string[]} keys Fields with one time, in which the two versions differ.
- * @param {{ local: Version, file: Version, merged: Version, clashes: string[][] }} versions
+ * @param {{ local: Version, file: Version, merged: Version, clashes: string[][], hasTimes: boolean }} versions
+ *   Unless the file `hasTimes` for this record's fields, the newer version wins, as the format promises.
  * @returns {Verdict}
  */
-function verdictOn(keys, { local, file, merged, clashes }) {
+function verdictOn(keys, { local, file, merged, clashes, hasTimes }) {
   const [key] = keys;
   const clash = clashes.find((group) => group.includes(key));
   if (clash) return { card: clash[0], topic: 'unclear', usual: null };
@@ -37,7 +38,7 @@ function verdictOn(keys, { local, file, merged, clashes }) {
   const wasWrittenOver = key === 'notes' && hasEditsOf(timesOf(winner).noteEdits, timesOf(loser).noteEdits);
   if (editTimeOf(loser, key) && !wasWrittenOver) {
     // One of the two clocks was wrong, so the times do not tell which change came later.
-    if (editTimeOf(winner, key) && isInFuture(timeOf(winner, key)) && !isInFuture(timeOf(loser, key)))
+    if (hasTimes && isInFuture(timeOf(winner, key)) && !isInFuture(timeOf(loser, key)))
       return { card: key, topic: 'unclear', usual: null };
     if (editTimeOf(winner, key)) return { card: key, topic: 'conflict', usual, isShownOnce: true };
   }
@@ -79,7 +80,7 @@ export function mergeWithOffers(entity, stored, given, { original, wereMadeApart
   }
   const verdicts = timedGroupsOf(entity)
     .filter(isWorthShowing)
-    .map((keys) => ({ keys, ...verdictOn(keys, { local, file, ...result }) }));
+    .map((keys) => ({ keys, ...verdictOn(keys, { local, file, ...result, hasTimes: Boolean(given.fieldTimes) }) }));
 
   let { merged } = result;
   const offers = Object.values(groupBy(verdicts, 'card')).map((together) => {
