@@ -17,7 +17,7 @@ import { listEventsBetween } from '@/redux/model/display/eventText';
 
 const [DIFFERENCE_WIDTH, VALUE_WIDTH, PADDING] = [108, 66, 42];
 
-/** Names and notes can be longer than this, and then get a line each. */
+/** Values longer than this, such as names and notes, get a line each instead of standing side by side. */
 const LONGEST_BESIDE = 14;
 
 /** @param {{ row: ComparisonRow, referenceName: string, isNarrow: boolean }} props */

@@ -21,7 +21,7 @@ const FIGURES = [...new Set([FIELD.doseG, FIELD.yieldG, FIELD.timeS, FIELD.ratio
 const LARGE_FIGURES = 3;
 const PADDING = 14;
 
-/** From the largest, with the size of each. */
+/** Text variants with their font sizes, largest first. */
 const VARIANTS = /** @type {const} */ ([
   ['figure', 30],
   ['title', 25],
@@ -73,7 +73,7 @@ export function ShotFigures({ title, shot, display }) {
     VARIANTS.find(([, size]) =>
       cells.slice(0, LARGE_FIGURES).every((cell) => widthOf(cell, size, textSize) <= width / LARGE_FIGURES),
     ) ?? VARIANTS[2];
-  // Long captions give up their letter spacing, and so stay whole.
+  // Long captions drop their letter spacing, so that they fit without breaking.
   const isTight = cells.some(
     ({ label }) => textWidth(label.toUpperCase(), textSize.type.caption) + PADDING + 4 > width / LARGE_FIGURES,
   );

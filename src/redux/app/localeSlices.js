@@ -10,7 +10,7 @@ import { toastShown } from './toastSlice';
 
 /** @import { Thunk } from '@/redux/store' */
 
-/** The language and formats in force, as one key. Screens wait for the first, and are drawn anew for another. */
+/** A key for the language and formats in use. Screens wait until it is set, and are drawn again when it changes. */
 export const localeSlice = createSlice({
   name: 'locale',
   initialState: '',
@@ -18,11 +18,12 @@ export const localeSlice = createSlice({
 });
 
 /** @param {string[]} codes Such as "zh", most wanted first. */
-const firstSpoken = (codes) =>
+const firstSupported = (codes) =>
   codes.flatMap((code) => Object.keys(LANGUAGES).filter((tag) => tag.split('-')[0] === code))[0] ?? 'en';
 
 /**
- * Takes up the chosen language, or the device's, and the device's formats. A language that does not load leaves the one in use.
+ * Applies the chosen language, or else the device's, and the device's formats. If the language fails to load, the
+ * current one stays.
  * @returns {Thunk<Promise<void>>}
  */
 export const followLocale =
@@ -30,7 +31,7 @@ export const followLocale =
   async (dispatch, getState, { device }) => {
     const chosen = getState().preferences.language;
     const { languages, region, tempUnit: _, ...formats } = device.readLocale();
-    const wanted = chosen ?? firstSpoken(languages);
+    const wanted = chosen ?? firstSupported(languages);
     const messages = await device.loadCatalogue(wanted).catch(() => null);
     if (getState().preferences.language !== chosen) return;
     if (messages) speak(wanted, messages);
@@ -41,7 +42,7 @@ export const followLocale =
     if (key === before) return;
     setDeviceFormats(applied);
     dispatch(localeSlice.actions.localeApplied(key));
-    // Some results hold words and dates.
+    // Some cached query results hold translated words and formatted dates.
     if (before) dispatch(api.util.invalidateTags(['log']));
   };
 

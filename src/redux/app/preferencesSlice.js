@@ -33,7 +33,7 @@ export const takeDeviceUnit =
   async (dispatch, _getState, { database, device }) => {
     const { tempUnit } = device.readLocale();
     if (tempUnit === DEFAULT_PREFERENCES.tempUnit) return;
-    // The screens say why a log does not open.
+    // If the log does not open, the screens report that.
     const beans = await database.enqueue((sql) => sql.all('SELECT 1 FROM beans LIMIT 1')).catch(() => null);
     if (beans?.length === 0) dispatch(preferencesChanged({ tempUnit }));
   };

@@ -1,4 +1,4 @@
-// Loads the small slices that outlive the app from key-value storage, and writes each change back.
+// Loads the small slices that are kept between starts from key-value storage, and writes each change back.
 import { t } from '@lingui/core/macro';
 import { createAction } from '@reduxjs/toolkit';
 

@@ -21,7 +21,7 @@ const NUMBER_WIDTH = 24;
 const PADDING_AND_GAPS = 22;
 
 /**
- * Each column is as wide as its usual figure and its head, so that the head and the rows line up.
+ * Each column is as wide as its usual value and its heading, so that the headings and the rows line up.
  * @param {Display} display
  */
 function useColumns(display) {
@@ -79,7 +79,8 @@ export function DialInHead({ display }) {
  * @param {DialInShot} [props.before]
  * @param {number} props.number
  * @param {boolean} props.isBest
- * @param {string} props.caption Its day, where that is not the row above's, and its grinder when the bean has had several.
+ * @param {string} props.caption The shot's day if it differs from the row above, and its grinder if the bean has had
+ *   several.
  * @param {Display} props.display
  */
 export function DialInRow({ shot, before, number, isBest, caption, display }) {

@@ -1,4 +1,4 @@
-// The widths and heads of the dial-in table's columns, which have to fit a small phone in every language.
+// The widths and headings of the dial-in table's columns, which have to fit a small phone in every language.
 import maxBy from 'lodash/maxBy';
 import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
@@ -9,8 +9,8 @@ import { textWidth } from '@/components/theme/textWidth';
 /** @typedef {{ head: string, width: number }} Column */
 
 /**
- * The next shorter form. "En tasse" becomes "Tasse".
- * A word ends in a consonant and keeps four letters: "Mahlgr.", "Mahlg.", "Mahl.".
+ * Shortens a heading by one step. Several words become the last one: "En tasse" becomes "Tasse".
+ * A single word is cut after a consonant, and keeps at least four letters: "Mahlgr.", "Mahlg.", "Mahl.".
  * @param {string} head
  */
 const shorten = (head) =>
@@ -19,14 +19,15 @@ const shorten = (head) =>
     : /^(.{3,}[^aeiouyàáãéèíóú.]).{2,}$/.exec(head)?.[1].concat('.');
 
 /**
- * Widens each column to its head. Where that takes more than the room, the heads that stick out most are abbreviated.
+ * Widens each column to fit its heading. If the columns then need more room than there is, the headings that stick out
+ * most are abbreviated.
  * @param {Column[]} columns Each as wide as its usual figure.
  * @param {number} room
  * @param {import('react-native').TextStyle} headStyle
  * @returns {Column[]}
  */
 function fit(columns, room, headStyle) {
-  // The heads are not bold.
+  // The headings are not bold, and so a little narrower than `textWidth` estimates.
   const widthOf = (/** @type {string} */ head) => 0.95 * textWidth(head, headStyle);
   const widened = columns.map(({ head, width }) => ({ head, width: Math.max(width, widthOf(head)) }));
   // With large text the figures take several lines anyway.
@@ -45,5 +46,5 @@ function fit(columns, room, headStyle) {
     : widened;
 }
 
-/** Every row asks. */
+/** Memoized, since every row of the table calls it with the same arguments. */
 export const fitColumns = memoize(fit, (...args) => JSON.stringify(args));

@@ -38,7 +38,7 @@ const Label = ({ anchor, text, ...place }) => (
 );
 
 /**
- * Shots as dots, the marked best as a diamond. A tap opens the nearest, or lists those that share it.
+ * Shots as dots, the marked best as a diamond. A tap opens the nearest, or lists the shots whose dots overlap there.
  * @param {ChartProps & {
  *   points: import('@/redux/model/display/dialIn').Point[],
  *   x: Axis,
@@ -51,7 +51,7 @@ const Label = ({ anchor, text, ...place }) => (
 export function Plot({ shots, points, x, y, bestId, display, description, height: usualHeight, joined, onOpen }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const [sharing, setSharing] = useState(/** @type {ChartProps['shots']} */ ([]));
+  const [overlapping, setOverlapping] = useState(/** @type {ChartProps['shots']} */ ([]));
   const fontSize = useTextSize().forText(FONT_SIZE);
   const height = usualHeight - TITLES_HEIGHT + 3 * (fontSize - FONT_SIZE);
   const { across, up, left, right } = layOutAxes(points, { x, y, joined }, { width, height, fontSize });
@@ -64,14 +64,14 @@ export function Plot({ shots, points, x, y, bestId, display, description, height
   const radius = isDense ? 1.7 : 3.8;
 
   /**
-   * In a browser a press is the click itself, so none is left over to land on the screen that opens.
+   * Runs on a press. In a browser that is the click itself, so no later click can land on the screen that opens.
    * @param {{ nativeEvent: { locationX: number, locationY: number, offsetX?: number, offsetY?: number } }} event
    */
   function open({ nativeEvent: { locationX, locationY, offsetX = locationX, offsetY = locationY } }) {
     const ids = new Set(spotsUnder({ left: offsetX, top: offsetY }, dots, TOUCH / 2, radius).map(({ id }) => id));
     const found = shots.filter(({ id }) => ids.has(id));
     if (found.length === 1) onOpen(found[0]);
-    else setSharing(found.reverse());
+    else setOverlapping(found.reverse());
   }
 
   return (
@@ -120,14 +120,14 @@ export function Plot({ shots, points, x, y, bestId, display, description, height
           {x.title}
         </Text>
       </View>
-      {sharing.length > 0 && (
+      {overlapping.length > 0 && (
         <ShotChooser
-          shots={sharing}
+          shots={overlapping}
           bestId={bestId}
           display={display}
-          onDismiss={() => setSharing([])}
+          onDismiss={() => setOverlapping([])}
           onChoose={(shot) => {
-            setSharing([]);
+            setOverlapping([]);
             onOpen(shot);
           }}
         />

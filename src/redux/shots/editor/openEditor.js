@@ -7,7 +7,6 @@ import { isInEditor } from '@/redux/model/records/preferences';
 import { withKnownItems } from '@/redux/model/records/records';
 import { inUnit, overStoredShot } from '@/redux/model/records/resumedDraft';
 import { chosenId, momentNow, NO_READING } from '@/redux/model/records/shotDraft';
-import { bothOf } from '@/redux/model/values/bothOf';
 import { selectOpenBag } from '@/redux/shots/bagSql';
 import { selectActiveBean } from '@/redux/shots/beanSql';
 import { deleteDraft, selectDrafts } from './draftSql';
@@ -75,10 +74,8 @@ export const openEditor =
       const source = await findRecord(sql, 'shots', target.edit ?? target.copy ?? null);
       const askedBeanId =
         target.bean ?? source?.beanId ?? (await selectActiveBean(sql, preferences.lastBeanId))?.id ?? null;
-      const [beanId, drafts] = await bothOf(
-        target.edit ? null : selectOpenBag(sql, askedBeanId),
-        selectDrafts(sql, device),
-      );
+      const beanId = target.edit ? null : await selectOpenBag(sql, askedBeanId);
+      const drafts = await selectDrafts(sql, device);
       const stored = findDraft(drafts, target, beanId);
 
       /** @returns {Promise<ShotDraft>} */

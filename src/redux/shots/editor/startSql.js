@@ -104,12 +104,12 @@ async function selectGrinds(sql, beanId, grinderId) {
  */
 export async function selectGuide(sql, editor) {
   const [beanId, grinderId] = [chosenId(editor, 'beanId'), chosenId(editor, 'grinderId')];
-  if (!beanId) return { last: null, best: null, grinds: await selectGrinds(sql, beanId, grinderId) };
-  const [grinds, last, ownBest] = await Promise.all([
-    selectGrinds(sql, beanId, grinderId),
-    editor.edited ? selectPrevious(sql, { ...editor.edited, beanId }) : selectLastOfCoffee(sql, beanId),
-    selectBest(sql, beanId),
-  ]);
+  const grinds = await selectGrinds(sql, beanId, grinderId);
+  if (!beanId) return { last: null, best: null, grinds };
+  const last = await (editor.edited
+    ? selectPrevious(sql, { ...editor.edited, beanId })
+    : selectLastOfCoffee(sql, beanId));
+  const ownBest = await selectBest(sql, beanId);
   const best = ownBest ?? (await selectBest(sql, (await selectEarlierBags(sql, beanId))[0] ?? ''));
   return { last, best: best?.id === editor.draft.id ? null : best, grinds };
 }
