@@ -51,7 +51,7 @@ export function createStore(services) {
     devTools: false,
 
     middleware: (defaults) =>
-      // The two checks walk every loaded shot on each action.
+      // These two development checks are off, since they walk every loaded shot on each action.
       defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }).concat(
         api.middleware,
       ),

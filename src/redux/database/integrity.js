@@ -2,7 +2,7 @@ import { UserError } from '@/redux/model/problems/errors';
 
 /** @import { Sql } from './database' */
 
-/** About 2,000 shots, whose check holds the queue for less than a frame. That of 100,000 takes a second. */
+/** About 2,000 shots. Checking that many blocks the queue for less than a frame, where 100,000 take a second. */
 const QUICKLY_CHECKED_PAGES = 150;
 
 /**

@@ -1,4 +1,4 @@
-// The database's version, and its tables whatever they are.
+// The database's version, and helpers that work on any of its tables.
 import { UserError } from '@/redux/model/problems/errors';
 import { MIGRATIONS } from './migrations';
 
@@ -9,7 +9,8 @@ export const LATEST_VERSION = MIGRATIONS.length;
 
 /**
  * The rows of a bound JSON list of lists, whose cells are `value ->> 0` and so on. In SQLite's binary JSON a row is
- * not looked over again for each cell, which halves the time of an import. The offset keeps it from being inlined.
+ * not looked over again for each cell, which halves the time of an import. The OFFSET keeps SQLite from merging the
+ * subquery into the outer query, which would undo that.
  */
 export const BOUND_ROWS = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)';
 
@@ -42,7 +43,7 @@ export async function migrate(sql, version = LATEST_VERSION) {
 }
 
 /**
- * In the order in which they were made.
+ * The tables' names, in the order in which they were made.
  * @param {Sql} sql
  * @returns {Promise<string[]>}
  */
@@ -52,7 +53,7 @@ export const listTables = async (sql) =>
   ).map(({ name }) => name);
 
 /**
- * Without the generated ones.
+ * A table's columns, without the generated ones.
  * @param {Sql} sql
  * @param {string} table
  * @returns {Promise<{ name: string, type: string }[]>}

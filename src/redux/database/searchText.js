@@ -3,10 +3,10 @@ import uniq from 'lodash/uniq';
 
 import { foldForSearch } from '@/redux/model/values/search';
 
-/** A longer note is searched where it is, and not stored twice more. */
+/** A longer note is searched in `notes` itself, rather than copied into both this column and its index. */
 const LONGEST_COPIED_NOTE = 200;
 
-/** It starts the column of a shot with such a note. No word of a search holds a tab. */
+/** Marks the column of a shot with such a long note. No search word holds a tab, so no search can match the mark. */
 const LONG_NOTE_MARK = '\t';
 
 /** What SQLite's `LIKE` does. */

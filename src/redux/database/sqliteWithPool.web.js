@@ -10,7 +10,10 @@ const POOL_FOLDER = 'expo-sqlite';
 /** A file that holds no database is just its header. */
 const HEADER_BYTES = 4096;
 
-/** A new database and its journal, and the same again for a second recovery before the next start. */
+/**
+ * Free files to keep: one for a new database and one for its journal, and the same again for a second recovery before
+ * the next start.
+ */
 const FREE_FILES = 4;
 
 /**

@@ -48,7 +48,8 @@ export function bagsOfCoffee(beanId, beans) {
 export function earlierBags(beanId, beans) {
   const bags = bagsOfCoffee(beanId, beans);
   const chain = new Set(bags.filter(({ id }) => id === beanId));
-  // A merge of two logs can make a circle of links, at which the set stops growing.
+  // Merging two logs can leave bags that follow each other in a circle. The set then stops growing, which ends the
+  // loop.
   for (const { previousBagId } of chain) bags.filter(({ id }) => id === previousBagId).forEach((bag) => chain.add(bag));
   const [bean, ...followed] = chain;
   const others = bags.filter((bag) => !chain.has(bag) && bag.createdAt < bean.createdAt);

@@ -18,7 +18,10 @@ import { INSTANT_TEXT, withDefaults } from '@/redux/model/values/withDefaults';
 
 export const FEEDBACK_LIMITS = { messageLength: 2000, screenshots: 3, waitSeconds: 20 };
 
-/** Pixels. A long screenshot keeps a short side that can be read, for as long as a browser can draw it. */
+/**
+ * In pixels. A long screenshot keeps a width at which it can be read, up to the largest picture that a browser can
+ * draw.
+ */
 const PICTURE = { longSide: 1600, shortSide: 720, longestSide: 16_000 };
 
 /** @type {FeedbackDraft} */

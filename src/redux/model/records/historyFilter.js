@@ -52,7 +52,8 @@ export const NO_FILTER = {
 export const BEAN_FILTERS = /** @type {const} */ (['roaster', 'origin', 'process', 'roastLevel']);
 
 /**
- * Each has a first day and no last one: where a shot was pulled, it may be tomorrow already.
+ * The ready-made date ranges. Each has a first day and no last one: where a shot was pulled, it may be tomorrow
+ * already.
  * @param {string} today
  */
 export const datePresets = (today) => [

@@ -99,7 +99,8 @@ function brewOf(brew) {
     note: textOf(brew?.note),
     rating: numberOf(brew?.rating),
     isBest: brew?.best_brew === true,
-    // A brew without an id gets one from the keys above, so they never change. A new value goes here.
+    // A brew without an id gets one that is computed from the keys above, so that list must never change. Add new
+    // values here.
     details: {
       beanWeight: numberOf(brew?.bean_weight_in),
       firstDrip: durationOf(brew?.coffee_first_drip_time, brew?.coffee_first_drip_time_milliseconds),

@@ -1,4 +1,4 @@
-// Finds the brackets of JSON that arrives in pieces. It judges nothing: JSON.parse does that.
+// Finds the brackets of JSON that arrives in pieces. It does not validate: JSON.parse does that.
 
 /** Skips to the next bracket in few steps, since Hermes runs a loop over characters slowly. */
 const FILLER = /(?:[^"[\]{}]+|"[^"\\]*"){0,200}/y;

@@ -1,4 +1,4 @@
-// Parses JSON in pieces, with the result and the refusals of JSON.parse, which gets every character.
+// Parses JSON in pieces, with the same results and errors as JSON.parse, through which every character passes.
 // What is large in a log is its outer lists, those that no other list holds. Their records are parsed as they
 // arrive. What lies around them is parsed last, with `[0]`, `[1]`, … in their places.
 import { problemOf, UserError } from '@/redux/model/problems/errors';
@@ -9,14 +9,17 @@ import { createBracketFinder } from './jsonBrackets';
 
 /** @import { ByteFile } from '@/redux/model/values/byteFile' */
 /** @import { Pause } from './fileLimits' */
-/** @typedef {{ json: any, fault?: 'cutOff' | 'notJson' | 'notUtf8' }} Parsed A fault never quotes the text, which can hold keys. */
+/**
+ * @typedef {{ json: any, fault?: 'cutOff' | 'notJson' | 'notUtf8' }} Parsed A fault never quotes the text, which can
+ *   hold API keys.
+ */
 
 /** A record with all its parts holds fewer lists and objects than this. */
 const CONTAINERS_PER_RECORD = 20;
 
 /**
- * Equal texts are two in memory until one takes the other's place. Shot after shot names the same bean and equipment,
- * whose ids would be a third of a preview.
+ * Makes equal strings share one copy in memory. Shot after shot names the same bean and equipment, whose ids would
+ * otherwise take a third of a preview's memory.
  * @param {any} record Changed in place.
  * @param {any} before
  */

@@ -12,7 +12,7 @@ const JSON_AFTER_STRAY_TEXT = /^[^{]{1,200}\{\s*"(format|schemaVersion|BEANS|BRE
 const BACKUP_MARK = /"format"\s*:\s*"espresso-log-backup"|"checksumSha256"\s*:/;
 const BEANCONQUEROR_MARK = /"(BEANS|BREWS|MILL|PREPARATION|SETTINGS)"\s*:\s*\[|"unix_timestamp"\s*:/;
 
-/** A mark that two pieces share is found within this much of the first. */
+/** This much of the previous piece is searched again, to find a mark that is split between two pieces. */
 const SEAM_CHARACTERS = 200;
 
 const JSON_FAULTS = /** @type {const} */ ({
