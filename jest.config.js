@@ -28,7 +28,7 @@ const phone = (platform) => ({
   testEnvironment: './testing/phone/environment.js',
   testMatch: ['<rootDir>/{src,testing}/**/*.phone.test.js'],
   setupFiles: ['<rootDir>/testing/phone/setup.js'],
-  setupFilesAfterEnv: ['<rootDir>/testing/phone/language.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/phone/language.js', '<rootDir>/testing/phone/timers.js'],
   transform: { '\\.mjs$': 'babel-jest', ...CATALOGUES },
   transformIgnorePatterns,
   moduleNameMapper,
