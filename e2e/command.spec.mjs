@@ -34,7 +34,7 @@ async function pack(folder) {
   const manifest = await readJson('package.json');
   delete manifest.scripts.prepare;
   await writeFile(join(folder, 'package.json'), JSON.stringify(manifest));
-  return join(folder, (await run('npm', ['pack'], { cwd: folder })).stdout.trim());
+  return join(folder, (await run('npm', ['pack', '--silent'], { cwd: folder })).stdout.trim());
 }
 
 test('the installed command is small, serves the app, and refuses a busy port', async ({ page }) => {
