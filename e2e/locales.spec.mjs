@@ -185,3 +185,25 @@ test('files and their names are the same in every locale, but for the labels of 
     expect(text.text).toContain(`\n  ${dose} `);
   }
 });
+
+for (const locale of ['ar-EG', 'fa-IR', 'bn-BD']) {
+  test.describe(`in a browser set to ${locale}`, () => {
+    test.use({ locale });
+
+    test('Arabic-Indic digits can be typed, and thousands are grouped by a comma', async ({ app }) => {
+      await app.addBean('Nyeri AA', { 'Bag weight': '٥٠٠٠' });
+      await app.logShot({ Dose: '١٨' });
+      await expect(app.text('4,982.0 g left')).toBeVisible();
+    });
+  });
+}
+
+test('a browser with an invalid language opens in English', async ({ app, page }) => {
+  await page.addInitScript(() =>
+    Object.defineProperties(navigator, { language: { value: 'en-US@posix' }, languages: { value: ['en-US@posix'] } }),
+  );
+  await page.reload();
+  await app.addBean();
+  await app.openNewShot({ Dose: 18 });
+  await expect(app.text('Today,')).toBeVisible();
+});

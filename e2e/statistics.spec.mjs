@@ -32,7 +32,7 @@ test.beforeEach(async ({ app }) => {
 test('Statistics counts the filter’s shots, and a bar or a row opens its own', async ({ app }) => {
   await app.tab('History');
   await app.tap('Statistics');
-  await expect(app.region('Totals')).toContainText(/Shots4Coffee0\.070 kg.*Bags2.*1\.35.*0\.45/);
+  await expect(app.region('Totals')).toContainText(/Shots4Coffee70 g.*Bags2.*1\.35.*0\.45/);
   await expect(app.button('Rated 4: 0 shots')).toBeDisabled();
   await expect(app.page.getByRole('button', { name: /^Decaf/ })).toContainText('16.0 → 48.0 g');
 
@@ -51,9 +51,7 @@ test('a grinder’s page gives its use, and each bean’s latest and best settin
   await app.tab('Library');
   await app.press(app.radio('Grinders'));
   await app.open('Flat');
-  await expect(page.getByRole('main').last()).toContainText(
-    /Shots3Coffee0\.054 kgFirst use2 Mar 2026Last use4 Mar 2026/,
-  );
+  await expect(page.getByRole('main').last()).toContainText(/Shots3Coffee54 gFirst use2 Mar 2026Last use4 Mar 2026/);
   await expect(app.text('3 shots · Latest setting 12 · Marked best 10')).toBeVisible();
   await app.open('House');
   await expect(app.shotRows()).toHaveCount(3);
@@ -71,7 +69,7 @@ test('an event is counted from, named in a comparison, edited and deleted', asyn
   await app.tap('Save');
   await expect(app.title('Log')).toBeVisible();
   await page.goto('/equipment/grinders/flat');
-  await expect(app.region('Events')).toContainText('Burrs changed3 Mar 2026 · 1 shot and 0.018 kg since');
+  await expect(app.region('Events')).toContainText('Burrs changed3 Mar 2026 · 1 shot and 18 g since');
 
   await page.goto('/shot/c');
   await expect(app.region('What changed')).toContainText('Flat: Burrs changed');
@@ -131,4 +129,26 @@ test('a recipe is copied without its note, unless that is asked for', async ({ a
   await app.press(app.toggle('Include the note'));
   await app.tap('Copy recipe');
   await expect.poll(copied).toBe(`${recipe}\nPrivate`);
+});
+
+test('History’s selection lets go of a deleted shot, and does not take in a later one', async ({ app }) => {
+  await app.tab('History');
+  await app.tap('Select');
+  await app.press(app.page.getByRole('checkbox', { name: /Grind 12/ }));
+  await app.tab('Log');
+  await app.open('Last shot');
+  await app.tap('Delete');
+  await app.tab('History');
+  await expect(app.text('0 selected')).toBeVisible();
+
+  await app.tap('Select all 3');
+  await expect(app.text('3 selected')).toBeVisible();
+  await app.tab('Log');
+  await app.logShot({ Yield: 41 });
+  await app.tab('History');
+  await expect(app.button('Select all 4')).toBeVisible();
+  await expect(app.text('3 selected')).toBeVisible();
+  await app.tap('Delete');
+  await app.confirm('Delete');
+  await expect(app.shotRows()).toHaveText([/41\.0 g/]);
 });

@@ -1,24 +1,38 @@
-import xor from 'lodash/xor';
 import { useState } from 'react';
 
+import { useMeaning } from '@/components/ui/lastTap';
+
+/** @type {Set<string>} */
+const NONE = new Set();
+
 /**
- * Choosing rows of a list: some by tapping them, or all but those that are tapped.
+ * The rows of a list that are ticked, by id.
  * @param {unknown} listKey Another list ends the choosing.
  */
 export function useSelection(listKey) {
-  const [state, setState] = useState(/** @type {{ listKey: unknown, isAll: boolean, ids: string[] } | null} */ (null));
+  const [state, setState] = useState(/** @type {{ listKey: unknown, ticked: Set<string> } | null} */ (null));
   if (state && state.listKey !== listKey) setState(null);
-  const { isAll = false, ids = [] } = state ?? {};
+  const ticked = state?.ticked ?? NONE;
+  // The buttons in the header change places.
+  useMeaning(state !== null);
+
+  /** @param {(ticked: Set<string>) => void} change It gets a copy. */
+  const update = (change) =>
+    setState((before) => {
+      if (!before || before.listKey !== listKey) return before;
+      const after = new Set(before.ticked);
+      change(after);
+      return { listKey, ticked: after };
+    });
   return {
     isOn: state !== null,
-    isAll,
-    ids,
-    has: (/** @type {string} */ id) => isAll !== ids.includes(id),
-    countOf: (/** @type {number} */ total) => (isAll ? total - ids.length : ids.length),
-    start: () => setState({ listKey, isAll: false, ids: [] }),
+    ids: [...ticked],
+    has: (/** @type {string} */ id) => ticked.has(id),
+    start: () => setState({ listKey, ticked: NONE }),
     end: () => setState(null),
-    toggle: (/** @type {string} */ id) => setState((before) => before && { ...before, ids: xor(before.ids, [id]) }),
-    toggleAll: () => setState({ listKey, isAll: !(isAll && ids.length === 0), ids: [] }),
+    toggle: (/** @type {string} */ id) => update((ids) => ids.delete(id) || ids.add(id)),
+    tick: (/** @type {string[]} */ added) => update((ids) => added.forEach((id) => ids.add(id))),
+    untick: (/** @type {string[]} */ removed) => update((ids) => removed.forEach((id) => ids.delete(id))),
   };
 }
 

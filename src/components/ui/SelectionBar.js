@@ -12,10 +12,11 @@ import { Text } from './Text';
 
 /**
  * The footer of a list whose rows are being chosen.
- * @param {{ count: number, total: number, isAll: boolean, onToggleAll: () => void, children: ReactNode }} props The children are its buttons.
+ * @param {{ count: number, total: number, onSelectAll: () => void, onSelectNone: () => void, children: ReactNode }} props The children are its buttons.
  */
-export function SelectionBar({ count, total, isAll, onToggleAll, children }) {
+export function SelectionBar({ count, total, onSelectAll, onSelectNone, children }) {
   const selected = plural(count, { one: '# selected', other: '# selected' });
+  const isAll = count > 0 && count >= total;
   return (
     <>
       <View style={[layout.spread, { marginVertical: -8, marginRight: -12 }]}>
@@ -24,8 +25,8 @@ export function SelectionBar({ count, total, isAll, onToggleAll, children }) {
         </Announced>
         <Button
           kind="plain"
-          label={isAll && count === total ? t`Select none` : t`Select all ${{ total: formatCount(total) }}`}
-          onPress={onToggleAll}
+          label={isAll ? t`Select none` : t`Select all ${{ total: formatCount(total) }}`}
+          onPress={isAll ? onSelectNone : onSelectAll}
         />
       </View>
       <Columns least={110} gap={8}>

@@ -8,14 +8,17 @@ import { readCalendar } from './readCalendar';
 export function readLocale() {
   const locales = getLocales();
   const [{ languageTag, regionCode, temperatureUnit, decimalSeparator, digitGroupingSeparator }] = locales;
+  // Numbers are shown in the digits 0 to 9, so they take marks that go with those.
+  const decimalMark = decimalSeparator === ',' ? ',' : '.';
+  const groupMark = digitGroupingSeparator ?? '';
   return {
     /** Most wanted first. */
     languages: locales.flatMap(({ languageCode }) => languageCode ?? []),
     region: regionCode,
     tempUnit: /** @type {TempUnit} */ (temperatureUnit === 'fahrenheit' ? 'F' : 'C'),
-    // Number fields accept only these two marks, so any other becomes a dot.
-    decimalMark: decimalSeparator === ',' ? ',' : '.',
-    groupMark: digitGroupingSeparator ?? '',
+    decimalMark,
+    // In a browser, Expo gives a digit as the separator of a language with digits of its own.
+    groupMark: /^[.,'’\s]?$/.test(groupMark) ? groupMark : { '.': ',', ',': '.' }[decimalMark],
     ...readCalendar(languageTag),
   };
 }

@@ -1,6 +1,6 @@
 import { api, read } from '@/redux/api';
 import { readAhead } from '@/redux/app/readAhead';
-import { PAGE_SIZE, selectGrindUse, selectMeans, selectPage, selectSummary } from './historySql';
+import { PAGE_SIZE, selectGrindUse, selectMatchingIds, selectMeans, selectPage, selectSummary } from './historySql';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
@@ -37,3 +37,14 @@ export const readHistoryAhead = (changes) => (dispatch, getState) => {
     readAhead(historyApi.endpoints.history.initiate(filter), historyApi.endpoints.means.initiate(filter)),
   );
 };
+
+/**
+ * It is no endpoint, because the store would keep up to 100,000 ids.
+ * @param {HistoryFilter} filter
+ * @param {string[]} [among]
+ * @returns {import('@/redux/store').Thunk<Promise<string[]>>}
+ */
+export const readMatchingIds =
+  (filter, among) =>
+  (_dispatch, _getState, { database }) =>
+    database.enqueue((sql) => selectMatchingIds(sql, filter, among));

@@ -92,3 +92,18 @@ export async function countWithoutIndex(sql, filter) {
   const { where, params } = await whereOf(sql, filter);
   return (await sql.one(`SELECT count(*) AS count FROM shots NOT INDEXED ${where}`, params)).count;
 }
+
+/**
+ * @param {Sql} sql
+ * @param {HistoryFilter} filter
+ * @param {string[]} [among]
+ * @returns {Promise<string[]>}
+ */
+export async function selectMatchingIds(sql, filter, among) {
+  const { where, params } = await whereOf(
+    sql,
+    filter,
+    among && [['id IN (SELECT value FROM json_each(?))', JSON.stringify(among)]],
+  );
+  return JSON.parse((await sql.one(`SELECT json_group_array(id) AS ids FROM shots ${where}`, params)).ids);
+}

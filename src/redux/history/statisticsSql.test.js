@@ -94,10 +94,11 @@ test.each(['UTC', 'Europe/Berlin', 'America/New_York', 'Australia/Lord_Howe'])(
           expect(statistics).toEqual({
             count: shots.length,
             grams: near(sumBy(shots, ({ doseG }) => doseG ?? 0)),
+            withoutDose: shots.filter(({ doseG }) => doseG === null).length,
             bags: uniqBy(shots, 'beanId').length,
             cost:
               priced.length > 0
-                ? { total: near(total), shots: priced.length, each: near(total / priced.length) }
+                ? { total: near(total), shots: priced.length, each: near(total / priced.length), hasWholePrices: true }
                 : null,
             days: countBy(shots, (each) => dayOf(each, zone)),
             ratings: [1, 2, 3, 4, 5].map((rating) => shots.filter(({ overall }) => overall === rating).length),
@@ -131,7 +132,7 @@ test('a week runs from Monday to Sunday, and a month to its last day', () => {
   const periodOf = (unit) =>
     periodsUpTo({ '2028-02-03': 2 }, { unit, firstDay: '2028-02-03', lastDay: '2028-02-03', most: 9 });
   expect(['week', 'month'].flatMap(periodOf)).toEqual([
-    { fromDay: '2028-01-31', toDay: '2028-02-06', count: 2 },
-    { fromDay: '2028-02-01', toDay: '2028-02-29', count: 2 },
+    { fromDay: '2028-01-31', toDay: '2028-02-06', count: 2, isCut: false },
+    { fromDay: '2028-02-01', toDay: '2028-02-29', count: 2, isCut: false },
   ]);
 });

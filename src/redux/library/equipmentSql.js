@@ -13,6 +13,7 @@ import { writeItemDraft } from './itemDrafts';
  * @property {string} beanId
  * @property {number} shots
  * @property {number} grams
+ * @property {number} withoutDose
  * @property {string} lastUse
  * @property {string | null} latestSetting Only on a grinder's page.
  * @property {string | null} bestSetting That of the bean's marked best, when it was ground on this grinder.
@@ -31,17 +32,23 @@ const SETTINGS = `
 async function selectEvents(sql, { kind, id }) {
   const key = REFERENCE_KEYS[kind];
   const counted = [];
-  let since = { shots: 0, grams: 0, until: '~' };
+  let since = { shots: 0, grams: 0, withoutDose: 0, until: '~' };
   // Each shot is read once, for the latest event before it.
   for (const event of await selectRecords(sql, 'events', `WHERE ${key} = ? ORDER BY happenedAt DESC, createdAt DESC`, [
     id,
   ])) {
-    const { shots, grams } = await sql.one(
-      `SELECT count(*) AS shots, total(doseG) AS grams FROM shots WHERE ${key} = ? AND pulledAt >= ? AND pulledAt < ?`,
+    const { shots, grams, withoutDose } = await sql.one(
+      `SELECT count(*) AS shots, total(doseG) AS grams, count(*) - count(doseG) AS withoutDose
+       FROM shots WHERE ${key} = ? AND pulledAt >= ? AND pulledAt < ?`,
       [id, event.happenedAt, since.until],
     );
-    since = { shots: since.shots + shots, grams: since.grams + grams, until: event.happenedAt };
-    counted.push({ ...event, shots: since.shots, grams: since.grams });
+    since = {
+      shots: since.shots + shots,
+      grams: since.grams + grams,
+      withoutDose: since.withoutDose + withoutDose,
+      until: event.happenedAt,
+    };
+    counted.push({ ...event, shots: since.shots, grams: since.grams, withoutDose: since.withoutDose });
   }
   return counted;
 }
@@ -57,7 +64,7 @@ export async function selectEquipmentPage(sql, { kind, id }) {
   /** @type {ServedBean[]} */
   const beans = await sql.all(
     `SELECT *, ${isGrinder ? SETTINGS : 'NULL AS latestSetting, NULL AS bestSetting'} FROM (
-       SELECT beanId, count(*) AS shots, total(doseG) AS grams, max(pulledAt) AS lastUse
+       SELECT beanId, count(*) AS shots, total(doseG) AS grams, count(*) - count(doseG) AS withoutDose, max(pulledAt) AS lastUse
        FROM shots WHERE ${REFERENCE_KEYS[kind]} = ? GROUP BY +beanId
      ) AS served ORDER BY lastUse DESC`,
     isGrinder ? [id, id, id] : [id],

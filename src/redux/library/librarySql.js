@@ -19,7 +19,7 @@ export async function selectLibrary(sql) {
   return /** @type {Library} */ (zipObject(LIBRARY_LISTS, lists));
 }
 
-/** @typedef {{ shots: number, lastUse: string | null, gramsLogged: number }} Usage Only a bean's has its grams. */
+/** @typedef {{ shots: number, lastUse: string | null, gramsLogged: number, withoutDose: number }} Usage Only a bean's has its doses. */
 
 /**
  * How shots have used each item of a kind, by its id.
@@ -30,7 +30,8 @@ export async function selectLibrary(sql) {
 export async function selectUsage(sql, kind) {
   const key = REFERENCE_KEYS[kind];
   const rows = await sql.all(
-    `SELECT ${key} AS id, count(*) AS shots, max(pulledAt) AS lastUse, ${kind === 'beans' ? 'total(doseG)' : 0} AS gramsLogged
+    `SELECT ${key} AS id, count(*) AS shots, max(pulledAt) AS lastUse, ${kind === 'beans' ? 'total(doseG)' : 0} AS gramsLogged,
+       ${kind === 'beans' ? 'count(*) - count(doseG)' : 0} AS withoutDose
      FROM shots WHERE ${key} IS NOT NULL GROUP BY ${key}`,
   );
   return Object.assign(Object.create(null), keyBy(rows, 'id'));

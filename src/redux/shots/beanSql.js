@@ -8,6 +8,7 @@ import { selectEarlierBags } from './bagSql';
 import { selectBest, selectLast } from './shotSql';
 
 /** @import { Sql } from '@/redux/database/database' */
+/** @import { Doses } from '@/redux/model/display/doseText' */
 /** @import { Bean } from '@/redux/model/records/records' */
 
 const RECENT_SHOTS = 8;
@@ -20,10 +21,13 @@ const LAST_USE = '(SELECT max(pulledAt) FROM shots WHERE beanId = beans.id)';
 /**
  * @param {Sql} sql
  * @param {string} beanId
- * @returns {Promise<{ shotCount: number, gramsLogged: number }>}
+ * @returns {Promise<{ shotCount: number } & Doses>}
  */
 const selectBagUse = (sql, beanId) =>
-  sql.one('SELECT count(*) AS shotCount, total(doseG) AS gramsLogged FROM shots WHERE beanId = ?', [beanId]);
+  sql.one(
+    'SELECT count(*) AS shotCount, total(doseG) AS gramsLogged, count(*) - count(doseG) AS withoutDose FROM shots WHERE beanId = ?',
+    [beanId],
+  );
 
 /**
  * The bean that the user last chose or, when that is gone or archived, the one last used. A bean that was

@@ -7,10 +7,11 @@ import { Facts } from '@/components/ui/Facts';
 import { Stamp } from '@/components/ui/Stamp';
 import { Heading, Text } from '@/components/ui/Text';
 import { formatDay } from '@/redux/model/display/dateText';
-import { describeBag } from '@/redux/model/display/dialIn';
+import { describeBag } from '@/redux/model/display/doseText';
 import { formatRoastAge, formatValue } from '@/redux/model/display/format';
 import { nameBesideDetails } from '@/redux/model/display/itemText';
 import { FIELD, fieldValue } from '@/redux/model/records/fields';
+import { withMarks } from '@/redux/model/values/numbers';
 import { joinFacts } from '@/redux/model/values/text';
 
 const BAG_FIELDS = [FIELD.price, FIELD.frozenDate, FIELD.thawedDate];
@@ -18,19 +19,19 @@ const BAG_FIELDS = [FIELD.price, FIELD.frozenDate, FIELD.thawedDate];
 /**
  * @param {object} props
  * @param {import('@/redux/model/records/records').Bean} props.bean
- * @param {number} props.gramsLogged
+ * @param {import('@/redux/model/display/doseText').Doses} props.doses
  * @param {import('@/redux/model/display/format').ScreenDisplay} props.display
  */
-export function BeanFacts({ bean, gramsLogged, display }) {
+export function BeanFacts({ bean, doses, display }) {
   const { roastDate } = bean;
-  const bag = describeBag(bean, gramsLogged, display);
+  const bag = describeBag(bean, doses, display);
   const origin = joinFacts(
     bean.roaster,
     bean.origin,
     bean.process,
     bean.roastLevel &&
       { light: t`Light roast`, medium: t`Medium roast`, dark: t`Dark roast`, other: t`Other roast` }[bean.roastLevel],
-    bean.bagWeightG !== null && `${bean.bagWeightG}\u00a0g`,
+    bean.bagWeightG !== null && `${withMarks(bean.bagWeightG)}\u00a0g`,
   );
 
   return (
@@ -48,7 +49,7 @@ export function BeanFacts({ bean, gramsLogged, display }) {
         least={140}
         facts={[
           [FIELD.roastDate.label(), roastDate && `${formatDay(roastDate)}\n${formatRoastAge(bean, display.today)}`],
-          [t`Doses`, [bag.logged, bag.left].filter(Boolean).join('\n')],
+          [t`Doses`, [bag.logged, bag.left, bag.missing].filter(Boolean).join('\n')],
           ...BAG_FIELDS.filter((field) => fieldValue(field, bean) !== null).map((field) => {
             const value = fieldValue(field, bean);
             return /** @type {[string, string]} */ ([

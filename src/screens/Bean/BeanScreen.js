@@ -21,6 +21,7 @@ import { useFinishBag } from '@/hooks/useFinishBag';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { formatRecentDay } from '@/redux/model/display/dateText';
+import { equipmentNameOf } from '@/redux/model/display/itemText';
 import { formatCount, joinFacts } from '@/redux/model/values/text';
 import { localDayOf } from '@/redux/model/values/time';
 import { useBeanPageQuery } from '@/redux/shots/shotsApi';
@@ -49,7 +50,7 @@ export default function BeanScreen() {
       </Screen>
     );
   }
-  const { bean, shots, best, gramsLogged, shotCount } = query.data;
+  const { bean, shots, best, shotCount } = query.data;
   const firstNumber = shotCount - shots.length + 1;
 
   const namesGrinder = uniq(shots.map(({ grinderId }) => grinderId)).filter(Boolean).length > 1;
@@ -66,7 +67,7 @@ export default function BeanScreen() {
       style={{ gap: GUTTER, paddingTop: 2, paddingBottom: 8 }}
       onLayout={({ nativeEvent }) => setHeadTop(nativeEvent.layout.height)}
     >
-      <BeanFacts bean={bean} gramsLogged={gramsLogged} display={display} />
+      <BeanFacts bean={bean} doses={query.data} display={display} />
       <OtherBags bean={bean} display={display} />
       {shots.length === 0 ? (
         <Text tone="muted">{t`No shots yet. They will show here as charts and a table.`}</Text>
@@ -149,7 +150,7 @@ export default function BeanScreen() {
               isBest={item.id === best?.id}
               caption={joinFacts(
                 startsDay && formatRecentDay(localDayOf(item), display),
-                namesGrinder && grinders?.find((grinder) => grinder.id === item.grinderId)?.name,
+                namesGrinder && equipmentNameOf(item.grinderId, grinders),
               )}
               display={display}
             />

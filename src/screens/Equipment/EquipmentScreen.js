@@ -23,7 +23,7 @@ import { useEquipmentPageQuery } from '@/redux/library/libraryApi';
 import { formatDay } from '@/redux/model/display/dateText';
 import { describeItem } from '@/redux/model/display/itemText';
 import { wordsFor } from '@/redux/model/display/kindWords';
-import { formatKilos } from '@/redux/model/display/statisticsText';
+import { describeMissingDoses, formatCoffeeWeight } from '@/redux/model/display/doseText';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { ENTITY_NAMES, EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { countOf } from '@/redux/model/values/countOf';
@@ -50,7 +50,12 @@ function EquipmentFacts({ page: { item, beans, first, last } }) {
         least={130}
         facts={[
           [t`Shots`, formatCount(sumBy(beans, 'shots'))],
-          [t`Coffee`, formatKilos(sumBy(beans, 'grams'))],
+          [
+            t`Coffee`,
+            [formatCoffeeWeight(sumBy(beans, 'grams')), describeMissingDoses(sumBy(beans, 'withoutDose'))]
+              .filter(Boolean)
+              .join('\n'),
+          ],
           [t`First use`, first ? formatDay(localDayOf(first)) : null],
           [t`Last use`, last ? formatDay(localDayOf(last)) : null],
         ]}

@@ -7,7 +7,7 @@ import { LinkRow } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { openEventEditor } from '@/hooks/routes';
 import { formatDay } from '@/redux/model/display/dateText';
-import { formatKilos } from '@/redux/model/display/statisticsText';
+import { describeMissingDoses, formatCoffeeWeight } from '@/redux/model/display/doseText';
 import { joinFacts } from '@/redux/model/values/text';
 import { deviceDayOf } from '@/redux/model/values/time';
 
@@ -16,7 +16,7 @@ import { deviceDayOf } from '@/redux/model/values/time';
 
 const SHOWN_AT_FIRST = 3;
 
-/** @param {EquipmentKey & { events: (EquipmentEvent & { shots: number, grams: number })[] }} props */
+/** @param {EquipmentKey & { events: (EquipmentEvent & { shots: number, grams: number, withoutDose: number })[] }} props */
 export function Events({ kind, id, events }) {
   const [showsAll, setShowsAll] = useState(false);
   const add = (
@@ -38,10 +38,11 @@ export function Events({ kind, id, events }) {
                   { count: event.shots },
                   {
                     0: 'No shots since',
-                    one: `# shot and ${{ kilos: formatKilos(event.grams) }} since`,
-                    other: `# shots and ${{ kilos: formatKilos(event.grams) }} since`,
+                    one: `# shot and ${{ kilos: formatCoffeeWeight(event.grams) }} since`,
+                    other: `# shots and ${{ kilos: formatCoffeeWeight(event.grams) }} since`,
                   },
                 ),
+                describeMissingDoses(event.withoutDose),
               )}
               onPress={() => openEventEditor({ id: event.id })}
             />

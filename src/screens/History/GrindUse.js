@@ -9,6 +9,7 @@ import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useGrindUseQuery } from '@/redux/history/historyApi';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { describeGrindUse } from '@/redux/model/display/grindUse';
+import { equipmentNameOf } from '@/redux/model/display/itemText';
 import { describeError } from '@/redux/model/problems/errors';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
@@ -27,7 +28,7 @@ export function GrindUse({ filter }) {
       {data?.length === 0 && <Footnote text={t`These shots have none.`} />}
       {data?.map((use) => (
         <View key={use.grinderId} accessible>
-          <Text variant="control">{grinders?.find(({ id }) => id === use.grinderId)?.name ?? t`No grinder`}</Text>
+          <Text variant="control">{equipmentNameOf(use.grinderId, grinders) ?? t`No grinder`}</Text>
           <Text variant="cell">{describeGrindUse(use)}</Text>
         </View>
       ))}

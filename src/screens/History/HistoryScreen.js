@@ -15,7 +15,6 @@ import { Unloaded } from '@/components/ui/Unloaded';
 import { openRecovery, openShot } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useSearchText } from '@/hooks/useSearchText';
-import { useSelection } from '@/hooks/useSelection';
 import { useShotPages } from '@/hooks/useShotPages';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { filterChanged, filterCleared } from '@/redux/history/filterSlice';
@@ -27,6 +26,7 @@ import { FilterSheet } from './FilterSheet';
 import { SelectedShots } from './SelectedShots';
 import { ShotPane } from './ShotPane';
 import { SummaryBar } from './SummaryBar';
+import { useChosenShots } from './useChosenShots';
 import { useMeans } from './useFigures';
 import { useShownShot } from './useShownShot';
 
@@ -43,7 +43,7 @@ export default function HistoryScreen() {
   const searchText = useSearchText(filter.search, (search) => dispatch(filterChanged({ search })));
   const [showsFilter, setShowsFilter] = useState(false);
 
-  const choosing = useSelection(filter);
+  const choosing = useChosenShots(filter, query.fulfilledTimeStamp);
   const isWide = useIsWide();
   const hasPane = isWide && !choosing.isOn;
   // While the list is being read again, its first row may be of another filter, or deleted.
@@ -106,7 +106,6 @@ export default function HistoryScreen() {
         summary && (
           <SelectedShots
             choosing={choosing}
-            filter={filter}
             total={summary.count}
             library={library}
             onDeleted={() => choosing.has(paneId) && show('')}

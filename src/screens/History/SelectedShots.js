@@ -14,10 +14,9 @@ import { changesApi, useChosenBestsQuery } from '@/redux/changes/changesApi';
 import { ENTITY_NAMES, LIBRARY_KINDS } from '@/redux/model/records/records';
 import { countedSentence } from '@/redux/model/values/countOf';
 
-/** @import { Choosing } from '@/hooks/useSelection' */
 /** @import { Selection } from '@/redux/changes/changeSql' */
-/** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @import { Library, LibraryKind } from '@/redux/model/records/records' */
+/** @import { useChosenShots } from './useChosenShots' */
 
 /** @param {number} count */
 const describeLostMarks = (count) =>
@@ -81,14 +80,14 @@ function ChangeSheet({ selection, count, library, onDone, onDismiss }) {
 
 /**
  * History's footer while shots are being chosen.
- * @param {{ choosing: Choosing, filter: HistoryFilter, total: number, library: Library, onDeleted: () => void }} props
+ * @param {{ choosing: ReturnType<typeof useChosenShots>, total: number, library: Library, onDeleted: () => void }} props
  */
-export function SelectedShots({ choosing, filter, total, library, onDeleted }) {
+export function SelectedShots({ choosing, total, library, onDeleted }) {
   const dispatch = useAppDispatch();
   const { run, isBusy } = useAction();
   const [step, setStep] = useState(/** @type {'change' | 'delete' | null} */ (null));
-  const selection = { ids: choosing.ids, filter: choosing.isAll ? filter : undefined };
-  const count = choosing.countOf(total);
+  const selection = { ids: choosing.ids };
+  const count = choosing.ids.length;
   const close = () => setStep(null);
 
   function remove() {
@@ -99,7 +98,7 @@ export function SelectedShots({ choosing, filter, total, library, onDeleted }) {
   }
   return (
     <>
-      <SelectionBar count={count} total={total} isAll={choosing.isAll} onToggleAll={choosing.toggleAll}>
+      <SelectionBar count={count} total={total} onSelectAll={choosing.selectAll} onSelectNone={choosing.start}>
         <Button
           grows
           kind="danger"

@@ -2,7 +2,7 @@ import { List, ListCell } from '@/components/ui/List';
 import { LinkRow, OptionRow } from '@/components/ui/Rows';
 import { openItem } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
-import { describeBag } from '@/redux/model/display/dialIn';
+import { describeBag } from '@/redux/model/display/doseText';
 import { formatRoastAge } from '@/redux/model/display/format';
 import { describeItem, nameBesideDetails } from '@/redux/model/display/itemText';
 import { countOf } from '@/redux/model/values/countOf';
@@ -21,10 +21,9 @@ import { joinFacts } from '@/redux/model/values/text';
 function detailOf(item, usage, display) {
   const count = countOf(usage?.shots ?? 0, 'shots').replaceAll(' ', '\u00a0');
   const facts = joinFacts(describeItem({ ...item, archived: false }), count);
-  const bag =
-    'roastDate' in item &&
-    !item.archived &&
-    joinFacts(formatRoastAge(item, display.today), describeBag(item, usage?.gramsLogged ?? 0, display).left);
+  if (!('roastDate' in item) || item.archived) return facts;
+  const { left, missing } = describeBag(item, usage ?? { gramsLogged: 0, withoutDose: 0 }, display);
+  const bag = joinFacts(formatRoastAge(item, display.today), left, left && missing);
   return bag ? `${facts}\n${bag}` : facts;
 }
 

@@ -17,7 +17,8 @@ import { changesApi } from '@/redux/changes/changesApi';
 export function SelectedItems({ choosing, kind, items, areArchived }) {
   const dispatch = useAppDispatch();
   const { run, isBusy } = useAction();
-  const ids = items.map(({ id }) => id).filter(choosing.has);
+  const listed = items.map(({ id }) => id);
+  const ids = listed.filter(choosing.has);
   const count = ids.length;
   const apply = () =>
     run(() =>
@@ -28,7 +29,12 @@ export function SelectedItems({ choosing, kind, items, areArchived }) {
   return (
     <>
       {!areArchived && <Footnote text={t`An archived item leaves the pickers, and stays on its shots.`} />}
-      <SelectionBar count={count} total={items.length} isAll={choosing.isAll} onToggleAll={choosing.toggleAll}>
+      <SelectionBar
+        count={count}
+        total={items.length}
+        onSelectAll={() => choosing.tick(listed)}
+        onSelectNone={choosing.start}
+      >
         <Button
           kind="main"
           label={areArchived ? t`Restore` : t`Archive`}

@@ -10,13 +10,13 @@ import { addItemAction, openBean } from '@/hooks/routes';
 import { useAppDispatch } from '@/hooks/useStore';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
-import { describeBagNow } from '@/redux/model/display/dialIn';
+import { describeBagNow } from '@/redux/model/display/doseText';
 import { RecentBags } from './RecentBags';
 
 /** @import { Bean } from '@/redux/model/records/records' */
 
-/** @param {{ bean: import('@/redux/model/records/records').Bean, recentBags: Bean[], gramsLogged: number, display: import('@/redux/model/display/format').ScreenDisplay }} props */
-export function ActiveBean({ bean, recentBags, gramsLogged, display }) {
+/** @param {{ bean: import('@/redux/model/records/records').Bean, recentBags: Bean[], doses: import('@/redux/model/display/doseText').Doses, display: import('@/redux/model/display/format').ScreenDisplay }} props */
+export function ActiveBean({ bean, recentBags, doses, display }) {
   const { forText } = useTextSize();
   const dispatch = useAppDispatch();
   const beans = useLibraryQuery().data?.beans ?? [bean];
@@ -33,7 +33,7 @@ export function ActiveBean({ bean, recentBags, gramsLogged, display }) {
       />
       <View style={[layout.spread, { marginRight: -12 }]}>
         <Footnote
-          text={describeBagNow(bean, gramsLogged, display)}
+          text={describeBagNow(bean, doses, display)}
           style={{ flexGrow: 1, flexShrink: 1, flexBasis: forText(150) }}
         />
         <Button

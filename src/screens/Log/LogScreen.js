@@ -70,12 +70,7 @@ export default function LogScreen() {
       <UpdateNotice />
       <UnsavedShots />
       <BackupNotice />
-      <ActiveBean
-        bean={bean}
-        recentBags={showsBags ? [] : log.recentBags}
-        gramsLogged={log.gramsLogged}
-        display={display}
-      />
+      <ActiveBean bean={bean} recentBags={showsBags ? [] : log.recentBags} doses={log} display={display} />
       {showsBags && <OpenBags bags={bags} activeId={bean.id} />}
       {!showsBags && recent.length < 2 && <BagShots log={log} display={display} />}
       {!showsBags && recent.length > 1 && (

@@ -15,7 +15,7 @@ import { openShotEditor } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
-import { describeBagNow } from '@/redux/model/display/dialIn';
+import { describeBagNow } from '@/redux/model/display/doseText';
 import { joinFacts } from '@/redux/model/values/text';
 import { useLogQuery } from '@/redux/shots/shotsApi';
 import { BagShots } from './BagShots';
@@ -36,7 +36,7 @@ function Bag({ bean, isActive }) {
     <View role="region" aria-label={name} style={layout.stack}>
       <View>
         <Heading variant="title">{name}</Heading>
-        <Footnote text={joinFacts(bean.roaster, describeBagNow(bean, log.gramsLogged, display))} />
+        <Footnote text={joinFacts(bean.roaster, describeBagNow(bean, log, display))} />
       </View>
       <Button
         kind={isActive ? 'filled' : undefined}

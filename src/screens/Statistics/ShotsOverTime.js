@@ -16,7 +16,7 @@ import { periodsUpTo, spanOf } from '@/redux/model/display/periods';
 import { addDays } from '@/redux/model/values/time';
 import { Bars } from './Bars';
 
-/** @import { Period, PeriodUnit } from '@/redux/model/display/periods' */
+/** @import { PeriodUnit } from '@/redux/model/display/periods' */
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 
 /** @param {{ days: Record<string, number>, filter: HistoryFilter, onOpen: (filter: Partial<HistoryFilter>) => void }} props */
@@ -27,16 +27,10 @@ export function ShotsOverTime({ days, filter, onOpen }) {
   const [pages, setPages] = useState(/** @type {string[]} */ ([]));
   const { forText } = useTextSize();
   const most = Math.max(2, Math.floor((usePaneWidth() - 14) / forText(TOUCH)));
-  const periods = periodsUpTo(days, { ...span, unit, most, lastDay: pages.at(-1) ?? span.lastDay });
+  const periods = periodsUpTo(days, { ...span, unit, most, lastDay: pages.at(-1) ?? span.lastDay }, filter);
   if (periods.length === 0 && pages.length > 0) setPages([]);
   const [fromDay, toDay] = [periods[0]?.fromDay ?? span.firstDay, periods.at(-1)?.toDay ?? span.lastDay];
 
-  /** @param {Period} period */
-  const open = (period) =>
-    onOpen({
-      fromDay: [period.fromDay, filter.fromDay ?? ''].sort()[1],
-      toDay: [period.toDay, filter.toDay ?? period.toDay].sort()[0],
-    });
   const units = /** @type {{ value: PeriodUnit, label: string }[]} */ ([
     { value: 'day', label: t`Day` },
     { value: 'week', label: t`Week` },
@@ -59,7 +53,7 @@ export function ShotsOverTime({ days, filter, onOpen }) {
         bars={periods.map((period) => ({
           ...describePeriod(period, unit),
           count: period.count,
-          onPress: () => open(period),
+          onPress: () => onOpen({ fromDay: period.fromDay, toDay: period.toDay }),
         }))}
       />
       {(fromDay > span.firstDay || pages.length > 0) && (

@@ -5,7 +5,7 @@ import { layout } from '@/components/theme/layout';
 import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
-import { describeCostBase, listTotals } from '@/redux/model/display/statisticsText';
+import { describeLeftOut, listTotals } from '@/redux/model/display/statisticsText';
 
 /** @import { Statistics } from '@/redux/model/display/statistics' */
 
@@ -23,6 +23,6 @@ export const Totals = ({ statistics, title }) => (
         ))}
       </View>
     </Card>
-    <Footnote text={describeCostBase(statistics)} />
+    <Footnote text={describeLeftOut(statistics)} />
   </View>
 );

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
 import { describeSeries, grindPoints } from '@/redux/model/display/dialIn';
+import { equipmentNameOf } from '@/redux/model/display/itemText';
 import { FIELD } from '@/redux/model/records/fields';
 import { asTyped } from '@/redux/model/values/numbers';
 import { Plot } from './Plot';
@@ -27,7 +28,7 @@ export default function GrindCharts({ grinders, ...chart }) {
     <View style={layout.stack}>
       {groups.slice(0, shown).map(({ grinderId, points }) => (
         <View key={grinderId} style={layout.tight}>
-          <Text variant="caption">{grinders.find(({ id }) => id === grinderId)?.name ?? t`No grinder`}</Text>
+          <Text variant="caption">{equipmentNameOf(grinderId, grinders) ?? t`No grinder`}</Text>
           <Plot
             {...chart}
             points={points}

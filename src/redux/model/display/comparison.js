@@ -3,7 +3,7 @@ import truncate from 'lodash/truncate';
 
 import { appliesTo, FIELD, fieldValue, MEASURES, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { isolate } from '@/redux/model/values/isolate';
-import { formatDifference } from '@/redux/model/values/numbers';
+import { formatDifference, grindKey } from '@/redux/model/values/numbers';
 import { MISSING } from '@/redux/model/values/text';
 import { scaleOf } from '@/redux/model/values/units';
 import { listEventsBetween } from './eventText';
@@ -50,7 +50,7 @@ function byNumber(field, shots, display) {
 }
 
 /**
- * Two items can share a name, so what is compared can differ from what is shown.
+ * What is compared can differ from what is shown: two items can share a name, and one grind has several spellings.
  * @type {Comparer}
  */
 function byText(field, shots, display) {
@@ -58,7 +58,8 @@ function byText(field, shots, display) {
   const [reference, current] = shots.map((shot) => textOf(field, shot, display));
   const row = { key: field.key, label: shortLabelOf(field), reference, current, changed: false };
   if (from === null || to === null) return { ...row, difference: MISSING };
-  return { ...row, difference: from === to ? t`same` : t`changed`, changed: from !== to };
+  const changed = field === FIELD.grindSetting ? grindKey(from) !== grindKey(to) : from !== to;
+  return { ...row, difference: changed ? t`changed` : t`same`, changed };
 }
 
 /**

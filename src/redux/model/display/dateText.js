@@ -1,6 +1,7 @@
 // Dates for display, as the device writes them.
 import { t } from '@lingui/core/macro';
 import memoize from 'lodash/memoize';
+import uniq from 'lodash/uniq';
 
 import { deviceFormats } from '@/redux/model/values/deviceFormats';
 import { daysBetween, localDayOf, wallClockOf } from '@/redux/model/values/time';
@@ -15,6 +16,8 @@ const STYLES = {
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
   weekdayInYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   monthInYear: { month: 'long', year: 'numeric' },
+  shortMonthInYear: { month: 'short', year: 'numeric' },
+  dayInMonth: { day: 'numeric', month: 'short' },
   dayAlone: { day: 'numeric' },
   monthAlone: { month: 'short' },
   clock24: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
@@ -89,15 +92,20 @@ export const formatInstant = (instant, display) =>
   formatPulledAt({ pulledAt: instant, utcOffsetMinutes: null }, display);
 
 /**
- * A day, week or month in two short lines, and in words.
+ * A day, week or month in words, and as the two lines under its bar, in the order in which the device writes them.
+ * One that is cut has its first and last day.
  * @param {Period} period
  * @param {PeriodUnit} unit
  */
-export function describePeriod({ fromDay, toDay }, unit) {
+export function describePeriod({ fromDay, toDay, isCut }, unit) {
   const month = formatPart(fromDay, 'monthAlone');
-  if (unit === 'month') return { lines: [month, fromDay.slice(0, 4)], name: formatPart(fromDay, 'monthInYear') };
-  return {
-    lines: [formatPart(fromDay, 'dayAlone'), month],
-    name: unit === 'day' ? formatDay(fromDay) : `${formatDay(fromDay)} – ${formatDay(toDay)}`,
-  };
+  if (unit === 'month' && !isCut) {
+    const year = fromDay.slice(0, 4);
+    const isYearFirst = formatPart(fromDay, 'shortMonthInYear').startsWith(year);
+    return { lines: isYearFirst ? [year, month] : [month, year], name: formatPart(fromDay, 'monthInYear') };
+  }
+  const days = uniq([fromDay, toDay]);
+  const day = isCut ? days.map((each) => Number(each.slice(8))).join('–') : formatPart(fromDay, 'dayAlone');
+  const isMonthFirst = formatPart(fromDay, 'dayInMonth').startsWith(month);
+  return { lines: isMonthFirst ? [month, day] : [day, month], name: days.map(formatDay).join(' – ') };
 }

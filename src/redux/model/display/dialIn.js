@@ -7,18 +7,18 @@ import sortBy from 'lodash/sortBy';
 
 import { FIELD, fieldValue, HEADLINES, shortLabelOf } from '@/redux/model/records/fields';
 import { countOf } from '@/redux/model/values/countOf';
-import { parseNumber } from '@/redux/model/values/numbers';
-import { joinFacts, MISSING } from '@/redux/model/values/text';
-import { formatAmount, formatRoastAge, formatValue } from './format';
+import { grindKey, parseNumber } from '@/redux/model/values/numbers';
+import { MISSING } from '@/redux/model/values/text';
+import { formatAmount, formatValue } from './format';
 
 /** @import { Field } from '@/redux/model/records/fields' */
-/** @import { Bean, Shot } from '@/redux/model/records/records' */
-/** @import { Display, ScreenDisplay } from './format' */
+/** @import { Shot } from '@/redux/model/records/records' */
+/** @import { Display } from './format' */
 /** @typedef {Pick<Shot, 'id' | 'pulledAt' | 'utcOffsetMinutes' | 'grinderId' | 'grindSetting' | 'timeS'>} DialInShot With every measure. */
 /** @typedef {{ id: string, x: number, y: number | null }} Point */
 
 /**
- * One row of the dial-in table. A cell is changed when it reads otherwise than the one above it.
+ * One row of the dial-in table. A cell is changed when its value reads otherwise than the one above it.
  * @param {DialInShot} shot
  * @param {DialInShot | undefined} before
  * @param {Display} display
@@ -28,7 +28,8 @@ export const dialInCells = (shot, before, display) =>
     const [above, text] = [before, shot].map((each) =>
       formatAmount(field, each ? fieldValue(field, each) : null, display),
     );
-    return { label: shortLabelOf(field), text, changed: above !== MISSING && text !== MISSING && above !== text };
+    const differs = field === FIELD.grindSetting ? grindKey(above) !== grindKey(text) : above !== text;
+    return { label: shortLabelOf(field), text, changed: above !== MISSING && text !== MISSING && differs };
   });
 
 /**
@@ -64,26 +65,6 @@ export function grindPoints(shots) {
   };
 }
 
-/**
- * How much of a bag the logged doses account for.
- * @param {{ bagWeightG: number | null }} bean
- * @param {number} gramsLogged
- * @param {Display} display
- */
-export function describeBag({ bagWeightG }, gramsLogged, display) {
-  const grams = (/** @type {number} */ value) => formatValue(FIELD.bagWeightG, value, display);
-  const logged = t`${{ weight: grams(gramsLogged) }} logged`;
-  if (bagWeightG === null) return { logged, left: null };
-  const left = bagWeightG - gramsLogged;
-  return {
-    logged,
-    left:
-      left > -1e-9
-        ? t`${{ weight: grams(Math.max(left, 0)) }} left`
-        : t`${{ weight: grams(-left) }} more than the bag weight`,
-  };
-}
-
 const SPOKEN_POINTS = 12;
 
 /**
@@ -114,15 +95,4 @@ export function describeSeries(points, measure, across, bestId, display) {
     .map(speak)
     .join('; ');
   return t`${title}: ${shots}, from ${least} to ${most}; ${named}. The table lists every shot.`;
-}
-
-/**
- * "17 days since roast · 104.7 g left".
- * @param {Bean} bean
- * @param {number} gramsLogged
- * @param {ScreenDisplay} display
- */
-export function describeBagNow(bean, gramsLogged, display) {
-  const { left, logged } = describeBag(bean, gramsLogged, display);
-  return joinFacts(formatRoastAge(bean, display.today), left ?? logged);
 }

@@ -3,9 +3,8 @@ import { t } from '@lingui/core/macro';
 import { FIELD } from '@/redux/model/records/fields';
 import { BEAN_FILTERS } from '@/redux/model/records/historyFilter';
 import { ENTITY_NAMES, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
-import { joinFacts } from '@/redux/model/values/text';
 import { formatDay } from './dateText';
-import { describeItem, nameBags } from './itemText';
+import { equipmentNameOf, nameBags } from './itemText';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @import { Library } from '@/redux/model/records/records' */
@@ -36,8 +35,7 @@ export function describeFilter(filter, library) {
         key,
         'allBags',
       ];
-    const hasNamesake = library[kind].some(({ id, name }) => id !== item.id && name === item.name);
-    return [joinFacts(item.name, hasNamesake && describeItem(item)), key];
+    return [equipmentNameOf(item.id, library[kind]), key];
   });
   for (const key of BEAN_FILTERS) {
     const value = filter[key];

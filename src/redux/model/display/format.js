@@ -31,7 +31,9 @@ export const placesOf = (field, display) => field.places ?? display.decimals;
  */
 export function formatAmount(field, value, display, places = placesOf(field, display)) {
   if (typeof value !== 'number') return value ?? MISSING;
-  const digits = formatNumber(scaleOf(field, display.tempUnit).toShown(value), places);
+  // Yen and won have no cents.
+  const isWholePrice = field === FIELD.price && Number.isInteger(value);
+  const digits = formatNumber(scaleOf(field, display.tempUnit).toShown(value), isWholePrice ? 0 : places);
   return field.kind === 'ratio' ? `1:${digits}` : digits;
 }
 

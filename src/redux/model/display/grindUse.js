@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
-import { parseNumber } from '@/redux/model/values/numbers';
+import { grindKey, parseNumber } from '@/redux/model/values/numbers';
 import { joinFacts } from '@/redux/model/values/text';
 
 /** @typedef {{ grinderId: string | null, grindSetting: string, count: number }} SettingCount */
@@ -15,13 +15,10 @@ import { joinFacts } from '@/redux/model/values/text';
  */
 export function summariseGrinds(settings) {
   const grinders = Object.values(groupBy(settings, 'grinderId')).map((own) => {
-    // "11", "11.0" and "11,0" are one setting.
-    const merged = Object.values(groupBy(own, ({ grindSetting }) => `:${numberIn(grindSetting) ?? grindSetting}`)).map(
-      (spellings) => ({
-        text: sortBy(spellings, ({ count }) => -count)[0].grindSetting,
-        count: sumBy(spellings, 'count'),
-      }),
-    );
+    const merged = Object.values(groupBy(own, ({ grindSetting }) => `:${grindKey(grindSetting)}`)).map((spellings) => ({
+      text: sortBy(spellings, ({ count }) => -count)[0].grindSetting,
+      count: sumBy(spellings, 'count'),
+    }));
     const numbers = sortBy(
       merged.filter(({ text }) => numberIn(text) !== null),
       ({ text }) => numberIn(text),

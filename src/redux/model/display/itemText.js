@@ -90,6 +90,25 @@ export function nameBags(beans) {
 }
 
 /**
+ * A name that no other of its kind has. Namesakes are told apart by their details, or by the order in which they came.
+ * @param {string | null} id
+ * @param {Equipment[]} [items] All of that kind.
+ */
+export function equipmentNameOf(id, items = []) {
+  const item = items.find((each) => each.id === id);
+  if (!item) return null;
+  const namesakes = sortBy(
+    items.filter(({ name }) => name.toLowerCase() === item.name.toLowerCase()),
+    'createdAt',
+    'id',
+  );
+  if (namesakes.length === 1) return item.name;
+  const details = describeItem(item);
+  const areUnique = details && countBy(namesakes, describeItem)[details] === 1;
+  return `${isolate(item.name)} (${areUnique ? details : namesakes.indexOf(item) + 1})`;
+}
+
+/**
  * For where the roaster and the roast date stand beside the name.
  * @param {{ id: string, name: string }} item
  * @param {Map<string, NamedBag> | undefined} bags

@@ -7,7 +7,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { valueKey } from '@/redux/model/records/coffees';
 import { MEASURES, RATING_VALUES } from '@/redux/model/records/fields';
-import { nameBags } from './itemText';
+import { equipmentNameOf, nameBags } from './itemText';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @import { Bean, Library } from '@/redux/model/records/records' */
@@ -53,7 +53,8 @@ function costOf(groups, beanOf) {
     priced,
     (group) => (group.doseG_sum * Number(beanOf(group).price)) / Number(beanOf(group).bagWeightG),
   );
-  return shots > 0 ? { total, shots, each: total / shots } : null;
+  const hasWholePrices = priced.every((group) => Number.isInteger(beanOf(group).price));
+  return shots > 0 ? { total, shots, each: total / shots, hasWholePrices } : null;
 }
 
 /**
@@ -75,7 +76,7 @@ export function toStatistics(allGroups, dayCounts, library) {
       const value = beanOf(group)[field];
       return { key: keyOf(value), name: value, filter: keyOf(value) ? { [field]: value } : { [blank]: true } };
     });
-  const grinderNames = new Map(library.grinders.map(({ id, name }) => [id, name]));
+  const grinderNameOf = memoize((/** @type {string | null} */ id) => equipmentNameOf(id, library.grinders));
 
   /** @type {Record<string, number>} */
   const days = {};
@@ -84,6 +85,7 @@ export function toStatistics(allGroups, dayCounts, library) {
   return {
     count,
     grams: sumBy(groups, 'doseG_sum'),
+    withoutDose: count - sumBy(groups, 'doseG_count'),
     bags: uniqBy(groups, 'beanId').length,
     cost: costOf(groups, beanOf),
     days,
@@ -99,7 +101,7 @@ export function toStatistics(allGroups, dayCounts, library) {
       origin: byValue('origin', 'noOrigin'),
       grinder: tableOf(groups, ({ grinderId }) => ({
         key: grinderId ?? '',
-        name: grinderNames.get(grinderId ?? '') ?? null,
+        name: grinderNameOf(grinderId),
         filter: grinderId ? { grinderId } : { noGrinder: true },
       })),
     },

@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 
 import { formatNumber } from '@/redux/model/values/numbers';
 import { formatCount, MISSING } from '@/redux/model/values/text';
+import { formatCoffeeWeight } from './doseText';
 import { formatAmount } from './format';
 
 /** @import { Field } from '@/redux/model/records/fields' */
@@ -17,8 +18,11 @@ export const tableWords = () => ({
   grinder: { title: t`Grinder`, blank: t`No grinder` },
 });
 
-/** @param {number} grams */
-export const formatKilos = (grams) => t`${{ weight: formatNumber(grams / 1000, grams < 1000 ? 3 : 2) }} kg`;
+/** Prices have no currency. Where a shot costs this much and all prices are whole, it is one without cents, such as yen. */
+const LEAST_COST_WITHOUT_CENTS = 20;
+
+/** @param {NonNullable<Statistics['cost']>} cost */
+const placesOfCost = ({ each, hasWholePrices }) => (hasWholePrices && each >= LEAST_COST_WITHOUT_CENTS ? 0 : 2);
 
 /**
  * @param {Statistics} statistics
@@ -26,18 +30,18 @@ export const formatKilos = (grams) => t`${{ weight: formatNumber(grams / 1000, g
  */
 export const listTotals = ({ count, grams, bags, cost }) => [
   [t`Shots`, formatCount(count)],
-  [t`Coffee`, formatKilos(grams)],
+  [t`Coffee`, formatCoffeeWeight(grams)],
   [t`Bags`, formatCount(bags)],
   ...(cost
     ? /** @type {[string, string][]} */ ([
-        [t`Cost`, formatNumber(cost.total, 2)],
-        [t`Cost of a shot`, formatNumber(cost.each, 2)],
+        [t`Cost`, formatNumber(cost.total, placesOfCost(cost))],
+        [t`Cost of a shot`, formatNumber(cost.each, placesOfCost(cost))],
       ])
     : []),
 ];
 
 /** @param {Statistics} statistics */
-export const describeCostBase = ({ cost, count }) =>
+const describeCostBase = ({ cost, count }) =>
   cost &&
   cost.shots < count &&
   plural(
@@ -47,6 +51,21 @@ export const describeCostBase = ({ cost, count }) =>
       other: 'Cost is of the # shots that have a dose, and a bag with a price and a weight.',
     },
   );
+
+/**
+ * Which shots the totals leave out, in sentences. Empty when they hold all.
+ * @param {Statistics} statistics
+ */
+export function describeLeftOut(statistics) {
+  const count = statistics.withoutDose;
+  const weightBase =
+    count > 0 &&
+    plural(count, {
+      one: 'The weight leaves out # shot without a dose.',
+      other: 'The weight leaves out # shots without a dose.',
+    });
+  return [weightBase, describeCostBase(statistics)].filter(Boolean).join(' ');
+}
 
 /**
  * @param {Field} field

@@ -7,7 +7,7 @@ import { describePeriod, formatDay } from '@/redux/model/display/dateText';
 import { labelWithUnit } from '@/redux/model/display/format';
 import { periodsUpTo, spanOf } from '@/redux/model/display/periods';
 import { AVERAGED } from '@/redux/model/display/statistics';
-import { describeCostBase, formatMean, listTotals, tableWords } from '@/redux/model/display/statisticsText';
+import { describeLeftOut, formatMean, listTotals, tableWords } from '@/redux/model/display/statisticsText';
 import { RATING_VALUES } from '@/redux/model/records/fields';
 import { spokenLanguage } from '@/redux/model/values/language';
 import { formatCount, joinFacts } from '@/redux/model/values/text';
@@ -15,6 +15,7 @@ import { formatCount, joinFacts } from '@/redux/model/values/text';
 /** @import { Display } from '@/redux/model/display/format' */
 /** @import { Statistics } from '@/redux/model/display/statistics' */
 /** @import { TableName } from '@/redux/model/display/statisticsText' */
+/** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 
 /** What fits a sheet of paper. */
 const [MOST_ROWS, MOST_PERIODS] = [5, 14];
@@ -50,10 +51,10 @@ const table = (kinds, rows) =>
 /** @param {string | false | null} text */
 const paragraph = (text) => (text ? element('p', escape(text)) : '');
 
-/** @param {Statistics} statistics */
-function charts({ days, ratings, unrated }) {
+/** @param {Statistics} statistics @param {HistoryFilter} filter */
+function charts({ days, ratings, unrated }, filter) {
   const span = spanOf(days);
-  const periods = periodsUpTo(days, { ...span, most: MOST_PERIODS });
+  const periods = periodsUpTo(days, { ...span, most: MOST_PERIODS }, filter);
   const rest = sumBy(Object.entries(days), ([day, count]) => (day < periods[0].fromDay ? count : 0));
   return [
     table('even', [
@@ -103,9 +104,9 @@ const tables = ({ tables: rowsOf }, display) =>
 
 /**
  * @param {Statistics} statistics
- * @param {{ day: string, filterLabels: string[], display: Display }} about
+ * @param {{ day: string, filter: HistoryFilter, filterLabels: string[], display: Display }} about
  */
-export function toReport(statistics, { day, filterLabels, display }) {
+export function toReport(statistics, { day, filter, filterLabels, display }) {
   const title = escape(t`Espresso report`);
   const totals = listTotals(statistics);
   const span = statistics.count > 0 && spanOf(statistics.days);
@@ -117,8 +118,8 @@ export function toReport(statistics, { day, filterLabels, display }) {
     element('h1', title),
     paragraph(joinFacts(span && `${formatDay(span.firstDay)} – ${formatDay(span.lastDay)}`, ...filterLabels)),
     table(['even', 'totals'].join(' '), [totals.map(([label]) => label), totals.map(([, value]) => value)]),
-    paragraph(describeCostBase(statistics)),
-    ...(span ? [...charts(statistics), ...tables(statistics, display)] : []),
+    paragraph(describeLeftOut(statistics)),
+    ...(span ? [...charts(statistics, filter), ...tables(statistics, display)] : []),
     paragraph(
       t`The figures beside each count are means, without missing values. Exported on ${{ day: formatDay(day) }}.`,
     ),

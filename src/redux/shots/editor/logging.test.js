@@ -127,7 +127,7 @@ const ON_LOG = {
   async noteOnDetail(world, pickAt) {
     const shot = world.log.find(({ id }) => world.drafts.has(id)) ?? oneOf(world.log, pickAt);
     if (!shot) return;
-    const notes = `Written at ${performance.now()}.`;
+    const notes = `Written at ${now()}.`;
     await world.app.dispatch(storeNote(shot.id, notes));
     changeOnDetail(world, shot, { notes });
   },
@@ -309,7 +309,10 @@ const ANYWHERE = {
       });
     }
     app.close();
+    const time = Date.now();
+    // This winds the clock back too.
     jest.clearAllTimers();
+    jest.setSystemTime(time);
     Object.assign(world, { app: await openApp(undefined, app.folder), open: null, deleted: [] });
   },
 };

@@ -113,7 +113,12 @@ export const exportReport =
     const createdAt = new Date().toISOString();
     const statistics = await selectStatistics(database, filter);
     const filterLabels = listFilter(filter, await database.enqueue(selectLibrary));
-    const page = toReport(statistics, { day: deviceDayOf(createdAt), filterLabels, display: getState().preferences });
+    const page = toReport(statistics, {
+      day: deviceDayOf(createdAt),
+      filter,
+      filterLabels,
+      display: getState().preferences,
+    });
     const name = exportName('report', createdAt, 'html');
     const file = await device.sharing.prepare(name, 'text/html', (append) => append(toUtf8(page)));
     return (await deliver(device, file, askIfSaved)) ? { name, shots: statistics.count } : null;
