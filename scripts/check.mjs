@@ -1,6 +1,5 @@
 // The quick check for daily work: format, lint, types and all of Jest, side by side.
 import { installPackages, installSqlite } from './install.mjs';
-import { JEST } from './jestCommand.mjs';
 import { runQuietly } from './run.mjs';
 
 installPackages();
@@ -11,7 +10,7 @@ const STEPS = {
   Format: ['prettier', '--check', '--log-level', 'warn', '--cache', '--cache-location', '.build/check/prettier', '.'],
   Lint: ['eslint', '--max-warnings', '0', '--cache', '--cache-location', '.build/check/eslint', '.'],
   Types: ['tsc', '--incremental', '--tsBuildInfoFile', '.build/check/tsc'],
-  Jest: JEST,
+  Jest: ['jest', '--maxWorkers', '100%'],
 };
 
 const start = Date.now();

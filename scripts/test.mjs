@@ -1,5 +1,4 @@
 import { installPackages, installSqlite } from './install.mjs';
-import { JEST } from './jestCommand.mjs';
 import { run } from './run.mjs';
 
 installPackages();
@@ -11,7 +10,7 @@ const STEPS = {
   Types: ['tsc'],
   'Unused code': ['knip'],
   Messages: ['node', 'scripts/check-messages.mjs'],
-  Jest: JEST,
+  Jest: ['jest', '--maxWorkers', '100%'],
   'iOS and Android bundles': ['node', 'scripts/bundle-phones.mjs'],
   Browser: ['node', 'scripts/test-browser.mjs'],
   // These come last, so that a "LEFT OUT" message stands at the end of the output.
