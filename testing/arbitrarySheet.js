@@ -143,7 +143,7 @@ export const trueAnswers = (brews, shape) => ({
   'turn-of-year': 'turns',
   'blank-date': 'above',
   'blank-bean': 'above',
-  headings: 'beans',
-  averages: 'shots',
+  headings: BEANS,
+  rows: brews.map((_, index) => `${index}`),
   bean: brews[0].bean,
 });

@@ -7,14 +7,14 @@ import { Facts } from '@/components/ui/Facts';
 import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
 import { useDisplay } from '@/hooks/useDisplay';
-import { formatWallClock } from '@/redux/model/display/dateText';
+import { formatDay, formatWallClock } from '@/redux/model/display/dateText';
 import { formatField } from '@/redux/model/display/format';
 import { FIELD, fieldValue, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { REFERENCE_KEYS } from '@/redux/model/records/records';
 import { joinFacts } from '@/redux/model/values/text';
 import { wallClockOf } from '@/redux/model/values/time';
 
-/** @import { LibraryItem, LibraryKind, Shot } from '@/redux/model/records/records' */
+/** @import { Bean, LibraryItem, LibraryKind, Shot } from '@/redux/model/records/records' */
 /** @import { Preview } from '@/redux/transfer/import/importThunks' */
 
 const SHOWN = 3;
@@ -24,24 +24,33 @@ const NOTE_LENGTH = 240;
 const ALWAYS = [FIELD.doseG, FIELD.yieldG, FIELD.timeS];
 const FIELDS = [...new Set([...ALWAYS, ...SHOT_FIELDS])].filter(({ derive, kind }) => !derive && kind !== 'note');
 
+/** @param {{ bean: Bean }} props */
+function BeanDetails({ bean: { roaster, roastDate, origin, process } }) {
+  const roasted = roastDate && `${FIELD.roastDate.label()} ${formatDay(roastDate)}`;
+  const text = joinFacts(roaster, origin, process, roasted);
+  return text !== '' && <Footnote text={text} />;
+}
+
 /** @param {{ shot: Shot, preview: Preview }} props */
 function StoredShot({ shot, preview: { merge, library } }) {
   const display = useDisplay();
   /** @param {LibraryKind} kind */
-  const nameOf = (kind) =>
+  const itemOf = (kind) =>
     /** @type {LibraryItem[]} */ ([...merge.writes[kind], ...library[kind]]).find(
       ({ id }) => id === shot[REFERENCE_KEYS[kind]],
-    )?.name ?? null;
+    );
+  const bean = /** @type {Bean | undefined} */ (itemOf('beans'));
   /** @type {[string, string | null][]} */
   const facts = FIELDS.filter((field) => ALWAYS.includes(field) || fieldValue(field, shot) !== null).map((field) => [
     field.label(),
-    field.refersTo ? nameOf(field.refersTo) : formatField(field, shot, display),
+    field.refersTo ? (itemOf(field.refersTo)?.name ?? null) : formatField(field, shot, display),
   ]);
 
   return (
     <Card>
       <View style={{ paddingHorizontal: 14, paddingVertical: 10 }}>
-        <Text variant="number">{nameOf('beans')}</Text>
+        <Text variant="number">{bean?.name}</Text>
+        {bean && <BeanDetails bean={bean} />}
         <Footnote
           text={joinFacts(formatWallClock(wallClockOf(shot)), shot.isPersonalBest && FIELD.isPersonalBest.label())}
         />

@@ -54,6 +54,17 @@ export function QuestionField({ question, given, onAnswer }) {
               onPress={() => onChange(many ? xor(ticked, [value]) : value)}
             />
           ))}
+          {many && options.length > MOST_LISTED && (
+            <OptionRow
+              many
+              title={t`All of these`}
+              checked={ticked.length === options.length}
+              onPress={() => onChange(options.map(({ value }) => value))}
+            />
+          )}
+          {many && (
+            <OptionRow many title={t`None of these`} checked={answer?.length === 0} onPress={() => onChange([])} />
+          )}
         </Card>
       )}
     </View>

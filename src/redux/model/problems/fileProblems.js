@@ -68,7 +68,8 @@ export const FILE_PROBLEMS = {
 
   fileCutOff: () => withWhatToBring(t`This file is cut off before its end.`),
   fileNotJson: () => withWhatToBring(t`This file is not valid JSON.`),
-  jsonUnknown: () => withWhatToBring(t`This JSON file is not a backup from this app or from Beanconqueror.`),
+  jsonUnknown: () =>
+    withWhatToBring(t`This JSON file is not a backup from this app or from Beanconqueror, and holds no list of shots.`),
   beanconquerorCutOff: () =>
     t`This Beanconqueror backup is cut off before its end. Export it from Beanconqueror again.`,
   beanconquerorNotJson: () => t`This Beanconqueror backup is not valid JSON. Export it from Beanconqueror again.`,
@@ -79,7 +80,7 @@ export const FILE_PROBLEMS = {
   noShotColumns: () => withWhatToBring(t`This table has no column of doses, yields or times.`),
   noRows: () => t`This file has a header, but no shots under it.`,
   tableSideways: () =>
-    t`This table has its headers down the side. Turn it so that each shot is a row, and save it again.`,
+    t`This file has its headers down the side. The app needs one table with a shot in each row. Arrange it that way and save it again.`,
   /** @param {{ row: number }} values */
   unpairedQuote: ({ row }) =>
     t`Row ${{ row: formatCount(row) }} has a quotation mark without its pair, or the file is cut off there. Correct that row and choose the file again.`,

@@ -29,6 +29,7 @@ import { guessColumns } from './spreadsheet/columns/guessColumns';
 import { isOwnExport, matchOwnColumns } from './spreadsheet/columns/ownColumns';
 import { openTables } from './spreadsheet/readTables';
 import { rateAsTable } from './spreadsheet/tables/headerRows';
+import { listsIn, tableOfList } from './spreadsheet/tables/jsonTables';
 import { findTables, isSideways } from './spreadsheet/tables/tables';
 
 /** @import { Problem } from '@/redux/model/problems/problems' */
@@ -39,7 +40,7 @@ import { findTables, isSideways } from './spreadsheet/tables/tables';
 /** @import { Sheet } from './spreadsheet/cells/sheet' */
 /** @import { Table } from './spreadsheet/tables/tables' */
 /** @typedef {{ source: Source } | { json: unknown } | { text: string, damage: Problem }} OpenedFile */
-/** @typedef {{ file: ByteFile, head: Uint8Array, start: string }} Bytes `start` has a character for each of the first bytes. */
+/** @typedef {{ file: ByteFile, head: Uint8Array, start: string }} Bytes `start` is the first bytes read as Latin-1. */
 /** @typedef {{ file: ByteFile, head: string }} Text */
 /** @typedef {{ bytes: Uint8Array, entries: ZipEntry[] }} Zip */
 
@@ -119,6 +120,7 @@ const JSONS = [
   },
   { is: ({ json }) => isBeanconqueror(json), open: async ({ json }) => ({ source: openBeanconquerorJson(json) }) },
   { is: ({ json }) => Boolean(json[0]?.config?.uuid), refusal: { code: 'beanconquerorPart' } },
+  { is: ({ json }) => listsIn(json).length > 0, open: ({ json }, pause) => openJsonLists(json, pause) },
   { is: anyOther, refusal: { code: 'jsonUnknown' } },
 ];
 
@@ -174,7 +176,18 @@ async function openJson(file, pause, mostRecords) {
 }
 
 /**
- * A log can have more records than another app's file, as many as a backup of its size can hold.
+ * @param {unknown} json
+ * @param {Pause} pause
+ * @returns {Promise<OpenedFile>}
+ */
+async function openJsonLists(json, pause) {
+  const tables = [];
+  for (const list of listsIn(json)) tables.push(await tableOfList(list, pause));
+  return openAs(TABLES, tables, pause);
+}
+
+/**
+ * Our own backup may exceed the limit on records, as far as a file of its size can hold them.
  * @param {Bytes} backup
  * @param {Pause} pause
  */

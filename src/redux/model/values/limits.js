@@ -2,6 +2,8 @@ export const LIMITS = {
   fileBytes: 150_000_000,
   /** About 1.5 million shots. Export writes no larger one, so that Import reads every backup that it has written. */
   backupBytes: 1_000_000_000,
+  /** A workbook's sheets with their empty rows, which a format or a formula can fill down to row 1,048,576. */
+  sheetBytes: 1_500_000_000,
   records: 250_000,
   /**
    * A large backup may hold more than `records`: one for each this many bytes of its size. The app writes more bytes

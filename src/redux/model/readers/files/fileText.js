@@ -1,5 +1,6 @@
 import { UserError } from '@/redux/model/problems/errors';
 import { eachPiece } from '@/redux/model/values/byteFile';
+import { checkSize } from './fileLimits';
 
 /** @import { ByteFile } from '@/redux/model/values/byteFile' */
 /** @import { Pause } from './fileLimits' */
@@ -8,12 +9,14 @@ import { eachPiece } from '@/redux/model/values/byteFile';
 export const TEXT_BYTES = 2 ** 16;
 const LONGEST_SEPARATOR = 100;
 
+/** On phones Expo supplies TextDecoder, and it honours `fatal` and `stream` too. */
+export const createDecoder = (fatal = true) => new TextDecoder('utf-8', { fatal });
+
 /**
- * On phones Expo supplies TextDecoder, and it honours `fatal` and `stream` too.
  * @param {Uint8Array} bytes
  * @param {boolean} [stream] More may follow, so the last character can be unfinished.
  */
-export function decodeText(bytes, stream = false, decoder = new TextDecoder('utf-8', { fatal: true })) {
+export function decodeText(bytes, stream = false, decoder = createDecoder()) {
   try {
     return decoder.decode(bytes, { stream });
   } catch {
@@ -29,7 +32,7 @@ export function decodeText(bytes, stream = false, decoder = new TextDecoder('utf
  * @param {{ fatal: boolean }} [options] Without `fatal`, bytes that are not UTF-8 become U+FFFD.
  */
 export async function eachText(file, pause, visit, options = { fatal: true }) {
-  const decoder = new TextDecoder('utf-8', options);
+  const decoder = createDecoder(options.fatal);
   await eachPiece(file, async (piece, start) => {
     for (let at = 0; at < piece.length; at += TEXT_BYTES) {
       const isLast = start + at + TEXT_BYTES >= file.size;
@@ -40,22 +43,23 @@ export async function eachText(file, pause, visit, options = { fatal: true }) {
 }
 
 /**
- * Visits the parts of a file's text between the matches of a pattern, as `split` gives them.
- * @param {ByteFile} file
+ * Splits text that arrives in pieces, as `split` would split the whole.
  * @param {string | RegExp} separator
- * @param {Pause} pause
- * @param {(part: string) => void} visit It does not get the last.
- * @returns {Promise<string>} The last.
+ * @param {(part: string) => void} visit Gets every part but the last, which `lastPart` returns.
  */
-export async function eachPart(file, separator, pause, visit) {
-  let [last, seam] = ['', ''];
-  await eachText(file, pause, (piece) => {
-    // Only the end of a long part is searched again, for a separator that two pieces share.
-    const parts = (seam + piece).split(separator);
-    const rest = /** @type {string} */ (parts.pop());
-    parts.forEach((part, index) => visit(index === 0 ? last + part : part));
-    last = (parts.length > 0 ? '' : last) + rest.slice(0, -LONGEST_SEPARATOR);
-    seam = rest.slice(-LONGEST_SEPARATOR);
-  });
-  return last + seam;
+export function createSplitter(separator, visit) {
+  // Of an unfinished part, only the tail is searched again, for a separator that began in the piece before.
+  let [body, tail] = ['', ''];
+  return {
+    /** @param {string} piece */
+    push(piece) {
+      const parts = (tail + piece).split(separator);
+      const rest = /** @type {string} */ (parts.pop());
+      parts.forEach((part, index) => visit(index === 0 ? body + part : part));
+      body = (parts.length > 0 ? '' : body) + rest.slice(0, -LONGEST_SEPARATOR);
+      tail = rest.slice(-LONGEST_SEPARATOR);
+      checkSize(body.length, 'unzippedTooLarge');
+    },
+    lastPart: () => body + tail,
+  };
 }

@@ -9,7 +9,7 @@ import { fileOf } from '@/redux/model/values/byteFile';
 import { jsonObject, jsonText } from '@/testing/arbitraryJson';
 import { sha256 } from '@/testing/nodeDevice';
 import { asFile } from '@/testing/readLog';
-import { eachPart, TEXT_BYTES } from './fileText';
+import { createSplitter, eachText, TEXT_BYTES } from './fileText';
 import { createJsonParser, parseJson } from './jsonPieces';
 
 const pause = async () => {};
@@ -100,7 +100,9 @@ test('the parts of a text are those of split, wherever its pieces end', async ()
   async function agrees(parts, place) {
     const text = [paddingFor('</row></row>', place), ...parts].join('</row>');
     const found = [];
-    found.push(await eachPart(asFile(text), /<\/row>/, pause, (each) => found.push(each)));
+    const splitter = createSplitter(/<\/row>/, (each) => found.push(each));
+    await eachText(asFile(text), pause, splitter.push);
+    found.push(splitter.lastPart());
     expect(found).toEqual(text.split('</row>'));
   }
   await fc.assert(fc.asyncProperty(fc.array(part, { maxLength: 5 }), fc.nat(), agrees), { numRuns: 200 });

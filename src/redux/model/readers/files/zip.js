@@ -11,8 +11,8 @@ const [LOCAL_HEADER, DESCRIPTOR] = [0x04034b50, 0x08074b50];
 const [IS_LOCKED, HAS_DESCRIPTOR, HAS_UTF8_NAME] = [1, 8, 2048];
 const STORED = 0;
 
-/** Deflate packs at most 1,032 to 1, so a step yields 17 MB at most. */
-const STEP_BYTES = 16_384;
+/** Deflate packs at most 1,032 to 1, so a step yields 4 MB at most. */
+const STEP_BYTES = 4096;
 
 const DAMAGED = /** @type {const} */ ({ code: 'zipDamaged' });
 
@@ -49,21 +49,21 @@ export function listZip(bytes) {
 }
 
 /**
- * Unpacks one entry, and never more than the size that it states.
+ * Unpacks one entry a piece at a time, and never more than the size that it states.
  * @param {Uint8Array} bytes
  * @param {ZipEntry} entry
  * @param {Pause} pause
+ * @param {(piece: Uint8Array, start: number) => void} visit
  */
-export async function unzipEntry(bytes, { size, start, end, method, crc, isLocked }, pause) {
+export async function eachUnzipped(bytes, { size, start, end, method, crc, isLocked }, pause, visit) {
   if (isLocked) throw new UserError({ code: 'zipLocked' });
-  const content = new Uint8Array(size);
   const checksum = new ZipPassThrough('');
   checksum.ondata = () => {};
   let length = 0;
   /** @param {Uint8Array} piece */
   const append = (piece) => {
     if (length + piece.length > size) throw new UserError({ code: 'zipOverflows' });
-    content.set(piece, length);
+    visit(piece, length);
     checksum.push(piece);
     length += piece.length;
   };
@@ -78,5 +78,15 @@ export async function unzipEntry(bytes, { size, start, end, method, crc, isLocke
   }
   checksum.push(new Uint8Array(0), true);
   if (length !== size || (checksum.crc | 0) !== crc) throw new UserError(DAMAGED);
+}
+
+/**
+ * @param {Uint8Array} bytes
+ * @param {ZipEntry} entry
+ * @param {Pause} pause
+ */
+export async function unzipEntry(bytes, entry, pause) {
+  const content = new Uint8Array(entry.size);
+  await eachUnzipped(bytes, entry, pause, (piece, start) => content.set(piece, start));
   return content;
 }

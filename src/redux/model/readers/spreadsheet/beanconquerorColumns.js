@@ -1,35 +1,35 @@
-// What Beanconqueror's Excel export holds in which column, and what its backup calls that. The headers are in the
-// user's language, but the order is the same in all.
+// The columns of Beanconqueror's Excel export, by position and under their keys in its backup. The headers are in
+// the user's language, but the order is the same in all.
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
-/** @import { Row } from './cells/sheet' */
 import mapValues from 'lodash/mapValues';
 import uniqBy from 'lodash/uniqBy';
+import zipObject from 'lodash/zipObject';
 
 import { stableId } from '@/redux/model/values/ids';
 import { HEAD_ROWS } from './cells/sheet';
 import { readFlag } from './notation/amounts';
 import { filledCells } from './tables/headerRows';
 
-/** @import { Sheet } from './cells/sheet' */
+/** @import { Row, Sheet } from './cells/sheet' */
 
 const BREW = {
-  grind: 0,
-  dose: 1,
-  temperature: 2,
+  grind_size: 0,
+  grind_weight: 1,
+  brew_temperature: 2,
   method: 3,
   bean: 4,
   mill: 5,
-  rpm: 6,
-  profile: 8,
+  mill_speed: 6,
+  pressure_profile: 8,
   tools: 9,
-  time: 11,
-  preinfusion: 12,
-  firstDrip: 13,
-  quantity: 14,
+  brew_time: 11,
+  coffee_blooming_time: 12,
+  coffee_first_drip_time: 13,
+  brew_quantity: 14,
   rating: 17,
   note: 18,
-  beverage: 19,
+  brew_beverage_quantity: 19,
   tds: 20,
   date: 22,
   ratio: 23,
@@ -48,14 +48,14 @@ const BEAN = {
   note: 15,
   id: 18,
   archived: 19,
-  origin: 20,
-  process: 26,
+  country: 20,
+  processing: 26,
 };
 const METHOD = { name: 1, style: 2, note: 4, archived: 5, id: 7 };
 const MILL = { name: 0, note: 1, archived: 2, id: 4 };
 
 /**
- * A ratio such as "1 / 2.06" between a time of day and an id, each in its place, is in no other file.
+ * No other file has a time, a ratio such as "1 / 2.06" and an id in just these columns.
  * @param {Row} row
  */
 const isBrew = ({ cells }) =>
@@ -76,21 +76,13 @@ const recordsOf = (sheet, places, start = 1) =>
 /** @typedef {Record<keyof BREW, string>} BrewRow */
 
 /** @param {Sheet[]} sheets */
-export const brewRowsOf = ([first]) =>
-  recordsOf(
-    first,
-    BREW,
-    first.rows.findIndex(({ cells }) => /^\s*\d/.test(cells[BREW.date] ?? '')),
-  );
+export function brewRowsOf([first]) {
+  const start = first.rows.findIndex(({ cells }) => /^\s*\d/.test(cells[BREW.date] ?? ''));
+  return recordsOf(first, BREW, start);
+}
 
 /** @param {Sheet[]} sheets */
 export const roastDatesOf = (sheets) => recordsOf(sheets[1], BEAN).map(({ roastDate }) => roastDate);
-
-/**
- * A time is seconds, a point and the unpadded milliseconds: "27.50" is 27.05 s.
- * @param {string} cell
- */
-const timeParts = (cell) => cell.split(/[.,]/);
 
 /** @param {string} id @param {string} [archived] */
 const stamps = (id, archived = '') => ({ config: { uuid: id }, finished: readFlag(archived) === true });
@@ -105,30 +97,18 @@ const toolsOf = ({ tools, methodId }) =>
  * @param {number | null} seconds Since 1970.
  */
 export function toBackupBrew(brew, uuid, seconds) {
-  const [time, preinfusion, firstDrip] = [brew.time, brew.preinfusion, brew.firstDrip].map(timeParts);
-  return {
+  // A time is seconds, a point and the unpadded milliseconds: "27.50" is 27.05 s.
+  const times = /** @type {const} */ (['brew_time', 'coffee_blooming_time', 'coffee_first_drip_time']).map((key) =>
+    zipObject([key, `${key}_milliseconds`], brew[key].split(/[.,]/)),
+  );
+  return Object.assign({}, brew, ...times, {
     config: { uuid, unix_timestamp: seconds },
     bean: brew.beanId,
     mill: brew.millId,
     method_of_preparation: brew.methodId,
     method_of_preparation_tools: toolsOf(brew).map(({ config }) => config.uuid),
-    grind_size: brew.grind === '0' ? '' : brew.grind,
-    grind_weight: brew.dose,
-    brew_temperature: brew.temperature,
-    brew_time: time[0],
-    brew_time_milliseconds: time[1],
-    coffee_blooming_time: preinfusion[0],
-    coffee_blooming_time_milliseconds: preinfusion[1],
-    coffee_first_drip_time: firstDrip[0],
-    coffee_first_drip_time_milliseconds: firstDrip[1],
-    brew_quantity: brew.quantity,
-    brew_beverage_quantity: brew.beverage,
-    mill_speed: brew.rpm,
-    pressure_profile: brew.profile,
-    tds: brew.tds,
-    rating: brew.rating,
-    note: brew.note,
-  };
+    grind_size: brew.grind_size === '0' ? '' : brew.grind_size,
+  });
 }
 
 /**
@@ -142,13 +122,11 @@ export function toBackupLibrary([, beanSheet, methodSheet, millSheet], brews, to
   const brewsByMethod = groupBy(brews, 'methodId');
   return {
     BEANS: [
-      ...recordsOf(beanSheet, BEAN).map(({ id, archived, roastDate, roast, origin, process, ...bean }) => ({
+      ...recordsOf(beanSheet, BEAN).map(({ id, archived, roastDate, roast, ...bean }) => ({
         ...bean,
         ...stamps(id, archived),
         roastingDate: toRoastDay(roastDate),
         roast: roast.toUpperCase().replace('+', ' PLUS').replace(/\W+/g, '_'),
-        country: origin,
-        processing: process,
       })),
       ...uniqBy(brews, 'beanId').map(({ bean, beanId, beanArchived }) => ({
         name: bean,

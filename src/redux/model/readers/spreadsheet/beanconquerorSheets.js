@@ -1,4 +1,4 @@
-// Beanconqueror's Excel export, or its first sheet saved as CSV, is read as the backup that it stands for.
+// Beanconqueror's Excel export, or its first sheet saved as CSV, is turned into the shape of its backup and read as one.
 import { contentOf } from '@/redux/model/readers/beanconqueror/backupContent';
 import { readBeanconqueror } from '@/redux/model/readers/beanconqueror/readBeanconqueror';
 import { fitNumber } from '@/redux/model/readers/foreign/foreignValues';
@@ -6,7 +6,7 @@ import { guessStyle } from '@/redux/model/readers/foreign/methods';
 import { createNotices } from '@/redux/model/readers/foreign/notices';
 import { createQuestions } from '@/redux/model/readers/foreign/questions';
 import { FIELD } from '@/redux/model/records/fields';
-import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { brewRowsOf, roastDatesOf, toBackupBrew, toBackupLibrary } from './beanconquerorColumns';
 import { readAmount } from './notation/amounts';
 import { readDate, toDay } from './notation/dates';
@@ -18,14 +18,13 @@ import { NOON, toMoment } from './values/timeline';
 /** @import { Source } from '@/redux/model/readers/reading' */
 /** @import { BrewRow } from './beanconquerorColumns' */
 /** @import { Sheet } from './cells/sheet' */
-/** @import { WrittenDate } from './notation/dates' */
 /** @import { Asking } from './values/rows' */
 
 /**
- * A brew has no id in the export. It gets that of any spreadsheet's row.
+ * The export gives a brew no id, so it gets one from these values, like a row of any spreadsheet.
  * @param {BrewRow} brew
  */
-const valuesInId = ({ dose, beverage, time, grind }) => ({
+const valuesInId = ({ grind_weight: dose, brew_beverage_quantity: beverage, brew_time: time, grind_size: grind }) => ({
   doseG: fitNumber(FIELD.doseG, readAmount(dose).value, dose),
   yieldG: fitNumber(FIELD.yieldG, readAmount(beverage).value, beverage),
   timeS: fitNumber(FIELD.timeS, readAmount(time).value, time),
@@ -36,17 +35,15 @@ const valuesInId = ({ dose, beverage, time, grind }) => ({
  * @param {Sheet[]} sheets
  * @param {Asking} asking
  */
-async function toBackup(sheets, { questions, notices, pause }) {
+async function toBackup(sheets, asking) {
   const rows = brewRowsOf(sheets);
-  /** @type {(WrittenDate | null)[]} */
-  const dates = [];
-  await eachWithPauses(rows, pause, ({ date }) => dates.push(readDate(date)));
-  const order = askDateOrder([...dates, ...roastDatesOf(sheets).map(readDate)], questions, notices) ?? 'dmy';
+  const dates = await mapWithPauses(rows, asking.pause, ({ date }) => readDate(date));
+  const order = askDateOrder([...dates, ...roastDatesOf(sheets).map(readDate)], asking) ?? 'dmy';
 
   const idOfRow = createRowIds();
   /** @type {unknown[]} */
   const brews = [];
-  await eachWithPauses(rows, pause, (row, index) => {
+  await eachWithPauses(rows, asking.pause, (row, index) => {
     const date = dates[index];
     const [day, clock] = [date && toDay(date, order, 0), date?.clock ?? null];
     const seconds = day ? Date.parse(toMoment(day, clock ?? NOON).pulledAt) / 1000 : null;
@@ -69,7 +66,7 @@ export const openBeanconquerorExport = (sheets) => ({
   async read(answers, context) {
     const [questions, notices] = [createQuestions(answers), createNotices()];
     const content = contentOf(await toBackup(sheets, { questions, notices, pause: context.pause }));
-    // The first sheet alone has no styles.
+    // The brewing styles are in the third sheet, which a CSV of the first one lacks.
     for (const preparation of content.preparations.filter(({ style }) => !style)) {
       const brews = content.brews.filter(({ preparationId }) => preparationId === preparation.id);
       preparation.style = guessStyle(preparation.name, brews);

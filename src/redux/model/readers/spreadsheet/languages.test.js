@@ -107,7 +107,7 @@ describe.each(Object.keys(LANGUAGES))('%s', (language) => {
     expect(reading.notices).toEqual(
       expect.arrayContaining([
         '1 brew: Left out, because the preparation is not espresso.',
-        '1 row: Left out as a total or an average.',
+        '1 row: Left out as a total, an average or a target.',
       ]),
     );
   });
@@ -133,8 +133,7 @@ test('every term can be reached as a header', () => {
   const unreached = Object.entries(HEADER_WORDS).flatMap(([key, terms]) =>
     terms.split(/,\s+/).filter((term) => !namesField(readHeader(term)) || !(key in readHeader(term).ranks)),
   );
-  // That one stands for a header that is only "°C".
-  expect(unreached).toEqual(['degrees']);
+  expect(unreached).toEqual([]);
 });
 
 test.each([

@@ -1,5 +1,4 @@
 // Takes the tables of a file through the later stages: columns, values and records.
-import { t } from '@lingui/core/macro';
 import uniq from 'lodash/uniq';
 
 import { UserError } from '@/redux/model/problems/errors';
@@ -12,18 +11,19 @@ import { findLayouts } from './columns/columns';
 import { askTables, mayHoldShots, placeOf } from './columns/tableQuestion';
 import { findOwnItems } from './records/ownItems';
 import { toShots } from './records/toShots';
+import { filledCells } from './tables/headerRows';
+import { applyDetails, askBean, nameBeans } from './values/beans';
+import { markDoubtfulRows } from './values/doubtfulRows';
 import { fillDown } from './values/fillDown';
 import { createRowFitter } from './values/fitCells';
-import { applyHeadings } from './values/headings';
-import { findOtherBrews } from './values/otherBrews';
+import { findSections } from './values/headings';
+import { markOtherBrews } from './values/otherBrews';
 import { repeatCells } from './values/repeatedCells';
-import { sortRows } from './values/rows';
-import { withoutTemplateRows } from './values/templateRows';
+import { countLeftOut, sortRows } from './values/rows';
+import { readLabelled } from './values/textLines';
 import { dateRows } from './values/timeline';
-import { withoutTotals } from './values/totals';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
-/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Answers, ReadContext, Reading, Source } from '@/redux/model/readers/reading' */
 /** @import { Settled } from './columns/columnQuestions' */
 /** @import { Layout } from './columns/columns' */
@@ -36,53 +36,50 @@ import { withoutTotals } from './values/totals';
  * @param {Layout[]} layouts
  * @param {Asking} asking
  */
-function settleTables(tables, layouts, { questions, notices }) {
-  const chosen = askTables(layouts, questions, notices) ?? new Set();
+function settleTables(tables, layouts, asking) {
+  const chosen = askTables(layouts, asking);
   const possible = layouts.filter(mayHoldShots);
   const used = possible.filter((layout) => layout.tables.some((table) => chosen.has(table)));
   /** @type {Map<Table, Settled>} */
   const layoutOf = new Map();
   for (const layout of used) {
     const place = used.length > 1 ? placeOf(layout.tables[0], layouts) : undefined;
-    const settled = settleColumns(layout, questions.about(possible.indexOf(layout), place), notices);
+    const settled = settleColumns(layout, {
+      ...asking,
+      questions: asking.questions.about(possible.indexOf(layout), place),
+    });
     for (const table of layout.tables.filter((own) => chosen.has(own))) layoutOf.set(table, settled);
   }
-  return tables.flatMap((table) => {
+  // The headings and details above a table that is left out can be about the next table too.
+  /** @type {Table['above']} */
+  let carried = [];
+  return tables.flatMap((table, index) => {
     const layout = layoutOf.get(table);
-    return layout ? { table, layout } : [];
+    const above = [...(table.sheet === tables[index - 1]?.sheet ? carried : []), ...table.above];
+    carried = layout ? [] : above.filter(({ level, cells }) => level || readLabelled(filledCells(cells)));
+    return layout ? { table: { ...table, above }, layout } : [];
   });
 }
 
+/** @param {Asking} asking @param {RegExp} ids */
+const isAsking = ({ questions }, ids) => questions.list.some(({ id, open }) => open && ids.test(id));
+
 /**
+ * Gives each row of another app's file the date and the bean that apply to it, and the role that it really has.
  * @param {LogRow[]} rows Changed in place.
- * @param {Questions} questions
- */
-function askBean(rows, questions) {
-  const nameless = rows.filter(({ bean, layout }) => !bean && !layout.matches.beanName);
-  if (nameless.length === 0) return;
-  const prompt =
-    nameless.length === rows.length
-      ? t`This file names no bean. Which bean are these shots of?`
-      : t`Some tables name no bean. Which bean are their shots of?`;
-  const bean = questions.ask({ id: 'bean', prompt, kind: 'text' })?.trim() ?? '';
-  for (const row of nameless) row.bean = bean;
-}
-
-/** @param {Questions} questions @param {RegExp} ids */
-const isAsking = ({ list }, ids) => list.some(({ id, open }) => open && ids.test(id));
-
-/**
- * The rows that are brews, each with the date and the bean that apply to it.
- * @param {LogRow[]} sorted
  * @param {Asking} asking
  */
-async function findBrews(sorted, asking) {
-  const rows = await withoutTemplateRows(await withoutTotals(sorted, asking), asking);
+async function interpretRows(rows, asking) {
+  await markDoubtfulRows(rows, asking);
   await repeatCells(rows, asking);
-  applyHeadings(rows, asking);
+  const sections = findSections(rows);
+  nameBeans(rows, sections, asking);
   await fillDown(rows, 'date', asking);
   await fillDown(rows, 'bean', asking);
-  return rows.filter(({ role }) => role === 'shot');
+  await markOtherBrews(rows, asking);
+  if (!isAsking(asking, /^headings/)) askBean(rows, sections, asking);
+  applyDetails(rows);
+  countLeftOut(rows, asking);
 }
 
 /**
@@ -105,27 +102,29 @@ async function readTables(tables, layouts, answers, { library, pause }) {
   });
 
   const settled = settleTables(tables, layouts, asking);
-  // Whether to ask for a date or a bean depends on these two.
-  if (isAsking(questions, /^column:(pulledAt|beanName)/)) return result();
+  // Until these two columns are chosen, it is not known whether to ask for a date or a bean.
+  if (isAsking(asking, /^column:(pulledAt|beanName)/)) return result();
   for (const { table } of settled) table.sheet.notices.forEach(notices.add);
 
   const { rows, shifted } = await sortRows(settled, asking);
-  const brews = await findBrews(rows, asking);
-  const others = await findOtherBrews(brews, asking);
-  const shotRows = brews.filter((row) => !others.has(row));
-  if (!isAsking(questions, /^headings/)) askBean(shotRows, questions);
+  // In this app's own CSV, every row is a shot that states all its values.
+  const isOurCsv = rows.some(({ layout }) => layout.isExact);
+  if (!isOurCsv) await interpretRows(rows, asking);
+  const shotRows = rows.filter(({ role }) => role === 'shot');
   const valuesOf = await createRowFitter(shotRows, pause);
-  // The other brews are dated too, since each row tells the next one its year.
-  const dated = (await dateRows(brews, asking))?.filter(({ row }) => !others.has(row));
-  if (!dated || isAsking(questions, /^(headings|bean|date|year|turn-of-year)/)) return result();
+  const dated = await dateRows(rows, asking);
+  if (!dated || isAsking(asking, /^(headings|bean|date|year|turn-of-year)/)) return result();
 
   const own = await findOwnItems(dated, library, pause);
   const matcher = createLibraryMatcher(library, new Set(own.items.map(({ id }) => id)), notices);
   const { shots, rejected, facts } = await toShots(dated, valuesOf, { matcher, notices, own, pause });
-  const hasOpenDates = questions.list.some(({ id }) => /^(date-|year|turn-of-year)/.test(id));
+  // Dates from headings count as open too: release 1.1.0 asked for one day where a heading had more words than a date.
+  const hasOpenDates =
+    questions.list.some(({ id }) => /^(date-|year|turn-of-year)/.test(id)) ||
+    shotRows.some(({ date, layout }) => date && !layout.matches.pulledAt);
   const table = { rows: facts, hasOpenDates, ...describeNotes(uniq(settled.map(({ layout }) => layout))) };
   const reading = { ...result({ ...matcher.added, shots }, [...rejected, ...shifted]), matched: matcher.matched };
-  return shotRows.some(({ layout }) => layout.isExact) ? { ...reading, source: 'ourCsv' } : { ...reading, table };
+  return isOurCsv ? { ...reading, source: 'ourCsv' } : { ...reading, table };
 }
 
 /**

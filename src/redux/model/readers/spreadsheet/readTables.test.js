@@ -126,7 +126,8 @@ describe('one log, saved in other ways, gives the same shots and ids', () => {
       '\n12,19,18,7,3,',
     );
     const notes = 'Extraction: 19\nShot: 12\nTarget dose: 18\nGrind time: 7\nCrema rating: 3';
-    expect(await shotsOf(file)).toEqual([{ ...(await shotsOf(PLAIN))[0], notes }]);
+    expect(await asked(file)).toEqual(['column:overall']);
+    expect(await shotsOf(file, { 'column:overall': 'none' })).toEqual([{ ...(await shotsOf(PLAIN))[0], notes }]);
   });
 
   test.each([

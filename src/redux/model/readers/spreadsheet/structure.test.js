@@ -47,7 +47,7 @@ describe('headings', () => {
     [
       'a title right above the first',
       lines('Our kitchen', 'Kenya', HEADER, shot(14), '', 'Brazil', HEADER, shot(15)),
-      ['headings-first'],
+      ['headings'],
     ],
     ['a remark between rows', lines('Kenya', HEADER, shot(14), 'descaled the machine,,,', shot(15)), ['headings']],
     [
@@ -60,7 +60,7 @@ describe('headings', () => {
 
   test('the user can say that they are no beans', async () => {
     const file = lines('Home', HEADER, shot(14), '', 'Office', HEADER, shot(15));
-    expect(await beansOf(file, { headings: 'other', bean: 'Guji' })).toEqual(['Guji', 'Guji']);
+    expect(await beansOf(file, { headings: [], bean: 'Guji' })).toEqual(['Guji', 'Guji']);
   });
 
   test('a heading ends the bean that empty cells repeat', async () => {
@@ -138,18 +138,18 @@ describe('totals without a label', () => {
   ])('%s are left out, wherever they stand', async (_, total) => {
     const reading = await readLog(lines(LOG, total, ',,18,37,29'));
     expect(namedShots(reading).map(({ yieldG }) => yieldG)).toEqual([36, 38, 35, 37]);
-    expect(reading.notices).toContain('1 row: Left out as a total or an average.');
+    expect(reading.notices).toContain('1 row: Left out as a total, an average or a target.');
   });
 
   test('means that could be a shot are a question', async () => {
     const file = lines(LOG, ',,18.2,36,30');
-    expect(await asked(file)).toEqual(['averages']);
-    expect(await shotsOf(file, { averages: 'averages' })).toHaveLength(3);
-    expect(await shotsOf(file, { averages: 'shots' })).toHaveLength(4);
+    expect(await asked(file)).toEqual(['rows']);
+    expect(await shotsOf(file, { rows: [] })).toHaveLength(3);
+    expect(await shotsOf(file, { rows: ['0'] })).toHaveLength(4);
   });
 
   test('a double after two singles is a question', async () => {
-    expect(await asked(lines('Date,Bean,Dose,Yield', '2026-11-14,A,8,16', ',,8,16', ',,16,32'))).toEqual(['averages']);
+    expect(await asked(lines('Date,Bean,Dose,Yield', '2026-11-14,A,8,16', ',,8,16', ',,16,32'))).toEqual(['rows']);
   });
 
   test('equal shots are no means', async () => {

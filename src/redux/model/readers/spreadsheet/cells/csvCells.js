@@ -34,7 +34,7 @@ const parseRows = (text, dialect, isLast) => new Papa.Parser({ ...dialect, fastM
 /**
  * @param {string} head
  * @param {boolean} isWhole
- * @param {(firstRows: string[][]) => number} rate How much rows look like a table.
+ * @param {(firstRows: string[][]) => number} rate Scores how much the rows look like a table.
  */
 function findDialect(head, isWhole, rate) {
   const newline = newlineOf(head);
@@ -66,10 +66,11 @@ export async function readCsv({ file, head }, rate, pause) {
     if (fault) throw new UserError({ code: 'unpairedQuote', row: number + (fault.row ?? 0) + 1 });
     for (const cells of data) {
       number += 1;
-      cellCount += cells.length;
       const last = cells.length - 1;
       if (cells[last].endsWith('\r')) cells[last] = cells[last].slice(0, -1);
-      if (hasContent(cells)) rows.push({ number, cells });
+      if (!hasContent(cells)) continue;
+      rows.push({ number, cells });
+      cellCount += cells.length;
     }
     checkSheetSize(rows.length, cellCount);
     unfinishedRow = text.slice(meta.cursor);

@@ -1,16 +1,22 @@
-// The tables and headings of a Markdown file, a line a row.
+// Reads a Markdown file's tables, its headings, and its lines such as "Roaster: Quay", in front matter too.
 import { plural } from '@lingui/core/macro';
 
-import { eachPart } from '@/redux/model/readers/files/fileText';
+import { createSplitter, eachText } from '@/redux/model/readers/files/fileText';
+import { namesField, readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { checkSheetSize, hasContent } from './sheet';
 
-/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Row, Sheet } from './sheet' */
 
-const RULE_UNDER_HEADER = /^[ |:]*-[ :-]*\|[ |:-]*-[ |:]*\r?$/m;
+const RULE_UNDER_HEADER = /^[ >|:]*-[ :-]*\|[ |:-]*-[ |:]*\r?$/m;
 const QUOTED_CELL = /(^|[,;\t\n])("[^"]*("|$))+/g;
-const HEADING = /^#+ /;
 const EMPHASIS = /(\*\*|__|`)(?=\S)([^*_`]+)\1/g;
+/** A bar divides cells, unless it is escaped or inside a link such as [[Page|Name]]. */
+const BAR = /(?<!\\)\|(?![^[\]|]*\]\])/;
+const HEADING = /^(?:(#+) +|(title): +(?=\S))(.*)|^\*\*([^*|:]+)\*\*:?$/;
+const LABELLED = /^(?:[-*+] +)?([^:]{1,40})::? *(\S.*)/;
+
+/** People use a line in bold as a small heading. */
+const BOLD_LEVEL = 7;
 
 /**
  * A table inside a quoted cell of a CSV file does not count.
@@ -26,31 +32,43 @@ const plainCell = (cell) =>
     .replaceAll('\\|', '|')
     .trim();
 
-/** @param {string} line Trimmed. */
-function cellsOf(line) {
-  if (HEADING.test(line)) return [line.replace(HEADING, '')];
-  return line.includes('|') ? line.replace(/^\||(?<!\\)\|$/g, '').split(/(?<!\\)\|/) : null;
+/**
+ * @param {string} line Trimmed.
+ * @returns {Omit<Row, 'number'> | null} null for other prose.
+ */
+function readLine(line) {
+  const [, marks, title, text, bold] = HEADING.exec(line) ?? [];
+  if (text ?? bold) {
+    return { cells: [plainCell(text ?? bold)], isText: true, level: title ? 1 : (marks?.length ?? BOLD_LEVEL) };
+  }
+  if (BAR.test(line))
+    return {
+      cells: line
+        .replace(/^\||(?<!\\)\|$/g, '')
+        .split(BAR)
+        .map(plainCell),
+    };
+  const [, label, value] = LABELLED.exec(plainCell(line)) ?? [];
+  return label && namesField(readHeader(label)) ? { cells: [`${label}: ${value}`], isText: true } : null;
 }
 
 /**
  * @param {import('@/redux/model/values/byteFile').ByteFile} file
- * @param {Pause} pause
+ * @param {import('@/redux/model/readers/files/fileLimits').Pause} pause
  * @returns {Promise<Sheet>}
  */
 export async function readMarkdown(file, pause) {
   /** @type {Row[]} */
   const rows = [];
   let [number, cellCount, proseLines] = [0, 0, 0];
-  /** @param {string} line */
-  function addLine(line) {
+  const lines = createSplitter('\n', (line) => {
     number += 1;
-    const cells = cellsOf(line.trim());
-    if (!cells) proseLines += Number(hasContent([line]));
-    else if (hasContent(cells)) rows.push({ number, cells: cells.map(plainCell) });
-    cellCount += cells?.length ?? 0;
-    checkSheetSize(rows.length, cellCount);
-  }
-  addLine(await eachPart(file, '\n', pause, addLine));
+    const row = readLine(line.replace(/^[\s>]+/, '').trimEnd());
+    if (!row) proseLines += Number(hasContent([line]));
+    else if (hasContent(row.cells)) rows.push({ number, ...row });
+    checkSheetSize(rows.length, (cellCount += row?.cells.length ?? 0));
+  });
+  await eachText(file, pause, (text, isLast) => lines.push(isLast ? `${text}\n` : text));
   const notice = plural(proseLines, {
     one: '# line outside the tables: not imported.',
     other: '# lines outside the tables: not imported.',

@@ -6,6 +6,8 @@ import { checkRecordCount } from '@/redux/model/readers/files/fileLimits';
  * @typedef {object} Row
  * @property {number} number As a spreadsheet counts it.
  * @property {string[]} cells
+ * @property {boolean} [isText] A title or a line such as "Roaster: Quay", which does not follow a table's columns.
+ * @property {number} [level] Of a Markdown heading: 1 for "#", 2 for "##" and so on.
  * @property {Record<number, string>} [merged] By column, the values of merged cells that begin in a row above.
  */
 
@@ -14,23 +16,24 @@ import { checkRecordCount } from '@/redux/model/readers/files/fileLimits';
  * @property {string} name '' in a text file.
  * @property {Row[]} rows Those that are not empty.
  * @property {string | null} delimiter What divides the cells of a text file.
- * @property {string[]} notices What the file holds beside its cells.
+ * @property {string[]} notices For the preview, about what the file holds beside its cells.
  */
 
 export const MOST_COLUMNS = 500;
 const MOST_CELLS = 20_000_000;
 
-/** Room for the header and what stands above it. */
+/** The header is looked for in this many first rows. */
 export const HEAD_ROWS = 50;
 
-/** Excel's hint of the separator, and the fence around text that was copied from a chat. */
+/** Excel's line that names the separator, and the ``` around text that was copied from a chat. */
 const MARKER = /^(sep=.?|```\w*)\s*$/;
 
 /**
- * A row of dashes is only a line.
+ * Dashes only draw a line, and errors such as #DIV/0! come from formulas in an unused row.
  * @param {string[]} cells
  */
-export const hasContent = (cells) => cells.some((cell) => /[^\s:=_|+-]/.test(cell)) && !MARKER.test(cells[0]);
+export const hasContent = (cells) =>
+  cells.some((cell) => /[^\s:=_|+-]/.test(cell) && !/^#(N\/A|[A-Z/0]+[!?])$/.test(cell)) && !MARKER.test(cells[0]);
 
 /**
  * @param {number} rows

@@ -31,7 +31,7 @@ test.each(['libreoffice.xlsx', 'libreoffice-1904.xlsx'])(
       expect.arrayContaining([
         'Sheet “Beans”: 1 row not imported.',
         'Comments on cells are not imported.',
-        '1 row: Left out as a total or an average.',
+        '1 row: Left out as a total, an average or a target.',
       ]),
     );
   },
@@ -77,6 +77,23 @@ test('a far row keeps its number, and a cell beyond the header goes into the not
   );
 });
 
+test.each([
+  ['a blank formula', (at) => `<row r="${at}"><c r="F${at}" t="str"><f>IF(C${at}="","",1)</f><v></v></c></row>`],
+  ['a formula that gives 0', (at) => `<row r="${at}"><c r="F${at}"><f t="shared" si="0"/><v>0</v></c></row>`],
+  ['a formula that fails', (at) => `<row r="${at}"><c r="F${at}" t="e"><f>D${at}/C${at}</f><v>#DIV/0!</v></c></row>`],
+  ['a format', (at) => `<row r="${at}" s="1" customFormat="1"/>`],
+])('rows with only %s count towards no limit', async (_, rowAt) => {
+  const filled = Array.from({ length: LIMITS.records + 99 }, (_row, at) => rowAt(at + 3)).join('');
+  const file = workbookOf(ONE_SHEET, (xml) => xml.replace('</sheetData>', () => `${filled}</sheetData>`));
+  expect(await readLog(file)).toEqual(await readLog(workbookOf(ONE_SHEET)));
+});
+
+test('empty rows of more than 150 MB are read past, and a shot after them is found', async () => {
+  const filled = `<row>${'<c s="1"/>'.repeat(2000)}</row>`.repeat(LIMITS.fileBytes / 20_000 + 1);
+  const sheets = { Shots: [...ONE_SHEET.Shots, row('15T07:10')] };
+  expect(await shotsOf(workbookOf(sheets, (xml) => xml.replace('<row r="3"', `${filled}$&`)))).toHaveLength(2);
+}, 120_000);
+
 test('tags can have a prefix', async () => {
   const file = workbookOf(ONE_SHEET, (xml) => xml.replace(/<(\/?)/g, '<$1x:'));
   expect(await shotsOf(file)).toEqual(await shotsOf(workbookOf(ONE_SHEET)));
@@ -95,7 +112,7 @@ describe('refuses', () => {
     ['one that is cut off', () => workbookOf(ONE_SHEET).subarray(0, 900), /workbook is cut off or damaged/],
     ['cells without an address', () => edited(/ r="[A-E]2"/g, ''), /cells that cannot be read/],
     ['a cell that refers to no text', () => edited('t="s"><v>0', 't="s"><v>99'), /cells that cannot be read/],
-    ['the unzipped size', () => statingSize(LIMITS.fileBytes + 1), /Unzipped.*150 MB/],
+    ['the unzipped size', () => statingSize(LIMITS.sheetBytes + 1), /Unzipped.*1,500 MB/],
     ['a size that it understates', () => statingSize(100), /more than it states/],
     ['a value far to the right', () => edited('E2', 'XFD2'), /500 columns/],
     [

@@ -1,5 +1,5 @@
 // read-excel-file unpacks large files in a Worker, which phones lack, and parses a whole sheet without a pause.
-// So it gets a workbook as a series of small, unpacked ones, each with the next rows of every sheet.
+// So we hand it a series of small, unpacked workbooks ("windows"), each with the next rows of every sheet.
 import { strToU8, zipSync } from 'fflate';
 import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
@@ -8,9 +8,9 @@ import uniq from 'lodash/uniq';
 
 import { UserError } from '@/redux/model/problems/errors';
 import { checkSize } from '@/redux/model/readers/files/fileLimits';
-import { decodeText, eachPart } from '@/redux/model/readers/files/fileText';
-import { unzipEntry } from '@/redux/model/readers/files/zip';
-import { fileOf } from '@/redux/model/values/byteFile';
+import { createDecoder, createSplitter, decodeText } from '@/redux/model/readers/files/fileText';
+import { eachUnzipped, unzipEntry } from '@/redux/model/readers/files/zip';
+import { LIMITS } from '@/redux/model/values/limits';
 import { createPadder } from './fixedPlaces';
 import { mergedRangesIn } from './mergedCells';
 import { checkSheetSize, MOST_COLUMNS } from './sheet';
@@ -23,13 +23,14 @@ const BOOK_PART = 'xl/workbook.xml';
 /** The sheets' names, and the texts and formats that their cells refer to. */
 const SHARED_PART = /^xl\/(workbook\.xml|_rels\/workbook\.xml\.rels|styles\.xml|sharedStrings\.xml)$/i;
 
-const ROW_END = /<\/(?:\w+:)?row>/;
-const VALUE = /<(?:\w+:)?(?:v|is)[\s>]/;
+const ROW_END = /<\/(?:\w+:)?row>|<(?:\w+:)?row\s[^>]*\/>/;
+/** A typed value, or a formula's result other than blank, 0 or an error. Formulas are often filled far down a sheet. */
+const VALUE = /<(?:\w+:)?(?:c\s[^>]*>\s*<(?:\w+:)?v[\s>]|is[\s>]|v>(?![\s0-]*<|#))/;
 const FIRST_CELL = /<(?:\w+:)?c\s[^>]*?\br=["'][A-Z]+(\d+)/;
 const EACH_CELL = /(<(?:\w+:)?c\s[^>]*?\br=["'][A-Z]+)\d+/g;
 const FAR_RIGHT_VALUE = /\br=["'][A-Z]{3}\d[^<>/]*><(?:\w+:)?(?:v|is|f)[\s>]/;
 
-/** The last window, which holds in one cell each sheet's merged ranges. The library reads none, but knows whose they are. */
+/** The library ignores merged ranges. A last window passes them through it as cell A1, to learn which sheet they are of. */
 export const MERGES = Infinity;
 
 const LEAST_ROWS_IN_WINDOW = 500;
@@ -39,19 +40,19 @@ const USUAL_ROW_BYTES = 400;
 export const isWorkbook = (entries) => entries.some(({ name }) => name === BOOK_PART);
 
 /**
- * The rows that hold a value, by the window that they are in, and numbered within it.
- * @param {Uint8Array} xml
+ * A sheet's rows that hold a value, by their window and renumbered within it. Empty rows count towards no limit.
+ * @param {(visit: (piece: Uint8Array) => void) => Promise<void>} unzip
  * @param {number} windowRows
  * @param {(row: string) => string} pad
- * @param {Pause} pause
+ * @param {{ rows: number, bytes: number }} kept Of all sheets so far. Changed in place.
  */
-async function cutSheet(xml, windowRows, pad, pause) {
+async function cutSheet(unzip, windowRows, pad, kept) {
   /** @type {Map<number, string>} */
   const windows = new Map();
-  let rowCount = 0;
-  const end = await eachPart(fileOf([xml]), ROW_END, pause, (row) => {
+  const rows = createSplitter(ROW_END, (row) => {
     if (!VALUE.test(row)) return;
-    checkSheetSize((rowCount += 1), 0);
+    checkSheetSize((kept.rows += 1), 0);
+    checkSize((kept.bytes += row.length), 'unzippedTooLarge');
     const first = FIRST_CELL.exec(row);
     if (!first) throw new UserError({ code: 'workbookUnread' });
     // The library pads every row to the widest.
@@ -61,7 +62,9 @@ async function cutSheet(xml, windowRows, pad, pause) {
     const cells = pad(row.slice(first.index)).replace(EACH_CELL, `$01${place - rowsBefore + 1}`);
     windows.set(rowsBefore, `${windows.get(rowsBefore) ?? ''}<row>${cells}</row>`);
   });
-  const ranges = mergedRangesIn(end);
+  const decoder = createDecoder();
+  await unzip((piece) => rows.push(decodeText(piece, true, decoder)));
+  const ranges = mergedRangesIn(rows.lastPart());
   // eslint-disable-next-line lingui/no-unlocalized-strings -- XML.
   if (ranges) windows.set(MERGES, `<row><c r="A1" t="str"><v>${ranges}</v></c></row>`);
   return windows;
@@ -77,9 +80,11 @@ export async function cutIntoWindows(bytes, entries, pause) {
   const [sharedParts, sheetParts] = [SHARED_PART, SHEET_PART].map((part) =>
     entries.filter(({ name }) => part.test(name)),
   );
-  checkSize(sumBy([...sharedParts, ...sheetParts], 'size'), 'unzippedTooLarge');
-  // Every window parses the shared parts anew. One as large as they are keeps the whole work in proportion.
-  const windowRows = Math.max(LEAST_ROWS_IN_WINDOW, Math.ceil(sumBy(sharedParts, 'size') / USUAL_ROW_BYTES));
+  const kept = { rows: 0, bytes: sumBy(sharedParts, 'size') };
+  checkSize(kept.bytes, 'unzippedTooLarge');
+  checkSize(sumBy(sheetParts, 'size'), 'unzippedTooLarge', LIMITS.sheetBytes);
+  // Every window parses the shared parts again. Windows of about their size at most double the work.
+  const windowRows = Math.max(LEAST_ROWS_IN_WINDOW, Math.ceil(kept.bytes / USUAL_ROW_BYTES));
 
   /** @type {Record<string, Uint8Array>} */
   const shared = {};
@@ -90,7 +95,7 @@ export async function cutIntoWindows(bytes, entries, pause) {
   const sheets = {};
   const pad = createPadder(decodeText(shared['xl/styles.xml'] ?? new Uint8Array()));
   for (const part of sheetParts) {
-    sheets[part.name] = await cutSheet(await unzipEntry(bytes, part, pause), windowRows, pad, pause);
+    sheets[part.name] = await cutSheet((visit) => eachUnzipped(bytes, part, pause, visit), windowRows, pad, kept);
   }
 
   const starts = uniq(Object.values(sheets).flatMap((windows) => [...windows.keys()]));

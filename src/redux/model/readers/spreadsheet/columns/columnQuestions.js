@@ -7,15 +7,25 @@ import pickBy from 'lodash/pickBy';
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { TARGET_KEYS, TARGETS } from './targets';
 
-/** @import { Notices } from '@/redux/model/readers/foreign/notices' */
 /** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Column, Layout, Matches } from './columns' */
-/** @typedef {Layout & { noteColumns: Column[], questions: Questions }} Settled With the questions about its own columns. */
+/** @typedef {Layout & { noteColumns: Column[], questions: Questions }} Settled A layout after the user's answers. */
 
 const NONE = 'none';
 
-/** @param {Column} column */
-const quotedLabel = ({ label }) => `“${shortened(label, 60)}”`;
+/** @param {Column[]} columns */
+const listLabels = (columns) => columns.map(({ label }) => `“${shortened(label, 60)}”`).join(', ');
+
+/** @param {number} count @param {string} added */
+const describeKept = (count, added) =>
+  plural(
+    { count },
+    { one: `# column added to the notes: ${added}.`, other: `# columns added to the notes: ${added}.` },
+  );
+
+/** @param {number} count @param {string} dropped */
+const describeLeft = (count, dropped) =>
+  plural({ count }, { one: `# column not imported: ${dropped}.`, other: `# columns not imported: ${dropped}.` });
 
 /** @param {Column} column */
 const toOption = ({ id, label, samples }) => ({
@@ -50,53 +60,27 @@ function askMatches({ columns, matches, doubts }, questions) {
 }
 
 /**
- * A column that no field takes goes into the notes, unless the user leaves it out.
- * @param {Column[]} spare
- * @param {Questions} questions
- * @param {Notices} notices
- */
-function askNoteColumns(spare, questions, notices) {
-  if (spare.length === 0) return [];
-  const prompt = t`Which other columns go into the notes?`;
-  const answer = questions.ask(
-    { id: 'keep-in-notes', prompt, kind: 'many', options: spare.map(toOption) },
-    spare.map(({ id }) => id),
-  );
-  const [kept, left] = partition(spare, ({ id }) => answer?.includes(id));
-  const [added, dropped] = [kept, left].map((columns) => columns.map(quotedLabel).join(', '));
-  if (added)
-    notices.add(
-      plural(
-        { count: kept.length },
-        { one: `# column added to the notes: ${added}.`, other: `# columns added to the notes: ${added}.` },
-      ),
-    );
-  if (dropped)
-    notices.add(
-      plural(
-        { count: left.length },
-        { one: `# column not imported: ${dropped}.`, other: `# columns not imported: ${dropped}.` },
-      ),
-    );
-  return kept;
-}
-
-/**
+ * A column that no field takes goes into the notes, unless the user leaves it out. A series would swamp them.
  * @param {Layout} layout
- * @param {Questions} questions
- * @param {Notices} notices
+ * @param {import('@/redux/model/readers/spreadsheet/values/rows').Asking} asking
  * @returns {Settled}
  */
-export function settleColumns(layout, questions, notices) {
+export function settleColumns(layout, { questions, notices }) {
   const matches = askMatches(layout, questions);
   // The method only tells which rows are shots, and no field stores it.
   const stored = new Set(Object.values(omit(matches, 'method')));
-  const spare = layout.columns.filter((column) => !stored.has(column) && column.samples.length > 0);
-  return { ...layout, matches, noteColumns: askNoteColumns(spare, questions, notices), questions };
+  const others = layout.columns.filter((column) => !stored.has(column) && column.samples.length > 0);
+  const [prompt, options] = [t`Which other columns go into the notes?`, others.map(toOption)];
+  const own = others.filter(({ isSeries }) => !isSeries).map(({ id }) => id);
+  const answer = others.length > 0 ? questions.ask({ id: 'keep-in-notes', prompt, kind: 'many', options }, own) : [];
+  const [kept, left] = partition(others, ({ id }) => answer?.includes(id));
+  if (kept.length > 0) notices.add(describeKept(kept.length, listLabels(kept)));
+  if (left.length > 0) notices.add(describeLeft(left.length, listLabels(left)));
+  return { ...layout, matches, noteColumns: kept, questions };
 }
 
 /**
- * The parts of the notes that a file's columns can write. An empty column writes none.
+ * Whether the file has notes, and the labels under which its columns can add lines to them, as in "Water: soft".
  * @param {Settled[]} layouts
  */
 export const describeNotes = (layouts) => ({

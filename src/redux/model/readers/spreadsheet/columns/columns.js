@@ -9,7 +9,7 @@ import { isDitto } from '@/redux/model/readers/spreadsheet/notation/dittos';
 import { namesField, readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { loneCellOf, usualLengthOf } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { filterWithPauses } from '@/redux/model/values/eachWithPauses';
-import { TARGETS } from './targets';
+import { FIGURE_KEYS } from './targets';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Row } from '@/redux/model/readers/spreadsheet/cells/sheet' */
@@ -17,8 +17,8 @@ import { TARGETS } from './targets';
 /** @import { Table } from '@/redux/model/readers/spreadsheet/tables/tables' */
 
 /**
- * @typedef {Header & { id: string, index: number, side?: number, label: string, samples: string[] }} Column
- *   With a `side`, it is one half of the cells at `index`.
+ * @typedef {Header & { id: string, index: number, side?: number, label: string, samples: string[], isSeries?: boolean }} Column
+ *   With a `side`, it is one half of cells such as "18/36". In a series, each cell holds a scale's many readings.
  */
 
 /** @typedef {Partial<Record<string, Column>>} Matches By the key of a target, or of a column of our own CSV. */
@@ -30,8 +30,8 @@ import { TARGETS } from './targets';
  * @property {number} usualLength How many cells most rows have.
  * @property {Column[]} columns
  * @property {Matches} matches
- * @property {Set<string>} doubts The fields that the user must settle.
- * @property {boolean} isExact This app wrote it, so every cell means just what it says.
+ * @property {Set<string>} doubts The fields whose column the user must choose.
+ * @property {boolean} isExact It is this app's own CSV, so no cell needs interpreting.
  */
 
 /** Only the first cells of a column tell what it is, so that rows added later change nothing. */
@@ -58,7 +58,7 @@ export function cellIn(cells, column) {
 }
 
 /**
- * A ditto mark says nothing of what its column holds, unless nothing stands above it.
+ * A column's first values. Ditto marks are skipped, since they only repeat the value above.
  * @param {Row[]} rows
  * @param {Pick<Column, 'index' | 'side'>} column
  */
@@ -80,11 +80,15 @@ function headersOfPair(column) {
   const pairs = column.samples.filter((cell) => splitPair(cell).every((side) => isAmount(withoutAsides(side))));
   if (pairs.length * 2 <= column.samples.length) return null;
   const headers = splitPair(column.label).map(readHeader);
-  const [first, second] = headers.map(({ ranks }) => Object.keys(ranks).find((key) => TARGETS[key].usual));
+  const [first, second] = headers.map(({ ranks }) => Object.keys(ranks).find((key) => FIGURE_KEYS.includes(key)));
   if (first && second && first !== second) return headers;
   const isRecipe = (!namesField(column) || 'ratio' in column.ranks) && pairs.every((cell) => /[→➔>g]|in/.test(cell));
   return isRecipe ? [{ doseG: 0 }, { yieldG: 0 }].map((ranks) => ({ ...readHeader(''), ranks })) : null;
 }
+
+/** Many numbers close together, as in "0.0;0.3;0.6;…". @param {string} cell */
+const isSeries = (cell) =>
+  (cell.slice(0, 200).match(/\d[,;|\s\]}]/g)?.length ?? 0) >= Math.max(7, Math.min(cell.length, 200) / 14);
 
 /**
  * @param {string} label
@@ -95,6 +99,9 @@ function headersOfPair(column) {
 function columnsAt(label, index, rows) {
   const name = label || t`Column ${{ number: index + 1 }}`;
   const column = { ...readHeader(label), id: `${index}`, index, label: name, samples: samplesOf(rows, { index }) };
+  if (!('notes' in column.ranks) && column.samples.filter(isSeries).length * 2 > column.samples.length) {
+    return [{ ...column, ranks: {}, isUnknown: false, isSeries: true }];
+  }
   const halves = headersOfPair(column)?.map((header, side) => ({
     ...header,
     id: `${index}.${side}`,
@@ -121,10 +128,10 @@ async function toLayout(tables, match, pause) {
     ? labels.length || usualLength
     : rows.reduce((most, { cells }) => Math.max(most, cells.length), labels.length);
   if (width > MOST_COLUMNS) throw new UserError({ code: 'tooManyColumns', most: MOST_COLUMNS });
-  // A title says nothing of what its column holds.
+  // Titles between the rows are no values of the column that they stand in.
   const sampled =
     width > 2
-      ? await filterWithPauses(rows, pause, ({ cells, isCard }) => !isCard && loneCellOf(cells, labels) === null)
+      ? await filterWithPauses(rows, pause, ({ cells, isText }) => !isText && loneCellOf(cells, labels) === null)
       : rows;
   const columns = Array.from({ length: width }, (_, index) => columnsAt(labels[index] ?? '', index, sampled)).flat();
   return { tables, width, usualLength, columns, ...match(columns) };

@@ -1,26 +1,24 @@
 // Matches the columns of anyone's log, by the words of their headers and by their content.
 import sortBy from 'lodash/sortBy';
+import without from 'lodash/without';
 
 import { medianOf } from '@/redux/model/readers/foreign/median';
-import {
-  isAmount,
-  isValue,
-  readAmount,
-  readDuration,
-  withoutAsides,
-} from '@/redux/model/readers/spreadsheet/notation/amounts';
-import { meansAboveAll, namesField } from '@/redux/model/readers/spreadsheet/notation/headers';
-import { TARGET_KEYS, TARGETS } from './targets';
+import { isAmount, isValue, readFigure, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { isClosestMeaning, namesField } from '@/redux/model/readers/spreadsheet/notation/headers';
+import { FIGURE_KEYS, TARGET_KEYS, TARGETS } from './targets';
 
 /** @import { ColumnKey } from '@/redux/model/readers/spreadsheet/notation/headers' */
 /** @import { Column, Matches } from './columns' */
 
 /**
- * Who gets a column that two fields fit: "Time" is a duration first, and "Grinder" a name.
+ * These fields choose their columns first, so that "Time" is a duration and "Grinder" a name wherever the values fit.
  * @type {ColumnKey[]}
  */
 const FIRST_PICK = ['timeS', 'pulledAt', 'overall', 'grinderName', 'roastDate', 'roastLevel'];
 const PICKING_ORDER = [...new Set([...FIRST_PICK, ...TARGET_KEYS])];
+
+/** The fields to ask about for a header such as "Which grinder?". The first that fits is the likeliest. */
+const ASKED_ORDER = without(TARGET_KEYS, 'notes', 'clock', 'grindSetting').concat('grindSetting');
 
 /** Below this a dose, yield or time is something else, such as a ratio, or 0.28 for 28 s. */
 const LEAST_BELIEVABLE = 4;
@@ -37,17 +35,15 @@ const allowsUnit = ({ unit }, key) => unit === null || (TARGETS[key].units?.incl
 const fitsContent = (column, key) => mostCells(column, (cell) => TARGETS[key].fits(cell, column));
 
 /** @param {Column} column @param {ColumnKey} key */
-const middleOf = ({ samples, unit }, key) =>
-  medianOf(
-    samples.map(withoutAsides).map((cell) => (key === 'timeS' ? readDuration(cell, unit) : readAmount(cell)).value),
-  );
+const medianIn = ({ samples, unit }, key) =>
+  medianOf(samples.map((cell) => readFigure(key, withoutAsides(cell), unit)));
 
 /** @type {Test} */
 function hasUsualValues(column, key) {
   const { usual } = TARGETS[key];
   if (!usual) return key === 'grindSetting' && mostCells(column, (cell) => /^\d/.test(cell));
-  const middle = middleOf(column, key) ?? 0;
-  return middle >= usual[0] && middle <= usual[1];
+  const median = medianIn(column, key) ?? 0;
+  return median >= usual[0] && median <= usual[1];
 }
 
 /**
@@ -63,31 +59,36 @@ const EVIDENCE = [
   // The header can mean nothing else. Values that do not fit then go into the notes.
   (column, key) =>
     namesField(column) &&
-    meansAboveAll(column, key) &&
+    isClosestMeaning(column, key) &&
     (key === 'beanName' || key === 'notes' || Object.keys(column.ranks).length === 1),
+  // Its words name this number and no other, as in "Temperature while brewing", and the values are the usual ones.
+  (column, key) =>
+    !TARGETS[key].isMain &&
+    column.mentions?.filter((other) => TARGETS[other].units?.length).join() === key &&
+    hasUsualValues(column, key),
 ];
 
 /**
- * Whether a column's values speak against its header.
+ * Whether a column's values contradict its header.
  * @type {Test}
  */
-function beliesHeader(column, key) {
+function contradictsHeader(column, key) {
   if (key === 'pulledAt') return column.samples.length > 0 && !fitsContent(column, key);
   const isInOunces = column.unit === 'oz' || column.samples.some((cell) => /oz/i.test(cell));
-  return Boolean(TARGETS[key].usual) && !isInOunces && (middleOf(column, key) ?? Infinity) < LEAST_BELIEVABLE;
+  return FIGURE_KEYS.includes(key) && !isInOunces && (medianIn(column, key) ?? Infinity) < LEAST_BELIEVABLE;
 }
 
 /**
- * Whether a column that no field took may be this one after all.
+ * Whether a column that no field took may hold this field after all. The user is then asked.
  * @type {Test}
  */
 function mayBe(column, key) {
   if (!allowsUnit(column, key)) return false;
-  if (TARGETS[key].usual && key in column.ranks) return column.samples.some((cell) => /^\d/.test(cell));
+  if (FIGURE_KEYS.includes(key) && key in column.ranks) return column.samples.some((cell) => /^\d/.test(cell));
   if (!column.isUnknown || !fitsContent(column, key)) return false;
   if (key === 'pulledAt') return !column.samples.some(isAmount);
   if (key === 'beanName') return !fitsContent(column, 'pulledAt') && !mostCells(column, isValue);
-  return Boolean(TARGETS[key].usual) && hasUsualValues(column, key);
+  return FIGURE_KEYS.includes(key) && hasUsualValues(column, key);
 }
 
 /** @param {Column[]} columns */
@@ -105,7 +106,7 @@ function matchColumns(columns) {
       matches[key] = best;
       free = free.filter((column) => column !== best);
       const isTied = next && next.ranks[key] === best.ranks[key] && next.samples.join() !== best.samples.join();
-      if ((isTied && key !== 'notes') || beliesHeader(best, key)) doubts.add(key);
+      if ((isTied && key !== 'notes') || contradictsHeader(best, key)) doubts.add(key);
     }
   }
 
@@ -116,17 +117,22 @@ function matchColumns(columns) {
     matches.beanName = matches.origin;
     delete matches.origin;
   }
-  // Among pour-overs, most of a column of durations reads as times of day.
-  const open = matches.clock?.samples.some((cell) => /^0?0:/.test(cell)) ? [...free, matches.clock] : free;
+  // Pour-over times such as "3:10" read as times of day. A shot's time among them shows what they are.
+  const open = matches.clock?.samples.some((cell) => /^(0?0:|\d\d ?s?$)/.test(cell)) ? [...free, matches.clock] : free;
   for (const key of TARGET_KEYS) {
     if (!matches[key]?.samples.length && open.some((column) => mayBe(column, key))) doubts.add(key);
+  }
+  for (const column of free.filter(({ isUnknown }) => isUnknown)) {
+    const named = ASKED_ORDER.filter((key) => !matches[key] && column.mentions?.includes(key));
+    const fitting = named.find((key) => allowsUnit(column, key) && fitsContent(column, key));
+    if (fitting) doubts.add(fitting);
   }
   return { matches, doubts, isExact: false };
 }
 
 /**
- * The file may have been imported when it was shorter. Where its first cells alone give a field another column,
- * the user is asked.
+ * The file may have been imported before, when it was shorter. So the user is asked about each field that would get
+ * another column from the first rows alone.
  * @param {Column[]} columns
  */
 export function guessColumns(columns) {

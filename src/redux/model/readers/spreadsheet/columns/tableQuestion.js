@@ -2,25 +2,25 @@
 import { plural, t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import uniqBy from 'lodash/uniqBy';
 
+import { namesOtherMethod } from '@/redux/model/readers/foreign/methods';
 import { shortened } from '@/redux/model/readers/foreign/questions';
+import { TARGET_TITLE } from '@/redux/model/readers/spreadsheet/notation/qualifierVocabulary';
 import { filledCells } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { countOf } from '@/redux/model/values/countOf';
-import { formatCount, joinFacts } from '@/redux/model/values/text';
+import { foldText, formatCount, joinFacts } from '@/redux/model/values/text';
 import { isCurve } from './curves';
+import { FIGURE_KEYS } from './targets';
 
-/** @import { Notices } from '@/redux/model/readers/foreign/notices' */
-/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Table } from '@/redux/model/readers/spreadsheet/tables/tables' */
 /** @import { Layout } from './columns' */
-/** @typedef {{ layout: Layout, tables: Table[] }} Part The tables of one sheet that have one header. */
+/** @typedef {{ layout: Layout, tables: Table[] }} Part Tables with one header, in one sheet and of one purpose. */
 
-const FIGURE_KEYS = ['doseG', 'yieldG', 'timeS', 'grindSetting'];
+const SHOT_KEYS = [...FIGURE_KEYS, 'grindSetting'];
 const LABELS_SHOWN = 5;
 
 /**
- * One unknown column of numbers casts doubt on several fields, so all doubts count as one.
+ * How many of these fields have a column. One unknown column can put several in doubt, so doubts count as one.
  * @param {Layout} layout
  * @param {string[]} keys
  */
@@ -28,15 +28,15 @@ const countFields = ({ matches, doubts }, keys) =>
   keys.filter((key) => matches[key]).length + Number(keys.some((key) => !matches[key] && doubts.has(key)));
 
 /**
- * A list of beans, with their ratings, passes this too.
+ * A loose test, which a list of beans with ratings passes too.
  * @param {Layout} layout
  */
 export const mayHoldShots = (layout) =>
   !isCurve(layout.tables[0]) &&
-  (Boolean(layout.matches.pulledAt && layout.matches.beanName) || countFields(layout, [...FIGURE_KEYS, 'overall']) > 0);
+  (Boolean(layout.matches.pulledAt && layout.matches.beanName) || countFields(layout, [...SHOT_KEYS, 'overall']) > 0);
 
 /** @param {Layout} layout */
-const holdsShots = (layout) => countFields(layout, FIGURE_KEYS) + countFields(layout, ['pulledAt']) > 1;
+const holdsShots = (layout) => countFields(layout, SHOT_KEYS) + countFields(layout, ['pulledAt']) > 1;
 
 /**
  * @param {Table} table
@@ -52,60 +52,61 @@ export function placeOf({ sheet, start }, layouts) {
 /** @param {Part} part */
 const countRows = ({ tables }) => sumBy(tables, ({ rows }) => rows.length);
 
+/** @param {Table} table */
+const titleOf = ({ above }) =>
+  filledCells((above.findLast(({ level }) => level) ?? above.at(-1))?.cells ?? []).join(' ');
+
+/** Under "Targets" or "Filter", a table may hold no shots. @param {Table} table @param {Layout} layout */
+const isSetApart = (table, { matches }) =>
+  TARGET_TITLE.test(foldText(titleOf(table))) || (!matches.method && namesOtherMethod(titleOf(table)));
+
 /** @param {Part} part */
 function describe(part) {
-  const labels = filledCells(part.tables[0].labels).slice(0, LABELS_SHOWN);
-  return joinFacts(countOf(countRows(part), 'rows'), shortened(labels.join(', '), 60));
+  const labels = filledCells(part.tables[0].labels).slice(0, LABELS_SHOWN).join(', ');
+  return joinFacts(shortened(titleOf(part.tables[0]), 40), countOf(countRows(part), 'rows'), shortened(labels, 60));
 }
 
 /**
- * Tables of one sheet are one log, unless only some have dates: the others may be recipes.
+ * Tables in one sheet are one log if all have dates. One without them may hold recipes.
  * @param {Part[]} parts
  */
 const isOneLog = (parts) =>
-  uniqBy(parts, ({ tables }) => tables[0].sheet).length === 1 &&
-  uniqBy(parts, ({ layout }) => countFields(layout, ['pulledAt'])).length === 1;
+  parts.length === 1 ||
+  parts.every(
+    ({ layout, tables: [table] }) =>
+      table.sheet === parts[0].tables[0].sheet && countFields(layout, ['pulledAt']) && !isSetApart(table, layout),
+  );
 
 /**
  * @param {Layout[]} layouts
- * @param {Questions} questions
- * @param {Notices} notices
- * @returns {Set<Table> | null} null until the user has answered.
+ * @param {import('@/redux/model/readers/spreadsheet/values/rows').Asking} asking
+ * @returns {Set<Table>} Empty until the user has answered.
  */
-export function askTables(layouts, questions, notices) {
+export function askTables(layouts, { questions, notices }) {
   const parts = layouts.flatMap((layout) =>
-    Object.values(groupBy(layout.tables, ({ sheet }) => `:${sheet.name}`)).map((tables) => ({ layout, tables })),
+    Object.values(groupBy(layout.tables, (table) => `${isSetApart(table, layout)} ${table.sheet.name}`)).map(
+      (tables) => ({
+        layout,
+        tables,
+      }),
+    ),
   );
   const possible = parts.filter(({ layout }) => mayHoldShots(layout));
-  const likely = possible.some(({ layout }) => holdsShots(layout))
-    ? possible.filter(({ layout }) => holdsShots(layout))
-    : possible;
-
-  let chosen = possible;
-  if (possible.length > 1) {
-    const prompt = possible[0].tables[0].sheet.name
-      ? t`Which sheets hold your shots?`
-      : t`Which tables hold your shots?`;
-    const options = possible.map((part, index) => ({
-      value: `${index}`,
-      label: placeOf(part.tables[0], layouts),
-      detail: describe(part),
-    }));
-    const answer = questions.ask(
-      { id: 'tables', prompt, kind: 'many', options },
-      isOneLog(likely) ? likely.map((part) => `${possible.indexOf(part)}`) : null,
-    );
-    if (!answer) return null;
-    chosen = possible.filter((_, index) => answer.includes(`${index}`));
-  }
+  const likely = possible.filter(({ layout }) => holdsShots(layout));
+  const guess = likely.length > 0 ? likely : possible;
+  const prompt = parts[0].tables[0].sheet.name ? t`Which sheets hold your shots?` : t`Which tables hold your shots?`;
+  const options = possible.map((part, index) => ({
+    value: `${index}`,
+    label: placeOf(part.tables[0], layouts),
+    detail: describe(part),
+  }));
+  const own = isOneLog(guess) ? guess.map((part) => `${possible.indexOf(part)}`) : null;
+  const answer = possible.length > 1 ? questions.ask({ id: 'tables', prompt, kind: 'many', options }, own) : own;
+  if (!answer) return new Set();
+  const chosen = possible.filter((_, index) => answer.includes(`${index}`));
   for (const part of parts.filter((other) => !chosen.includes(other))) {
-    const place = placeOf(part.tables[0], layouts);
-    notices.add(
-      plural(
-        { count: countRows(part) },
-        { one: `${place}: # row not imported.`, other: `${place}: # rows not imported.` },
-      ),
-    );
+    const [place, count] = [placeOf(part.tables[0], layouts), countRows(part)];
+    notices.add(plural({ count }, { one: `${place}: # row not imported.`, other: `${place}: # rows not imported.` }));
   }
   return new Set(chosen.flatMap(({ tables }) => tables));
 }

@@ -21,7 +21,7 @@ import { FIELD, MEASURES } from '@/redux/model/records/fields';
 const LONGEST_WRITTEN_SECONDS = 120;
 
 /**
- * The units that a header can name, by the field's own.
+ * For each unit of the app, the units that a file can give such a value in.
  * @type {Record<string, string[]>}
  */
 const UNITS_OF = { g: ['g', 'oz'], s: ['s', 'ms', 'min'], '°C': ['c', 'f'], '%': ['percent'] };
@@ -31,7 +31,7 @@ export const unitsOf = ({ unit = '' }) => UNITS_OF[unit] ?? [unit];
 
 /** @param {string} cell */
 const isWords = (cell) => !isAmount(cell);
-/** "4.09" is a date only under a header that can mean nothing else. @type {Target['fits']} */
+/** "4.09" may be a number, so it is a date only under a header that can mean nothing else. @type {Target['fits']} */
 const isDate = (cell, { ranks }) =>
   readDate(cell) !== null && (Object.keys(ranks).length === 1 || !/^\d\d?\.\d+$/.test(cell));
 /** @param {string} cell */
@@ -47,18 +47,18 @@ const anything = () => true;
  * @typedef {object} Target
  * @property {() => string} label
  * @property {(cell: string, header: Header) => boolean} fits
- * @property {string[]} [units] Those that its header can name. Any other shows that the column is something else.
- * @property {[number, number]} [usual] Where the middle value of such a column lies.
+ * @property {string[]} [units] Those that its header may have. With any other, the column is something else.
+ * @property {[number, number]} [usual] The range in which the median of such a column lies.
  * @property {boolean} [isMain] Most logs have it.
  */
 
 /**
- * A number of the table of fields needs no row of its own below.
+ * Every number in the table of fields can be imported, also without an entry of its own in TARGETS.
  * @param {Field} field
  * @returns {Target}
  */
 function ofMeasure(field) {
-  if (field.kind === 'rating') return { label: field.label, fits: isRating };
+  if (field.kind === 'rating') return { label: field.label, fits: isRating, usual: [1, 10] };
   return { label: field.label, fits: field.unit === 's' ? isDuration : hasAmount, units: unitsOf(field) };
 }
 
@@ -76,7 +76,7 @@ export const TARGETS = {
   yieldG: { ...ofMeasure(FIELD.yieldG), usual: [10, 100], units: ['g', 'oz', 'ml'], isMain: true },
   timeS: { ...ofMeasure(FIELD.timeS), usual: [10, 90], isMain: true },
   ratio: { label: FIELD.ratio.label, fits: (cell) => !Number.isNaN(readRatio(cell)) },
-  tempC: { ...ofMeasure(FIELD.tempC), fits: (cell) => readAmount(withoutAsides(cell)).value >= 70 },
+  tempC: { ...ofMeasure(FIELD.tempC), fits: (cell) => readAmount(withoutAsides(cell)).value >= 70, usual: [85, 100] },
   notes: { label: FIELD.notes.label, fits: isWords },
   isPersonalBest: { label: FIELD.isPersonalBest.label, fits: (cell) => readFlag(cell) !== null },
   method: { label: () => t`Brew method`, fits: namesMethod },
@@ -89,5 +89,8 @@ export const TARGETS = {
   origin: { label: FIELD.origin.label, fits: isWords },
   process: { label: FIELD.process.label, fits: isWords },
 };
+
+/** Dose, yield and time, which tell a shot from other rows. */
+export const FIGURE_KEYS = ['doseG', 'yieldG', 'timeS'];
 
 export const TARGET_KEYS = /** @type {ColumnKey[]} */ (Object.keys(TARGETS));

@@ -18,8 +18,8 @@ const AFTER_VALUE = /[?!*_`~\s]*(?:[([].*|(?:\s[-–]|[,;])\s\D*|-?ish)?$/;
 const RATIO_AS_TIME = /^(?:1:(\d\d):00|(?:0?0:)?01:(\d\d(?:[.,]\d+)?)(?::00)?)(?: am)?$/;
 const PAIR_SIGN = /->|=>|[/→➔>:]|\bin\b[ ,/]*(?=\d)/;
 
-/** A float of 32 bits holds this many digits truly. */
-const TRUE_DIGITS = 6;
+/** A 32-bit float is exact to this many digits. The rest is noise, as in 3.2999999523163. */
+const EXACT_DIGITS = 6;
 
 /** No number, duration, rating or date is written at greater length. */
 const LONGEST_VALUE = 80;
@@ -28,7 +28,7 @@ const LONGEST_VALUE = 80;
 export const isBlank = (cell) => cell.length < 8 && BLANK_CELL.test(cell);
 
 /**
- * Whether a cell is plainly a number, a time or a date, and so no header.
+ * Whether a cell is plainly a number, a time or a date, and so cannot be a header.
  * @param {string} cell
  */
 export const isValue = (cell) => cell.length <= LONGEST_VALUE && VALUE.test(cell);
@@ -108,6 +108,10 @@ export function readDuration(cell, columnUnit) {
   return { value: unit === 'min' ? Math.round(amount.value * 60_000) / 1000 : unit === 's' ? amount.value : NaN };
 }
 
+/** A dose, a yield or a time, as a number. @param {string} key @param {string} cell @param {string | null} [unit] */
+export const readFigure = (key, cell, unit = null) =>
+  (key === 'timeS' ? readDuration(cell, unit) : readAmount(cell)).value;
+
 /**
  * "4", "7/10", "80%" or "★★★★☆".
  * @param {string} cell
@@ -150,13 +154,13 @@ export function readFlag(cell) {
 }
 
 /**
- * A setting that is a number, without the decimal comma or the float noise that an app or a locale gave it.
+ * A numeric grind setting: `text` has a decimal point in place of a comma, and `clean` has no float noise either.
  * @param {string} cell
  */
 export function readSetting(cell) {
   const text = plainText(cell).replace(',', '.');
   if (!/^-?\d+(\.\d+)?$/.test(text)) return { text: cell, clean: cell };
-  const short = Number(Number(text).toPrecision(TRUE_DIGITS));
+  const short = Number(Number(text).toPrecision(EXACT_DIGITS));
   const isNoisy = /\.\d{7}/.test(text) && Math.fround(short) === Math.fround(Number(text));
   return { text, clean: isNoisy ? String(short) : text };
 }

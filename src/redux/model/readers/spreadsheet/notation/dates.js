@@ -4,6 +4,7 @@ import { twoDigits } from '@/redux/model/values/numbers';
 import { foldText } from '@/redux/model/values/text';
 import { DAY_MS, isDay } from '@/redux/model/values/time';
 import { plainText } from './amounts';
+import { withoutMarkup } from './names';
 
 /** @typedef {'dmy' | 'mdy' | 'ymd'} Order */
 /** @typedef {{ time: string, offset: number | 'utc' | null }} Clock `time` is `HH:mm:ss.SSS`. */
@@ -36,7 +37,7 @@ const CLOCK =
 const ISO = /^(\d{4})-(\d\d)-(\d\d)[T ](\d\d):(\d\d)(?::(\d\d)(?:\.(\d{1,9}))?)?(?:(Z)|([+-])(\d\d):(\d\d))?$/;
 const NUMERIC = /^(\d{1,4}) ?([-/. ]) ?(\d{1,2})(?: ?[-/. ] ?(\d{1,4}))?\.?$/;
 
-/** It has every day that a date without a year can name. */
+/** Stands in for a missing year, because it has 29 February too. */
 export const LEAP_YEAR = 2024;
 
 /** Spreadsheets count days from here. The range covers 1982 to 2119. */
@@ -106,7 +107,7 @@ function readCount(text) {
  */
 function readNumeric(text, clock) {
   const [, first, separator, second, third] = NUMERIC.exec(text) ?? [];
-  // "3.1" may be what a spreadsheet left of "3.10".
+  // "3.1" is no certain date: a spreadsheet drops the last zero of "3.10".
   if (!first || (/^\d+\.1$/.test(text) && !clock)) return null;
   const parts = third ? [Number(first), Number(second), Number(third)] : [Number(first), Number(second)];
   if (!third && Math.min(...parts) > 12) return null;
@@ -124,14 +125,14 @@ function readWorded(text, clock) {
   const folded = foldText(text.replace(/\(.*\)/, '').replace(/[年月년월] ?/g, '-'));
   const figures = folded.replace(/^\D+|[^\d.]+$| ?r\.$/g, '');
   const numbers = folded.match(/\d+/g) ?? [];
-  // The last, because "mar." before a date is a Tuesday.
+  // The last month name counts, because "mar." before a French or Spanish date means Tuesday.
   const month = (folded.match(/[a-z]{3,}/g) ?? [])
     .map((word) => MONTHS.findIndex((name) => name.test(word)) + 1)
     .filter(Boolean)
     .at(-1);
   if (!month || numbers.length === 3) {
     const date = readNumeric(figures, clock);
-    // With its month and day marked, as in "11月3日", a date runs from the largest part down.
+    // A date such as "11月3日" always has its month before its day.
     return date && /[月월] ?\d+ ?[日号일]/.test(text)
       ? { ...date, order: date.parts.length > 2 ? 'ymd' : 'mdy' }
       : date;
@@ -158,7 +159,7 @@ export function readDate(cell) {
     const clock = toClock([...iso.slice(3, 8), '', ...iso.slice(8)]);
     return clock && { parts: [Number(iso[1]), Number(iso[2]), Number(iso[3])], order: 'ymd', separator: '-', clock };
   }
-  let text = plainText(cell);
+  let text = plainText(/[[(]/.test(cell) ? withoutMarkup(cell) : cell);
   if (/^(19|20)\d{6}(t?\d{4,6}z?)?$/.test(text) && text.length !== 13) {
     text = text
       .replace(/^(\d{4})(\d\d)(\d\d)t?/, '$1-$2-$3 ')

@@ -15,7 +15,4 @@ export const isDitto = (cell) =>
   cell.length <= LONGEST && !(cell >= '0' && cell < ':') && (MARK.test(cell) || UP.test(cell) || WORD.test(cell));
 
 /** @param {string} cell Trimmed. */
-export const pointsUp = (cell) => UP.test(cell);
-
-/** @param {string} cell Trimmed. */
 export const pointsDown = (cell) => DOWN.test(cell);

@@ -1,6 +1,6 @@
 // What people call each column, in each of the app's languages.
-// A term is written without case, accents and linking words, and ends in a unit only if it needs one. Earlier terms
-// win over later ones, and a term under several fields goes to the one that the column's content fits.
+// Write a term in lower case, without accents or words such as "the", and with a unit only where it needs one ("shot s").
+// Earlier terms win over later ones. A term under several fields goes to the one that the column's values fit.
 
 export const HEADER_WORDS = {
   timeS: `shot time, total time, extraction time, brew time, pull time, duration, shot duration, total duration,
@@ -8,7 +8,7 @@ export const HEADER_WORDS = {
     durchlaufzeit, extraktionszeit, bruhzeit, bruehzeit, gesamtzeit, laufzeit, dauer, temps extraction, temps total,
     temps ecoulement, duree, duree extraction, tiempo extraccion, tiempo total, duracion, tempo estrazione,
     tempo erogazione, tempo totale, durata, tempo extracao, duracao, doorlooptijd, extractietijd, duur, time, timer,
-    seconds, zeit, temps, tiempo, tempo, tijd, shot s, extraction s, total s, pull s, brew s, t s, duree ecoulement,
+    s, zeit, temps, tiempo, tempo, tijd, shot s, extraction s, total s, pull s, brew s, t s, duree ecoulement,
     tiempo erogacion, durata estrazione, zettijd, totale tijd, czas ekstrakcji, czas parzenia, czas shota,
     czas calkowity, czas, 抽出時間, 抽出秒数, 秒数, タイム, 時間, 萃取时间, 萃取时长, 总时间, 时长, 用时, 耗时, 时间,
     extraccion s, estrazione s, extracao s`,
@@ -34,7 +34,7 @@ export const HEADER_WORDS = {
     brew weight, total weight, final weight, end weight, liquid, liquid weight, in cup, cup weight, ausbeute, ertrag,
     bezugsmenge, bezugsgewicht, ausgabe, auswaage, getrankemenge, espressomenge, raus, rendement, sortie, poids tasse,
     poids en tasse, en tasse, rendimiento, salida, bebida, peso en taza, en taza, resa, in tazza, peso in tazza,
-    uscita, bevanda, rendimento, saida, opbrengst, uit, espresso, volume, shot g, shot ml, cup g, drink g,
+    uscita, bevanda, rendimento, saida, opbrengst, uit, espresso, volume, ml, shot g, shot ml, cup g, drink g,
     extraction g, extraction yield g, peso bebida, na xicara, peso na xicara, in kopje, uzysk, wyjscie, napar,
     waga naparu, w filizance, 抽出量, 抽出液量, 収量, 液量, 液重, 萃取量, 萃取液重, 咖啡液重, 出液量, 咖啡液`,
   grindSetting: `grind setting, grinder setting, grind size, grind, grind level, grind number, grind no, setting,
@@ -46,15 +46,15 @@ export const HEADER_WORDS = {
     グラインダー, ミル, 磨豆机`,
   tempC: `temperature, temp, brew temperature, brew temp, water temperature, water temp, pid, pid temp, boiler temp,
     boiler temperature, group temp, temperatur, bruhtemperatur, bruehtemperatur, wassertemperatur, temperature eau,
-    temperatura, temperatura agua, temperatura acqua, temperatuur, degrees, t c, t f, water c, water f,
+    temperatura, temperatura agua, temperatura acqua, temperatuur, c, f, t c, t f, water c, water f,
     watertemperatuur, zettemperatuur, temperatura wody, temperatura parzenia, 温度, 湯温, 抽出温度, 水温, 萃取温度`,
   preinfusionS: `preinfusion, preinfusion time, preinfusion duration, preinf, pi, pi time, bloom, bloom time,
     prainfusion, praeinfusion, vorbruhzeit, vorbruhen, preinfusione, preinfusao, preinfusie, temps preinfusion,
     tiempo preinfusion, tempo preinfusione, tempo preinfusao, preinfuzja, czas preinfuzji, 蒸らし, 蒸らし時間,
     プレインフュージョン, 预浸泡, 预浸泡时间, 预浸, 预浸时间`,
-  pressureBar: `pressure, brew pressure, peak pressure, max pressure, druck, bruhdruck, pression, presion, pressione,
+  pressureBar: `pressure, bar, brew pressure, peak pressure, max pressure, druck, bruhdruck, pression, presion, pressione,
     pressao, druk, cisnienie, 圧力, 抽出圧, 抽出圧力, 压力, 萃取压力`,
-  grinderRpm: `grinder speed, grind speed, mill speed, burr speed, speed rpm, grinder rpm, grind rpm, mill rpm,
+  grinderRpm: `grinder speed, grind speed, mill speed, burr speed, speed rpm, rpm, grinder rpm, grind rpm, mill rpm,
     drehzahl, vitesse moulin, velocidad molino, giri, toerental, velocita macine, rotacao moedor, rotacao,
     obroty mlynka, obroty, 回転数, 磨豆机转速, 转速`,
   firstDripS: `first drip, first drop, first drips, first drops, first drip time, first drop time, time first drip,
@@ -69,7 +69,7 @@ export const HEADER_WORDS = {
     stelle, avaliacao, beoordeling, cijfer, quality, taste, geschmack, gout, sabor, gusto, note, nota,
     gesamtbewertung, evaluation globale, valoracion general, giudizio complessivo, avaliacao geral, nota geral,
     giudizio, global, general, geral, pontuacao, estrelas, eindscore, waardering, sterren, ocena ogolna, ocena,
-    総合評価, 総合, 評価, 点数, 总评, 综合评分, 总分, 评分, 打分, 评价, smaak, smak, 味, 口味`,
+    総合評価, 総合, 評価, 点数, 总评, 综合评分, 总分, 评分, 打分, 评价, smaak, smak, 味, 口味, you rate`,
   sweetness: `sweetness, sweet, susse, suesse, douceur, sucrosite, dulzor, dulzura, dolcezza, docura, zoetheid,
     slodycz, 甘味, 甘み, 甘さ, 甜度, 甜感`,
   acidity: `acidity, acid, sourness, sour, saure, saeure, acidite, acidez, acidita, zuurgraad, aciditeit, kwasowosc,
@@ -98,7 +98,7 @@ export const HEADER_WORDS = {
     obrobka, 精製方法, 精製, 精選方法, プロセス, 处理法, 处理方式`,
   machineName: `machine, coffee machine, maschine, espressomaschine, siebtrager, maquina, cafetera, macchina,
     machine cafe, maquina cafe, macchina caffe, espressomachine, ekspres, マシン, エスプレッソマシン, 咖啡机, 机器`,
-  grinderName: `grinder, grinder model, mill, muhle, muehle, kaffeemuhle, moulin, molino, molinillo, macinacaffe,
+  grinderName: `grinder, grinder model, grind model, mill, muhle, muehle, kaffeemuhle, moulin, molino, molinillo, macinacaffe,
     macinino, macinadosatore, moedor, molen, moulin cafe, moinho, koffiemolen, mlynek, グラインダー, ミル, 磨豆机`,
   method: `method, brew method, brewing method, preparation method, preparation, brewer, brew type, methode,
     bruhmethode, zubereitung, zubereitungsart, metodo, preparacion, preparazione, preparo, zetmethode,

@@ -5,11 +5,12 @@ import mapValues from 'lodash/mapValues';
 import { foldText } from '@/redux/model/values/text';
 import { HEADER_WORDS } from './headerVocabulary';
 import {
+  FILLER_WORDS,
   LINKING_WORDS,
   MEASURED_WORDS,
   NOTE_WORDS,
+  OTHER_SUBJECTS,
   OTHER_WORDS,
-  SPARE_WORDS,
   UNIT_WORDS,
   WEAK_TERMS,
   WEIGHT_WORDS,
@@ -22,26 +23,17 @@ import {
  * @typedef {object} Header
  * @property {Ranks} ranks
  * @property {boolean} isUnknown It has words that we do not know, so its ranks, if it has any, are a guess.
+ * @property {string[]} [mentions] Of an unknown header: every field that one of its words can mean.
  * @property {string | null} unit
  * @property {number | null} scale
  */
 
-/** Each spelling as it is, for cells, and folded, for headers. */
+/** The unit of each spelling: as it is written, for cells, and without accents, for headers. */
 export const UNITS = new Map(
   Object.entries(UNIT_WORDS).flatMap(([unit, words]) =>
     `${words} ${foldText(words)}`.split(' ').map((word) => [word, unit]),
   ),
 );
-
-/** What a header that is only a unit means. */
-const BARE_UNITS = /** @type {Record<string, string>} */ ({
-  s: 'seconds',
-  c: 'degrees',
-  f: 'degrees',
-  ml: 'volume',
-  bar: 'pressure',
-  rpm: 'speed',
-});
 
 const SIGNS = /** @type {Record<string, string>} */ ({
   º: '',
@@ -58,7 +50,7 @@ const SCALE =
   /(?:\b[01]\s*(?:[-–~〜]|to|bis|a|tot|do|\.\.)\s*|\/\s*|\b(?:out of|of|von|sur|su|sobre)\s+|满分|\b(?=\d+(?:点満点|段階|分制)))(\d{1,3})\b/;
 
 /**
- * Terms with no space but before a unit, so that "Pre-infusion", "grind_size" and "GRINDSIZE" need no entries of their own.
+ * The terms without their spaces, except before a unit, so that "Pre-infusion", "grind_size" and "GRINDSIZE" need no entries of their own.
  * @type {Map<string, Ranks>}
  */
 const TERMS = new Map();
@@ -96,11 +88,11 @@ function asOneTerm(words, unit) {
 function readAsTerm(text, unit) {
   const bracket = text.search(/[([【]|$/);
   const [before, inside] = [text.slice(0, bracket), text.slice(bracket)].map(namingWordsOf);
-  if (before.length + inside.length === 0) return unit ? asOneTerm([BARE_UNITS[unit] ?? ''], unit) : undefined;
+  if (before.length + inside.length === 0) return TERMS.get(unit ?? '');
   return (
     asOneTerm([...before, ...inside], unit) ??
     asOneTerm([...inside, ...before], unit) ??
-    (OTHER_WORDS.test(inside.join(' ')) ? undefined : asOneTerm(before, unit))
+    ([OTHER_WORDS, OTHER_SUBJECTS].some((other) => other.test(inside.join(' '))) ? undefined : asOneTerm(before, unit))
   );
 }
 
@@ -124,23 +116,26 @@ const shifted = (ranks, shift) => mapValues(ranks, (rank = 0) => rank + shift);
 
 /**
  * A header of several words means what all its terms agree on: "Ajuste de molienda" is a grind, and "Roast temp" nothing.
- * @param {string[]} words Without the spare ones.
+ * @param {string[]} words Without filler words.
  * @param {string | null} unit
- * @returns {Pick<Header, 'ranks' | 'isUnknown'>}
+ * @returns {Pick<Header, 'ranks' | 'isUnknown' | 'mentions'>}
  */
 function readAsWords(words, unit) {
   const term = asOneTerm(words, unit) ?? (NOTE_WORDS.test(words.join(' ')) ? { notes: 0 } : undefined);
   if (term) return { ranks: shifted(term, LOOSE_PENALTY), isUnknown: false };
-  if (OTHER_WORDS.test(words.join(' '))) return { ranks: {}, isUnknown: false };
-
   const { terms, unknown } = findTerms(words);
+  /** @param {string} found */
+  const keysOf = (found) => Object.keys(TERMS.get(found) ?? {});
+  const isOtherSubject = OTHER_SUBJECTS.test(unknown.join(' ')) && !terms.flatMap(keysOf).includes('overall');
+  if (isOtherSubject || OTHER_WORDS.test(words.join(' '))) return { ranks: {}, isUnknown: false };
+
   const strong = terms.filter((found) => !WEAK_TERMS.has(found));
-  const naming = strong.length > 0 || unknown.length > 0 ? strong : terms.slice(-1);
-  const keys = intersection(...naming.map((found) => Object.keys(TERMS.get(found) ?? {})));
+  const keys = intersection(...(strong.length > 0 || unknown.length > 0 ? strong : terms.slice(-1)).map(keysOf));
   const rank = unknown.length > 0 ? GUESS_RANK : SEVERAL_TERMS_RANK;
   return {
     ranks: Object.fromEntries(keys.map((key) => [key, rank])),
     isUnknown: unknown.length > 0 || keys.length === 0,
+    mentions: terms.flatMap(keysOf),
   };
 }
 
@@ -163,10 +158,10 @@ export function readHeader(label) {
 
   const plain = readAsTerm(text, unit) ? text : text.replace(MEASURED_WORDS, ' ');
   const term = readAsTerm(plain, unit);
-  const essential = namingWordsOf(plain).filter((word) => !SPARE_WORDS.has(word));
-  const { ranks, isUnknown } = term ? { ranks: term, isUnknown: false } : readAsWords(essential, unit);
+  const essential = namingWordsOf(plain).filter((word) => !FILLER_WORDS.has(word));
+  const meaning = term ? { ranks: term, isUnknown: false } : readAsWords(essential, unit);
   const bonus = plain === text ? 0 : MEASURED_BONUS;
-  return { ranks: shifted(ranks, bonus), isUnknown, unit, scale: scale >= 2 ? scale : null };
+  return { ...meaning, ranks: shifted(meaning.ranks, bonus), unit, scale: scale >= 2 ? scale : null };
 }
 
 /**
@@ -176,8 +171,8 @@ export function readHeader(label) {
 export const namesField = ({ ranks, isUnknown }) => !isUnknown && Object.keys(ranks).length > 0;
 
 /**
- * Whether a field is the first thing that a header means: "Coffee" is a bean before it is a dose.
+ * Whether a field is a header's closest meaning: "Coffee" is a bean before it is a dose.
  * @param {Header} header
  * @param {ColumnKey} key
  */
-export const meansAboveAll = ({ ranks }, key) => ranks[key] === Math.min(...Object.values(ranks));
+export const isClosestMeaning = ({ ranks }, key) => ranks[key] === Math.min(...Object.values(ranks));

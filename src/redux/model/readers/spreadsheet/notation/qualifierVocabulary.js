@@ -1,7 +1,7 @@
 // The words that stand beside a term in a header, in each of the app's languages. Without case and accents.
 import { orWords } from '@/redux/model/readers/foreign/orWords';
 
-/** A header with one of these words, which is no term, is a column of notes. */
+/** A header that is no known term, but has one of these words, is a column of notes. */
 export const NOTE_WORDS = orWords(
   /\b(notes?|comments?|remarks?|\w*notiz(en)?|\w*notities|notatki)\b/,
   'メモ ノート 备注 笔记',
@@ -20,7 +20,7 @@ export const MEASURED_WORDS = orWords(
 );
 
 /** Words that add nothing to the rest of a header. */
-export const SPARE_WORDS = setOf(`shot espresso name used amount value level of label log entry drink
+export const FILLER_WORDS = setOf(`shot espresso name used amount value level of label log entry drink
   grado nivel niveau livello grau`);
 
 /** Terms that are too common to name a field when another term, or an unknown word, stands beside them. */
@@ -30,10 +30,22 @@ export const WEAK_TERMS = setOf(`in out uit dry start when day tag data created 
 /** Other words for "weight". */
 export const WEIGHT_WORDS = /\b(mass|wt|amt|qty)\b/g;
 
-/** A header with one of these words, which is no term, is about something that a shot has no field for. */
+/** A title with one of these words stands over what is aimed at, and not over shots. */
+export const TARGET_TITLE = orWords(
+  /\b(targets?|goals?|aims?|aiming|plan(ned)?|recipes?|ziel\w*|soll\w*|rezept\w*|cibles?|objectifs?|recettes?|objetivos?|recetas?|obiettiv[oi]|ricett[ae]|alvos?|receitas?|doel\w*|recept\w*|cele?|przepis\w*)\b/,
+  '目標 予定 レシピ 目标 计划 配方',
+);
+
+/** With one of these words, a header is no value of the shot itself: "Target dose", "Next grind", "Bean id". */
 export const OTHER_WORDS = orWords(
-  /\b(target|goal|planned|expected|next|previous|prev|change|diff|delta|avg|average|ziel\w*|soll\w*|cible|objetivo|obiettivo|alvo|doel\w*|docelow[ay]|id|no|nr|number|count|index|flow\w*|water|milk|steam\w*|days?|age|price|cost|humidity|room|ambient|tamp\w*|retention|grind\w* (time|duration))\b/,
-  `目標 予定 次回 前回 平均 番号 流量 ミルク 日数 価格 湿度 室温 気温 タンピング 目标 计划 下次 上次 序号 编号 流速 牛奶 天数 价格 压粉`,
+  /\b(target|goal|planned|expected|next|previous|prev|change|diff|delta|avg|average|ziel\w*|soll\w*|cible|objetivo|obiettivo|alvo|doel\w*|docelow[ay]|id|no|nr|number|count|index|days?|age|price|cost|grind\w* (time|duration))\b/,
+  '目標 予定 次回 前回 平均 番号 日数 価格 目标 计划 下次 上次 序号 编号 天数 价格',
+);
+
+/** With one of these words, a header measures something else than the shot: "Milk temp". It can still be its rating. */
+export const OTHER_SUBJECTS = orWords(
+  /\b(flow\w*|water|milk|milch\w*|lait|leche|steam\w*|humidity|room|ambient|tamp\w*|retention)\b/,
+  '流量 ミルク 湿度 室温 気温 タンピング 流速 牛奶 压粉',
 );
 
 /** Each unit, by its spellings in headers and cells. */

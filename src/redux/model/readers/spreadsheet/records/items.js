@@ -5,9 +5,9 @@ import groupBy from 'lodash/groupBy';
 import pickBy from 'lodash/pickBy';
 
 import { buildRecord, NO_TIME, placeItem } from '@/redux/model/readers/foreign/foreignRecords';
-import { fitText, inNotes, notADate, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
+import { fitText, inNotes, keptInNotes, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
 import { isUsedBefore, likeness, nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
-import { textOf } from '@/redux/model/readers/spreadsheet/values/rows';
+import { nameOf } from '@/redux/model/readers/spreadsheet/values/rows';
 import { FIELD } from '@/redux/model/records/fields';
 import { NAME_KEYS } from '@/redux/model/records/records';
 import { stableId } from '@/redux/model/values/ids';
@@ -49,7 +49,14 @@ const DETAIL_FITTERS = {
   origin: (cell) => fitText(FIELD.origin, cell),
   process: (cell) => fitText(FIELD.process, cell),
   roastLevel: fitRoastLevel,
-  roastDate: (cell, { roastDate }) => (roastDate ? { value: roastDate } : notADate(FIELD.roastDate, cell)),
+  roastDate: (cell, { roastDate }) =>
+    roastDate
+      ? { value: roastDate }
+      : keptInNotes(
+          FIELD.roastDate,
+          cell,
+          (label) => t`${label} is blank, because the file's value is not a date on or before the day of the shot.`,
+        ),
 };
 
 /**
@@ -60,15 +67,14 @@ function detailsOf(dated) {
   /** @type {Values} */
   const details = {};
   for (const key in DETAIL_FITTERS) {
-    const column = dated.row.layout.matches[key];
-    const cell = column && textOf(dated.row, column);
+    const cell = nameOf(dated.row, key);
     if (cell) details[key] = DETAIL_FITTERS[key](cell, dated);
   }
   return details;
 }
 
 /**
- * Whether a row can be of a bag: they agree, and no shot would be older than its roast.
+ * Whether a row can belong to a bag: roaster and roast date agree, and no shot would be older than the roast.
  * @param {KnownBag} bag
  * @param {Bag & { createdAt: string }} row
  */
@@ -80,14 +86,14 @@ const fitsBag = (bag, row) =>
 /** @param {{ matcher: LibraryMatcher, notices: Notices, own: OwnItems }} reading */
 export function createItemFinder(reading) {
   const { own } = reading;
-  /** The bags of each kind and name, the one in use last. @type {Map<string, KnownBag[]>} */
+  /** By kind and name. The bag that was used most recently is last. @type {Map<string, KnownBag[]>} */
   const bagsByName = new Map(Object.entries(groupBy(own.items, ({ kind, name }) => `${kind} ${nameKey(name)}`)));
   /** The beans that this file describes, by its id for them. @type {Map<string, Record<string, unknown>>} */
   const beans = new Map();
   const keyOf = onceForEach(nameKey);
 
   /**
-   * A row that leaves the roaster or the roast date blank means the bag that was in use. Equipment has one "bag".
+   * A row that leaves the roaster or the roast date blank means the bag that was in use. Equipment has neither, so one name is one item.
    * @param {string} name With its kind.
    * @param {Bag & { createdAt: string }} details
    * @param {string | null} ownId
@@ -130,14 +136,14 @@ export function createItemFinder(reading) {
      * @param {string} createdAt
      */
     equipmentOf(kind, row, createdAt) {
-      const name = textOf(row, row.layout.matches[NAME_KEYS[kind]]);
+      const name = nameOf(row, NAME_KEYS[kind]);
       if (name === '' || keyOf(name) === '') return null;
       const id = idOfBag(`${kind} ${keyOf(name)}`, { createdAt }, own.idOf(kind, row));
       return place(kind, name, { id, createdAt }, {});
     },
 
     /**
-     * A later row can tell what a bean's first row left blank. What the bean cannot hold goes into the shot's notes.
+     * A later row fills in details that the bean's first row left blank. A conflicting or invalid one goes into the notes.
      * @param {DatedRow} written
      * @param {string} createdAt
      * @param {Values} shot Changed in place.
@@ -145,11 +151,12 @@ export function createItemFinder(reading) {
     beanOf(written, createdAt, shot) {
       const dated = own.withoutLeftovers(written);
       const { row, roastDate } = dated;
-      if (keyOf(row.bean) === '') return null;
-      const bag = { roaster: textOf(row, row.layout.matches.roaster), roastDate, createdAt };
-      const id = idOfBag(`beans ${keyOf(row.bean)}`, bag, own.idOf('beans', written.row));
+      const name = nameOf(row, 'beanName');
+      if (keyOf(name) === '') return null;
+      const bag = { roaster: nameOf(row, 'roaster'), roastDate, createdAt };
+      const id = idOfBag(`beans ${keyOf(name)}`, bag, own.idOf('beans', written.row));
       const details = detailsOf(dated);
-      const beanId = place('beans', row.bean, { id, createdAt }, details);
+      const beanId = place('beans', name, { id, createdAt }, details);
 
       const bean = beans.get(id) ?? {};
       for (const [key, detail] of Object.entries(details)) {
@@ -158,7 +165,7 @@ export function createItemFinder(reading) {
         else if (keyOf(String(bean[key])) !== keyOf(String(detail.value))) {
           const label = FIELD[/** @type {keyof FIELD} */ (key)].label();
           const notice = t`${label} differs from an earlier row of that bean. The bean keeps the first, and this one is in the notes.`;
-          shot[key] = { ...inNotes(label, textOf(row, row.layout.matches[key])), notice };
+          shot[key] = { ...inNotes(label, nameOf(row, key)), notice };
         }
       }
       return beanId;

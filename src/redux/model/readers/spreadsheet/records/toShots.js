@@ -26,7 +26,7 @@ import { createCounter, createRowIds } from './rowIds';
 /** @import { Shot } from '@/redux/model/records/records' */
 
 /**
- * @param {DatedRow} dated A row that lacks its bean, or a day in the past.
+ * @param {DatedRow} dated A row without a bean, or without a readable date in the past.
  * @param {boolean} isPast
  * @returns {Problem}
  */
@@ -60,11 +60,12 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, pause }) 
     const when = lacksDate(row)
       ? nameKey(cellIn(row.written ?? row.cells, row.layout.matches.notes))
       : (day ?? row.date);
+    // The bean counts as it is written, with any link around it, because release 1.1.0 made its ids that way.
     return idOfRow(when, clock, row.bean, row.written ? valuesOf({ ...row, cells: row.written }) : values);
   }
 
   /**
-   * Shots of one instant are ordered by their creation time.
+   * The app orders shots of the same instant by their creation time, so each gets a millisecond more than the last.
    * @param {string} pulledAt
    */
   function creationTimeAt(pulledAt) {
@@ -80,7 +81,7 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, pause }) 
 
     const moment = day ? toMoment(day, dated.usedClock) : { pulledAt: row.date, utcOffsetMinutes: null };
     const isPast = day !== null && (day <= lastDay || row.layout.isExact);
-    // A creation time in the future would outrank every later edit in a merge.
+    // A record that claimed to be made in the future would win every merge against later edits.
     const createdAt = ownInstantOf(row, 'createdAt') ?? (isPast ? creationTimeAt(moment.pulledAt) : NO_TIME);
     const beanId = items.beanOf(dated, createdAt, values);
     const note = textOf(row, row.layout.matches.notes);

@@ -1,4 +1,4 @@
-// A card is some lines of a label and a value, such as "Bean, Huila", that lead up to a header or to shots.
+// A card is some lines with a label and a value each, such as "Bean, Huila" and "Roaster, Quay".
 import { HEAD_ROWS } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
@@ -7,9 +7,14 @@ import { countValues, filledCells, SURE_NAMES } from './headerRows';
 /** @import { Row } from '@/redux/model/readers/spreadsheet/cells/sheet' */
 /** @import { CountNames } from './headerRows' */
 
+/** As in "Bean:, Huila, Roaster:, Quay". @param {string[]} cells */
+export const isLabelledLine = (cells) =>
+  cells.some((cell) => cell.endsWith(':')) &&
+  filledCells(cells).every((cell, at) => cell.endsWith(':') === (at % 2 === 0));
+
 /**
- * How many rows from this one on are a card. The header of a table of two columns has values right under it, or no
- * wider row after it.
+ * How many rows from this one on are a card. A table of two columns looks much the same, but its first row names two
+ * fields, and the rows under it do not start with labels.
  * @param {Row[]} rows
  * @param {number} index That of a row without values.
  * @param {boolean} looksLikeHeader
@@ -23,11 +28,25 @@ export function countCardLines(rows, index, looksLikeHeader, countNames) {
   }
   if (first.length !== 2 || !(looksLikeHeader || isLabelled)) return 0;
   const ahead = rows.slice(index, index + HEAD_ROWS).map(({ cells }) => filledCells(cells));
-  const count = ahead.findIndex((cells) => cells.length > 2 || isValue(cells[0]));
-  if (count < 0 || ahead[count].length <= 2) return 0;
+  const end = ahead.findIndex((cells) => cells.length > 2 || isValue(cells[0]));
+  // At the end of a sheet, a card shows by its labels alone.
+  if (end < 0) return ahead.filter(([label]) => countNames([label]) > 0).length > 1 ? ahead.length : 0;
+  const count = ahead[end].length > 2 ? end : 0;
   const [, ...below] = ahead.slice(0, count);
   const isTable =
     first.every((cell) => !readHeader(cell).isUnknown) &&
     (count === 1 ? countValues(ahead[1]) > 0 : below.every(([label]) => countNames([label]) === 0));
   return isTable ? 0 : count;
+}
+
+/**
+ * A table of one row under headers such as "Roaster, Origin, Process" is a card on its side.
+ * @param {import('./tables').Table} table
+ * @returns {Row[] | null}
+ */
+export function asCard({ labels, rows, start }) {
+  const keys = rows.length === 1 ? labels.flatMap((label) => Object.keys(readHeader(label).ranks)) : [];
+  if (!/roaster|origin|process/.test(keys.join()) || /yieldG|timeS|grindSetting|pulledAt/.test(keys.join()))
+    return null;
+  return labels.flatMap((label, index) => (label ? { number: start, cells: [label, rows[0].cells[index] ?? ''] } : []));
 }

@@ -7,7 +7,7 @@ import { checkRecordCount } from '@/redux/model/readers/files/fileLimits';
 import { HEAD_ROWS } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
-import { countCardLines } from './cards';
+import { asCard, countCardLines, isLabelledLine } from './cards';
 import {
   countValues,
   createNameCounter,
@@ -20,7 +20,6 @@ import {
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Row, Sheet } from '@/redux/model/readers/spreadsheet/cells/sheet' */
-/** @typedef {Row & { isCard?: boolean }} TableRow */
 
 /**
  * @typedef {object} Table
@@ -28,11 +27,11 @@ import {
  * @property {number} start The number of its header's row, or else of its first.
  * @property {Row[]} above Titles and remarks between the table before and its header.
  * @property {string[]} labels None in a table without a header.
- * @property {TableRow[]} rows
+ * @property {Row[]} rows
  */
 
 /**
- * Whether an empty row, or a line, stands before a row.
+ * Whether an empty row, or a line of dashes, stands before a row.
  * @param {Row[]} rows
  * @param {number} index
  */
@@ -53,31 +52,34 @@ const tableUnder = (sheet, { number, cells }, above) => ({
 });
 
 /**
- * Takes from the end of a table the rows that lead up to the next header. They lack values, and are a card or stand alone or apart.
- * @param {TableRow[]} rows Changed in place.
+ * Removes from the end of a table the titles and cards that introduce the next one. They have hardly any values, and
+ * begin after an empty row, with a card or with a single cell.
+ * @param {Row[]} rows Changed in place.
  */
 function takeLeadIn(rows) {
   const usualValues = Math.min(2, countValues(rows[0].cells));
   let start = rows.length;
-  for (let at = rows.length - 1; at > 0 && (rows[at].isCard || countValues(rows[at].cells) < usualValues); at -= 1) {
-    if (rows[at].isCard || followsGap(rows, at) || filledCells(rows[at].cells).length === 1) start = at;
+  for (let at = rows.length - 1; at > 0 && (rows[at].isText || countValues(rows[at].cells) < usualValues); at -= 1) {
+    if (rows[at].isText || followsGap(rows, at) || filledCells(rows[at].cells).length === 1) start = at;
   }
   return rows.splice(start);
 }
 
 /**
- * Starts a table under a later header. A last table without any value was only lines such as "Bean: Kenya".
+ * Starts a table under a later header. If the table before only described a bean, it becomes text above the new one.
  * @param {Table[]} tables Changed in place.
  * @param {Row} header
  */
 function startTable(tables, header) {
   const last = tables[tables.length - 1];
-  if (last.rows.some(({ cells }) => cells.some((cell) => /^\s*\d/.test(cell)))) {
-    return void tables.push(tableUnder(last.sheet, header, takeLeadIn(last.rows)));
+  const leadIn = last.rows.length > 0 ? takeLeadIn(last.rows) : [];
+  const card = asCard(last);
+  if (!card && last.rows.some(({ cells }) => cells.some((cell) => /^\s*\d/.test(cell)))) {
+    return void tables.push(tableUnder(last.sheet, header, leadIn));
   }
-  if (last.labels.length > 0) last.above.push({ number: last.start, cells: last.labels });
-  last.rows.forEach((row) => last.above.push(row));
-  tables[tables.length - 1] = tableUnder(last.sheet, header, last.above);
+  const lines =
+    card ?? [{ number: last.start, cells: last.labels }, ...last.rows].filter(({ cells }) => cells.length > 0);
+  tables[tables.length - 1] = tableUnder(last.sheet, header, [...last.above, ...lines, ...leadIn]);
 }
 
 /**
@@ -88,18 +90,26 @@ function startTable(tables, header) {
 async function tablesOfSheet(sheet, pause) {
   const { rows } = sheet;
   const countNames = createNameCounter();
-  const head = rows.slice(0, HEAD_ROWS).map(({ cells }) => cells);
-  const first = findFirstHeader(head, countNames);
+  const head = rows
+    .slice(0, 10 * HEAD_ROWS)
+    .filter(({ isText, cells }) => !isText && !isLabelledLine(cells))
+    .slice(0, HEAD_ROWS);
+  const first = findFirstHeader(
+    head.map(({ cells }) => cells),
+    countNames,
+  );
   if (first.rating === 0) return [];
 
-  const header = rows[first.index] ?? { number: rows[0].number, cells: [] };
-  const tables = [tableUnder(sheet, header, rows.slice(0, Math.max(first.index, 0)))];
+  const headerIndex = rows.indexOf(head[first.index]);
+  const header = rows[headerIndex] ?? { number: rows[0].number, cells: [] };
+  const tables = [tableUnder(sheet, header, rows.slice(0, Math.max(headerIndex, 0)))];
   /** @type {string[]} */
   let valuesAbove = [];
   let cardEnd = 0;
   await eachWithPauses(rows, pause, (row, index) => {
-    if (index <= first.index) return;
+    if (index <= headerIndex) return;
     const table = tables[tables.length - 1];
+    if (row.isText || isLabelledLine(row.cells)) return void table.rows.push({ ...row, isText: true });
     const { labels } = table;
     const isApart = followsGap(rows, index) || rows[index - 1]?.cells !== valuesAbove;
     const hasValues = row.cells.some(isValue);
@@ -107,7 +117,7 @@ async function tablesOfSheet(sheet, pause) {
     const joined = row.number === table.start + 1 && joinHeaderRows(labels, row.cells, countNames);
     if (index >= cardEnd && !hasValues && !joined) cardEnd = index + countCardLines(rows, index, isHeader, countNames);
     if (joined) table.labels = joined;
-    else if (index < cardEnd) table.rows.push({ ...row, isCard: true });
+    else if (index < cardEnd) table.rows.push({ ...row, isText: true });
     else if (isHeader) startTable(tables, row);
     else {
       table.rows.push(row);

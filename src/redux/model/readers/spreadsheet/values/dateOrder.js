@@ -1,11 +1,10 @@
-// Settles whether the day or the month comes first in a file's dates.
+// Decides whether the day or the month comes first in a file's dates.
 import { t } from '@lingui/core/macro';
 import uniqBy from 'lodash/uniqBy';
 
 import { formatDay } from '@/redux/model/display/dateText';
 import { LEAP_YEAR, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
 
-/** @import { Notices } from '@/redux/model/readers/foreign/notices' */
 /** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Order, WrittenDate } from '@/redux/model/readers/spreadsheet/notation/dates' */
 
@@ -13,8 +12,8 @@ import { LEAP_YEAR, toDay } from '@/redux/model/readers/spreadsheet/notation/dat
 const labelOf = (order) => ({ dmy: t`Day first`, mdy: t`Month first`, ymd: t`Year first` })[order];
 
 /**
- * Whether "26-11-14" can begin with its year. With slashes or points that is rare, and shows in a
- * first number that changes less than the last.
+ * Whether "26-11-14" can begin with its year. With slashes or points that is rare, so there it must
+ * show: the first number has fewer different values than the last.
  * @param {WrittenDate[]} dates
  */
 function canStartWithYear(dates) {
@@ -26,11 +25,11 @@ function canStartWithYear(dates) {
 
 /**
  * @param {(WrittenDate | null)[]} written
- * @param {Questions} questions
- * @param {Notices} notices
+ * @param {import('./rows').Asking} asking
+ * @param {() => boolean} [isDayFirstInDoubt] Whether reading the day first would put a roast after its shots.
  * @returns {Order | null} null until the user has answered.
  */
-export function askDateOrder(written, questions, notices) {
+export function askDateOrder(written, { questions, notices }, isDayFirstInDoubt) {
   const unclear = /** @type {WrittenDate[]} */ (written.filter((date) => date && !date.order));
   const dates = uniqBy(unclear, ({ parts }) => parts[0] * 1e6 + parts[1] * 1e4 + (parts[2] ?? 0));
   if (dates.length === 0) return 'dmy';
@@ -43,8 +42,9 @@ export function askDateOrder(written, questions, notices) {
   // A date that no order can read says nothing about the order.
   const possible = orders.filter((_, index) => days.every((ways) => ways[index] || !ways.some(Boolean)));
   const hasPoints = dates.every(({ separator }) => separator === '.');
-  const isDotted = hasPoints && possible.join() === 'dmy,mdy';
-  // Points are read day first unasked, so a later row must not turn the earlier ones round unasked.
+  const isDotted = hasPoints && possible.join() === 'dmy,mdy' && !isDayFirstInDoubt?.();
+  // Dates with points are read day first without a question. So if a new row rules that out, the user is asked before
+  // the dates of an earlier import change.
   const isClear = isDotted || (possible.length === 1 && !(hasPoints && possible[0] === 'mdy'));
   const { parts, separator } = dates[example];
   const options = orders.map((order, index) => {
@@ -57,10 +57,8 @@ export function askDateOrder(written, questions, notices) {
       detail: meaning ? t`${written} is ${meaning}` : t`${written} is no date`,
     };
   });
-  const answer = questions.ask(
-    { id: 'date-order', prompt: t`Does the day or the month come first in the dates?`, kind: 'one', options },
-    isClear ? possible[0] : null,
-  );
+  const prompt = t`Does the day or the month come first in the dates?`;
+  const answer = questions.ask({ id: 'date-order', prompt, kind: 'one', options }, isClear ? possible[0] : null);
   if (isDotted && answer === 'dmy')
     notices.add(t`Dates with points are read day first: ${{ example: options[0].detail }}.`);
   return /** @type {Order | null} */ (answer);

@@ -1,82 +1,57 @@
 // Some people write a date or a bean only where it changes.
 import { t } from '@lingui/core/macro';
+import once from 'lodash/once';
 
 import { isDitto } from '@/redux/model/readers/spreadsheet/notation/dittos';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { isText } from './rows';
 
 /** @import { Asking, LogRow } from './rows' */
 
-const KEYS = /** @type {const} */ ({ date: 'pulledAt', bean: 'beanName' });
-
-const WORDS = {
+const FILLED = {
   date: () => ({
+    column: 'pulledAt',
     prompt: t`What does an empty date cell mean?`,
-    above: t`The same date as the row above`,
-    unknown: t`The date is unknown`,
-    taken: t`The date is taken from the row above.`,
+    labels: [t`The same date as the row above`, t`The date is unknown`],
+    notice: t`The date is taken from the row above.`,
   }),
   bean: () => ({
+    column: 'beanName',
     prompt: t`What does an empty bean cell mean?`,
-    above: t`The same bean as the row above`,
-    unknown: t`The bean is unknown`,
-    taken: t`The bean is taken from the row above.`,
+    labels: [t`The same bean as the row above`, t`The bean is unknown`],
+    notice: t`The bean is taken from the row above.`,
   }),
 };
 
 /**
- * Calls `visit` with each row and the nearest value above it in its sheet. A table without the column has only its headings.
- * @param {LogRow[]} rows
- * @param {keyof KEYS} key
- * @param {Asking['pause']} pause
- * @param {(row: LogRow, above: string) => void} visit
- */
-function eachWithAbove(rows, key, pause, visit) {
-  let above = '';
-  return eachWithPauses(rows, pause, (row, index) => {
-    const previous = rows[index - 1];
-    if (row.sheet !== previous?.sheet || (row.layout !== previous.layout && !row.layout.matches[KEYS[key]])) above = '';
-    if (row.role === 'shot' && !row.layout.isExact) visit(row, above);
-    above = row[key] || above;
-  });
-}
-
-/**
- * Only the rows before the first empty cell count, so that rows added later change nothing. Whoever has written a
- * value twice running by then may mean something else by leaving it out.
- * @param {LogRow[]} rows
- * @param {keyof KEYS} key
- * @param {Asking} asking
- */
-async function repeatsAbove(rows, key, { questions, pause }) {
-  let [hasBlank, hasRepeat] = [false, false];
-  await eachWithAbove(rows, key, pause, (row, above) => {
-    if (hasBlank || !above || !row.layout.matches[KEYS[key]]) return;
-    hasBlank = row[key] === '';
-    hasRepeat ||= row[key] === above;
-  });
-  if (!hasBlank) return false;
-  const { prompt, above, unknown } = WORDS[key]();
-  const options = [
-    { value: 'above', label: above },
-    { value: 'unknown', label: unknown, detail: t`The row goes to quarantine.` },
-  ];
-  return questions.ask({ id: `blank-${key}`, prompt, kind: 'one', options }, hasRepeat ? null : 'above') === 'above';
-}
-
-/**
+ * An empty cell repeats the value above. But someone who wrote the same value twice in a row before the first empty
+ * cell may mean something else by it, and is asked.
  * @param {LogRow[]} rows Changed in place.
- * @param {keyof KEYS} key
+ * @param {keyof FILLED} key
  * @param {Asking} asking
  */
-export async function fillDown(rows, key, asking) {
-  const { notices, pause } = asking;
-  const fillsBlanks = await repeatsAbove(rows, key, asking);
-  const { taken } = WORDS[key]();
-  await eachWithAbove(rows, key, pause, (row, above) => {
-    const cell = row[key];
-    const repeats = cell === '' ? fillsBlanks || !row.layout.matches[KEYS[key]] : isDitto(cell);
-    if (!above || !repeats) return;
-    row[key] = above;
-    notices.count('rows', taken);
+export async function fillDown(rows, key, { questions, notices, pause }) {
+  const { column, prompt, labels, notice } = FILLED[key]();
+  const options = [
+    { value: 'above', label: labels[0] },
+    { value: 'unknown', label: labels[1], detail: t`The row goes to quarantine.` },
+  ];
+  let [above, hasRepeat] = ['', false];
+  const repeatsAbove = once(
+    () => questions.ask({ id: `blank-${key}`, prompt, kind: 'one', options }, hasRepeat ? null : 'above') === 'above',
+  );
+  await eachWithPauses(rows, pause, (row, index) => {
+    const [previous, cell, hasColumn] = [rows[index - 1], row[key], Boolean(row.layout.matches[column])];
+    // A table without the column gets its values from its own headings alone.
+    const isNewTable = row.layout !== previous?.layout && !hasColumn;
+    if (row.sheet !== previous?.sheet || isNewTable || (key === 'date' && row.endsDate)) above = '';
+    if (row.role === 'shot' && above) {
+      hasRepeat ||= hasColumn && cell === above;
+      if (cell ? isDitto(cell) : !hasColumn || repeatsAbove()) {
+        row[key] = above;
+        notices.count('rows', notice);
+      }
+    }
+    if (row.role === 'shot' || isText(row)) above = row[key] || above;
   });
 }

@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 import round from 'lodash/round';
 import uniq from 'lodash/uniq';
 
-import { BLANK, fitNumber, fitRating, fitText, inNotes, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
+import { BLANK, fitNumber, inNotes, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { askScale, OUR_SCALE } from '@/redux/model/readers/foreign/ratingScale';
 import {
@@ -17,25 +17,22 @@ import { FIELD, MEASURES, RATINGS } from '@/redux/model/records/fields';
 import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
 import { onceForEach } from '@/redux/model/values/onceForEach';
 import { createRestorer } from './convertedCells';
-import { fitFlag, fitForeignGrind, fitForeignMeasure, fitMeasure, fitWithAsides } from './fitters';
+import { fitCell } from './fitters';
 import { cellOf, textOf } from './rows';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
 /** @import { Settled } from '@/redux/model/readers/spreadsheet/columns/columnQuestions' */
-/** @import { Column } from '@/redux/model/readers/spreadsheet/columns/columns' */
 /** @import { Field } from '@/redux/model/records/fields' */
 /** @import { LogRow } from './rows' */
 /** @typedef {Record<string, Fitted>} Values By field. */
 
-const STORED_MEASURES = MEASURES.filter(({ range }) => range);
+/** In the order in which their values go into the notes, where they do not fit. */
+const CELL_FIELDS = [FIELD.grindSetting, ...MEASURES.filter(({ range }) => range), FIELD.isPersonalBest, ...RATINGS];
 const DERIVED_MEASURES = MEASURES.filter(({ derive }) => derive);
 
 /** A ratio or an extraction that was rounded to one place is this far off at most. */
 const ROUNDING = 0.051;
-
-/** @param {(cell: string) => Fitted} fit */
-const fitOnce = (fit) => onceForEach((/** @type {string} */ cell) => (cell === '' ? BLANK : fit(cell)));
 
 /**
  * The top of each rating column's scale. It is 5 only where nothing in the table points to another.
@@ -57,15 +54,17 @@ async function askScales(rows, { matches, isExact, questions }, pause) {
     return { field, column, highest, areFractions, showsAnother };
   });
   const plainScale = rated.some(({ showsAnother }) => showsAnother) ? null : OUR_SCALE;
-  return rated.map(({ field, column, highest, areFractions }) => {
-    if (highest === 0 || isExact) return { field, scale: OUR_SCALE };
+  /** @type {Record<string, number | null>} */
+  const scales = {};
+  for (const { field, column, highest, areFractions } of rated.filter((rating) => rating.highest > 0 && !isExact)) {
     const question = { id: `scale:${field.key}`, label: shortened(column.label, 60), highest };
-    return { field, scale: askScale(question, areFractions ? null : (column.scale ?? plainScale), questions) };
-  });
+    scales[field.key] = askScale(question, areFractions ? null : (column.scale ?? plainScale), questions);
+  }
+  return scales;
 }
 
 /**
- * A table without yields can give them by its ratios. One that starts without them may hold the ratios that were aimed at.
+ * A table without a column of yields gets them from its ratios. Beside an empty yield, a ratio may be only a target.
  * @param {LogRow[]} rows
  * @param {Settled} layout
  */
@@ -77,9 +76,8 @@ function takesYieldFromRatio(rows, { matches, isExact, questions }) {
     { value: 'blank', label: t`It stays blank` },
   ];
   const prompt = t`What is the yield of a row that has only a ratio?`;
-  return (
-    questions.ask({ id: 'yield-from-ratio', prompt, kind: 'one', options }, matches.yieldG ? null : 'ratio') === 'ratio'
-  );
+  const own = matches.yieldG ? null : 'ratio';
+  return questions.ask({ id: 'yield-from-ratio', prompt, kind: 'one', options }, own) === 'ratio';
 }
 
 /** @param {Values} values @param {string} cell @returns {Fitted} */
@@ -89,7 +87,7 @@ function yieldFromRatio({ doseG }, cell) {
     value === null
       ? t`Yield is blank, because the dose and the ratio give none. The ratio is in the notes.`
       : t`Yield is the dose times the ratio, since the file has no yields.`;
-  // Release 1.0.0 got no yield from such a ratio, and the row keeps its id.
+  // Release 1.0.0 got no yield from a ratio such as "01:02", so the row's id must not contain one.
   return { value, remark: remarkOf(FIELD.ratio.label(), cell), notice, ...(isRatioAsTime(cell) && { inId: '' }) };
 }
 
@@ -98,10 +96,10 @@ function yieldFromRatio({ doseG }, cell) {
  * @param {Field} field
  * @param {Values} values
  * @param {string} cell
- * @param {number} written Its number.
  * @returns {Fitted}
  */
-function fitDerived(field, values, cell, written) {
+function fitDerived(field, values, cell) {
+  const written = field === FIELD.ratio ? readRatio(cell) : readAmount(cell).value;
   /** @type {Record<string, unknown>} */
   const shot = {};
   for (const key in values) shot[key] = values[key].value;
@@ -119,51 +117,31 @@ function fitDerived(field, values, cell, written) {
  */
 async function createLayoutFitter(rows, layout, pause) {
   const { matches, isExact, noteColumns } = layout;
-  /** @type {[string, (cell: string) => Fitted][]} */
-  const fitters = [];
-  /**
-   * @param {Field} field
-   * @param {(cell: string, column: Column) => Fitted} fit
-   */
-  function add({ key }, fit) {
-    const column = matches[key];
-    if (column) fitters.push([key, fitOnce((cell) => fit(cell, column))]);
-  }
-  const restore = createRestorer(rows, layout);
-  const fitOne = isExact ? fitMeasure : fitForeignMeasure;
-  for (const field of STORED_MEASURES)
-    add(field, (cell, column) => restore(field, cell, (text) => fitOne(field, text, column)));
-  add(FIELD.isPersonalBest, (cell) => fitFlag(FIELD.isPersonalBest, cell));
-  for (const { field, scale } of await askScales(rows, layout, pause)) {
-    /** @param {string} text */
-    const fit = (text) => {
-      const rating = readRating(text);
-      return fitRating(field, rating.value, rating.scale ?? scale ?? OUR_SCALE, text);
+  const [restore, scales] = [createRestorer(rows, layout), await askScales(rows, layout, pause)];
+  const fitters = CELL_FIELDS.flatMap((field) => {
+    const column = matches[field.key];
+    if (!column) return [];
+    const fit = (/** @type {string} */ cell) => fitCell(field, cell, { ...column, scale: scales[field.key] }, isExact);
+    return {
+      field,
+      column,
+      fit: onceForEach((/** @type {string} */ cell) => (cell === '' ? BLANK : restore(field, cell, fit))),
     };
-    add(field, (cell) => restore(field, cell, (text) => fitWithAsides(field, text, fit)));
-  }
-  const fitGrind = fitOnce((cell) =>
-    restore(FIELD.grindSetting, cell, isExact ? (text) => fitText(FIELD.grindSetting, text) : fitForeignGrind),
-  );
+  });
   const usesRatio = takesYieldFromRatio(rows, layout);
-  const ratioIn = onceForEach(readRatio);
   const derived = isExact ? [] : DERIVED_MEASURES.filter(({ key }) => matches[key]);
 
   return (row) => {
     /** @type {Values} */
-    const values = { grindSetting: fitGrind(textOf(row, matches.grindSetting)) };
-    for (const [key, fit] of fitters) values[key] = fit(cellOf(row, key));
+    const values = {};
+    for (const { field, column, fit } of fitters) {
+      values[field.key] = fit(field === FIELD.grindSetting ? textOf(row, column) : cellOf(row, field.key));
+    }
     for (const field of derived) {
       const cell = cellOf(row, field.key);
       if (!cell) continue;
       if (usesRatio && field === FIELD.ratio && !cellOf(row, 'yieldG')) values.yieldG = yieldFromRatio(values, cell);
-      else
-        values[field.key] = fitDerived(
-          field,
-          values,
-          cell,
-          field.kind === 'ratio' ? ratioIn(cell) : readAmount(cell).value,
-        );
+      else values[field.key] = fitDerived(field, values, cell);
     }
     for (const column of noteColumns) {
       const text = textOf(row, column);

@@ -5,17 +5,20 @@ import round from 'lodash/round';
 import {
   BLANK,
   fitNumber,
+  fitRating,
   fitTemperature,
   fitText,
   keptInNotes,
   millilitresAsGrams,
   remarkOf,
 } from '@/redux/model/readers/foreign/foreignValues';
+import { OUR_SCALE } from '@/redux/model/readers/foreign/ratingScale';
 import { unitsOf } from '@/redux/model/readers/spreadsheet/columns/targets';
 import {
   readAmount,
   readDuration,
   readFlag,
+  readRating,
   readSetting,
   withoutAsides,
 } from '@/redux/model/readers/spreadsheet/notation/amounts';
@@ -28,7 +31,7 @@ import { FIELD } from '@/redux/model/records/fields';
 
 const GRAMS_PER_OUNCE = 28.349523125;
 
-/** No coffee is this thin, so a smaller percentage is how a workbook holds one: 9.5% as 0.095. */
+/** No coffee is this thin. A smaller number is a fraction: a workbook holds 9.5% as 0.095. */
 const LEAST_PERCENT = 0.3;
 
 /** @type {Fitter} */
@@ -55,58 +58,52 @@ function fitDuration(field, cell, column) {
 }
 
 /** @type {Fitter} */
-function fitDegrees(_field, cell, column) {
-  const { value, unit } = readAmount(cell);
-  return fitTemperature(unit && unit !== 'c' && unit !== 'f' ? NaN : value, unit ?? column.unit, cell);
-}
-
-/** @param {Field} field @param {string} cell @returns {Fitted} */
-export function fitFlag(field, cell) {
-  const value = readFlag(cell);
-  return value === null
-    ? keptInNotes(field, cell, (label) => t`${label} is blank, because the file's value is not yes or no.`)
-    : { value };
-}
-
-/** @type {Fitter} */
 function fitAmount(field, cell, column) {
   const { value, unit } = readAmount(cell);
   const isOurUnit = [unit, column.unit].every((named) => named === null || unitsOf(field).includes(named));
-  return fitNumber(field, isOurUnit ? value : NaN, cell);
+  const number = isOurUnit ? value : NaN;
+  return field === FIELD.tempC ? fitTemperature(number, unit ?? column.unit, cell) : fitNumber(field, number, cell);
 }
 
-/** @type {Record<string, Fitter>} */
-const FITTERS_BY_UNIT = { g: fitWeight, s: fitDuration, '°C': fitDegrees };
-
 /** @type {Fitter} */
-export const fitMeasure = (field, cell, column) =>
-  (FITTERS_BY_UNIT[field.unit ?? ''] ?? fitAmount)(field, cell, column);
+function fitStars(field, cell, column) {
+  const { value, scale } = readRating(cell);
+  return fitRating(field, value, scale ?? column.scale ?? OUR_SCALE, cell);
+}
 
 /**
  * Where a cell is more than a value, as "~37" is, the field gets the value and the notes get the cell.
- * @param {Field} field
- * @param {string} cell
- * @param {(cell: string) => Fitted} fit
- * @returns {Fitted}
+ * @type {Fitter}
  */
-export function fitWithAsides(field, cell, fit) {
-  const strict = fit(cell);
+function fitWithAsides(field, cell, column) {
+  const fit =
+    field.kind === 'rating' ? fitStars : field.unit === 'g' ? fitWeight : field.unit === 's' ? fitDuration : fitAmount;
+  const strict = fit(field, cell, column);
   if (strict.value !== null || !strict.remark) return strict;
-  const { value } = fit(withoutAsides(cell));
+  const { value } = fit(field, withoutAsides(cell), column);
   if (value === null) return strict;
   const notice = t`${{ label: field.label() }} has more than a number in its cell. The whole cell is in the notes.`;
   return { value, remark: remarkOf(field.label(), cell), notice, inId: '' };
 }
 
 /**
- * A measure in another program's file, which writes 0 for one that was not taken.
- * @type {Fitter}
+ * @param {Field} field
+ * @param {string} cell
+ * @param {Column} column
+ * @param {boolean} isExact Other programs write 0 for a measure that was not taken, and percentages as fractions.
+ * @returns {Fitted}
  */
-export function fitForeignMeasure(field, cell, column) {
-  const fitted = fitWithAsides(field, cell, (text) => fitMeasure(field, text, column));
+export function fitCell(field, cell, column, isExact) {
+  if (field === FIELD.grindSetting) return isExact ? fitText(field, cell) : fitForeignGrind(cell);
+  if (field === FIELD.isPersonalBest) {
+    const explain = (/** @type {string} */ label) => t`${label} is blank, because the file's value is not yes or no.`;
+    return readFlag(cell) === null ? keptInNotes(field, cell, explain) : { value: readFlag(cell) };
+  }
+  const fitted = fitWithAsides(field, cell, column);
   const { value } = fitted;
+  if (isExact || typeof value !== 'number') return fitted;
   if (field.rare && value === 0) return BLANK;
-  if (field.unit !== '%' || typeof value !== 'number' || value >= LEAST_PERCENT || cell.includes('%')) return fitted;
+  if (field.unit !== '%' || value >= LEAST_PERCENT || cell.includes('%')) return fitted;
   const notice = t`${{ label: field.label() }} is written as a fraction, and is stored as a percentage.`;
   return { notice, ...fitted, value: round(value * 100, 6) };
 }

@@ -10,7 +10,8 @@ import {
   namesOtherMethod,
 } from '@/redux/model/readers/foreign/methods';
 import { shortened } from '@/redux/model/readers/foreign/questions';
-import { readAmount, readDuration } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { FIGURE_KEYS } from '@/redux/model/readers/spreadsheet/columns/targets';
+import { readFigure } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { onceForEach } from '@/redux/model/values/onceForEach';
 import { cellOf } from './rows';
@@ -20,33 +21,33 @@ import { cellOf } from './rows';
 /** @import { Asking, LogRow } from './rows' */
 
 /**
- * People without such a column write "V60" under Machine.
+ * The column that names the method. People who have none write "V60" under Machine.
  * @param {Settled} layout
  */
-const methodKeyOf = ({ matches: { method, machineName }, isExact }) =>
-  method ? 'method' : !isExact && machineName?.samples.some(namesOtherMethod) ? 'machineName' : null;
+const methodKeyOf = ({ matches: { method, machineName } }) =>
+  method ? 'method' : machineName?.samples.some(namesOtherMethod) ? 'machineName' : null;
 
 /**
- * @param {LogRow[]} rows
+ * @param {LogRow[]} rows Changed in place.
  * @param {Asking} asking
- * @returns {Promise<Set<LogRow>>} None until the user has answered.
  */
-export async function findOtherBrews(rows, { questions, notices, pause }) {
-  const [keyOf, idOf, numberIn] = [onceForEach(methodKeyOf), onceForEach(nameKey), onceForEach(readAmount)];
+export async function markOtherBrews(rows, { questions, pause }) {
+  const [keyOf, idOf] = [onceForEach(methodKeyOf), onceForEach(nameKey)];
   /** @type {(BrewFigures & { row: LogRow, name: string })[]} */
   const brews = [];
   await eachWithPauses(rows, pause, (row) => {
-    const key = keyOf(row.layout);
+    const key = row.role === 'shot' && keyOf(row.layout);
     if (!key) return;
-    const [dose, beverage] = ['doseG', 'yieldG'].map((figure) => numberIn(cellOf(row, figure)).value);
-    const time = readDuration(cellOf(row, 'timeS'), row.layout.matches.timeS?.unit ?? null).value;
+    const [dose, beverage, time] = FIGURE_KEYS.map((figure) =>
+      readFigure(figure, cellOf(row, figure), row.layout.matches[figure]?.unit),
+    );
     const figures = { preparationId: '', dose, yield: beverage, time };
     const [written, above] = [cellOf(row, key), brews.at(-1)?.name ?? ''];
-    // An empty cell can mean "as above" or "espresso, as usual", and the row's own size tells which.
+    // An empty cell can mean "as above" or "espresso, as usual", so the row's yield and time decide.
     const name = !written && isTooLargeForShot(figures) ? above : written;
     brews.push({ ...figures, preparationId: `method ${idOf(name)}`, row, name });
   });
-  if (brews.length === 0) return new Set();
+  if (brews.length === 0) return;
 
   const methods = Object.entries(groupBy(brews, 'preparationId')).map(([id, own]) => ({
     id,
@@ -54,9 +55,5 @@ export async function findOtherBrews(rows, { questions, notices, pause }) {
     style: guessStyle(own[0].name, own),
   }));
   const espresso = askWhatIsEspresso(methods, brews, questions);
-  const left = new Set(
-    brews.filter(({ preparationId }) => espresso?.has(preparationId) === false).map(({ row }) => row),
-  );
-  left.forEach(() => notices.count('brews', t`Left out, because the preparation is not espresso.`));
-  return left;
+  for (const { preparationId, row } of brews) if (espresso?.has(preparationId) === false) row.role = 'otherBrew';
 }

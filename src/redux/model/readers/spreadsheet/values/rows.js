@@ -1,21 +1,22 @@
-// The fourth stage settles what each row says. Its first step sorts the rows into shots, headings and faults.
+// The fourth stage works out what each row says. Its first step sorts the rows into shots, text and broken rows.
 import { t } from '@lingui/core/macro';
+import without from 'lodash/without';
 
 import { unescapeFormula } from '@/redux/model/formats/csvFormat';
 import { cellIn, writtenIn } from '@/redux/model/readers/spreadsheet/columns/columns';
 import { TARGET_KEYS } from '@/redux/model/readers/spreadsheet/columns/targets';
 import { isAmount, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
-import { loneCellOf } from '@/redux/model/readers/spreadsheet/tables/headerRows';
+import { withoutMarkup } from '@/redux/model/readers/spreadsheet/notation/names';
+import { filledCells, loneCellOf } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { followsGap } from '@/redux/model/readers/spreadsheet/tables/tables';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
-import { onceForEach } from '@/redux/model/values/onceForEach';
 
 /** @import { Problem } from '@/redux/model/problems/problems' */
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Notices } from '@/redux/model/readers/foreign/notices' */
 /** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Reading } from '@/redux/model/readers/reading' */
-/** @import { Row, Sheet } from '@/redux/model/readers/spreadsheet/cells/sheet' */
+/** @import { Sheet } from '@/redux/model/readers/spreadsheet/cells/sheet' */
 /** @import { Settled } from '@/redux/model/readers/spreadsheet/columns/columnQuestions' */
 /** @import { Column } from '@/redux/model/readers/spreadsheet/columns/columns' */
 /** @import { Table } from '@/redux/model/readers/spreadsheet/tables/tables' */
@@ -26,18 +27,58 @@ import { onceForEach } from '@/redux/model/values/onceForEach';
  * @property {string[]} cells
  * @property {string[]} [written] The file's own, where a later step has changed `cells`. A row's id comes from these.
  * @property {Record<number, string>} [merged] As in `Row`.
+ * @property {number} [level] As in `Row`.
  * @property {Sheet} sheet
  * @property {Settled} layout
  * @property {boolean} isApart An empty row, a header or the sheet's top is before it.
- * @property {'shot' | 'heading' | 'above'} role A heading has no values of a shot, and neither has a card or a row above a header.
+ * @property {keyof LEFT_OUT | 'shot'} role
  * @property {string} date As written. Later steps fill in what a row takes from above.
  * @property {string} bean
+ * @property {Record<string, string>} [details] Of the bean, from lines such as "Roaster: Quay".
+ * @property {boolean} [endsDate] A heading without a date that ends the section of one with a date.
  */
 
-/** @typedef {{ questions: Questions, notices: Notices, pause: Pause }} Asking What each step reports to. */
+/** @typedef {{ questions: Questions, notices: Notices, pause: Pause }} Asking What every step needs to talk to the user. */
 
-/** A row that has only these is no shot. */
-const BESIDE_SHOT = ['pulledAt', 'clock', 'beanName', 'method', 'ratio', 'extraction', 'isPersonalBest'];
+const noValues = () => t`Left out, because it holds no values of a shot.`;
+
+/** The roles of rows that are no shots, each with what the preview says of them. */
+const LEFT_OUT = {
+  /** Text outside a table. */
+  above: noValues,
+  /** Text between a table's rows. */
+  heading: noValues,
+  /** It follows the columns, but has only words, such as "cleaned the grinder". */
+  remark: noValues,
+  /** It was filled in ahead, and has no result yet. */
+  unused: noValues,
+  total: () => t`Left out as a total, an average or a target.`,
+  otherBrew: () => t`Left out, because the preparation is not espresso.`,
+};
+
+/** Whether a row can give its date, its bean or its words to the rows below it. @param {LogRow} row */
+export const isText = ({ role }) => role === 'above' || role === 'heading' || role === 'remark';
+
+/** Titles and details that were used are not counted. @param {LogRow[]} rows @param {Asking} asking */
+export function countLeftOut(rows, { notices }) {
+  for (const { role, date, bean, details, cells } of rows) {
+    const isUsed =
+      (date || bean || details) && (role === 'above' || (role === 'heading' && filledCells(cells).length === 1));
+    if (role !== 'shot' && !isUsed) notices.count(role === 'otherBrew' ? 'brews' : 'rows', LEFT_OUT[role]());
+  }
+}
+
+/** A row with nothing but the other columns, such as a ratio that a formula fills in, is no shot. */
+const SHOT_KEYS = without(
+  TARGET_KEYS,
+  'pulledAt',
+  'clock',
+  'beanName',
+  'method',
+  'ratio',
+  'extraction',
+  'isPersonalBest',
+);
 
 /** @param {LogRow} row @param {string} key */
 export const cellOf = ({ cells, layout }, key) => cellIn(cells, layout.matches[key]);
@@ -51,6 +92,16 @@ export function textOf({ cells, layout }, column) {
   if (layout.isExact) return unescapeFormula(writtenIn(cells, column));
   const text = cellIn(cells, column);
   return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+}
+
+/**
+ * A name, or a detail of the bean, without the link around it.
+ * @param {LogRow} row
+ * @param {string} key
+ */
+export function nameOf(row, key) {
+  const text = key === 'beanName' ? row.bean : textOf(row, row.layout.matches[key]) || (row.details?.[key] ?? '');
+  return row.layout.isExact ? text : withoutMarkup(text);
 }
 
 /**
@@ -80,27 +131,14 @@ function alignCells(cells, { width, usualLength, matches }, delimiter) {
 }
 
 /**
- * @param {Settled} layout
- * @returns {(row: LogRow, previous?: LogRow) => boolean}
+ * Words alone in the first column are a title.
+ * @param {LogRow} row
+ * @param {string[]} labels
  */
-function createShotTest({ tables, matches, isExact }) {
-  const columns = TARGET_KEYS.filter((key) => !BESIDE_SHOT.includes(key)).flatMap((key) => matches[key] ?? []);
-  const [{ labels }] = tables;
-  /**
-   * Words alone at the left edge are a title. In a column of notes, they must not stand right under a shot.
-   * @param {LogRow} row
-   * @param {LogRow} [previous]
-   */
-  function isTitle(row, previous) {
-    const lone = isExact ? null : loneCellOf(row.cells, labels);
-    return (
-      lone !== null &&
-      !isAmount(withoutAsides(lone)) &&
-      (row.isApart || previous?.role !== 'shot' || !cellOf(row, 'notes'))
-    );
-  }
-  return (row, previous) =>
-    Boolean(row.date && row.bean) || (columns.some((column) => cellIn(row.cells, column)) && !isTitle(row, previous));
+function mayBeShot(row, labels) {
+  if (row.date && row.bean) return true;
+  const lone = loneCellOf(row.cells, labels);
+  return (lone === null || isAmount(withoutAsides(lone))) && SHOT_KEYS.some((key) => cellOf(row, key));
 }
 
 /**
@@ -113,45 +151,29 @@ export async function sortRows(tables, { notices, pause }) {
   const rows = [];
   /** @type {Reading['rejected']} */
   const shifted = [];
-  const shotTestOf = onceForEach(createShotTest);
   for (const [done, { table, layout }] of tables.entries()) {
-    const { sheet, above } = table;
+    const { sheet, above, labels } = table;
     const delimiter = sheet.delimiter ?? '';
-    const isShot = shotTestOf(layout);
-    /** @param {Row[]} list @param {number} index @returns {LogRow} */
-    const rowAt = (list, index) => {
-      const { number, cells } = list[index];
-      return {
-        number,
-        cells,
-        sheet,
-        layout,
-        isApart: index === 0 || followsGap(list, index),
-        role: 'above',
-        date: '',
-        bean: '',
-      };
-    };
-    above.forEach((_, index) => rows.push(rowAt(above, index)));
-
-    await eachWithPauses(table.rows, pause, ({ number, cells: written, merged, isCard }, index) => {
-      if (isCard) return void rows.push(rowAt(table.rows, index));
-      const cells = alignCells(written, layout, delimiter);
+    const all = [...above, ...table.rows];
+    await eachWithPauses(all, pause, ({ number, cells: written, merged, level }, index) => {
+      const isInTable = index >= above.length && !all[index].isText;
+      const cells = isInTable ? alignCells(written, layout, delimiter) : written;
       if (!cells) {
         const reason = { row: number, cells: written.length, columns: layout.width, delimiter };
-        const raw = { header: table.labels, cells: written };
+        const raw = { header: labels, cells: written };
         return void shifted.push({ entity: 'shots', raw, reasons: [{ code: 'rowShifted', ...reason }] });
       }
-      const row = rowAt(table.rows, index);
-      row.cells = cells;
-      if (merged) row.merged = merged;
+      const isApart = index === 0 || followsGap(all, index);
+      /** @type {LogRow} */
+      const row = { number, cells, merged, level, sheet, layout, isApart, role: 'above', date: '', bean: '' };
+      rows.push(row);
+      if (!isInTable) return;
       row.date = cellOf(row, 'pulledAt');
       row.bean = cellOf(row, 'beanId') ? textOf(row, layout.matches.beanName) : cellOf(row, 'beanName');
-      row.role = isShot(row, rows.at(-1)) ? 'shot' : 'heading';
+      row.role = mayBeShot(row, labels) ? 'shot' : 'heading';
       if (row.role === 'shot' && delimiter && cells.length < Math.min(layout.width, layout.usualLength)) {
         notices.count('rows', t`It has fewer cells than the header. The last fields are blank.`);
       }
-      rows.push(row);
     });
     await pause(done, tables.length);
   }

@@ -1,14 +1,14 @@
-// Gives each row its moment, in a way that keeps the rows' order.
+// Gives each row its date and time, in a way that keeps the rows' order.
 import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 
-import { readClock, readDate } from '@/redux/model/readers/spreadsheet/notation/dates';
+import { readClock, readDate, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { onceForEach } from '@/redux/model/values/onceForEach';
 import { fromWallClock } from '@/redux/model/values/time';
 import { askDateOrder, askSwappedDates } from './dateOrder';
-import { cellOf } from './rows';
+import { cellOf, nameOf } from './rows';
 import { toDays, toRoastDay } from './years';
 
 /** @import { Clock, WrittenDate } from '@/redux/model/readers/spreadsheet/notation/dates' */
@@ -20,11 +20,11 @@ import { toDays, toRoastDay } from './years';
  * @property {LogRow} row
  * @property {string | null} day null when the row has no date that can be read.
  * @property {Clock | null} clock The row's own.
- * @property {Clock} usedClock
+ * @property {Clock} usedClock Its own, a neighbour's, or noon.
  * @property {string | null} roastDate
  */
 
-/** Noon is the same day in the most time zones. @type {Clock} */
+/** For rows without a time of day. Noon stays on the same day in most other time zones. @type {Clock} */
 export const NOON = { time: '12:00:00.000', offset: null };
 
 /** @param {DatedRow[]} rows */
@@ -57,24 +57,25 @@ function lendClocks(rows) {
 export const lacksDate = ({ date, layout }) => !date && !layout.matches.pulledAt;
 
 /**
- * @param {LogRow[]} rows
+ * @param {LogRow[]} allRows Brews that are not espresso are dated too: they help to tell the year and the direction.
  * @param {Asking} asking
- * @returns {Promise<DatedRow[] | null>} Oldest first, or null while the dates cannot be read.
+ * @returns {Promise<DatedRow[] | null>} The shots, oldest first, or null while the dates cannot be read.
  */
-export async function dateRows(rows, { questions, notices, pause }) {
+export async function dateRows(allRows, asking) {
+  const { questions, pause } = asking;
+  const rows = allRows.filter(({ role }) => role === 'shot' || role === 'otherBrew');
   const roastDateIn = onceForEach(readDate);
   /** @type {{ row: LogRow, date: WrittenDate | null, roasted: WrittenDate | null }[]} */
   const written = [];
   await eachWithPauses(rows, pause, (row, index) => {
     const date = row.date === rows[index - 1]?.date ? written[index - 1].date : readDate(row.date);
-    written.push({ row, date, roasted: roastDateIn(cellOf(row, 'roastDate')) });
+    written.push({ row, date, roasted: roastDateIn(nameOf(row, 'roastDate')) });
   });
 
-  const order = askDateOrder(
-    [...written.map(({ date }) => date), ...uniq(written.map(({ roasted }) => roasted))],
-    questions,
-    notices,
-  );
+  const dates = [...written.map(({ date }) => date), ...uniq(written.map(({ roasted }) => roasted))];
+  const isDayFirstInDoubt = () =>
+    written.some(({ date, roasted }) => date && roasted && !toRoastDay(roasted, 'dmy', toDay(date, 'dmy', 2999)));
+  const order = askDateOrder(dates, asking, isDayFirstInDoubt);
   const prompt = rows.every(lacksDate)
     ? t`This file has no dates. Which day are these shots from?`
     : t`One table has no dates. Which day are its shots from?`;
@@ -96,12 +97,14 @@ export async function dateRows(rows, { questions, notices, pause }) {
       const clockCell = cellOf(row, 'clock');
       const clock = (clockCell && readClock(clockCell)) || date?.clock || null;
       const day = lacksDate(row) ? onlyDay : days[index];
-      dated.push({ row, day, clock, usedClock: clock ?? NOON, roastDate: roasted && toRoastDay(roasted, order, day) });
+      const roastDate = roasted && toRoastDay(roasted, order, row.layout.isExact ? null : day);
+      dated.push({ row, day, clock, usedClock: clock ?? NOON, roastDate });
     });
     if (isNewestFirst(dated)) dated.reverse();
     await pause(1, 1);
-    lendClocks(dated);
-    sheets.push(dated);
+    const shots = dated.filter(({ row }) => row.role === 'shot');
+    lendClocks(shots);
+    sheets.push(shots);
   }
   return sheets.flat();
 }

@@ -6,7 +6,7 @@ import sumBy from 'lodash/sumBy';
 
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { LEAP_YEAR, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
-import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { formatCount } from '@/redux/model/values/text';
 import { addDays, daysBetween, today } from '@/redux/model/values/time';
 
@@ -17,20 +17,17 @@ import { addDays, daysBetween, today } from '@/redux/model/values/time';
 const YEARS_OFFERED = 15;
 const DAYS_IN_YEAR = 366;
 
-/** A step of so many days or fewer, in either direction, is the short way round the calendar. */
+/** Dates this many days apart or fewer are neighbours, also across New Year and in the wrong order. */
 const SHORT_STEP = 31;
 
-/** A clock in another time zone can be a day ahead. Any later date is a slip. */
+/** A clock in another time zone can be a day ahead. Any later date is a typing mistake. */
 export const latestDay = () => addDays(today(), 1);
 
-/** @param {string} day Of a leap year. */
-const placeInYear = (day) => daysBetween(`${LEAP_YEAR}-01-01`, day);
-
-/** @param {number} from @param {number} to */
+/** The days from one place in the year to another, the shorter way round. @param {number} from @param {number} to */
 const shortWay = (from, to) => to - from - Math.round((to - from) / DAYS_IN_YEAR) * DAYS_IN_YEAR;
 
 /**
- * 1 where the dates run forwards, and -1 where the newest is first. A long break says nothing of that.
+ * 1 where the dates run forwards, and -1 where the newest is first. Long breaks could go either way, so they do not count.
  * @param {number[]} places
  */
 function directionOf(places) {
@@ -66,12 +63,10 @@ function askTurnOfYear(from, to, questions) {
  * @param {Order} order
  * @param {Questions} questions
  * @param {import('@/redux/model/readers/files/fileLimits').Pause} pause
- * @returns {Promise<(string | null)[]>} They are only a guess while a question is open.
+ * @returns {Promise<(string | null)[]>} Provisional while a question is open.
  */
 export async function toDays(rows, order, questions, pause) {
-  /** @type {(string | null)[]} */
-  const days = [];
-  await eachWithPauses(rows, pause, ({ date }) => days.push(date && toDay(date, order, LEAP_YEAR)));
+  const days = await mapWithPauses(rows, pause, ({ date }) => date && toDay(date, order, LEAP_YEAR));
   if (!rows.some(({ date }) => date?.parts.length === 2)) return days;
 
   const tomorrow = latestDay();
@@ -79,13 +74,8 @@ export async function toDays(rows, order, questions, pause) {
     const day = days[index];
     const hasYear = date?.parts.length === 3;
     if (!date || !day || (hasYear && day > tomorrow)) return [];
-    return {
-      row,
-      date,
-      index,
-      year: hasYear ? Number(day.slice(0, 4)) : 0,
-      place: placeInYear(LEAP_YEAR + day.slice(4)),
-    };
+    const place = daysBetween(`${LEAP_YEAR}-01-01`, LEAP_YEAR + day.slice(4));
+    return { row, date, index, place, year: hasYear ? Number(day.slice(0, 4)) : 0 };
   });
   const direction = directionOf(known.map(({ place }) => place));
   const turnsAt = once(askTurnOfYear);
@@ -108,14 +98,12 @@ export async function toDays(rows, order, questions, pause) {
 }
 
 /**
- * A roast date without a year is the last such day up to the shot's.
+ * A roast date never lies after the shot. Without a year, it is the last such day up to the shot's.
  * @param {WrittenDate} date
  * @param {Order} order
  * @param {string | null} shotDay
  */
 export function toRoastDay(date, order, shotDay) {
-  if (date.parts.length === 3) return toDay(date, order, 0);
-  if (!shotDay) return null;
-  const year = Number(shotDay.slice(0, 4));
-  return [year, year - 1].map((each) => toDay(date, order, each)).find((day) => day && day <= shotDay) ?? null;
+  const year = Number(shotDay?.slice(0, 4));
+  return [year, year - 1].map((each) => toDay(date, order, each)).find((day) => day && day <= (shotDay ?? day)) ?? null;
 }
