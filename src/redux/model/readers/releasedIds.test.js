@@ -1,6 +1,7 @@
-// The fixture holds the ids that release 1.0.0 gave to the rows that it read rightly, and to their beans and equipment.
+// The fixtures hold the ids that releases 1.0.0 and 1.1.0 gave to the rows that they read rightly, and to their beans and equipment.
 import { blankRecord } from '@/redux/model/records/fields';
 import RELEASED from '@/testing/fixtures/ids-of-1.0.0.json';
+import RELEASED_LATER from '@/testing/fixtures/ids-of-1.1.0.json';
 import { EMPTY_LIBRARY, readLog, sample } from '@/testing/readLog';
 
 const idsOf = (records) => records.map(({ id }) => id);
@@ -23,3 +24,11 @@ describe.each(Object.entries(RELEASED))('%s', (name, { answers, shots, ...items 
     expect(records.shots.find(({ id }) => id === shots[0]).beanId).toBe(beans[0].id);
   });
 });
+
+test.each(Object.entries(RELEASED_LATER))(
+  '%s gives the very ids of release 1.1.0',
+  async (name, { answers, ...ids }) => {
+    const { records } = await readLog(sample(name), answers);
+    for (const kind of Object.keys(ids)) expect(idsOf(records[kind])).toEqual(ids[kind]);
+  },
+);

@@ -118,10 +118,7 @@ async function readTables(tables, layouts, answers, { library, pause }) {
   const own = await findOwnItems(dated, library, pause);
   const matcher = createLibraryMatcher(library, new Set(own.items.map(({ id }) => id)), notices);
   const { shots, rejected, facts } = await toShots(dated, valuesOf, { matcher, notices, own, pause });
-  // Dates from headings count as open too: release 1.1.0 asked for one day where a heading had more words than a date.
-  const hasOpenDates =
-    questions.list.some(({ id }) => /^(date-|year|turn-of-year)/.test(id)) ||
-    shotRows.some(({ date, layout }) => date && !layout.matches.pulledAt);
+  const hasOpenDates = questions.list.some(({ id }) => /^(date-|year|turn-of-year)/.test(id));
   const table = { rows: facts, hasOpenDates, ...describeNotes(uniq(settled.map(({ layout }) => layout))) };
   const reading = { ...result({ ...matcher.added, shots }, [...rejected, ...shifted]), matched: matcher.matched };
   return isOurCsv ? { ...reading, source: 'ourCsv' } : { ...reading, table };

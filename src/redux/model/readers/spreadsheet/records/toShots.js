@@ -56,12 +56,12 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, pause }) 
   function idOf({ row, day, clock }, values) {
     const ownId = ownIdOf(row, 'id');
     if (ownId && countOwnId(ownId) === 0) return ownId;
-    // Rows without dates have only their notes to tell them from another day's.
-    const when = lacksDate(row)
-      ? nameKey(cellIn(row.written ?? row.cells, row.layout.matches.notes))
-      : (day ?? row.date);
-    // The bean counts as it is written, with any link around it, because release 1.1.0 made its ids that way.
-    return idOfRow(when, clock, row.bean, row.written ? valuesOf({ ...row, cells: row.written }) : values);
+    // Without a date, only the notes tell a row from another day's. Ids must stay those of release 1.1.0, which took
+    // no date from among other words, and kept the link around a bean's name.
+    const isUndated = lacksDate(row) || row.isDateInText;
+    const when = isUndated ? nameKey(cellIn(row.written ?? row.cells, row.layout.matches.notes)) : (day ?? row.date);
+    const ownClock = isUndated && !cellOf(row, 'clock') ? null : clock;
+    return idOfRow(when, ownClock, row.bean, row.written ? valuesOf({ ...row, cells: row.written }) : values);
   }
 
   /**

@@ -18,7 +18,7 @@ const [SHEET_LEVEL, REMARK_LEVEL] = [7, 8];
 /**
  * Moves what a row that is no shot says into its `date`, `bean` and `details`.
  * @param {LogRow} row Changed in place.
- * @returns {{ title?: string, values?: Record<string, string> }} Its title, or its labelled values.
+ * @returns {{ title?: string, values?: Record<string, string>, isDateInText?: boolean }} Its title or labelled values.
  */
 function readLine(row) {
   const cells = filledCells(row.cells);
@@ -29,13 +29,13 @@ function readLine(row) {
     const details = pick(values, 'roaster', 'roastDate', 'roastLevel', 'origin', 'process');
     if (Object.keys(details).length > 0) row.details = details;
     [row.bean, row.date] = ['', (lacksDates && values.pulledAt) || ''];
-    return { values };
+    return { values, isDateInText: true };
   }
   const found = lacksDates && !row.date && standsOut(row) ? findDate(cells.join(' ')) : null;
   // Words in the column of beans, such as "NEW BAG", are a title like any other: they name a bean only if it is chosen.
   const title = found?.rest ?? (row.bean || (row.date || row.role === 'remark' ? '' : cells[0]));
   [row.bean, row.date] = ['', found?.date ?? row.date];
-  return { title };
+  return { title, isDateInText: found !== null };
 }
 
 /** Text right under a shot is more likely a remark than a heading. @param {LogRow} row */
@@ -69,7 +69,7 @@ export function findSections(rows) {
   const withCards = new Set(rows.filter((_, index) => lines[index]?.values).map(({ sheet }) => sheet));
   /** @type {Section[]} */
   const sections = [];
-  let [titles, hasBean, dateLevel] = [/** @type {Heading[]} */ ([]), false, 0];
+  let [titles, hasBean, dateLevel, isDateInText] = [/** @type {Heading[]} */ ([]), false, 0, false];
   rows.forEach((row, index) => {
     const [previous, line, before] = [rows[index - 1], lines[index], titles];
     if (row.sheet !== previous?.sheet) {
@@ -79,8 +79,9 @@ export function findSections(rows) {
     const isDetail = row.role === 'above' && withCards.has(row.sheet) && filledCells(row.cells).length > 1;
     if (line?.title && !isDetail) titles = titlesAfter(hasBean ? [] : titles, row, line.title, previous);
     if (line?.values?.beanName) titles = [{ name: line.values.beanName, isLikelyBean: true, level: LABEL_LEVEL, row }];
-    if (line && row.date) dateLevel = row.level ?? 0;
+    if (line && row.date) [dateLevel, isDateInText] = [row.level ?? 0, Boolean(line.isDateInText)];
     else if (row.level && row.level <= dateLevel && !isText(previous)) row.endsDate = true;
+    if (isDateInText && !row.layout.matches.pulledAt) row.isDateInText = true;
 
     if (titles !== before) sections.push({ titles, shots: [] });
     hasBean = (hasBean && titles === before) || (row.role === 'shot' && row.bean !== '');

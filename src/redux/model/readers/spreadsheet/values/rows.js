@@ -35,6 +35,7 @@ import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
  * @property {string} date As written. Later steps fill in what a row takes from above.
  * @property {string} bean
  * @property {Record<string, string>} [details] Of the bean, from lines such as "Roaster: Quay".
+ * @property {boolean} [isDateInText] Its date stood among other words, as in "Session 2026-11-02" or "Date: 2 Nov".
  * @property {boolean} [endsDate] A heading without a date that ends the section of one with a date.
  */
 
