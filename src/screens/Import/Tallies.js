@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { layout } from '@/components/theme/layout';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { SHOTS_FIRST } from '@/redux/model/records/counts';
+import { kindsToName } from '@/redux/model/records/counts';
 import { countOf } from '@/redux/model/values/countOf';
 import { describeTally, sizeOf } from './outcomeText';
 
@@ -30,7 +30,7 @@ function TallyRow({ entity, tally }) {
  */
 export const Tallies = ({ outcome }) => (
   <Card>
-    {SHOTS_FIRST.filter((entity) => entity === 'shots' || sizeOf(outcome.tallies[entity]) > 0).map((entity) => (
+    {kindsToName((entity) => sizeOf(outcome.tallies[entity])).map((entity) => (
       <TallyRow key={entity} entity={entity} tally={outcome.tallies[entity]} />
     ))}
   </Card>

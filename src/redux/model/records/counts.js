@@ -1,6 +1,6 @@
 import { countOf } from '@/redux/model/values/countOf';
 import { formatCount } from '@/redux/model/values/text';
-import { ENTITIES, ENTITY_NAMES, isOptional, LIBRARY_LISTS } from './records';
+import { ENTITIES, ENTITY_NAMES, isOptional } from './records';
 
 /** @import { Entity } from './records' */
 /** @typedef {Record<Entity, number>} Counts */
@@ -18,14 +18,20 @@ export const byEntity = (valueOf) =>
 export const totalOf = (counts) => ENTITIES.reduce((total, entity) => total + counts[entity], 0);
 
 /** The order in which people think of them. */
-export const SHOTS_FIRST = /** @type {Entity[]} */ (['shots', ...LIBRARY_LISTS]);
+const SHOTS_FIRST = /** @type {Entity[]} */ ([...new Set(['shots', ...ENTITIES])]);
 
 /**
- * "3 shots, 2 beans, 1 grinder". Shots are named even when there are none.
+ * The kinds of which there are any. Shots come first, and are named even when there are none.
+ * @param {(entity: Entity) => number} countOfKind
+ */
+export const kindsToName = (countOfKind) => SHOTS_FIRST.filter((entity, place) => place === 0 || countOfKind(entity) > 0);
+
+/**
+ * "3 shots, 2 beans, 1 grinder".
  * @param {Counts} counts
  */
 export const describeCounts = (counts) =>
-  SHOTS_FIRST.filter((entity) => entity === 'shots' || counts[entity] > 0)
+  kindsToName((entity) => counts[entity])
     .map((entity) => countOf(counts[entity], entity))
     .join(', ');
 

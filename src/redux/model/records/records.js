@@ -77,8 +77,8 @@ import { isPaged, KINDS } from './kinds';
 
 /** @typedef {{ beans: Bean, machines: Equipment, grinders: Equipment, baskets: Basket, shots: Shot, events: EquipmentEvent }} Records */
 /** @typedef {keyof Records} Entity */
-/** @typedef {Exclude<Entity, 'shots' | 'events'>} LibraryKind */
-/** @typedef {{ [K in Exclude<Entity, 'shots'>]: Records[K][] }} Library All that is small enough to keep in memory. */
+/** @typedef {'beans' | (typeof EQUIPMENT_KINDS)[number]} LibraryKind */
+/** @typedef {{ [K in LibraryKind | 'events']: Records[K][] }} Library The kinds that are held in memory. */
 
 export const EQUIPMENT_KINDS = /** @type {const} */ (['machines', 'grinders', 'baskets']);
 

@@ -169,3 +169,13 @@ describe('a bean that was typed on both devices', () => {
     expect(await idsIn(a)).toEqual(['of-one', 'of-two', 'one', 'two']);
   });
 });
+
+test('a shot that is deleted too goes before its bean, which was merged', async () => {
+  const [a, b] = await twoDevices();
+  await change(a, deleteShots, { ids: ['x'] });
+  await mergeInto(a, 'beans', 'kenia', 'kenya');
+  await mergeChoosing(b, await a.backup(), 'delete');
+  expect(await contentIn(b)).toEqual(await contentIn(a));
+  await b.dispatch(undo((await b.database.enqueue(selectChanges))[0].id));
+  expect((await b.records()).shots).toMatchObject(Array(2).fill({ beanId: 'kenya' }));
+});

@@ -25,17 +25,18 @@ export async function deleteRecords(sql) {
 }
 
 /**
- * What the user chose to delete can be undone like any deletion. A merged item has nothing left that names it.
+ * What the user chose to delete can be undone like any deletion. After that, nothing names a merged item any more.
  * @param {Sql} sql
  * @param {Plan['removals']} removals
  */
 async function removeRecords(sql, removals) {
   const [merged, deleted] = partition(removals, 'isMerged');
+  if (deleted.length > 0) {
+    const { remove } = await beginChange(sql, { did: 'deleteByImport', count: deleted.length });
+    for (const entity of [...ENTITIES].reverse())
+      await remove(entity, idsOf(deleted.filter((each) => each.entity === entity)));
+  }
   for (const { entity, id } of merged) await sql.run(`DELETE FROM ${entity} WHERE id = ?`, [id]);
-  if (deleted.length === 0) return;
-  const { remove } = await beginChange(sql, { did: 'deleteByImport', count: deleted.length });
-  for (const entity of [...ENTITIES].reverse())
-    await remove(entity, idsOf(deleted.filter((each) => each.entity === entity)));
 }
 
 /**

@@ -27,10 +27,9 @@ const resultOf = ({ before, after, isRemoved }) => (isRemoved ? undefined : (aft
  */
 export function planBests(steps, localBests, { follow, hasTimes, answers }) {
   const bests = new Map(localBests.map((shot) => [shot.id, shot]));
-  const marked = steps.filter(
-    ({ entity, record, before, after, claimsBest }) =>
-      claimsBest || after?.[BEST] || (entity === 'shots' && bests.has((before ?? record).id)),
-  );
+  /** @param {Step} step */
+  const isLocalBest = ({ record, before = record }) => BEST in before && bests.has(before.id);
+  const marked = steps.filter((step) => step.claimsBest || step.after?.[BEST] || isLocalBest(step));
   const byId = new Map(marked.map((step) => [(step.before ?? step.record).id, step]));
   const ours = localBests.map((shot) => {
     const known = byId.get(shot.id);
