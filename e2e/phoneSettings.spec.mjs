@@ -7,7 +7,10 @@ test.beforeEach(async ({ app }) => {
   app.byTouch();
 });
 
-test('on its side, a phone has the list beside the search, and opens a shot on a screen of its own', async ({ app, page }) => {
+test('on its side, a phone has the list beside the search, and opens a shot on a screen of its own', async ({
+  app,
+  page,
+}) => {
   await app.tab('History');
   await app.fill({ Search: 'Guji' });
   await page.setViewportSize({ width: 844, height: 390 });

@@ -22,7 +22,7 @@ function countUnanswered() {
 }
 
 /** A test can leave a page within a millisecond of a keystroke, as no person can, so it lets the write finish. */
-async function leaveWhenStored(page) {
+export async function leaveWhenStored(page) {
   await page.addInitScript(countUnanswered);
   for (const method of ['goto', 'reload']) {
     const leave = page[method].bind(page);

@@ -5,6 +5,7 @@ import { chooseFile, fileOf, sample } from './dataSteps.mjs';
 import { seededLog } from './logs.mjs';
 import { tourCharts } from './tours/charts.mjs';
 import { tourMerges } from './tours/merges.mjs';
+import { tourTwoDevices } from './tours/twoDevices.mjs';
 import { tourSheets } from './tours/sheets.mjs';
 
 /** A small log with something for quarantine. With `longNames`, every name is at its limit. */
@@ -236,6 +237,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.press(page.getByRole('button', { name: app.say('must be a number from') }));
   await see('Quarantined item', app.field('Dose'));
 
+  await tourTwoDevices(app, look);
   await tourMerges(app, look, { longNames });
   await tourSheets(app, look, { longNames });
   await tourCharts(app, look);

@@ -22,7 +22,7 @@ export async function tourTwoDevices(app, look) {
 
   here.beans[0] = edited(first, { thawedDate: '2026-11-10' }, earlier);
   there.beans[0] = edited(first, { frozenDate: '2026-11-20' }, later);
-  here.shots[plain[0]] = edited(log.shots[plain[0]], { yieldG: 37.25, timeS: 31.5, notes: 'Plum' }, earlier);
+  here.shots[plain[0]] = edited(log.shots[plain[0]], { yieldG: 37.25, timeS: 31.5, notes: 'With milk' }, earlier);
   there.shots[plain[0]] = edited(log.shots[plain[0]], { yieldG: 41.25, notes: 'Long finish' }, later);
   there.shots[plain[1]] = { ...log.shots[plain[1]], timeS: null, updatedAt: later };
   for (const shot of there.shots) if (shot.beanId === first.id) shot.isPersonalBest = shot === there.shots[plain[1]];
@@ -32,7 +32,8 @@ export async function tourTwoDevices(app, look) {
     { entity: 'beans', id: third.id, decidedAt: later, intoId: second.id },
   ];
   there.beans.pop();
-  for (const shot of there.shots) if (shot.beanId === third.id) Object.assign(shot, { beanId: second.id, isPersonalBest: false });
+  for (const shot of there.shots)
+    if (shot.beanId === third.id) Object.assign(shot, { beanId: second.id, isPersonalBest: false });
   here.beans.push({ ...second, id: 'typed-here', name: 'Gayo' });
   there.beans.push({ ...second, id: 'typed-there', name: 'Gayo', price: 14 });
 

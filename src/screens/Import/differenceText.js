@@ -104,7 +104,7 @@ export function describeDifference(
   const helpsToJudge = (field) =>
     field === FIELD.updatedAt
       ? showsTimes && topic && WITH_TIMES.includes(topic)
-      : (topic === 'sameRecord' || topic === 'best') &&
+      : (topic === 'sameRecord' || (topic === 'best' && field !== FIELD.beanId)) &&
         TELLING.includes(field) &&
         (local[field.key] ?? record[field.key]) !== null;
   const rows = ENTITY_FIELDS[entity]
@@ -125,7 +125,7 @@ export function describeDifference(
   return {
     title: local.name ?? (bean ? bean.name : MISSING),
     detail: joinFacts(
-      ENTITY_NAMES[entity].title(),
+      topic === 'best' ? FIELD.isPersonalBest.label() : ENTITY_NAMES[entity].title(),
       'pulledAt' in local && topic !== 'best' && formatMoment(local),
       topic === 'deleted' && 'doseG' in local && formatWeights(/** @type {any} */ (local), display),
       isLibraryKind(entity) && describeItem(local),

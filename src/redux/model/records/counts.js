@@ -24,7 +24,8 @@ const SHOTS_FIRST = /** @type {Entity[]} */ ([...new Set(['shots', ...ENTITIES])
  * The kinds of which there are any. Shots come first, and are named even when there are none.
  * @param {(entity: Entity) => number} countOfKind
  */
-export const kindsToName = (countOfKind) => SHOTS_FIRST.filter((entity, place) => place === 0 || countOfKind(entity) > 0);
+export const kindsToName = (countOfKind) =>
+  SHOTS_FIRST.filter((entity, place) => place === 0 || countOfKind(entity) > 0);
 
 /**
  * "3 shots, 2 beans, 1 grinder".
