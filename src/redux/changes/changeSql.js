@@ -39,16 +39,6 @@ async function selectChosen(sql, { ids, filter }) {
 }
 
 /**
- * @param {Sql} sql
- * @param {Selection} selection
- * @returns {Promise<string[]>} The beans whose marked best is among these shots.
- */
-export const selectChosenBests = async (sql, selection) =>
-  (await selectChosen(sql, { ...selection, filter: selection.filter && { ...selection.filter, bestOnly: true } }))
-    .filter(({ isPersonalBest }) => isPersonalBest)
-    .map(({ beanId }) => beanId);
-
-/**
  * An item, and a name that tells it from other bags.
  * @template {keyof Library} Kind
  * @param {Sql} sql

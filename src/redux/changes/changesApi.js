@@ -1,5 +1,5 @@
 import { api, read, write } from '@/redux/api';
-import { archiveItems, deleteItem, deleteShots, mergeItems, selectChosenBests, setItems } from './changeSql';
+import { archiveItems, deleteItem, deleteShots, mergeItems, setItems } from './changeSql';
 import { selectChanges } from './journalSql';
 
 const everything = /** @type {const} */ (['log', 'library']);
@@ -7,7 +7,6 @@ const everything = /** @type {const} */ (['log', 'library']);
 export const changesApi = api.injectEndpoints({
   endpoints: (build) => ({
     changes: build.query({ queryFn: read((sql, /** @type {void} */ _) => selectChanges(sql)), providesTags: ['log'] }),
-    chosenBests: build.query({ queryFn: read(selectChosenBests), providesTags: ['log'], keepUnusedDataFor: 0 }),
     deleteShots: build.mutation({ queryFn: write(deleteShots), invalidatesTags: ['log'] }),
     deleteItem: build.mutation({ queryFn: write(deleteItem), invalidatesTags: everything }),
     setItems: build.mutation({ queryFn: write(setItems), invalidatesTags: ['log'] }),
@@ -16,4 +15,4 @@ export const changesApi = api.injectEndpoints({
   }),
 });
 
-export const { useChangesQuery, useChosenBestsQuery } = changesApi;
+export const { useChangesQuery } = changesApi;

@@ -1,6 +1,14 @@
 import { api, read } from '@/redux/api';
 import { readAhead } from '@/redux/app/readAhead';
-import { PAGE_SIZE, selectGrindUse, selectMatchingIds, selectMeans, selectPage, selectSummary } from './historySql';
+import {
+  PAGE_SIZE,
+  selectGrindUse,
+  selectMarkedBests,
+  selectMatchingIds,
+  selectMeans,
+  selectPage,
+  selectSummary,
+} from './historySql';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
@@ -20,12 +28,18 @@ export const historyApi = api.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     grindUse: build.query({ queryFn: read(selectGrindUse), providesTags: ['log'] }),
+    markedBests: build.query({
+      queryFn: read((sql, /** @type {void} */ _) => selectMarkedBests(sql)),
+      providesTags: ['log'],
+      keepUnusedDataFor: 0,
+    }),
     means: build.query({ queryFn: read(selectMeans), providesTags: ['log'] }),
     summary: build.query({ queryFn: read(selectSummary), providesTags: ['log'] }),
   }),
 });
 
-export const { useHistoryInfiniteQuery, useMeansQuery, useSummaryQuery, useGrindUseQuery } = historyApi;
+export const { useHistoryInfiniteQuery, useMarkedBestsQuery, useMeansQuery, useSummaryQuery, useGrindUseQuery } =
+  historyApi;
 
 /**
  * @param {Partial<HistoryFilter>} [changes] Changes that are about to be made to the filter.

@@ -107,3 +107,9 @@ export async function selectMatchingIds(sql, filter, among) {
   );
   return JSON.parse((await sql.one(`SELECT json_group_array(id) AS ids FROM shots ${where}`, params)).ids);
 }
+
+/**
+ * @param {Sql} sql
+ * @returns {Promise<{ id: string, beanId: string }[]>}
+ */
+export const selectMarkedBests = (sql) => sql.all('SELECT id, beanId FROM shots WHERE isPersonalBest = 1');

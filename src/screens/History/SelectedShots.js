@@ -10,11 +10,12 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useAction } from '@/hooks/useAction';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useAppDispatch } from '@/hooks/useStore';
-import { changesApi, useChosenBestsQuery } from '@/redux/changes/changesApi';
+import { changesApi } from '@/redux/changes/changesApi';
+import { useMarkedBestsQuery } from '@/redux/history/historyApi';
 import { ENTITY_NAMES, LIBRARY_KINDS } from '@/redux/model/records/records';
 import { countedSentence } from '@/redux/model/values/countOf';
 
-/** @import { Selection } from '@/redux/changes/changeSql' */
+/** @import { Choosing } from '@/hooks/useSelection' */
 /** @import { Library, LibraryKind } from '@/redux/model/records/records' */
 /** @import { useChosenShots } from './useChosenShots' */
 
@@ -27,12 +28,13 @@ const describeLostMarks = (count) =>
     other: '# are marked bests, and lose their marks.',
   });
 
-/** @param {{ selection: Selection, count: number, library: Library, onDone: () => void, onDismiss: () => void }} props */
-function ChangeSheet({ selection, count, library, onDone, onDismiss }) {
+/** @param {{ choosing: Choosing, library: Library, onDismiss: () => void }} props */
+function ChangeSheet({ choosing, library, onDismiss }) {
   const dispatch = useAppDispatch();
   const display = useDisplay();
   const { run, isBusy, error } = useAction('inline');
-  const bests = useChosenBestsQuery(selection).data ?? [];
+  const [selection, count] = [{ ids: choosing.ids }, choosing.ids.length];
+  const bests = (useMarkedBestsQuery().data ?? []).filter(({ id }) => choosing.has(id));
   const [ids, setIds] = useState(/** @type {Partial<Record<LibraryKind, string>>} */ ({}));
   const sentences = LIBRARY_KINDS.flatMap((kind) => {
     const item = library[kind].find(({ id }) => id === ids[kind]);
@@ -41,10 +43,10 @@ function ChangeSheet({ selection, count, library, onDone, onDismiss }) {
   });
 
   const confirm = () =>
-    run(() => dispatch(changesApi.endpoints.setItems.initiate({ selection, ids })).unwrap().then(onDone));
+    run(() => dispatch(changesApi.endpoints.setItems.initiate({ selection, ids })).unwrap().then(choosing.end));
   const effects = sentences.length > 0 && [
     countedSentence(count, 'shots', sentences.join(' ')),
-    ids.beans && describeLostMarks(bests.filter((beanId) => beanId !== ids.beans).length),
+    ids.beans && describeLostMarks(bests.filter(({ beanId }) => beanId !== ids.beans).length),
     t`Nothing else changes, and it can be undone.`,
   ];
   const footer = (
@@ -86,14 +88,16 @@ export function SelectedShots({ choosing, total, library, onDeleted }) {
   const dispatch = useAppDispatch();
   const { run, isBusy } = useAction();
   const [step, setStep] = useState(/** @type {'change' | 'delete' | null} */ (null));
-  const selection = { ids: choosing.ids };
   const count = choosing.ids.length;
   const close = () => setStep(null);
 
   function remove() {
     close();
     run(() =>
-      dispatch(changesApi.endpoints.deleteShots.initiate(selection)).unwrap().then(onDeleted).then(choosing.end),
+      dispatch(changesApi.endpoints.deleteShots.initiate({ ids: choosing.ids }))
+        .unwrap()
+        .then(onDeleted)
+        .then(choosing.end),
     );
   }
   return (
@@ -109,9 +113,7 @@ export function SelectedShots({ choosing, total, library, onDeleted }) {
         />
         <Button kind="main" label={t`Change`} disabled={count === 0 || isBusy} onPress={() => setStep('change')} />
       </SelectionBar>
-      {step === 'change' && (
-        <ChangeSheet selection={selection} count={count} library={library} onDone={choosing.end} onDismiss={close} />
-      )}
+      {step === 'change' && <ChangeSheet choosing={choosing} library={library} onDismiss={close} />}
       {step === 'delete' && (
         <ConfirmDialog
           destroys

@@ -2,6 +2,7 @@
 import omitBy from 'lodash/omitBy';
 
 import { readForm, toFormValues } from './form';
+import { joinNotes } from './noteEdits';
 import { baseOf, momentNow } from './shotDraft';
 
 /** @import { TempUnit } from '@/redux/model/values/units' */
@@ -22,13 +23,6 @@ export function inUnit(draft, tempUnit) {
 }
 
 /**
- * @param {string} stored
- * @param {string} typed
- */
-const bothNotes = (stored, typed) =>
-  [stored, typed].find((note) => [stored, typed].every((part) => note.includes(part))) ?? `${stored}\n${typed}`;
-
-/**
  * Moves an interrupted edit on to the shot as it is stored now. A field that was changed in the meantime keeps that
  * later value, and of two notes both stay.
  * @param {ShotDraft} draft
@@ -41,6 +35,7 @@ export function overStoredShot(draft, stored) {
   const [before, now] = [original, stored].map((shot) => toFormValues('shots', shot, draft.tempUnit));
   const changes = omitBy(draft.changes, (_, key) => before[key] !== now[key]);
   const typedNote = draft.changes.notes ?? before.notes;
-  if (before.notes !== now.notes && typedNote !== before.notes) changes.notes = bothNotes(now.notes, typedNote);
+  if (before.notes !== now.notes && typedNote !== before.notes)
+    changes.notes = joinNotes(now.notes, typedNote).notes ?? '';
   return { ...draft, original: stored, changes };
 }
