@@ -77,8 +77,8 @@ export async function correctItem(app, item, typed) {
   await app.dispatch(retryQuarantineItem(item.id, item.entity, record));
 }
 
-/** Leaves the log as release 1.0.0 would have, which remembered nothing of its imports. */
-export const forgetImports = (app) => app.connection.exec('DELETE FROM imported');
+/** Leaves the log as release 1.0.0 would have, with no import entries and no times for a shot's fields. */
+export const forgetImports = (app) => app.connection.exec('DELETE FROM imported; UPDATE shots SET fieldTimes = NULL');
 
 /** Merges each device's backup into the other, and returns the two plans. */
 export const exchange = async (a, b) => [await send(a, b), await send(b, a)];

@@ -202,4 +202,30 @@ export const MIGRATIONS = [
   FROM change_steps JOIN changes ON changes.id = changeId, json_each(iif(json_valid(edits), edits, '[]')) AS edit
   WHERE entity = 'shots' AND deletedId NOT NULL AND deletedId NOT IN (SELECT id FROM shots);
   `,
+  `
+  -- Two sheets can have a row with one id, so an entry's key now includes its file.
+  CREATE TABLE imported_by_file (
+    entity TEXT NOT NULL,
+    id TEXT NOT NULL,
+    localId TEXT NOT NULL,
+    source TEXT NOT NULL,
+    seen TEXT,
+    UNIQUE (entity, id, source)
+  ) STRICT;
+  INSERT INTO imported_by_file SELECT * FROM imported WHERE id NOT GLOB '*[ =]*' ORDER BY rowid;
+
+  -- A row of our CSV had the id "id version".
+  INSERT OR REPLACE INTO imported_by_file
+  SELECT entity, substr(id, 1, instr(id, ' ') - 1), localId, 'ourCsv', json_set(seen, '$.version', substr(id, instr(id, ' ') + 1))
+  FROM imported WHERE id GLOB '* *' ORDER BY rowid;
+
+  -- A link between the ids of two devices had the id "A=B".
+  INSERT OR REPLACE INTO imported_by_file
+  SELECT entity, ends.value, localId, 'otherDevice', NULL
+  FROM imported, json_each(json_array(substr(imported.id, 1, instr(imported.id, '=') - 1), substr(imported.id, instr(imported.id, '=') + 1))) AS ends
+  WHERE imported.id GLOB '*=*' AND ends.value <> localId;
+
+  DROP TABLE imported;
+  ALTER TABLE imported_by_file RENAME TO imported;
+  `,
 ];

@@ -9,7 +9,7 @@ import { ADD_AGAIN } from '@/redux/model/readers/plan/addAgain';
 import { Differences } from './Differences';
 import { createFindItem } from './differenceText';
 import { FirstShots } from './FirstShots';
-import { describeFuture, describePutRight, describeQuarantined, describeTopics } from './outcomeText';
+import { describeFuture, describeLeftRows, describePutRight, describeQuarantined, describeTopics } from './outcomeText';
 import { Remarks } from './Remarks';
 import { Tallies } from './Tallies';
 import { TOPICS } from './topics';
@@ -27,7 +27,10 @@ export function MergePreview({ preview, answers, onAnswers }) {
   const groups = useMemo(() => groupBy(differences, ({ offer }) => offer?.topic ?? 'change'), [differences]);
   const context = { answers, onAnswers, findItem, showsTimes: Boolean(preview.backup) };
   const future = describeFuture(outcome);
-  const lines = describeTopics(outcome);
+  // Rows that have left the file are named once: with the question that they raise, if there is one.
+  const [leftAsked, leftOnly] = groups.sameRecord ? [describeLeftRows(outcome), []] : [[], describeLeftRows(outcome)];
+  /** @type {Record<string, string[] | undefined>} */
+  const lines = { ...describeTopics(outcome), sameRecord: leftAsked };
   /** @param {boolean} areOpen */
   const sections = (areOpen) =>
     Object.entries(TOPICS)
@@ -65,7 +68,10 @@ export function MergePreview({ preview, answers, onAnswers }) {
             )}
           </Section>
           {sections(false)}
-          <Remarks title={t`Left out or changed`} lines={[...describePutRight(outcome), ...preview.notices]} />
+          <Remarks
+            title={t`Left out or changed`}
+            lines={[...leftOnly, ...describePutRight(outcome), ...preview.notices]}
+          />
           <Remarks title={t`To quarantine`} lines={describeQuarantined(preview.causes)} />
           <FirstShots preview={preview} />
         </>

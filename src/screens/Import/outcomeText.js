@@ -94,6 +94,17 @@ export const describeGone = ({ gone, addsAgain }) =>
     : [];
 
 /** @param {Outcome} outcome */
+export const describeLeftRows = ({ leftRows }) =>
+  leftRows > 0
+    ? [
+        plural(leftRows, {
+          one: '# row of an earlier import is not in this file. No shot is removed.',
+          other: '# rows of an earlier import are not in this file. No shot is removed.',
+        }),
+      ]
+    : [];
+
+/** @param {Outcome} outcome */
 export const describePutRight = ({ putRight }) =>
   putRight > 0 ? [countedSentence(putRight, 'rows', t`Corrected in the file, and so taken out of quarantine.`)] : [];
 

@@ -19,10 +19,14 @@
 /** @typedef {Record<string, string | string[]>} Answers By question id. */
 
 /**
+ * @typedef {{ hasClock: boolean, namesBag: boolean, ownLength?: number }} RowFacts
+ *   `ownLength` is the length of the user's own note, where remarks follow it.
+ */
+
+/**
  * What a spreadsheet's shots do not show: which of their values the file itself gave.
  * @typedef {object} TableFacts
- * @property {Map<string, { hasClock: boolean, namesBag: boolean, ownLength?: number }>} rows By the shot's id.
- *   `ownLength` is that of the user's own note, where remarks follow it.
+ * @property {Map<string, RowFacts>} rows By the shot's id. Not for the rows that this app exported.
  * @property {boolean} hasNotes
  * @property {string[]} remarkLabels Those that its columns can put into the notes.
  * @property {boolean} hasOpenDates Another answer would give other dates.
@@ -37,7 +41,7 @@
  * @property {string[]} notices What was left out or blanked, and why.
  * @property {Question[]} questions
  * @property {import('./foreign/libraryMatcher').Matched[]} [matched] The file's items that the library has already.
- * @property {TableFacts} [table] Of another app's spreadsheet.
+ * @property {TableFacts} [table] Of a spreadsheet.
  * @property {import('./plan/importEntries').ImportEntry[]} [importEntries] A backup's list `imported`.
  * @property {import('@/redux/model/records/deletions').Deletion[]} [deletions] What was deleted or merged in a backup's log.
  */

@@ -21,12 +21,12 @@ export async function eachWithPauses(items, pause, visit) {
  * @template T, U
  * @param {T[]} items
  * @param {Pause} pause
- * @param {(item: T) => U} map
+ * @param {(item: T, index: number) => U} map
  */
 export async function mapWithPauses(items, pause, map) {
   /** @type {U[]} */
   const mapped = [];
-  await eachWithPauses(items, pause, (item) => mapped.push(map(item)));
+  await eachWithPauses(items, pause, (item, index) => mapped.push(map(item, index)));
   return mapped;
 }
 

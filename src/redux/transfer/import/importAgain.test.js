@@ -173,8 +173,8 @@ describe('what is not a correction', () => {
 test('a shot of release 1.0.0 that was edited here and corrected in the sheet is asked about', async () => {
   const app = await openApp();
   await merge(app, TIMED);
-  forgetImports(app);
   await edit(app, (await shotsOf(app))[0].id, { overall: 2 });
+  forgetImports(app);
   expect(await openIn(app, TIMED.replace(',73,', ',37,'))).toMatchObject([{ offered: { yieldG: 37 } }]);
   await mergeChoosing(app, TIMED.replace(',73,', ',37,'), 'file');
   expect(await shotsOf(app)).toMatchObject([{ yieldG: 37, overall: 2 }, {}, {}]);

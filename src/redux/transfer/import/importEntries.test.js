@@ -1,4 +1,4 @@
-// What the log remembers of its imports: of quarantine, and through everything that replaces the log.
+// Import entries: those of quarantined records, and what becomes of entries when the log is replaced.
 import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -69,6 +69,16 @@ describe('a quarantined row that is put right in the sheet', () => {
     expect([await app.quarantine(), (await shotsOf(app)).length]).toEqual([[], 3]);
   });
 
+  test('leaves it also when only the clock has put it right', async () => {
+    const app = await openApp();
+    const early = 'Date,Bean,Dose,Yield\n2027-02-01,Kenya,18,36\n';
+    await merge(app, early);
+    expect(await app.quarantine()).toHaveLength(1);
+    Date.now.mockImplementation(() => Date.UTC(2027, 2, 1));
+    await merge(app, early);
+    expect([await app.quarantine(), (await shotsOf(app)).length]).toEqual([[], 1]);
+  });
+
   test('is the shot that was made of it here', async () => {
     const app = await openApp();
     await merge(app, WITH_BAD_ROW);
@@ -109,7 +119,7 @@ describe('a row that release 1.0.0 quarantined', () => {
   });
 });
 
-describe('the memory of imports', () => {
+describe('the list of import entries', () => {
   async function used() {
     const app = await openApp({ beans: [aBean({ name: 'Kenya' })] });
     await merge(app, WITH_BAD_ROW);
@@ -120,7 +130,7 @@ describe('the memory of imports', () => {
     return app;
   }
 
-  async function expectRemembered(app) {
+  async function expectRecognised(app) {
     const { differences } = await merge(app, WITH_BAD_ROW.replace(',73,', ',38,'));
     expect(differences).toMatchObject([{ offered: { yieldG: 38 }, offer: { usual: 'file' } }]);
     expect(await shotsOf(app)).toMatchObject([{ yieldG: 38, notes: 'mine', bean: 'Nyeri AA' }, {}]);
@@ -132,7 +142,7 @@ describe('the memory of imports', () => {
     const file = await (await used()).backup();
     expect(await app.preview(file)).toMatchObject({ notices: [], backup: { checksum: 'valid' } });
     await app.import(file, mode);
-    await expectRemembered(app);
+    await expectRecognised(app);
   });
 
   test('goes with "Delete all data", and comes back with its snapshot', async () => {
@@ -144,7 +154,7 @@ describe('the memory of imports', () => {
       tallies: { shots: { added: 2 } },
     });
     await app.dispatch(restoreSnapshot(snapshot));
-    await expectRemembered(app);
+    await expectRecognised(app);
   });
 
   test('goes with an import that is undone', async () => {
@@ -166,9 +176,9 @@ describe('the memory of imports', () => {
     await merge(app, SHEET);
     const backup = JSON.parse(await app.backup()).data;
     const sourceId = backup.shots[0].beanId;
-    const memories = () =>
+    const entries = () =>
       app.connection.prepare("SELECT id, localId, source FROM imported WHERE entity = 'beans'").all();
-    const remembered = memories();
+    const before = entries();
     const change = await app.database.write((sql) => mergeItems(sql, { kind: 'beans', sourceId, targetId: 'bean' }));
 
     await merge(app, `${CORRECTED}2026-11-16,Kenya,18,39,\n`);
@@ -184,7 +194,7 @@ describe('the memory of imports', () => {
     expect(await app.quarantine()).toEqual([]);
 
     await app.dispatch(undo(change.id));
-    expect(memories()).toEqual(remembered);
+    expect(entries()).toEqual(before);
   });
 
   test('that cannot be read costs no record', async () => {

@@ -1,6 +1,6 @@
-// What the log remembers of imported files. It is part of the log: backups carry it, and it goes when the records go.
+// The table `imported` holds the import entries. They are part of the log: backups carry them, and they are deleted with it.
 import { BOUND_ROWS } from '@/redux/database/schema';
-import { toBackupGroups } from '@/redux/model/readers/plan/importEntries';
+import { OTHER_DEVICE, OUR_CSV, toBackupGroups } from '@/redux/model/readers/plan/importEntries';
 import { eachChunk } from '@/redux/model/values/eachChunk';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 
@@ -8,8 +8,14 @@ import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { ImportEntry } from '@/redux/model/readers/plan/importEntries' */
 
+/** What `isStableId` accepts. */
+const STABLE_ID = "'????????-????-8???-8?00-0000????????'";
+
+/** An entry of a sheet's row, whose shot was made from a row too. */
+export const IS_OF_ROW = `id GLOB ${STABLE_ID} AND localId GLOB ${STABLE_ID} AND source NOT IN ('${OUR_CSV}', '${OTHER_DEVICE}')`;
+
 /**
- * As one text, which the web's SQLite hands over several times faster than rows.
+ * Reads them as one JSON text, which SQLite hands over several times faster than rows.
  * @param {Sql} sql
  * @param {string} clauses
  * @param {Params} params
@@ -53,9 +59,25 @@ export const storeImportEntries = (sql, entries, pause) =>
  * @param {ImportEntry[]} entries
  */
 export const deleteImportEntries = (sql, entries) =>
-  sql.run('DELETE FROM imported WHERE (entity, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))', [
-    JSON.stringify(entries.map(({ entity, id }) => [entity, id])),
-  ]);
+  sql.run(
+    `DELETE FROM imported WHERE (entity, id, source) IN (SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))`,
+    [JSON.stringify(entries.map(({ entity, id, source }) => [entity, id, source]))],
+  );
+
+/**
+ * The ids of the shots that were made from a sheet's rows and have no import entry, as in release 1.0.0.
+ * @param {Sql} sql
+ * @param {import('@/redux/model/readers/plan/localLog').Span} span
+ * @returns {Promise<string[]>}
+ */
+export async function selectShotsWithoutEntry(sql, span) {
+  const { list } = await sql.one(
+    `SELECT json_group_array(id) AS list FROM shots WHERE id GLOB ${STABLE_ID} AND pulledAt BETWEEN ? AND ?
+     AND id NOT IN (SELECT localId FROM imported WHERE entity = 'shots' AND ${IS_OF_ROW})`,
+    span,
+  );
+  return JSON.parse(list);
+}
 
 /**
  * Adds the list `imported` to a backup's data, unless it would be empty.
@@ -69,9 +91,9 @@ export async function addImportEntries(sql, data, pageSize = RECORDS_PER_PAGE) {
       (/** @type {ImportEntry | undefined} */ last) =>
         selectImportEntries(
           sql,
-          `WHERE rowid > coalesce((SELECT rowid FROM imported WHERE entity = ? AND id = ?), 0)
+          `WHERE rowid > coalesce((SELECT rowid FROM imported WHERE entity = ? AND id = ? AND source = ?), 0)
            ORDER BY rowid LIMIT ${pageSize}`,
-          [last?.entity ?? '', last?.id ?? ''],
+          [last?.entity ?? '', last?.id ?? '', last?.source ?? ''],
         ),
       (page) => append(toBackupGroups(page)),
       pageSize,

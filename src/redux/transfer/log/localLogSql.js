@@ -7,9 +7,9 @@ import { selectLibrary, selectUsage } from '@/redux/library/librarySql';
 import { createFollower, keyOfItem, withItemsOf } from '@/redux/model/records/merges';
 import { LIBRARY_LISTS } from '@/redux/model/records/records';
 import { eachChunk } from '@/redux/model/values/eachChunk';
-import { byId, isStableId } from '@/redux/model/values/ids';
+import { byId } from '@/redux/model/values/ids';
 import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
-import { selectImportEntries } from './importEntriesSql';
+import { IS_OF_ROW, selectImportEntries, selectShotsWithoutEntry } from './importEntriesSql';
 
 /** @import { Params, Sql } from '@/redux/database/database' */
 /** @import { LocalLog } from '@/redux/model/readers/plan/localLog' */
@@ -27,7 +27,7 @@ export async function selectLocalLog(sql, pace) {
   const pause = pace(t`Comparing with your log`);
   /**
    * @template T
-   * @param {string} table A first import finds it empty, and is spared the search.
+   * @param {string} table If it is empty, as at a first import, nothing is searched.
    * @param {string[]} ids
    * @param {(page: string[]) => Promise<T[]>} select
    */
@@ -50,7 +50,7 @@ export async function selectLocalLog(sql, pace) {
   /** @type {LocalLog['records']} */
   const records = async (entity, ids) => byId(await inPages(entity, ids, (page) => selectSome(sql, entity, page)));
   /**
-   * What a file said of an item that has been merged since holds for the other one, as it does for the file's rows.
+   * An entry that names a merged item is read as naming its target, as the file's rows are.
    * @param {string} clauses
    * @param {Params} params
    */
@@ -74,27 +74,21 @@ export async function selectLocalLog(sql, pace) {
     records,
     referrers: async (reference, ids) =>
       ids.length > 0 ? [...(await records(reference.from, await selectReferrers(sql, reference, ids))).values()] : [],
-    shotsFromRows: async (span) =>
-      (await sql.all('SELECT id FROM shots WHERE pulledAt BETWEEN ? AND ?', span))
-        .map(({ id }) => id)
-        .filter(isStableId),
+    shotsWithoutEntry: (span) => selectShotsWithoutEntry(sql, span),
     usage: memoize((kind) => selectUsage(sql, kind)),
-    entriesById: async (entity, ids) =>
-      byId(
-        await inPages('imported', ids, (page) =>
-          entriesWhere(`WHERE entity = ? AND id IN ${LISTED}`, [entity, JSON.stringify(page)]),
-        ),
+    entriesById: (entity, ids) =>
+      inPages('imported', ids, (page) =>
+        entriesWhere(`WHERE entity = ? AND id IN ${LISTED} ORDER BY rowid DESC`, [entity, JSON.stringify(page)]),
       ),
     // No index serves these three, so each is one pass over the table.
-    entriesWithOtherId: (entity) =>
-      entriesWhere("WHERE entity = ? AND id <> localId AND instr(id, localId || ' ') <> 1", [entity]),
+    entriesWithOtherId: (entity) => entriesWhere('WHERE entity = ? AND id <> localId', [entity]),
     entriesByLocalId: async (entity, localIds) =>
       localIds.length > 0
         ? entriesWhere(`WHERE entity = ? AND localId IN ${LISTED}`, [entity, JSON.stringify(localIds)])
         : [],
-    entriesOfFiles: ({ sources, span, but }) =>
+    entriesOfRows: ({ sources, span, but }) =>
       entriesWhere(
-        `NOT INDEXED WHERE entity = 'shots' AND seen IS NOT NULL AND id NOT IN ${LISTED}
+        `NOT INDEXED WHERE entity = 'shots' AND seen IS NOT NULL AND ${IS_OF_ROW} AND id NOT IN ${LISTED}
          AND (source IN ${LISTED} ${span ? "OR seen ->> 'pulledAt' BETWEEN ? AND ?" : ''})`,
         [JSON.stringify(but), JSON.stringify(sources), ...(span ?? [])],
       ),

@@ -1,4 +1,4 @@
-// What Recovery reads of quarantine, and discarding.
+// What Recovery reads from quarantine, and how it discards items.
 import { selectFollower } from '@/redux/changes/deletionsSql';
 import { findRecord } from '@/redux/database/tables';
 import { withItemsOf } from '@/redux/model/records/merges';
@@ -6,7 +6,7 @@ import { withItemsOf } from '@/redux/model/records/merges';
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { QuarantineItem } from './quarantineSql' */
 /** @typedef {Omit<QuarantineItem, 'rawJson'> & { position: number, name: string | null, pulledAt: string | null }} ListedItem */
-/** @typedef {QuarantineItem & { isCut: boolean, isIdTaken: boolean, record: unknown }} ShownItem `record` has followed its items' merges. */
+/** @typedef {QuarantineItem & { isCut: boolean, isIdTaken: boolean, record: unknown }} ShownItem `record` refers to the items that its own were merged into. */
 
 export const PAGE_SIZE = 100;
 
@@ -16,10 +16,10 @@ const MOST_CHARACTERS = 200_000;
 const FACTS = 'id, createdAt, sourceFile, entity, reason';
 
 /**
- * A field that tells one record from another in the list, whatever the record holds there.
+ * The start of a field that tells one record from another in the list. It may hold anything.
  * @param {string} key
  */
-const glimpseOf = (key) => `CASE WHEN entity <> 'file' THEN substr(rawJson ->> '$.${key}', 1, 60) END AS ${key}`;
+const startOf = (key) => `CASE WHEN entity <> 'file' THEN substr(rawJson ->> '$.${key}', 1, 60) END AS ${key}`;
 
 /**
  * In the order in which they arrived.
@@ -29,7 +29,7 @@ const glimpseOf = (key) => `CASE WHEN entity <> 'file' THEN substr(rawJson ->> '
  */
 export const selectQuarantinePage = (sql, after) =>
   sql.all(
-    `SELECT rowid AS position, ${FACTS}, ${glimpseOf('name')}, ${glimpseOf('pulledAt')}
+    `SELECT rowid AS position, ${FACTS}, ${startOf('name')}, ${startOf('pulledAt')}
      FROM quarantine WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_SIZE}`,
     [after],
   );
@@ -59,7 +59,7 @@ export async function selectQuarantineItem(sql, id) {
 }
 
 /**
- * The log remembers what was discarded, so that its file does not bring it back.
+ * A discarded record gets an import entry, so that importing its file again does not bring it back.
  * @param {Sql} sql
  * @param {string | null} id null for every item.
  */

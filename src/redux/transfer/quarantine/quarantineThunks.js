@@ -6,8 +6,9 @@ import { addObject, toUtf8 } from '@/redux/model/formats/backupFormat';
 import { exportName } from '@/redux/model/formats/exportName';
 import { UserError } from '@/redux/model/problems/errors';
 import { describeReasons } from '@/redux/model/problems/problems';
-import { comparableInQuarantine } from '@/redux/model/readers/plan/importEntries';
 import { ADD_AGAIN } from '@/redux/model/readers/plan/addAgain';
+import { comparableInQuarantine } from '@/redux/model/readers/plan/comparable';
+import { NO_SHEET } from '@/redux/model/readers/plan/importEntries';
 import { planImport } from '@/redux/model/readers/plan/plan';
 import { checkRecords } from '@/redux/model/readers/plan/planRecords';
 import { contentKeys } from '@/redux/model/records/fields';
@@ -76,7 +77,8 @@ async function release(sql, candidates, pace) {
 /** @typedef {{ added: number, unmarked: number }} Released `unmarked` shots lost a personal-best mark to the local one. */
 
 /**
- * Adds a corrected record, and remembers what it came from. If its id is taken, it gets a new one and overwrites nothing.
+ * Adds a corrected record, with an import entry so that its file does not quarantine it again.
+ * If its id is taken, it gets a new one and overwrites nothing.
  * @param {string} itemId
  * @param {Entity} entity
  * @param {Records[Entity]} corrected
@@ -98,7 +100,7 @@ export const retryQuarantineItem =
       const fileValues = comparableInQuarantine(entity, JSON.parse(item.rawJson), contentKeys(entity));
       await storeImportEntries(
         sql,
-        [{ entity, id: itemId, localId: id, source: '', fileValues }],
+        [{ entity, id: itemId, localId: id, source: NO_SHEET, fileValues }],
         pace(t`Noting what was imported`),
       );
       return result;

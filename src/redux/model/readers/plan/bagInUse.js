@@ -1,4 +1,4 @@
-// A row that gives no roast date means the bag of its bean that was in use on its day.
+// A row that names a bean but no roast date belongs to the bag of that bean that was in use on the row's day.
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import memoize from 'lodash/memoize';
@@ -20,7 +20,7 @@ export function createBagFinder(stored, arriving) {
   const successors = groupBy([...stored.values()], ({ previousBagId }) => `:${previousBagId}`);
   const startOf = memoize((/** @type {Values} */ bag) => bag.roastDate ?? deviceDayOf(bag.createdAt));
 
-  /** The bag, those of its name and roaster, and those that followed any of them. */
+  /** The bag, the others with its name and roaster, and the bags that followed any of them. */
   const familyOf = memoize((/** @type {Values} */ bag) => {
     const named = namesakes[`:${nameKey(bag.name)}`] ?? [];
     const family = new Set([bag, ...named.filter((other) => likeness(other, { roaster: bag.roaster }) >= 0)]);
@@ -28,7 +28,7 @@ export function createBagFinder(stored, arriving) {
     return [...family];
   });
 
-  /** The bags for shots that are older than every known one, by that one's id. @type {Map<string, Values>} */
+  /** New bags, for shots that are older than every bag of their bean. By the later bag's id. @type {Map<string, Values>} */
   const added = new Map();
   /** @param {Values} later @param {string} createdAt */
   function bagBefore({ id, name, roaster }, createdAt) {
@@ -48,7 +48,7 @@ export function createBagFinder(stored, arriving) {
       if (startOf(bag) <= day && !bag.archived && !isOnlyAName) return bag.id;
       const begun = familyOf(bag).filter((other) => startOf(other) <= day);
       const found = maxBy(begun, startOf) ?? familyOf(bag).find(({ roastDate }) => !roastDate);
-      // Where the bag was there already, it is its roast date that is a slip.
+      // If the bag was in the library on that day, its roast date is wrong, and the shot does belong to it.
       return found?.id ?? (day < deviceDayOf(bag.createdAt) ? bagBefore(bag, shot.createdAt) : bag.id);
     },
   };

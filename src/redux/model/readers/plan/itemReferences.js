@@ -1,4 +1,4 @@
-// Which beans and equipment the shots of a file refer to, once those are matched.
+// The beans and equipment that a file's shots refer to, once those items are matched with local ones.
 import { byEntity } from '@/redux/model/records/counts';
 import { keyOfItem, withItemsOf } from '@/redux/model/records/merges';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
@@ -9,7 +9,7 @@ import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 /** @import { Step, Values } from './versions' */
 
 /**
- * Gives a shot the local ids of these items, and returns the same object when it has none of them.
+ * Makes a function that gives a shot the local ids of these items. A shot that uses none of them is returned as it is.
  * @param {ItemMatch[]} items
  * @returns {(shot: any) => any}
  */
@@ -23,9 +23,9 @@ export function createRepointer(items) {
 }
 
 /**
- * An item comes with the shots that are written. One that no row uses comes unless it was deleted here.
+ * Which missing items to add: those that a written or quarantined shot needs, and new ones that no row names.
  * @param {Step[]} shots
- * @param {Values[]} rejected
+ * @param {{ raw: Values }[]} rejected
  * @param {Pause} pause
  * @returns {Promise<(item: ItemMatch) => boolean>}
  */
@@ -33,11 +33,11 @@ export async function createNeedTest(shots, rejected, pause) {
   const [needed, named] = [byEntity(() => new Set()), byEntity(() => new Set())];
   /** @param {typeof needed} ids @param {Values} [shot] */
   const note = (ids, shot) => LIBRARY_KINDS.forEach((kind) => ids[kind].add(shot?.[REFERENCE_KEYS[kind]]));
-  await eachWithPauses(rejected, pause, (shot) => note(needed, shot));
+  await eachWithPauses(rejected, pause, ({ raw }) => note(needed, raw));
   await eachWithPauses(shots, pause, ({ after, record }) => {
     note(needed, after);
     note(named, record);
   });
-  return ({ entity, id, localId = id, isGone }) =>
+  return ({ entity, record, localId = record.id, isGone }) =>
     needed[entity].has(localId) || !(isGone || named[entity].has(localId));
 }

@@ -1,40 +1,21 @@
-// A record's id comes from the row that first brought it, so two logs can hold one record under two ids: one saw the
-// row before it was corrected, or had its bean already. What both remember of that row tells. A link then keeps it in
-// entry, since the row can change again.
-import sortBy from 'lodash/sortBy';
+// A record's id comes from the row that first brought it. So two devices can hold one record under two ids: one of them
+// imported the row before it was corrected, or had its bean already. Their import entries for that row show this.
+// A link then records it, since the row can change again.
+import difference from 'lodash/difference';
+import groupBy from 'lodash/groupBy';
 
 import { isStableId } from '@/redux/model/values/ids';
-import { isMoved } from './importEntries';
+import { isForeign, OTHER_DEVICE } from './importEntries';
 
 /** @import { Entity } from '@/redux/model/records/records' */
-/** @import { LocalLog } from './localLog' */
 /** @import { ImportEntry } from './importEntries' */
+/** @import { LocalLog } from './localLog' */
 /** @import { Values } from './versions' */
-/** @typedef {{ localId: string, isNew: boolean }} Link It `isNew` when the two versions have never met. */
-
-/** The id of a link's entry is both ids, with this between them. */
-const JOINT = '=';
-
-/** @param {string} id */
-const isLink = (id) => id.includes(JOINT);
+/** @typedef {{ localId: string, isNew: boolean }} Link It `isNew` if the two records have never been merged. */
 
 /**
- * @param {Entity} entity
- * @param {string} id
- * @param {string} localId
- * @returns {ImportEntry}
- */
-export const linkEntry = (entity, id, localId) => ({
-  entity,
-  id: [id, localId].sort().join(JOINT),
-  localId,
-  source: '',
-  fileValues: null,
-});
-
-/**
- * An id that both logs have means one record, unless it is needed for another on both sides. That happens when a
- * finished row has left its id to the next unfinished one.
+ * An id that both logs have normally means one record. The exception: a row was completed on one device, and the next
+ * incomplete row got its old id. Such an id is linked only if another of the file's records takes over its local one.
  * @param {Map<string, Link>} links No two lead to one record.
  * @param {Set<string>} inFile
  * @param {Map<string, unknown>} here
@@ -59,46 +40,38 @@ function withoutClashes(links, inFile, here) {
 /**
  * @param {Entity} entity
  * @param {Values[]} records A backup's.
- * @param {ImportEntry[]} entries Those that it has of this entity.
+ * @param {ImportEntry[]} theirs The backup's entries of this entity.
  * @param {LocalLog} local
- * @returns {Promise<Map<string, Link>>} By the file's id.
+ * @returns {Promise<Map<string, Link>>} By the backup's id.
  */
-export async function findLinks(entity, records, entries, local) {
-  const moved = [...(await local.entriesWithOtherId(entity)), ...entries.filter(isMoved)];
-  if (moved.length === 0) return new Map();
-  const inFile = new Set(records.map(({ id }) => id));
-  const rows = sortBy([...new Set(moved.map(({ id }) => id))], (row) => !isLink(row));
-  const [theirs, ours] = [new Map(entries.map((entry) => [entry.id, entry])), await local.entriesById(entity, rows)];
-  const here = await local.updateTimes(
-    entity,
-    moved.flatMap(({ id, localId }) => [...id.split(JOINT), localId]),
+export async function findLinks(entity, records, theirs, local) {
+  const moved = [await local.entriesWithOtherId(entity), theirs.filter(({ id, localId }) => id !== localId)];
+  const rowIds = [...new Set(moved.flat().flatMap((entry) => (isForeign(entry) ? entry.id : [])))];
+  const [ourLinks, theirLinks] = moved.map((entries) => entries.filter(({ source }) => source === OTHER_DEVICE));
+  if (rowIds.length + ourLinks.length + theirLinks.length === 0) return new Map();
+
+  const [ourRows, theirRows] = [await local.entriesById(entity, rowIds), theirs].map((entries) =>
+    groupBy(entries.filter(isForeign), ({ id }) => `:${id}`),
   );
+  const found = [
+    ...ourLinks.map(({ id, localId }) => ({ id, localId, isNew: false })),
+    ...theirLinks.map(({ id, localId }) => ({ id: localId, localId: id, isNew: false })),
+    ...rowIds.map((row) => {
+      // A log without an entry for a row can only have its record under the row's own id.
+      const [ourIds, theirIds] = [ourRows, theirRows].map((rows) => rows[`:${row}`]?.map((it) => it.localId) ?? [row]);
+      return { id: difference(theirIds, ourIds)[0], localId: difference(ourIds, theirIds)[0], isNew: true };
+    }),
+  ];
+  const inFile = new Set(records.map(({ id }) => id));
+  const here = await local.updateTimes(entity, found.flatMap(({ id, localId }) => [id, localId]).filter(Boolean));
+  const ourIds = new Set([...here.keys(), ...[...ourLinks, ...Object.values(ourRows).flat()].map((it) => it.localId)]);
 
   /** @type {Map<string, Link>} */
   const links = new Map();
-  const taken = new Set();
-  for (const row of rows) {
-    // A log that remembers nothing of a row has its record under the row's own id.
-    const ends = row.split(JOINT);
-    const remembered = ours.get(row)?.localId;
-    const id = theirs.get(row)?.localId ?? ends.find((end) => end !== remembered && inFile.has(end));
-    const localId = remembered ?? ends.find((end) => end !== id && here.has(end));
-    if (!id || !localId || id === localId || !inFile.has(id) || links.has(id) || taken.has(localId)) continue;
-    // Two bags that people typed are not one just because a file's name fitted both.
-    if (entity !== 'shots' && !isStableId(id) && !isStableId(localId)) continue;
-    links.set(id, { localId, isNew: !isLink(row) });
-    taken.add(localId);
+  for (const { id, localId, isNew } of found) {
+    // Two bags that people typed are not one just because a name in a file fitted both.
+    const areTyped = entity !== 'shots' && !isStableId(id) && !isStableId(localId);
+    if (inFile.has(id) && !links.has(id) && !areTyped && ourIds.delete(localId)) links.set(id, { localId, isNew });
   }
   return withoutClashes(links, inFile, here);
-}
-
-/**
- * The local shot for each id that only another log has.
- * @param {LocalLog} local
- */
-export async function findLinkedShots(local) {
-  const links = (await local.entriesWithOtherId('shots')).filter(({ id }) => isLink(id));
-  const localIds = new Map(links.flatMap(({ id, localId }) => id.split(JOINT).map((end) => [end, localId])));
-  for (const id of (await local.updateTimes('shots', [...localIds.keys()])).keys()) localIds.delete(id);
-  return localIds;
 }

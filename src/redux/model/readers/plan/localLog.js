@@ -18,13 +18,13 @@ import { byEntity } from '@/redux/model/records/counts';
  * @property {(entity: Entity, ids: string[]) => Promise<Map<string, string>>} updateTimes Of those that exist.
  * @property {<E extends Entity>(entity: E, ids: string[]) => Promise<Map<string, Records[E]>>} records
  * @property {(reference: (typeof REFERENCES)[number], ids: string[]) => Promise<Values[]>} referrers The records that name one of these.
- * @property {(span: Span) => Promise<string[]>} shotsFromRows The ids of shots that were made from a table's rows.
+ * @property {(span: Span) => Promise<string[]>} shotsWithoutEntry The ids of those from rows that have no import entry.
  * @property {(kind: LibraryKind) => Promise<Record<string, { shots: number } | undefined>>} usage By the item's id.
- * @property {(entity: Entity, ids: string[]) => Promise<Map<string, ImportEntry>>} entriesById By the file's id.
- * @property {(entity: Entity) => Promise<ImportEntry[]>} entriesWithOtherId Those for which `isMoved` holds.
+ * @property {(entity: Entity, ids: string[]) => Promise<ImportEntry[]>} entriesById Newest first.
+ * @property {(entity: Entity) => Promise<ImportEntry[]>} entriesWithOtherId Those whose `localId` is not their `id`.
  * @property {(entity: Entity, localIds: string[]) => Promise<ImportEntry[]>} entriesByLocalId
- * @property {(wanted: { sources: string[], span?: Span, but: string[] }) => Promise<ImportEntry[]>} entriesOfFiles
- *   Those of the sources, and those within the span.
+ * @property {(wanted: { sources: string[], span?: Span, but: string[] }) => Promise<ImportEntry[]>} entriesOfRows
+ *   Those of the sources, and those within the span, that have none of the ids in `but`.
  * @property {() => Promise<Values[]>} quarantinedRows Those of other apps' files.
  */
 
@@ -43,11 +43,11 @@ export const EMPTY_LOG = {
   updateTimes: noMap,
   records: noMap,
   referrers: noList,
-  shotsFromRows: noList,
+  shotsWithoutEntry: noList,
   usage: async () => ({}),
-  entriesById: noMap,
+  entriesById: noList,
   entriesWithOtherId: noList,
   entriesByLocalId: noList,
-  entriesOfFiles: noList,
+  entriesOfRows: noList,
   quarantinedRows: noList,
 };

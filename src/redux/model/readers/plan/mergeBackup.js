@@ -5,6 +5,7 @@ import { mergeVersions } from '@/redux/model/records/mergeVersions';
 import { keyOfItem } from '@/redux/model/records/merges';
 import { ENTITIES, isLibraryKind } from '@/redux/model/records/records';
 import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
+import { withChosenValues } from './correctedElsewhere';
 import { mergeWithOffers } from './fieldOffers';
 import { inLocalIds } from './inLocalIds';
 import { findItemMerges, planItemMerges } from './itemMerges';
@@ -48,7 +49,7 @@ async function findStored(entity, arrivals, local, pause) {
  * @returns {Promise<Merged>}
  */
 export async function mergeBackup(checked, local, pause, answers) {
-  const { arrivals, importEntries, deletions } = await inLocalIds(checked, local, pause);
+  const { arrivals, importEntries, deletions } = await inLocalIds({ checked, local, pause, answers });
   const itemMerges = findItemMerges(arrivals, deletions, local, checked.hasLocalIds ? null : answers);
   const { afterMerges } = itemMerges;
 
@@ -56,21 +57,23 @@ export async function mergeBackup(checked, local, pause, answers) {
   const steps = [];
   for (const entity of ENTITIES) {
     const { times, stored } = await findStored(entity, arrivals[entity], local, pause);
-    await eachWithPauses(arrivals[entity], pause, ({ record: given, original, isFirstMeeting }) => {
+    await eachWithPauses(arrivals[entity], pause, ({ record: given, original, isFirstMeeting, offer }) => {
       const [record, before] = [afterMerges(given), stored.get(given.id)];
       /** @type {Step} */
-      const step = { entity, record, original, before, claimsBest: record.isPersonalBest };
+      const step = { entity, record, original, before, offer, claimsBest: record.isPersonalBest };
       steps.push(step);
       if (!times.has(record.id)) step.after = record;
       if (!before) return;
       // An item with another creation time was made from its name in a CSV file.
       const wereMadeApart = isFirstMeeting || (isLibraryKind(entity) && record.createdAt !== before.createdAt);
-      const ours = afterMerges(before);
-      const { merged, offers } = isSameVersion(ours, record)
+      const [ours, theirs] = offer
+        ? withChosenValues(offer, afterMerges(before), record)
+        : [afterMerges(before), record];
+      const { merged, offers } = isSameVersion(ours, theirs)
         ? { merged: ours, offers: [] }
         : checked.hasLocalIds
-          ? { ...mergeVersions(entity, /** @type {any} */ (ours), record), offers: [] }
-          : mergeWithOffers(entity, ours, record, { original, wereMadeApart, answers });
+          ? { ...mergeVersions(entity, /** @type {any} */ (ours), theirs), offers: [] }
+          : mergeWithOffers(entity, ours, theirs, { original, wereMadeApart, answers });
       Object.assign(step, { offers, after: isSameVersion(merged, before) ? undefined : merged });
     });
   }

@@ -40,6 +40,7 @@ import { isInFuture } from '@/redux/model/values/time';
  * @property {number} unlinkedBags Beans that arrive without their link to a previous bag.
  * @property {number} gone Records of the file that were deleted or discarded here.
  * @property {boolean} addsAgain Whether those come back.
+ * @property {number} leftRows Rows of an earlier import that the file no longer has.
  * @property {number} putRight Rows that leave quarantine.
  */
 

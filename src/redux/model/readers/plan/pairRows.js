@@ -1,188 +1,166 @@
-// A row's id comes from its content, so a corrected row has a new one. This pairs rows that are not known
-// with shots whose rows have left the file.
+// A row's id comes from its content, so a corrected row has a new one.
+// This pairs such rows with the rows of earlier imports that are missing from the file.
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
 
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
-import { isSame } from './importEntries';
+import { dayIn, isSame } from './comparable';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Values } from './versions' */
 
 /**
  * @typedef {object} Row
- * @property {string} id A shot can be among the former rows twice: as its file had it, and as it is now.
  * @property {Values} fileValues
- * @property {number} place Among the rows of one instant. NaN when it is not known.
- * @property {boolean} [isOfFile] An earlier version of this very file held it.
+ * @property {string} [source] Its sheet.
+ * @property {Values} [record] For a new row, what the reader made of it.
+ * @property {Values} [shot] For an earlier row, its shot, unless that was deleted.
  */
+
+/** @typedef {ReturnType<typeof likenessOf>} Likeness */
+/** @template New, Earlier @typedef {Likeness & { row: New, earlier: Earlier, hasRival?: boolean }} Pair */
 
 /**
- * @template {Row} Former
- * @typedef {{ row: Row, former: Former, isSure: boolean, rank: number, isRedated?: boolean }} Pair
- *   `isRedated`: they differ only as two readings of one date do.
+ * One round of pairing. Two rows are compared if `groupOf` gives both the same list.
+ * @typedef {{ groupOf: (row: Row) => unknown, accepts?: (likeness: Likeness, earlier: Row) => unknown }} Round
  */
 
-const MEASURES = ['doseG', 'yieldG', 'timeS', 'grindSetting'];
-const IDENTITY = ['pulledAt', 'beanId', ...MEASURES];
-export const EQUIPMENT_KEYS = EQUIPMENT_KINDS.map((kind) => /** @type {string} */ (REFERENCE_KEYS[kind]));
+const FIGURES = ['doseG', 'yieldG', 'timeS', 'grindSetting'];
+const EQUIPMENT_KEYS = EQUIPMENT_KINDS.map((kind) => /** @type {string} */ (REFERENCE_KEYS[kind]));
+/** What tells one shot from another. Notes and ratings only help to choose among rows that are alike in these. */
+const MAIN_KEYS = ['pulledAt', 'beanId', ...FIGURES, ...EQUIPMENT_KEYS];
 
-/** A row is compared with no more than this many, which keeps the work in proportion to the file. */
+/** In a large group, a row is compared only with this many around its own position, so that large files stay quick. */
 const MOST_COMPARED = 100;
 
-/** @param {{ fileValues: Values }} row */
-export const identityOf = ({ fileValues }) => [...IDENTITY, ...EQUIPMENT_KEYS].map((key) => fileValues[key]).join();
-
 /** @param {Row} row */
-const dayOf = ({ fileValues }) => String(fileValues.pulledAt ?? '').slice(0, 10);
+export const mainValuesOf = ({ fileValues }) => MAIN_KEYS.map((key) => fileValues[key]).join();
+/** @param {Row} row */
+export const figuresOf = ({ fileValues }) => FIGURES.map((key) => fileValues[key]).join();
+/** @param {Row} row */
+const dayOf = ({ fileValues }) => dayIn(fileValues);
+/** Noon and midnight stand in for a time of day that the file does not give. @param {Row} row */
+const hasClock = ({ fileValues }) => /T(?!12:00|00:00)/.test(fileValues.pulledAt ?? '');
+/** Readers order the rows of one instant by adding milliseconds to their creation times. @param {Row} row */
+const placeOf = ({ record, shot = record }) => Date.parse(shot?.createdAt) % 60_000;
 
 /**
- * Noon and midnight stand in for a time of day that the file does not give.
- * @param {{ fileValues: Values }} row
- */
-export const hasClock = ({ fileValues }) => /T(?!12:00|00:00)/.test(fileValues.pulledAt ?? '');
-
-/**
- * What stays of a date when it is read in another year, or in another order: its numbers.
- * @type {((row: Row) => string)[]}
- */
-const DATE_NUMBERS = [5, 2].map((from) => (row) => dayOf(row).slice(from).split('-').sort().join());
-
-/**
+ * A value that was blank before is no difference.
  * @param {Row} row
- * @param {Row} former
- * @param {string[]} keys
+ * @param {Row} earlier
+ * @param {string[]} keys The fields that the file has.
  */
-function likenessOf(row, former, keys) {
-  // A value that was filled in is no difference.
-  const given = keys.filter((key) => key in former.fileValues);
-  const agreed = given.filter((key) => isSame(row.fileValues[key], former.fileValues[key]));
-  const replaced = given.filter((key) => IDENTITY.includes(key) && !agreed.includes(key));
-  const isSamePlace = row.place === former.place;
+function likenessOf(row, earlier, keys) {
+  const given = keys.filter((key) => key !== 'isPersonalBest' && key in earlier.fileValues);
+  const haveClocks = hasClock(row) && hasClock(earlier);
+  const replaced = given.filter((key) =>
+    key === 'pulledAt' && !haveClocks
+      ? dayOf(row) !== dayOf(earlier)
+      : !isSame(row.fileValues[key], earlier.fileValues[key]),
+  );
+  const differences = replaced.filter((key) => MAIN_KEYS.includes(key)).length;
+  const isSamePlace = placeOf(row) === placeOf(earlier);
   return {
-    replaced: replaced.length,
-    measuresReplaced: replaced.some((key) => MEASURES.includes(key)),
-    measuresAgreed: agreed.filter((key) => MEASURES.includes(key)).length,
-    isOtherDay: given.includes('pulledAt') && dayOf(row) !== dayOf(former),
-    isSameMinute: agreed.includes('pulledAt') && hasClock(row),
-    isOtherEquipment: given.some((key) => EQUIPMENT_KEYS.includes(key) && !agreed.includes(key)),
-    isSameNote: agreed.includes('notes'),
+    replaced,
+    differences,
+    sameFigures: given.filter((key) => FIGURES.includes(key) && !replaced.includes(key)).length,
+    hasOtherFigures: replaced.some((key) => FIGURES.includes(key)),
+    hasOtherEquipment: replaced.some((key) => EQUIPMENT_KEYS.includes(key)),
+    isOtherDay: given.includes('pulledAt') && dayOf(row) !== dayOf(earlier),
+    isSameMinute: haveClocks && !replaced.includes('pulledAt'),
     isSamePlace,
-    rank: replaced.length * 1000 - agreed.length * 2 - Number(isSamePlace),
+    rank: differences * 1000 - (given.length - replaced.length) * 2 - Number(isSamePlace),
   };
 }
 
-/**
- * Shots of one bean are much alike, so likeness alone is never enough to be sure.
- * @param {ReturnType<typeof likenessOf>} likeness
- * @param {boolean} [isOfFile]
- * @returns {'sure' | 'unsure' | null}
- */
-function verdictOf({ replaced, measuresAgreed, isOtherDay, isOtherEquipment, isSameMinute, isSamePlace }, isOfFile) {
-  if (isSameMinute) return replaced <= (isOfFile ? 2 : 1) ? 'sure' : 'unsure';
-  if (isOtherDay) return isOfFile && replaced === 1 && measuresAgreed >= 2 ? 'unsure' : null;
-  if (!isOfFile) return replaced <= Math.min(measuresAgreed, isSamePlace ? 2 : 1) ? 'unsure' : null;
-  if (replaced <= Number(isSamePlace) && !isOtherEquipment) return 'sure';
-  return replaced <= 2 || isSamePlace ? 'unsure' : null;
-}
+/** One value was corrected, and the row is still where it was. @param {Likeness} likeness */
+export const isCorrectedInPlace = ({ isOtherDay, differences, isSamePlace }) =>
+  !isOtherDay && differences <= Number(isSamePlace);
 
 /**
- * @template {Row} Former
- * @param {Row[]} rows
- * @param {Former[]} formers
- * @param {{ keys: string[], table?: { hasOpenDates: boolean }, pause: Pause }} file `keys` are the fields that it has.
- * @returns {Promise<Map<string, Pair<Former>>>} By the row's id.
+ * Within one sheet, any new row may be the correction of any missing one. A deleted shot cannot be shown in a question,
+ * so its row is paired only where no question is needed.
+ * @param {(row: Row) => string | undefined} keyOf
+ * @returns {Round}
  */
-export async function pairRows(rows, formers, { keys, table, pause }) {
-  /** @type {Map<string, Pair<Former>>} */
-  const pairs = new Map();
-  const paired = new Set();
-  let isSameFile = false;
+const inOneSheet = (keyOf) => ({
+  groupOf: (row) => row.source && keyOf(row) !== undefined && [row.source, keyOf(row)],
+  accepts: (likeness, { shot }) => shot || isCorrectedInPlace(likeness),
+});
 
-  /**
-   * Pairs what is left, the most alike first.
-   * @param {(row: Row) => string} groupOf Only rows of one group are compared.
-   * @param {(likeness: ReturnType<typeof likenessOf>) => boolean} [accepts]
-   * @param {typeof verdictOf} [judge]
-   * @returns {Promise<Pair<Former>[]>} The new pairs.
-   */
-  async function pairWithin(groupOf, accepts = () => true, judge = verdictOf) {
-    const before = pairs.size;
-    if (before === rows.length) return [];
-    const groups = groupBy(
-      formers.filter(({ id }) => !paired.has(id)),
-      groupOf,
-    );
-    /** @type {Pair<Former>[]} */
+/**
+ * The same row, the same note, or the same figures on the same day.
+ * @type {Round[]}
+ */
+export const CLOSE = [
+  { groupOf: (row) => [mainValuesOf(row), row.fileValues.notes] },
+  inOneSheet(({ fileValues }) => fileValues.notes),
+  {
+    groupOf: (row) => [row.fileValues.pulledAt, placeOf(row)],
+    accepts: (it) => it.isSameMinute || (!it.hasOtherFigures && it.differences <= 2),
+  },
+  { groupOf: (row) => [figuresOf(row)], accepts: ({ differences }) => differences === 0 },
+];
+
+/**
+ * A date that is read in another year, or with day, month and year in another order, keeps its numbers.
+ * @type {Round[]}
+ */
+export const READ_DIFFERENTLY = [5, 2].map((from) => ({
+  groupOf: (row) => [figuresOf(row), ...dayOf(row).slice(from).split('-').sort()],
+  accepts: ({ isOtherDay, differences, sameFigures }) => isOtherDay && (differences === 1 || sameFigures >= 2),
+}));
+
+/**
+ * A like row of the same day in any file, and then whatever else is missing from the row's own sheet.
+ * @type {Round[]}
+ */
+export const LOOSE = [
+  {
+    groupOf: (row) => [dayOf(row)],
+    accepts: (it) => it.isSameMinute || it.differences <= Math.min(it.sameFigures, it.isSamePlace ? 2 : 1),
+  },
+  ...[dayOf, figuresOf, () => ''].map(inOneSheet),
+];
+
+/**
+ * Pairs each row with one earlier row at most. In each round, the most alike are paired first.
+ * @template {Row} New
+ * @template {Row} Earlier
+ * @param {{ rows: Set<New>, earlierRows: Set<Earlier>, keys: string[], pause: Pause }} pairing
+ *   Rows that are paired are taken out of the two sets. `keys` are the fields to compare.
+ * @param {Round[]} rounds
+ */
+export async function pairRows({ rows, earlierRows, keys, pause }, rounds) {
+  /** @type {Pair<New, Earlier>[]} */
+  const pairs = [];
+  const numbers = new Map([...rows, ...earlierRows].map((row, index) => [row, index]));
+  for (const { groupOf, accepts = () => true } of rounds) {
+    if (rows.size === 0 || earlierRows.size === 0) break;
+    const groups = groupBy([...earlierRows].filter(groupOf), (earlier) => `:${groupOf(earlier)}`);
+    /** @type {Pair<New, Earlier>[]} */
     const found = [];
-    await eachWithPauses(rows, pause, (row) => {
-      if (pairs.has(row.id)) return;
-      for (const former of groups[groupOf(row)]?.slice(-MOST_COMPARED) ?? []) {
-        const likeness = likenessOf(row, former, keys);
-        const verdict = accepts(likeness) && judge(likeness, isSameFile || former.isOfFile);
-        if (verdict) found.push({ row, former, isSure: verdict === 'sure', rank: likeness.rank });
+    const positions = new Map();
+    await eachWithPauses([...rows], pause, (row) => {
+      const key = `:${groupOf(row)}`;
+      const [group = [], position] = [groups[key], positions.get(key) ?? 0];
+      positions.set(key, position + 1);
+      const start = Math.max(0, Math.min(position - MOST_COMPARED / 2, group.length - MOST_COMPARED));
+      for (const earlier of group.slice(start, start + MOST_COMPARED)) {
+        const likeness = likenessOf(row, earlier, keys);
+        if (accepts(likeness, earlier)) found.push({ ...likeness, row, earlier });
       }
     });
-    const distinct = [
-      ...new Map(found.map((pair) => [`${pair.rank} ${pair.row.id} ${pair.former.id}`, pair])).values(),
-    ];
-    const ofRow = countBy(distinct, ({ rank, row }) => `${rank} ${row.id}`);
-    const ofFormer = countBy(distinct, ({ rank, former }) => `${rank} ${former.id}`);
-    for (const pair of sortBy(distinct, 'rank')) {
-      const { row, former, rank } = pair;
-      if (pairs.has(row.id) || paired.has(former.id)) continue;
-      // Among rows that are equal in everything, it does not matter which is which.
-      const hasRival =
-        (ofRow[`${rank} ${row.id}`] > 1 || ofFormer[`${rank} ${former.id}`] > 1) &&
-        !keys.every((key) => isSame(row.fileValues[key], former.fileValues[key]));
-      pairs.set(row.id, { ...pair, isSure: pair.isSure && !hasRival });
-      paired.add(former.id);
-    }
-    return [...pairs.values()].slice(before);
+    /** @param {Pair<New, Earlier>} pair */
+    const endsOf = ({ rank, row, earlier }) => [row, earlier].map((end) => `${rank} ${numbers.get(end)}`);
+    const equallyAlike = countBy(found.flatMap(endsOf));
+    await eachWithPauses(sortBy(found, 'rank'), pause, (pair) => {
+      if (!rows.has(pair.row) || !earlierRows.delete(pair.earlier)) return;
+      rows.delete(pair.row);
+      pairs.push({ ...pair, hasRival: endsOf(pair).some((end) => equallyAlike[end] > 1) });
+    });
   }
-
-  const isDated = keys.includes('pulledAt');
-  const measures = MEASURES.filter((key) => keys.includes(key));
-  /** @param {Row} row */
-  const byMeasures = ({ fileValues }) => `with ${measures.map((key) => fileValues[key])}`;
-
-  // A note tells apart the rows that are alike in all else, wherever they stand now.
-  await pairWithin(
-    (row) => (row.fileValues.notes ? `as ${identityOf(row)} ${row.fileValues.notes}` : `alone ${row.id}`),
-    ({ replaced, isSameNote }) => replaced === 0 && isSameNote,
-    (_, isOfFile) => (isOfFile ? 'sure' : null),
-  );
-  await pairWithin(
-    ({ fileValues, place }) => `at ${isDated && fileValues.pulledAt} ${place}`,
-    ({ isSameMinute, measuresReplaced, isOtherEquipment }) => isSameMinute || !(measuresReplaced || isOtherEquipment),
-  );
-  // Most of the shots, with different figures, each in its place: it is the same file, even if no row kept its id.
-  const inPlace = [...pairs.values()];
-  if (uniqBy(inPlace, ({ row }) => byMeasures(row)).length > 1 && paired.size * 2 > uniqBy(formers, 'id').length) {
-    isSameFile = true;
-    for (const pair of inPlace) pair.isSure ||= verdictOf(likenessOf(pair.row, pair.former, keys), true) === 'sure';
-  }
-  await pairWithin(byMeasures, ({ replaced }) => replaced === 0);
-  for (const numbersOf of table?.hasOpenDates ? DATE_NUMBERS : []) {
-    const redated = await pairWithin(
-      (row) => `${byMeasures(row)} on ${numbersOf(row)}`,
-      // With the roast date, the bag can be another too.
-      ({ isOtherDay, replaced, measuresAgreed }) => isOtherDay && (replaced === 1 || measuresAgreed >= 2),
-      () => 'unsure',
-    );
-    for (const pair of redated) pair.isRedated = true;
-    if (redated.length < 2) continue;
-    // Then the dates were read in another way, and so was that of a row that was also corrected.
-    await pairWithin(
-      numbersOf,
-      ({ isOtherDay, replaced }) => isOtherDay && replaced <= 2,
-      () => 'unsure',
-    );
-  }
-  await pairWithin((row) => `on ${isDated && dayOf(row)}`);
-  await pairWithin(byMeasures);
   return pairs;
 }

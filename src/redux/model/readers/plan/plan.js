@@ -24,6 +24,7 @@ import { checkReferences } from './planReferences';
 export { EMPTY_LOG } from './localLog';
 
 /** @typedef {'merge' | 'replace'} Mode */
+/** @typedef {(checked: CheckedRecords, local: LocalLog, pause: Pause, answers: Answers) => Promise<Merged>} Merge */
 
 const MERGES = { backup: mergeBackup, ourCsv: mergeOurCsv, csv: mergeRows, beanconqueror: mergeRows };
 
@@ -37,11 +38,12 @@ const MERGES = { backup: mergeBackup, ourCsv: mergeOurCsv, csv: mergeRows, beanc
  * @property {Deletion[]} [deletions] The markers that this log takes over from a backup.
  * @property {ItemIdOf} [follow] To the item that one is merged into.
  * @property {Outcome['mergedItems']} [mergedItems]
+ * @property {number} [leftRows]
  * @property {string[]} putRight Items in quarantine whose rows the file now has right.
  */
 
 /**
- * @typedef {Omit<Merged, 'steps' | 'rejected' | 'follow' | 'mergedItems'> & {
+ * @typedef {Omit<Merged, 'steps' | 'rejected' | 'follow' | 'mergedItems' | 'leftRows'> & {
  *   writes: RecordLists,
  *   removals: { entity: Step['entity'], id: string, isMerged: boolean }[],
  *   deletions: Deletion[],
@@ -64,8 +66,8 @@ const MERGES = { backup: mergeBackup, ourCsv: mergeOurCsv, csv: mergeRows, beanc
 export async function planImport(checked, local, pause, answers = {}) {
   const { source, isBackup, originals, hasLocalIds } = checked;
   const addsAgain = answers[ADD_AGAIN] === 'yes';
-  const merged = await MERGES[source](checked, local, pause, answers, addsAgain);
-  const { steps, rejected, deletions = [], follow = (_, id) => id, mergedItems = [], ...rest } = merged;
+  const merged = await MERGES[source](checked, local, pause, answers);
+  const { steps, rejected, deletions = [], follow = (_, id) => id, mergedItems = [], leftRows = 0, ...rest } = merged;
   const asked = hasLocalIds ? null : answers;
   const undone = await keepDeletedAway(steps, deletions, local, addsAgain);
   const { sound, dangling } = await checkReferences(steps, originals, local, pause);
@@ -95,6 +97,6 @@ export async function planImport(checked, local, pause, answers = {}) {
     addedShots: writes.shots.filter((shot) => added.has(shot)),
     differences,
     isOpen: differences.some(({ offer }) => offer?.choice === null),
-    outcome: { ...counts, conflicts, mergedItems, addsAgain, putRight: rest.putRight.length },
+    outcome: { ...counts, conflicts, mergedItems, addsAgain, leftRows, putRight: rest.putRight.length },
   };
 }

@@ -1,27 +1,26 @@
-// Finds the local bean or equipment of each item that a file names, whatever it is called now, here or there.
+// Finds the local bean or equipment for each item that a file names, even if it was renamed here or in the file.
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
+import memoize from 'lodash/memoize';
 
-import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
-import { isStableId } from '@/redux/model/values/ids';
-import { comparable } from './importEntries';
 import { contentKeys, isBlank } from '@/redux/model/records/fields';
+import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { byId, isStableId } from '@/redux/model/values/ids';
+import { comparable } from './comparable';
+import { isForeign, NO_SHEET } from './importEntries';
 import { wasEdited } from './versions';
 
 /** @import { LibraryKind } from '@/redux/model/records/records' */
 /** @import { LocalLog } from './localLog' */
-/** @import { Match } from './mergeMatch' */
-/** @import { CheckedRecords } from './planRecords' */
+/** @import { Context, Match } from './matches' */
 /** @import { Values } from './versions' */
-/** @typedef {Match & { entity: LibraryKind, referredAs: string }} ItemMatch `referredAs` is the id that the reader's shots have for it. */
+/** @typedef {Match & { entity: LibraryKind, referredAs: string }} ItemMatch The file's shots call it `referredAs`. */
 
 /**
- * What the log remembers stands over the reader's match by name.
- * @param {CheckedRecords} checked
- * @param {LocalLog} local
+ * The reader has matched items by their names. An import entry overrules that.
+ * @param {Context} context
  */
-export async function recogniseItems({ records, matched, source }, local) {
-  const isOurCsv = source === 'ourCsv';
+export async function recogniseItems({ checked: { records, matched }, local }) {
   /** @type {ItemMatch[]} */
   const matches = [];
   for (const entity of LIBRARY_KINDS) {
@@ -29,10 +28,8 @@ export async function recogniseItems({ records, matched, source }, local) {
       ...matched.filter(({ kind }) => kind === entity),
       ...records[entity].map((item) => ({ item, localId: item.id })),
     ];
-    const entries = await local.entriesById(
-      entity,
-      items.map(({ item }) => item.id),
-    );
+    const ids = items.map(({ item }) => item.id);
+    const entries = byId((await local.entriesById(entity, ids)).filter(isForeign));
     const library = local.library[entity];
     for (const { item, localId: referredAs } of items) {
       const record = /** @type {Values} */ (item);
@@ -41,21 +38,21 @@ export async function recogniseItems({ records, matched, source }, local) {
       const intoId = local.follow(entity, knownId);
       const isMerged = intoId !== knownId;
       const before = (entry || isMerged ? library.get(intoId) : undefined) ?? library.get(referredAs);
-      const isRemembered = entry?.fileValues && entry.localId === before?.id && !isOurCsv;
-      // A file that only names an item has no say in one that the user made, or that it was merged into.
-      const hasSay = isRemembered || before?.id === record.id || (!entry && !isMerged && isStableId(before?.id ?? ''));
-      // A file's blank is no reason to clear anything.
+      const isEntryValid = entry?.fileValues && entry.localId === before?.id;
+      // A file that only shares a name with an item that the user typed does not change that item.
+      const mayChange = isEntryValid || before?.id === record.id || (!entry && !isMerged && isStableId(referredAs));
+      // A blank in the file is no reason to clear anything.
       const keys = contentKeys(entity).filter((key) => !isBlank(record[key]));
       matches.push({
         entity,
-        id: record.id,
         referredAs,
         record,
         keys,
         fileValues: comparable(record, keys),
-        entry: isRemembered ? entry : undefined,
+        source: entry?.source ?? NO_SHEET,
+        entry: isEntryValid ? entry : undefined,
         localId: before?.id ?? entry?.localId,
-        before: hasSay ? before : undefined,
+        before: mayChange ? before : undefined,
         isMerged,
         isGone: Boolean(entry) && !before,
       });
@@ -65,32 +62,29 @@ export async function recogniseItems({ records, matched, source }, local) {
 }
 
 /**
- * A new item whose rows had another one, which the file no longer names, is that one under another name.
+ * If the shots of a new item's rows use another item, which the file no longer names, that item was renamed.
  * @param {ItemMatch[]} items Changed in place.
  * @param {Match[]} shots
  * @param {LocalLog} local
+ * @returns {Promise<ItemMatch[]>} Those that were.
  */
 export async function findRenamedItems(items, shots, local) {
   const stored = shots.filter(({ before }) => before);
-  for (const kind of LIBRARY_KINDS) {
-    const key = REFERENCE_KEYS[kind];
-    const ofKind = items.filter(({ entity }) => entity === kind);
-    const named = new Set(ofKind.map(({ localId }) => localId));
+  const rowsBy = memoize((/** @type {string} */ key) => groupBy(stored, ({ record }) => `:${record[key]}`));
+  const unmatched = items.filter(({ localId }) => !localId);
+  for (const item of unmatched) {
+    const [kind, key] = [item.entity, REFERENCE_KEYS[item.entity]];
     /** @param {Match} row */
-    const formerIdOf = ({ entry, before }) => entry?.fileValues?.[key] ?? before?.[key];
-    const rowsOf = groupBy(stored, ({ record }) => record[key]);
-
-    for (const item of ofKind.filter(({ localId, id }) => !localId && Object.hasOwn(rowsOf, id))) {
-      const rows = maxBy(Object.values(groupBy(rowsOf[item.id], formerIdOf)), 'length') ?? [];
-      const before = local.library[kind].get(formerIdOf(rows[0]));
-      if (!before || named.has(before.id)) continue;
-      named.add(before.id);
-      const entry = (await local.entriesByLocalId(kind, [before.id])).findLast(({ fileValues }) => fileValues);
-      Object.assign(item, { localId: before.id, before, entry });
-      // The rows are as they were, so it was renamed here, before anything was remembered.
-      if (!entry && wasEdited(before) && !rows.some(({ guess }) => guess)) continue;
-      const isTheFiles = isStableId(before.id) && ((await local.usage(kind))[before.id]?.shots ?? 0) <= rows.length;
-      item.guess = isTheFiles && rows.some(({ guess }) => guess !== 'unsure') ? 'sure' : 'unsure';
-    }
+    const earlierIdOf = ({ entry, before }) => entry?.fileValues?.[key] ?? before?.[key];
+    const rows = maxBy(Object.values(groupBy(rowsBy(key)[`:${item.record.id}`], earlierIdOf)), 'length');
+    const before = rows && local.library[kind].get(earlierIdOf(rows[0]));
+    if (!before || items.some(({ entity, localId }) => entity === kind && localId === before.id)) continue;
+    const entry = (await local.entriesByLocalId(kind, [before.id])).findLast(({ fileValues }) => fileValues);
+    Object.assign(item, { localId: before.id, before, entry });
+    // The rows have not changed, so it was the user who renamed the item, after release 1.0.0 had imported them.
+    if (!entry && wasEdited(before, 'name') && !rows.some(({ guess }) => guess)) continue;
+    const isOnlyTheFiles = isStableId(before.id) && ((await local.usage(kind))[before.id]?.shots ?? 0) <= rows.length;
+    item.guess = isOnlyTheFiles && rows.every(({ guess }) => guess !== 'unsure') ? 'sure' : 'unsure';
   }
+  return unmatched.filter(({ localId }) => localId);
 }

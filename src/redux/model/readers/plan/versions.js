@@ -1,6 +1,8 @@
 // Two versions of one record: what they differ in, and which values the user wants.
 import omit from 'lodash/omit';
 
+import { timeOf } from '@/redux/model/records/fieldTimes';
+
 /** @import { Answers } from '@/redux/model/readers/reading' */
 /** @import { Entity } from '@/redux/model/records/records' */
 /** @typedef {Record<string, any>} Values A record of any entity, or a part of one. */
@@ -38,8 +40,14 @@ import omit from 'lodash/omit';
  * @property {boolean} [isRemoved] The import takes the local one out.
  */
 
-/** @param {Values} record */
-export const wasEdited = ({ createdAt, updatedAt }) => updatedAt !== createdAt;
+/**
+ * Whether a field has changed since some time.
+ * An edit made in release 1.0.0 or 1.1.0 counts for every field of its record.
+ * @param {any} record
+ * @param {string} key
+ * @param {string} [since]
+ */
+export const wasEdited = (record, key, since = record.createdAt) => timeOf(record, key) > since;
 
 /**
  * @param {Omit<Offer, 'choice'>} offer

@@ -120,8 +120,8 @@ async function readTables(tables, layouts, answers, { library, pause }) {
   const { shots, rejected, facts } = await toShots(dated, valuesOf, { matcher, notices, own, pause });
   const hasOpenDates = questions.list.some(({ id }) => /^(date-|year|turn-of-year)/.test(id));
   const table = { rows: facts, hasOpenDates, ...describeNotes(uniq(settled.map(({ layout }) => layout))) };
-  const reading = { ...result({ ...matcher.added, shots }, [...rejected, ...shifted]), matched: matcher.matched };
-  return isOurCsv ? { ...reading, source: 'ourCsv' } : { ...reading, table };
+  const reading = result({ ...matcher.added, shots }, [...rejected, ...shifted]);
+  return { ...reading, source: isOurCsv ? 'ourCsv' : 'csv', matched: matcher.matched, table };
 }
 
 /**

@@ -101,11 +101,9 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, pause }) 
       if (!dated.clock) notices.count('shots', noClock);
       const shot = buildRecord('shots', known, values, notices);
       const ownLength = (shot.notes ?? '') === note ? undefined : storable(note).length;
-      facts.set(shot.id, {
-        hasClock: dated.clock !== null,
-        namesBag: dated.roastDate !== null,
-        ownLength,
-      });
+      if (shot.id !== ownIdOf(row, 'id')) {
+        facts.set(shot.id, { hasClock: dated.clock !== null, namesBag: dated.roastDate !== null, ownLength });
+      }
       shots.push(shot);
     } else {
       const raw = buildRecord('shots', known, values, null);

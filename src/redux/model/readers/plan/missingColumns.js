@@ -1,18 +1,16 @@
-// A row changes only what it says. A time of day that it lacks, and what a column that is gone put into the notes, stay.
+// A row without a time of day leaves its shot's time as it is. A column that was removed from the sheet leaves the
+// remark, such as "Water: soft", that it once added to the shot's notes.
 import { LIMITS } from '@/redux/model/values/limits';
 import { isLongerThan } from '@/redux/model/values/text';
-import { comparable } from './importEntries';
-import { wasEdited } from './versions';
+import { comparable, dayIn } from './comparable';
 
 /** @import { TableFacts } from '@/redux/model/readers/reading' */
-/** @import { Match } from './mergeMatch' */
+/** @import { Match } from './matches' */
 /** @import { Values } from './versions' */
 
-/** The line break before a remark such as "Water: soft". */
+/** The line break before a remark. */
 const BEFORE_REMARK = /\n(?=[^\n]{1,100}?: )/;
 
-/** @param {Values} fileValues */
-const dayIn = ({ pulledAt }) => pulledAt?.slice(0, 10);
 /** @param {string} remark */
 const labelOf = (remark) => remark.slice(0, Math.max(0, remark.indexOf(': ')));
 /** @param {string} remark */
@@ -20,7 +18,7 @@ const valueOf = (remark) => remark.slice(labelOf(remark).length);
 
 /**
  * @param {string} notes
- * @param {number} ownLength That of the user's own note, with which they begin.
+ * @param {number} ownLength The length of the user's own note, which comes before the remarks.
  */
 const partsOf = (notes, ownLength) => ({
   own: notes.slice(0, ownLength),
@@ -37,7 +35,7 @@ const partsOf = (notes, ownLength) => ({
 function joinParts(stored, written, { hasNotes, remarkLabels }) {
   const fresh = new Set(written.remarks);
   const lines = [written.own, ...written.remarks].join('\n').split('\n');
-  /** A column under a new header has the same value. @param {string} remark */
+  /** A column whose header was changed is not gone: its value is still there. @param {string} remark */
   const isGone = (remark) =>
     labelOf(remark) !== '' &&
     !remarkLabels.some((label) => remark.startsWith(`${label}: `)) &&
@@ -55,7 +53,7 @@ function joinParts(stored, written, { hasNotes, remarkLabels }) {
 }
 
 /**
- * Where the user's own note ends in a stored one. Of release 1.0.0's shots, only the first label tells that.
+ * Where the user's own note ends in stored notes. Without an import entry, it ends at the first remark.
  * @param {string} notes
  * @param {Match['entry']} entry
  */
@@ -66,53 +64,30 @@ function ownLengthIn(notes, entry) {
 }
 
 /**
- * As `comparable`, without a time of day that the row has from its neighbour, since that changes as rows are added.
- * @param {Values} record
- * @param {string[]} keys
- * @param {TableFacts} [table]
- */
-export function comparableRow(record, keys, table) {
-  const fileValues = comparable(record, keys);
-  if (fileValues.pulledAt && table?.rows.get(record.id)?.hasClock === false)
-    fileValues.pulledAt = `${dayIn(fileValues)}T12:00`;
-  return fileValues;
-}
-
-/**
- * The row as it counts against its stored shot.
+ * The match with the values that count against its shot.
  * @param {Match} match
+ * @param {Values} before
  * @param {TableFacts} table
  * @returns {Match}
  */
-export function keepUnsaid(match, table) {
-  const { before, record, keys, ownLength } = match;
-  let { entry } = match;
-  if (!before) return match;
+export function allowForMissingColumns(match, before, table) {
+  const { record, keys, entry, facts } = match;
   const here = comparable(before, ['pulledAt', 'notes']);
-  const [base, fileValues] = [entry?.fileValues ?? here, { ...match.fileValues }];
-  if (fileValues.pulledAt && dayIn(fileValues) === dayIn(base) && !table.rows.get(record.id)?.hasClock) {
-    fileValues.pulledAt = base.pulledAt;
-  } else if (entry?.fileValues && fileValues.pulledAt !== base.pulledAt && !wasEdited(before)) {
-    // The shot's time of day may be a neighbour's, and is no edit.
-    entry = { ...entry, fileValues: { ...base, pulledAt: here.pulledAt } };
+  const [earlier, fileValues] = [entry?.fileValues ?? here, { ...match.fileValues }];
+  if (fileValues.pulledAt && !facts?.hasClock && dayIn(fileValues) === dayIn(earlier)) {
+    fileValues.pulledAt = earlier.pulledAt;
   }
 
-  const changesNotes =
-    before.notes && here.notes === base.notes && keys.includes('notes') && fileValues.notes !== base.notes;
+  const changesNotes = here.notes === earlier.notes && keys.includes('notes') && fileValues.notes !== earlier.notes;
   const joined =
     changesNotes &&
+    before.notes &&
     joinParts(
       partsOf(before.notes, ownLengthIn(before.notes, entry)),
-      partsOf(record.notes ?? '', ownLength ?? Infinity),
+      partsOf(record.notes ?? '', facts?.ownLength ?? Infinity),
       table,
     );
-  if (!joined || isLongerThan(joined.notes, LIMITS.noteLength)) return { ...match, entry, fileValues };
-  const kept = { ...record, notes: joined.notes };
-  return {
-    ...match,
-    entry,
-    record: kept,
-    fileValues: { ...fileValues, ...comparable(kept, ['notes']) },
-    ownLength: joined.ownLength,
-  };
+  if (!joined || isLongerThan(joined.notes, LIMITS.noteLength)) return { ...match, fileValues };
+  Object.assign(fileValues, comparable(joined, ['notes']), { ownLength: joined.ownLength });
+  return { ...match, record: { ...record, notes: joined.notes }, fileValues };
 }
