@@ -37,6 +37,31 @@ test('a row that may be another shot is asked about', async ({ app }) => {
   await expect(await openHistory(app)).toHaveCount(2);
 });
 
+const DAYS = `Date,Bean,Dose,Yield,Notes
+2026-11-01,Kenya,18,36,thin
+2026-11-02,Kenya,18,73,sweet
+2026-11-03,Kenya,18,38,long
+`;
+
+test('a row whose date and yield were corrected is asked about, and one that was removed is counted', async ({
+  app,
+}) => {
+  const left = '1 row of an earlier import is not in this file. No shot is removed.';
+  const corrected = DAYS.replace('11-02,Kenya,18,73', '11-04,Kenya,18,37');
+  await importFile(app, fileOf('log.csv', DAYS));
+  await chooseFile(app, fileOf('log.csv', corrected));
+  const question = app.region('The same, or another?');
+  await expect(question).toContainText(left);
+  await expect(row(question, /^Yield\./)).toHaveText('Yield73.0 g37.0 g');
+  await expect(app.button('Merge')).toBeDisabled();
+  await app.radio('Take the file’s').tap();
+  await expect(app.region('With a merge')).toContainText('1 updated · 2 unchanged');
+  await confirmImport(app);
+
+  await chooseFile(app, fileOf('log.csv', corrected.replace(/.*thin\n/, '')));
+  await expect(app.region('Left out or changed')).toContainText(left);
+});
+
 test('every change of a backup can be seen and declined, and a time in the future is named', async ({ app, page }) => {
   const many = (values) =>
     editedBackup(({ shots }) => {

@@ -12,7 +12,7 @@ import { comparable, dayIn } from './comparable';
 const BEFORE_REMARK = /\n(?=[^\n]{1,100}?: )/;
 
 /** @param {string} remark */
-const labelOf = (remark) => remark.slice(0, Math.max(0, remark.indexOf(': ')));
+export const labelOf = (remark) => remark.slice(0, Math.max(0, remark.indexOf(': ')));
 /** @param {string} remark */
 const valueOf = (remark) => remark.slice(labelOf(remark).length);
 

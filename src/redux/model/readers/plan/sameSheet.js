@@ -8,6 +8,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { isUnchanged } from './comparable';
 import { NO_SHEET } from './importEntries';
+import { labelOf } from './missingColumns';
 import { figuresOf, isCorrectedInPlace, mainValuesOf } from './pairRows';
 
 /** @import { EarlierRow } from './earlierRows' */
@@ -43,15 +44,23 @@ export function findSheetByLikeness(pairs) {
 }
 
 /**
- * Whether a row is still much as it was. It is with another name for its bean, and with more or fewer lines of notes.
+ * Whether a line of the notes was replaced by another text. A remark counts only against one with the same label.
  * @param {Pair} pair
  */
-function agrees({ row, earlier, replaced, isSameMinute, hasOtherEquipment }) {
-  const [lines, earlierLines] = [row.record, earlier.shot].map((shot) => shot?.notes?.split('\n') ?? []);
-  const isNoteRewritten = difference(lines, earlierLines).length > 0 && difference(earlierLines, lines).length > 0;
-  if (isSameMinute && !hasOtherEquipment) return true;
-  return replaced.every((key) => key === 'beanId' || (key === 'notes' && !isNoteRewritten));
+function isNoteRewritten({ row, earlier }) {
+  const [now, then] = [row.record, earlier.shot].map((shot) => groupBy(shot?.notes?.split('\n'), labelOf));
+  return Object.entries(now).some(
+    ([label, lines]) => difference(lines, then[label]).length > 0 && difference(then[label], lines).length > 0,
+  );
 }
+
+/**
+ * Whether a row is still much as it was. Another name for its bean, or more or fewer lines of notes, do not count.
+ * @param {Pair} pair
+ */
+const agrees = (pair) =>
+  (pair.isSameMinute && !pair.hasOtherEquipment) ||
+  pair.replaced.every((key) => key === 'beanId' || (key === 'notes' && !isNoteRewritten(pair)));
 
 /**
  * A file is a version of a sheet if at least half of that sheet's rows are still in it, much as they were.
