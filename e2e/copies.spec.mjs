@@ -44,7 +44,7 @@ test('the first shot is copied unasked, and comes back after a kill and a databa
   await expect(app.text('This device had a log, but its database file is missing or empty.')).toBeVisible();
   await app.tap('Open Recovery');
   await app.tap('Recover the log');
-  await expect(app.region('Log recovered')).toContainText(/From the copy of Today.*1 shot, 1 bean/);
+  await expect(app.region('Log recovered')).toContainText(/From the automatic copy.*1 shot, 1 bean/);
   app = await killable.start();
   await expect(app.text('1:2.00')).toBeVisible();
 });
@@ -117,7 +117,9 @@ test('a damaged table page is recovered from the readable rows and the copy', as
   await page.goto('/history');
   await app.tap('Open Recovery');
   await app.tap('Recover the log');
-  await expect(app.region('Log recovered')).toContainText(/database1\d\d shots, 2 beans.*From the copy.*\d\d shots/);
+  await expect(app.region('Log recovered')).toContainText(
+    /database1\d\d shots, 2 beans.*From the automatic copy.*\d\d shots/,
+  );
   await page.goto('/export');
   const { shots } = JSON.parse((await exportAs(app, 'JSON backup')).text).data;
   expect(shots).toMatchObject([...log.shots, { yieldG: 45 }]);

@@ -20,7 +20,7 @@ module.exports = {
           // Keys, paths and codes; no words at all; SQL; date patterns; constants of other programs.
           '^(?![A-Z][a-z])\\S*$',
           '^[^a-zA-Z]*$',
-          '\\b(SELECT|INSERT|UPDATE|DELETE|CREATE|DROP|WHERE|ORDER|LIMIT|PRAGMA|BEGIN|INDEXED|AND|AS|IS|IN|NULL|REAL|WHEN|CASE)\\b|->>|[=<,] \\(?\\?|excluded\\.|^\\w+( [/*] \\w+)+$',
+          '\\b(SELECT|INSERT|UPDATE|DELETE|CREATE|DROP|WHERE|ORDER|LIMIT|PRAGMA|BEGIN|SAVEPOINT|ROLLBACK|UNION|INDEXED|AND|AS|IS|IN|NULL|REAL|WHEN|CASE)\\b|->>|[=<,] \\(?\\?|excluded\\.|^\\w+( [/*] \\w+)+$',
           '\\b(MMM+|mm)\\b',
           '^(rgba\\(|Bitter|Menlo$)',
         ],

@@ -63,7 +63,7 @@ export async function startApp(folder, records, onCall) {
   );
   const store = createStore({ database, device });
   const { dispatch, getState } = store;
-  const rest = guardLog(store, { database, device });
+  const guard = guardLog(store, { database, device });
   await database.beside(() => device.nextTurn());
   if (records) {
     await database.write(async (sql) => {
@@ -101,7 +101,9 @@ export async function startApp(folder, records, onCall) {
     snapshots: () => dispatch(findSnapshots()),
     copies: () => dispatch(findCopies()),
     /** What the app does two seconds after the last tap. */
-    rest,
+    rest: guard.atRest,
+    /** What it does within a second of each save. */
+    copyChanges: guard.afterJobs,
     close() {
       dispatch(api.util.resetApiState());
       for (const connection of connections) connection.close();

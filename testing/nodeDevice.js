@@ -32,7 +32,11 @@ function createFiles(root) {
     }
   }
   return {
-    ...writersOn(writeWhole, (folder) => rm(join(root, folder), { force: true, recursive: true })),
+    ...writersOn(
+      writeWhole,
+      (folder) => rm(join(root, folder), { force: true, recursive: true }),
+      async (folder, name, bytes) => appendFile(join(await open(folder), name), bytes),
+    ),
     read: async (folder, name) => fileOf([await readFile(join(root, folder, name))]),
     list: async (folder) => (await readdir(await open(folder))).filter((name) => name !== UNFINISHED),
     remove: async (folder, name) => rm(join(root, folder, name), { force: true }),

@@ -42,3 +42,7 @@ export async function changeDatabase(page, change, { name = 'espresso-log.db', f
   await expect(() => page.evaluate(poolFile, { name, from, content: bytes.toString('base64') })).toPass();
   return bytes;
 }
+
+/** Deletes every database file. Call it on a page that does not hold them. */
+export const removeDatabases = (page) =>
+  page.evaluate(async () => (await navigator.storage.getDirectory()).removeEntry('expo-sqlite', { recursive: true }));

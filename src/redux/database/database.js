@@ -4,6 +4,7 @@ import { oneAtATime } from '@/redux/model/values/oneAtATime';
 import { wait } from '@/redux/model/values/wait';
 import { salvageWhole } from './salvage';
 import { LATEST_VERSION, migrate, selectWriteCount } from './schema';
+import { watchWrites } from './uncopiedRows';
 
 /** @import { LogFiles } from './logFiles' */
 /** @typedef {(string | number | null)[]} Params */
@@ -19,7 +20,7 @@ import { LATEST_VERSION, migrate, selectWriteCount } from './schema';
 
 /**
  * @typedef {object} Listener
- * @property {(sql: Sql) => Promise<void>} beforeMigration It has the connection to itself, at the old version.
+ * @property {(sql: Sql) => Promise<unknown>} beforeMigration It has the connection to itself, at the old version.
  * @property {(event: 'reopened' | 'repaired' | 'damaged' | 'readOnly') => void} onChange What was read before is out of date.
  * @property {() => Promise<boolean>} makeRoom Frees some space if the disk is full, and says whether it did.
  */
@@ -99,6 +100,7 @@ export function createDatabase(files) {
   const inTurn = oneAtATime();
   /** @type {Listener | undefined} */
   let listener;
+  let afterJob = () => {};
   /** @type {Promise<Sql>} */
   let connection;
   let [replacements, mayReopen, mayRepair, isGivenUp] = [0, false, true, false];
@@ -135,12 +137,14 @@ export function createDatabase(files) {
         await withRoom(() => transaction(sql, () => migrate(sql)));
       } catch (error) {
         if (version === 0 || !mayBeDiskFull(error)) throw error;
-        readOnlyCopy ??= await copyToMemory(files, sql);
+        if (readOnlyCopy) return readOnlyCopy;
+        readOnlyCopy = await copyToMemory(files, sql);
         listener?.onChange('readOnly');
         return readOnlyCopy;
       }
     }
     await dropReadOnlyCopy();
+    await watchWrites(sql);
     await files.markLog();
     return sql;
   }
@@ -154,7 +158,13 @@ export function createDatabase(files) {
    * @param {(blank: Sql, old: Sql) => Promise<T>} fill It makes the tables too. Foreign keys are off.
    */
   async function replace(fill) {
-    const { sql, result } = await files.replaceLog((blank, old) => fillBlank(blank, () => fill(blank, old)));
+    const { sql, result } = await files.replaceLog((blank, old) =>
+      fillBlank(blank, async () => {
+        const filled = await fill(blank, old);
+        await watchWrites(blank);
+        return filled;
+      }),
+    );
     [connection, replacements, mayReopen, isGivenUp] = [Promise.resolve(sql), replacements + 1, false, false];
     return result;
   }
@@ -173,7 +183,7 @@ export function createDatabase(files) {
    * @template T
    * @param {(sql: Sql) => Promise<T>} job
    */
-  function enqueue(job) {
+  function enqueueQuietly(job) {
     if (mayReopen) connect(() => listener?.onChange('reopened'));
     mayReopen = false;
     /** @returns {Promise<T>} */
@@ -184,6 +194,12 @@ export function createDatabase(files) {
       });
     return inTurn(attempt);
   }
+
+  /**
+   * The same, and whoever watches the jobs hears of it.
+   * @type {typeof enqueueQuietly}
+   */
+  const enqueue = (job) => enqueueQuietly(job).finally(afterJob);
 
   /**
    * Queues a job that stores what the user entered. On a full disk it runs again once an old copy has given way.
@@ -202,6 +218,7 @@ export function createDatabase(files) {
   connect();
   return {
     enqueue,
+    enqueueQuietly,
     save,
     withRoom,
 
@@ -225,7 +242,7 @@ export function createDatabase(files) {
     asOf(revision) {
       /** @type {<T>(job: (sql: Sql) => Promise<T>) => Promise<T>} */
       const step = (job) =>
-        enqueue(async (sql) => {
+        enqueueQuietly(async (sql) => {
           if ((await revisionOf(sql)) !== revision) throw new UserError({ code: 'logChanged' });
           return job(sql);
         });
@@ -264,5 +281,8 @@ export function createDatabase(files) {
 
     /** @param {Listener} next */
     listen: (next) => void (listener = next),
+
+    /** @param {() => void} next Called after each job, since any may have written. */
+    watchJobs: (next) => void (afterJob = next),
   };
 }

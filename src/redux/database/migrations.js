@@ -228,4 +228,13 @@ export const MIGRATIONS = [
   DROP TABLE imported;
   ALTER TABLE imported_by_file RENAME TO imported;
   `,
+  `
+  CREATE TABLE uncopied_rows (tableName TEXT, key TEXT) STRICT;
+  -- The row of NULLs asks for a whole copy. Until there is one, the library is copied row by row, since new shots need it.
+  INSERT INTO uncopied_rows SELECT NULL, NULL
+  UNION ALL SELECT 'beans', json_array(id) FROM beans
+  UNION ALL SELECT 'machines', json_array(id) FROM machines
+  UNION ALL SELECT 'grinders', json_array(id) FROM grinders
+  UNION ALL SELECT 'baskets', json_array(id) FROM baskets;
+  `,
 ];

@@ -4,13 +4,20 @@
 let open;
 
 const STEPS = {
-  /** @param {string[]} path */
-  async start(path) {
+  /** Opens a file at its end, and makes it if need be. @param {string[]} path */
+  async resume(path) {
     let folder = await navigator.storage.getDirectory();
     for (const name of path.slice(0, -1)) folder = await folder.getDirectoryHandle(name, { create: true });
     const file = /** @type {any} */ (await folder.getFileHandle(path[path.length - 1], { create: true }));
-    open = { folder, file, access: await file.createSyncAccessHandle(), size: 0 };
+    const access = await file.createSyncAccessHandle();
+    open = { folder, file, access, size: access.getSize() };
+  },
+
+  /** Opens a file empty. @param {string[]} path */
+  async start(path) {
+    await STEPS.resume(path);
     open.access.truncate(0);
+    open.size = 0;
   },
 
   /** @param {Uint8Array} piece */
@@ -19,6 +26,8 @@ const STEPS = {
     open.size += written;
     if (written < piece.length) throw new Error('ENOSPC');
   },
+
+  flush: () => open.access.flush(),
 
   /** @param {string} name */
   async finish(name) {

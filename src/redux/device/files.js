@@ -1,5 +1,5 @@
 // The only file that uses react-native-fs. Its own text conversion is slow JavaScript, so bytes cross as base64.
-// expo-file-system, which is part of Expo, does the two things that it cannot.
+// It cannot append raw bytes, or read part of a file on iOS. expo-file-system, which is part of Expo, does those.
 import { fromByteArray, toByteArray } from 'base64-js';
 import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
@@ -75,7 +75,7 @@ export async function writeWhole(folderPath, fill) {
       }
     });
     if (name === null) return;
-    // An append makes the file anew if the system has cleared it, and on iOS can fail without a word.
+    // An append makes the file anew if the system has cleared it, and on iOS can fail without an error.
     if ((await sizeOfPath(unfinished)) !== size) throw new UserError({ code: 'storageFailed' });
     await removePath(`${folderPath}/${name}`);
     await RNFS.moveFile(unfinished, `${folderPath}/${name}`);
@@ -121,7 +121,7 @@ export async function appendNow(path, bytes) {
 
 /** @type {(path: string, start: number, end: number) => Promise<Uint8Array>} */
 async function readRange(path, start, end) {
-  // There react-native-fs declares the numbers of `read` as pointers, which the New Architecture cannot pass.
+  // On iOS react-native-fs declares the numbers of `read` as pointers, which the New Architecture cannot pass.
   if (Platform.OS === 'ios') {
     return withHandle(fileAt(path), FileMode.ReadOnly, (handle) => {
       handle.offset = start;
@@ -155,6 +155,7 @@ export const files = {
   ...writersOn(
     async (folder, fill) => writeWhole(await privateFolder(folder), fill),
     async (folder) => removePath(await privateFolder(folder)),
+    async (folder, name, bytes) => appendNow(`${await privateFolder(folder)}/${name}`, bytes),
   ),
 
   /** @type {(folder: string, name: string) => Promise<ByteFile>} */

@@ -47,13 +47,25 @@ const writeWhole = (folder, fill) =>
     }
   });
 
+/** @type {import('./folderWriters').Write} */
+const append = (folder, name, bytes) =>
+  withWorker(async (take) => {
+    try {
+      await take('resume', [APP_FOLDER, folder, name]);
+      await take('append', bytes);
+      await take('flush');
+    } finally {
+      await take('close').catch(() => {});
+    }
+  });
+
 /** @param {string} folder */
 const removeFolder = async (folder) =>
   (await appFolder()).removeEntry(folder, { recursive: true }).catch(ignoreMissing);
 
 /** @type {typeof import('./files').files} */
 export const files = {
-  ...writersOn(writeWhole, removeFolder),
+  ...writersOn(writeWhole, removeFolder, append),
 
   read: async (folder, name) => fileOfBlob(await (await (await privateFolder(folder)).getFileHandle(name)).getFile()),
 

@@ -36,4 +36,4 @@ export const selectItemDraft = async (sql, id) =>
 export const storeItemDraft =
   (id, changes) =>
   (_dispatch, _getState, { database }) =>
-    database.enqueue((sql) => writeItemDraft(sql, id, changes));
+    database.enqueue((sql) => database.withRoom(() => writeItemDraft(sql, id, changes)));

@@ -15,7 +15,7 @@ import { draftsApi } from '@/redux/shots/editor/draftsApi';
 import { shotsApi } from '@/redux/shots/shotsApi';
 import { createStore } from '@/redux/store';
 import { lastBackupApi } from '@/redux/transfer/export/lastBackup';
-import { callAtRest, guardLog } from '@/redux/transfer/guardLog';
+import { guardLog, scheduleGuard } from '@/redux/transfer/guardLog';
 
 /** The running app's store, on the real database and device. */
 export const getAppStore = once(() => {
@@ -23,7 +23,7 @@ export const getAppStore = once(() => {
   setDeviceOffsets(systemOffsets());
   const services = { database: openAppDatabase(), device };
   const store = createStore(services);
-  callAtRest(store, guardLog(store, services));
+  scheduleGuard(store, services.database, guardLog(store, services));
   store.stored.then(({ preferences }) => {
     store.dispatch(followLocale());
     if (!preferences) store.dispatch(takeDeviceUnit());

@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 
 import { toastShown } from '@/redux/app/toastSlice';
 import { checkIfQuick } from '@/redux/database/integrity';
+import { needsWholeCopy } from '@/redux/database/uncopiedRows';
 import { isCopyDue } from '@/redux/model/formats/snapshots';
 import { describeError, isLogDamaged, problemOf } from '@/redux/model/problems/errors';
 import { describeProblem } from '@/redux/model/problems/problems';
@@ -10,28 +11,31 @@ import { oneAtATime } from '@/redux/model/values/oneAtATime';
 import { today } from '@/redux/model/values/time';
 import { logChanged } from './job/jobContext';
 import { loadJobs } from './loadJobs';
+import { hasChangesSince } from './snapshots/changeFiles';
+import { copyChanges } from './snapshots/copyChanges';
 import { makeRoom } from './snapshots/makeRoom';
-import { COPIES, LAST_COPY_CHECK_KEY, listSaved, SNAPSHOTS } from './snapshots/shelves';
+import { COPIES, listSaved, SNAPSHOTS } from './snapshots/shelves';
 
 /** @import { Services, Store } from '@/redux/store' */
 
 const REST_MS = 2000;
 
+/** By then the screen after Save has read its data, and the second file is still written well within a second. */
+const AFTER_JOB_MS = 300;
+
 /** A copy that failed, as on a full disk, is not tried again after every save. */
 const RETRY_MS = 3_600_000;
-
-const LOG_FACTS = `SELECT (SELECT max(serial) FROM shots) AS lastSerial, total_changes() AS writes
-  FROM shots ORDER BY serial LIMIT 1`;
 
 /**
  * Call it before the database has opened.
  * @param {Store} store
  * @param {Services} services
- * @returns {() => Promise<void>} What to call when the app has come to rest.
+ * @returns {{ afterJobs: () => Promise<void>, atRest: () => Promise<void> }} For `scheduleGuard`. Neither fails.
  */
 export function guardLog({ dispatch, stored }, { database, device }) {
-  const inTurn = oneAtATime();
-  let [lastSeen, failedAt] = ['', -Infinity];
+  // Two queues, so that a save never waits for a whole copy.
+  const [inTurn, appendInTurn] = [oneAtATime(), oneAtATime()];
+  let [lastChecked, failedAt, hasAppendFailed] = ['', -Infinity, false];
 
   /** @param {unknown} error */
   function report(error) {
@@ -60,44 +64,69 @@ export function guardLog({ dispatch, stored }, { database, device }) {
     await dispatch((await loadJobs()).finishErasing());
   }).catch((error) => dispatch(toastShown(describeError(error))));
 
-  /** @param {string} revision */
-  async function copyIfDue(revision) {
-    await database.enqueue(checkIfQuick);
-    const log = await database.enqueue((sql) => sql.one(LOG_FACTS));
-    if (!log) return;
-    const [copies, snapshots] = await Promise.all([listSaved(device, COPIES), listSaved(device, SNAPSHOTS)]);
-    if (!isCopyDue({ copies, snapshots, today: today() })) return;
-    // Only reading the whole log shows that the newest copy holds it already. That counts for the day's later starts.
-    const check = [today(), log.lastSerial, copies[0]?.id, snapshots[0]?.id].join();
-    if (copies.length > 0 && log.writes === 0 && (await device.keyValues.get(LAST_COPY_CHECK_KEY)) === check) return;
-    await dispatch((await loadJobs()).copyInBackground(revision));
-    // Without the note, the next start only reads the log again.
-    await device.keyValues.set(LAST_COPY_CHECK_KEY, check).catch(() => {});
+  /** @param {unknown} error */
+  function reportAppend(error) {
+    if (!hasAppendFailed)
+      dispatch(
+        toastShown(
+          t`The log is saved, but its automatic copy lacks the last change. ${{ cause: describeError(error) }}`,
+        ),
+      );
+    hasAppendFailed = true;
   }
 
-  return () =>
+  const afterJobs = () =>
+    appendInTurn(() => copyChanges({ database, device })).then(() => void (hasAppendFailed = false), reportAppend);
+
+  async function isWholeCopyDue() {
+    if (!(await database.enqueueQuietly((sql) => sql.one('SELECT 1 FROM shots LIMIT 1')))) return false;
+    const [[newest], snapshots] = await Promise.all([listSaved(device, COPIES), listSaved(device, SNAPSHOTS)]);
+    if (!newest || (await database.enqueueQuietly(needsWholeCopy))) return true;
+    return isCopyDue(newest, snapshots, today()) && (hasAppendFailed || hasChangesSince(device, newest.serial));
+  }
+
+  const atRest = () =>
     inTurn(async () => {
+      await afterJobs();
       // The screens say why a log does not open.
       const revision = await database.revision().catch(() => null);
-      const seen = `${today()} ${revision}`;
-      if (!revision || database.isReadOnly() || seen === lastSeen || performance.now() < failedAt + RETRY_MS) return;
-      lastSeen = seen;
-      await copyIfDue(revision).catch((error) => {
+      const checked = `${today()} ${revision}`;
+      if (!revision || database.isReadOnly() || checked === lastChecked || performance.now() < failedAt + RETRY_MS)
+        return;
+      lastChecked = checked;
+      try {
+        await database.enqueueQuietly(checkIfQuick);
+        if (await isWholeCopyDue()) await dispatch((await loadJobs()).copyInBackground(revision));
+      } catch (error) {
         if (!isLogDamaged(error) && problemOf(error).code !== 'logChanged') report(error);
-      });
+      }
     });
+
+  return { afterJobs, atRest };
 }
 
 /**
  * The app is at rest when the store has heard nothing for a moment. The calendar's tick ends a rest once a minute.
  * @param {Store} store
- * @param {() => void} onRest
+ * @param {Services['database']} database
+ * @param {ReturnType<typeof guardLog>} guard
  */
-export function callAtRest(store, onRest) {
+export function scheduleGuard(store, database, { afterJobs, atRest }) {
   /** @type {ReturnType<typeof setTimeout> | undefined} */
-  let timeout;
+  let restTimeout;
   store.subscribe(() => {
-    clearTimeout(timeout);
-    timeout = setTimeout(onRest, REST_MS);
+    clearTimeout(restTimeout);
+    restTimeout = setTimeout(atRest, REST_MS);
+  });
+
+  // Later jobs do not put it off, or steady typing in a note would never be copied.
+  let isWaiting = false;
+  database.watchJobs(() => {
+    if (isWaiting) return;
+    isWaiting = true;
+    setTimeout(() => {
+      isWaiting = false;
+      afterJobs();
+    }, AFTER_JOB_MS);
   });
 }

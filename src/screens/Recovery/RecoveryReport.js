@@ -13,9 +13,9 @@ import { describeCounts } from '@/redux/model/records/counts';
 function describeLosses({ isWhole, copy, shotsLost, standIns }) {
   if (isWhole && standIns === 0) return t`Every shot, bean and piece of equipment was read.`;
   return [
-    copy
-      ? t`What was logged or changed after that copy may be missing, and what was deleted may be back.`
-      : t`There was no copy to fill the gaps. Import can merge a backup.`,
+    !copy && t`There was no copy to fill the gaps. Import can merge a backup.`,
+    copy?.endsAt && t`What was logged or changed after that copy may be missing, and what was deleted may be back.`,
+    copy && !copy.endsAt && t`The automatic copy gets each save within a second, and filled the gaps.`,
     shotsLost > 0 && plural(shotsLost, { one: 'At least # shot is lost.', other: 'At least # shots are lost.' }),
     standIns > 0 &&
       plural(standIns, {
@@ -39,7 +39,12 @@ export function RecoveryReport({ findings }) {
           <Facts
             least={240}
             facts={[
-              [t`From the copy of ${{ when: formatInstant(copy.createdAt, display) }}`, describeCounts(copy.added)],
+              [
+                copy.endsAt
+                  ? t`From the copy of ${{ when: formatInstant(copy.endsAt, display) }}`
+                  : t`From the automatic copy`,
+                describeCounts(copy.added),
+              ],
             ]}
           />
         )}

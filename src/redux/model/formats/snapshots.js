@@ -104,10 +104,12 @@ export function nextToGiveWay(saved) {
 }
 
 /**
- * Once a day, and at once after an import, a restore or "Delete all data", each of which leaves a snapshot.
- * @param {{ copies: Snapshot[], snapshots: Snapshot[], today: string }} facts Lists newest first.
+ * Whether a log that has changed since its newest copy gets another: once a day, and at once after an import, a
+ * restore or "Delete all data", each of which leaves a snapshot.
+ * @param {Snapshot} newest
+ * @param {Snapshot[]} snapshots
+ * @param {string} today
  */
-export const isCopyDue = ({ copies: [newest], snapshots, today }) =>
-  !newest ||
+export const isCopyDue = (newest, snapshots, today) =>
   deviceDayOf(newest.createdAt) !== today ||
   snapshots.some((snapshot) => snapshot.reason !== 'manual' && newestFirst(snapshot, newest) < 0);

@@ -63,7 +63,7 @@ export function keepDraft(store, database) {
     if (store.getState().timer.status === 'running') nextTick = setTimeout(queueWrite, RUNNING_SAVE_MS);
     if (isQueued) return;
     isQueued = true;
-    database.enqueue(write).catch(report);
+    database.enqueue((sql) => database.withRoom(() => write(sql))).catch(report);
   }
 
   store.subscribe(() => {

@@ -9,7 +9,7 @@ import { LAST_BACKUP_KEY } from '@/redux/transfer/export/lastBackup';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
 import { deleteRecords } from '@/redux/transfer/log/planSql';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
-import { COPIES, LAST_COPY_CHECK_KEY, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
+import { CHANGES, COPIES, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Thunk } from '@/redux/store' */
@@ -48,15 +48,17 @@ export const finishErasing =
     dispatch(logEmptied());
     dispatch(everythingErased());
     const results = await Promise.allSettled([
-      ...[SNAPSHOTS, COPIES, FEEDBACK_FOLDER, SCRATCH_FOLDER].map((folder) => device.files.removeFolder(folder)),
+      ...[SNAPSHOTS, COPIES, CHANGES, FEEDBACK_FOLDER, SCRATCH_FOLDER].map((folder) =>
+        device.files.removeFolder(folder),
+      ),
       device.sharing.eraseCopies(),
       device.erasePhotoCopies(),
       device.erasePickedCopies(),
       database.beside((files) => files.eraseSetAside()),
     ]);
-    // These take a little space, so they come last. The screens say why a log does not open.
-    const keys = [LAST_BACKUP_KEY, LAST_COPY_CHECK_KEY];
-    results.push(...(await Promise.allSettled(keys.map((key) => device.keyValues.set(key, null)))));
+    // This takes a little space, so it comes last.
+    results.push(...(await Promise.allSettled([device.keyValues.set(LAST_BACKUP_KEY, null)])));
+    // Opens the new log if it had no room before. If it still has none, the screens say so.
     await database.revision().catch(() => {});
     await database.beside((files) => files.endErasing());
     dispatch(logChanged());

@@ -4,13 +4,16 @@ import { t } from '@lingui/core/macro';
 import { dropUnreadableSteps } from '@/redux/changes/journalSql';
 import { checkEveryPage, checkIfQuick } from '@/redux/database/integrity';
 import { salvage } from '@/redux/database/salvage';
-import { migrate } from '@/redux/database/schema';
+import { listTables, migrate } from '@/redux/database/schema';
 import { isLogUnreadable, problemOf } from '@/redux/model/problems/errors';
+import { totalOf } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
 import { selectCounts } from '@/redux/transfer/job/countSql';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
 import { pruneSnapshots } from '@/redux/transfer/snapshots/snapshotIndex';
 import { fillGaps } from './fillGaps';
+import { keepLastSaved } from './keepLastSaved';
+import { openLastSaved } from './lastSaved';
 import { mendReferences } from './standIns';
 
 /** @import { Database, Sql } from '@/redux/database/database' */
@@ -23,7 +26,7 @@ import { mendReferences } from './standIns';
  * @typedef {object} Findings
  * @property {Counts} read From the damaged file.
  * @property {boolean} isWhole Whether that was every record.
- * @property {{ createdAt: string, added: Counts } | null} copy The one that filled the gaps.
+ * @property {{ added: Counts, endsAt: string | null } | null} copy What filled the gaps. `endsAt` is set if it lacks later saves.
  * @property {number} shotsLost At least. They are in neither.
  * @property {number} standIns
  */
@@ -55,7 +58,7 @@ const rebuildUnreadable = (database, fill) =>
   );
 
 /**
- * Makes a new log of every row that can still be read, and of the newest copy for the rest.
+ * Makes a new log of every row that can still be read, and of the newest copy and its changes for the rest.
  * @param {OnProgress} [onProgress]
  * @returns {Thunk<Promise<Findings | null>>} null when the log needed nothing.
  */
@@ -69,10 +72,16 @@ export const recoverLog =
       await salvage(damaged, sql, { onGap: (table, rowsOnce) => gaps.set(table, rowsOnce), pause });
       await dropUnreadableSteps(sql);
       const read = await selectCounts(sql);
-      const copy = await fillGaps(sql, damaged, gaps, context);
+      const lastSaved = await openLastSaved(context);
+      const tables = await listTables(damaged).catch(() => /** @type {string[]} */ ([]));
+      const oldLog = tables.length > 0 && !tables.includes('uncopied_rows') ? damaged : undefined;
+      // Release 1.1.0 kept the markers of merges in a table of another name.
+      if (gaps.has('merged_items')) gaps.set('deletions', 0);
+      const added = await fillGaps(sql, lastSaved, gaps, context.pace(t`Writing records`), oldLog);
+      const copy = lastSaved.copy || totalOf(added) > 0 ? { added, endsAt: lastSaved.endsAt } : null;
       const shotsLost = Math.max(0, (gaps.get('shots') ?? 0) - (await selectCounts(sql)).shots);
       const isWhole = !ENTITIES.some((entity) => gaps.has(entity));
-      return { read, isWhole, copy, shotsLost, standIns: await mendReferences(sql) };
+      return { read, isWhole, copy, shotsLost, standIns: await mendReferences(sql, lastSaved.copy?.checked.records) };
     });
     await database.enqueue((sql) => pruneSnapshots(sql, device));
     dispatch(logChanged());
@@ -85,7 +94,10 @@ export const recoverLog =
  */
 export const startEmptyLog =
   () =>
-  async (dispatch, _getState, { database }) => {
-    await rebuildUnreadable(database, (blank) => migrate(blank));
+  async (dispatch, getState, { database, device }) => {
+    await rebuildUnreadable(database, async (blank) => {
+      await migrate(blank);
+      await keepLastSaved(blank, contextOf(getState(), device));
+    });
     dispatch(logChanged());
   };

@@ -5,10 +5,12 @@ import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
 import { logReplaced } from '@/redux/transfer/log/logReplaced';
 import { deleteRecords } from '@/redux/transfer/log/planSql';
 import { deleteSideRows } from '@/redux/transfer/log/sideTables';
+import { copyInBackground } from '@/redux/transfer/snapshots/copyThunks';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
 import { readSnapshot } from '@/redux/transfer/snapshots/shelves';
 import { openSnapshot } from '@/redux/transfer/snapshots/snapshotFiles';
 import { pruneSnapshots } from '@/redux/transfer/snapshots/snapshotIndex';
+import { keepLastSaved } from './keepLastSaved';
 import { mergeSnapshot } from './mergeSnapshot';
 
 /** @import { Snapshot } from '@/redux/model/formats/snapshots' */
@@ -59,8 +61,14 @@ export const restoreSnapshot =
       .enqueue((sql) => guardedChange(sql, 'before_replace', context, () => store(sql)))
       .catch(async (error) => {
         if (!isLogUnreadable(error)) throw error;
-        const stored = await database.rebuild((blank) => migrate(blank).then(() => store(blank)));
+        const stored = await database.rebuild(async (blank) => {
+          await migrate(blank);
+          await keepLastSaved(blank, { ...context, precedes: undefined });
+          return store(blank);
+        });
         await database.enqueue((sql) => pruneSnapshots(sql, device));
+        // No change file holds what a new database starts with. If this copy fails, the app takes one at rest.
+        await dispatch(copyInBackground(await database.revision())).catch(() => {});
         return stored;
       });
     const preferences = { ...getState().preferences, lastBeanId: opened.facts.preferences.lastBeanId };

@@ -81,7 +81,7 @@ test('a sound log is not set aside by a second tap', async () => {
 test.each([
   ['the database', ['espresso-log.db'], 120],
   ['the database and the key-value storage', ['espresso-log.db', 'key-values.json'], 120],
-  ['every file', ['espresso-log.db', 'marker', 'copies'], 0],
+  ['every file', ['espresso-log.db', 'marker', 'copies', 'changes'], 0],
 ])('with %s gone, it is no new install', async (_, names, shots) => {
   const first = await openApp(LOG);
   await first.rest();

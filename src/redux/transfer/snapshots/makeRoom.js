@@ -7,6 +7,7 @@ import { SCRATCH_FOLDER } from '@/redux/device/scratchFolder';
 import { formatInstant } from '@/redux/model/display/dateText';
 import { isAutomatic, nextToGiveWay } from '@/redux/model/formats/snapshots';
 import { problemOf } from '@/redux/model/problems/errors';
+import { removeChangeFiles } from './changeFiles';
 import { COPIES, listSaved, removeFile, SNAPSHOTS } from './shelves';
 
 /** @import { Device } from '@/redux/device/device' */
@@ -27,14 +28,18 @@ const isDiskFull = ({ files }) =>
     );
 
 /**
- * Deletes one file if the disk is full, and tells the user.
+ * Frees some space if the disk is full. The user is told of each snapshot or copy that goes.
  * @returns {import('@/redux/store').Thunk<Promise<boolean>>} Whether it did.
  */
 export const makeRoom =
   () =>
   async (dispatch, getState, { device }) => {
-    const oldest = nextToGiveWay(await listSaved(device, SNAPSHOTS, COPIES));
-    if (!oldest || !(await isDiskFull(device))) return false;
+    if (!(await isDiskFull(device))) return false;
+    const saved = await listSaved(device, SNAPSHOTS, COPIES);
+    // The newest copy holds all that the change files before it hold.
+    if ((await removeChangeFiles(device, 0, saved.find(isAutomatic)?.serial ?? 0)) > 0) return true;
+    const oldest = nextToGiveWay(saved);
+    if (!oldest) return false;
     await removeFile(device, oldest);
     const { preferences, today } = getState();
     const when = formatInstant(oldest.createdAt, { ...preferences, today });

@@ -1,4 +1,4 @@
-// Where snapshots and automatic copies are. They are listed from their folders, which outlast a damaged database.
+// Where snapshots, automatic copies and change files are. They are listed from their folders, which outlast a damaged database.
 import { isAutomatic, newestFirst, snapshotOfFile } from '@/redux/model/formats/snapshots';
 
 /** @import { Device } from '@/redux/device/device' */
@@ -6,9 +6,7 @@ import { isAutomatic, newestFirst, snapshotOfFile } from '@/redux/model/formats/
 
 export const SNAPSHOTS = 'snapshots';
 export const COPIES = 'copies';
-
-/** Among the key-values: how things stood when the log was last read for a copy. */
-export const LAST_COPY_CHECK_KEY = 'lastCopyCheck';
+export const CHANGES = 'changes';
 
 /** @param {Pick<Snapshot, 'reason'>} snapshot */
 export const folderOf = (snapshot) => (isAutomatic(snapshot) ? COPIES : SNAPSHOTS);
@@ -23,8 +21,21 @@ export async function listSaved({ files }, ...folders) {
   return names.flatMap((name) => snapshotOfFile(name) ?? []).sort(newestFirst);
 }
 
+/**
+ * The serials of the change files, oldest first.
+ * @param {Device} device
+ */
+export const listChangeFiles = async ({ files }) =>
+  (await files.list(CHANGES))
+    .flatMap((name) => /^(\d+)\.jsonl$/.exec(name)?.[1] ?? [])
+    .map(Number)
+    .sort((a, b) => a - b);
+
 /** @param {Device} device */
-export const nextSerial = async (device) => ((await listSaved(device, SNAPSHOTS, COPIES))[0]?.serial ?? 0) + 1;
+export async function nextSerial(device) {
+  const [[newest], changeFiles] = await Promise.all([listSaved(device, SNAPSHOTS, COPIES), listChangeFiles(device)]);
+  return Math.max(newest?.serial ?? 0, ...changeFiles) + 1;
+}
 
 /** @param {Device} device @param {Snapshot} snapshot */
 export const readSnapshot = ({ files }, snapshot) => files.read(folderOf(snapshot), snapshot.filePath);
