@@ -234,6 +234,9 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.open('Restore snapshot');
   await see('Restore dialog', dialog);
   await app.confirm('Cancel');
+  await app.open('Delete snapshot');
+  await see('Delete snapshot dialog', dialog);
+  await app.confirm('Cancel');
   await app.press(page.getByRole('button', { name: app.say('must be a number from') }));
   await see('Quarantined item', app.field('Dose'));
 

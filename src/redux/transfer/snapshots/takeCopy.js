@@ -27,8 +27,6 @@ export async function takeCopy(sql, reason, context) {
     await removeChangeFiles(device, previous.serial, serial);
     return true;
   }
-  // This fails if the log changed meanwhile. It may have been erased, and then no copy must appear afterwards.
-  await sql.all('SELECT 1').catch((error) => removeFile(device, copy).then(() => Promise.reject(error)));
   for (const old of surplusCopies(await listSaved(device, COPIES))) await removeFile(device, old);
   // The previous copy keeps its changes, and so can stand in if the new one is damaged.
   await removeChangeFiles(device, 0, previous?.serial ?? 0);
