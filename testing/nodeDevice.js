@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { appendFile, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
@@ -34,7 +34,8 @@ function createFiles(root) {
   return {
     ...writersOn(
       writeWhole,
-      (folder) => rm(join(root, folder), { force: true, recursive: true }),
+      // At once, or it could go on after a test has "killed" the app.
+      async (folder) => rmSync(join(root, folder), { force: true, recursive: true }),
       async (folder, name, bytes) => appendFile(join(await open(folder), name), bytes),
     ),
     read: async (folder, name) => fileOf([await readFile(join(root, folder, name))]),

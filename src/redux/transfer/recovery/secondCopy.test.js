@@ -6,7 +6,7 @@ import { changesApi } from '@/redux/changes/changesApi';
 import { deleteItem, deleteShots, mergeItems, setItems } from '@/redux/changes/changeSql';
 import { selectChanges } from '@/redux/changes/journalSql';
 import { undo } from '@/redux/changes/undoSlice';
-import { COPIED_TABLES } from '@/redux/database/uncopiedRows';
+import { COPIED_TABLES, keyOf } from '@/redux/database/uncopiedRows';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { changeFields } from '@/redux/shots/editor/editDraft';
 import { openEditor } from '@/redux/shots/editor/openEditor';
@@ -140,6 +140,17 @@ describe.each([
     if (!/Undo|restore/.test(way)) expect(rowsOf(app)).not.toEqual(before);
     await expectNothingLost(app);
   });
+});
+
+test.each(COPIED_TABLES)('the key by which rows of %s are copied is unique in that table', async (table) => {
+  const { connection } = await openApp();
+  const columnsOf = ({ name }) => connection.pragma(`index_info(${name})`).map((column) => column.name);
+  const uniqueKeys = connection
+    .pragma(`index_list(${table})`)
+    .filter(({ unique }) => unique)
+    .map(columnsOf);
+  const rowOfNames = Object.fromEntries(connection.pragma(`table_info(${table})`).map(({ name }) => [name, name]));
+  expect(uniqueKeys).toContainEqual(JSON.parse(keyOf(table, rowOfNames)));
 });
 
 test('a shot that a kill kept from being copied is copied at the next start', async () => {
