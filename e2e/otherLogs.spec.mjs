@@ -1,6 +1,6 @@
 import { chooseFile, confirmImport, fileOf, importFile, sample } from './support/dataSteps.mjs';
 import { expect, test } from './support/test.mjs';
-import { twoSheets } from './support/tours/sheets.mjs';
+import { DOUBTFUL, twoSheets } from './support/tours/sheets.mjs';
 
 const firstShots = (app) => app.region('First shots, as they will be stored');
 
@@ -100,6 +100,26 @@ test('the sheets are asked for, a pour-over can be ticked back in, and rare fiel
   await app.tap('Done');
   await expect(app.region('With a merge')).toContainText('2 shots');
   await expect(firstShots(app)).toContainText('BasketFiltered');
+});
+
+test('doubtful rows and titles are one question each, which "None of these" can answer', async ({ app, page }) => {
+  await app.tap('Import a log');
+  await chooseFile(app, fileOf('log.csv', DOUBTFUL));
+  const rows = page.getByRole('group', { name: 'Which of these rows are shots?' });
+  await rows.getByRole('checkbox', { name: 'None of these' }).click();
+  await expect(app.button('Merge')).toBeDisabled();
+  await page.getByRole('checkbox', { name: /^Brazil/ }).click();
+  await expect(app.region('With a merge')).toContainText('3 shots');
+  await expect(firstShots(app)).toContainText(/Kenya.*Kenya.*Brazil/);
+});
+
+test('a page about a bean shows its details, and a title alone is offered as the name', async ({ app, page }) => {
+  await app.tap('Import a log');
+  await chooseFile(app, sample('misread/bean-page.md'));
+  await expect(firstShots(app)).toContainText(/Nariño Honey.*Quay Roasters.*Honey.*20.*2026/);
+  await chooseFile(app, fileOf('Kochere.md', '# Kochere\n\nDate | Dose | Yield\n--|--|--\n2026-11-02 | 18 | 36'));
+  await page.getByRole('radio', { name: 'Kochere' }).click();
+  await expect(firstShots(app)).toContainText('Kochere');
 });
 
 test('a grind that became a date is asked about, and rows that are filled in ahead are left out', async ({ app }) => {

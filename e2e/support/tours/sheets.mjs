@@ -21,6 +21,17 @@ export async function twoSheets(longNames) {
   return fileOf('Espresso.xlsx', workbook);
 }
 
+/** A remark, rows that were filled in ahead, and two titles of which only one is a bean. */
+export const DOUBTFUL = `Date,Bean,Dose,Yield,Notes
+2026-12-14,Kenya,18,36,
+2026-12-15,NEW BAG,,,cleaned the grinder and backflushed
+2026-12-15,,18,37,
+,Brazil,,,
+2026-12-16,,18,38,
+2026-12-17,,18,,
+2026-12-18,,18,,
+`;
+
 /** From Log: the questions and choices about a spreadsheet. */
 export async function tourSheets(app, look, { longNames = false } = {}) {
   const { page } = app;
@@ -31,6 +42,11 @@ export async function tourSheets(app, look, { longNames = false } = {}) {
   await page.goto('/import');
   await chooseFile(app, sample('misread/curve-csv.csv'));
   await see('Import, a curve', app.text('curve of one shot'));
+
+  await chooseFile(app, fileOf('Log.csv', DOUBTFUL));
+  await see('Import, which rows and titles', page.getByRole('checkbox', { name: /^Brazil/ }));
+  await chooseFile(app, sample('misread/bean-page.md'));
+  await see('Import, a page about a bean', app.text('Quay Roasters'));
 
   await chooseFile(app, await twoSheets(longNames));
   await see('Import, which sheets', page.getByRole('checkbox', { name: 'Office' }));

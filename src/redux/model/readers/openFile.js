@@ -28,9 +28,10 @@ import { isCurve } from './spreadsheet/columns/curves';
 import { guessColumns } from './spreadsheet/columns/guessColumns';
 import { isOwnExport, matchOwnColumns } from './spreadsheet/columns/ownColumns';
 import { openTables } from './spreadsheet/readTables';
+import { isSideways } from './spreadsheet/tables/cards';
 import { rateAsTable } from './spreadsheet/tables/headerRows';
 import { listsIn, tableOfList } from './spreadsheet/tables/jsonTables';
-import { findTables, isSideways } from './spreadsheet/tables/tables';
+import { findTables } from './spreadsheet/tables/tables';
 
 /** @import { Problem } from '@/redux/model/problems/problems' */
 /** @import { ByteFile } from '@/redux/model/values/byteFile' */

@@ -129,7 +129,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
     await eachWithPauses(items, pause, (item) => {
       ids.set(
         item.id,
-        placeItem(kind, item.id, (told) => toItem(kind, item, told), { matcher, notices }),
+        placeItem(kind, item.id, (noticesIfNew) => toItem(kind, item, noticesIfNew), { matcher, notices }),
       );
     });
     return ids;

@@ -30,7 +30,7 @@ function endOfString(text, start) {
  * @returns {(piece: string, visit: (bracket: string, end: number) => void) => void}
  */
 export function createBracketFinder() {
-  /** Stands in for a string that the piece before left open. */
+  /** An opening quote to put before the next piece, when the last one ended inside a string. */
   let openString = '';
   return (piece, visit) => {
     const [text, shift] = [openString + piece, openString.length];

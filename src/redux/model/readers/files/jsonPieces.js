@@ -1,6 +1,6 @@
-// Parses JSON in pieces, with the same results and errors as JSON.parse, through which every character passes.
-// What is large in a log is its outer lists, those that no other list holds. Their records are parsed as they
-// arrive. What lies around them is parsed last, with `[0]`, `[1]`, … in their places.
+// Parses JSON a piece at a time. Every character still goes through JSON.parse, so the result and the errors are the
+// same. Nearly all of a log is in its outer lists, those that are inside no other list. Their records are parsed as
+// they arrive. The text around them is parsed last, with `[0]`, `[1]`, … as placeholders for the lists.
 import { problemOf, UserError } from '@/redux/model/problems/errors';
 import { LIMITS } from '@/redux/model/values/limits';
 import { checkRecordCount, checkSize } from './fileLimits';
@@ -34,7 +34,7 @@ export function createJsonParser(mostRecords) {
   const findBrackets = createBracketFinder();
   /** @type {unknown[][]} */
   const lists = [];
-  /** The text around the outer lists, and that of the open one which is not parsed yet. */
+  /** `outline` is the text around the outer lists, and `waiting` the part of the current list that is not parsed yet. */
   let [outline, waiting] = ['', ''];
   /** `listDepth` is 0 outside a list. */
   let [depth, listDepth, records, containers, isValid] = [0, 0, 0, 0, true];
@@ -49,7 +49,7 @@ export function createJsonParser(mostRecords) {
     return null;
   }
 
-  /** @param {string} text What ends the waiting records, with a closing bracket. */
+  /** @param {string} text The rest of the waiting records, and a closing bracket. */
   function addRecords(text) {
     const list = lists[lists.length - 1];
     // Later records start with a comma, so a null stands in for those before them.

@@ -1,4 +1,4 @@
-// Tells whose JSON a text is, even when it does not parse.
+// Tells which app wrote a JSON file, even when it does not parse.
 import { UserError } from '@/redux/model/problems/errors';
 import { LIMITS } from '@/redux/model/values/limits';
 import { eachText } from './fileText';

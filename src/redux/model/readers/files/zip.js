@@ -1,5 +1,5 @@
 // fflate's unzipSync keeps inflating past the size that an entry states, and its Unzip stream can mistake data
-// for a header. So fflate lists and inflates here, and this file only steps from one entry to the next.
+// for a header. So we use fflate only to list and to inflate, and find each entry's data ourselves.
 import { Inflate, strFromU8, unzipSync, ZipPassThrough } from 'fflate';
 
 import { UserError } from '@/redux/model/problems/errors';

@@ -1,4 +1,4 @@
-// Builds whole records from fitted values.
+// Builds complete records from values that foreignValues.js has checked against our limits.
 import { t } from '@lingui/core/macro';
 
 import { blankRecord } from '@/redux/model/records/fields';
@@ -15,7 +15,7 @@ import { cutTo, storable } from './foreignValues';
 export const NO_TIME = new Date(0).toISOString();
 
 /**
- * The user's note, then the remarks. When they are too long together, the note's end gives way.
+ * The user's note, then the remarks. When they are too long together, the end of the note is cut off.
  * @param {string} note
  * @param {string[]} remarks
  */
@@ -31,7 +31,7 @@ function joinNotes(note, remarks) {
  * Builds a complete record.
  * @template {Entity} E
  * @param {E} entity
- * @param {Partial<Records[E]>} known Values that need no fitting, with the user's own notes.
+ * @param {Partial<Records[E]>} known Values that need no check, with the user's own notes.
  * @param {Record<string, Fitted>} fitted By field. An entry with a blank value adds only its remark.
  * @param {Notices | null} notices
  * @returns {Records[E]}
@@ -57,7 +57,7 @@ export function buildRecord(entity, known, fitted, notices) {
 }
 
 /**
- * The library's id for an item of the file. Only of a new one is it said what its values lost.
+ * The library's id for an item of the file. Notices about values that did not fit are counted only for a new item.
  * @param {LibraryKind} kind
  * @param {string} id The file's id for it.
  * @param {(notices: Notices | null) => LibraryItem} build

@@ -1,4 +1,4 @@
-// Fits another log's values to our limits. What does not fit goes into the notes, and never costs the record.
+// Fits another log's values to our limits. What does not fit goes into the notes, and the record is still imported.
 import { t } from '@lingui/core/macro';
 
 import { FIELD } from '@/redux/model/records/fields';
@@ -14,7 +14,7 @@ import { toCelsius } from '@/redux/model/values/units';
  * @property {string | number | boolean | null} value
  * @property {string} [remark] A line for the record's notes.
  * @property {string} [notice] What the preview says about it.
- * @property {string | number} [inId] What stands for it in a row's id, where that is not the value.
+ * @property {string | number} [inId] Used in place of the value when a row's id is made, so that ids of earlier releases stay the same.
  */
 
 /** @type {Fitted} */
@@ -79,7 +79,7 @@ export const millilitresAsGrams = (original) => ({
 });
 
 /**
- * Without a unit the range tells it, since brewing in °C and in °F share no number. 0 is "not entered".
+ * Without a unit, the number tells °C from °F, since their brewing ranges do not overlap. 0 is "not entered".
  * @param {number} value
  * @param {string | null} unit
  * @param {string | number} original

@@ -16,7 +16,7 @@ import { storable } from './foreignValues';
 /** @typedef {{ kind: LibraryKind, item: LibraryItem, localId: string }} Matched `item` is the file's version. */
 
 /**
- * A name without case or spare spaces. Going through upper case makes "ß" and "SS" one.
+ * A name without case or extra spaces. Going through upper case makes "ß" and "SS" one.
  * @param {string} name
  */
 export const nameKey = (name) =>
@@ -35,8 +35,8 @@ export function likeness(a, b) {
 }
 
 /**
- * Whether a bag without a roast date was in use before another was roasted, with a day to spare for time zones.
- * @param {Bag & { createdAt?: string }} bag Made with its first shot, or before it.
+ * Whether a bag without a roast date was in use before another was roasted, allowing one day for time zones.
+ * @param {Bag & { createdAt?: string }} bag Its creation time is no later than its first shot.
  * @param {Bag} other
  */
 export const isUsedBefore = ({ roastDate, createdAt = NO_TIME }, other) =>
@@ -47,7 +47,7 @@ export const isUsedBefore = ({ roastDate, createdAt = NO_TIME }, other) =>
 
 /**
  * @param {Library} library
- * @param {Set<string>} idsInFile A local item with one of these ids is never taken for another by its name.
+ * @param {Set<string>} idsInFile A local item with one of these ids is in the file as itself, so it is never matched by name.
  * @param {Notices} notices
  */
 export function createLibraryMatcher(library, idsInFile, notices) {

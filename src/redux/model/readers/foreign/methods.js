@@ -13,7 +13,7 @@ import { ESPRESSO_METHOD, OTHER_METHOD } from './methodVocabulary';
 /** @typedef {{ id: string, name: string, style: string }} Preparation The style is '' where it is not known. */
 /** @typedef {{ preparationId: string, dose: number | string, yield: number | string, time: number | string }} BrewFigures */
 
-/** Stands for every preparation that brews name and the file lacks. */
+/** The id for all preparations that brews refer to but that are missing from the file. */
 export const UNKNOWN_PREPARATION = 'unknown';
 
 const [ESPRESSO, OTHER] = ['ESPRESSO', 'OTHER'];
@@ -33,7 +33,7 @@ export const isTooLargeForShot = (brew) =>
   Number(brew.yield) > LARGEST_SHOT.yield || Number(brew.time) > LARGEST_SHOT.time;
 
 /**
- * The style of a preparation for which the file gives none. Only its first brew counts, so that later ones change nothing.
+ * Guesses whether a preparation is espresso. Only its first brew counts, so that the guess stays the same as the file grows.
  * @param {string} name
  * @param {BrewFigures[]} brews Its own.
  */

@@ -3,7 +3,7 @@ import { isDay } from '@/redux/model/values/time';
 /** @import { Answers, Question } from '@/redux/model/readers/reading' */
 
 /**
- * A file's text, to fit into a question.
+ * Shortens a file's text to fit into a question.
  * @param {string} text
  * @param {number} most
  */
@@ -31,8 +31,8 @@ function validAnswer({ kind, options }, given) {
  * @property {<K extends Question['kind']>(
  *   question: Pick<Question, 'id' | 'prompt' | 'isMinor'> & { kind: K, options?: Question['options'] },
  *   own?: AnswerOf<K> | null,
- * ) => AnswerOf<K> | null} ask Adds a question, and returns the answer in force. It is open exactly when there is none.
- *   `own` is the reader's answer, when the file makes it clear.
+ * ) => AnswerOf<K> | null} ask Adds a question, and returns the user's answer or else `own`, the default for a file that
+ *   makes the matter clear. Without either, the question is open and nothing is imported yet.
  * @property {(index: number, place?: string) => Questions} about Asks into the same list, about one of several tables.
  */
 

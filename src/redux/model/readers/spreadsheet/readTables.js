@@ -117,7 +117,7 @@ async function readTables(tables, layouts, answers, { library, pause }) {
 
   const own = await findOwnItems(dated, library, pause);
   const matcher = createLibraryMatcher(library, new Set(own.items.map(({ id }) => id)), notices);
-  const { shots, rejected, facts } = await toShots(dated, valuesOf, { matcher, notices, own, pause });
+  const { shots, rejected, facts } = await toShots(dated, valuesOf, { ...asking, matcher, own });
   const hasOpenDates = questions.list.some(({ id }) => /^(date-|year|turn-of-year)/.test(id));
   const table = { rows: facts, hasOpenDates, ...describeNotes(uniq(settled.map(({ layout }) => layout))) };
   const reading = result({ ...matcher.added, shots }, [...rejected, ...shifted]);

@@ -12,7 +12,7 @@ const BUILT_IN = { 2: 2, 4: 2 };
 
 /**
  * @param {string} stylesXml
- * @returns {(rowXml: string) => string} Gives each fraction the last zeros that its cell shows. It never rounds.
+ * @returns {(rowXml: string) => string} Adds to each decimal number the trailing zeros that its cell shows. It never rounds.
  */
 export function createPadder(stylesXml) {
   /** @param {string} tag */

@@ -1,4 +1,4 @@
-// Cells that are merged down a column hold their value in the first row alone.
+// A workbook stores the value of cells that are merged down a column only in the first of them.
 import sortedIndexBy from 'lodash/sortedIndexBy';
 
 /** @import { Row } from './sheet' */

@@ -1,4 +1,4 @@
-// The sheets of an .xlsx workbook, with each value as text that the later stages read in one way only.
+// The sheets of an .xlsx workbook, with each value as unambiguous text, such as an ISO date.
 import { t } from '@lingui/core/macro';
 import round from 'lodash/round';
 
@@ -17,7 +17,7 @@ const COMMENTS_PART = /^xl\/(threadedC|c)omments/;
 /** A spreadsheet keeps a time as a date on its day 0, which is one of these. */
 const DAY_ZERO = { 1900: Date.UTC(1899, 11, 30), 1904: Date.UTC(1904, 0, 1) };
 
-/** Spreadsheets show no more, so that a formula's float noise stays hidden. */
+/** Spreadsheets show at most this many digits, which hides a formula's float noise. */
 const SHOWN_DIGITS = 15;
 
 /**
@@ -38,7 +38,7 @@ function toDateText(date) {
   return clock === '00:00:00' ? day : `${day} ${clock}`;
 }
 
-/** @param {string} number As the workbook has it. A short one keeps its last zeros. */
+/** @param {string} number As the workbook has it. A short one keeps its trailing zeros. */
 const toNumberText = (number) =>
   /^-?\d{1,6}(\.0*[1-9]\d{0,5})?$/.test(number) ? number : String(Number(Number(number).toPrecision(SHOWN_DIGITS)));
 

@@ -129,10 +129,8 @@ async function toLayout(tables, match, pause) {
     : rows.reduce((most, { cells }) => Math.max(most, cells.length), labels.length);
   if (width > MOST_COLUMNS) throw new UserError({ code: 'tooManyColumns', most: MOST_COLUMNS });
   // Titles between the rows are no values of the column that they stand in.
-  const sampled =
-    width > 2
-      ? await filterWithPauses(rows, pause, ({ cells, isText }) => !isText && loneCellOf(cells, labels) === null)
-      : rows;
+  const isInColumns = (/** @type {Row} */ row) => width <= 2 || (!row.isText && loneCellOf(row.cells, labels) === null);
+  const sampled = await filterWithPauses(rows, pause, isInColumns);
   const columns = Array.from({ length: width }, (_, index) => columnsAt(labels[index] ?? '', index, sampled)).flat();
   return { tables, width, usualLength, columns, ...match(columns) };
 }

@@ -4,14 +4,14 @@ import { cellIn } from './columns';
 
 /** @import { Table } from '@/redux/model/readers/spreadsheet/tables/tables' */
 
-/** The headers by which the known apps show it, however short the curve. */
+/** Known apps use these headers only for a curve. */
 const SAMPLE_HEADER = /^(information_type|sampleTimeCorrected)$/i;
 const CLOCK_HEADER = /time|elapsed|zeit|^(t|s|ms|sec\w*)\b/i;
 const LEAST_SAMPLES = 20;
 const LATEST_START_SECONDS = 2;
 
 /**
- * In any other, a time starts near 0 and goes up with every row.
+ * Without such a header, a curve shows by a time that starts near 0 and rises from row to row.
  * @param {Table} table
  */
 export function isCurve({ labels, rows }) {

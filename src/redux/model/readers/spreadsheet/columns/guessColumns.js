@@ -1,5 +1,6 @@
 // Matches the columns of anyone's log, by the words of their headers and by their content.
 import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 import without from 'lodash/without';
 
 import { medianOf } from '@/redux/model/readers/foreign/median';
@@ -10,12 +11,8 @@ import { FIGURE_KEYS, TARGET_KEYS, TARGETS } from './targets';
 /** @import { ColumnKey } from '@/redux/model/readers/spreadsheet/notation/headers' */
 /** @import { Column, Matches } from './columns' */
 
-/**
- * These fields choose their columns first, so that "Time" is a duration and "Grinder" a name wherever the values fit.
- * @type {ColumnKey[]}
- */
-const FIRST_PICK = ['timeS', 'pulledAt', 'overall', 'grinderName', 'roastDate', 'roastLevel'];
-const PICKING_ORDER = [...new Set([...FIRST_PICK, ...TARGET_KEYS])];
+/** Some fields choose their columns first, so that "Time" is a duration and "Grinder" a name where the values fit. */
+const PICKING_ORDER = union(['timeS', 'pulledAt', 'overall', 'grinderName', 'roastDate', 'roastLevel'], TARGET_KEYS);
 
 /** The fields to ask about for a header such as "Which grinder?". The first that fits is the likeliest. */
 const ASKED_ORDER = without(TARGET_KEYS, 'notes', 'clock', 'grindSetting').concat('grindSetting');
@@ -61,11 +58,6 @@ const EVIDENCE = [
     namesField(column) &&
     isClosestMeaning(column, key) &&
     (key === 'beanName' || key === 'notes' || Object.keys(column.ranks).length === 1),
-  // Its words name this number and no other, as in "Temperature while brewing", and the values are the usual ones.
-  (column, key) =>
-    !TARGETS[key].isMain &&
-    column.mentions?.filter((other) => TARGETS[other].units?.length).join() === key &&
-    hasUsualValues(column, key),
 ];
 
 /**
@@ -92,7 +84,7 @@ function mayBe(column, key) {
 }
 
 /** @param {Column[]} columns */
-function matchColumns(columns) {
+export function guessColumns(columns) {
   /** @type {Matches} */
   const matches = {};
   /** @type {Set<string>} */
@@ -128,20 +120,4 @@ function matchColumns(columns) {
     if (fitting) doubts.add(fitting);
   }
   return { matches, doubts, isExact: false };
-}
-
-/**
- * The file may have been imported before, when it was shorter. So the user is asked about each field that would get
- * another column from the first rows alone.
- * @param {Column[]} columns
- */
-export function guessColumns(columns) {
-  const guess = matchColumns(columns);
-  for (let count = 1; columns.some(({ samples }) => samples.length > count); count *= 2) {
-    const earlier = matchColumns(columns.map((column) => ({ ...column, samples: column.samples.slice(0, count) })));
-    for (const [key, column] of Object.entries(earlier.matches)) {
-      if (key !== 'method' && column?.id !== guess.matches[key]?.id && !earlier.doubts.has(key)) guess.doubts.add(key);
-    }
-  }
-  return guess;
 }

@@ -1,4 +1,4 @@
-// The fields that a column can fill, and what their cells look like.
+// The fields that a column can fill (its "targets"), and what their cells look like.
 import { t } from '@lingui/core/macro';
 
 import { namesMethod } from '@/redux/model/readers/foreign/methods';

@@ -1,18 +1,12 @@
 // What people write in a cell to repeat the one above.
 
-const MARK = /^(?:["“”„″〃»«]{1,2}|''|,,|[-–—] ?(?:["“”„″〃]|''|,,|\/\/|\|\|) ?[-–—])$/;
+export const DITTO_MARK = /^(?:["“”„″〃»«]{1,2}|''|,,|[-–—] ?(?:["“”„″〃]|''|,,|\/\/|\|\|) ?[-–—])$/;
 const UP = /^(?:\^{1,3}|[↑⬆⇧]\ufe0f?)$/;
-const DOWN = /^[↓⬇⇩]\ufe0f?$/;
+export const DOWN_ARROW = /^[↓⬇⇩]\ufe0f?$/;
 const WORD =
   /^(?:same|(?:same |see |as |same as )above|ditt?o|dto|idem|gleich|wie oben|s\. ?o|pareil|igual|uguale|(?:het)?zelfde|j\.? ?w|同上|同じ)\.?$/i;
 const LONGEST = 14;
 
 /** @param {string} cell Trimmed. */
-export const isDittoMark = (cell) => MARK.test(cell);
-
-/** @param {string} cell Trimmed. */
 export const isDitto = (cell) =>
-  cell.length <= LONGEST && !(cell >= '0' && cell < ':') && (MARK.test(cell) || UP.test(cell) || WORD.test(cell));
-
-/** @param {string} cell Trimmed. */
-export const pointsDown = (cell) => DOWN.test(cell);
+  cell.length <= LONGEST && !(cell >= '0' && cell < ':') && (DITTO_MARK.test(cell) || UP.test(cell) || WORD.test(cell));

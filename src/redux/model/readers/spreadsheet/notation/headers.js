@@ -61,7 +61,7 @@ for (const [key, terms] of Object.entries(HEADER_WORDS)) {
   });
 }
 
-/** @param {string} text Folded. A change of script ends a word too, as in "粉量g". */
+/** @param {string} text In lower case and without accents. A change of script ends a word too, as in "粉量g". */
 export const wordsOf = (text) =>
   (text.match(/[a-z0-9\u00c0-\u1fff]+|[\u3040-\ud7ff]+/g) ?? []).filter((word) => !LINKING_WORDS.has(word));
 

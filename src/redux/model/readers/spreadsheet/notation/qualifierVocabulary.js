@@ -25,7 +25,7 @@ export const FILLER_WORDS = setOf(`shot espresso name used amount value level of
 
 /** Terms that are too common to name a field when another term, or an unknown word, stands beside them. */
 export const WEAK_TERMS = setOf(`in out uit dry start when day tag data created best coffee bean
-  beans cafe caffe kaffee koffie bag rating score result quality kawa general global geral beste`);
+  beans cafe caffe kaffee koffie bag rating score result quality kawa general global geral beste machine maschine zubereitung preparation`);
 
 /** Other words for "weight". */
 export const WEIGHT_WORDS = /\b(mass|wt|amt|qty)\b/g;

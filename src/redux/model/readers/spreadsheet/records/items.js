@@ -60,20 +60,6 @@ const DETAIL_FITTERS = {
 };
 
 /**
- * What a row says of its bean.
- * @param {DatedRow} dated
- */
-function detailsOf(dated) {
-  /** @type {Values} */
-  const details = {};
-  for (const key in DETAIL_FITTERS) {
-    const cell = nameOf(dated.row, key);
-    if (cell) details[key] = DETAIL_FITTERS[key](cell, dated);
-  }
-  return details;
-}
-
-/**
  * Whether a row can belong to a bag: roaster and roast date agree, and no shot would be older than the roast.
  * @param {KnownBag} bag
  * @param {Bag & { createdAt: string }} row
@@ -155,7 +141,10 @@ export function createItemFinder(reading) {
       if (keyOf(name) === '') return null;
       const bag = { roaster: nameOf(row, 'roaster'), roastDate, createdAt };
       const id = idOfBag(`beans ${keyOf(name)}`, bag, own.idOf('beans', written.row));
-      const details = detailsOf(dated);
+      /** @type {Values} */
+      const details = {};
+      for (const key in DETAIL_FITTERS)
+        if (nameOf(row, key)) details[key] = DETAIL_FITTERS[key](nameOf(row, key), dated);
       const beanId = place('beans', name, { id, createdAt }, details);
 
       const bean = beans.get(id) ?? {};

@@ -1,4 +1,5 @@
-// Our CSV gives each bean and equipment twice, by id and by name. Someone who edits or copies a row changes only the name.
+// Our CSV has both an id and a name for each bean and piece of equipment. Someone who edits or copies a row changes
+// only the name, so this works out which rows still mean the item with that id.
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 
@@ -14,7 +15,7 @@ import { ownIdOf, ownInstantOf } from './ownValues';
 /** @import { DatedRow } from '@/redux/model/readers/spreadsheet/values/timeline' */
 /** @import { Library, LibraryItem, LibraryKind } from '@/redux/model/records/records' */
 /** @typedef {Bag & { name: string }} Named */
-/** @typedef {Named & { kind: LibraryKind, id: string, rows: LogRow[] }} Version An item as some of the rows with its id give it. */
+/** @typedef {Named & { kind: LibraryKind, id: string, rows: LogRow[] }} Version One name that rows give an id. */
 /** @typedef {Awaited<ReturnType<typeof findOwnItems>>} OwnItems */
 
 /** @param {Named} a @param {Named} b */
@@ -42,16 +43,16 @@ async function findVersions(rows, pause) {
 }
 
 /**
- * The version that the id stands for: the library's, or else the usual one, which may be a new name.
+ * The version that keeps the id: the one that is in the library, or else the one in most rows, which renames the item.
  * @param {Version[]} versions Of one id.
  * @param {LibraryItem | undefined} local
  * @param {(version: Version) => Named[]} othersNamed The other items that have its name.
- * @returns {Version | undefined} None where all of its rows were given to other items.
+ * @returns {Version | undefined} None when every row was changed to name another item.
  */
-function findHolder(versions, local, othersNamed) {
+function findKeeper(versions, local, othersNamed) {
   const same = local && versions.find((version) => isAlike(version, local));
   if (same) return same;
-  // An item that was changed after the export may have had that name then.
+  // If the item was edited here after the export, a name that is now another item's may have been its own.
   const isAsExported =
     local &&
     (local.updatedAt === local.createdAt ||
@@ -80,8 +81,10 @@ export async function findOwnItems(rows, library, pause) {
 
   /** @type {Version[]} */
   const items = [];
-  /** The rows that name something else than their id, each with what that id stands for. */
-  const strays = Object.fromEntries(LIBRARY_KINDS.map((kind) => [kind, /** @type {Map<LogRow, Named>} */ (new Map())]));
+  /** The rows whose name no longer matches their id, each with the item that has the id. */
+  const renamedRows = Object.fromEntries(
+    LIBRARY_KINDS.map((kind) => [kind, /** @type {Map<LogRow, Named>} */ (new Map())]),
+  );
   for (const ofId of Object.values(groupBy(versions, ({ kind, id }) => `${kind} ${id}`))) {
     const [{ kind, id }] = ofId;
     const local = stored.get(`${kind} ${id}`);
@@ -90,10 +93,10 @@ export async function findOwnItems(rows, library, pause) {
       nameKey(name) === nameKey(local?.name ?? '')
         ? []
         : namesakes[`${kind} ${nameKey(name)}`].filter((other) => other.id !== id);
-    const holder = ofId.length === 1 && !local ? ofId[0] : findHolder(ofId, local, othersNamed);
-    if (holder) items.push(holder);
-    for (const version of ofId.filter((other) => !holder || !isAlike(other, holder))) {
-      for (const row of version.rows) strays[kind].set(row, holder ?? /** @type {Named} */ (local));
+    const keeper = ofId.length === 1 && !local ? ofId[0] : findKeeper(ofId, local, othersNamed);
+    if (keeper) items.push(keeper);
+    for (const version of ofId.filter((other) => !keeper || !isAlike(other, keeper))) {
+      for (const row of version.rows) renamedRows[kind].set(row, keeper ?? /** @type {Named} */ (local));
     }
   }
 
@@ -101,16 +104,16 @@ export async function findOwnItems(rows, library, pause) {
     items,
 
     /** @param {LibraryKind} kind @param {LogRow} row */
-    idOf: (kind, row) => (strays[kind].has(row) ? null : ownIdOf(row, REFERENCE_KEYS[kind])),
+    idOf: (kind, row) => (renamedRows[kind].has(row) ? null : ownIdOf(row, REFERENCE_KEYS[kind])),
 
     /**
-     * A row that was given another bean's name, without the roaster and roast date that it has from the first.
+     * Where a row was given another bean's name, this blanks the roaster and roast date that are left from the old bean.
      * @param {DatedRow} dated
      * @returns {DatedRow}
      */
     withoutLeftovers(dated) {
       const { row, roastDate } = dated;
-      const first = strays.beans.get(row);
+      const first = renamedRows.beans.get(row);
       if (!first || nameKey(first.name) === nameKey(row.bean)) return dated;
       const { roaster: roasterColumn, roastDate: dateColumn } = row.layout.matches;
       const [hasRoaster, hasDate] = [textOf(row, roasterColumn) === first.roaster, roastDate === first.roastDate];

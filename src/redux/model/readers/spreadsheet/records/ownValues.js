@@ -1,4 +1,4 @@
-// What only this app's CSV has: ids, and the times of creation and update. In any other file these find nothing.
+// What only this app's CSV has: ids, and the times of creation and update. In any other file these return null.
 import { readDate, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
 import { cellOf, textOf } from '@/redux/model/readers/spreadsheet/values/rows';
 import { toMoment } from '@/redux/model/readers/spreadsheet/values/timeline';

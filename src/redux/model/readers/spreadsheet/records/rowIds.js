@@ -9,7 +9,7 @@ import { onceForEach } from '@/redux/model/values/onceForEach';
 /** @import { Values } from '@/redux/model/readers/spreadsheet/values/fitCells' */
 
 /**
- * Counts how often each key was seen before.
+ * Counts how often each key has occurred before.
  * @returns {(key: string) => number}
  */
 export function createCounter() {
@@ -18,7 +18,7 @@ export function createCounter() {
 }
 
 /**
- * A value without the places that a spreadsheet drops or adds on saving.
+ * A value rounded to one decimal, because saving a spreadsheet can drop or add further ones.
  * @param {Fitted | undefined} fitted
  */
 function roughly(fitted) {
@@ -28,14 +28,14 @@ function roughly(fitted) {
 }
 
 /**
- * From when, which bean and the numbers, so that it outlasts another spelling, new rows and a reworded note.
+ * An id is made of the date, the bean and the figures, so it survives another date format, new rows and an edited note.
  * @returns {(when: string, clock: Clock | null, bean: string, values: Values) => string} For the rows of one file, oldest first.
  */
 export function createRowIds() {
-  const countTwins = createCounter();
+  const countEqualRows = createCounter();
   const [keyOf, rough] = [onceForEach(nameKey), onceForEach(roughly)];
   return (when, clock, bean, { doseG, yieldG, timeS, grindSetting }) => {
     const content = `${when} ${clock?.time.slice(0, 5) ?? ''}|${keyOf(bean)}|${rough(doseG)}|${rough(yieldG)}|${rough(timeS)}|${rough(grindSetting)}`;
-    return stableId(`${content}|${countTwins(content)}`);
+    return stableId(`${content}|${countEqualRows(content)}`);
   };
 }

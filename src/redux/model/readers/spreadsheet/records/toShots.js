@@ -16,12 +16,10 @@ import { ownIdOf, ownInstantOf } from './ownValues';
 import { createCounter, createRowIds } from './rowIds';
 
 /** @import { Problem } from '@/redux/model/problems/problems' */
-/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { LibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher' */
-/** @import { Notices } from '@/redux/model/readers/foreign/notices' */
 /** @import { Reading } from '@/redux/model/readers/reading' */
 /** @import { Values } from '@/redux/model/readers/spreadsheet/values/fitCells' */
-/** @import { LogRow } from '@/redux/model/readers/spreadsheet/values/rows' */
+/** @import { Asking, LogRow } from '@/redux/model/readers/spreadsheet/values/rows' */
 /** @import { DatedRow } from '@/redux/model/readers/spreadsheet/values/timeline' */
 /** @import { Shot } from '@/redux/model/records/records' */
 
@@ -38,7 +36,7 @@ function faultOf({ day, row: { number: row, date } }, isPast) {
 /**
  * @param {DatedRow[]} rows Oldest first.
  * @param {(row: LogRow) => Values} valuesOf
- * @param {{ matcher: LibraryMatcher, notices: Notices, own: import('./ownItems').OwnItems, pause: Pause }} reading
+ * @param {Asking & { matcher: LibraryMatcher, own: import('./ownItems').OwnItems }} reading
  */
 export async function toShots(rows, valuesOf, { matcher, notices, own, pause }) {
   const items = createItemFinder({ matcher, notices, own });
@@ -64,15 +62,6 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, pause }) 
     return idOfRow(when, ownClock, row.bean, row.written ? valuesOf({ ...row, cells: row.written }) : values);
   }
 
-  /**
-   * The app orders shots of the same instant by their creation time, so each gets a millisecond more than the last.
-   * @param {string} pulledAt
-   */
-  function creationTimeAt(pulledAt) {
-    const place = countAtInstant(pulledAt);
-    return place > 0 ? new Date(Date.parse(pulledAt) + place).toISOString() : pulledAt;
-  }
-
   await eachWithPauses(rows, pause, (dated) => {
     const { row, day } = dated;
     const values = valuesOf(row);
@@ -81,8 +70,11 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, pause }) 
 
     const moment = day ? toMoment(day, dated.usedClock) : { pulledAt: row.date, utcOffsetMinutes: null };
     const isPast = day !== null && (day <= lastDay || row.layout.isExact);
+    // The app orders shots of one instant by their creation time, so each gets a millisecond more than the last.
+    const place = isPast ? countAtInstant(moment.pulledAt) : 0;
+    const madeAt = place > 0 ? new Date(Date.parse(moment.pulledAt) + place).toISOString() : moment.pulledAt;
     // A record that claimed to be made in the future would win every merge against later edits.
-    const createdAt = ownInstantOf(row, 'createdAt') ?? (isPast ? creationTimeAt(moment.pulledAt) : NO_TIME);
+    const createdAt = ownInstantOf(row, 'createdAt') ?? (isPast ? madeAt : NO_TIME);
     const beanId = items.beanOf(dated, createdAt, values);
     const note = textOf(row, row.layout.matches.notes);
     /** @type {Partial<Shot>} */

@@ -2,13 +2,14 @@
 import { HEAD_ROWS } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
-import { countValues, filledCells, SURE_NAMES } from './headerRows';
+import { countValues, createNameCounter, filledCells, SURE_NAMES } from './headerRows';
 
 /** @import { Row } from '@/redux/model/readers/spreadsheet/cells/sheet' */
 /** @import { CountNames } from './headerRows' */
+/** @import { Table } from './tables' */
 
-/** As in "Bean:, Huila, Roaster:, Quay". @param {string[]} cells */
-export const isLabelledLine = (cells) =>
+/** As in "Bean:, Huila, Roaster:, Quay". @param {Row} row */
+export const isLabelledLine = ({ cells }) =>
   cells.some((cell) => cell.endsWith(':')) &&
   filledCells(cells).every((cell, at) => cell.endsWith(':') === (at % 2 === 0));
 
@@ -41,12 +42,18 @@ export function countCardLines(rows, index, looksLikeHeader, countNames) {
 
 /**
  * A table of one row under headers such as "Roaster, Origin, Process" is a card on its side.
- * @param {import('./tables').Table} table
+ * @param {Table} table
  * @returns {Row[] | null}
  */
 export function asCard({ labels, rows, start }) {
-  const keys = rows.length === 1 ? labels.flatMap((label) => Object.keys(readHeader(label).ranks)) : [];
-  if (!/roaster|origin|process/.test(keys.join()) || /yieldG|timeS|grindSetting|pulledAt/.test(keys.join()))
-    return null;
+  const keys = rows.length !== 1 ? '' : labels.flatMap((label) => Object.keys(readHeader(label).ranks)).join();
+  if (!/roaster|origin|process/.test(keys) || /yieldG|timeS|grind|pulledAt/.test(keys)) return null;
   return labels.flatMap((label, index) => (label ? { number: start, cells: [label, rows[0].cells[index] ?? ''] } : []));
+}
+
+/** Whether the names of the fields run down the first column, and not along a header. @param {Table} table */
+export function isSideways({ above, labels, rows }) {
+  const countNames = createNameCounter();
+  const side = [...above, { cells: labels }, ...rows.slice(0, HEAD_ROWS)].map(({ cells }) => cells[0] ?? '');
+  return countNames(labels) - countValues(labels) < 2 && countNames([...new Set(side)]) >= SURE_NAMES;
 }

@@ -37,7 +37,7 @@ export const usualLengthOf = (rows) => Number(maxBy(Object.entries(countBy(rows,
  */
 export function findFirstHeader(rows, countNames) {
   const length = usualLengthOf(rows);
-  // Decimal commas make a file look evenly divided by commas, but give it no whole values.
+  // Splitting at decimal commas also gives rows of equal length, but few cells that are plain values.
   const values = length < 2 ? 0 : countValues(rows.filter((cells) => cells.length === length).flat());
   const scores = rows.map((cells) => countNames(cells) - countValues(cells));
   const index = scores.findIndex((score) => score >= 2);
@@ -54,7 +54,7 @@ export const rateAsTable = (rows) => findFirstHeader(rows, createNameCounter()).
 /**
  * Whether a row further down is a header: it repeats the last one, or has words where the table has its values.
  * @param {string[]} cells
- * @param {{ labels: string[], valuesAbove: string[], isApart: boolean }} context `valuesAbove` is the last row with values.
+ * @param {{ labels: string[], valuesAbove: string[], isApart: boolean }} context `valuesAbove` is the last row that had values.
  * @param {CountNames} countNames
  */
 export function isLaterHeader(cells, { labels, valuesAbove, isApart }, countNames) {
@@ -72,7 +72,7 @@ export function isLaterHeader(cells, { labels, valuesAbove, isApart }, countName
 const isUnit = (cell) => UNITS.has(foldText(cell).replace(/[\s()[\]°]/g, ''));
 
 /**
- * The labels of a header that goes on in the next row, with units or with the names under a group's.
+ * The labels of a header over two rows. The second has units, or the names under a group such as "Weight: In, Out".
  * @param {string[]} upper
  * @param {string[]} lower
  * @param {CountNames} countNames
@@ -81,7 +81,7 @@ const isUnit = (cell) => UNITS.has(foldText(cell).replace(/[\s()[\]°]/g, ''));
 export function joinHeaderRows(upper, lower, countNames) {
   if (countValues(lower) > 0) return null;
   const hasMoreNames = countNames(lower) > countNames(upper);
-  // "Bean, Huila, Roaster, Onyx" over a whole header is a line of its own.
+  // "Bean, Huila, Roaster, Onyx" over a complete header is a card, and no part of that header.
   const edge = upper.findIndex(Boolean);
   if (hasMoreNames && upper[edge + 1] && countNames([upper[edge], lower[edge] ?? '']) === 2) return null;
   const fillsGaps = countNames(lower) >= 2 && lower.some((cell, index) => cell.trim() !== '' && !upper[index]);

@@ -1,12 +1,12 @@
 // The second stage cuts a sheet into tables, each under a header of its own.
+import map from 'lodash/map';
 import sumBy from 'lodash/sumBy';
-import uniq from 'lodash/uniq';
 
 import { UserError } from '@/redux/model/problems/errors';
 import { checkRecordCount } from '@/redux/model/readers/files/fileLimits';
 import { HEAD_ROWS } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
-import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { asCard, countCardLines, isLabelledLine } from './cards';
 import {
   countValues,
@@ -15,7 +15,6 @@ import {
   findFirstHeader,
   isLaterHeader,
   joinHeaderRows,
-  SURE_NAMES,
 } from './headerRows';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -37,19 +36,10 @@ import {
  */
 export const followsGap = (rows, index) => index > 0 && rows[index].number > rows[index - 1].number + 1;
 
-/**
- * @param {Sheet} sheet
- * @param {Row} header
- * @param {Row[]} above
- * @returns {Table}
- */
-const tableUnder = (sheet, { number, cells }, above) => ({
-  sheet,
-  start: number,
-  above,
-  labels: cells.map((cell) => cell.trim()),
-  rows: [],
-});
+/** @type {(sheet: Sheet, header: Row, above: Row[]) => Table} */
+function tableUnder(sheet, { number, cells }, above) {
+  return { sheet, start: number, above, labels: cells.map((cell) => cell.trim()), rows: [] };
+}
 
 /**
  * Removes from the end of a table the titles and cards that introduce the next one. They have hardly any values, and
@@ -88,16 +78,10 @@ function startTable(tables, header) {
  * @returns {Promise<Table[]>} None in a sheet that holds no table.
  */
 async function tablesOfSheet(sheet, pause) {
-  const { rows } = sheet;
+  const rows = await mapWithPauses(sheet.rows, pause, (row) => (isLabelledLine(row) ? { ...row, isText: true } : row));
   const countNames = createNameCounter();
-  const head = rows
-    .slice(0, 10 * HEAD_ROWS)
-    .filter(({ isText, cells }) => !isText && !isLabelledLine(cells))
-    .slice(0, HEAD_ROWS);
-  const first = findFirstHeader(
-    head.map(({ cells }) => cells),
-    countNames,
-  );
+  const head = rows.filter(({ isText }) => !isText).slice(0, HEAD_ROWS);
+  const first = findFirstHeader(map(head, 'cells'), countNames);
   if (first.rating === 0) return [];
 
   const headerIndex = rows.indexOf(head[first.index]);
@@ -109,7 +93,7 @@ async function tablesOfSheet(sheet, pause) {
   await eachWithPauses(rows, pause, (row, index) => {
     if (index <= headerIndex) return;
     const table = tables[tables.length - 1];
-    if (row.isText || isLabelledLine(row.cells)) return void table.rows.push({ ...row, isText: true });
+    if (row.isText) return void table.rows.push(row);
     const { labels } = table;
     const isApart = followsGap(rows, index) || rows[index - 1]?.cells !== valuesAbove;
     const hasValues = row.cells.some(isValue);
@@ -140,14 +124,4 @@ export async function findTables(sheets, pause) {
   checkRecordCount(rowCount);
   if (rowCount === 0) throw new UserError({ code: tables.length > 0 ? 'noRows' : 'noTable' });
   return tables.filter(({ rows }) => rows.length > 0);
-}
-
-/**
- * Whether the names of the fields run down the first column, and not along a header.
- * @param {Table} table
- */
-export function isSideways({ above, labels, rows }) {
-  const countNames = createNameCounter();
-  const side = [...above, { cells: labels }, ...rows.slice(0, HEAD_ROWS)].map(({ cells }) => cells[0] ?? '');
-  return countNames(labels) - countValues(labels) < 2 && countNames(uniq(side)) >= SURE_NAMES;
 }

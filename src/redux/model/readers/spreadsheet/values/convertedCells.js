@@ -37,25 +37,21 @@ function askSpelling(cell, [day, month], questions) {
   return SPELLINGS[questions.ask({ id: 'grind-as-date', prompt, kind: 'one', options }) ?? ''];
 }
 
-/** @param {LogRow[]} rows */
-const yearsOf = (rows) =>
-  new Set(
-    [...new Set(rows.map(({ date }) => date))].flatMap((text) => {
-      const date = readDate(text);
-      return date?.parts.length === 3 ? date.parts[date.order === 'ymd' ? 0 : 2] % 100 : [];
-    }),
-  );
-
 /**
  * @param {LogRow[]} rows Those of one layout.
  * @param {{ questions: Questions, isExact: boolean }} layout In our own CSV, any text can be a grind setting.
  * @returns {(field: Field, cell: string, fit: (cell: string) => Fitted) => Fitted}
  */
 export function createRestorer(rows, { questions, isExact }) {
-  const [logYears, spellingFor] = [once(() => yearsOf(rows)), once(askSpelling)];
+  const logDates = once(() => [...new Set(rows.map(({ date }) => date))].map(readDate));
+  const logYears = once(
+    () => new Set(logDates().map((date) => Number(date?.parts[date.order === 'ymd' ? 0 : 2]) % 100)),
+  );
+  const spellingFor = once(askSpelling);
 
   /**
-   * Two numbers get the year in which they were typed. Another year was a third number, or stood in place of the day.
+   * A spreadsheet gives "2.5" the year in which it was typed. Any other year came from a third number, as in "1.2.3",
+   * or from a large one, as in "36.5", and then the typed text cannot be told.
    * @param {NonNullable<ReturnType<typeof readDate>>} date
    */
   function dayAndMonthOf(date) {
@@ -68,7 +64,7 @@ export function createRestorer(rows, { questions, isExact }) {
   return (field, cell, fit) => {
     const [text, asWritten] = [plainText(cell), fit(cell)];
     const isGrind = field === FIELD.grindSetting;
-    /** A row keeps the id that it had while the cell was misread. @param {Fitted} fitted */
+    /** Release 1.0.0 did not restore such cells, and the row must keep the id that it got then. @param {Fitted} fitted */
     const withSameId = (fitted) => ({ ...fitted, inId: isGrind ? cell : '' });
     /** @param {string} typed */
     function restored(typed) {

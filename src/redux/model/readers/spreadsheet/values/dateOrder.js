@@ -8,9 +8,6 @@ import { LEAP_YEAR, toDay } from '@/redux/model/readers/spreadsheet/notation/dat
 /** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Order, WrittenDate } from '@/redux/model/readers/spreadsheet/notation/dates' */
 
-/** @param {Order} order */
-const labelOf = (order) => ({ dmy: t`Day first`, mdy: t`Month first`, ymd: t`Year first` })[order];
-
 /**
  * Whether "26-11-14" can begin with its year. With slashes or points that is rare, so there it must
  * show: the first number has fewer different values than the last.
@@ -47,15 +44,11 @@ export function askDateOrder(written, { questions, notices }, isDayFirstInDoubt)
   // the dates of an earlier import change.
   const isClear = isDotted || (possible.length === 1 && !(hasPoints && possible[0] === 'mdy'));
   const { parts, separator } = dates[example];
-  const options = orders.map((order, index) => {
-    const day = days[example][index];
-    const written = parts.join(separator);
+  const [text, labels] = [parts.join(separator), [t`Day first`, t`Month first`, t`Year first`]];
+  const options = days[example].map((day, index) => {
     const meaning = day && formatDay(day).slice(0, parts.length === 2 ? -5 : undefined);
-    return {
-      value: order,
-      label: labelOf(order),
-      detail: meaning ? t`${written} is ${meaning}` : t`${written} is no date`,
-    };
+    const detail = meaning ? t`${{ written: text }} is ${meaning}` : t`${{ written: text }} is no date`;
+    return { value: orders[index], label: labels[index], detail };
   });
   const prompt = t`Does the day or the month come first in the dates?`;
   const answer = questions.ask({ id: 'date-order', prompt, kind: 'one', options }, isClear ? possible[0] : null);

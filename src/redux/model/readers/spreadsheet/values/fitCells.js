@@ -14,7 +14,7 @@ import {
   withoutAsides,
 } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { FIELD, MEASURES, RATINGS } from '@/redux/model/records/fields';
-import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
+import { filterWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { onceForEach } from '@/redux/model/values/onceForEach';
 import { createRestorer } from './convertedCells';
 import { fitCell } from './fitters';
@@ -41,22 +41,22 @@ const ROUNDING = 0.051;
  * @param {Pause} pause
  */
 async function askScales(rows, { matches, isExact, questions }, pause) {
-  const cellsBy = new Map(RATINGS.filter(({ key }) => matches[key]).map(({ key }) => [key, new Set()]));
-  await eachWithPauses(rows, pause, (row) => cellsBy.forEach((cells, key) => cells.add(cellOf(row, key))));
-  const rated = RATINGS.flatMap((field) => {
-    const [column, cells] = [matches[field.key], cellsBy.get(field.key)];
-    if (!column || !cells) return [];
-    const ratings = [...cells].map((cell) => readRating(withoutAsides(cell) || cell)).filter(({ value }) => value > 0);
+  const rated = [];
+  for (const field of isExact ? [] : RATINGS) {
+    const column = matches[field.key];
+    if (!column) continue;
+    const cells = uniq(await mapWithPauses(rows, pause, (row) => cellOf(row, field.key)));
+    const ratings = cells.map((cell) => readRating(withoutAsides(cell) || cell)).filter(({ value }) => value > 0);
     const highest = ratings.reduce((most, { value, scale }) => (scale ? most : Math.max(most, value)), 0);
     const areFractions = highest <= 1 && ratings.some(({ value, scale }) => !scale && value < 1);
     const showsAnother =
       (column.scale ?? highest) > OUR_SCALE || ratings.some(({ scale }) => scale && scale !== OUR_SCALE);
-    return { field, column, highest, areFractions, showsAnother };
-  });
+    rated.push({ field, column, highest, areFractions, showsAnother });
+  }
   const plainScale = rated.some(({ showsAnother }) => showsAnother) ? null : OUR_SCALE;
   /** @type {Record<string, number | null>} */
   const scales = {};
-  for (const { field, column, highest, areFractions } of rated.filter((rating) => rating.highest > 0 && !isExact)) {
+  for (const { field, column, highest, areFractions } of rated.filter((rating) => rating.highest > 0)) {
     const question = { id: `scale:${field.key}`, label: shortened(column.label, 60), highest };
     scales[field.key] = askScale(question, areFractions ? null : (column.scale ?? plainScale), questions);
   }
@@ -122,11 +122,8 @@ async function createLayoutFitter(rows, layout, pause) {
     const column = matches[field.key];
     if (!column) return [];
     const fit = (/** @type {string} */ cell) => fitCell(field, cell, { ...column, scale: scales[field.key] }, isExact);
-    return {
-      field,
-      column,
-      fit: onceForEach((/** @type {string} */ cell) => (cell === '' ? BLANK : restore(field, cell, fit))),
-    };
+    const fitOnce = onceForEach((/** @type {string} */ cell) => (cell === '' ? BLANK : restore(field, cell, fit)));
+    return { field, column, fitOnce };
   });
   const usesRatio = takesYieldFromRatio(rows, layout);
   const derived = isExact ? [] : DERIVED_MEASURES.filter(({ key }) => matches[key]);
@@ -134,8 +131,8 @@ async function createLayoutFitter(rows, layout, pause) {
   return (row) => {
     /** @type {Values} */
     const values = {};
-    for (const { field, column, fit } of fitters) {
-      values[field.key] = fit(field === FIELD.grindSetting ? textOf(row, column) : cellOf(row, field.key));
+    for (const { field, column, fitOnce } of fitters) {
+      values[field.key] = fitOnce(field === FIELD.grindSetting ? textOf(row, column) : cellOf(row, field.key));
     }
     for (const field of derived) {
       const cell = cellOf(row, field.key);

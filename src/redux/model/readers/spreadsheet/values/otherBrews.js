@@ -17,13 +17,9 @@ import { onceForEach } from '@/redux/model/values/onceForEach';
 import { cellOf } from './rows';
 
 /** @import { BrewFigures } from '@/redux/model/readers/foreign/methods' */
-/** @import { Settled } from '@/redux/model/readers/spreadsheet/columns/columnQuestions' */
 /** @import { Asking, LogRow } from './rows' */
 
-/**
- * The column that names the method. People who have none write "V60" under Machine.
- * @param {Settled} layout
- */
+/** People who have no column for the method write "V60" under Machine. @param {LogRow['layout']} layout */
 const methodKeyOf = ({ matches: { method, machineName } }) =>
   method ? 'method' : machineName?.samples.some(namesOtherMethod) ? 'machineName' : null;
 

@@ -4,7 +4,7 @@ import compact from 'lodash/compact';
 import omit from 'lodash/omit';
 import uniq from 'lodash/uniq';
 
-import { isDitto, isDittoMark, pointsDown } from '@/redux/model/readers/spreadsheet/notation/dittos';
+import { DITTO_MARK, DOWN_ARROW, isDitto } from '@/redux/model/readers/spreadsheet/notation/dittos';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { onceForEach } from '@/redux/model/values/onceForEach';
 import { cellOf } from './rows';
@@ -26,10 +26,10 @@ function setCell(row, index, value) {
  */
 function dittoTestsOf({ matches, noteColumns }) {
   const fields = Object.values(omit(matches, 'pulledAt', 'beanName', 'notes'));
-  return compact(uniq([...fields, matches.notes, ...noteColumns])).map((column) => ({
-    index: column.index,
-    repeats: fields.includes(column) && !column.samples.some(pointsDown) ? isDitto : isDittoMark,
-  }));
+  return compact(uniq([...fields, matches.notes, ...noteColumns])).map((column) => {
+    const takesWords = fields.includes(column) && !column.samples.some((cell) => DOWN_ARROW.test(cell));
+    return { index: column.index, takesWords };
+  });
 }
 
 /**
@@ -48,9 +48,10 @@ export async function repeatCells(rows, { notices, pause }) {
       [row.date, row.bean] = [cellOf(row, 'pulledAt'), cellOf(row, 'beanName')];
     }
     const { cells } = row;
-    for (const { index, repeats } of testsOf(row.layout)) {
+    for (const { index, takesWords } of testsOf(row.layout)) {
       const cell = row.cells[index]?.trim();
-      if (cell && above[index] && repeats(cell)) setCell(row, index, above[index]);
+      if (cell && above[index] && (takesWords ? isDitto(cell) : DITTO_MARK.test(cell)))
+        setCell(row, index, above[index]);
       else if (cell) above[index] = cell;
     }
     if (row.cells !== cells) notices.count('rows', t`A ditto mark is read as the value above it.`);

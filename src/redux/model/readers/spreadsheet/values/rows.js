@@ -1,6 +1,5 @@
 // The fourth stage works out what each row says. Its first step sorts the rows into shots, text and broken rows.
 import { t } from '@lingui/core/macro';
-import without from 'lodash/without';
 
 import { unescapeFormula } from '@/redux/model/formats/csvFormat';
 import { cellIn, writtenIn } from '@/redux/model/readers/spreadsheet/columns/columns';
@@ -31,7 +30,8 @@ import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
  * @property {Sheet} sheet
  * @property {Settled} layout
  * @property {boolean} isApart An empty row, a header or the sheet's top is before it.
- * @property {keyof LEFT_OUT | 'shot'} role
+ * @property {'shot' | 'above' | 'heading' | 'remark' | 'unused' | 'total' | 'otherBrew'} role Text is "above" a table or a
+ *   "heading" between its rows. A "remark" follows the columns but has only words. An "unused" row has no result yet.
  * @property {string} date As written. Later steps fill in what a row takes from above.
  * @property {string} bean
  * @property {Record<string, string>} [details] Of the bean, from lines such as "Roaster: Quay".
@@ -41,22 +41,6 @@ import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 
 /** @typedef {{ questions: Questions, notices: Notices, pause: Pause }} Asking What every step needs to talk to the user. */
 
-const noValues = () => t`Left out, because it holds no values of a shot.`;
-
-/** The roles of rows that are no shots, each with what the preview says of them. */
-const LEFT_OUT = {
-  /** Text outside a table. */
-  above: noValues,
-  /** Text between a table's rows. */
-  heading: noValues,
-  /** It follows the columns, but has only words, such as "cleaned the grinder". */
-  remark: noValues,
-  /** It was filled in ahead, and has no result yet. */
-  unused: noValues,
-  total: () => t`Left out as a total, an average or a target.`,
-  otherBrew: () => t`Left out, because the preparation is not espresso.`,
-};
-
 /** Whether a row can give its date, its bean or its words to the rows below it. @param {LogRow} row */
 export const isText = ({ role }) => role === 'above' || role === 'heading' || role === 'remark';
 
@@ -65,21 +49,15 @@ export function countLeftOut(rows, { notices }) {
   for (const { role, date, bean, details, cells } of rows) {
     const isUsed =
       (date || bean || details) && (role === 'above' || (role === 'heading' && filledCells(cells).length === 1));
-    if (role !== 'shot' && !isUsed) notices.count(role === 'otherBrew' ? 'brews' : 'rows', LEFT_OUT[role]());
+    if (role === 'otherBrew') notices.count('brews', t`Left out, because the preparation is not espresso.`);
+    else if (role === 'total') notices.count('rows', t`Left out as a total, an average or a target.`);
+    else if (role !== 'shot' && !isUsed) notices.count('rows', t`Left out, because it holds no values of a shot.`);
   }
 }
 
-/** A row with nothing but the other columns, such as a ratio that a formula fills in, is no shot. */
-const SHOT_KEYS = without(
-  TARGET_KEYS,
-  'pulledAt',
-  'clock',
-  'beanName',
-  'method',
-  'ratio',
-  'extraction',
-  'isPersonalBest',
-);
+/** A row that has only these, such as a ratio that a formula fills in, is no shot. */
+const WEAK_KEYS = ['pulledAt', 'clock', 'beanName', 'method', 'ratio', 'extraction', 'isPersonalBest'];
+const SHOT_KEYS = TARGET_KEYS.filter((key) => !WEAK_KEYS.includes(key));
 
 /** @param {LogRow} row @param {string} key */
 export const cellOf = ({ cells, layout }, key) => cellIn(cells, layout.matches[key]);

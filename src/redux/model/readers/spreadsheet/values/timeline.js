@@ -4,14 +4,14 @@ import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 
 import { readClock, readDate, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
-import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { onceForEach } from '@/redux/model/values/onceForEach';
 import { fromWallClock } from '@/redux/model/values/time';
 import { askDateOrder, askSwappedDates } from './dateOrder';
 import { cellOf, nameOf } from './rows';
 import { toDays, toRoastDay } from './years';
 
-/** @import { Clock, WrittenDate } from '@/redux/model/readers/spreadsheet/notation/dates' */
+/** @import { Clock } from '@/redux/model/readers/spreadsheet/notation/dates' */
 /** @import { Moment } from '@/redux/model/values/time' */
 /** @import { Asking, LogRow } from './rows' */
 
@@ -64,12 +64,9 @@ export const lacksDate = ({ date, layout }) => !date && !layout.matches.pulledAt
 export async function dateRows(allRows, asking) {
   const { questions, pause } = asking;
   const rows = allRows.filter(({ role }) => role === 'shot' || role === 'otherBrew');
-  const roastDateIn = onceForEach(readDate);
-  /** @type {{ row: LogRow, date: WrittenDate | null, roasted: WrittenDate | null }[]} */
-  const written = [];
-  await eachWithPauses(rows, pause, (row, index) => {
-    const date = row.date === rows[index - 1]?.date ? written[index - 1].date : readDate(row.date);
-    written.push({ row, date, roasted: roastDateIn(nameOf(row, 'roastDate')) });
+  const dateIn = onceForEach(readDate);
+  const written = await mapWithPauses(rows, pause, (row) => {
+    return { row, date: dateIn(row.date), roasted: dateIn(nameOf(row, 'roastDate')) };
   });
 
   const dates = [...written.map(({ date }) => date), ...uniq(written.map(({ roasted }) => roasted))];
