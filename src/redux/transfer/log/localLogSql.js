@@ -48,7 +48,11 @@ export async function selectLocalLog(sql, pace) {
   const merges = deletions.filter(({ intoId }) => intoId);
   const follow = createFollower(merges, (kind, id) => library[/** @type {'beans'} */ (kind)]?.has(id));
   /** @type {LocalLog['records']} */
-  const records = async (entity, ids) => byId(await inPages(entity, ids, (page) => selectSome(sql, entity, page)));
+  async function records(entity, ids) {
+    const inMemory = /** @type {Map<string, any> | undefined} */ (library[/** @type {'beans'} */ (entity)]);
+    if (inMemory) return byId(ids.flatMap((id) => inMemory.get(id) ?? []));
+    return byId(await inPages(entity, ids, (page) => selectSome(sql, entity, page)));
+  }
   /**
    * An entry that names a merged item is read as naming its target, as the file's rows are.
    * @param {string} clauses

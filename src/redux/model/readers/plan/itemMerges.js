@@ -1,61 +1,27 @@
 // "Merge into…" on one device is made on the other too: in the file's records, and in the local ones.
-import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 
-import { nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
 import { decide, rankOf } from '@/redux/model/records/deletions';
 import { isSameVersion, withConsequences } from '@/redux/model/records/edits';
-import { contentKeys } from '@/redux/model/records/fields';
 import { timesOf } from '@/redux/model/records/fieldTimes';
 import { withGains, withLaterEdits } from '@/redux/model/records/gains';
-import { KINDS, REFERENCES } from '@/redux/model/records/kinds';
+import { REFERENCES } from '@/redux/model/records/kinds';
 import { createFollower, keyOfItem, withItemsOf } from '@/redux/model/records/merges';
-import { joinNotes } from '@/redux/model/records/noteEdits';
 import { LIBRARY_KINDS } from '@/redux/model/records/records';
-import { makeOffer } from './versions';
+import { offerJoins } from './offerJoins';
 
 /** @import { Answers } from '@/redux/model/readers/reading' */
 /** @import { Deletion } from '@/redux/model/records/deletions' */
 /** @import { Entity } from '@/redux/model/records/records' */
 /** @import { Arrival } from './inLocalIds' */
 /** @import { LocalLog } from './localLog' */
-/** @import { Offer, Step, Values } from './versions' */
-
-/**
- * Offers to join each item that is new here with a local one that the other device has never had, and that looks the same.
- * @param {Map<string, Values>} inFile By `keyOfItem`.
- * @param {Map<string, Deletion>} theirDeletions
- * @param {LocalLog} local
- * @param {Answers} answers
- * @returns {{ entity: Entity, record: any, offer: Offer }[]}
- */
-const offerJoins = (inFile, theirDeletions, local, answers) =>
-  LIBRARY_KINDS.flatMap((entity) => {
-    /** @param {Values} item */
-    const lookOf = (item) => JSON.stringify(KINDS[entity].sameIf?.map((key) => nameKey(`${item[key] ?? ''}`)));
-    const onlyHere = new Map();
-    for (const [id, item] of local.library[entity]) {
-      const key = keyOfItem({ entity, id });
-      if (!inFile.has(key) && !theirDeletions.has(key)) onlyHere.set(lookOf(item), item);
-    }
-    return [...inFile].flatMap(([key, record]) => {
-      const isNew = key === keyOfItem({ entity, id: record.id }) && !local.library[entity].has(record.id);
-      const twin = isNew && !local.deletions.has(key) && onlyHere.get(lookOf(record));
-      if (!twin || !joinNotes(twin.notes, record.notes).fit) return [];
-      const values = pick(record, contentKeys(entity));
-      const offer = makeOffer(
-        { id: `${key} twin`, topic: 'twin', local: twin, values, choices: ['both', 'join'], usual: 'both' },
-        answers,
-      );
-      return { entity, record, offer };
-    });
-  });
+/** @import { Step, Values } from './versions' */
 
 /**
  * @param {Record<Entity, Arrival[]>} arrivals
  * @param {Deletion[]} deletions The file's.
  * @param {LocalLog} local
- * @param {Answers | null} answers null when nobody is asked.
+ * @param {Answers} answers
  */
 export function findItemMerges(arrivals, deletions, local, answers) {
   const inFile = new Map(
@@ -64,10 +30,13 @@ export function findItemMerges(arrivals, deletions, local, answers) {
     ),
   );
   const theirs = new Map(deletions.map((deletion) => [keyOfItem(deletion), deletion]));
-  /** @param {{ entity: Entity, id: string }} item */
-  const isHere = ({ entity, id }) => local.library[/** @type {'beans'} */ (entity)]?.has(id);
+  /** An item as this log has it, and as the file has it. @param {{ entity: Entity, id: string }} item @returns {any[]} */
+  const versionsOf = (item) => [
+    local.library[/** @type {'beans'} */ (item.entity)]?.get(item.id),
+    inFile.get(keyOfItem(item)),
+  ];
 
-  const joins = answers ? offerJoins(inFile, theirs, local, answers) : [];
+  const joins = offerJoins(inFile, theirs, local, answers);
   /** The decisions that this import makes. */
   const decided = joins
     .filter(({ offer }) => offer.choice === 'join')
@@ -77,8 +46,8 @@ export function findItemMerges(arrivals, deletions, local, answers) {
   const joined = new Set(decided);
   // A marker counts if it is the latest for its item, and the log that has it no longer has the item.
   const carriedOut = [
-    ...[...local.deletions.values()].filter((merge) => merge.intoId && !isHere(merge)),
-    ...deletions.filter((merge) => merge.intoId && !inFile.has(keyOfItem(merge))),
+    ...[...local.deletions.values()].filter((merge) => merge.intoId && !versionsOf(merge)[0]),
+    ...deletions.filter((merge) => merge.intoId && !versionsOf(merge)[1]),
   ].filter((merge) => [local.deletions, theirs].every((log) => rankOf(log.get(keyOfItem(merge))) <= rankOf(merge)));
 
   /** @type {Map<string, Deletion>} */
@@ -94,30 +63,55 @@ export function findItemMerges(arrivals, deletions, local, answers) {
   }
   /** @param {Entity} entity @param {string} first */
   const lastThere = (entity, first) =>
-    chainFrom(entity, first).findLast((id) => isHere({ entity, id }) || inFile.has(keyOfItem({ entity, id })));
+    chainFrom(entity, first).findLast((id) => versionsOf({ entity, id }).some(Boolean));
   const follow = createFollower([...merges.values()], (entity, id) => lastThere(entity, id) === id);
+
+  /** Each version of a target, with what was typed into the item that is merged into it. @type {Map<Values, any>} */
+  const withSources = new Map();
+  const moves = [...merges.values()].flatMap((merge) => {
+    const { entity, id, decidedAt, fieldTimes = { base: decidedAt, changed: {} } } = merge;
+    const intoId = follow(entity, id);
+    if (intoId === id) return [];
+    const [sources, targets] = [id, intoId].map((each) => versionsOf({ entity, id: each }));
+    const hasGains = !joined.has(merge) && (targets[0] || theirs.has(keyOfItem(merge)));
+    const [isWholeHere] = sources.map((source, side) => {
+      const version = targets[side] ?? targets[1 - side];
+      const before = withSources.get(version) ?? version;
+      const { target, isWhole } =
+        source && hasGains
+          ? withLaterEdits(entity, source, before, fieldTimes)
+          : { target: source ? withGains(entity, source, before) : before, isWhole: true };
+      withSources.set(version, target);
+      return isWhole;
+    });
+    // An item whose note has no room in the target stays, without its shots.
+    return {
+      entity,
+      id,
+      source: sources[0],
+      target: targets[0],
+      stays: !isWholeHere,
+      into: targets.find(Boolean).name,
+    };
+  });
 
   return {
     decided,
     joins,
     follow,
-    /** Each merge whose target is here or in the file. It `hasGains` when that target has the source's details already. */
-    moves: [...merges.values()].flatMap((merge) => {
-      const { entity, id } = merge;
-      const intoId = follow(entity, id);
-      const hasGains = !joined.has(merge) && (isHere({ entity, id: intoId }) || theirs.has(keyOfItem(merge)));
-      return intoId === id ? [] : { ...merge, intoId, hasGains };
-    }),
-    /** The record, naming the items that took the place of its own. @param {any} record @returns {Values} */
+    moves,
+    /** A record of this log or of the file, as the merges leave it. @param {any} record @returns {Values} */
     afterMerges(record) {
-      const moved = merges.size > 0 ? withItemsOf(record, follow) : record;
-      return moved === record ? record : withConsequences(record, moved);
+      if (moves.length === 0) return record;
+      const gained = withSources.get(record) ?? record;
+      const moved = withItemsOf(gained, follow);
+      return moved === gained ? gained : withConsequences(gained, moved);
     },
   };
 }
 
 /**
- * Takes each merged item out, gives its target what was typed into it, and moves the local records that name it.
+ * Takes each merged item out, and adds the steps of the local records that the merges change but the file lacks.
  * @param {Step[]} steps Changed in place.
  * @param {ReturnType<typeof findItemMerges>} itemMerges
  * @param {LocalLog} local
@@ -126,40 +120,27 @@ export function findItemMerges(arrivals, deletions, local, answers) {
 export async function planItemMerges(steps, { joins, moves, afterMerges }, local) {
   if (joins.length + moves.length === 0) return [];
   const byKey = new Map(steps.map((step) => [keyOfItem({ entity: step.entity, id: step.record.id }), step]));
-  /** Its step, which is added if the file does not have the record. @param {Entity} entity @param {Values} before */
-  function stepOf(entity, before) {
+  /** @param {Entity} entity @param {Values} before */
+  function include(entity, before) {
     const key = keyOfItem({ entity, id: before.id });
     const step = byKey.get(key) ?? { entity, record: before, isLocalOnly: true };
+    if (step.before) return;
     if (!byKey.has(key)) steps.push(step);
-    byKey.set(key, step);
-    return Object.assign(step, { before });
-  }
-  /** @param {Entity} entity @param {string} id */
-  async function itemStep(entity, id) {
-    const before = (await local.records(entity, [id])).get(id);
-    return before ? stepOf(entity, before) : byKey.get(keyOfItem({ entity, id }));
+    const after = afterMerges(before);
+    byKey.set(key, Object.assign(step, { before, after: isSameVersion(after, before) ? undefined : after }));
   }
 
-  for (const { entity, record, offer } of joins) Object.assign((await itemStep(entity, record.id)) ?? {}, { offer });
+  for (const { entity, record, offer } of joins)
+    Object.assign(byKey.get(keyOfItem({ entity, id: record.id })) ?? {}, { offer });
   for (const reference of REFERENCES) {
     const ids = moves.filter(({ entity }) => entity === reference.to).map(({ id }) => id);
-    for (const before of await local.referrers(reference, ids))
-      stepOf(reference.from, before).after ??= afterMerges(before);
+    for (const before of await local.referrers(reference, ids)) include(reference.from, before);
   }
-  const mergedHere = [];
-  for (const { entity, id, intoId, hasGains, fieldTimes, decidedAt } of moves) {
-    const from = await itemStep(entity, id);
-    const into = from && (await itemStep(entity, intoId));
-    if (!from || !into) continue;
-    const [source, target] = /** @type {any[]} */ ([from, into].map(({ before, after }) => after ?? before));
-    const gained = hasGains
-      ? withLaterEdits(entity, source, target, fieldTimes ?? { base: decidedAt, changed: {} })
-      : { target: withGains(entity, source, target), isWhole: true };
-    if (!isSameVersion(gained.target, target)) into.after = gained.target;
-    // An item whose note has no room in the target stays, without its shots.
-    if (!gained.isWhole && from.before) continue;
-    Object.assign(from, { after: undefined, offers: [], isGone: true, isRemoved: Boolean(from.before) });
-    if (from.before) mergedHere.push({ name: source.name, into: target.name });
-  }
-  return mergedHere;
+  return moves.flatMap(({ entity, id, source, target, stays, into }) => {
+    for (const item of [source, target].filter(Boolean)) include(entity, item);
+    const step = byKey.get(keyOfItem({ entity, id }));
+    if (!step || stays) return [];
+    Object.assign(step, { after: undefined, offers: [], isGone: true, isRemoved: Boolean(source) });
+    return source ? { name: source.name, into } : [];
+  });
 }

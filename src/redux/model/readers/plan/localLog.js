@@ -16,7 +16,7 @@ import { byEntity } from '@/redux/model/records/counts';
  * @property {ItemIdOf} follow To the item that took the place of one that was merged away.
  * @property {Shot[]} bests
  * @property {(entity: Entity, ids: string[]) => Promise<Map<string, string>>} updateTimes Of those that exist.
- * @property {<E extends Entity>(entity: E, ids: string[]) => Promise<Map<string, Records[E]>>} records
+ * @property {<E extends Entity>(entity: E, ids: string[]) => Promise<Map<string, Records[E]>>} records Those in `library` are the same objects.
  * @property {(reference: (typeof REFERENCES)[number], ids: string[]) => Promise<Values[]>} referrers The records that name one of these.
  * @property {(span: Span) => Promise<string[]>} shotsWithoutEntry The ids of those from rows that have no import entry.
  * @property {(kind: LibraryKind) => Promise<Record<string, { shots: number } | undefined>>} usage By the item's id.

@@ -1,7 +1,6 @@
 // Merges a backup's records by id, and each record field by field.
 import { rankOf } from '@/redux/model/records/deletions';
 import { isSameVersion } from '@/redux/model/records/edits';
-import { mergeVersions } from '@/redux/model/records/mergeVersions';
 import { keyOfItem } from '@/redux/model/records/merges';
 import { ENTITIES, isLibraryKind } from '@/redux/model/records/records';
 import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
@@ -50,7 +49,7 @@ async function findStored(entity, arrivals, local, pause) {
  */
 export async function mergeBackup(checked, local, pause, answers) {
   const { arrivals, importEntries, deletions } = await inLocalIds({ checked, local, pause, answers });
-  const itemMerges = findItemMerges(arrivals, deletions, local, checked.hasLocalIds ? null : answers);
+  const itemMerges = findItemMerges(arrivals, deletions, local, answers);
   const { afterMerges } = itemMerges;
 
   /** @type {Step[]} */
@@ -71,9 +70,7 @@ export async function mergeBackup(checked, local, pause, answers) {
         : [afterMerges(before), record];
       const { merged, offers } = isSameVersion(ours, theirs)
         ? { merged: ours, offers: [] }
-        : checked.hasLocalIds
-          ? { ...mergeVersions(entity, /** @type {any} */ (ours), theirs), offers: [] }
-          : mergeWithOffers(entity, ours, theirs, { original, wereMadeApart, answers });
+        : mergeWithOffers(entity, ours, theirs, { original, wereMadeApart, answers });
       Object.assign(step, { offers, after: isSameVersion(merged, before) ? undefined : merged });
     });
   }

@@ -68,11 +68,10 @@ export async function planImport(checked, local, pause, answers = {}) {
   const addsAgain = answers[ADD_AGAIN] === 'yes';
   const merged = await MERGES[source](checked, local, pause, answers);
   const { steps, rejected, deletions = [], follow = (_, id) => id, mergedItems = [], leftRows = 0, ...rest } = merged;
-  const asked = hasLocalIds ? null : answers;
   const undone = await keepDeletedAway(steps, deletions, local, addsAgain);
   const { sound, dangling } = await checkReferences(steps, originals, local, pause);
-  await offerDeletions(sound, deletions, local, asked);
-  const bests = planBests(sound, local.bests, { follow, hasTimes: isBackup, answers: asked });
+  await offerDeletions(sound, deletions, local, answers);
+  const bests = planBests(sound, local.bests, { follow, hasTimes: isBackup && !hasLocalIds, answers });
   await pause(1, 1);
   const unfit = await withItemIds(dangling, isBackup, pause, rejected);
   const { corrected, discarded } = await findSettled(unfit, isBackup, local);

@@ -21,7 +21,7 @@ const resultOf = ({ before, after, isRemoved }) => (isRemoved ? undefined : (aft
  * @param {object} context
  * @param {ItemIdOf} context.follow To the bean that one is merged into.
  * @param {boolean} context.hasTimes The file is a backup, so each step has the later of the two marks already.
- * @param {Answers | null} context.answers null when the file is a copy of this log, whose later marks hold unasked.
+ * @param {Answers} context.answers
  * @returns {{ released: Values[], conflicts: BestConflict[] }}
  *   `released` are the local bests that lose their mark or their bean, unmarked. Writing them first frees their beans.
  */
@@ -61,9 +61,8 @@ export function planBests(steps, localBests, { follow, hasTimes, answers }) {
     const others = (claims[beanId] ?? []).filter((step) => step !== claim && step !== holder);
     conflicts.push(...others.map(() => /** @type {const} */ ({ beanId, keeps: holder ? 'local' : 'file' })));
     if (!holder) return claim && (!hasTimes || resultOf(claim)[BEST]) ? claim : undefined;
-    const wasUnmarked = !resultOf(holder)[BEST];
-    if (!claim || claim === holder) return wasUnmarked ? undefined : holder;
-    if (!answers && wasUnmarked) return claim;
+    // The other device may have removed the mark later than it was given here.
+    if (!claim || claim === holder) return resultOf(holder)[BEST] ? holder : undefined;
 
     const markedAt = editTimeOf(/** @type {any} */ (claim.record), BEST) ?? claim.record.createdAt;
     if (claim.before && hasTurnedDown(/** @type {any} */ (claim.before), BEST, markedAt)) return holder;
@@ -76,7 +75,7 @@ export function planBests(steps, localBests, { follow, hasTimes, answers }) {
         choices: ['local', 'file'],
         usual: 'local',
       },
-      answers ?? {},
+      answers,
     );
     claim.offers = [...(claim.offers ?? []), offer];
     if (offer.choice === 'file') {
@@ -84,7 +83,7 @@ export function planBests(steps, localBests, { follow, hasTimes, answers }) {
       return claim;
     }
     conflicts.push({ beanId, keeps: 'local' });
-    if (hasTimes && answers) claim.after = withTurnedDown(resultOf(claim), BEST, markedAt);
+    if (hasTimes) claim.after = withTurnedDown(resultOf(claim), BEST, markedAt);
     return holder;
   }
   const winners = new Set(Object.keys({ ...holders, ...claims }).map(settle));

@@ -65,7 +65,7 @@ export async function keepDeletedAway(steps, decisions, local, addsAgain) {
  * @param {Step[]} steps Changed in place.
  * @param {Deletion[]} decisions Those of the file that are later than this log's.
  * @param {LocalLog} local
- * @param {Answers | null} answers null when the file is a copy of this log, whose deletions hold unasked.
+ * @param {Answers} answers
  */
 export async function offerDeletions(steps, decisions, local, answers) {
   if (decisions.length === 0) return;
@@ -85,7 +85,7 @@ export async function offerDeletions(steps, decisions, local, answers) {
     const id = `${keyOf(step)} deleted`;
     step.offer = makeOffer(
       { id, topic: 'deleted', local: step.record, values: {}, choices: ['local', 'delete'], usual: 'local' },
-      answers ?? { [id]: 'delete' },
+      answers,
     );
     if (!byKey.has(keyOf(step))) steps.push(step);
   }

@@ -22,7 +22,7 @@ import { withItemIds } from './planQuarantine';
  * @property {Rejected[]} rejected
  * @property {ImportEntry[]} importEntries Those that a backup brings.
  * @property {NonNullable<Reading['deletions']>} deletions
- * @property {boolean} [hasLocalIds] The records come from this very log, so its deletions and later marks hold unasked.
+ * @property {boolean} [hasLocalIds] The records come from this log's quarantine, and have its ids already.
  * @property {NonNullable<Reading['matched']>} matched
  * @property {Reading['table']} table
  * @property {boolean} hasDates False when the user gave one day for all rows.
