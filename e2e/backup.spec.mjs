@@ -114,3 +114,18 @@ test('a photo is refused, and a cut-off backup can be kept in quarantine', async
   await expect(app.text('Nothing in quarantine')).toBeVisible();
   await expect(app.text('No snapshots yet')).toBeVisible();
 });
+
+test('Replace takes the language of the backup, and says so in that language', async ({ app, page }) => {
+  await page.goto('/import');
+  await chooseFile(
+    app,
+    editedBackup((data) => (data.preferences.language = 'de')),
+  );
+  await app.tap('Replace');
+  await app.confirm('Confirm');
+  app.inLanguage('de');
+  await expect(app.text('Import complete. The app now uses the backup’s language.')).toBeVisible();
+  await page.goto('/export');
+  const { text } = await exportAs(app, app.say('JSON backup'));
+  expect(JSON.parse(text).data.preferences.language).toBe('de');
+});

@@ -1,10 +1,13 @@
 // One connection and one queue. expo-sqlite's own transactions let overlapping calls leave rows behind.
-import { isLogDamaged, isLogUnreadable, mayBeDiskFull, problemOf, UserError } from '@/redux/model/problems/errors';
+import { isLogDamaged, isLogUnreadable, mayBeDiskFull, UserError } from '@/redux/model/problems/errors';
 import { oneAtATime } from '@/redux/model/values/oneAtATime';
-import { wait } from '@/redux/model/values/wait';
+import { copyToMemory, fillBlank, SETTINGS, withRetries } from './opening';
 import { salvageWhole } from './salvage';
 import { LATEST_VERSION, migrate, selectWriteCount } from './schema';
+import { transaction } from './transaction';
 import { watchWrites } from './uncopiedRows';
+
+export { transaction };
 
 /** @import { LogFiles } from './logFiles' */
 /** @typedef {(string | number | null)[]} Params */
@@ -26,71 +29,6 @@ import { watchWrites } from './uncopiedRows';
  */
 
 /** @typedef {ReturnType<typeof createDatabase>} Database */
-
-/** The waits before each new try at opening: a page that was just closed lets go of the files within them. */
-const RETRY_MS = [200, 600, 1500];
-
-// Large pages mean fewer reads on the web, where each one is a slow call. The cache holds what a search of 100,000 shots reads.
-const SETTINGS =
-  'PRAGMA page_size = 16384; PRAGMA cache_size = -16384; PRAGMA temp_store = MEMORY; PRAGMA cell_size_check = ON';
-
-/**
- * Runs a job whole or not at all.
- * @template T
- * @param {Sql} sql
- * @param {() => Promise<T>} job
- */
-export async function transaction(sql, job) {
-  await sql.exec('BEGIN IMMEDIATE');
-  try {
-    const result = await job();
-    await sql.exec('COMMIT');
-    return result;
-  } catch (error) {
-    // After "disk full" SQLite has rolled back by itself, and ROLLBACK throws: the first error is the cause.
-    await sql.exec('ROLLBACK').catch(() => {});
-    throw error;
-  }
-}
-
-/**
- * Fills a blank database in one transaction.
- * @template T
- * @param {Sql} blank
- * @param {() => Promise<T>} fill It makes the tables too. Foreign keys are off.
- */
-async function fillBlank(blank, fill) {
-  await blank.exec(`${SETTINGS}; PRAGMA foreign_keys = OFF`);
-  const result = await transaction(blank, fill);
-  await blank.exec('PRAGMA foreign_keys = ON');
-  return result;
-}
-
-/**
- * A read-only copy of a log in memory, at the latest version.
- * @param {LogFiles} files
- * @param {Sql} log
- */
-async function copyToMemory(files, log) {
-  const copy = await files.openInMemory();
-  await fillBlank(copy, () => salvageWhole(log, copy));
-  await log.exec('PRAGMA writable_schema = OFF');
-  await copy.exec('PRAGMA query_only = ON');
-  return copy;
-}
-
-/**
- * @param {() => Promise<Sql>} open
- * @returns {Promise<Sql>}
- */
-const withRetries = (open, waits = RETRY_MS) =>
-  open().catch(async (error) => {
-    if (error instanceof UserError) throw error;
-    if (isLogDamaged(error) || waits.length === 0)
-      throw new UserError({ code: 'logUnopened', cause: problemOf(error) });
-    await wait(waits[0]);
-    return withRetries(open, waits.slice(1));
-  });
 
 /**
  * Starts to open the database at once. If that fails, the jobs that wait fail with the cause, and the next tries again.
@@ -180,6 +118,7 @@ export function createDatabase(files) {
 
   /**
    * Runs a job with the connection to itself, after those before it. After a repair it runs again.
+   * The code that copies the log uses this, so that its own jobs do not start it again.
    * @template T
    * @param {(sql: Sql) => Promise<T>} job
    */
@@ -196,7 +135,7 @@ export function createDatabase(files) {
   }
 
   /**
-   * The same, and whoever watches the jobs hears of it.
+   * Queues a job like `enqueueQuietly`, and then tells the function given to `watchJobs`.
    * @type {typeof enqueueQuietly}
    */
   const enqueue = (job) => enqueueQuietly(job).finally(afterJob);
@@ -231,11 +170,11 @@ export function createDatabase(files) {
 
     isReadOnly: () => Boolean(readOnlyCopy),
 
-    /** Differs after every write of this session. */
+    /** A text that changes with every write. */
     revision: () => enqueue(revisionOf),
 
     /**
-     * For a long reading that holds up nothing: each query queues by itself, and fails once the log has been written to.
+     * For a long read that must not block other jobs. Each query queues by itself, and fails if the log has changed.
      * @param {string} revision
      * @returns {Sql}
      */

@@ -1,4 +1,5 @@
-// Which database file is the log. One that cannot be read is never overwritten: the log moves on to the next name.
+// Which database file is the log. The files are numbered by "generation". One that cannot be read is never overwritten:
+// it is set aside, and the log moves on to the next generation.
 import range from 'lodash/range';
 
 import { isLogDamaged, UserError } from '@/redux/model/problems/errors';
@@ -10,10 +11,10 @@ import { versionOf } from './schema';
 /** @typedef {ReturnType<typeof createLogFiles>} LogFiles */
 /** @typedef {Sql & { close: () => Promise<void> }} OpenFile */
 
-/** It holds a file that is named after the log's generation. A browser's key-value storage is lost in a kill. */
+/** Holds a marker: a file named after the log's generation. In a browser, a kill can lose the last key-value writes. */
 const MARKER_FOLDER = 'marker';
 
-/** Release 1.0.0 had only this. It also tells of a log when all the files are gone. */
+/** Release 1.0.0 kept the generation only here. If all files are gone, this still shows that the device had a log. */
 const GENERATION_KEY = 'databaseGeneration';
 
 /** A marker that exists from the start of an erasure to its end. The generation of the new, empty log follows it. */
@@ -101,7 +102,7 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
     return false;
   }
 
-  /** The other files that hold anything. Those after the log were filled, but a kill kept them from being marked. */
+  /** The other generations that hold anything. A later one than the log's exists if a kill came before its marker. */
   async function findOthers() {
     const { generation } = await findPlace();
     const others = [];
@@ -153,7 +154,7 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
     },
 
     /**
-     * What a job finds in each file that was set aside, newest first.
+     * Runs a job on each file that was set aside, and gives the results, newest first.
      * @template T
      * @param {(sql: Sql, generation: number) => Promise<T>} job
      */
@@ -198,7 +199,7 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
 
     async endErasing() {
       const found = await findPlace();
-      // Until the new log is marked, only this marker tells that the old one is gone on purpose.
+      // Until the new log is marked, only this marker shows that the old one was deleted on purpose.
       if (!found.isMarked) return;
       for (const name of await device.files.list(MARKER_FOLDER)) {
         if (name.startsWith(ERASING)) await device.files.remove(MARKER_FOLDER, name);

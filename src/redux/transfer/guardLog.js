@@ -44,7 +44,7 @@ export function guardLog({ dispatch, stored }, { database, device }) {
   }
 
   database.listen({
-    // Damage is repaired first. Nothing else may keep the user from the log.
+    // Damage stops the migration, so that it is repaired first. After any other failure the log opens without the copy.
     beforeMigration: (sql) =>
       loadJobs()
         .then((jobs) => dispatch(jobs.copyBeforeMigration(sql)))
@@ -106,7 +106,8 @@ export function guardLog({ dispatch, stored }, { database, device }) {
 }
 
 /**
- * The app is at rest when the store has heard nothing for a moment. The calendar's tick ends a rest once a minute.
+ * The app is "at rest" when no action was dispatched for two seconds. The calendar dispatches one each minute, so
+ * `atRest` is also called in an app that is left open.
  * @param {Store} store
  * @param {Services['database']} database
  * @param {ReturnType<typeof guardLog>} guard

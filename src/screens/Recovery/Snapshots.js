@@ -15,7 +15,7 @@ import { SnapshotRow } from './SnapshotRow';
 
 /** @param {Props & { title: string, about: string, none: string, query: { data?: Snapshot[], error?: unknown } }} props */
 function Shelf({ title, about, none, query: { data: snapshots, error }, ...props }) {
-  // Storage that fails as a whole is named once, above.
+  // If the whole storage fails, the notice at the top of the screen says so already.
   if (error && !props.canRestore) return null;
   return (
     <Section title={title}>

@@ -1,3 +1,3 @@
-// One download for both screens, or what they share would join the start-up bundle.
+// Both screens load as one chunk. Otherwise Metro would move the code that they share into the start-up bundle.
 export { QuarantineItemScreen } from './QuarantineItemScreen';
 export { RecoveryScreen } from './RecoveryScreen';

@@ -79,7 +79,7 @@ export const isAutomatic = ({ reason }) => reason === 'at_rest' || reason === 'b
 export const holdsRecords = ({ counts }) => totalOf(counts) > 0;
 
 /**
- * Those beyond the limit: first the ones of an empty log, then the oldest.
+ * The snapshots to delete when there are too many: first those of an empty log, then the oldest.
  * @param {Snapshot[]} snapshots Newest first.
  */
 export const surplusSnapshots = (snapshots) =>

@@ -58,7 +58,7 @@ const readSetAside = (database, { number }, context, write) =>
   );
 
 /**
- * Merges it into the log, after a snapshot, so that what was logged since stays.
+ * Merges an earlier log into the present one, after a snapshot, so that what was logged since stays.
  * @param {SetAside} log
  * @param {OnProgress} [onProgress]
  * @returns {Thunk<Promise<Salvaged>>} The shots that were added.
@@ -83,7 +83,7 @@ export const bringBack =
   };
 
 /**
- * Shares it as a JSON backup.
+ * Shares an earlier log as a JSON backup.
  * @param {SetAside} log
  * @param {OnProgress} [onProgress]
  * @returns {Thunk<Promise<Salvaged>>}

@@ -14,7 +14,7 @@ import { pruneSnapshots, removeSnapshot, takeSnapshot } from './snapshotIndex';
 export async function guardedChange(sql, reason, context, change) {
   const snapshot = await takeSnapshot(sql, reason, context);
   const result = await transaction(sql, change).catch(async (error) => {
-    // Of a database that turns out to be damaged, the snapshot is the last good copy.
+    // If the database turned out to be damaged, this snapshot is its last good copy, so it stays.
     if (!isLogUnreadable(error)) await removeSnapshot(sql, context.device, snapshot).catch(() => {});
     throw error;
   });

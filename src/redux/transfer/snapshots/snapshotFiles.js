@@ -68,7 +68,7 @@ async function checkParts(stored, parts, { device, pace }) {
 }
 
 /**
- * Writes the file and reads it back. A failure leaves none.
+ * Writes the file and reads it back. After a failure, no file is left.
  * @param {Content} content
  * @param {{ serial: number, reason: Snapshot['reason'], idOf: (checksums: string[]) => Promise<string | null> }} naming
  *   Without an id, the file is not kept.
@@ -104,7 +104,7 @@ export async function writeSnapshot({ counts, ...content }, { serial, reason, id
  */
 export async function openSnapshot(file, { device: { sha256 }, pace }) {
   const { json } = await parseJson(file, pace(t`Reading the file`), Infinity).catch((error) => {
-    // Damage can look like deep nesting, or like one endless text.
+    // The parser may report damage as a limit that was passed, such as nesting that is too deep.
     throw error instanceof UserError ? new UserError(DAMAGED) : error;
   });
   const pause = pace(t`Checking the checksum`);
