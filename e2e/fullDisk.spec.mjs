@@ -45,12 +45,12 @@ test('the oldest snapshots give way to a new shot, the app says so, and the copy
   origin,
 }) => {
   await withSnapshots(app, 3);
-  await expect(app.region('Snapshots')).toContainText(/800 shots.* · \d+\skB/);
+  await expect(app.region('Snapshots')).toContainText(/\d{3}\skB · 800 shots/);
   // More than the change file of the import frees, which goes first.
   await fillDisk(page, origin, 700_000);
   await page.goto('/');
   await app.openNewShot({ Dose: 18, Yield: 45 });
-  await expect(app.text('To make room, the oldest snapshot was deleted')).toBeVisible();
+  await expect(app.text('To make room, old snapshots or copies were deleted')).toBeVisible();
   await page.goto('/recovery');
   await expect(app.region('Automatic copies')).toContainText('800 shots');
   await expect(app.text('Taken by you')).toHaveCount(2);

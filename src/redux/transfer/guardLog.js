@@ -21,7 +21,7 @@ import { COPIES, listSaved, SNAPSHOTS } from './snapshots/shelves';
 const REST_MS = 2000;
 
 /** By then the screen after Save has read its data, and the second file is still written well within a second. */
-const AFTER_JOB_MS = 300;
+const AFTER_JOB_MS = 200;
 
 /** A copy that failed, as on a full disk, is not tried again after every save. */
 const RETRY_MS = 3_600_000;

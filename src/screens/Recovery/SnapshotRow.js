@@ -1,7 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -62,7 +64,7 @@ export function SnapshotRow({ snapshot, job, canRestore }) {
   const [asksToDelete, setAsksToDelete] = useState(false);
   const when = formatInstant(snapshot.createdAt, useDisplay());
   const counts = describeCounts(snapshot.counts);
-  const contents = joinFacts(counts, formatSize(snapshot.size));
+  const contents = joinFacts(formatSize(snapshot.size), counts);
   const words = wordsFor(snapshot, when, counts);
   const before =
     preview?.removedShots === null
@@ -116,12 +118,17 @@ export function SnapshotRow({ snapshot, job, canRestore }) {
       {asksToDelete && (
         <ConfirmDialog
           title={t`Delete this snapshot?`}
-          text={`${when}\n${contents}\n${t`Your log stays as it is. This cannot be undone.`}`}
+          text={t`Your log stays as it is. This cannot be undone.`}
           confirmLabel={t`Delete`}
           destroys
           onConfirm={remove}
           onDismiss={() => setAsksToDelete(false)}
-        />
+        >
+          <View>
+            <Text variant="strong">{when}</Text>
+            <Footnote text={contents} />
+          </View>
+        </ConfirmDialog>
       )}
     </SavedRow>
   );

@@ -28,7 +28,7 @@ const isDiskFull = ({ files }) =>
     );
 
 /**
- * Frees some space if the disk is full. The user is told of each snapshot or copy that goes.
+ * Frees some space if the disk is full. The user is told when a snapshot or copy goes.
  * @returns {import('@/redux/store').Thunk<Promise<boolean>>} Whether it did.
  */
 export const makeRoom =
@@ -43,11 +43,10 @@ export const makeRoom =
     await removeFile(device, oldest);
     const { preferences, today } = getState();
     const when = formatInstant(oldest.createdAt, { ...preferences, today });
+    // A save may need several files to go, and only the last toast stays on screen.
     dispatch(
       toastShown(
-        isAutomatic(oldest)
-          ? t`The device is out of storage space. To make room, the oldest automatic copy was deleted: ${when}`
-          : t`The device is out of storage space. To make room, the oldest snapshot was deleted: ${when}`,
+        t`The device is out of storage space. To make room, old snapshots or copies were deleted, up to: ${when}`,
       ),
     );
     dispatch(api.util.invalidateTags(['copies']));
