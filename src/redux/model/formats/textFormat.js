@@ -11,32 +11,35 @@ import { wallClockOf } from '@/redux/model/values/time';
 /** @import { Field } from '@/redux/model/records/fields' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
-/** The first line, by which Import knows this file. */
-// eslint-disable-next-line lingui/no-unlocalized-strings -- It is the same in every language.
-export const TEXT_TITLE = 'Espresso shot log';
+/**
+ * Whether a file is this export, in any language: a title, then a label with the time of the export, then another label.
+ * @param {string} head The start of the file.
+ */
+export const isTextExport = (head) => /^[^\n,;\t|]+\n {2}[^\n\d,;\t|]+ \d{4}-\d\d-\d\d \d\d:\d\d\r?\n {2}\S/.test(head);
 
-const LABEL_WIDTH = 15;
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
-const NEXT_LINE = `\n${'|'.padStart(LABEL_WIDTH + 1)} `;
 
-/** @type {(label: string, value: string | null) => string} */
-const line = (label, value) =>
-  value === null ? '' : `  ${`${label} `.padEnd(LABEL_WIDTH)}${value.replace(LINE_BREAK, NEXT_LINE)}\n`;
+/**
+ * A Japanese or Chinese letter takes two columns of a fixed-width font.
+ * @param {string} label
+ */
+const columnsOf = (label) => label.replace(/[\u2e80-\uff60]/g, '  ').length;
+
+/**
+ * Returns a function that writes a label and its value, with all values in one column.
+ * @param {string[]} labels
+ * @returns {(label: string, value: string | null) => string}
+ */
+function alignedLines(labels) {
+  const width = Math.max(...labels.map(columnsOf)) + 2;
+  const nextLine = `\n${'|'.padStart(width + 1)} `;
+  return (label, value) =>
+    value === null ? '' : `  ${label}${' '.repeat(width - columnsOf(label))}${value.replace(LINE_BREAK, nextLine)}\n`;
+}
 
 /** @param {string} pulledAt @param {number | null} [utcOffsetMinutes] */
 const minuteOf = (pulledAt, utcOffsetMinutes = null) =>
   wallClockOf({ pulledAt, utcOffsetMinutes }).slice(0, 16).replace('T', ' ');
-
-/**
- * @param {{ createdAt: string, count: number, filterLabels: string[] }} about
- */
-export const textStart = ({ createdAt, count, filterLabels }) =>
-  inFixedFormats(
-    () =>
-      `${TEXT_TITLE}\n${line(t`Exported`, minuteOf(createdAt))}` +
-      line(t`Holds`, plural(count, { one: '# shot, newest first', other: '# shots, newest first' })) +
-      line(t`Filter`, filterLabels.join('; ') || null),
-  );
 
 /** What was brewed, on what, and how much. The other fields follow in the table's order. */
 const FIRST_KEYS = /** @type {const} */ ([
@@ -53,6 +56,20 @@ const FIRST_KEYS = /** @type {const} */ ([
 ]);
 const FIELDS = [...new Set([...FIRST_KEYS.map((key) => FIELD[key]), ...SHOT_FIELDS])];
 
+const startLabels = () => [t`Exported`, t`Holds`, t`Filter`];
+const lineWriter = () => alignedLines([...startLabels(), ...FIELDS.map((field) => field.label())]);
+
+/** @param {{ createdAt: string, count: number, filterLabels: string[] }} about */
+export function textStart({ createdAt, count, filterLabels }) {
+  const [line, [exported, holds, filter]] = [lineWriter(), startLabels()];
+  return inFixedFormats(
+    () =>
+      `${t`Espresso shot log`}\n${line(exported, minuteOf(createdAt))}` +
+      line(holds, plural(count, { one: '# shot, newest first', other: '# shots, newest first' })) +
+      line(filter, filterLabels.join('; ') || null),
+  );
+}
+
 /** @param {Field} field @param {string | number} value @param {Display} display */
 const textOf = (field, value, display) =>
   field.kind === 'rating' ? t`${value} of 5` : formatValue(field, value, display);
@@ -63,6 +80,7 @@ const textOf = (field, value, display) =>
  * @param {Display} display
  */
 export const toTextBlocks = (shots, display) => {
+  const line = lineWriter();
   // Shot after shot has the same bean, dose or rating, so each line is made once.
   const linesOf = FIELDS.map((field) => {
     const label = field.label();

@@ -2,7 +2,7 @@
 // from the top, and a format that wraps another hands its content to the next list.
 import { strFromU8 } from 'fflate';
 
-import { TEXT_TITLE } from '@/redux/model/formats/textFormat';
+import { isTextExport } from '@/redux/model/formats/textFormat';
 import { UserError } from '@/redux/model/problems/errors';
 import { readWhole } from '@/redux/model/values/byteFile';
 import { LIMITS } from '@/redux/model/values/limits';
@@ -105,7 +105,7 @@ const TEXTS = [
   { is: ({ head }) => isJson(head), open: ({ file }, pause) => openJson(file, pause) },
   // UTF-16 without a byte-order mark is valid UTF-8, full of NULs.
   { is: ({ head }) => head.slice(0, 16).includes('\0'), refusal: { code: 'notUtf8' } },
-  { is: ({ head }) => new RegExp(`^${TEXT_TITLE}\\r?\\n  \\S`).test(head), refusal: { code: 'isTextExport' } },
+  { is: ({ head }) => isTextExport(head), refusal: { code: 'isTextExport' } },
   {
     is: ({ head }) => isMarkdown(head),
     open: async ({ file }, pause) => openAs(SHEETS, [await readMarkdown(file, pause)], pause),
