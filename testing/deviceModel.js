@@ -80,7 +80,6 @@ const ACTIONS = {
   },
   async undo(app) {
     const [last] = await app.database.enqueue(selectChanges);
-    // An import can have altered the records since, which is a reason to refuse.
     if (last) await app.dispatch(undo(last.id));
   },
 };
@@ -166,7 +165,7 @@ function checkEdits({ known, hadWrongClock }, records, world) {
 export async function checkUse({ count, actions }, openApp, setClock) {
   const devices = [];
   for (let n = 0; n < count; n += 1) devices.push({ app: await openApp(START), known: nothingKnown(), clockDays: 0 });
-  const world = { removed: new Set(), merged: new Set(), mergeTargets: new Set() };
+  const world = { removed: new Set(), broughtBack: new Set(), merged: new Set(), mergeTargets: new Set() };
   const files = [];
   let hadWrongClock = false;
 
@@ -177,15 +176,23 @@ export async function checkUse({ count, actions }, openApp, setClock) {
     known: learn(nothingKnown(), device.known),
   });
 
-  /** `choose` gives the answer to an offer, if there is one. A question that has no usual answer always gets one. */
-  async function receive(device, file, choose = () => undefined) {
+  /** Merges a backup. The user deletes what the other device has deleted, and otherwise takes the usual answers. */
+  async function receive(device, file) {
     const { app, known } = withItsClock(device);
     const before = everyRecord(await app.records());
     const offers = (await app.preview(file.content)).merge.differences.flatMap(({ offer }) => offer ?? []);
-    const answers = Object.fromEntries(offers.map((offer) => [offer.id, choose(offer) ?? offer.usual ?? 'file']));
+    const answers = Object.fromEntries(
+      offers.map((offer) => [offer.id, offer.topic === 'deleted' ? 'delete' : (offer.usual ?? 'file')]),
+    );
     await merge(app, file.content, answers);
     const log = await app.records();
     const after = everyRecord(log);
+    for (const id of after.keys()) {
+      if (before.has(id) || !known.removed.has(id) || world.merged.has(id)) continue;
+      const isNeeded = [...after.values()].some((record) => record.id !== id && Object.values(record).includes(id));
+      expect([id, isNeeded || world.broughtBack.has(id)]).toEqual([id, true]);
+      world.broughtBack.add(id);
+    }
     learn(known, file.known);
 
     for (const { id } of before.values()) {
@@ -213,26 +220,24 @@ export async function checkUse({ count, actions }, openApp, setClock) {
     const log = await device.app.records();
     if (kind === 'clock') [device.clockDays, hadWrongClock] = [at([365, -400, 0, 0], pick), true];
     if (kind === 'backup') files.push(await exported(device));
-    const deletesToo = (offer) => (offer.topic === 'deleted' ? 'delete' : undefined);
-    if (kind === 'mergeOld' && files.length > 0) await receive(device, at(files, pick), deletesToo);
-    if (kind === 'send')
-      await receive(at(devices, number + 1 + (pick % (count - 1))), await exported(device), deletesToo);
+    if (kind === 'mergeOld' && files.length > 0) await receive(device, at(files, pick));
+    if (kind === 'send') await receive(at(devices, number + 1 + (pick % (count - 1))), await exported(device));
     if (!ACTIONS[kind]) continue;
     await ACTIONS[kind](device.app, log, pick, index + 1);
     const [before, after] = [everyRecord(log), everyRecord(await device.app.records())];
     noteChanges(device, kind, before, after, index + 1);
+    for (const id of after.keys()) if (!before.has(id) && kind === 'undo') world.broughtBack.add(id);
     for (const id of device.known.removed) world.removed.add(id);
     for (const id of device.known.merged) world.merged.add(id);
     if (kind === 'mergeInto') for (const { id } of log[kindOf(pick)]) world.mergeTargets.add(id);
   }
 
-  // Everyone takes over the others' deletions, and passes the log round until nothing changes any more.
-  const deletesToo = (offer) => (offer.topic === 'deleted' ? 'delete' : undefined);
+  // The devices pass the log round until nothing changes any more.
   for (let [round, hasChanged] = [0, true]; hasChanged; round += 1) {
     expect(round).toBeLessThan(6);
     hasChanged = false;
     for (const [n, device] of devices.entries()) {
-      hasChanged = (await receive(at(devices, n + 1), await exported(device), deletesToo)) || hasChanged;
+      hasChanged = (await receive(at(devices, n + 1), await exported(device))) || hasChanged;
     }
   }
   // Where two devices have different bests, each keeps its own.
