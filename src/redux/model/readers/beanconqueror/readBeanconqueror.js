@@ -7,6 +7,7 @@ import { askWhatIsEspresso, UNKNOWN_PREPARATION } from '@/redux/model/readers/fo
 import { createNotices } from '@/redux/model/readers/foreign/notices';
 import { createQuestions } from '@/redux/model/readers/foreign/questions';
 import { askScale, OUR_SCALE } from '@/redux/model/readers/foreign/ratingScale';
+import { byEntity } from '@/redux/model/records/counts';
 import { FIELD } from '@/redux/model/records/fields';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { stableId } from '@/redux/model/values/ids';
@@ -90,7 +91,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   /** @returns {Reading} */
   const reading = () => ({
     source: 'beanconqueror',
-    records: { ...matcher.added, shots, events: [] },
+    records: { ...byEntity(() => []), ...matcher.added, shots },
     matched: matcher.matched,
     rejected,
     notices: notices.list(),
