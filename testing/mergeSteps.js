@@ -1,6 +1,7 @@
 // What a user does between two imports, on an app of `freshApps`.
 import { mergeItems } from '@/redux/changes/changeSql';
 import { findRecord } from '@/redux/database/tables';
+import { selectMatchingIds } from '@/redux/history/historySql';
 import { saveItem } from '@/redux/library/librarySql';
 import { readForm } from '@/redux/model/records/form';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
@@ -89,3 +90,6 @@ export const change = (app, job, choice) => app.database.write((sql) => job(sql,
 /** What a plan shows, as "topic: the fields". */
 export const shownIn = ({ differences }) =>
   differences.map(({ offer, offered }) => `${offer?.topic}: ${Object.keys(offered)}`);
+
+/** What "Select all" ticks under a filter. */
+export const allOf = async (sql, filter) => ({ ids: await selectMatchingIds(sql, { ...NO_FILTER, ...filter }) });

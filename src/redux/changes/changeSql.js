@@ -2,15 +2,13 @@
 // Call each within a transaction.
 import pick from 'lodash/pick';
 
-import { findRecord, selectNamedShots, selectRecords, selectReferrers } from '@/redux/database/tables';
-import { whereOf } from '@/redux/history/filterSql';
+import { AMONG_IDS, findRecord, selectNamedShots, selectRecords, selectReferrers } from '@/redux/database/tables';
 import { writeItemDraft } from '@/redux/library/itemDrafts';
 import { nameBags } from '@/redux/model/display/itemText';
 import { UserError } from '@/redux/model/problems/errors';
 import { withChanges, withConsequences } from '@/redux/model/records/edits';
 import { timesOf } from '@/redux/model/records/fieldTimes';
 import { withGains } from '@/redux/model/records/gains';
-import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { referencesTo } from '@/redux/model/records/kinds';
 import { withItemsOf } from '@/redux/model/records/merges';
 import { joinNotes } from '@/redux/model/records/noteEdits';
@@ -18,25 +16,17 @@ import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { beginChange, idsOf } from './journalSql';
 
 /** @import { Sql } from '@/redux/database/database' */
-/** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @import { Library, LibraryKind } from '@/redux/model/records/records' */
 
-/**
- * Shots by their ids or, with a filter, all that match it but those ids.
- * @typedef {{ ids: string[], filter?: HistoryFilter }} Selection
- */
+/** @typedef {{ ids: string[] }} Selection Some shots. */
 
 /**
+ * Those that still exist.
  * @param {Sql} sql
  * @param {Selection} selection
- * @returns {Promise<{ id: string, beanId: string, isPersonalBest: 0 | 1 }[]>}
+ * @returns {Promise<{ id: string }[]>}
  */
-async function selectChosen(sql, { ids, filter }) {
-  const { where, params } = await whereOf(sql, filter ?? NO_FILTER, [
-    [`id ${filter ? 'NOT ' : ''}IN (SELECT value FROM json_each(?))`, JSON.stringify(ids)],
-  ]);
-  return sql.all(`SELECT id, beanId, isPersonalBest FROM shots ${where}`, params);
-}
+const selectChosen = (sql, { ids }) => sql.all(`SELECT id FROM shots ${AMONG_IDS}`, [JSON.stringify(ids)]);
 
 /**
  * An item, and a name that tells it from other bags.

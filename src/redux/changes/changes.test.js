@@ -4,13 +4,12 @@ import fc from 'fast-check';
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 
-import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { changeFields } from '@/redux/shots/editor/editDraft';
 import { openEditor } from '@/redux/shots/editor/openEditor';
 import { changeShot } from '@/redux/shots/shotSql';
 import { byId } from '@/testing/dataApp';
 import { freshApps } from '@/testing/freshApps';
-import { edit, merge } from '@/testing/mergeSteps';
+import { allOf, edit, merge } from '@/testing/mergeSteps';
 import { aBean, anEvent, anItem, aShot } from '@/testing/records';
 import { seededLog } from '@/testing/seededLog';
 import { archiveItems, deleteShots, mergeItems, setItems } from './changeSql';
@@ -25,16 +24,16 @@ const [FIRST, SECOND] = LOG.beans;
 const bestOf = ({ shots }, { id }) => shots.find((shot) => shot.beanId === id && shot.isPersonalBest);
 const contentOf = (records) =>
   mapValues(records, (list) => list.map((record) => omit(record, 'updatedAt', 'fieldTimes')));
-const ofBean = ({ id }) => ({ ids: [], filter: { ...NO_FILTER, beanId: id } });
 
 const CHANGES = {
-  delete: (sql) => deleteShots(sql, ofBean(FIRST)),
-  'set the bean': (sql) =>
+  delete: async (sql) => deleteShots(sql, await allOf(sql, { beanId: FIRST.id })),
+  'set the bean': async (sql) =>
     setItems(sql, {
-      selection: { ids: [], filter: NO_FILTER },
+      selection: await allOf(sql),
       ids: { beans: SECOND.id, machines: LOG.machines[0].id },
     }),
-  'set the grinder': (sql) => setItems(sql, { selection: ofBean(SECOND), ids: { grinders: LOG.grinders[1].id } }),
+  'set the grinder': async (sql) =>
+    setItems(sql, { selection: await allOf(sql, { beanId: SECOND.id }), ids: { grinders: LOG.grinders[1].id } }),
   archive: (sql) => archiveItems(sql, { kind: 'beans', ids: LOG.beans.map(({ id }) => id), archived: true }),
   'merge beans': (sql) =>
     mergeItems(sql, { kind: 'beans', sourceId: FIRST.id, targetId: SECOND.id, bestId: bestOf(LOG, FIRST).id }),
@@ -126,7 +125,7 @@ test('a merge is refused when one item has no room for both notes', async () => 
   expect((await app.records()).beans).toEqual(beans);
 });
 
-test('Undo keeps what was edited after the change, and all but the shots that were unticked are changed', async () => {
+test('Undo keeps what was edited after the change, and only the ticked shots are changed', async () => {
   const grinders = ['x', 'y', 'z'].map((id) => anItem('grinders', { id }));
   const app = await openApp({
     beans: [aBean()],
@@ -135,7 +134,7 @@ test('Undo keeps what was edited after the change, and all but the shots that we
   });
   const grindersOf = async () => (await app.records()).shots.map(({ grinderId, overall }) => [grinderId, overall]);
   await app.database.write(async (sql) => {
-    await setItems(sql, { selection: { ids: ['c'], filter: NO_FILTER }, ids: { grinders: 'y' } });
+    await setItems(sql, { selection: { ids: ['a', 'b'] }, ids: { grinders: 'y' } });
     await changeShot(sql, { id: 'a', changes: { overall: 4 } });
     await changeShot(sql, { id: 'b', changes: { grinderId: 'z' } });
   });

@@ -126,7 +126,6 @@ const NAMED_SHOTS = `SELECT ${keysOf(ENTITY_FIELDS.shots).map((key) => `shots.${
   EXISTS (SELECT 1 FROM shots AS other WHERE other.beanId = shots.beanId AND other.grinderId > shots.grinderId) AS beanHasOtherGrinder
   FROM shots`;
 
-export const OLDEST_FIRST = 'ORDER BY pulledAt, createdAt, id';
 export const NEWEST_FIRST = 'ORDER BY pulledAt DESC, createdAt DESC, id DESC';
 
 /**

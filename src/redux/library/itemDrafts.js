@@ -8,7 +8,7 @@ import isEmpty from 'lodash/isEmpty';
 /**
  * @param {Sql} sql
  * @param {string} id
- * @param {FormValues} changes None to end the draft.
+ * @param {FormValues} changes An empty object deletes the draft.
  */
 export const writeItemDraft = (sql, id, changes) =>
   isEmpty(changes)

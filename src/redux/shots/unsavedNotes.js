@@ -4,6 +4,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { everythingErased } from '@/redux/app/erasing';
 import { storedStateLoaded } from '@/redux/app/storedState';
+import { joinNotes } from '@/redux/model/records/noteEdits';
 
 /** @typedef {{ text: string, replaces: string | null, cause: string }} UnsavedNote `replaces` is the note that the shot had. */
 
@@ -38,4 +39,4 @@ export const { noteNotSaved, noteSaved } = unsavedNotesSlice.actions;
  * @param {string | null} saved
  */
 export const textToSave = ({ text, replaces }, saved) =>
-  !saved || saved === replaces || text.startsWith(saved) ? text : `${saved}\n${text}`;
+  !saved || saved === replaces || text.startsWith(saved) ? text : (joinNotes(saved, text).notes ?? '');

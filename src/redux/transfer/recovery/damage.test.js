@@ -16,6 +16,7 @@ import { backupOf } from '@/testing/backupOf';
 import { DAMAGE, leavesOf, PAGE_BYTES, pageOf, spoil } from '@/testing/damage.mjs';
 import { byId } from '@/testing/dataApp';
 import { freshApps } from '@/testing/freshApps';
+import { allOf } from '@/testing/mergeSteps';
 import { anEvent } from '@/testing/records';
 import { seededLog } from '@/testing/seededLog';
 import { findLogFault, recoverLog, startEmptyLog } from './faultThunks';
@@ -52,13 +53,12 @@ async function recover(app) {
 /** Merges, moves and deletes, and then deletes the items that this has left unused. */
 const changeInBulk = (app, { beans, grinders, baskets }) =>
   app.database.write(async (sql) => {
-    const those = (filter) => ({ ids: [], filter: { ...NO_FILTER, ...filter } });
     const [best] = await sql.all('SELECT id FROM shots WHERE isPersonalBest AND beanId = ?', [beans[0].id]);
     await mergeItems(sql, { kind: 'beans', sourceId: beans[0].id, targetId: beans[1].id, bestId: best.id });
     await mergeItems(sql, { kind: 'grinders', sourceId: grinders[0].id, targetId: grinders[1].id });
-    await setItems(sql, { selection: those({ basketId: baskets[0].id }), ids: { baskets: baskets[1].id } });
+    await setItems(sql, { selection: await allOf(sql, { basketId: baskets[0].id }), ids: { baskets: baskets[1].id } });
     await deleteItem(sql, { kind: 'baskets', id: baskets[0].id });
-    await deleteShots(sql, those({ beanId: beans[2].id }));
+    await deleteShots(sql, await allOf(sql, { beanId: beans[2].id }));
     await deleteItem(sql, { kind: 'beans', id: beans[2].id });
   });
 

@@ -7,7 +7,6 @@ import { deleteItem, deleteShots, mergeItems, setItems } from '@/redux/changes/c
 import { selectChanges } from '@/redux/changes/journalSql';
 import { undo } from '@/redux/changes/undoSlice';
 import { COPIED_TABLES, keyOf } from '@/redux/database/uncopiedRows';
-import { NO_FILTER } from '@/redux/model/records/historyFilter';
 import { changeFields } from '@/redux/shots/editor/editDraft';
 import { openEditor } from '@/redux/shots/editor/openEditor';
 import { saveDraft } from '@/redux/shots/editor/saveDraft';
@@ -76,7 +75,7 @@ async function usedApp({ isCopied = true } = {}) {
 }
 
 const inOneWrite = (job) => (app) => app.database.write(job);
-const shotsOfBean = { ids: [], filter: { ...NO_FILTER, beanId: BEAN.id } };
+const shotsOfBean = { ids: LOG.shots.filter(({ beanId }) => beanId === BEAN.id).map(({ id }) => id) };
 const mergeGrinders = inOneWrite((sql) =>
   mergeItems(sql, { kind: 'grinders', sourceId: LOG.grinders[0].id, targetId: LOG.grinders[1].id }),
 );
