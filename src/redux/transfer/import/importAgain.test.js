@@ -11,6 +11,7 @@ import {
   mark,
   merge,
   mergeChoosing,
+  send,
   shotsOf,
   tickingClock,
 } from '@/testing/mergeSteps';
@@ -117,6 +118,18 @@ describe.each([
     await merge(app, sheet.replace(/,[^,\n]*$/gm, ''));
     expect(await shotsOf(app)).toEqual(first);
   });
+});
+
+test('rows with the same minutes are corrected unasked, even if none has kept its bean and figures', async () => {
+  const app = await openApp();
+  await merge(app, TIMED);
+  await merge(
+    app,
+    TIMED.replace(/Kenia|Huila/g, '$& AA')
+      .replace(',73,', ',37,')
+      .replace(',35,', ',34,'),
+  );
+  expect((await shotsOf(app)).map(({ yieldG }) => yieldG)).toEqual([37, null, 34]);
 });
 
 describe('what is not a correction', () => {
@@ -234,6 +247,25 @@ describe('our own CSV', () => {
     await merge(app, await exportCsv(app));
     expect((await merge(app, old)).outcome.keptEdits).toBe(2);
     expect(await shotsOf(app)).toMatchObject([{ yieldG: 37, bean: 'Kenya' }]);
+  });
+
+  test('with a row that was added to it, and then corrected, has one shot for that row', async () => {
+    const app = await openApp({ beans: log.beans, shots: [aShot({ yieldG: 73 })] });
+    const csv = await exportCsv(app);
+    const copy = csv.split('\r\n')[1].replace(',73,', ',83,');
+    await merge(app, `${csv}${copy}`);
+    await merge(app, `${csv}${copy.replace(',83,', ',38,')}`);
+    expect((await shotsOf(app)).map(({ yieldG }) => yieldG).sort()).toEqual([38, 73]);
+  });
+
+  test('from another device does not outrank what was edited there after the export', async () => {
+    const [here, there] = [await openApp(log), await openApp(log)];
+    await edit(there, 'shot', { yieldG: 37 });
+    const csv = await exportCsv(there);
+    await edit(there, 'shot', { yieldG: 38 });
+    await merge(here, csv);
+    await send(here, there);
+    expect(await shotsOf(there)).toMatchObject([{ yieldG: 38 }]);
   });
 
   test('and the sheet that its shots came from do not undo each other', async () => {

@@ -97,9 +97,9 @@ test('a correction of most rows can be taken back in the sheet', async () => {
 
 test('every row of a long sheet whose dates and figures were corrected is asked about', async () => {
   const rows = (year, dose) =>
-    Array.from({ length: 250 }, (_, day) => `${addDays(`${year}-01-01`, day)},Kenya,${dose},${30 + day / 10},28,,`);
-  const app = await imported(sheetOf([ROWS[0], ...rows(2024, 17)]));
-  expect(await openIn(app, sheetOf([ROWS[0], ...rows(2025, 18)]))).toHaveLength(250);
+    Array.from({ length: 600 }, (_, day) => `${addDays(`${year}-01-01`, day)},Kenya,${dose},${30 + day / 10},28,,`);
+  const app = await imported(sheetOf([ROWS[0], ...rows(2020, 17)]));
+  expect(await openIn(app, sheetOf([ROWS[0], ...rows(2023, 18)]))).toHaveLength(600);
 });
 
 test('a row whose shot was deleted here is not counted as left, and hides no new row', async () => {

@@ -210,7 +210,7 @@ describe('a row without a roast date', () => {
     );
   const bag = (id, roastDate, more) => aBean({ id, name: 'Kenya', roastDate, ...more });
 
-  test('goes to the bag that replaced the remembered one, and earlier rows stay', async () => {
+  test('goes to the bag that replaced the imported one, and earlier rows stay', async () => {
     const app = await imported(sheetOf('11-01'), { log: { beans: [bag('old', '2026-10-20')] } });
     const item = bag('new', '2026-12-01', { previousBagId: 'old' });
     await app.database.write((sql) => saveItem(sql, { kind: 'beans', item, archiveId: 'old' }));
@@ -228,7 +228,7 @@ describe('a row without a roast date', () => {
     expect((await app.records()).beans.find(({ id }) => id === first)).toMatchObject({ roastDate: null });
   });
 
-  test('that is added above the rows of a remembered bag does not go to it either', async () => {
+  test('that is added above the rows of an imported bag does not go to it either', async () => {
     const app = await imported(sheetOf('12-10'), { log: { beans: [bag('new', '2026-12-01')] } });
     await merge(app, sheetOf('06-01', '12-10'));
     expect(await valuesOf(app, 'beanId')).toEqual([expect.not.stringMatching(/^new$/), 'new']);

@@ -1,5 +1,6 @@
 // One device can have a row only as it was, and the other only as it was corrected. No id then shows that their two
 // shots are one, so they are paired as rows are when a sheet is imported again, and the user is asked.
+import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
@@ -9,7 +10,7 @@ import { keyOfItem } from '@/redux/model/records/merges';
 import { mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId } from '@/redux/model/values/ids';
 import { comparable } from './comparable';
-import { FIRST_RELEASE, findWithOtherIds } from './earlierRows';
+import { addShots, FIRST_RELEASE, findWithOtherIds } from './earlierRows';
 import { isOfRow } from './importEntries';
 import { withOffset } from './mergeMatch';
 import { CLOSE, LOOSE, pairRows } from './pairRows';
@@ -21,6 +22,34 @@ import { offerValues } from './versions';
 
 const KEYS = contentKeys('shots').filter((key) => key !== 'utcOffsetMinutes');
 
+/** @param {Values[]} records */
+const idsOf = (records) => records.map(({ id }) => id);
+
+/**
+ * The local sheet for each of the backup's sheets. One shot that both logs have is enough to tell.
+ * @param {Values[]} shared
+ * @param {(shot: Values) => string} sheetOf
+ * @param {Context} context
+ */
+async function findLocalSheets(shared, sheetOf, { local }) {
+  const samples = uniqBy(shared.filter(sheetOf), sheetOf);
+  const entries = await local.entriesByLocalId('shots', idsOf(samples));
+  const sources = new Map(entries.filter(isOfRow).map(({ localId, source }) => [localId, source]));
+  return new Map(samples.map((shot) => [sheetOf(shot), sources.get(shot.id) ?? FIRST_RELEASE]));
+}
+
+/**
+ * The rows of local shots that the other device has never had.
+ * @param {Parameters<typeof findWithOtherIds>[0]} file
+ * @param {Context} context
+ */
+async function findOnlyHere(file, context) {
+  const inFile = new Set(file.ids);
+  const rows = uniqBy(await findWithOtherIds(file, context), 'localId').filter(({ localId }) => !inFile.has(localId));
+  await addShots(rows, context);
+  return new Set(rows.filter(({ shot }) => shot));
+}
+
 /**
  * @param {Values[]} shots The backup's, with the local ids that are known.
  * @param {ImportEntry[]} entries Likewise.
@@ -31,48 +60,18 @@ const KEYS = contentKeys('shots').filter((key) => key !== 'utcOffsetMinutes');
 export async function offerCorrections(shots, entries, deletedIds, context) {
   const { local, pause, answers } = context;
   const fromRows = shots.filter(({ id }) => isStableId(id));
-  const here = await local.updateTimes(
-    'shots',
-    fromRows.map(({ id }) => id),
-  );
-  const added = fromRows.filter(({ id }) => !here.has(id) && !local.deletions.has(keyOfItem({ entity: 'shots', id })));
+  const here = await local.updateTimes('shots', idsOf(fromRows));
+  const [shared, others] = partition(fromRows, ({ id }) => here.has(id));
+  const added = others.filter(({ id }) => !local.deletions.has(keyOfItem({ entity: 'shots', id })));
   if (added.length === 0) return new Map();
 
-  // A shot that both logs have tells which local sheet each of the backup's sheets is.
   const theirs = new Map(entries.filter(isOfRow).map((entry) => [entry.localId, entry]));
   /** @param {Values} shot */
   const sheetOf = ({ id }) => theirs.get(id)?.source ?? FIRST_RELEASE;
-  const shared = uniqBy(
-    fromRows.filter((shot) => here.has(shot.id) && sheetOf(shot)),
-    sheetOf,
-  );
-  const ours = (
-    await local.entriesByLocalId(
-      'shots',
-      shared.map(({ id }) => id),
-    )
-  ).filter(isOfRow);
-  const localSheets = new Map(
-    shared.map((shot) => [sheetOf(shot), ours.findLast(({ localId }) => localId === shot.id)?.source ?? FIRST_RELEASE]),
-  );
-
-  const inFile = new Set([...fromRows.map(({ id }) => id), ...deletedIds]);
+  const localSheets = await findLocalSheets(shared, sheetOf, context);
   const unplaced = added.filter((shot) => !localSheets.has(sheetOf(shot))).map((record) => ({ record }));
-  const found = await findWithOtherIds(
-    { ids: [...inFile], keys: KEYS, sheets: [...localSheets.values()], unplaced },
-    context,
-  );
-  const onlyHere = uniqBy(
-    found.filter(({ localId }) => !inFile.has(localId)),
-    'localId',
-  );
-  const stored = await local.records(
-    'shots',
-    onlyHere.map(({ localId }) => localId),
-  );
-  const earlierRows = new Set(
-    onlyHere.flatMap((row) => (stored.has(row.localId) ? { ...row, shot: stored.get(row.localId) } : [])),
-  );
+  const ids = [...idsOf(fromRows), ...deletedIds];
+  const earlierRows = await findOnlyHere({ ids, keys: KEYS, sheets: [...localSheets.values()], unplaced }, context);
   const rows = await mapWithPauses(earlierRows.size > 0 ? added : [], pause, (record) => ({
     record,
     source: localSheets.get(sheetOf(record)),

@@ -22,7 +22,7 @@ import { wasEdited } from './versions';
  * @property {string} localId
  * @property {Values} fileValues
  * @property {ImportEntry} [entry]
- * @property {Values} [shot]
+ * @property {Values} [shot] Absent if it was deleted.
  * @property {boolean} [isQuarantined]
  */
 
@@ -52,7 +52,7 @@ const fromShot = (shot, fileValues) => ({
 });
 
 /**
- * Those that have the id of one of these rows. Two sheets can both have it.
+ * The earlier rows that have the id of one of these rows. Two sheets can both have it.
  * @param {Match[]} rows
  * @param {Context} context
  * @returns {Promise<EarlierRow[]>}
@@ -60,10 +60,8 @@ const fromShot = (shot, fileValues) => ({
 export async function findWithSameIds(rows, { local, pause }) {
   const rowsById = new Map(rows.map((row) => [row.record.id, row]));
   const entries = (await local.entriesById('shots', [...rowsById.keys()])).filter(isOfRow);
-  const shots = await local.records(
-    'shots',
-    (await local.shotsWithoutEntry(ALL_DAYS)).filter((id) => rowsById.has(id)),
-  );
+  const shotIds = (await local.shotsWithoutEntry(ALL_DAYS)).filter((id) => rowsById.has(id));
+  const shots = await local.records('shots', shotIds);
   /** @param {Values} shot @param {string} key */
   function wasChangedHere(shot, key) {
     const kind = LIBRARY_KINDS.find((each) => REFERENCE_KEYS[each] === key);
@@ -90,7 +88,7 @@ function spanOf(rows) {
 }
 
 /**
- * Those of some sheets, or of no sheet, whose ids the file does not have.
+ * The earlier rows of some sheets, or of no sheet, whose ids the file does not have.
  * @param {{ ids: string[], keys: string[], sheets: string[], unplaced: { record: Values }[] }} file
  *   Its `unplaced` rows can be from any sheet, so every earlier row on their days is wanted too.
  * @param {Context} context
@@ -121,4 +119,14 @@ export async function findInQuarantine(rows, { checked, local, pause }) {
     const fileValues = comparableInQuarantine('shots', raw, rows[0].keys);
     return { id: raw.id, localId: raw.id, source: NO_SHEET, fileValues, isQuarantined: true };
   });
+}
+
+/**
+ * @param {EarlierRow[]} rows Changed in place.
+ * @param {Context} context
+ */
+export async function addShots(rows, { local }) {
+  const ids = rows.map(({ localId }) => localId);
+  const shots = await local.records('shots', ids);
+  for (const row of rows) row.shot = shots.get(row.localId);
 }

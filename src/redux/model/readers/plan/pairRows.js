@@ -20,7 +20,16 @@ import { dayIn, isSame } from './comparable';
  */
 
 /** @typedef {ReturnType<typeof likenessOf>} Likeness */
-/** @template New, Earlier @typedef {Likeness & { row: New, earlier: Earlier, hasRival?: boolean }} Pair */
+
+/**
+ * @template New, Earlier
+ * @typedef {Likeness & { row: New, earlier: Earlier, hasRival?: boolean }} Pair With a rival, another is just as alike.
+ */
+
+/**
+ * @template New, Earlier
+ * @typedef {{ rows: Set<New>, earlierRows: Set<Earlier>, keys: string[], pause: Pause }} Pairing `keys` are compared.
+ */
 
 /**
  * One round of pairing. Two rows are compared if `groupOf` gives both the same list.
@@ -32,8 +41,8 @@ const EQUIPMENT_KEYS = EQUIPMENT_KINDS.map((kind) => /** @type {string} */ (REFE
 /** What tells one shot from another. Notes and ratings only help to choose among rows that are alike in these. */
 const MAIN_KEYS = ['pulledAt', 'beanId', ...FIGURES, ...EQUIPMENT_KEYS];
 
-/** In a large group, a row is compared only with this many around its own position, so that large files stay quick. */
-const MOST_COMPARED = 100;
+/** Comparing every row with every other would take minutes for a long sheet. */
+const COMPARISONS_PER_ROUND = 200_000;
 
 /** @param {Row} row */
 export const mainValuesOf = ({ fileValues }) => MAIN_KEYS.map((key) => fileValues[key]).join();
@@ -126,41 +135,56 @@ export const LOOSE = [
 ];
 
 /**
+ * Every pair that a round accepts. In a large group, a row is compared only with those around its own position.
+ * @template {Row} New
+ * @template {Row} Earlier
+ * @param {Pairing<New, Earlier>} pairing
+ * @param {Round} round
+ */
+async function compareRows({ rows, earlierRows, keys, pause }, { groupOf, accepts = () => true }) {
+  const groups = groupBy([...earlierRows].filter(groupOf), (earlier) => `:${groupOf(earlier)}`);
+  const reach = Math.ceil(COMPARISONS_PER_ROUND / rows.size / 2);
+  const positions = new Map();
+  /** @type {Pair<New, Earlier>[]} */
+  const found = [];
+  await eachWithPauses([...rows], pause, (row) => {
+    const key = `:${groupOf(row)}`;
+    const position = positions.get(key) ?? 0;
+    positions.set(key, position + 1);
+    for (const earlier of groups[key]?.slice(Math.max(0, position - reach), position + reach + 1) ?? []) {
+      const likeness = likenessOf(row, earlier, keys);
+      if (accepts(likeness, earlier)) found.push({ ...likeness, row, earlier });
+    }
+  });
+  return found;
+}
+
+/**
  * Pairs each row with one earlier row at most. In each round, the most alike are paired first.
  * @template {Row} New
  * @template {Row} Earlier
- * @param {{ rows: Set<New>, earlierRows: Set<Earlier>, keys: string[], pause: Pause }} pairing
- *   Rows that are paired are taken out of the two sets. `keys` are the fields to compare.
+ * @param {Pairing<New, Earlier>} pairing Rows that are paired are taken out of its two sets.
  * @param {Round[]} rounds
  */
-export async function pairRows({ rows, earlierRows, keys, pause }, rounds) {
+export async function pairRows(pairing, rounds) {
+  const { rows, earlierRows, pause } = pairing;
+  const numbers = new Map([...rows, ...earlierRows].map((row, index) => [row, index]));
+  /** @param {Pair<New, Earlier>} pair */
+  const endsOf = ({ rank, row, earlier }) => [row, earlier].map((end) => `${rank} ${numbers.get(end)}`);
   /** @type {Pair<New, Earlier>[]} */
   const pairs = [];
-  const numbers = new Map([...rows, ...earlierRows].map((row, index) => [row, index]));
-  for (const { groupOf, accepts = () => true } of rounds) {
-    if (rows.size === 0 || earlierRows.size === 0) break;
-    const groups = groupBy([...earlierRows].filter(groupOf), (earlier) => `:${groupOf(earlier)}`);
-    /** @type {Pair<New, Earlier>[]} */
-    const found = [];
-    const positions = new Map();
-    await eachWithPauses([...rows], pause, (row) => {
-      const key = `:${groupOf(row)}`;
-      const [group = [], position] = [groups[key], positions.get(key) ?? 0];
-      positions.set(key, position + 1);
-      const start = Math.max(0, Math.min(position - MOST_COMPARED / 2, group.length - MOST_COMPARED));
-      for (const earlier of group.slice(start, start + MOST_COMPARED)) {
-        const likeness = likenessOf(row, earlier, keys);
-        if (accepts(likeness, earlier)) found.push({ ...likeness, row, earlier });
-      }
-    });
-    /** @param {Pair<New, Earlier>} pair */
-    const endsOf = ({ rank, row, earlier }) => [row, earlier].map((end) => `${rank} ${numbers.get(end)}`);
-    const equallyAlike = countBy(found.flatMap(endsOf));
-    await eachWithPauses(sortBy(found, 'rank'), pause, (pair) => {
-      if (!rows.has(pair.row) || !earlierRows.delete(pair.earlier)) return;
-      rows.delete(pair.row);
-      pairs.push({ ...pair, hasRival: endsOf(pair).some((end) => equallyAlike[end] > 1) });
-    });
+  for (const round of rounds) {
+    // A round is repeated for the rows that were out of each other's reach.
+    while (rows.size > 0 && earlierRows.size > 0) {
+      const found = await compareRows(pairing, round);
+      if (found.length === 0) break;
+      const equallyAlike = countBy(found.flatMap(endsOf));
+      await eachWithPauses(sortBy(found, 'rank'), pause, (pair) => {
+        if (!rows.has(pair.row) || !earlierRows.delete(pair.earlier)) return;
+        rows.delete(pair.row);
+        pairs.push({ ...pair, hasRival: endsOf(pair).some((end) => equallyAlike[end] > 1) });
+      });
+    }
   }
   return pairs;
 }

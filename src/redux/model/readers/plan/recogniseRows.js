@@ -6,7 +6,7 @@ import uniqBy from 'lodash/uniqBy';
 import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { stableId } from '@/redux/model/values/ids';
 import { isUnchanged } from './comparable';
-import { FIRST_RELEASE, findInQuarantine, findWithOtherIds, findWithSameIds } from './earlierRows';
+import { addShots, FIRST_RELEASE, findInQuarantine, findWithOtherIds, findWithSameIds } from './earlierRows';
 import { NO_SHEET } from './importEntries';
 import { CLOSE, figuresOf, LOOSE, mainValuesOf, pairRows, READ_DIFFERENTLY } from './pairRows';
 import { findSheetByLikeness, isCertain, isVersionOf, mostCommonSheet } from './sameSheet';
@@ -70,11 +70,7 @@ async function findCandidates(rows, withSameIds, { sheet, unchanged, claimed }, 
       if (shifting.has(mainValuesOf(row)) && unchanged.delete(row)) candidates.push(earlier);
     });
   }
-  const shots = await context.local.records(
-    'shots',
-    candidates.map(({ localId }) => localId),
-  );
-  for (const earlier of candidates) earlier.shot = shots.get(earlier.localId);
+  await addShots(candidates, context);
   // A shot can have entries from other sheets, and one for an older version of its row from another device.
   const likeliestFirst = sortBy(candidates, [
     ({ source }) => source !== sheet,
@@ -106,6 +102,7 @@ export async function recogniseRows(rows, context) {
   const pairs = [...close, ...redated, ...(await pairRows(pairing, LOOSE))];
   const isSameSheet = isVersionOf(sheet, [...unchanged.values()], pairs, [...pairing.earlierRows]);
 
+  // A file that is no version of a known sheet becomes a sheet of its own.
   const newToken = stableId(JSON.stringify([rows[0].fileValues, rows.at(-1)?.fileValues, sheet])).slice(0, 8);
   const ids = await mapWithPauses(rows, pause, (row) => unchanged.get(row)?.localId ?? row.record.id);
   const stored = await local.updateTimes('shots', ids);
@@ -114,6 +111,7 @@ export async function recogniseRows(rows, context) {
     const [earlier, id] = [unchanged.get(row), ids[index]];
     row.source = isSameSheet && sheet !== FIRST_RELEASE ? sheet : newToken;
     if (earlier) Object.assign(row, { entry: earlier.entry, localId: id, isGone: !stored.has(id) });
+    // The row's id can be that of another row's shot: from another sheet, or from before that row was corrected.
     else if (stored.has(id) || usedIds.has(id)) row.newId = stableId(`${id} ${Date.now()}`);
   });
   await eachWithPauses(pairs, pause, (pair) => {

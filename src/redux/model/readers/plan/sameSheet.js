@@ -34,7 +34,7 @@ export function mostCommonSheet(earlierRows) {
  */
 export function findSheetByLikeness(pairs) {
   const bySheet = groupBy(
-    pairs.filter(({ hasOtherFigures }) => !hasOtherFigures),
+    pairs.filter(({ isSameMinute, hasOtherFigures }) => isSameMinute || !hasOtherFigures),
     ({ earlier }) => earlier.source,
   );
   const telling = Object.values(bySheet).filter(
