@@ -26,7 +26,7 @@ const contentOf = (records) =>
   mapValues(records, (list) => list.map((record) => omit(record, 'updatedAt', 'fieldTimes')));
 
 const CHANGES = {
-  delete: async (sql) => deleteShots(sql, await allOf(sql, { beanId: FIRST.id })),
+  'delete shots': async (sql) => deleteShots(sql, await allOf(sql, { beanId: FIRST.id })),
   'set the bean': async (sql) =>
     setItems(sql, {
       selection: await allOf(sql),
