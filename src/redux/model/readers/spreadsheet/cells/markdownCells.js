@@ -25,12 +25,14 @@ const BOLD_LEVEL = 7;
 export const isMarkdown = (head) => RULE_UNDER_HEADER.test(head.replace(QUOTED_CELL, ''));
 
 /** @param {string} cell */
-const plainCell = (cell) =>
-  cell
+function plainCell(cell) {
+  if (!/[*_`<\\]/.test(cell)) return cell.trim();
+  return cell
     .replace(EMPHASIS, '$2')
     .replace(/<br ?\/?>/g, '\n')
     .replaceAll('\\|', '|')
     .trim();
+}
 
 /**
  * @param {string} line Trimmed.
@@ -41,13 +43,8 @@ function readLine(line) {
   if (text ?? bold) {
     return { cells: [plainCell(text ?? bold)], isText: true, level: title ? 1 : (marks?.length ?? BOLD_LEVEL) };
   }
-  if (BAR.test(line))
-    return {
-      cells: line
-        .replace(/^\||(?<!\\)\|$/g, '')
-        .split(BAR)
-        .map(plainCell),
-    };
+  const cells = line.replace(/^\||(?<!\\)\|$/g, '').split(/[\\[]/.test(line) ? BAR : '|');
+  if (cells.length > 1 || line.startsWith('|')) return { cells: cells.map(plainCell) };
   const [, label, value] = LABELLED.exec(plainCell(line)) ?? [];
   return label && namesField(readHeader(label)) ? { cells: [`${label}: ${value}`], isText: true } : null;
 }

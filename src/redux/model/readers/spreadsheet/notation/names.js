@@ -19,6 +19,6 @@ const LONGEST_WITH_MARKUP = 2000;
 
 /** @param {string} text @returns {string} The text itself, where nothing else is left of it. */
 export function withoutMarkup(text) {
-  if (text.length > LONGEST_WITH_MARKUP || !/[[(<*_"'=~\\&:]/.test(text)) return text;
+  if (text === '' || text.length > LONGEST_WITH_MARKUP || !/[[(<*_"'=~\\&:]/.test(text)) return text;
   return unescape(MARKUP.reduce((rest, [markup, shown]) => rest.replace(markup, shown).trim(), text)) || text;
 }

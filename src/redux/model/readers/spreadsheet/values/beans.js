@@ -40,12 +40,13 @@ export function nameBeans(rows, sections, { questions, notices }) {
   if (options.length === 0 || (isSingle && !isClear)) return;
 
   const prompt = t`Which of these titles name a bean?`;
+  const notice = t`The bean is taken from the title above it.`;
   const ticked = new Set(questions.ask({ id: 'headings', prompt, kind: 'many', options }, isClear ? own : null));
   for (const { titles, shots } of sections) {
     const title = titles.findLast(({ name }) => ticked.has(withoutMarkup(name)));
     if (!title) continue;
     for (const row of title.row ? [title.row, ...shots] : shots) row.bean = title.name;
-    shots.forEach(() => notices.count('rows', t`The bean is taken from the title above it.`));
+    shots.forEach(() => notices.count('rows', notice));
   }
 }
 

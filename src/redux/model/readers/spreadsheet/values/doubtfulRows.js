@@ -21,19 +21,22 @@ const RESULT_KEYS = ['yieldG', 'timeS', 'notes', 'clock', 'firstDripS', 'tdsPerc
 const WORDS = /^(?!ca\b|circa|about|approx)\D*([a-z\u00c0-\u1fff]{3}|[\u3040-\ud7ff]{2})/i;
 const MOST_OPTIONS = 30;
 
-/** A formula gives 0 in a row that is not filled in. @param {LogRow} row @param {string[]} keys */
-const filledIn = (row, keys) => keys.map((key) => cellOf(row, key)).filter((cell) => !/^(0[0.,:]*%?)?$/.test(cell));
+/** A formula gives 0 in a row that is not filled in. */
+const NOTHING = /^(0[0.,:]*%?)?$/;
+
+/** @param {LogRow} row */
+const valuesIn = (row) => VALUE_KEYS.map((key) => cellOf(row, key)).filter((cell) => !NOTHING.test(cell));
 
 /** A single cell of words, such as "descaled" under Dose, is no value. @param {LogRow} row */
 const hasValues = (row) =>
   VALUE_KEYS.some((key) => /^[1-9]/.test(cellOf(row, key))) ||
-  filledIn(row, VALUE_KEYS).some((cell, index) => index > 0 || isDitto(cell) || !WORDS.test(cell));
+  valuesIn(row).some((cell, index) => index > 0 || isDitto(cell) || !WORDS.test(cell));
 
 /** A shot that was given up has no result either, but it has its own date and bean. @param {LogRow} row */
 function isFilledInAhead(row) {
   const { pulledAt, beanName, yieldG, timeS } = row.layout.matches;
   const isNamed = pulledAt ? row.date && (row.bean || !beanName) : row.bean;
-  return !isNamed && (yieldG || timeS)?.samples.length && filledIn(row, RESULT_KEYS).length === 0;
+  return !isNamed && (yieldG || timeS)?.samples.length && RESULT_KEYS.every((key) => NOTHING.test(cellOf(row, key)));
 }
 
 /** @param {Doubt[]} group @param {number} index */
@@ -55,7 +58,7 @@ export async function markDoubtfulRows(rows, { questions, pause }) {
     else if (row.role !== 'shot') return;
     else if (!hasValues(row)) found.push({ row, role: 'remark', isSure: true });
     else if (withValues.has(row.layout) && isFilledInAhead(row)) {
-      found.push({ row, role: 'unused', isSure: !row.date && filledIn(row, VALUE_KEYS).length === 1 });
+      found.push({ row, role: 'unused', isSure: !row.date && valuesIn(row).length === 1 });
     } else withValues.add(row.layout);
   });
   // In a table that has only dates, beans and notes, those make a shot.

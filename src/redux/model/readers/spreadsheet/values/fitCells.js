@@ -94,19 +94,23 @@ function yieldFromRatio({ doseG }, cell) {
 /**
  * The app works out ratio and extraction, so the file's own is kept only where it says something else.
  * @param {Field} field
- * @param {Values} values
- * @param {string} cell
- * @returns {Fitted}
  */
-function fitDerived(field, values, cell) {
-  const written = field === FIELD.ratio ? readRatio(cell) : readAmount(cell).value;
-  /** @type {Record<string, unknown>} */
-  const shot = {};
-  for (const key in values) shot[key] = values[key].value;
-  const worked = field.derive?.(shot) ?? NaN;
-  if (written === 0 || [written, written * 100].some((value) => Math.abs(value - worked) <= ROUNDING)) return BLANK;
-  const notice = t`${{ label: field.label() }} in the file is not what the app works out from the shot. It is in the notes.`;
-  return { ...inNotes(field.label(), cell), notice };
+function createDerivedFitter(field) {
+  const numberIn = onceForEach(
+    field === FIELD.ratio ? readRatio : (/** @type {string} */ cell) => readAmount(cell).value,
+  );
+  const label = field.label();
+  const notice = t`${label} in the file is not what the app works out from the shot. It is in the notes.`;
+  /** @param {Values} values @param {string} cell @returns {Fitted} */
+  function fit(values, cell) {
+    /** @type {Record<string, unknown>} */
+    const shot = {};
+    for (const key in values) shot[key] = values[key].value;
+    const [written, worked] = [numberIn(cell), field.derive?.(shot) ?? NaN];
+    if (written === 0 || [written, written * 100].some((value) => Math.abs(value - worked) <= ROUNDING)) return BLANK;
+    return { ...inNotes(label, cell), notice };
+  }
+  return { field, fit };
 }
 
 /**
@@ -126,7 +130,7 @@ async function createLayoutFitter(rows, layout, pause) {
     return { field, column, fitOnce };
   });
   const usesRatio = takesYieldFromRatio(rows, layout);
-  const derived = isExact ? [] : DERIVED_MEASURES.filter(({ key }) => matches[key]);
+  const derived = isExact ? [] : DERIVED_MEASURES.filter(({ key }) => matches[key]).map(createDerivedFitter);
 
   return (row) => {
     /** @type {Values} */
@@ -134,11 +138,11 @@ async function createLayoutFitter(rows, layout, pause) {
     for (const { field, column, fitOnce } of fitters) {
       values[field.key] = fitOnce(field === FIELD.grindSetting ? textOf(row, column) : cellOf(row, field.key));
     }
-    for (const field of derived) {
+    for (const { field, fit } of derived) {
       const cell = cellOf(row, field.key);
       if (!cell) continue;
       if (usesRatio && field === FIELD.ratio && !cellOf(row, 'yieldG')) values.yieldG = yieldFromRatio(values, cell);
-      else values[field.key] = fitDerived(field, values, cell);
+      else values[field.key] = fit(values, cell);
     }
     for (const column of noteColumns) {
       const text = textOf(row, column);

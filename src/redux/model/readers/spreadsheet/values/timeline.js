@@ -66,7 +66,9 @@ export async function dateRows(allRows, asking) {
   const rows = allRows.filter(({ role }) => role === 'shot' || role === 'otherBrew');
   const dateIn = onceForEach(readDate);
   const written = await mapWithPauses(rows, pause, (row) => {
-    return { row, date: dateIn(row.date), roasted: dateIn(nameOf(row, 'roastDate')) };
+    // Days repeat, so each is read once. Dates with a time hardly ever do.
+    const date = row.date.includes(':') ? readDate(row.date) : dateIn(row.date);
+    return { row, date, roasted: dateIn(nameOf(row, 'roastDate')) };
   });
 
   const dates = [...written.map(({ date }) => date), ...uniq(written.map(({ roasted }) => roasted))];

@@ -72,7 +72,9 @@ export function createTotalTest() {
     if (row.isApart || followsTotal) [ofBlock, followsTotal] = [newTally(), false];
     figures.forEach(({ value }, index) => {
       for (const tally of Number.isNaN(value) ? [] : [ofSheet, ofTable, ofBlock]) {
-        tally[index] = { count: tally[index].count + 1, sum: tally[index].sum + value, last: value };
+        tally[index].count += 1;
+        tally[index].sum += value;
+        tally[index].last = value;
       }
     });
     return null;
