@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import compact from 'lodash/compact';
 import truncate from 'lodash/truncate';
 import { View } from 'react-native';
 
@@ -27,8 +28,7 @@ const FIELDS = [...new Set([...ALWAYS, ...SHOT_FIELDS])].filter(({ derive, kind 
 /** @param {{ bean: Bean }} props */
 function BeanDetails({ bean: { roaster, roastDate, origin, process } }) {
   const roasted = roastDate && `${FIELD.roastDate.label()} ${formatDay(roastDate)}`;
-  const text = joinFacts(roaster, origin, process, roasted);
-  return text !== '' && <Footnote text={text} />;
+  return compact([joinFacts(roaster, origin, process), roasted]).map((text) => <Footnote key={text} text={text} />);
 }
 
 /** @param {{ shot: Shot, preview: Preview }} props */

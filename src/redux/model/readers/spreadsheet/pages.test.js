@@ -160,6 +160,11 @@ describe('a page about one bean', () => {
     expect(questions.filter(({ open }) => open)).toMatchObject([{ id: 'bean', options: [{ value: 'Kochere' }] }]);
   });
 
+  test.each(['coffee: true', 'Coffee: one a day, from the market.', 'Bag: the second'])(
+    'is not named by the line %j',
+    async (line) => expect(await asked(lines('# Notes', line, SHOTS))).toEqual(['bean']),
+  );
+
   test('gives its details to the bean that the user names', async () => {
     const file = lines('# Dialing in my Kochere', 'Roaster: Quay', SHOTS);
     expect(await beansOf(file, { bean: 'Kochere' })).toMatchObject([{ name: 'Kochere', roaster: 'Quay' }]);
@@ -213,6 +218,28 @@ describe('a heading', () => {
     '%j does not',
     async (heading) => expect(await asked(lines(`## ${heading}`, UNDATED))).toEqual(['date']),
   );
+
+  test.each([
+    ['no-break spaces', (text) => text.replace(/^(#.*)/gm, (line) => line.replaceAll(' ', '\u00a0'))],
+    ['no space after its marks', (text) => text.replaceAll('## ', '##')],
+    ['CR line ends', (text) => text.replaceAll('\n', '\r')],
+  ])('with %s is read the same', async (_, retyped) => {
+    const file = lines('## Session 2 Nov 2026', UNDATED, '## Session 5 Nov 2026', UNDATED);
+    expect(await valuesOf('at', retyped(file))).toEqual(['2026-11-02T12:00', '2026-11-05T12:00']);
+  });
+
+  test('with a bean and a date keeps the ids that release 1.1.0 gave its rows', async () => {
+    const file = lines(
+      ['Kochere', 'Huila'].map((bean) => lines(`## ${bean} — 2026-11-02`, table('Dose | Yield', '18 | 36'))),
+    );
+    expect(await valuesOf('id', file, { headings: ['Kochere', 'Huila'] })).toEqual([
+      'ba1eb990-5c87-88c3-8a00-0000359fb951',
+      '7b67584b-62c0-8a94-8600-00008d58813f',
+    ]);
+  });
+
+  test('is not the day on which a note was created', async () =>
+    expect(await asked(lines('---', 'created: 2026-11-16', '---', UNDATED))).toEqual(['date']));
 
   test('without a date ends the one before', async () =>
     expect(await asked(lines('## Session 2026-11-02', UNDATED, '## Another day', UNDATED))).toEqual(['date']));

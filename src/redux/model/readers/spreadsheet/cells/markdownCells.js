@@ -7,13 +7,13 @@ import { checkSheetSize, hasContent } from './sheet';
 
 /** @import { Row, Sheet } from './sheet' */
 
-const RULE_UNDER_HEADER = /^[ >|:]*-[ :-]*\|[ |:-]*-[ |:]*\r?$/m;
+const RULE_UNDER_HEADER = /^[ >|:]*-[ :-]*\|[ |:-]*-[ |:]*$/m;
 const QUOTED_CELL = /(^|[,;\t\n])("[^"]*("|$))+/g;
 const EMPHASIS = /(\*\*|__|`)(?=\S)([^*_`]+)\1/g;
 /** A bar divides cells, unless it is escaped or inside a link such as [[Page|Name]]. */
 const BAR = /(?<!\\)\|(?![^[\]|]*\]\])/;
-const HEADING = /^(?:(#+) +|(title): +(?=\S))(.*)|^\*\*([^*|:]+)\*\*:?$/;
-const LABELLED = /^(?:[-*+] +)?([^:]{1,40})::? *(\S.*)/;
+const HEADING = /^(?:(#(?=\s)|##+)\s*|(title):\s+(?=\S))(.*)|^\*\*([^*|:]+)\*\*:?$/;
+const LABELLED = /^(?:[-*+]\s+)?([^:]{1,40})::? *(\S.*)/;
 
 /** People use a line in bold as a small heading. */
 const BOLD_LEVEL = 7;
@@ -58,7 +58,7 @@ export async function readMarkdown(file, pause) {
   /** @type {Row[]} */
   const rows = [];
   let [number, cellCount, proseLines] = [0, 0, 0];
-  const lines = createSplitter('\n', (line) => {
+  const lines = createSplitter(/\n|\r(?=[^\n])/, (line) => {
     number += 1;
     const row = readLine(line.replace(/^[\s>]+/, '').trimEnd());
     if (!row) proseLines += Number(hasContent([line]));

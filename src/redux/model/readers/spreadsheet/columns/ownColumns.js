@@ -1,8 +1,10 @@
 // This app's own CSV, whose columns go by their exact headers.
+import keyBy from 'lodash/keyBy';
+
 import { CSV_HEADERS } from '@/redux/model/formats/csvFormat';
 
 /** @import { Table } from '@/redux/model/readers/spreadsheet/tables/tables' */
-/** @import { Column, Matches } from './columns' */
+/** @import { Column } from './columns' */
 
 const KEYS = new Map(Object.entries(CSV_HEADERS).map(([key, header]) => [header, key]));
 
@@ -10,13 +12,8 @@ const KEYS = new Map(Object.entries(CSV_HEADERS).map(([key, header]) => [header,
 export const isOwnExport = ({ labels }) =>
   [CSV_HEADERS.id, CSV_HEADERS.beanId].every((header) => labels.some((label) => label.toLowerCase() === header));
 
-/** @param {Column[]} columns */
+/** Of a header that occurs twice, the first column counts. @param {Column[]} columns */
 export function matchOwnColumns(columns) {
-  /** @type {Matches} */
-  const matches = {};
-  for (const column of columns) {
-    const key = KEYS.get(column.label.toLowerCase());
-    if (key) matches[key] ??= column;
-  }
-  return { matches, doubts: new Set(), isExact: true };
+  const known = columns.filter(({ label }) => KEYS.has(label.toLowerCase())).reverse();
+  return { matches: keyBy(known, ({ label }) => `${KEYS.get(label.toLowerCase())}`), doubts: new Set(), isExact: true };
 }

@@ -13,7 +13,7 @@ export const REMARK_WORD = orWords(
 
 /** A word that shows the date beside it to be another than that of the shots. */
 export const OTHER_DATE_WORD = orWords(
-  /\b(roast\w*|\w*rost\w*|torr\w*|tost\w*|tueste|gebrand|palon\w*|bought|purchased|ordered|opened|frozen|best before|due|since|started|updated|exported|gekauft|geoffnet|seit|stand)\b/,
+  /\b(roast\w*|\w*rost\w*|torr\w*|tost\w*|tueste|gebrand|palon\w*|bought|purchased|ordered|opened|frozen|best before|due|since|start(ed)?|created|updated|exported|gekauft|geoffnet|seit|stand)\b/,
   '焙煎 購入 開封 烘焙 购买 开封',
 );
 

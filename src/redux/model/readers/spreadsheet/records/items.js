@@ -27,6 +27,7 @@ import { foldText } from '@/redux/model/values/text';
 /** How many earlier bags of a name a row is compared with. An older one is still found by its id. */
 const MOST_OPEN_BAGS = 20;
 
+const ROAST_WORD = / (roast|rostung|branding|palon[ae])$|^(torrefaction|tueste|tostatura|torra) /;
 const ROAST_LEVELS = Object.entries({
   light: /^(light|helle?|claire?|clar[ao]|chiar[ao]|lichte?|jasn[aeo]|浅煎り?|浅度?烘焙?)$/,
   medium: /^(medium|med|mittel|mittlere|moyen(ne)?|medi[ao]|sredni[aeo]|中煎り?|中度?烘焙?)$/,
@@ -35,10 +36,7 @@ const ROAST_LEVELS = Object.entries({
 
 /** @param {string} cell @returns {Fitted} */
 function fitRoastLevel(cell) {
-  const word = foldText(cell).replace(
-    / (roast|rostung|branding|palon[ae])$|^(torrefaction|tueste|tostatura|torra) /,
-    '',
-  );
+  const word = foldText(cell).replace(ROAST_WORD, '');
   const level = ROAST_LEVELS.find(([, pattern]) => pattern.test(word))?.[0];
   return level ? { value: level } : { value: 'other', remark: remarkOf(FIELD.roastLevel.label(), cell) };
 }

@@ -59,7 +59,8 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, pause }) 
     const isUndated = lacksDate(row) || row.isDateInText;
     const when = isUndated ? nameKey(cellIn(row.written ?? row.cells, row.layout.matches.notes)) : (day ?? row.date);
     const ownClock = isUndated && !cellOf(row, 'clock') ? null : clock;
-    return idOfRow(when, ownClock, row.bean, row.written ? valuesOf({ ...row, cells: row.written }) : values);
+    const written = row.written ? valuesOf({ ...row, cells: row.written }) : values;
+    return idOfRow(when, ownClock, row.beanInId ?? row.bean, written);
   }
 
   await eachWithPauses(rows, pause, (dated) => {

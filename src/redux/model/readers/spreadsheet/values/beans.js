@@ -46,6 +46,7 @@ export function nameBeans(rows, sections, { questions, notices }) {
     const title = titles.findLast(({ name }) => ticked.has(withoutMarkup(name)));
     if (!title) continue;
     for (const row of title.row ? [title.row, ...shots] : shots) row.bean = title.name;
+    if (title.row?.isDateInText && title.row.date) for (const row of shots) row.beanInId = title.row.cells[0];
     shots.forEach(() => notices.count('rows', notice));
   }
 }
@@ -56,13 +57,12 @@ export function nameBeans(rows, sections, { questions, notices }) {
  * @param {Asking} asking
  */
 export function askBean(rows, sections, { questions }) {
-  const shots = rows.filter(({ role }) => role === 'shot');
-  const nameless = shots.filter(({ bean, layout }) => !bean && !layout.matches.beanName);
+  const nameless = rows.filter(({ role, bean, layout }) => role === 'shot' && !bean && !layout.matches.beanName);
   if (nameless.length === 0) return;
-  const prompt =
-    nameless.length === shots.length
-      ? t`Which bean are these shots of?`
-      : t`Some tables name no bean. Which bean are their shots of?`;
+  const isAll = !rows.some(({ role, bean }) => role === 'shot' && bean);
+  const prompt = isAll
+    ? t`Which bean are these shots of?`
+    : t`Some tables name no bean. Which bean are their shots of?`;
   const options = sections.length === 1 ? toOptions(sections) : [];
   const bean = questions.ask({ id: 'bean', prompt, kind: 'text', options })?.trim() ?? '';
   for (const row of nameless) row.bean = bean;

@@ -29,7 +29,6 @@ import { cellOf, textOf } from './rows';
 
 /** In the order in which their values go into the notes, where they do not fit. */
 const CELL_FIELDS = [FIELD.grindSetting, ...MEASURES.filter(({ range }) => range), FIELD.isPersonalBest, ...RATINGS];
-const DERIVED_MEASURES = MEASURES.filter(({ derive }) => derive);
 
 /** A ratio or an extraction that was rounded to one place is this far off at most. */
 const ROUNDING = 0.051;
@@ -130,7 +129,7 @@ async function createLayoutFitter(rows, layout, pause) {
     return { field, column, fitOnce };
   });
   const usesRatio = takesYieldFromRatio(rows, layout);
-  const derived = isExact ? [] : DERIVED_MEASURES.filter(({ key }) => matches[key]).map(createDerivedFitter);
+  const derived = MEASURES.filter(({ key, derive }) => derive && matches[key] && !isExact).map(createDerivedFitter);
 
   return (row) => {
     /** @type {Values} */

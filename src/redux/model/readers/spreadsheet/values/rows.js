@@ -34,6 +34,7 @@ import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
  *   "heading" between its rows. A "remark" follows the columns but has only words. An "unused" row has no result yet.
  * @property {string} date As written. Later steps fill in what a row takes from above.
  * @property {string} bean
+ * @property {string} [beanInId] The whole of a heading such as "Kenya, 2 Nov", which release 1.1.0 took for the name.
  * @property {Record<string, string>} [details] Of the bean, from lines such as "Roaster: Quay".
  * @property {boolean} [isDateInText] Its date stood among other words, as in "Session 2026-11-02" or "Date: 2 Nov".
  * @property {boolean} [endsDate] A heading without a date that ends the section of one with a date.

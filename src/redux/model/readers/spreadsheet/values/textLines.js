@@ -34,14 +34,16 @@ function splitLabel(cell) {
 }
 
 /**
- * The field that a label and its value fit. "Blend: 70% Brazil" and "Bag: second" do not name the bean.
+ * The field that a label and its value fit. "Bag: second", "coffee: true" and a sentence name no bean, and
+ * "created: 2 Nov" dates no shot.
  * @param {string[]} pair
  */
 function fieldOf([label, value = '']) {
   const header = readHeader(label);
   if (isLabel(value) && !isClosestMeaning(readHeader(value), 'beanName')) return undefined;
-  if (isClosestMeaning(header, 'beanName') && !isValue(value))
-    return /^(bag|blend|espresso)$/i.test(label) ? undefined : 'beanName';
+  const isName = !isValue(value) && !/^(bag|blend|espresso):|:(true|false)$|[.!?]$/i.test(`${label}:${value}`);
+  if (isName && isClosestMeaning(header, 'beanName')) return 'beanName';
+  if ('pulledAt' in header.ranks && OTHER_DATE_WORD.test(foldText(label))) return undefined;
   const closestFirst = sortBy(Object.entries(header.ranks), 1).map(([key]) => key);
   return closestFirst.find((key) => key !== 'beanName' && TARGETS[key].fits(withoutMarkup(value), header));
 }
@@ -69,11 +71,11 @@ export const isOnlyDate = (text) =>
  * @param {string} text
  */
 export function findDate(text) {
-  const plain = withoutMarkup(text).slice(0, 2 * LONGEST_TITLE);
+  const plain = withoutMarkup(text.replace(/\s/g, ' ')).slice(0, 2 * LONGEST_TITLE);
   const dates = Array.from(plain.matchAll(DATE_IN_TEXT), ([, date]) => date).filter(isOnlyDate);
   const date = maxBy(dates, 'length');
   if (!date || OTHER_DATE_WORD.test(foldText(plain))) return null;
-  const rest = plain.replace(date, ' ').replace(/\( \)|^[\s,:–—-]+|[\s,:–—-]+$/g, '');
+  const rest = plain.replace(date, ' ').replace(/^[\s,:–—-]+|[\s,:–—-]+$|\( \)| (?= )/g, '');
   return dates.some((other) => rest.includes(other)) ? null : { date, rest };
 }
 
