@@ -12,7 +12,7 @@ import { FIGURE_KEYS, TARGET_KEYS, TARGETS } from './targets';
 /** @import { Column, Matches } from './columns' */
 
 /** Some fields choose their columns first, so that "Time" is a duration and "Grinder" a name where the values fit. */
-const PICKING_ORDER = union(['timeS', 'pulledAt', 'overall', 'grinderName', 'roastDate', 'roastLevel'], TARGET_KEYS);
+const FIRST = /** @type {ColumnKey[]} */ (['timeS', 'pulledAt', 'overall', 'grinderName', 'roastDate', 'roastLevel']);
 
 /** The fields to ask about for a header such as "Which grinder?". The first that fits is the likeliest. */
 const ASKED_ORDER = without(TARGET_KEYS, 'notes', 'clock', 'grindSetting').concat('grindSetting');
@@ -91,7 +91,7 @@ export function guessColumns(columns) {
   const doubts = new Set();
   let free = columns;
   for (const isEvidence of EVIDENCE) {
-    for (const key of PICKING_ORDER.filter((unmatched) => !matches[unmatched])) {
+    for (const key of union(FIRST, TARGET_KEYS).filter((unmatched) => !matches[unmatched])) {
       const named = free.filter((column) => allowsUnit(column, key) && isEvidence(column, key));
       const [best, next] = sortBy(named, ({ ranks }) => ranks[key]);
       if (!best) continue;
