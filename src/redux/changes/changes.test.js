@@ -25,15 +25,12 @@ const bestOf = ({ shots }, { id }) => shots.find((shot) => shot.beanId === id &&
 const contentOf = (records) =>
   mapValues(records, (list) => list.map((record) => omit(record, 'updatedAt', 'fieldTimes')));
 
+const setAll = (sql, filter, ids) => allOf(sql, filter).then((selection) => setItems(sql, { selection, ids }));
+
 const CHANGES = {
-  'delete shots': async (sql) => deleteShots(sql, await allOf(sql, { beanId: FIRST.id })),
-  'set the bean': async (sql) =>
-    setItems(sql, {
-      selection: await allOf(sql),
-      ids: { beans: SECOND.id, machines: LOG.machines[0].id },
-    }),
-  'set the grinder': async (sql) =>
-    setItems(sql, { selection: await allOf(sql, { beanId: SECOND.id }), ids: { grinders: LOG.grinders[1].id } }),
+  delete: (sql) => allOf(sql, { beanId: FIRST.id }).then((selection) => deleteShots(sql, selection)),
+  'set the bean': (sql) => setAll(sql, {}, { beans: SECOND.id, machines: LOG.machines[0].id }),
+  'set the grinder': (sql) => setAll(sql, { beanId: SECOND.id }, { grinders: LOG.grinders[1].id }),
   archive: (sql) => archiveItems(sql, { kind: 'beans', ids: LOG.beans.map(({ id }) => id), archived: true }),
   'merge beans': (sql) =>
     mergeItems(sql, { kind: 'beans', sourceId: FIRST.id, targetId: SECOND.id, bestId: bestOf(LOG, FIRST).id }),

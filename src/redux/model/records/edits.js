@@ -1,4 +1,5 @@
 // The one way to change a stored record: the editors, changes to many records, Undo, "Merge into…" and imports use it.
+import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
@@ -42,6 +43,7 @@ export const isSameVersion = (a, b) =>
  * @returns {T}
  */
 export function withValues(record, values, { at, noteEdit } = {}) {
+  if (isEmpty(values)) return record;
   const times = timesOf(record);
   const changed = { ...times.changed };
   for (const key in values) changed[timeKeyOf(key)] = nextUpdateTime(timeOf(record, key), at);
@@ -61,8 +63,7 @@ export function withValues(record, values, { at, noteEdit } = {}) {
  * @returns {T}
  */
 export function withChanges(record, changes, how) {
-  const keys = changedKeys(record, changes);
-  return keys.length > 0 ? withValues(record, pick(changes, keys), how) : record;
+  return withValues(record, pick(changes, changedKeys(record, changes)), how);
 }
 
 /**
@@ -88,6 +89,7 @@ export const withConsequences = (record, changes) =>
  * @returns {T}
  */
 export function withFieldsOf(record, version, keys) {
+  if (keys.length === 0) return record;
   const times = timesOf(record);
   const changed = { ...times.changed };
   for (const key of keys) {

@@ -27,19 +27,29 @@ function timeWhenApart(version, key) {
 }
 
 /**
- * @param {Version[]} versions
+ * @param {Version} a
+ * @param {Version} b
  * @param {string[]} keys Fields that have one time.
  * @param {Version | null} original Of two that were made apart, the first.
  * @returns {Version[]} The one that gives way, and the one whose values hold.
  */
-const inOrderOfTime = (versions, keys, original) =>
-  sortBy(versions, [
-    (version) => (original ? timeWhenApart : timeOf)(version, keys[0]),
-    // Ties go by rules that both devices reach alike.
-    (version) => version.createdAt === original?.createdAt,
-    (version) => !isBlank(version[keys[0]]),
-    (version) => JSON.stringify(keys.map((key) => version[key])),
-  ]);
+function inOrderOfTime(a, b, keys, original) {
+  const [key] = keys;
+  const [timeOfA, timeOfB] = original
+    ? [timeWhenApart(a, key), timeWhenApart(b, key)]
+    : [timeOf(a, key), timeOf(b, key)];
+  if (timeOfA !== timeOfB) return timeOfA < timeOfB ? [a, b] : [b, a];
+  if (!original && keys.every((each) => a[each] === b[each])) return [a, b];
+  // Ties go by rules that both devices reach alike.
+  return sortBy(
+    [a, b],
+    [
+      (version) => version.createdAt === original?.createdAt,
+      (version) => !isBlank(version[key]),
+      (version) => JSON.stringify(keys.map((each) => version[each])),
+    ],
+  );
+}
 
 /**
  * Gives the note its text where the edits that went into both versions say more than their times.
@@ -82,7 +92,7 @@ export function mergeVersions(entity, a, b, wereMadeApart = false) {
 
   for (const keys of timedGroupsOf(entity)) {
     const [key] = keys;
-    const [earlier, later] = inOrderOfTime([first, second], keys, original);
+    const [earlier, later] = inOrderOfTime(first, second, keys, original);
     for (const each of keys) merged[each] = later[each];
     changed[key] = timeOf(later, key);
     // The result has to win against the other version next time too, when the two may no longer count as made apart.
