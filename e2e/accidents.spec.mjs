@@ -44,6 +44,7 @@ test('a double tap does not press what a button of the timer has turned into', a
   await doubleTap(page, app.button('Resume'), app.text('Running'));
   await expect(app.text('Running')).toBeVisible();
 
+  await app.tap('Stop');
   await app.tap('Reset');
   await doubleTap(page, app.button('Start'), app.text('Running'), app.button('Pause'));
   await expect(app.text('Paused')).toBeVisible();

@@ -255,12 +255,14 @@ test('rounds of Duplicate and Save add no screens, and one Back leaves', async (
 test('a note is edited beside the ratings, and a long one shows once, folded', async ({ app, page }) => {
   const note = `${'Cocoa and plum, then a long dry finish. '.repeat(8)}The end`;
   await app.open('Last shot');
+  await app.open('More ratings');
   await app.radio('Body 3').click();
   await app.fill({ Notes: note });
   await app.tap('Edit');
   await expect(app.field('Notes')).toHaveValue(note);
   await app.tap('Cancel');
   await page.reload();
+  await app.open('More ratings.*Body.3');
   await expect(app.radio('Body 3')).toBeChecked();
   await expect(app.text('long dry finish')).toHaveCount(1);
   await expect(app.text('The end')).toHaveCount(0);
@@ -299,7 +301,7 @@ test('Settings chooses the optional fields, and a hidden one is not carried over
   await toggleFields('TDS', 'Pressure', 'First drip');
   await runTimer(app, 2);
   await app.tap('First drip');
-  await app.tap('Pause');
+  await app.tap('Stop');
   await app.tap('Reset');
   await app.tap('Close');
   await expect(app.field('First drip')).toHaveValue('');

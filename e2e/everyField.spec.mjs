@@ -33,6 +33,7 @@ test('every field of the table reaches the import preview, Shot detail, the edit
   await app.tap('Delete');
   await expect(app.text('Shot deleted')).toBeVisible();
   await page.goto('/shot/shot-1');
+  await app.open('More ratings');
   for (const field of SHOT_FIELDS) {
     if (field.kind === 'rating') await expectControl(field);
     else await expect(front).toContainText(shown(field));

@@ -142,6 +142,7 @@ test('a double tap on Save writes one shot, and a duplicate carries the recipe a
 test('a shot is rated in place, and its deletion can be undone', async ({ app }) => {
   await app.addBean();
   await app.openNewShot({ Dose: 18, Yield: 36 });
+  await app.open('More ratings');
   await app.radio('Body 2').click();
   await app.radio('Overall 4').click();
   await expect(app.text('4 of 5')).toBeVisible();
@@ -152,6 +153,54 @@ test('a shot is rated in place, and its deletion can be undone', async ({ app })
   await expect(app.text('No shots of this bean')).toBeVisible();
   await app.tap('Undo');
   await expect(app.text('4 of 5')).toBeVisible();
+});
+
+test('Save says so, and Done stands where it was', async ({ app }) => {
+  await app.addBean();
+  await app.tap('New shot');
+  await app.fill({ Dose: 18, Yield: 36 });
+  const save = await app.button('Save').boundingBox();
+  await app.saveShot();
+  await expect(app.text('Saved', { exact: true })).toBeInViewport();
+  const done = await app.button('Done').boundingBox();
+  expect([done.x + done.width, done.y]).toEqual([expect.closeTo(save.x + save.width), save.y]);
+  await app.tap('Done');
+  await app.open('Last shot');
+  await expect(app.button('Duplicate')).toBeVisible();
+  await expect(app.text('Saved', { exact: true })).toHaveCount(0);
+});
+
+test('the fields that neither shot has share a line, and the ratings that were used last time are open', async ({
+  app,
+}) => {
+  await app.addBean();
+  await app.openNewShot({ 'Grind setting': 12, Dose: 18, Yield: 36, Time: 28 });
+  await expect(app.text('Not recorded: Temperature, Pre-infusion, Machine, Grinder, Basket')).toBeVisible();
+  await app.open('More ratings');
+  await app.radio('Body 2').click();
+  await app.tap('Done');
+  await app.openNewShot({ Yield: 38 });
+  await expect(app.radio('Body 2')).not.toBeChecked();
+  const panel = app.region('vs previous shot');
+  await expect(panel.getByRole('group')).toHaveText([/^Grind/, /^Dose/, /^Yield/, /^Time —/, /^Ratio/, /^Body —/]);
+  await expect(panel).toContainText(
+    'Blank in both: Temperature, Pre-infusion, Sweetness, Acidity, Bitterness, Overall, Machine, Grinder, Basket, Notes',
+  );
+});
+
+test('the timer offers only the steps that can be taken, and the next one last', async ({ app, page }) => {
+  await app.addBean();
+  await app.tap('New shot');
+  await app.tap('Timer');
+  const steps = page.getByRole('dialog').getByRole('button', { name: /^(Start|Pause|Resume|Stop|Reset|Use time)$/ });
+  await expect(steps).toHaveText([/Start/]);
+  await app.tap('Start');
+  await expect(steps).toHaveText(['Pause', 'Stop', /Use timeStops the timer/]);
+  await expect(page.getByRole('timer')).not.toHaveText('0.0');
+  await app.tap('Pause');
+  await expect(steps).toHaveText(['Use time', 'Stop', /Resume/]);
+  await app.tap('Stop');
+  await expect(steps).toHaveText(['Reset', 'Start', /Use time$/]);
 });
 
 test('moving the best shot to another bean clears its mark, and says so', async ({ app }) => {

@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
 import { makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
 import { Card, Section } from '@/components/ui/Card';
@@ -11,9 +12,11 @@ import { Footnote } from '@/components/ui/Footnote';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { FIELD, fieldValue, keysOf, RATING_VALUES, RATINGS } from '@/redux/model/records/fields';
+import { joinFacts, MISSING } from '@/redux/model/values/text';
 import { useShownFields } from './useShownFields';
 
 /** @import { ReactNode } from 'react' */
+/** @import { Field } from '@/redux/model/records/fields' */
 /** @import { Preferences } from '@/redux/model/records/preferences' */
 /** @import { Shot } from '@/redux/model/records/records' */
 
@@ -46,8 +49,49 @@ export function RatingField({ label, name = label, value, onChange }) {
   );
 }
 
-/** Overall is rated most often, and so comes first. */
-const OVERALL_FIRST = [...new Set([FIELD.overall, ...RATINGS])];
+const TASTES = RATINGS.filter((field) => field !== FIELD.overall);
+
+/**
+ * Whether a shot has any rating besides Overall.
+ * @param {Shot} shot
+ */
+export const hasTasteRatings = (shot) => TASTES.some((field) => fieldValue(field, shot) !== null);
+
+/** Names the two ends of the scale, above the numbers 1 and 5. */
+function ScaleEnds() {
+  const styles = useStyles();
+  return (
+    <View accessible role="group" aria-label={t`1 is low, and 5 is high`} style={styles.ends}>
+      <View style={styles.aboveLabel} />
+      <View style={[styles.choices, styles.aboveChoices]}>
+        <Text variant="caption" style={styles.end}>
+          {t({ message: 'Low', comment: 'Above the 1 of a rating' })}
+        </Text>
+        <Text variant="caption" style={styles.end}>
+          {t({ message: 'High', comment: 'Above the 5 of a rating' })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/**
+ * Ratings as a line of text. A tap brings up their buttons.
+ * @param {{ fields: Field[], shot: Partial<Shot>, onUnfold: () => void }} props
+ */
+function FoldedRatings({ fields, shot, onUnfold }) {
+  const styles = useStyles();
+  const ratings = joinFacts(...fields.map((field) => `${field.label()}\u00a0${fieldValue(field, shot) ?? MISSING}`));
+  return (
+    <Tappable aria-expanded={false} onPress={onUnfold} style={[layout.row, styles.folded]}>
+      <View style={layout.fill}>
+        <Text>{t`More ratings`}</Text>
+        <Footnote text={ratings} />
+      </View>
+      <Icon name="chevron-down" />
+    </Tappable>
+  );
+}
 
 /**
  * A shot's ratings. One that Settings hides still shows while the shot has it.
@@ -55,21 +99,33 @@ const OVERALL_FIRST = [...new Set([FIELD.overall, ...RATINGS])];
  * @param {Partial<Shot>} props.shot
  * @param {Preferences['editorFields']} props.editorFields
  * @param {(change: Partial<Shot>) => void} props.onChange
+ * @param {boolean} [props.startsFolded] Only Overall has its buttons at first.
  * @param {ReactNode} [props.children] One more cell.
  */
-function RatingsSection({ shot, editorFields, onChange, children }) {
-  const fields = useShownFields(OVERALL_FIRST, editorFields, shot);
+function RatingsSection({ shot, editorFields, onChange, startsFolded, children }) {
+  const tastes = useShownFields(TASTES, editorFields, shot);
+  const [isFolded, setFolded] = useState(startsFolded);
+  /** @param {Field} field */
+  const buttonsOf = (field) => (
+    <RatingField
+      key={field.key}
+      label={field.label()}
+      value={fieldValue(field, shot)}
+      onChange={(value) => onChange({ [field.key]: value })}
+    />
+  );
   return (
     <Section title={t`Taste`} action={<Footnote text={t`Tap a number again to clear it`} style={layout.shrink} />}>
       <Card>
-        {fields.map((field) => (
-          <RatingField
-            key={field.key}
-            label={field.label()}
-            value={fieldValue(field, shot)}
-            onChange={(value) => onChange({ [field.key]: value })}
-          />
-        ))}
+        <>
+          <ScaleEnds />
+          {buttonsOf(FIELD.overall)}
+        </>
+        {isFolded && tastes.length > 0 ? (
+          <FoldedRatings fields={tastes} shot={shot} onUnfold={() => setFolded(false)} />
+        ) : (
+          tastes.map(buttonsOf)
+        )}
         {children}
       </Card>
     </Section>
@@ -86,9 +142,17 @@ export const Ratings = memo(
     propsBefore.children === props.children,
 );
 
+const LABEL_WIDTH = 104;
+
 const useStyles = makeStyles((colors, { forText }) => ({
+  // These wrap where a rating does, so that the words stay above their numbers.
+  ends: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 2, paddingTop: 8 },
+  aboveLabel: { flexGrow: 1, flexBasis: forText(LABEL_WIDTH) },
+  aboveChoices: { flexBasis: RATING_VALUES.length * TOUCH, justifyContent: 'space-between' },
+  end: { minWidth: '20%', paddingHorizontal: 4, textAlign: 'center' },
+  folded: { minHeight: TOUCH, paddingHorizontal: 14, paddingVertical: 8 },
   field: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 2 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: forText(104), paddingLeft: 12, paddingVertical: 4 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: forText(LABEL_WIDTH), paddingLeft: 12, paddingVertical: 4 },
   choices: { flexDirection: 'row', flexGrow: 1 },
   choice: {
     flexGrow: 1,

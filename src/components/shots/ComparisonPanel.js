@@ -1,10 +1,12 @@
 import { t } from '@lingui/core/macro';
+import partition from 'lodash/partition';
 import { View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
 import { useTextSize } from '@/components/theme/textSize';
 import { makeStyles, TOUCH } from '@/components/theme/theme';
 import { Card, Section } from '@/components/ui/Card';
+import { Footnote } from '@/components/ui/Footnote';
 import { usePaneWidth } from '@/components/ui/Panes';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +19,7 @@ import { listEventsBetween } from '@/redux/model/display/eventText';
 
 const [DIFFERENCE_WIDTH, VALUE_WIDTH, PADDING] = [108, 66, 42];
 
-/** Values longer than this, such as names and notes, get a line each instead of standing side by side. */
+/** Values longer than this, such as names and notes, get a line each, or one for both when they are the same. */
 const LONGEST_BESIDE = 14;
 
 /** @param {{ row: ComparisonRow, referenceName: string, isNarrow: boolean }} props */
@@ -25,6 +27,7 @@ function Row({ row: { label, difference, reference, current, changed }, referenc
   const styles = useStyles();
   const { roomFor } = useTextSize();
   const isStacked = isNarrow || Math.max(reference.length, current.length) > LONGEST_BESIDE;
+  const isShownOnce = isStacked && !changed && reference === current;
   const tone = changed ? 'ink' : 'muted';
   /** @param {string} name @param {string} value */
   const valueProps = (name, value) =>
@@ -43,14 +46,23 @@ function Row({ row: { label, difference, reference, current, changed }, referenc
         tone={tone}
         style={styles.difference}
       >{`${label} ${difference}`}</Text>
-      <Text variant="cell" tone="muted" {...valueProps(referenceName, reference)} />
-      <Text variant="cell" tone={tone} {...valueProps(t`This`, current)} />
+      {isShownOnce ? (
+        <Text variant="cell" tone="muted" style={styles.shared}>
+          {current}
+        </Text>
+      ) : (
+        <>
+          <Text variant="cell" tone="muted" {...valueProps(referenceName, reference)} />
+          <Text variant="cell" tone={tone} {...valueProps(t`This`, current)} />
+        </>
+      )}
     </View>
   );
 }
 
 /**
- * Every field of a shot against another. A change gets a tint, never a colour for good or bad.
+ * Every field of a shot against another. A change gets a tint, never a colour for good or bad. The fields that neither
+ * shot has share one line.
  * @param {object} props
  * @param {string} props.title
  * @param {NamedShot} props.shot
@@ -65,6 +77,8 @@ export function ComparisonPanel({ title, shot, reference, referenceName, absence
   const { forText, roomFor } = useTextSize();
   const isNarrow = usePaneWidth() < forText(DIFFERENCE_WIDTH + 2 * VALUE_WIDTH) + PADDING;
   const events = reference ? listEventsBetween([reference, shot], display) : [];
+  const [blankRows, rows] = partition(reference ? compareShots(reference, shot, display) : [], 'isBlankInBoth');
+  const blankFields = blankRows.map(({ label }) => label).join(', ');
   return (
     <Section title={title}>
       {reference ? (
@@ -85,9 +99,10 @@ export function ComparisonPanel({ title, shot, reference, referenceName, absence
               ))}
           </Tappable>
           <View style={styles.rows}>
-            {compareShots(reference, shot, display).map((row) => (
+            {rows.map((row) => (
               <Row key={row.key} row={row} referenceName={referenceName} isNarrow={isNarrow} />
             ))}
+            <Footnote text={blankFields && t`Blank in both: ${{ fields: blankFields }}`} style={styles.blank} />
           </View>
           {events.length > 0 && (
             <View accessible style={styles.events}>
@@ -110,10 +125,12 @@ export function ComparisonPanel({ title, shot, reference, referenceName, absence
 const useStyles = makeStyles((colors, { forText }) => ({
   head: { minHeight: TOUCH, alignItems: 'center', alignContent: 'center' },
   rows: { paddingVertical: 4 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingHorizontal: 14, paddingVertical: 5 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingHorizontal: 14, paddingVertical: 3 },
+  blank: { paddingHorizontal: 14, paddingVertical: 6 },
   events: { gap: 2, paddingHorizontal: 14, paddingVertical: 10 },
   changed: { backgroundColor: colors.tint },
   difference: { flexGrow: 3, flexShrink: 1, flexBasis: forText(DIFFERENCE_WIDTH), minWidth: 0 },
   value: { flexGrow: 1, flexShrink: 1, flexBasis: forText(VALUE_WIDTH), textAlign: 'right' },
+  shared: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
   stacked: { width: '100%', paddingLeft: 12 },
 }));

@@ -1,8 +1,11 @@
 import { t } from '@lingui/core/macro';
+import partition from 'lodash/partition';
 
+import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
+import { Footnote } from '@/components/ui/Footnote';
 import { formatField, formatRoastAge } from '@/redux/model/display/format';
-import { appliesTo, SHOT_FIELDS } from '@/redux/model/records/fields';
+import { appliesTo, fieldValue, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { localDayOf } from '@/redux/model/values/time';
 
 /** @import { Display } from '@/redux/model/display/format' */
@@ -11,17 +14,25 @@ import { localDayOf } from '@/redux/model/values/time';
 const FIELDS = SHOT_FIELDS.filter(({ headline, kind }) => !headline && kind !== 'rating' && kind !== 'note');
 
 /**
- * The fields of a shot other than its main numbers, ratings and notes.
+ * The fields of a shot other than its main numbers, ratings and notes. The blank ones share one line.
  * @param {{ shot: NamedShot, display: Display }} props
  */
-export const ShotFacts = ({ shot, display }) => (
-  <Facts
-    least={112}
-    facts={[
-      ...FIELDS.filter((field) => appliesTo(field, [shot])).map(
-        (field) => /** @type {[string, string]} */ ([field.label(), formatField(field, shot, display)]),
-      ),
-      [t`Bean age`, formatRoastAge(display.bags?.get(shot.beanId)?.bean ?? shot, localDayOf(shot))],
-    ]}
-  />
-);
+export function ShotFacts({ shot, display }) {
+  const [blank, filled] = partition(
+    FIELDS.filter((field) => appliesTo(field, [shot])),
+    (field) => fieldValue(field, shot) === null,
+  );
+  /** @type {[string, string][]} */
+  const facts = filled.map((field) => [field.label(), formatField(field, shot, display)]);
+  const age = formatRoastAge(display.bags?.get(shot.beanId)?.bean ?? shot, localDayOf(shot));
+  if (age) facts.push([t`Bean age`, age]);
+  const fields = blank.map((field) => field.label()).join(', ');
+  return (
+    <Card>
+      {facts.length > 0 && <Facts least={112} facts={facts} />}
+      {blank.length > 0 && (
+        <Footnote text={t`Not recorded: ${fields}`} style={{ paddingHorizontal: 14, paddingVertical: 10 }} />
+      )}
+    </Card>
+  );
+}

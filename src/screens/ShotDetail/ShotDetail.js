@@ -2,14 +2,13 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { Ratings } from '@/components/fields/RatingField';
+import { hasTasteRatings, Ratings } from '@/components/fields/RatingField';
 import { ComparisonPanel } from '@/components/shots/ComparisonPanel';
 import { ReplaceBestDialog } from '@/components/shots/ReplaceBestDialog';
 import { ShotChanges } from '@/components/shots/ShotChanges';
 import { ShotFacts } from '@/components/shots/ShotFacts';
 import { ShotFigures } from '@/components/shots/ShotFigures';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Later } from '@/components/ui/Later';
 import { Panes } from '@/components/ui/Panes';
 import { SwitchRow } from '@/components/ui/Rows';
@@ -46,6 +45,8 @@ export function ShotDetail({ shot, previous, best }) {
     if (error) dispatch(toastShown(t`Not saved. ${{ cause: describeError(error) }}`));
   }
 
+  // Someone who rated the previous shot in detail gets the buttons for this one without another tap.
+  const isLikelyToRate = previous !== null && hasTasteRatings(previous) && !hasTasteRatings(shot);
   const panel = { shot, display, onOpen: openShot };
   return (
     <>
@@ -54,21 +55,17 @@ export function ShotDetail({ shot, previous, best }) {
           <ShotFigures title={bagNameOf(shot, display)} shot={shot} display={display} />
           <ShotChanges shot={shot} previous={previous} best={best} display={display} />
         </>
-        <Later>
-          <Ratings shot={shot} editorFields={editorFields} onChange={change}>
-            <NoteField shot={shot} />
-            <SwitchRow
-              title={FIELD.isPersonalBest.label()}
-              value={shot.isPersonalBest}
-              onChange={(isPersonalBest) => change({ isPersonalBest })}
-            />
-          </Ratings>
-        </Later>
+        <Ratings shot={shot} editorFields={editorFields} startsFolded={!isLikelyToRate} onChange={change}>
+          <NoteField shot={shot} />
+          <SwitchRow
+            title={FIELD.isPersonalBest.label()}
+            value={shot.isPersonalBest}
+            onChange={(isPersonalBest) => change({ isPersonalBest })}
+          />
+        </Ratings>
       </Panes>
+      <ShotFacts shot={shot} display={display} />
       <Later>
-        <Card>
-          <ShotFacts shot={shot} display={display} />
-        </Card>
         <Panes>
           <ComparisonPanel
             title={t`vs previous shot (same bean)`}

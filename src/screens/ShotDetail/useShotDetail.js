@@ -1,23 +1,24 @@
 import { t } from '@lingui/core/macro';
 
-import { Button, IconButton } from '@/components/ui/Button';
-import { Columns } from '@/components/ui/Columns';
+import { IconButton } from '@/components/ui/Button';
 import { Unloaded } from '@/components/ui/Unloaded';
-import { openRecovery, openShotEditor } from '@/hooks/routes';
+import { openRecovery } from '@/hooks/routes';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { changesApi } from '@/redux/changes/changesApi';
 import { useShotDetailQuery } from '@/redux/shots/shotsApi';
 import { ShareButton } from './ShareButton';
+import { ShotButtons } from './ShotButtons';
 import { ShotDetail } from './ShotDetail';
 
 /**
  * The parts of Shot detail, for its own screen and for the pane beside History's list.
  * @param {string} id
  * @param {() => void} onDeleted
+ * @param {boolean} [isJustSaved]
  */
-export function useShotDetail(id, onDeleted) {
+export function useShotDetail(id, onDeleted, isJustSaved) {
   const dispatch = useAppDispatch();
   const { run } = useAction();
   const query = useShotDetailQuery(id, useWhileFocused());
@@ -41,11 +42,6 @@ export function useShotDetail(id, onDeleted) {
         <IconButton icon="delete-outline" name={t`Delete`} onPress={remove} />
       </>
     ),
-    footer: (
-      <Columns least={115} gap={8}>
-        <Button grows icon="pencil-outline" label={t`Edit`} onPress={() => openShotEditor({ edit: id })} />
-        <Button kind="main" label={t`Duplicate`} onPress={() => openShotEditor({ copy: id })} />
-      </Columns>
-    ),
+    footer: <ShotButtons id={id} isJustSaved={isJustSaved} />,
   };
 }

@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/theme/layout';
+import { TOUCH } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Columns } from '@/components/ui/Columns';
 import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { FactRow } from '@/components/ui/Rows';
@@ -24,7 +24,8 @@ import { referencesOf } from './guideText';
 export const InterruptedNotice = () => <Notice text={t`Paused: app left foreground`} />;
 
 /**
- * The large button is always the next step of a shot, and never wipes a reading.
+ * The large button is always the next step of a shot, and never wipes a reading. The other steps are links, and show
+ * only while they can be taken.
  * @param {object} props
  * @param {Guide} props.guide
  * @param {string | null} props.beanId
@@ -36,21 +37,30 @@ export function TimerSheet({ guide, beanId, firstDrip, onUse, onClose }) {
   const dispatch = useAppDispatch();
   const display = useDisplay();
   const timer = useAppSelector((state) => state.timer);
-  const hasTime = holdsTime(timer);
 
   const start = { icon: /** @type {const} */ ('play'), label: t`Start`, onPress: () => dispatch(startTimer()) };
-  const pause = { icon: /** @type {const} */ ('pause'), label: t`Pause`, onPress: () => dispatch(pauseTimer()) };
   const use = { icon: /** @type {const} */ ('check'), label: t`Use time`, onPress: onUse };
-  const { status, large, small } = {
-    ready: { status: t`Ready`, large: start, small: pause },
-    running: { status: t`Running`, large: use, small: pause },
-    paused: { status: t`Paused`, large: { ...start, label: t`Resume` }, small: use },
-    stopped: { status: t`Stopped`, large: use, small: start },
-  }[timer.status !== 'idle' ? timer.status : hasTime ? 'stopped' : 'ready'];
+  const pause = { label: t`Pause`, onPress: () => dispatch(pauseTimer()) };
+  const stop = { label: t`Stop`, onPress: () => dispatch(stopTimer()) };
+  const reset = { label: t`Reset`, onPress: () => dispatch(resetTimer()) };
+  const state = timer.status !== 'idle' ? timer.status : holdsTime(timer) ? 'stopped' : 'ready';
+  const { status, next, others } = {
+    ready: { status: t`Ready`, next: start, others: [] },
+    running: { status: t`Running`, next: use, others: [pause, stop] },
+    paused: { status: t`Paused`, next: { ...start, label: t`Resume` }, others: [use, stop] },
+    stopped: { status: t`Stopped`, next: use, others: [reset, start] },
+  }[state];
+  const nextButton = (
+    <Button kind="main" tall {...next}>
+      {state === 'running' && (
+        <Text variant="small" tone="onAction" style={styles.hint}>{t`Stops the timer and fills in Time`}</Text>
+      )}
+    </Button>
+  );
   const references = referencesOf(guide, beanId);
 
   return (
-    <Sheet title={t`Timer`} onDismiss={onClose} footer={<Button kind="main" tall {...large} />}>
+    <Sheet title={t`Timer`} onDismiss={onClose} footer={nextButton}>
       {timer.leftForeground && <InterruptedNotice />}
       <Card>
         <View style={{ alignItems: 'center', paddingVertical: 14 }}>
@@ -69,11 +79,19 @@ export function TimerSheet({ guide, beanId, firstDrip, onUse, onClose }) {
           onPress={() => dispatch(markFirstDrip())}
         />
       )}
-      <Columns least={84} gap={8}>
-        <Button grows label={t`Reset`} disabled={!hasTime} onPress={() => dispatch(resetTimer())} />
-        <Button grows label={t`Stop`} disabled={timer.status === 'idle'} onPress={() => dispatch(stopTimer())} />
-        <Button grows label={small.label} disabled={!hasTime && timer.status === 'idle'} onPress={small.onPress} />
-      </Columns>
+      <View style={[layout.wrap, styles.others, state === 'stopped' && styles.apart]}>
+        {others.map(({ label, onPress }, index) => (
+          <Button key={index} kind="plain" label={label} onPress={onPress} />
+        ))}
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { width: '100%', textAlign: 'center' },
+  // The row keeps its height when it is empty, so that the digits stay where they are.
+  others: { minHeight: TOUCH, marginVertical: -8, justifyContent: 'center' },
+  // Reset and Start wipe the reading, so neither appears where Stop was just tapped.
+  apart: { justifyContent: 'space-between' },
+});

@@ -29,7 +29,7 @@ export function useSaveShot(leave) {
       if ('about' in outcome) return setAsked({ question: outcome, settled });
 
       // A Shot detail behind the editor shows this shot instead, so rounds of Duplicate and Save add no screens.
-      leave(() => router.dismissTo(`/shot/${outcome.id}`));
+      leave(() => router.dismissTo(`/shot/${outcome.id}?saved=yes`));
     });
 
   /** @param {FormValues} [changes] What the answer puts into the form. */

@@ -95,7 +95,10 @@ export function compareShots(reference, current, display) {
   const fields = reference.beanId === current.beanId ? SHOT_FIELDS : [FIELD.beanId, ...SHOT_FIELDS];
   return fields
     .filter((field) => appliesTo(field, [reference, current]))
-    .map((field) => comparerOf(field)(field, [reference, current], display));
+    .map((field) => ({
+      ...comparerOf(field)(field, [reference, current], display),
+      isBlankInBoth: fieldValue(field, reference) === null && fieldValue(field, current) === null,
+    }));
 }
 
 /**
