@@ -36,7 +36,9 @@ export const cutOffOn = (page) =>
       if (!text.data.trim() || !isShown(text.parentElement) || text.parentElement.matches('textarea')) continue;
       const range = document.createRange();
       range.selectNode(text);
-      const { left, right, top, bottom } = range.getBoundingClientRect();
+      // A note in a list ends in an ellipsis by design, so it is the line that has to fit.
+      const noteLine = text.parentElement.closest('[data-testid=note-line]');
+      const { left, right, top, bottom } = (noteLine ?? range).getBoundingClientRect();
       // Spaces at the end of a line hang outside it.
       const slack = parseFloat(getComputedStyle(text.parentElement).fontSize) / 3;
       const hanging = /\s/.test(text.data) ? slack : 0.5;

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { describeItem, nameBags, nameBesideDetails, searchTextOf } from '@/redux/model/display/itemText';
+import { describeItem, nameBags, nameBesideDetails, searchTextWithNotes } from '@/redux/model/display/itemText';
 import { ENTITY_NAMES } from '@/redux/model/records/records';
 import { Picker } from './Picker';
 
@@ -23,7 +23,7 @@ export function ItemPicker({ kind, items, value, offersArchived, exceptId, ...pi
     value: item.id,
     label: nameBesideDetails(item, bags),
     detail: describeItem(item),
-    keywords: searchTextOf(item),
+    keywords: searchTextWithNotes(item),
   });
   const chosen = items.find(({ id }) => id === value);
   const listOptions = () =>

@@ -5,6 +5,7 @@ import useLatestCallback from 'use-latest-callback';
 import { List, ListCell, ListHeading } from '@/components/ui/List';
 import { formatClock, formatPulledAt, formatRecentDay } from '@/redux/model/display/dateText';
 import { bagNameOf } from '@/redux/model/display/itemText';
+import { searchWords } from '@/redux/model/values/search';
 import { joinFacts } from '@/redux/model/values/text';
 import { localDayOf } from '@/redux/model/values/time';
 import { ShotRow } from './ShotRow';
@@ -46,13 +47,15 @@ const ListedShot = memo(ShotOfDay, isEqual);
  * @param {Partial<Parameters<typeof List<NamedShot>>[0]> & {
  *   shots: NamedShot[],
  *   display: ScreenDisplay,
+ *   search?: string,
  *   chosenId?: string,
  *   isTicked?: (id: string) => boolean,
  *   onPress: (shot: NamedShot) => void,
  * }} props
  */
-export function ShotList({ shots, display, chosenId, isTicked, onPress, ...list }) {
+export function ShotList({ shots, display, search = '', chosenId, isTicked, onPress, ...list }) {
   const headings = useMemo(() => headingsOf(shots), [shots]);
+  const words = searchWords(search);
   const pressRow = useLatestCallback(onPress);
   return (
     <List
@@ -64,6 +67,7 @@ export function ShotList({ shots, display, chosenId, isTicked, onPress, ...list 
           day={headings[index]}
           startsDay={headings[index] !== headings[index - 1]}
           display={display}
+          words={words}
           isChosen={item.id === chosenId}
           isTicked={isTicked?.(item.id)}
           onPress={pressRow}

@@ -11,17 +11,36 @@ import { Stamp } from '@/components/ui/Stamp';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { formatField, formatGrind, formatValue, formatWeights } from '@/redux/model/display/format';
+import { wordsOnlyInNotes } from '@/redux/model/display/itemText';
 import { FIELD } from '@/redux/model/records/fields';
+import { foldForSearch, hasWords } from '@/redux/model/values/search';
 import { joinFacts } from '@/redux/model/values/text';
+import { NoteLine } from './NoteLine';
 
+/** @import { Display } from '@/redux/model/display/format' */
 /** @import { Shot } from '@/redux/model/records/records' */
 
 /**
- * A shot's numbers, in two lines.
- * @template {Shot} T
- * @param {{ shot: T, caption: string, display: import('@/redux/model/display/format').Display, isChosen?: boolean, isTicked?: boolean, onPress: (shot: T) => void }} props
+ * The shot's own note, unless a search found the shot by its bean's notes alone.
+ * @param {Shot} shot
+ * @param {string[]} words
+ * @param {Display} display
  */
-export function ShotRow({ shot, caption, display, isChosen, isTicked, onPress }) {
+function noteToShow({ beanId, notes }, words, { bags }) {
+  const bean = bags?.get(beanId)?.bean;
+  const ofBean = bean ? wordsOnlyInNotes(bean, words) : [];
+  return ofBean.length > 0 && !words.some((word) => hasWords(foldForSearch(notes ?? ''), [word]))
+    ? { note: bean?.notes, words: ofBean, label: FIELD.beanId.label() }
+    : { note: notes, words };
+}
+
+/**
+ * A shot's numbers in two lines, and a line of its note.
+ * @template {Shot} T
+ * @param {{ shot: T, caption: string, display: Display, words?: string[], isChosen?: boolean, isTicked?: boolean, onPress: (shot: T) => void }} props
+ *   `words` are those of the search that found it.
+ */
+export function ShotRow({ shot, caption, display, words = [], isChosen, isTicked, onPress }) {
   const styles = useStyles();
   const { forText } = useTextSize();
   const isNarrow = usePaneWidth() < forText(320);
@@ -57,13 +76,14 @@ export function ShotRow({ shot, caption, display, isChosen, isTicked, onPress })
         </Text>
         {!isNarrow && rating}
       </View>
+      <NoteLine {...noteToShow(shot, words, display)} />
     </Tappable>
   );
 }
 
 const useStyles = makeStyles((colors, { forText }) => ({
   chosen: { backgroundColor: colors.tint },
-  row: { gap: 3, paddingHorizontal: 14, paddingVertical: 10 },
+  row: { paddingHorizontal: 14, paddingVertical: 6, minHeight: 56, justifyContent: 'center' },
   numbers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   weights: { flexGrow: 2, flexShrink: 1, minWidth: Math.min(forText(104), 220) },
   figure: { flexGrow: 1, minWidth: forText(50) },

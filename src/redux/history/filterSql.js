@@ -1,7 +1,7 @@
 // A filter as the WHERE clause of a query over `shots`.
 import { placesOfWord } from '@/redux/database/searchText';
 import { selectLibrary } from '@/redux/library/librarySql';
-import { searchTextOf } from '@/redux/model/display/itemText';
+import { searchTextWithNotes } from '@/redux/model/display/itemText';
 import { bagsOfCoffee, valueKey } from '@/redux/model/records/coffees';
 import { BEAN_FILTERS } from '@/redux/model/records/historyFilter';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
@@ -89,7 +89,9 @@ function itemConditionsOf(filter, library) {
   if (filter.beanId && filter.allBags) conditions.push(amongItems('beans', bagsOfCoffee(filter.beanId, library.beans)));
   for (const word of searchWords(filter.search)) {
     const inItems = LIBRARY_KINDS.flatMap((kind) => {
-      const found = /** @type {LibraryItem[]} */ (library[kind]).filter((item) => hasWords(searchTextOf(item), [word]));
+      const found = /** @type {LibraryItem[]} */ (library[kind]).filter((item) =>
+        hasWords(searchTextWithNotes(item), [word]),
+      );
       return found.length > 0 ? [amongItems(kind, found)] : [];
     });
     const places = [...spellingsOf(word).flatMap(placesOfWord), ...inItems];

@@ -18,6 +18,7 @@ import { useShotPages } from '@/hooks/useShotPages';
 import { formatPulledAt } from '@/redux/model/display/dateText';
 import { bagNameOf } from '@/redux/model/display/itemText';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { searchWords } from '@/redux/model/values/search';
 import { joinFacts } from '@/redux/model/values/text';
 import { useShotQuery } from '@/redux/shots/shotsApi';
 
@@ -61,6 +62,7 @@ export function ChooseShot({ id }) {
             shot={best}
             caption={joinFacts(formatPulledAt(best, display), bagNameOf(best, display))}
             display={display}
+            words={searchWords(search)}
             onPress={choose}
           />
         </ListCell>
@@ -78,6 +80,7 @@ export function ChooseShot({ id }) {
         <ShotList
           shots={pages.shots.filter((each) => each.id !== id && !bests.some((best) => best.id === each.id))}
           display={display}
+          search={search}
           topKey={search}
           onPress={choose}
           onEndReached={pages.loadMore}

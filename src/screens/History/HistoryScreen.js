@@ -122,6 +122,7 @@ export default function HistoryScreen() {
             <ShotList
               shots={shots ?? []}
               display={display}
+              search={filter.search}
               topKey={filter}
               chosenId={shownId}
               isTicked={choosing.isOn ? choosing.has : undefined}

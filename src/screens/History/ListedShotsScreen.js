@@ -31,6 +31,7 @@ export default function ListedShotsScreen() {
         <ShotList
           shots={shots ?? []}
           display={display}
+          search={filter.search}
           topKey={filter}
           onPress={openShot}
           onEndReached={loadMore}

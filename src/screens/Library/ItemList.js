@@ -1,11 +1,16 @@
-import { List, ListCell } from '@/components/ui/List';
+import { t } from '@lingui/core/macro';
+import truncate from 'lodash/truncate';
+
+import { List, ListCell, ListHeading } from '@/components/ui/List';
 import { LinkRow, OptionRow } from '@/components/ui/Rows';
 import { openItem } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { describeBag } from '@/redux/model/display/doseText';
 import { formatRoastAge } from '@/redux/model/display/format';
-import { describeItem, nameBesideDetails } from '@/redux/model/display/itemText';
+import { describeItem, nameBesideDetails, wordsOnlyInNotes } from '@/redux/model/display/itemText';
+import { excerptOfNote } from '@/redux/model/display/noteExcerpt';
 import { countOf } from '@/redux/model/values/countOf';
+import { searchWords } from '@/redux/model/values/search';
 import { joinFacts } from '@/redux/model/values/text';
 
 /** @import { Choosing } from '@/hooks/useSelection' */
@@ -28,15 +33,29 @@ function detailOf(item, usage, display) {
 }
 
 /**
+ * The passage of a bean's notes that a search found it by, if any.
+ * @param {Records[LibraryKind]} item
+ * @param {string} search
+ */
+function matchInNotes(item, search) {
+  const words = wordsOnlyInNotes(item, searchWords(search));
+  if (!item.notes || words.length === 0) return null;
+  const passage = excerptOfNote(item.notes, words).map(({ text }) => text);
+  return truncate(passage.join(''), { length: 80, separator: ' ', omission: '…' });
+}
+
+/**
  * @param {object} props
  * @param {LibraryKind} props.kind
  * @param {Records[LibraryKind][]} props.items
+ * @param {string} props.search
+ * @param {boolean} props.showsArchived Items of the other sort come last, under a heading.
  * @param {Record<string, Usage | undefined>} props.usage
  * @param {Choosing} props.choosing
  * @param {string} props.viewKey When this changes, the list scrolls to its top.
  * @param {string | undefined} props.newId An item to scroll to.
  */
-export function ItemList({ kind, items, usage, choosing, viewKey, newId }) {
+export function ItemList({ kind, items, search, showsArchived, usage, choosing, viewKey, newId }) {
   const display = useDisplay();
   return (
     <List
@@ -47,16 +66,20 @@ export function ItemList({ kind, items, usage, choosing, viewKey, newId }) {
       renderItem={({ item, index }) => {
         const titles = {
           title: nameBesideDetails(item, display.bags),
-          detail: detailOf(item, usage[item.id], display),
+          detail: [detailOf(item, usage[item.id], display), matchInNotes(item, search)].filter(Boolean).join('\n'),
         };
+        const startsOthers = item.archived !== (items[index - 1]?.archived ?? showsArchived);
         return (
-          <ListCell isFirst={index === 0}>
-            {choosing.isOn ? (
-              <OptionRow many {...titles} checked={choosing.has(item.id)} onPress={() => choosing.toggle(item.id)} />
-            ) : (
-              <LinkRow {...titles} onPress={() => openItem({ kind, id: item.id })} />
-            )}
-          </ListCell>
+          <>
+            {startsOthers && <ListHeading text={item.archived ? t`Archived` : t`In use`} />}
+            <ListCell isFirst={index === 0 || startsOthers}>
+              {choosing.isOn ? (
+                <OptionRow many {...titles} checked={choosing.has(item.id)} onPress={() => choosing.toggle(item.id)} />
+              ) : (
+                <LinkRow {...titles} onPress={() => openItem({ kind, id: item.id })} />
+              )}
+            </ListCell>
+          </>
         );
       }}
     />

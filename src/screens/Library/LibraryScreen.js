@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useFocusEffect } from 'expo-router';
+import partition from 'lodash/partition';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -44,15 +45,16 @@ export default function LibraryScreen() {
   useFocusEffect(useCallback(() => () => setView((left) => (left.newId ? { ...left, newId: undefined } : left)), []));
 
   const all = /** @type {Records[LibraryKind][] | undefined} */ (query.data?.[kind]);
-  const items = useMemo(
+  const [items, inOtherTab] = useMemo(
     () =>
-      arrangeItems(all?.filter((item) => item.archived === archived) ?? [], {
-        search,
-        order,
-        lastUseOf: (id) => usage?.[id]?.lastUse,
-      }),
+      partition(
+        arrangeItems(all ?? [], { search, order, lastUseOf: (id) => usage?.[id]?.lastUse }),
+        (item) => item.archived === archived,
+      ),
     [all, archived, search, order, usage],
   );
+  // A search also lists what it finds in the other tab. Selecting stays within one, since its action is the tab's.
+  const listed = search.trim() && !choosing.isOn ? [...items, ...inOtherTab] : items;
   const { none, purpose } = wordsFor(kind);
   const change = (/** @type {Partial<LibraryView>} */ changes) => setView({ ...view, newId: undefined, ...changes });
 
@@ -63,7 +65,7 @@ export default function LibraryScreen() {
       return (
         <EmptyState icon={kind === 'beans' ? 'seed-outline' : 'package-variant-closed'} title={none} text={purpose} />
       );
-    if (items.length === 0)
+    if (listed.length === 0)
       return (
         <EmptyState
           icon="magnify"
@@ -73,7 +75,9 @@ export default function LibraryScreen() {
     return (
       <ItemList
         kind={kind}
-        items={items}
+        items={listed}
+        search={search}
+        showsArchived={archived}
         usage={usage}
         choosing={choosing}
         viewKey={viewKey}
@@ -96,7 +100,7 @@ export default function LibraryScreen() {
   return (
     <Screen
       title={t`Library`}
-      scrolls={items.length === 0}
+      scrolls={listed.length === 0}
       actions={
         items.length > 0 && (
           <Button

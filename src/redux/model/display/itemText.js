@@ -8,7 +8,7 @@ import { FIELD } from '@/redux/model/records/fields';
 import { isolate } from '@/redux/model/values/isolate';
 import { spokenLanguage } from '@/redux/model/values/language';
 import { withMarks } from '@/redux/model/values/numbers';
-import { foldForSearch } from '@/redux/model/values/search';
+import { foldForSearch, hasWords } from '@/redux/model/values/search';
 import { joinFacts } from '@/redux/model/values/text';
 import { formatDay } from './dateText';
 
@@ -34,7 +34,7 @@ const searchTextsIn = memoize(
 );
 
 /**
- * What a search finds an item by.
+ * An item's name and details, as a search compares them.
  * @param {Partial<Bean & Equipment>} item
  */
 export function searchTextOf(item) {
@@ -48,6 +48,27 @@ export function searchTextOf(item) {
   searchTexts.set(item, text);
   return text;
 }
+
+/** @type {WeakMap<object, string>} */
+const foldedNotes = new WeakMap();
+
+/**
+ * The same, with a bean's notes. Those of equipment stay out: History would list nearly every shot for a word in them.
+ * @param {Partial<Bean & Equipment>} item
+ */
+export function searchTextWithNotes(item) {
+  if (!item.notes || !('roaster' in item)) return searchTextOf(item);
+  if (!foldedNotes.has(item)) foldedNotes.set(item, foldForSearch(item.notes));
+  return `${searchTextOf(item)}\n${foldedNotes.get(item)}`;
+}
+
+/**
+ * The words of a search that only a bean's notes hold.
+ * @param {Partial<Bean & Equipment>} item
+ * @param {string[]} words
+ */
+export const wordsOnlyInNotes = (item, words) =>
+  words.filter((word) => hasWords(searchTextWithNotes(item), [word]) && !hasWords(searchTextOf(item), [word]));
 
 /** @typedef {{ bean: Bean, name: () => string, number: number | null }} NamedBag `number` is there when only it tells the bag apart. */
 

@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy';
 
 import { hasWords, searchWords } from '@/redux/model/values/search';
-import { searchTextOf } from './itemText';
+import { nameSortKey } from '@/redux/model/values/text';
+import { searchTextOf, searchTextWithNotes } from './itemText';
 
 /** @import { Bean, LibraryKind, Records } from '@/redux/model/records/records' */
 /** @typedef {'used' | 'name' | 'roasted'} LibraryOrder */
@@ -14,8 +15,8 @@ import { searchTextOf } from './itemText';
  */
 export function arrangeItems(items, { search, order, lastUseOf }) {
   const words = searchWords(search);
-  const found = items.filter((item) => hasWords(searchTextOf(item), words));
-  if (order === 'name') return sortBy(found, (item) => searchTextOf(item));
+  const found = items.filter((item) => hasWords(searchTextWithNotes(item), words));
+  if (order === 'name') return sortBy(found, (item) => nameSortKey(searchTextOf(item)));
   return sortBy(
     found,
     (item) => (order === 'used' ? (lastUseOf(item.id) ?? item.createdAt) : (item.roastDate ?? '')),

@@ -7,6 +7,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { valueKey } from '@/redux/model/records/coffees';
 import { MEASURES, RATING_VALUES } from '@/redux/model/records/fields';
+import { nameSortKey } from '@/redux/model/values/text';
 import { equipmentNameOf, nameBags } from './itemText';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
@@ -38,7 +39,11 @@ function tableOf(groups, rowOf) {
     count: sumBy(own, 'count'),
     means: meansOf(own),
   }));
-  return sortBy(rows, ({ count }) => -count, 'name');
+  return sortBy(
+    rows,
+    ({ count }) => -count,
+    ({ name }) => name && nameSortKey(name),
+  );
 }
 
 /**

@@ -25,6 +25,12 @@ export const foldText = (text) =>
     .toLowerCase()
     .replace(/[\u0300-\u036fßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
 
+/**
+ * What to sort names by. Numbers go by their value, so "Lot 2" comes before "Lot 10".
+ * @param {string} name
+ */
+export const nameSortKey = (name) => foldText(name).replace(/\d+/g, (digits) => digits.padStart(16, '0'));
+
 /** @param {number} count */
 export const formatCount = (count) => withMarks(count);
 
