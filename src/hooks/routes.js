@@ -50,7 +50,10 @@ export const openItem = ({ kind, id }) =>
 export const openExport = (format) => router.navigate({ pathname: '/export', params: { format } });
 
 /**
- * @param {{ id: string } | { kind: LibraryKind, itemId: string }} params The event to edit, or the equipment to add an
- *   event to.
+ * @param {{ id: string } | { kind: LibraryKind, itemId: string, again?: string }} params The event to edit, or the
+ *   equipment to add an event to. `again` is an earlier event whose name the new one takes.
  */
 export const openEventEditor = (params) => router.navigate({ pathname: '/event', params });
+
+/** @param {{ bean: string, shot?: string }} params The recipe starts from the figures of `shot`. */
+export const openRecipeEditor = (params) => router.navigate({ pathname: '/recipe', params });

@@ -72,6 +72,7 @@ const ROUTES = {
   import: ['/import', 'Bring your shots'],
   'item/[kind]': [`/item/beans?id=${bean.id}`, 'Merge into…'],
   'quarantine/[id]': [() => `/quarantine/${quarantinedId()}`, /must be a number from/],
+  recipe: [`/recipe?bean=${bean.id}&shot=${shot.id}`, 'Recipe note'],
   recovery: ['/recovery', /Before replacing/],
   'shot-editor': [`/shot-editor?edit=${shot.id}`, 'Notes'],
   'shot/[id]': [`/shot/${shot.id}`, /^vs previous shot/],

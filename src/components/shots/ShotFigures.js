@@ -15,10 +15,12 @@ import { MISSING } from '@/redux/model/values/text';
 import { scaleOf } from '@/redux/model/values/units';
 
 /** @import { TextSize } from '@/components/theme/textSize' */
+/** @import { Field } from '@/redux/model/records/fields' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
-const FIGURES = [...new Set([FIELD.doseG, FIELD.yieldG, FIELD.timeS, FIELD.ratio, ...HEADLINES])];
-const LARGE_FIGURES = 3;
+/** These and the grind are set in large type. */
+const MEASURED = [FIELD.doseG, FIELD.yieldG, FIELD.timeS];
+const COLUMNS = 3;
 const PADDING = 14;
 
 /** Text variants with their font sizes, largest first. */
@@ -34,13 +36,17 @@ const VARIANTS = /** @type {const} */ ([
 const widthOf = ({ value, unit }, size, { forText, roomFor }) =>
   roomFor(value, size).minWidth + (unit ? forText(13) : 0) + PADDING;
 
-/** @param {Figure & { label: string, note?: string | null, type: typeof VARIANTS[number], most: number, isTight: boolean }} props */
-function Cell({ label, value, unit, note, type: [variant, size], most, isTight }) {
+/** @type {(text: string, width: number, textSize: TextSize) => boolean} */
+const fitsInTwoLines = (text, width, { type }) =>
+  textWidth(text, type.small) <= 2 * width && text.split(' ').every((word) => textWidth(word, type.small) <= width);
+
+/** @param {Figure & { label: string, note?: string | null, type: typeof VARIANTS[number], most: number, isTight: boolean, fillsRow?: boolean }} props */
+function Cell({ label, value, unit, note, type: [variant, size], most, isTight, fillsRow }) {
   const styles = useStyles();
   const textSize = useTextSize();
   const minWidth = Math.min(Math.max(textSize.forText(84), widthOf({ value, unit }, size, textSize)), most);
   return (
-    <View accessible style={[styles.cell, { minWidth }]}>
+    <View accessible style={[styles.cell, { minWidth }, fillsRow && styles.wholeRow]}>
       <Text variant="caption" style={isTight && styles.tight}>
         {label}
       </Text>
@@ -55,27 +61,34 @@ function Cell({ label, value, unit, note, type: [variant, size], most, isTight }
 
 /**
  * A shot's main numbers, ruled like the label on a bag.
- * @param {{ title: string, shot: NamedShot, display: import('@/redux/model/display/format').ScreenDisplay }} props
+ * @param {object} props
+ * @param {string} props.title
+ * @param {NamedShot} props.shot
+ * @param {import('@/redux/model/display/format').ScreenDisplay} props.display
+ * @param {string | null} [props.remark] A line of text below the numbers.
  */
-export function ShotFigures({ title, shot, display }) {
+export function ShotFigures({ title, shot, display, remark }) {
   const styles = useStyles();
   const textSize = useTextSize();
   const width = usePaneWidth() - 4;
-  const cells = FIGURES.map((field) => ({
-    key: field.key,
+  const cellWidth = width / COLUMNS;
+  /** @param {Field} field */
+  const cellOf = (field) => ({
     label: shortLabelOf(field),
     value: formatAmount(field, fieldValue(field, shot), display),
     unit: field.kind === 'rating' ? t`of 5` : scaleOf(field, display.tempUnit).unit,
-    note: field.ofGrinder && shot.beanHasOtherGrinder ? shot.grinderName : null,
-  }));
-  // The first row takes the largest type in which its figures keep their three equal cells.
-  const large =
-    VARIANTS.find(([, size]) =>
-      cells.slice(0, LARGE_FIGURES).every((cell) => widthOf(cell, size, textSize) <= width / LARGE_FIGURES),
-    ) ?? VARIANTS[2];
+  });
+  /** The largest type in which these figures keep their equal cells. @param {Field[]} fields */
+  const typeFor = (fields) =>
+    VARIANTS.find(([, size]) => fields.every((field) => widthOf(cellOf(field), size, textSize) <= cellWidth));
+  const large = typeFor(MEASURED) ?? VARIANTS[2];
+  const grindType = typeFor([FIELD.grindSetting, ...MEASURED]);
+  // A setting in words, or a grinder with a long name, has the first row to itself.
+  const grindFillsRow =
+    !typeFor([FIELD.grindSetting]) || !fitsInTwoLines(shot.grinderName ?? '', cellWidth - PADDING, textSize);
   // Long captions drop their letter spacing, so that they fit without breaking.
-  const isTight = cells.some(
-    ({ label }) => textWidth(label.toUpperCase(), textSize.type.caption) + PADDING + 4 > width / LARGE_FIGURES,
+  const isTight = HEADLINES.some(
+    (field) => textWidth(shortLabelOf(field).toUpperCase(), textSize.type.caption) + PADDING + 4 > cellWidth,
   );
   return (
     <View style={styles.grid}>
@@ -87,9 +100,25 @@ export function ShotFigures({ title, shot, display }) {
           {formatPulledAt(shot, display)}
         </Text>
       </View>
-      {cells.map(({ key, ...cell }, index) => (
-        <Cell key={key} {...cell} type={index < LARGE_FIGURES ? large : VARIANTS[2]} most={width} isTight={isTight} />
+      {HEADLINES.map((field) => (
+        <Cell
+          key={field.key}
+          {...cellOf(field)}
+          type={MEASURED.includes(field) ? large : VARIANTS[2]}
+          most={width}
+          isTight={isTight}
+          {...(field === FIELD.grindSetting && {
+            type: grindType ?? VARIANTS[2],
+            note: shot.grinderName,
+            fillsRow: grindFillsRow,
+          })}
+        />
       ))}
+      {remark ? (
+        <Text variant="cell" style={styles.remark}>
+          {remark}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -107,6 +136,8 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   band: { width: '100%', paddingHorizontal: 14, paddingVertical: 8, backgroundColor: colors.band },
+  remark: { width: '100%', paddingHorizontal: PADDING, paddingVertical: 9, backgroundColor: colors.paper },
+  wholeRow: { flexBasis: '100%', paddingRight: PADDING },
   tight: { letterSpacing: 0 },
   cell: {
     flexGrow: 1,

@@ -237,4 +237,14 @@ export const MIGRATIONS = [
   UNION ALL SELECT 'grinders', json_array(id) FROM grinders
   UNION ALL SELECT 'baskets', json_array(id) FROM baskets;
   `,
+  `
+  ALTER TABLE beans ADD COLUMN recipeDoseG REAL CHECK (recipeDoseG BETWEEN 0 AND 200);
+  ALTER TABLE beans ADD COLUMN recipeYieldG REAL CHECK (recipeYieldG BETWEEN 0 AND 200);
+  ALTER TABLE beans ADD COLUMN recipeRatio REAL CHECK (recipeRatio BETWEEN 0 AND 30);
+  ALTER TABLE beans ADD COLUMN recipeMinTimeS REAL CHECK (recipeMinTimeS BETWEEN 0 AND 300);
+  ALTER TABLE beans ADD COLUMN recipeMaxTimeS REAL CHECK (recipeMaxTimeS BETWEEN 0 AND 300);
+  ALTER TABLE beans ADD COLUMN recipeText TEXT;
+  ALTER TABLE events ADD COLUMN repeatShots REAL CHECK (repeatShots BETWEEN 1 AND 1000000);
+  ALTER TABLE events ADD COLUMN repeatDays REAL CHECK (repeatDays BETWEEN 1 AND 10000);
+  `,
 ];

@@ -1,4 +1,5 @@
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
+import { selectRoasterSettings } from '@/redux/shots/bagSql';
 import { selectBeanPage, selectLog } from '@/redux/shots/beanSql';
 import { selectCarryOver, selectGuide, selectSettings } from '@/redux/shots/editor/startSql';
 import { placeAfterClockChange, placeInMinute } from '@/redux/shots/orderSql';
@@ -42,6 +43,7 @@ test.each([
   ['the carry-over', (sql) => selectCarryOver(sql, 'new')],
   ["the editor's hints", (sql) => selectGuide(sql, { draft: { carried: shot }, edited: null })],
   ["a grinder's last setting", (sql) => selectSettings(sql, shot.beanId, shot.grinderId)],
+  ["a roaster's settings", (sql) => selectRoasterSettings(sql, shot.beanId, shot.grinderId)],
   ['a place within a minute', (sql) => placeInMinute(sql, shot)],
   ['a place after a change of the clock', (sql) => placeAfterClockChange(sql, shot)],
   ['a save', (sql) => addShot(sql, { shot: { ...shot, id: 'new', isPersonalBest: true }, replacesBest: true })],

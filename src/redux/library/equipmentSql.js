@@ -1,6 +1,7 @@
 import { findRecord, NEWEST_FIRST, selectRecords, upsertRecords } from '@/redux/database/tables';
 import { withChanges } from '@/redux/model/records/edits';
-import { REFERENCE_KEYS } from '@/redux/model/records/records';
+import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { repeatingEvents } from '@/redux/model/records/upkeep';
 import { writeItemDraft } from './itemDrafts';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -84,6 +85,28 @@ export async function selectEquipmentPage(sql, { kind, id }) {
     first: await shotAt('ORDER BY pulledAt'),
     last: await shotAt('ORDER BY pulledAt DESC'),
   };
+}
+
+/**
+ * The repeating events of all equipment that is not archived, each with the shots since.
+ * @param {Sql} sql
+ */
+export async function selectUpkeep(sql) {
+  const counted = [];
+  for (const event of repeatingEvents(await selectRecords(sql, 'events'))) {
+    for (const kind of EQUIPMENT_KINDS) {
+      const key = REFERENCE_KEYS[kind];
+      const item = await findRecord(sql, kind, event[key]);
+      if (!item || item.archived) continue;
+      /** @type {{ shots: number }} */
+      const { shots } = await sql.one(`SELECT count(*) AS shots FROM shots WHERE ${key} = ? AND pulledAt >= ?`, [
+        item.id,
+        event.happenedAt,
+      ]);
+      counted.push({ kind, item, event: { ...event, shots } });
+    }
+  }
+  return counted;
 }
 
 /**

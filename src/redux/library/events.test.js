@@ -1,11 +1,14 @@
 import { selectNamedShots } from '@/redux/database/tables';
 import { listChanges } from '@/redux/model/display/comparison';
+import { listUpkeepCounts } from '@/redux/model/display/upkeepText';
+import { readForm } from '@/redux/model/records/form';
+import { repeatOfSeries } from '@/redux/model/records/upkeep';
 import { restoreSnapshot } from '@/redux/transfer/recovery/restoreThunks';
 import { backupOf } from '@/testing/backupOf';
 import { freshApps } from '@/testing/freshApps';
 import { correctItem, merge } from '@/testing/mergeSteps';
 import { aBean, anEvent, anItem, aShot } from '@/testing/records';
-import { saveEvent, selectEquipmentPage } from './equipmentSql';
+import { saveEvent, selectEquipmentPage, selectUpkeep } from './equipmentSql';
 import { deleteItem } from '@/redux/changes/changeSql';
 
 const { openApp } = freshApps();
@@ -84,4 +87,40 @@ test('a backup has the list only while there are events, and they go with their 
   expect(JSON.parse(await app.backup()).data.events).toEqual([LOG.events[2]]);
   await app.database.write((sql) => deleteItem(sql, { kind: 'grinders', id: 'Spare' }));
   expect(JSON.parse(await app.backup()).data).not.toHaveProperty('events');
+});
+
+describe('an event that repeats', () => {
+  const cleaning = (id, day, values) =>
+    anEvent({ id, name: 'Cleaned', grinderId: 'Flat', happenedAt: on(day, '12'), repeatShots: 2, ...values });
+  async function countsOf(events, log) {
+    const app = await openApp({ ...LOG, events, ...log });
+    return (await app.database.enqueue(selectUpkeep)).flatMap(({ event }) => listUpkeepCounts(event, '2026-11-09'));
+  }
+
+  test('counts shots and days from the latest of its name, and on past its interval', async () => {
+    expect(await countsOf([cleaning('a', 1)])).toEqual([{ text: '3 of 2 shots', share: 1.5 }]);
+    expect(await countsOf([cleaning('a', 1), cleaning('b', 3, { name: 'cleaned ', repeatDays: 8 })])).toEqual([
+      { text: '1 of 2 shots', share: 0.5 },
+      { text: '6 of 8 days', share: 0.75 },
+    ]);
+  });
+
+  test('stops when the latest has no interval, or its equipment is archived', async () => {
+    expect(await countsOf([cleaning('a', 1), cleaning('b', 3, { repeatShots: null })])).toEqual([]);
+    const grinders = LOG.grinders.map((grinder) => ({ ...grinder, archived: true }));
+    expect(await countsOf([cleaning('a', 1)], { grinders })).toEqual([]);
+  });
+
+  test('gives its interval to a new event of that name on the same equipment', () => {
+    const repeatOf = (values) => repeatOfSeries(anEvent({ name: 'CLEANED', ...values }), [cleaning('a', 1)]);
+    expect(repeatOf({ grinderId: 'Flat' })).toEqual({ repeatShots: 2, repeatDays: null });
+    expect(repeatOf({ grinderId: 'Hand' })).toEqual({});
+  });
+
+  test('needs a whole number, from 1', () => {
+    expect(readForm('events', cleaning('a', 1), { repeatShots: '2.5', repeatDays: '0' }, 'C').errors).toEqual({
+      repeatShots: 'Enter a whole number.',
+      repeatDays: 'Number of days must be a number from 1 to 10,000.',
+    });
+  });
 });

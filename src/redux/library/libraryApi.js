@@ -1,5 +1,5 @@
 import { api, read, write } from '@/redux/api';
-import { saveEvent, selectEquipmentPage } from './equipmentSql';
+import { saveEvent, selectEquipmentPage, selectUpkeep } from './equipmentSql';
 import { selectItemDraft } from './itemDrafts';
 import { saveItem, selectLibrary, selectUsage } from './librarySql';
 
@@ -12,6 +12,7 @@ export const libraryApi = api.injectEndpoints({
       providesTags: ['library'],
     }),
     equipmentPage: build.query({ queryFn: read(selectEquipmentPage), providesTags: ['log'] }),
+    upkeep: build.query({ queryFn: read((sql, /** @type {void} */ _) => selectUpkeep(sql)), providesTags: ['log'] }),
     usage: build.query({ queryFn: read(selectUsage), providesTags: ['log'] }),
     itemDraft: build.query({ queryFn: read(selectItemDraft), keepUnusedDataFor: 0 }),
     saveItem: build.mutation({ queryFn: write(saveItem), invalidatesTags }),
@@ -19,4 +20,4 @@ export const libraryApi = api.injectEndpoints({
   }),
 });
 
-export const { useLibraryQuery, useUsageQuery, useEquipmentPageQuery, useItemDraftQuery } = libraryApi;
+export const { useLibraryQuery, useUsageQuery, useEquipmentPageQuery, useUpkeepQuery, useItemDraftQuery } = libraryApi;

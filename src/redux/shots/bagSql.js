@@ -1,8 +1,25 @@
-// The bags of one coffee.
-import { findRecord, selectRecords } from '@/redux/database/tables';
-import { bagsOfCoffee, earlierBags } from '@/redux/model/records/coffees';
+// The bags of one coffee, and of one roaster.
+import uniqBy from 'lodash/uniqBy';
+
+import { findRecord, NEWEST_FIRST, selectRecords } from '@/redux/database/tables';
+import { bagsOfCoffee, coffeeKey, earlierBags, valueKey } from '@/redux/model/records/coffees';
 
 /** @import { Sql } from '@/redux/database/database' */
+/** @import { Bag } from '@/redux/model/records/coffees' */
+
+const MOST_ROASTER_SETTINGS = 3;
+
+/**
+ * Every bean, with only the fields that relate bags to each other.
+ * @param {Sql} sql
+ * @returns {Promise<(Bag & { createdAt: string })[]>}
+ */
+async function selectBags(sql) {
+  const { list } = await sql.one(
+    `SELECT json_group_array(json_object('id', id, 'name', name, 'roaster', roaster, 'previousBagId', previousBagId, 'createdAt', createdAt)) AS list FROM beans`,
+  );
+  return JSON.parse(list);
+}
 
 /**
  * The earlier bags of a bean's coffee that have shots, latest first.
@@ -11,10 +28,7 @@ import { bagsOfCoffee, earlierBags } from '@/redux/model/records/coffees';
  * @returns {Promise<string[]>}
  */
 export async function selectEarlierBags(sql, beanId) {
-  const { list } = await sql.one(
-    `SELECT json_group_array(json_object('id', id, 'name', name, 'roaster', roaster, 'previousBagId', previousBagId, 'createdAt', createdAt)) AS list FROM beans`,
-  );
-  const ids = earlierBags(beanId, JSON.parse(list)).map(({ id }) => id);
+  const ids = earlierBags(beanId, await selectBags(sql)).map(({ id }) => id);
   if (ids.length === 0) return [];
   const used = await sql.all(
     'SELECT value FROM json_each(?) WHERE EXISTS (SELECT 1 FROM shots WHERE beanId = value) ORDER BY key',
@@ -34,4 +48,30 @@ export async function selectOpenBag(sql, beanId) {
   if (!bean?.archived) return bean?.id ?? null;
   const open = bagsOfCoffee(beanId, await selectRecords(sql, 'beans')).filter(({ archived }) => !archived);
   return open.length === 1 ? open[0].id : null;
+}
+
+/**
+ * The last setting on a grinder of each of the latest coffees from a bean's roaster.
+ * @param {Sql} sql
+ * @param {string} beanId
+ * @param {string | null} grinderId
+ * @returns {Promise<{ name: string, grindSetting: string }[]>}
+ */
+export async function selectRoasterSettings(sql, beanId, grinderId) {
+  const bags = await selectBags(sql);
+  const roaster = valueKey(bags.find(({ id }) => id === beanId)?.roaster ?? null);
+  if (!roaster) return [];
+  const others = bags.filter((bag) => bag.id !== beanId && valueKey(bag.roaster) === roaster);
+  // EXISTS saves reading every shot of a bag that was never on this grinder.
+  const rows = await sql.all(
+    `SELECT bag.key AS place, grindSetting FROM json_each(?) AS bag CROSS JOIN shots ON serial = (
+       SELECT serial FROM shots INDEXED BY shots_by_bean
+       WHERE beanId = bag.value AND grinderId IS ? AND grindSetting IS NOT NULL ${NEWEST_FIRST} LIMIT 1)
+     WHERE ? IS NULL OR EXISTS (SELECT 1 FROM shots WHERE beanId = bag.value AND grinderId = ?)
+     ORDER BY shots.pulledAt DESC`,
+    [JSON.stringify(others.map(({ id }) => id)), grinderId, grinderId, grinderId],
+  );
+  return uniqBy(rows, ({ place }) => coffeeKey(others[place]))
+    .slice(0, MOST_ROASTER_SETTINGS)
+    .map(({ place, grindSetting }) => ({ name: others[place].name, grindSetting }));
 }

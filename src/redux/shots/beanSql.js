@@ -1,6 +1,4 @@
 // What Log and the bean page show of one bean.
-import sortBy from 'lodash/sortBy';
-
 import { findRecord, NEWEST_FIRST, selectNamedShots, selectRecords } from '@/redux/database/tables';
 import { keysOf, MEASURES } from '@/redux/model/records/fields';
 import { addDays, today } from '@/redux/model/values/time';
@@ -13,7 +11,7 @@ import { selectBest, selectLast } from './shotSql';
 
 const RECENT_SHOTS = 8;
 const SHOTS_OF_PAGE = 500;
-const RECENT_BAGS = 6;
+const RECENT_BAGS = 8;
 const RECENT_DAYS = 30;
 
 const LAST_USE = '(SELECT max(pulledAt) FROM shots WHERE beanId = beans.id)';
@@ -44,12 +42,12 @@ export async function selectActiveBean(sql, chosenId) {
 }
 
 /**
- * The open bags that were used last. They are sorted by name, so that they keep their places from shot to shot.
+ * The open bags that were used lately, the latest first.
  * @param {Sql} sql
  */
-async function selectRecentBags(sql) {
+function selectRecentBags(sql) {
   const clauses = `WHERE NOT archived AND ${LAST_USE} >= ? ORDER BY ${LAST_USE} DESC LIMIT ${RECENT_BAGS}`;
-  return sortBy(await selectRecords(sql, 'beans', clauses, [addDays(today(), -RECENT_DAYS)]), 'name', 'roastDate');
+  return selectRecords(sql, 'beans', clauses, [addDays(today(), -RECENT_DAYS)]);
 }
 
 /**

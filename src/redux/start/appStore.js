@@ -39,6 +39,7 @@ export const getAppStore = once(() => {
         lastBackupApi.endpoints.backupNotice.initiate(today),
         libraryApi.endpoints.library.initiate(),
         shotsApi.endpoints.log.initiate(lastBeanId),
+        libraryApi.endpoints.upkeep.initiate(),
       ),
     );
   });

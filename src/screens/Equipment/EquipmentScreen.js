@@ -30,6 +30,7 @@ import { countOf } from '@/redux/model/values/countOf';
 import { formatCount, joinFacts } from '@/redux/model/values/text';
 import { localDayOf } from '@/redux/model/values/time';
 import { Events } from './Events';
+import { Upkeep } from './Upkeep';
 
 /** @import { EquipmentKey, ServedBean } from '@/redux/library/equipmentSql' */
 
@@ -93,6 +94,7 @@ function EquipmentPage({ kind, id }) {
   const header = (
     <View style={{ gap: GUTTER, paddingTop: 2, paddingBottom: 8 }}>
       <EquipmentFacts page={page} />
+      <Upkeep kind={kind} id={id} events={page.events} />
       <Events kind={kind} id={id} events={page.events} />
       {page.beans.length > 0 ? (
         <Heading>{t`Beans served`}</Heading>

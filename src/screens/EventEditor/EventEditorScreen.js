@@ -17,9 +17,11 @@ import { EventForm } from './EventForm';
 /** Finds the event that the form starts from: a stored one, or one that happens now. */
 export default function EventEditorScreen() {
   const dispatch = useAppDispatch();
-  const params = /** @type {{ id?: string, kind?: string, itemId?: string }} */ (useLocalSearchParams());
+  const params = /** @type {{ id?: string, kind?: string, itemId?: string, again?: string }} */ (
+    useLocalSearchParams()
+  );
   const query = useLibraryQuery();
-  const draftId = params.id ?? `events:${params.itemId}`;
+  const draftId = params.id ?? `events:${params.again ?? params.itemId}`;
   const draft = useItemDraftQuery(draftId, { refetchOnMountOrArgChange: true });
   const [base, setBase] = useState(/** @type {EquipmentEvent | undefined} */ (undefined));
   const [stamps] = useState(() => {
@@ -28,9 +30,10 @@ export default function EventEditorScreen() {
   });
 
   const kind = EQUIPMENT_KINDS.find((each) => each === params.kind);
+  const name = query.data?.events.find(({ id }) => id === params.again)?.name;
   const found =
     kind && query.data?.[kind].some(({ id }) => id === params.itemId)
-      ? blankRecord('events', { ...stamps, [REFERENCE_KEYS[kind]]: params.itemId })
+      ? blankRecord('events', { ...stamps, ...(name && { name }), [REFERENCE_KEYS[kind]]: params.itemId })
       : query.data?.events.find(({ id }) => id === params.id);
   // An event that is deleted here stays on screen until the editor has closed.
   if (found && !base) setBase(found);
@@ -38,7 +41,13 @@ export default function EventEditorScreen() {
   const title = params.id ? t`Edit event` : t`New event`;
   if (base && draft.data && !draft.isFetching) {
     return (
-      <EventForm title={title} base={base} isStored={Boolean(params.id)} draft={{ id: draftId, changes: draft.data }} />
+      <EventForm
+        title={title}
+        base={base}
+        isStored={Boolean(params.id)}
+        events={query.data?.events ?? []}
+        draft={{ id: draftId, changes: draft.data }}
+      />
     );
   }
   return (

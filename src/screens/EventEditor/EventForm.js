@@ -2,8 +2,10 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { RecordField } from '@/components/fields/RecordField';
-import { TextField } from '@/components/fields/TextField';
+import { NumberField, TextField } from '@/components/fields/TextField';
 import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Footnote } from '@/components/ui/Footnote';
 import { SaveBar } from '@/components/ui/SaveBar';
@@ -16,16 +18,18 @@ import { useItemDraft } from '@/hooks/useItemDraft';
 import { useAppDispatch } from '@/hooks/useStore';
 import { changesApi } from '@/redux/changes/changesApi';
 import { libraryApi } from '@/redux/library/libraryApi';
-import { FIELD } from '@/redux/model/records/fields';
+import { FIELD, REPEAT_KEYS } from '@/redux/model/records/fields';
+import { repeatOfSeries } from '@/redux/model/records/upkeep';
 
 /** @import { FormValues } from '@/redux/model/records/form' */
 /** @import { EquipmentEvent } from '@/redux/model/records/records' */
 
-/** @param {{ title: string, base: EquipmentEvent, isStored: boolean, draft: { id: string, changes: FormValues } }} props */
-export function EventForm({ title, base, isStored, draft }) {
+/** @param {{ title: string, base: EquipmentEvent, isStored: boolean, events: EquipmentEvent[], draft: { id: string, changes: FormValues } }} props */
+export function EventForm({ title, base, isStored, events, draft }) {
   const dispatch = useAppDispatch();
   const { changesState, discard } = useItemDraft(draft);
-  const form = useForm('events', base, changesState);
+  const repeat = !isStored && repeatOfSeries({ ...base, name: changesState[0].name ?? base.name }, events);
+  const form = useForm('events', { ...base, ...repeat }, changesState);
   const guard = useDiscardGuard(form.isChanged, discard);
   const [isRestored] = useState(form.isChanged);
   const { run, error } = useAction('inline');
@@ -52,10 +56,18 @@ export function EventForm({ title, base, isStored, draft }) {
       <TextField
         label={FIELD.name.label()}
         placeholder={t`Burrs changed`}
-        autoFocus={!isStored}
+        autoFocus={base.name === null}
         {...form.field('name')}
       />
       <RecordField field={FIELD.happenedAt} {...form.field('happenedAt')} />
+      <Section title={t`Repeat after`}>
+        <Columns gap={8}>
+          {REPEAT_KEYS.map((key) => (
+            <NumberField key={key} label={FIELD[key].label()} inputMode="numeric" {...form.field(key)} />
+          ))}
+        </Columns>
+        <Footnote text={t`Optional. Log and the equipment’s page will show the count. There are no notifications.`} />
+      </Section>
       {isStored && (
         <Button kind="danger" icon="delete-outline" label={t`Delete`} onPress={() => setAsksToDelete(true)} />
       )}

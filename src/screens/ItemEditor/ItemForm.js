@@ -1,11 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { hasControl, RecordField } from '@/components/fields/RecordField';
 import { UnlikelyValuesDialog } from '@/components/fields/UnlikelyValuesDialog';
-import { layout } from '@/components/theme/layout';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
@@ -26,9 +24,9 @@ import { libraryApi } from '@/redux/library/libraryApi';
 import { describeItem } from '@/redux/model/display/itemText';
 import { describeUnlikelyValues } from '@/redux/model/display/unlikelyValues';
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
+import { BeanFields } from './BeanFields';
 import { DeleteItemDialog } from './DeleteItemDialog';
 import { MergeSheet } from './MergeSheet';
-import { Offers } from './Offers';
 
 /** @import { FormValues } from '@/redux/model/records/form' */
 /** @import { Bean, LibraryKind, Records } from '@/redux/model/records/records' */
@@ -40,7 +38,6 @@ export function ItemForm({ title, kind, base, isStored, beans, draft, isForLog }
   const form = useForm(kind, base, changesState);
   const guard = useDiscardGuard(form.isChanged, discard);
   const [isRestored] = useState(form.isChanged);
-  const [typedKey, setTypedKey] = useState('');
   const previousBag = isStored ? undefined : beans.find(({ id }) => id === form.values.previousBagId);
   const { run, error } = useAction('inline');
   const [archivesPrevious, setArchivesPrevious] = useState(false);
@@ -95,25 +92,25 @@ export function ItemForm({ title, kind, base, isStored, beans, draft, isForLog }
           />
         </Card>
       )}
-      {ENTITY_FIELDS[kind].filter(hasControl).map((field) => (
-        <View key={field.key} style={layout.tight}>
-          <RecordField
-            field={field}
-            autoFocus={field.key === 'name' && base.name === null}
-            {...form.field(/** @type {'name'} */ (field.key))}
-            onFocus={() => setTypedKey(field.key)}
-          />
-          {kind === 'beans' && typedKey === field.key && field.kind === 'text' && (
-            <Offers
+      {kind === 'beans' ? (
+        <BeanFields
+          form={/** @type {Parameters<typeof BeanFields>[0]['form']} */ (form)}
+          beans={beans}
+          focusesName={base.name === null}
+          offersCoffees={!isStored && !previousBag}
+        />
+      ) : (
+        ENTITY_FIELDS[kind]
+          .filter(hasControl)
+          .map((field) => (
+            <RecordField
+              key={field.key}
               field={field}
-              text={form.values[field.key]}
-              beans={beans}
-              offersCoffees={!isStored && !previousBag}
-              onChange={form.change}
+              autoFocus={field.key === 'name' && base.name === null}
+              {...form.field(/** @type {'name'} */ (field.key))}
             />
-          )}
-        </View>
-      ))}
+          ))
+      )}
       {isStored && (
         <Columns gap={8}>
           <Button

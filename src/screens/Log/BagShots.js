@@ -2,45 +2,60 @@ import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 
 import { PersonalBest } from '@/components/shots/PersonalBest';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { openShot, openShotEditor } from '@/hooks/routes';
+import { BackupNotice } from './BackupNotice';
+import { BagState } from './BagState';
 import { PreviousBag } from './PreviousBag';
+import { RecipeRow } from './RecipeRow';
 import { ShotLabel } from './ShotLabel';
+import { UpkeepLine } from './UpkeepLine';
 import { UsedUp } from './UsedUp';
 
 /** @import { ScreenDisplay } from '@/redux/model/display/format' */
 /** @typedef {NonNullable<Awaited<ReturnType<typeof import('@/redux/shots/beanSql').selectLog>>>} BagLog */
 
+/** @param {{ log: BagLog, display: ScreenDisplay }} props */
+function LastShot({ log: { bean, last, previousBag }, display }) {
+  if (last) return <ShotLabel title={t`Last shot`} shot={last} display={display} />;
+  if (previousBag) return <PreviousBag {...previousBag} beanId={bean.id} display={display} />;
+  return (
+    <EmptyState
+      icon="coffee-outline"
+      title={t`No shots of this bean`}
+      text={t`The numbers of its last shot will show here.`}
+    />
+  );
+}
+
 /**
- * A bag's last shot and its marked best.
+ * One bag, in the order of need: its last shot, its recipe and state, what can wait, and its marked best.
  * @param {{ log: BagLog, display: ScreenDisplay }} props
  */
-function LastAndBest({ log, display }) {
+function OneBag({ log, display }) {
   const { bean, last, best, previousBag } = log;
-  if (!last) {
-    return previousBag ? (
-      <PreviousBag {...previousBag} beanId={bean.id} display={display} />
-    ) : (
-      <EmptyState
-        icon="coffee-outline"
-        title={t`No shots of this bean`}
-        text={t`The numbers of its last shot will show here.`}
-      />
-    );
-  }
   return (
     <>
+      <LastShot log={log} display={display} />
+      <Card>
+        <RecipeRow bean={bean} display={display} />
+        <BagState log={log} display={display} />
+      </Card>
       <UsedUp log={log} />
-      <ShotLabel title={t`Last shot`} shot={last} display={display} />
-      <PersonalBest
-        title={previousBag?.best ? t`Previous bag: marked best` : undefined}
-        best={best ?? previousBag?.best ?? null}
-        display={display}
-        onOpen={openShot}
-        onRepeat={(shot) => openShotEditor({ copy: shot.id, bean: bean.id })}
-      />
+      <BackupNotice />
+      <UpkeepLine />
+      {last && (
+        <PersonalBest
+          title={previousBag?.best ? t`Previous bag: marked best` : undefined}
+          best={best ?? previousBag?.best ?? null}
+          display={display}
+          onOpen={openShot}
+          onRepeat={(shot) => openShotEditor({ copy: shot.id, bean: bean.id })}
+        />
+      )}
     </>
   );
 }
 
-export const BagShots = memo(LastAndBest);
+export const BagShots = memo(OneBag);

@@ -1,38 +1,62 @@
 import { t } from '@lingui/core/macro';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 import truncate from 'lodash/truncate';
+import uniqBy from 'lodash/uniqBy';
 
+import { useTextSize } from '@/components/theme/textSize';
+import { textWidth } from '@/components/theme/textWidth';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { usePaneWidth } from '@/components/ui/Panes';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useAppDispatch } from '@/hooks/useStore';
-import { preferencesChanged } from '@/redux/app/preferencesSlice';
 
 /** @import { Bean } from '@/redux/model/records/records' */
+/** @typedef {{ id: string, label: string }} BagChip */
+
+/** Names are shortened to these lengths in turn, before a chip is left out. */
+const NAME_LENGTHS = [24, 18, 14, 11];
+
+/** A chip's padding and border, and the gap after it. */
+const AROUND_LABEL = 30;
 
 /**
- * Buttons that switch to another of the open bags that were used lately.
- * @param {{ bags: Bean[], active: Bean }} props
+ * The chips of as many of the first bags as fit, with labels that all differ. The first bag always has one.
+ * @param {Bean[]} bags
+ * @param {(bag: Bean, length: number) => string} labelOf
+ * @param {(chips: BagChip[]) => boolean} fit
+ * @returns {BagChip[]}
  */
-export function RecentBags({ bags, active }) {
-  const dispatch = useAppDispatch();
+function chipsThatFit(bags, labelOf, fit) {
+  const rows = NAME_LENGTHS.map((length) => bags.map((bag) => ({ id: bag.id, label: labelOf(bag, length) })));
+  const row = rows.find((chips) => fit(chips) && uniqBy(chips, 'label').length === chips.length);
+  return row ?? (bags.length > 1 ? chipsThatFit(bags.slice(0, -1), labelOf, fit) : rows[rows.length - 1]);
+}
+
+/**
+ * One row of buttons that switch to the other bags that were used lately.
+ * @param {{ bags: Bean[], active: Bean, onChoose: (id: string) => void }} props The latest bag comes first.
+ */
+export function RecentBags({ bags, active, onChoose }) {
   const named = useDisplay().bags;
-  if (bags.every(({ id }) => id === active.id)) return null;
+  const { type } = useTextSize();
+  const width = usePaneWidth();
+
+  /** Two bags of one name keep what tells them apart, however short the name gets. @type {Parameters<typeof chipsThatFit>[1]} */
+  function labelOf(bag, length) {
+    const hasNamesake = [...bags, active].some(({ id, name }) => id !== bag.id && name === bag.name);
+    const whole = (hasNamesake && named?.get(bag.id)?.name()) || bag.name;
+    return whole.replace(bag.name, () => truncate(bag.name, { length, omission: '…' }));
+  }
+  const chips = chipsThatFit(
+    bags,
+    labelOf,
+    (row) => sumBy(row, ({ label }) => textWidth(label, type.control) + AROUND_LABEL) <= width,
+  );
   return (
-    <ChipRow label={t`Bags used lately`} style={{ marginBottom: 6 }}>
-      {bags.map((bag) => {
-        // The end of a long name may be what tells two bags apart.
-        const hasNamesake = [...bags, active].some(({ id, name }) => id !== bag.id && name === bag.name);
-        const whole = (hasNamesake && named?.get(bag.id)?.name()) || bag.name;
-        const label = whole.replace(bag.name, () => truncate(bag.name, { length: 24, omission: '…' }));
-        return (
-          <Chip
-            key={bag.id}
-            label={label}
-            name={t`Switch to ${label}`}
-            isChosen={bag.id === active.id}
-            onPress={() => dispatch(preferencesChanged({ lastBeanId: bag.id }))}
-          />
-        );
-      })}
+    <ChipRow label={t`Bags used lately`} style={{ flexWrap: 'nowrap', marginTop: 4, marginBottom: -6 }}>
+      {sortBy(chips, 'label').map(({ id, label }) => (
+        <Chip key={id} label={label} name={t`Switch to ${label}`} onPress={() => onChoose(id)} />
+      ))}
     </ChipRow>
   );
 }

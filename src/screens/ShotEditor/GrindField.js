@@ -10,7 +10,7 @@ import { addItemAction } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { FIELD } from '@/redux/model/records/fields';
 import { joinFacts } from '@/redux/model/values/text';
-import { hintsOf } from './guideText';
+import { describeRoasterSettings, hintsOf } from './guideText';
 
 /** @import { Equipment } from '@/redux/model/records/records' */
 /** @import { Guide } from '@/redux/shots/editor/startSql' */
@@ -59,6 +59,7 @@ export function GrindField({ form, guide, grinders, tools: { input, next, keyboa
       </View>
       {field.value.length > FITS_ALONE && <Text variant="cell">{field.value}</Text>}
       <Footnote text={joinFacts(...hints)} />
+      <Footnote text={describeRoasterSettings(guide)} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { View } from 'react-native';
 
@@ -8,8 +9,11 @@ import { Columns } from '@/components/ui/Columns';
 import { Footnote } from '@/components/ui/Footnote';
 import { Text } from '@/components/ui/Text';
 import { useDisplay } from '@/hooks/useDisplay';
+import { listRecipeFigures } from '@/redux/model/display/bagRecipe';
 import { formatField } from '@/redux/model/display/format';
 import { appliesTo, FIELD, MEASURES } from '@/redux/model/records/fields';
+import { hasRecipe } from '@/redux/model/records/recipes';
+import { joinFacts } from '@/redux/model/values/text';
 import { hintsOf, referencesOf } from './guideText';
 
 /** @import { Guide } from '@/redux/shots/editor/startSql' */
@@ -24,6 +28,7 @@ export function RecipeFields({ form, guide, doseInput, yieldInput, onFocus }) {
   const styles = useStyles();
   const display = useDisplay();
   const timeInput = /** @type {InputRef} */ (useRef(null));
+  const bean = display.bags?.get(form.values.beanId)?.bean;
 
   /** @param {'doseG' | 'yieldG' | 'timeS'} key */
   const propsOf = (key) => ({
@@ -49,6 +54,17 @@ export function RecipeFields({ form, guide, doseInput, yieldInput, onFocus }) {
             <Text variant="heading">{formatField(field, form.valid, display)}</Text>
           </View>
         ))}
+        {bean && hasRecipe(bean) && (
+          <View accessible style={styles.recipe}>
+            <View style={layout.spread}>
+              <Text variant="caption">{t`Recipe`}</Text>
+              <Text variant="control" style={layout.shrink}>
+                {joinFacts(...listRecipeFigures(bean, display, form.valid.doseG))}
+              </Text>
+            </View>
+            <Footnote text={bean.recipeText} />
+          </View>
+        )}
       </View>
     </>
   );
@@ -56,4 +72,5 @@ export function RecipeFields({ form, guide, doseInput, yieldInput, onFocus }) {
 
 const useStyles = makeStyles((colors) => ({
   derived: { paddingVertical: 6, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.edge },
+  recipe: { marginTop: 6, paddingTop: 6, borderTopWidth: 1, borderColor: colors.rule },
 }));

@@ -2,6 +2,8 @@ import { t } from '@lingui/core/macro';
 
 import { formatField } from '@/redux/model/display/format';
 import { fieldValue } from '@/redux/model/records/fields';
+import { isolate } from '@/redux/model/values/isolate';
+import { joinFacts } from '@/redux/model/values/text';
 
 /** @import { Display } from '@/redux/model/display/format' */
 /** @import { Field } from '@/redux/model/records/fields' */
@@ -36,3 +38,14 @@ export const hintsOf = (field, guide, { beanId, grinderId }, display) =>
   referencesOf(guide, beanId)
     .shots.filter(({ shot }) => fieldValue(field, shot) !== null && (!field.ofGrinder || shot.grinderId === grinderId))
     .map(({ name, shot }) => t`${{ label: name }}: ${{ value: formatField(field, shot, display) }}`);
+
+/**
+ * "Earlier settings for this roaster: 11 (Guji) · 12.5 (Huila)".
+ * @param {Guide} guide
+ */
+export function describeRoasterSettings({ roasterSettings = [] }) {
+  const settings = joinFacts(
+    ...roasterSettings.map(({ name, grindSetting }) => `${isolate(grindSetting)} (${isolate(name)})`),
+  );
+  return settings && t`Earlier settings for this roaster: ${settings}`;
+}

@@ -4,6 +4,7 @@ import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 
 import { foldForSearch } from '@/redux/model/values/search';
+import { RECIPE_KEYS } from './fields';
 
 /** @import { Bean } from './records' */
 /** @typedef {Pick<Bean, 'id' | 'name' | 'roaster' | 'previousBagId'>} Bag */
@@ -75,6 +76,6 @@ export const valuesInUse = (beans, key) =>
  * @param {Bean} bag
  */
 export const followingBag = (bag) => ({
-  ...pick(bag, 'name', 'roaster', 'origin', 'process', 'roastLevel', 'bagWeightG', 'price', 'notes'),
+  ...pick(bag, 'name', 'roaster', 'origin', 'process', 'roastLevel', 'bagWeightG', 'price', 'notes', ...RECIPE_KEYS),
   previousBagId: bag.id,
 });

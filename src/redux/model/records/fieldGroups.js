@@ -1,6 +1,8 @@
 // Fields that only make sense together. The editor, a merge of two devices and "Merge into…" all check them here.
 import { t } from '@lingui/core/macro';
 
+import { RECIPE_KEYS, REPEAT_KEYS } from './fields';
+
 /** @typedef {Record<string, any>} Values */
 
 /**
@@ -35,6 +37,32 @@ export const FIELD_GROUPS = [
         describe: () => t`The bag was roasted after that day.`,
       },
     ],
+  },
+  {
+    keys: [...RECIPE_KEYS],
+    rules: [
+      {
+        keys: ['recipeYieldG', 'recipeRatio'],
+        at: 'recipeRatio',
+        isBroken: ({ recipeYieldG, recipeRatio }) => recipeYieldG !== null && recipeRatio !== null,
+        describe: () => t`A recipe can have a yield or a ratio, but not both.`,
+      },
+      {
+        keys: ['recipeMinTimeS', 'recipeMaxTimeS'],
+        at: 'recipeMaxTimeS',
+        isBroken: ({ recipeMinTimeS, recipeMaxTimeS }) => recipeMaxTimeS !== null && recipeMinTimeS > recipeMaxTimeS,
+        describe: () => t`The longest time cannot be less than the shortest.`,
+      },
+    ],
+  },
+  {
+    keys: [...REPEAT_KEYS],
+    rules: REPEAT_KEYS.map((key) => ({
+      keys: [key],
+      at: key,
+      isBroken: (event) => event[key] % 1 > 0,
+      describe: () => t`Enter a whole number.`,
+    })),
   },
 ];
 

@@ -161,8 +161,22 @@ const OTHER_TABLE = withKeys({
   price: { label: () => t`Price`, kind: 'number', range: [0, 10_000_000], places: 2 },
   frozenDate: { label: () => t`Frozen on`, kind: 'day' },
   thawedDate: { label: () => t`Thawed on`, kind: 'day' },
+  recipeDoseG: { label: () => t`Recipe dose`, shortLabel: () => t`Dose`, kind: 'number', unit: 'g', range: [0, 200] },
+  recipeYieldG: {
+    label: () => t`Recipe yield`,
+    shortLabel: () => t`Yield`,
+    kind: 'number',
+    unit: 'g',
+    range: [0, 200],
+  },
+  recipeRatio: { label: () => t`Recipe ratio`, shortLabel: () => t`Ratio`, kind: 'ratio', range: [0, 30], places: 2 },
+  recipeMinTimeS: { label: () => t`Shortest time`, kind: 'number', unit: 's', range: [0, 300] },
+  recipeMaxTimeS: { label: () => t`Longest time`, kind: 'number', unit: 's', range: [0, 300] },
+  recipeText: { label: () => t`Recipe note`, kind: 'text' },
   previousBagId: { label: () => t`Previous bag`, kind: 'id' },
   happenedAt: { label: () => t`Date and time`, kind: 'instant', required: true },
+  repeatShots: { label: () => t`Number of shots`, kind: 'number', range: [1, 1_000_000], places: 0 },
+  repeatDays: { label: () => t`Number of days`, kind: 'number', range: [1, 10_000], places: 0 },
   model: { label: () => t`Model`, kind: 'text' },
   nominalDoseG: { label: () => t`Nominal dose`, kind: 'number', unit: 'g', range: [0, 200] },
 });
@@ -207,6 +221,19 @@ export const fieldValue = (field, record) => (field.derive ? field.derive(record
  */
 export const appliesTo = (field, shots) => !field.rare || shots.some((shot) => fieldValue(field, shot) !== null);
 
+/** The fields of a bean that hold the recipe which the user has set. */
+export const RECIPE_KEYS = /** @type {const} */ ([
+  'recipeDoseG',
+  'recipeYieldG',
+  'recipeRatio',
+  'recipeMinTimeS',
+  'recipeMaxTimeS',
+  'recipeText',
+]);
+
+/** The fields of an event that say after how long it repeats. */
+export const REPEAT_KEYS = /** @type {const} */ (['repeatShots', 'repeatDays']);
+
 /** @param {(keyof typeof FIELD)[]} keys */
 const recordOf = (keys) => [FIELD.id, ...keys.map((key) => FIELD[key]), FIELD.createdAt, FIELD.updatedAt];
 
@@ -223,6 +250,7 @@ export const ENTITY_FIELDS = {
     'price',
     'frozenDate',
     'thawedDate',
+    ...RECIPE_KEYS,
     'previousBagId',
     'notes',
     'archived',
@@ -237,7 +265,7 @@ export const ENTITY_FIELDS = {
     ...keysOf(SHOT_FIELDS.filter(({ derive }) => !derive)),
     'isPersonalBest',
   ]),
-  events: recordOf(['name', 'happenedAt', 'machineId', 'grinderId', 'basketId']),
+  events: recordOf(['name', 'happenedAt', ...REPEAT_KEYS, 'machineId', 'grinderId', 'basketId']),
 };
 
 /** The keys that a stored record can have. @param {Entity} entity @returns {string[]} */

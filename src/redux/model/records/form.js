@@ -87,7 +87,8 @@ function readChange(field, value, base, tempUnit) {
   if (field.key === 'pulledAt') return readPulledAt(value, base);
   if (field.key === 'happenedAt') return { happenedAt: readPulledAt(value, {}).pulledAt };
   if (!field.range) return { [field.key]: typeof value === 'string' ? value.trim() : value };
-  const number = (field.range[1] >= 1000 ? parseGrouped : parseNumber)(value);
+  const typed = field.kind === 'ratio' ? value.replace(/^\s*1\s*[:：](?=.)/, '') : value;
+  const number = (field.range[1] >= 1000 ? parseGrouped : parseNumber)(typed);
   return { [field.key]: number === null ? null : scaleOf(field, tempUnit).toStored(number) };
 }
 
@@ -108,6 +109,9 @@ export function readForm(entity, base, changes, tempUnit) {
   const checked = validateRecord(entity, valid);
   /** @type {Record<string, string>} */
   const errors = Object.fromEntries((checked.faults ?? []).map((fault) => [fault.key, describeFault(fault)]));
+  for (const field of ENTITY_FIELDS[entity].filter(({ key, range }) => range && key in errors)) {
+    errors[field.key] = describeOutOfRange(field, changes[field.key] ?? '', tempUnit);
+  }
   for (const field of DATE_FIELDS.filter((each) => changed.includes(each))) {
     const dateError = dateErrorOf(field, changes[field.key]);
     if (dateError) errors[field.key] = dateError;
@@ -116,10 +120,7 @@ export function readForm(entity, base, changes, tempUnit) {
     if (keys.some((key) => key in read) && isBroken(valid)) errors[at] ??= describe();
   }
   const record = isEmpty(errors) ? checked.record : undefined;
-  for (const field of ENTITY_FIELDS[entity].filter(({ key }) => key in errors)) {
-    valid[field.key] = null;
-    if (field.range) errors[field.key] = describeOutOfRange(field, changes[field.key] ?? '', tempUnit);
-  }
+  for (const { key } of ENTITY_FIELDS[entity]) if (key in errors) valid[key] = null;
   return {
     values: { ...initial, ...changes },
     isChanged: changed.length > 0,

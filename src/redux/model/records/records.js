@@ -12,7 +12,18 @@ import { isPaged, KINDS } from './kinds';
 /** @typedef {Stamps & { name: string, notes: string | null, archived: boolean }} LibraryItem */
 
 /**
- * @typedef {LibraryItem & {
+ * What the user aims for with a bag. Every part is optional, and it has a yield or a ratio, not both.
+ * @typedef {object} Recipe
+ * @property {number | null} recipeDoseG
+ * @property {number | null} recipeYieldG
+ * @property {number | null} recipeRatio
+ * @property {number | null} recipeMinTimeS
+ * @property {number | null} recipeMaxTimeS
+ * @property {string | null} recipeText
+ */
+
+/**
+ * @typedef {LibraryItem & Recipe & {
  *   roaster: string | null,
  *   origin: string | null,
  *   process: string | null,
@@ -72,7 +83,12 @@ import { isPaged, KINDS } from './kinds';
 
 /**
  * Something that happened to a piece of equipment, in the user's words.
- * @typedef {Stamps & { name: string, happenedAt: string } & Pick<Shot, 'machineId' | 'grinderId' | 'basketId'>} EquipmentEvent
+ * @typedef {Stamps & Pick<Shot, 'machineId' | 'grinderId' | 'basketId'> & {
+ *   name: string,
+ *   happenedAt: string,
+ *   repeatShots: number | null,
+ *   repeatDays: number | null,
+ * }} EquipmentEvent
  */
 
 /** @typedef {{ beans: Bean, machines: Equipment, grinders: Equipment, baskets: Basket, shots: Shot, events: EquipmentEvent }} Records */

@@ -2,12 +2,12 @@
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
-import { selectRecords } from '@/redux/database/tables';
+import { findRecord, selectRecords } from '@/redux/database/tables';
 import { keysOf, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { chosenId } from '@/redux/model/records/shotDraft';
 import { grindKey } from '@/redux/model/values/numbers';
-import { selectEarlierBags } from '@/redux/shots/bagSql';
+import { selectEarlierBags, selectRoasterSettings } from '@/redux/shots/bagSql';
 import { whereLastOf } from '@/redux/shots/orderSql';
 import { selectBest, selectLast, selectPrevious } from '@/redux/shots/shotSql';
 
@@ -20,6 +20,8 @@ import { selectBest, selectLast, selectPrevious } from '@/redux/shots/shotSql';
  * @property {NamedShot | null} last
  * @property {NamedShot | null} best
  * @property {string[]} grinds The grinder's recent settings, this bean's first.
+ * @property {{ name: string, grindSetting: string }[]} [roasterSettings] For the first shot of a coffee, the grinder's
+ *   last settings for other coffees from its roaster.
  */
 
 const CARRIED = SHOT_FIELDS.filter(({ carried, refersTo }) => carried && !refersTo);
@@ -38,8 +40,8 @@ const selectLastOfCoffee = async (sql, beanId) =>
   (await selectLast(sql, beanId)) ?? selectLast(sql, (await selectEarlierBags(sql, beanId))[0] ?? null);
 
 /**
- * The recipe of the shot to copy or else of the bean's last, without archived equipment. A coffee
- * without shots takes only the equipment, from the last shot of any bean.
+ * The settings of the shot to copy or else of the bean's last, without archived equipment. A coffee without shots takes
+ * only the equipment and the dose, from the last shot of any bean. A bag's first shot takes the dose of its recipe.
  * @param {Sql} sql
  * @param {string | null} beanId
  * @param {Shot | null} [copied]
@@ -53,7 +55,14 @@ export async function selectCarryOver(sql, beanId, copied) {
     EQUIPMENT_KINDS.map((kind) => equipped?.[REFERENCE_KEYS[kind]] ?? null),
   );
   const losesGrinder = earlier && earlier.grinderId !== equipment.grinderId;
-  return { ...equipment, ...pick(earlier, keysOf(CARRIED)), ...(losesGrinder && NO_SETTINGS) };
+  const isFirstOfBag = !copied && earlier?.beanId !== beanId;
+  const recipeDoseG = isFirstOfBag ? (await findRecord(sql, 'beans', beanId))?.recipeDoseG : null;
+  return {
+    ...equipment,
+    ...pick(earlier, keysOf(CARRIED)),
+    ...(losesGrinder && NO_SETTINGS),
+    doseG: recipeDoseG ?? equipped?.doseG ?? null,
+  };
 }
 
 /**
@@ -111,5 +120,6 @@ export async function selectGuide(sql, editor) {
     : selectLastOfCoffee(sql, beanId));
   const ownBest = await selectBest(sql, beanId);
   const best = ownBest ?? (await selectBest(sql, (await selectEarlierBags(sql, beanId))[0] ?? ''));
-  return { last, best: best?.id === editor.draft.id ? null : best, grinds };
+  const roasterSettings = last || editor.edited ? [] : await selectRoasterSettings(sql, beanId, grinderId);
+  return { last, best: best?.id === editor.draft.id ? null : best, grinds, roasterSettings };
 }

@@ -1,0 +1,90 @@
+import { t } from '@lingui/core/macro';
+import difference from 'lodash/difference';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { RecipeInputs } from '@/components/fields/RecipeInputs';
+import { hasControl, RecordField } from '@/components/fields/RecordField';
+import { layout } from '@/components/theme/layout';
+import { useDisplay } from '@/hooks/useDisplay';
+import { describeRecipe } from '@/redux/model/display/bagRecipe';
+import { ENTITY_FIELDS, FIELD, keysOf, RECIPE_KEYS } from '@/redux/model/records/fields';
+import { withMarks } from '@/redux/model/values/numbers';
+import { joinFacts } from '@/redux/model/values/text';
+import { Fold } from './Fold';
+import { Offers } from './Offers';
+
+/** @import { Bean } from '@/redux/model/records/records' */
+/** @typedef {keyof Bean & keyof typeof FIELD} Key */
+
+/** @type {Key[]} */
+const FIRST_KEYS = ['name', 'roaster', 'roastDate'];
+
+const DETAIL_KEYS = /** @type {Key[]} */ (
+  difference(keysOf(ENTITY_FIELDS.beans.filter(hasControl)), FIRST_KEYS, RECIPE_KEYS)
+);
+
+/** @param {Bean} bean */
+const describeDetails = ({ origin, process, bagWeightG }) =>
+  joinFacts(origin, process, bagWeightG !== null && `${withMarks(bagWeightG)} g`);
+
+/**
+ * What is printed on the front of a bag comes first, and the rest is folded.
+ * @param {object} props
+ * @param {ReturnType<typeof import('@/hooks/useForm').useForm<'beans'>>} props.form
+ * @param {Bean[]} props.beans
+ * @param {boolean} props.focusesName
+ * @param {boolean} props.offersCoffees
+ */
+export function BeanFields({ form, beans, focusesName, offersCoffees }) {
+  const display = useDisplay();
+  const [typedKey, setTypedKey] = useState('');
+
+  /** @param {Key} key */
+  const control = (key) => (
+    <View key={key} style={layout.tight}>
+      <RecordField
+        field={FIELD[key]}
+        autoFocus={key === 'name' && focusesName}
+        {...form.field(key)}
+        onFocus={() => setTypedKey(key)}
+      />
+      {typedKey === key && FIELD[key].kind === 'text' && (
+        <Offers
+          field={FIELD[key]}
+          text={form.values[key]}
+          beans={beans}
+          offersCoffees={offersCoffees}
+          onChange={form.change}
+        />
+      )}
+    </View>
+  );
+  /** @param {readonly Key[]} keys */
+  const foldOf = (keys) => ({
+    startsOpen: keys.some((key) => form.changedKeys.includes(key)),
+    hasError: keys.some((key) => form.field(key).error),
+  });
+
+  return (
+    <>
+      {FIRST_KEYS.map(control)}
+      <View>
+        <Fold
+          title={t`More details`}
+          summary={describeDetails(form.valid) || t`Origin, roast level, weight, price, freezing and notes`}
+          {...foldOf(DETAIL_KEYS)}
+        >
+          {DETAIL_KEYS.map(control)}
+        </Fold>
+        <Fold
+          title={t`Recipe`}
+          summary={describeRecipe(form.valid, display) || t`The dose, yield and time that you aim for`}
+          {...foldOf(RECIPE_KEYS)}
+        >
+          <RecipeInputs recipe={form.valid} field={form.field} onChange={form.change} />
+        </Fold>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/theme/Icon';
+import { layout } from '@/components/theme/layout';
+import { TOUCH } from '@/components/theme/theme';
+import { Footnote } from '@/components/ui/Footnote';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+
+/**
+ * A cell of a bag's label that leads somewhere.
+ * @param {{ caption: string, figures?: string[], detail?: string | null, onPress: () => void }} props
+ */
+export const LabelRow = ({ caption, figures = [], detail, onPress }) => (
+  <Tappable onPress={onPress} style={[layout.row, styles.row]}>
+    <View style={layout.fill}>
+      <Text variant="caption">{caption}</Text>
+      <View style={[layout.wrap, styles.figures]}>
+        {figures.map((figure) => (
+          <Text key={figure} variant="number" style={layout.shrink}>
+            {figure}
+          </Text>
+        ))}
+      </View>
+      <Footnote text={detail} />
+    </View>
+    <Icon name="chevron-right" size={20} />
+  </Tappable>
+);
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH + 6, gap: 0, paddingLeft: 14, paddingRight: 6, paddingVertical: 8 },
+  figures: { columnGap: 12, rowGap: 0 },
+});
