@@ -123,6 +123,7 @@ test.describe('with a few bags', () => {
     await app.tap('Add bean');
     await app.fill({ Name: 'guj joe' });
     await app.open('New bag of Guji');
+    await app.open('More details');
     await expect(app.field('Origin')).toHaveValue('Ethiopia');
     await app.fill({ Price: '14,50', 'Bag weight': '1.000', Process: 'wa' });
     await app.tap('Use Washed');

@@ -18,6 +18,7 @@ test('a bean is added, and a shot timed, rated and marked, by keyboard alone', a
   await press(app.button('Add bean'));
   await expect(app.field('Name')).toBeFocused();
   await keyboard.type('Gayo');
+  await press(app.button(/^More details/));
   await press(app.radio('Dark'), 'Space');
   await expect(app.radio('Dark')).toBeChecked();
   await press(app.button('Save'));

@@ -52,6 +52,7 @@ test('a bean needs a name, keeps every field, and is deleted when no shot uses i
   await app.tap('Add bean');
   await app.tap('Save');
   await expect(app.text('Name is required.', { exact: true })).toBeVisible();
+  await app.open('More details');
   await app.fill({ ...fields, Name: 'n'.repeat(201) });
   await expect(app.text('Name can have at most 200 characters.', { exact: true })).toBeVisible();
   await app.fill(fields);
@@ -61,6 +62,7 @@ test('a bean needs a name, keeps every field, and is deleted when no shot uses i
 
   await app.open('Dial-in');
   await app.tap('Edit');
+  await app.open('More details');
   for (const [name, value] of Object.entries(fields)) await expect(app.field(name)).toHaveValue(value);
   await expect(app.radio('Light')).toBeChecked();
   await expect(page.getByLabel('Roast date', { exact: true })).toHaveValue('2025-10-02');

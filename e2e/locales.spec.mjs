@@ -62,6 +62,7 @@ test.describe('on a German device', () => {
   test('18,5 is shown and accepted, and so is 18.5', async ({ app }) => {
     app.inLanguage('de');
     await app.tap('Add bean');
+    await app.open('More details');
     await app.fill({ Name: 'Nyeri AA', 'Bag weight': '1.250' });
     await app.tap('Save');
     await app.openNewShot({ Dose: '18,5', Yield: '40.7' });

@@ -76,6 +76,8 @@ export class App {
     await picker.or(this.button('Add bean')).waitFor();
     if (await picker.isVisible()) await picker.click();
     await this.tap('Add bean');
+    if (Object.keys(fields).some((label) => !['Roaster', 'Roast date'].includes(label)))
+      await this.open('More details');
     await this.fill({ Name: name, ...fields });
     await this.tap('Save');
 

@@ -16,9 +16,13 @@ async function tourLog(longNames) {
   log.shots.at(-1).notes = stretch('Blackcurrant, long finish');
   log.shots.at(-2).grinderId = log.grinders.find(({ id }) => id !== log.shots.at(-1).grinderId).id;
   log.beans[0].archived = true;
+  const recipe = { recipeDoseG: 18, recipeRatio: 2.25, recipeMinTimeS: 26, recipeMaxTimeS: 30 };
+  Object.assign(log.beans.at(-1), { ...recipe, recipeText: stretch('With milk') });
   const { pulledAt, createdAt, updatedAt, machineId } = log.shots.at(-1);
   const happenedAt = new Date(Date.parse(pulledAt) + 60_000).toISOString();
-  log.events = [{ id: 'event', name: stretch('Gasket changed'), happenedAt, machineId, createdAt, updatedAt }];
+  log.events = [
+    { id: 'event', name: stretch('Gasket changed'), happenedAt, repeatShots: 200, machineId, createdAt, updatedAt },
+  ];
   log.shots.push({ ...log.shots[0], id: 'stray', beanId: 'unknown' }, { ...log.shots[0], id: 'heavy', doseG: 1800 });
   return log;
 }
@@ -34,6 +38,12 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   const dialog = page.getByRole('dialog');
   // A trial click waits for the toast to stop moving.
   const toastAtRest = () => app.button('Undo').click({ trial: true });
+  // On a tablet, each open bag has its own controls. This takes those of the first bag whose card has these words.
+  const isBoard = page.viewportSize().width >= 800 && page.viewportSize().height >= 500;
+  const onCard = (words, name) =>
+    app.press(page.getByRole('region').filter({ hasText: words }).getByRole('button', { name }).first());
+  const newShot = () => (isBoard ? onCard('Guji', 'New shot') : app.tap('New shot'));
+  const dialIn = (words) => (isBoard ? onCard(words, 'Dial-in') : app.tap('Dial-in and bean page'));
 
   await see('Log, empty', 'Add a bean to start');
   await app.tab('History');
@@ -46,6 +56,9 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.tap('Add bean');
   await app.tap('Save');
   await see('Bean editor, with an error', 'Name is required.');
+  await app.open('More details');
+  await app.press(page.getByRole('button', { name: app.say('The dose, yield and time') }));
+  await see('Bean editor, unfolded', app.field('Recipe note'));
   await app.fill({ Name: 'Gayo' });
   await app.tap('Cancel');
   await see('Discard dialog', dialog);
@@ -62,6 +75,12 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.tap('Back');
   await app.tab('Log');
   await see('Log, without shots', 'No shots of this bean');
+  await app.tap('Dial-in and bean page');
+  await app.tap('Finish bag');
+  await toastAtRest();
+  await app.tap('Back');
+  await see('Log, with the last bag finished', 'No open bag');
+  await app.tap('Undo');
 
   await app.tab('Settings');
   await app.open('Recovery');
@@ -115,7 +134,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
 
   await app.tab('Log');
   await see('Log', 'Marked best');
-  await app.tap('New shot');
+  await newShot();
   await see('Shot editor', 'Equipment:');
   await app.fill({ 'Grind setting': longNames ? 'g'.repeat(200) : '10.5', Yield: 138.25, Time: 301 });
   await app.press(app.field('Grind setting'));
@@ -135,6 +154,9 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await see('Personal best dialog', 'Replace current personal best?');
   await app.confirm('Replace');
   await see('Shot detail', 'This is the marked personal best');
+  await app.tap('Use as recipe');
+  await see('Recipe editor', 'Saving replaces');
+  await app.tap('Cancel');
   await app.tap('Share');
   await see('Recipe sheet', dialog);
   await app.tap('Close');
@@ -151,7 +173,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
 
   // Log catches up once it is in front again, which can move its controls under a finger.
   await expect(app.text('25 shots are in no backup')).toBeVisible();
-  await app.tap('Dial-in and bean page');
+  await dialIn('Guji');
   await expect(app.title('Bean')).toBeVisible();
   await see('Bean page', chart);
   await app.press(app.radio('Grind'));
@@ -171,13 +193,13 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.tap('New bag of this coffee');
   await see('New bag', app.title('New bag'));
   await app.tap('Save');
-  await see('Log, previous bag', 'This bag has no shots yet.');
+  await see('Log, previous bag', 'Previous bag: marked best');
   await app.open('Previous bag: marked best');
   await app.tap('Delete');
   await toastAtRest();
   await see('Undo toast', app.button('Undo'));
   await app.tap('Undo');
-  await app.tap('Dial-in and bean page');
+  await dialIn('Previous bag');
   await see('Bean page, new bag', 'Other bags');
   await app.tap('Finish bag');
   await toastAtRest();
@@ -197,7 +219,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.open('18 g basket');
   await see('Basket page', 'Beans served');
   await app.tap('Add event');
-  await app.fill({ Name: longNames ? 'Descaled '.padEnd(200, 'W') : 'Descaled' });
+  await app.fill({ Name: longNames ? 'Descaled '.padEnd(200, 'W') : 'Descaled', 'Number of days': 30 });
   await see('Event editor', app.title('New event'));
   await app.tap('Save');
   await see('Basket page, with an event', 'No shots since');
@@ -216,7 +238,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   for (const field of await page.getByRole('switch').all()) if (!(await field.isChecked())) await app.press(field);
   await app.tap('Done');
   await app.tab('Log');
-  await app.tap('New shot');
+  await newShot();
   await app.field('Grinder speed').scrollIntoViewIfNeeded();
   await see('Shot editor, with every field', app.field('Grinder speed'));
   await app.tap('Cancel');

@@ -5,6 +5,7 @@ import { layout } from '@/components/theme/layout';
 import { makeStyles, RADIUS } from '@/components/theme/theme';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { listRecipeDifferences } from '@/redux/model/display/bagRecipe';
 import { listChanges } from '@/redux/model/display/comparison';
 
 /** @import { Display } from '@/redux/model/display/format' */
@@ -34,16 +35,19 @@ function Changes({ title, changes }) {
 }
 
 /**
- * What differs from the previous shot and from the marked best, and nothing else.
+ * What differs from the bag's recipe, the previous shot and the marked best, and nothing else.
  * @param {{ shot: NamedShot, previous: NamedShot | null, best: NamedShot | null, display: Display }} props
  */
 export function ShotChanges({ shot, previous, best, display }) {
   const isBestPrevious = best !== null && best.id === previous?.id;
   const showsBest = best !== null && !isBestPrevious && !shot.isPersonalBest;
-  if (!previous && !showsBest) return null;
+  const bean = display.bags?.get(shot.beanId)?.bean;
+  const fromRecipe = bean && listRecipeDifferences(bean, shot, display);
+  if (!previous && !showsBest && !fromRecipe) return null;
   return (
     <View role="region" aria-label={t`What changed`}>
       <Card>
+        {fromRecipe && <Changes title={t`From the recipe`} changes={fromRecipe} />}
         {previous && (
           <Changes
             title={isBestPrevious ? t`From the previous shot, your marked best` : t`From the previous shot`}

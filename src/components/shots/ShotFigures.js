@@ -13,6 +13,7 @@ import { formatAmount } from '@/redux/model/display/format';
 import { FIELD, fieldValue, HEADLINES, shortLabelOf } from '@/redux/model/records/fields';
 import { MISSING } from '@/redux/model/values/text';
 import { scaleOf } from '@/redux/model/values/units';
+import { NoteLine } from './NoteLine';
 
 /** @import { TextSize } from '@/components/theme/textSize' */
 /** @import { Field } from '@/redux/model/records/fields' */
@@ -65,9 +66,9 @@ function Cell({ label, value, unit, note, type: [variant, size], most, isTight, 
  * @param {string} props.title
  * @param {NamedShot} props.shot
  * @param {import('@/redux/model/display/format').ScreenDisplay} props.display
- * @param {string | null} [props.remark] A line of text below the numbers.
+ * @param {boolean} [props.showsNote]
  */
-export function ShotFigures({ title, shot, display, remark }) {
+export function ShotFigures({ title, shot, display, showsNote }) {
   const styles = useStyles();
   const textSize = useTextSize();
   const width = usePaneWidth() - 4;
@@ -114,11 +115,7 @@ export function ShotFigures({ title, shot, display, remark }) {
           })}
         />
       ))}
-      {remark ? (
-        <Text variant="cell" style={styles.remark}>
-          {remark}
-        </Text>
-      ) : null}
+      {showsNote && <NoteLine note={shot.notes} style={styles.note} />}
     </View>
   );
 }
@@ -136,7 +133,7 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   band: { width: '100%', paddingHorizontal: 14, paddingVertical: 8, backgroundColor: colors.band },
-  remark: { width: '100%', paddingHorizontal: PADDING, paddingVertical: 9, backgroundColor: colors.paper },
+  note: { width: '100%', paddingHorizontal: PADDING, paddingVertical: 9, backgroundColor: colors.paper },
   wholeRow: { flexBasis: '100%', paddingRight: PADDING },
   tight: { letterSpacing: 0 },
   cell: {

@@ -1,8 +1,9 @@
 // The bags of one coffee, and of one roaster.
+import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { findRecord, NEWEST_FIRST, selectRecords } from '@/redux/database/tables';
-import { bagsOfCoffee, coffeeKey, earlierBags, valueKey } from '@/redux/model/records/coffees';
+import { coffeeKey, earlierBags, onlyOpenBag, valueKey } from '@/redux/model/records/coffees';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Bag } from '@/redux/model/records/coffees' */
@@ -46,8 +47,7 @@ export async function selectEarlierBags(sql, beanId) {
 export async function selectOpenBag(sql, beanId) {
   const bean = await findRecord(sql, 'beans', beanId);
   if (!bean?.archived) return bean?.id ?? null;
-  const open = bagsOfCoffee(beanId, await selectRecords(sql, 'beans')).filter(({ archived }) => !archived);
-  return open.length === 1 ? open[0].id : null;
+  return onlyOpenBag(bean.id, await selectRecords(sql, 'beans'))?.id ?? null;
 }
 
 /**
@@ -64,14 +64,13 @@ export async function selectRoasterSettings(sql, beanId, grinderId) {
   const others = bags.filter((bag) => bag.id !== beanId && valueKey(bag.roaster) === roaster);
   // EXISTS saves reading every shot of a bag that was never on this grinder.
   const rows = await sql.all(
-    `SELECT bag.key AS place, grindSetting FROM json_each(?) AS bag CROSS JOIN shots ON serial = (
+    `SELECT bag.key AS place, grindSetting, pulledAt FROM json_each(?) AS bag CROSS JOIN shots ON serial = (
        SELECT serial FROM shots INDEXED BY shots_by_bean
        WHERE beanId = bag.value AND grinderId IS ? AND grindSetting IS NOT NULL ${NEWEST_FIRST} LIMIT 1)
-     WHERE ? IS NULL OR EXISTS (SELECT 1 FROM shots WHERE beanId = bag.value AND grinderId = ?)
-     ORDER BY shots.pulledAt DESC`,
+     WHERE ? IS NULL OR EXISTS (SELECT 1 FROM shots WHERE beanId = bag.value AND grinderId = ?)`,
     [JSON.stringify(others.map(({ id }) => id)), grinderId, grinderId, grinderId],
   );
-  return uniqBy(rows, ({ place }) => coffeeKey(others[place]))
+  return uniqBy(orderBy(rows, 'pulledAt', 'desc'), ({ place }) => coffeeKey(others[place]))
     .slice(0, MOST_ROASTER_SETTINGS)
     .map(({ place, grindSetting }) => ({ name: others[place].name, grindSetting }));
 }

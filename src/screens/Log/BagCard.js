@@ -18,7 +18,6 @@ import { joinFacts, MISSING } from '@/redux/model/values/text';
 import { useLogQuery } from '@/redux/shots/shotsApi';
 import { LabelRow } from './LabelRow';
 import { RecipeRow } from './RecipeRow';
-import { startOfNote } from './ShotLabel';
 import { UsedUp } from './UsedUp';
 
 /** @import { BagLog } from './BagShots' */
@@ -82,7 +81,8 @@ export function BagCard({ bean }) {
           <LabelRow
             caption={log.last ? t`Last shot` : t`Previous bag: last shot`}
             figures={figuresOf(last)}
-            detail={[formatPulledAt(last, display), startOfNote(last)].filter(Boolean).join('\n')}
+            detail={formatPulledAt(last, display)}
+            note={last.notes}
             onPress={() => openShot(last)}
           />
         </View>

@@ -12,6 +12,7 @@ import { usePaneWidth } from '@/components/ui/Panes';
 import { Screen } from '@/components/ui/Screen';
 import { addItemAction } from '@/hooks/routes';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { nameSortKey } from '@/redux/model/values/text';
 import { ActiveBean } from './ActiveBean';
 import { BackupNotice } from './BackupNotice';
 import { BagCard } from './BagCard';
@@ -36,7 +37,7 @@ export function useBoard(log) {
   if (!isWide || !log) return null;
   const isComplete = open.length <= MOST_BAGS;
   const bags = isComplete ? open : uniqBy([log.bean, ...log.recentBags], 'id').slice(0, MOST_BAGS);
-  return bags.length > 1 ? { bags: sortBy(bags, 'name', 'roastDate'), isComplete } : null;
+  return bags.length > 1 ? { bags: sortBy(bags, ({ name }) => nameSortKey(name), 'roastDate'), isComplete } : null;
 }
 
 /**

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { NoteLine } from '@/components/shots/NoteLine';
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
 import { TOUCH } from '@/components/theme/theme';
@@ -9,9 +10,9 @@ import { Text } from '@/components/ui/Text';
 
 /**
  * A cell of a bag's label that leads somewhere.
- * @param {{ caption: string, figures?: string[], detail?: string | null, onPress: () => void }} props
+ * @param {{ caption: string, figures?: string[], detail?: string | null, note?: string | null, onPress: () => void }} props
  */
-export const LabelRow = ({ caption, figures = [], detail, onPress }) => (
+export const LabelRow = ({ caption, figures = [], detail, note, onPress }) => (
   <Tappable onPress={onPress} style={[layout.row, styles.row]}>
     <View style={layout.fill}>
       <Text variant="caption">{caption}</Text>
@@ -23,6 +24,7 @@ export const LabelRow = ({ caption, figures = [], detail, onPress }) => (
         ))}
       </View>
       <Footnote text={detail} />
+      <NoteLine note={note} />
     </View>
     <Icon name="chevron-right" size={20} />
   </Tappable>

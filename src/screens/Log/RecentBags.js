@@ -9,6 +9,7 @@ import { textWidth } from '@/components/theme/textWidth';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { usePaneWidth } from '@/components/ui/Panes';
 import { useDisplay } from '@/hooks/useDisplay';
+import { nameSortKey } from '@/redux/model/values/text';
 
 /** @import { Bean } from '@/redux/model/records/records' */
 /** @typedef {{ id: string, label: string }} BagChip */
@@ -54,7 +55,7 @@ export function RecentBags({ bags, active, onChoose }) {
   );
   return (
     <ChipRow label={t`Bags used lately`} style={{ flexWrap: 'nowrap', marginTop: 4, marginBottom: -6 }}>
-      {sortBy(chips, 'label').map(({ id, label }) => (
+      {sortBy(chips, ({ label }) => nameSortKey(label)).map(({ id, label }) => (
         <Chip key={id} label={label} name={t`Switch to ${label}`} onPress={() => onChoose(id)} />
       ))}
     </ChipRow>

@@ -6,6 +6,7 @@ import { Unloaded } from '@/components/ui/Unloaded';
 import { goBack, openRecovery } from '@/hooks/routes';
 import { useItemDraftQuery, useLibraryQuery } from '@/redux/library/libraryApi';
 import { wordsFor } from '@/redux/model/display/kindWords';
+import { onlyOpenBag } from '@/redux/model/records/coffees';
 import { useShotQuery } from '@/redux/shots/shotsApi';
 import { RecipeForm } from './RecipeForm';
 
@@ -16,7 +17,10 @@ export default function RecipeEditorScreen() {
   const shot = useShotQuery(params.shot ?? null);
   const draftId = `recipe:${params.shot ?? params.bean}`;
   const draft = useItemDraftQuery(draftId, { refetchOnMountOrArgChange: true });
-  const bean = library.data?.beans.find(({ id }) => id === params.bean);
+  const beans = library.data?.beans ?? [];
+  const asked = beans.find(({ id }) => id === params.bean);
+  // A shot of a finished bag gives its recipe to the bag that is in use now.
+  const bean = (asked?.archived && onlyOpenBag(asked.id, beans)) || asked;
 
   if (bean && shot.data !== undefined && draft.data && !draft.isFetching) {
     return <RecipeForm bean={bean} shot={shot.data} draft={{ id: draftId, changes: draft.data }} />;

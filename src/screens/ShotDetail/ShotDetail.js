@@ -21,6 +21,7 @@ import { describeError } from '@/redux/model/problems/errors';
 import { FIELD } from '@/redux/model/records/fields';
 import { shotsApi } from '@/redux/shots/shotsApi';
 import { NoteField } from './NoteField';
+import { RecipeButton } from './RecipeButton';
 
 /** @import { NamedShot, Shot } from '@/redux/model/records/records' */
 
@@ -65,6 +66,7 @@ export function ShotDetail({ shot, previous, best }) {
         </Ratings>
       </Panes>
       <ShotFacts shot={shot} display={display} />
+      <RecipeButton shot={shot} />
       <Later>
         <Panes>
           <ComparisonPanel

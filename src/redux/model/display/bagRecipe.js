@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 import clamp from 'lodash/clamp';
 import compact from 'lodash/compact';
 import round from 'lodash/round';
+import uniq from 'lodash/uniq';
 
 import { FIELD, fieldValue } from '@/redux/model/records/fields';
 import { ratioOfRecipe, yieldAt } from '@/redux/model/records/recipes';
@@ -20,8 +21,9 @@ const plainly = (value) => withMarks(round(value, 2));
 /** @param {Recipe} recipe */
 function formatSeconds({ recipeMinTimeS, recipeMaxTimeS }) {
   const [least, most] = [recipeMinTimeS, recipeMaxTimeS].map((time) => (time === null ? null : plainly(time)));
-  if (least && most) return least === most ? `${least} s` : `${least}–${most} s`;
-  return least ? `≥\u00a0${least} s` : most && `≤\u00a0${most} s`;
+  const { unit } = FIELD.timeS;
+  if (least && most) return `${uniq([least, most]).join('–')} ${unit}`;
+  return (least || most) && `${least ? '≥' : '≤'}${least ?? most} ${unit}`;
 }
 
 /** @type {(recipe: Recipe, display: Display) => string | null} */

@@ -41,6 +41,16 @@ export function bagsOfCoffee(beanId, beans) {
 }
 
 /**
+ * The open bag of a bean's coffee, when it has exactly one.
+ * @param {string} beanId
+ * @param {Bean[]} beans
+ */
+export function onlyOpenBag(beanId, beans) {
+  const open = bagsOfCoffee(beanId, beans).filter(({ archived }) => !archived);
+  return open.length === 1 ? open[0] : null;
+}
+
+/**
  * The bags of a bean's coffee that came before it, latest first: those that it follows, then the others by when they were added.
  * @template {Bag & { createdAt: string }} T
  * @param {string | null} beanId
