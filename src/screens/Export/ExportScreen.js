@@ -27,7 +27,7 @@ const formats = () =>
     { value: 'backup', title: t`JSON backup`, detail: t`The whole log, for safe keeping` },
     { value: 'csv', title: t`CSV`, detail: t`A row for each shot, for a spreadsheet` },
     { value: 'text', title: t`Text`, detail: t`Shots in plain words, to read or send` },
-    { value: 'report', title: t`Report`, detail: t`Totals and means on one page, to print or hand on` },
+    { value: 'report', title: t`Report`, detail: t`Totals and each day’s settings, to print or share` },
   ]);
 
 export default function ExportScreen() {

@@ -47,6 +47,12 @@ const formatPart = (wallClock, style) => writerOf(style, deviceFormats().dateLoc
 export const formatDay = (day) => formatPart(day, 'day');
 
 /**
+ * "14 Nov".
+ * @param {string} day
+ */
+export const formatDayInMonth = (day) => formatPart(day, 'dayInMonth');
+
+/**
  * "Today", "Yesterday", "Sat 14 Nov", with the year when it is another.
  * @param {string} day
  * @param {ScreenDisplay} display

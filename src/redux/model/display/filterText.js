@@ -9,8 +9,8 @@ import { equipmentNameOf, nameBags } from './itemText';
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @import { Library } from '@/redux/model/records/records' */
 
-/** @param {HistoryFilter} filter */
-function describeDays({ fromDay, toDay }) {
+/** @param {Pick<HistoryFilter, 'fromDay' | 'toDay'>} filter */
+export function describeDays({ fromDay, toDay }) {
   const [from, to] = [fromDay, toDay].map((day) => day && formatDay(day));
   if (!from) return to && t`Until ${to}`;
   if (!to) return t`From ${from}`;

@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 
 import { api } from '@/redux/api';
 import { selectManyNamedShots } from '@/redux/database/tables';
+import { selectDailySettings } from '@/redux/history/dailySettingsSql';
 import { countWithoutIndex, selectPage } from '@/redux/history/historySql';
 import { selectStatistics } from '@/redux/history/statisticsSql';
 import { selectLibrary } from '@/redux/library/librarySql';
@@ -112,11 +113,12 @@ export const exportReport =
   async (_dispatch, getState, { database, device }) => {
     const createdAt = new Date().toISOString();
     const statistics = await selectStatistics(database, filter);
-    const filterLabels = listFilter(filter, await database.enqueue(selectLibrary));
+    const dailySettings = await selectDailySettings(database, filter, Object.keys(statistics.days));
     const page = toReport(statistics, {
       day: deviceDayOf(createdAt),
       filter,
-      filterLabels,
+      library: await database.enqueue(selectLibrary),
+      dailySettings,
       display: getState().preferences,
     });
     const name = exportName('report', createdAt, 'html');
