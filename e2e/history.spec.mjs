@@ -8,6 +8,25 @@ async function applyFilter(app, choose) {
   await app.tap('Apply');
 }
 
+test('six rows fit with a note and a day each, and a search shows the words that it found', async ({ app }) => {
+  const log = await seededLog({ shots: 8, beans: 2 });
+  log.shots.forEach((shot, index) => {
+    shot.pulledAt = new Date(Date.UTC(2026, 10, index + 1, 8)).toISOString();
+    shot.notes = `${'A long and winding note. '.repeat(12)}${index === 7 ? 'Then Bergamot at last' : ''}`;
+  });
+  log.beans[0].notes = 'The bag says jasmine';
+  await loadLog(app, log);
+  await app.tab('History');
+  await expect(app.shotRows().nth(5)).toBeInViewport({ ratio: 1 });
+  await expect(app.shotRows().first()).toContainText('A long and winding note.');
+
+  await app.fill({ Search: 'bergamot' });
+  await expect(app.shotRows()).toHaveText([/… note\. Then Bergamot at last$/]);
+  await expect(app.text('Bergamot', { exact: true })).toBeInViewport({ ratio: 1 });
+  await app.fill({ Search: 'jasmine' });
+  await expect(app.shotRows()).toHaveText(Array(4).fill(/Bean: The bag says jasmine$/));
+});
+
 test('acceptance check 7: a minimum rating of 3 lists one of the shots rated 2, 4 and not at all', async ({
   app,
   page,
@@ -111,6 +130,7 @@ test('a long log pages to its end, is searched, and keeps its filter and place b
     expect(await rowsOnScreen()).toEqual(before);
   }).toPass();
   await page.mouse.click(195, parseInt(before[2]) + 20);
+  await app.open('More ratings');
   await app.radio('Body 5').click();
   await app.tap('Back');
   await expect.poll(rowsOnScreen).toEqual(before);

@@ -14,20 +14,21 @@ import { compareShots } from '@/redux/model/display/comparison';
 import { formatPulledAt } from '@/redux/model/display/dateText';
 import { listEventsBetween } from '@/redux/model/display/eventText';
 
-/** @import { ComparisonRow } from '@/redux/model/display/comparison' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
+
+/** @typedef {ReturnType<typeof compareShots>[number]} ComparisonRow */
 
 const [DIFFERENCE_WIDTH, VALUE_WIDTH, PADDING] = [108, 66, 42];
 
-/** Values longer than this, such as names and notes, get a line each, or one for both when they are the same. */
+/** Values longer than this, such as names and notes, get a line each instead of standing side by side. */
 const LONGEST_BESIDE = 14;
 
 /** @param {{ row: ComparisonRow, referenceName: string, isNarrow: boolean }} props */
-function Row({ row: { label, difference, reference, current, changed }, referenceName, isNarrow }) {
+function Row({ row: { label, difference, reference, current, changed, isItem }, referenceName, isNarrow }) {
   const styles = useStyles();
   const { roomFor } = useTextSize();
   const isStacked = isNarrow || Math.max(reference.length, current.length) > LONGEST_BESIDE;
-  const isShownOnce = isStacked && !changed && reference === current;
+  const isShownOnce = !changed && reference === current && (isStacked || isItem);
   const tone = changed ? 'ink' : 'muted';
   /** @param {string} name @param {string} value */
   const valueProps = (name, value) =>

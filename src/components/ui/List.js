@@ -47,6 +47,6 @@ export function ListHeading({ text }) {
 const useStyles = makeStyles((colors) => ({
   content: { paddingHorizontal: GUTTER, paddingBottom: 24 },
   cell: { backgroundColor: colors.paper, borderWidth: 1, borderTopWidth: 0, borderColor: colors.rule },
-  heading: { paddingTop: 12, paddingBottom: 6 },
+  heading: { paddingTop: 8, paddingBottom: 4 },
   first: { borderTopWidth: 1 },
 }));

@@ -7,9 +7,8 @@ import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
 import { useTextSize } from '@/components/theme/textSize';
 import { makeStyles, TOUCH } from '@/components/theme/theme';
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Columns } from '@/components/ui/Columns';
 import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { Tappable } from '@/components/ui/Tappable';
@@ -107,25 +106,41 @@ export function SummaryBar({ filter, summary, error, display }) {
     );
   return (
     <Card>
-      <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={[layout.row, styles.bar]}>
-        <View style={layout.fill}>
-          <Text variant="heading">{summary ? countOf(summary.count, 'shots') : t`Counting…`}</Text>
+      <View style={styles.bar}>
+        <Tappable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.figures}>
+          <View style={layout.row}>
+            <Text variant="heading" style={layout.shrink}>
+              {summary ? countOf(summary.count, 'shots') : t`Counting…`}
+            </Text>
+            <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+          </View>
           <Footnote text={means ?? ' '} />
-        </View>
-        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
-      </Tappable>
+        </Tappable>
+        <IconButton icon="chart-line" name={t`Statistics`} onPress={() => router.navigate('/statistics')} />
+        <IconButton icon="tray-arrow-up" name={t`Export`} onPress={() => openExport('csv')} />
+      </View>
       {isOpen && summary && <SummaryTable filter={filter} display={display} />}
       {isOpen && summary && <GrindUse filter={filter} />}
-      <Columns least={110} gap={0}>
-        <Button kind="plain" icon="chart-line" label={t`Statistics`} onPress={() => router.navigate('/statistics')} />
-        <Button kind="plain" icon="tray-arrow-up" label={t`Export`} onPress={() => openExport('csv')} />
-      </Columns>
     </Card>
   );
 }
 
 const useStyles = makeStyles((colors, { forText }) => ({
-  bar: { minHeight: TOUCH, paddingHorizontal: 14, paddingVertical: 7, backgroundColor: colors.tint },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.tint,
+  },
+  figures: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: forText(150),
+    minHeight: TOUCH,
+    paddingLeft: 14,
+    paddingVertical: 5,
+  },
   table: { paddingHorizontal: 14, paddingVertical: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 3 },
   label: { flexBasis: forText(78), flexShrink: 1 },

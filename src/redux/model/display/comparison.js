@@ -97,6 +97,7 @@ export function compareShots(reference, current, display) {
     .filter((field) => appliesTo(field, [reference, current]))
     .map((field) => ({
       ...comparerOf(field)(field, [reference, current], display),
+      isItem: Boolean(field.refersTo),
       isBlankInBoth: fieldValue(field, reference) === null && fieldValue(field, current) === null,
     }));
 }
