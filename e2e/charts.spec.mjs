@@ -38,6 +38,20 @@ test('each of the shots that share a dot can be opened', async ({ app, page }) =
   }
 });
 
+test('every chart can run along the bean’s age', async ({ app }) => {
+  await openBeanWithTwins(app);
+  await app.toggle('By the bean’s age').click();
+  for (const [name, description] of [
+    ['Ratio', /^Ratio by the bean’s age: day \d+, 1:2\.00, marked best; day \d+, 1:2\.01;/],
+    ['Grind', /^Grind setting by the bean’s age: day \d+, 12, marked best;.* day \d+, 14\.$/],
+    ['Time', /^Time by the bean’s age: day \d+, 28\.0 s/],
+  ]) {
+    await app.radio(name).click();
+    await expect(chart(app)).toHaveAccessibleName(description);
+    await expect(chart(app)).toContainText('Days since roast');
+  }
+});
+
 test('labels grow with the text, and none repeats, overlaps or leaves the chart', async ({ app, page, context }) => {
   await page.setViewportSize({ width: 320, height: 700 });
   await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
@@ -72,12 +86,17 @@ test('a bean with very many shots and grinders shows the latest of each, and the
   await app.tap('Dial-in and bean page');
   const row = (number) => page.getByRole('button', { name: new RegExp(`^Shot ${number}[:,]`) });
   await expect(app.text('The charts and the table show the shots from number 101 on.')).toBeVisible();
+  await expect(row(600)).toBeInViewport();
+  await app.tap('Newest first');
+  await expect(row(101)).toBeInViewport();
+  await app.radio('Charts').click();
   await expect(chart(app)).toHaveAccessibleName(/500 shots.*shot 101,.*shot 600,/);
-  await expect(row(101)).toBeAttached();
   await app.tap('Show all');
   await expect(chart(app)).toHaveAccessibleName(/600 shots.*shot 1,.*shot 600,/);
+  await app.radio('Dial-in').click();
   await expect(row(1)).toBeAttached();
 
+  await app.radio('Charts').click();
   await app.radio('Grind').click();
   const names = app.region('Charts').getByText(/^Mill/);
   await expect(names).toHaveText(['Mill 4', 'Mill 3']);

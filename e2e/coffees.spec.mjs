@@ -147,6 +147,7 @@ test.describe('with a few bags', () => {
     await app.tap('Back');
     await expect(app.region('Previous bag: marked best')).toContainText('30.0 g');
     await app.open('Dial-in');
+    await app.press(app.radio('Details'));
     await expect(app.region('Other bags').getByRole('button')).toHaveText([/Previous bag.*Archived/]);
   });
 

@@ -42,6 +42,7 @@ test('every field of the table reaches the import preview, Shot detail, the edit
   for (const field of stored) await expectControl(field);
 
   await page.goto('/bean/bean');
+  await app.radio('Charts').click();
   for (const field of MEASURES) {
     await app.radio('More').click();
     await app.radio(shortLabelOf(field)).click();

@@ -30,6 +30,13 @@ test('Log has the open bags side by side, and turning the device keeps the form'
   await expect(app.region('Huila')).toContainText('41.0');
 });
 
+test('the bean page has its charts beside the table', async ({ app, page }) => {
+  await app.tab('Library');
+  await app.open('Huila');
+  await expectSideBySide(page.getByRole('button', { name: /^Shot 8:/ }), app.region('Charts'));
+  await expect(app.radio('Details')).toHaveCount(0);
+});
+
 test('History has the shot beside the list, where it is rated and deleted', async ({ app, page }) => {
   const pane = page.getByRole('region', { name: 'Shot', exact: true });
   await app.tab('History');

@@ -28,7 +28,7 @@ const USERS_TEXT = new RegExp(
 /** Units, names, and words that a language shares with English. */
 const SHARED = {
   all: 'Espresso Shot Logger kg ml bar rpm min kB MB TDS CSV ABC',
-  de: 'Filter System Name Ratio Dial-in Export Format Text Feedback Screenshots Maximum Minimum Import Snapshots Timer Pause',
+  de: 'Details Filter System Name Ratio Dial-in Export Format Text Feedback Screenshots Maximum Minimum Import Snapshots Timer Pause',
   pl: 'System Body Model Ratio Dial-in Format E-mail Minimum Import Start Stop',
 };
 

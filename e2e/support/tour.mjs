@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { backupOf } from '../../testing/backupOf.js';
 import { chooseFile, fileOf, sample } from './dataSteps.mjs';
 import { seededLog } from './logs.mjs';
-import { tourCharts } from './tours/charts.mjs';
+import { showPartOfBean, tourCharts } from './tours/charts.mjs';
 import { tourMerges } from './tours/merges.mjs';
 import { tourTwoDevices } from './tours/twoDevices.mjs';
 import { tourSheets } from './tours/sheets.mjs';
@@ -141,6 +141,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await see('Shot editor, grind', app.button('ABC: type letters'));
   await app.open('Timer');
   await app.tap('Start');
+  await see('Timer sheet, running', app.button('Stop'));
   await app.tap('Pause');
   await see('Timer sheet', dialog);
   await app.tap('Close');
@@ -175,12 +176,15 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await expect(app.text('25 shots are in no backup')).toBeVisible();
   await dialIn('Guji');
   await expect(app.title('Bean')).toBeVisible();
-  await see('Bean page', chart);
+  await see('Bean page, table', 'Overall');
+  await showPartOfBean(app, 'Charts');
+  await see('Bean page, chart', chart);
   await app.press(app.radio('Grind'));
   await see('Bean page, grind chart', chart);
-  // The row of shot 1, in any language.
-  await page.getByRole('button', { name: /^\D+1\D.*; / }).scrollIntoViewIfNeeded();
-  await see('Bean page, table', 'Overall');
+  await app.press(app.toggle('By the bean’s age'));
+  await see('Bean page, chart by age', chart);
+  await showPartOfBean(app, 'Details');
+  await see('Bean page, details', 'Doses');
   await app.tap('Edit');
   await app.tap('Delete');
   await see('Archive dialog', dialog);

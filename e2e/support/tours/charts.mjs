@@ -10,7 +10,13 @@ export async function bestSpot({ page }) {
   return [x + width / 2, y + height / 2];
 }
 
-/** Opens the page of a bean with five shots. The first three have one grind and time, and the first is marked best. */
+/** A tablet shows every part of the bean page at once, and has no such choice. */
+export async function showPartOfBean(app, name) {
+  await expect(app.button('New bag of this coffee')).toBeVisible();
+  if (await app.radio(name).isVisible()) await app.press(app.radio(name));
+}
+
+/** Opens the charts of a bean with five shots. The first three have one grind and time, and the first is marked best. */
 export async function openBeanWithTwins(app) {
   const log = await seededLog({ shots: 5, beans: 1 });
   log.shots.forEach((shot, index) => {
@@ -25,6 +31,7 @@ export async function openBeanWithTwins(app) {
   });
   await loadLog(app, log);
   await app.page.goto(`/bean/${log.beans[0].id}`);
+  await showPartOfBean(app, 'Charts');
 }
 
 /** The list of the shots that share a dot. */

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { GrindCharts, SeriesChart } from '@/components/shots/charts/lazyCharts';
-import { Card, Section } from '@/components/ui/Card';
+import { layout } from '@/components/theme/layout';
+import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
+import { SwitchRow } from '@/components/ui/Rows';
 import { Segments } from '@/components/ui/Segments';
 import { openShot } from '@/hooks/routes';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
@@ -12,7 +14,7 @@ import { FIELD, fieldValue, MEASURES, shortLabelOf, SHOT_FIELDS } from '@/redux/
 
 /** @import { Field } from '@/redux/model/records/fields' */
 
-const HEIGHT = 200;
+const HEIGHT = 240;
 
 /**
  * The choice "Grind" charts time against grind. The other measures are listed under More, if any shot has a value for
@@ -27,12 +29,17 @@ const toOption = (field) => ({ value: field.key, label: shortLabelOf(field) });
 /**
  * @param {object} props
  * @param {import('@/redux/model/display/dialIn').DialInShot[]} props.shots
+ * @param {import('@/redux/model/records/records').Bean} props.bean
  * @param {number} props.firstNumber
  * @param {string | undefined} props.bestId
  * @param {import('@/redux/model/display/format').ScreenDisplay} props.display
  */
-export function BeanCharts({ firstNumber, ...props }) {
+export function BeanCharts({ bean, firstNumber, ...props }) {
   const [chart, setChart] = useState(FIELD.timeS);
+  const [isByAge, setByAge] = useState(false);
+  const { roastDate } = bean;
+  const byAgeOf = isByAge && roastDate ? { ...bean, roastDate } : undefined;
+  const shared = { ...props, byAgeOf, height: HEIGHT, onOpen: openShot };
   const others = MEASURES.filter(
     (field) => !FIRST_CHARTS.includes(field) && props.shots.some((shot) => fieldValue(field, shot) !== null),
   );
@@ -40,7 +47,7 @@ export function BeanCharts({ firstNumber, ...props }) {
   const choose = (/** @type {string} */ key) => setChart(SHOT_FIELDS.find((field) => field.key === key) ?? others[0]);
   const grinders = useLibraryQuery().data?.grinders ?? [];
   return (
-    <Section title={t`Charts`} action={props.bestId && <Footnote text={t`◆ Marked best`} />}>
+    <View role="region" aria-label={t`Charts`} style={layout.stack}>
       <Segments
         label={t`Chart`}
         options={[...FIRST_CHARTS.map(toOption), ...(others.length > 0 ? [{ value: MORE, label: t`More` }] : [])]}
@@ -53,12 +60,15 @@ export function BeanCharts({ firstNumber, ...props }) {
       <Card>
         <View style={{ minHeight: HEIGHT + 24, justifyContent: 'center', paddingVertical: 12, paddingLeft: 14 }}>
           {chart === FIELD.grindSetting ? (
-            <GrindCharts {...props} grinders={grinders} height={HEIGHT} onOpen={openShot} />
+            <GrindCharts {...shared} grinders={grinders} />
           ) : (
-            <SeriesChart {...props} firstNumber={firstNumber} measure={chart} height={HEIGHT} onOpen={openShot} />
+            <SeriesChart {...shared} firstNumber={firstNumber} measure={chart} />
           )}
+          <Footnote text={props.bestId && t`◆ Marked best`} />
         </View>
+        {roastDate && <SwitchRow title={t`By the bean’s age`} value={isByAge} onChange={setByAge} />}
       </Card>
-    </Section>
+      <Footnote text={!roastDate && t`Add a roast date to chart these shots by the bean’s age.`} />
+    </View>
   );
 }

@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { useWindowDimensions, View } from 'react-native';
 
+import { NoteLine } from '@/components/shots/NoteLine';
+import { layout } from '@/components/theme/layout';
 import { useTextSize } from '@/components/theme/textSize';
 import { makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
 import { Footnote } from '@/components/ui/Footnote';
@@ -81,16 +83,17 @@ export function DialInHead({ display }) {
  * @param {boolean} props.isBest
  * @param {string} props.caption The shot's day if it differs from the row above, and its grinder if the bean has had
  *   several.
+ * @param {string[]} props.changes Of the settings that have no column.
  * @param {Display} props.display
  */
-export function DialInRow({ shot, before, number, isBest, caption, display }) {
+export function DialInRow({ shot, before, number, isBest, caption, changes, display }) {
   const styles = useStyles();
   const { variants, styleOf } = useColumns(display);
   const { roomFor } = useTextSize();
   const cells = dialInCells(shot, before, display);
   const spoken = cells
     .map(({ label, text, changed }) => (changed ? t`${label} ${text}, changed` : `${label} ${text}`))
-    .concat(caption || [])
+    .concat(changes, caption || [], shot.notes ?? [])
     .join('; ');
   return (
     <ListCell isFirst={false}>
@@ -116,6 +119,16 @@ export function DialInRow({ shot, before, number, isBest, caption, display }) {
             {text}
           </Text>
         ))}
+        {changes.length > 0 && (
+          <View style={[layout.wrap, styles.below]}>
+            {changes.map((change) => (
+              <Text key={change} variant="smallStrong" style={[layout.shrink, styles.changed, styles.otherChange]}>
+                {change}
+              </Text>
+            ))}
+          </View>
+        )}
+        <NoteLine note={shot.notes} style={styles.below} />
       </Tappable>
     </ListCell>
   );
@@ -140,6 +153,8 @@ const useStyles = makeStyles((colors, { forText }) => ({
     backgroundColor: colors.band,
   },
   caption: { width: '100%', paddingHorizontal: 6, paddingBottom: 2 },
+  below: { width: '100%', gap: 4, paddingHorizontal: 6, paddingVertical: 2 },
+  otherChange: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: RADIUS },
   number: { width: forText(NUMBER_WIDTH), textAlign: 'center' },
   cell: { flexGrow: 1, textAlign: 'center' },
   value: { paddingVertical: 5, borderRadius: RADIUS },

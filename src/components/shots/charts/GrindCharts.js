@@ -11,18 +11,20 @@ import { equipmentNameOf } from '@/redux/model/display/itemText';
 import { FIELD } from '@/redux/model/records/fields';
 import { asTyped } from '@/redux/model/values/numbers';
 import { Plot } from './Plot';
-import { axisOf } from './SeriesChart';
+import { ageAxisOf, axisOf } from './SeriesChart';
 
 const CHARTS_AT_FIRST = 2;
 const CHARTS_A_TAP = 10;
 
 /**
- * Time against grind setting, a chart for each grinder.
+ * Time against grind setting, or the setting along the bean's age. Each grinder has a chart.
  * @param {import('./Plot').ChartProps & { grinders: import('@/redux/model/records/records').Equipment[] }} props
  */
 export default function GrindCharts({ grinders, ...chart }) {
-  const { shots, bestId, display } = chart;
-  const { grinders: groups, leftOut } = grindPoints(shots);
+  const { shots, byAgeOf, bestId, display } = chart;
+  const { grinders: groups, leftOut } = grindPoints(shots, byAgeOf);
+  const grindAxis = { title: t`Grind setting`, format: asTyped };
+  const axes = byAgeOf ? { x: ageAxisOf(byAgeOf), y: grindAxis } : { x: grindAxis, y: axisOf(FIELD.timeS, display) };
   const [shown, setShown] = useState(CHARTS_AT_FIRST);
   return (
     <View style={layout.stack}>
@@ -31,10 +33,13 @@ export default function GrindCharts({ grinders, ...chart }) {
           <Text variant="caption">{equipmentNameOf(grinderId, grinders) ?? t`No grinder`}</Text>
           <Plot
             {...chart}
+            {...axes}
             points={points}
-            x={{ title: t`Grind setting`, format: asTyped }}
-            y={axisOf(FIELD.timeS, display)}
-            description={describeSeries(points, FIELD.timeS, 'grind', bestId, display)}
+            description={
+              byAgeOf
+                ? describeSeries(points, FIELD.grindSetting, 'age', bestId, display)
+                : describeSeries(points, FIELD.timeS, 'grind', bestId, display)
+            }
           />
         </View>
       ))}
@@ -43,10 +48,17 @@ export default function GrindCharts({ grinders, ...chart }) {
       )}
       {leftOut > 0 && (
         <Footnote
-          text={plural(leftOut, {
-            one: '# shot left out: no time, or a grind that is not a number.',
-            other: '# shots left out: no time, or a grind that is not a number.',
-          })}
+          text={
+            byAgeOf
+              ? plural(leftOut, {
+                  one: '# shot is left out, as its grind is not a number.',
+                  other: '# shots are left out, as their grind is not a number.',
+                })
+              : plural(leftOut, {
+                  one: '# shot left out: no time, or a grind that is not a number.',
+                  other: '# shots left out: no time, or a grind that is not a number.',
+                })
+          }
         />
       )}
     </View>

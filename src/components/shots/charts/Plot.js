@@ -14,6 +14,7 @@ import { ShotChooser } from './ShotChooser';
  * What every chart takes, and hands on to its Plot.
  * @typedef {object} ChartProps
  * @property {import('@/redux/model/display/dialIn').DialInShot[]} shots Oldest first.
+ * @property {import('@/redux/model/display/dialIn').DatedBean} [byAgeOf] The chart runs along this bean's age.
  * @property {string | undefined} bestId
  * @property {import('@/redux/model/display/format').ScreenDisplay} display
  * @property {number} height At the usual text size, titles included.

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 
 import { Text } from '@/components/ui/Text';
-import { describeSeries, pointsOver } from '@/redux/model/display/dialIn';
+import { describeSeries, pointsByAge, pointsOver } from '@/redux/model/display/dialIn';
 import { formatAmount, labelWithUnit, placesOf } from '@/redux/model/display/format';
 import { withMarks } from '@/redux/model/values/numbers';
 import { formatCount } from '@/redux/model/values/text';
@@ -29,23 +29,33 @@ export function axisOf(measure, display) {
 }
 
 /**
- * One measure over successive shots.
+ * @param {import('@/redux/model/records/records').Bean} bean
+ * @returns {Axis}
+ */
+export const ageAxisOf = ({ frozenDate }) => ({
+  title: frozenDate ? t`Days since roast, not counting frozen days` : t`Days since roast`,
+  format: formatCount,
+  wholeNumbers: true,
+});
+
+/**
+ * One measure over successive shots, or along the bean's age.
  * @param {import('./Plot').ChartProps & { measure: Field, firstNumber?: number }} props
  */
 export default function SeriesChart({ measure, firstNumber, ...chart }) {
-  const { shots, bestId, display } = chart;
-  const points = pointsOver(shots, measure, firstNumber);
+  const { shots, byAgeOf, bestId, display } = chart;
+  const points = byAgeOf ? pointsByAge(shots, measure, byAgeOf) : pointsOver(shots, measure, firstNumber);
   if (points.every(({ y }) => y === null))
     return <Text tone="muted">{t`${{ label: measure.label() }} is blank on these shots.`}</Text>;
   const { toShown } = scaleOf(measure, display.tempUnit);
   return (
     <Plot
       {...chart}
-      joined
+      joined={!byAgeOf}
       points={points.map((point) => ({ ...point, y: point.y && toShown(point.y) }))}
-      x={{ title: t`Shot number`, format: formatCount, wholeNumbers: true }}
+      x={byAgeOf ? ageAxisOf(byAgeOf) : { title: t`Shot number`, format: formatCount, wholeNumbers: true }}
       y={axisOf(measure, display)}
-      description={describeSeries(points, measure, 'shot', bestId, display)}
+      description={describeSeries(points, measure, byAgeOf ? 'age' : 'shot', bestId, display)}
     />
   );
 }

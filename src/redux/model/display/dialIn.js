@@ -5,32 +5,76 @@ import max from 'lodash/max';
 import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 
-import { FIELD, fieldValue, HEADLINES, shortLabelOf } from '@/redux/model/records/fields';
+import { FIELD, fieldValue, HEADLINES, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { countOf } from '@/redux/model/values/countOf';
-import { grindKey, parseNumber } from '@/redux/model/values/numbers';
+import { asTyped, grindKey, parseNumber } from '@/redux/model/values/numbers';
 import { MISSING } from '@/redux/model/values/text';
-import { formatAmount, formatValue } from './format';
+import { localDayOf } from '@/redux/model/values/time';
+import { formatAmount, formatValue, roastAgeOn } from './format';
+import { equipmentNameOf } from './itemText';
 
 /** @import { Field } from '@/redux/model/records/fields' */
-/** @import { Shot } from '@/redux/model/records/records' */
+/** @import { Bean, Equipment, Library, Shot } from '@/redux/model/records/records' */
 /** @import { Display } from './format' */
-/** @typedef {Pick<Shot, 'id' | 'pulledAt' | 'utcOffsetMinutes' | 'grinderId' | 'grindSetting' | 'timeS'>} DialInShot With every measure. */
+/** @typedef {Pick<Shot, 'id' | 'pulledAt' | 'utcOffsetMinutes' | 'grinderId' | 'grindSetting' | 'timeS' | 'notes'>} DialInShot With every measure, its equipment and the start of its note. */
 /** @typedef {{ id: string, x: number, y: number | null }} Point */
+/** @typedef {Bean & { roastDate: string }} DatedBean */
 
 /**
- * One row of the dial-in table. A cell is changed when its value reads otherwise than the one above it.
+ * Whether the barista changed a setting. Settings are what a new shot carries over: a yield or a time is a result.
+ * @param {Field} field
+ * @param {DialInShot} shot
+ * @param {DialInShot | undefined} before
+ * @param {Display} display
+ * @returns {boolean}
+ */
+function isChanged(field, shot, before, display) {
+  if (!field.carried || !before) return false;
+  const [from, to] = [before, shot].map((each) => formatAmount(field, fieldValue(field, each), display));
+  if (from === MISSING || to === MISSING) return false;
+  if (field !== FIELD.grindSetting) return from !== to;
+  return grindKey(from) !== grindKey(to) || isChanged(FIELD.grinderId, shot, before, display);
+}
+
+/**
+ * The columns of one row of the dial-in table.
  * @param {DialInShot} shot
  * @param {DialInShot | undefined} before
  * @param {Display} display
  */
 export const dialInCells = (shot, before, display) =>
-  HEADLINES.map((field) => {
-    const [above, text] = [before, shot].map((each) =>
-      formatAmount(field, each ? fieldValue(field, each) : null, display),
-    );
-    const differs = field === FIELD.grindSetting ? grindKey(above) !== grindKey(text) : above !== text;
-    return { label: shortLabelOf(field), text, changed: above !== MISSING && text !== MISSING && differs };
+  HEADLINES.map((field) => ({
+    label: shortLabelOf(field),
+    text: formatAmount(field, fieldValue(field, shot), display),
+    changed: isChanged(field, shot, before, display),
+  }));
+
+/** The grinder has a place of its own, in each row's caption. */
+const SETTINGS_WITHOUT_COLUMN = SHOT_FIELDS.filter((field) => !field.headline && field !== FIELD.grinderId);
+
+/**
+ * The changed settings that have no column, as "Temperature: 94.0 °C".
+ * @param {DialInShot} shot
+ * @param {DialInShot | undefined} before
+ * @param {Display} display
+ * @param {Library | undefined} library
+ */
+export const otherChanges = (shot, before, display, library) =>
+  SETTINGS_WITHOUT_COLUMN.filter((field) => isChanged(field, shot, before, display)).map((field) => {
+    const value = fieldValue(field, shot);
+    const items = field.refersTo && /** @type {Equipment[] | undefined} */ (library?.[field.refersTo]);
+    return `${field.label()}: ${formatValue(field, field.refersTo ? equipmentNameOf(value, items) : value, display)}`;
   });
+
+/**
+ * A bean's age in days when a shot was pulled. Days in the freezer are left out, or they would fill the chart.
+ * @param {DatedBean} bean
+ * @param {DialInShot} shot
+ */
+function ageAt(bean, shot) {
+  const { days, frozen } = roastAgeOn(bean, localDayOf(shot));
+  return days - frozen;
+}
 
 /**
  * A measure over successive shots.
@@ -43,19 +87,29 @@ export const pointsOver = (shots, measure, firstNumber = 1) =>
   shots.map((shot, index) => ({ id: shot.id, x: firstNumber + index, y: fieldValue(measure, shot) }));
 
 /**
- * Time against grind, apart for each grinder, since their scales differ. The grinder that was used last comes first.
+ * A measure along a bean's age.
  * @param {DialInShot[]} shots
+ * @param {Field} measure
+ * @param {DatedBean} bean
+ * @returns {Point[]}
  */
-export function grindPoints(shots) {
+export const pointsByAge = (shots, measure, bean) =>
+  shots.map((shot) => ({ id: shot.id, x: ageAt(bean, shot), y: fieldValue(measure, shot) }));
+
+/**
+ * Time against grind, or grind along a bean's age. Each grinder is kept apart, since their scales differ, and the one
+ * that was used last comes first.
+ * @param {DialInShot[]} shots
+ * @param {DatedBean} [byAgeOf]
+ */
+export function grindPoints(shots, byAgeOf) {
   const plotted = shots
-    .map((shot, index) => ({
-      id: shot.id,
-      index,
-      grinderId: shot.grinderId,
-      x: parseNumber(shot.grindSetting ?? '') ?? NaN,
-      y: shot.timeS,
-    }))
-    .filter(({ x, y }) => Number.isFinite(x) && y !== null);
+    .map((shot, index) => {
+      const grind = parseNumber(shot.grindSetting ?? '') ?? NaN;
+      const [x, y] = byAgeOf ? [ageAt(byAgeOf, shot), grind] : [grind, shot.timeS];
+      return { id: shot.id, index, grinderId: shot.grinderId, x, y };
+    })
+    .filter(({ x, y }) => Number.isFinite(x) && Number.isFinite(y));
   return {
     grinders: sortBy(groupBy(plotted, 'grinderId'), (points) => -(points.at(-1)?.index ?? 0)).map((points) => ({
       grinderId: points[0].grinderId,
@@ -71,21 +125,21 @@ const SPOKEN_POINTS = 12;
  * A chart's facts as text: each point when they are few, otherwise their range.
  * @param {Point[]} points
  * @param {Field} measure
- * @param {'shot' | 'grind'} across
+ * @param {'shot' | 'grind' | 'age'} across
  * @param {string | undefined} bestId
  * @param {Display} display
  */
 export function describeSeries(points, measure, across, bestId, display) {
   const amount = (/** @type {number | null} */ value = null) =>
-    value === null ? t`blank` : formatValue(measure, value, display);
+    value === null ? t`blank` : measure === FIELD.grindSetting ? asTyped(value) : formatValue(measure, value, display);
   /** @param {Point} point */
   function speak({ id, x, y }) {
     const value = amount(y);
-    const point = across === 'shot' ? t`shot ${x}, ${value}` : t`grind ${x}, ${value}`;
+    const point = { shot: t`shot ${x}, ${value}`, grind: t`grind ${x}, ${value}`, age: t`day ${x}, ${value}` }[across];
     return id === bestId ? t`${point}, marked best` : point;
   }
   const label = measure.label();
-  const title = across === 'shot' ? t`${label} by shot` : t`${label} by grind`;
+  const title = { shot: t`${label} by shot`, grind: t`${label} by grind`, age: t`${label} by the bean’s age` }[across];
   if (points.length <= SPOKEN_POINTS) return `${title}: ${points.map(speak).join('; ')}.`;
 
   const values = points.flatMap(({ y }) => y ?? []);

@@ -105,18 +105,26 @@ export function labelWithUnit(field, { tempUnit }) {
 }
 
 /**
+ * The days from a bean's roast date to a day, and how many of them it spent frozen.
+ * @param {{ roastDate: string } & Partial<Pick<Bean, 'frozenDate' | 'thawedDate'>>} bean
+ * @param {string} day
+ */
+export function roastAgeOn({ roastDate, frozenDate, thawedDate }, day) {
+  const days = daysBetween(roastDate, day);
+  const inFreezer = frozenDate ? daysBetween(frozenDate, thawedDate && thawedDate < day ? thawedDate : day) : 0;
+  return { days, frozen: Math.max(0, Math.min(days, inFreezer)) };
+}
+
+/**
  * "12 days since roast", "104 days since roast, 90 frozen", or null without a roast date.
  * @param {Pick<Bean, 'roastDate'> & Partial<Bean>} bean
  * @param {string} day
  */
 export function formatRoastAge({ roastDate, frozenDate, thawedDate }, day) {
   if (roastDate === null) return null;
-  const days = daysBetween(roastDate, day);
+  const { days, frozen } = roastAgeOn({ roastDate, frozenDate, thawedDate }, day);
   if (days < 0)
     return plural({ days: -days }, { one: '# day before the roast date', other: '# days before the roast date' });
-  const frozen = frozenDate
-    ? Math.min(days, daysBetween(frozenDate, thawedDate && thawedDate < day ? thawedDate : day))
-    : 0;
   return frozen > 0
     ? plural(days, { one: `# day since roast, ${frozen} frozen`, other: `# days since roast, ${frozen} frozen` })
     : plural(days, { one: '# day since roast', other: '# days since roast' });

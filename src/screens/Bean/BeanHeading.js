@@ -1,0 +1,35 @@
+import { t } from '@lingui/core/macro';
+import { View } from 'react-native';
+
+import { layout } from '@/components/theme/layout';
+import { Footnote } from '@/components/ui/Footnote';
+import { Stamp } from '@/components/ui/Stamp';
+import { Heading } from '@/components/ui/Text';
+import { bagNameOf } from '@/redux/model/display/itemText';
+import { withMarks } from '@/redux/model/values/numbers';
+import { joinFacts } from '@/redux/model/values/text';
+
+/**
+ * @param {object} props
+ * @param {import('@/redux/model/records/records').Bean} props.bean
+ * @param {import('@/redux/model/display/format').Display} props.display
+ */
+export function BeanHeading({ bean, display }) {
+  const origin = joinFacts(
+    bean.roaster,
+    bean.origin,
+    bean.process,
+    bean.roastLevel &&
+      { light: t`Light roast`, medium: t`Medium roast`, dark: t`Dark roast`, other: t`Other roast` }[bean.roastLevel],
+    bean.bagWeightG !== null && `${withMarks(bean.bagWeightG)}\u00a0g`,
+  );
+  return (
+    <View>
+      <View style={layout.spread}>
+        <Heading style={layout.shrink}>{bagNameOf({ beanId: bean.id, beanName: bean.name }, display)}</Heading>
+        {bean.archived && <Stamp label={t`Archived`} />}
+      </View>
+      <Footnote text={origin} />
+    </View>
+  );
+}
