@@ -270,7 +270,7 @@ test('a note is edited beside the ratings, and a long one shows once, folded', a
   await expect(app.field('Notes')).toHaveValue(note);
 });
 
-test('Undo says when equipment has gone, and a blank shot asks first', async ({ app, page }) => {
+test('Undo of a deleted shot brings back its deleted grinder, and a blank shot asks first', async ({ app, page }) => {
   await page.goto('/shot/by-hand');
   await app.tap('Delete');
   await app.tab('Library');
@@ -279,9 +279,12 @@ test('Undo says when equipment has gone, and a blank shot asks first', async ({ 
   await app.tap('Edit');
   await app.tap('Delete');
   await app.confirm('Delete');
-  await app.tap('Undo');
-  await expect(app.text('Undone. A grinder has been deleted since')).toBeVisible();
+  await expect(app.text('Deleted: Hand')).toBeVisible();
+  await page.goto('/recovery');
+  await app.tap('Undo: Shot deleted');
+  await expect(app.text('Undone. Hand is back too.')).toBeVisible();
 
+  await page.goto('/');
   await app.addBean('Cerrado');
   await app.tap('New shot');
   await app.tap('Save');

@@ -132,9 +132,13 @@ test.describe('with a few bags', () => {
       ['Frozen on', 100],
       ['Thawed on', 10],
     ]) {
-      await page
-        .getByLabel(label, { exact: true })
-        .fill(await page.evaluate((at) => new Date(at).toLocaleDateString('sv'), daysAgo(days)));
+      // By the calendar, since a day on which the clocks change does not have 24 hours.
+      const day = await page.evaluate((ago) => {
+        const date = new Date();
+        date.setDate(date.getDate() - ago);
+        return date.toLocaleDateString('sv');
+      }, days);
+      await page.getByLabel(label, { exact: true }).fill(day);
     }
     await page.reload();
     await expect(app.field('Price')).toHaveValue('14,50');
