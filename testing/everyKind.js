@@ -8,6 +8,7 @@ const AT = '2026-11-01T08:00:00.000Z';
 export function valueOf({ key, kind, range }, number = 0) {
   if (range) return range[0] + number + 1;
   if (kind === 'text' || kind === 'note') return `${key} ${number}`;
+  if (kind === 'samples') return `0.1;weightG:0 ${number}`;
   return kind === 'instant' ? AT : null;
 }
 

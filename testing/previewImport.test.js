@@ -21,6 +21,7 @@ test('prints the records and the quarantine of a backup', () => {
     '1 baskets',
     '3 shots',
     '0 events',
+    '0 curves',
     '1 quarantined',
     '0 questions',
   ]);

@@ -247,4 +247,15 @@ export const MIGRATIONS = [
   ALTER TABLE events ADD COLUMN repeatShots REAL CHECK (repeatShots BETWEEN 1 AND 1000000);
   ALTER TABLE events ADD COLUMN repeatDays REAL CHECK (repeatDays BETWEEN 1 AND 10000);
   `,
+  `
+  CREATE TABLE curves (
+    id TEXT PRIMARY KEY NOT NULL,
+    shotId TEXT NOT NULL REFERENCES shots (id) ON DELETE CASCADE,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    fieldTimes TEXT,
+    samples TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX curves_by_shot ON curves (shotId);
+  `,
 ];

@@ -5,6 +5,7 @@ import { FIELD, fieldValue } from '@/redux/model/records/fields';
 import { NAME_KEYS } from '@/redux/model/records/records';
 import { isolate } from '@/redux/model/values/isolate';
 import { formatNumber } from '@/redux/model/values/numbers';
+import { decodeSamples, lengthOf } from '@/redux/model/values/samples';
 import { joinFacts, MISSING } from '@/redux/model/values/text';
 import { daysBetween } from '@/redux/model/values/time';
 import { scaleOf } from '@/redux/model/values/units';
@@ -45,6 +46,8 @@ export function formatAmount(field, value, display, places = placesOf(field, dis
  * @param {number} [places]
  */
 export function formatValue(field, value, display, places) {
+  if (field.kind === 'samples' && value)
+    return formatValue(FIELD.timeS, lengthOf(decodeSamples(String(value))), display);
   if (typeof value !== 'number') return value ?? MISSING;
   return `${formatAmount(field, value, display, places)} ${scaleOf(field, display.tempUnit).unit}`.trimEnd();
 }

@@ -15,6 +15,7 @@ export const QUARANTINE_REASONS = {
       machines: t`Its machine is not in the library.`,
       grinders: t`Its grinder is not in the library.`,
       baskets: t`Its basket is not in the library.`,
+      shots: t`Its shot is not in the log.`,
     })[kind] ?? t`The record that it belongs to is not in the log.`,
   /** @param {{ entity: Entity }} values */
   sameId: ({ entity }) =>
@@ -25,6 +26,7 @@ export const QUARANTINE_REASONS = {
       baskets: t`Another basket in the file has the same id.`,
       shots: t`Another shot in the file has the same id.`,
       events: t`Another event in the file has the same id.`,
+      curves: t`Another curve in the file has the same id.`,
     })[entity],
   /** @param {{ section: string }} values */
   notList: ({ section }) => t`The backup's ${section} are not a list.`,

@@ -55,6 +55,7 @@ export const FIELD_FAULTS = {
   notChoice: ofField(
     ({ choices = {} }, label) => t`${label} must be one of: ${{ choices: Object.keys(choices).join(', ') }}.`,
   ),
+  notSamples: () => t`The values of this curve cannot be read.`,
   notDay: ofField((_, label) => t`${label} must be a date such as 2026-11-14.`),
   notInstant: ofField((_, label) => t`${label} must be a date and time such as 2026-11-14T07:10:00Z.`),
 };

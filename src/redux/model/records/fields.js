@@ -13,7 +13,7 @@ import { BEST, timeKeyOf } from './fieldTimes';
  * @property {string} key
  * @property {() => string} label
  * @property {() => string} [shortLabel] For where room is scarce.
- * @property {'id' | 'text' | 'note' | 'number' | 'temperature' | 'rating' | 'ratio' | 'offset' | 'flag' | 'choice' | 'day' | 'instant'} kind
+ * @property {'id' | 'text' | 'note' | 'number' | 'temperature' | 'rating' | 'ratio' | 'offset' | 'flag' | 'choice' | 'day' | 'instant' | 'samples'} kind
  * @property {boolean} [required]
  * @property {string} [unit]
  * @property {[number, number]} [range]
@@ -179,6 +179,8 @@ const OTHER_TABLE = withKeys({
   repeatDays: { label: () => t`Number of days`, kind: 'number', range: [1, 10_000], places: 0 },
   model: { label: () => t`Model`, kind: 'text' },
   nominalDoseG: { label: () => t`Nominal dose`, kind: 'number', unit: 'g', range: [0, 200] },
+  shotId: { label: () => t`Shot`, kind: 'id', required: true },
+  samples: { label: () => t`Curve`, kind: 'samples', required: true },
 });
 
 export const FIELD = { ...SHOT_TABLE, ...OTHER_TABLE };
@@ -266,6 +268,7 @@ export const ENTITY_FIELDS = {
     'isPersonalBest',
   ]),
   events: recordOf(['name', 'happenedAt', ...REPEAT_KEYS, 'machineId', 'grinderId', 'basketId']),
+  curves: recordOf(['shotId', 'samples']),
 };
 
 /** The keys that a stored record can have. @param {Entity} entity @returns {string[]} */

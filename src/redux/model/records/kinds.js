@@ -50,6 +50,13 @@ export const KINDS = {
     pagedBy: ['pulledAt', 'createdAt', 'id'],
   },
   events: { title: () => t`Event`, titles: () => t`Events`, references: toEquipment('delete'), isOptional: true },
+  curves: {
+    title: () => t`Curve`,
+    titles: () => t`Curves`,
+    references: { shotId: { to: 'shots', onDelete: 'delete' } },
+    pagedBy: ['id'],
+    isOptional: true,
+  },
 };
 
 /** @type {(Reference & { from: Entity, key: string })[]} */

@@ -91,7 +91,22 @@ import { isPaged, KINDS } from './kinds';
  * }} EquipmentEvent
  */
 
-/** @typedef {{ beans: Bean, machines: Equipment, grinders: Equipment, baskets: Basket, shots: Shot, events: EquipmentEvent }} Records */
+/**
+ * A shot's measurements over time. All its series are one field (values/samples.js), so a merge never mixes two curves.
+ * @typedef {Stamps & { shotId: string, samples: string }} Curve
+ */
+
+/**
+ * @typedef {object} Records
+ * @property {Bean} beans
+ * @property {Equipment} machines
+ * @property {Equipment} grinders
+ * @property {Basket} baskets
+ * @property {Shot} shots
+ * @property {EquipmentEvent} events
+ * @property {Curve} curves
+ */
+
 /** @typedef {keyof Records} Entity */
 /** @typedef {'beans' | (typeof EQUIPMENT_KINDS)[number]} LibraryKind */
 /** @typedef {{ [K in LibraryKind | 'events']: Records[K][] }} Library The kinds that are held in memory. */

@@ -4,6 +4,7 @@ import * as v from '@badrap/valita';
 import { isId } from '@/redux/model/values/ids';
 import { MAX_UTC_OFFSET } from '@/redux/model/values/limits';
 import { onceForEach } from '@/redux/model/values/onceForEach';
+import { isSamples } from '@/redux/model/values/samples';
 import { isLongerThan } from '@/redux/model/values/text';
 import { isDay } from '@/redux/model/values/time';
 import { lengthLimitOf } from './faults';
@@ -65,6 +66,8 @@ function schemaOf(field) {
       return v.unknown().assert((value) => typeof value === 'boolean', 'notFlag');
     case 'choice':
       return textThat('notChoice', (text) => Object.keys(choices).includes(text));
+    case 'samples':
+      return textThat('notSamples', isSamples);
     case 'day':
       return textThat('notDay', isDay);
     case 'instant':

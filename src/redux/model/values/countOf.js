@@ -8,6 +8,7 @@ const COUNTED = {
   grinders: (count) => plural(count, { one: '# grinder', other: '# grinders' }),
   baskets: (count) => plural(count, { one: '# basket', other: '# baskets' }),
   events: (count) => plural(count, { one: '# event', other: '# events' }),
+  curves: (count) => plural(count, { one: '# curve', other: '# curves' }),
   records: (count) => plural(count, { one: '# record', other: '# records' }),
   items: (count) => plural(count, { one: '# item', other: '# items' }),
   rows: (count) => plural(count, { one: '# row', other: '# rows' }),
