@@ -59,6 +59,7 @@ function link([lists, picks]) {
     shot.isPersonalBest &&= !marked.has(shot.beanId);
     if (shot.isPersonalBest) marked.add(shot.beanId);
   }
+  for (const portion of log.portions) portion.beanId = pickFrom(idsOf('beans'));
   const equipment = EQUIPMENT_KINDS.flatMap((kind) => idsOf(kind).map((id) => ({ [REFERENCE_KEYS[kind]]: id })));
   log.events = equipment.length > 0 ? log.events.map((event) => ({ ...event, ...pickFrom(equipment) })) : [];
   return log;

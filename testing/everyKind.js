@@ -9,6 +9,7 @@ export function valueOf({ key, kind, range }, number = 0) {
   if (range) return range[0] + number + 1;
   if (kind === 'text' || kind === 'note') return `${key} ${number}`;
   if (kind === 'samples') return `0.1;weightG:0 ${number}`;
+  if (kind === 'day') return AT.slice(0, 10);
   return kind === 'instant' ? AT : null;
 }
 

@@ -7,7 +7,7 @@ import { undo } from '@/redux/changes/undoSlice';
 import { findRecord, upsertRecords } from '@/redux/database/tables';
 import { withChanges } from '@/redux/model/records/edits';
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
-import { isNeeded, KINDS, referencesFrom, referencesTo } from '@/redux/model/records/kinds';
+import { KINDS, outlivesLoss, referencesFrom, referencesTo } from '@/redux/model/records/kinds';
 import { ENTITIES, isLibraryKind } from '@/redux/model/records/records';
 import { retryQuarantine } from '@/redux/transfer/quarantine/quarantineThunks';
 import { deleteAllData, eraseEverything } from '@/redux/transfer/recovery/deleteThunks';
@@ -97,11 +97,14 @@ describe.each(ENTITIES)('%s', (entity) => {
     const broken = { ...LOG, [entity]: LOG[entity].with(0, { ...LOG[entity][0], createdAt: 'some day' }) };
     await merge(app, backupOf(broken));
     const waiting = (await app.quarantine()).map((item) => item.entity);
-    const dependants = referencesTo(entity).filter(isNeeded);
+    const dependants = referencesTo(entity).filter((reference) => !outlivesLoss(reference));
     expect(waiting).toEqual(expect.arrayContaining([entity, ...dependants.map(({ from }) => from)]));
     await merge(app, backupOf({ [entity]: LOG[entity] }));
     await app.dispatch(retryQuarantine());
-    expect(await app.records()).toEqual(byId(LOG));
+    const expected = { ...LOG };
+    for (const { from, key } of referencesTo(entity).filter(({ canBeLost }) => canBeLost))
+      expected[from] = LOG[from].with(0, { ...LOG[from][0], [key]: null });
+    expect(await app.records()).toEqual(byId(expected));
   });
 
   test.each([

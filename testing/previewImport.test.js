@@ -19,6 +19,7 @@ test('prints the records and the quarantine of a backup', () => {
     '1 machines',
     '1 grinders',
     '1 baskets',
+    '0 portions',
     '3 shots',
     '0 events',
     '0 curves',

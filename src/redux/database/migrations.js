@@ -258,4 +258,36 @@ export const MIGRATIONS = [
   ) STRICT;
   CREATE INDEX curves_by_shot ON curves (shotId);
   `,
+  `
+  ALTER TABLE beans ADD COLUMN region TEXT;
+  ALTER TABLE beans ADD COLUMN variety TEXT;
+  ALTER TABLE beans ADD COLUMN flavours TEXT;
+  ALTER TABLE beans ADD COLUMN link TEXT;
+  ALTER TABLE beans ADD COLUMN openedDate TEXT;
+  ALTER TABLE beans ADD COLUMN isDecaf INTEGER NOT NULL DEFAULT 0 CHECK (isDecaf IN (0, 1));
+  ALTER TABLE beans ADD COLUMN buyAgain INTEGER NOT NULL DEFAULT 0 CHECK (buyAgain IN (0, 1));
+  ALTER TABLE beans ADD COLUMN weighedG REAL CHECK (weighedG BETWEEN 0 AND 100000);
+  ALTER TABLE beans ADD COLUMN weighedAt TEXT;
+
+  CREATE TABLE portions (
+    id TEXT PRIMARY KEY NOT NULL,
+    beanId TEXT NOT NULL REFERENCES beans ON DELETE CASCADE,
+    label TEXT,
+    weightG REAL CHECK (weightG BETWEEN 0 AND 100000),
+    frozenDate TEXT NOT NULL,
+    thawedDate TEXT,
+    isUsedUp INTEGER NOT NULL CHECK (isUsedUp IN (0, 1)),
+    fromPortionId TEXT REFERENCES portions ON DELETE SET NULL DEFERRABLE INITIALLY DEFERRED,
+    notes TEXT,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    fieldTimes TEXT
+  ) STRICT;
+  CREATE INDEX portions_by_bean ON portions (beanId);
+  CREATE INDEX portions_by_source ON portions (fromPortionId) WHERE fromPortionId IS NOT NULL;
+  CREATE INDEX portions_in_freezer ON portions (beanId) WHERE thawedDate IS NULL AND NOT isUsedUp;
+
+  ALTER TABLE shots ADD COLUMN portionId TEXT REFERENCES portions;
+  CREATE INDEX shots_by_portion ON shots (portionId) WHERE portionId IS NOT NULL;
+  `,
 ];

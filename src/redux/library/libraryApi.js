@@ -1,7 +1,7 @@
 import { api, read, write } from '@/redux/api';
 import { saveEvent, selectEquipmentPage, selectUpkeep } from './equipmentSql';
 import { selectItemDraft } from './itemDrafts';
-import { saveItem, selectLibrary, selectUsage } from './librarySql';
+import { markBuyAgain, saveItem, selectLibrary, selectUsage } from './librarySql';
 
 const invalidatesTags = /** @type {const} */ (['library', 'log']);
 
@@ -16,6 +16,7 @@ export const libraryApi = api.injectEndpoints({
     usage: build.query({ queryFn: read(selectUsage), providesTags: ['log'] }),
     itemDraft: build.query({ queryFn: read(selectItemDraft), keepUnusedDataFor: 0 }),
     saveItem: build.mutation({ queryFn: write(saveItem), invalidatesTags }),
+    markBuyAgain: build.mutation({ queryFn: write(markBuyAgain), invalidatesTags }),
     saveEvent: build.mutation({ queryFn: write(saveEvent), invalidatesTags }),
   }),
 });

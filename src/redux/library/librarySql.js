@@ -2,6 +2,7 @@ import keyBy from 'lodash/keyBy';
 import zipObject from 'lodash/zipObject';
 
 import { findRecord, selectRecords, upsertRecords } from '@/redux/database/tables';
+import { bagsOfCoffee } from '@/redux/model/records/coffees';
 import { withChanges } from '@/redux/model/records/edits';
 import { LIBRARY_LISTS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { nextUpdateTime } from '@/redux/model/values/time';
@@ -47,8 +48,26 @@ export async function saveItem(sql, { kind, item, archiveId, draftId }) {
   const stored = await findRecord(sql, kind, item.id);
   const now = nextUpdateTime();
   await upsertRecords(sql, kind, [stored ? withChanges(stored, item) : { ...item, createdAt: now, updatedAt: now }]);
+  if ('buyAgain' in item && stored && /** @type {typeof item} */ (stored).buyAgain !== item.buyAgain)
+    await markBuyAgain(sql, { beanId: item.id, buyAgain: item.buyAgain });
   if (draftId) await writeItemDraft(sql, draftId, {});
   const previous = archiveId && (await findRecord(sql, kind, archiveId));
   if (previous) await saveItem(sql, { kind, item: { ...previous, archived: true } });
+  return null;
+}
+
+/**
+ * The mark is about a coffee, so all of its bags get it or lose it.
+ * @param {Sql} sql
+ * @param {{ beanId: string, buyAgain: boolean }} choice
+ * @returns {Promise<null>}
+ */
+export async function markBuyAgain(sql, { beanId, buyAgain }) {
+  const bags = bagsOfCoffee(beanId, await selectRecords(sql, 'beans')).filter((bag) => bag.buyAgain !== buyAgain);
+  await upsertRecords(
+    sql,
+    'beans',
+    bags.map((bag) => withChanges(bag, { buyAgain })),
+  );
   return null;
 }

@@ -1,10 +1,11 @@
-import { findRecord, firstShot, NEWEST_FIRST, upsertRecords } from '@/redux/database/tables';
+import { findRecord, firstShot, NEWEST_FIRST, selectRecords, upsertRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
 import { withChanges } from '@/redux/model/records/edits';
+import { freezesOf } from '@/redux/model/records/portions';
 import { whereLastOf } from './orderSql';
 
 /** @import { Sql } from '@/redux/database/database' */
-/** @import { Shot } from '@/redux/model/records/records' */
+/** @import { NamedShot, Shot } from '@/redux/model/records/records' */
 
 /**
  * @param {Sql} sql
@@ -38,6 +39,20 @@ export const selectPrevious = (sql, { beanId, pulledAt, createdAt, id }) =>
   ]);
 
 /**
+ * A shot with what its age depends on.
+ * @param {Sql} sql
+ * @param {NamedShot} shot
+ * @returns {Promise<NamedShot>}
+ */
+async function withFreezes(sql, shot) {
+  const portions = await selectRecords(sql, 'portions', 'WHERE beanId = ?', [shot.beanId]);
+  const bean = portions.length > 0 && (await findRecord(sql, 'beans', shot.beanId));
+  if (!bean) return shot;
+  const portion = portions.find(({ id }) => id === shot.portionId);
+  return { ...shot, portion, freezes: freezesOf(bean, portions, shot.portionId) };
+}
+
+/**
  * A shot, with the two that it is compared against.
  * @param {Sql} sql
  * @param {string} id
@@ -45,8 +60,20 @@ export const selectPrevious = (sql, { beanId, pulledAt, createdAt, id }) =>
 export async function selectShotDetail(sql, id) {
   const shot = await selectShot(sql, id);
   if (!shot) return null;
-  return { shot, previous: await selectPrevious(sql, shot), best: await selectBest(sql, shot.beanId) };
+  return {
+    shot: await withFreezes(sql, shot),
+    previous: await selectPrevious(sql, shot),
+    best: await selectBest(sql, shot.beanId),
+  };
 }
+
+/**
+ * A draft can name a portion that has been deleted since, and a shot can move to another bag.
+ * @param {Sql} sql
+ * @param {Pick<Shot, 'beanId' | 'portionId'>} shot
+ */
+const portionIdFor = async (sql, { beanId, portionId }) =>
+  (await findRecord(sql, 'portions', portionId))?.beanId === beanId ? portionId : null;
 
 /**
  * Writes a shot. When it is marked best and its bean has another, nothing is written unless the
@@ -73,7 +100,7 @@ async function writeShot(sql, shot, replacesBest) {
  */
 export async function addShot(sql, { shot, replacesBest }) {
   if (await findRecord(sql, 'shots', shot.id)) throw new UserError({ code: 'shotExists' });
-  return writeShot(sql, shot, replacesBest);
+  return writeShot(sql, { ...shot, portionId: await portionIdFor(sql, shot) }, replacesBest);
 }
 
 /**
@@ -86,5 +113,6 @@ export async function addShot(sql, { shot, replacesBest }) {
 export async function changeShot(sql, { id, changes, replacesBest, noteEdit }) {
   const stored = await findRecord(sql, 'shots', id);
   if (!stored) throw new UserError({ code: 'shotGone' });
-  return writeShot(sql, withChanges(stored, changes, { noteEdit }), replacesBest);
+  const portionId = await portionIdFor(sql, { ...stored, ...changes });
+  return writeShot(sql, withChanges(stored, { ...changes, portionId }, { noteEdit }), replacesBest);
 }

@@ -58,7 +58,8 @@ function describeBestConflicts(conflicts, sentence) {
  * @param {Outcome} outcome
  * @returns {Record<string, string[]>}
  */
-export function describeTopics({ conflicts, changedOnBoth, keptNewer, keptEdits, unlinkedBags, deleted, mergedItems }) {
+export function describeTopics(outcome) {
+  const { conflicts, changedOnBoth, keptNewer, keptEdits, unlinkedBags, deleted, mergedItems } = outcome;
   const [local, inFile] = partition(conflicts, ({ keeps }) => keeps === 'local');
   /** @param {number} count @param {string} sentence */
   const ofRecords = (count, sentence) => count > 0 && countedSentence(count, 'records', sentence);
@@ -80,6 +81,10 @@ export function describeTopics({ conflicts, changedOnBoth, keptNewer, keptEdits,
           'beans',
           t`The previous bag is not in the library, so the link to it is left blank.`,
         ),
+      ofRecords(
+        outcome.unlinkedFromPortions,
+        t`The portion that it came from is not in the log, so that is left blank.`,
+      ),
     ],
     deleted: [ofRecords(totalOf(deleted), t`Deleted here too. Recovery can undo that.`)],
     change: mergedItems.map(({ name, into }) => t`${name} is merged into ${into}, as on the other device.`),

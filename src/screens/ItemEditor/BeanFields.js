@@ -1,11 +1,14 @@
 import { t } from '@lingui/core/macro';
 import difference from 'lodash/difference';
+import partition from 'lodash/partition';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { RecipeInputs } from '@/components/fields/RecipeInputs';
 import { hasControl, RecordField } from '@/components/fields/RecordField';
 import { layout } from '@/components/theme/layout';
+import { Card } from '@/components/ui/Card';
+import { SwitchRow } from '@/components/ui/Rows';
 import { useDisplay } from '@/hooks/useDisplay';
 import { describeRecipe } from '@/redux/model/display/bagRecipe';
 import { ENTITY_FIELDS, FIELD, keysOf, RECIPE_KEYS } from '@/redux/model/records/fields';
@@ -20,13 +23,23 @@ import { Offers } from './Offers';
 /** @type {Key[]} */
 const FIRST_KEYS = ['name', 'roaster', 'roastDate'];
 
+/** @type {Key[]} */
+const COFFEE_KEYS = ['region', 'variety', 'flavours', 'link', 'isDecaf', 'buyAgain'];
+
+/** A bag is weighed on its page. */
+const KEYS_SET_ELSEWHERE = ['weighedG'];
+
 const DETAIL_KEYS = /** @type {Key[]} */ (
-  difference(keysOf(ENTITY_FIELDS.beans.filter(hasControl)), FIRST_KEYS, RECIPE_KEYS)
+  difference(keysOf(ENTITY_FIELDS.beans.filter(hasControl)), FIRST_KEYS, COFFEE_KEYS, RECIPE_KEYS, KEYS_SET_ELSEWHERE)
 );
 
 /** @param {Bean} bean */
 const describeDetails = ({ origin, process, bagWeightG }) =>
   joinFacts(origin, process, bagWeightG !== null && `${withMarks(bagWeightG)} g`);
+
+/** @param {Bean} bean */
+const describeCoffee = ({ region, variety, flavours, isDecaf, buyAgain }) =>
+  joinFacts(region, variety, flavours, isDecaf && FIELD.isDecaf.label(), buyAgain && FIELD.buyAgain.label());
 
 /**
  * What is printed on the front of a bag comes first, and the rest is folded.
@@ -60,6 +73,7 @@ export function BeanFields({ form, beans, focusesName, offersCoffees }) {
       )}
     </View>
   );
+  const [flagKeys, textKeys] = partition(COFFEE_KEYS, (key) => FIELD[key].kind === 'flag');
   /** @param {readonly Key[]} keys */
   const foldOf = (keys) => ({
     startsOpen: keys.some((key) => form.changedKeys.includes(key)),
@@ -76,6 +90,18 @@ export function BeanFields({ form, beans, focusesName, offersCoffees }) {
           {...foldOf(DETAIL_KEYS)}
         >
           {DETAIL_KEYS.map(control)}
+        </Fold>
+        <Fold
+          title={t`About the coffee`}
+          summary={describeCoffee(form.valid) || t`Farm, variety, flavours, link, decaf and “Buy again”`}
+          {...foldOf(COFFEE_KEYS)}
+        >
+          {textKeys.map(control)}
+          <Card>
+            {flagKeys.map((key) => (
+              <SwitchRow key={key} title={FIELD[key].label()} {...form.field(key)} />
+            ))}
+          </Card>
         </Fold>
         <Fold
           title={t`Recipe`}

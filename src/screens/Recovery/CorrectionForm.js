@@ -66,6 +66,7 @@ const describeTakenId = (entity) =>
     grinders: t`Your log has a grinder with this id. Retry adds this one beside it.`,
     baskets: t`Your log has a basket with this id. Retry adds this one beside it.`,
     shots: t`Your log has a shot with this id. Retry adds this one beside it.`,
+    portions: t`Your log has a portion with this id. Retry adds this one beside it.`,
     events: t`Your log has an event with this id. Retry adds this one beside it.`,
     curves: t`Your log has a curve with this id. Retry adds this one beside it.`,
   })[entity];

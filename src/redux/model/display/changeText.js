@@ -3,18 +3,21 @@ import { plural, t } from '@lingui/core/macro';
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
 import { detailsLeftBehind, gainsFrom } from '@/redux/model/records/gains';
 import { ENTITY_NAMES, REFERENCE_KEYS } from '@/redux/model/records/records';
-import { countedSentence } from '@/redux/model/values/countOf';
+import { countedSentence, countOf } from '@/redux/model/values/countOf';
 import { joinFacts } from '@/redux/model/values/text';
 
 /** @import { LibraryKind, NamedShot } from '@/redux/model/records/records' */
 /** @import { Display } from './format' */
 
 /**
- * What a change did. It is stored, so a released shape never changes.
+ * What a change did. It is stored, so a released shape never changes. Freezing and thawing count portions: with 0,
+ * it was the bag itself.
  * @typedef {{ did: 'delete', count: number, shot?: Pick<NamedShot, 'beanName' | 'pulledAt' | 'utcOffsetMinutes' | 'doseG' | 'yieldG'> }
  *   | { did: 'set', count: number, items: { kind: LibraryKind, name: string }[] }
  *   | { did: 'deleteByImport', count: number }
  *   | { did: 'archive' | 'restore' | 'deleteItem', count: number, name: string }
+ *   | { did: 'weigh' | 'unweigh', count: number, name: string }
+ *   | { did: 'freeze' | 'thaw', count: number, name: string, label?: string }
  *   | { did: 'merge', count: number, name: string, into: string }} ChangeSummary
  */
 
@@ -31,6 +34,12 @@ export function describeChange(summary) {
     return plural(count, { one: '# record deleted by an import', other: '# records deleted by an import' });
   const { name } = summary;
   if (summary.did === 'deleteItem') return t`Deleted: ${name}`;
+  if (summary.did === 'weigh') return t`Weighed: ${name}`;
+  if (summary.did === 'unweigh') return t`Weighing removed: ${name}`;
+  if (summary.did === 'freeze' || summary.did === 'thaw') {
+    const what = joinFacts(name, summary.label ?? (count > 0 && countOf(count, 'portions')));
+    return summary.did === 'freeze' ? t`Frozen: ${what}` : t`Thawed: ${what}`;
+  }
   if (summary.did === 'merge') return t`${name} merged into ${{ into: summary.into }}`;
   return summary.did === 'archive'
     ? plural(count, { 1: `Archived: ${name}`, one: '# item archived', other: '# items archived' })

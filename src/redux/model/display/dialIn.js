@@ -14,9 +14,9 @@ import { formatAmount, formatValue, roastAgeOn } from './format';
 import { equipmentNameOf } from './itemText';
 
 /** @import { Field } from '@/redux/model/records/fields' */
-/** @import { Bean, Equipment, Library, Shot } from '@/redux/model/records/records' */
+/** @import { Bean, Equipment, Library, NamedShot } from '@/redux/model/records/records' */
 /** @import { Display } from './format' */
-/** @typedef {Pick<Shot, 'id' | 'pulledAt' | 'utcOffsetMinutes' | 'grinderId' | 'grindSetting' | 'timeS' | 'notes'>} DialInShot With every measure, its equipment and the start of its note. */
+/** @typedef {Pick<NamedShot, 'id' | 'pulledAt' | 'utcOffsetMinutes' | 'portionId' | 'freezes' | 'grinderId' | 'grindSetting' | 'timeS' | 'notes'>} DialInShot With every measure, its equipment and the start of its note. */
 /** @typedef {{ id: string, x: number, y: number | null }} Point */
 /** @typedef {Bean & { roastDate: string }} DatedBean */
 
@@ -72,7 +72,7 @@ export const otherChanges = (shot, before, display, library) =>
  * @param {DialInShot} shot
  */
 function ageAt(bean, shot) {
-  const { days, frozen } = roastAgeOn(bean, localDayOf(shot));
+  const { days, frozen } = roastAgeOn(bean, localDayOf(shot), shot.freezes);
   return days - frozen;
 }
 

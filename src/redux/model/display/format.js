@@ -2,15 +2,17 @@
 import { plural } from '@lingui/core/macro';
 
 import { FIELD, fieldValue } from '@/redux/model/records/fields';
+import { frozenDaysBetween, ownFreezeOf } from '@/redux/model/records/portions';
 import { NAME_KEYS } from '@/redux/model/records/records';
 import { isolate } from '@/redux/model/values/isolate';
 import { formatNumber } from '@/redux/model/values/numbers';
 import { decodeSamples, lengthOf } from '@/redux/model/values/samples';
 import { joinFacts, MISSING } from '@/redux/model/values/text';
-import { daysBetween } from '@/redux/model/values/time';
+import { daysBetween, localDayOf } from '@/redux/model/values/time';
 import { scaleOf } from '@/redux/model/values/units';
 
 /** @import { Field } from '@/redux/model/records/fields' */
+/** @import { Freeze } from '@/redux/model/records/portions' */
 /** @import { Bean, EquipmentEvent, NamedShot, Shot } from '@/redux/model/records/records' */
 /** @import { NamedBag } from './itemText' */
 /** @typedef {{ tempUnit: import('@/redux/model/values/units').TempUnit, decimals: number, bags?: Map<string, NamedBag>, events?: EquipmentEvent[] }} Display */
@@ -108,27 +110,36 @@ export function labelWithUnit(field, { tempUnit }) {
 }
 
 /**
- * The days from a bean's roast date to a day, and how many of them it spent frozen.
+ * The days from a bean's roast date to a day, and how many of them the coffee spent frozen.
  * @param {{ roastDate: string } & Partial<Pick<Bean, 'frozenDate' | 'thawedDate'>>} bean
  * @param {string} day
+ * @param {Freeze[]} [freezes] For a bag that has portions.
  */
-export function roastAgeOn({ roastDate, frozenDate, thawedDate }, day) {
-  const days = daysBetween(roastDate, day);
-  const inFreezer = frozenDate ? daysBetween(frozenDate, thawedDate && thawedDate < day ? thawedDate : day) : 0;
-  return { days, frozen: Math.max(0, Math.min(days, inFreezer)) };
-}
+export const roastAgeOn = (bean, day, freezes = ownFreezeOf(bean)) => ({
+  days: daysBetween(bean.roastDate, day),
+  frozen: frozenDaysBetween(freezes, bean.roastDate, day),
+});
 
 /**
  * "12 days since roast", "104 days since roast, 90 frozen", or null without a roast date.
  * @param {Pick<Bean, 'roastDate'> & Partial<Bean>} bean
  * @param {string} day
+ * @param {Freeze[]} [freezes] For a bag that has portions.
  */
-export function formatRoastAge({ roastDate, frozenDate, thawedDate }, day) {
+export function formatRoastAge({ roastDate, frozenDate, thawedDate }, day, freezes) {
   if (roastDate === null) return null;
-  const { days, frozen } = roastAgeOn({ roastDate, frozenDate, thawedDate }, day);
+  const { days, frozen } = roastAgeOn({ roastDate, frozenDate, thawedDate }, day, freezes);
   if (days < 0)
     return plural({ days: -days }, { one: '# day before the roast date', other: '# days before the roast date' });
   return frozen > 0
     ? plural(days, { one: `# day since roast, ${frozen} frozen`, other: `# days since roast, ${frozen} frozen` })
     : plural(days, { one: '# day since roast', other: '# days since roast' });
 }
+
+/**
+ * The age of a shot's coffee on the day when it was pulled.
+ * @param {NamedShot} shot
+ * @param {Display} display
+ */
+export const formatShotAge = (shot, { bags }) =>
+  formatRoastAge(bags?.get(shot.beanId)?.bean ?? shot, localDayOf(shot), shot.freezes);

@@ -28,7 +28,19 @@ export const describeItem = ({ roaster, roastDate, model, nominalDoseG, archived
     archived && t`Archived`,
   );
 
-/** A roast level is found by its name in the language in use. */
+const SEARCHED_KEYS = /** @type {const} */ ([
+  'name',
+  'roaster',
+  'origin',
+  'region',
+  'variety',
+  'process',
+  'flavours',
+  'model',
+]);
+const SEARCHED_FLAGS = /** @type {const} */ (['isDecaf', 'buyAgain']);
+
+/** A roast level, "Decaf" and "Buy again" are found by their names in the language in use. */
 const searchTextsIn = memoize(
   (/** @type {string} */ _language) => /** @type {WeakMap<object, string>} */ (new WeakMap()),
 );
@@ -41,9 +53,15 @@ export function searchTextOf(item) {
   const searchTexts = searchTextsIn(spokenLanguage());
   const known = searchTexts.get(item);
   if (known !== undefined) return known;
-  const { name, roaster, origin, process, roastLevel, model } = item;
+  const { roastLevel, link, openedDate } = item;
   const text = foldForSearch(
-    [name, roaster, origin, process, roastLevel && FIELD.roastLevel.choices?.[roastLevel](), model].join('\n'),
+    [
+      ...SEARCHED_KEYS.map((key) => item[key]),
+      roastLevel && FIELD.roastLevel.choices?.[roastLevel](),
+      ...SEARCHED_FLAGS.map((key) => (item[key] ? FIELD[key].label() : '')),
+      openedDate,
+      link?.replace(/^https?:\/\/(www\.)?|[?#].*/gi, ''),
+    ].join('\n'),
   );
   searchTexts.set(item, text);
   return text;

@@ -1,7 +1,6 @@
-import { formatField, formatRoastAge } from '@/redux/model/display/format';
+import { formatField, formatShotAge } from '@/redux/model/display/format';
 import { FIELD, fieldValue, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { joinFacts } from '@/redux/model/values/text';
-import { localDayOf } from '@/redux/model/values/time';
 
 /** @import { Display } from '@/redux/model/display/format' */
 /** @import { Field } from '@/redux/model/records/fields' */
@@ -25,11 +24,7 @@ export function toRecipeText(shot, display, withNote) {
         .map((field) => `${shortLabelOf(field)} ${formatField(field, shot, display)}`),
     );
   return [
-    joinFacts(
-      shot.beanName,
-      shot.roaster,
-      formatRoastAge(display.bags?.get(shot.beanId)?.bean ?? shot, localDayOf(shot)),
-    ),
+    joinFacts(shot.beanName, shot.roaster, formatShotAge(shot, display)),
     line([FIELD.doseG, FIELD.yieldG, FIELD.timeS, FIELD.ratio]),
     line([FIELD.grindSetting, ...DETAILS.filter(({ refersTo }) => !refersTo)]),
     joinFacts(shot.machineName, shot.grinderName, shot.basketName),

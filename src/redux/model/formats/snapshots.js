@@ -4,7 +4,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import maxBy from 'lodash/maxBy';
 
 import { byEntity, totalOf } from '@/redux/model/records/counts';
-import { ENTITIES } from '@/redux/model/records/records';
+import { LISTED_KINDS } from '@/redux/model/records/kinds';
 import { deviceDayOf } from '@/redux/model/values/time';
 import { toUtf8 } from './backupFormat';
 
@@ -45,7 +45,7 @@ export const snapshotFileName = ({ id, serial, createdAt, reason, counts, preced
   [
     `${serial}-${Date.parse(createdAt)}`,
     reason,
-    ENTITIES.map((entity) => counts[entity]).join('-'),
+    LISTED_KINDS.map((entity) => counts[entity]).join('-'),
     id,
     ...(precedes ? [encodeName(precedes)] : []),
     'json',
@@ -64,7 +64,7 @@ export function snapshotOfFile(filePath) {
     createdAt: new Date(Number(time)).toISOString(),
     reason: /** @type {Snapshot['reason']} */ (reason),
     filePath,
-    counts: byEntity((_, index) => Number(counts.split('-')[index] ?? 0)),
+    counts: byEntity((entity) => Number(counts.split('-')[LISTED_KINDS.indexOf(entity)] ?? 0)),
     ...(precedes && { precedes: new TextDecoder().decode(toByteArray(precedes)) }),
   };
 }

@@ -4,7 +4,7 @@ import { t } from '@lingui/core/macro';
 import { LIMITS } from '@/redux/model/values/limits';
 import { formatCount } from '@/redux/model/values/text';
 
-/** @import { LibraryKind } from '@/redux/model/records/records' */
+/** @import { Entity } from '@/redux/model/records/records' */
 
 export const LOG_PROBLEMS = {
   /** @param {{ detail: string }} values */
@@ -23,14 +23,16 @@ export const LOG_PROBLEMS = {
   fileHeld: () => t`Another page or program still holds the file.`,
   appNotLoaded: () => t`Part of the app did not load.`,
 
-  /** @param {{ kind: LibraryKind }} values */
+  /** @param {{ kind: Entity }} values */
   itemInUse: ({ kind }) =>
-    ({
+    /** @type {Partial<Record<Entity, string>>} */ ({
       beans: t`Shots use this bean. It can be archived, but not deleted.`,
       machines: t`Shots use this machine. It can be archived, but not deleted.`,
       grinders: t`Shots use this grinder. It can be archived, but not deleted.`,
       baskets: t`Shots use this basket. It can be archived, but not deleted.`,
-    })[kind],
+      portions: t`Shots came from this portion. It can be marked as used up, but not deleted.`,
+    })[kind] ?? t`Other records need this one, so it cannot be deleted.`,
+  portionInUse: () => t`Other portions were split from this one. It can be marked as used up, but not deleted.`,
   shotExists: () => t`The log has a shot with this id already.`,
   changeGone: () => t`This change can no longer be undone.`,
   /** @param {{ change: string }} values */

@@ -25,6 +25,7 @@ export const QUARANTINE_REASONS = {
       grinders: t`Another grinder in the file has the same id.`,
       baskets: t`Another basket in the file has the same id.`,
       shots: t`Another shot in the file has the same id.`,
+      portions: t`Another portion in the file has the same id.`,
       events: t`Another event in the file has the same id.`,
       curves: t`Another curve in the file has the same id.`,
     })[entity],

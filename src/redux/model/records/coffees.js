@@ -19,26 +19,75 @@ export const valueKey = (text) =>
 export const coffeeKey = ({ name, roaster }) => `${valueKey(name)}\n${valueKey(roaster)}`;
 
 /**
+ * Makes a function that gives the bags of a bean's coffee. Call it once for each coffee.
+ * @template {Bag} T
+ * @param {T[]} beans
+ */
+function createCoffeeFinder(beans) {
+  const [byId, byPrevious, byCoffee] = [
+    groupBy(beans, ({ id }) => `:${id}`),
+    groupBy(beans, ({ previousBagId }) => `:${previousBagId}`),
+    groupBy(beans, coffeeKey),
+  ];
+  return (/** @type {string | null} */ beanId) => {
+    const bags = new Set(byId[`:${beanId}`]);
+    // A set's loop also visits what is added on the way.
+    for (const bag of bags) {
+      const related = [byId[`:${bag.previousBagId}`], byPrevious[`:${bag.id}`], byCoffee[coffeeKey(bag)]];
+      delete byCoffee[coffeeKey(bag)];
+      for (const other of related.flatMap((list) => list ?? [])) bags.add(other);
+    }
+    return bags;
+  };
+}
+
+/**
  * Every bag of a bean's coffee, that bean included, in the library's order.
  * @template {Bag} T
  * @param {string | null} beanId
  * @param {T[]} beans
  */
 export function bagsOfCoffee(beanId, beans) {
-  const [byId, byPrevious, byCoffee] = [
-    groupBy(beans, ({ id }) => `:${id}`),
-    groupBy(beans, ({ previousBagId }) => `:${previousBagId}`),
-    groupBy(beans, coffeeKey),
-  ];
-  const bags = new Set(byId[`:${beanId}`]);
-  // A set's loop also visits what is added on the way.
-  for (const bag of bags) {
-    const related = [byId[`:${bag.previousBagId}`], byPrevious[`:${bag.id}`], byCoffee[coffeeKey(bag)]];
-    delete byCoffee[coffeeKey(bag)];
-    for (const other of related.flatMap((list) => list ?? [])) bags.add(other);
-  }
+  const bags = createCoffeeFinder(beans)(beanId);
   return beans.filter((bean) => bags.has(bean));
 }
+
+/**
+ * The bags of each coffee, in the library's order.
+ * @param {Bean[]} beans
+ */
+export function groupIntoCoffees(beans) {
+  const findBags = createCoffeeFinder(beans);
+  /** The first bag of each bag's coffee. @type {Map<Bean, string>} */
+  const firstIds = new Map();
+  for (const bean of beans) if (!firstIds.has(bean)) for (const bag of findBags(bean.id)) firstIds.set(bag, bean.id);
+  return Object.values(groupBy(beans, (bean) => `:${firstIds.get(bean)}`));
+}
+
+/** The details that are the same from bag to bag. */
+const COFFEE_KEYS = /** @type {const} */ ([
+  'name',
+  'roaster',
+  'origin',
+  'region',
+  'variety',
+  'process',
+  'roastLevel',
+  'flavours',
+  'isDecaf',
+  'link',
+  'buyAgain',
+]);
+
+/**
+ * A coffee's newest bag, with the details that only earlier bags have.
+ * @param {Bean[]} bags Newest first.
+ * @returns {Bean}
+ */
+export const detailsOfCoffee = (bags) => ({
+  ...bags[0],
+  ...Object.fromEntries(COFFEE_KEYS.map((key) => [key, (bags.find((bag) => bag[key]) ?? bags[0])[key]])),
+});
 
 /**
  * The open bag of a bean's coffee, when it has exactly one.
@@ -70,7 +119,7 @@ export function earlierBags(beanId, beans) {
 /**
  * The different values that beans have in a field, the most used first.
  * @param {Bean[]} beans
- * @param {'roaster' | 'origin' | 'process'} key
+ * @param {'roaster' | 'origin' | 'region' | 'variety' | 'process'} key
  */
 export const valuesInUse = (beans, key) =>
   sortBy(
@@ -86,6 +135,6 @@ export const valuesInUse = (beans, key) =>
  * @param {Bean} bag
  */
 export const followingBag = (bag) => ({
-  ...pick(bag, 'name', 'roaster', 'origin', 'process', 'roastLevel', 'bagWeightG', 'price', 'notes', ...RECIPE_KEYS),
+  ...pick(bag, ...COFFEE_KEYS, 'bagWeightG', 'price', 'notes', ...RECIPE_KEYS),
   previousBagId: bag.id,
 });

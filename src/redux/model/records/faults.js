@@ -23,7 +23,7 @@ const ofField =
     describe(fieldOf(key), fieldOf(key).label());
 
 /** @param {Field} field */
-export const lengthLimitOf = ({ kind }) => (kind === 'note' ? LIMITS.noteLength : LIMITS.nameLength);
+export const lengthLimitOf = ({ kind, longest = LIMITS.nameLength }) => (kind === 'note' ? LIMITS.noteLength : longest);
 
 /**
  * @param {Field} field A field with a range.

@@ -8,13 +8,14 @@ import { RECIPE_KEYS, REPEAT_KEYS } from './fields';
 /**
  * @typedef {object} FieldGroup
  * @property {string[]} keys
- * @property {{ keys: string[], at: string, isBroken: (record: Values) => unknown, describe: () => string }[]} rules
+ * @property {{ keys: string[], at: string, isBroken: (record: Values) => unknown, describe: (record: Values) => string }[]} rules
  *   A rule reads the fields in `keys`, and the editor shows its message `at` one of them.
  */
 
 /** @type {FieldGroup[]} */
 export const FIELD_GROUPS = [
   { keys: ['bagWeightG', 'price'], rules: [] },
+  { keys: ['weighedG', 'weighedAt'], rules: [] },
   {
     keys: ['roastDate', 'frozenDate', 'thawedDate'],
     rules: [
@@ -28,7 +29,8 @@ export const FIELD_GROUPS = [
         keys: ['frozenDate', 'thawedDate'],
         at: 'thawedDate',
         isBroken: ({ frozenDate, thawedDate }) => thawedDate && frozenDate && thawedDate < frozenDate,
-        describe: () => t`The bag was frozen after that day.`,
+        describe: (record) =>
+          'weightG' in record ? t`It was frozen after that day.` : t`The bag was frozen after that day.`,
       },
       {
         keys: ['roastDate', 'frozenDate'],

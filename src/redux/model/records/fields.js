@@ -17,6 +17,7 @@ import { BEST, timeKeyOf } from './fieldTimes';
  * @property {boolean} [required]
  * @property {string} [unit]
  * @property {[number, number]} [range]
+ * @property {number} [longest] The most characters of a text that needs more than a name.
  * @property {number} [places] Shown with this many, whatever the user has chosen.
  * @property {Record<string, () => string>} [choices] The label of each stored value.
  * @property {LibraryKind} [refersTo]
@@ -151,6 +152,15 @@ const OTHER_TABLE = withKeys({
   roaster: { label: () => t`Roaster`, kind: 'text' },
   origin: { label: () => t`Origin`, kind: 'text' },
   process: { label: () => t`Process`, kind: 'text' },
+  region: { label: () => t`Region or farm`, kind: 'text' },
+  variety: { label: () => t`Variety`, kind: 'text' },
+  flavours: { label: () => t`Roaster’s flavours`, kind: 'text' },
+  isDecaf: { label: () => t`Decaf`, kind: 'flag' },
+  buyAgain: { label: () => t`Buy again`, kind: 'flag' },
+  link: { label: () => t`Link`, kind: 'text', longest: 2000 },
+  openedDate: { label: () => t`Opened on`, kind: 'day' },
+  weighedG: { label: () => t`Left in the bag`, kind: 'number', unit: 'g', range: [0, 100_000] },
+  weighedAt: { label: () => t`Weighed at`, kind: 'instant' },
   roastLevel: {
     label: () => t`Roast level`,
     kind: 'choice',
@@ -173,6 +183,11 @@ const OTHER_TABLE = withKeys({
   recipeMinTimeS: { label: () => t`Shortest time`, kind: 'number', unit: 's', range: [0, 300] },
   recipeMaxTimeS: { label: () => t`Longest time`, kind: 'number', unit: 's', range: [0, 300] },
   recipeText: { label: () => t`Recipe note`, kind: 'text' },
+  portionId: { label: () => t`Portion`, kind: 'id' },
+  fromPortionId: { label: () => t`Split from`, kind: 'id' },
+  label: { label: () => t`Label`, kind: 'text' },
+  weightG: { label: () => t`Weight`, kind: 'number', unit: 'g', range: [0, 100_000] },
+  isUsedUp: { label: () => t`Used up`, kind: 'flag' },
   previousBagId: { label: () => t`Previous bag`, kind: 'id' },
   happenedAt: { label: () => t`Date and time`, kind: 'instant', required: true },
   repeatShots: { label: () => t`Number of shots`, kind: 'number', range: [1, 1_000_000], places: 0 },
@@ -236,8 +251,13 @@ export const RECIPE_KEYS = /** @type {const} */ ([
 /** The fields of an event that say after how long it repeats. */
 export const REPEAT_KEYS = /** @type {const} */ (['repeatShots', 'repeatDays']);
 
-/** @param {(keyof typeof FIELD)[]} keys */
-const recordOf = (keys) => [FIELD.id, ...keys.map((key) => FIELD[key]), FIELD.createdAt, FIELD.updatedAt];
+/** @param {(keyof typeof FIELD | Field)[]} fields Each by its key, or as this kind has it. */
+const recordOf = (fields) => [
+  FIELD.id,
+  ...fields.map((field) => (typeof field === 'string' ? FIELD[field] : field)),
+  FIELD.createdAt,
+  FIELD.updatedAt,
+];
 
 /** @type {Record<Entity, Field[]>} */
 export const ENTITY_FIELDS = {
@@ -245,11 +265,20 @@ export const ENTITY_FIELDS = {
     'name',
     'roaster',
     'origin',
+    'region',
+    'variety',
     'process',
     'roastLevel',
+    'flavours',
+    'isDecaf',
+    'link',
+    'buyAgain',
     'roastDate',
+    'openedDate',
     'bagWeightG',
     'price',
+    'weighedG',
+    'weighedAt',
     'frozenDate',
     'thawedDate',
     ...RECIPE_KEYS,
@@ -266,9 +295,20 @@ export const ENTITY_FIELDS = {
     'utcOffsetMinutes',
     ...keysOf(SHOT_FIELDS.filter(({ derive }) => !derive)),
     'isPersonalBest',
+    'portionId',
   ]),
   events: recordOf(['name', 'happenedAt', ...REPEAT_KEYS, 'machineId', 'grinderId', 'basketId']),
   curves: recordOf(['shotId', 'samples']),
+  portions: recordOf([
+    'beanId',
+    'label',
+    'weightG',
+    { ...FIELD.frozenDate, required: true },
+    'thawedDate',
+    'isUsedUp',
+    'fromPortionId',
+    'notes',
+  ]),
 };
 
 /** The keys that a stored record can have. @param {Entity} entity @returns {string[]} */

@@ -117,7 +117,7 @@ export function readForm(entity, base, changes, tempUnit) {
     if (dateError) errors[field.key] = dateError;
   }
   for (const { keys, at, isBroken, describe } of FIELD_GROUPS.flatMap(({ rules }) => rules)) {
-    if (keys.some((key) => key in read) && isBroken(valid)) errors[at] ??= describe();
+    if (keys.some((key) => key in read) && isBroken(valid)) errors[at] ??= describe(valid);
   }
   const record = isEmpty(errors) ? checked.record : undefined;
   for (const { key } of ENTITY_FIELDS[entity]) if (key in errors) valid[key] = null;

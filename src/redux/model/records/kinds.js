@@ -8,6 +8,7 @@ import { t } from '@lingui/core/macro';
  * @typedef {object} Reference
  * @property {Entity} to
  * @property {'refuse' | 'delete' | 'clear'} onDelete What deleting that record does. With `delete` it owns this one.
+ * @property {boolean} [canBeLost] Where a file or a damaged log lacks that record, this one is kept without the link.
  */
 
 /**
@@ -29,8 +30,8 @@ const toEquipment = (onDelete) =>
   });
 
 /**
- * A kind's key names its table and its list in a backup. It comes after the kinds that it refers to, and a new one
- * comes last, because the names of snapshots hold the counts in this order.
+ * A kind's key names its table and its list in a backup. A new one comes last, because the names of snapshots hold the
+ * counts in this order.
  * @type {Record<Entity, Kind>}
  */
 export const KINDS = {
@@ -46,7 +47,11 @@ export const KINDS = {
   shots: {
     title: () => t`Shot`,
     titles: () => t`Shots`,
-    references: { beanId: { to: 'beans', onDelete: 'refuse' }, ...toEquipment('refuse') },
+    references: {
+      beanId: { to: 'beans', onDelete: 'refuse' },
+      ...toEquipment('refuse'),
+      portionId: { to: 'portions', onDelete: 'refuse', canBeLost: true },
+    },
     pagedBy: ['pulledAt', 'createdAt', 'id'],
   },
   events: { title: () => t`Event`, titles: () => t`Events`, references: toEquipment('delete'), isOptional: true },
@@ -57,11 +62,29 @@ export const KINDS = {
     pagedBy: ['id'],
     isOptional: true,
   },
+  portions: {
+    title: () => t`Portion`,
+    titles: () => t`Portions`,
+    references: { beanId: { to: 'beans', onDelete: 'delete' }, fromPortionId: { to: 'portions', onDelete: 'clear' } },
+    pagedBy: ['id'],
+    isOptional: true,
+  },
 };
 
+/** @param {Entity} entity @returns {Entity[]} It, after the kinds that it refers to. */
+const afterItsTargets = (entity) => [
+  ...Object.values(KINDS[entity].references ?? {}).flatMap(({ to }) => (to === entity ? [] : afterItsTargets(to))),
+  entity,
+];
+
+export const LISTED_KINDS = /** @type {Entity[]} */ (Object.keys(KINDS));
+
+/** The order in which records can be written. */
+export const KINDS_IN_ORDER = [...new Set(LISTED_KINDS.flatMap(afterItsTargets))];
+
 /** @type {(Reference & { from: Entity, key: string })[]} */
-export const REFERENCES = Object.entries(KINDS).flatMap(([from, { references = {} }]) =>
-  Object.entries(references).map(([key, reference]) => ({ ...reference, from: /** @type {Entity} */ (from), key })),
+export const REFERENCES = KINDS_IN_ORDER.flatMap((from) =>
+  Object.entries(KINDS[from].references ?? {}).map(([key, reference]) => ({ ...reference, from, key })),
 );
 
 /** @param {Entity} entity */
@@ -72,6 +95,9 @@ export const referencesTo = (entity) => REFERENCES.filter(({ to }) => to === ent
 
 /** Whether a record cannot be stored without the one that it refers to. @param {Reference} reference */
 export const isNeeded = ({ onDelete }) => onDelete !== 'clear';
+
+/** Whether a record is of any use once the one that it refers to is lost. @param {Reference} reference */
+export const outlivesLoss = (reference) => !isNeeded(reference) || reference.canBeLost === true;
 
 /** @param {Entity} entity */
 export const isPaged = (entity) => KINDS[entity].pagedBy !== undefined;

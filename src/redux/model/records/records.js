@@ -1,5 +1,5 @@
 // The records that the log stores. Keys are those of the backup file. A missing value is null.
-import { isPaged, KINDS } from './kinds';
+import { isPaged, KINDS, KINDS_IN_ORDER } from './kinds';
 
 /**
  * @typedef {object} Stamps
@@ -26,7 +26,16 @@ import { isPaged, KINDS } from './kinds';
  * @typedef {LibraryItem & Recipe & {
  *   roaster: string | null,
  *   origin: string | null,
+ *   region: string | null,
+ *   variety: string | null,
  *   process: string | null,
+ *   flavours: string | null,
+ *   isDecaf: boolean,
+ *   link: string | null,
+ *   buyAgain: boolean,
+ *   openedDate: string | null,
+ *   weighedG: number | null,
+ *   weighedAt: string | null,
  *   roastLevel: 'light' | 'medium' | 'dark' | 'other' | null,
  *   roastDate: string | null,
  *   bagWeightG: number | null,
@@ -65,6 +74,7 @@ import { isPaged, KINDS } from './kinds';
  *   body: number | null,
  *   overall: number | null,
  *   isPersonalBest: boolean,
+ *   portionId: string | null,
  * }} Shot
  */
 
@@ -78,7 +88,23 @@ import { isPaged, KINDS } from './kinds';
  *   grinderName: string | null,
  *   basketName: string | null,
  *   beanHasOtherGrinder?: 0 | 1,
+ *   freezes?: import('./portions').Freeze[],
+ *   portion?: Portion,
  * }} NamedShot
+ */
+
+/**
+ * Coffee of a bag that was frozen. Without a weight it is the bag itself.
+ * @typedef {Stamps & {
+ *   beanId: string,
+ *   label: string | null,
+ *   weightG: number | null,
+ *   frozenDate: string,
+ *   thawedDate: string | null,
+ *   isUsedUp: boolean,
+ *   fromPortionId: string | null,
+ *   notes: string | null,
+ * }} Portion
  */
 
 /**
@@ -105,6 +131,7 @@ import { isPaged, KINDS } from './kinds';
  * @property {Shot} shots
  * @property {EquipmentEvent} events
  * @property {Curve} curves
+ * @property {Portion} portions
  */
 
 /** @typedef {keyof Records} Entity */
@@ -117,7 +144,7 @@ export const EQUIPMENT_KINDS = /** @type {const} */ (['machines', 'grinders', 'b
 export const LIBRARY_KINDS = ['beans', ...EQUIPMENT_KINDS];
 
 /** Each comes after those that it refers to. */
-export const ENTITIES = /** @type {Entity[]} */ (Object.keys(KINDS));
+export const ENTITIES = KINDS_IN_ORDER;
 
 export const LIBRARY_LISTS = /** @type {(keyof Library)[]} */ (ENTITIES.filter((entity) => !isPaged(entity)));
 

@@ -4,7 +4,7 @@ import omit from 'lodash/omit';
 import { REFERENCE_KEYS } from '@/redux/model/records/records';
 import { chosenId, dateToKeep, momentNow, RESULT_KEYS, wasPulled } from '@/redux/model/records/shotDraft';
 import { draftChanged, editorOf, guideChanged } from './editorSlice';
-import { withoutHidden } from './openEditor';
+import { withoutHidden, withPortion } from './openEditor';
 import { NO_SETTINGS, selectCarryOver, selectGuide, selectSettings } from './startSql';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -97,6 +97,7 @@ const chooseBean = (beanId) => async (dispatch, getState) => {
   if (chosenId(before, 'beanId') === beanId) return;
   const mark = before.edited?.isPersonalBest && { isPersonalBest: beanId === before.edited.beanId };
   dispatch(changeFields({ beanId, ...mark }));
+  dispatch(draftChanged({ changes: omit(editorOf(getState()).draft.changes, 'portionId') }));
 
   /** @type {Parameters<typeof follow>[0]} */
   async function selectRecipe(sql, editor) {
@@ -111,6 +112,8 @@ const chooseBean = (beanId) => async (dispatch, getState) => {
     };
   }
   await dispatch(follow(selectRecipe, ({ draft }) => !draft.isEdit && !draft.copyOf && !wasPulled(draft)));
+  const { draft, guide } = editorOf(getState());
+  if (!draft.isEdit) dispatch(draftChanged({ carried: withPortion(draft.carried, guide) }));
 };
 
 /**

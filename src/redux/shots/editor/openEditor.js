@@ -6,7 +6,7 @@ import { HIDEABLE, keysOf } from '@/redux/model/records/fields';
 import { isInEditor } from '@/redux/model/records/preferences';
 import { withKnownItems } from '@/redux/model/records/records';
 import { inUnit, overStoredShot } from '@/redux/model/records/resumedDraft';
-import { chosenId, momentNow, NO_READING } from '@/redux/model/records/shotDraft';
+import { chosenId, momentNow, NO_READING, wasPulled } from '@/redux/model/records/shotDraft';
 import { selectOpenBag } from '@/redux/shots/bagSql';
 import { selectActiveBean } from '@/redux/shots/beanSql';
 import { deleteDraft, selectDrafts } from './draftSql';
@@ -31,6 +31,16 @@ import { selectCarryOver, selectGuide } from './startSql';
  */
 export const withoutHidden = (values, { editorFields }) =>
   omit(values, keysOf(HIDEABLE.filter((field) => !isInEditor(field, editorFields))));
+
+/**
+ * A new shot is taken from the portion that is in use.
+ * @param {Partial<Shot>} carried
+ * @param {import('./startSql').Guide} guide
+ */
+export const withPortion = (carried, { stock }) => ({
+  ...omit(carried, 'portionId'),
+  ...(stock?.sourceId && { portionId: stock.sourceId }),
+});
 
 /**
  * A draft belongs to the bean that it now names, and a duplicate to its original too.
@@ -97,6 +107,8 @@ export const openEditor =
       const draft = await (stored ? bringUpToDate(sql, stored, preferences) : newDraft());
       const edited = stored ? stored.edited : (target.edit && source) || null;
       const guide = await selectGuide(sql, { draft, edited });
+      // A portion may have been thawed since a shot was planned.
+      if (!draft.isEdit && !wasPulled(draft)) draft.carried = withPortion(draft.carried, guide);
       const isRedirected = !stored && Boolean(target.copy && source) && beanId !== askedBeanId;
       dispatch(editorOpened({ draft, edited, guide, isRestored: Boolean(stored), isRedirected, isClosed: false }));
     });

@@ -3,6 +3,7 @@ import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
 import { findRecord, selectRecords } from '@/redux/database/tables';
+import { selectStock } from '@/redux/library/stockSql';
 import { keysOf, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { chosenId } from '@/redux/model/records/shotDraft';
@@ -19,6 +20,7 @@ import { selectBest, selectLast, selectPrevious } from '@/redux/shots/shotSql';
  * @typedef {object} Guide
  * @property {NamedShot | null} last
  * @property {NamedShot | null} best
+ * @property {import('@/redux/model/records/stock').Stock | null} [stock] For the choice of a portion.
  * @property {string[]} grinds The grinder's recent settings, this bean's first.
  * @property {{ name: string, grindSetting: string }[]} [roasterSettings] For the first shot of a coffee, the grinder's
  *   last settings for other coffees from its roaster.
@@ -121,5 +123,11 @@ export async function selectGuide(sql, editor) {
   const ownBest = await selectBest(sql, beanId);
   const best = ownBest ?? (await selectBest(sql, (await selectEarlierBags(sql, beanId))[0] ?? ''));
   const roasterSettings = last || editor.edited ? [] : await selectRoasterSettings(sql, beanId, grinderId);
-  return { last, best: best?.id === editor.draft.id ? null : best, grinds, roasterSettings };
+  return {
+    last,
+    best: best?.id === editor.draft.id ? null : best,
+    grinds,
+    stock: await selectStock(sql, beanId),
+    roasterSettings,
+  };
 }

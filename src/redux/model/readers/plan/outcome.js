@@ -38,6 +38,7 @@ import { isInFuture } from '@/redux/model/values/time';
  * @property {{ name: string, into: string }[]} mergedItems Local items that are merged, as they were on the other device.
  * @property {{ count: number, latest: string }} future The file's update times that are still to come.
  * @property {number} unlinkedBags Beans that arrive without their link to a previous bag.
+ * @property {number} unlinkedFromPortions Shots and portions that arrive without the portion that they came from.
  * @property {number} gone Records of the file that were deleted or discarded here.
  * @property {boolean} addsAgain Whether those come back.
  * @property {number} leftRows Rows of an earlier import that the file no longer has.
@@ -110,7 +111,8 @@ export function describePlan(steps, { unfit, quarantined, discarded, addsAgain }
       (entity) => compared.filter((step) => step.entity === entity && step.isRemoved && !step.isGone).length,
     ),
     future: { count: ahead.length, latest: ahead.reduce((a, b) => (a > b ? a : b), '') },
-    unlinkedBags: steps.filter(({ isUnlinked }) => isUnlinked).length,
+    unlinkedBags: steps.filter(({ isUnlinked, entity }) => isUnlinked && entity === 'beans').length,
+    unlinkedFromPortions: steps.filter(({ isUnlinked, entity }) => isUnlinked && entity !== 'beans').length,
     gone:
       discarded.size +
       steps.filter((step) => step.isDeletedHere || (step.isGone && !isLibraryKind(step.entity))).length,

@@ -1,6 +1,6 @@
 // No record is stored with the id of one that is neither in the log nor in the file.
 import { withFieldsOf } from '@/redux/model/records/edits';
-import { isNeeded, referencesFrom } from '@/redux/model/records/kinds';
+import { outlivesLoss, referencesFrom } from '@/redux/model/records/kinds';
 import { ENTITIES } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 
@@ -36,7 +36,7 @@ export async function checkReferences(steps, originals, local, pause) {
         const { record, original, before, after } = /** @type {Step & { before: any, after: any }} */ (step);
         if (!unknown.has(after[key])) return;
         // Quarantining a bean for this link alone would take all its shots along.
-        if (!isNeeded(reference)) {
+        if (outlivesLoss(reference)) {
           step.after = before ? withFieldsOf(after, before, [key]) : { ...after, [key]: null };
           return void (step.isUnlinked = true);
         }

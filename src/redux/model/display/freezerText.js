@@ -1,0 +1,69 @@
+// How portions, and what is in the freezer, read on screen.
+import { t } from '@lingui/core/macro';
+import min from 'lodash/min';
+import sumBy from 'lodash/sumBy';
+
+import { FIELD } from '@/redux/model/records/fields';
+import { isWholeBag } from '@/redux/model/records/portions';
+import { portionsThatAre } from '@/redux/model/records/stock';
+import { countOf } from '@/redux/model/values/countOf';
+import { withMarks } from '@/redux/model/values/numbers';
+import { joinFacts } from '@/redux/model/values/text';
+import { formatDay } from './dateText';
+
+/** @import { Portion } from '@/redux/model/records/records' */
+/** @import { Stock, StockedPortion } from '@/redux/model/records/stock' */
+
+/** "18 g", "18.5 g". @param {number} grams */
+export const formatGrams = (grams) => `${withMarks(Math.round(grams * 10) / 10)}\u00a0g`;
+
+/** @param {Pick<Portion, 'label' | 'weightG'>} portion */
+export const namePortion = (portion) => portion.label ?? (isWholeBag(portion) ? t`Whole bag` : t`Portion`);
+
+/**
+ * "Frozen 3 Oct 2026 · Thawed 5 Nov 2026".
+ * @param {import('@/redux/model/records/portions').Freeze} freeze
+ */
+export const describeFreeze = ({ frozenDate, thawedDate }) =>
+  joinFacts(t`Frozen ${{ day: formatDay(frozenDate) }}`, thawedDate && t`Thawed ${{ day: formatDay(thawedDate) }}`);
+
+/** @param {StockedPortion} portion */
+export function describePortion(portion) {
+  const { weightG, leftG, state, shots } = portion;
+  const [left, weight] = [formatGrams(leftG), formatGrams(Number(weightG))];
+  return joinFacts(
+    state === 'usedUp' || left === weight ? weight : t`${left} of ${weight} left`,
+    describeFreeze(portion),
+    shots > 0 && countOf(shots, 'shots'),
+    state === 'usedUp' && FIELD.isUsedUp.label(),
+  );
+}
+
+/** The grams that are known to be in the freezer. @param {Stock} stock */
+export const frozenGramsOf = (stock) =>
+  sumBy(portionsThatAre(stock, 'frozen'), 'leftG') + (stock.bagFrozenSince ? Math.max(stock.inBagG ?? 0, 0) : 0);
+
+/**
+ * What some bags have in the freezer: "10 portions · 1 bag · 430 g".
+ * @param {Stock[]} stocks
+ */
+export function describeFrozen(stocks) {
+  const portions = sumBy(stocks, (stock) => portionsThatAre(stock, 'frozen').length);
+  const bags = stocks.filter(({ bagFrozenSince }) => bagFrozenSince);
+  const weight = formatGrams(sumBy(stocks, frozenGramsOf));
+  const isPartlyKnown = bags.some(({ inBagG }) => inBagG === null);
+  return joinFacts(
+    portions > 0 && countOf(portions, 'portions'),
+    bags.length > 0 && countOf(bags.length, 'wholeBags'),
+    isPartlyKnown ? sumBy(stocks, frozenGramsOf) > 0 && t`at least ${weight}` : weight,
+  );
+}
+
+/**
+ * The same for one bag, with the day since which.
+ * @param {Stock} stock
+ */
+export function describeFrozenSince(stock) {
+  const days = [...portionsThatAre(stock, 'frozen').map(({ frozenDate }) => frozenDate), stock.bagFrozenSince ?? []];
+  return joinFacts(describeFrozen([stock]), t`since ${{ day: formatDay(String(min(days.flat()))) }}`);
+}
