@@ -67,7 +67,7 @@ test('acceptance check 9: after Delete all data, Replace gives the counts of the
   await app.tap('Import a log');
   await chooseFile(app, fileOf(backup.name, backup.text));
   const counts = /308 shots.*308 added.*2 beans.*2 added.*1 machine.*1 grinder.*1 basket/;
-  await expect(app.region('With a merge')).toHaveText(counts);
+  await expect(app.region('If you merge')).toHaveText(counts);
   await expect(app.text('Valid', { exact: true })).toBeVisible();
   await confirmImport(app, 'Replace');
   await expect(app.page.getByRole('main').last()).toHaveText(counts);

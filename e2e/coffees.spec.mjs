@@ -92,7 +92,7 @@ test.describe('with a few bags', () => {
     await app.press(row(app, /31\.0 g/));
     await app.tap('Change');
     await app.pick('Bean', 'bag 2');
-    await expect(app.text('One is a marked best, and loses its mark.')).toBeVisible();
+    await expect(app.text('One is a personal best and will lose its mark.')).toBeVisible();
     await app.tap('Close');
     await app.tap('Delete');
     await app.confirm('Delete');

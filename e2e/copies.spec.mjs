@@ -101,7 +101,7 @@ for (const kind of ['overwritten', 'short of a row']) {
     await page.goto('/export');
     const { text } = await exportAs(app, 'CSV');
     expect(Papa.parse(text, { header: true, skipEmptyLines: true }).data).toHaveLength(25);
-    await expect(app.text('is repaired')).toBeVisible();
+    await expect(app.text('has been repaired')).toBeVisible();
     await expectShots(app, 25);
   });
 }

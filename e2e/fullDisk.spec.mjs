@@ -50,7 +50,7 @@ test('the oldest snapshots give way to a new shot, the app says so, and the copy
   await fillDisk(page, origin, 700_000);
   await page.goto('/');
   await app.openNewShot({ Dose: 18, Yield: 45 });
-  await expect(app.text('To make room, old snapshots or copies were deleted')).toBeVisible();
+  await expect(app.text('Old snapshots or copies were deleted to make room')).toBeVisible();
   await page.goto('/recovery');
   await expect(app.region('Automatic copies')).toContainText('800 shots');
   await expect(app.text('Taken by you')).toHaveCount(2);

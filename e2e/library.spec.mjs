@@ -25,7 +25,7 @@ test('an item in use is archived instead of deleted, stays on its shots, and can
   await app.tap('Cancel');
   await app.tap('Duplicate');
   await app.tap('Basket: None');
-  await expect(app.text('There is none in the library yet.')).toBeVisible();
+  await expect(app.text('Nothing in the library yet.')).toBeVisible();
   await app.tap('Close');
   await app.tap('Cancel');
   await app.tap('Back');

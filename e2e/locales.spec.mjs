@@ -99,7 +99,7 @@ test.describe('on a German device', () => {
     await page.reload();
     await expect(app.title('Settings')).toBeVisible();
     expect(await cataloguesOf(page)).toEqual([]);
-    await app.pick('Language', 'The device’s language');
+    await app.pick('Language', 'Same as the device');
     await expect(app.title('Einstellungen')).toBeVisible();
   });
 });

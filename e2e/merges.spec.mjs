@@ -32,7 +32,7 @@ test('a row that may be another shot is asked about', async ({ app }) => {
   await expect(row(app.region('The same, or another?'), /^Time\./)).toHaveText('Time27.0 s29.0 s');
   await expect(app.button('Merge')).toBeDisabled();
   await app.radio('Keep both').tap();
-  await expect(app.region('With a merge')).toContainText('1 added');
+  await expect(app.region('If you merge')).toContainText('1 added');
   await confirmImport(app);
   await expect(await openHistory(app)).toHaveCount(2);
 });
@@ -54,8 +54,8 @@ test('a row whose date and yield were corrected is asked about, and one that was
   await expect(question).toContainText(left);
   await expect(row(question, /^Yield\./)).toHaveText('Yield73.0 g37.0 g');
   await expect(app.button('Merge')).toBeDisabled();
-  await app.radio('Take the file’s').tap();
-  await expect(app.region('With a merge')).toContainText('1 updated · 2 unchanged');
+  await app.radio('Use the file’s').tap();
+  await expect(app.region('If you merge')).toContainText('1 updated · 2 unchanged');
   await confirmImport(app);
 
   await chooseFile(app, fileOf('log.csv', corrected.replace(/.*thin\n/, '')));
@@ -75,13 +75,13 @@ test('every change of a backup can be seen and declined, and a time in the futur
   const list = page.getByRole('dialog');
   await list.getByRole('radiogroup', { name: 'For all 40 records' }).getByRole('radio', { name: 'Keep mine' }).tap();
   const first = row(list, /, Shot · /).filter({ hasText: 'Dose0.0 g' });
-  await first.getByRole('radio', { name: 'Take the file’s' }).click();
+  await first.getByRole('radio', { name: 'Use the file’s' }).click();
   await expect(async () => {
     await page.mouse.wheel(0, 20_000);
     await expect(row(list, /^Dose\. On this device: 39\.0 g/)).toBeVisible({ timeout: 500 });
   }).toPass();
   await app.confirm('Back');
-  await expect(app.region('With a merge')).toContainText('1 updated · 39 unchanged');
+  await expect(app.region('If you merge')).toContainText('1 updated · 39 unchanged');
 });
 
 test('the correction form is in °F, takes a bean added from it, and its shot does not come back', async ({
@@ -119,9 +119,9 @@ test('a shot that was deleted here comes back only when asked for', async ({ app
   await expect(app.shotRows()).toHaveCount(2);
   await page.goto('/import');
   await chooseFile(app, sample('plain.csv'));
-  await expect(app.region('With a merge')).toContainText(/2 unchanged.*1 left out/);
+  await expect(app.region('If you merge')).toContainText(/2 unchanged.*1 left out/);
   await app.toggle('Bring back what you removed').click();
-  await expect(app.region('With a merge')).toContainText('1 added');
+  await expect(app.region('If you merge')).toContainText('1 added');
   await confirmImport(app);
   await expect(await openHistory(app)).toHaveCount(3);
 });

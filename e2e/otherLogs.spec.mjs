@@ -7,13 +7,13 @@ const firstShots = (app) => app.region('First shots, as they will be stored');
 test('a Beanconqueror zip needs no set-up, and adds nothing the second time', async ({ app }) => {
   await app.tap('Import a log');
   await chooseFile(app, sample('beanconqueror.zip'));
-  await expect(app.region('With a merge')).toContainText('520 added');
+  await expect(app.region('If you merge')).toContainText('520 added');
   await expect(app.region('Left out or changed')).toContainText('10 brews');
   await expect(app.button('Replace')).toHaveCount(0);
   await confirmImport(app);
 
   await chooseFile(app, sample('beanconqueror.zip'));
-  await expect(app.region('With a merge')).toContainText('520 unchanged');
+  await expect(app.region('If you merge')).toContainText('520 unchanged');
   await confirmImport(app);
   await app.tap('Open History');
   await expect(app.page.getByRole('button', { name: /^520 shots/ })).toBeVisible();
@@ -25,7 +25,7 @@ test('an old Beanconqueror backup asks which preparations are espresso', async (
   await expect(app.button('Merge')).toBeDisabled();
   await app.page.getByRole('checkbox', { name: 'Kitchen machine' }).click();
   await app.radio('Out of 10').click();
-  await expect(app.region('With a merge')).toContainText('2 shots');
+  await expect(app.region('If you merge')).toContainText('2 shots');
   await expect(firstShots(app)).toContainText('Yield30.0 g');
 });
 
@@ -63,7 +63,7 @@ test('a workbook comes in with its real dates, and only then is its library load
   const hasLibrary = async () => (await Promise.all(scripts)).some((code) => code.includes('InvalidSpreadsheetError'));
   await page.goto('/import');
   await chooseFile(app, sample('plain.csv'));
-  await expect(app.region('With a merge')).toContainText('3 added');
+  await expect(app.region('If you merge')).toContainText('3 added');
   expect(await hasLibrary()).toBe(false);
 
   await chooseFile(app, sample('misread/workbook.xlsx'));
@@ -98,7 +98,7 @@ test('the sheets are asked for, a pour-over can be ticked back in, and rare fiel
   await app.tap('More fields');
   await app.pick('Basket', /^Water/);
   await app.tap('Done');
-  await expect(app.region('With a merge')).toContainText('2 shots');
+  await expect(app.region('If you merge')).toContainText('2 shots');
   await expect(firstShots(app)).toContainText('BasketFiltered');
 });
 
@@ -109,7 +109,7 @@ test('doubtful rows and titles are one question each, which "None of these" can 
   await rows.getByRole('checkbox', { name: 'None of these' }).click();
   await expect(app.button('Merge')).toBeDisabled();
   await page.getByRole('checkbox', { name: /^Brazil/ }).click();
-  await expect(app.region('With a merge')).toContainText('3 shots');
+  await expect(app.region('If you merge')).toContainText('3 shots');
   await expect(firstShots(app)).toContainText(/Kenya.*Kenya.*Brazil/);
 });
 
@@ -130,7 +130,7 @@ test('a grind that became a date is asked about, and rows that are filled in ahe
   );
   await expect(app.button('Merge')).toBeDisabled();
   await app.radio('2.5').click();
-  await expect(app.region('With a merge')).toContainText('1 added');
+  await expect(app.region('If you merge')).toContainText('1 added');
   await expect(app.region('Left out or changed')).toContainText('2 rows');
   await expect(firstShots(app)).toContainText('Grind setting2.5');
 });

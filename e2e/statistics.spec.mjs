@@ -83,7 +83,7 @@ test('an event is counted from, named in a comparison, edited and deleted', asyn
   await app.open('Burrs changed 1 Mar 2026 · 3 shots');
   await app.tap('Delete');
   await app.confirm('Delete');
-  await expect(app.region('Events')).toContainText('Note a repair');
+  await expect(app.region('Events')).toContainText('Record a repair');
 });
 
 test('the report holds the filter’s totals as text', async ({ app, context }) => {

@@ -54,7 +54,7 @@ test('what is typed on two devices is on both after they merge, and a deletion i
   await app.page.goto('/import');
   await chooseFile(app, file);
   const conflicts = app.region('Conflicts');
-  await expect(conflicts.getByRole('radio', { checked: true })).toHaveText(['Take the file’s', 'Keep both']);
+  await expect(conflicts.getByRole('radio', { checked: true })).toHaveText(['Use the file’s', 'Keep both']);
   await conflicts.getByRole('radio', { name: 'Keep mine' }).first().click();
   await app.region('Deleted on the other device').getByRole('radio', { name: 'Delete' }).click();
   await expect(app.text('Deleted here too')).toBeVisible();

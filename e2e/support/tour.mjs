@@ -221,7 +221,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.confirm('Discard');
   await app.press(app.radio('Baskets'));
   await app.open('18 g basket');
-  await see('Basket page', 'Beans served');
+  await see('Basket page', 'Beans used');
   await app.tap('Add event');
   await app.fill({ Name: longNames ? 'Descaled '.padEnd(200, 'W') : 'Descaled', 'Number of days': 30 });
   await see('Event editor', app.title('New event'));
@@ -236,7 +236,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await see('Settings', 'Decimal places');
   await app.press(app.picker('Language'));
   await see('Language picker', page.getByRole('radio', { name: 'Deutsch' }));
-  await app.press(app.radio('The device’s language'));
+  await app.press(app.radio('Same as the device'));
   await app.open('Fields in the editor');
   await see('Fields sheet', dialog);
   for (const field of await page.getByRole('switch').all()) if (!(await field.isChecked())) await app.press(field);
@@ -275,5 +275,5 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.fill({ Message: 'The timer is easy to read.' });
   await see('Feedback', app.button('Send'));
   await page.goto('/nowhere');
-  await see('Not found', 'Nothing is at this address');
+  await see('Not found', 'There is no page at this address');
 }

@@ -33,7 +33,7 @@ function useSavedQuestion() {
   const question = asked && (
     <ConfirmDialog
       title={t`Was the file saved?`}
-      text={t`The system does not say whether another app took ${{ name: asked.name }}.`}
+      text={t`The system does not report whether the other app received ${{ name: asked.name }}.`}
       dismissLabel={t`Not saved`}
       confirmLabel={t`Saved`}
       onConfirm={() => asked.answer(true)}

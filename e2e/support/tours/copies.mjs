@@ -19,7 +19,7 @@ export async function tour(app, look) {
   };
   await page.addInitScript(() => Object.defineProperty(navigator, 'vendor', { value: 'Apple Computer, Inc.' }));
   await loadLog(app, await seededLog({ shots: 212, beans: 9, until: Date.now() - 3_600_000 }));
-  await see('Log, in Safari', app.text('Safari clears'));
+  await see('Log, in Safari', app.text('Safari deletes'));
   await app.tap('Got it');
   await see('Log, with shots in no backup', app.text('212 shots are in no backup'));
   await waitForCopy(app, '212 shots');

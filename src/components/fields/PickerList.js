@@ -116,7 +116,7 @@ export default function PickerList({ label, options, value, add, onChange, onClo
         />
       )}
       {matches.length === 0 && (
-        <Text tone="muted">{options.length ? t`Nothing matches.` : t`There is none in the library yet.`}</Text>
+        <Text tone="muted">{options.length ? t`Nothing matches.` : t`Nothing in the library yet.`}</Text>
       )}
     </View>
   );

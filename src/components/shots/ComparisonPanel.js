@@ -85,7 +85,7 @@ export function ComparisonPanel({ title, shot, reference, referenceName, absence
       {reference ? (
         <Card>
           <Tappable
-            aria-label={t`Open the shot of ${{ when: formatPulledAt(reference, display) }}`}
+            aria-label={t`Open the shot from ${{ when: formatPulledAt(reference, display) }}`}
             onPress={() => onOpen(reference)}
             style={[styles.row, styles.head]}
           >

@@ -27,7 +27,7 @@ export function PersonalBest({ title = t`Marked best`, best, display, onOpen, on
       kind="plain"
       icon="content-copy"
       label={t`Repeat`}
-      name={t`Repeat the marked best`}
+      name={t`Repeat the personal best`}
       onPress={() => onRepeat(best)}
     />
   );

@@ -6,7 +6,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 export const ReplaceBestDialog = (props) => (
   <ConfirmDialog
     title={t`Replace current personal best?`}
-    text={t`A bean has one personal best. The shot that is marked now stays in the log, without the mark.`}
+    text={t`Each bean has one personal best. The current one stays in your log but loses its mark.`}
     confirmLabel={t`Replace`}
     {...props}
   />

@@ -54,7 +54,7 @@ test.each([
 ])('a price of %s shows as %s, and its shot as %s', async (price, shown, cost) => {
   expect(formatValue(FIELD.price, price, DISPLAY)).toBe(shown);
   const statistics = await statisticsOf({ beans: [aBean({ price, bagWeightG: 250 })], shots: [aShot({ doseG: 18 })] });
-  expect(listTotals(statistics).at(-1)).toEqual(['Cost of a shot', cost]);
+  expect(listTotals(statistics).at(-1)).toEqual(['Cost per shot', cost]);
 });
 
 test('grinders of one name are told apart by their model, or by the order in which they came', async () => {

@@ -52,7 +52,8 @@ export function guardLog({ dispatch, stored }, { database, device }) {
     makeRoom: () => dispatch(makeRoom()).catch(() => false),
     onChange(event) {
       dispatch(logChanged());
-      if (event === 'repaired') dispatch(toastShown(t`The database was damaged, and is repaired. Every row was read.`));
+      if (event === 'repaired')
+        dispatch(toastShown(t`The database was damaged and has been repaired. Every record could be read.`));
       if (event === 'readOnly') dispatch(toastShown(describeProblem({ code: 'logReadOnly' })));
     },
   });
@@ -69,7 +70,7 @@ export function guardLog({ dispatch, stored }, { database, device }) {
     if (!hasAppendFailed)
       dispatch(
         toastShown(
-          t`The log is saved, but its automatic copy lacks the last change. ${{ cause: describeError(error) }}`,
+          t`Your log is saved, but the latest change is missing from its automatic copy. ${{ cause: describeError(error) }}`,
         ),
       );
     hasAppendFailed = true;

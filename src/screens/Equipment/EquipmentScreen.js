@@ -97,9 +97,9 @@ function EquipmentPage({ kind, id }) {
       <Upkeep kind={kind} id={id} events={page.events} />
       <Events kind={kind} id={id} events={page.events} />
       {page.beans.length > 0 ? (
-        <Heading>{t`Beans served`}</Heading>
+        <Heading>{t`Beans used`}</Heading>
       ) : (
-        <Text tone="muted">{t`No shot names it yet.`}</Text>
+        <Text tone="muted">{t`Not used in any shots yet.`}</Text>
       )}
     </View>
   );

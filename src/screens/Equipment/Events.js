@@ -25,7 +25,7 @@ export function Events({ kind, id, events }) {
   return (
     <Section title={t`Events`} action={add}>
       {events.length === 0 ? (
-        <Text tone="muted">{t`Note a repair, a cleaning or a new part, and the shots since are counted.`}</Text>
+        <Text tone="muted">{t`Record a repair, a cleaning or a new part to count the shots since then.`}</Text>
       ) : (
         <Card>
           {events.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map((event) => (

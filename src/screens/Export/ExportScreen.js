@@ -24,9 +24,9 @@ import { RadioCard } from './RadioCard';
 
 const formats = () =>
   /** @type {const} */ ([
-    { value: 'backup', title: t`JSON backup`, detail: t`The whole log, for safe keeping` },
+    { value: 'backup', title: t`JSON backup`, detail: t`The whole log, for safekeeping` },
     { value: 'csv', title: t`CSV`, detail: t`A row for each shot, for a spreadsheet` },
-    { value: 'text', title: t`Text`, detail: t`Shots in plain words, to read or send` },
+    { value: 'text', title: t`Text`, detail: t`Shots as plain text, to read or send` },
     { value: 'report', title: t`Report`, detail: t`Totals and each day’s settings, to print or share` },
   ]);
 
@@ -90,7 +90,7 @@ export default function ExportScreen() {
               <FactRow key={label} label={label} value={value} />
             ))}
             <Footnote
-              text={t`A backup always holds everything, with your settings. Your log is kept out of the system’s cloud backup, so this file is the way to a new phone.`}
+              text={t`A backup always contains everything, including your settings. Your log is not part of the system’s cloud backup, so use this file to move it to a new phone.`}
               style={{ padding: 14 }}
             />
           </Card>

@@ -15,7 +15,7 @@ export const DiagnosticsPreview = ({ diagnostics, isIncluded, onChange }) => (
   <Card>
     <SwitchRow
       title={t`Include diagnostics`}
-      detail={isIncluded ? t`These facts, and nothing from your log` : t`No diagnostics are sent`}
+      detail={isIncluded ? t`Only these details, nothing from your log` : t`No diagnostics are sent`}
       value={isIncluded}
       onChange={onChange}
     />

@@ -16,7 +16,7 @@ function noteOn({ isAvailable, hasRecipient, carriesAttachments }, hasScreenshot
   return [
     t`Opens your mail app. The draft also stays here.`,
     hasScreenshots && !carriesAttachments && t`A browser cannot attach the screenshots.`,
-    !hasRecipient && t`This build names no recipient.`,
+    !hasRecipient && t`This build has no e-mail address to send to.`,
   ]
     .filter(Boolean)
     .join(' ');

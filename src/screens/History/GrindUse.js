@@ -25,7 +25,7 @@ export function GrindUse({ filter }) {
   return (
     <View style={[layout.stack, { paddingHorizontal: 14, paddingVertical: 10 }]}>
       <Text variant="caption">{t`Grind settings`}</Text>
-      {data?.length === 0 && <Footnote text={t`These shots have none.`} />}
+      {data?.length === 0 && <Footnote text={t`None recorded for these shots.`} />}
       {data?.map((use) => (
         <View key={use.grinderId} accessible>
           <Text variant="control">{equipmentNameOf(use.grinderId, grinders) ?? t`No grinder`}</Text>

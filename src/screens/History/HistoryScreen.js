@@ -81,7 +81,7 @@ export default function HistoryScreen() {
     <EmptyState
       icon="coffee-outline"
       title={t`No shots yet`}
-      text={t`Every shot that you save on the Log tab is kept here.`}
+      text={t`Every shot you save on the Log tab appears here.`}
     />
   );
 

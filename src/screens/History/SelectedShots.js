@@ -23,9 +23,9 @@ import { countedSentence } from '@/redux/model/values/countOf';
 const describeLostMarks = (count) =>
   count > 0 &&
   plural(count, {
-    1: 'One is a marked best, and loses its mark.',
-    one: '# is a marked best, and loses its mark.',
-    other: '# are marked bests, and lose their marks.',
+    1: 'One is a personal best and will lose its mark.',
+    one: '# is a personal best and will lose its mark.',
+    other: '# are personal bests and will lose their marks.',
   });
 
 /** @param {{ choosing: Choosing, library: Library, onDismiss: () => void }} props */
@@ -118,7 +118,7 @@ export function SelectedShots({ choosing, total, library, onDeleted }) {
         <ConfirmDialog
           destroys
           title={plural(count, { one: 'Delete # shot?', other: 'Delete # shots?' })}
-          text={t`This can be undone, later too, under Recent changes in Recovery.`}
+          text={t`You can undo this now, or later under Recent changes in Recovery.`}
           confirmLabel={t`Delete`}
           onConfirm={remove}
           onDismiss={close}

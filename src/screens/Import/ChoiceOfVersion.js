@@ -14,7 +14,7 @@ export function ChoiceOfVersion({ label, offers, answers, onAnswers }) {
   /** @type {{ value: Choice, label: string }[]} */
   const options = [
     { value: 'local', label: offers[0].topic === 'deleted' ? t`Keep` : t`Keep mine` },
-    { value: 'file', label: t`Take the file’s` },
+    { value: 'file', label: t`Use the file’s` },
     { value: 'both', label: t`Keep both` },
     { value: 'join', label: t`Join` },
     { value: 'delete', label: t`Delete` },

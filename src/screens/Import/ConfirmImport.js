@@ -15,8 +15,8 @@ export function ConfirmImport({ preview, mode, ...dialog }) {
   const replaces = mode === 'replace';
   const plan = preview[mode];
   const effect = replaces
-    ? t`The log on this device (${{ counts: describeCounts(preview.localCounts) }}) is removed, and the file’s records and settings take its place.`
-    : t`No record on this device is removed.`;
+    ? t`The log on this device (${{ counts: describeCounts(preview.localCounts) }}) will be replaced by the file’s records and settings.`
+    : t`Nothing on this device will be removed.`;
   return (
     <ConfirmDialog
       title={replaces ? t`Replace your log?` : t`Merge into your log?`}

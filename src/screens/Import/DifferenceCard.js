@@ -24,7 +24,7 @@ const sides = () => [t`This device`, t`The file`];
 /** @param {{ row: DifferenceRow, isStacked: boolean }} props */
 function Row({ row: { label, texts, differs, holds }, isStacked }) {
   const styles = useStyles();
-  const [local, file] = texts.map((text, index) => (holds[index] ? t`${text} (in the log afterwards)` : text));
+  const [local, file] = texts.map((text, index) => (holds[index] ? t`${text} (will be kept)` : text));
   return (
     <View accessible role="group" aria-label={t`${label}. On this device: ${local}. In the file: ${file}.`}>
       <Text variant={isStacked ? 'number' : 'hint'} tone={isStacked ? 'ink' : 'muted'} style={styles.label}>

@@ -83,7 +83,7 @@ export function Differences({ title, lines = [], differences, ...context }) {
           <LinkRow
             icon="compare-horizontal"
             title={plural({ count: differences.length }, { one: 'See # record', other: 'See all # records' })}
-            detail={t`Side by side, each with its own choice`}
+            detail={t`Compare them and choose one by one`}
             onPress={() => setShowsAll(true)}
           />
         </Card>

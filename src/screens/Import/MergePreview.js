@@ -51,15 +51,15 @@ export function MergePreview({ preview, answers, onAnswers }) {
       {!isOpen && (
         <>
           {future && <Notice text={future} />}
-          <Section title={t`With a merge`}>
+          <Section title={t`If you merge`}>
             <Tallies outcome={outcome} />
             {outcome.gone > 0 && (
               <Card>
                 <SwitchRow
                   title={t`Bring back what you removed`}
                   detail={plural(outcome.gone, {
-                    one: '# record of this file was deleted or discarded here.',
-                    other: '# records of this file were deleted or discarded here.',
+                    one: '# record in this file was deleted or discarded here.',
+                    other: '# records in this file were deleted or discarded here.',
                   })}
                   value={answers[ADD_AGAIN] === 'yes'}
                   onChange={(value) => onAnswers({ [ADD_AGAIN]: value ? 'yes' : 'no' })}
@@ -72,7 +72,7 @@ export function MergePreview({ preview, answers, onAnswers }) {
             title={t`Left out or changed`}
             lines={[...leftOnly, ...describePutRight(outcome), ...preview.notices]}
           />
-          <Remarks title={t`To quarantine`} lines={describeQuarantined(preview.causes)} />
+          <Remarks title={t`Going into quarantine`} lines={describeQuarantined(preview.causes)} />
           <FirstShots preview={preview} />
         </>
       )}

@@ -51,7 +51,7 @@ export function PreviewStep({ preview, asked, answers, onAnswers, fileAction }) 
       {backup?.replaceBlocker && (
         <Notice
           isError
-          text={t`${{ cause: describeProblem(backup.replaceBlocker) }} It cannot replace your log. A merge takes its valid records.`}
+          text={t`${{ cause: describeProblem(backup.replaceBlocker) }} It cannot replace your log, but you can merge its valid records.`}
         />
       )}
       {toAnswer.length > 0 && (

@@ -16,8 +16,8 @@ export function StartStep({ refusal }) {
   return (
     <EmptyState
       icon="tray-arrow-down"
-      title={t`Bring your shots`}
-      text={t`Choose a JSON backup from this app, a Beanconqueror zip, or a spreadsheet (.xlsx or CSV). You see what the file holds before anything changes.`}
+      title={t`Import your shots`}
+      text={t`Choose a JSON backup from this app, a Beanconqueror zip, or a spreadsheet (.xlsx or CSV). You will see a preview before anything changes.`}
     />
   );
 }

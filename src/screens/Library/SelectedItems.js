@@ -28,7 +28,7 @@ export function SelectedItems({ choosing, kind, items, areArchived }) {
     );
   return (
     <>
-      {!areArchived && <Footnote text={t`An archived item leaves the pickers, and stays on its shots.`} />}
+      {!areArchived && <Footnote text={t`Archived items can no longer be chosen, but still appear on their shots.`} />}
       <SelectionBar
         count={count}
         total={items.length}

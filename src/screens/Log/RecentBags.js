@@ -54,7 +54,7 @@ export function RecentBags({ bags, active, onChoose }) {
     (row) => sumBy(row, ({ label }) => textWidth(label, type.control) + AROUND_LABEL) <= width,
   );
   return (
-    <ChipRow label={t`Bags used lately`} style={{ flexWrap: 'nowrap', marginTop: 4, marginBottom: -6 }}>
+    <ChipRow label={t`Recent bags`} style={{ flexWrap: 'nowrap', marginTop: 4, marginBottom: -6 }}>
       {sortBy(chips, ({ label }) => nameSortKey(label)).map(({ id, label }) => (
         <Chip key={id} label={label} name={t`Switch to ${label}`} onPress={() => onChoose(id)} />
       ))}

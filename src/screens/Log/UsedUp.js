@@ -16,7 +16,7 @@ export function UsedUp({ log: { bean, gramsLogged, last } }) {
   if (!last || (left > 0 && left >= (last.doseG ?? 0))) return null;
   return (
     <Notice
-      text={left > 0 ? t`Less is left in this bag than its last dose.` : t`The doses have reached this bag’s weight.`}
+      text={left > 0 ? t`This bag has less left than your last dose.` : t`Your doses add up to this bag’s full weight.`}
       action={<Button kind="plain" label={t`Finish bag`} onPress={() => finish(bean)} />}
     />
   );

@@ -30,7 +30,7 @@ export function DiscardButton({ id, question, job, onDiscarded }) {
       {isAsking && (
         <ConfirmDialog
           title={question}
-          text={t`This has no Undo. Your log is not affected.`}
+          text={t`This cannot be undone. Your log is not affected.`}
           confirmLabel={t`Discard`}
           destroys
           onConfirm={discard}

@@ -68,7 +68,7 @@ export function EarlierLogs(props) {
   if (!logs?.length) return null;
   return (
     <Section title={t`Earlier logs`}>
-      <Footnote text={t`Database files that were set aside, as they were then.`} />
+      <Footnote text={t`Database files that were set aside and kept unchanged.`} />
       <Card>
         {logs.map((log) => (
           <EarlierLog key={log.number} log={log} {...props} />

@@ -35,7 +35,9 @@ function Content({ item }) {
         <Text selectable variant="small" style={MONOSPACE}>
           {text.slice(0, SHOWN_CHARACTERS)}
         </Text>
-        {text.length > SHOWN_CHARACTERS && <Footnote text={t`This is the start. Export gives all of it.`} />}
+        {text.length > SHOWN_CHARACTERS && (
+          <Footnote text={t`Only the beginning is shown. Export it to see the rest.`} />
+        )}
       </Card>
     </Section>
   );

@@ -43,7 +43,7 @@ export function LogFault({ fault: { problem, isUnreadable }, job, retry, onRecov
     <>
       <Notice isError text={cause} />
       <Card padded>
-        <Text>{t`Recovering saves every row that can still be read, and takes the rest from the newest copy. It overwrites nothing.`}</Text>
+        <Text>{t`Recovering keeps every record that can still be read and takes the rest from the newest copy. Nothing is overwritten.`}</Text>
         <Button
           kind="filled"
           icon="backup-restore"
@@ -56,7 +56,7 @@ export function LogFault({ fault: { problem, isUnreadable }, job, retry, onRecov
       {isAsking && (
         <ConfirmDialog
           title={t`Start an empty log?`}
-          text={t`What is left of the present log is set aside, unchanged, and Recovery can bring it back. Copies and snapshots stay.`}
+          text={t`What is left of the current log is set aside, unchanged, and Recovery can bring it back. Copies and snapshots stay.`}
           confirmLabel={t`Start`}
           onDismiss={() => setAsking(false)}
           onConfirm={startEmpty}

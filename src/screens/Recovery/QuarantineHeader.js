@@ -23,7 +23,7 @@ export function QuarantineHeader({ count, job }) {
     );
   return (
     <Section title={t`Quarantine`} action={count > 0 && <Text variant="number">{items}</Text>}>
-      <Footnote text={t`What an import could not store waits here until you correct or discard it.`} />
+      <Footnote text={t`Records that could not be imported stay here until you correct or discard them.`} />
       {count === 0 && (
         <Card padded>
           <Text tone="muted">{t`Nothing in quarantine`}</Text>

@@ -13,14 +13,17 @@ import { describeCounts } from '@/redux/model/records/counts';
 function describeLosses({ isWhole, copy, shotsLost, standIns }) {
   if (isWhole && standIns === 0) return t`Every shot, bean and piece of equipment was read.`;
   return [
-    !copy && t`There was no copy to fill the gaps. Import can merge a backup.`,
-    copy?.endsAt && t`What was logged or changed after that copy may be missing, and what was deleted may be back.`,
-    copy && !copy.endsAt && t`The automatic copy gets each save within a second, and filled the gaps.`,
+    !copy && t`There was no copy to fill the gaps. If you have a backup, you can merge it in Import.`,
+    copy?.endsAt && t`Anything logged or changed after that copy may be missing, and anything deleted may be back.`,
+    copy &&
+      !copy.endsAt &&
+      t`The gaps were filled from the automatic copy, which is updated within a second of every save.`,
     shotsLost > 0 && plural(shotsLost, { one: 'At least # shot is lost.', other: 'At least # shots are lost.' }),
     standIns > 0 &&
       plural(standIns, {
-        one: '# bean or piece of equipment is lost. Its shots have a stand-in, marked “name lost” in Library.',
-        other: '# beans or pieces of equipment are lost. Their shots have stand-ins, marked “name lost” in Library.',
+        one: '# bean or piece of equipment is lost. Its shots now use a placeholder, marked “name lost” in Library.',
+        other:
+          '# beans or pieces of equipment are lost. Their shots now use placeholders, marked “name lost” in Library.',
       }),
   ]
     .filter(Boolean)

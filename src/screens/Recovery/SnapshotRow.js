@@ -68,8 +68,8 @@ export function SnapshotRow({ snapshot, job, canRestore }) {
   const words = wordsFor(snapshot, when, counts);
   const before =
     preview?.removedShots === null
-      ? t`What is left of the present log is set aside, unchanged.`
-      : t`A snapshot of the present log is taken first.`;
+      ? t`What is left of the current log is set aside, unchanged.`
+      : t`A snapshot of the current log is taken first.`;
 
   const askToRestore = () =>
     job.run(async (jobs, onProgress) => setPreview(await dispatch(jobs.previewRestore(snapshot, onProgress))));
@@ -107,7 +107,7 @@ export function SnapshotRow({ snapshot, job, canRestore }) {
       {preview && (
         <ConfirmDialog
           title={words.question}
-          text={t`Your log becomes what it was then: ${counts}. Your settings stay as they are. ${before}`}
+          text={t`Your log goes back to how it was then: ${counts}. Your settings stay as they are. ${before}`}
           confirmLabel={t`Restore`}
           onConfirm={() => restore(preview)}
           onDismiss={() => setPreview(null)}

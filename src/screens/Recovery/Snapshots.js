@@ -37,7 +37,7 @@ function Shelf({ title, about, none, query: { data: snapshots, error }, ...props
 export const AutomaticCopies = (props) => (
   <Shelf
     title={t`Automatic copies`}
-    about={`${t`Made on this device after the first shot, then daily when something changed. The last ${NEWEST_COPIES} are kept, and the one with the most shots.`} ${t`Each save in between is copied too, in case the database is lost.`}`}
+    about={`${t`Made on this device after the first shot, then daily if anything has changed. The last ${NEWEST_COPIES} are kept, plus the one with the most shots.`} ${t`Every save in between is copied too, in case the database is lost.`}`}
     none={t`No copies yet`}
     query={useCopiesQuery()}
     {...props}

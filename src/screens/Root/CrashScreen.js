@@ -16,7 +16,7 @@ export const CrashScreen = ({ error, retry }) => (
     <ScrollView style={{ backgroundColor: PALETTES.light.ground }} contentContainerStyle={{ flexGrow: 1 }}>
       <EmptyState
         icon="alert-circle-outline"
-        title={t`This screen failed`}
+        title={t`This screen ran into a problem`}
         text={t`Saved shots are not affected. ${{ cause: describeError(error) }}`}
       >
         <Button label={t`Try again`} onPress={retry} />

@@ -9,7 +9,7 @@ import { goBack } from '@/hooks/routes';
 export default function NotFoundScreen() {
   return (
     <Screen onBack={goBack} title={t`Not found`}>
-      <EmptyState icon="magnify" title={t`Nothing is at this address`}>
+      <EmptyState icon="magnify" title={t`There is no page at this address`}>
         <Button label={t`Open the log`} onPress={() => router.replace('/')} />
       </EmptyState>
     </Screen>

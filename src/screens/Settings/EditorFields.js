@@ -24,7 +24,7 @@ export function EditorFields() {
         <LinkRow
           icon="pencil-outline"
           title={t`Fields in the editor`}
-          detail={shown.map(({ label }) => label()).join(', ') || t`None of the optional ones`}
+          detail={shown.map(({ label }) => label()).join(', ') || t`No optional fields`}
           onPress={() => setOpen(true)}
         />
       </Card>
@@ -34,7 +34,9 @@ export function EditorFields() {
           onDismiss={close}
           footer={<Button kind="filled" label={t`Done`} onPress={close} />}
         >
-          <Footnote text={t`A value that a shot has always shows. A hidden field is not carried over to a new shot.`} />
+          <Footnote
+            text={t`A hidden field still appears on shots that have a value for it, but is not carried over to new shots.`}
+          />
           <Card>
             {HIDEABLE.map((field) => (
               <SwitchRow

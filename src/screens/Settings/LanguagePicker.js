@@ -11,7 +11,7 @@ export function LanguagePicker() {
   const dispatch = useAppDispatch();
   const language = useAppSelector((state) => state.preferences.language) ?? OF_DEVICE;
   const options = [
-    { value: OF_DEVICE, label: t`The device’s language` },
+    { value: OF_DEVICE, label: t`Same as the device` },
     ...Object.entries(LANGUAGES).map(([value, label]) => ({ value, label })),
   ];
   return (

@@ -64,7 +64,7 @@ export default function SettingsScreen() {
           <LinkRow
             icon="message-outline"
             title={t`Feedback`}
-            detail={t`Write to the makers of the app`}
+            detail={t`Write to the developers`}
             onPress={() => router.push('/feedback')}
           />
         </Card>

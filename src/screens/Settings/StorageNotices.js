@@ -11,7 +11,7 @@ export function StorageNotices() {
       {clearingNotice !== 'none' && <Notice text={describeClearing()} />}
       {storageWasRefused && (
         <Notice
-          text={t`This browser refused persistent storage, so it may clear the log when space runs low. Browsers often grant it once the app is installed. A JSON backup is a copy outside the browser.`}
+          text={t`This browser refused persistent storage, so it may clear the log when space runs low. Browsers often grant it once the app is installed. A JSON backup keeps a copy outside the browser.`}
         />
       )}
       {offlineWasRefused && <Notice text={t`This browser could not store the app for use offline.`} />}

@@ -26,11 +26,11 @@ export function EditorNotices({ editor: { draft, edited, isRestored, isRedirecte
       {isOtherDay && (
         <Notice
           text={t`Dated ${{ when: formatPulledAt(valid, display) }}`}
-          action={!edited && <Button kind="plain" label={t`Date it now`} onPress={() => dispatch(dateNow())} />}
+          action={!edited && <Button kind="plain" label={t`Set to now`} onPress={() => dispatch(dateNow())} />}
         />
       )}
       {isRestored && (
-        <Footnote text={t`Your unsaved entries are back, from ${{ when: formatInstant(draft.openedAt, display) }}.`} />
+        <Footnote text={t`Restored your unsaved entries from ${{ when: formatInstant(draft.openedAt, display) }}.`} />
       )}
       {isRedirected && !('beanId' in draft.changes) && (
         <Notice

@@ -27,7 +27,7 @@ export function SaveDialog({ question, timeS, onAnswer, onDismiss }) {
   const [typed, { reading }] = [timeS.trim(), question];
   return (
     <ConfirmDialog
-      title={t`Which time do you keep?`}
+      title={t`Which time do you want to keep?`}
       text={
         typed
           ? t`The timer reads ${reading} s, and Time has ${typed} s.`

@@ -19,9 +19,9 @@ export function referencesOf({ last, best }, beanId) {
   const [isLastEarlier, isBestEarlier] = [last, best].map((shot) => shot !== null && shot.beanId !== beanId);
   return {
     source: isLastEarlier
-      ? t`Last and Best are of the previous bag.`
+      ? t`“Last” and “Best” are from the previous bag.`
       : isBestEarlier
-        ? t`Best is of the previous bag.`
+        ? t`“Best” is from the previous bag.`
         : null,
     shots: [...(last ? [{ name: t`Last`, shot: last }] : []), ...(best ? [{ name: t`Best`, shot: best }] : [])],
   };

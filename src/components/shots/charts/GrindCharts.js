@@ -51,8 +51,8 @@ export default function GrindCharts({ grinders, ...chart }) {
           text={
             byAgeOf
               ? plural(leftOut, {
-                  one: '# shot is left out, as its grind is not a number.',
-                  other: '# shots are left out, as their grind is not a number.',
+                  one: '# shot is left out because its grind is not a number.',
+                  other: '# shots are left out because their grind is not a number.',
                 })
               : plural(leftOut, {
                   one: '# shot left out: no time, or a grind that is not a number.',

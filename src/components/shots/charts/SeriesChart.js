@@ -46,7 +46,7 @@ export default function SeriesChart({ measure, firstNumber, ...chart }) {
   const { shots, byAgeOf, bestId, display } = chart;
   const points = byAgeOf ? pointsByAge(shots, measure, byAgeOf) : pointsOver(shots, measure, firstNumber);
   if (points.every(({ y }) => y === null))
-    return <Text tone="muted">{t`${{ label: measure.label() }} is blank on these shots.`}</Text>;
+    return <Text tone="muted">{t`${{ label: measure.label() }} is not recorded for these shots.`}</Text>;
   const { toShown } = scaleOf(measure, display.tempUnit);
   return (
     <Plot

@@ -35,7 +35,7 @@ export const listTotals = ({ count, grams, bags, cost }) => [
   ...(cost
     ? /** @type {[string, string][]} */ ([
         [t`Cost`, formatNumber(cost.total, placesOfCost(cost))],
-        [t`Cost of a shot`, formatNumber(cost.each, placesOfCost(cost))],
+        [t`Cost per shot`, formatNumber(cost.each, placesOfCost(cost))],
       ])
     : []),
 ];
@@ -47,8 +47,8 @@ const describeCostBase = ({ cost, count }) =>
   plural(
     { shots: cost.shots },
     {
-      one: 'Cost is of the # shot that has a dose, and a bag with a price and a weight.',
-      other: 'Cost is of the # shots that have a dose, and a bag with a price and a weight.',
+      one: 'The cost covers the # shot with a known dose, bag price and bag weight.',
+      other: 'The cost covers the # shots with a known dose, bag price and bag weight.',
     },
   );
 

@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 import { formatNumber } from '@/redux/model/values/numbers';
 
 export const describeClearing = () =>
-  t`Safari clears a site, and this log with it, after 7 days without a visit, unless it is installed with Add to Home Screen or Add to Dock. The installed app starts empty: a JSON backup takes the log there.`;
+  t`Safari deletes this log after 7 days without a visit, unless you install the app with Add to Home Screen or Add to Dock. The installed app starts empty, so use a JSON backup to move your log there.`;
 
 /**
  * "12 kB", "3.4 MB".

@@ -158,9 +158,11 @@ function countsPart({ days, ratings, unrated }, filter) {
     textIn(
       'p',
       [
-        { day: t`Shots by day.`, week: t`Shots by week, each under its first day.`, month: t`Shots by month.` }[
-          span.unit
-        ],
+        {
+          day: t`Shots by day.`,
+          week: t`Shots by week, labelled with the first day of each week.`,
+          month: t`Shots by month.`,
+        }[span.unit],
         rest > 0 ? plural(rest, { one: '# shot came earlier.', other: '# shots came earlier.' }) : '',
       ].join(' '),
     ),

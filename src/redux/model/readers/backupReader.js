@@ -84,8 +84,8 @@ async function describeUnknownKeys(data, pause) {
   const keys = [...named, ...(unknown.size > named.length ? ['…'] : [])].join(', ');
   return [
     plural(unknown.size, {
-      one: `# key that the app does not know is not imported: ${keys}`,
-      other: `# keys that the app does not know are not imported: ${keys}`,
+      one: `# unknown key is not imported: ${keys}`,
+      other: `# unknown keys are not imported: ${keys}`,
     }),
   ];
 }

@@ -49,7 +49,7 @@ describe('on the next day', () => {
     ['the yield is typed anew', () => [changeFields({ yieldG: '' }), changeFields({ yieldG: '37' })]],
     ['the timer runs', () => [startTimer(), pauseTimer()]],
     ['the timer is reset', () => [startTimer(), resetTimer()]],
-  ])('a shot keeps its date when %s, until "Date it now"', async (_, actions) => {
+  ])('a shot keeps its date when %s, until "Set to now"', async (_, actions) => {
     await begin({ yieldG: '36' });
     await kill();
     moveClock(24);

@@ -121,7 +121,7 @@ describe('keys', () => {
     const app = await openApp(log);
     const file = backupOf({ beans: [aBean({ altitude: 1800 })], shots: [aShot({ flow: 2 })], water: [] });
     expect((await app.preview(file)).notices).toEqual([
-      '3 keys that the app does not know are not imported: water, beans.altitude, shots.flow',
+      '3 unknown keys are not imported: water, beans.altitude, shots.flow',
     ]);
     expect(Object.keys(JSON.parse(await app.backup()).data.shots[0])).toHaveLength(ENTITY_FIELDS.shots.length);
     expect((await app.preview(await app.backup())).notices).toEqual([]);

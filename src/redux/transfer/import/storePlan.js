@@ -17,5 +17,5 @@ import { quarantineRecords, removeItems } from '@/redux/transfer/quarantine/quar
 export async function storePlan(sql, plan, sourceFile, pace) {
   await writePlan(sql, plan, pace);
   await removeItems(sql, plan.putRight);
-  await quarantineRecords(sql, sourceFile, plan.quarantined, pace(t`Filling quarantine`));
+  await quarantineRecords(sql, sourceFile, plan.quarantined, pace(t`Moving records to quarantine`));
 }

@@ -64,5 +64,5 @@ export async function writePlan(
   await removeRecords(sql, removals);
   await eachChunk(deletions, RECORDS_PER_PAGE, pause, (some) => storeDeletions(sql, some));
   if (obsoleteEntries.length > 0) await deleteImportEntries(sql, obsoleteEntries);
-  await storeImportEntries(sql, newEntries, pace(t`Noting what was imported`));
+  await storeImportEntries(sql, newEntries, pace(t`Recording what was imported`));
 }

@@ -101,7 +101,7 @@ export const retryQuarantineItem =
       await storeImportEntries(
         sql,
         [{ entity, id: itemId, localId: id, source: NO_SHEET, fileValues }],
-        pace(t`Noting what was imported`),
+        pace(t`Recording what was imported`),
       );
       return result;
     });

@@ -98,7 +98,9 @@ describe.each([
         expect(await app.quarantine()).toEqual(quarantine);
         app.close();
       }
-      expect([...outcomes]).toEqual(expect.arrayContaining(['recovered', expect.stringContaining('is repaired')]));
+      expect([...outcomes]).toEqual(
+        expect.arrayContaining(['recovered', expect.stringContaining('has been repaired')]),
+      );
     },
   );
 });
@@ -170,7 +172,10 @@ describe.each(['overwritten', 'short of a row'])('an index page that is %s', (ki
   test.each(Object.keys(exportsOf))('is repaired by a %s export, which holds every shot', async (format) => {
     const app = await restartAfter(await openApp(SMALL), spoil('shots_in_order', DAMAGE[kind]));
     expect(await exportsOf[format](app)).toBe(25);
-    expect([app.getState().toast.message, app.isUntouched()]).toEqual([expect.stringContaining('is repaired'), true]);
+    expect([app.getState().toast.message, app.isUntouched()]).toEqual([
+      expect.stringContaining('has been repaired'),
+      true,
+    ]);
     await expectLog(await openApp(undefined, app.folder), SMALL);
   });
 

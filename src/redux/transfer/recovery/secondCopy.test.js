@@ -171,7 +171,10 @@ test('an append that fails is told once, and made up for', async () => {
     if (name === 'files.append') throw new Error('Injected fault');
   };
   for (const id of 'ab') await app.log(aShot({ id, beanId: BEAN.id })).then(app.copyChanges);
-  expect(app.getState().toast).toMatchObject({ serial: 1, message: expect.stringContaining('lacks the last change') });
+  expect(app.getState().toast).toMatchObject({
+    serial: 1,
+    message: expect.stringContaining('latest change is missing'),
+  });
   app.onCall = undefined;
   await expectNothingLost(app);
 });

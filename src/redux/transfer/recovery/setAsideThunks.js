@@ -45,7 +45,7 @@ const readSetAside = (database, { number }, context, write) =>
   database.beside((files) =>
     files.readSetAside(number, async (setAside, scratch) => {
       const gaps = new Set();
-      const pause = context.pace(t`Reading the log that was set aside`);
+      const pause = context.pace(t`Reading the earlier log`);
       await transaction(scratch, async () => {
         await salvage(setAside, scratch, { onGap: (table) => gaps.add(table), pause });
         await mendReferences(scratch);

@@ -40,7 +40,7 @@ describe('a new shot', () => {
     await app.log(NEW_SHOT);
     expect((await app.records()).shots).toHaveLength(601);
     expect([await app.copies(), await app.snapshots()]).toEqual([[copies[0]], [snapshots[0]]]);
-    expect(app.getState().toast.message).toContain('To make room, old snapshots or copies were deleted');
+    expect(app.getState().toast.message).toContain('Old snapshots or copies were deleted to make room');
   });
 
   test('never takes the place of the newest whole copy', async () => {

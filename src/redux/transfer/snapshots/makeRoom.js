@@ -46,7 +46,7 @@ export const makeRoom =
     // A save may need several files to go, and only the last toast stays on screen.
     dispatch(
       toastShown(
-        t`The device is out of storage space. To make room, old snapshots or copies were deleted, up to: ${when}`,
+        t`The device is out of storage space. Old snapshots or copies were deleted to make room. Most recent one deleted: ${when}`,
       ),
     );
     dispatch(api.util.invalidateTags(['copies']));

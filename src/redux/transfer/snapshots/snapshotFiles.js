@@ -53,7 +53,7 @@ export async function selectContent(sql, { preferences, pace, pageSize, withDraf
  */
 async function checkParts(stored, parts, { device, pace }) {
   if (stored.size !== sumBy(parts, 'size')) throw new UserError(NOT_READ_BACK);
-  const pause = pace(t`Reading the snapshot back`);
+  const pause = pace(t`Checking the snapshot`);
   let from = 0;
   for (const { size, digest } of parts) {
     const found = await device.sha256((add) =>

@@ -45,7 +45,7 @@ async function distinctBrews(brews, notices, pause) {
     const content = identityOf(brew);
     const id = stableId(content);
     if ((first && content === identityOf(first)) || byId.has(id))
-      notices.count('brews', t`Left out as a copy of another brew.`);
+      notices.count('brews', t`Left out as a duplicate of another brew.`);
     else byId.set(id, { ...brew, id });
   });
   return [...byId.values()];
@@ -102,7 +102,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   const preparationIds = new Set(preparations.map(({ id }) => id));
   const espressoBrews = brews.filter(({ preparationId }) => {
     const isEspresso = espresso.has(preparationIds.has(preparationId) ? preparationId : UNKNOWN_PREPARATION);
-    if (!isEspresso) notices.count('brews', t`Left out, because the preparation is not espresso.`);
+    if (!isEspresso) notices.count('brews', t`Left out because the preparation is not espresso.`);
     return isEspresso;
   });
   await pause(1, 1);
@@ -118,7 +118,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
     const [used, usedForEspresso] = [brews, espressoBrews].map((list) => new Set(list.map((brew) => brew[key])));
     return distinct(items).filter(({ id }) => {
       const isKept = usedForEspresso.has(id) || !used.has(id);
-      if (!isKept) notices.count(noun, t`Left out, because only brews that are not espresso use it.`);
+      if (!isKept) notices.count(noun, t`Left out because no espresso brew uses it.`);
       return isKept;
     });
   }

@@ -87,6 +87,9 @@ export function keepOneBestPerBean(shots, notices) {
     if (!cleared) continue;
     cleared.isPersonalBest = false;
     cleared.notes = joinNotes(cleared.notes ?? '', [t`Marked as best in the imported file`]).notes;
-    notices.count('shots', t`The best mark moves to the notes, because a later shot of the same bean has it too.`);
+    notices.count(
+      'shots',
+      t`A later shot of the same bean is also marked as personal best, so this mark goes into the notes.`,
+    );
   }
 }

@@ -131,12 +131,12 @@ export function fitText(field, original) {
     return keptInNotes(
       field,
       text,
-      (label) => t`${label} is blank, because the file's value is not within ${most} characters.`,
+      (label) => t`${label} is blank, because the file's value is longer than ${most} characters.`,
     );
   }
   return {
     value: cutTo(text.trim(), LIMITS.nameLength),
     remark: remarkOf(field.label(), text),
-    notice: t`${{ label: field.label() }} is cut to ${most} characters. The whole of it is in the notes.`,
+    notice: t`${{ label: field.label() }} is cut to ${most} characters. The full text is in the notes.`,
   };
 }

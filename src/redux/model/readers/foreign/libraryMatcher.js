@@ -76,7 +76,7 @@ export function createLibraryMatcher(library, idsInFile, notices) {
         !(isStableId(local.id) && isUsedBefore(local, item)),
     );
     if (fitting.length > 1) {
-      notices.count(kind, t`Several in your library have this name. The closest and newest is used.`);
+      notices.count(kind, t`Several items in your library have this name. The closest, most recent match is used.`);
     }
     return maxBy(fitting, (local) => `${likeness(local, item)} ${Number(!local.archived)} ${local.createdAt}`);
   }

@@ -106,7 +106,7 @@ describe.each(Object.keys(LANGUAGES))('%s', (language) => {
     ]);
     expect(reading.notices).toEqual(
       expect.arrayContaining([
-        '1 brew: Left out, because the preparation is not espresso.',
+        '1 brew: Left out because the preparation is not espresso.',
         '1 row: Left out as a total, an average or a target.',
       ]),
     );

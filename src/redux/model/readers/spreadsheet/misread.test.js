@@ -68,7 +68,7 @@ test.each([
   ['bc-excel.csv', ['Lever'], 3],
 ])('%s counts its V60, which the user can tick back in', async (name, machines, count) => {
   const { notices, questions, records } = await readLog(file(name));
-  expect(notices).toContain('1 brew: Left out, because the preparation is not espresso.');
+  expect(notices).toContain('1 brew: Left out because the preparation is not espresso.');
   expect(records.machines.map((machine) => machine.name)).toEqual(machines);
   const espresso = questions.find(({ id }) => id === 'espresso').options.map(({ value }) => value);
   expect(await shotsOf(file(name), { espresso })).toHaveLength(count);

@@ -70,7 +70,7 @@ test('long-headers.csv names its grinder', async () => {
 
 test('remark-rows.csv counts its remarks, and each can be taken back in', async () => {
   const { notices, questions } = await readLog(file('remark-rows.csv'));
-  expect(notices).toContain('3 rows: Left out, because it holds no values of a shot.');
+  expect(notices).toContain('3 rows: Left out because it has no shot data.');
   expect(questions.find(({ id }) => id === 'rows').options.map(({ label }) => label)).toEqual([
     '2026-12-16 · cleaned the grinder and backflushed',
     '2026-12-18 · NEW BAG',

@@ -151,7 +151,7 @@ export function createItemFinder(reading) {
         if (detail.value === null) shot[key] = detail;
         else if (keyOf(String(bean[key])) !== keyOf(String(detail.value))) {
           const label = FIELD[/** @type {keyof FIELD} */ (key)].label();
-          const notice = t`${label} differs from an earlier row of that bean. The bean keeps the first, and this one is in the notes.`;
+          const notice = t`${label} differs from an earlier row for that bean. The bean keeps the first value, and this one goes into the notes.`;
           shot[key] = { ...inNotes(label, nameOf(row, key)), notice };
         }
       }

@@ -42,7 +42,7 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, pause }) 
   const items = createItemFinder({ matcher, notices, own });
   const [idOfRow, countAtInstant, countOwnId] = [createRowIds(), createCounter(), createCounter()];
   const lastDay = latestDay();
-  const noClock = t`The file gives no time of day, so it is noon or that of a row beside it. The rows' order is kept.`;
+  const noClock = t`The file gives no time of day, so noon or the time of a neighbouring row is used. The rows keep their order.`;
   /** @type {Shot[]} */
   const shots = [];
   /** @type {Reading['rejected']} */

@@ -61,8 +61,8 @@ export function askBean(rows, sections, { questions }) {
   if (nameless.length === 0) return;
   const isAll = !rows.some(({ role, bean }) => role === 'shot' && bean);
   const prompt = isAll
-    ? t`Which bean are these shots of?`
-    : t`Some tables name no bean. Which bean are their shots of?`;
+    ? t`Which bean was used for these shots?`
+    : t`Some tables do not name a bean. Which bean was used for their shots?`;
   const options = sections.length === 1 ? toOptions(sections) : [];
   const bean = questions.ask({ id: 'bean', prompt, kind: 'text', options })?.trim() ?? '';
   for (const row of nameless) row.bean = bean;

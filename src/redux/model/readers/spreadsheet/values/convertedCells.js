@@ -31,9 +31,9 @@ const SPELLINGS = {
  * @param {Questions} questions
  */
 function askSpelling(cell, [day, month], questions) {
-  const prompt = t`A grind setting is “${cell}”, as a spreadsheet writes a date. What was typed?`;
+  const prompt = t`A grind setting is “${cell}”, which looks like a spreadsheet turned it into a date. What did you type?`;
   const spelled = Object.entries(SPELLINGS).map(([value, spell]) => ({ value, label: spell(day, month) }));
-  const options = [...spelled, { value: 'written', label: t`It stays as it is written` }];
+  const options = [...spelled, { value: 'written', label: t`Keep it as written` }];
   return SPELLINGS[questions.ask({ id: 'grind-as-date', prompt, kind: 'one', options }) ?? ''];
 }
 
@@ -69,7 +69,7 @@ export function createRestorer(rows, { questions, isExact }) {
     /** @param {string} typed */
     function restored(typed) {
       const { value } = fit(typed);
-      const notice = t`${{ label: field.label() }} was turned into a date or a time by the spreadsheet, and is turned back. The file's value is in the notes.`;
+      const notice = t`${{ label: field.label() }} was turned into a date or a time by the spreadsheet, and has been converted back. The file's value is in the notes.`;
       return value === null ? asWritten : withSameId({ value, remark: remarkOf(field.label(), cell), notice });
     }
 

@@ -40,20 +40,20 @@ export function askDateOrder(written, { questions, notices }, isDayFirstInDoubt)
   const possible = orders.filter((_, index) => days.every((ways) => ways[index] || !ways.some(Boolean)));
   const hasPoints = dates.every(({ separator }) => separator === '.');
   const isDotted = hasPoints && possible.join() === 'dmy,mdy' && !isDayFirstInDoubt?.();
-  // Dates with points are read day first without a question. So if a new row rules that out, the user is asked before
+  // Dates with dots are read day first without a question. So if a new row rules that out, the user is asked before
   // the dates of an earlier import change.
   const isClear = isDotted || (possible.length === 1 && !(hasPoints && possible[0] === 'mdy'));
   const { parts, separator } = dates[example];
   const [text, labels] = [parts.join(separator), [t`Day first`, t`Month first`, t`Year first`]];
   const options = days[example].map((day, index) => {
     const meaning = day && formatDay(day).slice(0, parts.length === 2 ? -5 : undefined);
-    const detail = meaning ? t`${{ written: text }} is ${meaning}` : t`${{ written: text }} is no date`;
+    const detail = meaning ? t`${{ written: text }} is ${meaning}` : t`${{ written: text }} is not a date`;
     return { value: orders[index], label: labels[index], detail };
   });
   const prompt = t`Does the day or the month come first in the dates?`;
   const answer = questions.ask({ id: 'date-order', prompt, kind: 'one', options }, isClear ? possible[0] : null);
   if (isDotted && answer === 'dmy')
-    notices.add(t`Dates with points are read day first: ${{ example: options[0].detail }}.`);
+    notices.add(t`Dates with dots are read day first: ${{ example: options[0].detail }}.`);
   return /** @type {Order | null} */ (answer);
 }
 

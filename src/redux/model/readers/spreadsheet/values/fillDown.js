@@ -34,7 +34,7 @@ export async function fillDown(rows, key, { questions, notices, pause }) {
   const { column, prompt, labels, notice } = FILLED[key]();
   const options = [
     { value: 'above', label: labels[0] },
-    { value: 'unknown', label: labels[1], detail: t`The row goes to quarantine.` },
+    { value: 'unknown', label: labels[1], detail: t`The row goes into quarantine.` },
   ];
   let [above, hasRepeat] = ['', false];
   const repeatsAbove = once(

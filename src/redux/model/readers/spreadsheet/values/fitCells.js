@@ -72,7 +72,7 @@ function takesYieldFromRatio(rows, { matches, isExact, questions }) {
   if (!first || cellOf(first, 'yieldG')) return false;
   const options = [
     { value: 'ratio', label: t`The dose times the ratio` },
-    { value: 'blank', label: t`It stays blank` },
+    { value: 'blank', label: t`Leave it blank` },
   ];
   const prompt = t`What is the yield of a row that has only a ratio?`;
   const own = matches.yieldG ? null : 'ratio';
@@ -84,7 +84,7 @@ function yieldFromRatio({ doseG }, cell) {
   const { value } = fitNumber(FIELD.yieldG, round(Number(doseG?.value ?? NaN) * readRatio(cell), 2), cell);
   const notice =
     value === null
-      ? t`Yield is blank, because the dose and the ratio give none. The ratio is in the notes.`
+      ? t`Yield is blank, because it cannot be worked out from the dose and ratio. The ratio is in the notes.`
       : t`Yield is the dose times the ratio, since the file has no yields.`;
   // Release 1.0.0 got no yield from a ratio such as "01:02", so the row's id must not contain one.
   return { value, remark: remarkOf(FIELD.ratio.label(), cell), notice, ...(isRatioAsTime(cell) && { inId: '' }) };

@@ -50,9 +50,9 @@ export function countLeftOut(rows, { notices }) {
   for (const { role, date, bean, details, cells } of rows) {
     const isUsed =
       (date || bean || details) && (role === 'above' || (role === 'heading' && filledCells(cells).length === 1));
-    if (role === 'otherBrew') notices.count('brews', t`Left out, because the preparation is not espresso.`);
+    if (role === 'otherBrew') notices.count('brews', t`Left out because the preparation is not espresso.`);
     else if (role === 'total') notices.count('rows', t`Left out as a total, an average or a target.`);
-    else if (role !== 'shot' && !isUsed) notices.count('rows', t`Left out, because it holds no values of a shot.`);
+    else if (role !== 'shot' && !isUsed) notices.count('rows', t`Left out because it has no shot data.`);
   }
 }
 
