@@ -174,6 +174,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
 
   // Log catches up once it is in front again, which can move its controls under a finger.
   await expect(app.text('25 shots are in no backup')).toBeVisible();
+  await expect(app.text('29.5').first()).toBeVisible();
   await dialIn('Guji');
   await expect(app.title('Bean')).toBeVisible();
   await see('Bean page, table', 'Overall');

@@ -132,6 +132,6 @@ const useStyles = makeStyles((colors, { forText }) => ({
   changed: { backgroundColor: colors.tint },
   difference: { flexGrow: 3, flexShrink: 1, flexBasis: forText(DIFFERENCE_WIDTH), minWidth: 0 },
   value: { flexGrow: 1, flexShrink: 1, flexBasis: forText(VALUE_WIDTH), textAlign: 'right' },
-  shared: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
+  shared: { flexShrink: 1, minWidth: 0, marginLeft: 'auto', textAlign: 'right' },
   stacked: { width: '100%', paddingLeft: 12 },
 }));
