@@ -32,6 +32,7 @@ import { idOf, selectDeletionsInTheWay } from './undoOrderSql';
  */
 async function selectReverted(sql, entity, edits) {
   const stored = byId(await selectSome(sql, entity, edits.map(idOf)));
+  const follow = await selectFollower(sql);
   return edits.flatMap((edit) => {
     const record = /** @type {any} */ (stored.get(idOf(edit)));
     if ('deleted' in edit) {
@@ -39,7 +40,9 @@ async function selectReverted(sql, entity, edits) {
       const deleted = blankRecord(entity, edit.deleted);
       return record ? mergeVersions(entity, record, deleted).merged : deleted;
     }
-    const stillAsLeft = pickBy(edit.from, (_, key) => record?.[key] === edit.to[key]);
+    // An import may have merged the item that the change chose into another.
+    const left = withItemsOf(edit.to, follow);
+    const stillAsLeft = pickBy(edit.from, (_, key) => record?.[key] === left[key]);
     return record ? withChanges(record, stillAsLeft) : [];
   });
 }

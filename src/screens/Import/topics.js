@@ -30,7 +30,8 @@ export const TOPICS = {
   },
   twin: {
     title: () => t`Added on both devices`,
-    line: () => t`If you join the two, they become one item with the shots and details of both.`,
+    line: () =>
+      t`If you join the two, they become one item with the shots and notes of both. Where their details differ, yours stay.`,
   },
   best: { title: () => t`Another personal best` },
   conflict: { title: () => t`Conflicts` },

@@ -4,8 +4,8 @@ import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
 import { nextUpdateTime } from '@/redux/model/values/time';
-import { timeKeyOf, timeOf, timesOf, withTimes } from './fieldTimes';
-import { noteEditId, withNoteEdit } from './noteEdits';
+import { BEST, editTimeOf, replacedInBoth, timeKeyOf, timeOf, timesOf, withTimes } from './fieldTimes';
+import { hasEditsOf, noteEditId, withNoteEdit } from './noteEdits';
 
 /** @import { Timed } from './fieldTimes' */
 /** @typedef {Record<string, any>} Values */
@@ -46,12 +46,17 @@ export function withValues(record, values, { at, noteEdit } = {}) {
   if (isEmpty(values)) return record;
   const times = timesOf(record);
   const changed = { ...times.changed };
-  for (const key in values) changed[timeKeyOf(key)] = nextUpdateTime(timeOf(record, key), at);
+  let { replaced } = times;
+  for (const key in values) {
+    changed[timeKeyOf(key)] = nextUpdateTime(timeOf(record, key), at);
+    const earlier = editTimeOf(record, key);
+    if (earlier) replaced = replacedInBoth(replaced, { [timeKeyOf(key)]: [earlier] });
+  }
   const noteEdits =
     'notes' in values
       ? withNoteEdit(times.noteEdits, noteEdit ?? noteEditId(changed.notes, values.notes))
       : times.noteEdits;
-  return withTimes({ ...record, ...values }, { ...times, changed, noteEdits });
+  return withTimes({ ...record, ...values }, { ...times, changed, replaced, noteEdits });
 }
 
 /**
@@ -92,12 +97,23 @@ export function withFieldsOf(record, version, keys) {
   if (keys.length === 0) return record;
   const times = timesOf(record);
   const changed = { ...times.changed };
-  for (const key of keys) {
-    changed[timeKeyOf(key)] = timeOf(version, key);
-  }
+  for (const key of keys) changed[timeKeyOf(key)] = timeOf(version, key);
+  // A mark that was never changed has no time at all.
+  if (keys.includes(BEST) && !editTimeOf(version, BEST)) delete changed[BEST];
   const { noteEdits } = keys.includes('notes') ? timesOf(version) : times;
   return withTimes({ ...record, ...pick(version, keys) }, { ...times, changed, noteEdits });
 }
+
+/**
+ * Whether one version's value of a field was entered by someone who had the other's before them.
+ * @param {Timed} later
+ * @param {Timed} earlier
+ * @param {string} key
+ */
+export const wasWrittenOver = (later, earlier, key) =>
+  key === 'notes'
+    ? hasEditsOf(timesOf(later).noteEdits, timesOf(earlier).noteEdits)
+    : Boolean(timesOf(later).replaced?.[timeKeyOf(key)]?.includes(timeOf(earlier, key)));
 
 /**
  * Notes that another device's value of a field was shown and not taken.

@@ -1,7 +1,11 @@
 // When each field of a record was last changed. A merge compares these times field by field.
 import * as v from '@badrap/valita';
 import isEmpty from 'lodash/isEmpty';
+import mergeWith from 'lodash/mergeWith';
 import pickBy from 'lodash/pickBy';
+import union from 'lodash/union';
+
+import { nextUpdateTime } from '@/redux/model/values/time';
 
 /** @import { Stamps } from './records' */
 
@@ -10,6 +14,8 @@ import pickBy from 'lodash/pickBy';
  * @typedef {object} FieldTimes
  * @property {string} base The time of every field that is not in `changed`.
  * @property {Record<string, string>} changed By the field's key.
+ * @property {Record<string, string[]>} [replaced] By the field's key, the times of its last few edits before that one.
+ *   They tell a value that was typed over from one that the other device never saw.
  * @property {import('./noteEdits').NoteEdits} [noteEdits]
  * @property {Record<string, string>} [turnedDown] By the field's key, the time of another device's value that a merge
  *   showed and did not take. It is not shown again.
@@ -42,6 +48,26 @@ export const timeOf = (record, key) => editTimeOf(record, key) ?? record.fieldTi
 /** @param {string} a @param {string} b */
 export const laterOf = (a, b) => (a > b ? a : b);
 
+/** @param {string} time */
+export const justAfter = (time) => nextUpdateTime(time, time);
+
+/** A device that is more edits behind than this is shown a conflict, which loses nothing. */
+const MOST_REPLACED = 5;
+
+/** @param {FieldTimes['replaced']} a @param {FieldTimes['replaced']} b */
+export const replacedInBoth = (a, b) =>
+  mergeWith({ ...a }, b, (times, others) => union(times, others).sort().slice(-MOST_REPLACED));
+
+/**
+ * Whether a record is, or once was, the version that has this `updatedAt`.
+ * @param {Timed} record
+ * @param {string} updatedAt
+ */
+export function hasBeenAt(record, updatedAt) {
+  const { base, changed, replaced = {} } = timesOf(record);
+  return updatedAt <= base || [Object.values(changed), ...Object.values(replaced)].flat().includes(updatedAt);
+}
+
 /** @param {FieldTimes} times */
 const latestEditIn = ({ base, changed }) =>
   Object.keys(changed).reduce((latest, key) => (key === BEST ? latest : laterOf(latest, changed[key])), base);
@@ -60,13 +86,19 @@ export function withTimes({ fieldTimes: _, ...record }, { base, changed: all, ..
   return /** @type {T} */ ({ ...record, updatedAt: latestEditIn(fieldTimes), ...(saysMore && { fieldTimes }) });
 }
 
-export const UTC_INSTANT = v.string().assert((text) => new Date(text).toJSON() === text);
+/** Times are compared as text, which holds only for years of four digits. */
+export const UTC_INSTANT = v.string().assert((text) => /^\d/.test(text) && new Date(text).toJSON() === text);
+
+/** A key such as "constructor" would be found in every record's times. @template T @param {v.Type<T>} type */
+const byKey = (type) =>
+  v.record(type).assert((entries) => Object.keys(entries).every((key) => !(key in Object.prototype)));
 
 export const FIELD_TIMES = v.object({
   base: UTC_INSTANT,
-  changed: v.record(UTC_INSTANT),
-  noteEdits: v.record(v.number().assert(Number.isSafeInteger)).optional(),
-  turnedDown: v.record(UTC_INSTANT).optional(),
+  changed: byKey(UTC_INSTANT),
+  replaced: byKey(v.array(UTC_INSTANT)).optional(),
+  noteEdits: byKey(v.number().assert(Number.isSafeInteger)).optional(),
+  turnedDown: byKey(UTC_INSTANT).optional(),
 });
 
 /**

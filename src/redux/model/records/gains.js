@@ -5,7 +5,7 @@ import pick from 'lodash/pick';
 import { withChanges } from './edits';
 import { FIELD_GROUPS, isBadMix } from './fieldGroups';
 import { contentKeys } from './fields';
-import { editTimeOf, timeOf, timesOf, withTimes } from './fieldTimes';
+import { editTimeOf, justAfter, timeOf, timesOf, withTimes } from './fieldTimes';
 import { editsOfBoth, hasEditsOf, joinNotes } from './noteEdits';
 
 /** @import { FieldGroup } from './fieldGroups' */
@@ -110,16 +110,19 @@ export const withGains = (kind, source, target) => withValuesFrom(target, source
  * @param {Entity} kind
  * @param {Version} source
  * @param {T} target It has its gains already.
- * @param {FieldTimes} merged The source's times when it was merged.
+ * @param {FieldTimes} [merged] The source's times when it was merged. Release 1.1.0 kept none, so any edit may be new.
  * @returns {{ target: T, isWhole: boolean }} It is not whole when the two notes are too long together.
  */
-export function withLaterEdits(kind, source, target, merged) {
+export function withLaterEdits(kind, source, target, merged = { base: source.createdAt, changed: {} }) {
   /** @param {string} key */
   const wasMissed = (key) => timeOf(source, key) > (merged.changed[key] ?? merged.base);
   /** @param {string} key */
   const fillsBlank = (key) => target[key] === null && !editTimeOf(target, key);
+  // A value that the target gained is dated no earlier than the target itself, however old it is.
   /** @param {string} key */
-  const isLaterEdit = (key) => (editTimeOf(source, key) ?? '') > timeOf(target, key);
+  const typedAt = (key) => (timeOf(target, key) === justAfter(timesOf(target).base) ? '' : timeOf(target, key));
+  /** @param {string} key */
+  const isLaterEdit = (key) => (editTimeOf(source, key) ?? '') > typedAt(key);
   const details = takenDetails(kind, source, target, (key) => wasMissed(key) && (fillsBlank(key) || isLaterEdit(key)));
 
   const { noteEdits } = timesOf(source);

@@ -3,17 +3,14 @@
 import mergeWith from 'lodash/mergeWith';
 import sortBy from 'lodash/sortBy';
 
-import { nextUpdateTime, STAND_IN_TIME } from '@/redux/model/values/time';
+import { STAND_IN_TIME } from '@/redux/model/values/time';
 import { FIELD_GROUPS, isBadMix } from './fieldGroups';
 import { contentKeys, isBlank, timedGroupsOf } from './fields';
-import { BEST, editTimeOf, laterOf, timeOf, timesOf, withTimes } from './fieldTimes';
-import { editsOfBoth, hasEditsOf, joinNotes, noteEditId, withNoteEdit } from './noteEdits';
+import { BEST, editTimeOf, justAfter, laterOf, replacedInBoth, timeOf, timesOf, withTimes } from './fieldTimes';
+import { editsOfBoth, hasEditsOf, joinNotes, noteEditId } from './noteEdits';
 
 /** @import { Entity, Stamps } from './records' */
 /** @typedef {Stamps & Record<string, any>} Version */
-
-/** @param {string} time */
-const justAfter = (time) => nextUpdateTime(time, time);
 
 /**
  * Two versions that were made apart, such as a bean and its bare name in a CSV file, share no past. There, a blank that
@@ -52,19 +49,23 @@ function inOrderOfTime(a, b, keys, original) {
 }
 
 /**
+ * A note from a release or a program that lists no edits counts as one edit.
+ * @param {Version} version
+ */
+export const noteEditsOf = (version) =>
+  timesOf(version).noteEdits ?? { [noteEditId(timeOf(version, 'notes'), version.notes)]: 1 };
+
+/**
  * Gives the note its text where the edits that went into both versions say more than their times.
  * @param {Version} earlier
  * @param {Version} later
  * @returns {{ notes: string | null, noteEdits: import('./noteEdits').NoteEdits, isNew?: boolean, clashes?: boolean }}
  */
 function mergeNotes(earlier, later) {
-  const [earlierEdits, laterEdits] = [timesOf(earlier).noteEdits, timesOf(later).noteEdits];
+  const earlierEdits = timesOf(earlier).noteEdits;
+  const laterEdits = earlierEdits && earlier.notes !== later.notes ? noteEditsOf(later) : timesOf(later).noteEdits;
   const noteEdits = editsOfBoth(earlierEdits, laterEdits);
   if (earlier.notes === later.notes || hasEditsOf(laterEdits, earlierEdits)) return { notes: later.notes, noteEdits };
-  // A file without field times has replaced the note, which counts as one more edit of it.
-  if (!laterEdits) {
-    return { notes: later.notes, noteEdits: withNoteEdit(noteEdits, noteEditId(timeOf(later, 'notes'), later.notes)) };
-  }
   if (hasEditsOf(earlierEdits, laterEdits)) return { notes: earlier.notes, noteEdits };
   const { notes, fit } = joinNotes(earlier.notes, later.notes);
   return fit ? { notes, noteEdits, isNew: notes !== later.notes } : { notes: later.notes, noteEdits, clashes: true };
@@ -133,6 +134,7 @@ export function mergeVersions(entity, a, b, wereMadeApart = false) {
     merged: withTimes(/** @type {T} */ (merged), {
       base: original ? times.base : laterOf(times.base, otherTimes.base),
       changed,
+      replaced: replacedInBoth(times.replaced, otherTimes.replaced),
       noteEdits,
       turnedDown: mergeWith({ ...times.turnedDown }, otherTimes.turnedDown, (time = '', other) => laterOf(time, other)),
     }),

@@ -1,5 +1,6 @@
 // Times alone cannot tell whether a note was written over another, or without knowing of it. So a note also lists the
 // edits that went into it. When each of two versions has an edit that the other lacks, both texts stay.
+import dropWhile from 'lodash/dropWhile';
 import mergeWith from 'lodash/mergeWith';
 
 import { stableId } from '@/redux/model/values/ids';
@@ -29,14 +30,15 @@ export const hasEditsOf = (edits = {}, others = {}) => Object.keys(others).every
 export const editsOfBoth = (a, b) => mergeWith({ ...a }, b, (count = 0, other) => Math.max(count, other));
 
 /**
- * The first note, and then the lines of the second that it lacks.
+ * The first note, and then the second from its first new line on. The lines before that are what both started from.
  * @param {string | null} first
  * @param {string | null} second
  * @returns {{ notes: string | null, fit: boolean }}
  */
 export function joinNotes(first, second) {
   const known = new Set(first?.split('\n'));
-  const added = (second ?? '').split('\n').filter((line) => line === '' || !known.has(line));
-  const notes = [first, added.join('\n').replace(/^\n+|\n+$/g, '')].filter(Boolean).join('\n');
+  const added = dropWhile(second?.split('\n'), (line) => line === '' || known.has(line));
+  const holdsFirst = `\n${second ?? ''}\n`.includes(`\n${first ?? ''}\n`);
+  const notes = holdsFirst ? (second ?? '') : [first, added.join('\n').trimEnd()].filter(Boolean).join('\n');
   return { notes: notes || null, fit: !isLongerThan(notes, LIMITS.noteLength) };
 }

@@ -3,11 +3,11 @@ import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 
-import { hasTurnedDown, withFieldsOf, withTurnedDown, withValues } from '@/redux/model/records/edits';
+import { hasTurnedDown, wasWrittenOver, withFieldsOf, withTurnedDown, withValues } from '@/redux/model/records/edits';
 import { contentKeys, isBlank, timedGroupsOf } from '@/redux/model/records/fields';
-import { editTimeOf, timeOf, timesOf } from '@/redux/model/records/fieldTimes';
-import { mergeVersions } from '@/redux/model/records/mergeVersions';
-import { hasEditsOf } from '@/redux/model/records/noteEdits';
+import { editTimeOf, timeOf, timesOf, withTimes } from '@/redux/model/records/fieldTimes';
+import { mergeVersions, noteEditsOf } from '@/redux/model/records/mergeVersions';
+import { editsOfBoth } from '@/redux/model/records/noteEdits';
 import { isInFuture } from '@/redux/model/values/time';
 import { makeOffer } from './versions';
 
@@ -35,11 +35,9 @@ function verdictOn(keys, { local, file, merged, clashes, hasTimes }) {
   if (merged[key] !== winner[key]) return { card: key, topic: 'conflict', usual: 'both', isShownOnce: true };
 
   const usual = winner === local ? 'local' : 'file';
-  const wasWrittenOver = key === 'notes' && hasEditsOf(timesOf(winner).noteEdits, timesOf(loser).noteEdits);
-  if (editTimeOf(loser, key) && !wasWrittenOver) {
+  if (editTimeOf(loser, key) && !wasWrittenOver(winner, loser, key)) {
     // One of the two clocks was wrong, so the times do not tell which change came later.
-    if (hasTimes && isInFuture(timeOf(winner, key)) && !isInFuture(timeOf(loser, key)))
-      return { card: key, topic: 'unclear', usual: null };
+    if (hasTimes && isInFuture(timeOf(winner, key))) return { card: key, topic: 'unclear', usual: null };
     if (editTimeOf(winner, key)) return { card: key, topic: 'conflict', usual, isShownOnce: true };
   }
   if (winner === file) {
@@ -50,6 +48,18 @@ function verdictOn(keys, { local, file, merged, clashes, hasTimes }) {
   return isOurPast
     ? { card: 'older', topic: 'older', usual }
     : { card: 'kept', topic: 'conflict', usual, isOlder: true };
+}
+
+/**
+ * In a file without field times the newer version wins, so its note replaces the local one and is not joined with it.
+ * @param {Version} given
+ * @param {Version} local
+ */
+function asWrittenOver(given, local) {
+  const { noteEdits } = timesOf(local);
+  if (given.fieldTimes || !noteEdits || given.notes === local.notes || given.updatedAt <= timeOf(local, 'notes'))
+    return given;
+  return withTimes(given, { ...timesOf(given), noteEdits: editsOfBoth(noteEdits, noteEditsOf(given)) });
 }
 
 /**
@@ -68,7 +78,7 @@ export function mergeWithOffers(entity, stored, given, { original, wereMadeApart
     (key) => wereMadeApart && stored[key] !== given[key] && !isBlank(stored[key]) && !isBlank(given[key]),
   );
   const local = withValues(stored, pick(stored, kept), { at: given.updatedAt });
-  const file = withFieldsOf(given, local, wereMadeApart ? absent : [...absent, ...tied]);
+  const file = withFieldsOf(asWrittenOver(given, local), local, wereMadeApart ? absent : [...absent, ...tied]);
   const result = mergeVersions(entity, local, file, wereMadeApart);
 
   /** @param {string[]} keys */

@@ -1,4 +1,6 @@
 // "Merge into…" on one device is made on the other too: in the file's records, and in the local ones.
+import compact from 'lodash/compact';
+import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 
 import { decide, rankOf } from '@/redux/model/records/deletions';
@@ -69,13 +71,14 @@ export function findItemMerges(arrivals, deletions, local, answers) {
   /** Each version of a target, with what was typed into the item that is merged into it. @type {Map<Values, any>} */
   const withSources = new Map();
   const moves = [...merges.values()].flatMap((merge) => {
-    const { entity, id, decidedAt, fieldTimes = { base: decidedAt, changed: {} } } = merge;
+    const { entity, id, fieldTimes } = merge;
     const intoId = follow(entity, id);
     if (intoId === id) return [];
     const [sources, targets] = [id, intoId].map((each) => versionsOf({ entity, id: each }));
     const hasGains = !joined.has(merge) && (targets[0] || theirs.has(keyOfItem(merge)));
-    const [isWholeHere] = sources.map((source, side) => {
-      const version = targets[side] ?? targets[1 - side];
+    const areWhole = sources.map((source, side) => {
+      // A target that release 1.1.0 changed later wins in every field, and so would drop what the other one gained.
+      const version = maxBy(compact([targets[side], targets[1 - side]]), (each) => timesOf(each).base);
       const before = withSources.get(version) ?? version;
       const { target, isWhole } =
         source && hasGains
@@ -90,7 +93,8 @@ export function findItemMerges(arrivals, deletions, local, answers) {
       id,
       source: sources[0],
       target: targets[0],
-      stays: !isWholeHere,
+      intoId,
+      stays: areWhole.includes(false),
       into: targets.find(Boolean).name,
     };
   });
@@ -136,10 +140,14 @@ export async function planItemMerges(steps, { joins, moves, afterMerges }, local
     const ids = moves.filter(({ entity }) => entity === reference.to).map(({ id }) => id);
     for (const before of await local.referrers(reference, ids)) include(reference.from, before);
   }
-  return moves.flatMap(({ entity, id, source, target, stays, into }) => {
+  return moves.flatMap(({ entity, id, source, target, intoId, stays, into }) => {
     for (const item of [source, target].filter(Boolean)) include(entity, item);
     const step = byKey.get(keyOfItem({ entity, id }));
-    if (!step || stays) return [];
+    if (!step) return [];
+    // What was typed into the item lives on in this one, so it has to be there even if one device deleted it.
+    const heir = stays ? step : source && byKey.get(keyOfItem({ entity, id: intoId }));
+    if (heir) heir.mustStay = true;
+    if (stays) return [];
     Object.assign(step, { after: undefined, offers: [], isGone: true, isRemoved: Boolean(source) });
     return source ? { name: source.name, into } : [];
   });

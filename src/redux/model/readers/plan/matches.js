@@ -24,6 +24,7 @@ import { createRepointer } from './itemReferences';
  * @property {Values} fileValues Their values, as `comparable` gives them.
  * @property {RowFacts} [facts] Of a spreadsheet's row.
  * @property {string} [exportedAt] Of our CSV: the update time that the record had when it was exported.
+ * @property {ImportEntry[]} [givenByFiles] Of our CSV: all import entries of the local record.
  * @property {string} [source] That of the import entry to write. Without it, none is written.
  * @property {ImportEntry} [entry] That of the last import.
  * @property {string} [localId] Absent for a new record.

@@ -1,4 +1,6 @@
 // Merges a backup's records by id, and each record field by field.
+import memoize from 'lodash/memoize';
+
 import { rankOf } from '@/redux/model/records/deletions';
 import { isSameVersion } from '@/redux/model/records/edits';
 import { keyOfItem } from '@/redux/model/records/merges';
@@ -76,7 +78,13 @@ export async function mergeBackup(checked, local, pause, answers) {
   }
   const mergedItems = await planItemMerges(steps, itemMerges, local);
 
-  const laterDecisions = deletions.filter((each) => rankOf(each) > rankOf(local.deletions.get(keyOfItem(each))));
+  // A device that kept a record passes on no deletion of it, or this one would never be offered that deletion.
+  const inFile = memoize((/** @type {Entity} */ entity) => new Set(arrivals[entity].map(({ record }) => record.id)));
+  const laterDecisions = deletions.filter(
+    (each) =>
+      rankOf(each) > rankOf(local.deletions.get(keyOfItem(each))) &&
+      (each.isUndone || !inFile(each.entity).has(each.id)),
+  );
   return {
     steps,
     newEntries: await mergeImportEntries(importEntries, steps, local),

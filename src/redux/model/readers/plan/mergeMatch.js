@@ -2,7 +2,7 @@
 import pick from 'lodash/pick';
 
 import { withChanges } from '@/redux/model/records/edits';
-import { nextUpdateTime } from '@/redux/model/values/time';
+import { editTimeOf, hasBeenAt, justAfter } from '@/redux/model/records/fieldTimes';
 import { comparable, isSame } from './comparable';
 import { offerValues, wasEdited } from './versions';
 
@@ -17,10 +17,17 @@ const LATER_KEYS = ['pressureBar', 'grinderRpm', 'firstDripS', 'tdsPercent', 'pr
  * @param {Match} match
  * @param {Values} before
  */
-function findChanges({ keys, fileValues, entry, guess, exportedAt }, before) {
+function findChanges({ keys, fileValues, entry, guess, exportedAt, givenByFiles = [] }, before) {
   const here = comparable(before, keys);
   const differing = keys.filter((key) => key !== 'isPersonalBest' && !isSame(fileValues[key], here[key]));
-  const edited = differing.filter((key) => wasEdited(before, key, exportedAt));
+  // Another device's CSV does not say which edits it knew. A value that a file gave was at least not typed here.
+  const isFromElsewhere = exportedAt && !hasBeenAt(/** @type {any} */ (before), exportedAt);
+  /** @param {string} key */
+  const mayBeUnseen = (key) =>
+    isFromElsewhere &&
+    editTimeOf(/** @type {any} */ (before), key) &&
+    !givenByFiles.some(({ fileValues: given }) => given && isSame(here[key], given[key]));
+  const edited = differing.filter((key) => wasEdited(before, key, exportedAt) || mayBeUnseen(key));
   const earlier = entry?.fileValues;
   if (earlier) {
     const changed = differing.filter((key) => !isSame(fileValues[key], earlier[key]));
@@ -61,6 +68,6 @@ export function mergeMatch(match, before, answers) {
   );
   if (Object.keys(taken).length === 0) return { offer };
   // A value in our CSV is barely newer than the export, so that a later edit on the exporting device still wins a merge.
-  const at = exportedAt && nextUpdateTime(exportedAt, exportedAt);
+  const at = exportedAt && justAfter(exportedAt);
   return { offer, after: withChanges(/** @type {any} */ (before), taken, { at }) };
 }

@@ -1,8 +1,12 @@
 // Merges a CSV that this app exported. Its rows have their shots' ids, and the update times that those had then.
 import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import partition from 'lodash/partition';
+import pick from 'lodash/pick';
 
+import { withValues } from '@/redux/model/records/edits';
+import { contentKeys, isBlank } from '@/redux/model/records/fields';
 import { REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { byId, stableId } from '@/redux/model/values/ids';
@@ -15,6 +19,20 @@ import { recogniseRows } from './recogniseRows';
 import { wasEdited } from './versions';
 
 /** @import { Context, Match } from './matches' */
+
+/** @param {Match['record']} shot */
+const wasEverEdited = ({ createdAt, updatedAt }) => updatedAt > createdAt;
+
+/**
+ * A row says when its shot was last changed, but not in which fields. Any value may be that new. A blank most likely is
+ * not, and must not clear what was typed on another device.
+ * @param {any} shot
+ */
+function withUnknownEdits(shot) {
+  if (!wasEverEdited(shot)) return shot;
+  const filled = contentKeys('shots').filter((key) => !isBlank(shot[key]));
+  return withValues({ ...shot, updatedAt: shot.createdAt }, pick(shot, filled), { at: shot.updatedAt });
+}
 
 /**
  * @param {Match[]} exported Changed in place.
@@ -33,8 +51,15 @@ async function recogniseExported(exported, context) {
   );
   const ownIds = await local.updateTimes('shots', [...byId(links).keys()]);
   await recogniseById(exported, byId([...links.filter(({ id }) => !ownIds.has(id)), ...ofCsv]), context);
+  const editedIds = exported.flatMap(({ record, localId }) => (localId && wasEverEdited(record) ? localId : []));
+  const givenByFiles = groupBy(await local.entriesByLocalId('shots', editedIds), ({ localId }) => `:${localId}`);
   await eachWithPauses(exported, pause, (match) => {
-    Object.assign(match, { source: OUR_CSV, exportedAt: match.record.updatedAt });
+    Object.assign(match, {
+      source: OUR_CSV,
+      exportedAt: match.record.updatedAt,
+      givenByFiles: givenByFiles[`:${match.localId}`],
+    });
+    match.record = withUnknownEdits(match.record);
     // What an export of another version of the shot said does not show what was changed in this one.
     match.fileValues.version = stableId(match.record.updatedAt).slice(0, 8);
     if (match.entry?.fileValues?.version !== match.fileValues.version) match.entry = undefined;

@@ -2,7 +2,7 @@
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 
-import { hasTurnedDown, withChanges, withTurnedDown } from '@/redux/model/records/edits';
+import { hasTurnedDown, withChanges, withFieldsOf, withTurnedDown } from '@/redux/model/records/edits';
 import { BEST, editTimeOf } from '@/redux/model/records/fieldTimes';
 import { makeOffer } from './versions';
 
@@ -92,8 +92,8 @@ export function planBests(steps, localBests, { follow, hasTimes, answers }) {
     const [shot, isBest] = [resultOf(step), winners.has(step)];
     if (!shot || shot[BEST] === isBest) continue;
     // A shot that only keeps or lacks the mark that it had here is no news to another device.
-    const isNews = isBest && !step.before?.[BEST];
-    step.after = isNews ? withChanges(shot, { [BEST]: true }) : { ...shot, [BEST]: isBest };
+    if (step.before?.[BEST] === isBest) step.after = withFieldsOf(shot, step.before, [BEST]);
+    else step.after = isBest ? withChanges(shot, { [BEST]: true }) : { ...shot, [BEST]: false };
   }
   const released = ours.filter((step) => !winners.has(step) || beanOf(step) !== step.before?.beanId);
   return { released: released.map(({ before }) => ({ ...before, [BEST]: false })), conflicts };

@@ -1,7 +1,7 @@
 // What was deleted here stays away, and what was deleted on the other device goes only if the user says so.
 // Either way, a record stays or comes back when another needs it.
 import { decide } from '@/redux/model/records/deletions';
-import { isNeeded, REFERENCES } from '@/redux/model/records/kinds';
+import { REFERENCES } from '@/redux/model/records/kinds';
 import { keyOfItem } from '@/redux/model/records/merges';
 import { ENTITIES } from '@/redux/model/records/records';
 import { makeOffer } from './versions';
@@ -21,9 +21,9 @@ const keyOf = ({ entity, record, after = record }) => keyOfItem({ entity, id: af
  * @param {LocalLog} local
  */
 async function unneededAmong(candidates, steps, local) {
-  const unneeded = new Map(candidates.map((step) => [keyOf(step), step]));
+  const unneeded = new Map(candidates.filter(({ mustStay }) => !mustStay).map((step) => [keyOf(step), step]));
   // From the last kind to the first, so that a record that has to stay keeps its own owner too.
-  for (const reference of REFERENCES.filter(isNeeded).reverse()) {
+  for (const reference of [...REFERENCES].reverse()) {
     const { from, to, key } = reference;
     const ids = candidates.filter(({ entity }) => entity === to).map(({ record }) => record.id);
     if (ids.length === 0) continue;

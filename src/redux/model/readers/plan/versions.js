@@ -36,6 +36,7 @@ import { timeOf } from '@/redux/model/records/fieldTimes';
  * @property {boolean} [isUnlinked] The bean's previous bag is unknown.
  * @property {boolean} [isGone] It was here before, and was deleted or merged into another.
  * @property {boolean} [isDeletedHere] Only "Bring back what you removed" adds it.
+ * @property {boolean} [mustStay] It holds what was typed into a merged item.
  * @property {boolean} [isLocalOnly] The file does not have it, and `record` is the local one.
  * @property {boolean} [isRemoved] The import takes the local one out.
  */
