@@ -34,7 +34,10 @@ const shotOf = async (app) => (await app.records()).shots[0];
 const beansOf = async (app) => (await app.records()).beans;
 async function inTurn(...steps) {
   const results = [];
-  for (const step of steps) (results.push(await step()), passDays(1));
+  for (const step of steps) {
+    results.push(await step());
+    passDays(1);
+  }
   return results;
 }
 
