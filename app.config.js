@@ -88,8 +88,10 @@ module.exports = {
         dark: { image: './assets/splash-dark.png', backgroundColor: DARK_KRAFT },
       },
     ],
+    ['react-native-ble-manager', { neverForLocation: true }],
     './plugins/withAndroidAccent',
     './plugins/withLiveTextSize',
+    './plugins/withLocationUpToAndroid11',
     './plugins/withStorageUpToAndroid10',
   ],
 };

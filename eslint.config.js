@@ -8,6 +8,7 @@ const messages = require('./lint/messages');
 const DEVICE_PACKAGES = [
   'expo-sqlite',
   '@react-native-async-storage/*',
+  'react-native-ble-manager',
   'react-native-fs',
   'react-native-share',
   'react-native-image-crop-picker',

@@ -55,13 +55,33 @@ describe('Android', () => {
     const remaining = new Set(declared.map(({ name }) => name));
     for (const permission of declared) if (permission['tools:node'] === 'remove') remaining.delete(permission.name);
 
-    expect([...remaining].sort()).toEqual(['INTERNET', 'READ_EXTERNAL_STORAGE', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+    expect([...remaining].sort()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'BLUETOOTH',
+      'BLUETOOTH_ADMIN',
+      'BLUETOOTH_CONNECT',
+      'BLUETOOTH_SCAN',
+      'INTERNET',
+      'READ_EXTERNAL_STORAGE',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
   });
 
   test('the storage permissions end with Android 10, whatever a library asks for', async () => {
     const storage = permissionsOf(await readManifest(ANDROID)).filter(({ name }) => name.endsWith('STORAGE'));
     const limited = { 'android:maxSdkVersion': '29', 'tools:replace': 'android:maxSdkVersion' };
     expect(storage).toMatchObject([limited, limited]);
+  });
+
+  test('a scale needs no location after Android 11, and no phone needs Bluetooth to install the app', async () => {
+    const manifest = await readManifest(ANDROID);
+    const named = (end) => permissionsOf(manifest).filter(({ name }) => name.endsWith(end));
+    const limited = { 'android:maxSdkVersion': '30', 'tools:replace': 'android:maxSdkVersion' };
+    expect(named('LOCATION')).toMatchObject([limited, limited]);
+    expect(named('SCAN')).toMatchObject([{ 'android:usesPermissionFlags': 'neverForLocation' }]);
+    expect(JSON.stringify(manifest['uses-feature'] ?? [])).not.toContain('bluetooth');
   });
 
   test('the back button reaches the app, and the keyboard does not pan it', async () => {
@@ -107,6 +127,7 @@ describe('iOS', () => {
     expect(Object.fromEntries(usages)).toEqual({
       NSPhotoLibraryUsageDescription: expect.stringContaining('screenshots to attach to feedback'),
       NSCameraUsageDescription: expect.stringContaining('does not use the camera'),
+      NSBluetoothAlwaysUsageDescription: expect.stringContaining('coffee scale'),
       NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
     });
     // The last one belongs to the development client.
@@ -118,7 +139,7 @@ describe('iOS', () => {
     const texts = LANGUAGES.flatMap((language) =>
       readFileSync(join(IOS, `Supporting/${language}.lproj/InfoPlist.strings`), 'utf8').match(/UsageDescription.*/g),
     );
-    expect(new Set(texts).size).toBe(2 * LANGUAGES.length);
+    expect(new Set(texts).size).toBe(3 * LANGUAGES.length);
   });
 
   test('nothing goes to iCloud, shows in Files, runs in the background or travels unencrypted', () => {
