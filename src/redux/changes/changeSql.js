@@ -35,7 +35,7 @@ const selectChosen = (sql, { ids }) => sql.all(`SELECT id FROM shots ${AMONG_IDS
  * @param {Kind} kind
  * @param {string} id
  */
-async function selectItem(sql, kind, id) {
+export async function selectItem(sql, kind, id) {
   const item = await findRecord(sql, kind, id);
   if (!item) throw new UserError({ code: 'itemGone' });
   const bag = kind === 'beans' ? nameBags(await selectRecords(sql, 'beans')).get(id) : undefined;
@@ -61,10 +61,6 @@ export async function deleteShots(sql, selection) {
  * @param {{ kind: keyof Library, id: string }} item
  */
 export async function deleteItem(sql, { kind, id }) {
-  for (const reference of referencesTo(kind).filter(({ onDelete }) => onDelete === 'refuse')) {
-    if ((await selectReferrers(sql, reference, [id])).length > 0)
-      throw new UserError({ code: 'itemInUse', kind: /** @type {LibraryKind} */ (kind) });
-  }
   const { name } = await selectItem(sql, kind, id);
   const { change, remove } = await beginChange(sql, { did: 'deleteItem', count: 1, name });
   await remove(kind, [id]);
@@ -73,7 +69,7 @@ export async function deleteItem(sql, { kind, id }) {
 }
 
 /**
- * A best that moves to another bean loses its mark.
+ * A shot that moves to another bean loses its mark as best, and the portion that it came from.
  * @param {Sql} sql
  * @param {{ selection: Selection, ids: Partial<Record<LibraryKind, string>> }} choice
  */
@@ -85,7 +81,10 @@ export async function setItems(sql, { selection, ids }) {
   const { change, edit } = await beginChange(sql, { did: 'set', count: shots.length, items });
   const values = Object.fromEntries(kinds.map((kind) => [REFERENCE_KEYS[kind], ids[kind]]));
   await edit('shots', idsOf(shots), (shot) =>
-    withChanges(shot, { ...values, ...(ids.beans && shot.beanId !== ids.beans && { isPersonalBest: false }) }),
+    withChanges(shot, {
+      ...values,
+      ...(ids.beans && shot.beanId !== ids.beans && { isPersonalBest: false, portionId: null }),
+    }),
   );
   return change;
 }

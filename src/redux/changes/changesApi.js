@@ -1,5 +1,6 @@
 import { api, read, write } from '@/redux/api';
 import { archiveItems, deleteItem, deleteShots, mergeItems, setItems } from './changeSql';
+import { deletePortion, freeze, thaw, weighBag } from './freezerSql';
 import { selectChanges } from './journalSql';
 
 const everything = /** @type {const} */ (['log', 'library']);
@@ -12,6 +13,10 @@ export const changesApi = api.injectEndpoints({
     setItems: build.mutation({ queryFn: write(setItems), invalidatesTags: ['log'] }),
     archiveItems: build.mutation({ queryFn: write(archiveItems), invalidatesTags: everything }),
     mergeItems: build.mutation({ queryFn: write(mergeItems), invalidatesTags: everything }),
+    freeze: build.mutation({ queryFn: write(freeze), invalidatesTags: ['log'] }),
+    thaw: build.mutation({ queryFn: write(thaw), invalidatesTags: everything }),
+    weighBag: build.mutation({ queryFn: write(weighBag), invalidatesTags: everything }),
+    deletePortion: build.mutation({ queryFn: write(deletePortion), invalidatesTags: ['log'] }),
   }),
 });
 

@@ -3,6 +3,7 @@ import chunk from 'lodash/chunk';
 import pick from 'lodash/pick';
 
 import { AMONG_IDS, selectReferrers, selectSome, upsertRecords } from '@/redux/database/tables';
+import { UserError } from '@/redux/model/problems/errors';
 import { changedKeys, withConsequences } from '@/redux/model/records/edits';
 import { referencesTo } from '@/redux/model/records/kinds';
 import { markDeletions } from './deletionsSql';
@@ -11,7 +12,7 @@ import { markDeletions } from './deletionsSql';
 /** @import { ChangeSummary } from '@/redux/model/display/changeText' */
 /** @import { Entity } from '@/redux/model/records/records' */
 /** @typedef {Record<string, any>} Values */
-/** @typedef {{ deleted: Values } | { id: string, from: Values, to: Values }} Edit */
+/** @typedef {{ deleted: Values } | { id: string, from: Values, to: Values, isAdded?: true }} Edit */
 /** @typedef {{ id: number, createdAt: string, summary: ChangeSummary }} Change */
 
 const MOST_CHANGES = 20;
@@ -19,6 +20,19 @@ const RECORDS_PER_STEP = 2000;
 
 /** @param {{ id: string }[]} records */
 export const idsOf = (records) => records.map(({ id }) => id);
+
+/**
+ * Throws if a record that cannot do without one of these names it.
+ * @param {Sql} sql
+ * @param {Entity} entity
+ * @param {string[]} ids
+ */
+export async function refuseIfInUse(sql, entity, ids) {
+  for (const reference of referencesTo(entity).filter(({ onDelete }) => onDelete === 'refuse')) {
+    if ((await selectReferrers(sql, reference, ids)).length > 0)
+      throw new UserError({ code: 'itemInUse', kind: entity });
+  }
+}
 
 /**
  * Call it within a transaction.
@@ -63,6 +77,18 @@ export async function beginChange(sql, summary) {
   }
 
   /**
+   * @param {Entity} entity
+   * @param {any[]} records New ones, which own nothing yet.
+   */
+  async function add(entity, records) {
+    await upsertRecords(sql, entity, records);
+    await addStep(
+      entity,
+      records.map(({ id }) => ({ id, from: {}, to: {}, isAdded: true })),
+    );
+  }
+
+  /**
    * Deletes records with those that they own, clears the links to them, and leaves their markers.
    * @param {Entity} entity
    * @param {string[]} ids
@@ -70,6 +96,7 @@ export async function beginChange(sql, summary) {
    */
   async function remove(entity, ids, merge) {
     for (const some of chunk(ids, RECORDS_PER_STEP)) {
+      await refuseIfInUse(sql, entity, some);
       for (const reference of referencesTo(entity).filter(({ onDelete }) => onDelete !== 'refuse')) {
         const { from, key, onDelete } = reference;
         const referrers = await selectReferrers(sql, reference, some);
@@ -85,7 +112,7 @@ export async function beginChange(sql, summary) {
       );
     }
   }
-  return { change: /** @type {Change} */ ({ id: changeId, createdAt, summary }), edit, remove };
+  return { change: /** @type {Change} */ ({ id: changeId, createdAt, summary }), add, edit, remove };
 }
 
 /**

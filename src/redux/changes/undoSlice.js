@@ -11,7 +11,8 @@ import { undoChange } from './undoSql';
 /** @import { Change } from './journalSql' */
 /** @import { Undone } from './undoSql' */
 
-const { deleteShots, deleteItem, setItems, archiveItems, mergeItems } = changesApi.endpoints;
+const { deleteShots, deleteItem, setItems, archiveItems, mergeItems, freeze, thaw, weighBag, deletePortion } =
+  changesApi.endpoints;
 
 /** The changes that the Undo bar offers, the last one last. Recovery offers them for longer. */
 export const undoSlice = createSlice({
@@ -31,6 +32,10 @@ export const undoSlice = createSlice({
         setItems.matchFulfilled,
         archiveItems.matchFulfilled,
         mergeItems.matchFulfilled,
+        freeze.matchFulfilled,
+        thaw.matchFulfilled,
+        weighBag.matchFulfilled,
+        deletePortion.matchFulfilled,
       ),
       (changes, { payload }) => [...changes, payload],
     );
