@@ -10,7 +10,7 @@ import { withItemsOf } from '@/redux/model/records/merges';
 import { mergeVersions } from '@/redux/model/records/mergeVersions';
 import { byId } from '@/redux/model/values/ids';
 import { markDeletions, selectFollower } from './deletionsSql';
-import { idsOf } from './journalSql';
+import { idsOf, refuseIfInUse } from './journalSql';
 import { idOf, selectDeletionsInTheWay } from './undoOrderSql';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -96,6 +96,18 @@ async function withFreeMarks(sql, records, undone) {
 }
 
 /**
+ * @param {Sql} sql
+ * @param {Entity} entity
+ * @param {string[]} ids
+ */
+async function takeBackAdded(sql, entity, ids) {
+  if (ids.length === 0) return;
+  await refuseIfInUse(sql, entity, ids);
+  await sql.run(`DELETE FROM ${entity} ${AMONG_IDS}`, [JSON.stringify(ids)]);
+  await markDeletions(sql, entity, ids);
+}
+
+/**
  * Call it within a transaction.
  * @param {Sql} sql
  * @param {number} changeId
@@ -115,6 +127,7 @@ export async function undoChange(sql, changeId, undone = { deletions: [], blanke
     const { entity, edits: json } = await sql.one('SELECT entity, edits FROM change_steps WHERE rowid = ?', [step]);
     /** @type {Edit[]} */
     const edits = JSON.parse(json);
+    await takeBackAdded(sql, entity, edits.filter((edit) => 'isAdded' in edit).map(idOf));
     await markDeletions(sql, entity, edits.filter((edit) => 'deleted' in edit).map(idOf), { isUndone: true });
     const records = await withKnownReferences(sql, entity, await selectReverted(sql, entity, edits), undone);
     await upsertRecords(sql, entity, await withFreeMarks(sql, records, undone));
