@@ -68,16 +68,22 @@ test('a recipe is set on Log, shows in the editor and on a shot, and is replaced
   await app.tap('New shot');
   await app.fill({ Dose: 18.3, Yield: 36.6, Time: 32 });
   await expect(app.text('1:2 is 36.6 g')).toBeVisible();
+  await app.tap('Timer');
+  await expect(page.getByRole('dialog')).toContainText(/Recipe18.0\sg · 1:2 is 36.6\sg · 26–30\ss/);
+  await page.keyboard.press('Escape');
   await app.saveShot();
   const differences = page.getByRole('group', { name: 'From the recipe' });
   await expect(differences).toHaveAccessibleName('From the recipe: Dose +0.3 g, Time +2.0 s');
   await app.tap('Use as recipe');
   await expect(app.text('18.0 g · 1:2 · 26–30 s')).toBeVisible();
   await app.tap('Save');
+  await expect(app.text('Recipe saved')).toBeVisible();
   await expect(differences).toHaveAccessibleName('From the recipe: No differences');
 
   await page.goto('/');
   await expect(app.button(/^Recipe/)).toHaveText(/18.3 → 36.6\sg32\ssWDT/);
+  await app.open('Dial-in');
+  await app.press(app.radio('Details'));
   await app.open('Recipe');
   await app.tap('Clear recipe');
   await app.tap('Save');
@@ -123,15 +129,27 @@ test.describe('at 1024×768', () => {
 
   test('four bags stand across, each with its recipe, setting, grinder and one button', async ({ app }) => {
     const log = await bags(4);
-    Object.assign(log.beans[3], { recipeRatio: 2 });
+    Object.assign(log.beans[3], { recipeRatio: 2, recipeText: 'WDT' });
     Object.assign(log.shots.at(-2), { grindSetting: '9.5' });
-    Object.assign(log.shots.at(-1), { grindSetting: null });
+    Object.assign(log.shots.at(-1), { grindSetting: null, notes: 'Plum and cocoa' });
     await loadLog(app, log);
     await expect(buttons(app)).toHaveCount(4);
     for (const button of await buttons(app).all()) await expect(button).toBeInViewport({ ratio: 1 });
-    expect(new Set(await topsOf(buttons(app))).size).toBe(1);
+    for (const name of [/^Last shot/, /^Dial-in/, /^New shot/]) {
+      expect(new Set(await topsOf(app.page.getByRole('button', { name }))).size).toBe(1);
+    }
     await expect(app.region('Cerrado')).toContainText('Grind9.5Hand millRecipe1:2');
     await expect(app.picker('Bean')).toBeHidden();
+  });
+
+  test('three bags fill the width, and a finished one leaves the board', async ({ app }) => {
+    const log = await bags(4);
+    log.beans[0].bagWeightG = 100;
+    await loadLog(app, log);
+    await app.tap('Finish bag');
+    await expect(buttons(app)).toHaveCount(3);
+    expect(new Set(await topsOf(buttons(app))).size).toBe(1);
+    expect((await app.region('Cerrado').boundingBox()).width).toBeGreaterThan(300);
   });
 
   test('of more than eight open bags, the picker brings any onto the board', async ({ app }) => {

@@ -164,6 +164,7 @@ test('Save says so, and Done stands where it was', async ({ app }) => {
   await expect(app.text('Saved', { exact: true })).toBeInViewport();
   const done = await app.button('Done').boundingBox();
   expect([done.x + done.width, done.y]).toEqual([expect.closeTo(save.x + save.width), save.y]);
+  expect(done.x).toBeLessThanOrEqual(save.x);
   await app.tap('Done');
   await app.open('Last shot');
   await expect(app.button('Duplicate')).toBeVisible();

@@ -12,7 +12,7 @@ import { Footnote } from '@/components/ui/Footnote';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { FIELD, fieldValue, keysOf, RATING_VALUES, RATINGS } from '@/redux/model/records/fields';
-import { joinFacts, MISSING } from '@/redux/model/values/text';
+import { joinFacts } from '@/redux/model/values/text';
 import { useShownFields } from './useShownFields';
 
 /** @import { ReactNode } from 'react' */
@@ -20,30 +20,48 @@ import { useShownFields } from './useShownFields';
 /** @import { Preferences } from '@/redux/model/records/preferences' */
 /** @import { Shot } from '@/redux/model/records/records' */
 
+/** Names the two ends of the scale, above the numbers 1 and 5. */
+function ScaleEnds() {
+  const styles = useStyles();
+  return (
+    <View accessible role="group" aria-label={t`1 is low, and 5 is high`} style={styles.ends}>
+      <Text variant="caption" style={styles.end}>
+        {t({ message: 'Low', comment: 'Above the 1 of a rating' })}
+      </Text>
+      <Text variant="caption" style={styles.end}>
+        {t({ message: 'High', comment: 'Above the 5 of a rating' })}
+      </Text>
+    </View>
+  );
+}
+
 /**
  * 1 to 5. Tapping the chosen number clears it.
- * @param {{ label: string, name?: string, value: number | null, onChange: (value: number | null) => void }} props
+ * @param {{ label: string, name?: string, value: number | null, namesEnds?: boolean, onChange: (value: number | null) => void }} props
  */
-export function RatingField({ label, name = label, value, onChange }) {
+export function RatingField({ label, name = label, value, namesEnds, onChange }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={name} style={styles.field}>
-      <Text style={styles.label}>{label}</Text>
-      <View style={styles.choices}>
-        {RATING_VALUES.map((rating) => (
-          <Tappable
-            key={rating}
-            role="radio"
-            aria-label={`${name} ${rating}`}
-            aria-checked={rating === value}
-            onPress={() => onChange(rating === value ? null : rating)}
-            style={[styles.choice, rating === value && styles.chosen]}
-          >
-            <Text variant="heading" tone={rating === value ? 'onAction' : 'muted'}>
-              {rating}
-            </Text>
-          </Tappable>
-        ))}
+      <Text style={[styles.label, namesEnds && styles.besideNumbers]}>{label}</Text>
+      <View style={styles.scale}>
+        {namesEnds && <ScaleEnds />}
+        <View style={styles.choices}>
+          {RATING_VALUES.map((rating) => (
+            <Tappable
+              key={rating}
+              role="radio"
+              aria-label={`${name} ${rating}`}
+              aria-checked={rating === value}
+              onPress={() => onChange(rating === value ? null : rating)}
+              style={[styles.choice, rating === value && styles.chosen]}
+            >
+              <Text variant="heading" tone={rating === value ? 'onAction' : 'muted'}>
+                {rating}
+              </Text>
+            </Tappable>
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -57,31 +75,15 @@ const TASTES = RATINGS.filter((field) => field !== FIELD.overall);
  */
 export const hasTasteRatings = (shot) => TASTES.some((field) => fieldValue(field, shot) !== null);
 
-/** Names the two ends of the scale, above the numbers 1 and 5. */
-function ScaleEnds() {
-  const styles = useStyles();
-  return (
-    <View accessible role="group" aria-label={t`1 is low, and 5 is high`} style={styles.ends}>
-      <View style={styles.aboveLabel} />
-      <View style={[styles.choices, styles.aboveChoices]}>
-        <Text variant="caption" style={styles.end}>
-          {t({ message: 'Low', comment: 'Above the 1 of a rating' })}
-        </Text>
-        <Text variant="caption" style={styles.end}>
-          {t({ message: 'High', comment: 'Above the 5 of a rating' })}
-        </Text>
-      </View>
-    </View>
-  );
-}
-
 /**
  * Ratings as a line of text. A tap brings up their buttons.
  * @param {{ fields: Field[], shot: Partial<Shot>, onUnfold: () => void }} props
  */
 function FoldedRatings({ fields, shot, onUnfold }) {
   const styles = useStyles();
-  const ratings = joinFacts(...fields.map((field) => `${field.label()}\u00a0${fieldValue(field, shot) ?? MISSING}`));
+  const ratings = joinFacts(
+    ...fields.map((field) => [field.label(), fieldValue(field, shot)].filter(Boolean).join('\u00a0')),
+  );
   return (
     <Tappable aria-expanded={false} onPress={onUnfold} style={[layout.row, styles.folded]}>
       <View style={layout.fill}>
@@ -111,16 +113,14 @@ function RatingsSection({ shot, editorFields, onChange, startsFolded, children }
       key={field.key}
       label={field.label()}
       value={fieldValue(field, shot)}
+      namesEnds={field === FIELD.overall}
       onChange={(value) => onChange({ [field.key]: value })}
     />
   );
   return (
     <Section title={t`Taste`} action={<Footnote text={t`Tap a number again to clear it`} style={layout.shrink} />}>
       <Card>
-        <>
-          <ScaleEnds />
-          {buttonsOf(FIELD.overall)}
-        </>
+        {buttonsOf(FIELD.overall)}
         {isFolded && tastes.length > 0 ? (
           <FoldedRatings fields={tastes} shot={shot} onUnfold={() => setFolded(false)} />
         ) : (
@@ -142,18 +142,16 @@ export const Ratings = memo(
     propsBefore.children === props.children,
 );
 
-const LABEL_WIDTH = 104;
-
 const useStyles = makeStyles((colors, { forText }) => ({
-  // These wrap where a rating does, so that the words stay above their numbers.
-  ends: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 2, paddingTop: 8 },
-  aboveLabel: { flexGrow: 1, flexBasis: forText(LABEL_WIDTH) },
-  aboveChoices: { flexBasis: RATING_VALUES.length * TOUCH, justifyContent: 'space-between' },
+  ends: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: 6 },
   end: { minWidth: '20%', paddingHorizontal: 4, textAlign: 'center' },
   folded: { minHeight: TOUCH, paddingHorizontal: 14, paddingVertical: 8 },
   field: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 2 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: forText(LABEL_WIDTH), paddingLeft: 12, paddingVertical: 4 },
-  choices: { flexDirection: 'row', flexGrow: 1 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: forText(104), paddingLeft: 12, paddingVertical: 4 },
+  // The names of the ends push the numbers down, and the label goes with them.
+  besideNumbers: { alignSelf: 'flex-end', paddingTop: 8, paddingBottom: 13 },
+  scale: { flexGrow: 1 },
+  choices: { flexDirection: 'row' },
   choice: {
     flexGrow: 1,
     minWidth: TOUCH,

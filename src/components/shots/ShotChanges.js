@@ -24,7 +24,7 @@ function Changes({ title, changes }) {
       <Text variant="caption">{title}</Text>
       <View style={[layout.wrap, styles.changes]}>
         {changes.map((change, index) => (
-          <Text key={index} variant="control" style={[layout.shrink, styles.change]}>
+          <Text key={index} variant="smallStrong" style={[layout.shrink, styles.change]}>
             {change}
           </Text>
         ))}
@@ -61,7 +61,7 @@ export function ShotChanges({ shot, previous, best, display }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  cell: { gap: 6, paddingHorizontal: 14, paddingVertical: 10 },
+  cell: { gap: 4, paddingHorizontal: 14, paddingVertical: 8 },
   changes: { gap: 4 },
-  change: { paddingHorizontal: 7, paddingVertical: 3, borderRadius: RADIUS, backgroundColor: colors.tint },
+  change: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: RADIUS, backgroundColor: colors.tint },
 }));

@@ -24,6 +24,9 @@ const MEASURED = [FIELD.doseG, FIELD.yieldG, FIELD.timeS];
 const COLUMNS = 3;
 const PADDING = 14;
 
+/** The least room between a figure and the rule on its right. */
+const CLEARANCE = 6;
+
 /** Text variants with their font sizes, largest first. */
 const VARIANTS = /** @type {const} */ ([
   ['figure', 30],
@@ -41,8 +44,8 @@ const widthOf = ({ value, unit }, size, { forText, roomFor }) =>
 const fitsInTwoLines = (text, width, { type }) =>
   textWidth(text, type.small) <= 2 * width && text.split(' ').every((word) => textWidth(word, type.small) <= width);
 
-/** @param {Figure & { label: string, note?: string | null, type: typeof VARIANTS[number], most: number, isTight: boolean, fillsRow?: boolean }} props */
-function Cell({ label, value, unit, note, type: [variant, size], most, isTight, fillsRow }) {
+/** @param {Figure & { label: string, note?: string | null, type: typeof VARIANTS[number], most: number, isTight: boolean, isMinor: boolean, fillsRow?: boolean }} props */
+function Cell({ label, value, unit, note, type: [variant, size], most, isTight, isMinor, fillsRow }) {
   const styles = useStyles();
   const textSize = useTextSize();
   const minWidth = Math.min(Math.max(textSize.forText(84), widthOf({ value, unit }, size, textSize)), most);
@@ -51,7 +54,7 @@ function Cell({ label, value, unit, note, type: [variant, size], most, isTight, 
       <Text variant="caption" style={isTight && styles.tight}>
         {label}
       </Text>
-      <Text variant={variant} tone={value === MISSING ? 'muted' : 'ink'}>
+      <Text variant={variant} tone={value === MISSING ? 'muted' : 'ink'} style={isMinor && styles.minor}>
         {value}
         {unit && value !== MISSING ? <Text variant="number" tone="muted">{` ${unit}`}</Text> : null}
       </Text>
@@ -81,7 +84,9 @@ export function ShotFigures({ title, shot, display, showsNote }) {
   });
   /** The largest type in which these figures keep their equal cells. @param {Field[]} fields */
   const typeFor = (fields) =>
-    VARIANTS.find(([, size]) => fields.every((field) => widthOf(cellOf(field), size, textSize) <= cellWidth));
+    VARIANTS.find(([, size]) =>
+      fields.every((field) => widthOf(cellOf(field), size, textSize) + CLEARANCE <= cellWidth),
+    );
   const large = typeFor(MEASURED) ?? VARIANTS[2];
   const grindType = typeFor([FIELD.grindSetting, ...MEASURED]);
   // A setting in words, or a grinder with a long name, has the first row to itself.
@@ -108,6 +113,7 @@ export function ShotFigures({ title, shot, display, showsNote }) {
           type={MEASURED.includes(field) ? large : VARIANTS[2]}
           most={width}
           isTight={isTight}
+          isMinor={!MEASURED.includes(field) && field !== FIELD.grindSetting}
           {...(field === FIELD.grindSetting && {
             type: grindType ?? VARIANTS[2],
             note: shot.grinderName,
@@ -135,6 +141,8 @@ const useStyles = makeStyles((colors) => ({
   band: { width: '100%', paddingHorizontal: 14, paddingVertical: 8, backgroundColor: colors.band },
   note: { width: '100%', paddingHorizontal: PADDING, paddingVertical: 9, backgroundColor: colors.paper },
   wholeRow: { flexBasis: '100%', paddingRight: PADDING },
+  // A smaller figure stands on the baseline of the large one beside it.
+  minor: { marginTop: 'auto', paddingBottom: 2 },
   tight: { letterSpacing: 0 },
   cell: {
     flexGrow: 1,

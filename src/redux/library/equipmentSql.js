@@ -87,23 +87,26 @@ export async function selectEquipmentPage(sql, { kind, id }) {
   };
 }
 
+/** Years of daily cleaning are thousands of events. Only the latest of each name and equipment can still repeat. */
+const LATEST_EVENTS = `WHERE id IN (SELECT id FROM (
+  SELECT id, max(happenedAt || createdAt) FROM events GROUP BY machineId, grinderId, basketId, name))`;
+
 /**
  * The repeating events of all equipment that is not archived, each with the shots since.
  * @param {Sql} sql
  */
 export async function selectUpkeep(sql) {
   const counted = [];
-  for (const event of repeatingEvents(await selectRecords(sql, 'events'))) {
-    for (const kind of EQUIPMENT_KINDS) {
+  for (const event of repeatingEvents(await selectRecords(sql, 'events', LATEST_EVENTS))) {
+    for (const kind of EQUIPMENT_KINDS.filter((each) => event[REFERENCE_KEYS[each]] !== null)) {
       const key = REFERENCE_KEYS[kind];
-      const item = await findRecord(sql, kind, event[key]);
-      if (!item || item.archived) continue;
-      /** @type {{ shots: number }} */
-      const { shots } = await sql.one(`SELECT count(*) AS shots FROM shots WHERE ${key} = ? AND pulledAt >= ?`, [
-        item.id,
-        event.happenedAt,
-      ]);
-      counted.push({ kind, item, event: { ...event, shots } });
+      /** @type {{ id: string, name: string, shots: number } | null} */
+      const item = await sql.one(
+        `SELECT id, name, (SELECT count(*) FROM shots WHERE ${key} = item.id AND pulledAt >= ?) AS shots
+         FROM ${kind} AS item WHERE id = ? AND NOT archived`,
+        [event.happenedAt, event[key]],
+      );
+      if (item) counted.push({ kind, item, event: { ...event, shots: item.shots } });
     }
   }
   return counted;

@@ -1,5 +1,5 @@
 // What Log and the bean page show of one bean.
-import { findRecord, NEWEST_FIRST, selectNamedShots, selectRecords } from '@/redux/database/tables';
+import { findRecord, NEWEST_FIRST, selectNamedShots, selectRecords, selectSome } from '@/redux/database/tables';
 import { keysOf, MEASURES } from '@/redux/model/records/fields';
 import { addDays, today } from '@/redux/model/values/time';
 import { selectEarlierBags } from './bagSql';
@@ -61,21 +61,40 @@ async function selectPreviousBag(sql, beanId) {
 
 /**
  * @param {Sql} sql
- * @param {string | null} chosenBeanId
+ * @param {Bean} bean
  */
-export async function selectLog(sql, chosenBeanId) {
-  const bean = await selectActiveBean(sql, chosenBeanId);
-  if (!bean) return null;
+async function selectBag(sql, bean) {
   const best = await selectBest(sql, bean.id);
   return {
     bean,
     best,
     last: await selectLast(sql, bean.id),
     recent: await selectNamedShots(sql, `WHERE beanId = ? ${NEWEST_FIRST} LIMIT ${RECENT_SHOTS}`, [bean.id]),
-    recentBags: await selectRecentBags(sql),
     previousBag: best ? null : await selectPreviousBag(sql, bean.id),
     ...(await selectBagUse(sql, bean.id)),
   };
+}
+
+/** @typedef {Awaited<ReturnType<typeof selectBag>>} BagLog */
+
+/**
+ * @param {Sql} sql
+ * @param {string | null} chosenBeanId
+ */
+export async function selectLog(sql, chosenBeanId) {
+  const bean = await selectActiveBean(sql, chosenBeanId);
+  return bean ? { ...(await selectBag(sql, bean)), recentBags: await selectRecentBags(sql) } : null;
+}
+
+/**
+ * The bags of a tablet's board. They are read in one job, so that they all appear at once.
+ * @param {Sql} sql
+ * @param {string[]} beanIds
+ */
+export async function selectBoard(sql, beanIds) {
+  const bags = [];
+  for (const bean of await selectSome(sql, 'beans', beanIds)) bags.push(await selectBag(sql, bean));
+  return bags;
 }
 
 /**

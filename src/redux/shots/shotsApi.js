@@ -1,6 +1,6 @@
 import { api, read, write } from '@/redux/api';
 import { readAhead } from '@/redux/app/readAhead';
-import { selectBeanPage, selectLog } from './beanSql';
+import { selectBeanPage, selectBoard, selectLog } from './beanSql';
 import { changeShot, selectBest, selectShot, selectShotDetail } from './shotSql';
 
 /** @import { Thunk } from '@/redux/store' */
@@ -10,6 +10,7 @@ const tags = /** @type {const} */ (['log']);
 export const shotsApi = api.injectEndpoints({
   endpoints: (build) => ({
     log: build.query({ queryFn: read(selectLog), providesTags: tags }),
+    board: build.query({ queryFn: read(selectBoard), providesTags: tags }),
     beanPage: build.query({ queryFn: read(selectBeanPage), providesTags: tags }),
     shot: build.query({ queryFn: read(selectShot), providesTags: tags }),
     best: build.query({ queryFn: read(selectBest), providesTags: tags }),
@@ -18,7 +19,8 @@ export const shotsApi = api.injectEndpoints({
   }),
 });
 
-export const { useLogQuery, useBeanPageQuery, useShotQuery, useBestQuery, useShotDetailQuery } = shotsApi;
+export const { useLogQuery, useBoardQuery, useBeanPageQuery, useShotQuery, useBestQuery, useShotDetailQuery } =
+  shotsApi;
 
 /** @param {string} id */
 export const readShotAhead = (id) => readAhead(shotsApi.endpoints.shotDetail.initiate(id, { forceRefetch: true }));

@@ -38,8 +38,8 @@ export const getAppStore = once(() => {
         draftsApi.endpoints.drafts.initiate(),
         lastBackupApi.endpoints.backupNotice.initiate(today),
         libraryApi.endpoints.library.initiate(),
-        shotsApi.endpoints.log.initiate(lastBeanId),
         libraryApi.endpoints.upkeep.initiate(),
+        shotsApi.endpoints.log.initiate(lastBeanId),
       ),
     );
   });

@@ -2,6 +2,9 @@ import { t } from '@lingui/core/macro';
 
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
+import { LinkRow } from '@/components/ui/Rows';
+import { openRecipeEditor } from '@/hooks/routes';
+import { describeRecipe } from '@/redux/model/display/bagRecipe';
 import { formatDay } from '@/redux/model/display/dateText';
 import { describeBag } from '@/redux/model/display/doseText';
 import { formatRoastAge, formatValue } from '@/redux/model/display/format';
@@ -35,6 +38,11 @@ export function BeanFacts({ bean, doses, display }) {
           }),
         ]}
         notes={bean.notes}
+      />
+      <LinkRow
+        title={t`Recipe`}
+        detail={describeRecipe(bean, display) || t`Not set`}
+        onPress={() => openRecipeEditor({ bean: bean.id })}
       />
     </Card>
   );

@@ -65,7 +65,12 @@ export default function BeanScreen() {
     </>
   );
   const newBag = (
-    <Button grows label={t`New bag of this coffee`} onPress={() => openItemEditor('beans', { after: id })} />
+    <Button
+      grows
+      label={t`New bag`}
+      name={t`New bag of this coffee`}
+      onPress={() => openItemEditor('beans', { after: id })}
+    />
   );
   return (
     <Screen

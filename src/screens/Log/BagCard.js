@@ -8,14 +8,12 @@ import { Footnote } from '@/components/ui/Footnote';
 import { Heading, Text } from '@/components/ui/Text';
 import { openBean, openShot, openShotEditor } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
-import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { formatPulledAt } from '@/redux/model/display/dateText';
 import { describeBagNow } from '@/redux/model/display/doseText';
 import { formatField, formatGrind, formatWeights } from '@/redux/model/display/format';
 import { bagNameOf } from '@/redux/model/display/itemText';
 import { FIELD, shortLabelOf } from '@/redux/model/records/fields';
 import { joinFacts, MISSING } from '@/redux/model/values/text';
-import { useLogQuery } from '@/redux/shots/shotsApi';
 import { LabelRow } from './LabelRow';
 import { RecipeRow } from './RecipeRow';
 import { UsedUp } from './UsedUp';
@@ -50,17 +48,21 @@ function LatestSetting({ log: { bean, last, recent, previousBag } }) {
   );
 }
 
+/** @param {BagLog} log */
+const lastShotOf = (log) => log.last ?? log.previousBag?.last;
+
 /**
- * A bag on the board, with all that its next shot needs.
- * @param {{ bean: import('@/redux/model/records/records').Bean }} props
+ * A bag on the board, with all that its next shot needs. Its cells line up with those of the other cards in its row.
+ * @param {{ log: BagLog, row: BagLog[] }} props
  */
-export function BagCard({ bean }) {
+export function BagCard({ log, row }) {
   const styles = useStyles();
   const display = useDisplay();
-  const log = useLogQuery(bean.id, useWhileFocused()).data;
-  if (log?.bean.id !== bean.id) return null;
+  const { bean } = log;
+  /** Room for a line of text that only a neighbour has. @param {(log: BagLog) => unknown} textOf */
+  const roomFor = (textOf) => !textOf(log) && row.some(textOf) && styles.spareLine;
   const name = bagNameOf({ beanId: bean.id, beanName: bean.name }, display);
-  const [last, best] = [log.last ?? log.previousBag?.last, log.best ?? log.previousBag?.best];
+  const [last, best] = [lastShotOf(log), log.best ?? log.previousBag?.best];
   const bestGrind = best && formatGrind(best);
   /** @param {import('@/redux/model/records/records').Shot} shot */
   const figuresOf = (shot) => [formatWeights(shot, display), formatField(FIELD.timeS, shot, display)];
@@ -74,7 +76,7 @@ export function BagCard({ bean }) {
       </View>
       <LatestSetting log={log} />
       <View style={styles.ruled}>
-        <RecipeRow bean={bean} display={display} />
+        <RecipeRow bean={bean} display={display} style={roomFor((each) => each.bean.recipeText)} />
       </View>
       {last && (
         <View style={styles.ruled}>
@@ -83,6 +85,7 @@ export function BagCard({ bean }) {
             figures={figuresOf(last)}
             detail={formatPulledAt(last, display)}
             note={last.notes}
+            style={roomFor((each) => lastShotOf(each)?.notes)}
             onPress={() => openShot(last)}
           />
         </View>
@@ -97,7 +100,7 @@ export function BagCard({ bean }) {
           />
         </View>
       )}
-      <View style={styles.ruled}>
+      <View style={[styles.ruled, styles.atFoot]}>
         <LabelRow caption={t`Dial-in`} detail={describeBagNow(bean, log, display)} onPress={() => openBean(bean)} />
       </View>
       <View style={styles.foot}>
@@ -114,7 +117,7 @@ export function BagCard({ bean }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, { forText }) => ({
   card: {
     flexGrow: 1,
     backgroundColor: colors.paper,
@@ -127,5 +130,7 @@ const useStyles = makeStyles((colors) => ({
   cell: { paddingHorizontal: 14, paddingVertical: 8 },
   setting: { alignItems: 'baseline' },
   ruled: { borderTopWidth: 1, borderColor: colors.rule },
-  foot: { marginTop: 'auto', gap: 8, padding: 10, paddingTop: 4 },
+  spareLine: { paddingBottom: 8 + forText(18) },
+  atFoot: { marginTop: 'auto' },
+  foot: { gap: 8, padding: 10, paddingTop: 4 },
 }));

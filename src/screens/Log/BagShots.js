@@ -14,7 +14,7 @@ import { UpkeepLine } from './UpkeepLine';
 import { UsedUp } from './UsedUp';
 
 /** @import { ScreenDisplay } from '@/redux/model/display/format' */
-/** @typedef {NonNullable<Awaited<ReturnType<typeof import('@/redux/shots/beanSql').selectLog>>>} BagLog */
+/** @typedef {import('@/redux/shots/beanSql').BagLog} BagLog */
 
 /** @param {{ log: BagLog, display: ScreenDisplay }} props */
 function LastShot({ log: { bean, last, previousBag }, display }) {

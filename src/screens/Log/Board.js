@@ -10,9 +10,12 @@ import { GUTTER, useIsWide } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
 import { usePaneWidth } from '@/components/ui/Panes';
 import { Screen } from '@/components/ui/Screen';
-import { addItemAction } from '@/hooks/routes';
+import { Unloaded } from '@/components/ui/Unloaded';
+import { addItemAction, openRecovery } from '@/hooks/routes';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { nameSortKey } from '@/redux/model/values/text';
+import { useBoardQuery } from '@/redux/shots/shotsApi';
 import { ActiveBean } from './ActiveBean';
 import { BackupNotice } from './BackupNotice';
 import { BagCard } from './BagCard';
@@ -27,9 +30,9 @@ const MOST_BAGS = 8;
 const LEAST_CARD_WIDTH = 230;
 
 /**
- * The bags on a tablet's board: every open one or, of many, the active one and those used lately. They are sorted by
- * name, so that they keep their places from shot to shot. It is null where Log shows a single bag.
- * @param {BagLog | null | undefined} log
+ * The bags on a tablet's board: every open one or, of many, the active one and those used lately. It is null where Log
+ * shows a single bag.
+ * @param {{ bean: Bean, recentBags: Bean[] } | null | undefined} log
  */
 export function useBoard(log) {
   const isWide = useIsWide();
@@ -37,19 +40,39 @@ export function useBoard(log) {
   if (!isWide || !log) return null;
   const isComplete = open.length <= MOST_BAGS;
   const bags = isComplete ? open : uniqBy([log.bean, ...log.recentBags], 'id').slice(0, MOST_BAGS);
-  return bags.length > 1 ? { bags: sortBy(bags, ({ name }) => nameSortKey(name), 'roastDate'), isComplete } : null;
+  return bags.length > 1 ? { beanIds: bags.map(({ id }) => id).sort(), isComplete } : null;
 }
 
 /**
- * Log on a tablet: the open bags side by side. The picker is there only to reach a bag that is not among them.
- * @param {{ bags: Bean[], isComplete: boolean, active: Bean }} props
+ * The cards, sorted by name so that they keep their places from shot to shot.
+ * @param {{ bags: BagLog[] }} props
  */
-export function Board({ bags, isComplete, active }) {
+function Cards({ bags }) {
   const { forText } = useTextSize();
   const width = 2 * (usePaneWidth() + GUTTER);
   const mostPerRow = Math.floor((width + GUTTER) / (forText(LEAST_CARD_WIDTH) + GUTTER)) || 1;
   // Five bags stand as three and two, not as four and one.
   const perRow = Math.ceil(bags.length / Math.ceil(bags.length / mostPerRow));
+  const sorted = sortBy(bags, ({ bean }) => nameSortKey(bean.name), 'bean.roastDate', 'bean.createdAt');
+  return chunk(sorted, perRow).map((row) => (
+    <View key={row[0].bean.id} style={styles.row}>
+      {Array.from({ length: perRow }, (_, index) => (
+        <View key={row[index]?.bean.id ?? index} style={layout.fill}>
+          {row[index] && <BagCard log={row[index]} row={row} />}
+        </View>
+      ))}
+    </View>
+  ));
+}
+
+/**
+ * Log on a tablet: the open bags side by side. The picker is there only to reach a bag that is not among them.
+ * @param {{ beanIds: string[], isComplete: boolean, active: Bean }} props
+ */
+export function Board({ beanIds, isComplete, active }) {
+  const query = useBoardQuery(beanIds, useWhileFocused());
+  // Until a changed board is read, the earlier one shows, but without a bag that has left it.
+  const bags = query.error ? undefined : query.data?.filter(({ bean }) => beanIds.includes(bean.id));
   const addBean = <Button kind="plain" icon="plus" {...addItemAction('beans', { forLog: 'yes' })} />;
   return (
     <Screen widens title={t`Log`} actions={isComplete && addBean}>
@@ -57,16 +80,8 @@ export function Board({ bags, isComplete, active }) {
       <UnsavedShots />
       <BackupNotice />
       {!isComplete && <ActiveBean bean={active} recentBags={[]} />}
-      {chunk(bags, perRow).map((row) => (
-        <View key={row[0].id} style={styles.row}>
-          {Array.from({ length: perRow }, (_, index) => (
-            <View key={row[index]?.id ?? index} style={layout.fill}>
-              {row[index] && <BagCard bean={row[index]} />}
-            </View>
-          ))}
-        </View>
-      ))}
-      <UpkeepLine />
+      {bags ? <Cards bags={bags} /> : <Unloaded query={query} onOpenRecovery={openRecovery} />}
+      {bags && <UpkeepLine />}
     </Screen>
   );
 }

@@ -10,10 +10,17 @@ import { Text } from '@/components/ui/Text';
 
 /**
  * A cell of a bag's label that leads somewhere.
- * @param {{ caption: string, figures?: string[], detail?: string | null, note?: string | null, onPress: () => void }} props
+ * @param {object} props
+ * @param {string} props.caption
+ * @param {string[]} [props.figures]
+ * @param {string} [props.instead] What stands in the figures' line when there are none.
+ * @param {string | null} [props.detail]
+ * @param {string | null} [props.note]
+ * @param {import('react-native').StyleProp<import('react-native').ViewStyle>} [props.style]
+ * @param {() => void} props.onPress
  */
-export const LabelRow = ({ caption, figures = [], detail, note, onPress }) => (
-  <Tappable onPress={onPress} style={[layout.row, styles.row]}>
+export const LabelRow = ({ caption, figures = [], instead, detail, note, style, onPress }) => (
+  <Tappable onPress={onPress} style={[layout.row, styles.row, style]}>
     <View style={layout.fill}>
       <Text variant="caption">{caption}</Text>
       <View style={[layout.wrap, styles.figures]}>
@@ -22,6 +29,7 @@ export const LabelRow = ({ caption, figures = [], detail, note, onPress }) => (
             {figure}
           </Text>
         ))}
+        {figures.length === 0 && instead ? <Text tone="muted">{instead}</Text> : null}
       </View>
       <Footnote text={detail} />
       <NoteLine note={note} />

@@ -44,16 +44,17 @@ export default function LogScreen() {
   // Just after another bean was chosen, Log still shows the old one. No bean is passed then, so that the editor uses
   // the newly chosen one.
   const target = query.currentData ? { bean: bean.id } : {};
+  const hasRecent = recent.length > 1;
   return (
     <Screen
-      widens
+      widens={hasRecent}
       title={t`Log`}
       footer={<Button kind="main" icon="plus" label={t`New shot`} onPress={() => openShotEditor(target)} />}
     >
       <UpdateNotice />
       <UnsavedShots />
       <ActiveBean bean={bean} recentBags={log.recentBags} />
-      {recent.length < 2 ? (
+      {!hasRecent ? (
         <BagShots log={log} display={display} />
       ) : (
         <Panes>

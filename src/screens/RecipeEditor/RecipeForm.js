@@ -17,6 +17,7 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { useForm } from '@/hooks/useForm';
 import { useItemDraft } from '@/hooks/useItemDraft';
 import { useAppDispatch } from '@/hooks/useStore';
+import { toastShown } from '@/redux/app/toastSlice';
 import { libraryApi } from '@/redux/library/libraryApi';
 import { listRecipeFigures } from '@/redux/model/display/bagRecipe';
 import { bagNameOf } from '@/redux/model/display/itemText';
@@ -45,6 +46,8 @@ export function RecipeForm({ bean, shot, draft }) {
       const item = form.submit();
       if (!item) return;
       await dispatch(libraryApi.endpoints.saveItem.initiate({ kind: 'beans', item, draftId: draft.id })).unwrap();
+      // Shot detail is scrolled down to its button, where nothing would show the change.
+      if (shot) dispatch(toastShown(t`Recipe saved`));
       guard.leave(goBack);
     });
 

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
@@ -11,30 +12,41 @@ import { goBack, openShotEditor } from '@/hooks/routes';
 import { useAppSelector } from '@/hooks/useStore';
 
 /**
- * Shot detail's footer. After Save it says so, and Done takes the place that Save had.
+ * Shot detail's footer. After Save it says so, and Done covers the whole place that Save had.
  * @param {{ id: string, isJustSaved?: boolean }} props
  */
 export function ShotButtons({ id, isJustSaved }) {
   const colors = useColors();
   const hasUnsavedNote = useAppSelector((state) => id in state.unsavedNotes);
+  const edit = { label: t`Edit`, onPress: () => openShotEditor({ edit: id }) };
+  const duplicate = { label: t`Duplicate`, onPress: () => openShotEditor({ copy: id }) };
+  if (!isJustSaved) {
+    return (
+      <Columns least={60} gap={8}>
+        <Button grows {...edit} />
+        <Button grows kind="main" {...duplicate} />
+      </Columns>
+    );
+  }
   return (
     <>
-      {isJustSaved && !hasUnsavedNote && (
-        <Announced text={t`Saved`} style={[layout.row, { justifyContent: 'center' }]}>
-          <Icon name="check" size={20} color={colors.accent} />
-          <Text variant="strong" tone="accent">{t`Saved`}</Text>
-        </Announced>
-      )}
-      <Columns least={60} gap={8}>
-        <Button grows label={t`Edit`} onPress={() => openShotEditor({ edit: id })} />
-        <Button
-          grows
-          kind={isJustSaved ? 'outlined' : 'main'}
-          label={t`Duplicate`}
-          onPress={() => openShotEditor({ copy: id })}
-        />
-        {isJustSaved && <Button grows kind="main" label={t`Done`} onPress={goBack} />}
-      </Columns>
+      <View style={[layout.wrap, styles.links]}>
+        {!hasUnsavedNote && (
+          <Announced text={t`Saved`} style={[layout.row, styles.saved]}>
+            <Icon name="check" size={20} color={colors.ink} />
+            <Text variant="strong">{t`Saved`}</Text>
+          </Announced>
+        )}
+        <Button kind="plain" {...edit} />
+        <Button kind="plain" {...duplicate} />
+      </View>
+      <Button kind="main" label={t`Done`} onPress={goBack} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The links' own padding is the room around them.
+  links: { alignItems: 'center', justifyContent: 'flex-end', gap: 0, marginVertical: -8, marginRight: -12 },
+  saved: { flexGrow: 1, gap: 6, paddingVertical: 8 },
+});

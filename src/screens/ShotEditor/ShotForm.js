@@ -149,6 +149,7 @@ export function ShotForm({ title, editor, library }) {
         <TimerSheet
           guide={editor.guide}
           beanId={form.values.beanId}
+          doseG={form.valid.doseG}
           firstDrip={isInEditor(FIELD.firstDripS, editorFields) ? form.values.firstDripS : undefined}
           onUse={takeReading}
           onClose={closeTimer}

@@ -12,6 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { listRecipeFigures } from '@/redux/model/display/bagRecipe';
 import { formatRecipe } from '@/redux/model/display/format';
 import { joinFacts } from '@/redux/model/values/text';
 import { holdsTime } from '@/redux/model/values/timer';
@@ -29,11 +30,12 @@ export const InterruptedNotice = () => <Notice text={t`Paused: app left foregrou
  * @param {object} props
  * @param {Guide} props.guide
  * @param {string | null} props.beanId
+ * @param {number | null} props.doseG For the yield that the bag's recipe gives.
  * @param {string | undefined} props.firstDrip As the form has it, when the editor shows that field.
  * @param {() => void} props.onUse
  * @param {() => void} props.onClose
  */
-export function TimerSheet({ guide, beanId, firstDrip, onUse, onClose }) {
+export function TimerSheet({ guide, beanId, doseG, firstDrip, onUse, onClose }) {
   const dispatch = useAppDispatch();
   const display = useDisplay();
   const timer = useAppSelector((state) => state.timer);
@@ -58,6 +60,8 @@ export function TimerSheet({ guide, beanId, firstDrip, onUse, onClose }) {
     </Button>
   );
   const references = referencesOf(guide, beanId);
+  const bean = display.bags?.get(beanId ?? '')?.bean;
+  const recipe = bean && joinFacts(...listRecipeFigures(bean, display, doseG));
 
   return (
     <Sheet title={t`Timer`} onDismiss={onClose} footer={nextButton}>
@@ -67,6 +71,7 @@ export function TimerSheet({ guide, beanId, firstDrip, onUse, onClose }) {
           <Text variant="caption">{joinFacts(t`Seconds`, status)}</Text>
           <Elapsed role="timer" aria-live="off" variant="timer" style={layout.centered} />
         </View>
+        {recipe ? <FactRow label={t`Recipe`} value={recipe} /> : null}
         {references.shots.map(({ name, shot }) => (
           <FactRow key={name} label={name} value={formatRecipe(shot, display)} />
         ))}

@@ -50,5 +50,5 @@ export function describeBag({ bagWeightG }, { gramsLogged, withoutDose }, displa
  */
 export function describeBagNow(bean, doses, display) {
   const { left, logged, missing } = describeBag(bean, doses, display);
-  return joinFacts(formatRoastAge(bean, display.today), left ?? logged, missing);
+  return joinFacts(formatRoastAge(bean, display.today), left ?? (doses.gramsLogged > 0 && logged), missing);
 }
