@@ -3,7 +3,7 @@ import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 
 import { selectManyNamedShots } from '@/redux/database/tables';
-import { selectLibrary } from '@/redux/library/librarySql';
+import { selectItems } from '@/redux/library/librarySql';
 import { equipmentNameOf } from '@/redux/model/display/itemText';
 import { bagsOfCoffee } from '@/redux/model/records/coffees';
 import { joinFacts, nameSortKey } from '@/redux/model/values/text';
@@ -42,7 +42,7 @@ function coffeeFinder(beans) {
  */
 export async function selectDailySettings(database, filter, days) {
   const [fromDay] = [...days].sort().slice(-MOST_DAYS);
-  const library = await database.enqueue(selectLibrary);
+  const library = await database.enqueue(selectItems);
   const coffeeOf = coffeeFinder(library.beans);
   const grinderNameOf = memoize((/** @type {string | null} */ id) => equipmentNameOf(id, library.grinders));
   /** @type {Map<string, DailySettings['tables'][number]>} */

@@ -1,6 +1,6 @@
 // A filter as the WHERE clause of a query over `shots`.
 import { placesOfWord } from '@/redux/database/searchText';
-import { selectLibrary } from '@/redux/library/librarySql';
+import { selectItems } from '@/redux/library/librarySql';
 import { searchTextWithNotes } from '@/redux/model/display/itemText';
 import { bagsOfCoffee, valueKey } from '@/redux/model/records/coffees';
 import { BEAN_FILTERS } from '@/redux/model/records/historyFilter';
@@ -76,7 +76,7 @@ const filteredBeanFields = (filter) =>
  * The conditions on beans and equipment. There are few of those, so they are matched in JavaScript, the way the
  * pickers' search does it.
  * @param {HistoryFilter} filter
- * @param {Library} library
+ * @param {Omit<Library, 'events'>} library
  * @returns {Condition[]}
  */
 function itemConditionsOf(filter, library) {
@@ -109,7 +109,7 @@ export async function whereOf(sql, filter, more = []) {
   const needsLibrary = filter.allBags || filter.search.trim() !== '' || filteredBeanFields(filter).length > 0;
   const conditions = [
     ...conditionsOf(filter),
-    ...(needsLibrary ? itemConditionsOf(filter, await selectLibrary(sql)) : []),
+    ...(needsLibrary ? itemConditionsOf(filter, await selectItems(sql)) : []),
     ...more,
   ];
   return {

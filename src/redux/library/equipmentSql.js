@@ -1,4 +1,4 @@
-import { findRecord, NEWEST_FIRST, selectRecords, upsertRecords } from '@/redux/database/tables';
+import { findRecord, NEWEST_FIRST, selectManyRecords, selectRecords, upsertRecords } from '@/redux/database/tables';
 import { withChanges } from '@/redux/model/records/edits';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { repeatingEvents } from '@/redux/model/records/upkeep';
@@ -33,26 +33,20 @@ const SETTINGS = `
  */
 async function selectEvents(sql, { kind, id }) {
   const key = REFERENCE_KEYS[kind];
-  const counted = [];
-  let since = { shots: 0, grams: 0, withoutDose: 0, until: '~' };
+  const latestFirst = 'ORDER BY happenedAt DESC, createdAt DESC, id';
   // Each shot is read once, for the latest event before it.
-  for (const event of await selectRecords(sql, 'events', `WHERE ${key} = ? ORDER BY happenedAt DESC, createdAt DESC`, [
-    id,
-  ])) {
-    const { shots, grams, withoutDose } = await sql.one(
-      `SELECT count(*) AS shots, total(doseG) AS grams, count(*) - count(doseG) AS withoutDose
-       FROM shots WHERE ${key} = ? AND pulledAt >= ? AND pulledAt < ?`,
-      [id, event.happenedAt, since.until],
-    );
-    since = {
-      shots: since.shots + shots,
-      grams: since.grams + grams,
-      withoutDose: since.withoutDose + withoutDose,
-      until: event.happenedAt,
-    };
-    counted.push({ ...event, shots: since.shots, grams: since.grams, withoutDose: since.withoutDose });
-  }
-  return counted;
+  /** @type {{ shots: number, grams: number, withoutDose: number }[]} */
+  const since = await sql.all(
+    `SELECT sum(count(serial)) OVER later AS shots, total(total(doseG)) OVER later AS grams,
+       sum(count(serial) - count(doseG)) OVER later AS withoutDose
+     FROM (SELECT happenedAt, row_number() OVER listed AS place, lag(happenedAt, 1, '~') OVER listed AS until
+           FROM events WHERE ${key} = ? WINDOW listed AS (${latestFirst}))
+     LEFT JOIN shots ON ${key} = ? AND pulledAt >= happenedAt AND pulledAt < until
+     GROUP BY place WINDOW later AS (ORDER BY place) ORDER BY place`,
+    [id, id],
+  );
+  const events = await selectManyRecords(sql, 'events', `WHERE ${key} = ? ${latestFirst}`, [id]);
+  return events.map((event, index) => ({ ...event, ...since[index] }));
 }
 
 /**

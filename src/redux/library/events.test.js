@@ -1,3 +1,4 @@
+import { undo } from '@/redux/changes/undoSlice';
 import { selectNamedShots } from '@/redux/database/tables';
 import { listChanges } from '@/redux/model/display/comparison';
 import { listUpkeepCounts } from '@/redux/model/display/upkeepText';
@@ -6,7 +7,7 @@ import { repeatOfSeries } from '@/redux/model/records/upkeep';
 import { restoreSnapshot } from '@/redux/transfer/recovery/restoreThunks';
 import { backupOf } from '@/testing/backupOf';
 import { freshApps } from '@/testing/freshApps';
-import { correctItem, merge } from '@/testing/mergeSteps';
+import { change, correctItem, exchange, merge, mergeInto } from '@/testing/mergeSteps';
 import { aBean, anEvent, anItem, aShot } from '@/testing/records';
 import { saveEvent, selectEquipmentPage, selectUpkeep } from './equipmentSql';
 import { deleteItem } from '@/redux/changes/changeSql';
@@ -92,10 +93,9 @@ test('a backup has the list only while there are events, and they go with their 
 describe('an event that repeats', () => {
   const cleaning = (id, day, values) =>
     anEvent({ id, name: 'Cleaned', grinderId: 'Flat', happenedAt: on(day, '12'), repeatShots: 2, ...values });
-  async function countsOf(events, log) {
-    const app = await openApp({ ...LOG, events, ...log });
-    return (await app.database.enqueue(selectUpkeep)).flatMap(({ event }) => listUpkeepCounts(event, '2026-11-09'));
-  }
+  const countsIn = async (app) =>
+    (await app.database.enqueue(selectUpkeep)).flatMap(({ event }) => listUpkeepCounts(event, '2026-11-09'));
+  const countsOf = async (events, log) => countsIn(await openApp({ ...LOG, events, ...log }));
 
   test('counts shots and days from the latest of its name, and on past its interval', async () => {
     expect(await countsOf([cleaning('a', 1)])).toEqual([{ text: '3 of 2 shots', share: 1.5 }]);
@@ -109,6 +109,27 @@ describe('an event that repeats', () => {
     expect(await countsOf([cleaning('a', 1), cleaning('b', 3, { repeatShots: null })])).toEqual([]);
     const grinders = LOG.grinders.map((grinder) => ({ ...grinder, archived: true }));
     expect(await countsOf([cleaning('a', 1)], { grinders })).toEqual([]);
+  });
+
+  test('comes through a backup, and starts again on both devices when one records it', async () => {
+    const [here, there] = [await openApp({ ...LOG, events: [cleaning('a', 1)] }), await openApp()];
+    await there.import(await here.backup(), 'replace');
+    expect(await countsIn(there)).toMatchObject([{ text: '3 of 2 shots' }]);
+    await there.database.write((sql) => saveEvent(sql, { event: cleaning('b', 3), draftId: 'b' }));
+    await exchange(here, there);
+    for (const app of [here, there]) expect(await countsIn(app)).toMatchObject([{ text: '1 of 2 shots' }]);
+  });
+
+  test('follows "Merge into…", falls back when its latest is deleted, and is put back by Undo', async () => {
+    const app = await openApp({ ...LOG, events: [cleaning('a', 1), cleaning('b', 3)] });
+    const upkeep = async () => (await app.database.enqueue(selectUpkeep)).map(({ item, event }) => [item.id, event.id]);
+    const merged = await mergeInto(app, 'grinders', 'Flat', 'Hand');
+    expect(await upkeep()).toEqual([['Hand', 'b']]);
+    await app.dispatch(undo(merged.id));
+    const deleted = await change(app, deleteItem, { kind: 'events', id: 'b' });
+    expect(await upkeep()).toEqual([['Flat', 'a']]);
+    await app.dispatch(undo(deleted.id));
+    expect(await upkeep()).toEqual([['Flat', 'b']]);
   });
 
   test('gives its interval to a new event of that name on the same equipment', () => {

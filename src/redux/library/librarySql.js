@@ -12,13 +12,31 @@ import { writeItemDraft } from './itemDrafts';
 /** @import { Library, LibraryKind, Records } from '@/redux/model/records/records' */
 
 /**
+ * @template {keyof Library} K
+ * @param {Sql} sql
+ * @param {K[]} kinds
+ */
+async function selectLists(sql, kinds) {
+  const lists = await Promise.all(kinds.map((kind) => selectRecords(sql, kind, 'ORDER BY createdAt DESC, id')));
+  return /** @type {Pick<Library, K>} */ (zipObject(kinds, lists));
+}
+
+/**
  * Every bean and piece of equipment, archived ones too, and the equipment's events, newest first.
  * @param {Sql} sql
+ * @returns {Promise<Library>}
  */
-export async function selectLibrary(sql) {
-  const lists = await Promise.all(LIBRARY_LISTS.map((kind) => selectRecords(sql, kind, 'ORDER BY createdAt DESC, id')));
-  return /** @type {Library} */ (zipObject(LIBRARY_LISTS, lists));
-}
+export const selectLibrary = (sql) => selectLists(sql, LIBRARY_LISTS);
+
+/**
+ * The same without the events, of which daily upkeep leaves thousands.
+ * @param {Sql} sql
+ */
+export const selectItems = (sql) =>
+  selectLists(
+    sql,
+    LIBRARY_LISTS.filter((kind) => kind !== 'events'),
+  );
 
 /** @typedef {{ shots: number, lastUse: string | null, gramsLogged: number, withoutDose: number }} Usage Only a bean's has its doses. */
 

@@ -1,4 +1,6 @@
-import { listRecipeDifferences, listRecipeFigures } from '@/redux/model/display/bagRecipe';
+import { deleteItem } from '@/redux/changes/changeSql';
+import { undo } from '@/redux/changes/undoSlice';
+import { describeRecipe, listRecipeDifferences, listRecipeFigures } from '@/redux/model/display/bagRecipe';
 import { followingBag } from '@/redux/model/records/coffees';
 import { readForm } from '@/redux/model/records/form';
 import { gainsFrom } from '@/redux/model/records/gains';
@@ -6,7 +8,7 @@ import { recipeFrom } from '@/redux/model/records/recipes';
 import { selectCarryOver, selectGuide } from '@/redux/shots/editor/startSql';
 import { freshApps } from '@/testing/freshApps';
 import { openLog } from '@/testing/logDatabase';
-import { editItem, mergeChoosing, send } from '@/testing/mergeSteps';
+import { change, editItem, exchange, mergeChoosing, mergeInto, send } from '@/testing/mergeSteps';
 import { aBean, anItem, aShot } from '@/testing/records';
 
 const { openApp } = freshApps();
@@ -79,6 +81,29 @@ test('when one device sets a yield and another a ratio, a merge asks which to ke
   await send(here, there);
   for (const app of [here, there])
     expect((await app.records()).beans).toMatchObject([{ recipeYieldG: 36, recipeRatio: null }]);
+});
+
+test('a recipe comes through a backup, and two devices keep the parts that each changed or cleared', async () => {
+  const [here, there] = [await openApp({ beans: [aBean({ ...BY_RATIO, recipeText: 'WDT' })] }), await openApp()];
+  await there.import(await here.backup(), 'replace');
+  await editItem(here, 'beans', 'bean', { recipeYieldG: 40, recipeRatio: null });
+  await editItem(there, 'beans', 'bean', { recipeMaxTimeS: 32, recipeText: null });
+  await exchange(here, there);
+  for (const app of [here, there]) {
+    expect((await app.records()).beans.map((bean) => describeRecipe(bean, DISPLAY))).toEqual([
+      '18.0 → 40.0 g · 26–32 s',
+    ]);
+  }
+});
+
+test('"Merge into…" moves a recipe, and Undo of that or of a deletion puts it back', async () => {
+  const app = await openApp({ beans: [aBean({ id: 'a', ...BY_RATIO }), aBean({ id: 'b' })] });
+  const recipes = async () => (await app.records()).beans.map((bean) => describeRecipe(bean, DISPLAY));
+  const merged = await mergeInto(app, 'beans', 'a', 'b');
+  expect(await recipes()).toEqual(['18.0 g · 1:2 · 26–30 s']);
+  await app.dispatch(undo(merged.id));
+  await app.dispatch(undo((await change(app, deleteItem, { kind: 'beans', id: 'a' })).id));
+  expect(await recipes()).toEqual(['18.0 g · 1:2 · 26–30 s', '']);
 });
 
 test('the first shot of a bag takes the dose of its recipe, and later ones that of the last shot', async () => {

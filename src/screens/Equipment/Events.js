@@ -15,10 +15,11 @@ import { deviceDayOf } from '@/redux/model/values/time';
 /** @import { EquipmentEvent } from '@/redux/model/records/records' */
 
 const SHOWN_AT_FIRST = 3;
+const SHOWN_A_TAP = 50;
 
 /** @param {EquipmentKey & { events: (EquipmentEvent & { shots: number, grams: number, withoutDose: number })[] }} props */
 export function Events({ kind, id, events }) {
-  const [showsAll, setShowsAll] = useState(false);
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const add = (
     <Button kind="plain" icon="plus" label={t`Add event`} onPress={() => openEventEditor({ kind, itemId: id })} />
   );
@@ -28,7 +29,7 @@ export function Events({ kind, id, events }) {
         <Text tone="muted">{t`Record a repair, a cleaning or a new part to count the shots since then.`}</Text>
       ) : (
         <Card>
-          {events.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map((event) => (
+          {events.slice(0, shown).map((event) => (
             <LinkRow
               key={event.id}
               title={event.name}
@@ -49,8 +50,8 @@ export function Events({ kind, id, events }) {
           ))}
         </Card>
       )}
-      {!showsAll && events.length > SHOWN_AT_FIRST && (
-        <Button kind="plain" label={t`Show all ${{ count: events.length }}`} onPress={() => setShowsAll(true)} />
+      {events.length > shown && (
+        <Button kind="plain" label={t`Show more`} onPress={() => setShown(shown + SHOWN_A_TAP)} />
       )}
     </Section>
   );
