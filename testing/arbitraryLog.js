@@ -2,7 +2,8 @@
 import fc from 'fast-check';
 
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
-import { ENTITIES, EQUIPMENT_KINDS, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { referencesFrom } from '@/redux/model/records/kinds';
+import { ENTITIES, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 
 const character = fc.oneof(
   fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }).filter((text) => text !== '\0'),
@@ -23,6 +24,9 @@ function valueOf({ key, kind, range, choices }) {
     id: fc.constant(null),
     text: key === 'name' ? text.filter((name) => name.trim() !== '') : text,
     note: text,
+    samples: fc
+      .array(fc.integer({ min: -999, max: 999 }), { minLength: 1 })
+      .map((steps) => `0.1;weightG:${steps.join(' ')}`),
     rating: fc.integer({ min: 1, max: 5 }),
     offset: fc.integer({ min: -1080, max: 1080 }),
     flag: fc.boolean(),
@@ -59,9 +63,12 @@ function link([lists, picks]) {
     shot.isPersonalBest &&= !marked.has(shot.beanId);
     if (shot.isPersonalBest) marked.add(shot.beanId);
   }
-  for (const portion of log.portions) portion.beanId = pickFrom(idsOf('beans'));
-  const equipment = EQUIPMENT_KINDS.flatMap((kind) => idsOf(kind).map((id) => ({ [REFERENCE_KEYS[kind]]: id })));
-  log.events = equipment.length > 0 ? log.events.map((event) => ({ ...event, ...pickFrom(equipment) })) : [];
+  for (const entity of ENTITIES) {
+    const links = referencesFrom(entity).filter(({ onDelete }) => onDelete === 'delete');
+    if (links.length === 0) continue;
+    const owners = links.flatMap(({ key, to }) => idsOf(to).map((id) => ({ [key]: id })));
+    log[entity] = owners.length > 0 ? log[entity].map((record) => ({ ...record, ...pickFrom(owners) })) : [];
+  }
   return log;
 }
 
