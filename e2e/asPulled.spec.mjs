@@ -68,7 +68,7 @@ test('a timed shot takes five taps above the keyboard, and says at once what cha
 
   await expect(app.region('What changed')).toBeInViewport({ ratio: 1 });
   await expect(app.region('What changed')).toContainText(
-    /previous shotYield \+2\.0 gTime \+.*marked bestGrind: 11 → 12 \(Flat\)Yield −2\.0 g/,
+    /previous shotYield \+2\.0 gTime \+.*personal bestGrind: 11 → 12 \(Flat\)Yield −2\.0 g/,
   );
   await expect(app.region('What changed')).not.toContainText('Dose');
 });

@@ -15,7 +15,7 @@ test('with four bags and the backup notice, the last shot starts within 230 px, 
   const log = await bags(4);
   Object.assign(log.shots.at(-1), { grindSetting: '11.5', notes: 'Plum and cocoa' });
   await loadLog(app, log);
-  await expect(app.text('40 shots are in no backup')).toBeInViewport();
+  await expect(app.text('40 shots not backed up')).toBeInViewport();
   const last = page.getByRole('button', { name: /^Last shot/ });
   expect((await last.boundingBox()).y).toBeLessThan(230);
   await expect(last).toContainText(/Grind11.5Hand mill.*Plum and cocoa/);

@@ -42,8 +42,8 @@ test('every chart can run along the bean’s age', async ({ app }) => {
   await openBeanWithTwins(app);
   await app.toggle('By the bean’s age').click();
   for (const [name, description] of [
-    ['Ratio', /^Ratio by the bean’s age: day \d+, 1:2\.00, marked best; day \d+, 1:2\.01;/],
-    ['Grind', /^Grind setting by the bean’s age: day \d+, 12, marked best;.* day \d+, 14\.$/],
+    ['Ratio', /^Ratio by the bean’s age: day \d+, 1:2\.00, personal best; day \d+, 1:2\.01;/],
+    ['Grind', /^Grind setting by the bean’s age: day \d+, 12, personal best;.* day \d+, 14\.$/],
     ['Time', /^Time by the bean’s age: day \d+, 28\.0 s/],
   ]) {
     await app.radio(name).click();

@@ -113,7 +113,7 @@ test.describe('with a few bags', () => {
     await app.confirm('Confirm');
     await expect(app.text('22 shots')).toBeVisible();
     await app.tab('Log');
-    await expect(app.region('Marked best')).toContainText('50.0 g');
+    await expect(app.region('Personal best')).toContainText('50.0 g');
   });
 
   test('a used-up bag is finished from Log, and bought again from what the log has', async ({ app, page }) => {
@@ -149,7 +149,7 @@ test.describe('with a few bags', () => {
     await expect(app.field('Grind setting')).toHaveValue('13');
     await app.saveShot();
     await app.tap('Back');
-    await expect(app.region('Previous bag: marked best')).toContainText('30.0 g');
+    await expect(app.region('Previous bag: personal best')).toContainText('30.0 g');
     await app.open('Dial-in');
     await app.press(app.radio('Details'));
     await expect(app.region('Other bags').getByRole('button')).toHaveText([/Previous bag.*Archived/]);
@@ -157,8 +157,8 @@ test.describe('with a few bags', () => {
 
   test('Compare pins the bests, and tells two bags of one name apart', async ({ app, page }) => {
     await page.goto('/compare?shot=guji-5');
-    await expect(app.region('Marked bests').getByRole('button')).toHaveCount(3);
-    await app.press(app.region('Marked bests').getByRole('button', { name: 'bag 2' }));
+    await expect(app.region('Personal bests').getByRole('button')).toHaveCount(3);
+    await app.press(app.region('Personal bests').getByRole('button', { name: 'bag 2' }));
     await expect(app.region('vs chosen shot')).toContainText(/Bean changedChosen: Guji \(bag 2\)This: Guji \(\d/);
   });
 });

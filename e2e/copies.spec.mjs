@@ -161,17 +161,17 @@ test('a seventh recovery works like the first', async ({ app, page }) => {
   await app.addBean();
 });
 
-test('Log says how many shots are in no backup, and one tap exports them', async ({ app, page }) => {
+test('Log says how many shots are not backed up, and one tap exports them', async ({ app, page }) => {
   await loadLog(app, await seededLog({ shots: 20, beans: 1 }));
   await app.tap('Dismiss');
-  await expect(app.text('in no backup')).toHaveCount(0);
+  await expect(app.text('not backed up')).toHaveCount(0);
   await page.clock.setFixedTime(Date.now() + 31 * 86_400_000);
   await page.reload();
-  await expect(app.text('20 shots are in no backup')).toBeVisible();
+  await expect(app.text('20 shots not backed up')).toBeVisible();
   const { text } = await download(app, () => app.tap('Export a backup'));
   expect(JSON.parse(text).data.shots).toHaveLength(20);
   await expect(app.text('Exported 20 shots')).toBeVisible();
-  await expect(app.text('in no backup')).toHaveCount(0);
+  await expect(app.text('not backed up')).toHaveCount(0);
 });
 
 test('an import that ends after its screen was left says so, and its snapshot names the file', async ({

@@ -30,7 +30,7 @@ test('a five-shot dial-in, a comparison of any two shots, and a second bag', asy
   await app.radio('Charts').click();
   await expect(app.text('Add a roast date to chart')).toBeVisible();
   await expect(page.getByRole('img')).toHaveAccessibleName(
-    'Time by shot: shot 1, 19.0 s; shot 2, 23.0 s; shot 3, blank; shot 4, 28.0 s, marked best; shot 5, 33.0 s.',
+    'Time by shot: shot 1, 19.0 s; shot 2, 23.0 s; shot 3, blank; shot 4, 28.0 s, personal best; shot 5, 33.0 s.',
   );
   await app.radio('Grind').click();
   await expect(app.text('1 shot left out')).toBeVisible();
@@ -58,7 +58,7 @@ test('a five-shot dial-in, a comparison of any two shots, and a second bag', asy
   await app.tap('Save');
   await expect(app.text('250.0 g left')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Previous bag: last shot/ })).toContainText('33.0');
-  await app.tap('Duplicate into this bag: marked best');
+  await app.tap('Duplicate into this bag: personal best');
   await expect(app.field('Grind setting')).toHaveValue('12');
   await page.getByLabel('Pulled at').fill('2025-10-13T08:00');
   await app.saveShot();
@@ -70,7 +70,7 @@ test('a five-shot dial-in, a comparison of any two shots, and a second bag', asy
   await expect(app.region('vs chosen shot')).toContainText('Bean changed');
   await page.goto('/');
   await expect(app.text('232.0 g left')).toBeVisible();
-  await expect(app.text('Previous bag')).toHaveText(['Previous bag: marked best']);
+  await expect(app.text('Previous bag')).toHaveText(['Previous bag: personal best']);
   await app.open('Bean:');
   await expect(page.getByRole('radio')).toHaveCount(1);
 });

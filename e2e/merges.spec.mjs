@@ -29,7 +29,7 @@ test('a row that may be another shot is asked about', async ({ app }) => {
   const sheet = (time) => fileOf('log.csv', `Date,Bean,Dose,Yield,Time\n2026-11-14,Gayo,18,36,${time}\n`);
   await importFile(app, sheet(27));
   await chooseFile(app, sheet(29));
-  await expect(row(app.region('The same, or another?'), /^Time\./)).toHaveText('Time27.0 s29.0 s');
+  await expect(row(app.region('Same or different?'), /^Time\./)).toHaveText('Time27.0 s29.0 s');
   await expect(app.button('Merge')).toBeDisabled();
   await app.radio('Keep both').tap();
   await expect(app.region('If you merge')).toContainText('1 added');
@@ -50,7 +50,7 @@ test('a row whose date and yield were corrected is asked about, and one that was
   const corrected = DAYS.replace('11-02,Kenya,18,73', '11-04,Kenya,18,37');
   await importFile(app, fileOf('log.csv', DAYS));
   await chooseFile(app, fileOf('log.csv', corrected));
-  const question = app.region('The same, or another?');
+  const question = app.region('Same or different?');
   await expect(question).toContainText(left);
   await expect(row(question, /^Yield\./)).toHaveText('Yield73.0 g37.0 g');
   await expect(app.button('Merge')).toBeDisabled();

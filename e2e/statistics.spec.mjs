@@ -53,7 +53,7 @@ test('a grinder’s page gives its use, and each bean’s latest and best settin
   await app.press(app.radio('Grinders'));
   await app.open('Flat');
   await expect(page.getByRole('main').last()).toContainText(/Shots3Coffee54 gFirst use2 Mar 2026Last use4 Mar 2026/);
-  await expect(app.text('3 shots · Latest setting 12 · Marked best 10')).toBeVisible();
+  await expect(app.text('3 shots · Latest setting 12 · Personal best 10')).toBeVisible();
   await app.open('House');
   await expect(app.shotRows()).toHaveCount(3);
 });

@@ -41,7 +41,7 @@ test('a file that another page still holds is no damage, and Try again opens the
   await expect(() => page.evaluate(hold)).toPass();
   const next = new App(await context.newPage());
   await next.page.goto('/history');
-  await expect(next.text('Another page or program still holds the file.')).toBeVisible();
+  await expect(next.text('Another page or program is still using the file.')).toBeVisible();
   await page.evaluate(() => window.held.abort());
   await next.tap('Try again');
   await expect(next.shotRows()).toHaveCount(3);

@@ -133,7 +133,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.tap('Undo');
 
   await app.tab('Log');
-  await see('Log', 'Marked best');
+  await see('Log', 'Personal best');
   await newShot();
   await see('Shot editor', 'Equipment:');
   await app.fill({ 'Grind setting': longNames ? 'g'.repeat(200) : '10.5', Yield: 138.25, Time: 301 });
@@ -173,7 +173,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.tap('Back');
 
   // Log catches up once it is in front again, which can move its controls under a finger.
-  await expect(app.text('25 shots are in no backup')).toBeVisible();
+  await expect(app.text('25 shots not backed up')).toBeVisible();
   await expect(app.text('29.5').first()).toBeVisible();
   await dialIn('Guji');
   await expect(app.title('Bean')).toBeVisible();
@@ -198,8 +198,8 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.tap('New bag of this coffee');
   await see('New bag', app.title('New bag'));
   await app.tap('Save');
-  await see('Log, previous bag', 'Previous bag: marked best');
-  await app.open('Previous bag: marked best');
+  await see('Log, previous bag', 'Previous bag: personal best');
+  await app.open('Previous bag: personal best');
   await app.tap('Delete');
   await toastAtRest();
   await see('Undo toast', app.button('Undo'));

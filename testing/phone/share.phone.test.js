@@ -30,7 +30,7 @@ test('a cancelled share is no backup, a saved one is, and Android’s user is as
   if (isAndroid) await press('Not saved');
   await screen.findByRole('button', { name: 'Export a backup', disabled: false });
   expect(Share.open).toHaveBeenCalledTimes(1);
-  expect(screen.getByText('21 shots are in no backup')).toBeOnTheScreen();
+  expect(screen.getByText('21 shots not backed up')).toBeOnTheScreen();
   expect(screen.queryByText(/^Exported|Was the file saved/)).toBeNull();
 
   shareSheet.isDismissed = false;
@@ -39,5 +39,5 @@ test('a cancelled share is no backup, a saved one is, and Android’s user is as
   await screen.findByText(/^Exported 21 shots/);
   await act(async () => void fireEvent.press(screen.getByRole('tab', { name: 'Settings' })));
   await screen.findByText(/^Last backup: Today, .* 0 shots since/);
-  expect(screen.queryByText(/in no backup/, { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(/not backed up/, { includeHiddenElements: true })).toBeNull();
 });

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { loadLog, seededLog } from '../logs.mjs';
 
-/** Where the diamond of the marked best is, which is the last thing that a chart draws. */
+/** Where the diamond of the personal best is, which is the last thing that a chart draws. */
 export async function bestSpot({ page }) {
   const diamond = page.getByRole('img').locator('path').last();
   await diamond.evaluate((path) => path.scrollIntoView({ block: 'center' }));

@@ -21,7 +21,7 @@ export async function tour(app, look) {
   await loadLog(app, await seededLog({ shots: 212, beans: 9, until: Date.now() - 3_600_000 }));
   await see('Log, in Safari', app.text('Safari deletes'));
   await app.tap('Got it');
-  await see('Log, with shots in no backup', app.text('212 shots are in no backup'));
+  await see('Log, with shots not backed up', app.text('212 shots not backed up'));
   await waitForCopy(app, '212 shots');
   await look('Recovery, with a copy');
 

@@ -34,7 +34,7 @@ export async function tourMerges(app, look, { longNames = false } = {}) {
   await chooseFile(app, fileOf('log.csv', sheet(27)));
   await confirmImport(app);
   await chooseFile(app, fileOf('other.csv', sheet(29)));
-  await see('Import, the same or another', app.region('The same, or another?'));
+  await see('Import, the same or another', app.region('Same or different?'));
 
   const dateless = fileOf('log.csv', `${sheet(27)}soon,Gayo,18,38,30\n`);
   await importFile(app, dateless);

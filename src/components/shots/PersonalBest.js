@@ -18,10 +18,10 @@ import { joinFacts } from '@/redux/model/values/text';
 const FIGURES = [FIELD.grindSetting, FIELD.doseG, FIELD.yieldG, FIELD.timeS];
 
 /**
- * The recipe of a bean's marked best.
+ * The recipe of a bean's personal best.
  * @param {{ title?: string, best: NamedShot | null, display: ScreenDisplay, onOpen: (shot: Shot) => void, onRepeat: (shot: Shot) => void }} props
  */
-export function PersonalBest({ title = t`Marked best`, best, display, onOpen, onRepeat }) {
+export function PersonalBest({ title = t`Personal best`, best, display, onOpen, onRepeat }) {
   const repeat = best && (
     <Button
       kind="plain"

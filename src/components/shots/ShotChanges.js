@@ -35,7 +35,7 @@ function Changes({ title, changes }) {
 }
 
 /**
- * What differs from the bag's recipe, the previous shot and the marked best, and nothing else.
+ * What differs from the bag's recipe, the previous shot and the personal best, and nothing else.
  * @param {{ shot: NamedShot, previous: NamedShot | null, best: NamedShot | null, display: Display }} props
  */
 export function ShotChanges({ shot, previous, best, display }) {
@@ -50,11 +50,11 @@ export function ShotChanges({ shot, previous, best, display }) {
         {fromRecipe && <Changes title={t`From the recipe`} changes={fromRecipe} />}
         {previous && (
           <Changes
-            title={isBestPrevious ? t`From the previous shot, your marked best` : t`From the previous shot`}
+            title={isBestPrevious ? t`From the previous shot, your personal best` : t`From the previous shot`}
             changes={listChanges(previous, shot, display)}
           />
         )}
-        {showsBest && <Changes title={t`From the marked best`} changes={listChanges(best, shot, display)} />}
+        {showsBest && <Changes title={t`From the personal best`} changes={listChanges(best, shot, display)} />}
       </Card>
     </View>
   );

@@ -103,7 +103,7 @@ export async function archiveItems(sql, { kind, ids, archived }) {
 /**
  * Moves an item's shots and events to another, which gains the details that it lacks, and deletes it.
  * @param {Sql} sql
- * @param {{ kind: LibraryKind, sourceId: string, targetId: string, bestId?: string }} choice Of two marked bests, `bestId` keeps the mark.
+ * @param {{ kind: LibraryKind, sourceId: string, targetId: string, bestId?: string }} choice Of two personal bests, `bestId` keeps the mark.
  */
 export async function mergeItems(sql, { kind, sourceId, targetId, bestId }) {
   const [source, target] = [await selectItem(sql, kind, sourceId), await selectItem(sql, kind, targetId)];

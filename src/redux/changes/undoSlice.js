@@ -51,7 +51,7 @@ const describeUndone = ({ deletions, blanked, marksLost }) =>
     blanked.has('machines') && t`A machine has been deleted since, so that field is blank.`,
     blanked.has('grinders') && t`A grinder has been deleted since, so that field is blank.`,
     blanked.has('baskets') && t`A basket has been deleted since, so that field is blank.`,
-    marksLost > 0 && t`A personal best that was marked since keeps its mark.`,
+    marksLost > 0 && t`A personal best that you have marked since then is kept.`,
   ].filter(Boolean);
 
 /**

@@ -96,7 +96,7 @@ export const mailFeedback =
       });
     } catch (error) {
       dispatch(
-        toastShown(t`The mail app did not take the message. ${{ cause: describeError(error) }} Your draft is kept.`),
+        toastShown(t`The mail app did not accept the message. ${{ cause: describeError(error) }} Your draft is kept.`),
       );
     }
   };

@@ -17,7 +17,7 @@ import { writeItemDraft } from './itemDrafts';
  * @property {number} withoutDose
  * @property {string} lastUse
  * @property {string | null} latestSetting Only on a grinder's page.
- * @property {string | null} bestSetting The grind setting of the bean's marked best, when it was ground on this
+ * @property {string | null} bestSetting The grind setting of the bean's personal best, when it was ground on this
  *   grinder.
  */
 

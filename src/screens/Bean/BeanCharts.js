@@ -64,7 +64,7 @@ export function BeanCharts({ bean, firstNumber, ...props }) {
           ) : (
             <SeriesChart {...shared} firstNumber={firstNumber} measure={chart} />
           )}
-          <Footnote text={props.bestId && t`◆ Marked best`} />
+          <Footnote text={props.bestId && t`◆ Personal best`} />
         </View>
         {roastDate && <SwitchRow title={t`By the bean’s age`} value={isByAge} onChange={setByAge} />}
       </Card>

@@ -59,7 +59,7 @@ export default function BeanScreen() {
           onOpen={openShot}
         />
       ) : (
-        <Text tone="muted">{t`No shots yet. They will show here as charts and a table.`}</Text>
+        <Text tone="muted">{t`No shots yet. They will appear here in a table and charts.`}</Text>
       )}
       <OtherBags bean={bean} display={display} />
     </>

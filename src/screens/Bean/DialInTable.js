@@ -98,7 +98,7 @@ export function DialInRow({ shot, before, number, isBest, caption, changes, disp
   return (
     <ListCell isFirst={false}>
       <Tappable
-        aria-label={isBest ? t`Shot ${number}, marked best: ${spoken}` : t`Shot ${number}: ${spoken}`}
+        aria-label={isBest ? t`Shot ${number}, personal best: ${spoken}` : t`Shot ${number}: ${spoken}`}
         onPress={() => openShot(shot)}
         style={styles.row}
       >

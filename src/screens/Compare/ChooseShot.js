@@ -27,7 +27,7 @@ import { useShotQuery } from '@/redux/shots/shotsApi';
 const MOST_PINNED = 3;
 
 /**
- * The marked bests to pin: those of the shot's coffee first, then the latest.
+ * The personal bests to pin: those of the shot's coffee first, then the latest.
  * @param {NamedShot | null | undefined} shot
  * @param {string} search
  */
@@ -54,8 +54,8 @@ export function ChooseShot({ id }) {
     router.push({ pathname: '/compare', params: { shot: id, other: other.id } });
 
   const pinned = bests.length > 0 && (
-    <View role="region" aria-label={t`Marked bests`}>
-      <ListHeading text={t`Marked bests`} />
+    <View role="region" aria-label={t`Personal bests`}>
+      <ListHeading text={t`Personal bests`} />
       {bests.map((best, index) => (
         <ListCell key={best.id} isFirst={index === 0}>
           <ShotRow

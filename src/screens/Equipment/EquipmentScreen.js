@@ -71,7 +71,7 @@ const describeUse = ({ shots, latestSetting, bestSetting }) =>
   joinFacts(
     countOf(shots, 'shots'),
     latestSetting && t`Latest setting ${latestSetting}`,
-    bestSetting && t`Marked best ${bestSetting}`,
+    bestSetting && t`Personal best ${bestSetting}`,
   );
 
 /** @param {EquipmentKey} key */

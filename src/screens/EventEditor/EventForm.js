@@ -52,7 +52,7 @@ export function EventForm({ title, base, isStored, events, draft }) {
   const footer = <SaveBar failure={error ?? form.blocker} onSave={save} />;
   return (
     <Screen onCancel={goBack} title={title} footer={footer}>
-      {isRestored && <Footnote text={t`Your unsaved entries are back.`} />}
+      {isRestored && <Footnote text={t`Your unsaved entries were restored.`} />}
       <TextField
         label={FIELD.name.label()}
         placeholder={t`Burrs changed`}

@@ -65,16 +65,22 @@ export function describeTopics(outcome) {
   const ofRecords = (count, sentence) => count > 0 && countedSentence(count, 'records', sentence);
   const lines = {
     best: [
-      describeBestConflicts(local, t`The personal best on this device stays, and the file’s shot is stored unmarked.`),
-      describeBestConflicts(inFile, t`The file marks several shots of one bean. The one changed last keeps the mark.`),
+      describeBestConflicts(
+        local,
+        t`The personal best on this device is kept, and the file’s shot is stored without the mark.`,
+      ),
+      describeBestConflicts(
+        inFile,
+        t`The file has several personal bests for one bean. The one changed last keeps the mark.`,
+      ),
     ],
     conflict: [
       ofRecords(
         changedOnBoth,
-        t`The same field was changed here and in the file. Unless you choose otherwise, the later change stays, and so do both notes.`,
+        t`The same field was changed here and in the file. Unless you choose otherwise, the later change is kept. For notes, both are kept.`,
       ),
-      ofRecords(keptNewer, t`The version on this device is newer, and stays.`),
-      ofRecords(keptEdits, t`The file differs, but what may have been edited on this device stays.`),
+      ofRecords(keptNewer, t`The version on this device is newer, so it is kept.`),
+      ofRecords(keptEdits, t`The file differs, but values that may have been edited on this device are kept.`),
       unlinkedBags > 0 &&
         countedSentence(
           unlinkedBags,
@@ -95,7 +101,7 @@ export function describeTopics(outcome) {
 /** @param {Outcome} outcome */
 export const describeGone = ({ gone, addsAgain }) =>
   gone > 0 && !addsAgain
-    ? [countedSentence(gone, 'records', t`Deleted or discarded on this device, and not brought back.`)]
+    ? [countedSentence(gone, 'records', t`Deleted or discarded on this device, so not imported again.`)]
     : [];
 
 /** @param {Outcome} outcome */
@@ -111,15 +117,15 @@ export const describeLeftRows = ({ leftRows }) =>
 
 /** @param {Outcome} outcome */
 export const describePutRight = ({ putRight }) =>
-  putRight > 0 ? [countedSentence(putRight, 'rows', t`Corrected in the file, and so taken out of quarantine.`)] : [];
+  putRight > 0 ? [countedSentence(putRight, 'rows', t`Corrected in the file, so no longer in quarantine.`)] : [];
 
 /** @param {Outcome} outcome */
 export function describeFuture({ future: { count, latest } }) {
   if (count === 0) return null;
   const day = formatDay(deviceDayOf(latest));
   return plural(count, {
-    one: `# record of this file has an update time in the future, on ${day}. A merge takes it for the later version.`,
-    other: `# records of this file have update times in the future, up to ${day}. A merge takes them for the later versions.`,
+    one: `# record of this file has an update time in the future, on ${day}. A merge treats it as the newer version.`,
+    other: `# records of this file have update times in the future, up to ${day}. A merge treats them as the newer versions.`,
   });
 }
 

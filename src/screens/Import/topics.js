@@ -9,9 +9,9 @@ import { t } from '@lingui/core/macro';
  */
 export const TOPICS = {
   sameRecord: {
-    title: () => t`The same, or another?`,
+    title: () => t`Same or different?`,
     line: () =>
-      t`The file has records that are like yours, but not the same. If one is a correction, choose its version. If it is another record, keep both.`,
+      t`The file has records that are similar to yours. If one is a correction, choose the file’s version. If it is a different record, keep both.`,
     isOpen: true,
   },
   unclear: {
@@ -31,13 +31,13 @@ export const TOPICS = {
   twin: {
     title: () => t`Added on both devices`,
     line: () =>
-      t`If you join the two, they become one item with the shots and notes of both. Where their details differ, yours stay.`,
+      t`If you join the two, they become one item with the shots and notes of both. Where their details differ, yours are kept.`,
   },
   best: { title: () => t`Another personal best` },
   conflict: { title: () => t`Conflicts` },
   change: { title: () => t`Changes to your log` },
   older: {
     title: () => t`Newer on this device`,
-    line: () => t`The file has these as they were before you changed them here.`,
+    line: () => t`The file has older values for these, from before you changed them here.`,
   },
 };

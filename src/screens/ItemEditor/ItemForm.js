@@ -80,7 +80,7 @@ export function ItemForm({ title, kind, base, isStored, beans, draft, isForLog }
   const footer = <SaveBar failure={error ?? form.blocker} onSave={save} />;
   return (
     <Screen onCancel={goBack} title={title} footer={footer}>
-      {isRestored && <Footnote text={t`Your unsaved entries are back.`} />}
+      {isRestored && <Footnote text={t`Your unsaved entries were restored.`} />}
       {previousBag?.archived && <Footnote text={t`A new bag of ${{ name: previousBag.name }}.`} />}
       {previousBag && !previousBag.archived && (
         <Card>

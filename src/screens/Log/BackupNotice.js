@@ -18,7 +18,7 @@ import { lastBackupApi, useBackupNoticeQuery } from '@/redux/transfer/export/las
 const ACTIONS = { gap: 0, marginRight: -12 };
 
 /** @param {{ shots: number }} props */
-function ShotsInNoBackup({ shots }) {
+function NotBackedUp({ shots }) {
   const dispatch = useAppDispatch();
   const { run } = useAction();
   const { job, exportFile, question } = useExport(
@@ -29,7 +29,7 @@ function ShotsInNoBackup({ shots }) {
   return (
     <>
       <Notice
-        text={plural(shots, { one: '# shot is in no backup', other: '# shots are in no backup' })}
+        text={plural(shots, { one: '# shot not backed up', other: '# shots not backed up' })}
         action={
           <View style={[layout.row, ACTIONS]}>
             <Button
@@ -48,7 +48,7 @@ function ShotsInNoBackup({ shots }) {
   );
 }
 
-/** Notices about shots that are in no backup, and about a browser that clears the data of unused sites. */
+/** Notices about shots that are not backed up, and about a browser that clears the data of unused sites. */
 export function BackupNotice() {
   const dispatch = useAppDispatch();
   const today = useAppSelector((state) => state.today);
@@ -62,7 +62,7 @@ export function BackupNotice() {
           action={<Button kind="plain" label={t`Got it`} onPress={() => dispatch(dismissClearingNotice())} />}
         />
       )}
-      {shots ? <ShotsInNoBackup shots={shots} /> : null}
+      {shots ? <NotBackedUp shots={shots} /> : null}
     </>
   );
 }

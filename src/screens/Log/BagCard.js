@@ -93,7 +93,7 @@ export function BagCard({ log, row }) {
       {best && (
         <View style={styles.ruled}>
           <LabelRow
-            caption={log.best ? t`Marked best` : t`Previous bag: marked best`}
+            caption={log.best ? t`Personal best` : t`Previous bag: personal best`}
             figures={figuresOf(best)}
             detail={bestGrind && t`Grind ${{ setting: bestGrind }}`}
             onPress={() => openShot(best)}

@@ -21,16 +21,12 @@ function LastShot({ log: { bean, last, previousBag }, display }) {
   if (last) return <ShotLabel title={t`Last shot`} shot={last} display={display} />;
   if (previousBag) return <PreviousBag {...previousBag} beanId={bean.id} display={display} />;
   return (
-    <EmptyState
-      icon="coffee-outline"
-      title={t`No shots of this bean`}
-      text={t`The numbers of its last shot will show here.`}
-    />
+    <EmptyState icon="coffee-outline" title={t`No shots of this bean`} text={t`Its last shot will appear here.`} />
   );
 }
 
 /**
- * One bag, in the order of need: its last shot, its recipe and state, what can wait, and its marked best.
+ * One bag, in the order of need: its last shot, its recipe and state, what can wait, and its personal best.
  * @param {{ log: BagLog, display: ScreenDisplay }} props
  */
 function OneBag({ log, display }) {
@@ -47,7 +43,7 @@ function OneBag({ log, display }) {
       <UpkeepLine />
       {last && (
         <PersonalBest
-          title={previousBag?.best ? t`Previous bag: marked best` : undefined}
+          title={previousBag?.best ? t`Previous bag: personal best` : undefined}
           best={best ?? previousBag?.best ?? null}
           display={display}
           onOpen={openShot}

@@ -18,7 +18,7 @@ export function PreviousBag({ last, best, beanId, display }) {
       ? []
       : [{ title: t`Previous bag: last shot`, name: t`Duplicate into this bag: last shot`, shot: last }]),
     ...(best
-      ? [{ title: t`Previous bag: marked best`, name: t`Duplicate into this bag: marked best`, shot: best }]
+      ? [{ title: t`Previous bag: personal best`, name: t`Duplicate into this bag: personal best`, shot: best }]
       : []),
   ];
   return (

@@ -57,7 +57,7 @@ export function RecipeForm({ bean, shot, draft }) {
         <Heading>{bagNameOf({ beanId: bean.id, beanName: bean.name }, display)}</Heading>
         <Footnote text={t`Every field is optional. The recipe carries over to the next bag.`} />
       </View>
-      {isRestored && <Footnote text={t`Your unsaved entries are back.`} />}
+      {isRestored && <Footnote text={t`Your unsaved entries were restored.`} />}
       {replaced ? <Notice text={`${t`Saving replaces the current recipe:`}\n${replaced}`} /> : null}
       <RecipeInputs recipe={form.valid} field={form.field} onChange={form.change} />
       {!shot && hasRecipe(form.valid) && (

@@ -13,5 +13,5 @@ export const reasonOf = ({ reason }) => describeReasons(JSON.parse(reason));
 export function describeReleased({ added, unmarked }) {
   if (added === 0) return t`No item can be added as it is. Open one to correct it.`;
   const sentence = plural(added, { one: '# record added to your log.', other: '# records added to your log.' });
-  return unmarked > 0 ? `${sentence} ${t`The personal best on this device stays.`}` : sentence;
+  return unmarked > 0 ? `${sentence} ${t`The personal best on this device is kept.`}` : sentence;
 }

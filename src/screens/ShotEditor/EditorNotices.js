@@ -36,7 +36,7 @@ export function EditorNotices({ editor: { draft, edited, isRestored, isRedirecte
         <Notice
           text={
             values.beanId
-              ? t`That shot’s bag is archived. This one goes into the open bag.`
+              ? t`That shot’s bag is archived, so this shot uses the open bag.`
               : t`That shot’s bag is archived. Choose the bean for this one.`
           }
         />

@@ -131,7 +131,7 @@ export function ShotForm({ title, editor, library }) {
           <Card>
             <SwitchRow
               title={FIELD.isPersonalBest.label()}
-              detail={t`At most one shot of a bean has the mark`}
+              detail={t`Each bean can have one personal best`}
               {...form.field('isPersonalBest')}
             />
           </Card>

@@ -11,7 +11,7 @@ import { joinFacts } from '@/redux/model/values/text';
 /** @import { Guide } from '@/redux/shots/editor/startSql' */
 
 /**
- * The last shot and the marked best, each under its own name.
+ * The last shot and the personal best, each under its own name.
  * @param {Guide} guide
  * @param {string | null} beanId
  */

@@ -136,7 +136,7 @@ export function describeSeries(points, measure, across, bestId, display) {
   function speak({ id, x, y }) {
     const value = amount(y);
     const point = { shot: t`shot ${x}, ${value}`, grind: t`grind ${x}, ${value}`, age: t`day ${x}, ${value}` }[across];
-    return id === bestId ? t`${point}, marked best` : point;
+    return id === bestId ? t`${point}, personal best` : point;
   }
   const label = measure.label();
   const title = { shot: t`${label} by shot`, grind: t`${label} by grind`, age: t`${label} by the bean’s age` }[across];

@@ -11,7 +11,7 @@ export const FEEDBACK_PROBLEMS = {
   messageTooLong: ({ most, excess }) =>
     t`Message can have at most ${{ most: formatCount(most) }} characters. It has ${{ excess: formatCount(excess) }} more.`,
   notEmail: () => t`E-mail must be an address such as name@example.com.`,
-  noPhotoAccess: () => t`The app has no access to the photo library. Access can be given in the system settings.`,
+  noPhotoAccess: () => t`The app has no access to the photo library. You can allow access in the system settings.`,
   notPicture: () => t`A chosen file is not a picture that this device can read.`,
   /** @param {{ position: number }} values */
   screenshotLost: ({ position }) => t`Screenshot ${position} can no longer be read. Remove it to send the rest.`,

@@ -37,7 +37,7 @@ export const FILE_PROBLEMS = {
   isPdf: () => withWhatToBring(t`This is a PDF document.`),
   isPhoto: () => withWhatToBring(t`This is a photo or video.`),
   isOldOffice: () => withHowToSave(t`This is an old Excel workbook, one with a password, or another Office document.`),
-  isOtherWorkbook: () => withHowToSave(t`This is a workbook in another format than .xlsx.`),
+  isOtherWorkbook: () => withHowToSave(t`This workbook is not in the .xlsx format.`),
   workbookUnread: () =>
     t`This workbook is damaged, or has cells that cannot be read. Open it in a spreadsheet, save it again and choose the new file.`,
   isCurve: () =>
@@ -88,7 +88,7 @@ export const FILE_PROBLEMS = {
   rowTooLong: ({ row, most }) =>
     t`Row ${{ row: formatCount(row) }} is longer than ${{ most: formatCount(most) }} characters, or has a quotation mark without its pair.`,
 
-  questionOpen: () => t`A question about this file has no answer yet.`,
+  questionOpen: () => t`Answer the remaining question about this file first.`,
   notOurBackup: () => t`Only a backup from this app can replace the log.`,
   unknownSchema: () => t`This version of the app does not know the schema of this backup.`,
   noChecksum: () => t`This backup has no checksum.`,

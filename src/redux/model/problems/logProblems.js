@@ -20,7 +20,7 @@ export const LOG_PROBLEMS = {
     t`This window cannot keep a log, because the browser gives it no storage. Private windows often have none: open the app in an ordinary one.`,
   logReadOnly: () => t`Until the device has more storage space, the log can be read and exported, but not changed.`,
   logChanged: () => t`The log changed while it was being read.`,
-  fileHeld: () => t`Another page or program still holds the file.`,
+  fileHeld: () => t`Another page or program is still using the file.`,
   appNotLoaded: () => t`Part of the app did not load.`,
 
   /** @param {{ kind: Entity }} values */
@@ -33,10 +33,10 @@ export const LOG_PROBLEMS = {
       portions: t`Shots came from this portion. It can be marked as used up, but not deleted.`,
     })[kind] ?? t`Other records need this one, so it cannot be deleted.`,
   portionInUse: () => t`Other portions were split from this one. It can be marked as used up, but not deleted.`,
-  shotExists: () => t`The log has a shot with this id already.`,
+  shotExists: () => t`The log already has a shot with this id.`,
   changeGone: () => t`This change can no longer be undone.`,
   /** @param {{ change: string }} values */
-  laterChange: ({ change }) => t`A later change builds on this one. Undo that first: ${change}`,
+  laterChange: ({ change }) => t`A later change depends on this one. Undo that first: ${change}`,
   itemGone: () => t`This item is no longer in the library.`,
   notesDoNotFit: () =>
     t`The two notes together have more than ${{ most: formatCount(LIMITS.noteLength) }} characters. Shorten one, then merge.`,
@@ -44,10 +44,11 @@ export const LOG_PROBLEMS = {
   ownerGone: () => t`This cannot be undone, because what it belonged to has been deleted.`,
 
   snapshotNotSaved: () => t`A snapshot could not be saved.`,
-  emptySnapshotNotKept: () => t`The log is empty, so its snapshot does not take the place of one that holds records.`,
-  notReadBack: () => t`The file did not read back as it was written.`,
+  emptySnapshotNotKept: () =>
+    t`The log is empty, so no snapshot was taken. It would have replaced one that has records.`,
+  notReadBack: () => t`The saved file does not match what was written.`,
   snapshotDamaged: () =>
-    t`This snapshot is damaged, so it was not restored. Export it, and Import shows what it still holds.`,
+    t`This snapshot is damaged, so it was not restored. To see what it still contains, export it and choose it in Import.`,
   nothingReadable: () => t`No record of that log can be read.`,
   copyNotErased: () => t`The log is empty, but a copy could not be erased.`,
   quarantinedGone: () => t`This item is no longer in quarantine.`,

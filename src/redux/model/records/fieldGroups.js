@@ -23,7 +23,7 @@ export const FIELD_GROUPS = [
         keys: ['frozenDate', 'thawedDate'],
         at: 'thawedDate',
         isBroken: ({ frozenDate, thawedDate }) => thawedDate && !frozenDate,
-        describe: () => t`A thawed bag needs the day on which it was frozen.`,
+        describe: () => t`A thawed bag also needs a freeze date.`,
       },
       {
         keys: ['frozenDate', 'thawedDate'],

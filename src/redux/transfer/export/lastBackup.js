@@ -51,7 +51,7 @@ const markBackedUp = (sql, ids) =>
 /**
  * @param {Services} services
  * @param {string} createdAt
- * @param {string} ids The shots that were in no backup when this one was written: a shot saved while the share sheet
+ * @param {string} ids The shots that were not backed up when this one was written: a shot saved while the share sheet
  *   was open is not in it.
  */
 export async function noteBackup({ database, device }, createdAt, ids) {
@@ -91,7 +91,7 @@ async function selectLastBackup(sql, keyValues) {
 const timeOf = (instant) => (instant ? Date.parse(instant) : 0);
 
 /**
- * How many shots are in no backup, or 0 if Log should show no notice yet. Dismissing the notice restarts the counts of
+ * How many shots are not backed up, or 0 if Log should show no notice yet. Dismissing the notice restarts the counts of
  * shots and of days.
  * @param {Sql} sql
  * @param {KeyValues} keyValues

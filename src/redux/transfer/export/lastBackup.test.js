@@ -38,7 +38,7 @@ test('a shot counts until a backup holds it, however it came', async () => {
   expect(await shotsSince(app)).toBe(0);
 });
 
-test('a shot that is saved while the share sheet is open is in no backup', async () => {
+test('a shot that is saved while the share sheet is open is not backed up', async () => {
   const app = await openApp({ beans: [aBean()], shots: shots(0, 3) });
   jest.spyOn(app.device.sharing, 'share').mockImplementation(() => app.log(aShot()).then(() => true));
   await app.dispatch(exportBackup());

@@ -52,7 +52,7 @@ function askTurnOfYear(from, to, questions) {
   const prompt = t`The dates go from ${{ from: shortened(from.date, 24) }} to ${{ to: shortened(to.date, 24) }} in row ${{ row: formatCount(to.number) }}. Does a new year start there?`;
   const options = [
     { value: 'turns', label: t`Yes, a new year` },
-    { value: 'stays', label: t`No, the same year` },
+    { value: 'stays', label: t`No, it is the same year` },
   ];
   return questions.ask({ id: 'turn-of-year', prompt, kind: 'one', options });
 }
