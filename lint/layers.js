@@ -26,7 +26,7 @@ const ORDER = [
   ]),
   ...within('redux/transfer', ['job', 'log', 'snapshots', 'quarantine', 'export', 'import', 'recovery', '']),
   ...within('redux', ['store.js', 'start']),
-  ...within('components', ['theme', 'ui', 'fields', 'shots', 'shots/charts']),
+  ...within('components', ['theme', 'ui', 'fields', 'shots', 'shots/plot', 'shots/curves', 'shots/charts']),
   'hooks',
 ];
 

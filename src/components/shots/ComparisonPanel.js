@@ -16,16 +16,31 @@ import { listEventsBetween } from '@/redux/model/display/eventText';
 
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
-/** @typedef {ReturnType<typeof compareShots>[number]} ComparisonRow */
+/** @typedef {import('@/redux/model/display/comparison').ComparisonRow & { isItem?: boolean }} ComparisonRow */
 
 const [DIFFERENCE_WIDTH, VALUE_WIDTH, PADDING] = [108, 66, 42];
 
 /** Values longer than this, such as names and notes, get a line each instead of standing side by side. */
 const LONGEST_BESIDE = 14;
 
-/** @param {{ row: ComparisonRow, referenceName: string, isNarrow: boolean }} props */
-function Row({ row: { label, difference, reference, current, changed, isItem }, referenceName, isNarrow }) {
+const useIsNarrow = () => usePaneWidth() < useTextSize().forText(DIFFERENCE_WIDTH + 2 * VALUE_WIDTH) + PADDING;
+
+/** @param {{ referenceName: string }} props */
+function Headings({ referenceName }) {
   const styles = useStyles();
+  const { roomFor } = useTextSize();
+  if (useIsNarrow()) return null;
+  return [referenceName, t`This`].map((name) => (
+    <Text key={name} variant="caption" style={[styles.value, roomFor(name)]}>
+      {name}
+    </Text>
+  ));
+}
+
+/** @param {{ row: ComparisonRow, referenceName: string }} props */
+function Row({ row: { label, difference, reference, current, changed, isItem }, referenceName }) {
+  const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { roomFor } = useTextSize();
   const isStacked = isNarrow || Math.max(reference.length, current.length) > LONGEST_BESIDE;
   const isShownOnce = !changed && reference === current && (isStacked || isItem);
@@ -62,6 +77,25 @@ function Row({ row: { label, difference, reference, current, changed, isItem }, 
 }
 
 /**
+ * Other facts of two shots, as a cell of a Card.
+ * @param {{ rows: ComparisonRow[], referenceName: string }} props
+ */
+export function ComparisonRows({ rows, referenceName }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.rows}>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.difference} />
+        <Headings referenceName={referenceName} />
+      </View>
+      {rows.map((row) => (
+        <Row key={row.key} row={row} referenceName={referenceName} />
+      ))}
+    </View>
+  );
+}
+
+/**
  * Every field of a shot against another. A change gets a tint, never a colour for good or bad. The fields that neither
  * shot has share one line.
  * @param {object} props
@@ -75,8 +109,6 @@ function Row({ row: { label, difference, reference, current, changed, isItem }, 
  */
 export function ComparisonPanel({ title, shot, reference, referenceName, absence, display, onOpen }) {
   const styles = useStyles();
-  const { forText, roomFor } = useTextSize();
-  const isNarrow = usePaneWidth() < forText(DIFFERENCE_WIDTH + 2 * VALUE_WIDTH) + PADDING;
   const events = reference ? listEventsBetween([reference, shot], display) : [];
   const [blankRows, rows] = partition(reference ? compareShots(reference, shot, display) : [], 'isBlankInBoth');
   const blankFields = blankRows.map(({ label }) => label).join(', ');
@@ -92,16 +124,11 @@ export function ComparisonPanel({ title, shot, reference, referenceName, absence
             <Text variant="small" tone="accent" style={styles.difference}>
               {formatPulledAt(reference, display)}
             </Text>
-            {!isNarrow &&
-              [referenceName, t`This`].map((name) => (
-                <Text key={name} variant="caption" style={[styles.value, roomFor(name)]}>
-                  {name}
-                </Text>
-              ))}
+            <Headings referenceName={referenceName} />
           </Tappable>
           <View style={styles.rows}>
             {rows.map((row) => (
-              <Row key={row.key} row={row} referenceName={referenceName} isNarrow={isNarrow} />
+              <Row key={row.key} row={row} referenceName={referenceName} />
             ))}
             <Footnote text={blankFields && t`Blank in both: ${{ fields: blankFields }}`} style={styles.blank} />
           </View>

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 
+import { CurvePanel } from '@/components/shots/charts/lazyCharts';
 import { ComparisonPanel } from '@/components/shots/ComparisonPanel';
 import { ShotFigures } from '@/components/shots/ShotFigures';
 import { useIsWide } from '@/components/theme/theme';
@@ -8,6 +9,7 @@ import { Panes } from '@/components/ui/Panes';
 import { Screen } from '@/components/ui/Screen';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { goBack, openRecovery, openShot } from '@/hooks/routes';
+import { useCurves } from '@/hooks/useCurves';
 import { useDisplay } from '@/hooks/useDisplay';
 import { bagNameOf } from '@/redux/model/display/itemText';
 import { joinFacts } from '@/redux/model/values/text';
@@ -19,6 +21,8 @@ export function Comparison({ id, otherId }) {
   const isWide = useIsWide();
   const [query, otherQuery] = [useShotQuery(id), useShotQuery(otherId)];
   const [shot, other] = [query, otherQuery].map(({ data, error }) => (error ? null : data));
+  const [curve, otherCurve] = useCurves([id, otherId]);
+  const references = otherCurve ? [{ name: t`Chosen`, curve: otherCurve }] : [];
   return (
     <Screen
       widens
@@ -33,6 +37,7 @@ export function Comparison({ id, otherId }) {
             {isWide && (
               <ShotFigures title={joinFacts(t`Chosen`, bagNameOf(other, display))} shot={other} display={display} />
             )}
+            {(curve ?? otherCurve) && <CurvePanel curve={curve} references={references} display={display} />}
           </>
           <ComparisonPanel
             title={t`vs chosen shot`}

@@ -22,6 +22,7 @@ import { FIELD } from '@/redux/model/records/fields';
 import { shotsApi } from '@/redux/shots/shotsApi';
 import { NoteField } from './NoteField';
 import { RecipeButton } from './RecipeButton';
+import { ShotCurve } from './ShotCurve';
 
 /** @import { NamedShot, Shot } from '@/redux/model/records/records' */
 
@@ -68,6 +69,7 @@ export function ShotDetail({ shot, previous, best }) {
       <ShotFacts shot={shot} display={display} />
       <RecipeButton shot={shot} />
       <Later>
+        <ShotCurve id={id} previousId={previous?.id} bestId={best?.id} />
         <Panes>
           <ComparisonPanel
             title={t`vs previous shot (same bean)`}

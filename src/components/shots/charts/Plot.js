@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
+import { Grid, LABEL_SIZE } from '@/components/shots/plot/Grid';
+import { diamondPath, dotsPath, layOutAxes, linePath, spotsUnder } from '@/components/shots/plot/plotGeometry';
 import { useTextSize } from '@/components/theme/textSize';
 import { TOUCH, useColors } from '@/components/theme/theme';
 import { Text } from '@/components/ui/Text';
-import { diamondPath, dotsPath, layOutAxes, linePath, spotsUnder } from './plotGeometry';
 import { ShotChooser } from './ShotChooser';
 
-/** @import { Axis } from './plotGeometry' */
+/** @import { Axis } from '@/components/shots/plot/plotGeometry' */
 
 /**
  * What every chart takes, and hands on to its Plot.
@@ -21,22 +22,8 @@ import { ShotChooser } from './ShotChooser';
  * @property {(shot: { id: string }) => void} onOpen
  */
 
-const FONT_SIZE = 11;
 const TITLES_HEIGHT = 32;
 const DENSE_FROM = 60;
-
-/** @param {{ x: number, y: number, anchor: 'middle' | 'end', text: string }} props */
-const Label = ({ anchor, text, ...place }) => (
-  <SvgText
-    {...place}
-    textAnchor={anchor}
-    fill={useColors().muted}
-    fontSize={useTextSize().forText(FONT_SIZE)}
-    fontFamily={process.env.EXPO_OS === 'web' ? 'inherit' : undefined}
-  >
-    {text}
-  </SvgText>
-);
 
 /**
  * Shots as dots, the marked best as a diamond. A tap opens the nearest, or lists the shots whose dots overlap there.
@@ -53,9 +40,10 @@ export function Plot({ shots, points, x, y, bestId, display, description, height
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const [overlapping, setOverlapping] = useState(/** @type {ChartProps['shots']} */ ([]));
-  const fontSize = useTextSize().forText(FONT_SIZE);
-  const height = usualHeight - TITLES_HEIGHT + 3 * (fontSize - FONT_SIZE);
-  const { across, up, left, right } = layOutAxes(points, { x, y, joined }, { width, height, fontSize });
+  const fontSize = useTextSize().forText(LABEL_SIZE);
+  const height = usualHeight - TITLES_HEIGHT + 3 * (fontSize - LABEL_SIZE);
+  const axes = layOutAxes(points, { x, y, joined }, { width, height, fontSize });
+  const { across, up } = axes;
   const spots = points.map((point) =>
     point.y === null ? null : { id: point.id, left: across.place(point.x), top: up.place(point.y) },
   );
@@ -90,19 +78,7 @@ export function Plot({ shots, points, x, y, bestId, display, description, height
         >
           {width > 0 && (
             <Svg aria-hidden width={width} height={height} pointerEvents="none">
-              <Path d={up.ticks.map((tick) => `M${left},${up.place(tick)}H${right}`).join('')} stroke={colors.rule} />
-              {up.ticks.map((tick) => (
-                <Label key={tick} x={left - 6} y={up.place(tick) + fontSize / 3} anchor="end" text={y.format(tick)} />
-              ))}
-              {across.ticks.map((tick) => (
-                <Label
-                  key={tick}
-                  x={across.place(tick)}
-                  y={height - fontSize / 3}
-                  anchor="middle"
-                  text={x.format(tick)}
-                />
-              ))}
+              <Grid axes={axes} x={x} y={y} height={height} />
               {joined && (
                 <Path d={linePath(spots)} fill="none" stroke={colors.edge} strokeWidth={isDense ? 0.25 : 1.25} />
               )}

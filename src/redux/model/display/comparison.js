@@ -38,8 +38,8 @@ function textOf(field, shot, display) {
   return field.kind === 'note' ? excerptOf(formatField(field, shot, display)) : formatField(field, shot, display);
 }
 
-/** @type {Comparer} */
-function byNumber(field, shots, display) {
+/** @type {(field: Field, records: object[], display: Display) => ComparisonRow} */
+export function byNumber(field, shots, display) {
   const { unit, toShown } = scaleOf(field, display.tempUnit);
   const [from, to] = shots.map((shot) => fieldValue(field, shot));
   const found =

@@ -8,6 +8,7 @@ import { extent, least as leastBy, nice, ticks } from 'd3-array';
  * @property {number} [places] The decimal places of `format`, where it rounds.
  * @property {boolean} [wholeNumbers]
  * @property {[number, number]} [domain]
+ * @property {number} [leastLetters] Its labels get room for this many, so that plots above each other line up.
  */
 /** @typedef {{ left: number, top: number }} Spot */
 
@@ -29,7 +30,8 @@ function rangeOf(axis, values, { tickCount, endsOnTicks }) {
   const marks = ticks(start, end, tickCount).filter(
     (tick) => !axis.wholeNumbers || (Number.isInteger(tick) && tick >= least && tick <= most),
   );
-  return { start, end, ticks: marks, letters: Math.max(...marks.map((tick) => axis.format(tick).length)) };
+  const letters = Math.max(axis.leastLetters ?? 0, ...marks.map((tick) => axis.format(tick).length));
+  return { start, end, ticks: marks, letters };
 }
 
 /**
