@@ -1,4 +1,5 @@
 import { expect, test } from './support/test.mjs';
+import { touch } from './support/touch.mjs';
 import { curveChart, loadCurves } from './support/tours/curves.mjs';
 
 /** The spot of a time on the first plot, by the labels of its axis. */
@@ -32,7 +33,7 @@ test('Shot detail draws a curve over the previous shot’s or the best’s, and 
 
   await drag(page, await spotAt(app, 10), await spotAt(app, 20));
   await expect(panel).toContainText(/At 20\.0 s.*Weight \(g\)28\.0 g19\.2 g/);
-  await app.radio('Best').tap();
+  await touch(page, app.radio('Best'));
   await expect(panel).toContainText(/Weight \(g\)24\.0 g19\.2 g.*Time to 10 g \+3\.6 s/);
 
   // A drag upwards scrolls the screen, as anywhere else.
