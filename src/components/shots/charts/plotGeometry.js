@@ -1,0 +1,3 @@
+/** @typedef {import('@/components/shots/plot/plotGeometry').Axis} Axis */
+
+export {};
