@@ -11,6 +11,17 @@ export const anItem = (kind, values) =>
 export const aShot = (values) =>
   blankRecord('shots', { id: 'shot', beanId: 'bean', pulledAt: AT, createdAt: AT, updatedAt: AT, ...values });
 
+export const aPortion = (values) =>
+  blankRecord('portions', {
+    id: 'portion',
+    beanId: 'bean',
+    weightG: 18,
+    frozenDate: AT.slice(0, 10),
+    createdAt: AT,
+    updatedAt: AT,
+    ...values,
+  });
+
 export const anEvent = (values) =>
   blankRecord('events', {
     id: 'event',

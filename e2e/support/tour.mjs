@@ -4,6 +4,7 @@ import { backupOf } from '../../testing/backupOf.js';
 import { chooseFile, fileOf, sample } from './dataSteps.mjs';
 import { seededLog } from './logs.mjs';
 import { showPartOfBean, tourCharts } from './tours/charts.mjs';
+import { tourCoffee } from './tours/coffee.mjs';
 import { tourMerges } from './tours/merges.mjs';
 import { tourTwoDevices } from './tours/twoDevices.mjs';
 import { tourSheets } from './tours/sheets.mjs';
@@ -267,6 +268,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await app.press(page.getByRole('button', { name: app.say('must be a number from') }));
   await see('Quarantined item', app.field('Dose'));
 
+  await tourCoffee(app, look, { longNames });
   await tourTwoDevices(app, look);
   await tourMerges(app, look, { longNames });
   await tourSheets(app, look, { longNames });

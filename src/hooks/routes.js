@@ -18,6 +18,18 @@ export const openShot = ({ id }) =>
 /** @param {{ id: string }} bean */
 export const openBean = ({ id }) => router.push(`/bean/${id}`);
 
+/** The bean page, on the part that has the bag's portions. @param {{ id: string }} bean */
+export const openBagDetails = ({ id }) => router.push(`/bean/${id}?part=details`);
+
+/** @param {{ id: string }} bean Any bag of the coffee. */
+export const openCoffee = ({ id }) => router.push(`/coffee/${id}`);
+
+/** @param {{ id: string }} bean */
+export const openFreezing = ({ id }) => router.navigate({ pathname: '/freeze', params: { bean: id } });
+
+/** @param {{ id: string }} portion */
+export const openPortionEditor = ({ id }) => router.navigate({ pathname: '/portion', params: { id } });
+
 /**
  * `navigate`, unlike `push`, opens one editor on a double tap.
  * @param {EditorTarget} params

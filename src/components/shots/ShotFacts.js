@@ -4,9 +4,10 @@ import partition from 'lodash/partition';
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { Footnote } from '@/components/ui/Footnote';
-import { formatField, formatRoastAge } from '@/redux/model/display/format';
-import { appliesTo, fieldValue, SHOT_FIELDS } from '@/redux/model/records/fields';
-import { localDayOf } from '@/redux/model/values/time';
+import { formatField, formatShotAge } from '@/redux/model/display/format';
+import { describeFreeze } from '@/redux/model/display/freezerText';
+import { appliesTo, FIELD, fieldValue, SHOT_FIELDS } from '@/redux/model/records/fields';
+import { joinFacts } from '@/redux/model/values/text';
 
 /** @import { Display } from '@/redux/model/display/format' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
@@ -24,8 +25,9 @@ export function ShotFacts({ shot, display }) {
   );
   /** @type {[string, string][]} */
   const facts = filled.map((field) => [field.label(), formatField(field, shot, display)]);
-  const age = formatRoastAge(display.bags?.get(shot.beanId)?.bean ?? shot, localDayOf(shot));
+  const age = formatShotAge(shot, display);
   if (age) facts.push([t`Bean age`, age]);
+  if (shot.portion) facts.push([FIELD.portionId.label(), joinFacts(shot.portion.label, describeFreeze(shot.portion))]);
   const fields = blank.map((field) => field.label()).join(', ');
   return (
     <Card>

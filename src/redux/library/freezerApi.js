@@ -3,7 +3,7 @@ import { findRecord, upsertRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
 import { withChanges } from '@/redux/model/records/edits';
 import { writeItemDraft } from './itemDrafts';
-import { selectFreezer, selectOpenStocks, selectPortion, selectStockedBag } from './stockSql';
+import { selectFreezer, selectPortion, selectStockedBag } from './stockSql';
 
 /**
  * @param {import('@/redux/database/database').Sql} sql
@@ -23,14 +23,10 @@ const tags = /** @type {const} */ (['log']);
 export const freezerApi = api.injectEndpoints({
   endpoints: (build) => ({
     freezer: build.query({ queryFn: read((sql, /** @type {void} */ _) => selectFreezer(sql)), providesTags: tags }),
-    openStocks: build.query({
-      queryFn: read((sql, /** @type {void} */ _) => selectOpenStocks(sql)),
-      providesTags: tags,
-    }),
     stockedBag: build.query({ queryFn: read(selectStockedBag), providesTags: tags }),
     portion: build.query({ queryFn: read(selectPortion), providesTags: tags }),
     changePortion: build.mutation({ queryFn: write(changePortion), invalidatesTags: tags }),
   }),
 });
 
-export const { useFreezerQuery, useOpenStocksQuery, useStockedBagQuery, usePortionQuery } = freezerApi;
+export const { useFreezerQuery, useStockedBagQuery, usePortionQuery } = freezerApi;

@@ -7,6 +7,7 @@ import { withChanges } from '@/redux/model/records/edits';
 import { LIBRARY_LISTS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { nextUpdateTime } from '@/redux/model/values/time';
 import { writeItemDraft } from './itemDrafts';
+import { selectOpenStocks } from './stockSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Library, LibraryKind, Records } from '@/redux/model/records/records' */
@@ -38,7 +39,7 @@ export const selectItems = (sql) =>
     LIBRARY_LISTS.filter((kind) => kind !== 'events'),
   );
 
-/** @typedef {{ shots: number, lastUse: string | null, gramsLogged: number, withoutDose: number }} Usage Only a bean's has its doses. */
+/** @typedef {{ shots: number, lastUse: string | null } & import('@/redux/model/display/doseText').Doses} Usage Only a bean's has its doses. */
 
 /**
  * How shots have used each item of a kind, by its id.
@@ -53,7 +54,10 @@ export async function selectUsage(sql, kind) {
        ${kind === 'beans' ? 'count(*) - count(doseG)' : 0} AS withoutDose
      FROM shots WHERE ${key} IS NOT NULL GROUP BY ${key}`,
   );
-  return Object.assign(Object.create(null), keyBy(rows, 'id'));
+  const usage = Object.assign(Object.create(null), keyBy(rows, 'id'));
+  for (const { bean, stock } of kind === 'beans' ? await selectOpenStocks(sql) : [])
+    usage[bean.id] = { shots: 0, lastUse: null, gramsLogged: 0, withoutDose: 0, ...usage[bean.id], stock };
+  return usage;
 }
 
 /**

@@ -1,6 +1,10 @@
 // What Log and the bean page show of one bean.
+import memoize from 'lodash/memoize';
+
 import { findRecord, NEWEST_FIRST, selectNamedShots, selectRecords, selectSome } from '@/redux/database/tables';
+import { selectOpenStocks, selectStock } from '@/redux/library/stockSql';
 import { keysOf, MEASURES } from '@/redux/model/records/fields';
+import { freezesOf } from '@/redux/model/records/portions';
 import { addDays, today } from '@/redux/model/values/time';
 import { selectEarlierBags } from './bagSql';
 import { selectBest, selectLast } from './shotSql';
@@ -15,6 +19,7 @@ const RECENT_BAGS = 8;
 const RECENT_DAYS = 30;
 
 const LAST_USE = '(SELECT max(pulledAt) FROM shots WHERE beanId = beans.id)';
+const IS_LISTED = 'id IN (SELECT value FROM json_each(?))';
 
 /**
  * @param {Sql} sql
@@ -27,9 +32,13 @@ const selectBagUse = (sql, beanId) =>
     [beanId],
   );
 
+/** The open bags that are wholly frozen. @param {Sql} sql */
+const selectFrozenIds = async (sql) =>
+  (await selectOpenStocks(sql)).filter(({ stock }) => stock.isAllFrozen).map(({ bean }) => bean.id);
+
 /**
  * The bean that the user last chose or, when that is gone or archived, the one last used. A bean that was
- * only added does not take the place of another.
+ * only added does not take the place of another, and one that is wholly frozen comes last.
  * @param {Sql} sql
  * @param {string | null} chosenId
  * @returns {Promise<Bean | undefined>}
@@ -38,16 +47,20 @@ export async function selectActiveBean(sql, chosenId) {
   const chosen = await findRecord(sql, 'beans', chosenId);
   if (chosen && !chosen.archived) return chosen;
 
-  return (await selectRecords(sql, 'beans', `WHERE NOT archived ORDER BY ${LAST_USE} DESC, createdAt, id LIMIT 1`))[0];
+  const clauses = `WHERE NOT archived ORDER BY ${IS_LISTED}, ${LAST_USE} DESC, createdAt, id LIMIT 1`;
+  const frozenIds = await selectFrozenIds(sql);
+  return (await selectRecords(sql, 'beans', clauses, [JSON.stringify(frozenIds)]))[0];
 }
 
 /**
  * The open bags that were used lately, the latest first.
  * @param {Sql} sql
+ * @param {string[]} leftOut
  */
-function selectRecentBags(sql) {
-  const clauses = `WHERE NOT archived AND ${LAST_USE} >= ? ORDER BY ${LAST_USE} DESC LIMIT ${RECENT_BAGS}`;
-  return selectRecords(sql, 'beans', clauses, [addDays(today(), -RECENT_DAYS)]);
+function selectRecentBags(sql, leftOut) {
+  const clauses = `WHERE NOT archived AND NOT ${IS_LISTED} AND ${LAST_USE} >= ?
+    ORDER BY ${LAST_USE} DESC LIMIT ${RECENT_BAGS}`;
+  return selectRecords(sql, 'beans', clauses, [JSON.stringify(leftOut), addDays(today(), -RECENT_DAYS)]);
 }
 
 /**
@@ -68,6 +81,7 @@ async function selectBag(sql, bean) {
   return {
     bean,
     best,
+    stock: await selectStock(sql, bean.id),
     last: await selectLast(sql, bean.id),
     recent: await selectNamedShots(sql, `WHERE beanId = ? ${NEWEST_FIRST} LIMIT ${RECENT_SHOTS}`, [bean.id]),
     previousBag: best ? null : await selectPreviousBag(sql, bean.id),
@@ -83,7 +97,9 @@ async function selectBag(sql, bean) {
  */
 export async function selectLog(sql, chosenBeanId) {
   const bean = await selectActiveBean(sql, chosenBeanId);
-  return bean ? { ...(await selectBag(sql, bean)), recentBags: await selectRecentBags(sql) } : null;
+  if (!bean) return null;
+  const frozenIds = await selectFrozenIds(sql);
+  return { ...(await selectBag(sql, bean)), frozenIds, recentBags: await selectRecentBags(sql, frozenIds) };
 }
 
 /**
@@ -106,10 +122,22 @@ export async function selectBeanPage(sql, { beanId, isWhole }) {
   if (!bean) return null;
   /** @type {import('@/redux/model/display/dialIn').DialInShot[]} */
   const shots = await sql.all(
-    `SELECT id, pulledAt, utcOffsetMinutes, machineId, grinderId, basketId, grindSetting, ${keysOf(MEASURES.filter(({ derive }) => !derive))},
+    `SELECT id, pulledAt, utcOffsetMinutes, portionId, machineId, grinderId, basketId, grindSetting, ${keysOf(MEASURES.filter(({ derive }) => !derive))},
        substr(notes, 1, 200) AS notes
      FROM shots WHERE beanId = ? ${NEWEST_FIRST} LIMIT ?`,
     [beanId, isWhole ? -1 : SHOTS_OF_PAGE],
   );
-  return { bean, shots: shots.reverse(), best: await selectBest(sql, beanId), ...(await selectBagUse(sql, beanId)) };
+  const stock = await selectStock(sql, beanId);
+  if (stock) {
+    const portions = [...stock.portions, ...stock.bagFreezes];
+    const freezesFor = memoize((/** @type {string | null} */ portionId) => freezesOf(bean, portions, portionId));
+    for (const shot of shots) shot.freezes = freezesFor(shot.portionId);
+  }
+  return {
+    bean,
+    stock,
+    shots: shots.reverse(),
+    best: await selectBest(sql, beanId),
+    ...(await selectBagUse(sql, beanId)),
+  };
 }

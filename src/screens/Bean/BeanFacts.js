@@ -3,14 +3,15 @@ import { t } from '@lingui/core/macro';
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { LinkRow } from '@/components/ui/Rows';
-import { openRecipeEditor } from '@/hooks/routes';
+import { openCoffee, openRecipeEditor } from '@/hooks/routes';
 import { describeRecipe } from '@/redux/model/display/bagRecipe';
+import { listCoffeeFacts } from '@/redux/model/display/coffeeText';
 import { formatDay } from '@/redux/model/display/dateText';
 import { describeBag } from '@/redux/model/display/doseText';
 import { formatRoastAge, formatValue } from '@/redux/model/display/format';
-import { FIELD, fieldValue } from '@/redux/model/records/fields';
-
-const BAG_FIELDS = [FIELD.price, FIELD.frozenDate, FIELD.thawedDate];
+import { FIELD } from '@/redux/model/records/fields';
+import { joinFacts, joinLines } from '@/redux/model/values/text';
+import { deviceDayOf } from '@/redux/model/values/time';
 
 /**
  * @param {object} props
@@ -19,23 +20,27 @@ const BAG_FIELDS = [FIELD.price, FIELD.frozenDate, FIELD.thawedDate];
  * @param {import('@/redux/model/display/format').ScreenDisplay} props.display
  */
 export function BeanFacts({ bean, doses, display }) {
-  const { roastDate } = bean;
+  const { roastDate, openedDate, price, weighedG, weighedAt } = bean;
   const bag = describeBag(bean, doses, display);
-
+  const age = formatRoastAge(bean, display.today, doses.stock?.freezes);
+  /** @type {[label: string, value: string | null][]} */
+  const optional = [
+    [FIELD.openedDate.label(), openedDate && formatDay(openedDate)],
+    [FIELD.price.label(), price === null ? null : formatValue(FIELD.price, price, display)],
+    [
+      t`Last weighed`,
+      weighedAt && joinFacts(formatValue(FIELD.weighedG, weighedG, display), formatDay(deviceDayOf(weighedAt))),
+    ],
+  ];
   return (
     <Card>
       <Facts
         least={140}
         facts={[
-          [FIELD.roastDate.label(), roastDate && `${formatDay(roastDate)}\n${formatRoastAge(bean, display.today)}`],
-          [t`Doses`, [bag.logged, bag.left, bag.missing].filter(Boolean).join('\n')],
-          ...BAG_FIELDS.filter((field) => fieldValue(field, bean) !== null).map((field) => {
-            const value = fieldValue(field, bean);
-            return /** @type {[string, string]} */ ([
-              field.label(),
-              field.kind === 'day' ? formatDay(value) : formatValue(field, value, display),
-            ]);
-          }),
+          [FIELD.roastDate.label(), roastDate && joinLines(formatDay(roastDate), age)],
+          [t`Doses`, joinLines(bag.logged, bag.left, bag.missing)],
+          ...optional.filter(([, value]) => value),
+          ...listCoffeeFacts(bean),
         ]}
         notes={bean.notes}
       />
@@ -43,6 +48,11 @@ export function BeanFacts({ bean, doses, display }) {
         title={t`Recipe`}
         detail={describeRecipe(bean, display) || t`Not set`}
         onPress={() => openRecipeEditor({ bean: bean.id })}
+      />
+      <LinkRow
+        title={t`This coffee`}
+        detail={t`Taste, settings and rating of all its bags`}
+        onPress={() => openCoffee(bean)}
       />
     </Card>
   );

@@ -5,6 +5,7 @@ import { layout } from '@/components/theme/layout';
 import { Footnote } from '@/components/ui/Footnote';
 import { Stamp } from '@/components/ui/Stamp';
 import { Heading } from '@/components/ui/Text';
+import { listOrigin } from '@/redux/model/display/coffeeText';
 import { bagNameOf } from '@/redux/model/display/itemText';
 import { withMarks } from '@/redux/model/values/numbers';
 import { joinFacts } from '@/redux/model/values/text';
@@ -15,14 +16,7 @@ import { joinFacts } from '@/redux/model/values/text';
  * @param {import('@/redux/model/display/format').Display} props.display
  */
 export function BeanHeading({ bean, display }) {
-  const origin = joinFacts(
-    bean.roaster,
-    bean.origin,
-    bean.process,
-    bean.roastLevel &&
-      { light: t`Light roast`, medium: t`Medium roast`, dark: t`Dark roast`, other: t`Other roast` }[bean.roastLevel],
-    bean.bagWeightG !== null && `${withMarks(bean.bagWeightG)}\u00a0g`,
-  );
+  const origin = joinFacts(...listOrigin(bean), bean.bagWeightG !== null && `${withMarks(bean.bagWeightG)}\u00a0g`);
   return (
     <View>
       <View style={layout.spread}>

@@ -19,6 +19,8 @@ import { useFinishBag } from '@/hooks/useFinishBag';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { formatCount } from '@/redux/model/values/text';
 import { useBeanPageQuery } from '@/redux/shots/shotsApi';
+import { BagActions } from './BagActions';
+import { BagFreezer } from './BagFreezer';
 import { BeanCharts } from './BeanCharts';
 import { BeanFacts } from './BeanFacts';
 import { BeanHeading } from './BeanHeading';
@@ -28,12 +30,12 @@ import { OtherBags } from './OtherBags';
 /** A phone shows the table, the charts or the details. A tablet has the last two beside the table. */
 export default function BeanScreen() {
   const display = useDisplay();
-  const { id } = /** @type {{ id: string }} */ (useLocalSearchParams());
+  const { id, part: firstPart = 'table' } = /** @type {{ id: string, part?: string }} */ (useLocalSearchParams());
   const [isWhole, setWhole] = useState(false);
   const query = useBeanPageQuery({ beanId: id, isWhole }, useWhileFocused());
   const finish = useFinishBag();
   const isWide = useIsWide();
-  const [chosenPart, choosePart] = useState('table');
+  const [chosenPart, choosePart] = useState(firstPart);
 
   if (!query.data) {
     return (
@@ -42,7 +44,7 @@ export default function BeanScreen() {
       </Screen>
     );
   }
-  const { bean, shots, best, shotCount } = query.data;
+  const { bean, stock, shots, best, shotCount } = query.data;
   const hasShots = shots.length > 0;
   const part = !hasShots ? 'details' : isWide ? 'table' : chosenPart;
   const shown = { firstNumber: shotCount - shots.length + 1, bestId: best?.id, display };
@@ -51,6 +53,8 @@ export default function BeanScreen() {
   const details = (
     <>
       <BeanFacts bean={bean} doses={query.data} display={display} />
+      {!bean.archived && <BagActions bean={bean} stock={stock} />}
+      {stock && <BagFreezer bean={bean} stock={stock} />}
       {hasShots ? (
         <PersonalBest
           onRepeat={(shot) => openShotEditor({ copy: shot.id })}

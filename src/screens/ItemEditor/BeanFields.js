@@ -8,6 +8,7 @@ import { RecipeInputs } from '@/components/fields/RecipeInputs';
 import { hasControl, RecordField } from '@/components/fields/RecordField';
 import { layout } from '@/components/theme/layout';
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/Rows';
 import { useDisplay } from '@/hooks/useDisplay';
 import { describeRecipe } from '@/redux/model/display/bagRecipe';
@@ -52,6 +53,7 @@ const describeCoffee = ({ region, variety, flavours, isDecaf, buyAgain }) =>
 export function BeanFields({ form, beans, focusesName, offersCoffees }) {
   const display = useDisplay();
   const [typedKey, setTypedKey] = useState('');
+  const [wasFrozen] = useState(form.valid.frozenDate !== null);
 
   /** @param {Key} key */
   const control = (key) => (
@@ -69,6 +71,11 @@ export function BeanFields({ form, beans, focusesName, offersCoffees }) {
           beans={beans}
           offersCoffees={offersCoffees}
           onChange={form.change}
+        />
+      )}
+      {key === 'thawedDate' && wasFrozen && form.changedKeys.includes('frozenDate') && (
+        <Notice
+          text={t`The age of this bag’s shots follows these dates. To freeze it a second time, use Freeze on its page.`}
         />
       )}
     </View>

@@ -7,11 +7,13 @@ import { openItem } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { describeBag } from '@/redux/model/display/doseText';
 import { formatRoastAge } from '@/redux/model/display/format';
+import { describeFrozen } from '@/redux/model/display/freezerText';
 import { describeItem, nameBesideDetails, wordsOnlyInNotes } from '@/redux/model/display/itemText';
 import { excerptOfNote } from '@/redux/model/display/noteExcerpt';
+import { hasFrozen } from '@/redux/model/records/stock';
 import { countOf } from '@/redux/model/values/countOf';
 import { searchWords } from '@/redux/model/values/search';
-import { joinFacts } from '@/redux/model/values/text';
+import { joinFacts, joinLines } from '@/redux/model/values/text';
 
 /** @import { Choosing } from '@/hooks/useSelection' */
 /** @import { Usage } from '@/redux/library/librarySql' */
@@ -28,8 +30,12 @@ function detailOf(item, usage, display) {
   const facts = joinFacts(describeItem({ ...item, archived: false }), count);
   if (!('roastDate' in item) || item.archived) return facts;
   const { left, missing } = describeBag(item, usage ?? { gramsLogged: 0, withoutDose: 0 }, display);
-  const bag = joinFacts(formatRoastAge(item, display.today), left, left && missing);
-  return bag ? `${facts}\n${bag}` : facts;
+  const stock = usage?.stock;
+  return joinLines(
+    facts,
+    joinFacts(formatRoastAge(item, display.today, stock?.freezes), left, left && missing),
+    stock && hasFrozen(stock) && t`Freezer: ${{ contents: describeFrozen([stock]) }}`,
+  );
 }
 
 /**
@@ -66,7 +72,7 @@ export function ItemList({ kind, items, search, showsArchived, usage, choosing, 
       renderItem={({ item, index }) => {
         const titles = {
           title: nameBesideDetails(item, display.bags),
-          detail: [detailOf(item, usage[item.id], display), matchInNotes(item, search)].filter(Boolean).join('\n'),
+          detail: joinLines(detailOf(item, usage[item.id], display), matchInNotes(item, search)),
         };
         const startsOthers = item.archived !== (items[index - 1]?.archived ?? showsArchived);
         return (

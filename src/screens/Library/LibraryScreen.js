@@ -17,6 +17,8 @@ import { useLibraryQuery, useUsageQuery } from '@/redux/library/libraryApi';
 import { wordsFor } from '@/redux/model/display/kindWords';
 import { arrangeItems } from '@/redux/model/display/libraryOrder';
 import { ENTITY_NAMES, LIBRARY_KINDS } from '@/redux/model/records/records';
+import { CoffeeList } from './CoffeeList';
+import { FreezerList } from './FreezerList';
 import { ItemList } from './ItemList';
 import { SelectedItems } from './SelectedItems';
 import { ViewChoices } from './ViewChoices';
@@ -25,20 +27,23 @@ import { ViewChoices } from './ViewChoices';
 /** @import { LibraryView } from './ViewChoices' */
 
 /** @type {LibraryView} */
-const FIRST_VIEW = { kind: 'beans', search: '', order: 'used', archived: false };
+const FIRST_VIEW = { kind: 'beans', shelf: 'inUse', search: '', order: 'used', buyAgain: false };
 
 export default function LibraryScreen() {
   const [view, setView] = useState(FIRST_VIEW);
-  const { kind, search, order, archived } = view;
+  const { kind, shelf, search, order } = view;
+  const archived = shelf === 'archived';
+  const listsItems = archived || shelf === 'inUse';
   const query = useLibraryQuery();
   const focus = useWhileFocused();
   const usageQuery = useUsageQuery(kind, focus);
   const usage = usageQuery.data;
-  const viewKey = [kind, search, order, archived].join();
-  const choosing = useSelection([kind, search, archived].join());
+  const viewKey = [kind, search, order, shelf].join();
+  const choosing = useSelection([kind, search, shelf].join());
   useAddedItem(
     query.data,
-    (added, newId) => added === kind && setView({ ...view, search: '', archived: false, newId }),
+    (added, newId) =>
+      added === kind && setView({ ...view, search: '', shelf: 'inUse', order: listsItems ? order : 'used', newId }),
   );
 
   // The list scrolls to a new item once, not each time the user comes back to Library.
@@ -48,10 +53,10 @@ export default function LibraryScreen() {
   const [items, inOtherTab] = useMemo(
     () =>
       partition(
-        arrangeItems(all ?? [], { search, order, lastUseOf: (id) => usage?.[id]?.lastUse }),
+        arrangeItems((listsItems && all) || [], { search, order, lastUseOf: (id) => usage?.[id]?.lastUse }),
         (item) => item.archived === archived,
       ),
-    [all, archived, search, order, usage],
+    [all, listsItems, archived, search, order, usage],
   );
   // A search also lists what it finds in the other tab. Selecting stays within one, since its action is the tab's.
   const listed = search.trim() && !choosing.isOn ? [...items, ...inOtherTab] : items;
@@ -59,6 +64,8 @@ export default function LibraryScreen() {
   const change = (/** @type {Partial<LibraryView>} */ changes) => setView({ ...view, newId: undefined, ...changes });
 
   function content() {
+    if (shelf === 'freezer') return <FreezerList search={search} />;
+    if (shelf === 'coffees') return <CoffeeList beans={query.data?.beans ?? []} view={view} />;
     if (!all || !usage || usageQuery.error)
       return <Unloaded query={query.error ? query : usageQuery} onOpenRecovery={openRecovery} />;
     if (all.length === 0)
@@ -100,7 +107,7 @@ export default function LibraryScreen() {
   return (
     <Screen
       title={t`Library`}
-      scrolls={listed.length === 0}
+      scrolls={listsItems && listed.length === 0}
       actions={
         items.length > 0 && (
           <Button

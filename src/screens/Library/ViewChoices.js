@@ -1,39 +1,89 @@
 import { t } from '@lingui/core/macro';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/fields/SearchField';
 import { layout } from '@/components/theme/layout';
+import { GUTTER } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { SwitchRow } from '@/components/ui/Rows';
 
 /** @import { LibraryOrder } from '@/redux/model/display/libraryOrder' */
 /** @import { LibraryKind } from '@/redux/model/records/records' */
-/** @typedef {{ kind: LibraryKind, search: string, order: LibraryOrder, archived: boolean, newId?: string }} LibraryView */
+/** @typedef {'inUse' | 'archived' | 'coffees' | 'freezer'} Shelf Only beans have the last two. */
+/** @typedef {{ kind: LibraryKind, shelf: Shelf, search: string, order: LibraryOrder, buyAgain: boolean, newId?: string }} LibraryView */
+
+/**
+ * @param {LibraryKind} kind
+ * @param {Shelf} shelf
+ * @returns {LibraryOrder[]}
+ */
+function ordersOf(kind, shelf) {
+  if (shelf === 'coffees') return ['used', 'name', 'rating'];
+  return kind === 'beans' ? ['used', 'name', 'roasted'] : ['used', 'name'];
+}
 
 /**
  * Which items show, and in what order.
  * @param {{ view: LibraryView, onChange: (changes: Partial<LibraryView>) => void }} props
  */
-export function ViewChoices({ view: { kind, search, order, archived }, onChange }) {
-  const labels = { used: t`Last used`, name: t`Name`, roasted: t`Roast date` };
-  const orders = /** @type {LibraryOrder[]} */ (kind === 'beans' ? ['used', 'name', 'roasted'] : ['used', 'name']);
+export function ViewChoices({ view: { kind, shelf, search, order, buyAgain }, onChange }) {
+  const labels = { used: t`Last used`, name: t`Name`, roasted: t`Roast date`, rating: t`Mean rating` };
+  const orders = ordersOf(kind, shelf);
   const next = orders[(orders.indexOf(order) + 1) % orders.length];
+  /** @param {Shelf} value @param {string} label */
+  const chip = (value, label) => (
+    <Chip
+      label={label}
+      isChosen={shelf === value}
+      onPress={() => onChange({ shelf: value, order: ordersOf(kind, value).includes(order) ? order : 'used' })}
+    />
+  );
   return (
     <>
-      <SearchField value={search} onChange={(text) => onChange({ search: text })} />
-      <View style={[layout.spread, { marginRight: -12, marginVertical: -4 }]}>
-        <ChipRow label={t`Show`}>
-          <Chip label={t`In use`} isChosen={!archived} onPress={() => onChange({ archived: false })} />
-          <Chip label={t`Archived`} isChosen={archived} onPress={() => onChange({ archived: true })} />
-        </ChipRow>
-        <Button
-          kind="plain"
-          icon="swap-vertical"
-          label={labels[order]}
-          name={t`Sorted by: ${{ order: labels[order] }}`}
-          onPress={() => onChange({ order: next })}
-        />
+      <View style={[layout.spread, styles.searchRow]}>
+        <View style={styles.search}>
+          <SearchField value={search} onChange={(text) => onChange({ search: text })} />
+        </View>
+        {shelf !== 'freezer' && (
+          <View style={styles.order}>
+            <Button
+              kind="plain"
+              icon="swap-vertical"
+              label={labels[order]}
+              name={t`Sorted by: ${{ order: labels[order] }}`}
+              onPress={() => onChange({ order: next })}
+            />
+          </View>
+        )}
       </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.strip}
+      >
+        <ChipRow label={t`Show`} style={styles.chips}>
+          {chip('inUse', t`In use`)}
+          {chip('archived', t`Archived`)}
+          {kind === 'beans' && chip('coffees', t`Coffees`)}
+          {kind === 'beans' && chip('freezer', t`Freezer`)}
+        </ChipRow>
+      </ScrollView>
+      {shelf === 'coffees' && (
+        <Card>
+          <SwitchRow title={t`Only “Buy again”`} value={buyAgain} onChange={(isOn) => onChange({ buyAgain: isOn })} />
+        </Card>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  searchRow: { columnGap: 0 },
+  search: { flexGrow: 1, flexBasis: 130 },
+  order: { marginRight: -12, maxWidth: '100%' },
+  strip: { marginVertical: -4, marginHorizontal: -GUTTER },
+  chips: { flexWrap: 'nowrap', columnGap: 6, paddingHorizontal: GUTTER },
+});

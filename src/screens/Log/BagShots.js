@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { openShot, openShotEditor } from '@/hooks/routes';
 import { BackupNotice } from './BackupNotice';
 import { BagState } from './BagState';
+import { FreezerLine } from './FreezerLine';
 import { PreviousBag } from './PreviousBag';
 import { RecipeRow } from './RecipeRow';
 import { ShotLabel } from './ShotLabel';
@@ -39,6 +40,7 @@ function OneBag({ log, display }) {
         <BagState log={log} display={display} />
       </Card>
       <UsedUp log={log} />
+      <FreezerLine beanId={bean.id} />
       <BackupNotice />
       <UpkeepLine />
       {last && (

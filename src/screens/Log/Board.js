@@ -19,6 +19,7 @@ import { useBoardQuery } from '@/redux/shots/shotsApi';
 import { ActiveBean } from './ActiveBean';
 import { BackupNotice } from './BackupNotice';
 import { BagCard } from './BagCard';
+import { FreezerLine } from './FreezerLine';
 import { UnsavedShots } from './UnsavedShots';
 import { UpdateNotice } from './UpdateNotice';
 import { UpkeepLine } from './UpkeepLine';
@@ -30,14 +31,15 @@ const MOST_BAGS = 8;
 const LEAST_CARD_WIDTH = 230;
 
 /**
- * The bags on a tablet's board: every open one or, of many, the active one and those used lately. It is null where Log
- * shows a single bag.
- * @param {{ bean: Bean, recentBags: Bean[] } | null | undefined} log
+ * The bags on a tablet's board: every open one that is not wholly frozen or, of many, the active one and those used
+ * lately. It is null where Log shows a single bag.
+ * @param {{ bean: Bean, recentBags: Bean[], frozenIds: string[] } | null | undefined} log
  */
 export function useBoard(log) {
   const isWide = useIsWide();
-  const open = useLibraryQuery().data?.beans.filter(({ archived }) => !archived) ?? [];
+  const beans = useLibraryQuery().data?.beans ?? [];
   if (!isWide || !log) return null;
+  const open = beans.filter(({ id, archived }) => !archived && !log.frozenIds.includes(id));
   const isComplete = open.length <= MOST_BAGS;
   const bags = isComplete ? open : uniqBy([log.bean, ...log.recentBags], 'id').slice(0, MOST_BAGS);
   return bags.length > 1 ? { beanIds: bags.map(({ id }) => id).sort(), isComplete } : null;
@@ -81,6 +83,7 @@ export function Board({ beanIds, isComplete, active }) {
       <BackupNotice />
       {!isComplete && <ActiveBean bean={active} recentBags={[]} />}
       {bags ? <Cards bags={bags} /> : <Unloaded query={query} onOpenRecovery={openRecovery} />}
+      {bags && <FreezerLine />}
       {bags && <UpkeepLine />}
     </Screen>
   );

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { addItemAction, openItemEditor } from '@/hooks/routes';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { timeOf } from '@/redux/model/records/fieldTimes';
+import { FreezerLine } from './FreezerLine';
 
 /** Log in a new app, or once the last open bag is finished. */
 export function NoOpenBag() {
@@ -14,18 +15,21 @@ export function NoOpenBag() {
   const finished = maxBy(useLibraryQuery().data?.beans, (bean) => timeOf(bean, 'archived'));
   if (finished) {
     return (
-      <EmptyState
-        icon="package-variant-closed"
-        title={t`No open bag`}
-        text={t`The last bag you finished was ${{ name: finished.name }}.`}
-      >
-        <Button
-          kind="main"
-          label={t`New bag of this coffee`}
-          onPress={() => openItemEditor('beans', { after: finished.id })}
-        />
-        <Button kind="plain" icon="plus" {...addBean} />
-      </EmptyState>
+      <>
+        <EmptyState
+          icon="package-variant-closed"
+          title={t`No open bag`}
+          text={t`The last bag you finished was ${{ name: finished.name }}.`}
+        >
+          <Button
+            kind="main"
+            label={t`New bag of this coffee`}
+            onPress={() => openItemEditor('beans', { after: finished.id })}
+          />
+          <Button kind="plain" icon="plus" {...addBean} />
+        </EmptyState>
+        <FreezerLine />
+      </>
     );
   }
   return (

@@ -32,6 +32,7 @@ import { EquipmentFields } from './EquipmentFields';
 import { GrindField } from './GrindField';
 import { GrindTools } from './GrindTools';
 import { MoreFields } from './MoreFields';
+import { PortionField } from './PortionField';
 import { RecipeFields } from './RecipeFields';
 import { Reminders } from './Reminders';
 import { SaveDialog } from './SaveDialog';
@@ -136,6 +137,7 @@ export function ShotForm({ title, editor, library }) {
             />
           </Card>
           <DateField withTime label={FIELD.pulledAt.label()} {...form.field('pulledAt')} />
+          <PortionField form={form} guide={editor.guide} />
           <EquipmentFields
             library={library}
             machineId={form.valid.machineId}

@@ -24,7 +24,7 @@ export default function GrindCharts({ grinders, ...chart }) {
   const { shots, byAgeOf, bestId, display } = chart;
   const { grinders: groups, leftOut } = grindPoints(shots, byAgeOf);
   const grindAxis = { title: t`Grind setting`, format: asTyped };
-  const axes = byAgeOf ? { x: ageAxisOf(byAgeOf), y: grindAxis } : { x: grindAxis, y: axisOf(FIELD.timeS, display) };
+  const axes = byAgeOf ? { x: ageAxisOf(shots), y: grindAxis } : { x: grindAxis, y: axisOf(FIELD.timeS, display) };
   const [shown, setShown] = useState(CHARTS_AT_FIRST);
   return (
     <View style={layout.stack}>

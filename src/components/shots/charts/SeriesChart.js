@@ -29,11 +29,13 @@ export function axisOf(measure, display) {
 }
 
 /**
- * @param {import('@/redux/model/records/records').Bean} bean
+ * @param {import('@/redux/model/display/dialIn').DialInShot[]} shots
  * @returns {Axis}
  */
-export const ageAxisOf = ({ frozenDate }) => ({
-  title: frozenDate ? t`Days since roast, not counting frozen days` : t`Days since roast`,
+export const ageAxisOf = (shots) => ({
+  title: shots.some(({ freezes }) => freezes?.length)
+    ? t`Days since roast, not counting frozen days`
+    : t`Days since roast`,
   format: formatCount,
   wholeNumbers: true,
 });
@@ -53,7 +55,7 @@ export default function SeriesChart({ measure, firstNumber, ...chart }) {
       {...chart}
       joined={!byAgeOf}
       points={points.map((point) => ({ ...point, y: point.y && toShown(point.y) }))}
-      x={byAgeOf ? ageAxisOf(byAgeOf) : { title: t`Shot number`, format: formatCount, wholeNumbers: true }}
+      x={byAgeOf ? ageAxisOf(shots) : { title: t`Shot number`, format: formatCount, wholeNumbers: true }}
       y={axisOf(measure, display)}
       description={describeSeries(points, measure, byAgeOf ? 'age' : 'shot', bestId, display)}
     />

@@ -2,13 +2,14 @@
 import { plural, t } from '@lingui/core/macro';
 
 import { FIELD } from '@/redux/model/records/fields';
+import { gramsLeftOf } from '@/redux/model/records/stock';
 import { formatNumber } from '@/redux/model/values/numbers';
 import { joinFacts } from '@/redux/model/values/text';
 import { formatRoastAge, formatValue } from './format';
 
 /** @import { Bean } from '@/redux/model/records/records' */
 /** @import { Display, ScreenDisplay } from './format' */
-/** @typedef {{ gramsLogged: number, withoutDose: number }} Doses */
+/** @typedef {{ gramsLogged: number, withoutDose: number, stock?: import('@/redux/model/records/stock').Stock | null }} Doses */
 
 /**
  * "73 g", or "1.25 kg".
@@ -23,19 +24,20 @@ export const describeMissingDoses = (count) =>
 
 /**
  * How much of a bag the logged doses account for.
- * @param {{ bagWeightG: number | null }} bean
+ * @param {Pick<Bean, 'bagWeightG'> & Partial<Bean>} bean
  * @param {Doses} doses
  * @param {Display} display
  */
-export function describeBag({ bagWeightG }, { gramsLogged, withoutDose }, display) {
+export function describeBag(bean, doses, display) {
+  const { gramsLogged, withoutDose } = doses;
   const grams = (/** @type {number} */ value) => formatValue(FIELD.bagWeightG, value, display);
   const [logged, missing] = [t`${{ weight: grams(gramsLogged) }} logged`, describeMissingDoses(withoutDose)];
-  if (bagWeightG === null) return { logged, left: null, missing };
-  const left = bagWeightG - gramsLogged;
+  const left = gramsLeftOf(bean, doses);
+  if (left === null) return { logged, left, missing };
   return {
     logged,
     left:
-      left > -1e-9
+      left > -1e-9 || bean.weighedAt
         ? t`${{ weight: grams(Math.max(left, 0)) }} left`
         : t`${{ weight: grams(-left) }} more than the bag weight`,
     missing,
@@ -50,5 +52,9 @@ export function describeBag({ bagWeightG }, { gramsLogged, withoutDose }, displa
  */
 export function describeBagNow(bean, doses, display) {
   const { left, logged, missing } = describeBag(bean, doses, display);
-  return joinFacts(formatRoastAge(bean, display.today), left ?? (doses.gramsLogged > 0 && logged), missing);
+  return joinFacts(
+    formatRoastAge(bean, display.today, doses.stock?.freezes),
+    left ?? (doses.gramsLogged > 0 && logged),
+    missing,
+  );
 }

@@ -8,10 +8,12 @@ import { isWholeBag } from '@/redux/model/records/portions';
 import { portionsThatAre } from '@/redux/model/records/stock';
 import { countOf } from '@/redux/model/values/countOf';
 import { withMarks } from '@/redux/model/values/numbers';
+import { foldForSearch, hasWords, searchWords } from '@/redux/model/values/search';
 import { joinFacts } from '@/redux/model/values/text';
 import { formatDay } from './dateText';
+import { searchTextWithNotes } from './itemText';
 
-/** @import { Portion } from '@/redux/model/records/records' */
+/** @import { Bean, Portion } from '@/redux/model/records/records' */
 /** @import { Stock, StockedPortion } from '@/redux/model/records/stock' */
 
 /** "18 g", "18.5 g". @param {number} grams */
@@ -40,7 +42,7 @@ export function describePortion(portion) {
 }
 
 /** The grams that are known to be in the freezer. @param {Stock} stock */
-export const frozenGramsOf = (stock) =>
+const frozenGramsOf = (stock) =>
   sumBy(portionsThatAre(stock, 'frozen'), 'leftG') + (stock.bagFrozenSince ? Math.max(stock.inBagG ?? 0, 0) : 0);
 
 /**
@@ -60,10 +62,48 @@ export function describeFrozen(stocks) {
 }
 
 /**
- * The same for one bag, with the day since which.
+ * "Frozen since 3 Oct 2026", of the coffee that has been in the freezer longest.
  * @param {Stock} stock
  */
 export function describeFrozenSince(stock) {
   const days = [...portionsThatAre(stock, 'frozen').map(({ frozenDate }) => frozenDate), stock.bagFrozenSince ?? []];
-  return joinFacts(describeFrozen([stock]), t`since ${{ day: formatDay(String(min(days.flat()))) }}`);
+  return t`Frozen since ${{ day: formatDay(String(min(days.flat()))) }}`;
+}
+
+/** "K08 · 18 g". @param {StockedPortion} portion */
+export const nameNextToThaw = ({ label, leftG }) => joinFacts(label, formatGrams(leftG));
+
+/**
+ * What freezing will do.
+ * @param {number | null} leftG What there is to take from, if that is known.
+ * @param {number} frozenG
+ */
+export function describeSplit(leftG, frozenG) {
+  const [weight, rest] = [formatGrams(frozenG), formatGrams(Math.abs((leftG ?? 0) - frozenG))];
+  if (leftG === null) return t`${weight} in all.`;
+  return leftG - frozenG > -0.05
+    ? t`${weight} in all, which leaves ${rest}.`
+    : t`${weight} in all, which is ${rest} more than the log has left.`;
+}
+
+/**
+ * The bags that a search finds and, of the other bags, the portions that it finds by their labels or notes.
+ * @param {{ bean: Bean, stock: Stock }[]} bags
+ * @param {string} search
+ * @returns {{ bean: Bean, stock: Stock, portion?: StockedPortion }[]}
+ */
+export function searchFreezer(bags, search) {
+  const words = searchWords(search);
+  return bags.flatMap((bag) => {
+    /** @param {Portion[]} portions */
+    const isFoundWith = (portions) =>
+      hasWords(
+        searchTextWithNotes(bag.bean) +
+          foldForSearch(portions.map(({ label, notes }) => ['', label, notes].join('\n')).join('')),
+        words,
+      );
+    if (isFoundWith(bag.stock.bagFreezes.filter(({ thawedDate }) => !thawedDate))) return [bag];
+    const found = portionsThatAre(bag.stock, 'frozen').filter((portion) => isFoundWith([portion]));
+    return found.map((portion) => ({ ...bag, portion }));
+  });
 }

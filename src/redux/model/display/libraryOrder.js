@@ -5,7 +5,7 @@ import { nameSortKey } from '@/redux/model/values/text';
 import { searchTextOf, searchTextWithNotes } from './itemText';
 
 /** @import { Bean, LibraryKind, Records } from '@/redux/model/records/records' */
-/** @typedef {'used' | 'name' | 'roasted'} LibraryOrder */
+/** @typedef {'used' | 'name' | 'roasted' | 'rating'} LibraryOrder */
 
 /**
  * The items that a search finds, in an order. An item that no shot uses yet counts as used when it was added.

@@ -4,7 +4,7 @@ import pick from 'lodash/pick';
 
 import { withChanges } from './edits';
 import { FIELD_GROUPS, isBadMix } from './fieldGroups';
-import { contentKeys } from './fields';
+import { contentKeys, isBlank } from './fields';
 import { editTimeOf, justAfter, timeOf, timesOf, withTimes } from './fieldTimes';
 import { editsOfBoth, hasEditsOf, joinNotes } from './noteEdits';
 
@@ -38,9 +38,9 @@ function detailGroupsOf(kind) {
  */
 function takenDetails(kind, source, target, isWanted) {
   const keys = detailGroupsOf(kind).flatMap((group) => {
-    const differing = group.keys.filter((key) => source[key] !== null && source[key] !== target[key]);
+    const differing = group.keys.filter((key) => !isBlank(source[key]) && source[key] !== target[key]);
     const wanted = differing.filter(isWanted);
-    const contradicts = differing.some((key) => target[key] !== null && !wanted.includes(key));
+    const contradicts = differing.some((key) => !isBlank(target[key]) && !wanted.includes(key));
     return contradicts || isBadMix(group, { ...target, ...pick(source, wanted) }, [source, target]) ? [] : wanted;
   });
   return pick(source, keys);
@@ -59,7 +59,7 @@ export function gainsFrom(kind, source, target) {
     (id) => id && id !== source.id && id !== target.id,
   );
   return {
-    ...takenDetails(kind, source, target, (key) => target[key] === null),
+    ...takenDetails(kind, source, target, (key) => isBlank(target[key])),
     ...(fit && { notes }),
     ...('previousBagId' in target && { previousBagId: previousBagId ?? null }),
     archived: source.archived && target.archived,
@@ -74,7 +74,9 @@ export function gainsFrom(kind, source, target) {
  */
 export function detailsLeftBehind(kind, source, target) {
   const result = { ...target, ...gainsFrom(kind, source, target) };
-  return difference(contentKeys(kind), WITH_OWN_RULES).filter((key) => ![null, result[key]].includes(source[key]));
+  return difference(contentKeys(kind), WITH_OWN_RULES).filter(
+    (key) => !isBlank(source[key]) && source[key] !== result[key],
+  );
 }
 
 /**
@@ -117,7 +119,7 @@ export function withLaterEdits(kind, source, target, merged = { base: source.cre
   /** @param {string} key */
   const wasMissed = (key) => timeOf(source, key) > (merged.changed[key] ?? merged.base);
   /** @param {string} key */
-  const fillsBlank = (key) => target[key] === null && !editTimeOf(target, key);
+  const fillsBlank = (key) => isBlank(target[key]) && !editTimeOf(target, key);
   // A value that the target gained is dated no earlier than the target itself, however old it is.
   /** @param {string} key */
   const typedAt = (key) => (timeOf(target, key) === justAfter(timesOf(target).base) ? '' : timeOf(target, key));

@@ -23,6 +23,7 @@ import { freezesOf, isWholeBag } from './portions';
  * @property {StockedPortion[]} portions Those that were split off, in the order in which they are thawed.
  * @property {Portion[]} bagFreezes The times that the bag itself was frozen, apart from the one in the bean's own fields.
  * @property {string | null} bagFrozenSince While the bag itself is in the freezer.
+ * @property {boolean} isFrozenByOwnDates
  * @property {number | null} inBagG What is in the bag itself. Below 0 when more was taken out than it weighed.
  * @property {number | null} leftG In the bag and its portions together.
  * @property {boolean} isAllFrozen
@@ -102,10 +103,24 @@ export function stockOf(bean, all, uses, today) {
     portions,
     bagFreezes,
     bagFrozenSince,
+    isFrozenByOwnDates,
     inBagG,
     leftG: inBagG === null || portions.length === 0 ? inBagG : Math.max(inBagG, 0) + inPortionsG,
     isAllFrozen: (bagFrozenSince !== null || frozen.length > 0) && !isBagOut && thawed.length === 0,
     sourceId,
     freezes: freezesOf(bean, all, sourceId),
   };
+}
+
+/** The portion that has been frozen longest. Without one, only the bag itself is left to thaw. @param {Stock} stock */
+export const nextToThaw = (stock) => portionsThatAre(stock, 'frozen').at(0);
+
+/**
+ * What is left of a bag and its portions, where that is known. A bag that was never frozen or weighed needs no stock.
+ * @param {Pick<Bean, 'bagWeightG'>} bean
+ * @param {{ gramsLogged: number, stock?: Stock | null }} use
+ */
+export function gramsLeftOf({ bagWeightG }, { gramsLogged, stock }) {
+  if (stock) return stock.leftG;
+  return bagWeightG === null ? null : bagWeightG - gramsLogged;
 }

@@ -46,3 +46,6 @@ export const joinFacts = (...facts) => facts.flatMap((fact) => (fact ? isolate(f
  * @param {number} most
  */
 export const isLongerThan = (text, most) => text.length > most && (text.length > 2 * most || [...text].length > most);
+
+/** A line for each part that is there. @param {(string | null | false | undefined)[]} lines */
+export const joinLines = (...lines) => lines.filter(Boolean).join('\n');

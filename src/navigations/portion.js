@@ -1,0 +1,3 @@
+import { lazy } from '@/components/ui/lazy';
+
+export default lazy(() => import('@/screens/PortionEditor/PortionEditorScreen'));

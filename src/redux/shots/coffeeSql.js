@@ -1,0 +1,73 @@
+// What all the bags of a coffee add up to.
+import keyBy from 'lodash/keyBy';
+
+import { firstShot, NEWEST_FIRST, selectNamedShots, selectRecords } from '@/redux/database/tables';
+import { summariseGrinds } from '@/redux/model/display/grindUse';
+import { bagsOfCoffee } from '@/redux/model/records/coffees';
+
+/** @import { Sql } from '@/redux/database/database' */
+/** @import { Ratings } from '@/redux/model/display/coffeeList' */
+
+const LATEST_NOTES = 5;
+const OF_BAGS = 'beanId IN (SELECT value FROM json_each(?))';
+
+/**
+ * Each bag's ratings, by its id.
+ * @param {Sql} sql
+ * @param {string} [where]
+ * @param {string[]} [params]
+ * @returns {Promise<Record<string, Ratings | undefined>>}
+ */
+export async function selectRatings(sql, where = 'NOT INDEXED', params = []) {
+  const rows = await sql.all(
+    `SELECT beanId, count(*) AS shots, count(overall) AS rated, total(overall) AS sum, max(pulledAt) AS lastUse
+     FROM shots ${where} GROUP BY beanId`,
+    params,
+  );
+  return Object.assign(Object.create(null), keyBy(rows, 'beanId'));
+}
+
+/**
+ * The settings on each grinder, with the last shot that had one.
+ * @param {Sql} sql
+ * @param {string} ids
+ */
+async function selectGrinders(sql, ids) {
+  const settings = await sql.all(
+    `SELECT grinderId, grindSetting, count(*) AS count FROM shots INDEXED BY shots_by_bean
+     WHERE ${OF_BAGS} AND grindSetting NOT NULL GROUP BY grinderId, grindSetting`,
+    [ids],
+  );
+  const grinders = [];
+  for (const use of summariseGrinds(settings)) {
+    const last = await firstShot(
+      sql,
+      `WHERE serial = (SELECT serial FROM shots INDEXED BY shots_by_bean
+         WHERE ${OF_BAGS} AND grinderId IS ? AND grindSetting NOT NULL ${NEWEST_FIRST} LIMIT 1)`,
+      [ids, use.grinderId],
+    );
+    if (last) grinders.push({ use, last });
+  }
+  return grinders;
+}
+
+/**
+ * @param {Sql} sql
+ * @param {string} beanId Any bag of the coffee.
+ */
+export async function selectCoffee(sql, beanId) {
+  const bags = bagsOfCoffee(beanId, await selectRecords(sql, 'beans', 'ORDER BY createdAt DESC, id'));
+  if (bags.length === 0) return null;
+  const ids = JSON.stringify(bags.map(({ id }) => id));
+  return {
+    bags,
+    ratings: await selectRatings(sql, `WHERE ${OF_BAGS}`, [ids]),
+    grinders: await selectGrinders(sql, ids),
+    noted: await selectNamedShots(
+      sql,
+      `WHERE serial IN (SELECT serial FROM shots INDEXED BY shots_by_bean
+         WHERE ${OF_BAGS} AND notes NOT NULL ${NEWEST_FIRST} LIMIT ${LATEST_NOTES}) ${NEWEST_FIRST}`,
+      [ids],
+    ),
+  };
+}
