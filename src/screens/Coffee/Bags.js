@@ -15,7 +15,7 @@ import { joinLines } from '@/redux/model/values/text';
  */
 export const Bags = ({ bags, ratings, display }) => (
   <ShortList
-    title={t`Bags`}
+    title={t({ message: 'Bags', context: 'list' })}
     items={bags}
     shownAtFirst={5}
     renderRow={(bag) => (

@@ -47,7 +47,7 @@ export function CoffeeLabel({ coffee: { details, bags, shots, rated, mean } }) {
         <Cell
           label={t`Mean rating`}
           figure={mean === null ? MISSING : formatNumber(mean, 1)}
-          basis={`n = ${formatCount(rated)}`}
+          basis={t`n = ${{ count: formatCount(rated) }}`}
         />
         <Cell isSecond label={t`Shots`} figure={formatCount(shots)} basis={countOf(bags.length, 'bags')} />
       </View>

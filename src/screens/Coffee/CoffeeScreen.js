@@ -26,9 +26,10 @@ export default function CoffeeScreen() {
   const display = useDisplay();
   const { id } = /** @type {{ id: string }} */ (useLocalSearchParams());
   const query = useCoffeeQuery(id, useWhileFocused());
+  const title = t({ message: 'Coffee', context: 'page' });
   if (!query.data) {
     return (
-      <Screen onBack={goBack} title={t`Coffee`}>
+      <Screen onBack={goBack} title={title}>
         <Unloaded query={query} missing={wordsFor('beans').gone} onOpenRecovery={openRecovery} />
       </Screen>
     );
@@ -41,7 +42,7 @@ export default function CoffeeScreen() {
     <Screen
       widens
       onBack={goBack}
-      title={t`Coffee`}
+      title={title}
       actions={
         <IconButton icon="pencil-outline" name={t`Edit`} onPress={() => openItemEditor('beans', { id: details.id })} />
       }

@@ -73,7 +73,7 @@ export function FreezeForm({ draft, ...asked }) {
   const failure = error ?? (wasSubmitted ? Object.values(errors)[0] : undefined);
   return (
     <Screen onCancel={goBack} title={t`Freeze`} footer={<SaveBar failure={failure} onSave={save} />}>
-      {!isEmpty(draft.changes) && <Footnote text={t`Your unsaved entries are back.`} />}
+      {!isEmpty(draft.changes) && <Footnote text={t`Your unsaved entries were restored.`} />}
       <View>
         <Heading>{bagNameOf({ beanId: bean.id, beanName: bean.name }, display)}</Heading>
         <Footnote text={source.leftG !== null && t`${{ weight: formatGrams(source.leftG) }} left`} />

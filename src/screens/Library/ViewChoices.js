@@ -1,9 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/fields/SearchField';
 import { layout } from '@/components/theme/layout';
-import { GUTTER } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -58,19 +57,13 @@ export function ViewChoices({ view: { kind, shelf, search, order, buyAgain }, on
           </View>
         )}
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.strip}
-      >
-        <ChipRow label={t`Show`} style={styles.chips}>
-          {chip('inUse', t`In use`)}
-          {chip('archived', t`Archived`)}
-          {kind === 'beans' && chip('coffees', t`Coffees`)}
-          {kind === 'beans' && chip('freezer', t`Freezer`)}
-        </ChipRow>
-      </ScrollView>
+      <ChipRow label={t`Show`} style={styles.chips}>
+        {chip('inUse', t`In use`)}
+        {chip('archived', t`Archived`)}
+        {kind === 'beans' && chip('coffees', t`Coffees`)}
+        {kind === 'beans' && chip('freezer', t`Freezer`)}
+      </ChipRow>
+
       {shelf === 'coffees' && (
         <Card>
           <SwitchRow title={t`Only “Buy again”`} value={buyAgain} onChange={(isOn) => onChange({ buyAgain: isOn })} />
@@ -84,6 +77,5 @@ const styles = StyleSheet.create({
   searchRow: { columnGap: 0 },
   search: { flexGrow: 1, flexBasis: 130 },
   order: { marginRight: -12, maxWidth: '100%' },
-  strip: { marginVertical: -4, marginHorizontal: -GUTTER },
-  chips: { flexWrap: 'nowrap', columnGap: 6, paddingHorizontal: GUTTER },
+  chips: { columnGap: 6, marginVertical: -4 },
 });

@@ -74,7 +74,7 @@ export function PortionForm({ portion, bean, stock, draft }) {
       title={isWholeBag(portion) ? t`Whole bag` : t`Portion`}
       footer={<SaveBar failure={failure} onSave={save} />}
     >
-      {isRestored && <Footnote text={t`Your unsaved entries are back.`} />}
+      {isRestored && <Footnote text={t`Your unsaved entries were restored.`} />}
       <Heading>{bagNameOf({ beanId: bean.id, beanName: bean.name }, display)}</Heading>
       <TextField label={FIELD.label.label()} {...form.field('label')} />
       {!isWholeBag(portion) && <RecordField field={FIELD.weightG} {...field('weightG')} />}
