@@ -27,6 +27,7 @@ function valueOf({ key, kind, range, choices }) {
     samples: fc
       .array(fc.integer({ min: -999, max: 999 }), { minLength: 1 })
       .map((steps) => `0.1;weightG:${steps.join(' ')}`),
+    sha256: fc.stringMatching(/^[0-9a-f]{64}$/),
     rating: fc.integer({ min: 1, max: 5 }),
     offset: fc.integer({ min: -1080, max: 1080 }),
     flag: fc.boolean(),

@@ -10,6 +10,7 @@ export function valueOf({ key, kind, range }, number = 0) {
   if (kind === 'text' || kind === 'note') return `${key} ${number}`;
   if (kind === 'samples') return `0.1;weightG:0 ${number}`;
   if (kind === 'day') return AT.slice(0, 10);
+  if (kind === 'sha256') return String(number).repeat(64);
   return kind === 'instant' ? AT : null;
 }
 

@@ -33,10 +33,11 @@ const idsIn = async (app, entity) => (await app.records())[entity].map(({ id }) 
 /** Deletes a kind's first record, after any that would refuse it. */
 async function deleteFirst(app, entity) {
   for (const { from, onDelete } of referencesTo(entity)) if (onDelete === 'refuse') await deleteFirst(app, from);
+  const before = await app.records();
   return app.database.write(async (sql) => {
     const { change: made, remove } = await beginChange(sql, { did: 'deleteItem', count: 1, name: entity });
     await remove(entity, [`${entity}-0`]);
-    return made;
+    return { made, before };
   });
 }
 
@@ -77,7 +78,7 @@ describe.each(ENTITIES)('%s', (entity) => {
 
   test('are deleted with what they own, stay away, can go on the other device, and come back with Undo', async () => {
     const [a, b] = [await openApp(LOG), await openApp(LOG)];
-    const made = await deleteFirst(a, entity);
+    const { made, before } = await deleteFirst(a, entity);
     await send(b, a);
     await mergeChoosing(b, await a.backup(), 'delete');
     for (const app of [a, b]) {
@@ -88,7 +89,7 @@ describe.each(ENTITIES)('%s', (entity) => {
     await send(a, b);
     for (const app of [a, b]) {
       for (const kind of [entity, ...owned.map(({ from }) => from)])
-        expect((await app.records())[kind]).toEqual(LOG[kind]);
+        expect((await app.records())[kind]).toEqual(before[kind]);
     }
   });
 

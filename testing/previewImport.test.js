@@ -23,6 +23,7 @@ test('prints the records and the quarantine of a backup', () => {
     '3 shots',
     '0 events',
     '0 curves',
+    '0 photos',
     '1 quarantined',
     '0 questions',
   ]);

@@ -10,8 +10,17 @@ import { useAppDispatch } from './useStore';
 /** @import { AskIfSaved, Exported } from '@/redux/transfer/export/exportThunks' */
 
 /** @param {NonNullable<Exported>} exported */
-export const describeExported = ({ shots, name }) =>
-  plural(shots, { one: `Exported # shot to ${name}`, other: `Exported # shots to ${name}` });
+export const describeExported = ({ shots, name, lostPhotos }) =>
+  [
+    plural(shots, { one: `Exported # shot to ${name}`, other: `Exported # shots to ${name}` }),
+    lostPhotos &&
+      plural(lostPhotos, {
+        one: '# photo is missing from the backup, because its file can no longer be read.',
+        other: '# photos are missing from the backup, because their files can no longer be read.',
+      }),
+  ]
+    .filter(Boolean)
+    .join('\n');
 
 /** Android's share sheet often does not tell whether a file was saved, so the user is asked. */
 function useSavedQuestion() {

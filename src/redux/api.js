@@ -10,7 +10,7 @@ import { problemOf } from './model/problems/errors';
 /** Features add their endpoints. `log` stands for anything read from shots or the library. */
 export const api = createApi({
   baseQuery: /** @type {ReturnType<typeof fakeBaseQuery<Failure>>} */ (fakeBaseQuery()),
-  tagTypes: ['log', 'library', 'recovery', 'copies', 'lastBackup'],
+  tagTypes: ['log', 'library', 'photos', 'recovery', 'copies', 'lastBackup'],
   endpoints: () => ({}),
 });
 

@@ -7,13 +7,13 @@ import { NumberField, TextField } from './TextField';
 /** @import { Field } from '@/redux/model/records/fields' */
 
 /**
- * Ids, stamps, offsets, flags and curves have no control of their own.
+ * Ids, stamps, offsets, flags, curves and files have no control of their own.
  * @param {Field} field
  */
 export const hasControl = (field) =>
   DATE_FIELDS.includes(field) ||
   Boolean(field.refersTo) ||
-  !['id', 'instant', 'offset', 'flag', 'samples'].includes(field.kind);
+  !['id', 'instant', 'offset', 'flag', 'samples', 'sha256'].includes(field.kind);
 
 /**
  * The control for a field of any record. A bean or a piece of equipment takes an ItemPicker instead.

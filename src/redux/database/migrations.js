@@ -290,4 +290,18 @@ export const MIGRATIONS = [
   ALTER TABLE shots ADD COLUMN portionId TEXT REFERENCES portions;
   CREATE INDEX shots_by_portion ON shots (portionId) WHERE portionId IS NOT NULL;
   `,
+  `
+  CREATE TABLE photos (
+    id TEXT PRIMARY KEY NOT NULL,
+    beanId TEXT REFERENCES beans ON DELETE CASCADE,
+    shotId TEXT REFERENCES shots (id) ON DELETE CASCADE,
+    sha256 TEXT NOT NULL,
+    position REAL NOT NULL CHECK (position BETWEEN -1000000 AND 1000000),
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    fieldTimes TEXT
+  ) STRICT;
+  CREATE INDEX photos_by_bean ON photos (beanId) WHERE beanId NOT NULL;
+  CREATE INDEX photos_by_shot ON photos (shotId) WHERE shotId NOT NULL;
+  `,
 ];

@@ -9,6 +9,8 @@ import { loadCatalogue } from './loadCatalogue';
 import { nextTurn } from './nextTurn';
 import { erasePhotoCopies } from './photoCopies';
 import { erasePickedCopies, pickDocument } from './pickDocument';
+import { pickFolder } from './pickFolder';
+import { storedPictureUri } from './pictureFiles';
 import { readLocale } from './readLocale';
 import { setScreenAwake, tick } from './timerCues';
 import { sha256 } from './sha256';
@@ -27,11 +29,14 @@ export const device = {
   nextTurn,
   readLocale,
   pickDocument,
+  pickFolder,
   sha256,
   shareText,
   sharing,
   setScreenAwake,
+  storedPictureUri,
   tick,
   loadFeedbackTools: () => import('./feedbackTools'),
+  loadPictureTools: () => import('./pictureTools'),
   newId: () => randomUUID(),
 };

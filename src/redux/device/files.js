@@ -1,12 +1,12 @@
 // The only file that uses react-native-fs. Its own text conversion is slow JavaScript, so bytes cross as base64.
-// It cannot append raw bytes, or read part of a file on iOS. expo-file-system, which is part of Expo, does those.
-import { fromByteArray, toByteArray } from 'base64-js';
+// It cannot append raw bytes, and its ranged read fails on iOS, and past 2 GB on Android. expo-file-system, which is
+// part of Expo, does those.
+import { fromByteArray } from 'base64-js';
 import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 
 import { UserError } from '@/redux/model/problems/errors';
-import { joinBytes } from '@/redux/model/values/byteFile';
 import { writersOn } from './folderWriters';
 
 /** @import { ByteFile } from '@/redux/model/values/byteFile' */
@@ -119,30 +119,21 @@ export async function appendNow(path, bytes) {
   }
 }
 
-/** @type {(path: string, start: number, end: number) => Promise<Uint8Array>} */
-async function readRange(path, start, end) {
-  // On iOS react-native-fs declares the numbers of `read` as pointers, which the New Architecture cannot pass.
-  if (Platform.OS === 'ios') {
-    return withHandle(fileAt(path), FileMode.ReadOnly, (handle) => {
-      handle.offset = start;
-      return handle.readBytes(end - start);
-    });
-  }
-  const pieces = [];
-  for (let at = start; at < end; at += PIECE_BYTES) {
-    pieces.push(toByteArray(await RNFS.read(path, Math.min(PIECE_BYTES, end - at), at, 'base64')));
-  }
-  return joinBytes(pieces);
-}
-
 /**
- * @param {string} path
- * @returns {Promise<ByteFile>}
+ * @param {File} file
+ * @returns {ByteFile}
  */
-export async function readPath(path) {
-  const size = await sizeOfPath(path);
-  return { size, slice: (start, end) => readRange(path, start, Math.min(end, size)) };
-}
+export const readInPlace = (file, size = file.size) => ({
+  size,
+  slice: async (start, end) =>
+    withHandle(file, FileMode.ReadOnly, (handle) => {
+      handle.offset = start;
+      return handle.readBytes(Math.max(0, Math.min(end, size) - start));
+    }),
+});
+
+/** @param {string} path */
+export const readPath = async (path) => readInPlace(fileAt(path), await sizeOfPath(path));
 
 /**
  * Hashes on a native thread. iOS reads the file whole for that, outside the JavaScript heap.

@@ -19,6 +19,9 @@ const appFolder = async () => (await navigator.storage.getDirectory()).getDirect
 /** @param {string} name */
 const privateFolder = async (name) => (await appFolder()).getDirectoryHandle(name, { create: true });
 
+/** @param {string} folder @param {string} name */
+export const storedFile = async (folder, name) => (await (await privateFolder(folder)).getFileHandle(name)).getFile();
+
 /** @param {Error} error */
 function ignoreMissing(error) {
   if (error.name !== 'NotFoundError') throw error;
@@ -67,7 +70,7 @@ const removeFolder = async (folder) =>
 export const files = {
   ...writersOn(writeWhole, removeFolder, append),
 
-  read: async (folder, name) => fileOfBlob(await (await (await privateFolder(folder)).getFileHandle(name)).getFile()),
+  read: async (folder, name) => fileOfBlob(await storedFile(folder, name)),
 
   async list(folder) {
     const names = [];

@@ -12,13 +12,22 @@ const uriOf = ({ path }) => `file://${path.replace('file://', '').split('/').map
 /** If this fails, the copies are removed after the next pick, or when everything is erased. */
 const release = () => erasePhotoCopies().catch(() => {});
 
+const REFUSALS = /** @type {const} */ ({
+  E_NO_LIBRARY_PERMISSION: 'noPhotoAccess',
+  E_NO_CAMERA_PERMISSION: 'noCameraAccess',
+  E_CAMERA_IS_NOT_AVAILABLE: 'noCamera',
+  E_CANNOT_LAUNCH_CAMERA: 'noCamera',
+  E_PICKER_CANNOT_RUN_CAMERA_ON_SIMULATOR: 'noCamera',
+  E_NO_IMAGE_DATA_FOUND: 'notPicture',
+});
+
 /** @param {{ code?: string }} error */
 async function onRefusal(error) {
   // One bad photo fails the whole pick, after the others were copied.
   await release();
   if (error.code === 'E_PICKER_CANCELLED') return [];
-  if (error.code !== 'E_NO_LIBRARY_PERMISSION') throw error;
-  throw new UserError({ code: 'noPhotoAccess' });
+  const code = REFUSALS[/** @type {keyof typeof REFUSALS} */ (error.code)];
+  throw code ? new UserError({ code }) : error;
 }
 
 /**
@@ -29,5 +38,14 @@ async function onRefusal(error) {
  */
 export async function pickPhotos(most) {
   const photos = await ImagePicker.openPicker({ mediaType: 'photo', multiple: true, maxFiles: most }).catch(onRefusal);
+  return { uris: photos.map(uriOf), release };
+}
+
+/**
+ * Opens the camera. The library asks for the permission the first time. The photo does not go to the photo library.
+ * @type {() => ReturnType<typeof pickPhotos>}
+ */
+export async function takePhoto() {
+  const photos = await ImagePicker.openCamera({ mediaType: 'photo' }).then((photo) => [photo], onRefusal);
   return { uris: photos.map(uriOf), release };
 }

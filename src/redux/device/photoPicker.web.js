@@ -1,20 +1,16 @@
-/** @type {typeof import('./photoPicker').pickPhotos} */
-export async function pickPhotos(most) {
-  const input = Object.assign(document.createElement('input'), {
-    type: 'file',
-    accept: 'image/*',
-    multiple: most > 1,
-    hidden: true,
-  });
-  // Safari sends no events to an input that is not in the page.
-  document.body.append(input);
-  await new Promise((resolve) => {
-    input.addEventListener('change', resolve);
-    input.addEventListener('cancel', resolve);
-    input.click();
-  });
-  input.remove();
+import { chooseFiles } from './chooseFiles.web';
 
-  const uris = Array.from(input.files ?? [], (file) => URL.createObjectURL(file));
+/** @param {Parameters<typeof chooseFiles>[0]} attributes */
+async function choosePictures(attributes) {
+  const uris = (await chooseFiles({ accept: 'image/*', ...attributes })).map((file) => URL.createObjectURL(file));
   return { uris, release: async () => uris.forEach((uri) => URL.revokeObjectURL(uri)) };
 }
+
+/** @type {typeof import('./photoPicker').pickPhotos} */
+export const pickPhotos = (most) => choosePictures(most > 1 ? { multiple: '' } : {});
+
+/**
+ * A computer's browser offers its files instead.
+ * @type {typeof import('./photoPicker').takePhoto}
+ */
+export const takePhoto = () => choosePictures({ capture: 'environment' });

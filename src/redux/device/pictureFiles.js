@@ -1,5 +1,7 @@
+import { randomUUID } from 'expo-crypto';
+
 import { readWhole } from '@/redux/model/values/byteFile';
-import { privateFolder, readPath, removePath, sizeOfPath } from './files';
+import { appendNow, cacheFolder, privateFolder, readPath, removePath, sizeOfPath } from './files';
 
 /**
  * Reads a temporary picture, and removes it.
@@ -10,6 +12,24 @@ export async function consumePicture(uri) {
   return readPath(path)
     .then(readWhole)
     .finally(() => removePath(path));
+}
+
+/**
+ * Gives some bytes a URI for as long as a job takes.
+ * @template T
+ * @param {Uint8Array} bytes
+ * @param {(uri: string) => Promise<T>} job
+ */
+export async function withPictureUri(bytes, job) {
+  // The manipulator's own folder, so that photoCopies.js removes what a kill leaves behind.
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- A folder.
+  const path = `${await cacheFolder('ImageManipulator')}/${randomUUID()}`;
+  try {
+    await appendNow(path, bytes);
+    return await job(`file://${encodeURI(path)}`);
+  } finally {
+    await removePath(path);
+  }
 }
 
 /**

@@ -1,7 +1,6 @@
-import { fromByteArray } from 'base64-js';
+import memoize from 'lodash/memoize';
 
-import { readWhole } from '@/redux/model/values/byteFile';
-import { files } from './files';
+import { storedFile } from './files.web';
 
 /** @type {typeof import('./pictureFiles').consumePicture} */
 export async function consumePicture(uri) {
@@ -10,9 +9,17 @@ export async function consumePicture(uri) {
   return bytes;
 }
 
-/**
- * A data URI, unlike a blob's, needs no one to revoke it.
- * @type {typeof import('./pictureFiles').storedPictureUri}
- */
-export const storedPictureUri = async (folder, name) =>
-  `data:image/jpeg;base64,${fromByteArray(await readWhole(await files.read(folder, name)))}`;
+/** @type {typeof import('./pictureFiles').withPictureUri} */
+export function withPictureUri(bytes, job) {
+  const uri = URL.createObjectURL(new Blob([/** @type {BlobPart} */ (bytes)]));
+  return job(uri).finally(() => URL.revokeObjectURL(uri));
+}
+
+/** Such a URI only points at the file on the disk, so one for each file can stay until the page closes. */
+const uriOf = memoize(
+  (/** @type {File} */ file) => URL.createObjectURL(file),
+  ({ name, lastModified }) => `${name} ${lastModified}`,
+);
+
+/** @type {typeof import('./pictureFiles').storedPictureUri} */
+export const storedPictureUri = async (folder, name) => uriOf(await storedFile(folder, name));

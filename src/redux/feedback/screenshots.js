@@ -2,11 +2,17 @@ import { plural } from '@lingui/core/macro';
 
 import { toastShown } from '@/redux/app/toastSlice';
 import { UserError } from '@/redux/model/problems/errors';
-import { FEEDBACK_LIMITS } from '@/redux/model/records/feedback';
+import { FEEDBACK_LIMITS, fittedWidth } from '@/redux/model/records/feedback';
 import { unlessBusy } from './unlessBusy';
 import { FEEDBACK_FOLDER, screenshotAdded, screenshotRemoved } from './feedbackSlices';
 
 /** @import { Thunk } from '@/redux/store' */
+
+/** @type {import('@/redux/device/downscale').Fit} */
+function fitScreenshot(size) {
+  const width = fittedWidth(size);
+  return width === null ? null : { width };
+}
 
 /**
  * Opens the photo picker, and keeps a downscaled copy of each choice that the draft has room for.
@@ -15,7 +21,7 @@ import { FEEDBACK_FOLDER, screenshotAdded, screenshotRemoved } from './feedbackS
 export const addScreenshots =
   () =>
   async (dispatch, getState, { device }) => {
-    const { pickPhotos, downscale } = await device.loadFeedbackTools();
+    const { pickPhotos, downscale } = await device.loadPictureTools();
     const room = () => FEEDBACK_LIMITS.screenshots - getState().feedbackDraft.imageUris.length;
 
     /** @param {string[]} uris */
@@ -25,7 +31,7 @@ export const addScreenshots =
       for (const uri of fitting) {
         try {
           const name = `screenshot-${device.newId()}.jpg`;
-          await device.files.write(FEEDBACK_FOLDER, name, await downscale(uri));
+          await device.files.write(FEEDBACK_FOLDER, name, await downscale(uri, fitScreenshot));
           dispatch(screenshotAdded(name));
         } catch (error) {
           failures.push(error);
@@ -68,10 +74,8 @@ export const removeScreenshot =
  */
 export const locateScreenshot =
   (name) =>
-  async (_dispatch, getState, { device }) => {
-    const { storedPictureUri } = await device.loadFeedbackTools();
-    return storedPictureUri(FEEDBACK_FOLDER, name).catch(() => {
+  (_dispatch, getState, { device }) =>
+    device.storedPictureUri(FEEDBACK_FOLDER, name).catch(() => {
       const position = getState().feedbackDraft.imageUris.indexOf(name) + 1;
       throw new UserError({ code: 'screenshotLost', position });
     });
-  };

@@ -9,6 +9,7 @@ import { describeError, isLogDamaged, problemOf } from '@/redux/model/problems/e
 import { describeProblem } from '@/redux/model/problems/problems';
 import { oneAtATime } from '@/redux/model/values/oneAtATime';
 import { today } from '@/redux/model/values/time';
+import { listPhotoFiles } from '@/redux/library/photoFiles';
 import { logChanged } from './job/jobContext';
 import { loadJobs } from './loadJobs';
 import { hasChangesSince } from './snapshots/changeFiles';
@@ -86,6 +87,16 @@ export function guardLog({ dispatch, stored }, { database, device }) {
     return isCopyDue(newest, snapshots, today()) && (hasAppendFailed || hasChangesSince(device, newest.serial));
   }
 
+  let photosClearedOn = '';
+
+  /** Once after each start, and once a day. A file that stays for longer does no harm, so a failure is not reported. */
+  async function clearPhotos() {
+    if (photosClearedOn === today()) return;
+    const clear = async () =>
+      (await listPhotoFiles(device)).length === 0 || dispatch((await loadJobs()).removeUnusedPhotos());
+    if (await clear().catch(() => true)) photosClearedOn = today();
+  }
+
   const atRest = () =>
     inTurn(async () => {
       await afterJobs();
@@ -101,6 +112,7 @@ export function guardLog({ dispatch, stored }, { database, device }) {
       } catch (error) {
         if (!isLogDamaged(error) && problemOf(error).code !== 'logChanged') report(error);
       }
+      await clearPhotos();
     });
 
   return { afterJobs, atRest };

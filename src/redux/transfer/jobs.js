@@ -1,7 +1,9 @@
 // Load this only through loadJobs.js. Whatever one of these files exports is a job.
+export * from './export/exportSnapshot';
 export * from './export/exportThunks';
 export * from './import/importThunks';
 export * from './import/openImport';
+export * from './snapshots/unusedPhotos';
 export * from './quarantine/quarantineThunks';
 export * from './recovery/deleteThunks';
 export * from './recovery/faultThunks';

@@ -51,7 +51,8 @@ function ModeButtons({ preview: { backup, questions, merge, replace, localCounts
 }
 
 export default function ImportScreen() {
-  const { stage, answers, applying, job, chooseFile, answer, apply, keep } = useImport();
+  const { stage, answers, applying, job, choose, answer, apply, keep } = useImport();
+  const chooseFile = () => choose('file');
   const [mode, setMode] = useState(/** @type {Mode | null} */ (null));
   const choosesInFooter = stage.step === 'start' || stage.step === 'damaged';
 
@@ -62,6 +63,9 @@ export default function ImportScreen() {
         progress={job.progress}
         error={stage.step === 'start' ? null : job.error && t`Nothing was imported. ${{ cause: job.error }}`}
       />
+      {stage.step === 'start' && (
+        <Button label={t`Choose folder`} disabled={job.isBusy} onPress={() => choose('folder')} />
+      )}
       {choosesInFooter && <Button kind="main" label={t`Choose file`} busy={job.isBusy} onPress={chooseFile} />}
       {stage.step === 'preview' && (
         <ModeButtons preview={stage.preview} isBusy={job.isBusy} applying={applying} onChoose={setMode} />

@@ -17,7 +17,10 @@ export function StartStep({ refusal }) {
     <EmptyState
       icon="tray-arrow-down"
       title={t`Import your shots`}
-      text={t`Choose a JSON backup from this app, a Beanconqueror zip, or a spreadsheet (.xlsx or CSV). You will see a preview before anything changes.`}
+      text={[
+        t`Choose a JSON backup from this app, a Beanconqueror zip, or a spreadsheet (.xlsx or CSV). You will see a preview before anything changes.`,
+        t`To bring Beanconqueror’s photos too, choose the folder that holds its zip.`,
+      ].join('\n\n')}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 
-import { useDataJob } from '@/hooks/useDataJob';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useOpenFile } from './useOpenFile';
 
 /** @import { Outcome } from '@/redux/model/readers/plan/outcome' */
 /** @import { Mode } from '@/redux/model/readers/plan/plan' */
@@ -30,7 +30,7 @@ const askedIn = ({ questions }, before) => [...before, ...questions.filter(({ op
 /** The steps of an import. A file and its plan can be very large, so they stay out of the store. */
 export function useImport() {
   const dispatch = useAppDispatch();
-  const job = useDataJob();
+  const { job, setOpenFile } = useOpenFile();
   const [stage, setStage] = useState(/** @type {Stage} */ ({ step: 'start' }));
   const [answers, setAnswers] = useState(NO_ANSWERS);
   const [applying, setApplying] = useState(/** @type {Mode | null} */ (null));
@@ -42,18 +42,25 @@ export function useImport() {
     setAnswers(next);
   }
 
-  const chooseFile = () =>
+  function startOver() {
+    setStage({ step: 'start' });
+    return setOpenFile(null);
+  }
+
+  /** @param {unknown} error */
+  const giveUp = (error) => startOver().then(() => Promise.reject(error));
+
+  /** @param {'file' | 'folder'} what */
+  const choose = (what) =>
     job.run(async (jobs, onProgress) => {
-      const picked = await dispatch(jobs.pickImportFile()).catch((error) => {
-        setStage({ step: 'start' });
-        throw error;
-      });
+      const picked = await dispatch(jobs.pickImportFile(what)).catch(giveUp);
       if (!picked) return;
-      setStage({ step: 'start' });
+      await startOver();
       changeAnswers(NO_ANSWERS);
       const file = await dispatch(jobs.openImport(picked, onProgress));
       if ('damage' in file) return setStage({ step: 'damaged', file, isKept: false });
-      const preview = await dispatch(jobs.previewImport(file, NO_ANSWERS, onProgress));
+      await setOpenFile(file);
+      const preview = await dispatch(jobs.previewImport(file, NO_ANSWERS, onProgress)).catch(giveUp);
       setStage({ step: 'preview', file, preview, asked: askedIn(preview, []) });
     });
 
@@ -65,10 +72,7 @@ export function useImport() {
       // An answer given during a reading starts no job of its own, so the file is read until none is newer.
       for (let read = NO_ANSWERS; read !== latestAnswers.current;) {
         read = latestAnswers.current;
-        const preview = await dispatch(jobs.previewImport(stage.file, read, onProgress)).catch((error) => {
-          setStage({ step: 'start' });
-          throw error;
-        });
+        const preview = await dispatch(jobs.previewImport(stage.file, read, onProgress)).catch(giveUp);
         if (read === latestAnswers.current) setStage({ ...stage, preview, asked: askedIn(preview, stage.asked) });
       }
     });
@@ -79,6 +83,7 @@ export function useImport() {
     job.run(async (jobs, onProgress) => {
       setApplying(mode);
       const outcome = await dispatch(jobs.applyImport(preview, mode, onProgress)).finally(() => setApplying(null));
+      await setOpenFile(null);
       setStage({ step: 'done', report: { name: preview.name, mode, outcome, notices: preview.notices } });
       return t`Import complete: ${{ file: preview.name }}`;
     });
@@ -90,5 +95,5 @@ export function useImport() {
       setStage({ step: 'damaged', file, isKept: true });
     });
 
-  return { stage, answers, applying, job, chooseFile, answer, apply, keep };
+  return { stage, answers, applying, job, choose, answer, apply, keep };
 }

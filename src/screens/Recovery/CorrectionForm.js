@@ -69,6 +69,7 @@ const describeTakenId = (entity) =>
     portions: t`Your log has a portion with this id. Retry adds this one beside it.`,
     events: t`Your log has an event with this id. Retry adds this one beside it.`,
     curves: t`Your log has a curve with this id. Retry adds this one beside it.`,
+    photos: t`Your log has a photo with this id. Retry adds this one beside it.`,
   })[entity];
 
 /** @param {{ item: import('@/redux/transfer/quarantine/listSql').ShownItem, library: Library, job: Job }} props */

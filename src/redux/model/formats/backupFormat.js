@@ -1,4 +1,6 @@
 // The JSON backup. It is written in pieces, so that a large log never freezes the screen and is never in memory whole.
+import { fromByteArray } from 'base64-js';
+
 import { eachChunk } from '@/redux/model/values/eachChunk';
 
 /** @import { Append } from '@/redux/model/values/byteFile' */
@@ -16,10 +18,19 @@ import { eachChunk } from '@/redux/model/values/eachChunk';
 
 /** @typedef {(object: JsonObject) => Promise<void>} AddMembers */
 
+/**
+ * @typedef {object} PhotoFiles
+ * @property {string[]} names The SHA-256 of each.
+ * @property {(sha256: string, index: number) => Promise<Uint8Array | null>} read null for one that is lost.
+ */
+
 const BACKUP_FORMAT = 'espresso-log-backup';
 export const SCHEMA_VERSION = 1;
 
 const RECORDS_PER_PIECE = 100;
+
+/** The last bytes of every backup and snapshot. */
+export const END_OF_BACKUP = '}\n';
 
 /** @param {string} text */
 export const toUtf8 = (text) => new TextEncoder().encode(text);
@@ -72,14 +83,38 @@ export const digestOfJson = (sha256, parsed, pause) =>
   );
 
 /**
+ * Writes the member `photoFiles`, if there are photos, with one photo on each line. A photo's name is its checksum.
+ * @param {Append} append
+ * @param {PhotoFiles} [photoFiles]
+ * @returns {Promise<{ size: number, lost: number }>} The bytes written, and how many photos could not be read.
+ */
+export async function writePhotoFiles(append, photoFiles) {
+  const written = { size: 0, lost: 0 };
+  /** @param {string} text */
+  function add(text) {
+    written.size += text.length;
+    return append(toUtf8(text));
+  }
+  for (const [index, sha256] of photoFiles?.names.entries() ?? []) {
+    const bytes = await photoFiles?.read(sha256, index);
+    const lead = written.size === 0 ? ',"photoFiles":[' : ',';
+    if (bytes) await add(`${lead}\n{"sha256":"${sha256}","base64":"${fromByteArray(bytes)}"}`);
+    else written.lost += 1;
+  }
+  if (written.size > 0) await add(']');
+  return written;
+}
+
+/**
  * Writes a backup, or with `addTables` a snapshot. Each checksum comes after the data that it covers, so no data has to
  * stay in memory.
  * @param {Append} append
  * @param {Sha256} sha256
- * @param {{ createdAt: string, addData: AddMembers, addTables?: AddMembers }} content
- * @returns {Promise<{ checksums: string[], parts: Part[] }>} The parts make up the whole file.
+ * @param {{ createdAt: string, addData: AddMembers, addTables?: AddMembers, photoFiles?: PhotoFiles }} content
+ * @returns {Promise<{ checksums: string[], parts: Part[], photos: { size: number, lost: number } }>} The parts make up
+ *   the whole file but for its photos.
  */
-export async function writeBackup(append, sha256, { createdAt, addData, addTables }) {
+export async function writeBackup(append, sha256, { createdAt, addData, addTables, photoFiles }) {
   /** @type {Part[]} */
   const parts = [];
   /** @param {(add: AddText) => unknown} fill */
@@ -108,6 +143,7 @@ export async function writeBackup(append, sha256, { createdAt, addData, addTable
   await writePart((add) => add(JSON.stringify(head).slice(0, -1)));
   const checksums = [await writeSummed('data', addData, 'checksumSha256')];
   if (addTables) checksums.push(await writeSummed('tables', addTables, 'tablesSha256'));
-  await writePart((add) => add('}\n'));
-  return { checksums, parts };
+  const photos = await writePhotoFiles(append, photoFiles);
+  await writePart((add) => add(END_OF_BACKUP));
+  return { checksums, parts, photos };
 }

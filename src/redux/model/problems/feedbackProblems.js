@@ -1,4 +1,4 @@
-// What can keep feedback from being sent.
+// What can keep a picture from being added, or feedback from being sent.
 import { plural, t } from '@lingui/core/macro';
 
 import { formatCount } from '@/redux/model/values/text';
@@ -12,6 +12,8 @@ export const FEEDBACK_PROBLEMS = {
     t`Message can have at most ${{ most: formatCount(most) }} characters. It has ${{ excess: formatCount(excess) }} more.`,
   notEmail: () => t`E-mail must be an address such as name@example.com.`,
   noPhotoAccess: () => t`The app has no access to the photo library. You can allow access in the system settings.`,
+  noCameraAccess: () => t`The app has no access to the camera. You can allow access in the system settings.`,
+  noCamera: () => t`This device has no camera that the app can open.`,
   notPicture: () => t`A chosen file is not a picture that this device can read.`,
   /** @param {{ position: number }} values */
   screenshotLost: ({ position }) => t`Screenshot ${position} can no longer be read. Remove it to send the rest.`,

@@ -23,6 +23,8 @@ export const FILE_PROBLEMS = {
     t`Unzipped, this file is larger than the limit of ${{ MEGABYTES: inMegabytes(most) }} MB.`,
   /** @param {{ most: number }} values */
   tooManyRecords: ({ most }) => t`This file holds more than the limit of ${{ most: formatCount(most) }} records.`,
+  /** @param {{ most: number }} values */
+  tooManyFiles: ({ most }) => t`This folder or zip holds more than the limit of ${{ most: formatCount(most) }} files.`,
   nestedTooDeep: () => t`This file is nested deeper than the limit of ${{ most: LIMITS.nesting }} levels.`,
   /** @param {{ most: number }} values */
   tooManyCells: ({ most }) => t`This file has more than the limit of ${{ most: formatCount(most) }} cells.`,
@@ -57,6 +59,8 @@ export const FILE_PROBLEMS = {
   zipOfFiles: () =>
     t`This zip is not a Beanconqueror backup. If it holds a spreadsheet of shots or a JSON backup from this app, unzip it and choose that file.`,
   zipUnknown: () => withWhatToBring(t`This zip is not a Beanconqueror backup.`),
+  folderUnknown: () =>
+    t`This folder holds no Beanconqueror backup. Choose the folder that has Beanconqueror.zip and the photos in it.`,
   /** @param {{ name: string }} values */
   entryCutOff: ({ name }) =>
     t`${name} in this zip is cut off before its end. Export the backup from Beanconqueror again.`,

@@ -28,6 +28,7 @@ export const QUARANTINE_REASONS = {
       portions: t`Another portion in the file has the same id.`,
       events: t`Another event in the file has the same id.`,
       curves: t`Another curve in the file has the same id.`,
+      photos: t`Another photo in the file has the same id.`,
     })[entity],
   /** @param {{ section: string }} values */
   notList: ({ section }) => t`The backup's ${section} are not a list.`,

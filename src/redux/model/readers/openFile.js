@@ -4,19 +4,19 @@ import { strFromU8 } from 'fflate';
 
 import { isTextExport } from '@/redux/model/formats/textFormat';
 import { UserError } from '@/redux/model/problems/errors';
-import { readWhole } from '@/redux/model/values/byteFile';
-import { LIMITS } from '@/redux/model/values/limits';
 import { hasData } from './backupReader';
 import {
+  holdsBeanconqueror,
   isBeanconqueror,
-  isBeanconquerorZip,
+  openBeanconquerorFiles,
   openBeanconquerorJson,
-  openBeanconquerorZip,
 } from './beanconqueror/openBeanconqueror';
-import { checkBackupSize, checkSize } from './files/fileLimits';
+import { checkSize, checkSizeWithPhotos } from './files/fileLimits';
 import { decodeText, TEXT_BYTES } from './files/fileText';
-import { parseJson } from './files/jsonPieces';
+import { parseBackup, parseJson } from './files/jsonPieces';
 import { damagedJson, isJson, looksLikeBackup } from './files/jsonText';
+import { withoutHidden } from './files/namedFiles';
+import { readEntry } from './files/photoFiles';
 import { listZip } from './files/zip';
 import { isBeanconquerorExport } from './spreadsheet/beanconquerorColumns';
 import { openBeanconquerorExport } from './spreadsheet/beanconquerorSheets';
@@ -36,14 +36,18 @@ import { findTables } from './spreadsheet/tables/tables';
 /** @import { Problem } from '@/redux/model/problems/problems' */
 /** @import { ByteFile } from '@/redux/model/values/byteFile' */
 /** @import { Pause } from './files/fileLimits' */
+/** @import { NamedFile } from './files/namedFiles' */
+/** @import { OnPhotoFile } from './files/photoFiles' */
 /** @import { ZipEntry } from './files/zip' */
 /** @import { Source } from './reading' */
 /** @import { Sheet } from './spreadsheet/cells/sheet' */
 /** @import { Table } from './spreadsheet/tables/tables' */
 /** @typedef {{ source: Source } | { json: unknown } | { text: string, damage: Problem }} OpenedFile */
-/** @typedef {{ file: ByteFile, head: Uint8Array, start: string }} Bytes `start` is the first bytes read as Latin-1. */
+/**
+ * @typedef {{ file: ByteFile, head: Uint8Array, start: string, onPhotoFile: OnPhotoFile }} Bytes
+ *   `start` is the first bytes read as Latin-1.
+ */
 /** @typedef {{ file: ByteFile, head: string }} Text */
-/** @typedef {{ bytes: Uint8Array, entries: ZipEntry[] }} Zip */
 
 /**
  * How to tell a format, and either how to open it or why it is refused.
@@ -53,6 +57,7 @@ import { findTables } from './spreadsheet/tables/tables';
  */
 
 const START_BYTES = 2048;
+const ZIP_START = /^PK(\x03\x04|\x05\x06|\x07\x08)/;
 
 const anyOther = () => true;
 /** @param {RegExp} pattern @returns {(file: Bytes) => boolean} */
@@ -60,15 +65,12 @@ const startsLike =
   (pattern) =>
   ({ start }) =>
     pattern.test(start);
-/** @param {RegExp} pattern @returns {(zip: Zip) => boolean} */
-const holds =
-  (pattern) =>
-  ({ entries }) =>
-    entries.some(({ name }) => pattern.test(name));
+/** @param {RegExp} pattern @returns {(files: NamedFile[]) => boolean} */
+const holds = (pattern) => (files) => files.some(({ name }) => pattern.test(name));
 
 /** @type {Format<Bytes>[]} */
 const FILES = [
-  { is: startsLike(/^PK(\x03\x04|\x05\x06|\x07\x08)/), open: openZip },
+  { is: startsLike(ZIP_START), open: openZip },
   { is: startsLike(/^%PDF-/), refusal: { code: 'isPdf' } },
   {
     is: startsLike(/^(\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF[^]{4}WEBP|II\*\0|MM\0\*|\0[^]{3}ftyp)/),
@@ -79,20 +81,25 @@ const FILES = [
   { is: startsLike(/^(\x1f\x8b|7z\xbc\xaf|Rar!\x1a)/), refusal: { code: 'isOtherArchive' } },
   { is: startsLike(/^\{\\rtf/), refusal: { code: 'isRichText' } },
   { is: startsLike(/^(\xef\xbb\xbf)?\s*<(\?xml|!doctype|html|table)/i), refusal: { code: 'isMarkup' } },
-  { is: ({ start }) => looksLikeBackup(start), open: openBackup },
+  {
+    is: ({ start }) => looksLikeBackup(start),
+    open: async ({ file, onPhotoFile }, pause) => openJson(file, await parseBackup(file, pause, onPhotoFile), pause),
+  },
   { is: anyOther, open: ({ file, head }, pause) => openAs(TEXTS, { file, head: decodeText(head, true) }, pause) },
 ];
 
-/** @type {Format<Zip>[]} */
+/**
+ * What a folder can hold, or a zip of one.
+ * @type {Format<NamedFile[]>[]}
+ */
+const FOLDERS = [
+  { is: holdsBeanconqueror, open: async (files, pause) => ({ source: await openBeanconquerorFiles(files, pause) }) },
+];
+
+/** @type {Format<ZipEntry[]>[]} */
 const ZIPS = [
-  {
-    is: ({ entries }) => isBeanconquerorZip(entries),
-    open: async ({ bytes, entries }, pause) => ({ source: await openBeanconquerorZip(bytes, entries, pause) }),
-  },
-  {
-    is: ({ entries }) => isWorkbook(entries),
-    open: async ({ bytes, entries }, pause) => openAs(SHEETS, await readWorkbook(bytes, entries, pause), pause),
-  },
+  ...FOLDERS,
+  { is: isWorkbook, open: async (entries, pause) => openAs(SHEETS, await readWorkbook(entries, pause), pause) },
   { is: holds(/^(xl\/|content\.xml$|Index\/.*\.iwa$|Index\.zip$)/), refusal: { code: 'isOtherWorkbook' } },
   { is: holds(/^(word|ppt)\//), refusal: { code: 'isOffice' } },
   { is: holds(/\.(csv|tsv|json|xlsx)$/i), refusal: { code: 'zipOfFiles' } },
@@ -102,7 +109,10 @@ const ZIPS = [
 /** @type {Format<Text>[]} */
 const TEXTS = [
   { is: ({ file, head }) => file.size <= TEXT_BYTES && !/\S/.test(head), refusal: { code: 'fileEmpty' } },
-  { is: ({ head }) => isJson(head), open: ({ file }, pause) => openJson(file, pause) },
+  {
+    is: ({ head }) => isJson(head),
+    open: async ({ file }, pause) => openJson(file, await parseJson(file, pause), pause),
+  },
   // UTF-16 without a byte-order mark is valid UTF-8, full of NULs.
   { is: ({ head }) => head.slice(0, 16).includes('\0'), refusal: { code: 'notUtf8' } },
   { is: ({ head }) => isTextExport(head), refusal: { code: 'isTextExport' } },
@@ -155,24 +165,21 @@ async function openAs(formats, content, pause) {
 }
 
 /**
- * A zip lists its entries at its end, and is small beside what it holds, so it is read whole.
  * @param {Bytes} zip
  * @param {Pause} pause
  * @returns {Promise<OpenedFile>}
  */
 async function openZip({ file }, pause) {
-  const bytes = await readWhole(file);
-  return openAs(ZIPS, { bytes, entries: listZip(bytes) }, pause);
+  return openAs(ZIPS, withoutHidden(await listZip(file)), pause);
 }
 
 /**
  * @param {ByteFile} file
+ * @param {import('./files/jsonPieces').Parsed} parsed
  * @param {Pause} pause
- * @param {number} [mostRecords]
  * @returns {Promise<OpenedFile>}
  */
-async function openJson(file, pause, mostRecords) {
-  const { json, fault } = await parseJson(file, pause, mostRecords);
+function openJson(file, { json, fault }, pause) {
   return fault ? damagedJson(file, fault, pause) : openAs(JSONS, { file, json }, pause);
 }
 
@@ -188,23 +195,27 @@ async function openJsonLists(json, pause) {
 }
 
 /**
- * Our own backup may exceed the limit on records, as far as a file of its size can hold them.
- * @param {Bytes} backup
+ * @param {ByteFile} file A zip's source reads it again, for the files that its records name.
  * @param {Pause} pause
+ * @param {OnPhotoFile} [onPhotoFile] Gets each photo of a backup.
+ * @returns {Promise<OpenedFile>} Rejects with a UserError for a file that holds no log.
  */
-function openBackup({ file }, pause) {
-  return openJson(file, pause, Math.max(LIMITS.records, Math.floor(file.size / LIMITS.leastRecordBytes)));
+export async function openFile(file, pause, onPhotoFile = async () => {}) {
+  const head = await file.slice(0, TEXT_BYTES);
+  const start = strFromU8(head.subarray(0, START_BYTES), true);
+  if (looksLikeBackup(start) || ZIP_START.test(start)) checkSizeWithPhotos(file.size);
+  else checkSize(file.size);
+  const opened = await openAs(FILES, { file, head, start, onPhotoFile }, pause);
+  // A backup whose keys were put in another order is known for one only once it is parsed, with its photos.
+  const { photoFiles } = /** @type {any} */ ('json' in opened ? opened.json : {});
+  if (Array.isArray(photoFiles)) for (const entry of photoFiles.splice(0)) await readEntry(() => entry, onPhotoFile);
+  return opened;
 }
 
 /**
- * @param {ByteFile} file It is not read again once this has settled.
+ * @param {NamedFile[]} files
  * @param {Pause} pause
- * @returns {Promise<OpenedFile>} Rejects with a UserError for a file that holds no log.
+ * @returns {Promise<OpenedFile>} Rejects with a UserError for a folder that holds no log.
  */
-export async function openFile(file, pause) {
-  const head = await file.slice(0, TEXT_BYTES);
-  const start = strFromU8(head.subarray(0, START_BYTES), true);
-  if (looksLikeBackup(start)) checkBackupSize(file.size);
-  else checkSize(file.size);
-  return openAs(FILES, { file, head, start }, pause);
-}
+export const openFolder = (files, pause) =>
+  openAs([...FOLDERS, { is: anyOther, refusal: { code: 'folderUnknown' } }], withoutHidden(files), pause);

@@ -112,8 +112,10 @@ describe('limits', () => {
   test('the size of a file, and the larger one of a backup', async () => {
     await expect(openFile(startingWith('Bean,Dose\n', LIMITS.fileBytes + 1), pause)).rejects.toThrow('150 MB');
     await expect(openFile(startingWith('Bean,Dose\n', LIMITS.fileBytes), pause)).rejects.toThrow('Read on');
-    await expect(openFile(startingWith(backupOf('[]'), LIMITS.backupBytes), pause)).rejects.toThrow('Read on');
-    await expect(openFile(startingWith(backupOf('[]'), LIMITS.backupBytes + 1), pause)).rejects.toThrow('1,000 MB');
+    await expect(openFile(startingWith(backupOf('[]'), LIMITS.withPhotosBytes), pause)).rejects.toThrow('Read on');
+    await expect(openFile(startingWith(backupOf('[]'), LIMITS.withPhotosBytes + 1), pause)).rejects.toThrow(
+      '20,000 MB',
+    );
   });
 
   test('a damaged backup that is too large for quarantine is refused with its cause', async () => {

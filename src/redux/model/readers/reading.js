@@ -33,6 +33,15 @@
  */
 
 /**
+ * A picture that a record of another app names. The import makes a photo of it.
+ * @typedef {object} Picture
+ * @property {string} id The photo's, the same at every import.
+ * @property {import('@/redux/model/records/photos').PhotoOwner} owner
+ * @property {string} createdAt
+ * @property {import('./files/namedFiles').NamedFile} [file] Absent when it did not come along.
+ */
+
+/**
  * @typedef {object} Reading
  * @property {'backup' | 'ourCsv' | 'beanconqueror' | 'csv'} source
  *   `ourCsv` is a CSV that this app exported. Its rows have the shots' own ids and update times.
@@ -41,6 +50,7 @@
  * @property {string[]} notices What was left out or blanked, and why.
  * @property {Question[]} questions
  * @property {import('./foreign/libraryMatcher').Matched[]} [matched] The file's items that the library has already.
+ * @property {Picture[]} [pictures]
  * @property {TableFacts} [table] Of a spreadsheet.
  * @property {import('./plan/importEntries').ImportEntry[]} [importEntries] A backup's list `imported`.
  * @property {import('@/redux/model/records/deletions').Deletion[]} [deletions] What was deleted or merged in a backup's log.
@@ -54,7 +64,9 @@
 
 /**
  * A file that was recognised and parsed. It is read again whenever an answer changes.
- * @typedef {{ read: (answers: Answers, context: ReadContext) => Promise<Reading> }} Source
+ * @typedef {object} Source
+ * @property {(answers: Answers, context: ReadContext) => Promise<Reading>} read
+ * @property {boolean} [needsFile] Its readings name files that are still to be read from the picked one.
  */
 
 export {};

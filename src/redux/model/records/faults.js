@@ -41,6 +41,7 @@ export function rangeMessage(field, tempUnit) {
 export const FIELD_FAULTS = {
   notRecord: () => t`This is not a record with named fields.`,
   noEquipment: () => t`An event needs a machine, a grinder or a basket.`,
+  noOwner: () => t`This record does not say which bean or shot it belongs to.`,
   required: ofField((_, label) => t`${label} is required.`),
   notText: ofField((_, label) => t`${label} must be text.`),
   tooLong: ofField(
@@ -56,6 +57,7 @@ export const FIELD_FAULTS = {
     ({ choices = {} }, label) => t`${label} must be one of: ${{ choices: Object.keys(choices).join(', ') }}.`,
   ),
   notSamples: () => t`The values of this curve cannot be read.`,
+  notSha256: () => t`This photo does not name its file.`,
   notDay: ofField((_, label) => t`${label} must be a date such as 2026-11-14.`),
   notInstant: ofField((_, label) => t`${label} must be a date and time such as 2026-11-14T07:10:00Z.`),
 };

@@ -13,7 +13,7 @@ import { BEST, timeKeyOf } from './fieldTimes';
  * @property {string} key
  * @property {() => string} label
  * @property {() => string} [shortLabel] For where room is scarce.
- * @property {'id' | 'text' | 'note' | 'number' | 'temperature' | 'rating' | 'ratio' | 'offset' | 'flag' | 'choice' | 'day' | 'instant' | 'samples'} kind
+ * @property {'id' | 'text' | 'note' | 'number' | 'temperature' | 'rating' | 'ratio' | 'offset' | 'flag' | 'choice' | 'day' | 'instant' | 'samples' | 'sha256'} kind
  * @property {boolean} [required]
  * @property {string} [unit]
  * @property {[number, number]} [range]
@@ -196,6 +196,8 @@ const OTHER_TABLE = withKeys({
   nominalDoseG: { label: () => t`Nominal dose`, kind: 'number', unit: 'g', range: [0, 200] },
   shotId: { label: () => t`Shot`, kind: 'id', required: true },
   samples: { label: () => t`Curve`, kind: 'samples', required: true },
+  sha256: { label: () => t`Photo`, kind: 'sha256', required: true },
+  position: { label: () => t`Position`, kind: 'number', range: [-1_000_000, 1_000_000], places: 0, required: true },
 });
 
 export const FIELD = { ...SHOT_TABLE, ...OTHER_TABLE };
@@ -309,6 +311,10 @@ export const ENTITY_FIELDS = {
     'fromPortionId',
     'notes',
   ]),
+  // It belongs to a bean or to a shot.
+  photos: recordOf(['beanId', 'shotId', 'sha256', 'position']).map((field) =>
+    field === FIELD.beanId || field === FIELD.shotId ? { ...field, required: false } : field,
+  ),
 };
 
 /** The keys that a stored record can have. @param {Entity} entity @returns {string[]} */

@@ -69,6 +69,13 @@ export const KINDS = {
     pagedBy: ['id'],
     isOptional: true,
   },
+  photos: {
+    title: () => t`Photo`,
+    titles: () => t`Photos`,
+    references: { beanId: { to: 'beans', onDelete: 'delete' }, shotId: { to: 'shots', onDelete: 'delete' } },
+    pagedBy: ['id'],
+    isOptional: true,
+  },
 };
 
 /** @param {Entity} entity @returns {Entity[]} It, after the kinds that it refers to. */

@@ -123,6 +123,11 @@ import { isPaged, KINDS, KINDS_IN_ORDER } from './kinds';
  */
 
 /**
+ * A picture of a bean or of a shot. `sha256` names its file, and the lowest `position` is shown first.
+ * @typedef {Stamps & { beanId: string | null, shotId: string | null, sha256: string, position: number }} Photo
+ */
+
+/**
  * @typedef {object} Records
  * @property {Bean} beans
  * @property {Equipment} machines
@@ -132,6 +137,7 @@ import { isPaged, KINDS, KINDS_IN_ORDER } from './kinds';
  * @property {EquipmentEvent} events
  * @property {Curve} curves
  * @property {Portion} portions
+ * @property {Photo} photos
  */
 
 /** @typedef {keyof Records} Entity */

@@ -11,6 +11,7 @@ import { lengthLimitOf } from './faults';
 import { blankRecord, ENTITY_FIELDS } from './fields';
 import { readFieldTimes } from './fieldTimes';
 import { referencesFrom } from './kinds';
+import { isSha256 } from './photos';
 
 /** @import { Fault } from './faults' */
 /** @import { Field } from './fields' */
@@ -68,6 +69,8 @@ function schemaOf(field) {
       return textThat('notChoice', (text) => Object.keys(choices).includes(text));
     case 'samples':
       return textThat('notSamples', isSamples);
+    case 'sha256':
+      return textThat('notSha256', isSha256);
     case 'day':
       return textThat('notDay', isDay);
     case 'instant':
@@ -120,7 +123,7 @@ export function validateRecord(entity, input) {
   }
   const owners = ownerKeysOf(entity);
   if (faults.length === 0 && owners.length > 0 && !owners.some((key) => record[key])) {
-    faults.push({ code: 'noEquipment', key: owners[0] });
+    faults.push({ code: entity === 'events' ? 'noEquipment' : 'noOwner', key: owners[0] });
   }
   const fieldTimes = 'fieldTimes' in input && readFieldTimes(input.fieldTimes, String(record.updatedAt));
   if (fieldTimes) record.fieldTimes = fieldTimes;

@@ -12,6 +12,7 @@ const COUNTED = {
   portions: (count) => plural(count, { one: '# portion', other: '# portions' }),
   bags: (count) => plural(count, { one: '# bag', other: '# bags' }),
   wholeBags: (count) => plural(count, { one: '# whole bag', other: '# whole bags' }),
+  photos: (count) => plural(count, { one: '# photo', other: '# photos' }),
   records: (count) => plural(count, { one: '# record', other: '# records' }),
   items: (count) => plural(count, { one: '# item', other: '# items' }),
   rows: (count) => plural(count, { one: '# row', other: '# rows' }),

@@ -1,7 +1,15 @@
 export const LIMITS = {
   fileBytes: 150_000_000,
-  /** About 1.5 million shots. Export writes no larger one, so that Import reads every backup that it has written. */
+  /**
+   * A backup without its photos: about 1.5 million shots. Export writes no larger one, so that Import reads every
+   * backup that it has written.
+   */
   backupBytes: 1_000_000_000,
+  /** A backup or a zip with its photos, which are read one at a time: about 40,000 of them. */
+  withPhotosBytes: 20_000_000_000,
+  pictureBytes: 50_000_000,
+  /** In a folder or a zip. */
+  files: 100_000,
   /** A workbook's sheets with their empty rows, which a format or a formula can fill down to row 1,048,576. */
   sheetBytes: 1_500_000_000,
   records: 250_000,

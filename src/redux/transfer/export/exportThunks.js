@@ -14,12 +14,14 @@ import { exportName } from '@/redux/model/formats/exportName';
 import { toReport } from '@/redux/model/formats/report';
 import { textStart, toTextBlocks } from '@/redux/model/formats/textFormat';
 import { UserError } from '@/redux/model/problems/errors';
-import { checkBackupSize } from '@/redux/model/readers/files/fileLimits';
+import { checkBackupSize, checkSizeWithPhotos } from '@/redux/model/readers/files/fileLimits';
 import { inFixedFormats } from '@/redux/model/values/deviceFormats';
 import { deviceDayOf } from '@/redux/model/values/time';
+import { selectPhotoFiles } from '@/redux/library/photosSql';
 import { contextOf } from '@/redux/transfer/job/jobContext';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { selectBackup } from '@/redux/transfer/log/backupSql';
+import { photoFilesOf } from '@/redux/transfer/snapshots/exportPhotos';
 import { noteBackup, selectIdsInNoBackup } from './lastBackup';
 
 /** @import { Device } from '@/redux/device/device' */
@@ -27,7 +29,7 @@ import { noteBackup, selectIdsInNoBackup } from './lastBackup';
 /** @import { NamedShot } from '@/redux/model/records/records' */
 /** @import { Thunk } from '@/redux/store' */
 /** @import { OnProgress } from '@/redux/transfer/job/progress' */
-/** @typedef {{ name: string, shots: number } | null} Exported null when the file was not saved. */
+/** @typedef {{ name: string, shots: number, lostPhotos?: number } | null} Exported null when the file was not saved. */
 /** @typedef {(name: string) => Promise<boolean>} AskIfSaved For when the share sheet does not tell. */
 
 /**
@@ -47,12 +49,16 @@ export const exportBackup = (onProgress, askIfSaved) => async (dispatch, getStat
   const { preferences, pace } = contextOf(getState(), device, onProgress);
   const createdAt = new Date().toISOString();
   const name = exportName('log-backup', createdAt, 'json');
+  let lostPhotos = 0;
   const { file, shots, newIds } = await database.enqueue(async (sql) => {
     const { counts, addData } = await selectBackup(sql, { preferences, pause: pace(t`Writing the backup`) });
+    const photoFiles = photoFilesOf(await selectPhotoFiles(sql), { device, pace });
     return {
       file: await device.sharing.prepare(name, 'application/json', async (append) => {
-        const { parts } = await writeBackup(append, device.sha256, { createdAt, addData });
+        const { parts, photos } = await writeBackup(append, device.sha256, { createdAt, addData, photoFiles });
         checkBackupSize(sumBy(parts, 'size'));
+        checkSizeWithPhotos(sumBy(parts, 'size') + photos.size);
+        lostPhotos = photos.lost;
       }),
       shots: counts.shots,
       newIds: await selectIdsInNoBackup(sql),
@@ -63,7 +69,7 @@ export const exportBackup = (onProgress, askIfSaved) => async (dispatch, getStat
   // anyway.
   await noteBackup(services, createdAt, newIds).catch(() => {});
   dispatch(api.util.invalidateTags(['lastBackup']));
-  return { name, shots };
+  return { name, shots, ...(lostPhotos > 0 && { lostPhotos }) };
 };
 
 /**

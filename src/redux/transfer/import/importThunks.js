@@ -12,6 +12,7 @@ import { createPace } from '@/redux/transfer/job/progress';
 import { selectLocalLog } from '@/redux/transfer/log/localLogSql';
 import { logReplaced } from '@/redux/transfer/log/logReplaced';
 import { deleteRecords } from '@/redux/transfer/log/planSql';
+import { withPhotos } from '@/redux/transfer/snapshots/foreignPhotos';
 import { quarantineFile } from '@/redux/transfer/quarantine/quarantineSql';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
 import { storePlan } from './storePlan';
@@ -46,18 +47,19 @@ import { storePlan } from './storePlan';
  */
 
 /**
- * What importing a file would do. It changes nothing.
+ * What importing a file would do. It changes nothing in the log.
  * @param {ReadableFile} file
  * @param {Answers} answers
  * @param {OnProgress} [onProgress]
  * @returns {Thunk<Promise<Preview>>}
  */
 export const previewImport =
-  ({ name, source, backup }, answers, onProgress) =>
+  ({ name, source, backup, intake }, answers, onProgress) =>
   async (_dispatch, _getState, { database, device }) => {
     const pace = createPace(device, onProgress);
     const library = await database.enqueue(selectLibrary);
-    const reading = await source.read(answers, { library, pause: pace(t`Reading records`) });
+    const records = await source.read(answers, { library, pause: pace(t`Reading records`) });
+    const reading = await withPhotos(records, intake, { database, pace });
     const checked = await checkRecords(reading, pace(t`Checking records`));
     const pause = pace(t`Comparing with your log`);
     const planned = await database.enqueue(async (sql) => ({

@@ -1,36 +1,64 @@
-// Picks a file and opens it.
+// Picks a file or a folder, and opens it.
 import { t } from '@lingui/core/macro';
 
 import { readBackup } from '@/redux/model/readers/backupReader';
-import { openFile } from '@/redux/model/readers/openFile';
+import { openFile, openFolder } from '@/redux/model/readers/openFile';
 import { createPace } from '@/redux/transfer/job/progress';
+import { createPhotoIntake } from '@/redux/transfer/snapshots/photoIntake';
 
 /** @import { PickedFile } from '@/redux/device/pickDocument' */
+/** @import { PickedFolder } from '@/redux/device/pickFolder' */
 /** @import { Problem } from '@/redux/model/problems/problems' */
 /** @import { BackupFacts } from '@/redux/model/readers/backupReader' */
 /** @import { Source } from '@/redux/model/readers/reading' */
 /** @import { Thunk } from '@/redux/store' */
 /** @import { OnProgress } from '@/redux/transfer/job/progress' */
-/** @typedef {{ name: string, source: Source, backup?: BackupFacts }} ReadableFile */
+/** @import { PhotoIntake } from '@/redux/transfer/snapshots/photoIntake' */
 /** @typedef {{ name: string, text: string, damage: Problem }} DamagedFile */
 
-/** @returns {Thunk<Promise<PickedFile | null>>} */
-export const pickImportFile =
-  () =>
-  (_dispatch, _getState, { device }) =>
-    device.pickDocument();
+/**
+ * @typedef {object} ReadableFile
+ * @property {string} name
+ * @property {Source} source
+ * @property {BackupFacts} [backup]
+ * @property {PhotoIntake} intake
+ * @property {() => Promise<void>} close Call it when the import is done or called off. It does not fail.
+ */
 
 /**
- * @param {PickedFile} picked
+ * @param {'file' | 'folder'} [what]
+ * @returns {Thunk<Promise<PickedFile | PickedFolder | null>>}
+ */
+export const pickImportFile =
+  (what = 'file') =>
+  (_dispatch, _getState, { device }) =>
+    what === 'folder' ? device.pickFolder() : device.pickDocument();
+
+/**
+ * @param {PickedFile | PickedFolder} picked
  * @param {OnProgress} [onProgress]
  * @returns {Thunk<Promise<ReadableFile | DamagedFile>>}
  */
 export const openImport =
-  ({ name, file, release }, onProgress) =>
-  async (_dispatch, _getState, { device }) => {
+  (picked, onProgress) =>
+  async (dispatch, _getState, { device }) => {
     const pace = createPace(device, onProgress);
-    const opened = await openFile(file, pace(t`Reading the file`)).finally(release);
-    if (!('json' in opened)) return { name, ...opened };
-    const { facts, reading } = await readBackup(opened.json, device.sha256, pace(t`Checking the checksum`));
-    return { name, backup: facts, source: { read: async () => reading } };
+    const intake = createPhotoIntake(dispatch, device);
+    const releaseCopy = async () => 'release' in picked && picked.release?.();
+    const close = () => releaseCopy().then(intake.release);
+    const readable = { name: picked.name, intake, close };
+
+    async function open() {
+      const pause = pace(t`Reading the file`);
+      const opened = await ('files' in picked
+        ? openFolder(picked.files, pause)
+        : openFile(picked.file, pause, intake.fromBackup));
+      if (!('source' in opened && opened.source.needsFile)) await releaseCopy();
+      if ('source' in opened) return { ...readable, ...opened };
+      if ('damage' in opened) return close().then(() => ({ name: picked.name, ...opened }));
+      const { facts, reading } = await readBackup(opened.json, device.sha256, pace(t`Checking the checksum`));
+      reading.notices.unshift(...(await intake.describeMissing(reading.records.photos)));
+      return { ...readable, backup: facts, source: { read: async () => reading } };
+    }
+    return open().catch((error) => close().then(() => Promise.reject(error)));
   };

@@ -4,12 +4,13 @@ import { SCRATCH_FOLDER } from '@/redux/device/scratchFolder';
 import { FEEDBACK_FOLDER } from '@/redux/feedback/feedbackSlices';
 import { filterCleared } from '@/redux/history/filterSlice';
 import { problemOf, UserError } from '@/redux/model/problems/errors';
+import { PHOTOS } from '@/redux/library/photoFiles';
 import { deleteDrafts } from '@/redux/shots/editor/draftSql';
 import { LAST_BACKUP_KEY } from '@/redux/transfer/export/lastBackup';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
 import { deleteRecords } from '@/redux/transfer/log/planSql';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
-import { CHANGES, COPIES, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
+import { CHANGES, COPIES, PHOTO_LISTS, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Thunk } from '@/redux/store' */
@@ -48,7 +49,7 @@ export const finishErasing =
     dispatch(logEmptied());
     dispatch(everythingErased());
     const results = await Promise.allSettled([
-      ...[SNAPSHOTS, COPIES, CHANGES, FEEDBACK_FOLDER, SCRATCH_FOLDER].map((folder) =>
+      ...[SNAPSHOTS, COPIES, CHANGES, PHOTOS, PHOTO_LISTS, FEEDBACK_FOLDER, SCRATCH_FOLDER].map((folder) =>
         device.files.removeFolder(folder),
       ),
       device.sharing.eraseCopies(),

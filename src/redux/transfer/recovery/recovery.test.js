@@ -20,11 +20,12 @@ import {
   selectQuarantinePage,
 } from '@/redux/transfer/quarantine/listSql';
 import { exportQuarantine, retryQuarantine, retryQuarantineItem } from '@/redux/transfer/quarantine/quarantineThunks';
-import { exportSnapshot, takeManualSnapshot } from '@/redux/transfer/snapshots/snapshotThunks';
+import { takeManualSnapshot } from '@/redux/transfer/snapshots/snapshotThunks';
 import { backupOf } from '@/testing/backupOf';
 import { byId } from '@/testing/dataApp';
 import { freshApps } from '@/testing/freshApps';
 import { aBean, aShot } from '@/testing/records';
+import { exportSnapshot } from '@/redux/transfer/export/exportSnapshot';
 import { deleteAllData, eraseEverything } from './deleteThunks';
 import { previewRestore, restoreSnapshot } from './restoreThunks';
 

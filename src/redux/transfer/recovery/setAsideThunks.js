@@ -9,8 +9,10 @@ import { holdsRecords } from '@/redux/model/formats/snapshots';
 import { UserError } from '@/redux/model/problems/errors';
 import { ENTITIES } from '@/redux/model/records/records';
 import { fileOf } from '@/redux/model/values/byteFile';
+import { selectPhotoFiles } from '@/redux/library/photosSql';
 import { selectCounts } from '@/redux/transfer/job/countSql';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
+import { photoFilesOf } from '@/redux/transfer/snapshots/exportPhotos';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
 import { openSnapshot, selectContent } from '@/redux/transfer/snapshots/snapshotFiles';
 import { mergeSnapshot } from './mergeSnapshot';
@@ -39,7 +41,7 @@ export const findSetAside =
  * @param {Database} database
  * @param {SetAside} log
  * @param {JobContext} context
- * @param {(content: Content & { createdAt: string }) => Promise<T>} write
+ * @param {(content: Content & { createdAt: string, photoNames: string[] }) => Promise<T>} write
  */
 const readSetAside = (database, { number }, context, write) =>
   database.beside((files) =>
@@ -52,7 +54,8 @@ const readSetAside = (database, { number }, context, write) =>
       });
       const content = await selectContent(scratch, context);
       if (!holdsRecords(content)) throw new UserError({ code: 'nothingReadable' });
-      const file = await write({ ...content, createdAt: new Date().toISOString() });
+      const photoNames = await selectPhotoFiles(scratch);
+      const file = await write({ ...content, photoNames, createdAt: new Date().toISOString() });
       return { file, shots: content.counts.shots, isWhole: !ENTITIES.some((entity) => gaps.has(entity)) };
     }),
   );
@@ -92,9 +95,9 @@ export const exportSetAside =
   (log, onProgress) =>
   async (_dispatch, getState, { database, device }) => {
     const context = contextOf(getState(), device, onProgress);
-    const { file, ...salvaged } = await readSetAside(database, log, context, ({ createdAt, addData }) =>
+    const { file, ...salvaged } = await readSetAside(database, log, context, ({ createdAt, addData, photoNames }) =>
       device.sharing.prepare(exportName(`earlier-log-${log.number}`, createdAt, 'json'), 'application/json', (append) =>
-        writeBackup(append, device.sha256, { createdAt, addData }),
+        writeBackup(append, device.sha256, { createdAt, addData, photoFiles: photoFilesOf(photoNames, context) }),
       ),
     );
     await device.sharing.share(file);

@@ -8,6 +8,9 @@ export const SNAPSHOTS = 'snapshots';
 export const COPIES = 'copies';
 export const CHANGES = 'changes';
 
+/** Says which photos each of those files names (photos/unusedPhotos.js). */
+export const PHOTO_LISTS = 'photo-lists';
+
 /** @param {Pick<Snapshot, 'reason'>} snapshot */
 export const folderOf = (snapshot) => (isAutomatic(snapshot) ? COPIES : SNAPSHOTS);
 

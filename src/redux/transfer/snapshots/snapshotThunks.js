@@ -1,9 +1,7 @@
 import { api } from '@/redux/api';
-import { snapshotExportName } from '@/redux/model/formats/exportName';
 import { UserError } from '@/redux/model/problems/errors';
-import { eachPiece } from '@/redux/model/values/byteFile';
 import { contextOf } from '@/redux/transfer/job/jobContext';
-import { listSaved, listWithSizes, readSnapshot, removeFile, SNAPSHOTS } from './shelves';
+import { listSaved, listWithSizes, removeFile, SNAPSHOTS } from './shelves';
 import { pruneSnapshots, takeSnapshot } from './snapshotIndex';
 
 /** @import { Snapshot } from '@/redux/model/formats/snapshots' */
@@ -23,20 +21,6 @@ export const takeManualSnapshot =
       if ((await listSaved(device, SNAPSHOTS))[0].id !== id) throw new UserError({ code: 'emptySnapshotNotKept' });
     });
     dispatch(api.util.invalidateTags(['recovery']));
-  };
-
-/**
- * @param {Snapshot} snapshot
- * @returns {Thunk<Promise<unknown>>}
- */
-export const exportSnapshot =
-  (snapshot) =>
-  async (_dispatch, _getState, { device }) => {
-    const stored = await readSnapshot(device, snapshot);
-    const name = snapshotExportName(snapshot);
-    return device.sharing.share(
-      await device.sharing.prepare(name, 'application/json', (append) => eachPiece(stored, append)),
-    );
   };
 
 /**

@@ -42,6 +42,9 @@ function instantOf(record) {
   return seconds >= 1 && seconds < MOST_SECONDS ? new Date(Math.round(seconds * 1000)).toISOString() : null;
 }
 
+/** The names of its photos' files. @param {any} record */
+const attachmentsOf = (record) => listOf(record?.attachments).map(textOf).filter(Boolean);
+
 /** @param {any} record */
 const itemOf = (record) => ({
   id: idOf(record?.config?.uuid),
@@ -49,6 +52,7 @@ const itemOf = (record) => ({
   name: textOf(record?.name),
   note: textOf(record?.note),
   archived: record?.finished === true || record?.archived === true,
+  attachments: attachmentsOf(record),
 });
 
 /** @param {any} bean */
@@ -107,6 +111,7 @@ function brewOf(brew) {
       rpm: numberOf(brew?.mill_speed),
       tds: numberOf(brew?.tds),
       profile: textOf(brew?.pressure_profile),
+      attachments: attachmentsOf(brew),
     },
   };
 }

@@ -5,15 +5,14 @@ import sumBy from 'lodash/sumBy';
 import { UserError } from '@/redux/model/problems/errors';
 import { checkRecordCount, checkSize } from '@/redux/model/readers/files/fileLimits';
 import { parseJson } from '@/redux/model/readers/files/jsonPieces';
-import { unzipEntry } from '@/redux/model/readers/files/zip';
-import { fileOf } from '@/redux/model/values/byteFile';
+import { createFileFinder, withoutHidden } from '@/redux/model/readers/files/namedFiles';
+import { listZip } from '@/redux/model/readers/files/zip';
 import { beansOf, brewsOf, contentOf } from './backupContent';
 import { readBeanconqueror } from './readBeanconqueror';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
-/** @import { ZipEntry } from '@/redux/model/readers/files/zip' */
+/** @import { NamedFile } from '@/redux/model/readers/files/namedFiles' */
 /** @import { Source } from '@/redux/model/readers/reading' */
-/** @import { Content } from './backupContent' */
 
 /** The main file holds this many brews and beans. The rest are in numbered files beside it. */
 const MAIN_FILE_HOLDS = 500;
@@ -21,6 +20,8 @@ const MAIN_FILE_HOLDS = 500;
 // A zip that was unpacked and packed again has its files in a folder.
 const MAIN_FILE = /(^|\/)Beanconqueror\.json$/i;
 const FURTHER_FILE = /^Beanconqueror_(Brews|Beans)_(\d+)\.json$/i;
+// Automatic exports and downloads add to the name.
+const ZIP_FILE = /(^|\/)Beanconqueror[^/]*\.zip$/i;
 
 const ENTRY_FAULTS = /** @type {const} */ ({ cutOff: 'entryCutOff', notJson: 'entryNotJson', notUtf8: 'notUtf8' });
 
@@ -29,7 +30,7 @@ export const isBeanconqueror = (json) =>
   ['BEANS', 'BREWS', 'MILL', 'PREPARATION'].some((key) => Array.isArray(json?.[key]));
 
 /**
- * @param {Content} content
+ * @param {Parameters<typeof readBeanconqueror>[0]} content
  * @param {string[]} warnings
  * @returns {Source}
  */
@@ -50,30 +51,32 @@ export function openBeanconquerorJson(json) {
 }
 
 /**
- * @param {Uint8Array} bytes
- * @param {ZipEntry} entry
+ * @param {NamedFile} entry
  * @param {(json: unknown) => boolean} isExpected
  * @param {Pause} pause
  */
-async function readEntry(bytes, entry, isExpected, pause) {
-  const { json, fault } = await parseJson(fileOf([await unzipEntry(bytes, entry, pause)]), pause);
+async function readEntry(entry, isExpected, pause) {
+  const { json, fault } = await parseJson(await entry.open(pause), pause);
   if (isExpected(json)) return json;
   throw new UserError({ code: fault ? ENTRY_FAULTS[fault] : 'entryUnknown', name: entry.name });
 }
 
-/** @param {ZipEntry} entry */
+/** @param {NamedFile} file */
 const isMainFile = ({ name }) => MAIN_FILE.test(name);
 
-/** @param {ZipEntry[]} entries */
-export const isBeanconquerorZip = (entries) => entries.some(isMainFile);
+/** @param {NamedFile} file */
+const isBackup = (file) => isMainFile(file) || ZIP_FILE.test(file.name);
+
+/** @param {NamedFile[]} files */
+export const holdsBeanconqueror = (files) => files.some(isBackup);
 
 /**
- * @param {Uint8Array} bytes
- * @param {ZipEntry[]} entries
+ * Reads the main file, and the numbered ones beside it.
+ * @param {NamedFile} main
+ * @param {NamedFile[]} entries
  * @param {Pause} pause
  */
-export async function openBeanconquerorZip(bytes, entries, pause) {
-  const [main] = entries.filter(isMainFile);
+async function readParts(main, entries, pause) {
   const folder = main.name.slice(0, main.name.lastIndexOf('/') + 1);
   const parts = entries.flatMap((entry) => {
     const match = entry.name.startsWith(folder) && FURTHER_FILE.exec(entry.name.slice(folder.length));
@@ -81,7 +84,7 @@ export async function openBeanconquerorZip(bytes, entries, pause) {
   });
   checkSize(main.size + sumBy(parts, ({ entry }) => entry.size), 'unzippedTooLarge');
 
-  const json = await readEntry(bytes, main, isBeanconqueror, pause);
+  const json = await readEntry(main, isBeanconqueror, pause);
   const content = contentOf(json);
   const warnings = [];
   /** @type {Record<string, number>} */
@@ -96,10 +99,38 @@ export async function openBeanconquerorZip(bytes, entries, pause) {
       );
     }
     lastNumbers[key] = number;
-    const list = await readEntry(bytes, entry, Array.isArray, pause);
+    const list = await readEntry(entry, Array.isArray, pause);
     checkRecordCount(content.brews.length + content.beans.length + list.length);
     if (key === 'brews') brewsOf(list).forEach((brew) => content.brews.push(brew));
     else beansOf(list).forEach((bean) => content.beans.push(bean));
   }
-  return sourceOf(content, warnings);
+  return { content, warnings };
+}
+
+/**
+ * @param {NamedFile} zip
+ * @param {Pause} pause
+ */
+async function readZip(zip, pause) {
+  checkSize(zip.size, 'unzippedTooLarge');
+  const entries = withoutHidden(await listZip(await zip.open(pause)));
+  const main = entries.find(isMainFile);
+  if (!main) throw new UserError({ code: 'zipUnknown' });
+  return readParts(main, entries, pause);
+}
+
+/**
+ * Opens Beanconqueror's zip, or a folder that has it, packed or unpacked, at any depth.
+ * @param {NamedFile[]} files For which `holdsBeanconqueror` holds.
+ * @param {Pause} pause
+ */
+export async function openBeanconquerorFiles(files, pause) {
+  const backups = sortBy(files.filter(isBackup), ['modifiedAt', 'size']);
+  const newest = backups[backups.length - 1];
+  const { content, warnings } = await (isMainFile(newest) ? readParts(newest, files, pause) : readZip(newest, pause));
+  if (backups.length > 1) {
+    const { name } = newest;
+    warnings.push(t`There are several Beanconqueror backups here. Only the newest is read: ${name}`);
+  }
+  return { ...sourceOf({ ...content, findFile: createFileFinder(files) }, warnings), needsFile: true };
 }

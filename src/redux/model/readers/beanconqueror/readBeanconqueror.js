@@ -11,6 +11,7 @@ import { byEntity } from '@/redux/model/records/counts';
 import { FIELD } from '@/redux/model/records/fields';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { stableId } from '@/redux/model/values/ids';
+import { picturesOf } from './attachments';
 import { askWhatIsABasket } from './baskets';
 import { toItem, toShot } from './toRecords';
 
@@ -64,7 +65,7 @@ function askUnstatedScale(brews, questions) {
 }
 
 /**
- * @param {Content} content
+ * @param {Content & { findFile?: import('./attachments').FindFile }} content
  * @param {string[]} warnings
  * @param {Answers} answers
  * @param {ReadContext} context
@@ -88,12 +89,15 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   const shots = [];
   /** @type {Reading['rejected']} */
   const rejected = [];
+  /** @type {import('@/redux/model/readers/reading').Picture[]} */
+  const pictures = [];
   /** @returns {Reading} */
   const reading = () => ({
     source: 'beanconqueror',
     records: { ...byEntity(() => []), ...matcher.added, shots },
     matched: matcher.matched,
     rejected,
+    pictures,
     notices: notices.list(),
     questions: questions.list,
   });
@@ -139,6 +143,10 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   const grinderIds = await localIdsOf('grinders', forEspresso(content.mills, 'millId', 'grinders'));
   const machineIds = await localIdsOf('machines', machines);
   const basketIds = await localIdsOf('baskets', baskets);
+  for (const bean of distinct(content.beans)) {
+    const beanId = beanIds.get(bean.id);
+    if (beanId) pictures.push(...picturesOf(bean, { beanId }, content.findFile));
+  }
 
   await eachWithPauses(espressoBrews, pause, (brew) => {
     const ownBaskets = brew.toolIds.filter((id) => basketIds.has(id));
@@ -155,10 +163,12 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
     if (brew.millId && !ids.grinderId) notices.count('shots', t`Grinder is blank, because it is not in the backup.`);
     if (ownBaskets.length > 1) notices.count('shots', t`Several of its tools are baskets. The first is used.`);
     shots.push(shot);
+    const withPhotos = { id: brew.id, createdAt: brew.pulledAt, attachments: brew.details.attachments };
+    pictures.push(...picturesOf(withPhotos, { shotId: shot.id }, content.findFile));
   });
   keepOneBestPerBean(shots, notices);
   notices.add(
-    t`Not imported: photos, flow graphs, water, cupping scores, favourites, locations and settings; a brew’s grind time, heating time, vessel, coffee type and tools other than its basket; a bean’s rating, flavours, variety and farm details.`,
+    t`Not imported: photos of equipment, flow graphs, water, cupping scores, favourites, locations and settings; a brew’s grind time, heating time, vessel, coffee type and tools other than its basket; a bean’s rating, flavours, variety and farm details.`,
   );
   return reading();
 }

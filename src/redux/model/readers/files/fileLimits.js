@@ -12,8 +12,16 @@ export function checkSize(bytes, code = 'fileTooLarge', most = LIMITS.fileBytes)
   if (bytes > most) throw new UserError({ code, most });
 }
 
-/** @param {number} bytes */
+/** @param {number} bytes Without its photos. */
 export const checkBackupSize = (bytes) => checkSize(bytes, 'fileTooLarge', LIMITS.backupBytes);
+
+/** @param {number} bytes */
+export const checkSizeWithPhotos = (bytes) => checkSize(bytes, 'fileTooLarge', LIMITS.withPhotosBytes);
+
+/** @param {number} count */
+export function checkFileCount(count) {
+  if (count > LIMITS.files) throw new UserError({ code: 'tooManyFiles', most: LIMITS.files });
+}
 
 /** @param {number} count */
 export function checkRecordCount(count, most = LIMITS.records) {

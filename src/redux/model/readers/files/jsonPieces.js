@@ -2,10 +2,12 @@
 // same. Nearly all of a log is in its outer lists, those that are inside no other list. Their records are parsed as
 // they arrive. The text around them is parsed last, with `[0]`, `[1]`, … as placeholders for the lists.
 import { problemOf, UserError } from '@/redux/model/problems/errors';
+import { eachPiece } from '@/redux/model/values/byteFile';
 import { LIMITS } from '@/redux/model/values/limits';
-import { checkRecordCount, checkSize } from './fileLimits';
-import { eachText } from './fileText';
+import { checkBackupSize, checkRecordCount, checkSize } from './fileLimits';
+import { createDecoder, decodeText, eachText, TEXT_BYTES } from './fileText';
 import { createBracketFinder } from './jsonBrackets';
+import { createPhotoSifter } from './photoFiles';
 
 /** @import { ByteFile } from '@/redux/model/values/byteFile' */
 /** @import { Pause } from './fileLimits' */
@@ -97,17 +99,51 @@ export function createJsonParser(mostRecords) {
 }
 
 /**
- * @param {ByteFile} file
- * @param {Pause} pause
+ * @param {number} mostRecords
+ * @param {(push: (text: string) => void) => Promise<void>} fill
  * @returns {Promise<Parsed>}
  */
-export async function parseJson(file, pause, mostRecords = LIMITS.records) {
+async function parsePieces(mostRecords, fill) {
   const parser = createJsonParser(mostRecords);
   try {
-    await eachText(file, pause, parser.push);
+    await fill(parser.push);
   } catch (error) {
     if (problemOf(error).code !== 'notUtf8') throw error;
     return { json: null, fault: 'notUtf8' };
   }
   return parser.finish();
+}
+
+/**
+ * @param {ByteFile} file
+ * @param {Pause} pause
+ */
+export const parseJson = (file, pause, mostRecords = LIMITS.records) =>
+  parsePieces(mostRecords, (push) => eachText(file, pause, push));
+
+/**
+ * Parses a backup of ours. Its photos go to `onPhotoFile`, and are not in the result. It may exceed the limit on
+ * records, as far as a file of its size can hold them.
+ * @param {ByteFile} file
+ * @param {Pause} pause
+ * @param {import('./photoFiles').OnPhotoFile} onPhotoFile
+ */
+export function parseBackup(file, pause, onPhotoFile) {
+  const mostRecords = Math.floor(Math.min(file.size, LIMITS.backupBytes) / LIMITS.leastRecordBytes);
+  return parsePieces(Math.max(LIMITS.records, mostRecords), async (push) => {
+    const decoder = createDecoder();
+    let jsonBytes = 0;
+    const sifter = createPhotoSifter((bytes) => {
+      checkBackupSize((jsonBytes += bytes.length));
+      push(decodeText(bytes, true, decoder));
+    }, onPhotoFile);
+    await eachPiece(file, async (piece, start) => {
+      for (let at = 0; at < piece.length; at += TEXT_BYTES) {
+        await sifter.push(piece.subarray(at, at + TEXT_BYTES));
+        await pause(start + at, file.size);
+      }
+    });
+    sifter.finish();
+    push(decodeText(new Uint8Array(0), false, decoder));
+  });
 }

@@ -5,6 +5,7 @@ import { byId, isStableId } from '@/redux/model/values/ids';
 import { isForeign } from './importEntries';
 import { recogniseById, toShotMatches } from './matches';
 import { planMatches } from './planMatches';
+import { planOwned } from './planOwned';
 import { recogniseItems } from './recogniseItems';
 import { recogniseRows } from './recogniseRows';
 
@@ -19,5 +20,6 @@ export async function mergeRows(checked, local, pause, answers) {
     withOwnIds.map(({ record }) => record.id),
   );
   await recogniseById(withOwnIds, byId(entries.filter(isForeign)), context);
-  return planMatches(items, shots, await recogniseRows(rows, context), context);
+  const merged = await planMatches(items, shots, await recogniseRows(rows, context), context);
+  return { ...merged, steps: [...merged.steps, ...(await planOwned([...items, ...shots], merged.steps, context))] };
 }

@@ -46,13 +46,12 @@ const toNumberText = (number) =>
 const toText = (value) => (value instanceof Date ? toDateText(value) : String(value ?? ''));
 
 /**
- * @param {Uint8Array} bytes
  * @param {ZipEntry[]} entries
  * @param {Pause} pause
  * @returns {Promise<Sheet[]>}
  */
-export async function readWorkbook(bytes, entries, pause) {
-  const windows = await cutIntoWindows(bytes, entries, pause);
+export async function readWorkbook(entries, pause) {
+  const windows = await cutIntoWindows(entries, pause);
   const { default: readSheets } = await import('read-excel-file/universal');
   const hasComments = entries.some(({ name }) => COMMENTS_PART.test(name));
   const notices = hasComments ? [t`Comments on cells are not imported.`] : [];

@@ -9,7 +9,7 @@ import uniq from 'lodash/uniq';
 import { UserError } from '@/redux/model/problems/errors';
 import { checkSize } from '@/redux/model/readers/files/fileLimits';
 import { createDecoder, createSplitter, decodeText } from '@/redux/model/readers/files/fileText';
-import { eachUnzipped, unzipEntry } from '@/redux/model/readers/files/zip';
+import { unzipEntry } from '@/redux/model/readers/files/zip';
 import { LIMITS } from '@/redux/model/values/limits';
 import { createPadder } from './fixedPlaces';
 import { mergedRangesIn } from './mergedCells';
@@ -71,12 +71,11 @@ async function cutSheet(unzip, windowRows, pad, kept) {
 }
 
 /**
- * @param {Uint8Array} bytes
  * @param {ZipEntry[]} entries
  * @param {Pause} pause
  * @returns {Promise<{ rowsBefore: number, pack: () => Uint8Array }[]>} In the order of their rows.
  */
-export async function cutIntoWindows(bytes, entries, pause) {
+export async function cutIntoWindows(entries, pause) {
   const [sharedParts, sheetParts] = [SHARED_PART, SHEET_PART].map((part) =>
     entries.filter(({ name }) => part.test(name)),
   );
@@ -88,14 +87,14 @@ export async function cutIntoWindows(bytes, entries, pause) {
 
   /** @type {Record<string, Uint8Array>} */
   const shared = {};
-  for (const part of sharedParts) shared[part.name] = await unzipEntry(bytes, part, pause);
+  for (const part of sharedParts) shared[part.name] = await unzipEntry(part, pause);
   // The library knows only "1" for dates that count from 1904, and LibreOffice writes "true".
   shared[BOOK_PART] = strToU8(decodeText(shared[BOOK_PART]).replace('date1904="true"', 'date1904="1"'));
   /** @type {Record<string, Map<number, string>>} */
   const sheets = {};
   const pad = createPadder(decodeText(shared['xl/styles.xml'] ?? new Uint8Array()));
   for (const part of sheetParts) {
-    sheets[part.name] = await cutSheet((visit) => eachUnzipped(bytes, part, pause, visit), windowRows, pad, kept);
+    sheets[part.name] = await cutSheet((visit) => part.eachPiece(pause, visit), windowRows, pad, kept);
   }
 
   const starts = uniq(Object.values(sheets).flatMap((windows) => [...windows.keys()]));
