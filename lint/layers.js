@@ -8,7 +8,7 @@ const within = (folder, names) => names.map((name) => (name ? `${folder}/${name}
 
 /** A name that ends in .js is one file. Any other name stands for the files directly in that folder. */
 const ORDER = [
-  ...within('redux/model', ['values', 'records', 'problems', 'display', 'formats']),
+  ...within('redux/model', ['values', 'records', 'problems', 'display', 'formats', 'scales']),
   ...within('redux/model/readers', ['files', 'foreign', 'plan', 'beanconqueror']),
   ...within('redux/model/readers/spreadsheet', ['notation', 'cells', 'tables', 'columns', 'values', 'records', '']),
   'redux/model/readers',
@@ -22,6 +22,7 @@ const ORDER = [
     'changes',
     'shots',
     'shots/editor',
+    'scale',
     'feedback',
   ]),
   ...within('redux/transfer', ['job', 'log', 'snapshots', 'quarantine', 'export', 'import', 'recovery', '']),

@@ -4,11 +4,19 @@ import { FEEDBACK_PROBLEMS } from './feedbackProblems';
 import { FILE_PROBLEMS } from './fileProblems';
 import { LOG_PROBLEMS } from './logProblems';
 import { QUARANTINE_REASONS } from './quarantineReasons';
+import { SCALE_PROBLEMS } from './scaleProblems';
 
 /** @import { Values } from '@/redux/changes/journalSql' */
 /** @import { Fault } from '@/redux/model/records/faults' */
 
-const PROBLEMS = { ...FIELD_FAULTS, ...FEEDBACK_PROBLEMS, ...FILE_PROBLEMS, ...LOG_PROBLEMS, ...QUARANTINE_REASONS };
+const PROBLEMS = {
+  ...FIELD_FAULTS,
+  ...FEEDBACK_PROBLEMS,
+  ...FILE_PROBLEMS,
+  ...LOG_PROBLEMS,
+  ...QUARANTINE_REASONS,
+  ...SCALE_PROBLEMS,
+};
 
 /**
  * @template {keyof typeof PROBLEMS} Code

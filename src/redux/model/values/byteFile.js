@@ -15,7 +15,7 @@ import { bothOf } from './bothOf';
 
 /** @typedef {(append: Append) => Promise<unknown>} Fill Writes a file from its start to its end. */
 
-/** @param {Uint8Array} bytes */
+/** @param {Iterable<number>} bytes */
 export const toHex = (bytes) => Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 /** @param {Uint8Array[]} pieces */
