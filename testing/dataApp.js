@@ -78,6 +78,7 @@ export async function startApp(folder, records, onCall) {
     device,
     dispatch,
     getState,
+    loadScale: () => store.stored.then(store.loadScale),
     databasePath: join(folder, 'espresso-log.db'),
     open,
     preview,

@@ -10,6 +10,7 @@ import { todaySlice } from './app/todaySlice';
 import { undoSlice } from './changes/undoSlice';
 import { feedbackDraftSlice, feedbackWorkSlice } from './feedback/feedbackSlices';
 import { filterSlice, listedShotsSlice } from './history/filterSlice';
+import { scaleSlice } from './scale/scaleSlice';
 import { editorSlice } from './shots/editor/editorSlice';
 import { keepDraft } from './shots/editor/keepDraft';
 import { timerSlice } from './shots/editor/timerSlice';
@@ -34,6 +35,7 @@ const reducer = combineSlices(
   listedShotsSlice,
   localeSlice,
   preferencesSlice,
+  scaleSlice,
   timerSlice,
   toastSlice,
   todaySlice,
@@ -42,7 +44,7 @@ const reducer = combineSlices(
 );
 
 /** The slices that are kept in key-value storage, each under its own name. */
-const STORED_SLICES = /** @type {const} */ (['feedbackDraft', 'preferences', 'unsavedNotes']);
+const STORED_SLICES = /** @type {const} */ (['feedbackDraft', 'preferences', 'scale', 'unsavedNotes']);
 
 /** @param {Services} services */
 export function createStore(services) {
@@ -60,5 +62,11 @@ export function createStore(services) {
   });
   const stored = keepStoredSlices(store, services.device.keyValues, STORED_SLICES, ['language']);
   keepDraft(store, services.database);
-  return { ...store, /** What was stored, once it has been read. */ stored };
+  /** @type {import('./scale/session').ScaleSession | undefined} */
+  let scale;
+  async function loadScale() {
+    const { createSession } = await import('./scale/session');
+    return (scale ??= createSession(store, services.device));
+  }
+  return { ...store, /** What was stored, once it has been read. */ stored, loadScale };
 }

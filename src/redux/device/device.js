@@ -36,6 +36,7 @@ export const device = {
   setScreenAwake,
   storedPictureUri,
   tick,
+  loadBluetooth: () => import('./bluetooth'),
   loadFeedbackTools: () => import('./feedbackTools'),
   loadPictureTools: () => import('./pictureTools'),
   newId: () => randomUUID(),

@@ -17,6 +17,7 @@ import { withMarks } from '@/redux/model/values/numbers';
 import { DataSection } from './DataSection';
 import { EditorFields } from './EditorFields';
 import { LanguagePicker } from './LanguagePicker';
+import { ScaleSection } from './ScaleSection';
 import { StorageNotices } from './StorageNotices';
 
 /** @type {{ value: 'C' | 'F', label: string }[]} */
@@ -57,6 +58,7 @@ export default function SettingsScreen() {
         </Card>
         <EditorFields />
       </Section>
+      <ScaleSection />
       <DataSection />
 
       <Section title={t`About`}>

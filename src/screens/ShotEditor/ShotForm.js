@@ -19,13 +19,14 @@ import { Screen } from '@/components/ui/Screen';
 import { addItemAction, goBack } from '@/hooks/routes';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useScaleState } from '@/hooks/useScale';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { FIELD } from '@/redux/model/records/fields';
 import { isInEditor } from '@/redux/model/records/preferences';
 import { holdsTime } from '@/redux/model/values/timer';
 import { chooseGrind } from '@/redux/shots/editor/editDraft';
 import { discardDraft } from '@/redux/shots/editor/openEditor';
-import { fillBlankTime, takeTime } from '@/redux/shots/editor/timerThunks';
+import { fillBlankTime, startTimer, takeTime } from '@/redux/shots/editor/timerThunks';
 import { EditorNotices } from './EditorNotices';
 import { Elapsed } from './Elapsed';
 import { EquipmentFields } from './EquipmentFields';
@@ -36,10 +37,13 @@ import { PortionField } from './PortionField';
 import { RecipeFields } from './RecipeFields';
 import { Reminders } from './Reminders';
 import { SaveDialog } from './SaveDialog';
+import { ScaleNotices } from './ScaleNotices';
+import { ScaleRow } from './ScaleRow';
 import { InterruptedNotice, TimerSheet } from './TimerSheet';
 import { useGrindTools } from './useGrindTools';
 import { useSaveShot } from './useSaveShot';
 import { useShotForm } from './useShotForm';
+import { isReady, useShotScale } from './useShotScale';
 import { useShotTimer } from './useShotTimer';
 
 /** @import { Library } from '@/redux/model/records/records' */
@@ -61,12 +65,18 @@ export function ShotForm({ title, editor, library }) {
   useShotTimer();
 
   const [showsTimer, setShowsTimer] = useState(editor.draft.timer.leftForeground);
+  const scale = useShotScale(editor.draft, () => setShowsTimer(false));
+  const offersStart = useScaleState(scale.session, isReady) === true && !hasTime;
   const yieldInput = useRef(/** @type {import('react-native').TextInput | null} */ (null));
 
   function openTimer() {
     Keyboard.dismiss();
     grindTools.hide();
     setShowsTimer(true);
+  }
+  function start() {
+    dispatch(startTimer());
+    openTimer();
   }
   function closeTimer() {
     setShowsTimer(false);
@@ -75,7 +85,13 @@ export function ShotForm({ title, editor, library }) {
   function takeReading() {
     dispatch(takeTime());
     setShowsTimer(false);
-    afterOverlayCloses(() => yieldInput.current?.focus());
+    // While the scale is heard, it fills in the yield.
+    if (!editor.draft.weighed?.hasCoffee || scale.session?.feed.get().flowGPerS === null)
+      afterOverlayCloses(() => yieldInput.current?.focus());
+  }
+  function save() {
+    scale.session?.takeYield();
+    if (form.submit()) saving.save();
   }
 
   const failure = saving.error ?? form.blocker;
@@ -89,10 +105,14 @@ export function ShotForm({ title, editor, library }) {
         onChange={(grindSetting) => dispatch(chooseGrind(grindSetting))}
       />
       <Columns least={70} gap={8}>
-        <Button grows icon="timer-outline" label={t`Timer`} onPress={openTimer}>
-          {hasTime && <Elapsed variant="number" />}
-        </Button>
-        <Button kind="main" label={t`Save`} onPress={() => form.submit() && saving.save()} />
+        {offersStart ? (
+          <Button kind="main" icon="play" label={t`Start`} onPress={start} />
+        ) : (
+          <Button grows icon="timer-outline" label={t`Timer`} onPress={openTimer}>
+            {hasTime && <Elapsed variant="number" />}
+          </Button>
+        )}
+        <Button grows={offersStart} kind={offersStart ? 'outlined' : 'main'} label={t`Save`} onPress={save} />
       </Columns>
     </>
   );
@@ -120,6 +140,8 @@ export function ShotForm({ title, editor, library }) {
               yieldInput={yieldInput}
               onFocus={grindTools.hide}
             />
+            {scale.name !== undefined && <ScaleRow name={scale.name} scale={scale.session} />}
+            {!showsTimer && <ScaleNotices scale={scale.session} />}
             <Reminders shot={form.valid} last={editor.guide.last} library={library} />
           </View>
           <Later>
@@ -153,6 +175,7 @@ export function ShotForm({ title, editor, library }) {
           beanId={form.values.beanId}
           doseG={form.valid.doseG}
           firstDrip={isInEditor(FIELD.firstDripS, editorFields) ? form.values.firstDripS : undefined}
+          scale={scale.session}
           onUse={takeReading}
           onClose={closeTimer}
         />

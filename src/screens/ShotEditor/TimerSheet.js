@@ -11,6 +11,7 @@ import { FactRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useScaleState } from '@/hooks/useScale';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { listRecipeFigures } from '@/redux/model/display/bagRecipe';
 import { formatRecipe } from '@/redux/model/display/format';
@@ -18,7 +19,11 @@ import { joinFacts } from '@/redux/model/values/text';
 import { holdsTime } from '@/redux/model/values/timer';
 import { markFirstDrip, pauseTimer, resetTimer, startTimer, stopTimer } from '@/redux/shots/editor/timerThunks';
 import { Elapsed } from './Elapsed';
+import { GrowingCurve } from './GrowingCurve';
 import { referencesOf } from './guideText';
+import { ScaleFigures } from './ScaleFigures';
+import { ScaleNotices } from './ScaleNotices';
+import { isReady } from './useShotScale';
 
 /** @import { Guide } from '@/redux/shots/editor/startSql' */
 
@@ -32,13 +37,17 @@ export const InterruptedNotice = () => <Notice text={t`Paused: app left foregrou
  * @param {string | null} props.beanId
  * @param {number | null} props.doseG For the yield that the bag's recipe gives.
  * @param {string | undefined} props.firstDrip As the form has it, when the editor shows that field.
+ * @param {import('@/redux/scale/session').ScaleSession | null} props.scale
  * @param {() => void} props.onUse
  * @param {() => void} props.onClose
  */
-export function TimerSheet({ guide, beanId, doseG, firstDrip, onUse, onClose }) {
+export function TimerSheet({ guide, beanId, doseG, firstDrip, scale, onUse, onClose }) {
   const dispatch = useAppDispatch();
   const display = useDisplay();
   const timer = useAppSelector((state) => state.timer);
+  const isWeighed = useAppSelector(({ editor }) => editor?.draft.weighed !== undefined);
+  const isConnected = useScaleState(scale, isReady);
+  const showsScale = scale && (holdsTime(timer) ? isWeighed : isConnected);
 
   const start = { icon: /** @type {const} */ ('play'), label: t`Start`, onPress: () => dispatch(startTimer()) };
   const use = { icon: /** @type {const} */ ('check'), label: t`Use time`, onPress: onUse };
@@ -66,17 +75,23 @@ export function TimerSheet({ guide, beanId, doseG, firstDrip, onUse, onClose }) 
   return (
     <Sheet title={t`Timer`} onDismiss={onClose} footer={nextButton}>
       {timer.leftForeground && <InterruptedNotice />}
+      <ScaleNotices scale={scale} />
       <Card>
-        <View style={{ alignItems: 'center', paddingVertical: 14 }}>
+        <View style={{ alignItems: 'center', paddingVertical: showsScale ? 6 : 14 }}>
           <Text variant="caption">{joinFacts(t`Seconds`, status)}</Text>
           <Elapsed role="timer" aria-live="off" variant="timer" style={layout.centered} />
         </View>
+        {showsScale && <ScaleFigures scale={scale} doseG={doseG} />}
+        {showsScale && <GrowingCurve references={references.shots} />}
         {recipe ? <FactRow label={t`Recipe`} value={recipe} /> : null}
         {references.shots.map(({ name, shot }) => (
           <FactRow key={name} label={name} value={formatRecipe(shot, display)} />
         ))}
       </Card>
       <Footnote text={references.source} />
+      {scale && holdsTime(timer) && !isWeighed && (
+        <Footnote text={t`The scale gave no weight at Start, so this shot is not weighed.`} />
+      )}
       {firstDrip !== undefined && (
         <Button
           label={firstDrip ? t`First drip: ${firstDrip} s` : t`First drip`}

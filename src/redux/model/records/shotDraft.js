@@ -16,6 +16,17 @@ import { readForm } from './form';
  */
 
 /**
+ * What a scale recorded during the timer's run.
+ * @typedef {object} Weighed
+ * @property {string | null} samples The curve.
+ * @property {number} zeroG What the scale reads with no coffee in the cup.
+ * @property {boolean} hasCoffee Without any, the curve is not saved.
+ * @property {boolean} hasEnded The flow's end stopped the timer.
+ * @property {boolean} wasLost The link broke before that.
+ * @property {Record<string, string>} filled The fields' texts, as the scale filled them in.
+ */
+
+/**
  * @typedef {object} ShotDraft
  * @property {string} id The id of the shot that it edits, or will become.
  * @property {boolean} isEdit
@@ -31,6 +42,7 @@ import { readForm } from './form';
  * @property {boolean} [isGrindFromChip] The grind was chosen from its grinder's recent settings, and not typed.
  * @property {StoredTimer} timer
  * @property {string} [markedDrip] The first drip as the timer's button filled it in.
+ * @property {Weighed} [weighed]
  */
 
 /** @type {StoredTimer} */

@@ -3,7 +3,9 @@ import pick from 'lodash/pick';
 import { api } from '@/redux/api';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { transaction } from '@/redux/database/database';
+import { upsertRecords } from '@/redux/database/tables';
 import { describeUnlikelyValues } from '@/redux/model/display/unlikelyValues';
+import { curveOf } from '@/redux/model/records/curves';
 import { isBlankShot, momentNow, readDraftForm } from '@/redux/model/records/shotDraft';
 import { parseNumber } from '@/redux/model/values/numbers';
 import { placeAfterClockChange, placeInMinute } from '@/redux/shots/orderSql';
@@ -38,13 +40,13 @@ function questionsOn({ edited }, shot, reading) {
 }
 
 /**
- * Writes the shot and ends its draft. An edit writes only the fields that the user changed. Call it within a transaction.
+ * Writes the shot with its curve, and ends its draft. An edit writes only the fields that the user changed. Call it within a transaction.
  * @param {Sql} sql
  * @param {Editor} editor
  * @param {Shot} record
  * @param {{ changedKeys: string[], replacesBest: boolean }} how
  */
-async function writeDraft(sql, { edited }, record, { changedKeys, replacesBest }) {
+async function writeDraft(sql, { draft, edited }, record, { changedKeys, replacesBest }) {
   const place = changedKeys.includes('pulledAt')
     ? await placeInMinute(sql, record)
     : !edited && (await placeAfterClockChange(sql, record));
@@ -52,7 +54,10 @@ async function writeDraft(sql, { edited }, record, { changedKeys, replacesBest }
   const outcome = await (edited
     ? changeShot(sql, { id: shot.id, changes: pick(shot, changedKeys), replacesBest })
     : addShot(sql, { shot, replacesBest }));
-  if (outcome === 'saved') await deleteDraft(sql, shot.id);
+  if (outcome !== 'saved') return outcome;
+  const { hasCoffee, samples } = draft.weighed ?? {};
+  if (hasCoffee && samples) await upsertRecords(sql, 'curves', [curveOf(shot, samples)]);
+  await deleteDraft(sql, shot.id);
   return outcome;
 }
 

@@ -36,6 +36,10 @@ export const timerSlice = createSlice({
     appLeftForeground: (timer, /** @type {At} */ { payload }) => pause(timer, payload, true),
     timerStopped: (timer, /** @type {At} */ { payload }) => ({ ...RESET, elapsedMs: elapsedAt(timer, payload) }),
     timerReset: () => RESET,
+    /** A scale found that the flow ended at this reading. */
+    timerEnded: (_, /** @type {{ payload: number }} */ { payload: elapsedMs }) => ({ ...RESET, elapsedMs }),
+    /** The flow had only stalled, so the timer is as it was before. */
+    timerWentOn: (_, /** @type {{ payload: Timer }} */ { payload }) => payload,
   },
   extraReducers: (builder) => {
     builder.addCase(editorOpened, (_, { payload }) => ({ ...RESET, ...payload.draft.timer }));
@@ -43,4 +47,5 @@ export const timerSlice = createSlice({
   },
 });
 
-export const { timerStarted, timerPaused, appLeftForeground, timerStopped, timerReset } = timerSlice.actions;
+export const { timerStarted, timerPaused, appLeftForeground, timerStopped, timerReset, timerEnded, timerWentOn } =
+  timerSlice.actions;

@@ -5,6 +5,7 @@ import { elapsedAt, formatElapsed, holdsTime } from '@/redux/model/values/timer'
 import { changeDraft, changeFields } from './editDraft';
 import { draftChanged, editorOf } from './editorSlice';
 import { timerPaused, timerReset, timerStarted, timerStopped } from './timerSlice';
+import { dropWeighed } from './weighed';
 
 /** @import { Timer } from '@/redux/model/values/timer' */
 /** @import { Thunk } from '@/redux/store' */
@@ -21,10 +22,11 @@ const press =
   };
 
 /**
- * A first drip that was marked belongs to its run. One that was typed stays.
+ * What was marked or weighed belongs to its run. What was typed stays.
  * @returns {Thunk}
  */
-const dropMarkedDrip = () => (dispatch, getState) => {
+const dropRun = () => (dispatch, getState) => {
+  dispatch(dropWeighed());
   const { changes, markedDrip } = editorOf(getState()).draft;
   if (markedDrip && changes.firstDripS === markedDrip) dispatch(draftChanged({ changes: omit(changes, 'firstDripS') }));
 };
@@ -34,7 +36,7 @@ const dropMarkedDrip = () => (dispatch, getState) => {
  * @returns {Thunk}
  */
 export const startTimer = () => (dispatch, getState) => {
-  if (getState().timer.status === 'idle') dispatch(dropMarkedDrip());
+  if (getState().timer.status === 'idle') dispatch(dropRun());
   dispatch(press(timerStarted));
   dispatch(changeDraft({ timedAt: momentNow() }));
 };
@@ -45,7 +47,7 @@ export const stopTimer = () => press(timerStopped);
 /** @returns {Thunk} */
 export const resetTimer = () => (dispatch) => {
   dispatch(press(() => timerReset()));
-  dispatch(dropMarkedDrip());
+  dispatch(dropRun());
   dispatch(changeDraft({ timedAt: null }));
 };
 
