@@ -55,6 +55,11 @@ export function installJapaneseFont() {
   if (!spawnSync('fc-list', [':lang=ja']).stdout?.length) installFromDebian('fonts-noto-cjk');
 }
 
+/** The stand-in for a Bluetooth scale runs on it. */
+export function installDbus() {
+  if (spawnSync('dbus-daemon', ['--version']).error) installFromDebian('dbus-daemon');
+}
+
 /** Ends a step that this machine cannot run. In CI that is a failure. */
 export function leaveOut(step, remedy) {
   console.error(`LEFT OUT: ${step}. ${remedy}`);
