@@ -287,6 +287,7 @@ test('Undo of a deleted shot brings back its deleted grinder, and a blank shot a
   await page.goto('/');
   await app.addBean('Cerrado');
   await app.tap('New shot');
+  await app.fill({ Dose: '' });
   await app.tap('Save');
   await app.confirm('Save blank shot');
   await expect(app.title('Shot')).toBeVisible();

@@ -59,8 +59,10 @@ test('the order of day and month, and a missing bean, are asked and never guesse
 
 test('a workbook comes in with its real dates, and only then is its library loaded', async ({ app, page }) => {
   const scripts = [];
-  page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.text()));
-  const hasLibrary = async () => (await Promise.all(scripts)).some((code) => code.includes('InvalidSpreadsheetError'));
+  page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.url()));
+  const codeOf = async (url) => (await page.request.get(url)).text();
+  const hasLibrary = async () =>
+    (await Promise.all(scripts.map(codeOf))).some((code) => code.includes('InvalidSpreadsheetError'));
   await page.goto('/import');
   await chooseFile(app, sample('plain.csv'));
   await expect(app.region('If you merge')).toContainText('3 added');
