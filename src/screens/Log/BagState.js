@@ -29,6 +29,6 @@ export function BagState({ log, display }) {
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: 0, paddingLeft: 14 },
+  row: { justifyContent: 'flex-end', columnGap: 0, paddingLeft: 14 },
   facts: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
 });
