@@ -104,7 +104,7 @@ test('a log of release 1.0.0 opens whole, with its unsaved shot, snapshots and q
   expect(errors).toEqual([]);
 });
 
-test('a log of release 1.1.0 opens whole, with its drafts and copies', async ({ page }) => {
+test('a log of release 1.1.0 opens whole, with its drafts, copies and Recent changes', async ({ page }) => {
   const app = new App(page);
   const released = await upgrade(page, '1.1.0');
   await app.tap('Resume');
@@ -116,4 +116,11 @@ test('a log of release 1.1.0 opens whole, with its drafts and copies', async ({ 
   await expect(page.getByRole('button', { name: /^Restore copy/ }).first()).toBeVisible();
   await page.goto('/export');
   expect(byId(JSON.parse((await exportAs(app, 'JSON backup')).text).data)).toMatchObject(released);
+
+  await page.goto('/recovery');
+  await app.tap('Undo: Shot deleted');
+  await expect(app.button('Undo: Shot deleted')).toHaveCount(0);
+  await page.goto('/history');
+  await app.fill({ Search: 'House Blend' });
+  await expect(app.shotRows()).toHaveText([/17\.50.*36\.00\sg.*28\.00\ss/, /17\.50.*35\.00\sg/]);
 });
