@@ -14,7 +14,8 @@ test('every field of the table reaches the import preview, Shot detail, the edit
   const log = logOfEveryField();
   const shot = { ...log.shots[1] };
   for (const { key, refersTo } of SHOT_FIELDS) if (refersTo) shot[NAME_KEYS[refersTo]] = `Name of ${shot[key]}`;
-  const shown = (field) => formatField(field, shot, { tempUnit: 'C', decimals: 1 });
+  const tagNames = Object.fromEntries(log.tags.map(({ id, name }) => [id, name]));
+  const shown = (field) => formatField(field, shot, { tempUnit: 'C', decimals: 1, tagNames });
   const stored = SHOT_FIELDS.filter(({ derive }) => !derive);
   const front = page.getByRole('main').filter({ visible: true });
 
@@ -25,6 +26,7 @@ test('every field of the table reaches the import preview, Shot detail, the edit
 
   async function expectControl({ key, kind, label, refersTo }) {
     if (refersTo) await expect(app.button(`${label()}: Name of ${shot[key]}`)).toBeVisible();
+    else if (kind === 'ids') await expect(page.getByRole('checkbox', { name: tagNames[shot[key]] })).toBeChecked();
     else if (kind === 'rating') await expect(app.radio(`${label()} ${shot[key]}`)).toBeChecked();
     else await expect(app.field(label())).toHaveValue(String(shot[key]));
   }
@@ -35,11 +37,11 @@ test('every field of the table reaches the import preview, Shot detail, the edit
   await page.goto('/shot/shot-1');
   await app.open('More ratings');
   for (const field of SHOT_FIELDS) {
-    if (field.kind === 'rating') await expectControl(field);
+    if (field.kind === 'rating' || field.key === 'tasteTagIds') await expectControl(field);
     else await expect(front).toContainText(shown(field));
   }
   await app.tap('Edit');
-  for (const field of stored) await expectControl(field);
+  for (const field of stored.filter(({ key }) => key !== 'tasteTagIds')) await expectControl(field);
 
   await page.goto('/bean/bean');
   await app.radio('Charts').click();

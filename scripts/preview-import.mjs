@@ -29,7 +29,7 @@ async function read(app, path) {
   const opened = await app.openFile({ size: (await file.stat()).size, slice }, pause).finally(() => file.close());
   if (opened.damage) throw new app.UserError(opened.damage);
   if (opened.source) {
-    return opened.source.read({}, { library: { beans: [], machines: [], grinders: [], baskets: [] }, pause });
+    return opened.source.read({}, { library: { beans: [], machines: [], grinders: [], baskets: [], tags: [] }, pause });
   }
   const { facts, reading } = await app.readBackup(opened.json, sha256, pause);
   if (facts.replaceBlocker) console.error(app.describeProblem(facts.replaceBlocker));

@@ -4,6 +4,8 @@ import fc from 'fast-check';
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
 import { referencesFrom } from '@/redux/model/records/kinds';
 import { ENTITIES, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { TAG_KEYS, TAG_TYPES } from '@/redux/model/records/tags';
+import { toIdSet } from '@/redux/model/values/idSets';
 
 const character = fc.oneof(
   fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }).filter((text) => text !== '\0'),
@@ -16,12 +18,17 @@ function valueOf({ key, kind, range, choices }) {
   if (range) {
     const [min, max] = range;
     const scattered = fc.integer({ min: 0, max: 1e9 }).map((step) => min + ((max - min) * step) / 1_000_000_007);
-    return fc.oneof(fc.double({ min, max, noNaN: true }), scattered);
+    // Adding 0 turns -0, which JSON cannot hold, into 0.
+    return fc.oneof(
+      fc.double({ min, max, noNaN: true }).map((number) => number + 0),
+      scattered,
+    );
   }
   // Few update times, so that two logs often tie.
   if (key === 'updatedAt') return fc.constantFrom(1, 2, 3).map((day) => `2026-11-0${day}T08:00:00.000Z`);
   return {
     id: fc.constant(null),
+    ids: fc.constant(null),
     text: key === 'name' ? text.filter((name) => name.trim() !== '') : text,
     note: text,
     samples: fc
@@ -57,10 +64,16 @@ function link([lists, picks]) {
   const pickFrom = (choices) => choices[picks[turn++ % picks.length] % choices.length];
   const idsOf = (kind) => log[kind].map(({ id }) => id);
   for (const bean of log.beans) bean.previousBagId = pickFrom([null, ...idsOf('beans').filter((id) => id !== bean.id)]);
+  // Two tags with one name would be joined.
+  log.tags.forEach((tag, index) => Object.assign(tag, { name: `${tag.name}${index}`, type: TAG_TYPES[index % 2] }));
   const marked = new Set();
   for (const shot of log.shots) {
     for (const kind of LIBRARY_KINDS)
       shot[REFERENCE_KEYS[kind]] = pickFrom(kind === 'beans' ? idsOf(kind) : [null, ...idsOf(kind)]);
+    for (const type of TAG_TYPES) {
+      const tags = log.tags.filter((tag) => tag.type === type && pickFrom([true, false]));
+      shot[TAG_KEYS[type]] = toIdSet(tags.map(({ id }) => id));
+    }
     shot.isPersonalBest &&= !marked.has(shot.beanId);
     if (shot.isPersonalBest) marked.add(shot.beanId);
   }

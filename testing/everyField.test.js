@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { compareShots } from '@/redux/model/display/comparison';
 import { pointsOver } from '@/redux/model/display/dialIn';
 import { formatField } from '@/redux/model/display/format';
+import { tagNamesOf } from '@/redux/model/display/tagText';
 import { CSV_HEADERS } from '@/redux/model/formats/csvFormat';
 import { fieldValue, MEASURES, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { NO_FILTER } from '@/redux/model/records/historyFilter';
@@ -18,7 +19,7 @@ import { freshApps } from './freshApps';
 const { openApp } = freshApps();
 
 const LOG = logOfEveryField();
-const DISPLAY = { tempUnit: 'C', decimals: 1 };
+const DISPLAY = { tempUnit: 'C', decimals: 1, tagNames: tagNamesOf(LOG.tags) };
 
 async function exported(app, format) {
   await app.dispatch(exportShots(format, NO_FILTER));
@@ -43,7 +44,8 @@ describe.each(SHOT_FIELDS)('$key', (field) => {
   test('reaches CSV and the backup, and comes back from both', async () => {
     const csv = await exported(app, 'csv');
     const [row] = Papa.parse(String(csv), { header: true }).data;
-    expect(row[CSV_HEADERS[field.key]]).toBe(String(fieldValue(field, shot)));
+    const value = field.kind === 'ids' ? formatField(field, shot, DISPLAY) : fieldValue(field, shot);
+    expect(row[CSV_HEADERS[field.key]]).toBe(String(value));
     for (const file of [csv, await app.backup()]) {
       const other = await openApp();
       await other.import(file);

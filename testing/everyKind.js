@@ -5,7 +5,8 @@ import { byEntity } from '@/redux/model/records/counts';
 const AT = '2026-11-01T08:00:00.000Z';
 
 /** A valid value of a field. Another number gives another value, for those kinds of field that tests change. */
-export function valueOf({ key, kind, range }, number = 0) {
+export function valueOf({ key, kind, range, choices }, number = 0) {
+  if (choices) return Object.keys(choices)[0];
   if (range) return range[0] + number + 1;
   if (kind === 'text' || kind === 'note') return `${key} ${number}`;
   if (kind === 'samples') return `0.1;weightG:0 ${number}`;

@@ -8,7 +8,7 @@ import { findRecord, upsertRecords } from '@/redux/database/tables';
 import { withChanges } from '@/redux/model/records/edits';
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
 import { KINDS, outlivesLoss, referencesFrom, referencesTo } from '@/redux/model/records/kinds';
-import { ENTITIES, isLibraryKind } from '@/redux/model/records/records';
+import { ENTITIES, isItemKind } from '@/redux/model/records/records';
 import { retryQuarantine } from '@/redux/transfer/quarantine/quarantineThunks';
 import { deleteAllData, eraseEverything } from '@/redux/transfer/recovery/deleteThunks';
 import { recoverLog } from '@/redux/transfer/recovery/faultThunks';
@@ -51,7 +51,9 @@ describe.each(ENTITIES)('%s', (entity) => {
     );
 
   test('have a reference in the table for each field that holds an id', () => {
-    const keys = ENTITY_FIELDS[entity].filter(({ kind, key }) => kind === 'id' && key !== 'id').map(({ key }) => key);
+    const keys = ENTITY_FIELDS[entity]
+      .filter(({ kind, key }) => ['id', 'ids'].includes(kind) && key !== 'id')
+      .map(({ key }) => key);
     expect(Object.keys(KINDS[entity].references ?? {}).sort()).toEqual(keys.sort());
   });
 
@@ -104,7 +106,7 @@ describe.each(ENTITIES)('%s', (entity) => {
     await app.dispatch(retryQuarantine());
     const expected = { ...LOG };
     for (const { from, key } of referencesTo(entity).filter(({ canBeLost }) => canBeLost))
-      expected[from] = LOG[from].with(0, { ...LOG[from][0], [key]: null });
+      expected[from] = LOG[from].with(0, { ...expected[from][0], [key]: null });
     expect(await app.records()).toEqual(byId(expected));
   });
 
@@ -123,7 +125,7 @@ describe.each(ENTITIES)('%s', (entity) => {
     await first.rest();
     await editOn(first, editable[0]);
     await change(first, deleteShots, { ids: ['shots-1'] });
-    if (isLibraryKind(entity)) await change(first, deleteItem, { kind: entity, id: `${entity}-1` });
+    if (isItemKind(entity)) await change(first, deleteItem, { kind: entity, id: `${entity}-1` });
     await first.copyChanges();
     const records = await first.records();
     first.close();
@@ -134,7 +136,7 @@ describe.each(ENTITIES)('%s', (entity) => {
     expect(await app.records()).toEqual(records);
   });
 
-  const items = referencesFrom(entity).filter(({ to }) => isLibraryKind(to) && to !== entity);
+  const items = referencesFrom(entity).filter(({ to }) => isItemKind(to) && to !== entity);
   for (const { key, to } of items) {
     test(`follow their ${key} into a merge, on both devices, and back with Undo`, async () => {
       const [a, b] = [await openApp(LOG), await openApp(LOG)];

@@ -20,6 +20,7 @@ test('prints the records and the quarantine of a backup', () => {
     '1 grinders',
     '1 baskets',
     '0 portions',
+    '0 tags',
     '3 shots',
     '0 events',
     '0 curves',

@@ -8,7 +8,7 @@ import { openFile } from '@/redux/model/readers/openFile';
 import { fileOf } from '@/redux/model/values/byteFile';
 import { wallClockOf } from '@/redux/model/values/time';
 
-export const EMPTY_LIBRARY = { beans: [], machines: [], grinders: [], baskets: [] };
+export const EMPTY_LIBRARY = { beans: [], machines: [], grinders: [], baskets: [], tags: [] };
 
 export const asFile = (content) => fileOf([typeof content === 'string' ? strToU8(content) : new Uint8Array(content)]);
 

@@ -1,4 +1,5 @@
 import { blankRecord } from '@/redux/model/records/fields';
+import { newTag } from '@/redux/model/records/tags';
 
 const AT = '2026-11-01T08:00:00.000Z';
 
@@ -21,6 +22,8 @@ export const aPortion = (values) =>
     updatedAt: AT,
     ...values,
   });
+
+export const aTag = (name, type = 'setup', values) => newTag({ name, type, createdAt: AT, ...values });
 
 export const anEvent = (values) =>
   blankRecord('events', {

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { nameBags } from '@/redux/model/display/itemText';
+import { tagNamesOf } from '@/redux/model/display/tagText';
 import { useAppSelector } from './useStore';
 
 /**
@@ -12,7 +13,7 @@ export function useDisplay() {
   const tempUnit = useAppSelector((state) => state.preferences.tempUnit);
   const decimals = useAppSelector((state) => state.preferences.decimals);
   const today = useAppSelector((state) => state.today);
-  const { beans, events } = useLibraryQuery().data ?? {};
+  const { beans, events, tags } = useLibraryQuery().data ?? {};
   return useMemo(
     () => ({
       tempUnit,
@@ -20,7 +21,8 @@ export function useDisplay() {
       today,
       bags: beans && nameBags(beans),
       events,
+      tagNames: tagNamesOf(tags),
     }),
-    [tempUnit, decimals, today, beans, events],
+    [tempUnit, decimals, today, beans, events, tags],
   );
 }

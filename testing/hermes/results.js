@@ -22,7 +22,7 @@ import { aShot } from '@/testing/records';
 
 const NOW = Date.parse('2027-01-05T08:00:00Z');
 const DISPLAY = { tempUnit: 'F', decimals: 2 };
-const library = { beans: [], machines: [], grinders: [], baskets: [] };
+const library = { beans: [], machines: [], grinders: [], baskets: [], tags: [] };
 const pause = async () => {};
 
 /** Each open question gets its first option, until none is left that has not had an answer. */

@@ -13,7 +13,7 @@ import { NumberField, TextField } from './TextField';
 export const hasControl = (field) =>
   DATE_FIELDS.includes(field) ||
   Boolean(field.refersTo) ||
-  !['id', 'instant', 'offset', 'flag', 'samples', 'sha256'].includes(field.kind);
+  !['id', 'ids', 'instant', 'offset', 'flag', 'samples', 'sha256'].includes(field.kind);
 
 /**
  * The control for a field of any record. A bean or a piece of equipment takes an ItemPicker instead.

@@ -12,10 +12,12 @@ import { joinFacts } from '@/redux/model/values/text';
 /** @import { Display } from '@/redux/model/display/format' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
-const FIELDS = SHOT_FIELDS.filter(({ headline, kind }) => !headline && kind !== 'rating' && kind !== 'note');
+const FIELDS = SHOT_FIELDS.filter(
+  ({ key, headline, kind }) => !headline && kind !== 'rating' && kind !== 'note' && key !== 'tasteTagIds',
+);
 
 /**
- * The fields of a shot other than its main numbers, ratings and notes. The blank ones share one line.
+ * The fields of a shot other than its main numbers, ratings, taste tags and notes. The blank ones share one line.
  * @param {{ shot: NamedShot, display: Display }} props
  */
 export function ShotFacts({ shot, display }) {

@@ -11,16 +11,18 @@ import { Text } from './Text';
 
 /**
  * A short choice, or an active filter that a tap removes.
- * @param {{ label: string, name?: string, icon?: IconName, isChosen?: boolean, onPress: () => void }} props `name` is for a screen reader.
+ * @param {{ label: string, name?: string, icon?: IconName, isChosen?: boolean, switches?: boolean, onPress: () => void }} props
+ *   `name` is for a screen reader. One that `switches` is on or off by itself, and not one choice of several.
  */
-export function Chip({ label, name = label, icon, isChosen, onPress }) {
+export function Chip({ label, name = label, icon, isChosen, switches, onPress }) {
   const styles = useStyles();
   return (
     <Tappable
       aria-label={name}
-      aria-current={isChosen}
-      // Phones do not read `aria-current`.
-      accessibilityState={{ selected: isChosen }}
+      {...(switches
+        ? { role: 'checkbox', 'aria-checked': isChosen }
+        : // Phones do not read `aria-current`.
+          { 'aria-current': isChosen, accessibilityState: { selected: isChosen } })}
       onPress={onPress}
       style={styles.target}
     >

@@ -13,10 +13,11 @@ import { referencesTo } from '@/redux/model/records/kinds';
 import { withItemsOf } from '@/redux/model/records/merges';
 import { joinNotes } from '@/redux/model/records/noteEdits';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { withTag } from '@/redux/model/records/tags';
 import { beginChange, idsOf } from './journalSql';
 
 /** @import { Sql } from '@/redux/database/database' */
-/** @import { Library, LibraryKind } from '@/redux/model/records/records' */
+/** @import { ItemKind, Library, LibraryKind, Tag } from '@/redux/model/records/records' */
 
 /** @typedef {{ ids: string[] }} Selection Some shots. */
 
@@ -56,7 +57,7 @@ export async function deleteShots(sql, selection) {
 }
 
 /**
- * Deletes a bean, a piece of equipment or an event, unless shots use it.
+ * Deletes a bean, a piece of equipment or an event, unless shots use it. A tag is taken off its shots.
  * @param {Sql} sql
  * @param {{ kind: keyof Library, id: string }} item
  */
@@ -71,17 +72,26 @@ export async function deleteItem(sql, { kind, id }) {
 /**
  * A shot that moves to another bean loses its mark as best, and the portion that it came from.
  * @param {Sql} sql
- * @param {{ selection: Selection, ids: Partial<Record<LibraryKind, string>> }} choice
+ * @param {{ selection: Selection, ids?: Partial<Record<LibraryKind, string>>, tags?: { id: string, isOn: boolean }[] }} choice
  */
-export async function setItems(sql, { selection, ids }) {
+export async function setItems(sql, { selection, ids = {}, tags: choices = [] }) {
   const kinds = LIBRARY_KINDS.filter((kind) => ids[kind]);
   const items = [];
   for (const kind of kinds) items.push({ kind, name: (await selectItem(sql, kind, String(ids[kind]))).name });
+  /** @type {(Tag & { isOn: boolean })[]} */
+  const tags = [];
+  for (const { id, isOn } of choices) tags.push({ ...(await selectItem(sql, 'tags', id)).item, isOn });
   const shots = await selectChosen(sql, selection);
-  const { change, edit } = await beginChange(sql, { did: 'set', count: shots.length, items });
+  const { change, edit } = await beginChange(sql, {
+    did: 'set',
+    count: shots.length,
+    items,
+    tags: tags.map(({ name, isOn }) => ({ name, isOn })),
+  });
   const values = Object.fromEntries(kinds.map((kind) => [REFERENCE_KEYS[kind], ids[kind]]));
   await edit('shots', idsOf(shots), (shot) =>
     withChanges(shot, {
+      ...tags.reduce((tagged, tag) => withTag(tagged, tag, tag.isOn), shot),
       ...values,
       ...(ids.beans && shot.beanId !== ids.beans && { isPersonalBest: false, portionId: null }),
     }),
@@ -91,7 +101,7 @@ export async function setItems(sql, { selection, ids }) {
 
 /**
  * @param {Sql} sql
- * @param {{ kind: LibraryKind, ids: string[], archived: boolean }} choice
+ * @param {{ kind: ItemKind, ids: string[], archived: boolean }} choice
  */
 export async function archiveItems(sql, { kind, ids, archived }) {
   const { name } = await selectItem(sql, kind, ids[0]);
@@ -103,11 +113,12 @@ export async function archiveItems(sql, { kind, ids, archived }) {
 /**
  * Moves an item's shots and events to another, which gains the details that it lacks, and deletes it.
  * @param {Sql} sql
- * @param {{ kind: LibraryKind, sourceId: string, targetId: string, bestId?: string }} choice Of two personal bests, `bestId` keeps the mark.
+ * @param {{ kind: ItemKind, sourceId: string, targetId: string, bestId?: string }} choice Of two personal bests, `bestId` keeps the mark.
  */
 export async function mergeItems(sql, { kind, sourceId, targetId, bestId }) {
   const [source, target] = [await selectItem(sql, kind, sourceId), await selectItem(sql, kind, targetId)];
-  if (!joinNotes(target.item.notes, source.item.notes).fit) throw new UserError({ code: 'notesDoNotFit' });
+  const [targetNotes, sourceNotes] = [target, source].map(({ item }) => ('notes' in item ? item.notes : null));
+  if (!joinNotes(targetNotes, sourceNotes).fit) throw new UserError({ code: 'notesDoNotFit' });
   const { change, edit, remove } = await beginChange(sql, {
     did: 'merge',
     count: 1,

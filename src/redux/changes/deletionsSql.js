@@ -3,7 +3,7 @@ import { BOUND_ROWS } from '@/redux/database/schema';
 import { AMONG_IDS } from '@/redux/database/tables';
 import { decide } from '@/redux/model/records/deletions';
 import { createFollower, keyOfItem } from '@/redux/model/records/merges';
-import { LIBRARY_KINDS } from '@/redux/model/records/records';
+import { ITEM_KINDS } from '@/redux/model/records/records';
 import { byId } from '@/redux/model/values/ids';
 
 /** @import { Params, Sql } from '@/redux/database/database' */
@@ -70,7 +70,7 @@ export async function markDeletions(sql, entity, ids, decision) {
 export async function selectFollower(sql) {
   const merges = await selectDeletions(sql, 'WHERE intoId IS NOT NULL');
   const items = new Set();
-  for (const entity of merges.length > 0 ? LIBRARY_KINDS : []) {
+  for (const entity of merges.length > 0 ? ITEM_KINDS : []) {
     for (const { id } of await sql.all(`SELECT id FROM ${entity}`)) items.add(keyOfItem({ entity, id }));
   }
   return createFollower(merges, (entity, id) => items.has(keyOfItem({ entity, id })));

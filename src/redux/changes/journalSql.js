@@ -6,6 +6,7 @@ import { AMONG_IDS, selectReferrers, selectSome, upsertRecords } from '@/redux/d
 import { UserError } from '@/redux/model/problems/errors';
 import { changedKeys, withConsequences } from '@/redux/model/records/edits';
 import { referencesTo } from '@/redux/model/records/kinds';
+import { filterIds } from '@/redux/model/values/idSets';
 import { markDeletions } from './deletionsSql';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -97,11 +98,15 @@ export async function beginChange(sql, summary) {
   async function remove(entity, ids, merge) {
     for (const some of chunk(ids, RECORDS_PER_STEP)) {
       await refuseIfInUse(sql, entity, some);
+      const gone = new Set(some);
       for (const reference of referencesTo(entity).filter(({ onDelete }) => onDelete !== 'refuse')) {
         const { from, key, onDelete } = reference;
         const referrers = await selectReferrers(sql, reference, some);
         if (onDelete === 'delete') await remove(from, referrers);
-        else await edit(from, referrers, (record) => withConsequences(record, { [key]: null }));
+        else
+          await edit(from, referrers, (record) =>
+            withConsequences(record, { [key]: filterIds(record[key], (id) => !gone.has(id)) }),
+          );
       }
       const records = await selectSome(sql, entity, some);
       await sql.run(`DELETE FROM ${entity} ${AMONG_IDS}`, [JSON.stringify(some)]);

@@ -5,10 +5,11 @@ import { AMONG_IDS, selectSome, upsertRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
 import { withChanges, withConsequences } from '@/redux/model/records/edits';
 import { blankRecord, FIELD } from '@/redux/model/records/fields';
-import { isNeeded, referencesFrom } from '@/redux/model/records/kinds';
+import { isNeeded, referencesFrom, SET_KEYS } from '@/redux/model/records/kinds';
 import { withItemsOf } from '@/redux/model/records/merges';
 import { mergeVersions } from '@/redux/model/records/mergeVersions';
 import { byId } from '@/redux/model/values/ids';
+import { filterIds, idsIn, withSameChange } from '@/redux/model/values/idSets';
 import { markDeletions, selectFollower } from './deletionsSql';
 import { idsOf, refuseIfInUse } from './journalSql';
 import { idOf, selectDeletionsInTheWay } from './undoOrderSql';
@@ -40,10 +41,13 @@ async function selectReverted(sql, entity, edits) {
       const deleted = blankRecord(entity, edit.deleted);
       return record ? mergeVersions(entity, record, deleted).merged : deleted;
     }
+    if (!record) return [];
     // An import may have merged the item that the change chose into another.
     const left = withItemsOf(edit.to, follow);
-    const stillAsLeft = pickBy(edit.from, (_, key) => record?.[key] === left[key]);
-    return record ? withChanges(record, stillAsLeft) : [];
+    const stillAsLeft = pickBy(edit.from, (_, key) => record[key] === left[key]);
+    for (const key of SET_KEYS.filter((each) => each in left))
+      stillAsLeft[key] = withSameChange(record[key], left[key], edit.from[key]);
+    return withChanges(record, stillAsLeft);
   });
 }
 
@@ -59,16 +63,13 @@ async function withKnownReferences(sql, entity, reverted, undone) {
   let records = reverted.map((record) => withConsequences(record, withItemsOf(record, follow)));
   for (const reference of referencesFrom(entity)) {
     const { key, to } = reference;
-    const named = JSON.stringify([...new Set(records.map((record) => record[key]))]);
-    const known = new Set([
-      null,
-      ...idsOf(records),
-      ...idsOf(await sql.all(`SELECT id FROM ${to} ${AMONG_IDS}`, [named])),
-    ]);
-    if (records.every((record) => known.has(record[key]))) continue;
+    const named = JSON.stringify([...new Set(records.flatMap((record) => idsIn(record[key])))]);
+    const known = new Set([...idsOf(records), ...idsOf(await sql.all(`SELECT id FROM ${to} ${AMONG_IDS}`, [named]))]);
+    const isKnown = (/** @type {string} */ id) => known.has(id);
+    if (records.every((record) => idsIn(record[key]).every(isKnown))) continue;
     if (FIELD[/** @type {keyof typeof FIELD} */ (key)].required) throw new UserError({ code: 'ownerGone' });
     if (isNeeded(reference)) undone.blanked.add(to);
-    records = records.map((record) => (known.has(record[key]) ? record : withConsequences(record, { [key]: null })));
+    records = records.map((record) => withConsequences(record, { [key]: filterIds(record[key], isKnown) }));
   }
   return records;
 }

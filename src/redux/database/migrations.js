@@ -304,4 +304,20 @@ export const MIGRATIONS = [
   CREATE INDEX photos_by_bean ON photos (beanId) WHERE beanId NOT NULL;
   CREATE INDEX photos_by_shot ON photos (shotId) WHERE shotId NOT NULL;
   `,
+  `
+  CREATE TABLE tags (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL CHECK (name <> ''),
+    type TEXT NOT NULL CHECK (type IN ('setup', 'taste')),
+    archived INTEGER NOT NULL CHECK (archived IN (0, 1)),
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    fieldTimes TEXT
+  ) STRICT;
+  ALTER TABLE shots ADD COLUMN setupTagIds TEXT;
+  ALTER TABLE shots ADD COLUMN tasteTagIds TEXT;
+  -- With the recipe in them, these give the means of a tag's shots without the table.
+  CREATE INDEX shots_by_setup_tags ON shots (setupTagIds, pulledAt, doseG, yieldG, timeS) WHERE setupTagIds NOT NULL;
+  CREATE INDEX shots_by_taste_tags ON shots (tasteTagIds, pulledAt, doseG, yieldG, timeS) WHERE tasteTagIds NOT NULL;
+  `,
 ];

@@ -1,6 +1,7 @@
 // Records to rows and back. Columns carry the records' own keys.
 import { ENTITY_FIELDS, keysOf, storedKeys } from '@/redux/model/records/fields';
 import { LIBRARY_KINDS, NAME_KEYS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { selectSetsWithAny } from './idSetsSql';
 import { BOUND_ROWS } from './schema';
 import { searchColumnOf } from './searchText';
 
@@ -61,9 +62,10 @@ export const selectSome = (sql, entity, ids) => selectManyRecords(sql, entity, A
  * @param {string[]} ids
  * @returns {Promise<string[]>}
  */
-export async function selectReferrers(sql, { from, key }, ids) {
+export async function selectReferrers(sql, { from, key, isSet }, ids) {
+  const values = isSet ? await selectSetsWithAny(sql, { from, key }, ids) : ids;
   const query = `SELECT json_group_array(id) AS list FROM ${from} WHERE ${key} IN (SELECT value FROM json_each(?))`;
-  return JSON.parse((await sql.one(query, [JSON.stringify(ids)])).list);
+  return JSON.parse((await sql.one(query, [JSON.stringify(values)])).list);
 }
 
 /**

@@ -7,10 +7,11 @@ import { BEAN_FILTERS } from '@/redux/model/records/historyFilter';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { hasWords, searchWords, spellingsOf } from '@/redux/model/values/search';
 import { addDays, fromWallClock } from '@/redux/model/values/time';
+import { selectTagConditions, selectTagPlaces } from './tagFilterSql';
 
 /** @import { Params, Sql } from '@/redux/database/database' */
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
-/** @import { Library, LibraryItem, LibraryKind } from '@/redux/model/records/records' */
+/** @import { LibraryItem, LibraryKind } from '@/redux/model/records/records' */
 /** @typedef {[condition: string, ...params: Params]} Condition */
 
 /** @param {string} day */
@@ -73,13 +74,14 @@ const filteredBeanFields = (filter) =>
   );
 
 /**
- * The conditions on beans and equipment. There are few of those, so they are matched in JavaScript, the way the
+ * The conditions on beans, equipment and tags. There are few of those, so they are matched in JavaScript, the way the
  * pickers' search does it.
+ * @param {Sql} sql
  * @param {HistoryFilter} filter
- * @param {Omit<Library, 'events'>} library
- * @returns {Condition[]}
+ * @returns {Promise<Condition[]>}
  */
-function itemConditionsOf(filter, library) {
+async function selectItemConditions(sql, filter) {
+  const library = await selectItems(sql);
   const conditions = filteredBeanFields(filter).map((key) =>
     amongItems(
       'beans',
@@ -94,7 +96,11 @@ function itemConditionsOf(filter, library) {
       );
       return found.length > 0 ? [amongItems(kind, found)] : [];
     });
-    const places = [...spellingsOf(word).flatMap(placesOfWord), ...inItems];
+    const places = [
+      ...spellingsOf(word).flatMap(placesOfWord),
+      ...inItems,
+      ...(await selectTagPlaces(sql, word, library.tags)),
+    ];
     conditions.push([`(${places.map(([condition]) => condition).join(' OR ')})`, ...places.map(([, param]) => param)]);
   }
   return conditions;
@@ -109,7 +115,8 @@ export async function whereOf(sql, filter, more = []) {
   const needsLibrary = filter.allBags || filter.search.trim() !== '' || filteredBeanFields(filter).length > 0;
   const conditions = [
     ...conditionsOf(filter),
-    ...(needsLibrary ? itemConditionsOf(filter, await selectItems(sql)) : []),
+    ...(needsLibrary ? await selectItemConditions(sql, filter) : []),
+    ...(await selectTagConditions(sql, filter)),
     ...more,
   ];
   return {

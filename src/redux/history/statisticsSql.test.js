@@ -93,6 +93,7 @@ test.each(['UTC', 'Europe/Berlin', 'America/New_York', 'Australia/Lord_Howe'])(
           const { tables, ...statistics } = await selectStatistics(database, filter);
           expect(statistics).toEqual({
             count: shots.length,
+            byTag: [],
             grams: near(sumBy(shots, ({ doseG }) => doseG ?? 0)),
             withoutDose: shots.filter(({ doseG }) => doseG === null).length,
             bags: uniqBy(shots, 'beanId').length,

@@ -2,6 +2,9 @@ import { api, read, write } from '@/redux/api';
 import { saveEvent, selectEquipmentPage, selectUpkeep } from './equipmentSql';
 import { selectItemDraft } from './itemDrafts';
 import { markBuyAgain, saveItem, selectLibrary, selectUsage } from './librarySql';
+import { selectTagUsage } from './tagsSql';
+
+/** @import { ItemKind } from '@/redux/model/records/records' */
 
 const invalidatesTags = /** @type {const} */ (['library', 'log']);
 
@@ -13,7 +16,12 @@ export const libraryApi = api.injectEndpoints({
     }),
     equipmentPage: build.query({ queryFn: read(selectEquipmentPage), providesTags: ['log'] }),
     upkeep: build.query({ queryFn: read((sql, /** @type {void} */ _) => selectUpkeep(sql)), providesTags: ['log'] }),
-    usage: build.query({ queryFn: read(selectUsage), providesTags: ['log'] }),
+    usage: build.query({
+      queryFn: read((sql, /** @type {ItemKind} */ kind) =>
+        kind === 'tags' ? selectTagUsage(sql) : selectUsage(sql, kind),
+      ),
+      providesTags: ['log'],
+    }),
     itemDraft: build.query({ queryFn: read(selectItemDraft), keepUnusedDataFor: 0 }),
     saveItem: build.mutation({ queryFn: write(saveItem), invalidatesTags }),
     markBuyAgain: build.mutation({ queryFn: write(markBuyAgain), invalidatesTags }),

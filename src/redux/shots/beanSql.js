@@ -122,7 +122,7 @@ export async function selectBeanPage(sql, { beanId, isWhole }) {
   if (!bean) return null;
   /** @type {import('@/redux/model/display/dialIn').DialInShot[]} */
   const shots = await sql.all(
-    `SELECT id, pulledAt, utcOffsetMinutes, portionId, machineId, grinderId, basketId, grindSetting, ${keysOf(MEASURES.filter(({ derive }) => !derive))},
+    `SELECT id, pulledAt, utcOffsetMinutes, portionId, machineId, grinderId, basketId, setupTagIds, grindSetting, ${keysOf(MEASURES.filter(({ derive }) => !derive))},
        substr(notes, 1, 200) AS notes
      FROM shots WHERE beanId = ? ${NEWEST_FIRST} LIMIT ?`,
     [beanId, isWhole ? -1 : SHOTS_OF_PAGE],

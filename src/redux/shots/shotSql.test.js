@@ -95,7 +95,7 @@ test("a new shot carries the bean's recipe, or with no shot only the equipment a
     grinders: [anItem('grinders', { archived: true })],
     shots: [aShot({ ...recipe, machineId: 'machines', grinderId: 'grinders', yieldG: 36, notes: 'mine', overall: 4 })],
   });
-  const equipment = { machineId: 'machines', grinderId: null, basketId: null };
+  const equipment = { machineId: 'machines', grinderId: null, basketId: null, setupTagIds: null };
   expect(await selectCarryOver(sql, 'bean')).toEqual({ ...equipment, ...recipe, grindSetting: null, grinderRpm: null });
   expect(await selectCarryOver(sql, 'other')).toEqual({ ...equipment, doseG: 18 });
 });

@@ -10,7 +10,9 @@ import { SwitchRow } from '@/components/ui/Rows';
 import { Segments } from '@/components/ui/Segments';
 import { openShot } from '@/hooks/routes';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { setupChanges } from '@/redux/model/display/dialIn';
 import { FIELD, fieldValue, MEASURES, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
+import { SetupChanges } from './SetupChanges';
 
 /** @import { Field } from '@/redux/model/records/fields' */
 
@@ -39,7 +41,20 @@ export function BeanCharts({ bean, firstNumber, ...props }) {
   const [isByAge, setByAge] = useState(false);
   const { roastDate } = bean;
   const byAgeOf = isByAge && roastDate ? { ...bean, roastDate } : undefined;
-  const shared = { ...props, byAgeOf, height: HEIGHT, onOpen: openShot };
+  const changes = props.shots
+    .map((shot, index) => ({
+      id: shot.id,
+      number: firstNumber + index,
+      tags: setupChanges(shot, props.shots[index - 1], props.display),
+    }))
+    .filter(({ tags }) => tags.length > 0);
+  const shared = {
+    ...props,
+    byAgeOf,
+    ringedIds: new Set(changes.map(({ id }) => id)),
+    height: HEIGHT,
+    onOpen: openShot,
+  };
   const others = MEASURES.filter(
     (field) => !FIRST_CHARTS.includes(field) && props.shots.some((shot) => fieldValue(field, shot) !== null),
   );
@@ -65,6 +80,7 @@ export function BeanCharts({ bean, firstNumber, ...props }) {
             <SeriesChart {...shared} firstNumber={firstNumber} measure={chart} />
           )}
           <Footnote text={props.bestId && t`◆ Personal best`} />
+          <SetupChanges changes={changes} />
         </View>
         {roastDate && <SwitchRow title={t`By the bean’s age`} value={isByAge} onChange={setByAge} />}
       </Card>

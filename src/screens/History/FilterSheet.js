@@ -18,6 +18,7 @@ import { datePresets, filterError, NO_FILTER } from '@/redux/model/records/histo
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { today } from '@/redux/model/values/time';
 import { BeanFilters } from './BeanFilters';
+import { TagFilters } from './TagFilters';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 
@@ -82,6 +83,7 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
       <Columns least={EQUIPMENT_KINDS.some((kind) => filter[REFERENCE_KEYS[kind]]) ? 250 : 100} gap={10}>
         {EQUIPMENT_KINDS.map(pickerOf)}
       </Columns>
+      <TagFilters filter={filter} tags={library.tags} onChange={change} />
       <FieldFrame label={t`Dates`}>
         <View style={layout.stack}>
           <Segments

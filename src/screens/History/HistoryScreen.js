@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import pick from 'lodash/pick';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -21,7 +20,7 @@ import { filterChanged, filterCleared } from '@/redux/history/filterSlice';
 import { readHistoryAhead } from '@/redux/history/historyApi';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
 import { describeFilter } from '@/redux/model/display/filterText';
-import { isFiltering, NO_FILTER } from '@/redux/model/records/historyFilter';
+import { isFiltering } from '@/redux/model/records/historyFilter';
 import { FilterSheet } from './FilterSheet';
 import { SelectedShots } from './SelectedShots';
 import { ShotPane } from './ShotPane';
@@ -60,13 +59,13 @@ export default function HistoryScreen() {
   const header = (
     <View style={layout.tight}>
       <View style={[layout.wrap, { rowGap: 0 }]}>
-        {describeFilter(filter, library).map(({ label, keys }) => (
+        {describeFilter(filter, library).map(({ key, label, removal }) => (
           <Chip
-            key={keys[0]}
+            key={key}
             icon="close"
             label={label}
             name={t`Remove ${label}`}
-            onPress={() => dispatch(filterChanged(pick(NO_FILTER, keys)))}
+            onPress={() => dispatch(filterChanged(removal))}
           />
         ))}
       </View>

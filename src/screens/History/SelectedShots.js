@@ -2,6 +2,8 @@ import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 
 import { ItemPicker } from '@/components/fields/ItemPicker';
+import { NewTagSheet } from '@/components/fields/NewTagSheet';
+import { TagPicker } from '@/components/fields/TagPicker';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { JobStatus } from '@/components/ui/JobStatus';
@@ -10,6 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useAction } from '@/hooks/useAction';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useAppDispatch } from '@/hooks/useStore';
+import { useTagAdder } from '@/hooks/useTagAdder';
 import { changesApi } from '@/redux/changes/changesApi';
 import { useMarkedBestsQuery } from '@/redux/history/historyApi';
 import { ENTITY_NAMES, LIBRARY_KINDS } from '@/redux/model/records/records';
@@ -41,9 +44,27 @@ function ChangeSheet({ choosing, library, onDismiss }) {
     const name = item && (display.bags?.get(item.id)?.name() ?? item.name);
     return name ? t`${{ field: ENTITY_NAMES[kind].title() }} becomes ${name}.` : [];
   });
+  const adder = useTagAdder();
+  const [isTyping, setTyping] = useState(false);
+  const [tags, setTags] = useState(/** @type {{ id: string, isOn: boolean }[]} */ ([]));
+  /** One tag can be added, and another removed. @param {boolean} isOn @param {string} [id] */
+  const chooseTag = (isOn, id) =>
+    setTags([...tags.filter((tag) => tag.isOn !== isOn && tag.id !== id), ...(id ? [{ id, isOn }] : [])]);
+  for (const { id, isOn } of tags) {
+    const name = display.tagNames?.[id];
+    if (name) sentences.push(isOn ? t`The tag ${name} is added.` : t`The tag ${name} is removed.`);
+  }
+  if (isTyping) {
+    /** @param {string} id */
+    const choose = (id) => {
+      chooseTag(true, id);
+      setTyping(false);
+    };
+    return <NewTagSheet adder={adder} onAdded={choose} onDismiss={() => setTyping(false)} />;
+  }
 
   const confirm = () =>
-    run(() => dispatch(changesApi.endpoints.setItems.initiate({ selection, ids })).unwrap().then(choosing.end));
+    run(() => dispatch(changesApi.endpoints.setItems.initiate({ selection, ids, tags })).unwrap().then(choosing.end));
   const effects = sentences.length > 0 && [
     countedSentence(count, 'shots', sentences.join(' ')),
     ids.beans && describeLostMarks(bests.filter(({ beanId }) => beanId !== ids.beans).length),
@@ -74,6 +95,17 @@ function ChangeSheet({ choosing, library, onDismiss }) {
           value={ids[kind] ?? null}
           onChange={(id) => setIds({ ...ids, [kind]: id })}
           onClear={() => setIds({ ...ids, [kind]: undefined })}
+        />
+      ))}
+      {(library.tags.length > 0 ? [true, false] : [true]).map((isOn) => (
+        <TagPicker
+          key={String(isOn)}
+          label={isOn ? t`Add tag` : t`Remove tag`}
+          tags={library.tags}
+          value={tags.find((tag) => tag.isOn === isOn)?.id}
+          add={isOn ? { label: t`New tag`, onPress: () => setTyping(true) } : undefined}
+          onChange={(id) => chooseTag(isOn, id)}
+          onClear={() => chooseTag(isOn)}
         />
       ))}
     </Sheet>

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useDisplay } from '@/hooks/useDisplay';
 import { formatDay, formatWallClock } from '@/redux/model/display/dateText';
 import { formatField } from '@/redux/model/display/format';
+import { tagNamesOf } from '@/redux/model/display/tagText';
 import { FIELD, fieldValue, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { REFERENCE_KEYS } from '@/redux/model/records/records';
 import { joinFacts } from '@/redux/model/values/text';
@@ -33,7 +34,7 @@ function BeanDetails({ bean: { roaster, roastDate, origin, process } }) {
 
 /** @param {{ shot: Shot, preview: Preview }} props */
 function StoredShot({ shot, preview: { merge, library } }) {
-  const display = useDisplay();
+  const display = { ...useDisplay(), tagNames: tagNamesOf([...merge.writes.tags, ...library.tags]) };
   /** @param {LibraryKind} kind */
   const itemOf = (kind) =>
     /** @type {LibraryItem[]} */ ([...merge.writes[kind], ...library[kind]]).find(

@@ -5,9 +5,11 @@ import max from 'lodash/max';
 import { formatDay, formatWallClock } from '@/redux/model/display/dateText';
 import { formatValue, formatWeights, placesOf } from '@/redux/model/display/format';
 import { describeItem } from '@/redux/model/display/itemText';
+import { formatTags, tagNamesOf } from '@/redux/model/display/tagText';
 import { ENTITY_FIELDS, FIELD } from '@/redux/model/records/fields';
 import { timeOf } from '@/redux/model/records/fieldTimes';
-import { ENTITY_NAMES, isLibraryKind, LIBRARY_KINDS } from '@/redux/model/records/records';
+import { ENTITY_NAMES, isItemKind, ITEM_KINDS } from '@/redux/model/records/records';
+import { idsIn } from '@/redux/model/values/idSets';
 import { formatDifference } from '@/redux/model/values/numbers';
 import { joinFacts, MISSING } from '@/redux/model/values/text';
 import { isInFuture, wallClockOf } from '@/redux/model/values/time';
@@ -17,9 +19,9 @@ import { scaleOf } from '@/redux/model/values/units';
 /** @import { Difference } from '@/redux/model/readers/plan/outcome' */
 /** @import { Values } from '@/redux/model/readers/plan/versions' */
 /** @import { Field } from '@/redux/model/records/fields' */
-/** @import { LibraryItem, LibraryKind } from '@/redux/model/records/records' */
+/** @import { ItemKind, Records } from '@/redux/model/records/records' */
 /** @import { Preview } from '@/redux/transfer/import/importThunks' */
-/** @typedef {(kind: LibraryKind, id: string) => LibraryItem | undefined} FindItem */
+/** @typedef {(kind: ItemKind, id: string) => Records[ItemKind] | undefined} FindItem */
 
 /**
  * @typedef {object} DifferenceRow
@@ -42,7 +44,7 @@ const WITH_TIMES = ['unclear', 'cleared', 'change', 'conflict', 'older'];
  */
 export function createFindItem({ library, checked }) {
   const items = new Map(
-    LIBRARY_KINDS.flatMap((kind) =>
+    ITEM_KINDS.flatMap((kind) =>
       [...checked.records[kind], ...library[kind]].map((item) => /** @type {const} */ ([`${kind} ${item.id}`, item])),
     ),
   );
@@ -79,6 +81,8 @@ function formatBoth(field, versions, display, findItem) {
     if (field.kind === 'day') return formatDay(value);
     if (field.kind === 'offset') return t`${{ minutes: value }} min`;
     if (field.choices) return field.choices[value]();
+    if (field.kind === 'ids')
+      return formatTags(value, tagNamesOf(idsIn(value).flatMap((id) => findItem('tags', id) ?? []))) ?? MISSING;
     if (field.kind !== 'id') return formatValue(field, value, display, places);
     const [item, other] = [value, values[1 - index]].map((id) => findItem(field.refersTo ?? 'beans', id));
     return item ? joinFacts(item.name, item !== other && item.name === other?.name && describeItem(item)) : MISSING;
@@ -128,7 +132,7 @@ export function describeDifference(
       topic === 'best' ? FIELD.isPersonalBest.label() : ENTITY_NAMES[entity].title(),
       'pulledAt' in local && topic !== 'best' && formatMoment(local),
       topic === 'deleted' && 'doseG' in local && formatWeights(/** @type {any} */ (local), display),
-      isLibraryKind(entity) && describeItem(local),
+      isItemKind(entity) && describeItem(local),
     ),
     rows,
   };

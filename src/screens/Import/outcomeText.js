@@ -91,6 +91,7 @@ export function describeTopics(outcome) {
         outcome.unlinkedFromPortions,
         t`The portion that it came from is not in the log, so that is left blank.`,
       ),
+      ofRecords(outcome.unlinkedFromTags, t`One of its tags is not in the library, so that tag is left out.`),
     ],
     deleted: [ofRecords(totalOf(deleted), t`Deleted here too. Recovery can undo that.`)],
     change: mergedItems.map(({ name, into }) => t`${name} is merged into ${into}, as on the other device.`),

@@ -3,13 +3,13 @@ import truncate from 'lodash/truncate';
 
 import { List, ListCell, ListHeading } from '@/components/ui/List';
 import { LinkRow, OptionRow } from '@/components/ui/Rows';
-import { openItem } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
 import { describeBag } from '@/redux/model/display/doseText';
 import { formatRoastAge } from '@/redux/model/display/format';
 import { describeFrozen } from '@/redux/model/display/freezerText';
 import { describeItem, nameBesideDetails, wordsOnlyInNotes } from '@/redux/model/display/itemText';
 import { excerptOfNote } from '@/redux/model/display/noteExcerpt';
+import { describeTag } from '@/redux/model/display/tagText';
 import { hasFrozen } from '@/redux/model/records/stock';
 import { countOf } from '@/redux/model/values/countOf';
 import { searchWords } from '@/redux/model/values/search';
@@ -18,15 +18,16 @@ import { joinFacts, joinLines } from '@/redux/model/values/text';
 /** @import { Choosing } from '@/hooks/useSelection' */
 /** @import { Usage } from '@/redux/library/librarySql' */
 /** @import { ScreenDisplay } from '@/redux/model/display/format' */
-/** @import { LibraryKind, Records } from '@/redux/model/records/records' */
+/** @import { ItemKind, Records } from '@/redux/model/records/records' */
 
 /**
- * @param {Records[LibraryKind]} item
+ * @param {Records[ItemKind]} item
  * @param {Usage | undefined} usage
  * @param {ScreenDisplay} display
  */
 function detailOf(item, usage, display) {
   const count = countOf(usage?.shots ?? 0, 'shots').replaceAll(' ', '\u00a0');
+  if ('type' in item) return joinFacts(describeTag({ ...item, archived: false }), count);
   const facts = joinFacts(describeItem({ ...item, archived: false }), count);
   if (!('roastDate' in item) || item.archived) return facts;
   const { left, missing } = describeBag(item, usage ?? { gramsLogged: 0, withoutDose: 0 }, display);
@@ -40,10 +41,11 @@ function detailOf(item, usage, display) {
 
 /**
  * The passage of a bean's notes that a search found it by, if any.
- * @param {Records[LibraryKind]} item
+ * @param {Records[ItemKind]} item
  * @param {string} search
  */
 function matchInNotes(item, search) {
+  if (!('notes' in item)) return null;
   const words = wordsOnlyInNotes(item, searchWords(search));
   if (!item.notes || words.length === 0) return null;
   const passage = excerptOfNote(item.notes, words).map(({ text }) => text);
@@ -52,8 +54,8 @@ function matchInNotes(item, search) {
 
 /**
  * @param {object} props
- * @param {LibraryKind} props.kind
- * @param {Records[LibraryKind][]} props.items
+ * @param {Records[ItemKind][]} props.items
+ * @param {(id: string) => void} props.onOpen
  * @param {string} props.search
  * @param {boolean} props.showsArchived Items of the other sort come last, under a heading.
  * @param {Record<string, Usage | undefined>} props.usage
@@ -61,7 +63,7 @@ function matchInNotes(item, search) {
  * @param {string} props.viewKey When this changes, the list scrolls to its top.
  * @param {string | undefined} props.newId An item to scroll to.
  */
-export function ItemList({ kind, items, search, showsArchived, usage, choosing, viewKey, newId }) {
+export function ItemList({ items, onOpen, search, showsArchived, usage, choosing, viewKey, newId }) {
   const display = useDisplay();
   return (
     <List
@@ -82,7 +84,7 @@ export function ItemList({ kind, items, search, showsArchived, usage, choosing, 
               {choosing.isOn ? (
                 <OptionRow many {...titles} checked={choosing.has(item.id)} onPress={() => choosing.toggle(item.id)} />
               ) : (
-                <LinkRow {...titles} onPress={() => openItem({ kind, id: item.id })} />
+                <LinkRow {...titles} onPress={() => onOpen(item.id)} />
               )}
             </ListCell>
           </>

@@ -4,26 +4,29 @@ import partition from 'lodash/partition';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { NewTagSheet } from '@/components/fields/NewTagSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Unloaded } from '@/components/ui/Unloaded';
-import { addItemAction, openRecovery } from '@/hooks/routes';
+import { addItemAction, openItem, openRecovery } from '@/hooks/routes';
 import { useAddedItem } from '@/hooks/useAddedItem';
 import { useSelection } from '@/hooks/useSelection';
+import { useTagAdder } from '@/hooks/useTagAdder';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useLibraryQuery, useUsageQuery } from '@/redux/library/libraryApi';
 import { wordsFor } from '@/redux/model/display/kindWords';
 import { arrangeItems } from '@/redux/model/display/libraryOrder';
-import { ENTITY_NAMES, LIBRARY_KINDS } from '@/redux/model/records/records';
+import { ENTITY_NAMES, ITEM_KINDS } from '@/redux/model/records/records';
 import { CoffeeList } from './CoffeeList';
+import { EditTagSheet } from './EditTagSheet';
 import { FreezerList } from './FreezerList';
 import { ItemList } from './ItemList';
 import { SelectedItems } from './SelectedItems';
 import { ViewChoices } from './ViewChoices';
 
-/** @import { LibraryKind, Records } from '@/redux/model/records/records' */
+/** @import { ItemKind, Records } from '@/redux/model/records/records' */
 /** @import { LibraryView } from './ViewChoices' */
 
 /** @type {LibraryView} */
@@ -49,7 +52,7 @@ export default function LibraryScreen() {
   // The list scrolls to a new item once, not each time the user comes back to Library.
   useFocusEffect(useCallback(() => () => setView((left) => (left.newId ? { ...left, newId: undefined } : left)), []));
 
-  const all = /** @type {Records[LibraryKind][] | undefined} */ (query.data?.[kind]);
+  const all = /** @type {Records[ItemKind][] | undefined} */ (query.data?.[kind]);
   const [items, inOtherTab] = useMemo(
     () =>
       partition(
@@ -60,7 +63,14 @@ export default function LibraryScreen() {
   );
   // A search also lists what it finds in the other tab. Selecting stays within one, since its action is the tab's.
   const listed = search.trim() && !choosing.isOn ? [...items, ...inOtherTab] : items;
-  const { none, purpose } = wordsFor(kind);
+  const { add, none, purpose } = wordsFor(kind);
+  // A tag has no screen of its own, but a sheet.
+  const adder = useTagAdder();
+  const [openTagId, setOpenTagId] = useState(/** @type {string | null} */ (null));
+  const [addsTag, setAddsTag] = useState(false);
+  const tags = query.data?.tags ?? [];
+  const openTag = tags.find(({ id }) => id === openTagId);
+  const addAction = kind === 'tags' ? { label: add, onPress: () => setAddsTag(true) } : addItemAction(kind);
   const change = (/** @type {Partial<LibraryView>} */ changes) => setView({ ...view, newId: undefined, ...changes });
 
   function content() {
@@ -81,8 +91,8 @@ export default function LibraryScreen() {
       );
     return (
       <ItemList
-        kind={kind}
         items={listed}
+        onOpen={(id) => (kind === 'tags' ? setOpenTagId(id) : openItem({ kind, id }))}
         search={search}
         showsArchived={archived}
         usage={usage}
@@ -97,7 +107,7 @@ export default function LibraryScreen() {
     <View style={{ gap: 8 }}>
       <Segments
         label={t`Kind`}
-        options={LIBRARY_KINDS.map((value) => ({ value, label: ENTITY_NAMES[value].titles() }))}
+        options={ITEM_KINDS.map((value) => ({ value, label: ENTITY_NAMES[value].titles() }))}
         value={kind}
         onChange={(chosen) => setView({ ...FIRST_VIEW, kind: chosen })}
       />
@@ -122,11 +132,29 @@ export default function LibraryScreen() {
         choosing.isOn ? (
           <SelectedItems choosing={choosing} kind={kind} items={items} areArchived={archived} />
         ) : (
-          all && <Button kind="main" icon="plus" {...addItemAction(kind)} />
+          all && <Button kind="main" icon="plus" {...addAction} />
         )
       }
     >
       {content()}
+      {addsTag && (
+        <NewTagSheet
+          adder={adder}
+          onAdded={(newId) => {
+            setAddsTag(false);
+            setView({ ...FIRST_VIEW, kind, order, newId });
+          }}
+          onDismiss={() => setAddsTag(false)}
+        />
+      )}
+      {openTag && (
+        <EditTagSheet
+          tag={openTag}
+          tags={tags}
+          shots={usage?.[openTag.id]?.shots ?? 0}
+          onDismiss={() => setOpenTagId(null)}
+        />
+      )}
     </Screen>
   );
 }

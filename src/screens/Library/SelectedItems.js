@@ -8,11 +8,11 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { changesApi } from '@/redux/changes/changesApi';
 
 /** @import { Choosing } from '@/hooks/useSelection' */
-/** @import { LibraryItem, LibraryKind } from '@/redux/model/records/records' */
+/** @import { ItemKind } from '@/redux/model/records/records' */
 
 /**
  * Library's footer while items are being chosen.
- * @param {{ choosing: Choosing, kind: LibraryKind, items: LibraryItem[], areArchived: boolean }} props
+ * @param {{ choosing: Choosing, kind: ItemKind, items: { id: string }[], areArchived: boolean }} props
  */
 export function SelectedItems({ choosing, kind, items, areArchived }) {
   const dispatch = useAppDispatch();

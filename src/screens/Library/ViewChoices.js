@@ -9,12 +9,12 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { SwitchRow } from '@/components/ui/Rows';
 
 /** @import { LibraryOrder } from '@/redux/model/display/libraryOrder' */
-/** @import { LibraryKind } from '@/redux/model/records/records' */
+/** @import { ItemKind } from '@/redux/model/records/records' */
 /** @typedef {'inUse' | 'archived' | 'coffees' | 'freezer'} Shelf Only beans have the last two. */
-/** @typedef {{ kind: LibraryKind, shelf: Shelf, search: string, order: LibraryOrder, buyAgain: boolean, newId?: string }} LibraryView */
+/** @typedef {{ kind: ItemKind, shelf: Shelf, search: string, order: LibraryOrder, buyAgain: boolean, newId?: string }} LibraryView */
 
 /**
- * @param {LibraryKind} kind
+ * @param {ItemKind} kind
  * @param {Shelf} shelf
  * @returns {LibraryOrder[]}
  */

@@ -67,6 +67,7 @@ const describeTakenId = (entity) =>
     baskets: t`Your log has a basket with this id. Retry adds this one beside it.`,
     shots: t`Your log has a shot with this id. Retry adds this one beside it.`,
     portions: t`Your log has a portion with this id. Retry adds this one beside it.`,
+    tags: t`Your log has a tag with this id. Retry adds this one beside it.`,
     events: t`Your log has an event with this id. Retry adds this one beside it.`,
     curves: t`Your log has a curve with this id. Retry adds this one beside it.`,
     photos: t`Your log has a photo with this id. Retry adds this one beside it.`,

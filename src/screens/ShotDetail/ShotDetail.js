@@ -19,10 +19,12 @@ import { toastShown } from '@/redux/app/toastSlice';
 import { bagNameOf } from '@/redux/model/display/itemText';
 import { describeError } from '@/redux/model/problems/errors';
 import { FIELD } from '@/redux/model/records/fields';
+import { isInEditor } from '@/redux/model/records/preferences';
 import { shotsApi } from '@/redux/shots/shotsApi';
 import { NoteField } from './NoteField';
 import { RecipeButton } from './RecipeButton';
 import { ShotCurve } from './ShotCurve';
+import { TasteTags } from './TasteTags';
 
 /** @import { NamedShot, Shot } from '@/redux/model/records/records' */
 
@@ -58,6 +60,9 @@ export function ShotDetail({ shot, previous, best }) {
           <ShotChanges shot={shot} previous={previous} best={best} display={display} />
         </>
         <Ratings shot={shot} editorFields={editorFields} startsFolded={!isLikelyToRate} onChange={change}>
+          {(shot.tasteTagIds !== null || isInEditor(FIELD.tasteTagIds, editorFields)) && (
+            <TasteTags key={id} shot={shot} />
+          )}
           <NoteField shot={shot} />
           <SwitchRow
             title={FIELD.isPersonalBest.label()}

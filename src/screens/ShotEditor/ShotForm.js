@@ -39,6 +39,7 @@ import { Reminders } from './Reminders';
 import { SaveDialog } from './SaveDialog';
 import { ScaleNotices } from './ScaleNotices';
 import { ScaleRow } from './ScaleRow';
+import { SetupTags } from './SetupTags';
 import { InterruptedNotice, TimerSheet } from './TimerSheet';
 import { useGrindTools } from './useGrindTools';
 import { useSaveShot } from './useSaveShot';
@@ -145,6 +146,7 @@ export function ShotForm({ title, editor, library }) {
             <Reminders shot={form.valid} last={editor.guide.last} library={library} />
           </View>
           <Later>
+            <SetupTags value={form.valid.setupTagIds} />
             <MoreFields form={form} tempUnit={editor.draft.tempUnit} editorFields={editorFields} />
           </Later>
         </>

@@ -20,6 +20,7 @@ import { joinFacts } from '@/redux/model/values/text';
 import { Bars } from './Bars';
 import { ShotsOverTime } from './ShotsOverTime';
 import { Tables } from './Tables';
+import { TagMeans } from './TagMeans';
 import { Totals } from './Totals';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
@@ -63,7 +64,10 @@ export default function StatisticsScreen() {
             )}
           </Section>
         </>
-        <Tables tables={statistics.tables} onOpen={openShots} />
+        <>
+          <Tables tables={statistics.tables} onOpen={openShots} />
+          <TagMeans comparisons={statistics.byTag} filter={filter} onOpen={openShots} />
+        </>
       </Panes>
     );
   }

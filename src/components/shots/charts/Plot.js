@@ -17,6 +17,7 @@ import { ShotChooser } from './ShotChooser';
  * @property {import('@/redux/model/display/dialIn').DialInShot[]} shots Oldest first.
  * @property {import('@/redux/model/display/dialIn').DatedBean} [byAgeOf] The chart runs along this bean's age.
  * @property {string | undefined} bestId
+ * @property {Set<string>} [ringedIds] The shots whose setup differs from the shot before.
  * @property {import('@/redux/model/display/format').ScreenDisplay} display
  * @property {number} height At the usual text size, titles included.
  * @property {(shot: { id: string }) => void} onOpen
@@ -36,7 +37,19 @@ const DENSE_FROM = 60;
  * }} props At least one point has a `y`. `description` has the same facts for a screen reader, and `joined`
  *   joins successive shots.
  */
-export function Plot({ shots, points, x, y, bestId, display, description, height: usualHeight, joined, onOpen }) {
+export function Plot({
+  shots,
+  points,
+  x,
+  y,
+  bestId,
+  ringedIds,
+  display,
+  description,
+  height: usualHeight,
+  joined,
+  onOpen,
+}) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const [overlapping, setOverlapping] = useState(/** @type {ChartProps['shots']} */ ([]));
@@ -49,6 +62,7 @@ export function Plot({ shots, points, x, y, bestId, display, description, height
   );
   const dots = spots.filter((spot) => spot !== null);
   const best = dots.find(({ id }) => id === bestId);
+  const ringed = dots.filter(({ id }) => ringedIds?.has(id));
   const isDense = dots.length > DENSE_FROM;
   const radius = isDense ? 1.7 : 3.8;
 
@@ -89,6 +103,14 @@ export function Plot({ shots, points, x, y, bestId, display, description, height
                 )}
                 fill={colors.accent}
               />
+              {ringed.length > 0 && (
+                <Path
+                  d={dotsPath(ringed, 2 * radius + 1)}
+                  fill="none"
+                  stroke={colors.ink}
+                  strokeWidth={isDense ? 0.75 : 1.25}
+                />
+              )}
               {best && <Path d={diamondPath(best)} fill={colors.ink} stroke={colors.paper} strokeWidth={1.5} />}
             </Svg>
           )}

@@ -2,18 +2,19 @@ import { plural, t } from '@lingui/core/macro';
 
 import { ENTITY_FIELDS } from '@/redux/model/records/fields';
 import { detailsLeftBehind, gainsFrom } from '@/redux/model/records/gains';
-import { ENTITY_NAMES, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { ENTITY_NAMES } from '@/redux/model/records/records';
 import { countedSentence, countOf } from '@/redux/model/values/countOf';
 import { joinFacts } from '@/redux/model/values/text';
+import { signedTag } from './tagText';
 
-/** @import { LibraryKind, NamedShot } from '@/redux/model/records/records' */
+/** @import { ItemKind, LibraryKind, NamedShot } from '@/redux/model/records/records' */
 /** @import { Display } from './format' */
 
 /**
  * What a change did. It is stored, so a released shape never changes. Freezing and thawing count portions: with 0,
  * it was the bag itself.
  * @typedef {{ did: 'delete', count: number, shot?: Pick<NamedShot, 'beanName' | 'pulledAt' | 'utcOffsetMinutes' | 'doseG' | 'yieldG'> }
- *   | { did: 'set', count: number, items: { kind: LibraryKind, name: string }[] }
+ *   | { did: 'set', count: number, items: { kind: LibraryKind, name: string }[], tags?: { name: string, isOn: boolean }[] }
  *   | { did: 'deleteByImport', count: number }
  *   | { did: 'archive' | 'restore' | 'deleteItem', count: number, name: string }
  *   | { did: 'weigh' | 'unweigh', count: number, name: string }
@@ -28,7 +29,8 @@ export function describeChange(summary) {
     return plural(count, { 1: 'Shot deleted', one: '# shot deleted', other: '# shots deleted' });
   if (summary.did === 'set') {
     const parts = summary.items.map(({ kind, name }) => t`${{ field: ENTITY_NAMES[kind].title() }} set to ${name}`);
-    return countedSentence(count, 'shots', joinFacts(...parts));
+    const tags = summary.tags?.map(({ name, isOn }) => signedTag(name, isOn)) ?? [];
+    return countedSentence(count, 'shots', joinFacts(...parts, ...tags));
   }
   if (summary.did === 'deleteByImport')
     return plural(count, { one: '# record deleted by an import', other: '# records deleted by an import' });
@@ -48,7 +50,7 @@ export function describeChange(summary) {
 
 /**
  * What merging one item into another will do.
- * @param {LibraryKind} kind
+ * @param {ItemKind} kind
  * @param {any} source
  * @param {any} target
  * @param {number} shots
@@ -65,7 +67,7 @@ export function describeMerge(kind, source, target, shots, { bags, events = [] }
   const fields = labelsOf(({ key, kind: type }) => type !== 'flag' && (gains[key] ?? target[key]) !== target[key]);
   const leftBehind = labelsOf(({ key }) => detailsLeftBehind(kind, source, target).includes(key));
   const [name, into] = [source, target].map((item) => (kind === 'beans' && bags?.get(item.id)?.name()) || item.name);
-  const hasEvents = kind !== 'beans' && events.some((event) => event[REFERENCE_KEYS[kind]] === source.id);
+  const hasEvents = events.some((event) => Object.values(event).includes(source.id));
   return [
     plural(shots, {
       one: `# shot moves to ${into}, and ${name} is deleted.`,

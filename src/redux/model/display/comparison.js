@@ -1,7 +1,16 @@
 import { t } from '@lingui/core/macro';
 import truncate from 'lodash/truncate';
 
-import { appliesTo, FIELD, fieldValue, MEASURES, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
+import {
+  appliesTo,
+  FIELD,
+  fieldValue,
+  keysOf,
+  MEASURES,
+  shortLabelOf,
+  SHOT_FIELDS,
+  TAG_FIELDS,
+} from '@/redux/model/records/fields';
 import { isolate } from '@/redux/model/values/isolate';
 import { formatDifference, grindKey } from '@/redux/model/values/numbers';
 import { MISSING } from '@/redux/model/values/text';
@@ -9,6 +18,7 @@ import { scaleOf } from '@/redux/model/values/units';
 import { listEventsBetween } from './eventText';
 import { formatField, formatGrind, formatValue, placesOf } from './format';
 import { bagNameOf } from './itemText';
+import { listTagChanges } from './tagText';
 
 /** @import { Field } from '@/redux/model/records/fields' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
@@ -82,8 +92,23 @@ function byGrind(field, shots, display) {
   };
 }
 
+/**
+ * No tags at all is a setup too, so it is compared like any other.
+ * @type {Comparer}
+ */
+function byTags(field, shots, display) {
+  const [from, to] = shots.map((shot) => fieldValue(field, shot));
+  const row = byText(field, shots, display);
+  if (from === to) return row;
+  const difference = listTagChanges(from, to, display.tagNames).join(', ');
+  return { ...row, label: `${row.label}:`, difference, changed: true };
+}
+
 /** @param {Field} field */
-const comparerOf = (field) => (field === FIELD.grindSetting ? byGrind : MEASURES.includes(field) ? byNumber : byText);
+function comparerOf(field) {
+  if (field === FIELD.grindSetting) return byGrind;
+  return field.kind === 'ids' ? byTags : MEASURES.includes(field) ? byNumber : byText;
+}
 
 /**
  * Every field of two shots, side by side, with current − reference.
@@ -103,14 +128,16 @@ export function compareShots(reference, current, display) {
 }
 
 /**
- * Only what differs, as "Dose +0.5 g", and the events between. Notes nearly always differ, and are left to the full comparison.
+ * Only what differs, as "Dose +0.5 g", and the events between. Notes and taste tags nearly always differ, and are
+ * left to the full comparison.
  * @param {NamedShot} reference
  * @param {NamedShot} current
  * @param {Display} display
  */
 export const listChanges = (reference, current, display) => [
   ...compareShots(reference, current, display)
-    .filter(({ key, changed }) => changed && key !== FIELD.notes.key)
+    .filter(({ key, changed }) => changed && !keysOf([FIELD.notes, ...TAG_FIELDS]).some((each) => each === key))
     .map(({ label, difference }) => `${label} ${difference}`),
+  ...listTagChanges(reference.setupTagIds, current.setupTagIds, display.tagNames),
   ...listEventsBetween([reference, current], display),
 ];

@@ -12,11 +12,12 @@ import { MISSING } from '@/redux/model/values/text';
 import { localDayOf } from '@/redux/model/values/time';
 import { formatAmount, formatValue, roastAgeOn } from './format';
 import { equipmentNameOf } from './itemText';
+import { listTagChanges } from './tagText';
 
 /** @import { Field } from '@/redux/model/records/fields' */
 /** @import { Bean, Equipment, Library, NamedShot } from '@/redux/model/records/records' */
 /** @import { Display } from './format' */
-/** @typedef {Pick<NamedShot, 'id' | 'pulledAt' | 'utcOffsetMinutes' | 'portionId' | 'freezes' | 'grinderId' | 'grindSetting' | 'timeS' | 'notes'>} DialInShot With every measure, its equipment and the start of its note. */
+/** @typedef {Pick<NamedShot, 'id' | 'pulledAt' | 'utcOffsetMinutes' | 'portionId' | 'freezes' | 'grinderId' | 'grindSetting' | 'timeS' | 'setupTagIds' | 'notes'>} DialInShot With every measure, its equipment and the start of its note. */
 /** @typedef {{ id: string, x: number, y: number | null }} Point */
 /** @typedef {Bean & { roastDate: string }} DatedBean */
 
@@ -49,8 +50,21 @@ export const dialInCells = (shot, before, display) =>
     changed: isChanged(field, shot, before, display),
   }));
 
+/**
+ * The setup tags that a shot has gained and lost, as "+ Puck screen" and "− WDT".
+ * @param {DialInShot} shot
+ * @param {DialInShot | undefined} before
+ * @param {Display} display
+ */
+export const setupChanges = (shot, before, { tagNames }) =>
+  before && before.setupTagIds !== shot.setupTagIds
+    ? listTagChanges(before.setupTagIds, shot.setupTagIds, tagNames)
+    : [];
+
 /** The grinder has a place of its own, in each row's caption. */
-const SETTINGS_WITHOUT_COLUMN = SHOT_FIELDS.filter((field) => !field.headline && field !== FIELD.grinderId);
+const SETTINGS_WITHOUT_COLUMN = SHOT_FIELDS.filter(
+  (field) => !field.headline && field !== FIELD.grinderId && field.kind !== 'ids',
+);
 
 /**
  * The changed settings that have no column, as "Temperature: 94.0 °C".
@@ -59,12 +73,14 @@ const SETTINGS_WITHOUT_COLUMN = SHOT_FIELDS.filter((field) => !field.headline &&
  * @param {Display} display
  * @param {Library | undefined} library
  */
-export const otherChanges = (shot, before, display, library) =>
-  SETTINGS_WITHOUT_COLUMN.filter((field) => isChanged(field, shot, before, display)).map((field) => {
+export const otherChanges = (shot, before, display, library) => [
+  ...SETTINGS_WITHOUT_COLUMN.filter((field) => isChanged(field, shot, before, display)).map((field) => {
     const value = fieldValue(field, shot);
     const items = field.refersTo && /** @type {Equipment[] | undefined} */ (library?.[field.refersTo]);
     return `${field.label()}: ${formatValue(field, field.refersTo ? equipmentNameOf(value, items) : value, display)}`;
-  });
+  }),
+  ...setupChanges(shot, before, display),
+];
 
 /**
  * A bean's age in days when a shot was pulled. Days in the freezer are left out, or they would fill the chart.

@@ -1,13 +1,16 @@
 import { t } from '@lingui/core/macro';
+import pick from 'lodash/pick';
 
 import { FIELD } from '@/redux/model/records/fields';
-import { BEAN_FILTERS } from '@/redux/model/records/historyFilter';
+import { BEAN_FILTERS, NO_FILTER, withTagFilter } from '@/redux/model/records/historyFilter';
 import { ENTITY_NAMES, LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { hasId } from '@/redux/model/values/idSets';
 import { formatDay } from './dateText';
 import { equipmentNameOf, nameBags } from './itemText';
 
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
-/** @import { Library } from '@/redux/model/records/records' */
+/** @import { Library, Tag } from '@/redux/model/records/records' */
+/** @typedef {{ key: string, label: string, removal: Partial<HistoryFilter> }} FilterPart `removal` is the change that removes it. */
 
 /** @param {Pick<HistoryFilter, 'fromDay' | 'toDay'>} filter */
 export function describeDays({ fromDay, toDay }) {
@@ -17,11 +20,30 @@ export function describeDays({ fromDay, toDay }) {
   return from === to ? from : `${from} – ${to}`;
 }
 
+/** @param {string} tag @param {boolean} isWith */
+export const describeWithTag = (tag, isWith) => (isWith ? t`With ${tag}` : t`Without ${tag}`);
+
 /**
- * The active parts of a filter, search aside, each with the keys that removing it resets.
+ * @param {HistoryFilter} filter
+ * @param {Tag[]} tags
+ * @returns {FilterPart[]}
+ */
+export const describeTagFilter = (filter, tags) =>
+  [true, false].flatMap((isWith) =>
+    tags
+      .filter(({ id }) => hasId(isWith ? filter.withTags : filter.withoutTags, id))
+      .map(({ id, name }) => ({
+        key: id,
+        label: describeWithTag(name, isWith),
+        removal: withTagFilter(filter, id, null),
+      })),
+  );
+
+/**
+ * The active parts of a filter, search aside.
  * @param {HistoryFilter} filter
  * @param {Library | undefined} library
- * @returns {{ label: string, keys: (keyof HistoryFilter)[] }[]}
+ * @returns {FilterPart[]}
  */
 export function describeFilter(filter, library) {
   /** @type {[string | false | null | 0, ...(keyof HistoryFilter)[]][]} */
@@ -51,7 +73,10 @@ export function describeFilter(filter, library) {
     [filter.unrated && t`Unrated`, 'unrated'],
     [filter.bestOnly && t`Personal bests`, 'bestOnly'],
   );
-  return parts.flatMap(([label, ...keys]) => (label ? [{ label, keys }] : []));
+  return [
+    ...parts.flatMap(([label, ...keys]) => (label ? { key: keys[0], label, removal: pick(NO_FILTER, keys) } : [])),
+    ...describeTagFilter(filter, library?.tags ?? []),
+  ];
 }
 
 /**

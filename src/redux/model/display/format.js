@@ -10,12 +10,13 @@ import { decodeSamples, lengthOf } from '@/redux/model/values/samples';
 import { joinFacts, MISSING } from '@/redux/model/values/text';
 import { daysBetween, localDayOf } from '@/redux/model/values/time';
 import { scaleOf } from '@/redux/model/values/units';
+import { formatTags } from './tagText';
 
 /** @import { Field } from '@/redux/model/records/fields' */
 /** @import { Freeze } from '@/redux/model/records/portions' */
 /** @import { Bean, EquipmentEvent, NamedShot, Shot } from '@/redux/model/records/records' */
 /** @import { NamedBag } from './itemText' */
-/** @typedef {{ tempUnit: import('@/redux/model/values/units').TempUnit, decimals: number, bags?: Map<string, NamedBag>, events?: EquipmentEvent[] }} Display */
+/** @typedef {{ tempUnit: import('@/redux/model/values/units').TempUnit, decimals: number, bags?: Map<string, NamedBag>, events?: EquipmentEvent[], tagNames?: import('./tagText').TagNames }} Display */
 
 /** @typedef {Display & { today: string }} ScreenDisplay */
 
@@ -48,6 +49,7 @@ export function formatAmount(field, value, display, places = placesOf(field, dis
  * @param {number} [places]
  */
 export function formatValue(field, value, display, places) {
+  if (field.kind === 'ids') return formatTags(/** @type {string | null} */ (value), display.tagNames) ?? MISSING;
   if (field.kind === 'samples' && value)
     return formatValue(FIELD.timeS, lengthOf(decodeSamples(String(value))), display);
   if (typeof value !== 'number') return value ?? MISSING;

@@ -1,9 +1,9 @@
 // What the screens say about a kind of item. Other languages inflect these, so each is a whole message.
 import { plural, t } from '@lingui/core/macro';
 
-/** @import { LibraryKind } from '@/redux/model/records/records' */
+/** @import { ItemKind, LibraryKind } from '@/redux/model/records/records' */
 
-/** @satisfies {Record<LibraryKind, () => Record<string, string>>} */
+/** @satisfies {Record<ItemKind, () => Record<string, string>>} */
 const WORDS = {
   beans: () => ({
     add: t`Add bean`,
@@ -45,10 +45,18 @@ const WORDS = {
     askDelete: t`Delete this basket?`,
     cannotDelete: t`It cannot be deleted. An archived basket can no longer be chosen, but still appears on its shots.`,
   }),
+  tags: () => ({
+    add: t`Add tag`,
+    none: t`No tags yet`,
+    purpose: t`A tag says what else was different about a shot, such as a puck screen, a water or a flavour.`,
+  }),
 };
 
-/** @param {LibraryKind} kind */
-export const wordsFor = (kind) => WORDS[kind]();
+/**
+ * @template {ItemKind} Kind
+ * @param {Kind} kind
+ */
+export const wordsFor = (kind) => /** @type {ReturnType<(typeof WORDS)[Kind]>} */ (WORDS[kind]());
 
 /**
  * @param {LibraryKind} kind

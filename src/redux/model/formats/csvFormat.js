@@ -1,9 +1,13 @@
 // This app's own CSV. Headers are separate from the labels on screen, so that rewording a label cannot change the
 // format.
+import { listTags } from '@/redux/model/display/tagText';
 import { FIELD, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { twoDigits } from '@/redux/model/values/numbers';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 import { wallClockOf } from '@/redux/model/values/time';
+import { toTagCell } from './tagCell';
 
+/** @import { TagNames } from '@/redux/model/display/tagText' */
 /** @import { Field } from '@/redux/model/records/fields' */
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
@@ -81,16 +85,25 @@ function pulledAtOf(shot) {
   return `${wallClockOf(shot)}${offset < 0 ? '-' : '+'}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 }
 
-/** @type {((shot: any) => string | number | boolean | null)[]} */
-const COLUMNS = Object.keys(CSV_HEADERS).map((key) =>
-  key === 'pulledAt' ? pulledAtOf : (SHOT_FIELDS.find((field) => field.key === key)?.derive ?? ((shot) => shot[key])),
-);
-
-/** @param {NamedShot} shot */
-const toLine = (shot) => COLUMNS.map((valueOf) => toCell(valueOf(shot))).join(',') + LINE_END;
+/**
+ * @param {TagNames} tagNames
+ * @returns {((shot: any) => string | number | boolean | null)[]}
+ */
+function columnsWith(tagNames) {
+  const tagCellOf = onceForEach((/** @type {string | null} */ ids) => toTagCell(listTags(ids, tagNames)));
+  return Object.keys(CSV_HEADERS).map((key) => {
+    if (key === 'pulledAt') return pulledAtOf;
+    const field = SHOT_FIELDS.find((each) => each.key === key);
+    return field?.derive ?? (field?.kind === 'ids' ? (shot) => tagCellOf(shot[key]) : (shot) => shot[key]);
+  });
+}
 
 /**
  * The lines that follow `CSV_START`, each with its line end.
  * @param {NamedShot[]} shots
+ * @param {TagNames} [tagNames]
  */
-export const toCsvLines = (shots) => shots.map(toLine).join('');
+export function toCsvLines(shots, tagNames = {}) {
+  const columns = columnsWith(tagNames);
+  return shots.map((shot) => columns.map((valueOf) => toCell(valueOf(shot))).join(',') + LINE_END).join('');
+}

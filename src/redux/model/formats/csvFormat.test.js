@@ -30,9 +30,9 @@ test('writes RFC 4180 under fixed headers', () => {
     '\ufeffpulled_at,bean,roaster,roast_date,machine,grinder,basket,dose_g,yield_g,ratio,time_s,grind_setting,' +
       'temperature_c,preinfusion_s,sweetness,acidity,bitterness,body,overall,personal_best,notes,' +
       'shot_id,bean_id,machine_id,grinder_id,basket_id,created_at,updated_at,' +
-      'pressure_bar,grinder_rpm,first_drip_s,tds_percent,extraction_percent\r\n' +
+      'pressure_bar,grinder_rpm,first_drip_s,tds_percent,extraction_percent,setup_tags,taste_tags\r\n' +
       `2026-11-14T02:40:05.250-03:30,Nyeri AA,,,,,,18,36.45,${36.45 / 18},,'-1,,,,,,,,false,"a, ""b""\nc",` +
-      `shot,bean,,,,${TIME},${TIME},,,,,\r\n`,
+      `shot,bean,,,,${TIME},${TIME},,,,,,,\r\n`,
   );
 });
 

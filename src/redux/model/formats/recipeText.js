@@ -1,5 +1,5 @@
 import { formatField, formatShotAge } from '@/redux/model/display/format';
-import { FIELD, fieldValue, shortLabelOf, SHOT_FIELDS } from '@/redux/model/records/fields';
+import { FIELD, fieldValue, shortLabelOf, SHOT_FIELDS, TAG_FIELDS } from '@/redux/model/records/fields';
 import { joinFacts } from '@/redux/model/values/text';
 
 /** @import { Display } from '@/redux/model/display/format' */
@@ -7,7 +7,7 @@ import { joinFacts } from '@/redux/model/values/text';
 /** @import { NamedShot } from '@/redux/model/records/records' */
 
 /** What someone else needs to pull the shot again. Ratings are left out, as they are personal. */
-const DETAILS = SHOT_FIELDS.filter(({ headline, kind }) => !headline && kind !== 'rating' && kind !== 'note');
+const DETAILS = SHOT_FIELDS.filter(({ headline, kind }) => !headline && !['rating', 'ids', 'note'].includes(kind));
 
 /**
  * A shot as a few plain lines.
@@ -28,6 +28,7 @@ export function toRecipeText(shot, display, withNote) {
     line([FIELD.doseG, FIELD.yieldG, FIELD.timeS, FIELD.ratio]),
     line([FIELD.grindSetting, ...DETAILS.filter(({ refersTo }) => !refersTo)]),
     joinFacts(shot.machineName, shot.grinderName, shot.basketName),
+    ...TAG_FIELDS.map((field) => fieldValue(field, shot) && `${field.label()}: ${formatField(field, shot, display)}`),
     withNote && shot.notes,
   ]
     .filter(Boolean)

@@ -38,6 +38,7 @@ export const LOG_PROBLEMS = {
   /** @param {{ change: string }} values */
   laterChange: ({ change }) => t`A later change depends on this one. Undo that first: ${change}`,
   itemGone: () => t`This item is no longer in the library.`,
+  tagNameTaken: () => t`Another tag has this name. “Merge into…” makes the two one.`,
   notesDoNotFit: () =>
     t`The two notes together have more than ${{ most: formatCount(LIMITS.noteLength) }} characters. Shorten one, then merge.`,
   shotGone: () => t`This shot is no longer in the log.`,

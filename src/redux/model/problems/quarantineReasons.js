@@ -26,6 +26,7 @@ export const QUARANTINE_REASONS = {
       baskets: t`Another basket in the file has the same id.`,
       shots: t`Another shot in the file has the same id.`,
       portions: t`Another portion in the file has the same id.`,
+      tags: t`Another tag in the file has the same id.`,
       events: t`Another event in the file has the same id.`,
       curves: t`Another curve in the file has the same id.`,
       photos: t`Another photo in the file has the same id.`,

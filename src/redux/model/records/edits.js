@@ -4,8 +4,9 @@ import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 
 import { nextUpdateTime } from '@/redux/model/values/time';
-import { BEST, editTimeOf, replacedInBoth, timeKeyOf, timeOf, timesOf, withTimes } from './fieldTimes';
+import { BEST, editTimeOf, laterOf, replacedInBoth, timeKeyOf, timeOf, timesOf, withTimes } from './fieldTimes';
 import { hasEditsOf, noteEditId, withNoteEdit } from './noteEdits';
+import { changedMemberKeys, memberKey, membersOf } from './setTimes';
 
 /** @import { Timed } from './fieldTimes' */
 /** @typedef {Record<string, any>} Values */
@@ -49,6 +50,8 @@ export function withValues(record, values, { at, noteEdit } = {}) {
   let { replaced } = times;
   for (const key in values) {
     changed[timeKeyOf(key)] = nextUpdateTime(timeOf(record, key), at);
+    for (const member of changedMemberKeys(record, key, values[key]))
+      changed[member] = nextUpdateTime(timeOf(record, member), at);
     const earlier = editTimeOf(record, key);
     if (earlier) replaced = replacedInBoth(replaced, { [timeKeyOf(key)]: [earlier] });
   }
@@ -80,10 +83,11 @@ export function withChanges(record, changes, how) {
  * @returns {T}
  */
 export const withConsequences = (record, changes) =>
-  changedKeys(record, changes).reduce(
-    (result, key) => withValues(result, { [key]: changes[key] }, { at: timeOf(result, key) }),
-    record,
-  );
+  changedKeys(record, changes).reduce((result, key) => {
+    const members = changedMemberKeys(result, key, changes[key]);
+    const at = (members.length > 0 ? members : [key]).map((each) => timeOf(result, each)).reduce(laterOf);
+    return withValues(result, { [key]: changes[key] }, { at });
+  }, record);
 
 /**
  * The record with some fields as another version has them, and with that version's times for them.
@@ -97,7 +101,8 @@ export function withFieldsOf(record, version, keys) {
   if (keys.length === 0) return record;
   const times = timesOf(record);
   const changed = { ...times.changed };
-  for (const key of keys) changed[timeKeyOf(key)] = timeOf(version, key);
+  const members = keys.flatMap((key) => membersOf([record, version], key).map((id) => memberKey(key, id)));
+  for (const key of [...keys, ...members]) changed[timeKeyOf(key)] = timeOf(version, key);
   // A mark that was never changed has no time at all.
   if (keys.includes(BEST) && !editTimeOf(version, BEST)) delete changed[BEST];
   const { noteEdits } = keys.includes('notes') ? timesOf(version) : times;

@@ -49,6 +49,7 @@ export const FIELD_FAULTS = {
   ),
   unstorable: ofField((_, label) => t`${label} has a character that cannot be stored.`),
   notId: ofField((_, label) => t`${label} must be an id of letters, digits and hyphens.`),
+  notIds: ofField((_, label) => t`${label} must be the ids of tags, with a space between them.`),
   outOfRange: ofField((field) => rangeMessage(field, 'C')),
   notRating: ofField((_, label) => t`${label} must be a whole number from 1 to 5.`),
   notOffset: ofField((_, label) => t`${label} must be whole minutes, within 18 hours.`),

@@ -13,7 +13,7 @@ import { BEST, timeKeyOf } from './fieldTimes';
  * @property {string} key
  * @property {() => string} label
  * @property {() => string} [shortLabel] For where room is scarce.
- * @property {'id' | 'text' | 'note' | 'number' | 'temperature' | 'rating' | 'ratio' | 'offset' | 'flag' | 'choice' | 'day' | 'instant' | 'samples' | 'sha256'} kind
+ * @property {'id' | 'ids' | 'text' | 'note' | 'number' | 'temperature' | 'rating' | 'ratio' | 'offset' | 'flag' | 'choice' | 'day' | 'instant' | 'samples' | 'sha256'} kind
  * @property {boolean} [required]
  * @property {string} [unit]
  * @property {[number, number]} [range]
@@ -133,6 +133,8 @@ const SHOT_TABLE = withKeys({
   machineId: { label: () => t`Machine`, kind: 'id', refersTo: 'machines', carried: true },
   grinderId: { label: () => t`Grinder`, kind: 'id', refersTo: 'grinders', carried: true },
   basketId: { label: () => t`Basket`, kind: 'id', refersTo: 'baskets', carried: true },
+  setupTagIds: { label: () => t`Setup tags`, kind: 'ids', csv: 'setup_tags', carried: true },
+  tasteTagIds: { label: () => t`Taste tags`, kind: 'ids', csv: 'taste_tags' },
   notes: { label: () => t`Notes`, kind: 'note' },
 });
 
@@ -149,6 +151,12 @@ const OTHER_TABLE = withKeys({
 
   name: { label: () => t`Name`, kind: 'text', required: true },
   archived: { label: () => t`Archived`, kind: 'flag' },
+  type: {
+    label: () => t`Kind`,
+    kind: 'choice',
+    choices: { setup: () => t`Setup`, taste: () => t`Taste` },
+    required: true,
+  },
   roaster: { label: () => t`Roaster`, kind: 'text' },
   origin: { label: () => t`Origin`, kind: 'text' },
   process: { label: () => t`Process`, kind: 'text' },
@@ -213,8 +221,10 @@ export const DATE_FIELDS = [FIELD.pulledAt, FIELD.happenedAt];
 export const HEADLINES = SHOT_FIELDS.filter(({ headline }) => headline);
 export const RATINGS = SHOT_FIELDS.filter(({ kind }) => kind === 'rating');
 
+export const TAG_FIELDS = SHOT_FIELDS.filter(({ kind }) => kind === 'ids');
+
 /** The fields that Settings can take out of the editor. */
-export const HIDEABLE = MEASURES.filter(({ headline, derive }) => !headline && !derive);
+export const HIDEABLE = [...MEASURES.filter(({ headline, derive }) => !headline && !derive), ...TAG_FIELDS];
 
 export const SUMMARISED = MEASURES.filter(({ headline, rare, kind }) => headline || rare || kind === 'rating');
 export const SHOWN_UNITS = [...new Set(MEASURES.flatMap(({ unit }) => unit ?? [])), '°F'];
@@ -238,7 +248,8 @@ export const fieldValue = (field, record) => (field.derive ? field.derive(record
  * @param {Field} field
  * @param {Record<string, any>[]} shots
  */
-export const appliesTo = (field, shots) => !field.rare || shots.some((shot) => fieldValue(field, shot) !== null);
+export const appliesTo = (field, shots) =>
+  !(field.rare || field.kind === 'ids') || shots.some((shot) => fieldValue(field, shot) !== null);
 
 /** The fields of a bean that hold the recipe which the user has set. */
 export const RECIPE_KEYS = /** @type {const} */ ([
@@ -300,6 +311,7 @@ export const ENTITY_FIELDS = {
     'portionId',
   ]),
   events: recordOf(['name', 'happenedAt', ...REPEAT_KEYS, 'machineId', 'grinderId', 'basketId']),
+  tags: recordOf(['name', 'type', 'archived']),
   curves: recordOf(['shotId', 'samples']),
   portions: recordOf([
     'beanId',

@@ -26,7 +26,7 @@ function toFormValue(field, record, tempUnit) {
   const value = record[field.key];
   if (DATE_FIELDS.includes(field))
     return wallClockOf({ pulledAt: value, utcOffsetMinutes: record.utcOffsetMinutes ?? null }).slice(0, 16);
-  if (field.kind === 'rating' || field.kind === 'flag' || field.kind === 'id' || field.kind === 'choice') return value;
+  if (['rating', 'flag', 'id', 'ids', 'choice'].includes(field.kind)) return value;
   if (value === null) return '';
   if (!field.range) return String(value);
   return asTyped(field.kind === 'temperature' ? round(scaleOf(field, tempUnit).toShown(value), 2) : value);

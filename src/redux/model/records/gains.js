@@ -60,7 +60,7 @@ export function gainsFrom(kind, source, target) {
   );
   return {
     ...takenDetails(kind, source, target, (key) => isBlank(target[key])),
-    ...(fit && { notes }),
+    ...(fit && 'notes' in target && { notes }),
     ...('previousBagId' in target && { previousBagId: previousBagId ?? null }),
     archived: source.archived && target.archived,
   };

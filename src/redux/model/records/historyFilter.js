@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 
+import { withId } from '@/redux/model/values/idSets';
 import { addDays, isDay } from '@/redux/model/values/time';
 
 /**
@@ -14,6 +15,8 @@ import { addDays, isDay } from '@/redux/model/values/time';
  * @property {string | null} machineId
  * @property {string | null} grinderId
  * @property {string | null} basketId
+ * @property {string | null} withTags A set of ids. A shot has to have them all.
+ * @property {string | null} withoutTags
  * @property {string | null} fromDay Both ends are included.
  * @property {string | null} toDay
  * @property {number | null} minRating
@@ -37,6 +40,8 @@ export const NO_FILTER = {
   machineId: null,
   grinderId: null,
   basketId: null,
+  withTags: null,
+  withoutTags: null,
   fromDay: null,
   toDay: null,
   minRating: null,
@@ -47,6 +52,17 @@ export const NO_FILTER = {
   unrated: false,
   bestOnly: false,
 };
+
+/**
+ * The change to a filter that asks for the shots with a tag, for those without it, or with null for both.
+ * @param {HistoryFilter} filter
+ * @param {string} id
+ * @param {boolean | null} isWith
+ */
+export const withTagFilter = ({ withTags, withoutTags }, id, isWith) => ({
+  withTags: withId(withTags, id, isWith === true),
+  withoutTags: withId(withoutTags, id, isWith === false),
+});
 
 /** The fields of a bean that a filter can name a value of. */
 export const BEAN_FILTERS = /** @type {const} */ (['roaster', 'origin', 'process', 'roastLevel']);

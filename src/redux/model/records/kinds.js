@@ -8,6 +8,7 @@ import { t } from '@lingui/core/macro';
  * @typedef {object} Reference
  * @property {Entity} to
  * @property {'refuse' | 'delete' | 'clear'} onDelete What deleting that record does. With `delete` it owns this one.
+ * @property {boolean} [isSet] It holds any number of ids (values/idSets.js), and `clear` takes out only the one.
  * @property {boolean} [canBeLost] Where a file or a damaged log lacks that record, this one is kept without the link.
  */
 
@@ -28,6 +29,8 @@ const toEquipment = (onDelete) =>
     grinderId: { to: 'grinders', onDelete },
     basketId: { to: 'baskets', onDelete },
   });
+
+const TO_TAGS = /** @type {const} */ ({ to: 'tags', onDelete: 'clear', isSet: true, canBeLost: true });
 
 /**
  * A kind's key names its table and its list in a backup. A new one comes last, because the names of snapshots hold the
@@ -51,6 +54,8 @@ export const KINDS = {
       beanId: { to: 'beans', onDelete: 'refuse' },
       ...toEquipment('refuse'),
       portionId: { to: 'portions', onDelete: 'refuse', canBeLost: true },
+      setupTagIds: TO_TAGS,
+      tasteTagIds: TO_TAGS,
     },
     pagedBy: ['pulledAt', 'createdAt', 'id'],
   },
@@ -76,6 +81,7 @@ export const KINDS = {
     pagedBy: ['id'],
     isOptional: true,
   },
+  tags: { title: () => t`Tag`, titles: () => t`Tags`, isOptional: true },
 };
 
 /** @param {Entity} entity @returns {Entity[]} It, after the kinds that it refers to. */
@@ -93,6 +99,9 @@ export const KINDS_IN_ORDER = [...new Set(LISTED_KINDS.flatMap(afterItsTargets))
 export const REFERENCES = KINDS_IN_ORDER.flatMap((from) =>
   Object.entries(KINDS[from].references ?? {}).map(([key, reference]) => ({ ...reference, from, key })),
 );
+
+export const SET_REFERENCES = REFERENCES.filter(({ isSet }) => isSet);
+export const SET_KEYS = SET_REFERENCES.map(({ key }) => key);
 
 /** @param {Entity} entity */
 export const referencesFrom = (entity) => REFERENCES.filter(({ from }) => from === entity);

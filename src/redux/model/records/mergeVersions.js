@@ -7,7 +7,9 @@ import { STAND_IN_TIME } from '@/redux/model/values/time';
 import { FIELD_GROUPS, isBadMix } from './fieldGroups';
 import { contentKeys, isBlank, timedGroupsOf } from './fields';
 import { BEST, editTimeOf, justAfter, laterOf, replacedInBoth, timeOf, timesOf, withTimes } from './fieldTimes';
+import { SET_KEYS } from './kinds';
 import { editsOfBoth, hasEditsOf, joinNotes, noteEditId } from './noteEdits';
+import { mergeSets } from './setTimes';
 
 /** @import { Entity, Stamps } from './records' */
 /** @typedef {Stamps & Record<string, any>} Version */
@@ -93,6 +95,12 @@ export function mergeVersions(entity, a, b, wereMadeApart = false) {
 
   for (const keys of timedGroupsOf(entity)) {
     const [key] = keys;
+    if (SET_KEYS.includes(key)) {
+      const set = mergeSets([first, second], key, wereMadeApart);
+      merged[key] = set.value;
+      Object.assign(changed, set.changed);
+      continue;
+    }
     const [earlier, later] = inOrderOfTime(first, second, keys, original);
     for (const each of keys) merged[each] = later[each];
     changed[key] = timeOf(later, key);

@@ -1,6 +1,7 @@
 // An item that was merged into another is gone, but files, drafts, quarantine and other devices still name it.
 import uniqBy from 'lodash/uniqBy';
 
+import { idsIn, toIdSet } from '@/redux/model/values/idSets';
 import { REFERENCES } from './kinds';
 
 /** @import { Deletion } from './deletions' */
@@ -44,9 +45,10 @@ export function createFollower(deletions, isThere) {
  */
 export function withItemsOf(values, idOf) {
   let result = /** @type {any} */ (values);
-  for (const { from, to, key } of REFERENCES_BY_KEY) {
+  for (const { from, to, key, isSet } of REFERENCES_BY_KEY) {
     const id = result?.[key];
-    const other = typeof id === 'string' ? idOf(to, id) : id;
+    if (typeof id !== 'string') continue;
+    const other = isSet ? toIdSet(idsIn(id).map((each) => idOf(to, each))) : idOf(to, id);
     // A bag cannot be its own previous bag.
     if (other !== id) result = { ...result, [key]: from === to && other === result.id ? null : other };
   }

@@ -1,5 +1,8 @@
 // The records that the log stores. Keys are those of the backup file. A missing value is null.
+import { filterIds } from '@/redux/model/values/idSets';
 import { isPaged, KINDS, KINDS_IN_ORDER } from './kinds';
+
+/** @import { IdSet } from '@/redux/model/values/idSets' */
 
 /**
  * @typedef {object} Stamps
@@ -74,6 +77,8 @@ import { isPaged, KINDS, KINDS_IN_ORDER } from './kinds';
  *   body: number | null,
  *   overall: number | null,
  *   isPersonalBest: boolean,
+ *   setupTagIds: IdSet,
+ *   tasteTagIds: IdSet,
  *   portionId: string | null,
  * }} Shot
  */
@@ -127,6 +132,9 @@ import { isPaged, KINDS, KINDS_IN_ORDER } from './kinds';
  * @typedef {Stamps & { beanId: string | null, shotId: string | null, sha256: string, position: number }} Photo
  */
 
+/** @typedef {'setup' | 'taste'} TagType */
+/** @typedef {Stamps & { name: string, type: TagType, archived: boolean }} Tag */
+
 /**
  * @typedef {object} Records
  * @property {Bean} beans
@@ -137,17 +145,22 @@ import { isPaged, KINDS, KINDS_IN_ORDER } from './kinds';
  * @property {EquipmentEvent} events
  * @property {Curve} curves
  * @property {Portion} portions
+ * @property {Tag} tags
  * @property {Photo} photos
  */
 
 /** @typedef {keyof Records} Entity */
 /** @typedef {'beans' | (typeof EQUIPMENT_KINDS)[number]} LibraryKind */
-/** @typedef {{ [K in LibraryKind | 'events']: Records[K][] }} Library The kinds that are held in memory. */
+/** @typedef {LibraryKind | 'tags'} ItemKind What Library lists, and what can be archived and merged. */
+/** @typedef {{ [K in ItemKind | 'events']: Records[K][] }} Library The kinds that are held in memory. */
 
 export const EQUIPMENT_KINDS = /** @type {const} */ (['machines', 'grinders', 'baskets']);
 
 /** @type {LibraryKind[]} */
 export const LIBRARY_KINDS = ['beans', ...EQUIPMENT_KINDS];
+
+/** @type {ItemKind[]} */
+export const ITEM_KINDS = [...LIBRARY_KINDS, 'tags'];
 
 /** Each comes after those that it refers to. */
 export const ENTITIES = KINDS_IN_ORDER;
@@ -158,7 +171,7 @@ export const LIBRARY_LISTS = /** @type {(keyof Library)[]} */ (ENTITIES.filter((
 export const isOptional = (entity) => KINDS[entity].isOptional === true;
 
 /** @param {Entity} entity */
-export const isLibraryKind = (entity) => LIBRARY_KINDS.some((kind) => kind === entity);
+export const isItemKind = (entity) => ITEM_KINDS.some((kind) => kind === entity);
 
 /** @type {Record<Entity, { title: () => string, titles: () => string }>} */
 export const ENTITY_NAMES = KINDS;
@@ -172,16 +185,27 @@ export const REFERENCE_KEYS = /** @type {const} */ ({
 });
 
 /**
- * A shot's values, with a blank for any bean or equipment that has left the library.
- * @template {Partial<Record<(typeof REFERENCE_KEYS)[LibraryKind], string | null>>} T
+ * The keys under which a shot or a filter names items.
+ * @type {[ItemKind, string][]}
+ */
+const ITEM_KEYS = [
+  .../** @type {[ItemKind, string][]} */ (Object.entries(REFERENCE_KEYS)),
+  ['tags', 'setupTagIds'],
+  ['tags', 'withTags'],
+  ['tags', 'withoutTags'],
+];
+
+/**
+ * A draft's or a filter's values, without the items that have left the library.
+ * @template {Record<string, any>} T
  * @param {T} values
- * @param {Record<LibraryKind, { id: string }[]>} library
+ * @param {Record<ItemKind, { id: string }[]>} library
  * @returns {T}
  */
 export const withKnownItems = (values, library) =>
-  LIBRARY_KINDS.reduce((known, kind) => {
-    const id = values[REFERENCE_KEYS[kind]];
-    return id && !library[kind].some((item) => item.id === id) ? { ...known, [REFERENCE_KEYS[kind]]: null } : known;
+  ITEM_KEYS.reduce((known, [kind, key]) => {
+    const left = values[key] && filterIds(values[key], (id) => library[kind].some((item) => item.id === id));
+    return left === values[key] ? known : { ...known, [key]: left };
   }, values);
 
 /** The key under which a NamedShot has each kind's name. */

@@ -1,6 +1,7 @@
 // A stored draft meets a log and settings that may have changed since it was typed.
 import omitBy from 'lodash/omitBy';
 
+import { withSameChange } from '@/redux/model/values/idSets';
 import { readForm, toFormValues } from './form';
 import { joinNotes } from './noteEdits';
 import { baseOf, momentNow } from './shotDraft';
@@ -24,7 +25,7 @@ export function inUnit(draft, tempUnit) {
 
 /**
  * Moves an interrupted edit on to the shot as it is stored now. A field that was changed in the meantime keeps that
- * later value, and of two notes both stay.
+ * later value. Of two notes both stay, and so do both changes to its tags.
  * @param {ShotDraft} draft
  * @param {Shot} stored
  * @returns {ShotDraft}
@@ -37,5 +38,7 @@ export function overStoredShot(draft, stored) {
   const typedNote = draft.changes.notes ?? before.notes;
   if (before.notes !== now.notes && typedNote !== before.notes)
     changes.notes = joinNotes(now.notes, typedNote).notes ?? '';
+  if ('setupTagIds' in draft.changes)
+    changes.setupTagIds = withSameChange(now.setupTagIds, before.setupTagIds, draft.changes.setupTagIds);
   return { ...draft, original: stored, changes };
 }

@@ -105,15 +105,16 @@ export const readDraftForm = ({ draft, edited }, now) =>
   readForm('shots', baseOf(draft, edited, now), draft.changes, draft.tempUnit);
 
 /**
- * The bean or the equipment that a draft names now.
+ * The bean, the equipment or the tags that a draft names now.
  * @param {{ draft: ShotDraft, edited: Partial<Shot> | null }} editor
- * @param {'beanId' | 'grinderId'} key
+ * @param {'beanId' | 'grinderId' | 'setupTagIds'} key
  * @returns {string | null}
  */
 export const chosenId = ({ draft, edited }, key) => ({ ...draft.carried, ...edited, ...draft.changes })[key] ?? null;
 
 /**
- * Equipment alone says nothing about a shot.
+ * Equipment and its setup alone say nothing about a shot.
  * @param {Shot} shot
  */
-export const isBlankShot = (shot) => SHOT_FIELDS.every((field) => field.refersTo || fieldValue(field, shot) === null);
+export const isBlankShot = (shot) =>
+  SHOT_FIELDS.every((field) => field.refersTo || field.kind === 'ids' || fieldValue(field, shot) === null);

@@ -2,6 +2,7 @@
 import * as v from '@badrap/valita';
 
 import { isId } from '@/redux/model/values/ids';
+import { idsIn, toIdSet } from '@/redux/model/values/idSets';
 import { MAX_UTC_OFFSET } from '@/redux/model/values/limits';
 import { onceForEach } from '@/redux/model/values/onceForEach';
 import { isSamples } from '@/redux/model/values/samples';
@@ -56,6 +57,8 @@ function schemaOf(field) {
   switch (field.kind) {
     case 'id':
       return textThat('notId', isId);
+    case 'ids':
+      return textThat('notIds', (text) => idsIn(text).every(isId)).map((text) => toIdSet(idsIn(text)));
     case 'text':
     case 'note':
       return freeText(field);
@@ -118,7 +121,7 @@ export function validateRecord(entity, input) {
       continue;
     }
     const result = schema.try(value);
-    if (result.ok) record[field.key] = field.kind === 'instant' ? inUtc(value) : value;
+    if (result.ok) record[field.key] = field.kind === 'instant' ? inUtc(value) : result.value;
     else faults.push({ code: /** @type {any} */ (result.issues[0]).message, key: field.key });
   }
   const owners = ownerKeysOf(entity);

@@ -13,6 +13,7 @@ const COUNTED = {
   bags: (count) => plural(count, { one: '# bag', other: '# bags' }),
   wholeBags: (count) => plural(count, { one: '# whole bag', other: '# whole bags' }),
   photos: (count) => plural(count, { one: '# photo', other: '# photos' }),
+  tags: (count) => plural(count, { one: '# tag', other: '# tags' }),
   records: (count) => plural(count, { one: '# record', other: '# records' }),
   items: (count) => plural(count, { one: '# item', other: '# items' }),
   rows: (count) => plural(count, { one: '# row', other: '# rows' }),

@@ -18,6 +18,8 @@ export const LIMITS = {
    * than this for any record, so its own backups always pass.
    */
   leastRecordBytes: 100,
+  /** More than this from a spreadsheet or another app are free text, and no tags. */
+  importedTags: 1000,
   nesting: 32,
   nameLength: 200,
   noteLength: 20_000,

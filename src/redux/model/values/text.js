@@ -26,6 +26,12 @@ export const foldText = (text) =>
     .replace(/[\u0300-\u036fßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
 
 /**
+ * A name without case or extra spaces. Going through upper case makes "ß" and "SS" one.
+ * @param {string} name
+ */
+export const caseless = (name) => name.normalize('NFC').trim().replace(/\s+/g, ' ').toUpperCase().toLowerCase();
+
+/**
  * What to sort names by. Numbers go by their value, so "Lot 2" comes before "Lot 10".
  * @param {string} name
  */

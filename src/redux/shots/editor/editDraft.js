@@ -3,6 +3,7 @@ import omit from 'lodash/omit';
 
 import { REFERENCE_KEYS } from '@/redux/model/records/records';
 import { chosenId, dateToKeep, momentNow, RESULT_KEYS, wasPulled } from '@/redux/model/records/shotDraft';
+import { withId } from '@/redux/model/values/idSets';
 import { draftChanged, editorOf, guideChanged } from './editorSlice';
 import { withoutHidden, withPortion } from './openEditor';
 import { NO_SETTINGS, selectCarryOver, selectGuide, selectSettings } from './startSql';
@@ -49,6 +50,16 @@ export const changeFields = (values) => (dispatch, getState) => {
 export const chooseGrind = (grindSetting) => (dispatch) => {
   dispatch(changeFields({ grindSetting }));
   dispatch(draftChanged({ isGrindFromChip: true }));
+};
+
+/**
+ * Puts a setup tag on the shot, or takes it off.
+ * @param {string} id
+ * @param {boolean} isOn
+ * @returns {Thunk}
+ */
+export const chooseTag = (id, isOn) => (dispatch, getState) => {
+  dispatch(changeFields({ setupTagIds: withId(chosenId(editorOf(getState()), 'setupTagIds'), id, isOn) }));
 };
 
 /**

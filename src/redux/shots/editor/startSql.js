@@ -7,6 +7,7 @@ import { selectStock } from '@/redux/library/stockSql';
 import { keysOf, SHOT_FIELDS } from '@/redux/model/records/fields';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { chosenId } from '@/redux/model/records/shotDraft';
+import { filterIds } from '@/redux/model/values/idSets';
 import { grindKey } from '@/redux/model/values/numbers';
 import { selectEarlierBags, selectRoasterSettings } from '@/redux/shots/bagSql';
 import { whereLastOf } from '@/redux/shots/orderSql';
@@ -42,8 +43,9 @@ const selectLastOfCoffee = async (sql, beanId) =>
   (await selectLast(sql, beanId)) ?? selectLast(sql, (await selectEarlierBags(sql, beanId))[0] ?? null);
 
 /**
- * The settings of the shot to copy or else of the bean's last, without archived equipment. A coffee without shots takes
- * only the equipment and the dose, from the last shot of any bean. A bag's first shot takes the dose of its recipe.
+ * The settings of the shot to copy or else of the bean's last, without archived equipment or tags. A coffee without
+ * shots takes only the equipment, its setup and the dose, from the last shot of any bean. A bag's first shot takes the
+ * dose of its recipe.
  * @param {Sql} sql
  * @param {string | null} beanId
  * @param {Shot | null} [copied]
@@ -56,6 +58,7 @@ export async function selectCarryOver(sql, beanId, copied) {
     `SELECT ${EQUIPMENT_KINDS.map((kind) => `(SELECT id FROM ${kind} WHERE id = ? AND NOT archived) AS ${REFERENCE_KEYS[kind]}`)}`,
     EQUIPMENT_KINDS.map((kind) => equipped?.[REFERENCE_KEYS[kind]] ?? null),
   );
+  const tags = equipped?.setupTagIds ? await sql.all('SELECT id FROM tags WHERE NOT archived') : [];
   const losesGrinder = earlier && earlier.grinderId !== equipment.grinderId;
   const isFirstOfBag = !copied && earlier?.beanId !== beanId;
   const recipeDoseG = isFirstOfBag ? (await findRecord(sql, 'beans', beanId))?.recipeDoseG : null;
@@ -63,6 +66,7 @@ export async function selectCarryOver(sql, beanId, copied) {
     ...equipment,
     ...pick(earlier, keysOf(CARRIED)),
     ...(losesGrinder && NO_SETTINGS),
+    setupTagIds: filterIds(equipped?.setupTagIds, (id) => tags.some((tag) => tag.id === id)),
     doseG: recipeDoseG ?? equipped?.doseG ?? null,
   };
 }

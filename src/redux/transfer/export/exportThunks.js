@@ -8,6 +8,7 @@ import { countWithoutIndex, selectPage } from '@/redux/history/historySql';
 import { selectStatistics } from '@/redux/history/statisticsSql';
 import { selectLibrary } from '@/redux/library/librarySql';
 import { listFilter } from '@/redux/model/display/filterText';
+import { tagNamesOf } from '@/redux/model/display/tagText';
 import { toUtf8, writeBackup } from '@/redux/model/formats/backupFormat';
 import { CSV_START, toCsvLines } from '@/redux/model/formats/csvFormat';
 import { exportName } from '@/redux/model/formats/exportName';
@@ -90,6 +91,7 @@ export const exportShots =
     const { file, shots } = await database.enqueue(async (sql) => {
       const count = await countWithoutIndex(sql, filter);
       const library = await selectLibrary(sql);
+      const tagNames = tagNamesOf(library.tags);
       const filterLabels = inFixedFormats(() => listFilter(filter, library));
       const prepared = await device.sharing.prepare(name, isCsv ? 'text/csv' : 'text/plain', async (append) => {
         await append(toUtf8(isCsv ? CSV_START : textStart({ createdAt, count, filterLabels })));
@@ -98,7 +100,7 @@ export const exportShots =
           (/** @type {NamedShot | undefined} */ last) =>
             selectPage(sql, filter, last ?? null, RECORDS_PER_PAGE, selectManyNamedShots),
           async (some) => {
-            await append(toUtf8(isCsv ? toCsvLines(some) : toTextBlocks(some, preferences)));
+            await append(toUtf8(isCsv ? toCsvLines(some, tagNames) : toTextBlocks(some, { ...preferences, tagNames })));
             await pause((done += some.length), count);
           },
         );

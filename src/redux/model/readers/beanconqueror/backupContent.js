@@ -1,5 +1,7 @@
 // Takes what we use from Beanconqueror's JSON. Nothing else of it is held on to, so that its
 // GPS positions and API keys can reach neither a record nor the quarantine.
+import pickBy from 'lodash/pickBy';
+
 import { isId, stableId } from '@/redux/model/values/ids';
 
 /** A larger timestamp counts milliseconds. */
@@ -111,6 +113,10 @@ function brewOf(brew) {
       rpm: numberOf(brew?.mill_speed),
       tds: numberOf(brew?.tds),
       profile: textOf(brew?.pressure_profile),
+      waterId: idOf(brew?.water),
+      drink: textOf(brew?.coffee_type),
+      flavours: listOf(brew?.cupped_flavor?.custom_flavors).map(textOf),
+      flavourNumbers: Object.keys(pickBy(brew?.cupped_flavor?.predefined_flavors, (isOn) => isOn === true)).map(Number),
       attachments: attachmentsOf(brew),
     },
   };
@@ -129,6 +135,7 @@ export function contentOf(json) {
     beans: beansOf(json.BEANS),
     brews: brewsOf(json.BREWS),
     mills: listOf(json.MILL).map(itemOf),
+    waters: listOf(json.WATER).map(itemOf),
     preparations: listOf(json.PREPARATION).map(preparationOf),
     ratingScale: scale >= 1 ? scale : null,
   };

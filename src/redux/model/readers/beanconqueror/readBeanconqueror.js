@@ -13,6 +13,7 @@ import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { stableId } from '@/redux/model/values/ids';
 import { picturesOf } from './attachments';
 import { askWhatIsABasket } from './baskets';
+import { createBrewTagger } from './brewTags';
 import { toItem, toShot } from './toRecords';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -143,6 +144,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   const grinderIds = await localIdsOf('grinders', forEspresso(content.mills, 'millId', 'grinders'));
   const machineIds = await localIdsOf('machines', machines);
   const basketIds = await localIdsOf('baskets', baskets);
+  const tagsOf = createBrewTagger(content, basketIds, matcher);
   for (const bean of distinct(content.beans)) {
     const beanId = beanIds.get(bean.id);
     if (beanId) pictures.push(...picturesOf(bean, { beanId }, content.findFile));
@@ -158,7 +160,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
       basketId: basketIds.get(ownBaskets[0]) ?? null,
     };
     const code = !brew.pulledAt ? 'brewWithoutDate' : !beanIds.has(brew.beanId) && 'brewWithoutBean';
-    const shot = toShot(brew, ids, ratingScale, code ? null : notices);
+    const shot = toShot(brew, ids, tagsOf(brew), ratingScale, code ? null : notices);
     if (code) return void rejected.push({ entity: 'shots', raw: shot, reasons: [{ code }] });
     if (brew.millId && !ids.grinderId) notices.count('shots', t`Grinder is blank, because it is not in the backup.`);
     if (ownBaskets.length > 1) notices.count('shots', t`Several of its tools are baskets. The first is used.`);
@@ -168,7 +170,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   });
   keepOneBestPerBean(shots, notices);
   notices.add(
-    t`Not imported: photos of equipment, flow graphs, water, cupping scores, favourites, locations and settings; a brew’s grind time, heating time, vessel, coffee type and tools other than its basket; a bean’s rating, flavours, variety and farm details.`,
+    t`Not imported: photos of equipment, flow graphs, a water’s minerals, cupping scores, favourites, locations and settings; a brew’s grind time, heating time, vessel and concentration; a bean’s rating, flavours, variety and farm details.`,
   );
   return reading();
 }

@@ -86,10 +86,11 @@ function fitYield(brew) {
 /**
  * @param {Brew} brew
  * @param {Partial<Shot>} ids The shot's own and those that it refers to.
+ * @param {Record<string, Fitted>} tags
  * @param {number} ratingScale
  * @param {Notices | null} notices
  */
-export function toShot(brew, ids, ratingScale, notices) {
+export function toShot(brew, ids, tags, ratingScale, notices) {
   const createdAt = brew.pulledAt ?? NO_TIME;
   const { beanWeight, firstDrip, rpm, tds, profile } = brew.details;
   const rating = Math.max(0, Number(brew.rating));
@@ -114,6 +115,7 @@ export function toShot(brew, ids, ratingScale, notices) {
       grinderRpm: fitEntered(FIELD.grinderRpm, rpm),
       tdsPercent: fitEntered(FIELD.tdsPercent, tds),
       overall: fitRating(FIELD.overall, rating, ratingScale, brew.rating),
+      ...tags,
       profile: profile
         ? { ...inNotes(t`Profile`, profile), notice: t`The name of its profile is in the notes.` }
         : BLANK,

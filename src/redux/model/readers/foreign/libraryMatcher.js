@@ -1,26 +1,24 @@
-// Finds the local bean or equipment that a file means, and collects those that are new.
+// Finds the local bean, equipment or tag that a file means, and collects those that are new.
 import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 
 import { byEntity } from '@/redux/model/records/counts';
-import { LIBRARY_KINDS } from '@/redux/model/records/records';
+import { ITEM_KINDS } from '@/redux/model/records/records';
 import { isStableId } from '@/redux/model/values/ids';
+import { caseless } from '@/redux/model/values/text';
 import { addDays } from '@/redux/model/values/time';
 import { NO_TIME } from './foreignRecords';
 import { storable } from './foreignValues';
 
-/** @import { Library, LibraryItem, LibraryKind } from '@/redux/model/records/records' */
+/** @import { ItemKind, Library, LibraryItem, TagType } from '@/redux/model/records/records' */
 /** @import { Notices } from './notices' */
 /** @typedef {{ roaster?: string | null, roastDate?: string | null }} Bag What tells two bags with one name apart. */
-/** @typedef {{ kind: LibraryKind, item: LibraryItem, localId: string }} Matched `item` is the file's version. */
+/** @typedef {Omit<LibraryItem, 'notes'> & Bag & { type?: TagType }} Item */
+/** @typedef {{ kind: ItemKind, item: Item, localId: string }} Matched `item` is the file's version. */
 
-/**
- * A name without case or extra spaces. Going through upper case makes "ß" and "SS" one.
- * @param {string} name
- */
-export const nameKey = (name) =>
-  storable(name).normalize('NFC').trim().replace(/\s+/g, ' ').toUpperCase().toLowerCase();
+/** @param {string} name */
+export const nameKey = (name) => caseless(storable(name));
 
 /**
  * How many details two bags share, or -1 when one differs.
@@ -51,26 +49,27 @@ export const isUsedBefore = ({ roastDate, createdAt = NO_TIME }, other) =>
  * @param {Notices} notices
  */
 export function createLibraryMatcher(library, idsInFile, notices) {
-  /** @type {Record<LibraryKind, LibraryItem[]>} */
-  const added = { beans: [], machines: [], grinders: [], baskets: [] };
+  /** @type {Record<ItemKind, Item[]>} */
+  const added = { beans: [], machines: [], grinders: [], baskets: [], tags: [] };
   /** @type {Matched[]} */
   const matched = [];
   const taken = new Set(idsInFile);
   const resolved = byEntity(() => /** @type {Map<string, string>} */ (new Map()));
-  const stored = new Set(LIBRARY_KINDS.flatMap((kind) => library[kind].map(({ id }) => `${kind} ${id}`)));
-  /** @type {Record<string, (LibraryItem & Bag)[]>} */
+  const stored = new Set(ITEM_KINDS.flatMap((kind) => library[kind].map(({ id }) => `${kind} ${id}`)));
+  /** @type {Record<string, Item[]>} */
   const namesakes = Object.assign(
     {},
-    ...LIBRARY_KINDS.map((kind) =>
-      groupBy(/** @type {LibraryItem[]} */ (library[kind]), ({ name }) => `${kind} ${nameKey(name)}`),
+    ...ITEM_KINDS.map((kind) =>
+      groupBy(/** @type {Item[]} */ (library[kind]), ({ name }) => `${kind} ${nameKey(name)}`),
     ),
   );
 
-  /** @param {LibraryKind} kind @param {LibraryItem & Bag} item */
+  /** @param {ItemKind} kind @param {Item} item */
   function findByName(kind, item) {
     const fitting = (namesakes[`${kind} ${nameKey(item.name)}`] ?? []).filter(
       (local) =>
         !taken.has(local.id) &&
+        local.type === item.type &&
         likeness(local, item) >= 0 &&
         !isUsedBefore(item, local) &&
         !(isStableId(local.id) && isUsedBefore(local, item)),
@@ -86,9 +85,9 @@ export function createLibraryMatcher(library, idsInFile, notices) {
     matched,
     /**
      * The id under which an item of the file is, or will be, in the library.
-     * @param {LibraryKind} kind
+     * @param {ItemKind} kind
      * @param {string} id The file's id for it.
-     * @param {() => LibraryItem & Bag} build Called once.
+     * @param {() => Item} build Called once.
      */
     resolve(kind, id, build) {
       const known = resolved[kind].get(id);

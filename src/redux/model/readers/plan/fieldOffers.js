@@ -6,6 +6,7 @@ import pick from 'lodash/pick';
 import { hasTurnedDown, wasWrittenOver, withFieldsOf, withTurnedDown, withValues } from '@/redux/model/records/edits';
 import { contentKeys, isBlank, timedGroupsOf } from '@/redux/model/records/fields';
 import { editTimeOf, timeOf, timesOf, withTimes } from '@/redux/model/records/fieldTimes';
+import { SET_KEYS } from '@/redux/model/records/kinds';
 import { mergeVersions, noteEditsOf } from '@/redux/model/records/mergeVersions';
 import { editsOfBoth } from '@/redux/model/records/noteEdits';
 import { isInFuture } from '@/redux/model/values/time';
@@ -35,7 +36,7 @@ function verdictOn(keys, { local, file, merged, clashes, hasTimes }) {
   if (merged[key] !== winner[key]) return { card: key, topic: 'conflict', usual: 'both', isShownOnce: true };
 
   const usual = winner === local ? 'local' : 'file';
-  if (editTimeOf(loser, key) && !wasWrittenOver(winner, loser, key)) {
+  if (!SET_KEYS.includes(key) && editTimeOf(loser, key) && !wasWrittenOver(winner, loser, key)) {
     // One of the two clocks was wrong, so the times do not tell which change came later.
     if (hasTimes && isInFuture(timeOf(winner, key))) return { card: key, topic: 'unclear', usual: null };
     if (editTimeOf(winner, key)) return { card: key, topic: 'conflict', usual, isShownOnce: true };
@@ -78,8 +79,14 @@ export function mergeWithOffers(entity, stored, given, { original, wereMadeApart
     (key) => wereMadeApart && stored[key] !== given[key] && !isBlank(stored[key]) && !isBlank(given[key]),
   );
   const local = withValues(stored, pick(stored, kept), { at: given.updatedAt });
-  const file = withFieldsOf(asWrittenOver(given, local), local, wereMadeApart ? absent : [...absent, ...tied]);
-  const result = mergeVersions(entity, local, file, wereMadeApart);
+  const theirs = withFieldsOf(asWrittenOver(given, local), local, wereMadeApart ? absent : [...absent, ...tied]);
+  const result = mergeVersions(entity, local, theirs, wereMadeApart);
+  // Two sets of tags never conflict, so what the file offers is the merged set.
+  const file = withFieldsOf(
+    theirs,
+    result.merged,
+    SET_KEYS.filter((key) => theirs[key] !== local[key]),
+  );
 
   /** @param {string[]} keys */
   function isWorthShowing(keys) {

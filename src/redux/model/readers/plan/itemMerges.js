@@ -9,12 +9,15 @@ import { timesOf } from '@/redux/model/records/fieldTimes';
 import { withGains, withLaterEdits } from '@/redux/model/records/gains';
 import { REFERENCES } from '@/redux/model/records/kinds';
 import { createFollower, keyOfItem, withItemsOf } from '@/redux/model/records/merges';
-import { LIBRARY_KINDS } from '@/redux/model/records/records';
+import { ITEM_KINDS } from '@/redux/model/records/records';
+import { withRemovalsFollowed } from '@/redux/model/records/setTimes';
+import { byId } from '@/redux/model/values/ids';
+import { joinNamesakes } from './joinNamesakes';
 import { offerJoins } from './offerJoins';
 
 /** @import { Answers } from '@/redux/model/readers/reading' */
 /** @import { Deletion } from '@/redux/model/records/deletions' */
-/** @import { Entity } from '@/redux/model/records/records' */
+/** @import { Entity, Tag } from '@/redux/model/records/records' */
 /** @import { Arrival } from './inLocalIds' */
 /** @import { LocalLog } from './localLog' */
 /** @import { Step, Values } from './versions' */
@@ -27,7 +30,7 @@ import { offerJoins } from './offerJoins';
  */
 export function findItemMerges(arrivals, deletions, local, answers) {
   const inFile = new Map(
-    LIBRARY_KINDS.flatMap((entity) =>
+    ITEM_KINDS.flatMap((entity) =>
       arrivals[entity].map(({ record }) => [keyOfItem({ entity, id: record.id }), record]),
     ),
   );
@@ -45,6 +48,8 @@ export function findItemMerges(arrivals, deletions, local, answers) {
     .map(({ entity, record, offer }) =>
       decide({ entity, id: record.id, intoId: offer.local.id, fieldTimes: timesOf(record) }),
     );
+  const tagsInFile = byId(arrivals.tags.map(({ record }) => /** @type {Tag} */ (record)));
+  decided.push(...joinNamesakes(tagsInFile, theirs, local));
   const joined = new Set(decided);
   // A marker counts if it is the latest for its item, and the log that has it no longer has the item.
   const carriedOut = [
@@ -94,6 +99,7 @@ export function findItemMerges(arrivals, deletions, local, answers) {
       source: sources[0],
       target: targets[0],
       intoId,
+      isJoin: joined.has(merge),
       stays: areWhole.includes(false),
       into: targets.find(Boolean).name,
     };
@@ -109,7 +115,7 @@ export function findItemMerges(arrivals, deletions, local, answers) {
       if (moves.length === 0) return record;
       const gained = withSources.get(record) ?? record;
       const moved = withItemsOf(gained, follow);
-      return moved === gained ? gained : withConsequences(gained, moved);
+      return withRemovalsFollowed(moved === gained ? gained : withConsequences(gained, moved), follow);
     },
   };
 }
@@ -140,7 +146,7 @@ export async function planItemMerges(steps, { joins, moves, afterMerges }, local
     const ids = moves.filter(({ entity }) => entity === reference.to).map(({ id }) => id);
     for (const before of await local.referrers(reference, ids)) include(reference.from, before);
   }
-  return moves.flatMap(({ entity, id, source, target, intoId, stays, into }) => {
+  return moves.flatMap(({ entity, id, source, target, intoId, isJoin, stays, into }) => {
     for (const item of [source, target].filter(Boolean)) include(entity, item);
     const step = byKey.get(keyOfItem({ entity, id }));
     if (!step) return [];
@@ -149,6 +155,6 @@ export async function planItemMerges(steps, { joins, moves, afterMerges }, local
     if (heir) heir.mustStay = true;
     if (stays) return [];
     Object.assign(step, { after: undefined, offers: [], isGone: true, isRemoved: Boolean(source) });
-    return source ? { name: source.name, into } : [];
+    return source && !isJoin ? { name: source.name, into } : [];
   });
 }

@@ -1,8 +1,9 @@
-// The beans and equipment that a file's shots refer to, once those items are matched with local ones.
+// The beans, equipment and tags that a file's shots refer to, once those items are matched with local ones.
 import { byEntity } from '@/redux/model/records/counts';
+import { referencesFrom } from '@/redux/model/records/kinds';
 import { keyOfItem, withItemsOf } from '@/redux/model/records/merges';
-import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { idsIn } from '@/redux/model/values/idSets';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { ItemMatch } from './recogniseItems' */
@@ -31,8 +32,14 @@ export function createRepointer(items) {
  */
 export async function createNeedTest(shots, rejected, pause) {
   const [needed, named] = [byEntity(() => new Set()), byEntity(() => new Set())];
+  const references = referencesFrom('shots');
   /** @param {typeof needed} ids @param {Values} [shot] */
-  const note = (ids, shot) => LIBRARY_KINDS.forEach((kind) => ids[kind].add(shot?.[REFERENCE_KEYS[kind]]));
+  function note(ids, shot = {}) {
+    for (const { key, to, isSet } of references) {
+      if (isSet) for (const id of idsIn(shot[key])) ids[to].add(id);
+      else ids[to].add(shot[key]);
+    }
+  }
   await eachWithPauses(rejected, pause, ({ raw }) => note(needed, raw));
   await eachWithPauses(shots, pause, ({ after, record }) => {
     note(needed, after);

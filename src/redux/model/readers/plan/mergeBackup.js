@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize';
 import { rankOf } from '@/redux/model/records/deletions';
 import { isSameVersion } from '@/redux/model/records/edits';
 import { keyOfItem } from '@/redux/model/records/merges';
-import { ENTITIES, isLibraryKind } from '@/redux/model/records/records';
+import { ENTITIES, isItemKind } from '@/redux/model/records/records';
 import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
 import { withChosenValues } from './correctedElsewhere';
 import { mergeWithOffers } from './fieldOffers';
@@ -37,7 +37,7 @@ async function findStored(entity, arrivals, local, pause) {
     pause,
     ({ record: { id, updatedAt, fieldTimes, isPersonalBest }, isFirstMeeting }) =>
       times.has(id) &&
-      (isLibraryKind(entity) || fieldTimes || isPersonalBest || isFirstMeeting || times.get(id) !== updatedAt),
+      (isItemKind(entity) || fieldTimes || isPersonalBest || isFirstMeeting || times.get(id) !== updatedAt),
   );
   return { times, stored: await local.records(entity, idsOf(toCompare)) };
 }
@@ -65,8 +65,8 @@ export async function mergeBackup(checked, local, pause, answers) {
       steps.push(step);
       if (!times.has(record.id)) step.after = record;
       if (!before) return;
-      // An item with another creation time was made from its name in a CSV file.
-      const wereMadeApart = isFirstMeeting || (isLibraryKind(entity) && record.createdAt !== before.createdAt);
+      // An item with another creation time was made from its name: in a CSV file, or as a tag typed on both devices.
+      const wereMadeApart = isFirstMeeting || (isItemKind(entity) && record.createdAt !== before.createdAt);
       const [ours, theirs] = offer
         ? withChosenValues(offer, afterMerges(before), record)
         : [afterMerges(before), record];

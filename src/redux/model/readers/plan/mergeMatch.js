@@ -1,9 +1,12 @@
 // Merges a match field by field: what changed in the file is taken, unless that field was edited here too.
+import difference from 'lodash/difference';
 import pick from 'lodash/pick';
 
 import { withChanges } from '@/redux/model/records/edits';
 import { editTimeOf, hasBeenAt, justAfter } from '@/redux/model/records/fieldTimes';
+import { SET_KEYS } from '@/redux/model/records/kinds';
 import { comparable, isSame } from './comparable';
+import { findSetChanges } from './setChanges';
 import { offerValues, wasEdited } from './versions';
 
 /** @import { Match } from './matches' */
@@ -13,18 +16,25 @@ import { offerValues, wasEdited } from './versions';
 const LATER_KEYS = ['pressureBar', 'grinderRpm', 'firstDripS', 'tdsPercent', 'price', 'frozenDate', 'thawedDate'];
 
 /**
+ * Another device's CSV does not say which edits it knew.
+ * @param {Match} match
+ * @param {any} before
+ */
+const isFromElsewhere = ({ exportedAt }, before) => Boolean(exportedAt && !hasBeenAt(before, exportedAt));
+
+/**
  * The fields that the file changes, and those among them that were edited here.
  * @param {Match} match
  * @param {Values} before
  */
-function findChanges({ keys, fileValues, entry, guess, exportedAt, givenByFiles = [] }, before) {
+function findChanges(match, before) {
+  const { fileValues, entry, guess, exportedAt, givenByFiles = [] } = match;
+  const keys = difference(match.keys, SET_KEYS);
   const here = comparable(before, keys);
   const differing = keys.filter((key) => key !== 'isPersonalBest' && !isSame(fileValues[key], here[key]));
-  // Another device's CSV does not say which edits it knew. A value that a file gave was at least not typed here.
-  const isFromElsewhere = exportedAt && !hasBeenAt(/** @type {any} */ (before), exportedAt);
-  /** @param {string} key */
+  /** A value that a file gave was at least not typed here. @param {string} key */
   const mayBeUnseen = (key) =>
-    isFromElsewhere &&
+    isFromElsewhere(match, before) &&
     editTimeOf(/** @type {any} */ (before), key) &&
     !givenByFiles.some(({ fileValues: given }) => given && isSame(here[key], given[key]));
   const edited = differing.filter((key) => wasEdited(before, key, exportedAt) || mayBeUnseen(key));
@@ -52,13 +62,15 @@ export const withOffset = (keys) => (keys.includes('pulledAt') ? [...keys, 'utcO
 export function mergeMatch(match, before, answers) {
   const { entity, record, entry, guess, exportedAt } = match;
   const { changed, contested } = findChanges(match, before);
-  if (changed.length === 0 && (guess !== 'unsure' || match.namesRenamedItem)) return {};
+  const sets = findSetChanges(match, before, isFromElsewhere(match, before) ? undefined : exportedAt);
+  const values = { ...pick(record, withOffset(changed)), ...sets };
+  if (Object.keys(values).length === 0 && (guess !== 'unsure' || match.namesRenamedItem)) return {};
 
   const { offer, taken } = offerValues(
     {
       id: `${entity} ${record.id}`,
       local: before,
-      values: pick(record, withOffset(changed)),
+      values,
       contested: withOffset(contested),
       isGuess: Boolean(guess),
       // A row with a new id was changed in the file. Without an entry, only the user knows in which fields.

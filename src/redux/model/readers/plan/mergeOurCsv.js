@@ -78,7 +78,13 @@ async function askAboutNewNames(items, shots, { local }) {
   );
   for (const item of items) {
     const { entity, record, before, fileValues } = item;
-    if (!before || wasEdited(before, 'name') || comparable(before, ['name']).name === fileValues.name) continue;
+    if (
+      !before ||
+      entity === 'tags' ||
+      wasEdited(before, 'name') ||
+      comparable(before, ['name']).name === fileValues.name
+    )
+      continue;
     const rows = countRows(REFERENCE_KEYS[entity])[before.id] ?? 0;
     if (((await local.usage(entity))[before.id]?.shots ?? 0) <= rows) continue;
     Object.assign(item, { guess: 'unsure', newId: stableId(`${record.id} ${fileValues.name}`) });

@@ -1,7 +1,7 @@
 // What the user is told of a plan.
 import { byEntity } from '@/redux/model/records/counts';
 import { changedKeys } from '@/redux/model/records/edits';
-import { isLibraryKind } from '@/redux/model/records/records';
+import { isItemKind } from '@/redux/model/records/records';
 import { isInFuture } from '@/redux/model/values/time';
 
 /** @import { Reading } from '@/redux/model/readers/reading' */
@@ -39,6 +39,7 @@ import { isInFuture } from '@/redux/model/values/time';
  * @property {{ count: number, latest: string }} future The file's update times that are still to come.
  * @property {number} unlinkedBags Beans that arrive without their link to a previous bag.
  * @property {number} unlinkedFromPortions Shots and portions that arrive without the portion that they came from.
+ * @property {number} unlinkedFromTags Shots that arrive without one of their tags.
  * @property {number} gone Records of the file that were deleted or discarded here.
  * @property {boolean} addsAgain Whether those come back.
  * @property {number} leftRows Rows of an earlier import that the file no longer has.
@@ -94,6 +95,8 @@ export function describePlan(steps, { unfit, quarantined, discarded, addsAgain }
   /** @param {(offer: Offer) => unknown} test */
   const recordsWith = (test) =>
     compared.filter(({ offer, offers = [] }) => (offer && test(offer)) || offers.some(test)).length;
+  /** @param {Entity} kind */
+  const countUnlinked = (kind) => steps.filter(({ unlinkedFrom }) => unlinkedFrom?.includes(kind)).length;
   const isBackup = source === 'backup';
   const now = new Date(Date.now()).toISOString();
   const later =
@@ -111,10 +114,10 @@ export function describePlan(steps, { unfit, quarantined, discarded, addsAgain }
       (entity) => compared.filter((step) => step.entity === entity && step.isRemoved && !step.isGone).length,
     ),
     future: { count: ahead.length, latest: ahead.reduce((a, b) => (a > b ? a : b), '') },
-    unlinkedBags: steps.filter(({ isUnlinked, entity }) => isUnlinked && entity === 'beans').length,
-    unlinkedFromPortions: steps.filter(({ isUnlinked, entity }) => isUnlinked && entity !== 'beans').length,
+    unlinkedBags: countUnlinked('beans'),
+    unlinkedFromPortions: countUnlinked('portions'),
+    unlinkedFromTags: countUnlinked('tags'),
     gone:
-      discarded.size +
-      steps.filter((step) => step.isDeletedHere || (step.isGone && !isLibraryKind(step.entity))).length,
+      discarded.size + steps.filter((step) => step.isDeletedHere || (step.isGone && !isItemKind(step.entity))).length,
   };
 }

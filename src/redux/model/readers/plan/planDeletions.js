@@ -4,6 +4,7 @@ import { decide } from '@/redux/model/records/deletions';
 import { REFERENCES } from '@/redux/model/records/kinds';
 import { keyOfItem } from '@/redux/model/records/merges';
 import { ENTITIES } from '@/redux/model/records/records';
+import { idsIn } from '@/redux/model/values/idSets';
 import { makeOffer } from './versions';
 
 /** @import { Answers } from '@/redux/model/readers/reading' */
@@ -30,7 +31,8 @@ async function unneededAmong(candidates, steps, local) {
     const users = new Map((await local.referrers(reference, ids)).map((record) => [record.id, record]));
     for (const { entity, after } of steps) if (entity === from && after) users.set(after.id, after);
     for (const [id, user] of users) {
-      if (!unneeded.has(keyOfItem({ entity: from, id }))) unneeded.delete(keyOfItem({ entity: to, id: user[key] }));
+      if (unneeded.has(keyOfItem({ entity: from, id }))) continue;
+      for (const needed of idsIn(user[key])) unneeded.delete(keyOfItem({ entity: to, id: needed }));
     }
   }
   return [...unneeded.values()];

@@ -3,6 +3,7 @@ import { withFieldsOf } from '@/redux/model/records/edits';
 import { outlivesLoss, referencesFrom } from '@/redux/model/records/kinds';
 import { ENTITIES } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { filterIds, idsIn } from '@/redux/model/values/idSets';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Reading } from '@/redux/model/readers/reading' */
@@ -27,18 +28,18 @@ export async function checkReferences(steps, originals, local, pause) {
   for (const entity of ENTITIES) {
     const written = writing(entity);
     for (const reference of referencesFrom(entity)) {
-      const { key, to } = reference;
-      const unknown = new Set(written.map(({ after }) => after?.[key]));
-      unknown.delete(null);
+      const { key, to, isSet } = reference;
+      const unknown = new Set([...new Set(written.map(({ after }) => after?.[key]))].flatMap(idsIn));
       for (const { after } of writing(to)) unknown.delete(after?.id);
       for (const id of (await local.updateTimes(to, [...unknown])).keys()) unknown.delete(id);
       await eachWithPauses(unknown.size > 0 ? written : [], pause, (step) => {
         const { record, original, before, after } = /** @type {Step & { before: any, after: any }} */ (step);
-        if (!unknown.has(after[key])) return;
+        const known = filterIds(after[key], (id) => !unknown.has(id));
+        if (known === after[key]) return;
         // Quarantining a bean for this link alone would take all its shots along.
         if (outlivesLoss(reference)) {
-          step.after = before ? withFieldsOf(after, before, [key]) : { ...after, [key]: null };
-          return void (step.isUnlinked = true);
+          step.after = before && !isSet ? withFieldsOf(after, before, [key]) : { ...after, [key]: known };
+          return void (step.unlinkedFrom = [...(step.unlinkedFrom ?? []), to]);
         }
         const reasons = [
           ...(dangling.get(step)?.reasons ?? []),

@@ -1,20 +1,20 @@
-// Finds the local bean or equipment for each item that a file names, even if it was renamed here or in the file.
+// Finds the local bean, equipment or tag for each item that a file names, even if it was renamed here or in the file.
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import memoize from 'lodash/memoize';
 
 import { contentKeys, isBlank } from '@/redux/model/records/fields';
-import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { ITEM_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { byId, isStableId } from '@/redux/model/values/ids';
 import { comparable } from './comparable';
 import { isForeign, NO_SHEET } from './importEntries';
 import { wasEdited } from './versions';
 
-/** @import { LibraryKind } from '@/redux/model/records/records' */
+/** @import { ItemKind } from '@/redux/model/records/records' */
 /** @import { LocalLog } from './localLog' */
 /** @import { Context, Match } from './matches' */
 /** @import { Values } from './versions' */
-/** @typedef {Match & { entity: LibraryKind, referredAs: string }} ItemMatch The file's shots call it `referredAs`. */
+/** @typedef {Match & { entity: ItemKind, referredAs: string }} ItemMatch The file's shots call it `referredAs`. */
 
 /**
  * The reader has matched items by their names. An import entry overrules that.
@@ -23,7 +23,7 @@ import { wasEdited } from './versions';
 export async function recogniseItems({ checked: { records, matched }, local }) {
   /** @type {ItemMatch[]} */
   const matches = [];
-  for (const entity of LIBRARY_KINDS) {
+  for (const entity of ITEM_KINDS) {
     const items = [
       ...matched.filter(({ kind }) => kind === entity),
       ...records[entity].map((item) => ({ item, localId: item.id })),
@@ -52,7 +52,8 @@ export async function recogniseItems({ checked: { records, matched }, local }) {
         source: entry?.source ?? NO_SHEET,
         entry: isEntryValid ? entry : undefined,
         localId: before?.id ?? entry?.localId,
-        before: mayChange ? before : undefined,
+        // A file has no more of a tag than its name, so it has nothing to change in it.
+        before: mayChange && entity !== 'tags' ? before : undefined,
         isMerged,
         isGone: Boolean(entry) && !before,
       });
@@ -73,6 +74,7 @@ export async function findRenamedItems(items, shots, local) {
   const rowsBy = memoize((/** @type {string} */ key) => groupBy(stored, ({ record }) => `:${record[key]}`));
   const unmatched = items.filter(({ localId }) => !localId);
   for (const item of unmatched) {
+    if (item.entity === 'tags') continue;
     const [kind, key] = [item.entity, REFERENCE_KEYS[item.entity]];
     /** @param {Match} row */
     const earlierIdOf = ({ entry, before }) => entry?.fileValues?.[key] ?? before?.[key];

@@ -33,7 +33,7 @@ import { timeOf } from '@/redux/model/records/fieldTimes';
  * @property {Offer} [offer] About the record as a whole.
  * @property {Offer[]} [offers] About some of its fields.
  * @property {boolean} [claimsBest] The file marks this shot.
- * @property {boolean} [isUnlinked] The bean's previous bag is unknown.
+ * @property {Entity[]} [unlinkedFrom] The kinds of which it names an unknown record, and is stored without that link.
  * @property {boolean} [isGone] It was here before, and was deleted or merged into another.
  * @property {boolean} [isDeletedHere] Only "Bring back what you removed" adds it.
  * @property {boolean} [mustStay] It holds what was typed into a merged item.

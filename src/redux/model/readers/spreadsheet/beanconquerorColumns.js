@@ -27,6 +27,7 @@ const BREW = {
   coffee_blooming_time: 12,
   coffee_first_drip_time: 13,
   brew_quantity: 14,
+  coffee_type: 15,
   rating: 17,
   note: 18,
   brew_beverage_quantity: 19,
@@ -37,6 +38,7 @@ const BREW = {
   beanId: 26,
   methodId: 27,
   millId: 28,
+  waterName: 29,
 };
 const BEAN = {
   name: 0,
@@ -105,6 +107,7 @@ export function toBackupBrew(brew, uuid, seconds) {
     config: { uuid, unix_timestamp: seconds },
     bean: brew.beanId,
     mill: brew.millId,
+    water: stableId(brew.waterName),
     method_of_preparation: brew.methodId,
     method_of_preparation_tools: toolsOf(brew).map(({ config }) => config.uuid),
     grind_size: brew.grind_size === '0' ? '' : brew.grind_size,
@@ -112,7 +115,7 @@ export function toBackupBrew(brew, uuid, seconds) {
 }
 
 /**
- * The beans, grinders and preparations. Where their sheets are missing, the brews still name them.
+ * The beans, grinders, waters and preparations. Where their sheets are missing, the brews still name them.
  * @param {Sheet[]} sheets
  * @param {BrewRow[]} brews
  * @param {(cell: string) => string} toRoastDay
@@ -137,6 +140,7 @@ export function toBackupLibrary([, beanSheet, methodSheet, millSheet], brews, to
       ...recordsOf(millSheet, MILL).map(({ id, archived, ...mill }) => ({ ...mill, ...stamps(id, archived) })),
       ...uniqBy(brews, 'millId').map(({ mill, millId }) => ({ name: mill, ...stamps(millId) })),
     ],
+    WATER: uniqBy(brews, 'waterName').map(({ waterName: name }) => ({ name, ...stamps(stableId(name)) })),
     PREPARATION: Object.entries(brewsByMethod).map(([id, own]) => ({
       name: own[0].method,
       note: methods[id]?.note,

@@ -133,12 +133,12 @@ describe('JSON', () => {
   };
 
   test('has a column for every key, nested or not in every object', async () => {
-    const file = JSON.stringify([shot, { ...shot, best: null, yieldG: '36,5', tags: ['sweet', 'thin'] }]);
+    const file = JSON.stringify([shot, { ...shot, best: null, yieldG: '36,5', words: ['sweet', 'thin'] }]);
     expect((await readLog(file)).records).toMatchObject({
       beans: [{ name: 'Cauca', roaster: 'Quay' }],
       shots: [
         { pulledAt: '2026-11-02T06:30:00.000Z', doseG: 18, yieldG: null, isPersonalBest: true },
-        { yieldG: 36.5, notes: 'tags: sweet, thin', isPersonalBest: false },
+        { yieldG: 36.5, notes: 'words: sweet, thin', isPersonalBest: false },
       ],
     });
   });

@@ -10,6 +10,7 @@ import { describeNotes, settleColumns } from './columns/columnQuestions';
 import { findLayouts } from './columns/columns';
 import { askTables, mayHoldShots, placeOf } from './columns/tableQuestion';
 import { findOwnItems } from './records/ownItems';
+import { createTagReader } from './records/tags';
 import { toShots } from './records/toShots';
 import { filledCells } from './tables/headerRows';
 import { applyDetails, askBean, nameBeans } from './values/beans';
@@ -117,7 +118,8 @@ async function readTables(tables, layouts, answers, { library, pause }) {
 
   const own = await findOwnItems(dated, library, pause);
   const matcher = createLibraryMatcher(library, new Set(own.items.map(({ id }) => id)), notices);
-  const { shots, rejected, facts } = await toShots(dated, valuesOf, { ...asking, matcher, own });
+  const tagsOf = createTagReader(matcher, library);
+  const { shots, rejected, facts } = await toShots(dated, valuesOf, { ...asking, matcher, own, tagsOf });
   const hasOpenDates = questions.list.some(({ id }) => /^(date-|year|turn-of-year)/.test(id));
   const table = { rows: facts, hasOpenDates, ...describeNotes(uniq(settled.map(({ layout }) => layout))) };
   const reading = result({ ...matcher.added, shots }, [...rejected, ...shifted]);

@@ -1,15 +1,17 @@
 // Lets the user confirm or change which column is which.
 import { plural, t } from '@lingui/core/macro';
+import difference from 'lodash/difference';
 import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 import pickBy from 'lodash/pickBy';
 
 import { shortened } from '@/redux/model/readers/foreign/questions';
+import { askTagColumns } from './tagColumns';
 import { TARGET_KEYS, TARGETS } from './targets';
 
 /** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Column, Layout, Matches } from './columns' */
-/** @typedef {Layout & { noteColumns: Column[], questions: Questions }} Settled A layout after the user's answers. */
+/** @typedef {Layout & { noteColumns: Column[], tagColumns: ReturnType<typeof askTagColumns>, questions: Questions }} Settled A layout after the user's answers. */
 
 const NONE = 'none';
 
@@ -60,7 +62,8 @@ function askMatches({ columns, matches, doubts }, questions) {
 }
 
 /**
- * A column that no field takes goes into the notes, unless the user leaves it out. A series would swamp them.
+ * A column that no field takes becomes tags or goes into the notes, unless the user leaves it out. A series would swamp
+ * the notes.
  * @param {Layout} layout
  * @param {import('@/redux/model/readers/spreadsheet/values/rows').Asking} asking
  * @returns {Settled}
@@ -69,14 +72,16 @@ export function settleColumns(layout, { questions, notices }) {
   const matches = askMatches(layout, questions);
   // The method only tells which rows are shots, and no field stores it.
   const stored = new Set(Object.values(omit(matches, 'method')));
-  const others = layout.columns.filter((column) => !stored.has(column) && column.samples.length > 0);
+  const free = layout.columns.filter((column) => !stored.has(column) && column.samples.length > 0);
+  const tagColumns = askTagColumns(free, matches, questions, toOption);
+  const others = difference(free, ...Object.values(tagColumns));
   const [prompt, options] = [t`Which other columns go into the notes?`, others.map(toOption)];
   const own = others.filter(({ isSeries }) => !isSeries).map(({ id }) => id);
   const answer = others.length > 0 ? questions.ask({ id: 'keep-in-notes', prompt, kind: 'many', options }, own) : [];
   const [kept, left] = partition(others, ({ id }) => answer?.includes(id));
   if (kept.length > 0) notices.add(describeKept(kept.length, listLabels(kept)));
   if (left.length > 0) notices.add(describeLeft(left.length, listLabels(left)));
-  return { ...layout, matches, noteColumns: kept, questions };
+  return { ...layout, matches, noteColumns: kept, tagColumns, questions };
 }
 
 /**

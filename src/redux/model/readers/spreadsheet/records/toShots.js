@@ -36,9 +36,9 @@ function faultOf({ day, row: { number: row, date } }, isPast) {
 /**
  * @param {DatedRow[]} rows Oldest first.
  * @param {(row: LogRow) => Values} valuesOf
- * @param {Asking & { matcher: LibraryMatcher, own: import('./ownItems').OwnItems }} reading
+ * @param {Asking & { matcher: LibraryMatcher, own: import('./ownItems').OwnItems, tagsOf: (row: LogRow) => Values }} reading
  */
-export async function toShots(rows, valuesOf, { matcher, notices, own, pause }) {
+export async function toShots(rows, valuesOf, { matcher, notices, own, tagsOf, pause }) {
   const items = createItemFinder({ matcher, notices, own });
   const [idOfRow, countAtInstant, countOwnId] = [createRowIds(), createCounter(), createCounter()];
   const lastDay = latestDay();
@@ -65,7 +65,7 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, pause }) 
 
   await eachWithPauses(rows, pause, (dated) => {
     const { row, day } = dated;
-    const values = valuesOf(row);
+    const values = Object.assign(valuesOf(row), tagsOf(row));
     const clockCell = dated.clock ? '' : cellOf(row, 'clock');
     if (clockCell) values.clock = inNotes(TARGETS.clock.label(), clockCell);
 
