@@ -17,6 +17,7 @@ const USERS_TEXT = new RegExp(
     /Lever|Dual boiler|Flat 64|Hand mill|\d+\sg basket|Gasket changed|Descaled/,
     /Blackcurrant.*|Long finish|Thin, sharp|Cocoa and "round" body|With milk|Channelled at|Süß, a little dry|New puck screen|Even flow/i,
     /LUNAR-2A41|Acaia Lunar.*Varia AKU/,
+    /WDT|Puck screen|Guest|Plum/,
     /\b(first|second|third)\b/,
     // A quarantined record, as its file has it.
     /^ +"\w+": .*/,

@@ -6,6 +6,7 @@ import { seededLog } from './logs.mjs';
 import { showPartOfBean, tourCharts } from './tours/charts.mjs';
 import { tourCoffee } from './tours/coffee.mjs';
 import { tourMerges } from './tours/merges.mjs';
+import { tourTags } from './tours/tags.mjs';
 import { tourTwoDevices } from './tours/twoDevices.mjs';
 import { tourSheets } from './tours/sheets.mjs';
 
@@ -273,6 +274,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await tourMerges(app, look, { longNames });
   await tourSheets(app, look, { longNames });
   await tourCharts(app, look);
+  await tourTags(app, look, { longNames });
 
   await page.goto('/feedback');
   await app.fill({ Message: 'The timer is easy to read.' });

@@ -55,7 +55,7 @@ export function TagField({ type, tags, isOrdered, isHidden, adder, value, onTogg
   return (
     <View style={style}>
       {chips.length > 0 && (
-        <Text variant="caption" style={{ marginTop: 4 }}>
+        <Text variant="caption" style={{ marginTop: 8 }}>
           {label}
         </Text>
       )}

@@ -15,7 +15,7 @@ import { isColumn, QuestionField } from './QuestionField';
 const PLACE = { marginTop: 8 };
 
 /** @param {Question} question */
-const isAboutColumns = (question) => isColumn(question) || question.id.startsWith('keep-in-notes');
+const isAboutColumns = (question) => isColumn(question) || /^(tags:|keep-in-notes)/.test(question.id);
 
 /**
  * Questions under the name of their table, in a file that has several.
