@@ -1,5 +1,8 @@
 // The freezer, and what is remembered of a coffee.
+import { fileURLToPath } from 'node:url';
+
 import { loadSource } from '../scripts/loadSource.mjs';
+import { chooseFile, confirmImport, importFile } from './support/dataSteps.mjs';
 import { loadLog } from './support/logs.mjs';
 import { expect, test } from './support/test.mjs';
 
@@ -26,10 +29,11 @@ const LOG = {
     aBean({ id: 'gayo', name: 'Gayo', createdAt: daysAgo(28) }),
   ],
   grinders: [anItem('grinders', { id: 'flat', name: 'Flat' })],
+  tags: [anItem('tags', { id: 'floral', name: 'Floral', type: 'taste' })],
   shots: [
-    shot('a', 'old', 80, { overall: 2, grindSetting: '13', notes: 'Thin' }),
+    shot('a', 'old', 80, { overall: 2, grindSetting: '13', notes: 'Thin', tasteTagIds: 'floral' }),
     shot('b', 'gayo', 26, { overall: 5 }),
-    shot('c', 'guji', 25, { overall: 5, notes: 'Peach' }),
+    shot('c', 'guji', 25, { overall: 5, notes: 'Peach', tasteTagIds: 'floral' }),
   ],
   preferences: { lastBeanId: 'guji' },
 };
@@ -134,14 +138,14 @@ test('a coffee’s page covers its bags, and Library filters and sorts the coffe
   await openDetails(app);
   await app.open('This coffee');
   await expect(app.text('n = 2', { exact: true }).locator('..')).toHaveText('Mean rating3.5n = 2');
-  await expect(app.region('Latest notes')).toContainText(/Peach.*Thin/);
+  await expect(app.region('Taste')).toContainText(/Floral2Peach.*Thin/);
   await expect(app.region('Grind settings')).toContainText(/Flat: last at 11.*11 to 13/s);
   await app.tap('Edit');
   await expect(app.field('Variety')).toHaveCount(0);
   await app.open('About the coffee');
   await app.fill({ Variety: 'Kurume' });
   await app.tap('Save');
-  await expect(app.title('Coffee')).toBeVisible();
+  await expect(app.text('Kurume', { exact: true })).toBeVisible();
   await app.press(app.toggle('Buy again'));
   await expect(app.toggle('Buy again')).toBeChecked();
 
@@ -158,4 +162,22 @@ test('a coffee’s page covers its bags, and Library filters and sorts the coffe
   await app.press(app.toggle('Only “Buy again”'));
   await app.fill({ Search: 'kurume' });
   await expect(rows).toHaveText([/^Guji/]);
+});
+
+test('tubes that release 1.1.0 imported as bags become portions when the backup is imported again', async ({
+  app,
+  page,
+}) => {
+  const fixture = (name) => fileURLToPath(new URL(`../testing/fixtures/tubes/${name}.json`, import.meta.url));
+  await importFile(app, fixture('imported-by-1.1.0'), 'Replace');
+  await page.goto('/import');
+  await chooseFile(app, fixture('beanconqueror'));
+  await expect(app.text('4 beans: An earlier import made a bean of this tube.')).toBeVisible();
+  await confirmImport(app);
+  await page.goto('/library');
+  await expect(page.getByRole('button', { name: /^(Guji|Cauca|Gayo)/ })).toHaveCount(3);
+  await app.tap('Freezer');
+  await expect(app.text('2 portions · 1 whole bag · 418 g')).toBeVisible();
+  await app.fill({ Search: 'w8k' });
+  await expect(page.getByRole('button', { name: /^Thaw/ })).toHaveAccessibleName('Thaw Gayo');
 });

@@ -17,9 +17,15 @@ export async function tourCoffee(app, look, { longNames = false } = {}) {
     archived: false,
     flavours: stretch('Blackcurrant'),
     region: stretch('Nyeri'),
-    variety: 'Peaberry',
+    variety: 'Nyeri Peaberry',
     link: 'https://example.com/nyeri',
   });
+  const { createdAt, updatedAt } = bean;
+  log.tags = [
+    ...(log.tags ?? []),
+    { id: 'cassis', name: stretch('Blackcurrant').slice(0, 40), type: 'taste', createdAt, updatedAt },
+  ];
+  for (const shot of log.shots.slice(0, 3)) shot.tasteTagIds = 'cassis';
   await loadLog(app, log);
 
   await app.tab('Library');
@@ -29,6 +35,7 @@ export async function tourCoffee(app, look, { longNames = false } = {}) {
   await see('Library, coffees', app.text(bean.flavours));
   await app.press(app.page.getByRole('button', { name: bean.name }));
   await see('Coffee', app.toggle('Buy again'));
+  await see('Coffee, its taste', app.region('Taste').getByRole('listitem'));
   await see('Coffee, its bags', app.region('Bags'));
 
   await app.page.goto(`/bean/${bean.id}?part=details`);

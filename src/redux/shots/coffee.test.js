@@ -51,6 +51,18 @@ test('a coffee has the notes and settings of all its bags, and of no other', asy
   expect(await app.database.enqueue((sql) => selectCoffee(sql, 'gone'))).toBeNull();
 });
 
+test('its taste tags are counted over its bags, the most frequent first', async () => {
+  const tags = ['Plum', 'Cassis', 'Cocoa', 'Apple'].map((name) => anItem('tags', { id: name, name, type: 'taste' }));
+  const sets = ['Cassis Plum', 'Apple', null, 'Cocoa Plum', 'Plum'];
+  const app = await openApp({
+    ...LOG,
+    tags,
+    shots: LOG.shots.map((shot, index) => ({ ...shot, tasteTagIds: sets[index] })),
+  });
+  const { tastes } = await app.database.enqueue((sql) => selectCoffee(sql, 'new'));
+  expect(tastes.map(({ name, shots }) => `${name} ${shots}`)).toEqual(['Plum 2', 'Apple 1', 'Cassis 1']);
+});
+
 test('coffees are listed by their last use, and by rating only when asked, with the unrated last', async () => {
   const app = await openApp(LOG);
   expect(await listed(app)).toEqual([NYERI, GAYO, 'Cerrado: 0 shots']);

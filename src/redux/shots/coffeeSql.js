@@ -1,9 +1,12 @@
 // What all the bags of a coffee add up to.
 import keyBy from 'lodash/keyBy';
+import sortBy from 'lodash/sortBy';
 
+import { eachIdIn } from '@/redux/database/idSetsSql';
 import { firstShot, NEWEST_FIRST, selectNamedShots, selectRecords } from '@/redux/database/tables';
 import { summariseGrinds } from '@/redux/model/display/grindUse';
 import { bagsOfCoffee } from '@/redux/model/records/coffees';
+import { nameSortKey } from '@/redux/model/values/text';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Ratings } from '@/redux/model/display/coffeeList' */
@@ -52,6 +55,26 @@ async function selectGrinders(sql, ids) {
 }
 
 /**
+ * Each taste tag with the number of its shots, the most frequent first.
+ * @param {Sql} sql
+ * @param {string} ids
+ * @returns {Promise<{ id: string, name: string, shots: number }[]>}
+ */
+async function selectTastes(sql, ids) {
+  const rows = await sql.all(
+    `SELECT tags.id, name, count(*) AS shots
+     FROM (SELECT tasteTagIds FROM shots INDEXED BY shots_by_bean WHERE ${OF_BAGS}), ${eachIdIn('tasteTagIds')} AS tagged
+     JOIN tags ON tags.id = tagged.value GROUP BY tags.id`,
+    [ids],
+  );
+  return sortBy(
+    rows,
+    ({ shots }) => -shots,
+    ({ name }) => nameSortKey(name),
+  );
+}
+
+/**
  * @param {Sql} sql
  * @param {string} beanId Any bag of the coffee.
  */
@@ -63,6 +86,7 @@ export async function selectCoffee(sql, beanId) {
     bags,
     ratings: await selectRatings(sql, `WHERE ${OF_BAGS}`, [ids]),
     grinders: await selectGrinders(sql, ids),
+    tastes: await selectTastes(sql, ids),
     noted: await selectNamedShots(
       sql,
       `WHERE serial IN (SELECT serial FROM shots INDEXED BY shots_by_bean

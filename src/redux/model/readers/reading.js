@@ -51,6 +51,9 @@
  * @property {Question[]} questions
  * @property {import('./foreign/libraryMatcher').Matched[]} [matched] The file's items that the library has already.
  * @property {Picture[]} [pictures]
+ * @property {Map<string, string>} [tubes] By a portion's id, that of the bean which it is in the file.
+ * @property {Map<string, Partial<import('@/redux/model/records/records').Bean>>} [earlierBeans] By a bean's id, the values
+ *   that releases 1.0.0 and 1.1.0 read otherwise.
  * @property {TableFacts} [table] Of a spreadsheet.
  * @property {import('./plan/importEntries').ImportEntry[]} [importEntries] A backup's list `imported`.
  * @property {import('@/redux/model/records/deletions').Deletion[]} [deletions] What was deleted or merged in a backup's log.

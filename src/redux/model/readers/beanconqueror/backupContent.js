@@ -1,5 +1,7 @@
 // Takes what we use from Beanconqueror's JSON. Nothing else of it is held on to, so that its
 // GPS positions and API keys can reach neither a record nor the quarantine.
+import isPlainObject from 'lodash/isPlainObject';
+import mapKeys from 'lodash/mapKeys';
 import pickBy from 'lodash/pickBy';
 
 import { isId, stableId } from '@/redux/model/values/ids';
@@ -57,24 +59,62 @@ const itemOf = (record) => ({
   attachments: attachmentsOf(record),
 });
 
+/** @param {any} record A bean or a brew. */
+const tastesOf = (record) => ({
+  flavours: listOf(record?.cupped_flavor?.custom_flavors).map(textOf),
+  flavourNumbers: Object.keys(pickBy(record?.cupped_flavor?.predefined_flavors, (isOn) => isOn === true)).map(Number),
+});
+
+/** The keys of a bean that `beanOf` reads, and then those that only Beanconqueror has a use for. */
+const NO_OTHER_DETAILS = new Set([
+  ...['name', 'note', 'roaster', 'country', 'region', 'farm', 'variety', 'processing', 'aromatics', 'url', 'roast'],
+  ...['roastingDate', 'openDate', 'weight', 'cost', 'rating'],
+  ...['frozenGroupId', 'frozenId', 'frozenNote', 'frozenStorageType', 'frozenDate', 'unfrozenDate'],
+  ...['filePath', 'qr_code', 'internal_share_code', 'bean_uuid'],
+]);
+
 /** @param {any} bean */
 function beanOf(bean) {
-  /** @param {string} key */
-  const ofEachVariety = (key) =>
-    [...new Set([...listOf(bean?.bean_information), bean].map((part) => textOf(part?.[key])))]
-      .filter(Boolean)
-      .join(', ');
+  const cupping = mapKeys(bean?.cupping, (_, key) => `cupping_${key}`);
+  // A blend has several varieties.
+  const parts = [...listOf(bean?.bean_information), bean].filter(isPlainObject);
+  /** @type {Map<string, Set<string>>} */
+  const entered = new Map();
+  for (const [key, value] of [bean, ...parts, bean?.bean_roast_information, cupping]
+    .filter(isPlainObject)
+    .flatMap(Object.entries)) {
+    if (numberOf(value)) entered.set(key, (entered.get(key) ?? new Set()).add(textOf(value)));
+  }
+  /** @param {string[]} keys */
+  const ofEachVariety = (...keys) =>
+    [...new Set(parts.flatMap((part) => keys.map((key) => textOf(part[key]))))].filter(Boolean).join(', ');
   return {
     ...itemOf(bean),
     roaster: textOf(bean?.roaster),
     origin: ofEachVariety('country'),
+    region: ofEachVariety('region', 'farm'),
+    variety: ofEachVariety('variety'),
     process: ofEachVariety('processing'),
+    flavours: textOf(bean?.aromatics),
+    link: textOf(bean?.url),
+    isDecaf: bean?.decaffeinated === true,
+    isFavourite: bean?.favourite === true,
+    rating: numberOf(bean?.rating),
+    tastes: tastesOf(bean),
     roast: textOf(bean?.roast),
     roastingDate: textOf(bean?.roastingDate),
+    openDate: textOf(bean?.openDate),
     weight: numberOf(bean?.weight),
     cost: numberOf(bean?.cost),
-    frozenDate: textOf(bean?.frozenDate),
-    unfrozenDate: textOf(bean?.unfrozenDate),
+    freezer: {
+      groupId: textOf(bean?.frozenGroupId),
+      code: textOf(bean?.frozenId),
+      note: textOf(bean?.frozenNote),
+      storage: textOf(bean?.frozenStorageType),
+      frozenDate: textOf(bean?.frozenDate),
+      thawedDate: textOf(bean?.unfrozenDate),
+    },
+    others: [...entered].flatMap(([key, texts]) => (NO_OTHER_DETAILS.has(key) ? [] : [[key, [...texts].join(', ')]])),
   };
 }
 
@@ -115,8 +155,7 @@ function brewOf(brew) {
       profile: textOf(brew?.pressure_profile),
       waterId: idOf(brew?.water),
       drink: textOf(brew?.coffee_type),
-      flavours: listOf(brew?.cupped_flavor?.custom_flavors).map(textOf),
-      flavourNumbers: Object.keys(pickBy(brew?.cupped_flavor?.predefined_flavors, (isOn) => isOn === true)).map(Number),
+      ...tastesOf(brew),
       attachments: attachmentsOf(brew),
     },
   };
@@ -130,14 +169,19 @@ export const brewsOf = (list) => listOf(list).map(brewOf);
 
 /** @param {any} json The main file. */
 export function contentOf(json) {
-  const scale = Number(numberOf((listOf(json.SETTINGS)[0] ?? json.SETTINGS)?.brew_rating));
+  /** @param {string} key */
+  function scaleOf(key) {
+    const scale = Number(numberOf((listOf(json.SETTINGS)[0] ?? json.SETTINGS)?.[key]));
+    return scale >= 1 ? scale : null;
+  }
   return {
     beans: beansOf(json.BEANS),
     brews: brewsOf(json.BREWS),
     mills: listOf(json.MILL).map(itemOf),
     waters: listOf(json.WATER).map(itemOf),
     preparations: listOf(json.PREPARATION).map(preparationOf),
-    ratingScale: scale >= 1 ? scale : null,
+    ratingScale: scaleOf('brew_rating'),
+    beanRatingScale: scaleOf('bean_rating'),
   };
 }
 

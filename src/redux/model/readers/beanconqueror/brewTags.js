@@ -6,6 +6,12 @@ import { FLAVOURS } from './flavourVocabulary';
 /** @import { LibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher' */
 /** @import { Brew, Content } from './backupContent' */
 
+/** @param {{ flavours: string[], flavourNumbers: number[] }} tastes */
+export const nameFlavours = ({ flavours, flavourNumbers }) => [
+  ...flavours,
+  ...flavourNumbers.flatMap((number) => FLAVOURS[number - 1] ?? []),
+];
+
 /**
  * @param {Content} content
  * @param {Map<string, string>} basketIds The tools that are baskets.
@@ -16,11 +22,11 @@ export function createBrewTagger({ preparations, waters }, basketIds, matcher) {
   const tools = preparations.flatMap((preparation) => preparation.tools).filter(({ id }) => !basketIds.has(id));
   const named = byId([...tools, ...waters].filter(({ id }) => id !== ''));
   /** @param {Brew} brew */
-  return ({ toolIds, details: { waterId, drink, flavours, flavourNumbers } }) => ({
+  return ({ toolIds, details: { waterId, drink, ...tastes } }) => ({
     setupTagIds: fit('setup', [...[...toolIds, waterId].flatMap((id) => named.get(id) ?? []), { name: drink }]),
     tasteTagIds: fit(
       'taste',
-      [...flavours, ...flavourNumbers.flatMap((number) => FLAVOURS[number - 1] ?? [])].map((name) => ({ name })),
+      nameFlavours(tastes).map((name) => ({ name })),
     ),
   });
 }

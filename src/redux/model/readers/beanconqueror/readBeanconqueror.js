@@ -12,15 +12,17 @@ import { FIELD } from '@/redux/model/records/fields';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { stableId } from '@/redux/model/values/ids';
 import { picturesOf } from './attachments';
+import { groupIntoBags } from './bags';
 import { askWhatIsABasket } from './baskets';
 import { createBrewTagger } from './brewTags';
+import { readBags } from './readBags';
 import { toItem, toShot } from './toRecords';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Notices } from '@/redux/model/readers/foreign/notices' */
 /** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Answers, ReadContext, Reading } from '@/redux/model/readers/reading' */
-/** @import { LibraryKind, Shot } from '@/redux/model/records/records' */
+/** @import { LibraryKind, Portion, Shot } from '@/redux/model/records/records' */
 /** @import { Brew, Content, Item } from './backupContent' */
 
 /**
@@ -92,10 +94,10 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   const rejected = [];
   /** @type {import('@/redux/model/readers/reading').Picture[]} */
   const pictures = [];
-  /** @returns {Reading} */
-  const reading = () => ({
+  /** @param {Portion[]} [portions] @returns {Reading} */
+  const reading = (portions = []) => ({
     source: 'beanconqueror',
-    records: { ...byEntity(() => []), ...matcher.added, shots },
+    records: { ...byEntity(() => []), ...matcher.added, portions, shots },
     matched: matcher.matched,
     rejected,
     pictures,
@@ -115,14 +117,16 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
 
   /**
    * Leaves out the items that only other kinds of brew use.
-   * @param {Item[]} items
+   * @template T
+   * @param {T[]} items
+   * @param {(item: T) => Item[]} partsOf One part that is kept keeps the whole item.
    * @param {'beanId' | 'millId'} key
    * @param {LibraryKind} noun
    */
-  function forEspresso(items, key, noun) {
+  function forEspresso(items, partsOf, key, noun) {
     const [used, usedForEspresso] = [brews, espressoBrews].map((list) => new Set(list.map((brew) => brew[key])));
-    return distinct(items).filter(({ id }) => {
-      const isKept = usedForEspresso.has(id) || !used.has(id);
+    return items.filter((item) => {
+      const isKept = partsOf(item).some(({ id }) => usedForEspresso.has(id) || !used.has(id));
       if (!isKept) notices.count(noun, t`Left out because no espresso brew uses it.`);
       return isKept;
     });
@@ -140,8 +144,17 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
     });
     return ids;
   }
-  const beanIds = await localIdsOf('beans', forEspresso(content.beans, 'beanId', 'beans'));
-  const grinderIds = await localIdsOf('grinders', forEspresso(content.mills, 'millId', 'grinders'));
+  const bags = forEspresso(groupIntoBags(distinct(content.beans)), ({ beans }) => beans, 'beanId', 'beans');
+  const { beanIds, portions, earlierBeans } = await readBags(bags, content.beanRatingScale, {
+    matcher,
+    notices,
+    library,
+    pause,
+  });
+  const grinderIds = await localIdsOf(
+    'grinders',
+    forEspresso(distinct(content.mills), (mill) => [mill], 'millId', 'grinders'),
+  );
   const machineIds = await localIdsOf('machines', machines);
   const basketIds = await localIdsOf('baskets', baskets);
   const tagsOf = createBrewTagger(content, basketIds, matcher);
@@ -155,6 +168,7 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
     const ids = {
       id: brew.id,
       beanId: beanIds.get(brew.beanId) ?? brew.beanId,
+      portionId: portions.get(brew.beanId)?.id ?? null,
       machineId: machineIds.get(brew.preparationId) ?? null,
       grinderId: grinderIds.get(brew.millId) ?? null,
       basketId: basketIds.get(ownBaskets[0]) ?? null,
@@ -170,7 +184,8 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   });
   keepOneBestPerBean(shots, notices);
   notices.add(
-    t`Not imported: photos of equipment, flow graphs, a water’s minerals, cupping scores, favourites, locations and settings; a brew’s grind time, heating time, vessel and concentration; a bean’s rating, flavours, variety and farm details.`,
+    t`Not imported: photos of equipment, flow graphs, a water’s minerals, locations and settings; a brew’s cupping scores, favourite mark, grind time, heating time, vessel and concentration.`,
   );
-  return reading();
+  const tubes = new Map([...portions].map(([tubeId, { id }]) => [id, tubeId]));
+  return { ...reading([...portions.values()]), tubes, earlierBeans };
 }

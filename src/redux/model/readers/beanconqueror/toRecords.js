@@ -1,4 +1,4 @@
-// Beanconqueror's beans, equipment and brews as our records.
+// Beanconqueror's items and brews as our records.
 import { t } from '@lingui/core/macro';
 
 import { buildRecord, NO_TIME } from '@/redux/model/readers/foreign/foreignRecords';
@@ -10,40 +10,18 @@ import {
   fitText,
   inNotes,
   millilitresAsGrams,
-  notADate,
   storable,
 } from '@/redux/model/readers/foreign/foreignValues';
 import { FIELD } from '@/redux/model/records/fields';
-import { deviceDayOf, isDay } from '@/redux/model/values/time';
 
 /** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
 /** @import { Notices } from '@/redux/model/readers/foreign/notices' */
 /** @import { Field } from '@/redux/model/records/fields' */
-/** @import { LibraryKind, Shot } from '@/redux/model/records/records' */
-/** @import { Bean, Brew, Item } from './backupContent' */
-
-const ROASTS = {
-  light: ['CINNAMON_ROAST', 'AMERICAN_ROAST', 'NEW_ENGLAND_ROAST', 'HALF_CITY_ROAST', 'MODERATE_LIGHT_ROAST'],
-  medium: ['CITY_ROAST', 'CITY_PLUS_ROAST', 'FULL_CITY_ROAST'],
-  dark: ['FULL_CITY_PLUS_ROAST', 'ITALIAN_ROAST', 'VIEANNA_ROAST', 'VIENNA_ROAST', 'FRENCH_ROAST'],
-};
+/** @import { LibraryKind, Records, Shot } from '@/redux/model/records/records' */
+/** @import { Brew, Item } from './backupContent' */
 
 /** @param {Field} field @param {number | string} value */
-const fitEntered = (field, value) => (value === 0 ? BLANK : fitNumber(field, Number(value), value));
-
-/** @param {string} roast @returns {Fitted} */
-function fitRoastLevel(roast) {
-  if (roast === '' || roast === 'UNKNOWN') return BLANK;
-  return { value: Object.entries(ROASTS).find(([, names]) => names.includes(roast))?.[0] ?? 'other' };
-}
-
-/** @param {Field} field @param {string} text @returns {Fitted} */
-function fitDay(field, text) {
-  if (text === '') return BLANK;
-  const isInstant = isDay(text.slice(0, 10)) && text[10] === 'T' && !Number.isNaN(Date.parse(text));
-  const day = isInstant ? deviceDayOf(text) : text;
-  return isDay(day) ? { value: day } : notADate(field, text);
-}
+export const fitEntered = (field, value) => (value === 0 ? BLANK : fitNumber(field, Number(value), value));
 
 /** @param {LibraryKind} kind */
 const unnamed = (kind) =>
@@ -51,29 +29,18 @@ const unnamed = (kind) =>
     kind
   ];
 
-/** @param {Bean} bean */
-const fitBean = (bean) => ({
-  roaster: fitText(FIELD.roaster, bean.roaster),
-  origin: fitText(FIELD.origin, bean.origin),
-  process: fitText(FIELD.process, bean.process),
-  roastLevel: fitRoastLevel(bean.roast),
-  roastDate: fitDay(FIELD.roastDate, bean.roastingDate),
-  frozenDate: fitDay(FIELD.frozenDate, bean.frozenDate),
-  thawedDate: fitDay(FIELD.thawedDate, bean.unfrozenDate),
-  bagWeightG: fitEntered(FIELD.bagWeightG, bean.weight),
-  price: fitEntered(FIELD.price, bean.cost),
-});
-
 /**
- * @param {LibraryKind} kind
- * @param {Item | Bean} item
+ * @template {LibraryKind} K
+ * @param {K} kind
+ * @param {Item} item
  * @param {Notices | null} notices
+ * @param {Record<string, Fitted>} [details]
  */
-export function toItem(kind, item, notices) {
+export function toItem(kind, item, notices, details) {
   const createdAt = item.createdAt ?? NO_TIME;
   const name = fitText(FIELD.name, storable(item.name).trim() || unnamed(kind));
   const known = { id: item.id, notes: item.note, archived: item.archived, createdAt, updatedAt: createdAt };
-  return buildRecord(kind, known, { name, ...('roast' in item && fitBean(item)) }, notices);
+  return buildRecord(kind, /** @type {Partial<Records[K]>} */ (known), { name, ...details }, notices);
 }
 
 /** @param {Brew} brew @returns {Fitted} */

@@ -125,8 +125,8 @@ export function fitRating(field, value, scale, original) {
 export function fitText(field, original) {
   const text = storable(original);
   if (text === '') return BLANK;
-  if (!isLongerThan(text, LIMITS.nameLength)) return { value: text };
-  const most = LIMITS.nameLength;
+  const most = field.longest ?? LIMITS.nameLength;
+  if (!isLongerThan(text, most)) return { value: text };
   if (!field.required) {
     return keptInNotes(
       field,
@@ -135,7 +135,7 @@ export function fitText(field, original) {
     );
   }
   return {
-    value: cutTo(text.trim(), LIMITS.nameLength),
+    value: cutTo(text.trim(), most),
     remark: remarkOf(field.label(), text),
     notice: t`${{ label: field.label() }} is cut to ${most} characters. The full text is in the notes.`,
   };

@@ -29,6 +29,7 @@ import { createRepointer } from './itemReferences';
  * @property {ImportEntry} [entry] That of the last import.
  * @property {string} [localId] Absent for a new record.
  * @property {Values} [before] The local record, where the file may change it.
+ * @property {string[]} [uncontested] Fields whose new values cost nothing that was typed here.
  * @property {'sure' | 'unsure'} [guess] The local record was found by likeness, so the user can keep both.
  * @property {string} [newId] The id to add it under, where its own belongs to another local record.
  * @property {boolean} [isGone] It was deleted or discarded here.

@@ -13,7 +13,23 @@ import { offerValues, wasEdited } from './versions';
 /** @import { Step, Values } from './versions' */
 
 /** Release 1.0.0 lacked these fields, so a blank one in a record that it imported was not cleared by the user. */
-const LATER_KEYS = ['pressureBar', 'grinderRpm', 'firstDripS', 'tdsPercent', 'price', 'frozenDate', 'thawedDate'];
+const LATER_KEYS = [
+  'pressureBar',
+  'grinderRpm',
+  'firstDripS',
+  'tdsPercent',
+  'price',
+  'frozenDate',
+  'thawedDate',
+  'region',
+  'variety',
+  'flavours',
+  'link',
+  'openedDate',
+  'isDecaf',
+  'buyAgain',
+  'portionId',
+];
 
 /**
  * Another device's CSV does not say which edits it knew.
@@ -37,7 +53,9 @@ function findChanges(match, before) {
     isFromElsewhere(match, before) &&
     editTimeOf(/** @type {any} */ (before), key) &&
     !givenByFiles.some(({ fileValues: given }) => given && isSame(here[key], given[key]));
-  const edited = differing.filter((key) => wasEdited(before, key, exportedAt) || mayBeUnseen(key));
+  const edited = difference(differing, match.uncontested ?? []).filter(
+    (key) => wasEdited(before, key, exportedAt) || mayBeUnseen(key),
+  );
   const earlier = entry?.fileValues;
   if (earlier) {
     const changed = differing.filter((key) => !isSame(fileValues[key], earlier[key]));

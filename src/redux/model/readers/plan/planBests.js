@@ -56,8 +56,11 @@ export function planBests(steps, localBests, { follow, hasTimes, answers }) {
   /** @param {string} beanId @returns {Step | undefined} */
   function settle(beanId) {
     const claim = maxBy(claims[beanId], (step) => resultOf(step).updatedAt);
-    // After "Merge into…" there can be two.
-    const holder = maxBy(holders[beanId], (step) => (step === claim ? 2 : Number(step.before?.beanId === beanId)));
+    // After "Merge into…" there can be several, of which some may have lost their marks.
+    /** @param {Step} step */
+    const rankOf = (step) =>
+      (resultOf(step)[BEST] ? 3 : 0) + (step === claim ? 2 : Number(step.before?.beanId === beanId));
+    const holder = maxBy(holders[beanId], rankOf);
     const others = (claims[beanId] ?? []).filter((step) => step !== claim && step !== holder);
     conflicts.push(...others.map(() => /** @type {const} */ ({ beanId, keeps: holder ? 'local' : 'file' })));
     if (!holder) return claim && (!hasTimes || resultOf(claim)[BEST]) ? claim : undefined;

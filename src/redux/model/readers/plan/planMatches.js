@@ -71,9 +71,10 @@ async function planEntries(matches, missing, { pause }) {
  * @param {Match[]} shots
  * @param {MissingRows} missing
  * @param {Context} context
+ * @param {Match[]} [portions]
  * @returns {Promise<Merged>}
  */
-export async function planMatches(items, shots, missing, context) {
+export async function planMatches(items, shots, missing, context, portions = []) {
   const { checked, local, pause, answers } = context;
   const changed = await filterWithPauses(shots, pause, (it) => it.localId && !it.before && !isUnchanged(it, it.entry));
   const stored = await local.records(
@@ -88,7 +89,14 @@ export async function planMatches(items, shots, missing, context) {
   for (const item of keptApart) Object.assign(item, { localId: item.newId, isGone: true });
   const repoint = createRepointer([...renamed, ...keptApart]);
   const bags = createBagFinder(local.library.beans, checked.records.beans);
+  /** @param {Match} match */
+  const isToAdd = ({ isGone, localId }) => (isGone ? answers[ADD_AGAIN] === 'yes' : !localId);
 
+  const portionSteps = portions.map((match) => {
+    const step = stepOf(match, context);
+    if (isToAdd(match)) add(match, step);
+    return step;
+  });
   const shotSteps = await mapWithPauses(shots, pause, (match) => {
     const record = repoint(match.record);
     if (record !== match.record) {
@@ -97,7 +105,7 @@ export async function planMatches(items, shots, missing, context) {
       Object.assign(match, { record, namesRenamedItem: true });
     }
     const step = stepOf(match, context);
-    const isAdded = match.isGone ? answers[ADD_AGAIN] === 'yes' : !match.localId;
+    const isAdded = isToAdd(match);
     if (isAdded) add(match, step);
     // The entry keeps the bean that the row names, so a later import sees no change and leaves the shot in its bag.
     if (step.after && step.after.beanId !== step.before?.beanId && match.facts?.namesBag === false) {
@@ -112,13 +120,13 @@ export async function planMatches(items, shots, missing, context) {
 
   const repointAll = createRepointer(items);
   const rejected = checked.rejected.map((item) => ({ ...item, raw: repointAll(item.raw) }));
-  const isNeeded = await createNeedTest(shotSteps, rejected, pause);
+  const isNeeded = await createNeedTest([...portionSteps, ...shotSteps], rejected, pause);
   items.forEach((match, index) => (match.isGone || !match.localId) && isNeeded(match) && add(match, itemSteps[index]));
   for (const record of bags.added.values()) itemSteps.push({ entity: 'beans', record, after: record });
   return {
-    steps: [...itemSteps, ...shotSteps],
+    steps: [...itemSteps, ...portionSteps, ...shotSteps],
     rejected,
     putRight: shots.flatMap(({ quarantineId }) => quarantineId ?? []),
-    ...(await planEntries([...shots, ...items], missing, context)),
+    ...(await planEntries([...shots, ...portions, ...items], missing, context)),
   };
 }

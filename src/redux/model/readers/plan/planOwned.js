@@ -13,13 +13,16 @@ import { ADD_AGAIN } from './addAgain';
 const ownersOf = (entity) => referencesFrom(entity).filter(({ onDelete }) => onDelete === 'delete');
 
 /**
- * @param {(Match & { referredAs?: string })[]} matches Of the file's items and shots, with their local ids settled.
+ * @param {(Match & { referredAs?: string })[]} matches Of the file's items, portions and shots, with their local ids settled.
  * @param {Step[]} steps Those of the matches.
  * @param {Context} context
  * @returns {Promise<Step[]>}
  */
 export async function planOwned(matches, steps, { checked: { records }, local, answers }) {
-  const kinds = ENTITIES.filter((entity) => ownersOf(entity).length > 0 && records[entity].length > 0);
+  const matched = new Set(matches.map(({ entity }) => entity));
+  const kinds = ENTITIES.filter(
+    (entity) => !matched.has(entity) && ownersOf(entity).length > 0 && records[entity].length > 0,
+  );
   if (kinds.length === 0) return [];
   const localIds = new Map(
     matches.map(({ entity, record, referredAs = record.id, localId }) => [

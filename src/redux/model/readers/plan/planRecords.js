@@ -24,6 +24,8 @@ import { withItemIds } from './planQuarantine';
  * @property {NonNullable<Reading['deletions']>} deletions
  * @property {boolean} [hasLocalIds] The records come from this log's quarantine, and have its ids already.
  * @property {NonNullable<Reading['matched']>} matched
+ * @property {NonNullable<Reading['tubes']>} tubes
+ * @property {NonNullable<Reading['earlierBeans']>} earlierBeans
  * @property {Reading['table']} table
  * @property {boolean} hasDates False when the user gave one day for all rows.
  */
@@ -72,6 +74,8 @@ export async function checkRecords(reading, pause) {
     importEntries: reading.importEntries ?? [],
     deletions: reading.deletions ?? [],
     matched: reading.matched ?? [],
+    tubes: reading.tubes ?? new Map(),
+    earlierBeans: reading.earlierBeans ?? new Map(),
     table: reading.table,
     hasDates: !reading.questions?.some(({ kind }) => kind === 'day'),
   };

@@ -1,5 +1,6 @@
 // The columns of Beanconqueror's Excel export, by position and under their keys in its backup. The headers are in
 // the user's language, but the order is the same in all.
+import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
@@ -44,15 +45,37 @@ const BEAN = {
   name: 0,
   roaster: 1,
   roastDate: 2,
+  bean_roasting_type: 3,
+  roast_range: 4,
   roast: 5,
+  roast_custom: 6,
+  beanMix: 7,
   weight: 8,
   cost: 9,
+  aromatics: 10,
+  cupping_points: 11,
+  decaffeinated: 12,
+  url: 13,
+  ean_article_number: 14,
   note: 15,
+  rating: 16,
   id: 18,
   archived: 19,
-  country: 20,
-  processing: 26,
 };
+/** These columns follow, once for each part of a blend. */
+const FIRST_PART = 20;
+const PART = [
+  'country',
+  'region',
+  'farm',
+  'farmer',
+  'elevation',
+  'variety',
+  'processing',
+  'harvest_time',
+  'percentage',
+  'certification',
+];
 const METHOD = { name: 1, style: 2, note: 4, archived: 5, id: 7 };
 const MILL = { name: 0, note: 1, archived: 2, id: 4 };
 
@@ -125,8 +148,12 @@ export function toBackupLibrary([, beanSheet, methodSheet, millSheet], brews, to
   const brewsByMethod = groupBy(brews, 'methodId');
   return {
     BEANS: [
-      ...recordsOf(beanSheet, BEAN).map(({ id, archived, roastDate, roast, ...bean }) => ({
+      ...recordsOf(beanSheet, BEAN).map(({ id, archived, roastDate, roast, ...bean }, index) => ({
         ...bean,
+        decaffeinated: readFlag(bean.decaffeinated),
+        bean_information: chunk(beanSheet.rows[index + 1].cells.slice(FIRST_PART), PART.length).map((cells) =>
+          zipObject(PART, cells),
+        ),
         ...stamps(id, archived),
         roastingDate: toRoastDay(roastDate),
         roast: roast.toUpperCase().replace('+', ' PLUS').replace(/\W+/g, '_'),

@@ -57,6 +57,25 @@ test('the order of its dates and its scale are asked where they do not show', as
   ]);
 });
 
+test('the sheet of beans gives the details of a coffee, with each part of a blend', async () => {
+  const cells = { 1: 'Mesa', 4: 'Unknown', 8: 'Blend', 11: 'Cocoa', 13: true, 14: 'quay.example', 17: 4, 19: 'b-1' };
+  const parts = [...rowOf({ ...cells, 21: 'Peru', 22: 'Cusco', 24: 'Ana', 26: 'Typica' }), 'Brazil', 'Cerrado'];
+  const { records } = await readLog(
+    workbookOf({ Brews: [UNKNOWN_HEADER, LEVER], Beans: [rowOf({ 1: 'Name' }), parts] }),
+  );
+  expect(records.beans).toMatchObject([
+    {
+      origin: 'Peru, Brazil',
+      region: 'Cusco, Cerrado',
+      variety: 'Typica',
+      flavours: 'Cocoa',
+      isDecaf: true,
+      link: 'quay.example',
+      notes: 'Rating: 4\nMix: blend\nFarmer: Ana',
+    },
+  ]);
+});
+
 test('the whole workbook gives the styles and the bags', async () => {
   const bag = (id, roasted) =>
     rowOf({ 1: 'Mesa', 2: 'Quay', 3: roasted, 6: 'City+ Roast', 9: 250, 10: 12.5, 19: id, 21: 'Peru' });
