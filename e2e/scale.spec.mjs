@@ -122,10 +122,11 @@ test('without a scale, none of its code is loaded and the editor is as it was', 
 const WHOLE = [cutOffOn, brokenOn, outOfReachOn];
 const SMALL = { width: 320, height: 568 };
 
-for (const [name, options, checks] of [
+for (const [name, options, checks, fontSize = 16] of [
   ['have no advice and no access fault', {}, [adviceOn, accessFaults, cutOffOn]],
   ['have no access fault in the dark', { colorScheme: 'dark', viewport: { width: 1024, height: 768 } }, [accessFaults]],
   ['are whole at 320 px', { viewport: SMALL }, WHOLE],
+  ['are whole with text at 200%', { viewport: { width: 320, height: 700 } }, [cutOffOn, brokenOn], 32],
   ...['de', 'pl', 'ja'].map((locale) => [
     `are whole in ${locale}`,
     { locale, viewport: SMALL },
@@ -137,6 +138,7 @@ for (const [name, options, checks] of [
     test(name, async ({ app, page, scale }) => {
       test.slow();
       if (options.locale) app.inLanguage(options.locale);
+      await (await page.context().newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
       const faults = [];
       async function look(screen) {
         for (const check of checks) faults.push(...(await check(page, screen)).map((fault) => `${screen}: ${fault}`));

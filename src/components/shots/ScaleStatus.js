@@ -28,7 +28,7 @@ export function ScaleStatus({ name, status, problem, grams, action }) {
         <Icon name="scale" color={status === 'connected' ? colors.accent : colors.muted} />
         <View style={layout.shrink}>
           <Footnote text={isolate(name)} />
-          <Text variant="heading" tone={grams === null ? 'muted' : 'ink'}>
+          <Text variant={grams === null ? 'strong' : 'heading'} tone={grams === null ? 'muted' : 'ink'}>
             {grams === null ? link : `${formatNumber(grams, 1)} g`}
           </Text>
         </View>

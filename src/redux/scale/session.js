@@ -117,8 +117,9 @@ export function createSession(store, device) {
   return {
     models: SCALES.map(({ model }) => model),
     feed,
-    search,
-    connect,
+    // The feed reports how these two go.
+    search: () => void search(),
+    connect: (/** @type {FoundScale} */ scale) => void connect(scale),
     forget: () => store.dispatch(scaleForgotten()),
     exportPackets: () => store.dispatch(exportPackets()),
     takeYield: recorder.takeYield,

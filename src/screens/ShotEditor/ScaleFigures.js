@@ -10,8 +10,8 @@ import { formatNumber, ratioOf } from '@/redux/model/values/numbers';
 import { MISSING } from '@/redux/model/values/text';
 import { weightsOf } from '@/redux/shots/editor/weighed';
 
-/** @param {{ label: string, unit?: string, value: string | null }} props */
-function Figure({ label, unit, value }) {
+/** @param {{ label: string, unit?: string, value: string | null, isLarge?: boolean }} props */
+function Figure({ label, unit, value, isLarge }) {
   const styles = useStyles();
   return (
     <View accessible style={styles.figure}>
@@ -19,7 +19,7 @@ function Figure({ label, unit, value }) {
         {label}
         {unit ? <Unit text={unit} /> : null}
       </Text>
-      <Text variant="title" tone={value === null ? 'muted' : 'ink'}>
+      <Text variant={isLarge ? 'figure' : 'title'} tone={value === null ? 'muted' : 'ink'} style={styles.value}>
         {value ?? MISSING}
       </Text>
     </View>
@@ -39,21 +39,23 @@ export function ScaleFigures({ scale, doseG }) {
   const ratio = ratioOf({ doseG, yieldG: yieldG && Math.max(0, yieldG) });
   return (
     <View style={styles.figures}>
-      <Figure label={t`Weight`} unit="g" value={yieldG === null ? null : formatNumber(yieldG, 1)} />
+      <Figure isLarge label={t`Weight`} unit="g" value={yieldG === null ? null : formatNumber(yieldG, 1)} />
       <Figure label={t`Flow`} unit="g/s" value={flow === null ? null : formatNumber(flow, 1)} />
       <Figure label={FIELD.ratio.label()} value={ratio === null ? null : `1:${formatNumber(ratio, 2)}`} />
     </View>
   );
 }
 
-const useStyles = makeStyles((colors, { forText }) => ({
+const useStyles = makeStyles((colors, { forText, type }) => ({
   // The gaps show the rule colour behind the cells.
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, backgroundColor: colors.rule },
   figure: {
     flexGrow: 1,
     flexBasis: forText(90),
     alignItems: 'center',
-    paddingVertical: 8,
+    paddingTop: 8,
+    paddingBottom: 2,
     backgroundColor: colors.paper,
   },
+  value: { lineHeight: type.figure.lineHeight },
 }));

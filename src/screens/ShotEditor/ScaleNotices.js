@@ -26,19 +26,16 @@ export function ScaleNotices({ scale }) {
   const [time, weight] = [FIELD.timeS, FIELD.yieldG].map((field, at) =>
     formatValue(field, last?.[at] ?? null, display, 1),
   );
+  const isLost = wasLost && !isInOunces;
+  const kept = last ? t`The curve is recorded up to ${time}, at ${weight}.` : t`What was recorded is kept.`;
+  const use = last && (
+    <Button kind="plain" label={t`Use as yield`} onPress={() => dispatch(takeWeight('yieldG', last[1]))} />
+  );
   return (
     <>
       {isInOunces && <Notice isError text={describeProblem({ code: 'scaleInOunces' })} />}
-      {wasLost && !isInOunces && (
-        <Notice text={t`The link to the scale was lost during this shot. What was recorded is kept.`} />
-      )}
-      {last && (
-        <Notice
-          text={t`The curve is recorded up to ${time}, at ${weight}.`}
-          action={
-            <Button kind="plain" label={t`Use as yield`} onPress={() => dispatch(takeWeight('yieldG', last[1]))} />
-          }
-        />
+      {(isLost || last) && (
+        <Notice text={isLost ? t`The link to the scale was lost during this shot. ${kept}` : kept} action={use} />
       )}
     </>
   );
