@@ -1,7 +1,8 @@
 // Records the open shot. It follows the timer, and after the timer's stop it goes on for the last drips.
+import { DRIPPING_G_PER_S } from '@/redux/model/scales/followCup';
 import { LONGEST_RECORDING_S, readShot } from '@/redux/model/scales/readShot';
 import { between, follows, lastOf } from '@/redux/model/scales/runs';
-import { encodeSamples, LONGEST_GAP_S } from '@/redux/model/values/samples';
+import { encodeSamples, LONGEST_GAP_S, valueAt } from '@/redux/model/values/samples';
 import { elapsedAt, holdsTime } from '@/redux/model/values/timer';
 import { editorOf } from '@/redux/shots/editor/editorSlice';
 import { timerEnded, timerWentOn } from '@/redux/shots/editor/timerSlice';
@@ -38,6 +39,15 @@ const AFTER_FLOW_S = 5;
 
 /** A smaller tare could pass for drift, and so shift the zero. */
 const LEAST_TARE_G = 1;
+
+/**
+ * Whether the weight has risen in each of the last three seconds, which is longer than a hand presses on a cup.
+ * @param {Sample[]} track
+ */
+function isFlowing(track) {
+  const gramsBefore = (/** @type {number} */ seconds) => valueAt(track, lastOf(track)[0] - seconds);
+  return [0, 1, 2].every((seconds) => gramsBefore(seconds) - gramsBefore(seconds + 1) > DRIPPING_G_PER_S);
+}
 
 /**
  * @param {Store} store
@@ -123,9 +133,9 @@ export function createRecorder({ dispatch, getState, subscribe }, feed, tare) {
     const isRunning = getState().timer.status === 'running';
     const endS = isRunning && isHeard && shot.hasEnded ? shot.flowEndS : null;
     // What seemed to be the end was a stall.
-    const goesOn = clock !== null && recording.hasEnded && isHeard && !shot.hasEnded && shot.flowGPerS > 0;
+    const goesOn = clock !== null && recording.hasEnded && isHeard && isFlowing(shot.track);
     if (endS !== null || goesOn) recording.hasEnded = !goesOn;
-    const hasYield = isHeard && shot.hasCoffee && (takesYield || !isRunning || shot.hasEnded);
+    const hasYield = isHeard && shot.hasCoffee && (takesYield || shot.hasEnded || (!isRunning && !recording.hasEnded));
     const curve = between(shot.track, 0, shot.hasEnded && shot.flowEndS ? shot.flowEndS + AFTER_FLOW_S : Infinity);
     const { hasEnded } = recording;
     dispatch(

@@ -186,6 +186,18 @@ describe('a shot', () => {
     expect(app.draft().changes).toMatchObject({ timeS: '24.0', yieldG: '36.0' });
   });
 
+  test('stays ended when the cup is taken just then', async () => {
+    const { app, scale } = await startShot({ pour: { stages: [[20, 1.8], [30, 0.08]] } }); // prettier-ignore
+    while (app.getState().timer.status === 'running') await pass(0.1);
+    const [{ timer }, liftedAt, cupG] = [app.getState(), Date.now(), scale.load()];
+    scale.load = () => (Date.now() - liftedAt < 1200 ? cupG + (Date.now() - liftedAt) / 300 : 0);
+    for (let step = 0; step < 10; step += 1) {
+      await pass(0.5);
+      expect(app.getState().timer).toBe(timer);
+    }
+    expect(app.draft().changes.yieldG).toEqual(near(36.2, 0.2));
+  });
+
   test('goes on after a stall that passed for its end', async () => {
     const { app } = await startShot({ pour: { stages: [[15, 2.4], [8, 0], [5, 2]] } }); // prettier-ignore
     await pass(27);
