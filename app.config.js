@@ -36,7 +36,6 @@ module.exports = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      // The App Store asks for a camera text too, because the photo picker's library contains camera code.
       ...PERMISSION_TEXTS.en,
       RCTAsyncStorageExcludeFromBackup: true,
     },
@@ -92,6 +91,7 @@ module.exports = {
     './plugins/withAndroidAccent',
     './plugins/withLiveTextSize',
     './plugins/withLocationUpToAndroid11',
+    './plugins/withOptionalCamera',
     './plugins/withStorageUpToAndroid10',
   ],
 };

@@ -62,6 +62,7 @@ describe('Android', () => {
       'BLUETOOTH_ADMIN',
       'BLUETOOTH_CONNECT',
       'BLUETOOTH_SCAN',
+      'CAMERA',
       'INTERNET',
       'READ_EXTERNAL_STORAGE',
       'VIBRATE',
@@ -82,6 +83,11 @@ describe('Android', () => {
     expect(named('LOCATION')).toMatchObject([limited, limited]);
     expect(named('SCAN')).toMatchObject([{ 'android:usesPermissionFlags': 'neverForLocation' }]);
     expect(JSON.stringify(manifest['uses-feature'] ?? [])).not.toContain('bluetooth');
+  });
+
+  test('no phone needs a camera to install the app', async () => {
+    const features = (await readManifest(ANDROID))['uses-feature'].map(({ $ }) => $);
+    expect(features).toContainEqual({ 'android:name': 'android.hardware.camera', 'android:required': 'false' });
   });
 
   test('the back button reaches the app, and the keyboard does not pan it', async () => {
@@ -125,8 +131,8 @@ describe('iOS', () => {
   test('only the needed permissions are declared, each with its usage text', () => {
     const usages = Object.entries(readPlist('Info.plist')).filter(([key]) => key.endsWith('UsageDescription'));
     expect(Object.fromEntries(usages)).toEqual({
-      NSPhotoLibraryUsageDescription: expect.stringContaining('screenshots to attach to feedback'),
-      NSCameraUsageDescription: expect.stringContaining('does not use the camera'),
+      NSPhotoLibraryUsageDescription: expect.stringContaining('photos of beans and shots'),
+      NSCameraUsageDescription: expect.stringContaining('stay on this device'),
       NSBluetoothAlwaysUsageDescription: expect.stringContaining('coffee scale'),
       NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
     });

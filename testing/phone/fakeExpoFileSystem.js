@@ -1,6 +1,7 @@
-// The file handles of expo-file-system, on real files. It refuses what either phone refuses.
+// The file handles and the folder picker of expo-file-system, on real files. It refuses what either phone refuses.
 import * as fs from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import { basename, join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { disk } from './fakeFs';
 
@@ -13,9 +14,36 @@ export const handles = { count: 0 };
 const DISK_FULL =
   process.env.EXPO_OS === 'ios' ? 'Die Datei konnte nicht gesichert werden.' : 'No space left on device';
 
-export class File {
+/** The path that the user chooses next, or null to cancel. */
+export const folderPicker = { choice: null };
+
+class Entry {
   constructor(uri) {
     this.path = fileURLToPath(uri);
+    this.name = basename(this.path);
+  }
+}
+
+export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (folderPicker.choice) return new Directory(pathToFileURL(folderPicker.choice).href);
+    const code = process.env.EXPO_OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+    throw Object.assign(new Error(code), { code });
+  }
+
+  list = () =>
+    fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => new (entry.isDirectory() ? Directory : File)(pathToFileURL(join(this.path, entry.name)).href));
+}
+
+export class File extends Entry {
+  get size() {
+    return fs.statSync(this.path).size;
+  }
+
+  get lastModified() {
+    return fs.statSync(this.path).mtimeMs;
   }
 
   get exists() {

@@ -15,6 +15,7 @@ const refusal = (code) => Object.assign(new Error(code), { code });
 
 const picker = {
   openPicker: jest.fn(),
+  openCamera: jest.fn(),
   async clean() {
     if (!existsSync(PICKER_FOLDER)) throw refusal('E_ERROR_WHILE_CLEANING_FILES');
     rmSync(PICKER_FOLDER, { recursive: true });
@@ -48,6 +49,18 @@ export function userPicks(photos, { android = 16 } = {}) {
     return multiple ? picked : picked[0];
   });
 }
+
+/** The camera writes to the app's own folders, and not to the gallery. */
+export function userTakes(photo) {
+  picker.openCamera.mockImplementationOnce(async () => {
+    const folder = IS_IOS ? PICKER_FOLDER : join(RNFS.ExternalDirectoryPath, 'Pictures');
+    mkdirSync(folder, { recursive: true });
+    writeFileSync(join(folder, 'taken.photo'), JSON.stringify(photo));
+    return { path: `${IS_IOS ? '' : 'file://'}${join(folder, 'taken.photo')}` };
+  });
+}
+
+export const cameraRefuses = (code) => picker.openCamera.mockRejectedValueOnce(refusal(code));
 
 /** Every copy of a picked photo on the phone, wherever it is. */
 export const photoCopies = () =>

@@ -2,6 +2,7 @@ import { api, read, write } from '@/redux/api';
 import { archiveItems, deleteItem, deleteShots, mergeItems, setItems } from './changeSql';
 import { deletePortion, freeze, thaw, weighBag } from './freezerSql';
 import { selectChanges } from './journalSql';
+import { deletePhoto } from './photoSql';
 
 const everything = /** @type {const} */ (['log', 'library']);
 
@@ -16,6 +17,7 @@ export const changesApi = api.injectEndpoints({
     freeze: build.mutation({ queryFn: write(freeze), invalidatesTags: ['log'] }),
     thaw: build.mutation({ queryFn: write(thaw), invalidatesTags: everything }),
     weighBag: build.mutation({ queryFn: write(weighBag), invalidatesTags: everything }),
+    deletePhoto: build.mutation({ queryFn: write(deletePhoto), invalidatesTags: ['log', 'photos'] }),
     deletePortion: build.mutation({ queryFn: write(deletePortion), invalidatesTags: ['log'] }),
   }),
 });

@@ -11,8 +11,18 @@ import { undoChange } from './undoSql';
 /** @import { Change } from './journalSql' */
 /** @import { Undone } from './undoSql' */
 
-const { deleteShots, deleteItem, setItems, archiveItems, mergeItems, freeze, thaw, weighBag, deletePortion } =
-  changesApi.endpoints;
+const {
+  deleteShots,
+  deleteItem,
+  setItems,
+  archiveItems,
+  mergeItems,
+  freeze,
+  thaw,
+  weighBag,
+  deletePortion,
+  deletePhoto,
+} = changesApi.endpoints;
 
 /** The changes that the Undo bar offers, the last one last. Recovery offers them for longer. */
 export const undoSlice = createSlice({
@@ -36,6 +46,7 @@ export const undoSlice = createSlice({
         thaw.matchFulfilled,
         weighBag.matchFulfilled,
         deletePortion.matchFulfilled,
+        deletePhoto.matchFulfilled,
       ),
       (changes, { payload }) => [...changes, payload],
     );

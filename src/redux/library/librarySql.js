@@ -7,9 +7,11 @@ import { withChanges } from '@/redux/model/records/edits';
 import { LIBRARY_LISTS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { nextUpdateTime } from '@/redux/model/values/time';
 import { writeItemDraft } from './itemDrafts';
+import { addPhoto } from './photosSql';
 import { selectOpenStocks } from './stockSql';
 
 /** @import { Sql } from '@/redux/database/database' */
+/** @import { ShownPhoto } from '@/redux/model/records/photos' */
 /** @import { Library, LibraryKind, Records } from '@/redux/model/records/records' */
 
 /**
@@ -62,16 +64,17 @@ export async function selectUsage(sql, kind) {
 
 /**
  * @param {Sql} sql
- * @param {{ kind: LibraryKind, item: Records[LibraryKind], archiveId?: string | null, draftId?: string }} change
- *   `archiveId` is an item to archive in the same step: the bag that a new bag follows.
+ * @param {{ kind: LibraryKind, item: Records[LibraryKind], archiveId?: string | null, draftId?: string, photos?: ShownPhoto[] }} change
+ *   `archiveId` is an item to archive in the same step: the bag that a new bag follows. `photos` are those of a new bean.
  * @returns {Promise<null>}
  */
-export async function saveItem(sql, { kind, item, archiveId, draftId }) {
+export async function saveItem(sql, { kind, item, archiveId, draftId, photos = [] }) {
   const stored = await findRecord(sql, kind, item.id);
   const now = nextUpdateTime();
   await upsertRecords(sql, kind, [stored ? withChanges(stored, item) : { ...item, createdAt: now, updatedAt: now }]);
   if ('buyAgain' in item && stored && /** @type {typeof item} */ (stored).buyAgain !== item.buyAgain)
     await markBuyAgain(sql, { beanId: item.id, buyAgain: item.buyAgain });
+  for (const photo of photos) await addPhoto(sql, { owner: { beanId: item.id }, ...photo });
   if (draftId) await writeItemDraft(sql, draftId, {});
   const previous = archiveId && (await findRecord(sql, kind, archiveId));
   if (previous) await saveItem(sql, { kind, item: { ...previous, archived: true } });

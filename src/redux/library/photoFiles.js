@@ -1,15 +1,16 @@
 // The photos' files. Each is named by its SHA-256 and never changes, so the log, its snapshots and its copies share it.
-import { isSha256 } from '@/redux/model/records/photos';
+import { fittedThumbnailSize, isSha256 } from '@/redux/model/records/photos';
 import { readWhole } from '@/redux/model/values/byteFile';
 import { oneAtATime } from '@/redux/model/values/oneAtATime';
 
 /** @import { Device } from '@/redux/device/device' */
 
-export const PHOTOS = 'photos';
+const PHOTOS = 'photos';
+const THUMBNAILS = 'thumbnails';
 const EXTENSION = '.jpg';
 
 /** @param {string} sha256 */
-export const fileNameOf = (sha256) => sha256 + EXTENSION;
+const fileNameOf = (sha256) => sha256 + EXTENSION;
 
 /** @type {WeakMap<Device, { holds: Set<Set<string>>, inTurn: ReturnType<typeof oneAtATime> }>} */
 const states = new WeakMap();
@@ -94,6 +95,40 @@ export function holdPhotoFiles(device) {
 export function removePhotoFile(device, sha256) {
   const { holds, inTurn } = stateOf(device);
   return inTurn(async () => {
-    if (![...holds].some((held) => held.has(sha256))) await device.files.remove(PHOTOS, fileNameOf(sha256));
+    if ([...holds].some((held) => held.has(sha256))) return;
+    for (const folder of [THUMBNAILS, PHOTOS]) await device.files.remove(folder, fileNameOf(sha256));
   });
+}
+
+/** It takes its turn, so that no thumbnail is written afterwards. @param {Device} device */
+export const erasePhotoFiles = (device) =>
+  stateOf(device).inTurn(() => Promise.all([THUMBNAILS, PHOTOS].map((folder) => device.files.removeFolder(folder))));
+
+/**
+ * @param {Device} device
+ * @param {string} sha256
+ * @returns {Promise<string>} Its URI. It fails when the file is gone.
+ */
+export const locatePhotoFile = (device, sha256) => device.storedPictureUri(PHOTOS, fileNameOf(sha256));
+
+/**
+ * The URI of a small copy, which is made when it is first shown. Where that fails, the photo itself stands in.
+ * @param {Device} device
+ * @param {string} sha256
+ * @param {() => boolean} isWanted A row may have scrolled away before its turn comes.
+ */
+export function locateThumbnail(device, sha256, isWanted) {
+  const locate = () => device.storedPictureUri(THUMBNAILS, fileNameOf(sha256));
+  async function make() {
+    const uri = await locatePhotoFile(device, sha256);
+    if (!isWanted()) return uri;
+    try {
+      const { downscale } = await device.loadPictureTools();
+      await device.files.write(THUMBNAILS, fileNameOf(sha256), await downscale(uri, fittedThumbnailSize));
+      return await locate();
+    } catch {
+      return uri;
+    }
+  }
+  return locate().catch(() => stateOf(device).inTurn(() => locate().catch(make)));
 }

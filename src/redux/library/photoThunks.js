@@ -2,14 +2,11 @@ import { plural, t } from '@lingui/core/macro';
 
 import { toastShown } from '@/redux/app/toastSlice';
 import { describeError } from '@/redux/model/problems/errors';
-import { fittedPhotoSize, MOST_PHOTOS } from '@/redux/model/records/photos';
-import { fileNameOf, holdPhotoFiles, PHOTOS } from './photoFiles';
-import { photosApi } from './photosApi';
+import { fittedPhotoSize, MOST_PHOTOS, refusalOf } from '@/redux/model/records/photos';
+import { holdPhotoFiles, locatePhotoFile, locateThumbnail } from './photoFiles';
 
-/** @import { PhotoOwner, ShownPhoto } from '@/redux/model/records/photos' */
+/** @import { Refusal, ShownPhoto } from '@/redux/model/records/photos' */
 /** @import { Thunk } from '@/redux/store' */
-/** @typedef {'camera' | 'library'} PhotoSource */
-/** @typedef {(photo: ShownPhoto) => Promise<'added' | 'isDouble' | 'noRoom'>} KeepPhoto Stores what names the file. */
 
 /**
  * Call it before the tap that chooses a photo: a browser opens its file chooser only right after a tap.
@@ -22,71 +19,64 @@ export const loadPhotoPicker =
     device.loadPictureTools().catch(() => {});
 
 /**
- * @param {Set<string>} results Of `KeepPhoto`.
+ * @param {Set<Refusal>} refusals
  * @param {unknown[]} failures
  */
-const describeLeftOut = (results, failures) =>
+const describeLeftOut = (refusals, failures) =>
   [
     failures.length > 0 &&
       plural(failures.length, { one: '# photo was not added.', other: '# photos were not added.' }),
     ...new Set(failures.map(describeError)),
-    results.has('isDouble') && t`A chosen photo is here already.`,
-    results.has('noRoom') && t`The limit is ${{ most: MOST_PHOTOS }} photos. The rest were left out.`,
+    refusals.has('isDouble') && t`A chosen photo is here already.`,
+    refusals.has('noRoom') && t`The limit is ${{ most: MOST_PHOTOS }} photos. The rest were left out.`,
   ]
     .filter(Boolean)
     .join(' ');
 
 /**
  * Opens the camera or the photo library, and stores a downscaled copy of each choice. One that fails costs only itself.
- * @param {PhotoSource} source
- * @param {number} room
- * @param {KeepPhoto} keep
+ * @param {'camera' | 'library'} source
+ * @param {ShownPhoto[]} present The photos that the bean or shot has already.
+ * @param {(photo: ShownPhoto) => Promise<Refusal | null | void> | void} keep Stores what names the file.
  * @returns {Thunk<Promise<void>>}
  */
 export const choosePhotos =
-  (source, room, keep) =>
+  (source, present, keep) =>
   async (dispatch, _getState, { device }) => {
     const { pickPhotos, takePhoto, downscale } = await device.loadPictureTools();
-    const { uris, release } = await (source === 'camera' ? takePhoto() : pickPhotos(room));
-    const hold = holdPhotoFiles(device);
-    const [results, failures] = [new Set(), /** @type {unknown[]} */ ([])];
-    let added = 0;
-    for (const uri of uris) {
-      try {
-        const result =
-          added < room
-            ? await keep({ id: device.newId(), sha256: await hold.store(await downscale(uri, fittedPhotoSize)) })
-            : 'noRoom';
-        results.add(result);
-        if (result === 'added') added += 1;
-      } catch (error) {
-        failures.push(error);
-      }
+    const { uris, release } = await (source === 'camera' ? takePhoto() : pickPhotos(MOST_PHOTOS - present.length));
+    // Never released, since a form may name a file before its draft is stored.
+    const { store } = holdPhotoFiles(device);
+    const photos = [...present];
+
+    /** @param {string} uri @returns {Promise<Refusal | null | void>} */
+    async function add(uri) {
+      if (photos.length >= MOST_PHOTOS) return 'noRoom';
+      const photo = { id: device.newId(), sha256: await store(await downscale(uri, fittedPhotoSize)) };
+      const refusal = refusalOf(photos, photo) ?? (await keep(photo));
+      if (!refusal) photos.push(photo);
+      return refusal;
     }
-    hold.release();
+
+    /** @type {[Set<Refusal>, unknown[]]} */
+    const [refusals, failures] = [new Set(), []];
+    for (const uri of uris) {
+      await add(uri).then(
+        (refusal) => refusal && refusals.add(refusal),
+        (error) => failures.push(error),
+      );
+    }
     await release();
-    const leftOut = describeLeftOut(results, failures);
+    const leftOut = describeLeftOut(refusals, failures);
     if (leftOut) dispatch(toastShown(leftOut));
   };
 
 /**
- * @param {PhotoOwner} owner
- * @param {PhotoSource} source
- * @param {number} room
- * @returns {Thunk<Promise<void>>}
- */
-export const addPhotos = (owner, source, room) => (dispatch) =>
-  dispatch(
-    choosePhotos(source, room, (photo) =>
-      dispatch(photosApi.endpoints.addPhoto.initiate({ owner, ...photo })).unwrap(),
-    ),
-  );
-
-/**
  * @param {string} sha256
- * @returns {Thunk<Promise<string>>} Its URI. It fails when the file is gone.
+ * @param {{ isWhole: boolean, isWanted: () => boolean }} use
+ * @returns {Thunk<Promise<string>>} The URI of a photo or of its thumbnail. It fails when the file is gone.
  */
 export const locatePhoto =
-  (sha256) =>
+  (sha256, { isWhole, isWanted }) =>
   (_dispatch, _getState, { device }) =>
-    device.storedPictureUri(PHOTOS, fileNameOf(sha256));
+    isWhole ? locatePhotoFile(device, sha256) : locateThumbnail(device, sha256, isWanted);

@@ -4,20 +4,20 @@ import { findRecord, selectRecords, upsertRecords } from '@/redux/database/table
 import { UserError } from '@/redux/model/problems/errors';
 import { withChanges } from '@/redux/model/records/edits';
 import { blankRecord } from '@/redux/model/records/fields';
-import { MOST_PHOTOS, nextPosition } from '@/redux/model/records/photos';
+import { nextPosition, refusalOf } from '@/redux/model/records/photos';
 import { nextUpdateTime } from '@/redux/model/values/time';
 
 /** @import { Sql } from '@/redux/database/database' */
-/** @import { PhotoOwner, ShownPhoto } from '@/redux/model/records/photos' */
+/** @import { PhotoOwner, Refusal, ShownPhoto } from '@/redux/model/records/photos' */
 
 const IN_ORDER = 'ORDER BY position, createdAt, id';
 
 /**
  * @param {Sql} sql
- * @param {PhotoOwner} owner
+ * @param {{ beanId?: string | null, shotId?: string | null }} owner
  */
 export const selectPhotos = (sql, { beanId, shotId }) =>
-  selectRecords(sql, 'photos', `WHERE ${beanId ? 'beanId' : 'shotId'} = ? ${IN_ORDER}`, [beanId ?? shotId]);
+  selectRecords(sql, 'photos', `WHERE ${beanId ? 'beanId' : 'shotId'} = ? ${IN_ORDER}`, [beanId ?? shotId ?? null]);
 
 /**
  * The photos of every bag that has any, by its id.
@@ -44,28 +44,29 @@ export const selectPhotoFiles = async (sql) =>
  * Adds a photo after its owner's others. Its file is stored already.
  * @param {Sql} sql
  * @param {{ owner: PhotoOwner } & ShownPhoto} photo
- * @returns {Promise<'added' | 'isDouble' | 'noRoom'>}
+ * @returns {Promise<Refusal | null>}
  */
 export async function addPhoto(sql, { owner, id, sha256 }) {
   if (!(await (owner.beanId ? findRecord(sql, 'beans', owner.beanId) : findRecord(sql, 'shots', owner.shotId ?? null))))
     throw new UserError({ code: owner.beanId ? 'itemGone' : 'shotGone' });
   const others = await selectPhotos(sql, owner);
-  if (others.some((other) => other.sha256 === sha256)) return 'isDouble';
-  if (others.length >= MOST_PHOTOS) return 'noRoom';
+  const refusal = refusalOf(others, { id, sha256 });
+  if (refusal) return refusal;
   const now = nextUpdateTime();
   const values = { ...owner, id, sha256, position: nextPosition(others), createdAt: now, updatedAt: now };
   await upsertRecords(sql, 'photos', [blankRecord('photos', values)]);
-  return 'added';
+  return null;
 }
 
 /**
  * Puts a photo before its owner's others, which keep their positions.
  * @param {Sql} sql
- * @param {{ owner: PhotoOwner, id: string }} photo
+ * @param {string} id
  */
-export async function putPhotoFirst(sql, { owner, id }) {
-  const photos = await selectPhotos(sql, owner);
-  const photo = photos.find((each) => each.id === id);
-  if (photo) await upsertRecords(sql, 'photos', [withChanges(photo, { position: photos[0].position - 1 })]);
+export async function putPhotoFirst(sql, id) {
+  const photo = await findRecord(sql, 'photos', id);
+  if (!photo) return null;
+  const [first] = await selectPhotos(sql, photo);
+  await upsertRecords(sql, 'photos', [withChanges(photo, { position: first.position - 1 })]);
   return null;
 }

@@ -21,6 +21,7 @@ import { formatCount } from '@/redux/model/values/text';
 import { useBeanPageQuery } from '@/redux/shots/shotsApi';
 import { BagActions } from './BagActions';
 import { BagFreezer } from './BagFreezer';
+import { BagPhotos } from './BagPhotos';
 import { BeanCharts } from './BeanCharts';
 import { BeanFacts } from './BeanFacts';
 import { BeanHeading } from './BeanHeading';
@@ -54,6 +55,7 @@ export default function BeanScreen() {
     <>
       <BeanFacts bean={bean} doses={query.data} display={display} />
       {!bean.archived && <BagActions bean={bean} stock={stock} />}
+      <BagPhotos beanId={id} />
       {stock && <BagFreezer bean={bean} stock={stock} />}
       {hasShots ? (
         <PersonalBest

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 
+import { WithThumbnail } from '@/components/photos/WithThumbnail';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import { Panes } from '@/components/ui/Panes';
@@ -10,6 +10,7 @@ import { Heading } from '@/components/ui/Text';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { goBack, openItemEditor, openRecovery } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useThumbnails } from '@/hooks/usePhotos';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { sumUpCoffee } from '@/redux/model/display/coffeeList';
 import { listOrigin } from '@/redux/model/display/coffeeText';
@@ -26,6 +27,7 @@ export default function CoffeeScreen() {
   const display = useDisplay();
   const { id } = /** @type {{ id: string }} */ (useLocalSearchParams());
   const query = useCoffeeQuery(id, useWhileFocused());
+  const thumbnailOf = useThumbnails();
   const title = t({ message: 'Coffee', context: 'page' });
   if (!query.data) {
     return (
@@ -54,10 +56,10 @@ export default function CoffeeScreen() {
         />
       }
     >
-      <View>
+      <WithThumbnail isHeading {...thumbnailOf(...bags)}>
         <Heading>{details.name}</Heading>
         <Footnote text={joinFacts(...listOrigin(details))} />
-      </View>
+      </WithThumbnail>
       <Panes>
         <>
           <CoffeeLabel coffee={coffee} />

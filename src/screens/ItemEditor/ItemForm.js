@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { hasControl, RecordField } from '@/components/fields/RecordField';
 import { UnlikelyValuesDialog } from '@/components/fields/UnlikelyValuesDialog';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
@@ -16,6 +17,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useForm } from '@/hooks/useForm';
 import { useItemDraft } from '@/hooks/useItemDraft';
+import { useUnsavedPhotos } from '@/hooks/usePhotos';
 import { useAppDispatch } from '@/hooks/useStore';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { toastShown } from '@/redux/app/toastSlice';
@@ -36,8 +38,13 @@ export function ItemForm({ title, kind, base, isStored, beans, draft, isForLog }
   const dispatch = useAppDispatch();
   const { changesState, discard } = useItemDraft(draft);
   const form = useForm(kind, base, changesState);
-  const guard = useDiscardGuard(form.isChanged, discard);
-  const [isRestored] = useState(form.isChanged);
+  const [{ photos = [] }, setChanges] = changesState;
+  const photoStrip = useUnsavedPhotos(photos, (update) =>
+    setChanges((changes) => ({ ...changes, photos: update(changes.photos ?? []) })),
+  );
+  const isChanged = form.isChanged || photos.length > 0;
+  const guard = useDiscardGuard(isChanged, discard);
+  const [isRestored] = useState(isChanged);
   const previousBag = isStored ? undefined : beans.find(({ id }) => id === form.values.previousBagId);
   const { run, error } = useAction('inline');
   const [archivesPrevious, setArchivesPrevious] = useState(false);
@@ -62,6 +69,7 @@ export function ItemForm({ title, kind, base, isStored, beans, draft, isForLog }
           item: { ...record, archived, ...(isUnlinked && { previousBagId: null }) },
           archiveId,
           draftId: draft.id,
+          photos,
         }),
       ).unwrap();
       if (isForLog) dispatch(preferencesChanged({ lastBeanId: record.id }));
@@ -77,7 +85,7 @@ export function ItemForm({ title, kind, base, isStored, beans, draft, isForLog }
       guard.leave(() => router.dismissTo('/library'));
     });
 
-  const footer = <SaveBar failure={error ?? form.blocker} onSave={save} />;
+  const footer = <SaveBar failure={error ?? form.blocker} busy={photoStrip.isAdding} onSave={save} />;
   return (
     <Screen onCancel={goBack} title={title} footer={footer}>
       {isRestored && <Footnote text={t`Your unsaved entries were restored.`} />}
@@ -111,6 +119,7 @@ export function ItemForm({ title, kind, base, isStored, beans, draft, isForLog }
             />
           ))
       )}
+      {kind === 'beans' && !isStored && <PhotoStrip {...photoStrip} />}
       {isStored && (
         <Columns gap={8}>
           <Button

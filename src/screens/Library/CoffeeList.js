@@ -1,11 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 
+import { WithThumbnail } from '@/components/photos/WithThumbnail';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List, ListCell } from '@/components/ui/List';
 import { LinkRow } from '@/components/ui/Rows';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { openCoffee, openRecovery } from '@/hooks/routes';
+import { useThumbnails } from '@/hooks/usePhotos';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { arrangeCoffees, describeShotsOfCoffee } from '@/redux/model/display/coffeeList';
 import { FIELD } from '@/redux/model/records/fields';
@@ -20,6 +22,7 @@ import { Padded } from './Padded';
  */
 export function CoffeeList({ beans, view: { search, order, buyAgain } }) {
   const query = useRatingsQuery(undefined, useWhileFocused());
+  const thumbnailOf = useThumbnails();
   const ratings = query.data;
   const coffees = useMemo(
     () => ratings && arrangeCoffees(beans, ratings, { search, order, buyAgain }),
@@ -52,15 +55,17 @@ export function CoffeeList({ beans, view: { search, order, buyAgain } }) {
       keyExtractor={({ details }) => details.id}
       renderItem={({ item, item: { details, bags }, index }) => (
         <ListCell isFirst={index === 0}>
-          <LinkRow
-            title={details.name}
-            detail={joinLines(
-              joinFacts(details.roaster, countOf(bags.length, 'bags'), details.buyAgain && FIELD.buyAgain.label()),
-              details.flavours,
-              describeShotsOfCoffee(item),
-            )}
-            onPress={() => openCoffee(details)}
-          />
+          <WithThumbnail {...thumbnailOf(...bags)}>
+            <LinkRow
+              title={details.name}
+              detail={joinLines(
+                joinFacts(details.roaster, countOf(bags.length, 'bags'), details.buyAgain && FIELD.buyAgain.label()),
+                details.flavours,
+                describeShotsOfCoffee(item),
+              )}
+              onPress={() => openCoffee(details)}
+            />
+          </WithThumbnail>
         </ListCell>
       )}
     />

@@ -4,7 +4,7 @@ import { SCRATCH_FOLDER } from '@/redux/device/scratchFolder';
 import { FEEDBACK_FOLDER } from '@/redux/feedback/feedbackSlices';
 import { filterCleared } from '@/redux/history/filterSlice';
 import { problemOf, UserError } from '@/redux/model/problems/errors';
-import { PHOTOS } from '@/redux/library/photoFiles';
+import { erasePhotoFiles } from '@/redux/library/photoFiles';
 import { deleteDrafts } from '@/redux/shots/editor/draftSql';
 import { LAST_BACKUP_KEY } from '@/redux/transfer/export/lastBackup';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
@@ -49,9 +49,10 @@ export const finishErasing =
     dispatch(logEmptied());
     dispatch(everythingErased());
     const results = await Promise.allSettled([
-      ...[SNAPSHOTS, COPIES, CHANGES, PHOTOS, PHOTO_LISTS, FEEDBACK_FOLDER, SCRATCH_FOLDER].map((folder) =>
+      ...[SNAPSHOTS, COPIES, CHANGES, PHOTO_LISTS, FEEDBACK_FOLDER, SCRATCH_FOLDER].map((folder) =>
         device.files.removeFolder(folder),
       ),
+      erasePhotoFiles(device),
       device.sharing.eraseCopies(),
       device.erasePhotoCopies(),
       device.erasePickedCopies(),
