@@ -67,10 +67,14 @@ test('by touch, a thumbnail in Library opens the photos, which a swipe turns', a
   await page.goto('/library');
   await expect(app.button('Photo of Nyeri AA').locator('img')).toHaveJSProperty('naturalWidth', 288);
   await app.tap('Photo of Nyeri AA');
-  await expect(page.getByRole('figure', { name: 'Photo 1 of 3' }).locator('img')).toHaveJSProperty('naturalWidth', 1200);
+  await expect(page.getByRole('figure', { name: 'Photo 1 of 3' }).locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    1200,
+  );
 
   const session = await context.newCDPSession(page);
-  const finger = (type, ...xs) => session.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x) => ({ x, y: 400 })) });
+  const finger = (type, ...xs) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x) => ({ x, y: 400 })) });
   await finger('touchStart', 350);
   for (let x = 320; x > 40; x -= 30) await finger('touchMove', x).then(() => drawn(page));
   await finger('touchEnd');
@@ -128,15 +132,22 @@ test('erasing removes the files, and the backup brings them back', async ({ app,
   await page.goto('/settings');
   await app.open('Delete all data');
   await app.toggle('Erase every copy too').click();
-  await page.getByRole('dialog').getByRole('button', { name: /^(Erase|Delete)/ }).click();
-  await expect.poll(async () => [...(await filesIn(page, 'photos')), ...(await filesIn(page, 'thumbnails'))]).toEqual([]);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^(Erase|Delete)/ })
+    .click();
+  await expect
+    .poll(async () => [...(await filesIn(page, 'photos')), ...(await filesIn(page, 'thumbnails'))])
+    .toEqual([]);
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await importFile(app, fileOf('backup.json', backup.replace('"base64":"', '"base64":"AAAA')), 'Replace');
   await expect(app.text('1 photo: The picture is missing from this backup, or damaged.')).toBeVisible();
   await openBean(app);
   await expect(inStrip(app).locator('img')).toHaveCount(1);
-  await inStrip(app).filter({ hasNot: page.locator('img') }).click();
+  await inStrip(app)
+    .filter({ hasNot: page.locator('img') })
+    .click();
   await expect(app.text('This photo’s file is missing')).toBeInViewport();
   await importFile(app, fileOf('backup.json', backup));
   await openBean(app);
@@ -178,7 +189,10 @@ test('Beanconqueror’s zip alone counts its photos, and its folder or a zip of 
   await confirmImport(app);
 
   await page.goto('/import');
-  await chooseFile(app, fileOf('Export.zip', zipSync({ Export: { 'Beanconqueror.zip': zip, [back.name]: back.buffer } })));
+  await chooseFile(
+    app,
+    fileOf('Export.zip', zipSync({ Export: { 'Beanconqueror.zip': zip, [back.name]: back.buffer } })),
+  );
   await confirmImport(app);
   await expect(app.text('The file is missing')).toBeHidden();
   await page.goto('/');

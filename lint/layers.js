@@ -17,6 +17,7 @@ const ORDER = [
     'database',
     'api.js',
     'app',
+    'photos',
     'library',
     'history',
     'changes',
@@ -25,9 +26,9 @@ const ORDER = [
     'scale',
     'feedback',
   ]),
-  ...within('redux/transfer', ['job', 'log', 'snapshots', 'quarantine', 'export', 'import', 'recovery', '']),
+  ...within('redux/transfer', ['job', 'log', 'snapshots', 'photos', 'quarantine', 'export', 'import', 'recovery', '']),
   ...within('redux', ['store.js', 'start']),
-  ...within('components', ['theme', 'ui', 'fields', 'shots', 'shots/plot', 'shots/curves', 'shots/charts']),
+  ...within('components', ['theme', 'ui', 'photos', 'fields', 'shots', 'shots/plot', 'shots/curves', 'shots/charts']),
   'hooks',
 ];
 

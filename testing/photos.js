@@ -4,8 +4,8 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { photosApi } from '@/redux/library/photosApi';
-import { choosePhotos } from '@/redux/library/photoThunks';
+import { photosApi } from '@/redux/photos/photosApi';
+import { choosePhotos } from '@/redux/photos/photoThunks';
 import { UserError } from '@/redux/model/problems/errors';
 
 /** Other seeds give other bytes, which do not compress. */

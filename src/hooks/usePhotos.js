@@ -2,8 +2,8 @@
 import { useCallback, useEffect } from 'react';
 
 import { changesApi } from '@/redux/changes/changesApi';
-import { photosApi, useBagPhotosQuery, usePhotosQuery } from '@/redux/library/photosApi';
-import { choosePhotos, loadPhotoPicker, locatePhoto } from '@/redux/library/photoThunks';
+import { photosApi, useBagPhotosQuery, usePhotosQuery } from '@/redux/photos/photosApi';
+import { choosePhotos, loadPhotoPicker, locatePhoto } from '@/redux/photos/photoThunks';
 import { useAction } from './useAction';
 import { useAppDispatch } from './useStore';
 

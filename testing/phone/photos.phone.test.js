@@ -49,7 +49,9 @@ test('a new bag takes photos from the camera and the library, and no full-size c
   expect(sizesIn('photos')).toEqual(['1200×1600', '800×600']);
   expect([photoCopies(), unreleased.size]).toEqual([[], 0]);
   for (const folder of ['photos', 'thumbnails'])
-    expect(RNFS.mkdir).toHaveBeenCalledWith(join(RNFS.DocumentDirectoryPath, folder), { NSURLIsExcludedFromBackupKey: true });
+    expect(RNFS.mkdir).toHaveBeenCalledWith(join(RNFS.DocumentDirectoryPath, folder), {
+      NSURLIsExcludedFromBackupKey: true,
+    });
 
   await press('Delete photo');
   await screen.findByText('Deleted: Photo · Nyeri AA');

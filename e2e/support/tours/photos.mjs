@@ -9,7 +9,10 @@ export async function addPhotos(app, files, button = 'Add photos') {
   await app.tap(button);
   const chooser = await opening;
   await chooser.setFiles(files);
-  await expect(app.page.getByRole('group', { name: app.say('Photos'), exact: true })).toHaveAttribute('aria-busy', 'false');
+  await expect(app.page.getByRole('group', { name: app.say('Photos'), exact: true })).toHaveAttribute(
+    'aria-busy',
+    'false',
+  );
   return chooser.element();
 }
 

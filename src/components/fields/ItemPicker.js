@@ -14,9 +14,10 @@ import { Picker } from './Picker';
  *   value: string | null,
  *   offersArchived?: boolean,
  *   exceptId?: string,
+ *   pictureOf?: (item: Records[LibraryKind]) => import('react').ReactNode,
  * }} props
  */
-export function ItemPicker({ kind, items, value, offersArchived, exceptId, ...picker }) {
+export function ItemPicker({ kind, items, value, offersArchived, exceptId, pictureOf, ...picker }) {
   const bags = kind === 'beans' ? nameBags(/** @type {Bean[]} */ (items)) : undefined;
   /** @param {Records[LibraryKind]} item */
   const toOption = (item) => ({
@@ -24,6 +25,7 @@ export function ItemPicker({ kind, items, value, offersArchived, exceptId, ...pi
     label: nameBesideDetails(item, bags),
     detail: describeItem(item),
     keywords: searchTextWithNotes(item),
+    picture: pictureOf?.(item),
   });
   const chosen = items.find(({ id }) => id === value);
   const listOptions = () =>

@@ -15,7 +15,7 @@ import { FieldFrame, useFieldBox } from './FieldFrame';
 /** The dropdown library brings all of lodash with it. */
 const PickerList = lazy(() => import('./PickerList'));
 
-/** @typedef {{ value: string, label: string, detail?: string, keywords?: string }} Option */
+/** @typedef {{ value: string, label: string, detail?: string, keywords?: string, picture?: import('react').ReactNode }} Option */
 
 /**
  * One choice from a list.

@@ -37,6 +37,7 @@ function Row({ item, onLayout }) {
       <OptionRow
         title={item.label}
         detail={item.detail}
+        trailing={item.picture}
         checked={item.value === value}
         onPress={() => choose(item.value)}
       />

@@ -1,29 +1,28 @@
+import { View } from 'react-native';
+
 import { makeStyles, RADIUS } from '@/components/theme/theme';
 import { Tappable } from '@/components/ui/Tappable';
 import { Photo } from './Photo';
 
 /**
- * @param {object} props
- * @param {string} props.sha256
- * @param {string} props.name For a screen reader.
- * @param {number} props.side
- * @param {boolean} [props.isCurrent]
- * @param {import('./Photo').LocatePhoto} props.locate
- * @param {() => void} props.onPress
+ * A photo in a small square frame.
+ * @param {{ sha256: string, side: number, isCurrent?: boolean, locate: import('./Photo').LocatePhoto }} props
  */
-export function Thumbnail({ sha256, name, side, isCurrent, locate, onPress }) {
+export function Picture({ side, isCurrent, ...photo }) {
   const styles = useStyles();
   return (
-    <Tappable
-      aria-label={name}
-      aria-current={isCurrent}
-      onPress={onPress}
-      style={[styles.frame, isCurrent && styles.current, { width: side, height: side }]}
-    >
-      <Photo sha256={sha256} locate={locate} />
-    </Tappable>
+    <View style={[styles.frame, isCurrent && styles.current, { width: side, height: side }]}>
+      <Photo {...photo} />
+    </View>
   );
 }
+
+/** @param {Parameters<typeof Picture>[0] & { name: string, onPress: () => void }} props `name` is for a screen reader. */
+export const Thumbnail = ({ name, onPress, ...picture }) => (
+  <Tappable aria-label={name} aria-current={picture.isCurrent} onPress={onPress}>
+    <Picture {...picture} />
+  </Tappable>
+);
 
 const useStyles = makeStyles((colors) => ({
   frame: {

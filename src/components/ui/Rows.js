@@ -37,9 +37,9 @@ export function LinkRow({ icon, trailing, onPress, ...titles }) {
 
 /**
  * One of the options in a list: a radio button, or with `many` a check box.
- * @param {Parameters<typeof Titles>[0] & { checked: boolean, many?: boolean, onPress: () => void }} props
+ * @param {Parameters<typeof Titles>[0] & { checked: boolean, many?: boolean, trailing?: import('react').ReactNode, onPress: () => void }} props
  */
-export function OptionRow({ checked, many, onPress, ...titles }) {
+export function OptionRow({ checked, many, trailing, onPress, ...titles }) {
   const styles = useStyles();
   const colors = useColors();
   const [off, on] = many
@@ -49,6 +49,7 @@ export function OptionRow({ checked, many, onPress, ...titles }) {
     <Tappable role={many ? 'checkbox' : 'radio'} aria-checked={checked} onPress={onPress} style={styles.row}>
       <Icon name={checked ? on : off} color={checked ? colors.accent : colors.edge} />
       <Titles {...titles} />
+      {trailing}
     </Tappable>
   );
 }

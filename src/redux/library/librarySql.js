@@ -6,8 +6,8 @@ import { bagsOfCoffee } from '@/redux/model/records/coffees';
 import { withChanges } from '@/redux/model/records/edits';
 import { LIBRARY_LISTS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { nextUpdateTime } from '@/redux/model/values/time';
+import { addPhoto } from '@/redux/photos/photosSql';
 import { writeItemDraft } from './itemDrafts';
-import { addPhoto } from './photosSql';
 import { selectOpenStocks } from './stockSql';
 
 /** @import { Sql } from '@/redux/database/database' */

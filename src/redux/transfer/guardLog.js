@@ -9,7 +9,7 @@ import { describeError, isLogDamaged, problemOf } from '@/redux/model/problems/e
 import { describeProblem } from '@/redux/model/problems/problems';
 import { oneAtATime } from '@/redux/model/values/oneAtATime';
 import { today } from '@/redux/model/values/time';
-import { listPhotoFiles } from '@/redux/library/photoFiles';
+import { listPhotoFiles } from '@/redux/photos/photoFiles';
 import { logChanged } from './job/jobContext';
 import { loadJobs } from './loadJobs';
 import { hasChangesSince } from './snapshots/changeFiles';

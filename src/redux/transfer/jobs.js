@@ -3,7 +3,7 @@ export * from './export/exportSnapshot';
 export * from './export/exportThunks';
 export * from './import/importThunks';
 export * from './import/openImport';
-export * from './snapshots/unusedPhotos';
+export * from './photos/unusedPhotos';
 export * from './quarantine/quarantineThunks';
 export * from './recovery/deleteThunks';
 export * from './recovery/faultThunks';

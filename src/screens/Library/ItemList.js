@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
 import truncate from 'lodash/truncate';
 
+import { WithThumbnail } from '@/components/photos/WithThumbnail';
 import { List, ListCell, ListHeading } from '@/components/ui/List';
 import { LinkRow, OptionRow } from '@/components/ui/Rows';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useThumbnails } from '@/hooks/usePhotos';
 import { describeBag } from '@/redux/model/display/doseText';
 import { formatRoastAge } from '@/redux/model/display/format';
 import { describeFrozen } from '@/redux/model/display/freezerText';
@@ -65,6 +67,7 @@ function matchInNotes(item, search) {
  */
 export function ItemList({ items, onOpen, search, showsArchived, usage, choosing, viewKey, newId }) {
   const display = useDisplay();
+  const thumbnailOf = useThumbnails();
   return (
     <List
       data={items}
@@ -77,15 +80,16 @@ export function ItemList({ items, onOpen, search, showsArchived, usage, choosing
           detail: joinLines(detailOf(item, usage[item.id], display), matchInNotes(item, search)),
         };
         const startsOthers = item.archived !== (items[index - 1]?.archived ?? showsArchived);
+        const row = choosing.isOn ? (
+          <OptionRow many {...titles} checked={choosing.has(item.id)} onPress={() => choosing.toggle(item.id)} />
+        ) : (
+          <LinkRow {...titles} onPress={() => onOpen(item.id)} />
+        );
         return (
           <>
             {startsOthers && <ListHeading text={item.archived ? t`Archived` : t`In use`} />}
             <ListCell isFirst={index === 0 || startsOthers}>
-              {choosing.isOn ? (
-                <OptionRow many {...titles} checked={choosing.has(item.id)} onPress={() => choosing.toggle(item.id)} />
-              ) : (
-                <LinkRow {...titles} onPress={() => onOpen(item.id)} />
-              )}
+              {'roastDate' in item ? <WithThumbnail {...thumbnailOf(item)}>{row}</WithThumbnail> : row}
             </ListCell>
           </>
         );

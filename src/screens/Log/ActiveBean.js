@@ -5,6 +5,7 @@ import { addItemAction } from '@/hooks/routes';
 import { useAppDispatch } from '@/hooks/useStore';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
+import { BagPicture } from './BagPicture';
 import { RecentBags } from './RecentBags';
 
 /** @import { Bean } from '@/redux/model/records/records' */
@@ -27,6 +28,7 @@ export function ActiveBean({ bean, recentBags }) {
         items={beans}
         value={bean.id}
         add={addItemAction('beans', { forLog: 'yes' })}
+        pictureOf={(bag) => <BagPicture bag={bag} />}
         onChange={choose}
       />
       {others.length > 0 && <RecentBags bags={others} active={bean} onChoose={choose} />}

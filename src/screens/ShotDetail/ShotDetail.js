@@ -24,6 +24,7 @@ import { shotsApi } from '@/redux/shots/shotsApi';
 import { NoteField } from './NoteField';
 import { RecipeButton } from './RecipeButton';
 import { ShotCurve } from './ShotCurve';
+import { ShotPhotos } from './ShotPhotos';
 import { TasteTags } from './TasteTags';
 
 /** @import { NamedShot, Shot } from '@/redux/model/records/records' */
@@ -74,6 +75,7 @@ export function ShotDetail({ shot, previous, best }) {
       <ShotFacts shot={shot} display={display} />
       <RecipeButton shot={shot} />
       <Later>
+        <ShotPhotos key={id} shotId={id} />
         <ShotCurve id={id} previousId={previous?.id} bestId={best?.id} />
         <Panes>
           <ComparisonPanel

@@ -3,10 +3,10 @@ import intersection from 'lodash/intersection';
 import { END_OF_BACKUP, writePhotoFiles } from '@/redux/model/formats/backupFormat';
 import { snapshotExportName } from '@/redux/model/formats/exportName';
 import { eachPiece, partOf } from '@/redux/model/values/byteFile';
-import { listPhotoFiles } from '@/redux/library/photoFiles';
+import { listPhotoFiles } from '@/redux/photos/photoFiles';
 import { createPace } from '@/redux/transfer/job/progress';
-import { photoFilesOf } from '@/redux/transfer/snapshots/exportPhotos';
-import { findNamesInFile } from '@/redux/transfer/snapshots/namedPhotos';
+import { photoFilesOf } from '@/redux/transfer/photos/exportPhotos';
+import { findNamesInFile } from '@/redux/transfer/photos/namedPhotos';
 import { readSnapshot } from '@/redux/transfer/snapshots/shelves';
 
 /**

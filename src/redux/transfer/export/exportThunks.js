@@ -18,11 +18,11 @@ import { UserError } from '@/redux/model/problems/errors';
 import { checkBackupSize, checkSizeWithPhotos } from '@/redux/model/readers/files/fileLimits';
 import { inFixedFormats } from '@/redux/model/values/deviceFormats';
 import { deviceDayOf } from '@/redux/model/values/time';
-import { selectPhotoFiles } from '@/redux/library/photosSql';
+import { selectPhotoFiles } from '@/redux/photos/photosSql';
 import { contextOf } from '@/redux/transfer/job/jobContext';
 import { eachPage, RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { selectBackup } from '@/redux/transfer/log/backupSql';
-import { photoFilesOf } from '@/redux/transfer/snapshots/exportPhotos';
+import { photoFilesOf } from '@/redux/transfer/photos/exportPhotos';
 import { noteBackup, selectIdsInNoBackup } from './lastBackup';
 
 /** @import { Device } from '@/redux/device/device' */

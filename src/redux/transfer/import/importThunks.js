@@ -12,7 +12,7 @@ import { createPace } from '@/redux/transfer/job/progress';
 import { selectLocalLog } from '@/redux/transfer/log/localLogSql';
 import { logReplaced } from '@/redux/transfer/log/logReplaced';
 import { deleteRecords } from '@/redux/transfer/log/planSql';
-import { withPhotos } from '@/redux/transfer/snapshots/foreignPhotos';
+import { withPhotos } from '@/redux/transfer/photos/foreignPhotos';
 import { quarantineFile } from '@/redux/transfer/quarantine/quarantineSql';
 import { guardedChange } from '@/redux/transfer/snapshots/guardedChange';
 import { storePlan } from './storePlan';

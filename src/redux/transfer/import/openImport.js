@@ -4,7 +4,7 @@ import { t } from '@lingui/core/macro';
 import { readBackup } from '@/redux/model/readers/backupReader';
 import { openFile, openFolder } from '@/redux/model/readers/openFile';
 import { createPace } from '@/redux/transfer/job/progress';
-import { createPhotoIntake } from '@/redux/transfer/snapshots/photoIntake';
+import { createPhotoIntake } from '@/redux/transfer/photos/photoIntake';
 
 /** @import { PickedFile } from '@/redux/device/pickDocument' */
 /** @import { PickedFolder } from '@/redux/device/pickFolder' */
@@ -13,7 +13,7 @@ import { createPhotoIntake } from '@/redux/transfer/snapshots/photoIntake';
 /** @import { Source } from '@/redux/model/readers/reading' */
 /** @import { Thunk } from '@/redux/store' */
 /** @import { OnProgress } from '@/redux/transfer/job/progress' */
-/** @import { PhotoIntake } from '@/redux/transfer/snapshots/photoIntake' */
+/** @import { PhotoIntake } from '@/redux/transfer/photos/photoIntake' */
 /** @typedef {{ name: string, text: string, damage: Problem }} DamagedFile */
 
 /**

@@ -4,7 +4,7 @@ import { SCRATCH_FOLDER } from '@/redux/device/scratchFolder';
 import { FEEDBACK_FOLDER } from '@/redux/feedback/feedbackSlices';
 import { filterCleared } from '@/redux/history/filterSlice';
 import { problemOf, UserError } from '@/redux/model/problems/errors';
-import { erasePhotoFiles } from '@/redux/library/photoFiles';
+import { erasePhotoFiles } from '@/redux/photos/photoFiles';
 import { deleteDrafts } from '@/redux/shots/editor/draftSql';
 import { LAST_BACKUP_KEY } from '@/redux/transfer/export/lastBackup';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';

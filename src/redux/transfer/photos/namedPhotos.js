@@ -2,7 +2,7 @@
 // that is damaged. A checksum among the results does no harm.
 import { listTables } from '@/redux/database/schema';
 import { eachText } from '@/redux/model/readers/files/fileText';
-import { selectPhotoFiles } from '@/redux/library/photosSql';
+import { selectPhotoFiles } from '@/redux/photos/photosSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */

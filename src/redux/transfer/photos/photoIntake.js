@@ -7,7 +7,7 @@ import { fittedPhotoSize, isSha256 } from '@/redux/model/records/photos';
 import { readWhole } from '@/redux/model/values/byteFile';
 import { countedSentence } from '@/redux/model/values/countOf';
 import { LIMITS } from '@/redux/model/values/limits';
-import { holdPhotoFiles } from '@/redux/library/photoFiles';
+import { holdPhotoFiles } from '@/redux/photos/photoFiles';
 import { removeUnusedPhotos } from './unusedPhotos';
 
 /** @import { Device } from '@/redux/device/device' */

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 
-import { readPhotoFile } from '@/redux/library/photoFiles';
+import { readPhotoFile } from '@/redux/photos/photoFiles';
 
 /**
  * The photos for a backup's list `photoFiles`, read one at a time.

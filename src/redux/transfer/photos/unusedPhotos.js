@@ -4,7 +4,7 @@ import difference from 'lodash/difference';
 import { selectWriteCount } from '@/redux/database/schema';
 import { toUtf8 } from '@/redux/model/formats/backupFormat';
 import { readWhole } from '@/redux/model/values/byteFile';
-import { listPhotoFiles, removePhotoFile } from '@/redux/library/photoFiles';
+import { listPhotoFiles, removePhotoFile } from '@/redux/photos/photoFiles';
 import { createPace } from '@/redux/transfer/job/progress';
 import { CHANGES, COPIES, PHOTO_LISTS, SNAPSHOTS } from '@/redux/transfer/snapshots/shelves';
 import { findNamesInFile, selectNames } from './namedPhotos';
