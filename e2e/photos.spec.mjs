@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { zipSync } from 'fflate';
 
-import { beanconquerorWithPhotos } from '../testing/beanconquerorFolder.js';
+import { beanconquerorWithPhotos } from '../testing/beanconquerorFolder.mjs';
 import { chooseFile, confirmImport, exportAs, fileOf, importFile } from './support/dataSteps.mjs';
 import { aPhoto, aPicture, PLACE_IN_EXIF, sizeOf } from './support/pictures.mjs';
 import { expect, test } from './support/test.mjs';

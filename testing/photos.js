@@ -21,8 +21,8 @@ async function downscaleBytes(bytes) {
 
 /** Gives the app's device a photo library, whose next pick is `app.picks`. */
 export function withPictures(app) {
+  app.device.pickPhotos = async () => ({ uris: app.picks, release: async () => {} });
   app.device.loadPictureTools = async () => ({
-    pickPhotos: async () => ({ uris: app.picks, release: async () => {} }),
     downscale: (picked) => downscaleBytes(typeof picked === 'string' ? readFileSync(fileURLToPath(picked)) : picked),
     downscaleBytes,
   });

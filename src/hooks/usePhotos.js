@@ -1,9 +1,9 @@
 // The props of the parts in components/photos.
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 
 import { changesApi } from '@/redux/changes/changesApi';
 import { photosApi, useBagPhotosQuery, usePhotosQuery } from '@/redux/photos/photosApi';
-import { choosePhotos, loadPhotoPicker, locatePhoto } from '@/redux/photos/photoThunks';
+import { choosePhotos, locatePhoto } from '@/redux/photos/photoThunks';
 import { useAction } from './useAction';
 import { useAppDispatch } from './useStore';
 
@@ -28,7 +28,6 @@ function usePhotoActions() {
 function useStrip(photos, keep) {
   const dispatch = useAppDispatch();
   const { run, isBusy } = useAction();
-  useEffect(() => void dispatch(loadPhotoPicker()), [dispatch]);
   return {
     photos,
     actions: usePhotoActions(),

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { act, configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
-import { beanconquerorWithPhotos } from '@/testing/beanconquerorFolder';
+import { beanconquerorWithPhotos } from '@/testing/beanconquerorFolder.mjs';
 import { folderPicker, handles } from './fakeExpoFileSystem';
 import RNFS from './fakeFs';
 import { unreleased } from './fakeImageManipulator';

@@ -8,6 +8,7 @@ import { keyValues } from './keyValues';
 import { loadCatalogue } from './loadCatalogue';
 import { nextTurn } from './nextTurn';
 import { erasePhotoCopies } from './photoCopies';
+import { pickPhotos, takePhoto } from './photoPicker';
 import { erasePickedCopies, pickDocument } from './pickDocument';
 import { pickFolder } from './pickFolder';
 import { storedPictureUri } from './pictureFiles';
@@ -30,14 +31,16 @@ export const device = {
   readLocale,
   pickDocument,
   pickFolder,
+  pickPhotos,
   sha256,
   shareText,
   sharing,
   setScreenAwake,
   storedPictureUri,
+  takePhoto,
   tick,
   loadBluetooth: () => import('./bluetooth'),
   loadFeedbackTools: () => import('./feedbackTools'),
-  loadPictureTools: () => import('./pictureTools'),
+  loadPictureTools: () => import('./downscale'),
   newId: () => randomUUID(),
 };

@@ -21,7 +21,6 @@ function fitScreenshot(size) {
 export const addScreenshots =
   () =>
   async (dispatch, getState, { device }) => {
-    const { pickPhotos, downscale } = await device.loadPictureTools();
     const room = () => FEEDBACK_LIMITS.screenshots - getState().feedbackDraft.imageUris.length;
 
     /** @param {string[]} uris */
@@ -30,6 +29,7 @@ export const addScreenshots =
       const failures = [];
       for (const uri of fitting) {
         try {
+          const { downscale } = await device.loadPictureTools();
           const name = `screenshot-${device.newId()}.jpg`;
           await device.files.write(FEEDBACK_FOLDER, name, await downscale(uri, fitScreenshot));
           dispatch(screenshotAdded(name));
@@ -53,7 +53,7 @@ export const addScreenshots =
       }
     }
 
-    const { uris, release } = await pickPhotos(room());
+    const { uris, release } = await device.pickPhotos(room());
     if (uris.length > 0) await dispatch(unlessBusy('adding', () => keep(uris))).finally(release);
   };
 

@@ -23,9 +23,7 @@ import { locateScreenshot } from './screenshots';
 export const readFeedbackSetup =
   () =>
   async (_dispatch, _getState, { device }) => {
-    // The picker loads ahead, since a browser opens its file chooser only right after a tap.
-    const [tools] = await Promise.all([device.loadFeedbackTools(), device.loadPictureTools()]);
-    const { buildSettings, mail, readDiagnostics } = tools;
+    const { buildSettings, mail, readDiagnostics } = await device.loadFeedbackTools();
     return {
       diagnostics: readDiagnostics(),
       addressProblem: addressProblem(buildSettings.EXPO_PUBLIC_FEEDBACK_URL),

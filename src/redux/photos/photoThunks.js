@@ -9,16 +9,6 @@ import { holdPhotoFiles, locatePhotoFile, locateThumbnail } from './photoFiles';
 /** @import { Thunk } from '@/redux/store' */
 
 /**
- * Call it before the tap that chooses a photo: a browser opens its file chooser only right after a tap.
- * @returns {Thunk<Promise<unknown>>}
- */
-export const loadPhotoPicker =
-  () =>
-  (_dispatch, _getState, { device }) =>
-    // `choosePhotos` tries again, and reports a failure.
-    device.loadPictureTools().catch(() => {});
-
-/**
  * @param {Set<Refusal>} refusals
  * @param {unknown[]} failures
  */
@@ -43,8 +33,9 @@ const describeLeftOut = (refusals, failures) =>
 export const choosePhotos =
   (source, present, keep) =>
   async (dispatch, _getState, { device }) => {
-    const { pickPhotos, takePhoto, downscale } = await device.loadPictureTools();
-    const { uris, release } = await (source === 'camera' ? takePhoto() : pickPhotos(MOST_PHOTOS - present.length));
+    const { uris, release } = await (source === 'camera'
+      ? device.takePhoto()
+      : device.pickPhotos(MOST_PHOTOS - present.length));
     // Never released, since a form may name a file before its draft is stored.
     const { store } = holdPhotoFiles(device);
     const photos = [...present];
@@ -52,6 +43,7 @@ export const choosePhotos =
     /** @param {string} uri @returns {Promise<Refusal | null | void>} */
     async function add(uri) {
       if (photos.length >= MOST_PHOTOS) return 'noRoom';
+      const { downscale } = await device.loadPictureTools();
       const photo = { id: device.newId(), sha256: await store(await downscale(uri, fittedPhotoSize)) };
       const refusal = refusalOf(photos, photo) ?? (await keep(photo));
       if (!refusal) photos.push(photo);

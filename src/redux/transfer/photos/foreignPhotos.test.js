@@ -5,7 +5,7 @@ import { deletePhoto } from '@/redux/changes/photoSql';
 import { fileOf } from '@/redux/model/values/byteFile';
 import { applyImport, previewImport } from '@/redux/transfer/import/importThunks';
 import { openImport } from '@/redux/transfer/import/openImport';
-import { beanconquerorWithPhotos } from '@/testing/beanconquerorFolder';
+import { beanconquerorWithPhotos } from '@/testing/beanconquerorFolder.mjs';
 import { freshApps } from '@/testing/freshApps';
 import { change, exchange, mergeInto } from '@/testing/mergeSteps';
 import { aPicture, picturesOf, storedNames, withPictures } from '@/testing/photos';
