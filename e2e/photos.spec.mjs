@@ -79,11 +79,12 @@ test('by touch, a thumbnail in Library opens the photos, which a swipe turns', a
   for (let x = 320; x > 40; x -= 30) await finger('touchMove', x).then(() => drawn(page));
   await finger('touchEnd');
   await expect(page.getByRole('figure', { name: 'Photo 2 of 3' })).toBeInViewport({ ratio: 0.99 });
-  await expect(heading(app)).toHaveText('Photo 2 of 3');
+  await expect(heading(app)).toHaveText('2/3');
   await app.confirm('Photo 3 of 3');
+  await expect(heading(app)).toHaveText('3/3');
   await page.setViewportSize({ width: 844, height: 390 });
   await expect(page.getByRole('figure', { name: 'Photo 3 of 3' })).toBeInViewport({ ratio: 0.99 });
-  await expect(heading(app)).toHaveText('Photo 3 of 3');
+  await expect(heading(app)).toHaveText('3/3');
 });
 
 test('a photo can be shown first, deleted and brought back, also with its shot', async ({ app, page }) => {
@@ -93,7 +94,7 @@ test('a photo can be shown first, deleted and brought back, also with its shot',
   const third = await sourceOf(app.button('Photo 3 of 3'));
   await app.tap('Photo 3 of 3');
   await expect(page.getByRole('figure', { name: 'Photo 3 of 3' })).toBeInViewport({ ratio: 0.99 });
-  await app.tap('Show first');
+  await app.tap('Put first');
   await expect.poll(() => sourceOf(app.button('Photo 1 of 3'))).toBe(third);
 
   await app.tap('Photo 1 of 3');
@@ -131,15 +132,12 @@ test('erasing removes the files, and the backup brings them back', async ({ app,
   const backup = await backupFrom(app);
   await page.goto('/settings');
   await app.open('Delete all data');
-  await app.toggle('Erase every copy too').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^(Erase|Delete)/ })
-    .click();
+  await page.getByRole('checkbox', { name: 'Erase every copy too' }).click();
+  await app.confirm('Delete');
+  await expect(app.text('All data erased')).toBeVisible();
   await expect
     .poll(async () => [...(await filesIn(page, 'photos')), ...(await filesIn(page, 'thumbnails'))])
     .toEqual([]);
-  await expect(page.getByRole('dialog')).toBeHidden();
 
   await importFile(app, fileOf('backup.json', backup.replace('"base64":"', '"base64":"AAAA')), 'Replace');
   await expect(app.text('1 photo: The picture is missing from this backup, or damaged.')).toBeVisible();

@@ -44,7 +44,7 @@ test('a new bag takes photos from the camera and the library, and no full-size c
 
   await press('Save');
   await press('Photo of Nyeri AA');
-  await screen.findByText('Photo 1 of 2');
+  await screen.findByText('1/2');
   await waitFor(() => expect(sizesIn('thumbnails')).toEqual(['288×384', '384×288']));
   expect(sizesIn('photos')).toEqual(['1200×1600', '800×600']);
   expect([photoCopies(), unreleased.size]).toEqual([[], 0]);

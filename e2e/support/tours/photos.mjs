@@ -34,7 +34,7 @@ export async function tourPhotos(app, look, { longNames = false } = {}) {
   await addPhotos(app, photos);
   await see('Bean, with photos', app.button('Photo 6 of 6'));
   await app.tap('Photo 2 of 6');
-  await see('A photo, whole', app.button('Show first'));
+  await see('A photo, whole', app.button('Put first'));
   await app.tap('Close');
   await page.goto('/library');
   await see('Library, with a photo', page.locator('[role=button] img'));

@@ -1,4 +1,5 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import pick from 'lodash/pick';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -22,19 +23,14 @@ export function PhotoPages({ photos, index, nameOf, locate, onTurn, ref }) {
     scroller.current?.scrollTo({ x: page * size.width, animated: false }),
   );
   useImperativeHandle(ref, () => ({ turnTo }));
-  useEffect(() => turnTo(), [size.width, turnTo]);
+  useLayoutEffect(() => turnTo(), [size.width, turnTo]);
 
   return (
-    <View
-      style={layout.fill}
-      onLayout={({
-        nativeEvent: {
-          layout: { width, height },
-        },
-      }) => setSize({ width, height })}
-    >
+    <View style={layout.fill} onLayout={({ nativeEvent }) => setSize(pick(nativeEvent.layout, 'width', 'height'))}>
       {size.width > 0 && (
         <ScrollView
+          // A browser would snap back to the page that it last came to rest on.
+          key={size.width}
           ref={scroller}
           horizontal
           pagingEnabled

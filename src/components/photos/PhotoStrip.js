@@ -5,12 +5,12 @@ import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { layout } from '@/components/theme/layout';
 import { useColors } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
+import { usePaneWidth } from '@/components/ui/Panes';
 import { MOST_PHOTOS } from '@/redux/model/records/photos';
 import { nameOfPhoto, PhotoViewer } from './PhotoViewer';
 import { Thumbnail } from './Thumbnail';
 
-/** Three fit on the narrowest phone. */
-const SIDE = 90;
+const [LARGEST_SIDE, GAP] = [128, 8];
 
 /** A computer's browser would only offer its files again. */
 const mayHaveCamera = () => Platform.OS !== 'web' || navigator.maxTouchPoints > 0;
@@ -25,6 +25,8 @@ const mayHaveCamera = () => Platform.OS !== 'web' || navigator.maxTouchPoints > 
  */
 export function PhotoStrip({ photos, actions, isAdding, onAdd }) {
   const colors = useColors();
+  // Three fill a phone's width.
+  const side = Math.min(LARGEST_SIDE, Math.floor((usePaneWidth() - 2 * GAP) / 3));
   const [opened, setOpened] = useState(/** @type {number | null} */ (null));
   return (
     <View role="group" aria-label={t`Photos`} aria-busy={isAdding} style={styles.strip}>
@@ -35,12 +37,12 @@ export function PhotoStrip({ photos, actions, isAdding, onAdd }) {
               key={id}
               sha256={sha256}
               name={nameOfPhoto(index, photos.length)}
-              side={SIDE}
+              side={side}
               locate={actions.locate}
               onPress={() => setOpened(index)}
             />
           ))}
-          {isAdding && <ActivityIndicator aria-hidden color={colors.accent} style={styles.coming} />}
+          {isAdding && <ActivityIndicator aria-hidden color={colors.accent} style={{ width: side, height: side }} />}
         </View>
       )}
       {photos.length < MOST_PHOTOS && (
@@ -59,8 +61,7 @@ export function PhotoStrip({ photos, actions, isAdding, onAdd }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: 8 },
-  coming: { width: SIDE, height: SIDE },
+  strip: { gap: GAP },
   // The buttons' own padding is the room around them.
   buttons: { gap: 0, marginVertical: -8, marginHorizontal: -12 },
 });

@@ -52,8 +52,10 @@ export function PhotoViewer({ photos, startsAt, actions: { locate, putFirst, rem
         <View style={[layout.row, styles.header]}>
           <IconButton icon="close" name={t`Close`} onPress={onClose} />
           <View style={[layout.fill, layout.spread]}>
-            <Heading>{nameOf(index)}</Heading>
-            {index > 0 && <Button kind="plain" label={t`Show first`} onPress={() => closeAnd(putFirst)} />}
+            <Heading aria-label={nameOf(index)}>
+              {photos.length > 1 ? `${index + 1}/${photos.length}` : t`Photo`}
+            </Heading>
+            {index > 0 && <Button kind="plain" label={t`Put first`} onPress={() => closeAnd(putFirst)} />}
           </View>
           <IconButton icon="delete-outline" name={t`Delete photo`} onPress={() => closeAnd(remove)} />
         </View>

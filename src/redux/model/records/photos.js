@@ -11,7 +11,7 @@ export const MOST_PHOTOS = 6;
 
 const LONGEST_SIDE = 1600;
 
-/** The shorter side, since a thumbnail fills a square: 96 dp at three pixels each. */
+/** The shorter side, since a thumbnail fills a square: about 100 dp at three pixels each. */
 const THUMBNAIL_SIDE = 288;
 
 /** @param {string} text */
