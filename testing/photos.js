@@ -9,8 +9,8 @@ import { choosePhotos } from '@/redux/photos/photoThunks';
 import { UserError } from '@/redux/model/problems/errors';
 
 /** Other seeds give other bytes, which do not compress. */
-export const aPicture = (seed, size = 2000) =>
-  Buffer.concat([Buffer.of(0xff, 0xd8), createHash('shake256', { outputLength: size }).update(`${seed}`).digest()]);
+export const aPicture = (seed) =>
+  Buffer.concat([Buffer.of(0xff, 0xd8), createHash('shake256', { outputLength: 1000 }).update(`${seed}`).digest()]);
 
 export const nameOf = (picture) => createHash('sha256').update(picture).digest('hex');
 
