@@ -7,6 +7,7 @@ import { showPartOfBean, tourCharts } from './tours/charts.mjs';
 import { tourCoffee } from './tours/coffee.mjs';
 import { tourMerges } from './tours/merges.mjs';
 import { tourTags } from './tours/tags.mjs';
+import { tourPhotos } from './tours/photos.mjs';
 import { tourTwoDevices } from './tours/twoDevices.mjs';
 import { tourSheets } from './tours/sheets.mjs';
 
@@ -270,6 +271,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await see('Quarantined item', app.field('Dose'));
 
   await tourCoffee(app, look, { longNames });
+  await tourPhotos(app, look, { longNames });
   await tourTwoDevices(app, look);
   await tourMerges(app, look, { longNames });
   await tourSheets(app, look, { longNames });

@@ -4,6 +4,7 @@ import { Inflate, ZipPassThrough } from 'fflate';
 
 import { UserError } from '@/redux/model/problems/errors';
 import { eachPiece, fileOf, partOf } from '@/redux/model/values/byteFile';
+import { checkSize } from './fileLimits';
 import { findData, readDirectory } from './zipDirectory';
 
 /** @import { ByteFile } from '@/redux/model/values/byteFile' */
@@ -64,6 +65,7 @@ async function eachUnzipped(zip, { size, packedSize, headerAt, method, crc, isLo
  * @param {Pause} pause
  */
 export async function unzipEntry(entry, pause) {
+  checkSize(entry.size, 'unzippedTooLarge');
   const content = new Uint8Array(entry.size);
   await entry.eachPiece(pause, (piece, start) => content.set(piece, start));
   return content;
