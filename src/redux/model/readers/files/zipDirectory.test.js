@@ -23,6 +23,6 @@ test('any changed byte gives the same content or an error of the app’s own', a
       (content) => Object.values(content).join(),
       (error) => error.problem?.code ?? error,
     );
-    expect(outcome).toMatch(/^(first,second|zipDamaged|zipLocked|tooManyFiles|unzippedTooLarge)$/);
+    expect(outcome).toMatch(/^(first,second|zipDamaged|zipLocked|zipOverflows|tooManyFiles|unzippedTooLarge)$/);
   }
 });
