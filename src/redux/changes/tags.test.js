@@ -1,4 +1,4 @@
-import { selectMatchingIds, selectMeans } from '@/redux/history/historySql';
+import { selectMatchingIds, selectMeans, selectPage } from '@/redux/history/historySql';
 import { selectStatistics } from '@/redux/history/statisticsSql';
 import { renameTag, selectRecentTagIds, selectTagUsage } from '@/redux/library/tagsSql';
 import { describeChange } from '@/redux/model/display/changeText';
@@ -15,6 +15,7 @@ import { discardDraft, openEditor } from '@/redux/shots/editor/openEditor';
 import { saveDraft } from '@/redux/shots/editor/saveDraft';
 import { storeDraft } from '@/redux/shots/editor/draftSql';
 import { selectShotDetail } from '@/redux/shots/shotSql';
+import { mendReferences } from '@/redux/transfer/recovery/standIns';
 import { freshApps } from '@/testing/freshApps';
 import { change, mergeInto, tickingClock } from '@/testing/mergeSteps';
 import { aBean, aShot, aTag } from '@/testing/records';
@@ -183,6 +184,16 @@ describe('History', () => {
     expect((await read(app, selectMeans, filter)).count).toBe(ids.length);
   });
 
+  test('the pages of a tag’s shots leave none out, also where shots of one minute have different tags', async () => {
+    const sets = [setOf(WDT), setOf(WDT, PAPER), setOf(PAPER)];
+    const shots = Array.from({ length: 24 }, (_, at) =>
+      shotOn(1 + (at >> 3), { id: `s${10 + at}`, setupTagIds: sets[at % 3] }),
+    );
+    const [app, filter, found] = [await openApp({ ...LOG, shots }), { ...NO_FILTER, withTags: WDT.id }, []];
+    for (let page = 0; page < 6; page += 1) found.push(...(await read(app, selectPage, filter, found.at(-1), 3)));
+    expect(found.map(({ id }) => id).reverse()).toEqual(shots.filter((_, at) => at % 3 < 2).map(({ id }) => id));
+  });
+
   test('Statistics has the count, and each mean with its n, with and without each tag that the shots have', async () => {
     const app = await openApp(LOG);
     const { byTag } = await selectStatistics(app.database, { ...NO_FILTER, toDay: '2026-11-03' });
@@ -192,6 +203,13 @@ describe('History', () => {
       { count: 1, means: { timeS: { n: 1, mean: 20 }, overall: { n: 1, mean: 2 } } },
     ]);
   });
+});
+
+test('a tag that is lost in a damaged log gets a stand-in, so its shots stay together', async () => {
+  const app = await openApp({ ...LOG, tags: [WDT, SCREEN, PAPER] });
+  expect(await change(app, mendReferences)).toBe(1);
+  expect((await tagsIn(app)).s4).toBe('Paper, Puck screen / Tag 1 (name lost)');
+  expect((await app.records()).tags.find(({ id }) => id === PLUM.id).type).toBe('taste');
 });
 
 describe('changes to many shots', () => {

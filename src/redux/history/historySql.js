@@ -41,7 +41,13 @@ export async function selectPage(sql, filter, after, size = PAGE_SIZE, select = 
     filter,
     after ? [['(pulledAt, createdAt, id) < (?, ?, ?)', after.pulledAt, after.createdAt, after.id]] : [],
   );
-  return select(sql, `${where} ${NEWEST_FIRST} LIMIT ?`, [...params, size]);
+  if (!filter.withTags) return select(sql, `${where} ${NEWEST_FIRST} LIMIT ?`, [...params, size]);
+  // A tag's shots lie in several stretches of its index. Knowing where the page ends spares reading and sorting them all.
+  const last = await sql.one(`SELECT pulledAt FROM shots ${where} ORDER BY pulledAt DESC LIMIT 1 OFFSET ?`, [
+    ...params,
+    size - 1,
+  ]);
+  return select(sql, `${where} AND pulledAt >= ? ${NEWEST_FIRST} LIMIT ?`, [...params, last?.pulledAt ?? '', size]);
 }
 
 /**

@@ -5,10 +5,10 @@ import { selectCarryOver, selectGuide, selectSettings } from '@/redux/shots/edit
 import { placeAfterClockChange, placeInMinute } from '@/redux/shots/orderSql';
 import { addShot, selectShotDetail } from '@/redux/shots/shotSql';
 import { openLog } from '@/testing/logDatabase';
-import { seededLog } from '@/testing/seededLog';
+import { taggedLog } from '@/testing/taggedLog';
 import { selectMeans, selectPage, selectSummary } from './historySql';
 
-const log = seededLog({ shots: 300 });
+const log = taggedLog({ shots: 300 });
 const shot = log.shots[150];
 
 /** The steps of a job's plans that read every shot, or that sort all the matches before the first is known. */
@@ -53,6 +53,7 @@ test.each([
   ["a grinder's page", pageOf({ grinderId: shot.grinderId })],
   ['a page of some days', pageOf({ fromDay: '2026-10-01', toDay: '2026-10-07' })],
   ['a page of a search', pageOf({ search: 'milk', minRating: 3 })],
+  ["a tag's summary", (sql) => selectSummary(sql, { ...NO_FILTER, withTags: shot.setupTagIds })],
   ["a bean's summary", (sql) => selectSummary(sql, { ...NO_FILTER, beanId: shot.beanId })],
 ])('%s needs no full scan', async (_, job) => {
   expect(await slowStepsOf(job)).toEqual([]);

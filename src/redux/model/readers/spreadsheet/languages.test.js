@@ -38,6 +38,12 @@ const NAMES = { beanName: 'Kivu', machineName: 'Bianca', grinderName: 'Niche', b
 describe.each(Object.keys(LANGUAGES))('%s', (language) => {
   const translate = translatorOf(language);
 
+  test('the app’s own labels name the columns of tags', async () => {
+    const header = ['Date', 'Bean', 'Dose', 'Setup tags', 'Taste tags'].map(translate);
+    const { records } = await readUnasked(csvOf(header, ['2026-11-03', 'Kivu', 18, 'WDT', 'Plum']));
+    expect(records.tags.map(({ type, name }) => `${type} ${name}`)).toEqual(['setup WDT', 'taste Plum']);
+  });
+
   test.each(['with', 'without'])('the app’s own labels, %s units, name every field', async (units) => {
     const cells = {
       ...{ pulledAt: '2026-11-03', clock: '07:10', ...NAMES, ...BEAN, ...SHOT, ratio: '1:2', method: 'Espresso' },
