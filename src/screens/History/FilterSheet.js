@@ -14,6 +14,8 @@ import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
+import { useAppDispatch } from '@/hooks/useStore';
+import { readHistoryAhead } from '@/redux/history/historyApi';
 import { datePresets, filterError, NO_FILTER } from '@/redux/model/records/historyFilter';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { today } from '@/redux/model/values/time';
@@ -30,6 +32,7 @@ import { TagFilters } from './TagFilters';
  * @param {() => void} props.onDismiss
  */
 export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
+  const dispatch = useAppDispatch();
   const [filter, setFilter] = useState(applied);
   const change = (/** @type {Partial<HistoryFilter>} */ changes) => setFilter((before) => ({ ...before, ...changes }));
   // The search has its own field, and may have changed since the sheet opened.
@@ -40,6 +43,15 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
   const [tapped, setTapped] = useState('');
   const fitting = presets.filter(({ fromDay }) => filter.toDay === null && filter.fromDay === fromDay);
   const preset = fitting.find(({ label }) => label === tapped) ?? fitting[0];
+
+  /**
+   * A tag can be on most shots of a large log, so their reading starts before the tap on Apply.
+   * @param {Partial<HistoryFilter>} changes
+   */
+  function chooseTags(changes) {
+    change(changes);
+    if (!error) dispatch(readHistoryAhead({ ...choices, ...changes }));
+  }
 
   /** @param {string} label */
   function choosePreset(label) {
@@ -83,7 +95,7 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
       <Columns least={EQUIPMENT_KINDS.some((kind) => filter[REFERENCE_KEYS[kind]]) ? 250 : 100} gap={10}>
         {EQUIPMENT_KINDS.map(pickerOf)}
       </Columns>
-      <TagFilters filter={filter} tags={library.tags} onChange={change} />
+      <TagFilters filter={filter} tags={library.tags} onChange={chooseTags} />
       <FieldFrame label={t`Dates`}>
         <View style={layout.stack}>
           <Segments

@@ -9,6 +9,7 @@ import { isDitto } from '@/redux/model/readers/spreadsheet/notation/dittos';
 import { namesField, readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { loneCellOf, usualLengthOf } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { filterWithPauses } from '@/redux/model/values/eachWithPauses';
+import { tagTypeOf } from './tagColumns';
 import { FIGURE_KEYS } from './targets';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -102,6 +103,7 @@ function columnsAt(label, index, rows) {
   if (!('notes' in column.ranks) && column.samples.filter(isSeries).length * 2 > column.samples.length) {
     return [{ ...column, ranks: {}, isUnknown: false, isSeries: true }];
   }
+  if (tagTypeOf(column)) return [{ ...column, ranks: {}, isUnknown: false }];
   const halves = headersOfPair(column)?.map((header, side) => ({
     ...header,
     id: `${index}.${side}`,
