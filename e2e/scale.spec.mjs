@@ -119,6 +119,14 @@ test('without a scale, none of its code is loaded and the editor is as it was', 
   expect(scripts.flatMap((url) => /\/(session|bluetooth)-/.exec(url)?.[1] ?? [])).toEqual(['session']);
 });
 
+test('a browser without Web Bluetooth says so', async ({ app, page }) => {
+  await page.addInitScript(() => delete Navigator.prototype.bluetooth);
+  await page.goto('/settings');
+  await app.open('Scale');
+  await app.tap('Connect');
+  await expect(app.text('This browser cannot use Bluetooth')).toBeVisible();
+});
+
 const WHOLE = [cutOffOn, brokenOn, outOfReachOn];
 const SMALL = { width: 320, height: 568 };
 

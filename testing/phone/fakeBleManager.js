@@ -15,7 +15,7 @@ export function resetRadio() {
   for (const scale of radio.nearby ?? []) scale.stopSending();
   events.removeAllListeners();
   Object.assign(radio, { state: 'on', allows: true, nearby: [], asked: [], granted: [], starts: 0, calls: [] });
-  Object.assign(radio, { isScanning: false, links: new Map() });
+  Object.assign(radio, { androidApi: 36, isScanning: false, links: new Map() });
 }
 resetRadio();
 
@@ -155,7 +155,7 @@ for (const name of ['onDiscoverPeripheral', 'onDisconnectPeripheral', 'onDidUpda
 }
 
 if (isAndroid) {
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(36);
+  jest.spyOn(Platform, 'Version', 'get').mockImplementation(() => radio.androidApi);
   jest.spyOn(PermissionsAndroid, 'check').mockImplementation(async (name) => radio.granted.includes(name));
   jest.spyOn(PermissionsAndroid, 'requestMultiple').mockImplementation(async (names) => {
     radio.asked.push(...names.map((name) => name.split('.').at(-1)));

@@ -14,7 +14,7 @@ const NEW_ACAIA = {
 };
 
 /** From the protocols, and not from the app's table. */
-export const MODELS = {
+const MODELS = {
   'LUNAR-2A41': NEW_ACAIA,
   ACAIAL: {
     ...NEW_ACAIA,

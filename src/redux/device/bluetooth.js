@@ -22,7 +22,7 @@ const LONGEST_SEARCH_MS = 10_000;
 /** Another scale nearby has this long to show itself after the first. */
 const AFTER_FIRST_MS = 1500;
 
-const NEEDS_LOCATION = Platform.OS === 'android' && Platform.Version < 31;
+const needsLocation = () => Platform.OS === 'android' && Platform.Version < 31;
 
 /** iOS reports no state while it asks the user for access. */
 const PASSING_STATES = ['unknown', 'resetting', 'turning_on'];
@@ -31,8 +31,8 @@ const PASSING_STATES = ['unknown', 'resetting', 'turning_on'];
 async function hasAndroidAccess(asks) {
   const { ACCESS_FINE_LOCATION, BLUETOOTH_CONNECT, BLUETOOTH_SCAN } = PermissionsAndroid.PERMISSIONS;
   // Up to Android 11 only a search needs a permission.
-  if (!asks) return NEEDS_LOCATION || PermissionsAndroid.check(BLUETOOTH_CONNECT);
-  const needed = NEEDS_LOCATION ? [ACCESS_FINE_LOCATION] : [BLUETOOTH_SCAN, BLUETOOTH_CONNECT];
+  if (!asks) return needsLocation() || PermissionsAndroid.check(BLUETOOTH_CONNECT);
+  const needed = needsLocation() ? [ACCESS_FINE_LOCATION] : [BLUETOOTH_SCAN, BLUETOOTH_CONNECT];
   const answers = await PermissionsAndroid.requestMultiple(needed);
   return Object.values(answers).every((answer) => answer === PermissionsAndroid.RESULTS.GRANTED);
 }
@@ -77,7 +77,7 @@ export async function search({ signal }) {
     listener.remove();
     await BleManager.stopScan();
   }
-  if (found.size === 0) throw new UserError({ code: NEEDS_LOCATION ? 'noScaleFoundWithoutLocation' : 'noScaleFound' });
+  if (found.size === 0) throw new UserError({ code: needsLocation() ? 'noScaleFoundWithoutLocation' : 'noScaleFound' });
   return [...found.values()];
 }
 

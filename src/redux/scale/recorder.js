@@ -13,7 +13,7 @@ import { scaleChanged } from './scaleSlice';
 /** @import { Sample } from '@/redux/model/values/samples' */
 /** @import { Timer } from '@/redux/model/values/timer' */
 /** @import { Packet } from './packetFile' */
-/** @typedef {Pick<import('redux').Store<import('@/redux/store').State>, 'getState' | 'subscribe'> & { dispatch: import('@/redux/store').Dispatch }} Store */
+/** @typedef {Pick<import('@reduxjs/toolkit').Store<import('@/redux/store').State>, 'getState' | 'subscribe'> & { dispatch: import('@/redux/store').Dispatch }} Store */
 
 /**
  * @typedef {object} Recording

@@ -79,6 +79,18 @@ describe('connecting', () => {
     expect(String(await app.backup())).not.toContain('BOOKOO');
   });
 
+  if (isAndroid) {
+    test('asks for location up to Android 11, and names it when nothing is found', async () => {
+      radio.androidApi = 30;
+      const app = await start();
+      await connect(app, 15);
+      expect([radio.asked, app.link().problem.code]).toEqual([['ACCESS_FINE_LOCATION'], 'noScaleFoundWithoutLocation']);
+      place('FELICITA');
+      await connect(app);
+      expect(app.link().status).toBe('connected');
+    });
+  }
+
   test.each(['LUNAR-2A41', 'ACAIAL'])('greets %s, and keeps it awake', async (name) => {
     const [app, scale] = [await start(), place(name)];
     scale.load = () => 18.2;
