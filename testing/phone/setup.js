@@ -28,3 +28,5 @@ for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({ open: jest.fn() }));
 }
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./fakeModal'));
+// A phone's views have this method, and Jest's lack it.
+require('react-native').View.prototype.getBoundingClientRect = () => ({ top: 0 });

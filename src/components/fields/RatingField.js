@@ -7,8 +7,9 @@ import { View } from 'react-native';
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
 import { makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
-import { Card, Section } from '@/components/ui/Card';
+import { Card, Cells, Section } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
+import { Later } from '@/components/ui/Later';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { FIELD, fieldValue, keysOf, RATING_VALUES, RATINGS } from '@/redux/model/records/fields';
@@ -121,11 +122,14 @@ function RatingsSection({ shot, editorFields, onChange, startsFolded, children }
     <Section title={t`Taste`} action={<Footnote text={t`Tap a number again to clear it`} style={layout.shrink} />}>
       <Card>
         {buttonsOf(FIELD.overall)}
-        {isFolded && tastes.length > 0 ? (
-          <FoldedRatings fields={tastes} shot={shot} onUnfold={() => setFolded(false)} />
-        ) : (
-          tastes.map(buttonsOf)
-        )}
+        {tastes.length > 0 &&
+          (isFolded ? (
+            <FoldedRatings fields={tastes} shot={shot} onUnfold={() => setFolded(false)} />
+          ) : (
+            <Later>
+              <Cells>{tastes.map(buttonsOf)}</Cells>
+            </Later>
+          ))}
         {children}
       </Card>
     </Section>

@@ -8,21 +8,25 @@ import { Heading } from './Text';
 /** @import { ReactNode } from 'react' */
 
 /**
- * A paper label. Each child is a cell, with a rule above it.
+ * Each child is a cell, with a rule between it and the one before.
+ * @param {{ children: ReactNode }} props
+ */
+export function Cells({ children }) {
+  const styles = useStyles();
+  return Children.toArray(children).map((child, index) => (
+    <View key={/** @type {{ key: string }} */ (child).key} style={index > 0 && styles.ruled}>
+      {child}
+    </View>
+  ));
+}
+
+/**
+ * A paper label, ruled into cells.
  * @param {{ padded?: boolean, children: ReactNode }} props With `padded`, the children share one padded cell.
  */
 export function Card({ padded, children }) {
   const styles = useStyles();
-  if (padded) return <View style={[styles.card, styles.padded]}>{children}</View>;
-  return (
-    <View style={styles.card}>
-      {Children.toArray(children).map((child, index) => (
-        <View key={/** @type {{ key: string }} */ (child).key} style={index > 0 && styles.ruled}>
-          {child}
-        </View>
-      ))}
-    </View>
-  );
+  return <View style={[styles.card, padded && styles.padded]}>{padded ? children : <Cells>{children}</Cells>}</View>;
 }
 
 /**

@@ -26,6 +26,19 @@ export const { useLogQuery, useBoardQuery, useBeanPageQuery, useShotQuery, useBe
 export const readShotAhead = (id) => readAhead(shotsApi.endpoints.shotDetail.initiate(id, { forceRefetch: true }));
 
 /**
+ * Reads a saved shot's screen before those behind it, and only once. If that fails, the screen reads it for itself.
+ * @param {string} id
+ * @returns {Thunk<Promise<void>>}
+ */
+export const refreshAfterSave =
+  (id) =>
+  async (dispatch, _getState, { database }) => {
+    const value = await database.enqueue((sql) => selectShotDetail(sql, id)).catch(() => null);
+    dispatch(api.util.invalidateTags([...tags]));
+    if (value) dispatch(shotsApi.util.upsertQueryEntries([{ endpointName: 'shotDetail', arg: id, value }]));
+  };
+
+/**
  * Stores a note as it is typed. Screens refresh later, on `noteFinished`.
  * @param {string} id
  * @param {string | null} notes

@@ -145,30 +145,30 @@ export function ShotForm({ title, editor, library }) {
             {!showsTimer && <ScaleNotices scale={scale.session} />}
             <Reminders shot={form.valid} last={editor.guide.last} library={library} />
           </View>
+          <SetupTags value={form.valid.setupTagIds} />
+          <MoreFields form={form} tempUnit={editor.draft.tempUnit} editorFields={editorFields} />
+        </>
+        <>
+          <Ratings shot={form.valid} editorFields={editorFields} onChange={form.change} />
           <Later>
-            <SetupTags value={form.valid.setupTagIds} />
-            <MoreFields form={form} tempUnit={editor.draft.tempUnit} editorFields={editorFields} />
+            <TextField multiline label={FIELD.notes.label()} {...form.field('notes')} />
+            <Card>
+              <SwitchRow
+                title={FIELD.isPersonalBest.label()}
+                detail={t`Each bean can have one personal best`}
+                {...form.field('isPersonalBest')}
+              />
+            </Card>
+            <DateField withTime label={FIELD.pulledAt.label()} {...form.field('pulledAt')} />
+            <PortionField form={form} guide={editor.guide} />
+            <EquipmentFields
+              library={library}
+              machineId={form.valid.machineId}
+              basketId={form.valid.basketId}
+              onChoose={form.choose}
+            />
           </Later>
         </>
-        <Later>
-          <Ratings shot={form.valid} editorFields={editorFields} onChange={form.change} />
-          <TextField multiline label={FIELD.notes.label()} {...form.field('notes')} />
-          <Card>
-            <SwitchRow
-              title={FIELD.isPersonalBest.label()}
-              detail={t`Each bean can have one personal best`}
-              {...form.field('isPersonalBest')}
-            />
-          </Card>
-          <DateField withTime label={FIELD.pulledAt.label()} {...form.field('pulledAt')} />
-          <PortionField form={form} guide={editor.guide} />
-          <EquipmentFields
-            library={library}
-            machineId={form.valid.machineId}
-            basketId={form.valid.basketId}
-            onChoose={form.choose}
-          />
-        </Later>
       </Panes>
 
       {showsTimer && (

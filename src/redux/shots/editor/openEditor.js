@@ -11,7 +11,7 @@ import { selectOpenBag } from '@/redux/shots/bagSql';
 import { selectActiveBean } from '@/redux/shots/beanSql';
 import { deleteDraft, selectDrafts } from './draftSql';
 import { editorClosed, editorOf, editorOpened } from './editorSlice';
-import { selectCarryOver, selectGuide } from './startSql';
+import { lastShotReader, selectCarryOver, selectGuide } from './startSql';
 
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { Preferences } from '@/redux/model/records/preferences' */
@@ -87,6 +87,7 @@ export const openEditor =
       const beanId = target.edit ? null : await selectOpenBag(sql, askedBeanId);
       const drafts = await selectDrafts(sql, device);
       const stored = findDraft(drafts, target, beanId);
+      const readLast = lastShotReader(sql);
 
       /** @returns {Promise<ShotDraft>} */
       const newDraft = async () => ({
@@ -97,7 +98,10 @@ export const openEditor =
         tempUnit: preferences.tempUnit,
         carried: target.edit
           ? {}
-          : { ...withoutHidden(await selectCarryOver(sql, beanId, source), preferences), ...(beanId && { beanId }) },
+          : {
+              ...withoutHidden(await selectCarryOver(sql, beanId, source, readLast), preferences),
+              ...(beanId && { beanId }),
+            },
         original: (target.edit && source) || undefined,
         changes: {},
         timedAt: null,
@@ -106,7 +110,7 @@ export const openEditor =
       });
       const draft = await (stored ? bringUpToDate(sql, stored, preferences) : newDraft());
       const edited = stored ? stored.edited : (target.edit && source) || null;
-      const guide = await selectGuide(sql, { draft, edited });
+      const guide = await selectGuide(sql, { draft, edited }, readLast);
       // A portion may have been thawed since a shot was planned.
       if (!draft.isEdit && !wasPulled(draft)) draft.carried = withPortion(draft.carried, guide);
       const isRedirected = !stored && Boolean(target.copy && source) && beanId !== askedBeanId;

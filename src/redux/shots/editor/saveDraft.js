@@ -1,6 +1,5 @@
 import pick from 'lodash/pick';
 
-import { api } from '@/redux/api';
 import { preferencesChanged } from '@/redux/app/preferencesSlice';
 import { transaction } from '@/redux/database/database';
 import { upsertRecords } from '@/redux/database/tables';
@@ -9,7 +8,7 @@ import { curveOf } from '@/redux/model/records/curves';
 import { isBlankShot, momentNow, readDraftForm } from '@/redux/model/records/shotDraft';
 import { parseNumber } from '@/redux/model/values/numbers';
 import { placeAfterClockChange, placeInMinute } from '@/redux/shots/orderSql';
-import { readShotAhead } from '@/redux/shots/shotsApi';
+import { refreshAfterSave } from '@/redux/shots/shotsApi';
 import { addShot, changeShot } from '@/redux/shots/shotSql';
 import { deleteDraft } from './draftSql';
 import { editorClosed, editorOf } from './editorSlice';
@@ -85,9 +84,6 @@ export const saveDraft =
     });
     if (outcome === 'bestIsTaken') return { about: 'best' };
     if (!editor.edited) dispatch(preferencesChanged({ lastBeanId: record.beanId }));
-    // Shot detail is read first: the screens behind it are refreshed only when no query is under way.
-    const detail = dispatch(readShotAhead(record.id));
-    dispatch(api.util.invalidateTags(['log']));
-    await detail;
+    await dispatch(refreshAfterSave(record.id));
     return { id: record.id };
   };

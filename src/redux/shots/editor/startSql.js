@@ -1,4 +1,5 @@
 // What a new shot starts from, and what the editor shows beside its fields.
+import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
@@ -35,12 +36,14 @@ const SHOTS_FOR_GRINDS = 30;
 export const NO_SETTINGS = Object.fromEntries(GRINDER_KEYS.map((key) => [key, null]));
 
 /**
- * A bean's last shot or, for a new bag, that of the latest earlier bag with one.
+ * Returns a function that reads a bean's last shot, once. For a new bag it is that of the latest earlier bag with one.
  * @param {Sql} sql
- * @param {string | null} beanId
  */
-const selectLastOfCoffee = async (sql, beanId) =>
-  (await selectLast(sql, beanId)) ?? selectLast(sql, (await selectEarlierBags(sql, beanId))[0] ?? null);
+export const lastShotReader = (sql) =>
+  memoize(
+    async (/** @type {string | null} */ beanId) =>
+      (await selectLast(sql, beanId)) ?? selectLast(sql, (await selectEarlierBags(sql, beanId))[0] ?? null),
+  );
 
 /**
  * The settings of the shot to copy or else of the bean's last, without archived equipment or tags. A coffee without
@@ -51,8 +54,8 @@ const selectLastOfCoffee = async (sql, beanId) =>
  * @param {Shot | null} [copied]
  * @returns {Promise<Partial<Shot>>}
  */
-export async function selectCarryOver(sql, beanId, copied) {
-  const earlier = copied ?? (await selectLastOfCoffee(sql, beanId));
+export async function selectCarryOver(sql, beanId, copied, readLast = lastShotReader(sql)) {
+  const earlier = copied ?? (await readLast(beanId));
   const equipped = earlier ?? (await selectRecords(sql, 'shots', ...whereLastOf('shots WHERE true', [])))[0];
   const equipment = await sql.one(
     `SELECT ${EQUIPMENT_KINDS.map((kind) => `(SELECT id FROM ${kind} WHERE id = ? AND NOT archived) AS ${REFERENCE_KEYS[kind]}`)}`,
@@ -117,13 +120,11 @@ async function selectGrinds(sql, beanId, grinderId) {
  * @param {{ draft: ShotDraft, edited: Shot | null }} editor
  * @returns {Promise<Guide>}
  */
-export async function selectGuide(sql, editor) {
+export async function selectGuide(sql, editor, readLast = lastShotReader(sql)) {
   const [beanId, grinderId] = [chosenId(editor, 'beanId'), chosenId(editor, 'grinderId')];
   const grinds = await selectGrinds(sql, beanId, grinderId);
   if (!beanId) return { last: null, best: null, grinds };
-  const last = await (editor.edited
-    ? selectPrevious(sql, { ...editor.edited, beanId })
-    : selectLastOfCoffee(sql, beanId));
+  const last = await (editor.edited ? selectPrevious(sql, { ...editor.edited, beanId }) : readLast(beanId));
   const ownBest = await selectBest(sql, beanId);
   const best = ownBest ?? (await selectBest(sql, (await selectEarlierBags(sql, beanId))[0] ?? ''));
   const roasterSettings = last || editor.edited ? [] : await selectRoasterSettings(sql, beanId, grinderId);
