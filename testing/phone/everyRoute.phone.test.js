@@ -7,6 +7,7 @@ import NativeView from 'react-native/Libraries/Components/View/ViewNativeCompone
 
 import { getAppStore } from '@/redux/start/appStore';
 import { backupOf } from '@/testing/backupOf';
+import { aPortion } from '@/testing/records';
 import { seededLog } from '@/testing/seededLog';
 import { openSqlite } from '@/testing/sqliteDriver';
 import { picker } from './fakeDocumentPicker';
@@ -49,6 +50,7 @@ Object.assign(shot, { doseG: 18.5, yieldG: 138.25, grindSetting: '2.4.10', isPer
 log.events = [
   { id: 'event', name: 'Descaled', happenedAt: shot.pulledAt, machineId: machine.id, createdAt, updatedAt },
 ];
+log.portions = [aPortion({ label: 'K1', beanId: bean.id })];
 log.shots.push({ ...log.shots[0], id: 'heavy', doseG: 1800 });
 
 const quarantinedId = () =>
@@ -64,13 +66,16 @@ const ROUTES = {
   '(tabs)/settings': ['/settings', 'Decimal places'],
   '+not-found': ['/nowhere', 'There is no page at this address'],
   'bean/[id]': [`/bean/${bean.id}`, '2.4.10'],
+  'coffee/[id]': [`/coffee/${bean.id}`, 'Mean rating'],
   compare: [`/compare?shot=${shot.id}&other=${log.shots[0].id}`, 'vs chosen shot'],
   'equipment/[kind]/[id]': [`/equipment/machines/${machine.id}`, 'Descaled'],
   event: ['/event?id=event', 'Name'],
   export: ['/export', 'In the file'],
   feedback: ['/feedback', 'Message'],
+  freeze: [`/freeze?bean=${bean.id}`, 'What to freeze'],
   import: ['/import', 'Import your shots'],
   'item/[kind]': [`/item/beans?id=${bean.id}`, 'Merge into…'],
+  portion: ['/portion?id=portion', 'Used up'],
   'quarantine/[id]': [() => `/quarantine/${quarantinedId()}`, /must be a number from/],
   recipe: [`/recipe?bean=${bean.id}&shot=${shot.id}`, 'Recipe note'],
   recovery: ['/recovery', /Before replacing/],
@@ -119,6 +124,8 @@ test.each([
   ['Filter', '(tabs)/history', () => tap(/^Filter/)],
   ['Recipe', 'shot/[id]', () => tap('Share')],
   ['Merge into…', 'item/[kind]', () => tap('Merge into…')],
+  ['Freezer', '(tabs)/index', () => tap(/Freezer: 1 portion/)],
+  ['Weigh the bag', 'bean/[id]', () => tap('Details').then(() => tap('Weigh the bag'))],
   ['Timer', 'shot-editor', () => tap('Timer')],
 ])('"%s" has names, and is centred on each device', async (title, route, show) => {
   await open(route);

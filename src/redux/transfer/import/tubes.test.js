@@ -113,6 +113,7 @@ describe('a first import', () => {
         ean_article_number: '4006381333931',
         url: `https://quay.example/${'a'.repeat(300)}`,
         aLaterField: 'Kept',
+        rating: 'B+',
         internal_share_code: 'secret',
         bean_information: [{ farmer: 'Ana' }, { farmer: 'Ben' }],
         bean_roast_information: { roaster_machine: 'Drum', drop_temperature: 0, bean_uuid: 'secret' },
@@ -130,6 +131,7 @@ describe('a first import', () => {
       'Cupping notes: Earthy',
       'Farmer: Ana, Ben',
       'Mix: blend',
+      'Rating: B+ of 5',
       'Roaster machine: Drum',
       'Taste: cedar, Lemon',
     ]);

@@ -55,7 +55,7 @@ const fitFreeze = ({ frozenDate, thawedDate }) => ({
 function fitOtherDetails({ rating, tastes, freezer, others }, ratingScale) {
   const taste = compact(nameFlavours(tastes)).join(', ');
   const remark = compact([
-    Number(rating) > 0 &&
+    (typeof rating === 'string' || rating > 0) &&
       remarkOf(t`Rating`, ratingScale ? t`${{ value: rating }} of ${{ scale: ratingScale }}` : rating),
     taste && remarkOf(t`Taste`, taste),
     freezer.code && remarkOf(t`Freezer code`, freezer.code),

@@ -15,6 +15,7 @@ import { withGains } from '@/redux/model/records/gains';
 import { referencesTo } from '@/redux/model/records/kinds';
 import { keyOfItem, withItemsOf } from '@/redux/model/records/merges';
 import { joinNotes } from '@/redux/model/records/noteEdits';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { byId } from '@/redux/model/values/ids';
 import { LIMITS } from '@/redux/model/values/limits';
 import { wasEdited } from './versions';
@@ -88,7 +89,7 @@ function findSurplusBests({ bests }, follow) {
  * @param {TubeMatch[]} all
  * @param {Context} context
  */
-export function foldTubes(all, { checked, local }) {
+export function foldTubes(all, { checked, local, pause }) {
   const arriving = all.filter(({ isNew, isGone }) => isNew && !isGone);
   const ofBean = new Map(arriving.flatMap((tube) => (tube.bean ? [[tube.bean.id, tube]] : [])));
   const portions = byId(arriving.map(({ record }) => /** @type {{ id: string, beanId: string }} */ (record)));
@@ -149,29 +150,29 @@ export function foldTubes(all, { checked, local }) {
       }
 
       const bags = Object.values(groupBy(arriving, ({ record }) => `:${record.beanId}`));
-      for (const tubes of bags) {
+      await eachWithPauses(bags, pause, (tubes) => {
         const { beanId } = tubes[0].record;
         const before = local.library.beans.get(beanId);
-        if (!before && !tubes.some(({ bean }) => bean)) continue;
+        if (!before && !tubes.some(({ bean }) => bean)) return;
         const step = stepFor('beans', before ?? { id: beanId });
         const bag = joinBag(step.after ?? before, tubes, ({ record }) => stepFor('portions', record));
         Object.assign(step, {
           before,
           after: bag === before ? undefined : withConsequences(bag, withItemsOf(bag, follow)),
         });
-      }
+      });
 
       const surplus = findSurplusBests(local, follow);
       const beanIds = [...ofBean.keys(), ...bags.map(([{ record }]) => record.beanId)];
       for (const reference of referencesTo('beans')) {
-        for (const before of /** @type {any[]} */ (await local.referrers(reference, beanIds))) {
+        await eachWithPauses(/** @type {any[]} */ (await local.referrers(reference, beanIds)), pause, (before) => {
           const step = stepFor(reference.from, before);
           const { portionId, [reference.key]: beanId } = step.after ?? folded(reference.from, before);
           const base = { ...(step.after ?? before), ...pick(before, reference.key, 'portionId') };
           const moved = withConsequences(base, withItemsOf({ id: before.id, [reference.key]: beanId }, follow));
           const after = withChanges(moved, { portionId, ...(surplus.has(before.id) && { [BEST]: false }) });
           Object.assign(step, { before, after: isSameVersion(after, before) ? undefined : after });
-        }
+        });
       }
 
       for (const { bean } of arriving.filter(leaves))
