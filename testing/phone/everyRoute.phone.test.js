@@ -2,7 +2,7 @@
 import { readdirSync } from 'node:fs';
 
 import { router } from 'expo-router';
-import { act, configure, renderRouter, screen } from 'expo-router/testing-library';
+import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import NativeView from 'react-native/Libraries/Components/View/ViewNativeComponent';
 
 import { getAppStore } from '@/redux/start/appStore';
@@ -75,7 +75,7 @@ const ROUTES = {
   freeze: [`/freeze?bean=${bean.id}`, 'What to freeze'],
   import: ['/import', 'Import your shots'],
   'item/[kind]': [`/item/beans?id=${bean.id}`, 'Merge into…'],
-  portion: ['/portion?id=portion', 'Used up'],
+  portion: ['/portion?id=portion', 'Thawed on'],
   'quarantine/[id]': [() => `/quarantine/${quarantinedId()}`, /must be a number from/],
   recipe: [`/recipe?bean=${bean.id}&shot=${shot.id}`, 'Recipe note'],
   recovery: ['/recovery', /Before replacing/],
@@ -90,6 +90,8 @@ async function open(route) {
   renderRouter('./src/navigations', { initialUrl: typeof address === 'string' ? address : address() });
   await screen.findAllByText(sign);
 }
+
+const toDetails = async () => fireEvent.press(await screen.findByRole('radio', { name: 'Details' }));
 
 beforeAll(async () => {
   await startYoga();
@@ -125,7 +127,7 @@ test.each([
   ['Recipe', 'shot/[id]', () => tap('Share')],
   ['Merge into…', 'item/[kind]', () => tap('Merge into…')],
   ['Freezer', '(tabs)/index', () => tap(/Freezer: 1 portion/)],
-  ['Weigh the bag', 'bean/[id]', () => tap('Details').then(() => tap('Weigh the bag'))],
+  ['Weigh the bag', 'bean/[id]', () => toDetails().then(() => tap('Weigh the bag'))],
   ['Timer', 'shot-editor', () => tap('Timer')],
 ])('"%s" has names, and is centred on each device', async (title, route, show) => {
   await open(route);

@@ -11,10 +11,11 @@ import { Text } from './Text';
 
 /**
  * A short choice, or an active filter that a tap removes.
- * @param {{ label: string, name?: string, icon?: IconName, isChosen?: boolean, switches?: boolean, onPress: () => void }} props
- *   `name` is for a screen reader. One that `switches` is on or off by itself, and not one choice of several.
+ * @param {{ label: string, name?: string, icon?: IconName, isChosen?: boolean, switches?: boolean, shares?: boolean, onPress: () => void }} props
+ *   `name` is for a screen reader. One that `switches` is on or off by itself, and not one choice of several. One that
+ *   `shares` takes its share of the row's width, with less padding where that is narrow.
  */
-export function Chip({ label, name = label, icon, isChosen, switches, onPress }) {
+export function Chip({ label, name = label, icon, isChosen, switches, shares, onPress }) {
   const styles = useStyles();
   return (
     <Tappable
@@ -24,9 +25,9 @@ export function Chip({ label, name = label, icon, isChosen, switches, onPress })
         : // Phones do not read `aria-current`.
           { 'aria-current': isChosen, accessibilityState: { selected: isChosen } })}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, shares && { flexGrow: 1 }]}
     >
-      <View style={[layout.row, styles.chip, isChosen && styles.chosen]}>
+      <View style={[layout.row, styles.chip, isChosen && styles.chosen, shares && { paddingHorizontal: 4 }]}>
         <Text variant="control" tone={isChosen ? 'onAction' : 'ink'} style={layout.shrink}>
           {label}
         </Text>

@@ -36,6 +36,7 @@ export function ViewChoices({ view: { kind, shelf, search, order, buyAgain }, on
     <Chip
       label={label}
       isChosen={shelf === value}
+      shares={kind === 'beans'}
       onPress={() => onChange({ shelf: value, order: ordersOf(kind, value).includes(order) ? order : 'used' })}
     />
   );
@@ -77,5 +78,5 @@ const styles = StyleSheet.create({
   searchRow: { columnGap: 0 },
   search: { flexGrow: 1, flexBasis: 130 },
   order: { marginRight: -12, maxWidth: '100%' },
-  chips: { columnGap: 6, marginVertical: -4 },
+  chips: { columnGap: 6, maxWidth: 420, marginVertical: -4 },
 });
