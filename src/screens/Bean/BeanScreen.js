@@ -27,6 +27,7 @@ import { BeanFacts } from './BeanFacts';
 import { BeanHeading } from './BeanHeading';
 import { DialInList } from './DialInList';
 import { OtherBags } from './OtherBags';
+import { WeighDialog } from './WeighDialog';
 
 /** A phone shows the table, the charts or the details. A tablet has the last two beside the table. */
 export default function BeanScreen() {
@@ -37,6 +38,8 @@ export default function BeanScreen() {
   const finish = useFinishBag();
   const isWide = useIsWide();
   const [chosenPart, choosePart] = useState(firstPart);
+  // Not within the details, which move to another column when a tablet is turned.
+  const [isWeighing, setWeighing] = useState(false);
 
   if (!query.data) {
     return (
@@ -54,7 +57,7 @@ export default function BeanScreen() {
   const details = (
     <>
       <BeanFacts bean={bean} doses={query.data} display={display} />
-      {!bean.archived && <BagActions bean={bean} stock={stock} />}
+      {!bean.archived && <BagActions bean={bean} onWeigh={() => setWeighing(true)} />}
       <BagPhotos beanId={id} />
       {stock && <BagFreezer bean={bean} stock={stock} />}
       {hasShots ? (
@@ -132,6 +135,9 @@ export default function BeanScreen() {
           </ScrollView>
         )}
       </View>
+      {isWeighing && (
+        <WeighDialog bean={bean} hasPortions={Boolean(stock?.portions.length)} onClose={() => setWeighing(false)} />
+      )}
     </Screen>
   );
 }

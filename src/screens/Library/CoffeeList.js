@@ -1,10 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
+import { View } from 'react-native';
 
 import { WithThumbnail } from '@/components/photos/WithThumbnail';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List, ListCell } from '@/components/ui/List';
-import { LinkRow } from '@/components/ui/Rows';
+import { LinkRow, SwitchRow } from '@/components/ui/Rows';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { openCoffee, openRecovery } from '@/hooks/routes';
 import { useThumbnails } from '@/hooks/usePhotos';
@@ -18,9 +20,9 @@ import { Padded } from './Padded';
 
 /**
  * One row for each coffee, whether its bags are in use or archived.
- * @param {{ beans: import('@/redux/model/records/records').Bean[], view: import('./ViewChoices').LibraryView }} props
+ * @param {{ beans: import('@/redux/model/records/records').Bean[], view: import('./ViewChoices').LibraryView, onChange: (changes: { buyAgain: boolean }) => void }} props
  */
-export function CoffeeList({ beans, view: { search, order, buyAgain } }) {
+export function CoffeeList({ beans, view: { search, order, buyAgain }, onChange }) {
   const query = useRatingsQuery(undefined, useWhileFocused());
   const thumbnailOf = useThumbnails();
   const ratings = query.data;
@@ -34,9 +36,17 @@ export function CoffeeList({ beans, view: { search, order, buyAgain } }) {
         <Unloaded query={query} onOpenRecovery={openRecovery} />
       </Padded>
     );
+  const filter = (
+    <View style={{ marginBottom: 8 }}>
+      <Card>
+        <SwitchRow title={t`Only “Buy again”`} value={buyAgain} onChange={(isOn) => onChange({ buyAgain: isOn })} />
+      </Card>
+    </View>
+  );
   if (coffees.length === 0)
     return (
       <Padded>
+        {filter}
         {search ? (
           <EmptyState icon="magnify" title={t`Nothing matches`} />
         ) : (
@@ -51,6 +61,7 @@ export function CoffeeList({ beans, view: { search, order, buyAgain } }) {
   return (
     <List
       data={coffees}
+      ListHeaderComponent={filter}
       topKey={[search, order, buyAgain].join()}
       keyExtractor={({ details }) => details.id}
       renderItem={({ item, item: { details, bags }, index }) => (

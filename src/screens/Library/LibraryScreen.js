@@ -75,7 +75,7 @@ export default function LibraryScreen() {
 
   function content() {
     if (shelf === 'freezer') return <FreezerList search={search} />;
-    if (shelf === 'coffees') return <CoffeeList beans={query.data?.beans ?? []} view={view} />;
+    if (shelf === 'coffees') return <CoffeeList beans={query.data?.beans ?? []} view={view} onChange={change} />;
     if (!all || !usage || usageQuery.error)
       return <Unloaded query={query.error ? query : usageQuery} onOpenRecovery={openRecovery} />;
     if (all.length === 0)

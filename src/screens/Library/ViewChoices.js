@@ -4,9 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/fields/SearchField';
 import { layout } from '@/components/theme/layout';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { SwitchRow } from '@/components/ui/Rows';
 
 /** @import { LibraryOrder } from '@/redux/model/display/libraryOrder' */
 /** @import { ItemKind } from '@/redux/model/records/records' */
@@ -27,7 +25,7 @@ function ordersOf(kind, shelf) {
  * Which items show, and in what order.
  * @param {{ view: LibraryView, onChange: (changes: Partial<LibraryView>) => void }} props
  */
-export function ViewChoices({ view: { kind, shelf, search, order, buyAgain }, onChange }) {
+export function ViewChoices({ view: { kind, shelf, search, order }, onChange }) {
   const labels = { used: t`Last used`, name: t`Name`, roasted: t`Roast date`, rating: t`Mean rating` };
   const orders = ordersOf(kind, shelf);
   const next = orders[(orders.indexOf(order) + 1) % orders.length];
@@ -64,12 +62,6 @@ export function ViewChoices({ view: { kind, shelf, search, order, buyAgain }, on
         {kind === 'beans' && chip('coffees', t`Coffees`)}
         {kind === 'beans' && chip('freezer', t`Freezer`)}
       </ChipRow>
-
-      {shelf === 'coffees' && (
-        <Card>
-          <SwitchRow title={t`Only “Buy again”`} value={buyAgain} onChange={(isOn) => onChange({ buyAgain: isOn })} />
-        </Card>
-      )}
     </>
   );
 }
