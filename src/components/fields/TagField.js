@@ -64,7 +64,7 @@ export function TagField({ type, tags, isOrdered, isHidden, adder, value, onTogg
           const isOn = chosenIds.includes(id);
           return <Chip switches key={id} label={name} isChosen={isOn} onPress={() => onToggle(id, !isOn)} />;
         })}
-        <View style={{ marginLeft: chips.length > 0 ? -6 : -14 }}>
+        <View style={{ marginLeft: chips.length > 0 ? -6 : -12 }}>
           <Button kind="plain" icon="plus" label={t`Add tag`} onPress={open} />
         </View>
       </ChipRow>
