@@ -17,7 +17,12 @@ async function drag(page, from, to) {
     const touchPoints = [{ x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share }];
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // The finger rests before it lifts. After a fling, Chromium drops the next tap.
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+    timestamp: Date.now() / 1000 + 0.5,
+  });
 }
 
 test('Shot detail draws a curve over the previous shot’s or the best’s, and a finger reads both', async ({

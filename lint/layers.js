@@ -11,7 +11,7 @@ const ORDER = [
   ...within('redux/model', ['values', 'records', 'problems', 'display', 'formats', 'scales']),
   ...within('redux/model/readers', ['files', 'foreign', 'plan', 'beanconqueror']),
   ...within('redux/model/readers/spreadsheet', ['notation', 'cells', 'tables', 'columns', 'values', 'records', '']),
-  'redux/model/readers',
+  ...within('redux/model/readers', ['shotFiles', '']),
   ...within('redux', [
     'device',
     'database',

@@ -4,11 +4,12 @@ import { join } from 'node:path';
 
 import { backupOf } from './backupOf';
 import { freshApps } from './freshApps';
+import { decentText, gaggiMate } from './shotFiles';
 
 const { newFolder } = freshApps();
 
-const previewImport = (path) =>
-  spawnSync(process.execPath, ['--max-old-space-size=96', 'scripts/preview-import.mjs', path], { encoding: 'utf8' });
+const previewImport = (...args) =>
+  spawnSync(process.execPath, ['--max-old-space-size=96', 'scripts/preview-import.mjs', ...args], { encoding: 'utf8' });
 
 const resultOf = (sample) => JSON.parse(previewImport(join(__dirname, 'fixtures/samples', sample)).stdout);
 
@@ -33,6 +34,16 @@ test('prints the records and the quarantine of a backup', () => {
 
 test('prints what the preview would ask', () => {
   expect(resultOf('day-or-month.csv')).toMatchObject({ shots: [], questions: [{ id: 'date-order' }] });
+});
+
+test('reads a folder, takes answers, and spells out each curve', () => {
+  const folder = newFolder();
+  writeFileSync(join(folder, 'a.shot'), decentText());
+  writeFileSync(join(folder, 'b.json'), gaggiMate());
+  expect(previewImport(folder).stderr).toContain('--answer bean=VALUE');
+  const { beans, curves } = JSON.parse(previewImport(folder, '--answer', 'bean=Huila').stdout);
+  expect(beans.map(({ name }) => name)).toEqual(['Nariño Honey', 'Huila']);
+  expect(curves[1]).toMatchObject({ peaks: { pressureBar: 9, flowGPerS: 2 }, series: { stepS: 0.2 } });
 });
 
 const withShots = (text) => backupOf({}).replace('"shots":[]', `"shots":${text}`);

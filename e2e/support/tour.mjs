@@ -5,6 +5,7 @@ import { chooseFile, fileOf, sample } from './dataSteps.mjs';
 import { seededLog } from './logs.mjs';
 import { showPartOfBean, tourCharts } from './tours/charts.mjs';
 import { tourCoffee } from './tours/coffee.mjs';
+import { tourCurves } from './tours/curves.mjs';
 import { tourMerges } from './tours/merges.mjs';
 import { tourTags } from './tours/tags.mjs';
 import { tourPhotos } from './tours/photos.mjs';
@@ -277,6 +278,7 @@ export async function tour(app, look, { longNames = false, decimals = 1 } = {}) 
   await tourSheets(app, look, { longNames });
   await tourCharts(app, look);
   await tourTags(app, look, { longNames });
+  await tourCurves(app, look);
 
   await page.goto('/feedback');
   await app.fill({ Message: 'The timer is easy to read.' });

@@ -5,7 +5,7 @@ import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/tes
 import { DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform } from 'react-native';
 
 import { files } from '@/redux/device/files';
-import { pickDocument } from '@/redux/device/pickDocument';
+import { pickDocuments } from '@/redux/device/pickDocument';
 import { addScreenshots } from '@/redux/feedback/screenshots';
 import { getAppStore } from '@/redux/start/appStore';
 import { eraseEverything } from '@/redux/transfer/recovery/deleteThunks';
@@ -42,7 +42,7 @@ test('erasing every copy erases the photos that a kill left with the picker', as
 
 test('erasing every copy erases what a kill left of a picked file, and of a text that was being hashed', async () => {
   picker.choice = { name: 'Backup.json', bytes: 'A private remark' };
-  await pickDocument();
+  await pickDocuments();
   await files.write('scratch', 'left', Buffer.from('A private remark'));
   await getAppStore().dispatch(eraseEverything());
   expect([PICKER_CACHE, `${RNFS.DocumentDirectoryPath}/scratch`].filter(existsSync)).toEqual([]);

@@ -9,7 +9,7 @@ import { loadCatalogue } from './loadCatalogue';
 import { nextTurn } from './nextTurn';
 import { erasePhotoCopies } from './photoCopies';
 import { pickPhotos, takePhoto } from './photoPicker';
-import { erasePickedCopies, pickDocument } from './pickDocument';
+import { erasePickedCopies, pickDocuments } from './pickDocument';
 import { pickFolder } from './pickFolder';
 import { storedPictureUri } from './pictureFiles';
 import { readLocale } from './readLocale';
@@ -29,7 +29,7 @@ export const device = {
   loadCatalogue,
   nextTurn,
   readLocale,
-  pickDocument,
+  pickDocuments,
   pickFolder,
   pickPhotos,
   sha256,

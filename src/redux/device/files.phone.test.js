@@ -6,13 +6,14 @@ import RNFS from 'react-native-fs';
 
 import { describeError } from '@/redux/model/problems/errors';
 import { readWhole } from '@/redux/model/values/byteFile';
-import { openImport } from '@/redux/transfer/import/openImport';
+import { openImport, pickImportFile } from '@/redux/transfer/import/openImport';
 import { picker, PICKER_CACHE } from '@/testing/phone/fakeDocumentPicker';
 import { handles } from '@/testing/phone/fakeExpoFileSystem';
 import { disk } from '@/testing/phone/fakeFs';
 import { shareSheet } from '@/testing/phone/fakeShare';
+import { decentText, gaggiMate } from '@/testing/shotFiles';
 import { files } from './files';
-import { pickDocument } from './pickDocument';
+import { pickDocuments } from './pickDocument';
 import { sha256 } from './sha256';
 import { sharing } from './sharing';
 
@@ -163,18 +164,21 @@ test('a file is shared from the cache, which keeps only the last, and closing th
 });
 
 test('a picked file is read or refused, and its copy is deleted either way', async () => {
-  expect(await pickDocument()).toBeNull();
+  expect(await pickDocuments()).toEqual([]);
 
   picker.choice = { name: 'Mein Log.json (1)', bytes: WHOLE };
-  const { name, file, release } = await pickDocument();
+  const [{ name, file, release }] = await pickDocuments();
   expect([name, WHOLE.equals(await readWhole(file))]).toEqual([picker.choice.name, true]);
   await release();
 
-  const open = async () => openImport(await pickDocument())(null, null, { device: { nextTurn: async () => {} } });
+  const services = [null, null, { device: { pickDocuments, nextTurn: async () => {} } }];
+  const open = async () => openImport(await pickImportFile()(...services))(...services);
   picker.choice = { name: 'Letter.pdf', bytes: '%PDF-1.7' };
   await expect(open()).rejects.toThrow('PDF');
   picker.choice = { name: 'Shots.csv', bytes: 'Bean,Dose\nGayo,18' };
   expect(await open()).toHaveProperty('source');
+  picker.choice = [decentText(), gaggiMate()].map((bytes, at) => ({ name: `${at}.shot`, bytes }));
+  expect(await open()).toMatchObject({ name: '2 files', source: {} });
   expect(readdirSync(PICKER_CACHE)).toEqual([]);
 });
 

@@ -14,12 +14,15 @@ export const erasePickedCopies = () => removePath(`${SYSTEM_FOLDERS.cache}/Docum
 
 /**
  * Offers files of every type, since Android greys out a .json that it takes for something else.
- * @returns {Promise<PickedFile | null>} null when nothing was chosen.
+ * @returns {Promise<PickedFile[]>} None when nothing was chosen.
  */
-export async function pickDocument() {
-  const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets?.[0];
-  if (!asset) return null;
-  const copy = decodeURIComponent(asset.uri.replace(/^file:\/\//, ''));
-  // The system clears the cache in time, so a copy that stays is no reason to refuse the file.
-  return { name: asset.name, file: await readPath(copy), release: () => removePath(copy).catch(() => {}) };
+export async function pickDocuments() {
+  const { assets } = await getDocumentAsync({ type: '*/*', multiple: true, copyToCacheDirectory: true });
+  return Promise.all(
+    (assets ?? []).map(async ({ name, uri }) => {
+      const copy = decodeURIComponent(uri.replace(/^file:\/\//, ''));
+      // The system clears the cache in time, so a copy that stays is no reason to refuse the file.
+      return { name, file: await readPath(copy), release: () => removePath(copy).catch(() => {}) };
+    }),
+  );
 }

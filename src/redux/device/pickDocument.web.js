@@ -2,12 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import { fileOfBlob } from './files.web';
 
-/** @type {typeof import('./pickDocument').pickDocument} */
-export async function pickDocument() {
-  const asset = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0];
-  if (!asset?.file) return null;
-  URL.revokeObjectURL(asset.uri);
-  return { name: asset.name, file: fileOfBlob(asset.file) };
+/** @type {typeof import('./pickDocument').pickDocuments} */
+export async function pickDocuments() {
+  const { assets } = await getDocumentAsync({ type: '*/*', multiple: true, base64: false });
+  for (const { uri } of assets ?? []) URL.revokeObjectURL(uri);
+  return (assets ?? []).flatMap(({ name, file }) => (file ? { name, file: fileOfBlob(file) } : []));
 }
 
 /**

@@ -17,6 +17,7 @@ import { isColumn } from './QuestionField';
 const sourceNames = () => ({
   backup: t`Backup from this app`,
   beanconqueror: t`Beanconqueror backup`,
+  shotFiles: t`Shots from a machine or an app`,
   csv: t`Table of shots`,
   ourCsv: t`Table of shots`,
 });

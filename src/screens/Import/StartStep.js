@@ -19,7 +19,8 @@ export function StartStep({ refusal }) {
       title={t`Import your shots`}
       text={[
         t`Choose a JSON backup from this app, a Beanconqueror zip, or a spreadsheet (.xlsx or CSV). You will see a preview before anything changes.`,
-        t`To bring Beanconqueror’s photos too, choose the folder that holds its zip.`,
+        t`To bring Beanconqueror’s photos and graphs too, choose the folder that holds its zip.`,
+        t`Shots from Decent, GaggiMate, Gaggiuino, Meticulous, Pressensor or Visualizer come with their curves. Choose any number of their files, a folder or a zip.`,
       ].join('\n\n')}
     />
   );

@@ -10,7 +10,7 @@ import { Plot } from './Plot';
 
 /** @import { Display } from '@/redux/model/display/format' */
 /** @import { Field } from '@/redux/model/records/fields' */
-/** @import { Axis } from './plotGeometry' */
+/** @import { Axis } from '@/components/shots/plot/plotGeometry' */
 
 /**
  * @param {Field} measure

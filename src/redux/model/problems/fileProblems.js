@@ -25,6 +25,9 @@ export const FILE_PROBLEMS = {
   tooManyRecords: ({ most }) => t`This file holds more than the limit of ${{ most: formatCount(most) }} records.`,
   /** @param {{ most: number }} values */
   tooManyFiles: ({ most }) => t`This folder or zip holds more than the limit of ${{ most: formatCount(most) }} files.`,
+  /** @param {{ most: number }} values */
+  shotFilesTooLarge: ({ most }) =>
+    t`Together, these files are larger than the limit of ${{ MEGABYTES: inMegabytes(most) }} MB. Import them in parts.`,
   nestedTooDeep: () => t`This file is nested deeper than the limit of ${{ most: LIMITS.nesting }} levels.`,
   /** @param {{ most: number }} values */
   tooManyCells: ({ most }) => t`This file has more than the limit of ${{ most: formatCount(most) }} cells.`,
@@ -44,6 +47,9 @@ export const FILE_PROBLEMS = {
     t`This workbook is damaged, or has cells that cannot be read. Open it in a spreadsheet, save it again and choose the new file.`,
   isCurve: () =>
     t`This is the curve of one shot, with a row for each moment, and not a log. Choose a file with a row for each shot.`,
+  isProfile: () => t`This is a profile, which tells a machine what to do, and not a shot. Choose the file of a shot.`,
+  isImperial: () => t`This file has imperial units. Export the shot again with metric units.`,
+  noShotInFile: () => t`This file of a shot has no measurements.`,
   isOffice: () => withWhatToBring(t`This is an Office document.`),
   isDatabase: () => t`This is another app's database. Export the shots from that app as CSV and choose that file.`,
   isOtherArchive: () => withWhatToBring(t`This is an archive that is not a zip. Unpack it first.`),
@@ -60,7 +66,7 @@ export const FILE_PROBLEMS = {
     t`This zip is not a Beanconqueror backup. If it holds a spreadsheet of shots or a JSON backup from this app, unzip it and choose that file.`,
   zipUnknown: () => withWhatToBring(t`This zip is not a Beanconqueror backup.`),
   folderUnknown: () =>
-    t`This folder holds no Beanconqueror backup. Choose the folder that has Beanconqueror.zip and the photos in it.`,
+    t`There is no Beanconqueror.zip here, and no file that holds one shot. Choose a spreadsheet or a JSON backup alone, as one file.`,
   /** @param {{ name: string }} values */
   entryCutOff: ({ name }) =>
     t`${name} in this zip is cut off before its end. Export the backup from Beanconqueror again.`,

@@ -11,13 +11,20 @@ import {
   openBeanconquerorFiles,
   openBeanconquerorJson,
 } from './beanconqueror/openBeanconqueror';
+import { isFlow } from './beanconqueror/flows';
 import { checkSize, checkSizeWithPhotos } from './files/fileLimits';
-import { decodeText, TEXT_BYTES } from './files/fileText';
+import { decodeText, readText, TEXT_BYTES } from './files/fileText';
 import { parseBackup, parseJson } from './files/jsonPieces';
 import { damagedJson, isJson, looksLikeBackup } from './files/jsonText';
 import { withoutHidden } from './files/namedFiles';
 import { readEntry } from './files/photoFiles';
 import { listZip } from './files/zip';
+import { isForVisualizer, readBareFlow, readForVisualizer } from './shotFiles/beanconquerorShot';
+import { collectShots } from './shotFiles/collectShots';
+import * as decent from './shotFiles/decent';
+import * as machines from './shotFiles/machines';
+import { openShotFiles } from './shotFiles/readShotFiles';
+import { isSepCsv, readSepCsv } from './shotFiles/sepCsv';
 import { isBeanconquerorExport } from './spreadsheet/beanconquerorColumns';
 import { openBeanconquerorExport } from './spreadsheet/beanconquerorSheets';
 import { readCsv } from './spreadsheet/cells/csvCells';
@@ -40,9 +47,10 @@ import { findTables } from './spreadsheet/tables/tables';
 /** @import { OnPhotoFile } from './files/photoFiles' */
 /** @import { ZipEntry } from './files/zip' */
 /** @import { Source } from './reading' */
+/** @import { ShotFile } from './shotFiles/shotFile' */
 /** @import { Sheet } from './spreadsheet/cells/sheet' */
 /** @import { Table } from './spreadsheet/tables/tables' */
-/** @typedef {{ source: Source } | { json: unknown } | { text: string, damage: Problem }} OpenedFile */
+/** @typedef {{ source: Source, shot?: ShotFile } | { json: unknown } | { text: string, damage: Problem }} OpenedFile */
 /**
  * @typedef {{ file: ByteFile, head: Uint8Array, start: string, onPhotoFile: OnPhotoFile }} Bytes
  *   `start` is the first bytes read as Latin-1.
@@ -68,6 +76,11 @@ const startsLike =
 /** @param {RegExp} pattern @returns {(files: NamedFile[]) => boolean} */
 const holds = (pattern) => (files) => files.some(({ name }) => pattern.test(name));
 
+/** @param {ShotFile} shot */
+const oneShot = (shot) => ({ shot, source: openShotFiles([shot]) });
+/** @type {(is: (json: any) => boolean, read: (json: any) => ShotFile) => Format<{ json: any }>} */
+const shotInJson = (is, read) => ({ is: ({ json }) => is(json), open: async ({ json }) => oneShot(read(json)) });
+
 /** @type {Format<Bytes>[]} */
 const FILES = [
   { is: startsLike(ZIP_START), open: openZip },
@@ -78,12 +91,16 @@ const FILES = [
   },
   { is: startsLike(/^\xd0\xcf\x11\xe0/), refusal: { code: 'isOldOffice' } },
   { is: startsLike(/^SQLite format 3\0/), refusal: { code: 'isDatabase' } },
-  { is: startsLike(/^(\x1f\x8b|7z\xbc\xaf|Rar!\x1a)/), refusal: { code: 'isOtherArchive' } },
+  { is: startsLike(/^(\x1f\x8b|7z\xbc\xaf|Rar!\x1a|\x28\xb5\x2f\xfd)/), refusal: { code: 'isOtherArchive' } },
   { is: startsLike(/^\{\\rtf/), refusal: { code: 'isRichText' } },
   { is: startsLike(/^(\xef\xbb\xbf)?\s*<(\?xml|!doctype|html|table)/i), refusal: { code: 'isMarkup' } },
   {
     is: ({ start }) => looksLikeBackup(start),
     open: async ({ file, onPhotoFile }, pause) => openJson(file, await parseBackup(file, pause, onPhotoFile), pause),
+  },
+  {
+    is: ({ head }) => decent.isDecentText(head),
+    open: async ({ file }, pause) => oneShot(decent.readDecentText(await readText(file, pause))),
   },
   { is: anyOther, open: ({ file, head }, pause) => openAs(TEXTS, { file, head: decodeText(head, true) }, pause) },
 ];
@@ -102,13 +119,17 @@ const ZIPS = [
   { is: isWorkbook, open: async (entries, pause) => openAs(SHEETS, await readWorkbook(entries, pause), pause) },
   { is: holds(/^(xl\/|content\.xml$|Index\/.*\.iwa$|Index\.zip$)/), refusal: { code: 'isOtherWorkbook' } },
   { is: holds(/^(word|ppt)\//), refusal: { code: 'isOffice' } },
-  { is: holds(/\.(csv|tsv|json|xlsx)$/i), refusal: { code: 'zipOfFiles' } },
-  { is: anyOther, refusal: { code: 'zipUnknown' } },
+  { is: holds(/\.(csv|tsv|json|xlsx)$/i), open: shotsOr({ code: 'zipOfFiles' }) },
+  { is: anyOther, open: shotsOr({ code: 'zipUnknown' }) },
 ];
 
 /** @type {Format<Text>[]} */
 const TEXTS = [
   { is: ({ file, head }) => file.size <= TEXT_BYTES && !/\S/.test(head), refusal: { code: 'fileEmpty' } },
+  {
+    is: ({ head }) => decent.startsAsDecentJson(head),
+    open: async ({ file }, pause) => oneShot(decent.readDecentJsonText(await readText(file, pause))),
+  },
   {
     is: ({ head }) => isJson(head),
     open: async ({ file }, pause) => openJson(file, await parseJson(file, pause), pause),
@@ -131,12 +152,20 @@ const JSONS = [
   },
   { is: ({ json }) => isBeanconqueror(json), open: async ({ json }) => ({ source: openBeanconquerorJson(json) }) },
   { is: ({ json }) => Boolean(json[0]?.config?.uuid), refusal: { code: 'beanconquerorPart' } },
+  shotInJson(isForVisualizer, readForVisualizer),
+  shotInJson(isFlow, readBareFlow),
+  shotInJson(machines.isGaggiuino, machines.readGaggiuino),
+  shotInJson(machines.isGaggiMate, machines.readGaggiMate),
+  shotInJson(machines.isMeticulous, machines.readMeticulous),
+  shotInJson(decent.isDecentJson, decent.readDecentJson),
+  { is: ({ json }) => machines.isProfile(json), refusal: { code: 'isProfile' } },
   { is: ({ json }) => listsIn(json).length > 0, open: ({ json }, pause) => openJsonLists(json, pause) },
   { is: anyOther, refusal: { code: 'jsonUnknown' } },
 ];
 
 /** @type {Format<Sheet[]>[]} */
 const SHEETS = [
+  { is: isSepCsv, open: async (sheets) => oneShot(readSepCsv(sheets)) },
   { is: isBeanconquerorExport, open: async (sheets) => ({ source: openBeanconquerorExport(sheets) }) },
   { is: anyOther, open: async (sheets, pause) => openAs(TABLES, await findTables(sheets, pause), pause) },
 ];
@@ -162,6 +191,30 @@ async function openAs(formats, content, pause) {
   const format = /** @type {Format<Content>} */ (formats.find(({ is }) => is(content)));
   if ('refusal' in format) throw new UserError(format.refusal);
   return format.open(content, pause);
+}
+
+/**
+ * @param {ByteFile} file
+ * @param {Pause} pause
+ */
+async function readShotIn(file, pause) {
+  // A zip in a zip could go on for ever.
+  if (ZIP_START.test(strFromU8(await file.slice(0, 4), true))) return undefined;
+  const opened = await openFile(file, pause);
+  return 'source' in opened ? opened.shot : undefined;
+}
+
+/**
+ * Opens those of some files that hold one shot each.
+ * @param {Problem} refusal For when there is none.
+ * @returns {(files: NamedFile[], pause: Pause) => Promise<OpenedFile>}
+ */
+function shotsOr(refusal) {
+  return async (files, pause) => {
+    const source = await collectShots(files, readShotIn, pause);
+    if (!source) throw new UserError(refusal);
+    return { source };
+  };
 }
 
 /**
@@ -218,4 +271,4 @@ export async function openFile(file, pause, onPhotoFile = async () => {}) {
  * @returns {Promise<OpenedFile>} Rejects with a UserError for a folder that holds no log.
  */
 export const openFolder = (files, pause) =>
-  openAs([...FOLDERS, { is: anyOther, refusal: { code: 'folderUnknown' } }], withoutHidden(files), pause);
+  openAs([...FOLDERS, { is: anyOther, open: shotsOr({ code: 'folderUnknown' }) }], withoutHidden(files), pause);

@@ -43,7 +43,7 @@
 
 /**
  * @typedef {object} Reading
- * @property {'backup' | 'ourCsv' | 'beanconqueror' | 'csv'} source
+ * @property {'backup' | 'ourCsv' | 'beanconqueror' | 'csv' | 'shotFiles'} source
  *   `ourCsv` is a CSV that this app exported. Its rows have the shots' own ids and update times.
  * @property {Record<Entity, unknown[]>} records In the backup's field names. The plan validates them.
  * @property {{ entity: Entity, raw: unknown, reasons: Problem[] }[]} rejected What cannot be a record, for quarantine.

@@ -16,6 +16,7 @@ const COUNTED = {
   tags: (count) => plural(count, { one: '# tag', other: '# tags' }),
   records: (count) => plural(count, { one: '# record', other: '# records' }),
   items: (count) => plural(count, { one: '# item', other: '# items' }),
+  files: (count) => plural(count, { one: '# file', other: '# files' }),
   rows: (count) => plural(count, { one: '# row', other: '# rows' }),
   brews: (count) => plural(count, { one: '# brew', other: '# brews' }),
 };

@@ -23,6 +23,13 @@ export function stableId(content) {
   return `${a}-${b.slice(0, 4)}-8${b.slice(4, 7)}-8${b[7]}00-0000${c}`;
 }
 
+/**
+ * The same for content that names its record, as a date does a machine's shot. Import takes it for the record's own id,
+ * and does not look for a similar one.
+ * @param {string} content
+ */
+export const stableOwnId = (content) => stableId(content).replace(/0000(?=\w{8}$)/, '0001');
+
 /** @param {string} id */
 export const isStableId = (id) => /^\w{8}-\w{4}-8\w{3}-8\w00-0000\w{8}$/.test(id);
 

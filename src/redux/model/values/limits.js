@@ -8,6 +8,9 @@ export const LIMITS = {
   /** A backup or a zip with its photos, which are read one at a time: about 40,000 of them. */
   withPhotosBytes: 20_000_000_000,
   pictureBytes: 50_000_000,
+  /** The file of one shot, which is about 100 KB, and all such files of a folder or a zip. */
+  shotFileBytes: 10_000_000,
+  shotFilesBytes: 2_000_000_000,
   /** In a folder or a zip. */
   files: 100_000,
   /** A workbook's sheets with their empty rows, which a format or a formula can fill down to row 1,048,576. */

@@ -62,8 +62,11 @@ export function isInGap(samples, seconds) {
 function encodeSeries(samples, stepS) {
   const cells = [];
   const steps = Math.round(samples[samples.length - 1][0] / stepS);
+  const [peakS, peak] = samples.reduce((most, sample) => (sample[1] > most[1] ? sample : most));
   for (let step = 0, previous = 0; step <= steps; step += 1) {
-    const hundredths = isInGap(samples, step * stepS) ? null : Math.round(valueAt(samples, step * stepS) * 100);
+    // The highest value is kept, though it lies between two steps.
+    const value = step === Math.round(peakS / stepS) ? peak : valueAt(samples, step * stepS);
+    const hundredths = isInGap(samples, step * stepS) ? null : Math.round(value * 100);
     cells.push(hundredths === null ? '_' : hundredths - previous);
     previous = hundredths ?? previous;
   }

@@ -43,3 +43,8 @@ test.each(['', '0.1', '0;weightG:1', '0.1;weightG:', '0.1;weightG:1,2', '0.1;wei
     expect(lengthOf(decodeSamples(text))).toBe(0);
   },
 );
+
+test('a peak between two steps is kept', () => {
+  const pressureBar = line(30, 100, (s) => (s === 7.03 ? 9.12 : 6));
+  expect(Math.max(...decodeSamples(encodeSamples({ pressureBar })).pressureBar)).toBe(9.12);
+});

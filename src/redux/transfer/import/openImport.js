@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 
 import { readBackup } from '@/redux/model/readers/backupReader';
 import { openFile, openFolder } from '@/redux/model/readers/openFile';
+import { countOf } from '@/redux/model/values/countOf';
 import { createPace } from '@/redux/transfer/job/progress';
 import { createPhotoIntake } from '@/redux/transfer/photos/photoIntake';
 
@@ -14,6 +15,7 @@ import { createPhotoIntake } from '@/redux/transfer/photos/photoIntake';
 /** @import { Thunk } from '@/redux/store' */
 /** @import { OnProgress } from '@/redux/transfer/job/progress' */
 /** @import { PhotoIntake } from '@/redux/transfer/photos/photoIntake' */
+/** @typedef {PickedFile | (PickedFolder & { release?: () => Promise<unknown> })} Picked */
 /** @typedef {{ name: string, text: string, damage: Problem }} DamagedFile */
 
 /**
@@ -26,16 +28,29 @@ import { createPhotoIntake } from '@/redux/transfer/photos/photoIntake';
  */
 
 /**
+ * Several files are read as a folder of them would be.
+ * @param {PickedFile[]} picked
+ */
+function asOne(picked) {
+  if (picked.length < 2) return picked[0] ?? null;
+  return {
+    name: countOf(picked.length, 'files'),
+    files: picked.map(({ name, file }) => ({ name, size: file.size, modifiedAt: 0, open: async () => file })),
+    release: () => Promise.all(picked.map(({ release }) => release?.())),
+  };
+}
+
+/**
  * @param {'file' | 'folder'} [what]
- * @returns {Thunk<Promise<PickedFile | PickedFolder | null>>}
+ * @returns {Thunk<Promise<Picked | null>>}
  */
 export const pickImportFile =
   (what = 'file') =>
   (_dispatch, _getState, { device }) =>
-    what === 'folder' ? device.pickFolder() : device.pickDocument();
+    what === 'folder' ? device.pickFolder() : device.pickDocuments().then(asOne);
 
 /**
- * @param {PickedFile | PickedFolder} picked
+ * @param {Picked} picked
  * @param {OnProgress} [onProgress]
  * @returns {Thunk<Promise<ReadableFile | DamagedFile>>}
  */

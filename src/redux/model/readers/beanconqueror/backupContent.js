@@ -4,28 +4,11 @@ import isPlainObject from 'lodash/isPlainObject';
 import mapKeys from 'lodash/mapKeys';
 import pickBy from 'lodash/pickBy';
 
+import { listOf, numberOf, textOf } from '@/redux/model/readers/foreign/jsonValues';
 import { isId, stableId } from '@/redux/model/values/ids';
 
 /** A larger timestamp counts milliseconds. */
 const MOST_SECONDS = 1e11;
-
-/** @param {unknown} value @returns {any[]} */
-const listOf = (value) => (Array.isArray(value) ? value : []);
-
-/** @param {unknown} value */
-const textOf = (value) => (typeof value === 'string' ? value.trim() : typeof value === 'number' ? String(value) : '');
-
-/**
- * Old versions stored some numbers as typed. 0 is "not entered".
- * @param {unknown} value
- * @returns {number | string} The text itself, when it is no number.
- */
-function numberOf(value) {
-  if (typeof value === 'number') return value;
-  const text = textOf(value);
-  const number = Number(text.replace(',', '.'));
-  return Number.isNaN(number) ? text : number;
-}
 
 /** @param {unknown} seconds @param {unknown} milliseconds */
 function durationOf(seconds, milliseconds) {
@@ -153,6 +136,7 @@ function brewOf(brew) {
       rpm: numberOf(brew?.mill_speed),
       tds: numberOf(brew?.tds),
       profile: textOf(brew?.pressure_profile),
+      flowFile: textOf(brew?.flow_profile),
       waterId: idOf(brew?.water),
       drink: textOf(brew?.coffee_type),
       ...tastesOf(brew),

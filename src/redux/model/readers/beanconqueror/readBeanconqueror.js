@@ -15,6 +15,7 @@ import { picturesOf } from './attachments';
 import { groupIntoBags } from './bags';
 import { askWhatIsABasket } from './baskets';
 import { createBrewTagger } from './brewTags';
+import { readCurves } from './flows';
 import { readBags } from './readBags';
 import { toItem, toShot } from './toRecords';
 
@@ -94,10 +95,10 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
   const rejected = [];
   /** @type {import('@/redux/model/readers/reading').Picture[]} */
   const pictures = [];
-  /** @param {Portion[]} [portions] @returns {Reading} */
-  const reading = (portions = []) => ({
+  /** @param {Portion[]} [portions] @param {unknown[]} [curves] @returns {Reading} */
+  const reading = (portions = [], curves = []) => ({
     source: 'beanconqueror',
-    records: { ...byEntity(() => []), ...matcher.added, portions, shots },
+    records: { ...byEntity(() => []), ...matcher.added, portions, shots, curves },
     matched: matcher.matched,
     rejected,
     pictures,
@@ -163,6 +164,8 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
     if (beanId) pictures.push(...picturesOf(bean, { beanId }, content.findFile));
   }
 
+  /** @type {Parameters<typeof readCurves>[0]} */
+  const flows = [];
   await eachWithPauses(espressoBrews, pause, (brew) => {
     const ownBaskets = brew.toolIds.filter((id) => basketIds.has(id));
     const ids = {
@@ -179,13 +182,15 @@ export async function readBeanconqueror(content, warnings, answers, { library, p
     if (brew.millId && !ids.grinderId) notices.count('shots', t`Grinder is blank, because it is not in the backup.`);
     if (ownBaskets.length > 1) notices.count('shots', t`Several of its tools are baskets. The first is used.`);
     shots.push(shot);
+    if (brew.details.flowFile) flows.push({ shot, file: content.findFile?.(brew.details.flowFile) });
     const withPhotos = { id: brew.id, createdAt: brew.pulledAt, attachments: brew.details.attachments };
     pictures.push(...picturesOf(withPhotos, { shotId: shot.id }, content.findFile));
   });
   keepOneBestPerBean(shots, notices);
+  const curves = await readCurves(flows, notices, pause);
   notices.add(
-    t`Not imported: photos of equipment, flow graphs, a water’s minerals, locations and settings; a brew’s cupping scores, favourite mark, grind time, heating time, vessel and concentration.`,
+    t`Not imported: photos of equipment, reference graphs, a water’s minerals, locations and settings; a brew’s cupping scores, favourite mark, grind time, heating time, vessel and concentration.`,
   );
   const tubes = new Map([...portions].map(([tubeId, { id }]) => [id, tubeId]));
-  return { ...reading([...portions.values()]), tubes, earlierBeans };
+  return { ...reading([...portions.values()], curves), tubes, earlierBeans };
 }

@@ -12,16 +12,13 @@ import {
   millilitresAsGrams,
   storable,
 } from '@/redux/model/readers/foreign/foreignValues';
+import { fitEntered } from '@/redux/model/readers/foreign/jsonValues';
 import { FIELD } from '@/redux/model/records/fields';
 
 /** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
 /** @import { Notices } from '@/redux/model/readers/foreign/notices' */
-/** @import { Field } from '@/redux/model/records/fields' */
 /** @import { LibraryKind, Records, Shot } from '@/redux/model/records/records' */
 /** @import { Brew, Item } from './backupContent' */
-
-/** @param {Field} field @param {number | string} value */
-export const fitEntered = (field, value) => (value === 0 ? BLANK : fitNumber(field, Number(value), value));
 
 /** @param {LibraryKind} kind */
 const unnamed = (kind) =>
@@ -52,6 +49,28 @@ function fitYield(brew) {
 
 /**
  * @param {Brew} brew
+ * @param {number} ratingScale
+ */
+export function fitBrew(brew, ratingScale) {
+  const { beanWeight, firstDrip, rpm, tds, profile } = brew.details;
+  const rating = Math.max(0, Number(brew.rating));
+  return {
+    doseG: fitEntered(FIELD.doseG, brew.dose || beanWeight),
+    yieldG: fitYield(brew),
+    timeS: fitEntered(FIELD.timeS, brew.time),
+    preinfusionS: fitEntered(FIELD.preinfusionS, brew.preinfusion),
+    tempC: fitTemperature(Number(brew.temperature), null, brew.temperature),
+    grindSetting: fitText(FIELD.grindSetting, brew.grind),
+    firstDripS: fitEntered(FIELD.firstDripS, firstDrip),
+    grinderRpm: fitEntered(FIELD.grinderRpm, rpm),
+    tdsPercent: fitEntered(FIELD.tdsPercent, tds),
+    overall: fitRating(FIELD.overall, rating, ratingScale, brew.rating),
+    profile: profile ? { ...inNotes(t`Profile`, profile), notice: t`The name of its profile is in the notes.` } : BLANK,
+  };
+}
+
+/**
+ * @param {Brew} brew
  * @param {Partial<Shot>} ids The shot's own and those that it refers to.
  * @param {Record<string, Fitted>} tags
  * @param {number} ratingScale
@@ -59,8 +78,6 @@ function fitYield(brew) {
  */
 export function toShot(brew, ids, tags, ratingScale, notices) {
   const createdAt = brew.pulledAt ?? NO_TIME;
-  const { beanWeight, firstDrip, rpm, tds, profile } = brew.details;
-  const rating = Math.max(0, Number(brew.rating));
   return buildRecord(
     'shots',
     {
@@ -71,22 +88,7 @@ export function toShot(brew, ids, tags, ratingScale, notices) {
       isPersonalBest: brew.isBest,
       ...ids,
     },
-    {
-      doseG: fitEntered(FIELD.doseG, brew.dose || beanWeight),
-      yieldG: fitYield(brew),
-      timeS: fitEntered(FIELD.timeS, brew.time),
-      preinfusionS: fitEntered(FIELD.preinfusionS, brew.preinfusion),
-      tempC: fitTemperature(Number(brew.temperature), null, brew.temperature),
-      grindSetting: fitText(FIELD.grindSetting, brew.grind),
-      firstDripS: fitEntered(FIELD.firstDripS, firstDrip),
-      grinderRpm: fitEntered(FIELD.grinderRpm, rpm),
-      tdsPercent: fitEntered(FIELD.tdsPercent, tds),
-      overall: fitRating(FIELD.overall, rating, ratingScale, brew.rating),
-      ...tags,
-      profile: profile
-        ? { ...inNotes(t`Profile`, profile), notice: t`The name of its profile is in the notes.` }
-        : BLANK,
-    },
+    { ...fitBrew(brew, ratingScale), ...tags },
     notices,
   );
 }

@@ -6,7 +6,7 @@ import { LIMITS } from '@/redux/model/values/limits';
 
 /**
  * @param {number} bytes
- * @param {'fileTooLarge' | 'unzippedTooLarge'} [code]
+ * @param {'fileTooLarge' | 'unzippedTooLarge' | 'shotFilesTooLarge'} [code]
  */
 export function checkSize(bytes, code = 'fileTooLarge', most = LIMITS.fileBytes) {
   if (bytes > most) throw new UserError({ code, most });

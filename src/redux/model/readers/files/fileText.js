@@ -1,5 +1,6 @@
 import { UserError } from '@/redux/model/problems/errors';
 import { eachPiece } from '@/redux/model/values/byteFile';
+import { LIMITS } from '@/redux/model/values/limits';
 import { checkSize } from './fileLimits';
 
 /** @import { ByteFile } from '@/redux/model/values/byteFile' */
@@ -40,6 +41,18 @@ export async function eachText(file, pause, visit, options = { fatal: true }) {
       await pause(start + at, file.size);
     }
   });
+}
+
+/**
+ * The whole text of one shot's file. A machine can write stray bytes into its settings, which are no reason to refuse it.
+ * @param {ByteFile} file
+ * @param {Pause} pause
+ */
+export async function readText(file, pause) {
+  checkSize(file.size, 'fileTooLarge', LIMITS.shotFileBytes);
+  let text = '';
+  await eachText(file, pause, (piece) => (text += piece), { fatal: false });
+  return text;
 }
 
 /**

@@ -16,7 +16,7 @@ import { ESPRESSO_METHOD, OTHER_METHOD } from './methodVocabulary';
 /** The id for all preparations that brews refer to but that are missing from the file. */
 export const UNKNOWN_PREPARATION = 'unknown';
 
-const [ESPRESSO, OTHER] = ['ESPRESSO', 'OTHER'];
+export const [ESPRESSO, OTHER] = ['ESPRESSO', 'OTHER'];
 const LARGEST_SHOT = { yield: 100, time: 90 };
 
 /** @param {string} name */

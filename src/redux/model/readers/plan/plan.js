@@ -26,7 +26,13 @@ export { EMPTY_LOG } from './localLog';
 /** @typedef {'merge' | 'replace'} Mode */
 /** @typedef {(checked: CheckedRecords, local: LocalLog, pause: Pause, answers: Answers) => Promise<Merged>} Merge */
 
-const MERGES = { backup: mergeBackup, ourCsv: mergeOurCsv, csv: mergeRows, beanconqueror: mergeRows };
+const MERGES = {
+  backup: mergeBackup,
+  ourCsv: mergeOurCsv,
+  csv: mergeRows,
+  beanconqueror: mergeRows,
+  shotFiles: mergeRows,
+};
 
 /**
  * What the records of one kind of file become, before references, bests and quarantine are settled.

@@ -35,7 +35,7 @@ const ROAST_LEVELS = Object.entries({
 });
 
 /** @param {string} cell @returns {Fitted} */
-function fitRoastLevel(cell) {
+export function fitRoastLevel(cell) {
   const word = foldText(cell).replace(ROAST_WORD, '');
   const level = ROAST_LEVELS.find(([, pattern]) => pattern.test(word))?.[0];
   return level ? { value: level } : { value: 'other', remark: remarkOf(FIELD.roastLevel.label(), cell) };
@@ -67,6 +67,14 @@ const fitsBag = (bag, row) =>
   !isUsedBefore(bag, row) &&
   !(isUsedBefore(row, bag) && row.createdAt < (bag.createdAt ?? '9'));
 
+/**
+ * The id of an item that a file only names.
+ * @param {string} name Its kind, and the key of its name.
+ * @param {Bag} [bag]
+ */
+export const itemIdOf = (name, { roaster, roastDate } = {}) =>
+  stableId(`${name} ${nameKey(roaster ?? '')} ${roastDate ?? ''}`);
+
 /** @param {{ matcher: LibraryMatcher, notices: Notices, own: OwnItems }} reading */
 export function createItemFinder(reading) {
   const { own } = reading;
@@ -86,7 +94,7 @@ export function createItemFinder(reading) {
     const bags = bagsByName.get(name) ?? [];
     /** @type {KnownBag} */
     const bag = findLast(bags, (known) => (ownId ? known.id === ownId : fitsBag(known, details))) ?? {
-      id: ownId ?? stableId(`${name} ${nameKey(details.roaster ?? '')} ${details.roastDate ?? ''}`),
+      id: ownId ?? itemIdOf(name, details),
     };
     if (details.createdAt > NO_TIME) bag.createdAt ??= details.createdAt;
     bag.roaster ||= details.roaster;

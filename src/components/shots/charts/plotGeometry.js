@@ -1,3 +1,0 @@
-/** @typedef {import('@/components/shots/plot/plotGeometry').Axis} Axis */
-
-export {};
