@@ -19,6 +19,7 @@ import { speakEnglish } from '@/redux/model/values/language';
 import { foldText } from '@/redux/model/values/text';
 import { fromWallClock, wallClockOf } from '@/redux/model/values/time';
 import { aShot } from '@/testing/records';
+import * as shotFiles from '@/testing/shotFiles';
 
 const NOW = Date.parse('2027-01-05T08:00:00Z');
 const DISPLAY = { tempUnit: 'F', decimals: 2 };
@@ -74,6 +75,12 @@ async function readAcrossPieces() {
   return parsed;
 }
 
+function zipOfShotFiles() {
+  const writers = ['decentText', 'decentJson', 'gaggiMate', 'gaggiuino', 'meticulous', 'sepCsv', 'forVisualizer'];
+  const files = Object.fromEntries(writers.map((name) => [name, shotFiles[name]()]));
+  return shotFiles.zipOf({ ...files, flow: JSON.stringify(shotFiles.flow()) });
+}
+
 /** @param {Record<string, string>} files Base64, by name. */
 export async function resultsOf(files) {
   Date.now = () => NOW;
@@ -86,6 +93,7 @@ export async function resultsOf(files) {
       (clock) => fromWallClock(`2026-${clock}`),
     ),
     acrossPieces: await readAcrossPieces(),
+    shotFiles: await importOf(zipOfShotFiles()),
     search: ['DÉCAF', 'Süße Ærø', 'İSTANBUL ΟΔΟΣ', 'ﬁne ①', '👩🏽‍🍳 浓缩'].map(foldText),
   };
   for (const [name, base64] of Object.entries(files))

@@ -4,7 +4,16 @@ import { Tabs } from 'expo-router/js-tabs';
 /** Each screen draws its own title. */
 const NO_HEADER = { headerShown: false };
 
-export const ScreenStack = () => <Stack screenOptions={NO_HEADER} />;
+/** From iOS 26 on, a swipe anywhere goes back. On these screens it reads a curve, and only one from the edge goes back. */
+const WITH_CURVES = ['shot/[id]', 'compare'];
+
+export const ScreenStack = () => (
+  <Stack
+    screenOptions={({ route }) =>
+      WITH_CURVES.includes(route.name) ? { ...NO_HEADER, fullScreenGestureEnabled: false } : NO_HEADER
+    }
+  />
+);
 
 /**
  * @param {object} props

@@ -92,6 +92,12 @@ export const fitRatingOf = (field, value, scale) => fitRating(field, Number(numb
 export const noted = (label, text) => (textOf(text) ? inNotes(label, textOf(text)) : BLANK);
 
 /**
+ * An engine keeps a file's whole text in memory for as long as any piece of it is in use.
+ * @type {(file: ShotFile) => ShotFile}
+ */
+const detached = (file) => JSON.parse(JSON.stringify(file));
+
+/**
  * A file's own values count. The curve gives the first drip, and the time and the yield where the file has none.
  * @param {Partial<Omit<ShotFile, 'moment' | 'samples'>> & {
  *   date: ReturnType<typeof dateOf>,
@@ -122,7 +128,7 @@ export function toShotFile({ date, measured, figures = {}, grind, profile, value
   ]);
   // With the length, two machines that start in the same second give two shots.
   const identity = date ? [Math.floor(date.written / 1000), Math.round(Number(timeS) / 10)] : measured;
-  return {
+  return detached({
     id: stableOwnId(JSON.stringify(identity)),
     ...file,
     moment: date?.moment ?? null,
@@ -134,5 +140,5 @@ export function toShotFile({ date, measured, figures = {}, grind, profile, value
       profile: noted(t`Profile`, profile),
       ...pickBy(values, ({ value, remark }) => value !== null || remark),
     },
-  };
+  });
 }
