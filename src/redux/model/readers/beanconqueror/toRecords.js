@@ -12,13 +12,16 @@ import {
   millilitresAsGrams,
   storable,
 } from '@/redux/model/readers/foreign/foreignValues';
-import { fitEntered } from '@/redux/model/readers/foreign/jsonValues';
 import { FIELD } from '@/redux/model/records/fields';
 
 /** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
 /** @import { Notices } from '@/redux/model/readers/foreign/notices' */
+/** @import { Field } from '@/redux/model/records/fields' */
 /** @import { LibraryKind, Records, Shot } from '@/redux/model/records/records' */
 /** @import { Brew, Item } from './backupContent' */
+
+/** @param {Field} field @param {number | string} value */
+export const fitEntered = (field, value) => (value === 0 ? BLANK : fitNumber(field, Number(value), value));
 
 /** @param {LibraryKind} kind */
 const unnamed = (kind) =>

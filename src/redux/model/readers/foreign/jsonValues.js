@@ -1,5 +1,4 @@
 // Values from another app's file, which can be of any type.
-import { BLANK, fitNumber } from './foreignValues';
 
 /** @param {unknown} value @returns {any[]} */
 export const listOf = (value) => (Array.isArray(value) ? value : []);
@@ -19,12 +18,6 @@ export function numberOf(value) {
   const number = Number(text.replace(',', '.'));
   return Number.isNaN(number) ? text : number;
 }
-
-/**
- * @param {import('@/redux/model/records/fields').Field} field
- * @param {number | string} value From `numberOf`.
- */
-export const fitEntered = (field, value) => (value === 0 ? BLANK : fitNumber(field, Number(value), value));
 
 /** A measurement, which can be 0. NaN where there is none. @param {unknown} value */
 export const readingOf = (value) => (typeof value === 'number' || textOf(value) ? Number(numberOf(value)) : NaN);

@@ -1,8 +1,9 @@
 // The two files that Beanconqueror shares of a single brew.
+import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 
 import { beansOf, brewsOf } from '@/redux/model/readers/beanconqueror/backupContent';
-import { fitBean } from '@/redux/model/readers/beanconqueror/beanRecords';
+import { toBean } from '@/redux/model/readers/beanconqueror/beanRecords';
 import { readFlow } from '@/redux/model/readers/beanconqueror/flows';
 import { fitBrew } from '@/redux/model/readers/beanconqueror/toRecords';
 import { textOf } from '@/redux/model/readers/foreign/jsonValues';
@@ -27,7 +28,14 @@ export function readForVisualizer(json) {
   const [[brew], [bean]] = [brewsOf([json.brew]), beansOf([json.bean])];
   const style = textOf(json.preparation?.style_type);
   const machine = textOf(json.preparation?.name);
-  const details = fitBean(bean, null);
+  const { roastDate, notes, ...details } = omit(
+    toBean(bean, null, null),
+    'id',
+    'name',
+    'createdAt',
+    'updatedAt',
+    'fieldTimes',
+  );
   return toShotFile({
     ...(brew.id && { id: brew.id }),
     date: dateOf(brew.pulledAt),
@@ -41,9 +49,9 @@ export function readForVisualizer(json) {
     bean: {
       name: bean.name,
       roaster: bean.roaster,
-      roastDate: String(details.roastDate.value ?? bean.roastingDate),
-      notes: bean.note,
-      details: omit(details, 'roaster', 'roastDate'),
+      roastDate: roastDate ?? '',
+      notes: notes ?? '',
+      details: mapValues(details, (value) => ({ value })),
     },
   });
 }

@@ -5,9 +5,10 @@ import pickBy from 'lodash/pickBy';
 import round from 'lodash/round';
 
 import { UserError } from '@/redux/model/problems/errors';
+import { fitEntered } from '@/redux/model/readers/beanconqueror/toRecords';
 import { readCurve } from '@/redux/model/readers/foreign/foreignCurves';
 import { BLANK, fitRating, fitText, inNotes } from '@/redux/model/readers/foreign/foreignValues';
-import { fitEntered, numberOf, readingOf, textOf } from '@/redux/model/readers/foreign/jsonValues';
+import { numberOf, readingOf, textOf } from '@/redux/model/readers/foreign/jsonValues';
 import { readDate, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
 import { toMoment } from '@/redux/model/readers/spreadsheet/values/timeline';
 import { FIELD } from '@/redux/model/records/fields';
