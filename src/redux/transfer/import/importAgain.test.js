@@ -108,7 +108,7 @@ describe.each([
   test('a corrected date is asked about', async () => {
     const { app, first } = await imported();
     const corrected = sheet.replace('11-15', '11-25');
-    await expect(merge(app, corrected)).rejects.toThrow('no answer yet');
+    await expect(merge(app, corrected)).rejects.toThrow('Answer the remaining question');
     await mergeChoosing(app, corrected, 'file');
     expect(await shotsOf(app)).toMatchObject([{}, {}, { id: first[2].id, pulledAt: expect.stringContaining('11-25') }]);
   });

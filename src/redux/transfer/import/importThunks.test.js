@@ -137,7 +137,7 @@ describe("another app's file", () => {
   test('never replaces the log, and waits for its answers', async () => {
     const app = await openApp();
     await expect(app.import(sample('plain.csv'), 'replace')).rejects.toThrow('Only a backup');
-    await expect(app.import(sample('day-or-month.csv'))).rejects.toThrow('no answer yet');
+    await expect(app.import(sample('day-or-month.csv'))).rejects.toThrow('Answer the remaining question');
     expect(await app.records()).toEqual(byId({}));
   });
 
