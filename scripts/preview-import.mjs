@@ -69,7 +69,7 @@ async function read(app, paths, answers) {
 function withSeries(app, curve) {
   const series = app.withFlow(app.decodeSamples(curve.samples));
   const keys = app.SERIES_KEYS.filter((key) => series[key]);
-  return { ...curve, peaks: Object.fromEntries(keys.map((key) => [key, app.peakOf(series, key)])), series };
+  return { ...curve, peaks: Object.fromEntries(keys.map((key) => [key, Math.max(...series[key])])), series };
 }
 
 async function preview(paths, answers) {

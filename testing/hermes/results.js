@@ -19,7 +19,7 @@ import { speakEnglish } from '@/redux/model/values/language';
 import { foldText } from '@/redux/model/values/text';
 import { fromWallClock, wallClockOf } from '@/redux/model/values/time';
 import { aShot } from '@/testing/records';
-import * as shotFiles from '@/testing/shotFiles';
+import * as invented from '@/testing/shotFiles';
 
 const NOW = Date.parse('2027-01-05T08:00:00Z');
 const DISPLAY = { tempUnit: 'F', decimals: 2 };
@@ -76,9 +76,11 @@ async function readAcrossPieces() {
 }
 
 function zipOfShotFiles() {
-  const writers = ['decentText', 'decentJson', 'gaggiMate', 'gaggiuino', 'meticulous', 'sepCsv', 'forVisualizer'];
-  const files = Object.fromEntries(writers.map((name) => [name, shotFiles[name]()]));
-  return shotFiles.zipOf({ ...files, flow: JSON.stringify(shotFiles.flow()) });
+  const { decentText, decentJson, gaggiMate, gaggiuino, meticulous, sepCsv, forVisualizer, flow, zipOf } = invented;
+  const files = [decentText, decentJson, gaggiMate, gaggiuino, meticulous, sepCsv, forVisualizer].map((write) =>
+    write(),
+  );
+  return zipOf({ ...files, flow: JSON.stringify(flow()) });
 }
 
 /** @param {Record<string, string>} files Base64, by name. */

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { loadSource } from '../../../scripts/loadSource.mjs';
+import { chooseFile, fileOf } from '../dataSteps.mjs';
 import { loadLog, seededLog } from '../logs.mjs';
 
 /** Three shots of one bean with curves. The first is marked best, and only the last two come from a machine. */
@@ -29,4 +30,11 @@ export async function tourCurves(app, look) {
     await expect(curveChart(app)).toHaveAttribute('aria-valuenow', '5');
     await look(name);
   }
+
+  const { gaggiMate } = await loadSource('testing/shotFiles');
+  const files = [{}, { timestamp: 0 }].map((more, at) => fileOf(`${at}.json`, gaggiMate({ profile: null, ...more })));
+  await app.page.goto('/import');
+  await chooseFile(app, files);
+  await expect(app.field('Name')).toBeVisible();
+  await look('Import, shots from a machine');
 }

@@ -89,12 +89,6 @@ function timeTo({ stepS, weightG = [] }, grams) {
 }
 
 /**
- * @param {Series} curve
- * @param {SeriesKey} key
- */
-export const peakOf = (curve, key) => max(curve[key]) ?? null;
-
-/**
  * In tenths, since a finer difference between two peaks is noise.
  * @type {(key: SeriesKey, label: () => string) => Field}
  */
@@ -102,7 +96,7 @@ const peak = (key, label) => ({
   ...SERIES_FIELDS[key],
   label,
   derive(curve) {
-    const value = peakOf(curve, key);
+    const value = max(curve[key]) ?? null;
     return value && round(value, 1);
   },
 });
