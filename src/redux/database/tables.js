@@ -78,24 +78,49 @@ const cellOf = (key) =>
    WHEN 'blob' THEN CAST(${key} AS TEXT) ELSE ${key} END`;
 
 /**
- * The rows of a query, handed over as one text. For hundreds of rows that is much quicker than cell by cell.
- * @param {Sql} sql
+ * Makes a query give its rows as one text. For hundreds of rows that is much quicker than cell by cell.
  * @param {string[]} keys
  * @param {string} query
- * @param {Params} params
- * @returns {Promise<any[]>}
  */
-async function selectAsText(sql, keys, query, params) {
-  const { list } = await sql.one(
-    `SELECT json_group_array(json_array(${keys.map(cellOf)})) AS list FROM (${query})`,
-    params,
-  );
+const asText = (keys, query) => `(SELECT json_group_array(json_array(${keys.map(cellOf)})) FROM (${query}))`;
+
+/**
+ * @param {string[]} keys
+ * @param {string} text
+ * @returns {any[]}
+ */
+function rowsIn(keys, text) {
   const blank = Object.fromEntries(keys.map((key) => [key, null]));
-  return JSON.parse(list).map((/** @type {any[]} */ cells) => {
+  return JSON.parse(text).map((/** @type {any[]} */ cells) => {
     const row = { ...blank };
     for (let at = 0; at < keys.length; at += 1) row[keys[at]] = cells[at];
     return row;
   });
+}
+
+/**
+ * @param {Sql} sql
+ * @param {string[]} keys
+ * @param {string} query
+ * @param {Params} params
+ */
+const selectAsText = async (sql, keys, query, params) =>
+  rowsIn(keys, (await sql.one(`SELECT ${asText(keys, query)} AS list`, params)).list);
+
+/**
+ * All records of some kinds, newest first, in one query.
+ * @template {Entity} E
+ * @param {Sql} sql
+ * @param {E[]} entities
+ * @returns {Promise<{ [K in E]: Records[K][] }>}
+ */
+export async function selectLists(sql, entities) {
+  /** @param {Entity} entity */
+  const listOf = (entity) =>
+    asText(storedKeys(entity), `SELECT ${storedKeys(entity).map(columnOf)} FROM ${entity} ORDER BY createdAt DESC, id`);
+  const texts = await sql.one(`SELECT ${entities.map((entity) => `${listOf(entity)} AS ${entity}`)}`);
+  const lists = entities.map((entity) => [entity, toRecords(entity, rowsIn(storedKeys(entity), texts[entity]))]);
+  return Object.fromEntries(lists);
 }
 
 /**

@@ -1,7 +1,6 @@
 import keyBy from 'lodash/keyBy';
-import zipObject from 'lodash/zipObject';
 
-import { findRecord, selectRecords, upsertRecords } from '@/redux/database/tables';
+import { findRecord, selectLists, selectRecords, upsertRecords } from '@/redux/database/tables';
 import { bagsOfCoffee } from '@/redux/model/records/coffees';
 import { withChanges } from '@/redux/model/records/edits';
 import { LIBRARY_LISTS, REFERENCE_KEYS } from '@/redux/model/records/records';
@@ -13,16 +12,6 @@ import { selectOpenStocks } from './stockSql';
 /** @import { Sql } from '@/redux/database/database' */
 /** @import { ShownPhoto } from '@/redux/model/records/photos' */
 /** @import { Library, LibraryKind, Records } from '@/redux/model/records/records' */
-
-/**
- * @template {keyof Library} K
- * @param {Sql} sql
- * @param {K[]} kinds
- */
-async function selectLists(sql, kinds) {
-  const lists = await Promise.all(kinds.map((kind) => selectRecords(sql, kind, 'ORDER BY createdAt DESC, id')));
-  return /** @type {Pick<Library, K>} */ (zipObject(kinds, lists));
-}
 
 /**
  * Every bean and piece of equipment, archived ones too, and the equipment's events, newest first.

@@ -10,6 +10,7 @@ import { selectEarlierBags } from './bagSql';
 import { selectBest, selectLast } from './shotSql';
 
 /** @import { Sql } from '@/redux/database/database' */
+/** @import { StockedBag } from '@/redux/library/stockSql' */
 /** @import { Doses } from '@/redux/model/display/doseText' */
 /** @import { Bean } from '@/redux/model/records/records' */
 
@@ -32,9 +33,8 @@ const selectBagUse = (sql, beanId) =>
     [beanId],
   );
 
-/** The open bags that are wholly frozen. @param {Sql} sql */
-const selectFrozenIds = async (sql) =>
-  (await selectOpenStocks(sql)).filter(({ stock }) => stock.isAllFrozen).map(({ bean }) => bean.id);
+/** The ids of the bags that are wholly frozen. @param {StockedBag[]} bags */
+const frozenIdsOf = (bags) => bags.filter(({ stock }) => stock.isAllFrozen).map(({ bean }) => bean.id);
 
 /**
  * The bean that the user last chose or, when that is gone or archived, the one last used. A bean that was
@@ -48,7 +48,7 @@ export async function selectActiveBean(sql, chosenId) {
   if (chosen && !chosen.archived) return chosen;
 
   const clauses = `WHERE NOT archived ORDER BY ${IS_LISTED}, ${LAST_USE} DESC, createdAt, id LIMIT 1`;
-  const frozenIds = await selectFrozenIds(sql);
+  const frozenIds = frozenIdsOf(await selectOpenStocks(sql));
   return (await selectRecords(sql, 'beans', clauses, [JSON.stringify(frozenIds)]))[0];
 }
 
@@ -75,13 +75,14 @@ async function selectPreviousBag(sql, beanId) {
 /**
  * @param {Sql} sql
  * @param {Bean} bean
+ * @param {StockedBag[]} openStocks
  */
-async function selectBag(sql, bean) {
+async function selectBag(sql, bean, openStocks) {
   const best = await selectBest(sql, bean.id);
   return {
     bean,
     best,
-    stock: await selectStock(sql, bean.id),
+    stock: openStocks.find((bag) => bag.bean.id === bean.id)?.stock ?? null,
     last: await selectLast(sql, bean.id),
     recent: await selectNamedShots(sql, `WHERE beanId = ? ${NEWEST_FIRST} LIMIT ${RECENT_SHOTS}`, [bean.id]),
     previousBag: best ? null : await selectPreviousBag(sql, bean.id),
@@ -98,8 +99,9 @@ async function selectBag(sql, bean) {
 export async function selectLog(sql, chosenBeanId) {
   const bean = await selectActiveBean(sql, chosenBeanId);
   if (!bean) return null;
-  const frozenIds = await selectFrozenIds(sql);
-  return { ...(await selectBag(sql, bean)), frozenIds, recentBags: await selectRecentBags(sql, frozenIds) };
+  const stocks = await selectOpenStocks(sql);
+  const frozenIds = frozenIdsOf(stocks);
+  return { ...(await selectBag(sql, bean, stocks)), frozenIds, recentBags: await selectRecentBags(sql, frozenIds) };
 }
 
 /**
@@ -108,8 +110,9 @@ export async function selectLog(sql, chosenBeanId) {
  * @param {string[]} beanIds
  */
 export async function selectBoard(sql, beanIds) {
+  const stocks = await selectOpenStocks(sql);
   const bags = [];
-  for (const bean of await selectSome(sql, 'beans', beanIds)) bags.push(await selectBag(sql, bean));
+  for (const bean of await selectSome(sql, 'beans', beanIds)) bags.push(await selectBag(sql, bean, stocks));
   return bags;
 }
 

@@ -8,9 +8,11 @@ import { readAhead } from '@/redux/app/readAhead';
 import { openAppDatabase } from '@/redux/database/appDatabase';
 import { device } from '@/redux/device/device';
 import { systemOffsets } from '@/redux/device/timeZone';
+import { freezerApi } from '@/redux/library/freezerApi';
 import { libraryApi } from '@/redux/library/libraryApi';
 import { speakEnglish } from '@/redux/model/values/language';
 import { setDeviceOffsets } from '@/redux/model/values/time';
+import { photosApi } from '@/redux/photos/photosApi';
 import { draftsApi } from '@/redux/shots/editor/draftsApi';
 import { shotsApi } from '@/redux/shots/shotsApi';
 import { createStore } from '@/redux/store';
@@ -39,6 +41,8 @@ export const getAppStore = once(() => {
         lastBackupApi.endpoints.backupNotice.initiate(today),
         libraryApi.endpoints.library.initiate(),
         libraryApi.endpoints.upkeep.initiate(),
+        freezerApi.endpoints.freezer.initiate(),
+        photosApi.endpoints.bagPhotos.initiate(),
         shotsApi.endpoints.log.initiate(lastBeanId),
       ),
     );

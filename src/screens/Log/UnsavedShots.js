@@ -14,7 +14,7 @@ import { useDraftsQuery } from '@/redux/shots/editor/draftsApi';
 /** Drafts that were open when the app was closed. */
 export function UnsavedShots() {
   const display = useDisplay();
-  const drafts = useDraftsQuery(undefined, { ...useWhileFocused(), refetchOnMountOrArgChange: true }).currentData;
+  const drafts = useDraftsQuery(undefined, useWhileFocused()).currentData;
 
   return drafts?.map(({ draft, edited }) => {
     const bean = display.bags?.get(chosenId({ draft, edited }, 'beanId') ?? '')?.name();

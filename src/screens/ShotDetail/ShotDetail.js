@@ -72,32 +72,34 @@ export function ShotDetail({ shot, previous, best }) {
           />
         </Ratings>
       </Panes>
-      <ShotFacts shot={shot} display={display} />
-      <RecipeButton shot={shot} />
       <Later>
-        <ShotPhotos key={id} shotId={id} />
-        <ShotCurve id={id} previousId={previous?.id} bestId={best?.id} />
-        <Panes>
-          <ComparisonPanel
-            title={t`vs previous shot (same bean)`}
-            referenceName={t`Previous`}
-            absence={t`No previous shot`}
-            reference={previous}
-            {...panel}
+        <ShotFacts shot={shot} display={display} />
+        <RecipeButton shot={shot} />
+        <Later>
+          <ShotPhotos key={id} shotId={id} />
+          <ShotCurve id={id} previousId={previous?.id} bestId={best?.id} />
+          <Panes>
+            <ComparisonPanel
+              title={t`vs previous shot (same bean)`}
+              referenceName={t`Previous`}
+              absence={t`No previous shot`}
+              reference={previous}
+              {...panel}
+            />
+            <ComparisonPanel
+              title={t`vs personal best`}
+              referenceName={t`Best`}
+              absence={shot.isPersonalBest ? t`This is the marked personal best` : t`No personal best marked`}
+              reference={shot.isPersonalBest ? null : best}
+              {...panel}
+            />
+          </Panes>
+          <Button
+            icon="compare-horizontal"
+            label={t`Compare with another shot`}
+            onPress={() => router.push({ pathname: '/compare', params: { shot: id } })}
           />
-          <ComparisonPanel
-            title={t`vs personal best`}
-            referenceName={t`Best`}
-            absence={shot.isPersonalBest ? t`This is the marked personal best` : t`No personal best marked`}
-            reference={shot.isPersonalBest ? null : best}
-            {...panel}
-          />
-        </Panes>
-        <Button
-          icon="compare-horizontal"
-          label={t`Compare with another shot`}
-          onPress={() => router.push({ pathname: '/compare', params: { shot: id } })}
-        />
+        </Later>
       </Later>
       {asksAboutBest && (
         <ReplaceBestDialog
