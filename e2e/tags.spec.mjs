@@ -165,6 +165,7 @@ test('a column of a spreadsheet becomes tags when it is ticked', async ({ app, p
     .getByRole('group', { name: 'Which columns become setup tags?' })
     .getByRole('checkbox', { name: 'Water' })
     .click();
+  await app.confirm('Done');
   await expect(app.region('First shots')).toContainText('Setup tagsSoft');
   await confirmImport(app);
 });

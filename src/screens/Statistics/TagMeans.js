@@ -40,14 +40,16 @@ function MeanRow({ field, comparison: { tag, sides } }) {
       <Text variant="cell" style={styles.label}>
         {label}
       </Text>
-      {cells.map(({ mean, n }, index) => (
-        <View key={index} style={styles.cell}>
-          <Text variant="number">{mean}</Text>
-          <Text variant="hint" tone="muted">
-            {n}
-          </Text>
-        </View>
-      ))}
+      <View style={styles.sides}>
+        {cells.map(({ mean, n }, index) => (
+          <View key={index} style={styles.cell}>
+            <Text variant="number">{mean}</Text>
+            <Text variant="hint" tone="muted">
+              {n}
+            </Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -77,19 +79,21 @@ export function TagMeans({ comparisons, filter, onOpen }) {
       <Card>
         <View style={styles.row}>
           <View style={styles.label} />
-          {sides.map(({ count }, index) => (
-            <Tappable
-              key={index}
-              aria-label={`${describeWithTag(tag.name, index === 0)}: ${countOf(count, 'shots')}`}
-              onPress={() => onOpen(withTagFilter(filter, tag.id, index === 0))}
-              style={[styles.cell, styles.head]}
-            >
-              <Text variant="caption">{index === 0 ? t`With` : t`Without`}</Text>
-              <Text variant="control" tone="accent" style={layout.shrink}>
-                {countOf(count, 'shots')}
-              </Text>
-            </Tappable>
-          ))}
+          <View style={styles.sides}>
+            {sides.map(({ count }, index) => (
+              <Tappable
+                key={index}
+                aria-label={`${describeWithTag(tag.name, index === 0)}: ${countOf(count, 'shots')}`}
+                onPress={() => onOpen(withTagFilter(filter, tag.id, index === 0))}
+                style={[styles.cell, styles.head]}
+              >
+                <Text variant="caption">{index === 0 ? t`With` : t`Without`}</Text>
+                <Text variant="control" tone="accent" style={layout.shrink}>
+                  {countOf(count, 'shots')}
+                </Text>
+              </Tappable>
+            ))}
+          </View>
         </View>
         {AVERAGED.map((field) => (
           <MeanRow key={field.key} field={field} comparison={comparison} />
@@ -103,6 +107,8 @@ export function TagMeans({ comparisons, filter, onOpen }) {
 const useStyles = makeStyles((_, { forText }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 14, paddingVertical: 5 },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: forText(80) },
-  cell: { flexGrow: 1, flexBasis: 84, minWidth: 0, alignItems: 'flex-end' },
+  // With large text, the two go under their label together.
+  sides: { flexDirection: 'row', flexGrow: 2, flexShrink: 1, flexBasis: forText(168) },
+  cell: { flex: 1, minWidth: 0, alignItems: 'flex-end' },
   head: { minHeight: TOUCH, justifyContent: 'center' },
 }));
