@@ -8,6 +8,7 @@ import NativeView from 'react-native/Libraries/Components/View/ViewNativeCompone
 import { getAppStore } from '@/redux/start/appStore';
 import { backupOf } from '@/testing/backupOf';
 import { aPortion } from '@/testing/records';
+import { aCurve } from '@/testing/curves';
 import { seededLog } from '@/testing/seededLog';
 import { openSqlite } from '@/testing/sqliteDriver';
 import { picker } from './fakeDocumentPicker';
@@ -51,6 +52,7 @@ log.events = [
   { id: 'event', name: 'Descaled', happenedAt: shot.pulledAt, machineId: machine.id, createdAt, updatedAt },
 ];
 log.portions = [aPortion({ label: 'K1', beanId: bean.id })];
+log.curves = log.shots.map((each) => aCurve(each, { peakBar: 9 }));
 log.shots.push({ ...log.shots[0], id: 'heavy', doseG: 1800 });
 
 const quarantinedId = () =>
@@ -67,7 +69,7 @@ const ROUTES = {
   '+not-found': ['/nowhere', 'There is no page at this address'],
   'bean/[id]': [`/bean/${bean.id}`, '2.4.10'],
   'coffee/[id]': [`/coffee/${bean.id}`, 'Mean rating'],
-  compare: [`/compare?shot=${shot.id}&other=${log.shots[0].id}`, 'vs chosen shot'],
+  compare: [`/compare?shot=${shot.id}&other=${log.shots[0].id}`, 'Touch to read'],
   'equipment/[kind]/[id]': [`/equipment/machines/${machine.id}`, 'Descaled'],
   event: ['/event?id=event', 'Name'],
   export: ['/export', 'In the file'],

@@ -51,6 +51,7 @@
  * @property {Question[]} questions
  * @property {import('./foreign/libraryMatcher').Matched[]} [matched] The file's items that the library has already.
  * @property {Picture[]} [pictures]
+ * @property {Set<string>} [withoutBean] The shots whose bean is only the user's answer. One that is here keeps its own.
  * @property {Map<string, string>} [tubes] By a portion's id, that of the bean which it is in the file.
  * @property {Map<string, Partial<import('@/redux/model/records/records').Bean>>} [earlierBeans] By a bean's id, the values
  *   that releases 1.0.0 and 1.1.0 read otherwise.

@@ -40,6 +40,20 @@ test('a file without a bean offers those of the library, and joins the chosen on
   expect(await app.records()).toMatchObject({ beans: [{ id: 'bean' }], shots: [{ beanId: 'bean' }] });
 });
 
+test('the bean that is named for a folder’s new shots does not move or rename those that are here', async () => {
+  const app = await openApp();
+  const importAs = async (bean, contents) =>
+    app.dispatch(applyImport(await app.preview(zipOf(contents), { bean }), 'merge'));
+  await importAs('First bag', [gaggiMate()]);
+  await importAs('Second bag', [gaggiMate({ notes: { rating: 4 } }), gaggiMate({ timestamp: CLOCK + 9000 })]);
+  const { beans, shots } = await app.records();
+  const named = shots.map(({ beanId, overall }) => [beans.find(({ id }) => id === beanId).name, overall]);
+  expect(named.sort()).toEqual([
+    ['First bag', 4],
+    ['Second bag', null],
+  ]);
+});
+
 test('Beanconqueror’s folder adds curves to the shots that its zip brought, and counts those that it cannot', async () => {
   const app = await openApp();
   const zip = beanconquerorZip(['brew-1', 'brew-2', 'brew-3']);

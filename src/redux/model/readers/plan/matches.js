@@ -44,7 +44,7 @@ import { createRepointer } from './itemReferences';
  * @param {Context} context
  * @returns {Promise<Match[]>}
  */
-export async function toShotMatches(items, { checked: { records, table, hasDates }, pause }) {
+export async function toShotMatches(items, { checked: { records, table, hasDates, withoutBean }, pause }) {
   // A field that is blank in every row is taken for a column that the file does not have.
   const keys = ['isPersonalBest'];
   for (const key of without(contentKeys('shots'), 'utcOffsetMinutes', hasDates ? '' : 'pulledAt')) {
@@ -54,11 +54,12 @@ export async function toShotMatches(items, { checked: { records, table, hasDates
   const repoint = createRepointer(items);
   return mapWithPauses(records.shots, pause, (shot) => {
     const [record, facts] = [repoint(shot), table?.rows.get(shot.id)];
-    const fileValues = comparable(record, keys);
+    const ownKeys = withoutBean?.has(shot.id) ? without(keys, 'beanId') : keys;
+    const fileValues = comparable(record, ownKeys);
     // A row without a time of day borrows its neighbour's, which changes as rows are added.
     if (fileValues.pulledAt && facts?.hasClock === false) fileValues.pulledAt = `${dayIn(fileValues)}T12:00`;
     if (fileValues.notes) fileValues.ownLength = facts?.ownLength;
-    return { entity: 'shots', record, keys, fileValues, facts };
+    return { entity: 'shots', record, keys: ownKeys, fileValues, facts };
   });
 }
 

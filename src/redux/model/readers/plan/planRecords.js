@@ -24,6 +24,7 @@ import { withItemIds } from './planQuarantine';
  * @property {NonNullable<Reading['deletions']>} deletions
  * @property {boolean} [hasLocalIds] The records come from this log's quarantine, and have its ids already.
  * @property {NonNullable<Reading['matched']>} matched
+ * @property {Reading['withoutBean']} [withoutBean]
  * @property {NonNullable<Reading['tubes']>} tubes
  * @property {NonNullable<Reading['earlierBeans']>} earlierBeans
  * @property {Reading['table']} table
@@ -74,6 +75,7 @@ export async function checkRecords(reading, pause) {
     importEntries: reading.importEntries ?? [],
     deletions: reading.deletions ?? [],
     matched: reading.matched ?? [],
+    withoutBean: reading.withoutBean,
     tubes: reading.tubes ?? new Map(),
     earlierBeans: reading.earlierBeans ?? new Map(),
     table: reading.table,

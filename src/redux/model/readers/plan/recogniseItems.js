@@ -71,7 +71,12 @@ export async function recogniseItems({ checked: { records, matched }, local }) {
  */
 export async function findRenamedItems(items, shots, local) {
   const stored = shots.filter(({ before }) => before);
-  const rowsBy = memoize((/** @type {string} */ key) => groupBy(stored, ({ record }) => `:${record[key]}`));
+  const rowsBy = memoize((/** @type {string} */ key) =>
+    groupBy(
+      stored.filter(({ keys }) => keys.includes(key)),
+      ({ record }) => `:${record[key]}`,
+    ),
+  );
   const unmatched = items.filter(({ localId }) => !localId);
   for (const item of unmatched) {
     if (item.entity === 'tags') continue;

@@ -40,6 +40,9 @@ function roastDayOf(text, firstUse) {
   return days.length === 1 ? days[0] : null;
 }
 
+/** @param {ShotFile} file */
+export const namesNoBean = ({ bean }) => !bean?.name && !bean?.roaster;
+
 /**
  * @param {ShotFile[]} files
  * @param {Bean[]} beans The library's.
@@ -47,7 +50,7 @@ function roastDayOf(text, firstUse) {
  * @returns {string | null} The name for the shots that have none, or null until the user has answered.
  */
 export function askBean(files, beans, questions) {
-  const nameless = files.filter(({ bean }) => !bean?.name && !bean?.roaster);
+  const nameless = files.filter(namesNoBean);
   if (nameless.length === 0) return '';
   const open = orderBy(beans, 'createdAt', 'desc').filter(({ archived }) => !archived);
   const options = uniq(open.map(({ name }) => name))

@@ -13,7 +13,7 @@ import { byEntity } from '@/redux/model/records/counts';
 import { curveOf } from '@/redux/model/records/curves';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { fromWallClock } from '@/redux/model/values/time';
-import { askBean, createItemFinder } from './bags';
+import { askBean, createItemFinder, namesNoBean } from './bags';
 
 /** @import { Notices } from '@/redux/model/readers/foreign/notices' */
 /** @import { Questions } from '@/redux/model/readers/foreign/questions' */
@@ -103,7 +103,14 @@ export const openShotFiles = (all, warnings = []) => ({
       records.shots.push(shot);
       if (file.samples) records.curves.push(curveOf(shot, file.samples));
     });
-    const { matched } = matcher;
-    return { source: 'shotFiles', records, matched, rejected: [], notices: notices.list(), questions: questions.list };
+    return {
+      source: 'shotFiles',
+      records,
+      matched: matcher.matched,
+      withoutBean: new Set(files.filter(namesNoBean).map(({ id }) => id)),
+      rejected: [],
+      notices: notices.list(),
+      questions: questions.list,
+    };
   },
 });
