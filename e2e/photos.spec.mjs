@@ -1,8 +1,10 @@
+import { createHash, randomBytes } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { zipSync } from 'fflate';
 
+import { backupOf } from '../testing/backupOf.js';
 import { beanconquerorWithPhotos } from '../testing/beanconquerorFolder.mjs';
 import { chooseFile, confirmImport, exportAs, fileOf, importFile } from './support/dataSteps.mjs';
 import { aPhoto, aPicture, PLACE_IN_EXIF, sizeOf } from './support/pictures.mjs';
@@ -21,7 +23,7 @@ const filesIn = (page, name) =>
   page.evaluate(async (folder) => {
     const files = await (await navigator.storage.getDirectory()).getDirectoryHandle('files');
     const names = await Array.fromAsync((await files.getDirectoryHandle(folder, { create: true })).keys());
-    return names.filter((each) => each.endsWith('.jpg'));
+    return names.filter((each) => !each.startsWith('.'));
   }, name);
 
 async function openBean(app, name = 'Nyeri AA') {
@@ -164,6 +166,34 @@ test('a full disk refuses a photo with its cause, and takes it once there is roo
   await session.send('Storage.overrideQuotaForOrigin', { origin });
   await addPhotos(app, photo);
   await expect(inStrip(app).locator('img')).toHaveCount(1);
+});
+
+test('a large backup is put together in the site’s storage, which the next visit clears', async ({ app, page }) => {
+  await app.addBean();
+  const { data } = JSON.parse(await backupFrom(app));
+  const [{ id: beanId, createdAt, updatedAt }] = data.beans;
+  const photoFiles = Array.from({ length: 50 }, () => randomBytes(600_000)).map((bytes) => ({
+    sha256: createHash('sha256').update(bytes).digest('hex'),
+    base64: bytes.toString('base64'),
+  }));
+  const photos = photoFiles.map(({ sha256 }, position) => ({
+    id: sha256,
+    beanId,
+    sha256,
+    position,
+    createdAt,
+    updatedAt,
+  }));
+  await importFile(
+    app,
+    fileOf('large.json', JSON.stringify({ ...JSON.parse(backupOf({ ...data, photos })), photoFiles })),
+  );
+
+  const digestsOf = (files) => new Set(files.map(({ base64 }) => createHash('sha256').update(base64).digest('hex')));
+  expect(digestsOf(JSON.parse(await backupFrom(app)).photoFiles)).toEqual(digestsOf(photoFiles));
+  expect(await filesIn(page, 'exports')).not.toEqual([]);
+  await page.reload();
+  await expect.poll(() => filesIn(page, 'exports').catch(() => null)).toEqual([]);
 });
 
 test('Beanconqueror’s zip alone counts its photos, and its folder or a zip of that fills them in', async ({

@@ -65,6 +65,9 @@ export function useUnsavedPhotos(photos, setPhotos) {
   return { ...strip, actions };
 }
 
+/** Starts to read the bags' photos before their list is drawn, so that its rows do not shift. */
+export const useThumbnailsAhead = () => void useBagPhotosQuery(undefined, { selectFromResult: () => ({}) });
+
 /** Gives a function that makes the props of WithThumbnail for a bag, or for the bags of a coffee. */
 export function useThumbnails() {
   const { data } = useBagPhotosQuery();

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { makeStyles, RADIUS } from '@/components/theme/theme';
+import { Later } from '@/components/ui/Later';
 import { Tappable } from '@/components/ui/Tappable';
 import { Photo } from './Photo';
 
@@ -12,7 +13,9 @@ export function Picture({ side, isCurrent, ...photo }) {
   const styles = useStyles();
   return (
     <View style={[styles.frame, isCurrent && styles.current, { width: side, height: side }]}>
-      <Photo {...photo} />
+      <Later>
+        <Photo {...photo} />
+      </Later>
     </View>
   );
 }

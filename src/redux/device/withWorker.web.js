@@ -2,12 +2,13 @@ import { UserError } from '@/redux/model/problems/errors';
 
 /** @typedef {(step: import('./bytesWorker.web').Step, value?: unknown, handOver?: Transferable[]) => Promise<any>} Take */
 
-/**
- * Gives a job a worker of its own, which takes one step at a time.
- * @template T
- * @param {(take: Take) => Promise<T>} job
- */
-export function withWorker(job) {
+/** Starting a worker takes longer than writing a photo, so one waits this long for the next job. */
+const SPARE_MS = 1000;
+
+/** @type {{ started: ReturnType<typeof startWorker>, timeout: ReturnType<typeof setTimeout> } | null} */
+let spare = null;
+
+function startWorker() {
   const worker = new Worker(new URL('./bytesWorker.web', window.location.href));
   // A worker that did not load says so once, and answers no step.
   const failure = new Promise((_, reject) => (worker.onerror = () => reject(new UserError({ code: 'appNotLoaded' }))));
@@ -18,5 +19,30 @@ export function withWorker(job) {
         error ? reject(Object.assign(new Error(), error)) : resolve(result);
       worker.postMessage([step, value], handOver);
     });
-  return job((...step) => Promise.race([ask(...step), failure])).finally(() => worker.terminate());
+  /** @type {Take} */
+  const take = (...step) => Promise.race([ask(...step), failure]);
+  return { take, end: () => worker.terminate() };
+}
+
+function takeSpare() {
+  const taken = spare;
+  spare = null;
+  clearTimeout(taken?.timeout);
+  return taken?.started;
+}
+
+/**
+ * Gives a job a worker to itself, which takes one step at a time.
+ * @template T
+ * @param {(take: Take) => Promise<T>} job
+ */
+export async function withWorker(job) {
+  const started = takeSpare() ?? startWorker();
+  const result = await job(started.take).catch((error) => {
+    started.end();
+    throw error;
+  });
+  takeSpare()?.end();
+  spare = { started, timeout: setTimeout(() => takeSpare()?.end(), SPARE_MS) };
+  return result;
 }
