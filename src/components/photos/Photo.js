@@ -18,10 +18,14 @@ export function Photo({ sha256, isWhole = false, locate }) {
   const [found, setFound] = useState({ sha256: '', uri: /** @type {string | null} */ (null) });
   useEffect(() => {
     let isWanted = true;
-    locate(sha256, { isWhole, isWanted: () => isWanted })
-      .catch(() => null)
-      .then((uri) => isWanted && setFound({ sha256, uri }));
+    // After a frame, or a browser would hold a list back until all its thumbnails have loaded.
+    const frame = requestAnimationFrame(() =>
+      locate(sha256, { isWhole, isWanted: () => isWanted })
+        .catch(() => null)
+        .then((uri) => isWanted && setFound({ sha256, uri })),
+    );
     return () => {
+      cancelAnimationFrame(frame);
       isWanted = false;
     };
   }, [sha256, isWhole, locate]);

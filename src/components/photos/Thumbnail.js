@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { makeStyles, RADIUS } from '@/components/theme/theme';
-import { Later } from '@/components/ui/Later';
 import { Tappable } from '@/components/ui/Tappable';
 import { Photo } from './Photo';
 
@@ -13,9 +12,7 @@ export function Picture({ side, isCurrent, ...photo }) {
   const styles = useStyles();
   return (
     <View style={[styles.frame, isCurrent && styles.current, { width: side, height: side }]}>
-      <Later>
-        <Photo {...photo} />
-      </Later>
+      <Photo {...photo} />
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { Segments } from '@/components/ui/Segments';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { addItemAction, openItem, openRecovery } from '@/hooks/routes';
 import { useAddedItem } from '@/hooks/useAddedItem';
+import { useThumbnailsAhead } from '@/hooks/usePhotos';
 import { useSelection } from '@/hooks/useSelection';
 import { useTagAdder } from '@/hooks/useTagAdder';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
@@ -38,6 +39,7 @@ export default function LibraryScreen() {
   const archived = shelf === 'archived';
   const listsItems = archived || shelf === 'inUse';
   const query = useLibraryQuery();
+  useThumbnailsAhead();
   const focus = useWhileFocused();
   const usageQuery = useUsageQuery(kind, focus);
   const usage = usageQuery.data;
