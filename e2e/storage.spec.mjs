@@ -86,6 +86,7 @@ test('a snapshot whose writer does not load says so, and the next is taken', asy
   await importFile(app, sample('backup.json'));
   await app.open('Recovery');
   await page.route(/bytesWorker/, (route) => route.abort());
+  await expect.poll(() => page.workers().filter((worker) => /bytesWorker/.test(worker.url())).length).toBe(0);
   await app.tap('Take snapshot');
   await expect(app.text('A snapshot could not be saved.')).toBeVisible();
   await page.unroute(/bytesWorker/);
