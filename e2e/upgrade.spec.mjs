@@ -124,3 +124,21 @@ test('a log of release 1.1.0 opens whole, with its drafts, copies and Recent cha
   await app.fill({ Search: 'House Blend' });
   await expect(app.shotRows()).toHaveText([/17\.50.*36\.00\sg.*28\.00\ss/, /17\.50.*35\.00\sg/]);
 });
+
+test('a log of release 1.2.0 opens whole, with its photo, curve, tags and portions', async ({ page }) => {
+  const app = new App(page);
+  const released = await upgrade(page, '1.2.0');
+  await app.tap('Resume');
+  await expect(app.field('Yield')).toHaveValue('37,');
+  await page.goto('/export');
+  const { data, photoFiles } = JSON.parse((await exportAs(app, 'JSON backup')).text);
+  expect(byId(data)).toMatchObject(released);
+  expect([photoFiles, data.curves, data.tags, data.portions].map(({ length }) => length)).toEqual([1, 1, 2, 2]);
+
+  await page.goto('/recovery');
+  await expect(app.button('Undo: Shot deleted')).toHaveCount(2);
+  await app.button('Undo: Shot deleted').first().click();
+  await expect(app.button('Undo: Shot deleted')).toHaveCount(1);
+  await page.goto('/shot/sidama-2');
+  await expect(app.region('Curve')).toBeVisible();
+});

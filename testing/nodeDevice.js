@@ -83,5 +83,7 @@ export function createNodeDevice({ folder, stored = folder ? storedIn(folder) : 
     nextTurn: setImmediate,
     tick() {},
     newId: randomUUID,
+    readLocale: () => ({ languages: ['en'], decimalMark: '.' }),
+    loadCatalogue: async () => null,
   };
 }

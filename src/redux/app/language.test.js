@@ -9,7 +9,7 @@ const { openApp } = freshApps();
 test('a backup carries the language, which Replace takes unless the file names none', async () => {
   const [first, second] = [await openApp(), await openApp()];
   const loadCatalogue = jest.fn(async () => null);
-  Object.assign(second.device, { loadCatalogue, readLocale: () => ({ languages: ['en'], decimalMark: '.' }) });
+  Object.assign(second.device, { loadCatalogue });
   first.dispatch(preferencesChanged({ language: 'pl' }));
   const backup = await first.backup();
   await second.import(backup);
