@@ -94,7 +94,7 @@ test('a changed backup can only be merged, and a personal-best conflict is repor
   await expect(app.button('Replace')).toBeDisabled();
   await confirmImport(app);
   await expect(app.text('1 added · 3 unchanged')).toBeVisible();
-  await expect(app.region('Conflicts')).toContainText('The personal best on this device stays');
+  await expect(app.region('Conflicts')).toContainText('The personal best on this device is kept');
 });
 
 test('a photo is refused, and a cut-off backup can be kept in quarantine', async ({ app }) => {

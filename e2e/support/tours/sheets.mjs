@@ -40,7 +40,7 @@ export async function tourSheets(app, look, { longNames = false } = {}) {
     await look(name);
   };
   await page.goto('/import');
-  await chooseFile(app, sample('misread/curve-csv.csv'));
+  await chooseFile(app, sample('misread/curve-samples.csv'));
   await see('Import, a curve', app.text('curve of one shot'));
 
   await chooseFile(app, fileOf('Log.csv', DOUBTFUL));
