@@ -11,9 +11,10 @@ const wordsIn = (text) => text.toUpperCase().match(/\p{Script=Latin}{2,}/gu) ?? 
 /** What the tours type and import. */
 const USERS_TEXT = new RegExp(
   [
-    /[\w-]+\.(json|csv|zip|xlsx)/,
+    /[\w-]+\.(json|csv|zip|xlsx|md)/,
     /Nyeri( AA| Peaberry)?|Huila Décaf|Guji( Hambela)?|Cerrado|Tarrazú|Kayanza|Gayo|Santa Bárbara|Café de Altura|House Blend/,
     /Example Roasters|Sample Street Coffee|Rösterei Muster|Washed|Natural|Kenya/,
+    /Nariño Honey|Quay Roasters · Honey|Brazil|NEW BAG|cleaned the grinder and backflushed/,
     /Lever|Dual boiler|Flat 64|Hand mill|\d+\sg basket|Gasket changed|Descaled/,
     /Blackcurrant.*|Long finish|Thin, sharp|Cocoa and "round" body|With milk|Channelled at|Süß, a little dry|New puck screen|Even flow/i,
     /LUNAR-2A41|Acaia Lunar.*Varia AKU/,

@@ -1,10 +1,16 @@
+import sumBy from 'lodash/sumBy';
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { layout } from '@/components/theme/layout';
+import { useTextSize } from '@/components/theme/textSize';
+import { textWidth } from '@/components/theme/textWidth';
 import { makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
+import { usePaneWidth } from './Panes';
 import { pressOnSpace } from './Tappable';
 import { Text } from './Text';
+
+const PADDING = 4;
 
 /**
  * One choice of a few, side by side. Paper's SegmentedButtons do not tell a browser which is chosen.
@@ -17,6 +23,11 @@ import { Text } from './Text';
  */
 export function Segments({ label, options, value, onChange }) {
   const styles = useStyles();
+  const { type } = useTextSize();
+  // Smaller type often spares a second row.
+  const isTight =
+    sumBy(options, (option) => 1 + Math.max(TOUCH, textWidth(option.label, type.control) + 2 * PADDING)) >
+    usePaneWidth();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -30,9 +41,13 @@ export function Segments({ label, options, value, onChange }) {
             aria-checked={isChosen}
             onPress={choose}
             {...pressOnSpace(choose)}
-            style={[styles.segment, isChosen && styles.chosen]}
+            style={[styles.segment, isTight && styles.tight, isChosen && styles.chosen]}
           >
-            <Text variant="control" tone={isChosen ? 'onAction' : 'ink'} style={layout.centered}>
+            <Text
+              variant={isTight ? 'smallStrong' : 'control'}
+              tone={isChosen ? 'onAction' : 'ink'}
+              style={layout.centered}
+            >
               {option.label}
             </Text>
           </TouchableRipple>
@@ -58,8 +73,9 @@ const useStyles = makeStyles((colors) => ({
     minHeight: TOUCH,
     minWidth: TOUCH,
     justifyContent: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: PADDING,
     backgroundColor: colors.paper,
   },
+  tight: { paddingHorizontal: PADDING / 2 },
   chosen: { backgroundColor: colors.action },
 }));

@@ -105,15 +105,18 @@ export default function LibraryScreen() {
     );
   }
 
+  // While items are selected, the footer needs the room of the kinds and the views.
   const toolbar = (
     <View style={{ gap: 8 }}>
-      <Segments
-        label={t`Kind`}
-        options={ITEM_KINDS.map((value) => ({ value, label: ENTITY_NAMES[value].titles() }))}
-        value={kind}
-        onChange={(chosen) => setView({ ...FIRST_VIEW, kind: chosen })}
-      />
-      {Boolean(all?.length) && <ViewChoices view={view} onChange={change} />}
+      {!choosing.isOn && (
+        <Segments
+          label={t`Kind`}
+          options={ITEM_KINDS.map((value) => ({ value, label: ENTITY_NAMES[value].titles() }))}
+          value={kind}
+          onChange={(chosen) => setView({ ...FIRST_VIEW, kind: chosen })}
+        />
+      )}
+      {Boolean(all?.length) && <ViewChoices view={view} isSelecting={choosing.isOn} onChange={change} />}
     </View>
   );
   return (

@@ -23,9 +23,9 @@ function ordersOf(kind, shelf) {
 
 /**
  * Which items show, and in what order.
- * @param {{ view: LibraryView, onChange: (changes: Partial<LibraryView>) => void }} props
+ * @param {{ view: LibraryView, isSelecting: boolean, onChange: (changes: Partial<LibraryView>) => void }} props
  */
-export function ViewChoices({ view: { kind, shelf, search, order }, onChange }) {
+export function ViewChoices({ view: { kind, shelf, search, order }, isSelecting, onChange }) {
   const labels = { used: t`Last used`, name: t`Name`, roasted: t`Roast date`, rating: t`Mean rating` };
   const orders = ordersOf(kind, shelf);
   const next = orders[(orders.indexOf(order) + 1) % orders.length];
@@ -56,12 +56,14 @@ export function ViewChoices({ view: { kind, shelf, search, order }, onChange }) 
           </View>
         )}
       </View>
-      <ChipRow label={t`Show`} style={styles.chips}>
-        {chip('inUse', t`In use`)}
-        {chip('archived', t`Archived`)}
-        {kind === 'beans' && chip('coffees', t`Coffees`)}
-        {kind === 'beans' && chip('freezer', t`Freezer`)}
-      </ChipRow>
+      {!isSelecting && (
+        <ChipRow label={t`Show`} style={styles.chips}>
+          {chip('inUse', t`In use`)}
+          {chip('archived', t`Archived`)}
+          {kind === 'beans' && chip('coffees', t`Coffees`)}
+          {kind === 'beans' && chip('freezer', t`Freezer`)}
+        </ChipRow>
+      )}
     </>
   );
 }

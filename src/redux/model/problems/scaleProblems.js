@@ -5,7 +5,7 @@ export const SCALE_PROBLEMS = {
   noBluetooth: () => t`This device has no Bluetooth that the app can use.`,
   noWebBluetooth: () => t`This browser cannot use Bluetooth. Chrome and Edge can, on Android, Windows and macOS.`,
   bluetoothOff: () => t`Bluetooth is switched off.`,
-  noBluetoothAccess: () => t`The app has no access to Bluetooth. Access can be given in the system settings.`,
+  noBluetoothAccess: () => t`The app has no access to Bluetooth. You can allow access in the system settings.`,
   noScaleFound: () => t`No scale was found. Switch it on, and close any other app that is connected to it.`,
   noScaleFoundWithoutLocation: () =>
     t`No scale was found. Switch it on, and close any other app that is connected to it. On this version of Android, location must be on too.`,
