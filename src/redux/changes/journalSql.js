@@ -90,27 +90,34 @@ export async function beginChange(sql, summary) {
   }
 
   /**
-   * Deletes records with those that they own, clears the links to them, and leaves their markers.
+   * Deletes records with those that they own, clears the links to them, and leaves their markers. Only the records
+   * themselves can refuse: a shot that has moved to another bag may still name one of this bag's portions.
    * @param {Entity} entity
    * @param {string[]} ids
    * @param {Parameters<typeof markDeletions>[3]} [merge] For an item that was merged into another.
    */
   async function remove(entity, ids, merge) {
+    await refuseIfInUse(sql, entity, ids);
+    await removeWithOwned(entity, ids, merge);
+  }
+
+  /** @type {typeof remove} */
+  async function removeWithOwned(entity, ids, merge) {
     for (const some of chunk(ids, RECORDS_PER_STEP)) {
-      await refuseIfInUse(sql, entity, some);
+      const records = await selectSome(sql, entity, some);
+      // An owner's marker comes first, by which a merge tells what went with it from what was deleted before.
+      await markDeletions(sql, entity, idsOf(records), merge);
       const gone = new Set(some);
-      for (const reference of referencesTo(entity).filter(({ onDelete }) => onDelete !== 'refuse')) {
+      for (const reference of referencesTo(entity)) {
         const { from, key, onDelete } = reference;
         const referrers = await selectReferrers(sql, reference, some);
-        if (onDelete === 'delete') await remove(from, referrers);
+        if (onDelete === 'delete') await removeWithOwned(from, referrers);
         else
           await edit(from, referrers, (record) =>
             withConsequences(record, { [key]: filterIds(record[key], (id) => !gone.has(id)) }),
           );
       }
-      const records = await selectSome(sql, entity, some);
       await sql.run(`DELETE FROM ${entity} ${AMONG_IDS}`, [JSON.stringify(some)]);
-      await markDeletions(sql, entity, idsOf(records), merge);
       await addStep(
         entity,
         records.map((deleted) => ({ deleted })),

@@ -100,6 +100,9 @@ export const REFERENCES = KINDS_IN_ORDER.flatMap((from) =>
   Object.entries(KINDS[from].references ?? {}).map(([key, reference]) => ({ ...reference, from, key })),
 );
 
+/** A log can lack these links without any edit: a CSV file has no portions, and release 1.1.0 kept no tags. */
+export const LOSABLE_KEYS = REFERENCES.filter(({ canBeLost }) => canBeLost).map(({ key }) => key);
+
 export const SET_REFERENCES = REFERENCES.filter(({ isSet }) => isSet);
 export const SET_KEYS = SET_REFERENCES.map(({ key }) => key);
 

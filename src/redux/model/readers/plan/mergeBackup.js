@@ -3,6 +3,7 @@ import memoize from 'lodash/memoize';
 
 import { rankOf } from '@/redux/model/records/deletions';
 import { isSameVersion } from '@/redux/model/records/edits';
+import { LOSABLE_KEYS } from '@/redux/model/records/kinds';
 import { keyOfItem } from '@/redux/model/records/merges';
 import { ENTITIES, isItemKind } from '@/redux/model/records/records';
 import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
@@ -22,7 +23,8 @@ import { mergeImportEntries } from './mergeImportEntries';
 /** @import { Step } from './versions' */
 
 /**
- * Most shots of a backup are here already, untouched on both sides. Only the others are read.
+ * Most shots of a backup are here already, untouched on both sides. Only the others are read, and those with a link
+ * that this log may lack.
  * @param {Entity} entity
  * @param {Arrival[]} arrivals
  * @param {LocalLog} local
@@ -32,12 +34,16 @@ async function findStored(entity, arrivals, local, pause) {
   /** @param {Arrival[]} some */
   const idsOf = (some) => some.map(({ record }) => record.id);
   const times = await local.updateTimes(entity, idsOf(arrivals));
+  /** @param {Arrival['record']} record */
+  const mayDiffer = (record) =>
+    record.fieldTimes ||
+    record.isPersonalBest ||
+    times.get(record.id) !== record.updatedAt ||
+    LOSABLE_KEYS.some((key) => record[key]);
   const toCompare = await filterWithPauses(
     arrivals,
     pause,
-    ({ record: { id, updatedAt, fieldTimes, isPersonalBest }, isFirstMeeting }) =>
-      times.has(id) &&
-      (isItemKind(entity) || fieldTimes || isPersonalBest || isFirstMeeting || times.get(id) !== updatedAt),
+    ({ record, isFirstMeeting }) => times.has(record.id) && (isItemKind(entity) || isFirstMeeting || mayDiffer(record)),
   );
   return { times, stored: await local.records(entity, idsOf(toCompare)) };
 }

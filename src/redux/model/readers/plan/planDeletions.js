@@ -1,7 +1,8 @@
 // What was deleted here stays away, and what was deleted on the other device goes only if the user says so.
-// Either way, a record stays or comes back when another needs it.
+// Either way, a record stays or comes back when another needs it. What was deleted with its owner, such as a shot's
+// curve, shares that owner's fate.
 import { decide } from '@/redux/model/records/deletions';
-import { REFERENCES } from '@/redux/model/records/kinds';
+import { REFERENCES, referencesFrom } from '@/redux/model/records/kinds';
 import { keyOfItem } from '@/redux/model/records/merges';
 import { ENTITIES } from '@/redux/model/records/records';
 import { idsIn } from '@/redux/model/values/idSets';
@@ -16,12 +17,34 @@ import { makeOffer } from './versions';
 const keyOf = ({ entity, record, after = record }) => keyOfItem({ entity, id: after.id });
 
 /**
- * Those of some records that can be missing after the import, since no other record then refers to them.
+ * The owner, among some deleted records, of each that was deleted with it. Its marker is no earlier than the owner's.
+ * @param {Step[]} deleted
+ * @param {(step: Step) => Deletion | undefined} markerOf
+ */
+function findOwners(deleted, markerOf) {
+  const byKey = new Map(deleted.map((step) => [keyOf(step), step]));
+  /** @param {Step} step */
+  const timeOf = (step) => String(markerOf(step)?.decidedAt);
+  /** @type {Map<Step, Step>} */
+  const owners = new Map();
+  for (const step of deleted) {
+    for (const { key, to, onDelete } of referencesFrom(step.entity)) {
+      const owner = onDelete === 'delete' && byKey.get(keyOfItem({ entity: to, id: (step.after ?? step.record)[key] }));
+      if (owner && timeOf(owner) <= timeOf(step)) owners.set(step, owner);
+    }
+  }
+  return owners;
+}
+
+/**
+ * Those of some records that can be missing after the import, since no other record then refers to them, and their
+ * owners are missing too.
  * @param {Step[]} candidates
+ * @param {Map<Step, Step>} owners
  * @param {Step[]} steps
  * @param {LocalLog} local
  */
-async function unneededAmong(candidates, steps, local) {
+async function unneededAmong(candidates, owners, steps, local) {
   const unneeded = new Map(candidates.filter(({ mustStay }) => !mustStay).map((step) => [keyOf(step), step]));
   // From the last kind to the first, so that a record that has to stay keeps its own owner too.
   for (const reference of [...REFERENCES].reverse()) {
@@ -35,7 +58,7 @@ async function unneededAmong(candidates, steps, local) {
       for (const needed of idsIn(user[key])) unneeded.delete(keyOfItem({ entity: to, id: needed }));
     }
   }
-  return [...unneeded.values()];
+  return [...unneeded.values()].filter((step) => unneeded.has(keyOf(owners.get(step) ?? step)));
 }
 
 /**
@@ -54,7 +77,7 @@ export async function keepDeletedAway(steps, decisions, local, addsAgain) {
     const ours = step.after && !step.before && local.deletions.get(keyOf(step));
     return ours && !ours.isUndone && !markerOf(step)?.isUndone;
   });
-  for (const step of await unneededAmong(returning, steps, local)) {
+  for (const step of await unneededAmong(returning, findOwners(returning, markerOf), steps, local)) {
     Object.assign(step, { isDeletedHere: true }, !addsAgain && { after: undefined, isGone: true });
   }
   return returning.flatMap((step) =>
@@ -82,16 +105,19 @@ export async function offerDeletions(steps, decisions, local, answers) {
       if (step.isLocalOnly && !step.isRemoved) candidates.push(step);
     }
   }
-  const offered = await unneededAmong(candidates, steps, local);
+  const markers = new Map(decisions.map((decision) => [keyOfItem(decision), decision]));
+  const owners = findOwners(candidates, (step) => markers.get(keyOf(step)));
+  const offered = await unneededAmong(candidates, owners, steps, local);
   for (const step of offered) {
+    if (!byKey.has(keyOf(step))) steps.push(step);
+    if (owners.has(step)) continue;
     const id = `${keyOf(step)} deleted`;
     step.offer = makeOffer(
       { id, topic: 'deleted', local: step.record, values: {}, choices: ['local', 'delete'], usual: 'local' },
       answers,
     );
-    if (!byKey.has(keyOf(step))) steps.push(step);
   }
-  const chosen = offered.filter(({ offer }) => offer?.choice === 'delete');
-  for (const step of await unneededAmong(chosen, steps, local))
+  const chosen = offered.filter((step) => (owners.get(step) ?? step).offer?.choice === 'delete');
+  for (const step of await unneededAmong(chosen, owners, steps, local))
     Object.assign(step, { after: undefined, isRemoved: true });
 }
