@@ -14,6 +14,7 @@ import { withItemsOf } from '@/redux/model/records/merges';
 import { joinNotes } from '@/redux/model/records/noteEdits';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { withTag } from '@/redux/model/records/tags';
+import { selectSharedPhotos } from '@/redux/photos/photosSql';
 import { beginChange, idsOf } from './journalSql';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -132,6 +133,8 @@ export async function mergeItems(sql, { kind, sourceId, targetId, bestId }) {
   ]);
   if (bests.length > 1)
     await edit('shots', idsOf(bests), (shot) => withChanges(shot, { isPersonalBest: shot.id === bestId }));
+
+  if (kind === 'beans') await remove('photos', idsOf(await selectSharedPhotos(sql, sourceId, targetId)));
 
   /** @type {import('@/redux/model/records/merges').ItemIdOf} */
   const follow = (entity, id) => (entity === kind && id === sourceId ? targetId : id);

@@ -20,6 +20,18 @@ export const selectPhotos = (sql, { beanId, shotId }) =>
   selectRecords(sql, 'photos', `WHERE ${beanId ? 'beanId' : 'shotId'} = ? ${IN_ORDER}`, [beanId ?? shotId ?? null]);
 
 /**
+ * The photos of one bag whose pictures another has too.
+ * @param {Sql} sql
+ * @param {string} beanId
+ * @param {string} otherId
+ */
+export const selectSharedPhotos = (sql, beanId, otherId) =>
+  selectRecords(sql, 'photos', 'WHERE beanId = ? AND sha256 IN (SELECT sha256 FROM photos WHERE beanId = ?)', [
+    beanId,
+    otherId,
+  ]);
+
+/**
  * The photos of every bag that has any, by its id.
  * @param {Sql} sql
  * @returns {Promise<Record<string, ShownPhoto[] | undefined>>}

@@ -97,6 +97,47 @@ describe('a backup fills in what an earlier import of its shots lacked', () => {
   });
 });
 
+describe.each(['ab', 'ba'])(
+  'a rated shot that went through a release without tags or portions, merged as %s',
+  (order) => {
+    async function relayed() {
+      const tags = [aTag('WDT')];
+      const [shot] = FROM_PORTION.shots;
+      const a = await openApp({ ...FROM_PORTION, tags, shots: [{ ...shot, setupTagIds: setOf(...tags) }] });
+      await edit(a, 'shot', { overall: 4 });
+      const [{ overall, updatedAt }] = (await a.records()).shots;
+      return [a, await openApp({ beans: LOG.beans, shots: [{ ...shot, overall, updatedAt, portionId: null }] })];
+    }
+
+    test.each([0, 1])('keeps both after an edit on device %i, until they are taken off', async (device) => {
+      const pair = await relayed();
+      const [first, second] = order === 'ab' ? pair : pair.toReversed();
+      await edit(pair[device], 'shot', { body: 2 });
+      await exchange(first, second);
+      for (const app of pair) {
+        expect(await tagsIn(app)).toEqual({ shot: 'WDT' });
+        expect((await app.records()).shots).toMatchObject([{ portionId: 'p1', overall: 4, body: 2 }]);
+      }
+      await edit(pair[device], 'shot', { portionId: null, setupTagIds: null });
+      await exchange(first, second);
+      for (const app of pair)
+        expect((await app.records()).shots).toMatchObject([{ portionId: null, setupTagIds: null }]);
+    });
+  },
+);
+
+test('"Merge into…" keeps more than six photos, each picture once, and Undo gives both bags their own', async () => {
+  const app = await openApp(LOG);
+  const pictures = [1, 2, 3, 4, 5, 6, 7].map((seed) => aPicture(seed));
+  await addPhotos(app, { beanId: 'bean' }, ...pictures.slice(0, 4));
+  await addPhotos(app, BAG, ...pictures.slice(3));
+  const made = await mergeInto(app, 'beans', 'bean', 'frozen');
+  expect((await namesOf(app, BAG)).sort()).toEqual(pictures.map(nameOf).sort());
+  await app.dispatch(undo(made.id));
+  expect(await namesOf(app, { beanId: 'bean' })).toEqual(pictures.slice(0, 4).map(nameOf));
+  expect(await namesOf(app, BAG)).toEqual(pictures.slice(3).map(nameOf));
+});
+
 describe('a shot that ends on another bag than its portion does not keep that bag from being deleted', () => {
   async function expectFreed(app) {
     await change(app, deleteItem, { kind: 'beans', id: 'frozen' });

@@ -6,10 +6,11 @@ import pick from 'lodash/pick';
 import { hasTurnedDown, wasWrittenOver, withFieldsOf, withTurnedDown, withValues } from '@/redux/model/records/edits';
 import { contentKeys, isBlank, timedGroupsOf } from '@/redux/model/records/fields';
 import { editTimeOf, timeOf, timesOf, withTimes } from '@/redux/model/records/fieldTimes';
-import { LOSABLE_KEYS, SET_KEYS } from '@/redux/model/records/kinds';
+import { SET_KEYS } from '@/redux/model/records/kinds';
 import { mergeVersions, noteEditsOf } from '@/redux/model/records/mergeVersions';
 import { editsOfBoth } from '@/redux/model/records/noteEdits';
 import { isInFuture } from '@/redux/model/values/time';
+import { isLostIn, withLostLinks } from './lostLinks';
 import { makeOffer } from './versions';
 
 /** @import { Answers } from '@/redux/model/readers/reading' */
@@ -65,18 +66,17 @@ function asWrittenOver(given, local) {
 
 /**
  * @param {Entity} entity
- * @param {any} stored
+ * @param {any} inLog
  * @param {any} given The file's version.
  * @param {{ original: Values, wereMadeApart: boolean, answers: Answers }} context `original` is as the file has it.
  * @returns {{ merged: Values, offers: Offer[] }}
  */
-export function mergeWithOffers(entity, stored, given, { original, wereMadeApart, answers }) {
-  const [stated, absent] = partition(contentKeys(entity), (key) => key in original);
-  /** @param {string} key */
-  const isLost = (key) => LOSABLE_KEYS.includes(key) && isBlank(stored[key]) && !editTimeOf(stored, key);
+export function mergeWithOffers(entity, inLog, given, { original, wereMadeApart, answers }) {
+  const stored = withLostLinks(inLog, given);
+  const [stated, absent] = partition(contentKeys(entity), (key) => key in original && !isLostIn(given, stored, key));
   // Against a file without field times, the local value stays on equal times. Of two versions that were made apart it
   // then becomes the later one, so that the two logs still end up alike.
-  const tied = stated.filter((key) => !given.fieldTimes && timeOf(stored, key) === given.updatedAt && !isLost(key));
+  const tied = stated.filter((key) => !given.fieldTimes && timeOf(stored, key) === given.updatedAt);
   const kept = tied.filter(
     (key) => wereMadeApart && stored[key] !== given[key] && !isBlank(stored[key]) && !isBlank(given[key]),
   );
