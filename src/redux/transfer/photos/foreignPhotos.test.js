@@ -132,5 +132,5 @@ test('of several backups the newest is read, and a folder without one is refused
   const app = await openApp();
   await bring(app, asFolder({ 'Beanconqueror (1).zip': beanconquerorWithPhotos({}), ...FOLDER }));
   expect(await shown(app)).toEqual([[FRONT, BACK], [CUP]]);
-  await expect(bring(app, asFolder(PHOTOS))).rejects.toThrow('This folder holds no Beanconqueror backup');
+  await expect(bring(app, asFolder(PHOTOS))).rejects.toThrow('There is no Beanconqueror.zip here');
 });
