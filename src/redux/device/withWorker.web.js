@@ -5,6 +5,9 @@ import { UserError } from '@/redux/model/problems/errors';
 /** Starting a worker takes longer than writing a photo, so one waits this long for the next job. */
 const SPARE_MS = 1000;
 
+/** A worker seldom collects the bytes that it was handed, so it is replaced after this many jobs. */
+const MOST_JOBS = 20;
+
 /** @type {{ started: ReturnType<typeof startWorker>, timeout: ReturnType<typeof setTimeout> } | null} */
 let spare = null;
 
@@ -21,7 +24,7 @@ function startWorker() {
     });
   /** @type {Take} */
   const take = (...step) => Promise.race([ask(...step), failure]);
-  return { take, end: () => worker.terminate() };
+  return { take, jobs: 0, end: () => worker.terminate() };
 }
 
 function takeSpare() {
@@ -42,7 +45,7 @@ export async function withWorker(job) {
     started.end();
     throw error;
   });
-  takeSpare()?.end();
-  spare = { started, timeout: setTimeout(() => takeSpare()?.end(), SPARE_MS) };
+  if (spare || (started.jobs += 1) === MOST_JOBS) started.end();
+  else spare = { started, timeout: setTimeout(() => takeSpare()?.end(), SPARE_MS) };
   return result;
 }
