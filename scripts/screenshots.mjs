@@ -48,6 +48,7 @@ async function takeFeatures() {
     await drawnBag(browser, { colour: '#7a2f45', lines: ['Guji', 'Hambela'] }),
     await drawnBag(browser, { colour: '#7a2f45', lines: ['250 g', 'Washed'] }),
   ]);
+  await app.button('Photo 2 of 2').locator('img').waitFor({ state: 'attached' });
   await take('photos');
   await app.open('This coffee');
   await take('coffee');
