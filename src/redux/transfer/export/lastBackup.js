@@ -91,20 +91,30 @@ async function selectLastBackup(sql, keyValues) {
 const timeOf = (instant) => (instant ? Date.parse(instant) : 0);
 
 /**
+ * The shots that are not backed up, and the time since which they have waited. Without any it is null.
+ * @param {Sql} sql
+ * @param {KeyValues} keyValues
+ */
+async function selectWaiting(sql, keyValues) {
+  const { createdAt, shotsSince } = await selectLastBackup(sql, keyValues);
+  const oldest = await sql.one('SELECT addedAtS FROM shots_in_no_backup ORDER BY serial LIMIT 1');
+  return oldest ? { since: Math.max(oldest.addedAtS * 1000, timeOf(createdAt)), count: shotsSince } : null;
+}
+
+/**
  * How many shots are not backed up, or 0 if Log should show no notice yet. Dismissing the notice restarts the counts of
  * shots and of days.
  * @param {Sql} sql
  * @param {KeyValues} keyValues
  */
 async function selectNotice(sql, keyValues) {
-  const { createdAt, shotsSince } = await selectLastBackup(sql, keyValues);
-  const oldest = await sql.one('SELECT addedAtS FROM shots_in_no_backup ORDER BY serial LIMIT 1');
-  if (!oldest) return 0;
-  const waiting = { since: Math.max(oldest.addedAtS * 1000, timeOf(createdAt)), shots: 0 };
+  const waiting = await selectWaiting(sql, keyValues);
+  if (!waiting) return 0;
   const dismissal = await readMark(keyValues, DISMISSAL_KEY);
   const dismissed = { since: timeOf(dismissal.createdAt), shots: dismissal.shots };
-  const { since, shots } = dismissed.since > waiting.since ? dismissed : waiting;
-  return shotsSince - shots >= NOTICE_FROM.shots || Date.now() - since >= NOTICE_FROM.days * DAY_MS ? shotsSince : 0;
+  const { since, shots } = dismissed.since > waiting.since ? dismissed : { since: waiting.since, shots: 0 };
+  const isDue = waiting.count - shots >= NOTICE_FROM.shots || Date.now() - since >= NOTICE_FROM.days * DAY_MS;
+  return isDue ? waiting.count : 0;
 }
 
 /**
@@ -112,8 +122,10 @@ async function selectNotice(sql, keyValues) {
  * @param {KeyValues} keyValues
  */
 async function dismissNotice(sql, keyValues) {
-  const { shotsSince } = await selectLastBackup(sql, keyValues);
-  await keyValues.set(DISMISSAL_KEY, { createdAt: new Date().toISOString(), shots: shotsSince });
+  const { since = 0, count = 0 } = (await selectWaiting(sql, keyValues)) ?? {};
+  // It has to come after those shots, even if the clock was set back.
+  const createdAt = new Date(Math.max(Date.now(), since + 1)).toISOString();
+  await keyValues.set(DISMISSAL_KEY, { createdAt, shots: count });
   return null;
 }
 

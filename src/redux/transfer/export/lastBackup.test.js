@@ -75,6 +75,13 @@ test('Log tells from 30 days, and after a dismissal from 30 more', async () => {
   }
 });
 
+test('the notice can be dismissed after the clock was set back', async () => {
+  const app = await openApp({ beans: [aBean()], shots: shots(0, 20) });
+  passDays(-2);
+  await dismiss(app);
+  expect(await notice(app)).toBe(0);
+});
+
 test('the notice reads no shot', async () => {
   const app = await openApp({ beans: [aBean()], shots: shots(0, 20) });
   const statements = [];
