@@ -92,7 +92,7 @@ test('a snapshot that does not read back stops the import', async () => {
   const app = await openApp(OLD);
   app.onCall = (name, [folder, file]) =>
     name === 'files.read' && writeFileSync(join(app.folder, folder, file), '{"cut');
-  await expect(app.import(backupOf(NEW), 'replace')).rejects.toThrow('did not read back');
+  await expect(app.import(backupOf(NEW), 'replace')).rejects.toThrow('does not match what was written');
   await expectLog(app, OLD);
   expect(await app.snapshots()).toEqual([]);
 });

@@ -40,8 +40,8 @@ function OneBag({ log, display }) {
         <BagState log={log} display={display} />
       </Card>
       <UsedUp log={log} />
-      <FreezerLine beanId={bean.id} />
       <BackupNotice />
+      <FreezerLine beanId={bean.id} />
       <UpkeepLine />
       {last && (
         <PersonalBest

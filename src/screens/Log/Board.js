@@ -80,9 +80,9 @@ export function Board({ beanIds, isComplete, active }) {
     <Screen widens title={t`Log`} actions={isComplete && addBean}>
       <UpdateNotice />
       <UnsavedShots />
-      <BackupNotice />
       {!isComplete && <ActiveBean bean={active} recentBags={[]} />}
       {bags ? <Cards bags={bags} /> : <Unloaded query={query} onOpenRecovery={openRecovery} />}
+      {bags && <BackupNotice />}
       {bags && <FreezerLine />}
       {bags && <UpkeepLine />}
     </Screen>

@@ -22,7 +22,7 @@ export function DataSection() {
         <LinkRow
           icon="tray-arrow-down"
           title={t`Import`}
-          detail={t`A backup, Beanconqueror or a spreadsheet`}
+          detail={t`A backup, Beanconqueror, a spreadsheet or shot files`}
           onPress={() => router.push('/import')}
         />
         <LinkRow

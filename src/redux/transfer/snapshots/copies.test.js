@@ -165,7 +165,10 @@ test('one that does not read back is removed, the older ones stay, and the user 
   await logAndRest(app, 'd');
   await logAndRest(app, 'e');
   expect(await shotsInCopies(app)).toEqual([3, 2, 1]);
-  expect(app.getState().toast).toMatchObject({ serial: 1, message: expect.stringContaining('did not read back') });
+  expect(app.getState().toast).toMatchObject({
+    serial: 1,
+    message: expect.stringContaining('does not match what was written'),
+  });
 });
 
 test('a save during a copy waits for one page at most, and the next copy holds it', async () => {
