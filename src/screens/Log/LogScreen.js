@@ -59,7 +59,7 @@ export default function LogScreen() {
       ) : (
         <Panes>
           <BagShots log={log} display={display} />
-          <Later>
+          <Later isInTab>
             <RecentShots shots={recent} shotCount={log.shotCount} bestId={best?.id} display={display} />
           </Later>
         </Panes>
