@@ -5,8 +5,8 @@ import { UserError } from '@/redux/model/problems/errors';
 /** Starting a worker takes longer than writing a photo, so one waits this long for the next job. */
 const SPARE_MS = 1000;
 
-/** A worker seldom collects the bytes that it was handed, so it is replaced after this many jobs. */
-const MOST_JOBS = 20;
+/** A worker seldom collects the bytes that it was handed, so it is replaced after this many. */
+const MOST_BYTES = 4_000_000;
 
 /** @type {{ started: ReturnType<typeof startWorker>, timeout: ReturnType<typeof setTimeout> } | null} */
 let spare = null;
@@ -22,9 +22,13 @@ function startWorker() {
         error ? reject(Object.assign(new Error(), error)) : resolve(result);
       worker.postMessage([step, value], handOver);
     });
+  let bytes = 0;
   /** @type {Take} */
-  const take = (...step) => Promise.race([ask(...step), failure]);
-  return { take, jobs: 0, end: () => worker.terminate() };
+  const take = (step, value, handOver) => {
+    if (value instanceof Uint8Array) bytes += value.length;
+    return Promise.race([ask(step, value, handOver), failure]);
+  };
+  return { take, isSpent: () => bytes > MOST_BYTES, end: () => worker.terminate() };
 }
 
 function takeSpare() {
@@ -45,7 +49,7 @@ export async function withWorker(job) {
     started.end();
     throw error;
   });
-  if (spare || (started.jobs += 1) === MOST_JOBS) started.end();
+  if (spare || started.isSpent()) started.end();
   else spare = { started, timeout: setTimeout(() => takeSpare()?.end(), SPARE_MS) };
   return result;
 }
