@@ -30,7 +30,13 @@ import { drawnType, layOutWithYoga, startYoga } from './yogaLayout';
 jest.unmock('react-native/Libraries/Components/View/View');
 jest.unmock('react-native/Libraries/Text/Text');
 // Jest has these methods on the mock of View, and not on that of the native view below it.
-Object.assign(NativeView.prototype, { measure() {}, measureInWindow() {}, measureLayout() {}, setNativeProps() {} });
+Object.assign(NativeView.prototype, {
+  measure() {},
+  measureInWindow() {},
+  measureLayout() {},
+  setNativeProps() {},
+  getBoundingClientRect: () => ({ top: 0 }),
+});
 // A list that measures nothing draws no rows. These have the width of the narrowest list.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measures = (height) => () => ({ x: 0, y: 0, width: 264, height });
