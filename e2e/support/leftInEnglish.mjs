@@ -12,7 +12,7 @@ const wordsIn = (text) => text.toUpperCase().match(/\p{Script=Latin}{2,}/gu) ?? 
 const USERS_TEXT = new RegExp(
   [
     /[\w-]+\.(json|csv|zip|xlsx|md)/,
-    /Nyeri( AA| Peaberry)?|Huila Décaf|Guji( Hambela)?|Cerrado|Tarrazú|Kayanza|Gayo|Santa Bárbara|Café de Altura|House Blend/,
+    /Nyeri( AA| Peaberry)?|Huila Décaf|Guji( Hambela)?|Cerrado|Tarrazú|Kayanza|Gayo|Santa Bárb(ara|…)|Café de Altura|House Blend/,
     /Example Roasters|Sample Street Coffee|Rösterei Muster|Washed|Natural|Kenya/,
     /Nariño Honey|Quay Roasters · Honey|Brazil|NEW BAG|cleaned the grinder and backflushed/,
     /Lever|Dual boiler|Flat 64|Hand mill|\d+\sg basket|Gasket changed|Descaled/,
