@@ -1,4 +1,6 @@
 // No record is stored with the id of one that is neither in the log nor in the file.
+import groupBy from 'lodash/groupBy';
+
 import { withFieldsOf } from '@/redux/model/records/edits';
 import { outlivesLoss, referencesFrom } from '@/redux/model/records/kinds';
 import { ENTITIES } from '@/redux/model/records/records';
@@ -22,12 +24,14 @@ import { filterIds, idsIn } from '@/redux/model/values/idSets';
 export async function checkReferences(steps, originals, local, pause) {
   /** @type {Map<Step, Reading['rejected'][number]>} */
   const dangling = new Map();
+  const ofKind = groupBy(steps, 'entity');
   /** @param {string} entity */
-  const writing = (entity) => steps.filter((step) => step.entity === entity && step.after && !dangling.has(step));
+  const writing = (entity) => (ofKind[entity] ?? []).filter((step) => step.after && !dangling.has(step));
 
   for (const entity of ENTITIES) {
     const written = writing(entity);
-    for (const reference of referencesFrom(entity)) {
+    for (const reference of written.length > 0 ? referencesFrom(entity) : []) {
+      await pause(1, 1);
       const { key, to, isSet } = reference;
       const unknown = new Set([...new Set(written.map(({ after }) => after?.[key]))].flatMap(idsIn));
       for (const { after } of writing(to)) unknown.delete(after?.id);
