@@ -74,6 +74,11 @@ test('a snapshot that does not fit names the full disk, and leaves nothing', asy
   await app.open('Recovery');
   await expect(app.region('Automatic copies')).toContainText('520 shots');
   const usage = () => page.evaluate(async () => (await navigator.storage.estimate()).usage);
+  // After a copy the app looks for unused photos, which makes their folder.
+  await page.evaluate(async () => {
+    const files = await (await navigator.storage.getDirectory()).getDirectoryHandle('files');
+    await files.getDirectoryHandle('photos', { create: true });
+  });
   const before = await usage();
   const session = await context.newCDPSession(page);
   await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: before + 50_000 });
