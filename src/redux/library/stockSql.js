@@ -12,7 +12,7 @@ import { today } from '@/redux/model/values/time';
 /** @import { Stock } from '@/redux/model/records/stock' */
 /** @typedef {{ bean: Bean, stock: Stock }} StockedBag */
 
-const OF_BAGS = 'beanId IN (SELECT value FROM json_each(?))';
+export const OF_BAGS = 'beanId IN (SELECT value FROM json_each(?))';
 
 /** @param {Bean[]} beans */
 const listOf = (beans) => JSON.stringify(beans.map(({ id }) => id));

@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy';
 
 import { eachIdIn } from '@/redux/database/idSetsSql';
 import { firstShot, NEWEST_FIRST, selectNamedShots, selectRecords } from '@/redux/database/tables';
+import { OF_BAGS } from '@/redux/library/stockSql';
 import { summariseGrinds } from '@/redux/model/display/grindUse';
 import { bagsOfCoffee } from '@/redux/model/records/coffees';
 import { nameSortKey } from '@/redux/model/values/text';
@@ -12,7 +13,6 @@ import { nameSortKey } from '@/redux/model/values/text';
 /** @import { Ratings } from '@/redux/model/display/coffeeList' */
 
 const LATEST_NOTES = 5;
-const OF_BAGS = 'beanId IN (SELECT value FROM json_each(?))';
 
 /**
  * Each bag's ratings, by its id.
