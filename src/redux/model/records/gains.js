@@ -47,7 +47,7 @@ function takenDetails(kind, source, target, isWanted) {
 }
 
 /**
- * The details that the target lacks, and the source's notes.
+ * The details that the target lacks, and the source's notes. The two are one bag, so its later weighing holds.
  * @param {Entity} kind
  * @param {Version} source
  * @param {Version} target
@@ -58,8 +58,9 @@ export function gainsFrom(kind, source, target) {
   const previousBagId = [target.previousBagId, source.previousBagId].find(
     (id) => id && id !== source.id && id !== target.id,
   );
+  const newer = source.weighedAt > target.weighedAt ? ['weighedG', 'weighedAt'] : [];
   return {
-    ...takenDetails(kind, source, target, (key) => isBlank(target[key])),
+    ...takenDetails(kind, source, target, (key) => isBlank(target[key]) || newer.includes(key)),
     ...(fit && 'notes' in target && { notes }),
     ...('previousBagId' in target && { previousBagId: previousBagId ?? null }),
     archived: source.archived && target.archived,

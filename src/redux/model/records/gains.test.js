@@ -30,3 +30,9 @@ test('the user is told which values are not carried over', () => {
   const [source, target] = [aBean({ name: 'Kilo', bagWeightG: 1000, price: 40 }), aBean({ bagWeightG: 250 })];
   expect(describeMerge('beans', source, target, 0, {})).toContain('Not carried over from Kilo: Bag weight, Price.');
 });
+
+test('of two weighings the later one holds, whichever bean stays', () => {
+  const earlier = { weighedG: 200, weighedAt: '2026-11-02T08:00:00.000Z' };
+  const later = { weighedG: 120, weighedAt: '2026-11-05T08:00:00.000Z' };
+  expect([merged(later, earlier), merged(earlier, later)]).toMatchObject([later, later]);
+});

@@ -18,6 +18,7 @@ import { joinNotes } from '@/redux/model/records/noteEdits';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { byId } from '@/redux/model/values/ids';
 import { LIMITS } from '@/redux/model/values/limits';
+import { keepWeighings } from './tubeWeighings';
 import { wasEdited } from './versions';
 
 /** @import { ItemIdOf } from '@/redux/model/records/merges' */
@@ -29,6 +30,9 @@ import { wasEdited } from './versions';
 
 /** A tube's bean that is not the bag itself. @param {TubeMatch} tube */
 const leaves = ({ bean, record }) => bean !== undefined && bean.id !== record.beanId;
+
+/** A bean into which the user has merged the others is no longer about one tube. @param {TubeMatch} tube */
+const hasOwnBean = (tube) => tube.bean !== undefined && (leaves(tube) || !tube.bag.isMerged);
 
 /**
  * A portion, with the dates and the weight that the user gave its bean.
@@ -55,10 +59,8 @@ function joinBag(stored, tubes, stepOf) {
     (target, bean) => withGains('beans', { ...bean, ...OF_TUBE, archived: true }, target),
     stored,
   );
-  for (const tube of tubes) {
+  for (const tube of tubes.filter(hasOwnBean)) {
     const [step, bean] = [stepOf(tube), /** @type {any} */ (tube.bean)];
-    // A bean into which the user has merged the others is no longer about one tube.
-    if (!bean || (!leaves(tube) && match.isMerged)) continue;
     const portion = withEditsOf(step.after, bean);
     const remarks = leaves(tube) && bean.updatedAt > bean.createdAt ? remarksOnTube(bean, bag) : [];
     const { notes } = joinNotes(remarks.join('\n') || null, portion.notes);
@@ -173,6 +175,13 @@ export function foldTubes(all, { checked, local, pause }) {
           const after = withChanges(moved, { portionId, ...(surplus.has(before.id) && { [BEST]: false }) });
           Object.assign(step, { before, after: isSameVersion(after, before) ? undefined : after });
         });
+      }
+
+      for (const tubes of bags) {
+        const weighed = tubes
+          .filter(hasOwnBean)
+          .flatMap(({ bean, record }) => (bean?.weighedAt ? { bean, step: stepFor('portions', record) } : []));
+        if (weighed.length > 0) keepWeighings(stepFor('beans', { id: tubes[0].record.beanId }), weighed, steps);
       }
 
       for (const { bean } of arriving.filter(leaves))
