@@ -30,6 +30,8 @@
  * @property {boolean} hasNotes
  * @property {string[]} remarkLabels Those that its columns can put into the notes.
  * @property {boolean} hasOpenDates Another answer would give other dates.
+ * @property {(bean: string, most?: number) => string[]} [idsUnder] Where rows have no column of dates: the ids that they,
+ *   or the first of them, get when they are read without a date and with this bean.
  */
 
 /**

@@ -2,7 +2,9 @@
 import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 import pick from 'lodash/pick';
+import uniq from 'lodash/uniq';
 
+import { nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { addDays } from '@/redux/model/values/time';
@@ -31,6 +33,9 @@ export const FIRST_RELEASE = '1.0.0';
 
 /** @type {Span} */
 const ALL_DAYS = ['0', '9'];
+
+/** This many of a file's first rows are tried with every bean of the library. */
+const ROWS_TRIED = 10;
 
 /**
  * @param {ImportEntry} entry
@@ -104,6 +109,43 @@ export async function findWithOtherIds({ ids, keys, sheets, unplaced }, { checke
     ...entries.map(fromEntry),
     ...(await mapWithPauses([...shots.values()], pause, (shot) => fromShot(shot, comparable(shot, keys)))),
   ];
+}
+
+/**
+ * The earlier rows that had no date, and differ from rows of the file in no more than their bean. Their day was only
+ * the user's answer, so no search by days finds them. Their ids do.
+ * @param {string[]} keys
+ * @param {Context} context
+ * @returns {Promise<EarlierRow[]>}
+ */
+export async function findUnderOtherBeans(keys, { checked: { table }, local, pause }) {
+  const idsUnder = table?.idsUnder;
+  if (!idsUnder) return [];
+  const withoutEntry = new Set(await local.shotsWithoutEntry(ALL_DAYS));
+  /** @param {string[]} ids */
+  async function undatedAmong(ids) {
+    const entries = (await local.entriesById('shots', ids)).filter(isOfRow).map(fromEntry);
+    const shots = await local.records(
+      'shots',
+      ids.filter((id) => withoutEntry.has(id)),
+    );
+    return [
+      ...entries.filter(({ fileValues }) => !fileValues.pulledAt),
+      ...[...shots.values()].map((shot) => fromShot(shot, comparable(shot, keys))),
+    ];
+  }
+
+  // A bean that was renamed here has its first name in its entry.
+  const { beans } = local.library;
+  const named = [
+    ...beans.values(),
+    ...(await local.entriesByLocalId('beans', [...beans.keys()])).map((it) => it.fileValues),
+  ];
+  const names = uniq(named.flatMap((bean) => (bean?.name ? nameKey(bean.name) : [])));
+  const tried = await mapWithPauses(names, pause, (name) => idsUnder(name, ROWS_TRIED));
+  const found = new Set((await undatedAmong(tried.flat())).map(({ id }) => id));
+  const used = names.filter((_, index) => tried[index].some((id) => found.has(id)));
+  return undatedAmong(used.flatMap((name) => idsUnder(name)));
 }
 
 /**

@@ -122,6 +122,9 @@ export const READ_DIFFERENTLY = [5, 2].map((from) => ({
   accepts: ({ isOtherDay, differences, sameFigures }) => isOtherDay && (differences === 1 || sameFigures >= 2),
 }));
 
+/** For rows that are known to differ only in their day and their bean. @type {Round[]} */
+export const SAME_FIGURES = [{ groupOf: (row) => [figuresOf(row)] }];
+
 /**
  * A like row of the same day in any file, and then whatever else is missing from the row's own sheet.
  * @type {Round[]}

@@ -6,9 +6,16 @@ import uniqBy from 'lodash/uniqBy';
 import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { stableId } from '@/redux/model/values/ids';
 import { isUnchanged } from './comparable';
-import { addShots, FIRST_RELEASE, findInQuarantine, findWithOtherIds, findWithSameIds } from './earlierRows';
+import {
+  addShots,
+  FIRST_RELEASE,
+  findInQuarantine,
+  findUnderOtherBeans,
+  findWithOtherIds,
+  findWithSameIds,
+} from './earlierRows';
 import { NO_SHEET } from './importEntries';
-import { CLOSE, figuresOf, LOOSE, mainValuesOf, pairRows, READ_DIFFERENTLY } from './pairRows';
+import { CLOSE, figuresOf, LOOSE, mainValuesOf, pairRows, READ_DIFFERENTLY, SAME_FIGURES } from './pairRows';
 import { findSheetByLikeness, isCertain, isVersionOf, mostCommonSheet } from './sameSheet';
 
 /** @import { EarlierRow } from './earlierRows' */
@@ -80,6 +87,23 @@ async function findCandidates(rows, withSameIds, { sheet, unchanged, claimed }, 
 }
 
 /**
+ * Pairs the rows of a file that is like no known sheet with undated ones under another bean. Two beans can have the
+ * same figures, so the user is always asked.
+ * @param {import('./pairRows').Pairing<Match, EarlierRow>} pairing
+ * @param {EarlierRow[]} taken By other rows of the file.
+ * @param {Context} context
+ */
+async function askAboutOtherBeans(pairing, taken, context) {
+  const paired = new Set(taken.map(({ localId }) => localId));
+  const found = uniqBy(await findUnderOtherBeans(pairing.keys, context), 'localId');
+  await addShots(found, context);
+  const earlierRows = new Set(found.filter(({ localId, shot }) => shot && !paired.has(localId)));
+  for (const { row, earlier } of await pairRows({ ...pairing, earlierRows }, SAME_FIGURES)) {
+    Object.assign(row, { entry: earlier.entry, localId: earlier.localId, before: earlier.shot, guess: 'unsure' });
+  }
+}
+
+/**
  * @param {Match[]} rows Changed in place.
  * @param {Context} context
  * @returns {Promise<MissingRows>}
@@ -126,5 +150,7 @@ export async function recogniseRows(rows, context) {
     if (isQuarantined) pair.row.quarantineId = id;
     else Object.assign(pair.row, { entry, localId, before: shot, isGone: !shot, guess });
   });
+  if (!sheet && open.size > 0)
+    await askAboutOtherBeans(pairing, [...pairs.map(({ earlier }) => earlier), ...unchanged.values()], context);
   return { rows: candidates.filter(({ source }) => source === sheet), isSameSheet };
 }

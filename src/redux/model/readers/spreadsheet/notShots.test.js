@@ -44,6 +44,41 @@ describe('a remark', () => {
     expect(await asked(file)).toEqual(['headings']);
   });
 
+  describe('in the bean column of a row with figures', () => {
+    const file = lines(
+      LOG,
+      '2026-12-14,Kenya,18,35,,11,',
+      '2026-12-15,NEW BAG,18,37,,11,thin',
+      '2026-12-16,,18,38,,11,',
+    );
+    const [NO, YES] = [[], ['NEW BAG']].map((ticked) => ({ 'bean-cells': ticked, 'blank-bean': 'above' }));
+
+    test('is no bean unasked', async () => expect(await asked(file)).toContain('bean-cells'));
+
+    test('goes into the notes, and the shot has the bean above', async () => {
+      expect((await shotsOf(file, NO)).slice(2)).toMatchObject([
+        { bean: 'Kenya', yieldG: 37, notes: 'thin\nBean: NEW BAG' },
+        { bean: 'Kenya', yieldG: 38, notes: null },
+      ]);
+      expect(await asked(file.replace(/\n.*$/, ''), { 'bean-cells': [] })).toEqual([]);
+    });
+
+    test('is a bean if the user says so, and the row has the same id either way', async () => {
+      const [asRemark, asBean] = [await shotsOf(file, NO), await shotsOf(file, YES)];
+      expect(asBean[2]).toMatchObject({ id: asRemark[2].id, bean: 'NEW BAG', notes: 'thin' });
+    });
+
+    test('leaves the shot to the title above it', async () => {
+      const titled = lines(LOG, '', 'Brazil', '2026-12-15,NEW BAG,18,37,,11,');
+      expect((await shotsOf(titled, { ...NO, headings: ['Brazil'] }))[1].bean).toBe('Brazil');
+    });
+
+    test.each(['Papua New Guinea', 'Brazil Mundo Novo', '[Huila](https://example.com/new)'])(
+      'is not seen in %s',
+      async (name) => expect(await asked(file.replace('NEW BAG', name), { 'blank-bean': 'above' })).toEqual([]),
+    );
+  });
+
   test('is a shot in a table that has no figures', async () =>
     expect(await shotsOf('Date,Bean,Dose,Notes\n2026-12-14,Kenya,,sweet')).toHaveLength(1));
 

@@ -199,6 +199,67 @@ test('on a page of several beans, each gets its own details and no others', asyn
   ]);
 });
 
+describe('an underlined heading', () => {
+  test('names a bean', async () => {
+    const file = lines('Espresso log', '===', '', 'Kochere', '-------', SHOTS, '*Huila*', '---', SHOTS);
+    expect(await valuesOf('bean', file)).toEqual(['Kochere', 'Huila']);
+    expect((await readLog(file)).notices.join()).not.toMatch(/outside the tables/);
+  });
+
+  test('dates its rows', async () =>
+    expect(await valuesOf('at', lines('Session 2026-11-16', '======', UNDATED))).toEqual(['2026-11-16T12:00']));
+
+  test('stands above those that are underlined with dashes', async () => {
+    const file = lines('Kochere', '===', 'Roaster: Quay', '', 'First attempts', '---', SHOTS);
+    expect(await beansOf(file)).toMatchObject([{ name: 'Kochere', roaster: 'Quay' }]);
+  });
+
+  test.each([
+    ['the end of front matter', '---\ntags:\n  - coffee\n\nstatus: brewing\n---'],
+    ['a rule under a paragraph', 'Some words\nand more\n---'],
+    ['a rule under a list', '- Kochere\n---'],
+    ['a rule after an empty line', 'Kochere\n\n---'],
+  ])('is not made by %s', async (_, text) => {
+    const { questions } = await readLog(lines(text, SHOTS));
+    expect(questions.filter(({ open }) => open)).toMatchObject([{ id: 'bean', options: [] }]);
+  });
+});
+
+describe('a line that names equipment', () => {
+  async function namesOf(kind, file, answers) {
+    const { records } = await readLog(file, answers);
+    const ids = await valuesOf(`${kind}Id`, file, answers);
+    return ids.map((id) => records[`${kind}s`].find((item) => item.id === id)?.name);
+  }
+
+  test.each([
+    ['grinder', 'Grinder: Niche', 'Niche'],
+    ['grinder', '---\ngrinder: "[[Niche]]"\n---', 'Niche'],
+    ['machine', '- **Machine:** Gaggia Classic · Basket: 18g', 'Gaggia Classic'],
+    ['basket', '- **Machine:** Gaggia Classic · Basket: 18g', '18g'],
+    ['grinder', 'Grinder: 12', undefined],
+    ['grinder', 'Grinder: cleaned the burrs', undefined],
+    ['machine', 'Machine: it took a while to heat up.', undefined],
+  ])('as the %s in %j gives %s', async (kind, line, name) =>
+    expect(await namesOf(kind, lines(line, '## Session 2026-11-02', UNDATED))).toEqual([name]),
+  );
+
+  test('holds across beans until the next such line, and a cell stands over it', async () => {
+    const own = table('Date | Grinder | Dose | Yield', '2026-11-02 | Mignon | 18 | 38', '2026-11-02 | | 18 | 39');
+    const file = lines('Grinder: Niche', '## Kochere', SHOTS, '## Huila', SHOTS, '## Cauca', 'Grinder: Kinu', own);
+    expect(await namesOf('grinder', file)).toEqual(['Niche', 'Niche', 'Mignon', 'Kinu']);
+    expect((await readLog(file)).notices.join()).not.toMatch(/Left out/);
+  });
+
+  test('applies in a sheet too', async () =>
+    expect(await namesOf('grinder', lines('Grinder,Niche,', ',,', 'Date,Bean,Dose', '2026-11-02,Huila,18'))).toEqual([
+      'Niche',
+    ]));
+
+  test('does not make a bean of the title', async () =>
+    expect(await asked(lines('# Gaggia Classic', 'Grinder: Niche', SHOTS))).toEqual(['bean']));
+});
+
 describe('a heading', () => {
   test.each([
     '## Monday, 16 Nov 2026 – before work',

@@ -11,9 +11,9 @@ import { findLayouts } from './columns/columns';
 import { askTables, mayHoldShots, placeOf } from './columns/tableQuestion';
 import { findOwnItems } from './records/ownItems';
 import { createTagReader } from './records/tags';
-import { toShots } from './records/toShots';
+import { createIdsUnder, toShots } from './records/toShots';
 import { filledCells } from './tables/headerRows';
-import { applyDetails, askBean, nameBeans } from './values/beans';
+import { applyDetails, askAboutRemarks, askBean, nameBeans } from './values/beans';
 import { markDoubtfulRows } from './values/doubtfulRows';
 import { fillDown } from './values/fillDown';
 import { createRowFitter } from './values/fitCells';
@@ -73,6 +73,7 @@ const isAsking = ({ questions }, ids) => questions.list.some(({ id, open }) => o
 async function interpretRows(rows, asking) {
   await markDoubtfulRows(rows, asking);
   await repeatCells(rows, asking);
+  askAboutRemarks(rows, asking);
   const sections = findSections(rows);
   nameBeans(rows, sections, asking);
   await fillDown(rows, 'date', asking);
@@ -121,7 +122,8 @@ async function readTables(tables, layouts, answers, { library, pause }) {
   const tagsOf = createTagReader(matcher, library);
   const { shots, rejected, facts } = await toShots(dated, valuesOf, { ...asking, matcher, own, tagsOf });
   const hasOpenDates = questions.list.some(({ id }) => /^(date-|year|turn-of-year)/.test(id));
-  const table = { rows: facts, hasOpenDates, ...describeNotes(uniq(settled.map(({ layout }) => layout))) };
+  const notes = describeNotes(uniq(settled.map(({ layout }) => layout)));
+  const table = { rows: facts, hasOpenDates, idsUnder: createIdsUnder(dated, valuesOf), ...notes };
   const reading = result({ ...matcher.added, shots }, [...rejected, ...shifted]);
   return { ...reading, source: isOurCsv ? 'ourCsv' : 'csv', matched: matcher.matched, table };
 }

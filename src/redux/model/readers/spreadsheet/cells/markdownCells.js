@@ -13,6 +13,7 @@ const EMPHASIS = /(\*\*|__|`)(?=\S)([^*_`]+)\1/g;
 /** A bar divides cells, unless it is escaped or inside a link such as [[Page|Name]]. */
 const BAR = /(?<!\\)\|(?![^[\]|]*\]\])/;
 const HEADING = /^(?:(#(?=\s)|##+)\s*|(title):\s+(?=\S))(.*)|^\*\*([^*|:]+)\*\*:?$/;
+const UNDERLINE = /^(={2,}|-{2,})$/;
 const LABELLED = /^(?:[-*+]\s+)?([^:]{1,40})::? *(\S.*)/;
 
 /** People use a line in bold as a small heading. */
@@ -57,12 +58,19 @@ function readLine(line) {
 export async function readMarkdown(file, pause) {
   /** @type {Row[]} */
   const rows = [];
-  let [number, cellCount, proseLines] = [0, 0, 0];
-  const lines = createSplitter(/\n|\r(?=[^\n])/, (line) => {
+  let [number, cellCount, proseLines, isFrontMatter] = [0, 0, 0, false];
+  /** The last two lines of a paragraph of prose. @type {string[]} */
+  let paragraph = [];
+  const lines = createSplitter(/\n|\r(?=[^\n])/, (written) => {
     number += 1;
-    const row = readLine(line.replace(/^[\s>]+/, '').trimEnd());
-    if (!row) proseLines += Number(hasContent([line]));
-    else if (hasContent(row.cells)) rows.push({ number, ...row });
+    const line = written.replace(/^[\s>]+/, '').trimEnd();
+    // Under a list or under several lines, dashes are meant as a rule.
+    const isHeading = UNDERLINE.test(line) && !isFrontMatter && paragraph.length === 1 && !/^[-*+] /.test(paragraph[0]);
+    if (line === '---') isFrontMatter = number === 1;
+    const row = readLine(isHeading ? `${line[0] === '=' ? '#' : '##'} ${paragraph[0]}` : line);
+    paragraph = row || !hasContent([line]) ? [] : [line, ...paragraph.slice(0, 1)];
+    proseLines += Number(paragraph.length > 0) - Number(isHeading);
+    if (row && hasContent(row.cells)) rows.push({ number, ...row });
     checkSheetSize(rows.length, (cellCount += row?.cells.length ?? 0));
   });
   await eachText(file, pause, (text, isLast) => lines.push(isLast ? `${text}\n` : text));

@@ -7,7 +7,7 @@ export const TOTALS_LABEL =
 
 /** A word that is more often in a remark, such as "NEW BAG" or "cleaned the grinder", than in a bean's name. */
 export const REMARK_WORD = orWords(
-  /\b(new|after|clean\w*|descal\w*|backflush\w*|chang\w*|switch\w*|open\w*|neue?[rs]?|\w*reinig\w*|entkalk\w*|nouve(au|lle)|nettoy\w*|detartr\w*|nuev[ao]|limpi\w*|nuov[ao]|puli\w*|nov[ao]|limpeza|nieuwe?|ontkalk\w*|now[ay]|czyszcz\w*)\b/,
+  /\b(new(?! guinea)|after|clean\w*|descal\w*|backflush\w*|chang\w*|switch\w*|open\w*|neue?[rs]?|\w*reinig\w*|entkalk\w*|nouve(au|lle)|nettoy\w*|detartr\w*|nuev[ao]|limpi\w*|nuov[ao]|puli\w*|(?<!mundo )nov[ao]|limpeza|nieuwe?|ontkalk\w*|now[ay]|czyszcz\w*)\b/,
   '新しい 開封 掃除 清掃 新包 开封 清洁 除垢',
 );
 

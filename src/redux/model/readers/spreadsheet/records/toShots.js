@@ -17,7 +17,7 @@ import { createCounter, createRowIds } from './rowIds';
 
 /** @import { Problem } from '@/redux/model/problems/problems' */
 /** @import { LibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher' */
-/** @import { Reading } from '@/redux/model/readers/reading' */
+/** @import { Reading, TableFacts } from '@/redux/model/readers/reading' */
 /** @import { Values } from '@/redux/model/readers/spreadsheet/values/fitCells' */
 /** @import { Asking, LogRow } from '@/redux/model/readers/spreadsheet/values/rows' */
 /** @import { DatedRow } from '@/redux/model/readers/spreadsheet/values/timeline' */
@@ -34,34 +34,50 @@ function faultOf({ day, row: { number: row, date } }, isPast) {
 }
 
 /**
+ * Without a date, only the notes tell a row from another day's. Ids must stay those of release 1.1.0, which took no
+ * date from among other words, and kept the link around a bean's name.
+ * @param {(row: LogRow) => Values} valuesOf
+ * @param {string} [otherBean] The ids are then those of undated rows with this bean.
+ * @returns {(dated: DatedRow, values?: Values) => string}
+ */
+function createIds(valuesOf, otherBean) {
+  const idOfRow = createRowIds();
+  return ({ row, day, clock }, values) => {
+    const isUndated = otherBean || lacksDate(row) || row.isDateInText;
+    const cells = row.written ?? row.cells;
+    const when = isUndated ? nameKey(cellIn(cells, row.layout.matches.notes)) : (day ?? row.date);
+    const ownClock = isUndated && !cellOf(row, 'clock') ? null : clock;
+    const written = values && !row.written ? values : valuesOf({ ...row, cells });
+    return idOfRow(when, ownClock, otherBean ?? row.beanInId ?? row.bean, written);
+  };
+}
+
+/** @type {(rows: DatedRow[], valuesOf: (row: LogRow) => Values) => TableFacts['idsUnder']} */
+export function createIdsUnder(rows, valuesOf) {
+  const undated = rows.filter(({ row }) => !row.layout.matches.pulledAt);
+  if (undated.length === 0) return undefined;
+  return (bean, most) => {
+    const idOf = createIds(valuesOf, bean);
+    return undated.slice(0, most).map((dated) => idOf(dated));
+  };
+}
+
+/**
  * @param {DatedRow[]} rows Oldest first.
  * @param {(row: LogRow) => Values} valuesOf
  * @param {Asking & { matcher: LibraryMatcher, own: import('./ownItems').OwnItems, tagsOf: (row: LogRow) => Values }} reading
  */
 export async function toShots(rows, valuesOf, { matcher, notices, own, tagsOf, pause }) {
   const items = createItemFinder({ matcher, notices, own });
-  const [idOfRow, countAtInstant, countOwnId] = [createRowIds(), createCounter(), createCounter()];
+  const [idOfRow, countAtInstant, countOwnId] = [createIds(valuesOf), createCounter(), createCounter()];
   const lastDay = latestDay();
   const noClock = t`The file gives no time of day, so noon or the time of a neighbouring row is used. The rows keep their order.`;
   /** @type {Shot[]} */
   const shots = [];
   /** @type {Reading['rejected']} */
   const rejected = [];
-  /** @type {import('@/redux/model/readers/reading').TableFacts['rows']} */
+  /** @type {TableFacts['rows']} */
   const facts = new Map();
-
-  /** @param {DatedRow} dated @param {Values} values */
-  function idOf({ row, day, clock }, values) {
-    const ownId = ownIdOf(row, 'id');
-    if (ownId && countOwnId(ownId) === 0) return ownId;
-    // Without a date, only the notes tell a row from another day's. Ids must stay those of release 1.1.0, which took
-    // no date from among other words, and kept the link around a bean's name.
-    const isUndated = lacksDate(row) || row.isDateInText;
-    const when = isUndated ? nameKey(cellIn(row.written ?? row.cells, row.layout.matches.notes)) : (day ?? row.date);
-    const ownClock = isUndated && !cellOf(row, 'clock') ? null : clock;
-    const written = row.written ? valuesOf({ ...row, cells: row.written }) : values;
-    return idOfRow(when, ownClock, row.beanInId ?? row.bean, written);
-  }
 
   await eachWithPauses(rows, pause, (dated) => {
     const { row, day } = dated;
@@ -77,10 +93,10 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, tagsOf, p
     // A record that claimed to be made in the future would win every merge against later edits.
     const createdAt = ownInstantOf(row, 'createdAt') ?? (isPast ? madeAt : NO_TIME);
     const beanId = items.beanOf(dated, createdAt, values);
-    const note = textOf(row, row.layout.matches.notes);
+    const [ownId, note] = [ownIdOf(row, 'id'), textOf(row, row.layout.matches.notes)];
     /** @type {Partial<Shot>} */
     const known = {
-      id: idOf(dated, values),
+      id: ownId && countOwnId(ownId) === 0 ? ownId : idOfRow(dated, values),
       pulledAt: moment.pulledAt,
       utcOffsetMinutes: moment.utcOffsetMinutes,
       notes: note,
@@ -94,7 +110,7 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, tagsOf, p
       if (!dated.clock) notices.count('shots', noClock);
       const shot = buildRecord('shots', known, values, notices);
       const ownLength = (shot.notes ?? '') === note ? undefined : storable(note).length;
-      if (shot.id !== ownIdOf(row, 'id')) {
+      if (shot.id !== ownId) {
         facts.set(shot.id, { hasClock: dated.clock !== null, namesBag: dated.roastDate !== null, ownLength });
       }
       shots.push(shot);

@@ -1,12 +1,15 @@
 // Gives shots the bean that a title names, and the bean the details that lines such as "Roaster: Quay" state.
 import { t } from '@lingui/core/macro';
 import defaults from 'lodash/defaults';
+import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import { nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { withoutMarkup } from '@/redux/model/readers/spreadsheet/notation/names';
+import { REMARK_WORD } from '@/redux/model/readers/spreadsheet/notation/rowVocabulary';
+import { foldText } from '@/redux/model/values/text';
 import { LABEL_LEVEL } from './headings';
 import { isText } from './rows';
 
@@ -16,9 +19,23 @@ import { isText } from './rows';
 /** @param {Section['titles']} titles */
 const namesOf = (titles) => uniq(titles.map(({ name }) => withoutMarkup(name)));
 
-/** @param {Section[]} sections */
-const toOptions = (sections) =>
-  namesOf(sections.flatMap(({ titles }) => titles)).map((name) => ({ value: name, label: shortened(name, 60) }));
+/** @param {string[]} names */
+const toOptions = (names) => names.map((name) => ({ value: name, label: shortened(name, 60) }));
+
+/**
+ * "NEW BAG" is no bean but "Nueva Esperanza" is, and only the user can tell.
+ * @param {LogRow[]} rows Changed in place.
+ * @param {Asking} asking
+ */
+export function askAboutRemarks(rows, { questions }) {
+  const shots = rows.filter(({ role }) => role === 'shot');
+  const cells = uniq(shots.map(({ bean }) => bean)).filter((cell) => REMARK_WORD.test(foldText(withoutMarkup(cell))));
+  if (cells.length === 0) return;
+  const prompt = t`Some cells in the bean column may be remarks. Which of them name a bean?`;
+  const beans = questions.ask({ id: 'bean-cells', prompt, kind: 'many', options: toOptions(cells) });
+  const remarks = new Set(difference(cells, beans ?? cells));
+  for (const row of shots) if (remarks.has(row.bean)) [row.remark, row.beanInId, row.bean] = [row.bean, row.bean, ''];
+}
 
 /**
  * Each shot gets the nearest ticked title above it. No question is needed where every section has just one title that
@@ -34,7 +51,7 @@ export function nameBeans(rows, sections, { questions, notices }) {
   const isStated = likely[0]?.[0]?.level === LABEL_LEVEL || rows.some(({ details }) => details);
   const own = namesOf(likely.flat());
   const isClear = isEven && likely.every((titles) => namesOf(titles).length === 1) && (isStated || own.length > 1);
-  const options = toOptions(sections);
+  const options = toOptions(namesOf(sections.flatMap(({ titles }) => titles)));
   // A single title over all shots is often that of the log, so `askBean` only offers it.
   const isSingle = sections.length === 1 && sections[0].shots[0] === rows.find(({ role }) => role === 'shot');
   if (options.length === 0 || (isSingle && !isClear)) return;
@@ -63,7 +80,7 @@ export function askBean(rows, sections, { questions }) {
   const prompt = isAll
     ? t`Which bean was used for these shots?`
     : t`Some tables do not name a bean. Which bean was used for their shots?`;
-  const options = sections.length === 1 ? toOptions(sections) : [];
+  const options = toOptions(sections.length === 1 ? namesOf(sections[0].titles) : []);
   const bean = questions.ask({ id: 'bean', prompt, kind: 'text', options })?.trim() ?? '';
   for (const row of nameless) row.bean = bean;
 }

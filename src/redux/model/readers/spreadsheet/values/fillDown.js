@@ -47,7 +47,7 @@ export async function fillDown(rows, key, { questions, notices, pause }) {
     if (row.sheet !== previous?.sheet || isNewTable || (key === 'date' && row.endsDate)) above = '';
     if (row.role === 'shot' && above) {
       hasRepeat ||= hasColumn && cell === above;
-      if (cell ? isDitto(cell) : !hasColumn || repeatsAbove()) {
+      if (cell ? isDitto(cell) : !hasColumn || (key === 'bean' && row.remark) || repeatsAbove()) {
         row[key] = above;
         notices.count('rows', notice);
       }

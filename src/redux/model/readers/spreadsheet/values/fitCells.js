@@ -143,6 +143,7 @@ async function createLayoutFitter(rows, layout, pause) {
       if (usesRatio && field === FIELD.ratio && !cellOf(row, 'yieldG')) values.yieldG = yieldFromRatio(values, cell);
       else values[field.key] = fit(values, cell);
     }
+    if (row.remark) values.remark = inNotes(FIELD.beanId.label(), row.remark);
     for (const column of noteColumns) {
       const text = textOf(row, column);
       if (text) values[`column ${column.id}`] = inNotes(column.label, text);

@@ -1,4 +1,4 @@
-// Finds the titles that each shot stands under. Headings also give their rows a date, or details of the bean.
+// Finds the titles that each shot stands under. Headings also give their rows a date, details of the bean or equipment.
 import pick from 'lodash/pick';
 
 import { readDate } from '@/redux/model/readers/spreadsheet/notation/dates';
@@ -16,7 +16,7 @@ export const LABEL_LEVEL = 0;
 const [SHEET_LEVEL, REMARK_LEVEL] = [7, 8];
 
 /**
- * Moves what a row that is no shot says into its `date`, `bean` and `details`.
+ * Moves what a row that is no shot says into its `date`, `bean`, `details` and `equipment`.
  * @param {LogRow} row Changed in place.
  * @returns {{ title?: string, values?: Record<string, string>, isDateInText?: boolean }} Its title or labelled values.
  */
@@ -27,7 +27,9 @@ function readLine(row) {
   const lacksDates = !row.layout.matches.pulledAt;
   if (values) {
     const details = pick(values, 'roaster', 'roastDate', 'roastLevel', 'origin', 'process');
+    const equipment = pick(values, 'machineName', 'grinderName', 'basketName');
     if (Object.keys(details).length > 0) row.details = details;
+    if (Object.keys(equipment).length > 0) row.equipment = equipment;
     [row.bean, row.date] = ['', (lacksDates && values.pulledAt) || ''];
     return { values, isDateInText: true };
   }
@@ -70,10 +72,13 @@ export function findSections(rows) {
   /** @type {Section[]} */
   const sections = [];
   let [titles, hasBean, dateLevel, isDateInText] = [/** @type {Heading[]} */ ([]), false, 0, false];
+  /** @type {LogRow['equipment']} */
+  let inUse;
   rows.forEach((row, index) => {
     const [previous, line, before] = [rows[index - 1], lines[index], titles];
     if (row.sheet !== previous?.sheet) {
       titles = [readTitle(row.sheet.name) ?? []].flat().map((title) => ({ ...title, level: SHEET_LEVEL }));
+      inUse = undefined;
     }
     // Beside "Roaster, Quay", a line such as "Altitude, 1900" is another detail and no title.
     const isDetail = row.role === 'above' && withCards.has(row.sheet) && filledCells(row.cells).length > 1;
@@ -82,6 +87,9 @@ export function findSections(rows) {
     if (line && row.date) [dateLevel, isDateInText] = [row.level ?? 0, Boolean(line.isDateInText)];
     else if (row.level && row.level <= dateLevel && !isText(previous)) row.endsDate = true;
     if (isDateInText && !row.layout.matches.pulledAt) row.isDateInText = true;
+    // Unlike a bean's details, equipment holds until another line of its sheet names other equipment.
+    if (row.equipment) inUse = { ...inUse, ...row.equipment };
+    else if (inUse && row.role === 'shot') row.equipment = inUse;
 
     if (titles !== before) sections.push({ titles, shots: [] });
     hasBean = (hasBean && titles === before) || (row.role === 'shot' && row.bean !== '');

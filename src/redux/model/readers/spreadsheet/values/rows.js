@@ -34,8 +34,10 @@ import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
  *   "heading" between its rows. A "remark" follows the columns but has only words. An "unused" row has no result yet.
  * @property {string} date As written. Later steps fill in what a row takes from above.
  * @property {string} bean
- * @property {string} [beanInId] The whole of a heading such as "Kenya, 2 Nov", which release 1.1.0 took for the name.
+ * @property {string} [beanInId] What release 1.1.0 took for the name: a remark, or all of a heading such as "Kenya, 2 Nov".
+ * @property {string} [remark] Words such as "NEW BAG" that stand where its bean would.
  * @property {Record<string, string>} [details] Of the bean, from lines such as "Roaster: Quay".
+ * @property {Record<string, string>} [equipment] From lines such as "Grinder: Niche".
  * @property {boolean} [isDateInText] Its date stood among other words, as in "Session 2026-11-02" or "Date: 2 Nov".
  * @property {boolean} [endsDate] A heading without a date that ends the section of one with a date.
  */
@@ -47,9 +49,10 @@ export const isText = ({ role }) => role === 'above' || role === 'heading' || ro
 
 /** Titles and details that were used are not counted. @param {LogRow[]} rows @param {Asking} asking */
 export function countLeftOut(rows, { notices }) {
-  for (const { role, date, bean, details, cells } of rows) {
+  for (const { role, date, bean, details, equipment, cells } of rows) {
     const isUsed =
-      (date || bean || details) && (role === 'above' || (role === 'heading' && filledCells(cells).length === 1));
+      (date || bean || details || equipment) &&
+      (role === 'above' || (role === 'heading' && filledCells(cells).length === 1));
     if (role === 'otherBrew') notices.count('brews', t`Left out because the preparation is not espresso.`);
     else if (role === 'total') notices.count('rows', t`Left out as a total, an average or a target.`);
     else if (role !== 'shot' && !isUsed) notices.count('rows', t`Left out because it has no shot data.`);
@@ -80,7 +83,8 @@ export function textOf({ cells, layout }, column) {
  * @param {string} key
  */
 export function nameOf(row, key) {
-  const text = key === 'beanName' ? row.bean : textOf(row, row.layout.matches[key]) || (row.details?.[key] ?? '');
+  const stated = row.details?.[key] ?? row.equipment?.[key] ?? '';
+  const text = key === 'beanName' ? row.bean : textOf(row, row.layout.matches[key]) || stated;
   return row.layout.isExact ? text : withoutMarkup(text);
 }
 

@@ -34,18 +34,20 @@ function splitLabel(cell) {
 }
 
 /**
- * The field that a label and its value fit. "Bag: second", "coffee: true" and a sentence name no bean, and
- * "created: 2 Nov" dates no shot.
+ * The field that a label and its value fit. "Bag: second", "coffee: true" and a sentence name no bean,
+ * "Grinder: cleaned" names no equipment, and "created: 2 Nov" dates no shot.
  * @param {string[]} pair
  */
 function fieldOf([label, value = '']) {
   const header = readHeader(label);
   if (isLabel(value) && !isClosestMeaning(readHeader(value), 'beanName')) return undefined;
-  const isName = !isValue(value) && !/^(bag|blend|espresso):|:(true|false)$|[.!?]$/i.test(`${label}:${value}`);
-  if (isName && isClosestMeaning(header, 'beanName')) return 'beanName';
+  const isName = !/^(bag|blend|espresso):|:(true|false)$|[.!?]$/i.test(`${label}:${value}`);
+  if (isName && !isValue(value) && isClosestMeaning(header, 'beanName')) return 'beanName';
   if ('pulledAt' in header.ranks && OTHER_DATE_WORD.test(foldText(label))) return undefined;
   const closestFirst = sortBy(Object.entries(header.ranks), 1).map(([key]) => key);
-  return closestFirst.find((key) => key !== 'beanName' && TARGETS[key].fits(withoutMarkup(value), header));
+  const field = closestFirst.find((key) => key !== 'beanName' && TARGETS[key].fits(withoutMarkup(value), header));
+  const isRemark = !isName || REMARK_WORD.test(foldText(withoutMarkup(value)));
+  return isRemark && /Name$/.test(`${field}`) ? undefined : field;
 }
 
 /**
