@@ -56,7 +56,12 @@ export async function startApp(folder, records, onCall) {
     connections.push(opened.connection);
     // No test cuts the power, and waiting for the disk would make them slow. A damaged file refuses even this.
     await opened.execAsync('PRAGMA synchronous = OFF').catch(() => {});
-    return { ...opened, ...watched(app, 'sql', opened, ['execAsync', 'prepareAsync']) };
+    async function prepareAsync(source) {
+      const statement = await opened.prepareAsync(source);
+      const run = (_source, params) => statement.executeAsync(params);
+      return { ...statement, executeAsync: (params) => watched(app, 'sql', { run }, ['run']).run(source, params) };
+    }
+    return { ...opened, ...watched(app, 'sql', opened, ['execAsync']), prepareAsync };
   }
   const database = createDatabase(
     createLogFiles({ sqlite: { ...sqlite, openDatabaseAsync }, device, claimFolder: async () => folder }),

@@ -8,7 +8,7 @@ import { openSqlite } from './sqliteDriver';
 export async function openLog(records = {}, path = ':memory:') {
   const sql = openSqlite(path);
   const database = createDatabase({
-    openLog: async () => ({ sql, version: await versionOf(sql) }),
+    openLog: (settings) => sql.exec(settings).then(async () => ({ sql, version: await versionOf(sql) })),
     markLog: async () => {},
   });
   await database.write(async () => {

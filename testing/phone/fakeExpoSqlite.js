@@ -10,6 +10,7 @@ export async function openDatabaseAsync(name, _options, folder) {
   const { exec, connection } = openSqlite(path);
   connections.set(path, connection);
   const closeAsync = async () => void connection.close();
+  const unfinalized = new Set();
 
   // Phones run a connection's calls on several threads. A failed call reads the connection's last error afterwards, by
   // when another call may have cleared it (convertSqlLiteErrorToString in SQLiteModule.swift).
@@ -28,8 +29,10 @@ export async function openDatabaseAsync(name, _options, folder) {
   async function prepareAsync(source) {
     const statement = await call(() => connection.prepare(source));
     let hasFailed = false;
+    unfinalized.add(statement);
     return {
       async executeAsync(params) {
+        if (!unfinalized.has(statement)) throw new Error('Access to closed resource');
         hasFailed = true;
         const rows = statement.reader ? await call(() => statement.all(params)) : [];
         const { changes } = statement.reader ? { changes: 0 } : await call(() => statement.run(params));
@@ -37,12 +40,13 @@ export async function openDatabaseAsync(name, _options, folder) {
         return { changes, getAllAsync: async () => rows };
       },
       async finalizeAsync() {
+        unfinalized.delete(statement);
         if (hasFailed) throw new Error('Error finalizing statement');
       },
     };
   }
-  // `connection` is there for tests to look inside.
-  return { execAsync: (statements) => call(() => exec(statements)), prepareAsync, closeAsync, connection };
+  // `connection` and `unfinalized` are there for tests to look inside.
+  return { execAsync: (statements) => call(() => exec(statements)), prepareAsync, closeAsync, connection, unfinalized };
 }
 
 export async function deleteDatabaseAsync(name, folder) {

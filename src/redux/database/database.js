@@ -67,8 +67,7 @@ export function createDatabase(files) {
   }
 
   async function open() {
-    const { sql, version } = await files.openLog();
-    await sql.exec(`${SETTINGS}; PRAGMA foreign_keys = ON`);
+    const { sql, version } = await files.openLog(`${SETTINGS}; PRAGMA foreign_keys = ON`);
     if (version < LATEST_VERSION) {
       if (version > 0) await listener?.beforeMigration(sql);
       try {

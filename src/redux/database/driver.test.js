@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { isLogDamaged } from '@/redux/model/problems/errors';
 import { PAGE_BYTES, spoil } from '@/testing/damage.mjs';
 import { openDatabaseAsync } from '@/testing/phone/fakeExpoSqlite';
-import { sqlOn } from './driver';
+import { MOST_KEPT_STATEMENTS, sqlOn } from './driver';
 
 const folder = mkdtempSync(join(tmpdir(), 'espresso-driver-'));
 let connection;
@@ -49,4 +49,29 @@ test('statements that are sent together run in the order of sending', async () =
     sql.all('SELECT step FROM steps'),
   ]);
   expect(results.at(-1)).toEqual([{ step: 2 }]);
+});
+
+test('a statement is compiled once, and reads what its table is now', async () => {
+  const blank = await openDatabaseAsync(':memory:');
+  const prepare = jest.spyOn(blank, 'prepareAsync');
+  const sql = sqlOn(blank);
+  const read = (least) => sql.all('SELECT * FROM steps WHERE step >= ?', [least]);
+  await sql.exec('CREATE TABLE steps (step); INSERT INTO steps VALUES (1), (2)');
+  expect(await read(2)).toEqual([{ step: 2 }]);
+  await sql.exec("DROP TABLE steps; CREATE TABLE steps AS SELECT 3 AS step, 'new' AS note");
+  expect(await read(3)).toEqual([{ step: 3, note: 'new' }]);
+  expect(prepare).toHaveBeenCalledTimes(1);
+  await sql.close();
+});
+
+test('only the latest statements are kept, and none that failed or is left at closing', async () => {
+  const blank = await openDatabaseAsync(':memory:');
+  const sql = sqlOn(blank);
+  await expect(sql.one('SELECT json(?)', ['{'])).rejects.toMatchObject({ message: 'malformed JSON' });
+  expect(blank.unfinalized.size).toBe(0);
+  for (const number of [...Array(2 * MOST_KEPT_STATEMENTS).keys(), 0])
+    expect(await sql.one(`SELECT ${number} AS number`)).toEqual({ number });
+  expect(blank.unfinalized.size).toBe(MOST_KEPT_STATEMENTS);
+  await sql.close();
+  expect(blank.unfinalized.size).toBe(0);
 });

@@ -76,8 +76,7 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
    * @returns {Promise<OpenFile>}
    */
   async function open(name) {
-    const connection = await sqlite.openDatabaseAsync(name, {}, (await findPlace()).folder);
-    return { ...sqlOn(connection), close: () => connection.closeAsync() };
+    return sqlOn(await sqlite.openDatabaseAsync(name, {}, (await findPlace()).folder));
   }
 
   const openLog = async () => (log ??= await open(nameOf((await findPlace()).generation)));
@@ -118,8 +117,10 @@ export function createLogFiles({ sqlite, device, claimFolder }) {
   }
 
   return {
-    async openLog() {
+    /** @param {string} settings They go first: in one call, SQLite reads the schema while the app is still starting. */
+    async openLog(settings) {
       const sql = await openLog();
+      await sql.exec(settings);
       const version = await versionOf(sql);
       if ((await findPlace()).hadLog && version === 0) throw new UserError({ code: 'logMissing' });
       return { sql, version };

@@ -10,7 +10,7 @@ const { openApp } = freshApps();
 test('no list reads a curve', async () => {
   const app = await openApp({ beans: [aBean()], shots: [aShot()], curves: [aCurve(aShot())] });
   const statements = [];
-  app.onCall = (name, [statement]) => name === 'sql.prepareAsync' && statements.push(statement);
+  app.onCall = (name, [statement]) => name === 'sql.run' && statements.push(statement);
   for (const query of [
     shotsApi.endpoints.log.initiate('bean'),
     shotsApi.endpoints.beanPage.initiate('bean'),

@@ -287,7 +287,7 @@ test('copying a save reads no table through, and writes as much for a large log 
     await app.rest();
     await app.log(aShot({ beanId: log.beans[0].id }));
     const [before, statements] = [usedBytes(join(app.folder, 'changes')), []];
-    app.onCall = (name, [statement]) => void (name === 'sql.prepareAsync' && statements.push(statement));
+    app.onCall = (name, [statement]) => void (name === 'sql.run' && statements.push(statement));
     await app.copyChanges();
     const steps = statements.flatMap((statement) =>
       app.connection.prepare(`EXPLAIN QUERY PLAN ${statement.replaceAll('?', '1')}`).all(),
