@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/theme/Icon';
 import { layout } from '@/components/theme/layout';
 import { makeStyles, RADIUS, TOUCH } from '@/components/theme/theme';
-import { Card, Cells, Section } from '@/components/ui/Card';
+import { Card, Section } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
 import { Later } from '@/components/ui/Later';
 import { Tappable } from '@/components/ui/Tappable';
@@ -111,7 +111,6 @@ function RatingsSection({ shot, editorFields, onChange, startsFolded, children }
   /** @param {Field} field */
   const buttonsOf = (field) => (
     <RatingField
-      key={field.key}
       label={field.label()}
       value={fieldValue(field, shot)}
       namesEnds={field === FIELD.overall}
@@ -122,14 +121,13 @@ function RatingsSection({ shot, editorFields, onChange, startsFolded, children }
     <Section title={t`Taste`} action={<Footnote text={t`Tap a number again to clear it`} style={layout.shrink} />}>
       <Card>
         {buttonsOf(FIELD.overall)}
-        {tastes.length > 0 &&
-          (isFolded ? (
-            <FoldedRatings fields={tastes} shot={shot} onUnfold={() => setFolded(false)} />
-          ) : (
-            <Later>
-              <Cells>{tastes.map(buttonsOf)}</Cells>
-            </Later>
-          ))}
+        {isFolded
+          ? tastes.length > 0 && <FoldedRatings fields={tastes} shot={shot} onUnfold={() => setFolded(false)} />
+          : tastes.map((field) => (
+              <Later key={field.key} leastHeight={TOUCH}>
+                {buttonsOf(field)}
+              </Later>
+            ))}
         {children}
       </Card>
     </Section>

@@ -11,7 +11,7 @@ import { Heading } from './Text';
  * Each child is a cell, with a rule between it and the one before.
  * @param {{ children: ReactNode }} props
  */
-export function Cells({ children }) {
+function Cells({ children }) {
   const styles = useStyles();
   return Children.toArray(children).map((child, index) => (
     <View key={/** @type {{ key: string }} */ (child).key} style={index > 0 && styles.ruled}>

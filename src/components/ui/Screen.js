@@ -18,12 +18,16 @@ import {
 } from '@/components/theme/theme';
 import { Button, IconButton } from './Button';
 import { useScene } from './lastTap';
+import { BarsBelow } from './Later';
 import { usePaneWidth } from './Panes';
 import { Heading } from './Text';
 
 /** @import { ReactNode } from 'react' */
 
 const IS_WEB = Platform.OS === 'web';
+
+/** The least heights of the two bars. */
+const [FOOTER, TAB_BAR] = [70, 56];
 
 /**
  * The bar for the main action.
@@ -82,7 +86,8 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
   // A form's title takes smaller type where that keeps it on one line beside Cancel.
   const room = usePaneWidth() - textWidth(t`Cancel`, type.strong) - 8;
   const isCrowded = onCancel && textWidth(title, type.title) > room && textWidth(title, type.heading) <= room;
-  const bottom = onBack || onCancel ? insets.bottom : 0;
+  const isTab = !onBack && !onCancel;
+  const bottom = isTab ? 0 : insets.bottom;
 
   useEffect(() => {
     if (IS_WEB && isFocused) document.title = t`${title} · Espresso Shot Logger`;
@@ -128,7 +133,7 @@ export function Screen({ title, onBack, onCancel, actions, toolbar, footer, scro
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
-              {children}
+              <BarsBelow value={(footer ? FOOTER : 0) + (isTab ? TAB_BAR : 0) + insets.bottom}>{children}</BarsBelow>
             </ScrollView>
           ) : (
             <View style={layout.fill}>{children}</View>

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button } from '@/components/ui/Button';
 import { Later } from '@/components/ui/Later';
@@ -29,6 +30,9 @@ export default function LogScreen() {
   const isGone = useLibraryQuery().data?.beans.every(({ id, archived }) => id !== query.data?.bean.id || archived);
   const log = query.error || (isGone && query.currentData === undefined) ? undefined : query.data;
   const board = useBoard(log);
+  // Just after another bean was chosen, Log still shows the old one. No bean is passed then, so that the editor uses
+  // the newly chosen one.
+  const newShot = useLatestCallback(() => openShotEditor(query.currentData ? { bean: query.currentData.bean.id } : {}));
 
   if (!log) {
     return (
@@ -41,15 +45,12 @@ export default function LogScreen() {
 
   const { bean, recent, best } = log;
   if (board) return <Board {...board} active={bean} />;
-  // Just after another bean was chosen, Log still shows the old one. No bean is passed then, so that the editor uses
-  // the newly chosen one.
-  const target = query.currentData ? { bean: bean.id } : {};
   const hasRecent = recent.length > 1;
   return (
     <Screen
       widens={hasRecent}
       title={t`Log`}
-      footer={<Button kind="main" icon="plus" label={t`New shot`} onPress={() => openShotEditor(target)} />}
+      footer={<Button kind="main" icon="plus" label={t`New shot`} onPress={newShot} />}
     >
       <UpdateNotice />
       <UnsavedShots />
@@ -59,7 +60,7 @@ export default function LogScreen() {
       ) : (
         <Panes>
           <BagShots log={log} display={display} />
-          <Later isInTab>
+          <Later>
             <RecentShots shots={recent} shotCount={log.shotCount} bestId={best?.id} display={display} />
           </Later>
         </Panes>

@@ -8,6 +8,7 @@ import { ReplaceBestDialog } from '@/components/shots/ReplaceBestDialog';
 import { ShotChanges } from '@/components/shots/ShotChanges';
 import { ShotFacts } from '@/components/shots/ShotFacts';
 import { ShotFigures } from '@/components/shots/ShotFigures';
+import { TOUCH } from '@/components/theme/theme';
 import { Button } from '@/components/ui/Button';
 import { Later } from '@/components/ui/Later';
 import { Panes } from '@/components/ui/Panes';
@@ -62,14 +63,20 @@ export function ShotDetail({ shot, previous, best }) {
         </>
         <Ratings shot={shot} editorFields={editorFields} startsFolded={!isLikelyToRate} onChange={change}>
           {(shot.tasteTagIds !== null || isInEditor(FIELD.tasteTagIds, editorFields)) && (
-            <TasteTags key={id} shot={shot} />
+            <Later leastHeight={TOUCH}>
+              <TasteTags key={id} shot={shot} />
+            </Later>
           )}
-          <NoteField shot={shot} />
-          <SwitchRow
-            title={FIELD.isPersonalBest.label()}
-            value={shot.isPersonalBest}
-            onChange={(isPersonalBest) => change({ isPersonalBest })}
-          />
+          <Later leastHeight={2 * TOUCH}>
+            <NoteField shot={shot} />
+          </Later>
+          <Later leastHeight={TOUCH}>
+            <SwitchRow
+              title={FIELD.isPersonalBest.label()}
+              value={shot.isPersonalBest}
+              onChange={(isPersonalBest) => change({ isPersonalBest })}
+            />
+          </Later>
         </Ratings>
       </Panes>
       <Later>
