@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { wordsFor } from '@/redux/model/display/kindWords';
+import { openEditorAhead } from '@/redux/shots/editor/openEditor';
 import { readShotAhead } from '@/redux/shots/shotsApi';
 import { getAppStore } from '@/redux/start/appStore';
 import { goOnceRead } from './goOnceRead';
@@ -34,7 +35,10 @@ export const openPortionEditor = ({ id }) => router.navigate({ pathname: '/porti
  * `navigate`, unlike `push`, opens one editor on a double tap.
  * @param {EditorTarget} params
  */
-export const openShotEditor = (params) => router.navigate({ pathname: '/shot-editor', params });
+export const openShotEditor = (params) =>
+  goOnceRead(getAppStore().dispatch(openEditorAhead(params)), () =>
+    router.navigate({ pathname: '/shot-editor', params }),
+  );
 
 /**
  * @param {import('@/redux/model/records/records').LibraryKind} kind

@@ -9,6 +9,15 @@ const GRACE_MS = 12;
 /** How long the results stay in the cache. By then the screen has subscribed to them itself. */
 const CACHED_MS = 1000;
 
+/** Options for a query hook that only has its result read ahead, and so draws nothing again when that comes. */
+export const UNWATCHED = { selectFromResult: () => ({}) };
+
+/**
+ * Waits until one of some readings has ended, but not for so long that the tap seems lost.
+ * @param {...Promise<unknown>} readings
+ */
+export const waitBriefly = async (...readings) => void (await Promise.race([...readings, wait(LONGEST_WAIT_MS)]));
+
 /**
  * Reads what a screen is about to show, so that it is drawn once, and not empty first.
  * @param {...any} starts Actions from endpoints' `initiate`. The first is the query for the screen's main part.
@@ -20,5 +29,8 @@ export const readAhead =
     const queries = starts.map((start) => dispatch(start));
     const read = Promise.all(queries);
     read.then(() => wait(CACHED_MS)).then(() => queries.forEach((query) => query.unsubscribe()));
-    await Promise.race([read, queries[0].then(() => wait(GRACE_MS)), wait(LONGEST_WAIT_MS)]);
+    await waitBriefly(
+      read,
+      queries[0].then(() => wait(GRACE_MS)),
+    );
   };

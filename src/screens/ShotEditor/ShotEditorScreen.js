@@ -9,22 +9,30 @@ import { goBack, openRecovery } from '@/hooks/routes';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useLibraryQuery } from '@/redux/library/libraryApi';
-import { discardDraft, openEditor } from '@/redux/shots/editor/openEditor';
+import { editorLeft } from '@/redux/shots/editor/editorSlice';
+import { discardDraft, isOpenFor, openEditor } from '@/redux/shots/editor/openEditor';
 import { ShotForm } from './ShotForm';
 
 /** @import { EditorTarget } from '@/redux/shots/editor/openEditor' */
 
-/** Opens the draft that the address asks for, and then shows its form. */
+/** Shows the form of the draft that the address asks for, and opens that draft unless the tap on the way here has. */
 export default function ShotEditorScreen() {
   const dispatch = useAppDispatch();
   const [target] = useState(/** @type {EditorTarget} */ (useLocalSearchParams()));
-  const [opening, setOpening] = useState({ isSuccess: false, isFetching: false, error: /** @type {unknown} */ (null) });
+  const [wasOpenedAhead] = useState(() => dispatch(isOpenFor(target)));
+  const [opening, setOpening] = useState({
+    isSuccess: wasOpenedAhead,
+    isFetching: false,
+    error: /** @type {unknown} */ (null),
+  });
   useLayoutEffect(() => {
-    dispatch(openEditor(target)).then(
-      () => setOpening({ isSuccess: true, isFetching: false, error: null }),
-      (error) => setOpening({ isSuccess: false, isFetching: false, error }),
-    );
-  }, [dispatch, target]);
+    if (!wasOpenedAhead)
+      dispatch(openEditor(target)).then(
+        () => setOpening({ isSuccess: true, isFetching: false, error: null }),
+        (error) => setOpening({ isSuccess: false, isFetching: false, error }),
+      );
+    return () => void dispatch(editorLeft());
+  }, [dispatch, target, wasOpenedAhead]);
   const editor = useAppSelector((state) => (opening.isSuccess ? state.editor : null));
   const libraryQuery = useLibraryQuery();
   const { run } = useAction();

@@ -12,6 +12,7 @@ import { holdsTime } from '@/redux/model/values/timer';
 
 /**
  * @typedef {object} Editor
+ * @property {import('./openEditor').EditorTarget | null} target What it was opened for, until its screen goes.
  * @property {ShotDraft} draft
  * @property {Shot | null} edited The stored shot, in an edit.
  * @property {Guide} guide
@@ -32,7 +33,10 @@ export const editorSlice = createSlice({
       if (editor) editor.guide = payload;
     },
     editorClosed(editor) {
-      if (editor) editor.isClosed = true;
+      if (editor) Object.assign(editor, { isClosed: true, target: null });
+    },
+    editorLeft(editor) {
+      if (editor) editor.target = null;
     },
   },
   extraReducers: (builder) => {
@@ -40,7 +44,7 @@ export const editorSlice = createSlice({
   },
 });
 
-export const { editorOpened, draftChanged, guideChanged, editorClosed } = editorSlice.actions;
+export const { editorOpened, draftChanged, guideChanged, editorClosed, editorLeft } = editorSlice.actions;
 
 /**
  * For code that runs only while an editor is open.

@@ -1,5 +1,7 @@
+import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 
+import { waitBriefly } from '@/redux/app/readAhead';
 import { findRecord } from '@/redux/database/tables';
 import { selectLibrary } from '@/redux/library/librarySql';
 import { HIDEABLE, keysOf } from '@/redux/model/records/fields';
@@ -10,7 +12,7 @@ import { chosenId, momentNow, NO_READING, wasPulled } from '@/redux/model/record
 import { selectOpenBag } from '@/redux/shots/bagSql';
 import { selectActiveBean } from '@/redux/shots/beanSql';
 import { deleteDraft, selectDrafts } from './draftSql';
-import { editorClosed, editorOf, editorOpened } from './editorSlice';
+import { editorClosed, editorLeft, editorOf, editorOpened } from './editorSlice';
 import { lastShotReader, selectCarryOver, selectGuide } from './startSql';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -114,8 +116,25 @@ export const openEditor =
       // A portion may have been thawed since a shot was planned.
       if (!draft.isEdit && !wasPulled(draft)) draft.carried = withPortion(draft.carried, guide);
       const isRedirected = !stored && Boolean(target.copy && source) && beanId !== askedBeanId;
-      dispatch(editorOpened({ draft, edited, guide, isRestored: Boolean(stored), isRedirected, isClosed: false }));
+      dispatch(
+        editorOpened({ target, draft, edited, guide, isRestored: Boolean(stored), isRedirected, isClosed: false }),
+      );
     });
+
+/**
+ * Opens the draft before its screen, which is then drawn once. If that is slow or fails, the screen opens it again.
+ * @type {typeof openEditor}
+ */
+export const openEditorAhead = (target) => (dispatch) => {
+  dispatch(editorLeft());
+  return waitBriefly(dispatch(openEditor(target)).catch(() => {}));
+};
+
+/**
+ * @param {EditorTarget} target
+ * @returns {Thunk<boolean>}
+ */
+export const isOpenFor = (target) => (_dispatch, getState) => isEqual(getState().editor?.target, target);
 
 /** @returns {Thunk<Promise<void>>} */
 export const discardDraft =
