@@ -17,7 +17,7 @@ import { useTextSize } from '@/components/theme/textSize';
 const USUAL_ROW_HEIGHT = 72;
 
 /** Of the window, until the list has been measured. */
-const SHARE_OF_ROWS = 0.65;
+const SHARE_OF_ROWS = 0.75;
 
 /** Beyond each edge, for the Tab key and a quick finger. They follow the first drawing. */
 const EXTRA_ROWS = 3;

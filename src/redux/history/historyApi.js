@@ -1,7 +1,7 @@
 import { api, read } from '@/redux/api';
 import { readAhead } from '@/redux/app/readAhead';
 import {
-  PAGE_SIZE,
+  pageSizeAfter,
   selectGrindUse,
   selectMarkedBests,
   selectMatchingIds,
@@ -22,7 +22,7 @@ export const historyApi = api.injectEndpoints({
       queryFn: read((sql, { queryArg, pageParam }) => selectPage(sql, queryArg, pageParam)),
       infiniteQueryOptions: {
         initialPageParam: null,
-        getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1) : undefined),
+        getNextPageParam: (page, _pages, after) => (page.length === pageSizeAfter(after) ? page.at(-1) : undefined),
       },
       providesTags: ['log'],
       keepUnusedDataFor: 0,

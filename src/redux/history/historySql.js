@@ -12,7 +12,11 @@ import { whereOf } from './filterSql';
 /** @typedef {{ n: number, mean: number | null, min?: number | null, max?: number | null }} Figures A rating has no range. */
 /** @typedef {{ count: number } & Record<string, any>} Summary With the Figures of each summarised field, by its key. */
 
-export const PAGE_SIZE = 40;
+/**
+ * The screen waits for the first page, so that is little more than a screenful.
+ * @param {PageKey | null} after
+ */
+export const pageSizeAfter = (after) => (after ? 60 : 20);
 
 /** Division by a zero dose gives null, which every aggregate leaves out. */
 export const DERIVED = /** @type {Record<string, string>} */ ({
@@ -35,7 +39,7 @@ const AGGREGATES = SUMMARISED.flatMap(({ key, kind }) =>
  * @param {PageKey | null} after
  * @param {number} [size]
  */
-export async function selectPage(sql, filter, after, size = PAGE_SIZE, select = selectNamedShots) {
+export async function selectPage(sql, filter, after, size = pageSizeAfter(after), select = selectNamedShots) {
   const { where, params } = await whereOf(
     sql,
     filter,

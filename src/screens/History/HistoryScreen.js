@@ -35,7 +35,7 @@ export default function HistoryScreen() {
   const dispatch = useAppDispatch();
   const display = useDisplay();
   const filter = useAppSelector((state) => state.filter);
-  const { query, shots, loadMore } = useShotPages(filter);
+  const { query, shots, shownFilter, loadMore } = useShotPages(filter);
   // Asked for after the rows, since they share one queue.
   const { summary, error } = useMeans(filter);
   const library = useLibraryQuery().data;
@@ -121,8 +121,8 @@ export default function HistoryScreen() {
             <ShotList
               shots={shots ?? []}
               display={display}
-              search={filter.search}
-              topKey={filter}
+              search={shownFilter.search}
+              topKey={shownFilter}
               chosenId={shownId}
               isTicked={choosing.isOn ? choosing.has : undefined}
               onPress={tapRow}

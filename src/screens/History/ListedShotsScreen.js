@@ -17,7 +17,7 @@ import { joinFacts } from '@/redux/model/values/text';
 export default function ListedShotsScreen() {
   const display = useDisplay();
   const filter = useAppSelector((state) => state.listedShots);
-  const { query, shots, loadMore } = useShotPages(filter);
+  const { query, shots, shownFilter, loadMore } = useShotPages(filter);
   const header = (
     <View style={{ paddingBottom: 4 }}>
       <Text variant="strong">{joinFacts(...listFilter(filter, useLibraryQuery().data)) || t`All shots`}</Text>
@@ -31,8 +31,8 @@ export default function ListedShotsScreen() {
         <ShotList
           shots={shots ?? []}
           display={display}
-          search={filter.search}
-          topKey={filter}
+          search={shownFilter.search}
+          topKey={shownFilter}
           onPress={openShot}
           onEndReached={loadMore}
           ListHeaderComponent={header}
