@@ -18,16 +18,10 @@ export function Photo({ sha256, isWhole = false, locate }) {
   const [found, setFound] = useState({ sha256: '', uri: /** @type {string | null} */ (null) });
   useEffect(() => {
     let isWanted = true;
-    // After a frame, or a browser would hold a list back until all its thumbnails have loaded.
-    const frame = requestAnimationFrame(() =>
-      locate(sha256, { isWhole, isWanted: () => isWanted })
-        .catch(() => null)
-        .then((uri) => isWanted && setFound({ sha256, uri })),
-    );
-    return () => {
-      cancelAnimationFrame(frame);
-      isWanted = false;
-    };
+    locate(sha256, { isWhole, isWanted: () => isWanted })
+      .catch(() => null)
+      .then((uri) => isWanted && setFound({ sha256, uri }));
+    return () => void (isWanted = false);
   }, [sha256, isWhole, locate]);
 
   if (found.sha256 !== sha256) return null;

@@ -19,8 +19,21 @@ const appFolder = async () => (await navigator.storage.getDirectory()).getDirect
 /** @param {string} name */
 const privateFolder = async (name) => (await appFolder()).getDirectoryHandle(name, { create: true });
 
+/** The folders that are being opened. A screenful of thumbnails asks for one folder all at once. */
+const opening = new Map();
+
+/** @type {typeof privateFolder} */
+function folderToRead(name) {
+  if (!opening.has(name))
+    opening.set(
+      name,
+      privateFolder(name).finally(() => opening.delete(name)),
+    );
+  return opening.get(name);
+}
+
 /** @param {string} folder @param {string} name */
-export const storedFile = async (folder, name) => (await (await privateFolder(folder)).getFileHandle(name)).getFile();
+export const storedFile = async (folder, name) => (await (await folderToRead(folder)).getFileHandle(name)).getFile();
 
 /** @param {Error} error */
 function ignoreMissing(error) {

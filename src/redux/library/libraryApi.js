@@ -1,4 +1,6 @@
 import { api, read, write } from '@/redux/api';
+import { readAhead } from '@/redux/app/readAhead';
+import { photosApi } from '@/redux/photos/photosApi';
 import { saveEvent, selectEquipmentPage, selectUpkeep } from './equipmentSql';
 import { selectItemDraft } from './itemDrafts';
 import { markBuyAgain, saveItem, selectLibrary, selectUsage } from './librarySql';
@@ -30,3 +32,7 @@ export const libraryApi = api.injectEndpoints({
 });
 
 export const { useLibraryQuery, useUsageQuery, useEquipmentPageQuery, useUpkeepQuery, useItemDraftQuery } = libraryApi;
+
+/** Library's first list. With its photos known, no row shifts to make room for a thumbnail. */
+export const readLibraryAhead = () =>
+  readAhead(libraryApi.endpoints.usage.initiate('beans'), photosApi.endpoints.bagPhotos.initiate());

@@ -12,7 +12,6 @@ import { freezerApi } from '@/redux/library/freezerApi';
 import { libraryApi } from '@/redux/library/libraryApi';
 import { speakEnglish } from '@/redux/model/values/language';
 import { setDeviceOffsets } from '@/redux/model/values/time';
-import { photosApi } from '@/redux/photos/photosApi';
 import { draftsApi } from '@/redux/shots/editor/draftsApi';
 import { shotsApi } from '@/redux/shots/shotsApi';
 import { createStore } from '@/redux/store';
@@ -42,7 +41,6 @@ export const getAppStore = once(() => {
         libraryApi.endpoints.library.initiate(),
         libraryApi.endpoints.upkeep.initiate(),
         freezerApi.endpoints.freezer.initiate(),
-        photosApi.endpoints.bagPhotos.initiate(),
         shotsApi.endpoints.log.initiate(lastBeanId),
       ),
     );

@@ -2,7 +2,7 @@
 import '@/hooks/useBrowserBack';
 
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Provider } from 'react-redux';
 
@@ -30,16 +30,16 @@ function Ground({ children }) {
     return () => clearTimeout(timeout);
   }, [dispatch]);
   useCalendar();
-  const locale = useLocale();
-  // The navigators mount one commit after the router. Otherwise it would not record their keys in the browser's first
-  // history entry, and going back to that entry would rebuild every page.
-  const [hasRouter, setHasRouter] = useState(false);
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- A second commit, within the same frame, is the aim.
-  useLayoutEffect(() => setHasRouter(true), []);
+  const chosenLocale = useLocale();
+  // The navigators mount after the router. Otherwise it would not record their keys in the browser's first history
+  // entry, and going back to that entry would rebuild every page.
+  const [locale, setLocale] = useState('');
+  // A transition is drawn in short stretches, between which the log's queries go on.
+  useEffect(() => startTransition(() => setLocale(chosenLocale)), [chosenLocale]);
   return (
     // Components keep the texts that they have rendered, so a change of language remounts them all.
     <View key={locale} style={styles.ground} {...DOUBLE_TAP_GUARD}>
-      {hasRouter && locale !== '' && children}
+      {locale !== '' && children}
       <Toast />
     </View>
   );

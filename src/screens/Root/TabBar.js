@@ -11,8 +11,12 @@ import { Text } from '@/components/ui/Text';
 import { goOnceRead } from '@/hooks/goOnceRead';
 import { useAppDispatch } from '@/hooks/useStore';
 import { readHistoryAhead } from '@/redux/history/historyApi';
+import { readLibraryAhead } from '@/redux/library/libraryApi';
 
 /** @typedef {{ name: string, label: string, icon: import('@/components/theme/Icon').IconName }} Tab */
+
+/** @type {Record<string, typeof readLibraryAhead>} */
+const READ_AHEAD = { history: readHistoryAhead, library: readLibraryAhead };
 
 /** @param {Tab & { isCurrent: boolean, onChoose: (name: string) => void }} props */
 function TabButton({ name, label, icon, isCurrent, onChoose }) {
@@ -46,7 +50,7 @@ export function TabBar({ tabs, current, onChoose }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const choose = useLatestCallback((/** @type {string} */ name) =>
-    goOnceRead(name === 'history' ? dispatch(readHistoryAhead()) : null, () => onChoose(name)),
+    goOnceRead(name in READ_AHEAD ? dispatch(READ_AHEAD[name]()) : null, () => onChoose(name)),
   );
 
   const { bottom, left, right } = useSafeAreaInsets();
