@@ -1,9 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
+import { PagedCard } from '@/components/ui/PagedCard';
 import { OptionRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { describeTagType } from '@/redux/model/display/tagText';
@@ -13,7 +12,7 @@ import { TagNames, useTagNames } from './TagNames';
 
 /** @import { Tag, TagType } from '@/redux/model/records/records' */
 
-const ROWS_AT_A_TIME = 30;
+const SHOWN_AT_FIRST = 30;
 
 /** These all have a chip, so the sheet was opened to type. With more, a keyboard would cover the list. */
 export const FEW_TAGS = 4;
@@ -33,7 +32,6 @@ export function TagSheet({ type, tags, chosenIds, adder, onToggle, onDismiss }) 
     for (const id of ids) onToggle(id, true);
     onDismiss();
   });
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
   const words = typed.names.length === 1 ? searchWords(typed.names[0]) : [];
   const found = tags.filter(({ name }) => hasWords(foldForSearch(name), words));
 
@@ -53,16 +51,13 @@ export function TagSheet({ type, tags, chosenIds, adder, onToggle, onDismiss }) 
     <Sheet title={tagFieldOf(type).label()} onDismiss={onDismiss} footer={footer}>
       <TagNames typed={typed} autoFocus={tags.length <= FEW_TAGS} />
       <Footnote text={tags.length === 0 && describeTagType(type)} />
-      {found.length > 0 && (
-        <Card>
-          {found.slice(0, shown).map(({ id, name }) => (
-            <OptionRow many key={id} title={name} checked={chosenIds.includes(id)} onPress={() => toggle(id)} />
-          ))}
-        </Card>
-      )}
-      {found.length > shown && (
-        <Button kind="plain" label={t`Show more`} onPress={() => setShown(shown + ROWS_AT_A_TIME)} />
-      )}
+      <PagedCard
+        items={found}
+        shownAtFirst={SHOWN_AT_FIRST}
+        renderRow={({ id, name }) => (
+          <OptionRow many key={id} title={name} checked={chosenIds.includes(id)} onPress={() => toggle(id)} />
+        )}
+      />
     </Sheet>
   );
 }

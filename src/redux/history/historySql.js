@@ -13,10 +13,10 @@ import { whereOf } from './filterSql';
 /** @typedef {{ count: number } & Record<string, any>} Summary With the Figures of each summarised field, by its key. */
 
 /**
- * The screen waits for the first page, so that is little more than a screenful.
+ * The screen waits for the first page, so that is a short one.
  * @param {PageKey | null} after
  */
-export const pageSizeAfter = (after) => (after ? 60 : 20);
+export const pageSizeAfter = (after) => (after ? 50 : 25);
 
 /** Division by a zero dose gives null, which every aggregate leaves out. */
 export const DERIVED = /** @type {Record<string, string>} */ ({

@@ -1,8 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
-import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Card, Section } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Card';
+import { PagedCard } from '@/components/ui/PagedCard';
 import { LinkRow } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { openEventEditor } from '@/hooks/routes';
@@ -15,11 +15,9 @@ import { deviceDayOf } from '@/redux/model/values/time';
 /** @import { EquipmentEvent } from '@/redux/model/records/records' */
 
 const SHOWN_AT_FIRST = 3;
-const SHOWN_A_TAP = 50;
 
 /** @param {EquipmentKey & { events: (EquipmentEvent & { shots: number, grams: number, withoutDose: number })[] }} props */
 export function Events({ kind, id, events }) {
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const add = (
     <Button kind="plain" icon="plus" label={t`Add event`} onPress={() => openEventEditor({ kind, itemId: id })} />
   );
@@ -28,8 +26,10 @@ export function Events({ kind, id, events }) {
       {events.length === 0 ? (
         <Text tone="muted">{t`Record a repair, a cleaning or a new part to count the shots since then.`}</Text>
       ) : (
-        <Card>
-          {events.slice(0, shown).map((event) => (
+        <PagedCard
+          items={events}
+          shownAtFirst={SHOWN_AT_FIRST}
+          renderRow={(event) => (
             <LinkRow
               key={event.id}
               title={event.name}
@@ -47,11 +47,8 @@ export function Events({ kind, id, events }) {
               )}
               onPress={() => openEventEditor({ id: event.id })}
             />
-          ))}
-        </Card>
-      )}
-      {events.length > shown && (
-        <Button kind="plain" label={t`Show more`} onPress={() => setShown(shown + SHOWN_A_TAP)} />
+          )}
+        />
       )}
     </Section>
   );

@@ -3,8 +3,8 @@ import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 
 import { FrozenBagRow } from '@/components/shots/FrozenBagRow';
-import { Card } from '@/components/ui/Card';
 import { afterOverlayCloses } from '@/components/ui/nativeModals';
+import { PagedCard } from '@/components/ui/PagedCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { openBagDetails } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -13,6 +13,8 @@ import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useFreezerQuery } from '@/redux/library/freezerApi';
 import { describeFrozen } from '@/redux/model/display/freezerText';
 import { QuietLine } from './QuietLine';
+
+const SHOWN_AT_FIRST = 20;
 
 /**
  * What is in the freezer. A tap lists it by bag, with the one that Log shows first.
@@ -30,8 +32,10 @@ export function FreezerLine({ beanId }) {
       <QuietLine icon="snowflake" text={t`Freezer: ${contents}`} onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet title={t`Freezer`} onDismiss={() => setOpen(false)}>
-          <Card>
-            {sortBy(freezer, (bag) => bag.bean.id !== beanId).map((bag) => (
+          <PagedCard
+            items={sortBy(freezer, (bag) => bag.bean.id !== beanId)}
+            shownAtFirst={SHOWN_AT_FIRST}
+            renderRow={(bag) => (
               <FrozenBagRow
                 key={bag.bean.id}
                 bag={bag}
@@ -45,8 +49,8 @@ export function FreezerLine({ beanId }) {
                   thaw(...choice);
                 }}
               />
-            ))}
-          </Card>
+            )}
+          />
         </Sheet>
       )}
     </>

@@ -8,7 +8,8 @@ import { freshApps } from '@/testing/freshApps';
 import { aBean, anItem, aShot } from '@/testing/records';
 import { selectDrafts } from './draftSql';
 import { changeFields, chooseGrind, chooseItem, dateNow } from './editDraft';
-import { openEditor } from './openEditor';
+import { editorLeft } from './editorSlice';
+import { isOpenFor, openEditor, openEditorAhead } from './openEditor';
 import { saveDraft } from './saveDraft';
 import { pauseTimer, resetTimer, startTimer } from './timerThunks';
 
@@ -166,4 +167,34 @@ test('Save asks once about a first drip after the time', async () => {
   await begin({ firstDripS: '70', timeS: '28' });
   expect(await app.dispatch(saveDraft())).toEqual({ about: 'unlikely', text: expect.stringContaining('70 s') });
   expect(await app.dispatch(saveDraft(['unlikely']))).toHaveProperty('id');
+});
+
+describe('a draft that a tap has opened ahead of its screen', () => {
+  const target = { copy: 'stored' };
+  const isOpen = (asked = target) => app.dispatch(isOpenFor({ ...asked }));
+  beforeEach(() => app.dispatch(openEditorAhead(target)));
+
+  test('serves only the address that it was opened for', () => {
+    expect([isOpen(), isOpen({ edit: 'stored' }), isOpen({})]).toEqual([true, false, false]);
+  });
+
+  test.each([
+    ['its screen has gone', editorLeft],
+    ['it was saved', () => saveDraft(['blank'])],
+  ])('is read anew once %s', async (_, end) => {
+    await app.dispatch(end());
+    expect(isOpen()).toBe(false);
+  });
+
+  test('does not stand in for the next one while the database is busy', async () => {
+    let release;
+    const busy = new Promise((resolve) => (release = resolve));
+    app.database.enqueue(() => busy);
+    const opening = app.dispatch(openEditorAhead(target));
+    await jest.advanceTimersByTimeAsync(100);
+    await opening;
+    expect(isOpen()).toBe(false);
+    release();
+    await read(() => {});
+  });
 });
