@@ -27,6 +27,14 @@ test('with four bags and the backup notice, the last shot starts within 230 px, 
   expect(new Set(await topsOf(chips(app))).size).toBe(1);
 });
 
+test('a chip that shortens its name gives a screen reader all of it', async ({ app }) => {
+  const log = await bags(2);
+  for (const bean of log.beans) bean.name += ', washed heirloom from the upper terraces';
+  await loadLog(app, log);
+  await expect(chips(app)).toHaveText(/…$/);
+  await expect(chips(app)).toHaveAccessibleName(/upper terraces$/);
+});
+
 test('finishing the only bag offers a new one, which has its recipe', async ({ app }) => {
   const log = await bags(1);
   Object.assign(log.beans[0], { bagWeightG: 180, recipeDoseG: 20, recipeYieldG: 44 });

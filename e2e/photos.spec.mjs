@@ -89,6 +89,19 @@ test('by touch, a thumbnail in Library opens the photos, which a swipe turns', a
   await expect(heading(app)).toHaveText('3/3');
 });
 
+test('a bag has its thumbnail in the freezer too', async ({ app, page }) => {
+  await app.addBean();
+  await openBean(app);
+  await addPhotos(app, await aPhoto(page));
+  await app.tap('Freeze');
+  await app.tap('Save');
+  await expect(app.text(/^Frozen: /)).toBeVisible();
+  await page.goto('/library');
+  await app.tap('Freezer');
+  await expect(app.button('Thaw Nyeri AA')).toBeVisible();
+  await expect(app.button('Photo of Nyeri AA').locator('img')).toHaveJSProperty('complete', true);
+});
+
 test('a photo can be shown first, deleted and brought back, also with its shot', async ({ app, page }) => {
   await app.addBean();
   await app.openNewShot({ Dose: 18 });

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 
+import { WithThumbnail } from '@/components/photos/WithThumbnail';
 import { FrozenBagRow } from '@/components/shots/FrozenBagRow';
 import { ThawRow } from '@/components/shots/ThawRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,6 +9,7 @@ import { List, ListCell } from '@/components/ui/List';
 import { Unloaded } from '@/components/ui/Unloaded';
 import { openBagDetails, openPortionEditor, openRecovery } from '@/hooks/routes';
 import { useDisplay } from '@/hooks/useDisplay';
+import { useThumbnails } from '@/hooks/usePhotos';
 import { useThaw } from '@/hooks/useThaw';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { useFreezerQuery } from '@/redux/library/freezerApi';
@@ -23,6 +25,7 @@ import { Padded } from './Padded';
 export function FreezerList({ search }) {
   const display = useDisplay();
   const thaw = useThaw();
+  const thumbnailOf = useThumbnails();
   const query = useFreezerQuery(undefined, useWhileFocused());
   if (!query.data || query.error)
     return (
@@ -56,19 +59,21 @@ export function FreezerList({ search }) {
         <>
           {index === 0 && <Footnote text={total} style={{ paddingVertical: 6 }} />}
           <ListCell isFirst={index === 0}>
-            {portion ? (
-              <ThawRow
-                title={joinFacts(
-                  namePortion(portion),
-                  bagNameOf({ beanId: bag.bean.id, beanName: bag.bean.name }, display),
-                )}
-                detail={joinLines(describePortion(portion), portion.notes)}
-                onOpen={() => openPortionEditor(portion)}
-                onThaw={() => thaw(portion.beanId, portion.id)}
-              />
-            ) : (
-              <FrozenBagRow bag={bag} display={display} onOpen={openBagDetails} onThaw={thaw} />
-            )}
+            <WithThumbnail {...thumbnailOf(bag.bean)}>
+              {portion ? (
+                <ThawRow
+                  title={joinFacts(
+                    namePortion(portion),
+                    bagNameOf({ beanId: bag.bean.id, beanName: bag.bean.name }, display),
+                  )}
+                  detail={joinLines(describePortion(portion), portion.notes)}
+                  onOpen={() => openPortionEditor(portion)}
+                  onThaw={() => thaw(portion.beanId, portion.id)}
+                />
+              ) : (
+                <FrozenBagRow bag={bag} display={display} onOpen={openBagDetails} onThaw={thaw} />
+              )}
+            </WithThumbnail>
           </ListCell>
         </>
       )}

@@ -12,7 +12,7 @@ import { useDisplay } from '@/hooks/useDisplay';
 import { nameSortKey } from '@/redux/model/values/text';
 
 /** @import { Bean } from '@/redux/model/records/records' */
-/** @typedef {{ id: string, label: string }} BagChip */
+/** @typedef {{ bag: Bean, label: string }} BagChip */
 
 /** Names are shortened to these lengths in turn, before a chip is left out. */
 const NAME_LENGTHS = [24, 18, 14, 11];
@@ -28,7 +28,7 @@ const AROUND_LABEL = 30;
  * @returns {BagChip[]}
  */
 function chipsThatFit(bags, labelOf, fit) {
-  const rows = NAME_LENGTHS.map((length) => bags.map((bag) => ({ id: bag.id, label: labelOf(bag, length) })));
+  const rows = NAME_LENGTHS.map((length) => bags.map((bag) => ({ bag, label: labelOf(bag, length) })));
   const row = rows.find((chips) => fit(chips) && uniqBy(chips, 'label').length === chips.length);
   return row ?? (bags.length > 1 ? chipsThatFit(bags.slice(0, -1), labelOf, fit) : rows[rows.length - 1]);
 }
@@ -55,8 +55,13 @@ export function RecentBags({ bags, active, onChoose }) {
   );
   return (
     <ChipRow label={t`Recent bags`} style={{ flexWrap: 'nowrap', marginTop: 4, marginBottom: -6 }}>
-      {sortBy(chips, ({ label }) => nameSortKey(label)).map(({ id, label }) => (
-        <Chip key={id} label={label} name={t`Switch to ${label}`} onPress={() => onChoose(id)} />
+      {sortBy(chips, ({ label }) => nameSortKey(label)).map(({ bag, label }) => (
+        <Chip
+          key={bag.id}
+          label={label}
+          name={t`Switch to ${{ label: labelOf(bag, Infinity) }}`}
+          onPress={() => onChoose(bag.id)}
+        />
       ))}
     </ChipRow>
   );

@@ -80,11 +80,11 @@ export function ShotDetail({ shot, previous, best }) {
         </Ratings>
       </Panes>
       <Later>
+        <ShotCurve id={id} previousId={previous?.id} bestId={best?.id} />
         <ShotFacts shot={shot} display={display} />
         <RecipeButton shot={shot} />
         <Later>
           <ShotPhotos key={id} shotId={id} />
-          <ShotCurve id={id} previousId={previous?.id} bestId={best?.id} />
           <Panes>
             <ComparisonPanel
               title={t`vs previous shot (same bean)`}
