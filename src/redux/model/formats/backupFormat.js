@@ -1,6 +1,6 @@
 // The JSON backup. It is written in pieces, so that a large log never freezes the screen and is never in memory whole.
-import { fromByteArray } from 'base64-js';
-
+import { toBase64 } from '@/redux/model/values/base64';
+import { joinBytes } from '@/redux/model/values/byteFile';
 import { eachChunk } from '@/redux/model/values/eachChunk';
 
 /** @import { Append } from '@/redux/model/values/byteFile' */
@@ -90,15 +90,16 @@ export const digestOfJson = (sha256, parsed, pause) =>
  */
 export async function writePhotoFiles(append, photoFiles) {
   const written = { size: 0, lost: 0 };
-  /** @param {string} text */
-  function add(text) {
-    written.size += text.length;
-    return append(toUtf8(text));
+  /** @param {(string | Uint8Array)[]} pieces */
+  function add(...pieces) {
+    const bytes = joinBytes(pieces.map(toBytes));
+    written.size += bytes.length;
+    return append(bytes);
   }
   for (const [index, sha256] of photoFiles?.names.entries() ?? []) {
     const bytes = await photoFiles?.read(sha256, index);
     const lead = written.size === 0 ? ',"photoFiles":[' : ',';
-    if (bytes) await add(`${lead}\n{"sha256":"${sha256}","base64":"${fromByteArray(bytes)}"}`);
+    if (bytes) await add(`${lead}\n{"sha256":"${sha256}","base64":"`, toBase64(bytes), '"}');
     else written.lost += 1;
   }
   if (written.size > 0) await add(']');

@@ -79,6 +79,7 @@ export async function eachPiece(file, visit) {
 
 /** @param {ByteFile} file */
 export async function readWhole(file) {
+  if (file.size <= READ_BYTES) return file.slice(0, file.size);
   const bytes = new Uint8Array(file.size);
   await eachPiece(file, (piece, start) => bytes.set(piece, start));
   return bytes;

@@ -1,18 +1,25 @@
 // Takes the list `photoFiles` out of a backup while it is read, one photo at a time. This works on the bytes, before
 // they become text or JSON, so that damage within a photo, or an end that comes too early, costs only photos.
-import { toByteArray } from 'base64-js';
 import { strFromU8, strToU8 } from 'fflate';
 
+import { fromBase64 } from '@/redux/model/values/base64';
 import { joinBytes } from '@/redux/model/values/byteFile';
 import { LIMITS } from '@/redux/model/values/limits';
 
 /** @typedef {(sha256: string, bytes: Uint8Array) => Promise<unknown>} OnPhotoFile The bytes are not checked yet. */
 
 const [LETTER_O, CAPITAL_F, OPEN_BRACE, CLOSE_BRACE, CLOSE_BRACKET, COMMA, SPACE] = strToU8('oF{}], ');
+const [QUOTE, BACKSLASH] = strToU8('"\\');
 
 /** The quotation mark after the key would be escaped in any text of the user's. */
 const LIST_START = /^"photoFiles"\s*:\s*\[/;
 const LONGEST_START = 64;
+
+const DIGITS_START = /"base64"\s*:\s*"/;
+const LONGEST_LEAD = 512;
+
+/** @param {Uint8Array} bytes */
+const textOf = (bytes) => strFromU8(bytes, true);
 
 /**
  * The place after the list's opening bracket, or -1.
@@ -23,10 +30,23 @@ function findListStart(bytes, searched) {
   for (let at = bytes.indexOf(CAPITAL_F); at >= 0; at = bytes.indexOf(CAPITAL_F, at + 1)) {
     const from = at - '"photo'.length;
     if (from < 0 || bytes[at - 1] !== LETTER_O) continue;
-    const match = LIST_START.exec(strFromU8(bytes.subarray(from, from + LONGEST_START), true));
+    const match = LIST_START.exec(textOf(bytes.subarray(from, from + LONGEST_START)));
     if (match && from + match[0].length > searched) return from + match[0].length;
   }
   return -1;
+}
+
+/**
+ * Its `base64` stays bytes, unless another program has escaped some of them.
+ * @param {Uint8Array} entry
+ */
+function parseEntry(entry) {
+  const lead = DIGITS_START.exec(textOf(entry.subarray(0, LONGEST_LEAD)));
+  if (!lead || entry.includes(BACKSLASH)) return JSON.parse(textOf(entry));
+  const start = lead.index + lead[0].length;
+  const end = entry.indexOf(QUOTE, start);
+  const rest = JSON.parse(textOf(entry.subarray(0, start)) + textOf(entry.subarray(end)));
+  return { ...rest, base64: entry.subarray(start, end) };
 }
 
 /**
@@ -38,7 +58,7 @@ export async function readEntry(parse, onPhotoFile) {
   let photo;
   try {
     const { sha256, base64 } = parse();
-    photo = { sha256, bytes: toByteArray(base64) };
+    photo = { sha256, bytes: fromBase64(base64 instanceof Uint8Array ? base64 : strToU8(base64)) };
   } catch {
     // Its record is then counted among those without a file.
     return;
@@ -88,8 +108,7 @@ export function createPhotoSifter(onJson, onPhotoFile) {
       const whole = joinBytes(entry);
       [entry, entryBytes, place] = [[], 0, 'betweenEntries'];
       // The entry before this one may have lost its end.
-      const text = strFromU8(whole.subarray(whole.lastIndexOf(OPEN_BRACE)), true);
-      await readEntry(() => JSON.parse(text), onPhotoFile);
+      await readEntry(() => parseEntry(whole.subarray(whole.lastIndexOf(OPEN_BRACE))), onPhotoFile);
       return taken;
     },
   };
