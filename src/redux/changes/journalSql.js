@@ -2,7 +2,7 @@
 import chunk from 'lodash/chunk';
 import pick from 'lodash/pick';
 
-import { AMONG_IDS, selectReferrers, selectSome, upsertRecords } from '@/redux/database/tables';
+import { AMONG_IDS, selectReferrers, selectSome, updateRecords, upsertRecords } from '@/redux/database/tables';
 import { UserError } from '@/redux/model/problems/errors';
 import { changedKeys, withConsequences } from '@/redux/model/records/edits';
 import { referencesTo } from '@/redux/model/records/kinds';
@@ -21,6 +21,15 @@ const RECORDS_PER_STEP = 2000;
 
 /** @param {{ id: string }[]} records */
 export const idsOf = (records) => records.map(({ id }) => id);
+
+/**
+ * @param {{ stored: Values, changed: Values }} versions
+ * @returns {Edit}
+ */
+function editOf({ stored, changed }) {
+  const keys = changedKeys(stored, changed);
+  return { id: stored.id, from: pick(stored, keys), to: pick(changed, keys) };
+}
 
 /**
  * Throws if a record that cannot do without one of these names it.
@@ -63,17 +72,11 @@ export async function beginChange(sql, summary) {
    */
   async function edit(entity, ids, changed) {
     for (const some of chunk(ids, RECORDS_PER_STEP)) {
-      /** @type {[Edit[], any[]]} */
-      const [edits, written] = [[], []];
-      for (const record of await selectSome(sql, entity, some)) {
-        const after = changed(record);
-        if (after === record) continue;
-        const keys = changedKeys(record, after);
-        edits.push({ id: record.id, from: pick(record, keys), to: pick(after, keys) });
-        written.push(after);
-      }
-      await upsertRecords(sql, entity, written);
-      await addStep(entity, edits);
+      const versions = (await selectSome(sql, entity, some))
+        .map((stored) => ({ stored, changed: changed(stored) }))
+        .filter((each) => each.changed !== each.stored);
+      await updateRecords(sql, entity, versions);
+      await addStep(entity, versions.map(editOf));
     }
   }
 

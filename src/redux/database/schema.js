@@ -15,6 +15,14 @@ export const LATEST_VERSION = MIGRATIONS.length;
 export const BOUND_ROWS = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)';
 
 /**
+ * The expression for each column of some rows in `BOUND_ROWS`. Taking cells out of the JSON is nearly half the time of
+ * an import, so a column that is empty throughout is not looked at.
+ * @param {unknown[][]} rows At least one.
+ */
+export const boundCellsOf = (rows) =>
+  rows[0].map((_, at) => (rows.some((row) => row[at] != null) ? `value ->> '$[${at}]'` : 'NULL'));
+
+/**
  * 0 for a blank file.
  * @param {Sql} sql
  * @returns {Promise<number>}

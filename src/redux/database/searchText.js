@@ -19,6 +19,9 @@ const lowerAscii = (/** @type {string} */ text) => text.replace(/[A-Z]+/g, (lett
 const foreignWordsOf = (note) =>
   uniq(note.split(/\s+/).filter((word) => /[^ -~]/.test(word) && foldForSearch(word) !== lowerAscii(word)));
 
+/** The fields that `searchColumnOf` reads. */
+export const SEARCHED_KEYS = ['notes', 'grindSetting'];
+
 /** @param {Pick<import('@/redux/model/records/records').Shot, 'notes' | 'grindSetting'>} shot */
 export function searchColumnOf({ notes, grindSetting }) {
   const copied = notes && notes.length > LONGEST_COPIED_NOTE ? LONG_NOTE_MARK + foreignWordsOf(notes).join(' ') : notes;

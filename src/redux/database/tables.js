@@ -2,18 +2,18 @@
 import { ENTITY_FIELDS, keysOf, storedKeys } from '@/redux/model/records/fields';
 import { LIBRARY_KINDS, NAME_KEYS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { selectSetsWithAny } from './idSetsSql';
-import { BOUND_ROWS } from './schema';
-import { searchColumnOf } from './searchText';
+import { BOUND_ROWS, boundCellsOf } from './schema';
+import { SEARCHED_KEYS, searchColumnOf } from './searchText';
 
 /** @import { REFERENCES } from '@/redux/model/records/kinds' */
 /** @import { Entity, NamedShot, Records } from '@/redux/model/records/records' */
 /** @import { Params, Sql } from './database' */
 
 /**
- * Columns that are worked out whenever a record is written.
- * @type {Partial<Record<Entity, Record<string, (record: any) => string>>>}
+ * Columns that are worked out whenever a record is written, each from some of its fields.
+ * @type {Partial<Record<Entity, { column: string, from: string[], derive: (record: any) => string }[]>>}
  */
-const DERIVED_COLUMNS = { shots: { searchText: searchColumnOf } };
+const DERIVED_COLUMNS = { shots: [{ column: 'searchText', from: SEARCHED_KEYS, derive: searchColumnOf }] };
 
 export const AMONG_IDS = 'WHERE id IN (SELECT value FROM json_each(?))';
 
@@ -90,10 +90,11 @@ const asText = (keys, query) => `(SELECT json_group_array(json_array(${keys.map(
  * @returns {any[]}
  */
 function rowsIn(keys, text) {
-  const blank = Object.fromEntries(keys.map((key) => [key, null]));
+  // Most records have no field times, and an object is several times slower once a key was deleted from it.
+  const blank = Object.fromEntries(keys.filter((key) => key !== 'fieldTimes').map((key) => [key, null]));
   return JSON.parse(text).map((/** @type {any[]} */ cells) => {
     const row = { ...blank };
-    for (let at = 0; at < keys.length; at += 1) row[keys[at]] = cells[at];
+    for (let at = 0; at < keys.length; at += 1) if (cells[at] !== null) row[keys[at]] = cells[at];
     return row;
   });
 }
@@ -104,7 +105,7 @@ function rowsIn(keys, text) {
  * @param {string} query
  * @param {Params} params
  */
-const selectAsText = async (sql, keys, query, params) =>
+export const selectAsText = async (sql, keys, query, params) =>
   rowsIn(keys, (await sql.one(`SELECT ${asText(keys, query)} AS list`, params)).list);
 
 /**
@@ -185,6 +186,23 @@ export async function selectManyNamedShots(sql, clauses, params = []) {
 }
 
 /**
+ * Some fields of records, and the columns that follow from them, ready for `BOUND_ROWS`.
+ * @param {Entity} entity
+ * @param {Record<string, unknown>[]} records At least one.
+ * @param {string[]} keys
+ */
+function bindRecords(entity, records, keys) {
+  const derived = (DERIVED_COLUMNS[entity] ?? []).filter(({ from }) => from.some((key) => keys.includes(key)));
+  const rows = records.map((record) => {
+    const row = keys.map((key) => record[key]);
+    for (const { derive } of derived) row.push(derive(record));
+    return row;
+  });
+  const columns = [...keys, ...derived.map(({ column }) => column)];
+  return { columns, cells: boundCellsOf(rows), params: [JSON.stringify(rows)] };
+}
+
+/**
  * Adds valid records, or updates those whose id exists, in one statement. INSERT OR REPLACE would
  * delete the bean's other best shot instead of failing.
  * @template {Entity} E
@@ -193,18 +211,28 @@ export async function selectManyNamedShots(sql, clauses, params = []) {
  * @param {Records[E][]} records
  */
 export async function upsertRecords(sql, entity, records) {
-  const keys = storedKeys(entity);
-  const derived = Object.entries(DERIVED_COLUMNS[entity] ?? {});
-  const columns = [...keys, ...derived.map(([column]) => column)];
-  const rows = records.map((/** @type {Record<string, unknown>} */ record) => {
-    const row = keys.map((key) => record[key]);
-    for (const [, derive] of derived) row.push(derive(record));
-    return row;
-  });
+  if (records.length === 0) return;
+  const { columns, cells, params } = bindRecords(entity, records, storedKeys(entity));
   await sql.run(
-    `INSERT INTO ${entity} (${columns})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM ${BOUND_ROWS} WHERE true
+    `INSERT INTO ${entity} (${columns}) SELECT ${cells} FROM ${BOUND_ROWS} WHERE true
      ON CONFLICT (id) DO UPDATE SET ${columns.slice(1).map((column) => `${column} = excluded.${column}`)}`,
-    [JSON.stringify(rows)],
+    params,
+  );
+}
+
+/**
+ * Stores new versions of records. It sets only the columns that differ, so SQLite leaves the others' indexes alone.
+ * @param {Sql} sql
+ * @param {Entity} entity
+ * @param {{ stored: Record<string, unknown>, changed: Record<string, unknown> }[]} versions
+ */
+export async function updateRecords(sql, entity, versions) {
+  const keys = storedKeys(entity).filter((key) => versions.some(({ stored, changed }) => stored[key] !== changed[key]));
+  if (keys.length === 0) return;
+  const records = versions.map(({ changed }) => changed);
+  const { columns, cells, params } = bindRecords(entity, records, ['id', ...keys]);
+  await sql.run(
+    `UPDATE ${entity} SET (${columns.slice(1)}) = (${cells.slice(1)}) FROM ${BOUND_ROWS} WHERE id = ${cells[0]}`,
+    params,
   );
 }

@@ -12,9 +12,8 @@ export const RECORDS_PER_PAGE = 500;
 export async function eachPage(selectAfter, visit, size = RECORDS_PER_PAGE) {
   let page = await selectAfter(undefined);
   while (page.length > 0) {
-    // The database starts on the next page while this one is visited.
+    // The database works on the next page while this one is visited, so its query has to leave its queue first.
     const next = page.length === size ? selectAfter(page.at(-1)) : [];
-    const visiting = async () => visit(page);
-    [page] = await bothOf(next, visiting());
+    [page] = await bothOf(next, Promise.resolve(page).then(visit));
   }
 }
