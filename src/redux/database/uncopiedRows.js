@@ -3,7 +3,7 @@
 import groupBy from 'lodash/groupBy';
 
 import { ENTITIES } from '@/redux/model/records/records';
-import { selectManyRecords } from './tables';
+import { selectAsText, selectManyRecords } from './tables';
 
 /** @import { Entity } from '@/redux/model/records/records' */
 /** @import { Sql } from './database' */
@@ -47,15 +47,22 @@ export const selectKeys = async (sql, table) =>
 const amongKeys = (table) =>
   `WHERE (${KEY_COLUMNS[table]}) IN (SELECT ${KEY_COLUMNS[table].map((_, at) => `value ->> ${at}`)} FROM json_each(?))`;
 
+/**
+ * The statement that lists a row.
+ * @param {string} table
+ * @param {string} row What the statement calls it.
+ */
+const listRow = (table, row) =>
+  `INSERT INTO uncopied_rows SELECT '${table}', json_array(${KEY_COLUMNS[table].map((column) => `${row}.${column}`)})`;
+
 /** @param {string} table */
 function triggersOn(table) {
-  /** @param {'new' | 'old'} row */
-  const select = (row) => `SELECT '${table}', json_array(${KEY_COLUMNS[table].map((column) => `${row}.${column}`)})`;
-  const listed = { INSERT: select('new'), UPDATE: `${select('old')} UNION ${select('new')}`, DELETE: select('old') };
-  return Object.entries(listed).map(
-    ([event, query]) =>
-      `CREATE TEMP TRIGGER IF NOT EXISTS uncopied_${table}_${event} AFTER ${event} ON ${table}
-       BEGIN INSERT INTO uncopied_rows ${query}; END`,
+  const [listOld, listNew] = [listRow(table, 'old'), listRow(table, 'new')];
+  const hasNewKey = KEY_COLUMNS[table].map((column) => `new.${column} IS NOT old.${column}`).join(' OR ');
+  const listing = { INSERT: listNew, UPDATE: `${listOld}; ${listNew} WHERE ${hasNewKey}`, DELETE: listOld };
+  return Object.entries(listing).map(
+    ([event, statements]) =>
+      `CREATE TEMP TRIGGER IF NOT EXISTS uncopied_${table}_${event} AFTER ${event} ON ${table} BEGIN ${statements}; END`,
   );
 }
 
@@ -66,14 +73,40 @@ function triggersOn(table) {
 export const watchWrites = (sql) => sql.exec(COPIED_TABLES.flatMap(triggersOn).join(';'));
 
 /**
+ * Deletes all rows of a copied table. It lists them itself, since a trigger would make SQLite delete them one by one.
+ * Call it within a transaction, whose rollback brings the trigger back.
+ * @param {Sql} sql
+ * @param {string} table
+ */
+export const emptyTable = (sql, table) =>
+  sql.exec(
+    `DROP TRIGGER IF EXISTS uncopied_${table}_DELETE;
+     ${listRow(table, table)} FROM ${table};
+     DELETE FROM ${table};
+     ${triggersOn(table).join(';')}`,
+  );
+
+/**
+ * Keeps only the latest mention of each row. A Replace, for one, lists most rows as deleted and then as added.
+ * @param {Sql} sql
+ */
+export const dropRepeats = (sql) =>
+  sql.run(
+    'DELETE FROM uncopied_rows WHERE rowid NOT IN (SELECT max(rowid) FROM uncopied_rows GROUP BY tableName, key)',
+  );
+
+/**
  * The latest writes first, so that a shot does not wait for the rest of a large import.
  * @param {Sql} sql
  * @param {number} most
  * @param {(table: string) => string} conditionOf Which rows of a table are copied.
- * @returns {Promise<{ changes: ChangedRows, span: [number, number] } | null>} `span` is for `markCopied`.
+ * @returns {Promise<{ changes: ChangedRows, span: [number, number], isFull: boolean } | null>} `span` is for
+ *   `markCopied`.
  */
 export async function selectUncopied(sql, most, conditionOf) {
-  const listed = await sql.all(
+  const listed = await selectAsText(
+    sql,
+    ['place', 'tableName', 'key'],
     'SELECT rowid AS place, tableName, key FROM uncopied_rows WHERE key NOT NULL ORDER BY rowid DESC LIMIT ?',
     [most],
   );
@@ -91,7 +124,7 @@ export async function selectUncopied(sql, most, conditionOf) {
     for (const row of rows) keys.delete(keyOf(table, row));
     changes[table] = { rows, deleted: [...keys] };
   }
-  return { changes, span: [listed.at(-1).place, listed[0].place] };
+  return { changes, span: [listed.at(-1).place, listed[0].place], isFull: listed.length === most };
 }
 
 /**

@@ -5,6 +5,7 @@ import partition from 'lodash/partition';
 import { storeDeletions } from '@/redux/changes/deletionsSql';
 import { beginChange, idsOf } from '@/redux/changes/journalSql';
 import { upsertRecords } from '@/redux/database/tables';
+import { emptyTable } from '@/redux/database/uncopiedRows';
 import { byEntity, totalOf } from '@/redux/model/records/counts';
 import { ENTITIES } from '@/redux/model/records/records';
 import { eachChunk } from '@/redux/model/values/eachChunk';
@@ -16,12 +17,13 @@ import { deleteImportEntries, storeImportEntries } from './importEntriesSql';
 /** @import { Entity, Records, Shot } from '@/redux/model/records/records' */
 /** @import { Pace } from '@/redux/transfer/job/progress' */
 
-/** @param {Sql} sql */
+/**
+ * Call it within a transaction.
+ * @param {Sql} sql
+ */
 export async function deleteRecords(sql) {
   await sql.run('DELETE FROM changes');
-  for (const entity of [...ENTITIES].reverse()) await sql.run(`DELETE FROM ${entity}`);
-  await sql.run('DELETE FROM imported');
-  await sql.run('DELETE FROM deletions');
+  for (const table of ['imported', 'deletions', ...ENTITIES].reverse()) await emptyTable(sql, table);
 }
 
 /**

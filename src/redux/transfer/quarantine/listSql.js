@@ -1,6 +1,7 @@
 // What Recovery reads from quarantine, and how it discards items.
 import { selectFollower } from '@/redux/changes/deletionsSql';
 import { findRecord } from '@/redux/database/tables';
+import { emptyTable } from '@/redux/database/uncopiedRows';
 import { withItemsOf } from '@/redux/model/records/merges';
 
 /** @import { Sql } from '@/redux/database/database' */
@@ -59,7 +60,8 @@ export async function selectQuarantineItem(sql, id) {
 }
 
 /**
- * A discarded record gets an import entry, so that importing its file again does not bring it back.
+ * A discarded record gets an import entry, so that importing its file again does not bring it back. Call it within a
+ * transaction.
  * @param {Sql} sql
  * @param {string | null} id null for every item.
  */
@@ -70,6 +72,6 @@ export async function discardQuarantine(sql, id) {
      SELECT entity, id, id, '' FROM (SELECT entity, id FROM quarantine ${where}) WHERE entity <> 'file'`,
     params,
   );
-  await sql.run(`DELETE FROM quarantine ${where}`, params);
+  await (id === null ? emptyTable(sql, 'quarantine') : sql.run(`DELETE FROM quarantine ${where}`, params));
   return null;
 }
