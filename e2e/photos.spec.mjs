@@ -181,7 +181,10 @@ test('a full disk refuses a photo with its cause, and takes it once there is roo
   await expect(inStrip(app).locator('img')).toHaveCount(1);
 });
 
-test('a large backup is put together in the site’s storage, which the next visit clears', async ({ app, page }) => {
+test('a large backup is put together in the site’s storage, which the next visit clears', async ({
+  app,
+  page,
+}, testInfo) => {
   await app.addBean();
   const { data } = JSON.parse(await backupFrom(app));
   const [{ id: beanId, createdAt, updatedAt }] = data.beans;
@@ -197,10 +200,10 @@ test('a large backup is put together in the site’s storage, which the next vis
     createdAt,
     updatedAt,
   }));
-  await importFile(
-    app,
-    fileOf('large.json', JSON.stringify({ ...JSON.parse(backupOf({ ...data, photos })), photoFiles })),
-  );
+  // Playwright would take many seconds to hand the page a buffer of this size.
+  const path = testInfo.outputPath('large.json');
+  await writeFile(path, JSON.stringify({ ...JSON.parse(backupOf({ ...data, photos })), photoFiles }));
+  await importFile(app, path);
 
   const digestsOf = (files) => new Set(files.map(({ base64 }) => createHash('sha256').update(base64).digest('hex')));
   expect(digestsOf(JSON.parse(await backupFrom(app)).photoFiles)).toEqual(digestsOf(photoFiles));
