@@ -36,7 +36,7 @@ import { guessColumns } from './spreadsheet/columns/guessColumns';
 import { isOwnExport, matchOwnColumns } from './spreadsheet/columns/ownColumns';
 import { openTables } from './spreadsheet/readTables';
 import { isSideways } from './spreadsheet/tables/cards';
-import { rateAsTable } from './spreadsheet/tables/headerRows';
+import { findFirstHeader } from './spreadsheet/tables/headerRows';
 import { listsIn, tableOfList } from './spreadsheet/tables/jsonTables';
 import { findTables } from './spreadsheet/tables/tables';
 
@@ -141,7 +141,7 @@ const TEXTS = [
     is: ({ head }) => isMarkdown(head),
     open: async ({ file }, pause) => openAs(SHEETS, [await readMarkdown(file, pause)], pause),
   },
-  { is: anyOther, open: async (text, pause) => openAs(SHEETS, [await readCsv(text, rateAsTable, pause)], pause) },
+  { is: anyOther, open: async (text, pause) => openAs(SHEETS, [await readCsv(text, findFirstHeader, pause)], pause) },
 ];
 
 /** @type {Format<{ file: ByteFile, json: any }>[]} */

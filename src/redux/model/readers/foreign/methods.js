@@ -6,8 +6,8 @@ import { countOf } from '@/redux/model/values/countOf';
 import { LIMITS } from '@/redux/model/values/limits';
 import { formatNumber } from '@/redux/model/values/numbers';
 import { foldText, joinFacts } from '@/redux/model/values/text';
-import { medianOf } from './median';
 import { ESPRESSO_METHOD, OTHER_METHOD } from './methodVocabulary';
+import { usualOf } from './usualOf';
 
 /** @import { Questions } from './questions' */
 /** @typedef {{ id: string, name: string, style: string }} Preparation The style is '' where it is not known. */
@@ -47,8 +47,8 @@ export function guessStyle(name, brews) {
 /** @param {BrewFigures[]} brews */
 function describeBrews(brews) {
   const [dose, beverage] = /** @type {const} */ (['dose', 'yield']).map((key) => {
-    const median = medianOf(brews.map((brew) => Number(brew[key])));
-    return median !== null && formatNumber(median, 1);
+    const usual = usualOf(brews.map((brew) => Number(brew[key])));
+    return usual !== null && formatNumber(usual, 1);
   });
   return joinFacts(
     countOf(brews.length, 'brews'),

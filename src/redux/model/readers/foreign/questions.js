@@ -33,6 +33,8 @@ function validAnswer({ kind, options }, given) {
  *   own?: AnswerOf<K> | null,
  * ) => AnswerOf<K> | null} ask Adds a question, and returns the user's answer or else `own`, the default for a file that
  *   makes the matter clear. Without either, the question is open and nothing is imported yet.
+ * @property {(id: string, prompt: string, labels: Record<string, string>, own?: string | null) => string | null} choose
+ *   Asks for one of a few answers, whose labels are given by their values.
  * @property {(index: number, place?: string) => Questions} about Asks into the same list, about one of several tables.
  */
 
@@ -57,6 +59,10 @@ export function createQuestions(answers) {
         const answer = validAnswer({ kind: question.kind, options }, answers[id]) ?? own;
         list.push({ ...question, id, place, options, answer, open: answer === null });
         return /** @type {typeof own} */ (answer);
+      },
+      choose(id, prompt, labels, own) {
+        const options = Object.entries(labels).map(([value, label]) => ({ value, label }));
+        return this.ask({ id, prompt, kind: 'one', options }, own);
       },
     };
   }

@@ -141,21 +141,20 @@ export function toBackupBrew(brew, uuid, seconds) {
  * The beans, grinders, waters and preparations. Where their sheets are missing, the brews still name them.
  * @param {Sheet[]} sheets
  * @param {BrewRow[]} brews
- * @param {(cell: string) => string} toRoastDay
+ * @param {string[]} roastDays For each bean of its sheet.
  */
-export function toBackupLibrary([, beanSheet, methodSheet, millSheet], brews, toRoastDay) {
+export function toBackupLibrary([, beanSheet, methodSheet, millSheet], brews, roastDays) {
   const methods = keyBy(recordsOf(methodSheet, METHOD), 'id');
-  const brewsByMethod = groupBy(brews, 'methodId');
   return {
     BEANS: [
-      ...recordsOf(beanSheet, BEAN).map(({ id, archived, roastDate, roast, ...bean }, index) => ({
+      ...recordsOf(beanSheet, BEAN).map(({ id, archived, roastDate: _, roast, ...bean }, index) => ({
         ...bean,
         decaffeinated: readFlag(bean.decaffeinated),
         bean_information: chunk(beanSheet.rows[index + 1].cells.slice(FIRST_PART), PART.length).map((cells) =>
           zipObject(PART, cells),
         ),
         ...stamps(id, archived),
-        roastingDate: toRoastDay(roastDate),
+        roastingDate: roastDays[index],
         roast: roast.toUpperCase().replace('+', ' PLUS').replace(/\W+/g, '_'),
       })),
       ...uniqBy(brews, 'beanId').map(({ bean, beanId, beanArchived }) => ({
@@ -168,7 +167,7 @@ export function toBackupLibrary([, beanSheet, methodSheet, millSheet], brews, to
       ...uniqBy(brews, 'millId').map(({ mill, millId }) => ({ name: mill, ...stamps(millId) })),
     ],
     WATER: uniqBy(brews, 'waterName').map(({ waterName: name }) => ({ name, ...stamps(stableId(name)) })),
-    PREPARATION: Object.entries(brewsByMethod).map(([id, own]) => ({
+    PREPARATION: Object.entries(groupBy(brews, 'methodId')).map(([id, own]) => ({
       name: own[0].method,
       note: methods[id]?.note,
       ...stamps(id, methods[id]?.archived),

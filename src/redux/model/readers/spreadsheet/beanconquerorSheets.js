@@ -6,7 +6,7 @@ import { guessStyle } from '@/redux/model/readers/foreign/methods';
 import { createNotices } from '@/redux/model/readers/foreign/notices';
 import { createQuestions } from '@/redux/model/readers/foreign/questions';
 import { FIELD } from '@/redux/model/records/fields';
-import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
+import { mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { brewRowsOf, roastDatesOf, toBackupBrew, toBackupLibrary } from './beanconquerorColumns';
 import { readAmount } from './notation/amounts';
 import { readDate, toDay } from './notation/dates';
@@ -38,24 +38,20 @@ const valuesInId = ({ grind_weight: dose, brew_beverage_quantity: beverage, brew
 async function toBackup(sheets, asking) {
   const rows = brewRowsOf(sheets);
   const dates = await mapWithPauses(rows, asking.pause, ({ date }) => readDate(date));
-  const order = askDateOrder([...dates, ...roastDatesOf(sheets).map(readDate)], asking) ?? 'dmy';
+  const roastCells = roastDatesOf(sheets);
+  const order = askDateOrder([...dates, ...roastCells.map(readDate)], asking) ?? 'dmy';
 
   const idOfRow = createRowIds();
-  /** @type {unknown[]} */
-  const brews = [];
-  await eachWithPauses(rows, asking.pause, (row, index) => {
+  const brews = await mapWithPauses(rows, asking.pause, (row, index) => {
     const date = dates[index];
     const [day, clock] = [date && toDay(date, order, 0), date?.clock ?? null];
     const seconds = day ? Date.parse(toMoment(day, clock ?? NOON).pulledAt) / 1000 : null;
-    brews.push(toBackupBrew(row, idOfRow(day ?? row.date, clock, row.bean, valuesInId(row)), seconds));
+    return toBackupBrew(row, idOfRow(day ?? row.date, clock, row.bean, valuesInId(row)), seconds);
   });
 
-  /** A bean without a roast date has words in that cell. @param {string} cell */
-  function toRoastDay(cell) {
-    const date = readDate(cell);
-    return date ? (toDay(date, order, 0) ?? cell) : '';
-  }
-  return { ...toBackupLibrary(sheets, rows, toRoastDay), BREWS: brews };
+  // A bean without a roast date has words in that cell.
+  const roastDays = roastCells.map(readDate).map((date, at) => (date ? (toDay(date, order, 0) ?? roastCells[at]) : ''));
+  return { ...toBackupLibrary(sheets, rows, roastDays), BREWS: brews };
 }
 
 /**

@@ -2,16 +2,13 @@
 import uniq from 'lodash/uniq';
 
 import { UserError } from '@/redux/model/problems/errors';
-import { createLibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher';
 import { createNotices } from '@/redux/model/readers/foreign/notices';
 import { createQuestions } from '@/redux/model/readers/foreign/questions';
 import { byEntity } from '@/redux/model/records/counts';
 import { describeNotes, settleColumns } from './columns/columnQuestions';
 import { findLayouts } from './columns/columns';
 import { askTables, mayHoldShots, placeOf } from './columns/tableQuestion';
-import { findOwnItems } from './records/ownItems';
-import { createTagReader } from './records/tags';
-import { createIdsUnder, toShots } from './records/toShots';
+import { toShots } from './records/toShots';
 import { filledCells } from './tables/headerRows';
 import { applyDetails, askAboutRemarks, askBean, nameBeans } from './values/beans';
 import { markDoubtfulRows } from './values/doubtfulRows';
@@ -26,10 +23,9 @@ import { dateRows } from './values/timeline';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Answers, ReadContext, Reading, Source } from '@/redux/model/readers/reading' */
-/** @import { Settled } from './columns/columnQuestions' */
 /** @import { Layout } from './columns/columns' */
 /** @import { Table } from './tables/tables' */
-/** @import { Asking, LogRow } from './values/rows' */
+/** @import { Asking, Step } from './values/rows' */
 
 /**
  * The chosen tables in the file's order, each with its columns.
@@ -39,23 +35,16 @@ import { dateRows } from './values/timeline';
  */
 function settleTables(tables, layouts, asking) {
   const chosen = askTables(layouts, asking);
-  const possible = layouts.filter(mayHoldShots);
-  const used = possible.filter((layout) => layout.tables.some((table) => chosen.has(table)));
-  /** @type {Map<Table, Settled>} */
-  const layoutOf = new Map();
-  for (const layout of used) {
+  const [possible, used] = [layouts.filter(mayHoldShots), uniq([...chosen.values()])];
+  const settled = used.map((layout) => {
     const place = used.length > 1 ? placeOf(layout.tables[0], layouts) : undefined;
-    const settled = settleColumns(layout, {
-      ...asking,
-      questions: asking.questions.about(possible.indexOf(layout), place),
-    });
-    for (const table of layout.tables.filter((own) => chosen.has(own))) layoutOf.set(table, settled);
-  }
+    return settleColumns(layout, { ...asking, questions: asking.questions.about(possible.indexOf(layout), place) });
+  });
   // The headings and details above a table that is left out can be about the next table too.
   /** @type {Table['above']} */
   let carried = [];
   return tables.flatMap((table, index) => {
-    const layout = layoutOf.get(table);
+    const layout = settled[used.findIndex((each) => each === chosen.get(table))];
     const above = [...(table.sheet === tables[index - 1]?.sheet ? carried : []), ...table.above];
     carried = layout ? [] : above.filter(({ level, cells }) => level || readLabelled(filledCells(cells)));
     return layout ? { table: { ...table, above }, layout } : [];
@@ -67,8 +56,7 @@ const isAsking = ({ questions }, ids) => questions.list.some(({ id, open }) => o
 
 /**
  * Gives each row of another app's file the date and the bean that apply to it, and the role that it really has.
- * @param {LogRow[]} rows Changed in place.
- * @param {Asking} asking
+ * @type {Step}
  */
 async function interpretRows(rows, asking) {
   await markDoubtfulRows(rows, asking);
@@ -112,20 +100,14 @@ async function readTables(tables, layouts, answers, { library, pause }) {
   // In this app's own CSV, every row is a shot that states all its values.
   const isOurCsv = rows.some(({ layout }) => layout.isExact);
   if (!isOurCsv) await interpretRows(rows, asking);
-  const shotRows = rows.filter(({ role }) => role === 'shot');
-  const valuesOf = await createRowFitter(shotRows, pause);
+  const valuesOf = await createRowFitter(rows);
   const dated = await dateRows(rows, asking);
   if (!dated || isAsking(asking, /^(headings|bean|date|year|turn-of-year)/)) return result();
 
-  const own = await findOwnItems(dated, library, pause);
-  const matcher = createLibraryMatcher(library, new Set(own.items.map(({ id }) => id)), notices);
-  const tagsOf = createTagReader(matcher, library);
-  const { shots, rejected, facts } = await toShots(dated, valuesOf, { ...asking, matcher, own, tagsOf });
+  const { records, rejected, matched, facts } = await toShots(dated, valuesOf, library, asking);
   const hasOpenDates = questions.list.some(({ id }) => /^(date-|year|turn-of-year)/.test(id));
-  const notes = describeNotes(uniq(settled.map(({ layout }) => layout)));
-  const table = { rows: facts, hasOpenDates, idsUnder: createIdsUnder(dated, valuesOf), ...notes };
-  const reading = result({ ...matcher.added, shots }, [...rejected, ...shifted]);
-  return { ...reading, source: isOurCsv ? 'ourCsv' : 'csv', matched: matcher.matched, table };
+  const table = { ...facts, hasOpenDates, ...describeNotes(uniq(settled.map(({ layout }) => layout))) };
+  return { ...result(records, [...rejected, ...shifted]), source: isOurCsv ? 'ourCsv' : 'csv', matched, table };
 }
 
 /**

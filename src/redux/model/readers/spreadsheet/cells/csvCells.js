@@ -1,9 +1,10 @@
 // Splits CSV text into rows, a piece at a time.
+import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
 
 import { UserError } from '@/redux/model/problems/errors';
 import { eachText, TEXT_BYTES } from '@/redux/model/readers/files/fileText';
-import { checkSheetSize, hasContent, HEAD_ROWS } from './sheet';
+import { createRowAdder, hasContent, HEAD_ROWS } from './sheet';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { ByteFile } from '@/redux/model/values/byteFile' */
@@ -34,16 +35,16 @@ const parseRows = (text, dialect, isLast) => new Papa.Parser({ ...dialect, fastM
 /**
  * @param {string} head
  * @param {boolean} isWhole
- * @param {(firstRows: string[][]) => number} rate Scores how much the rows look like a table.
+ * @param {(firstRows: string[][]) => { rating: number }} rate Scores how much the rows look like a table.
  */
 function findDialect(head, isWhole, rate) {
   const newline = newlineOf(head);
   const rated = DELIMITERS.map((delimiter) => {
     const { data } = parseRows(head, { delimiter, newline }, isWhole);
-    return { delimiter, rating: rate(data.filter(hasContent).slice(0, HEAD_ROWS)) };
+    return { delimiter, ...rate(data.filter(hasContent).slice(0, HEAD_ROWS)) };
   });
-  const best = rated.reduce((a, b) => (b.rating > a.rating ? b : a));
-  if (best.rating === 0) throw new UserError({ code: 'noTable' });
+  const best = maxBy(rated, 'rating');
+  if (!best?.rating) throw new UserError({ code: 'noTable' });
   return { delimiter: best.delimiter, newline };
 }
 
@@ -57,7 +58,8 @@ export async function readCsv({ file, head }, rate, pause) {
   const dialect = findDialect(head, file.size <= TEXT_BYTES, rate);
   /** @type {Row[]} */
   const rows = [];
-  let [unfinishedRow, number, cellCount] = ['', 0, 0];
+  const add = createRowAdder();
+  let [unfinishedRow, number] = ['', 0];
   await eachText(file, pause, (piece, isLast) => {
     const text = unfinishedRow + piece;
     const { data, errors, meta } = parseRows(text, dialect, isLast);
@@ -65,14 +67,10 @@ export async function readCsv({ file, head }, rate, pause) {
     const fault = errors.find(({ row = 0 }) => row < data.length);
     if (fault) throw new UserError({ code: 'unpairedQuote', row: number + (fault.row ?? 0) + 1 });
     for (const cells of data) {
-      number += 1;
       const last = cells.length - 1;
       if (cells[last].endsWith('\r')) cells[last] = cells[last].slice(0, -1);
-      if (!hasContent(cells)) continue;
-      rows.push({ number, cells });
-      cellCount += cells.length;
+      add(rows, { number: (number += 1), cells });
     }
-    checkSheetSize(rows.length, cellCount);
     unfinishedRow = text.slice(meta.cursor);
     if (unfinishedRow.length > LONGEST_ROW)
       throw new UserError({ code: 'rowTooLong', row: number + 1, most: LONGEST_ROW });

@@ -2,8 +2,8 @@
 import { plural } from '@lingui/core/macro';
 
 import { createSplitter, eachText } from '@/redux/model/readers/files/fileText';
-import { namesField, readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
-import { checkSheetSize, hasContent } from './sheet';
+import { isLabel } from '@/redux/model/readers/spreadsheet/notation/headers';
+import { createRowAdder, hasContent } from './sheet';
 
 /** @import { Row, Sheet } from './sheet' */
 
@@ -47,7 +47,7 @@ function readLine(line) {
   const cells = line.replace(/^\||(?<!\\)\|$/g, '').split(/[\\[]/.test(line) ? BAR : '|');
   if (cells.length > 1 || line.startsWith('|')) return { cells: cells.map(plainCell) };
   const [, label, value] = LABELLED.exec(plainCell(line)) ?? [];
-  return label && namesField(readHeader(label)) ? { cells: [`${label}: ${value}`], isText: true } : null;
+  return label && isLabel(label) ? { cells: [`${label}: ${value}`], isText: true } : null;
 }
 
 /**
@@ -58,7 +58,8 @@ function readLine(line) {
 export async function readMarkdown(file, pause) {
   /** @type {Row[]} */
   const rows = [];
-  let [number, cellCount, proseLines, isFrontMatter] = [0, 0, 0, false];
+  const add = createRowAdder();
+  let [number, proseLines, isFrontMatter] = [0, 0, false];
   /** The last two lines of a paragraph of prose. @type {string[]} */
   let paragraph = [];
   const lines = createSplitter(/\n|\r(?=[^\n])/, (written) => {
@@ -70,8 +71,7 @@ export async function readMarkdown(file, pause) {
     const row = readLine(isHeading ? `${line[0] === '=' ? '#' : '##'} ${paragraph[0]}` : line);
     paragraph = row || !hasContent([line]) ? [] : [line, ...paragraph.slice(0, 1)];
     proseLines += Number(paragraph.length > 0) - Number(isHeading);
-    if (row && hasContent(row.cells)) rows.push({ number, ...row });
-    checkSheetSize(rows.length, (cellCount += row?.cells.length ?? 0));
+    if (row) add(rows, { number, ...row });
   });
   await eachText(file, pause, (text, isLast) => lines.push(isLast ? `${text}\n` : text));
   const notice = plural(proseLines, {

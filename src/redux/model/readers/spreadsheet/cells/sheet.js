@@ -35,11 +35,19 @@ const MARKER = /^(sep=.?|```\w*)\s*$/;
 export const hasContent = (cells) =>
   cells.some((cell) => /[^\s:=_|+-]/.test(cell) && !/^#(N\/A|[A-Z/0]+[!?])$/.test(cell)) && !MARKER.test(cells[0]);
 
-/**
- * @param {number} rows
- * @param {number} cells
- */
-export function checkSheetSize(rows, cells) {
+/** @param {{ rows?: number, cells?: number, columns?: number }} size What is known of it. */
+export function checkSheetSize({ rows = 0, cells = 0, columns = 0 }) {
   checkRecordCount(rows - HEAD_ROWS);
+  if (columns > MOST_COLUMNS) throw new UserError({ code: 'tooManyColumns', most: MOST_COLUMNS });
   if (cells > MOST_CELLS) throw new UserError({ code: 'tooManyCells', most: MOST_CELLS });
+}
+
+/** @returns {(rows: Row[], row: Row) => void} Adds a row of a file to its sheet's, unless it is empty or past a limit. */
+export function createRowAdder() {
+  let [rowCount, cellCount] = [0, 0];
+  return (rows, row) => {
+    if (!hasContent(row.cells)) return;
+    checkSheetSize({ rows: (rowCount += 1), cells: (cellCount += row.cells.length) });
+    rows.push(row);
+  };
 }

@@ -5,7 +5,7 @@ import round from 'lodash/round';
 import { UserError } from '@/redux/model/problems/errors';
 import { twoDigits } from '@/redux/model/values/numbers';
 import { markMerged } from './mergedCells';
-import { checkSheetSize, hasContent } from './sheet';
+import { createRowAdder } from './sheet';
 import { cutIntoWindows, MERGES } from './workbookWindows';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -57,7 +57,7 @@ export async function readWorkbook(entries, pause) {
   const notices = hasComments ? [t`Comments on cells are not imported.`] : [];
   /** @type {Sheet[]} */
   const sheets = [];
-  let [rowCount, cellCount] = [0, 0];
+  const add = createRowAdder();
   for (const [done, { rowsBefore, pack }] of windows.entries()) {
     const parsed = await readSheets(pack(), { trim: false, parseNumber: toNumberText }).catch(() => {
       throw new UserError({ code: 'workbookUnread' });
@@ -66,15 +66,8 @@ export async function readWorkbook(entries, pause) {
     parsed.forEach(({ sheet: name, data = [] }, place) => {
       const { rows } = (sheets[place] ??= { name, rows: [], delimiter: null, notices });
       if (rowsBefore === MERGES) return markMerged(rows, toText(data[0]?.[0]));
-      data.forEach((values, index) => {
-        const cells = values.map(toText);
-        if (!hasContent(cells)) return;
-        rows.push({ number: rowsBefore + index + 1, cells });
-        rowCount += 1;
-        cellCount += cells.length;
-      });
+      data.forEach((values, index) => add(rows, { number: rowsBefore + index + 1, cells: values.map(toText) }));
     });
-    checkSheetSize(rowCount, cellCount);
     await pause(done, windows.length);
   }
   return sheets;

@@ -13,7 +13,7 @@ import { unzipEntry } from '@/redux/model/readers/files/zip';
 import { LIMITS } from '@/redux/model/values/limits';
 import { createPadder } from './fixedPlaces';
 import { mergedRangesIn } from './mergedCells';
-import { checkSheetSize, MOST_COLUMNS } from './sheet';
+import { checkSheetSize } from './sheet';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { ZipEntry } from '@/redux/model/readers/files/zip' */
@@ -51,12 +51,12 @@ async function cutSheet(unzip, windowRows, pad, kept) {
   const windows = new Map();
   const rows = createSplitter(ROW_END, (row) => {
     if (!VALUE.test(row)) return;
-    checkSheetSize((kept.rows += 1), 0);
+    checkSheetSize({ rows: (kept.rows += 1) });
     checkSize((kept.bytes += row.length), 'unzippedTooLarge');
     const first = FIRST_CELL.exec(row);
     if (!first) throw new UserError({ code: 'workbookUnread' });
     // The library pads every row to the widest.
-    if (FAR_RIGHT_VALUE.test(row)) throw new UserError({ code: 'tooManyColumns', most: MOST_COLUMNS });
+    if (FAR_RIGHT_VALUE.test(row)) checkSheetSize({ columns: Infinity });
     const place = Number(first[1]) - 1;
     const rowsBefore = place - (place % windowRows);
     const cells = pad(row.slice(first.index)).replace(EACH_CELL, `$01${place - rowsBefore + 1}`);

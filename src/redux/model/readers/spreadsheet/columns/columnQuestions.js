@@ -1,17 +1,18 @@
 // Lets the user confirm or change which column is which.
 import { plural, t } from '@lingui/core/macro';
 import difference from 'lodash/difference';
+import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
-import partition from 'lodash/partition';
 import pickBy from 'lodash/pickBy';
 
 import { shortened } from '@/redux/model/readers/foreign/questions';
-import { askTagColumns } from './tagColumns';
+import { tagTypeOf } from '@/redux/model/readers/spreadsheet/notation/headers';
+import { TAG_KEYS } from '@/redux/model/records/tags';
 import { TARGET_KEYS, TARGETS } from './targets';
 
-/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
+/** @import { Asking } from '@/redux/model/readers/spreadsheet/values/rows' */
 /** @import { Column, Layout, Matches } from './columns' */
-/** @typedef {Layout & { noteColumns: Column[], tagColumns: ReturnType<typeof askTagColumns>, questions: Questions }} Settled A layout after the user's answers. */
+/** @typedef {Layout & Asking & { noteColumns: Column[], tagColumns: Record<string, Column[]> }} Settled A layout after the user's answers. */
 
 const NONE = 'none';
 
@@ -20,14 +21,14 @@ const listLabels = (columns) => columns.map(({ label }) => `“${shortened(label
 
 /** @param {number} count @param {string} added */
 const describeKept = (count, added) =>
-  plural(
-    { count },
-    { one: `# column added to the notes: ${added}.`, other: `# columns added to the notes: ${added}.` },
-  );
+  plural(count, { one: `# column added to the notes: ${added}.`, other: `# columns added to the notes: ${added}.` });
 
 /** @param {number} count @param {string} dropped */
 const describeLeft = (count, dropped) =>
-  plural({ count }, { one: `# column not imported: ${dropped}.`, other: `# columns not imported: ${dropped}.` });
+  plural(count, { one: `# column not imported: ${dropped}.`, other: `# columns not imported: ${dropped}.` });
+
+/** A series would swamp the notes. @param {Column} column */
+const isPlain = ({ isSeries }) => !isSeries;
 
 /** @param {Column} column */
 const toOption = ({ id, label, samples }) => ({
@@ -42,7 +43,7 @@ const toOption = ({ id, label, samples }) => ({
 
 /**
  * @param {Layout} layout
- * @param {Questions} questions
+ * @param {Asking['questions']} questions
  * @returns {Matches}
  */
 function askMatches({ columns, matches, doubts }, questions) {
@@ -62,26 +63,36 @@ function askMatches({ columns, matches, doubts }, questions) {
 }
 
 /**
- * A column that no field takes becomes tags or goes into the notes, unless the user leaves it out. A series would swamp
- * the notes.
+ * A column that no field takes becomes tags or goes into the notes, unless the user leaves it out.
  * @param {Layout} layout
- * @param {import('@/redux/model/readers/spreadsheet/values/rows').Asking} asking
+ * @param {Asking} asking
  * @returns {Settled}
  */
-export function settleColumns(layout, { questions, notices }) {
+export function settleColumns(layout, { questions, notices, pause }) {
   const matches = askMatches(layout, questions);
   // The method only tells which rows are shots, and no field stores it.
   const stored = new Set(Object.values(omit(matches, 'method')));
-  const free = layout.columns.filter((column) => !stored.has(column) && column.samples.length > 0);
-  const tagColumns = askTagColumns(free, matches, questions, toOption);
-  const others = difference(free, ...Object.values(tagColumns));
-  const [prompt, options] = [t`Which other columns go into the notes?`, others.map(toOption)];
-  const own = others.filter(({ isSeries }) => !isSeries).map(({ id }) => id);
-  const answer = others.length > 0 ? questions.ask({ id: 'keep-in-notes', prompt, kind: 'many', options }, own) : [];
-  const [kept, left] = partition(others, ({ id }) => answer?.includes(id));
+  let free = layout.columns.filter((column) => !stored.has(column) && column.samples.length > 0);
+  /** @type {(id: string, prompt: string, offered: Column[], isUsual: (column: Column) => boolean) => Column[]} */
+  function take(id, prompt, offered, isUsual) {
+    if (offered.length === 0) return [];
+    const own = offered.filter(isUsual).map((column) => column.id);
+    const answer = questions.ask({ id, prompt, kind: 'many', options: offered.map(toOption) }, own);
+    const taken = offered.filter((column) => answer?.includes(column.id));
+    free = difference(free, taken);
+    return taken;
+  }
+
+  const prompts = { setup: t`Which columns become setup tags?`, taste: t`Which columns become taste tags?` };
+  const tagColumns = mapValues(prompts, (prompt, type) => {
+    const taken = take(`tags:${type}`, prompt, free.filter(isPlain), ({ label }) => tagTypeOf(label) === type);
+    // Only this app's own CSV has a match for tags.
+    return [matches[TAG_KEYS[/** @type {keyof prompts} */ (type)]] ?? [], taken].flat();
+  });
+  const kept = take('keep-in-notes', t`Which other columns go into the notes?`, free, isPlain);
   if (kept.length > 0) notices.add(describeKept(kept.length, listLabels(kept)));
-  if (left.length > 0) notices.add(describeLeft(left.length, listLabels(left)));
-  return { ...layout, matches, noteColumns: kept, tagColumns, questions };
+  if (free.length > 0) notices.add(describeLeft(free.length, listLabels(free)));
+  return { ...layout, matches, noteColumns: kept, tagColumns, questions, notices, pause };
 }
 
 /**

@@ -3,13 +3,12 @@ import { t } from '@lingui/core/macro';
 import groupBy from 'lodash/groupBy';
 
 import { UserError } from '@/redux/model/problems/errors';
-import { MOST_COLUMNS } from '@/redux/model/readers/spreadsheet/cells/sheet';
-import { isAmount, isBlank, splitPair, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { checkSheetSize } from '@/redux/model/readers/spreadsheet/cells/sheet';
+import { hasAmount, isBlank, splitPair } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { isDitto } from '@/redux/model/readers/spreadsheet/notation/dittos';
-import { namesField, readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
+import { namesField, readHeader, tagTypeOf } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { loneCellOf, usualLengthOf } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { filterWithPauses } from '@/redux/model/values/eachWithPauses';
-import { tagTypeOf } from './tagColumns';
 import { FIGURE_KEYS } from './targets';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -78,7 +77,7 @@ function samplesOf(rows, column) {
  * @returns {Header[] | null}
  */
 function headersOfPair(column) {
-  const pairs = column.samples.filter((cell) => splitPair(cell).every((side) => isAmount(withoutAsides(side))));
+  const pairs = column.samples.filter((cell) => splitPair(cell).every(hasAmount));
   if (pairs.length * 2 <= column.samples.length) return null;
   const headers = splitPair(column.label).map(readHeader);
   const [first, second] = headers.map(({ ranks }) => Object.keys(ranks).find((key) => FIGURE_KEYS.includes(key)));
@@ -103,7 +102,7 @@ function columnsAt(label, index, rows) {
   if (!('notes' in column.ranks) && column.samples.filter(isSeries).length * 2 > column.samples.length) {
     return [{ ...column, ranks: {}, isUnknown: false, isSeries: true }];
   }
-  if (tagTypeOf(column)) return [{ ...column, ranks: {}, isUnknown: false }];
+  if (tagTypeOf(label)) return [{ ...column, ranks: {}, isUnknown: false }];
   const halves = headersOfPair(column)?.map((header, side) => ({
     ...header,
     id: `${index}.${side}`,
@@ -129,7 +128,7 @@ async function toLayout(tables, match, pause) {
   const width = sheet.delimiter
     ? labels.length || usualLength
     : rows.reduce((most, { cells }) => Math.max(most, cells.length), labels.length);
-  if (width > MOST_COLUMNS) throw new UserError({ code: 'tooManyColumns', most: MOST_COLUMNS });
+  checkSheetSize({ columns: width });
   // Titles between the rows are no values of the column that they stand in.
   const isInColumns = (/** @type {Row} */ row) => width <= 2 || (!row.isText && loneCellOf(row.cells, labels) === null);
   const sampled = await filterWithPauses(rows, pause, isInColumns);

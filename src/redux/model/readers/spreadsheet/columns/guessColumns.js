@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import without from 'lodash/without';
 
-import { medianOf } from '@/redux/model/readers/foreign/median';
+import { usualOf } from '@/redux/model/readers/foreign/usualOf';
 import { isAmount, isValue, readFigure, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { isClosestMeaning, namesField } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { FIGURE_KEYS, TARGET_KEYS, TARGETS } from './targets';
@@ -32,8 +32,7 @@ const allowsUnit = ({ unit }, key) => unit === null || (TARGETS[key].units?.incl
 const fitsContent = (column, key) => mostCells(column, (cell) => TARGETS[key].fits(cell, column));
 
 /** @param {Column} column @param {ColumnKey} key */
-const medianIn = ({ samples, unit }, key) =>
-  medianOf(samples.map((cell) => readFigure(key, withoutAsides(cell), unit)));
+const medianIn = ({ samples, unit }, key) => usualOf(samples.map((cell) => readFigure(key, withoutAsides(cell), unit)));
 
 /** @type {Test} */
 function hasUsualValues(column, key) {
@@ -103,8 +102,7 @@ export function guessColumns(columns) {
   }
 
   // An empty column of dates or beans is as good as none: the user is asked for one date or bean.
-  if (matches.pulledAt?.samples.length === 0) delete matches.pulledAt;
-  if (matches.beanName?.samples.length === 0) delete matches.beanName;
+  for (const key of ['pulledAt', 'beanName']) if (matches[key]?.samples.length === 0) delete matches[key];
   if (!matches.beanName && matches.origin?.samples.length) {
     matches.beanName = matches.origin;
     delete matches.origin;

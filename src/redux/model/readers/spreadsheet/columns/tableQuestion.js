@@ -60,10 +60,12 @@ const titleOf = ({ above }) =>
 const isSetApart = (table, { matches }) =>
   TARGET_TITLE.test(foldText(titleOf(table))) || (!matches.method && namesOtherMethod(titleOf(table)));
 
-/** @param {Part} part */
-function describe(part) {
-  const labels = filledCells(part.tables[0].labels).slice(0, LABELS_SHOWN).join(', ');
-  return joinFacts(shortened(titleOf(part.tables[0]), 40), countOf(countRows(part), 'rows'), shortened(labels, 60));
+/** @param {Part} part @param {number} index @param {Layout[]} layouts */
+function toOption(part, index, layouts) {
+  const [first] = part.tables;
+  const labels = shortened(filledCells(first.labels).slice(0, LABELS_SHOWN).join(', '), 60);
+  const detail = joinFacts(shortened(titleOf(first), 40), countOf(countRows(part), 'rows'), labels);
+  return { value: `${index}`, label: placeOf(first, layouts), detail };
 }
 
 /**
@@ -80,33 +82,25 @@ const isOneLog = (parts) =>
 /**
  * @param {Layout[]} layouts
  * @param {import('@/redux/model/readers/spreadsheet/values/rows').Asking} asking
- * @returns {Set<Table>} Empty until the user has answered.
+ * @returns {Map<Table, Layout>} Empty until the user has answered.
  */
 export function askTables(layouts, { questions, notices }) {
-  const parts = layouts.flatMap((layout) =>
-    Object.values(groupBy(layout.tables, (table) => `${isSetApart(table, layout)} ${table.sheet.name}`)).map(
-      (tables) => ({
-        layout,
-        tables,
-      }),
-    ),
-  );
+  const parts = layouts.flatMap((layout) => {
+    const groups = groupBy(layout.tables, (table) => `${isSetApart(table, layout)} ${table.sheet.name}`);
+    return Object.values(groups).map((tables) => ({ layout, tables }));
+  });
   const possible = parts.filter(({ layout }) => mayHoldShots(layout));
   const likely = possible.filter(({ layout }) => holdsShots(layout));
   const guess = likely.length > 0 ? likely : possible;
   const prompt = parts[0].tables[0].sheet.name ? t`Which sheets hold your shots?` : t`Which tables hold your shots?`;
-  const options = possible.map((part, index) => ({
-    value: `${index}`,
-    label: placeOf(part.tables[0], layouts),
-    detail: describe(part),
-  }));
+  const options = possible.map((part, index) => toOption(part, index, layouts));
   const own = isOneLog(guess) ? guess.map((part) => `${possible.indexOf(part)}`) : null;
   const answer = possible.length > 1 ? questions.ask({ id: 'tables', prompt, kind: 'many', options }, own) : own;
-  if (!answer) return new Set();
+  if (!answer) return new Map();
   const chosen = possible.filter((_, index) => answer.includes(`${index}`));
   for (const part of parts.filter((other) => !chosen.includes(other))) {
     const [place, count] = [placeOf(part.tables[0], layouts), countRows(part)];
     notices.add(plural({ count }, { one: `${place}: # row not imported.`, other: `${place}: # rows not imported.` }));
   }
-  return new Set(chosen.flatMap(({ tables }) => tables));
+  return new Map(chosen.flatMap(({ layout, tables }) => tables.map((table) => [table, layout])));
 }

@@ -3,6 +3,7 @@ import { t } from '@lingui/core/macro';
 
 import { namesMethod } from '@/redux/model/readers/foreign/methods';
 import {
+  hasAmount,
   isAmount,
   readAmount,
   readDuration,
@@ -26,21 +27,16 @@ const LONGEST_WRITTEN_SECONDS = 120;
  */
 const UNITS_OF = { g: ['g', 'oz'], s: ['s', 'ms', 'min'], '°C': ['c', 'f'], '%': ['percent'] };
 
-/** @param {Field} field */
-export const unitsOf = ({ unit = '' }) => UNITS_OF[unit] ?? [unit];
-
 /** @param {string} cell */
 const isWords = (cell) => !isAmount(cell);
 /** "4.09" may be a number, so it is a date only under a header that can mean nothing else. @type {Target['fits']} */
 const isDate = (cell, { ranks }) =>
   readDate(cell) !== null && (Object.keys(ranks).length === 1 || !/^\d\d?\.\d+$/.test(cell));
-/** @param {string} cell */
-const isRating = (cell) => !Number.isNaN(readRating(cell).value);
+/** @param {(cell: string) => { value: number }} read @returns {Target['fits']} */
+const readsAs = (read) => (cell) => !Number.isNaN(read(cell).value);
 /** @param {string} cell */
 const isDuration = (cell) =>
   readDuration(withoutAsides(cell), null).value <= (cell.includes(':') ? LONGEST_WRITTEN_SECONDS : Infinity);
-/** @param {string} cell */
-const hasAmount = (cell) => isAmount(withoutAsides(cell));
 const anything = () => true;
 
 /**
@@ -57,9 +53,9 @@ const anything = () => true;
  * @param {Field} field
  * @returns {Target}
  */
-function ofMeasure(field) {
-  if (field.kind === 'rating') return { label: field.label, fits: isRating, usual: [1, 10] };
-  return { label: field.label, fits: field.unit === 's' ? isDuration : hasAmount, units: unitsOf(field) };
+function ofMeasure({ kind, label, unit = '' }) {
+  if (kind === 'rating') return { label, fits: readsAs(readRating), usual: [1, 10] };
+  return { label, fits: unit === 's' ? isDuration : hasAmount, units: UNITS_OF[unit] ?? [unit] };
 }
 
 /**
@@ -75,7 +71,7 @@ export const TARGETS = {
   doseG: { ...ofMeasure(FIELD.doseG), usual: [5, 30], isMain: true },
   yieldG: { ...ofMeasure(FIELD.yieldG), usual: [10, 100], units: ['g', 'oz', 'ml'], isMain: true },
   timeS: { ...ofMeasure(FIELD.timeS), usual: [10, 90], isMain: true },
-  ratio: { label: FIELD.ratio.label, fits: (cell) => !Number.isNaN(readRatio(cell)) },
+  ratio: { label: FIELD.ratio.label, fits: readsAs(readRatio) },
   tempC: { ...ofMeasure(FIELD.tempC), fits: (cell) => readAmount(withoutAsides(cell)).value >= 70, usual: [85, 100] },
   notes: { label: FIELD.notes.label, fits: isWords },
   isPersonalBest: { label: FIELD.isPersonalBest.label, fits: (cell) => readFlag(cell) !== null },
@@ -92,5 +88,7 @@ export const TARGETS = {
 
 /** Dose, yield and time, which tell a shot from other rows. */
 export const FIGURE_KEYS = ['doseG', 'yieldG', 'timeS'];
+
+export const DETAIL_KEYS = /** @type {const} */ (['roaster', 'origin', 'process', 'roastLevel', 'roastDate']);
 
 export const TARGET_KEYS = /** @type {ColumnKey[]} */ (Object.keys(TARGETS));

@@ -18,9 +18,6 @@ const AFTER_VALUE = /[?!*_`~\s]*(?:[([].*|(?:\s[-–]|[,;])\s\D*|-?ish)?$/;
 const RATIO_AS_TIME = /^(?:1:(\d\d):00|(?:0?0:)?01:(\d\d(?:[.,]\d+)?)(?::00)?)(?: am)?$/;
 const PAIR_SIGN = /->|=>|[/→➔>:]|\bin\b[ ,/]*(?=\d)/;
 
-/** A 32-bit float is exact to this many digits. The rest is noise, as in 3.2999999523163. */
-const EXACT_DIGITS = 6;
-
 /** No number, duration, rating or date is written at greater length. */
 const LONGEST_VALUE = 80;
 
@@ -79,6 +76,9 @@ export function readAmount(cell) {
 /** @param {string} cell */
 export const isAmount = (cell) => !Number.isNaN(readAmount(cell).value);
 
+/** @param {string} cell */
+export const hasAmount = (cell) => isAmount(withoutAsides(cell));
+
 /** @param {string} minutes @param {string} seconds */
 function toSeconds(minutes, seconds) {
   const rest = numberIn(seconds);
@@ -127,20 +127,14 @@ export function readRating(cell) {
   return { value: numberIn(digits), scale: percent ? 100 : Number(scale) || null };
 }
 
-/** @param {string} cell */
-export const isRatioAsTime = (cell) => RATIO_AS_TIME.test(plainText(cell));
-
 /**
  * "1:2.1" or "2.1", as grams of yield for a gram of dose.
  * @param {string} cell
  */
 export function readRatio(cell) {
-  const ratio = numberIn(
-    plainText(cell)
-      .replace(RATIO_AS_TIME, '$1$2')
-      .replace(/^1 ?[:/] ?/, ''),
-  );
-  return ratio >= 1 && ratio <= 10 ? ratio : NaN;
+  const text = plainText(cell);
+  const ratio = numberIn(text.replace(RATIO_AS_TIME, '$1$2').replace(/^1 ?[:/] ?/, ''));
+  return { value: ratio >= 1 && ratio <= 10 ? ratio : NaN, wasTime: RATIO_AS_TIME.test(text) };
 }
 
 /**
@@ -151,16 +145,4 @@ export function readFlag(cell) {
   const text = plainText(cell).replace('\ufe0f', '');
   if (YES.test(text)) return true;
   return NO.test(text) ? false : null;
-}
-
-/**
- * A numeric grind setting: `text` has a decimal point in place of a comma, and `clean` has no float noise either.
- * @param {string} cell
- */
-export function readSetting(cell) {
-  const text = plainText(cell).replace(',', '.');
-  if (!/^-?\d+(\.\d+)?$/.test(text)) return { text: cell, clean: cell };
-  const short = Number(Number(text).toPrecision(EXACT_DIGITS));
-  const isNoisy = /\.\d{7}/.test(text) && Math.fround(short) === Math.fround(Number(text));
-  return { text, clean: isNoisy ? String(short) : text };
 }

@@ -1,4 +1,6 @@
 // Dates and times of day as people write them in cells.
+import round from 'lodash/round';
+
 import { MAX_UTC_OFFSET } from '@/redux/model/values/limits';
 import { twoDigits } from '@/redux/model/values/numbers';
 import { foldText } from '@/redux/model/values/text';
@@ -72,20 +74,8 @@ function toClock([, hours, minutes, seconds = '00', fraction = '', half, zone, s
   };
 }
 
-/**
- * @param {number} milliseconds
- * @param {Clock['offset']} offset
- * @param {boolean} hasClock
- * @returns {WrittenDate}
- */
-function fromCount(milliseconds, offset, hasClock) {
-  const text = new Date(milliseconds).toISOString();
-  const clock = hasClock ? { time: text.slice(11, 23), offset } : null;
-  return { parts: text.slice(0, 10).split('-').map(Number), order: 'ymd', separator: '-', clock };
-}
-
-/** @param {number} days */
-const daysToMilliseconds = (days) => Math.round((days * DAY_MS) / 1000) * 1000;
+/** The local date and time of a spreadsheet's serial number, as ISO text. @param {number} days */
+const fromSerial = (days) => new Date(SERIAL.epoch + round(days * DAY_MS, -3)).toISOString().slice(0, -1);
 
 /**
  * A spreadsheet's serial number, or Unix time in seconds or milliseconds.
@@ -93,11 +83,9 @@ const daysToMilliseconds = (days) => Math.round((days * DAY_MS) / 1000) * 1000;
  */
 function readCount(text) {
   const count = Number(text.replace(',', '.'));
-  if (count >= SERIAL.least && count <= SERIAL.most) {
-    return fromCount(SERIAL.epoch + daysToMilliseconds(count), null, !Number.isInteger(count));
-  }
+  if (count >= SERIAL.least && count <= SERIAL.most) return readDate(fromSerial(count).slice(0, count % 1 ? 23 : 10));
   const milliseconds = count < 1e11 ? count * 1000 : count;
-  return milliseconds >= 1e12 && milliseconds < 4e12 ? fromCount(Math.round(milliseconds), 'utc', true) : null;
+  return milliseconds >= 1e12 && milliseconds < 4e12 ? readDate(new Date(round(milliseconds)).toISOString()) : null;
 }
 
 /**
@@ -140,12 +128,7 @@ function readWorded(text, clock) {
   if (numbers.length === 0 || numbers.length > 2) return null;
   const [day, year] = numbers[0]?.length === 4 ? [numbers[1], numbers[0]] : numbers;
   if (!day || (year && year.length % 2 === 1)) return null;
-  return {
-    parts: year ? [Number(day), month, Number(year)] : [Number(day), month],
-    order: 'dmy',
-    separator: ' ',
-    clock,
-  };
+  return { parts: [day, month, year].filter(Boolean).map(Number), order: 'dmy', separator: ' ', clock };
 }
 
 /**
@@ -180,7 +163,7 @@ export function readDate(cell) {
  */
 export function readClock(cell) {
   const text = plainText(cell);
-  if (/^0[.,]\d+$/.test(text)) return fromCount(daysToMilliseconds(Number(text.replace(',', '.'))), null, true).clock;
+  if (/^0[.,]\d+$/.test(text)) return readDate(fromSerial(Number(text.replace(',', '.'))))?.clock ?? null;
   const match = CLOCK.exec(
     withPlainClock(text)
       .trim()

@@ -115,3 +115,11 @@ export const HEADER_WORDS = {
   ratio: `ratio, brew ratio, verhaltnis, bruhverhaltnis, rapport, rapporto, relacion, proporcion, verhouding,
     proporcao, razao, proporcja, stosunek, 比率, 抽出比率, レシオ, ブリューレシオ, 粉液比, 粉水比, 水粉比, 比例`,
 };
+
+/** The headers under which a column holds tags without being asked. "Tag" alone is German for "day". */
+export const TAG_HEADERS = {
+  setup:
+    /^(setup tags|tags de (setup|preparation|preparo)|tag di preparazione|etiquetas de preparacion|tagi przygotowania|tags|labels|schlagworter|etiquettes|etiquetas|etichette|tagi|セットアップタグ|タグ|配置标签|标签)$/,
+  taste:
+    /^((taste|tasting|flavou?r) tags|geschmacks ?tags|tags de (gout|sabor)|etiquetas de sabor|tag di gusto|smaaktags|tagi smaku|味のタグ|风味标签)$/,
+};

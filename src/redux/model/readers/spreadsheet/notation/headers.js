@@ -2,8 +2,10 @@
 import intersection from 'lodash/intersection';
 import mapValues from 'lodash/mapValues';
 
+import { TAG_TYPES } from '@/redux/model/records/tags';
+import { onceForEach } from '@/redux/model/values/onceForEach';
 import { foldText } from '@/redux/model/values/text';
-import { HEADER_WORDS } from './headerVocabulary';
+import { HEADER_WORDS, TAG_HEADERS } from './headerVocabulary';
 import {
   FILLER_WORDS,
   LINKING_WORDS,
@@ -44,6 +46,7 @@ const SIGNS = /** @type {Record<string, string>} */ ({
 });
 
 const LONGEST_HEADER = 100;
+const MOST_REMEMBERED = 5000;
 const MOST_WORDS_IN_TERM = 3;
 const [MEASURED_BONUS, LOOSE_PENALTY, SEVERAL_TERMS_RANK, GUESS_RANK] = [-100, 100, 200, 300];
 const SCALE =
@@ -169,6 +172,15 @@ export function readHeader(label) {
  * @param {Header} header
  */
 export const namesField = ({ ranks, isUnknown }) => !isUnknown && Object.keys(ranks).length > 0;
+
+/** The same for any text. A file's labels repeat, so the latest answers are kept. @type {(text: string) => boolean} */
+export const isLabel = onceForEach((text) => namesField(readHeader(text)), MOST_REMEMBERED);
+
+/** The type of tag that a header names, if any. @param {string} label */
+export function tagTypeOf(label) {
+  const words = foldText(label.replace(/[\s_-]+/g, ' ')).normalize('NFC');
+  return TAG_TYPES.find((type) => TAG_HEADERS[type].test(words.trim()));
+}
 
 /**
  * Whether a field is a header's closest meaning: "Coffee" is a bean before it is a dose.

@@ -1,4 +1,4 @@
-// What people write in rows that are no shots. Without case and accents.
+// What people write in rows in place of a shot's values. Without case and accents.
 import { orWords } from '@/redux/model/readers/foreign/orWords';
 
 /** The label of a row of totals, averages or targets. "Ø", the sign for an average, is "o" without its stroke. */
@@ -36,3 +36,7 @@ const MONTH =
 
 /** A word of a date or a period. */
 export const CALENDAR_WORD = new RegExp(`^(${PERIOD.source}|${WEEKDAY.source}|${MONTH.source})$`);
+
+/** What people write under a header such as "Milk" for a shot without any. */
+export const NO_TAG =
+  /^(none|keine?[rs]?|ohne|aucune?|sans|ningun[oa]|sin|nessun[oa]|senza|geen|brak|bez|nenhuma?|sem|なし|无)$/;

@@ -7,6 +7,7 @@ import pickBy from 'lodash/pickBy';
 import { buildRecord, NO_TIME, placeItem } from '@/redux/model/readers/foreign/foreignRecords';
 import { fitText, inNotes, keptInNotes, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
 import { isUsedBefore, likeness, nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
+import { DETAIL_KEYS } from '@/redux/model/readers/spreadsheet/columns/targets';
 import { nameOf } from '@/redux/model/readers/spreadsheet/values/rows';
 import { FIELD } from '@/redux/model/records/fields';
 import { NAME_KEYS } from '@/redux/model/records/records';
@@ -18,8 +19,8 @@ import { foldText } from '@/redux/model/values/text';
 /** @import { Bag, LibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher' */
 /** @import { Notices } from '@/redux/model/readers/foreign/notices' */
 /** @import { Values } from '@/redux/model/readers/spreadsheet/values/fitCells' */
-/** @import { LogRow } from '@/redux/model/readers/spreadsheet/values/rows' */
 /** @import { DatedRow } from '@/redux/model/readers/spreadsheet/values/timeline' */
+/** @import { Field } from '@/redux/model/records/fields' */
 /** @import { LibraryKind } from '@/redux/model/records/records' */
 /** @import { OwnItems } from './ownItems' */
 /** @typedef {Bag & { id: string, createdAt?: string }} KnownBag */
@@ -41,21 +42,13 @@ export function fitRoastLevel(cell) {
   return level ? { value: level } : { value: 'other', remark: remarkOf(FIELD.roastLevel.label(), cell) };
 }
 
-/** @type {Record<string, (cell: string, dated: DatedRow) => Fitted>} */
-const DETAIL_FITTERS = {
-  roaster: (cell) => fitText(FIELD.roaster, cell),
-  origin: (cell) => fitText(FIELD.origin, cell),
-  process: (cell) => fitText(FIELD.process, cell),
-  roastLevel: fitRoastLevel,
-  roastDate: (cell, { roastDate }) =>
-    roastDate
-      ? { value: roastDate }
-      : keptInNotes(
-          FIELD.roastDate,
-          cell,
-          (label) => t`${label} is blank, because the file's value is not a date on or before the day of the shot.`,
-        ),
-};
+/** @type {(field: Field, cell: string, dated: DatedRow) => Fitted} */
+function fitDetail(field, cell, { roastDate }) {
+  if (field !== FIELD.roastDate) return field === FIELD.roastLevel ? fitRoastLevel(cell) : fitText(field, cell);
+  const explain = (/** @type {string} */ label) =>
+    t`${label} is blank, because the file's value is not a date on or before the day of the shot.`;
+  return roastDate ? { value: roastDate } : keptInNotes(field, cell, explain);
+}
 
 /**
  * Whether a row can belong to a bag: roaster and roast date agree, and no shot would be older than the roast.
@@ -76,8 +69,7 @@ export const itemIdOf = (name, { roaster, roastDate } = {}) =>
   stableId(`${name} ${nameKey(roaster ?? '')} ${roastDate ?? ''}`);
 
 /** @param {{ matcher: LibraryMatcher, notices: Notices, own: OwnItems }} reading */
-export function createItemFinder(reading) {
-  const { own } = reading;
+export function createItemFinder({ own, ...reading }) {
   /** By kind and name. The bag that was used most recently is last. @type {Map<string, KnownBag[]>} */
   const bagsByName = new Map(Object.entries(groupBy(own.items, ({ kind, name }) => `${kind} ${nameKey(name)}`)));
   /** The beans that this file describes, by its id for them. @type {Map<string, Record<string, unknown>>} */
@@ -105,12 +97,25 @@ export function createItemFinder(reading) {
   }
 
   /**
+   * The id of the item that a row names. A later row fills in details that a bean's first row left blank. A conflicting
+   * or invalid one goes into the notes.
    * @param {LibraryKind} kind
-   * @param {string} name
-   * @param {{ id: string, createdAt: string }} stamps
-   * @param {Values} details
+   * @param {DatedRow} dated
+   * @param {string} createdAt
+   * @param {Values} shot Changed in place.
    */
-  function place(kind, name, { id, createdAt }, details) {
+  return function itemOf(kind, dated, createdAt, shot) {
+    const { row } = dated;
+    const name = nameOf(row, NAME_KEYS[kind]);
+    if (name === '' || keyOf(name) === '') return null;
+    /** @type {Values} */
+    const details = {};
+    for (const key of kind === 'beans' ? DETAIL_KEYS : []) {
+      const cell = nameOf(row, key);
+      if (cell && !own.isLeftOver(dated, key)) details[key] = fitDetail(FIELD[key], cell, dated);
+    }
+    const [roaster, roastDate] = [details.roaster && nameOf(row, 'roaster'), details.roastDate && dated.roastDate];
+    const id = idOfBag(`${kind} ${keyOf(name)}`, { roaster, roastDate, createdAt }, own.idOf(kind, row));
     /** @param {Notices | null} notices */
     function build(notices) {
       const values = { name: fitText(FIELD.name, name), ...pickBy(details, ({ value }) => value !== null) };
@@ -118,52 +123,18 @@ export function createItemFinder(reading) {
       if (kind === 'beans' && !beans.has(id)) beans.set(id, item);
       return item;
     }
-    return placeItem(kind, id, build, reading);
-  }
+    const localId = placeItem(kind, id, build, reading);
 
-  return {
-    /**
-     * @param {Exclude<LibraryKind, 'beans'>} kind
-     * @param {LogRow} row
-     * @param {string} createdAt
-     */
-    equipmentOf(kind, row, createdAt) {
-      const name = nameOf(row, NAME_KEYS[kind]);
-      if (name === '' || keyOf(name) === '') return null;
-      const id = idOfBag(`${kind} ${keyOf(name)}`, { createdAt }, own.idOf(kind, row));
-      return place(kind, name, { id, createdAt }, {});
-    },
-
-    /**
-     * A later row fills in details that the bean's first row left blank. A conflicting or invalid one goes into the notes.
-     * @param {DatedRow} written
-     * @param {string} createdAt
-     * @param {Values} shot Changed in place.
-     */
-    beanOf(written, createdAt, shot) {
-      const dated = own.withoutLeftovers(written);
-      const { row, roastDate } = dated;
-      const name = nameOf(row, 'beanName');
-      if (keyOf(name) === '') return null;
-      const bag = { roaster: nameOf(row, 'roaster'), roastDate, createdAt };
-      const id = idOfBag(`beans ${keyOf(name)}`, bag, own.idOf('beans', written.row));
-      /** @type {Values} */
-      const details = {};
-      for (const key in DETAIL_FITTERS)
-        if (nameOf(row, key)) details[key] = DETAIL_FITTERS[key](nameOf(row, key), dated);
-      const beanId = place('beans', name, { id, createdAt }, details);
-
-      const bean = beans.get(id) ?? {};
-      for (const [key, detail] of Object.entries(details)) {
-        bean[key] ??= detail.value;
-        if (detail.value === null) shot[key] = detail;
-        else if (keyOf(String(bean[key])) !== keyOf(String(detail.value))) {
-          const label = FIELD[/** @type {keyof FIELD} */ (key)].label();
-          const notice = t`${label} differs from an earlier row for that bean. The bean keeps the first value, and this one goes into the notes.`;
-          shot[key] = { ...inNotes(label, nameOf(row, key)), notice };
-        }
+    const bean = beans.get(id) ?? {};
+    for (const [key, detail] of Object.entries(details)) {
+      bean[key] ??= detail.value;
+      if (detail.value === null) shot[key] = detail;
+      else if (keyOf(String(bean[key])) !== keyOf(String(detail.value))) {
+        const label = FIELD[/** @type {keyof FIELD} */ (key)].label();
+        const notice = t`${label} differs from an earlier row for that bean. The bean keeps the first value, and this one goes into the notes.`;
+        shot[key] = { ...inNotes(label, nameOf(row, key)), notice };
       }
-      return beanId;
-    },
+    }
+    return localId;
   };
 }

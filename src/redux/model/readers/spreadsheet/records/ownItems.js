@@ -1,13 +1,17 @@
-// Our CSV has both an id and a name for each bean and piece of equipment. Someone who edits or copies a row changes
-// only the name, so this works out which rows still mean the item with that id.
+// What only this app's CSV has: ids and times, also for beans and equipment. Someone who edits or copies a row changes
+// only an item's name, so this works out which rows still mean the item with that id.
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 
 import { likeness, nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
-import { textOf } from '@/redux/model/readers/spreadsheet/values/rows';
+import { readDate, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
+import { cellOf, nameOf, textOf } from '@/redux/model/readers/spreadsheet/values/rows';
+import { toMoment } from '@/redux/model/readers/spreadsheet/values/timeline';
+import { byEntity } from '@/redux/model/records/counts';
 import { LIBRARY_KINDS, NAME_KEYS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
-import { ownIdOf, ownInstantOf } from './ownValues';
+import { isId } from '@/redux/model/values/ids';
+import { isDay } from '@/redux/model/values/time';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Bag } from '@/redux/model/readers/foreign/libraryMatcher' */
@@ -17,6 +21,25 @@ import { ownIdOf, ownInstantOf } from './ownValues';
 /** @typedef {Bag & { name: string }} Named */
 /** @typedef {Named & { kind: LibraryKind, id: string, rows: LogRow[] }} Version One name that rows give an id. */
 /** @typedef {Awaited<ReturnType<typeof findOwnItems>>} OwnItems */
+
+const EXPORTED_INSTANT = /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+
+/** null in any other file. @param {LogRow} row @param {string} key */
+export function ownIdOf(row, key) {
+  const column = row.layout.matches[key];
+  const id = column ? textOf(row, column).trim() : '';
+  return id && isId(id) ? id : null;
+}
+
+/** @param {LogRow} row @param {'createdAt' | 'updatedAt'} key */
+export function ownInstantOf(row, key) {
+  const cell = cellOf(row, key);
+  if (!cell) return null;
+  if (EXPORTED_INSTANT.test(cell) && isDay(cell.slice(0, 10))) return cell;
+  const date = readDate(cell);
+  const day = date?.order && toDay(date, date.order, 0);
+  return day && date.clock ? toMoment(day, date.clock).pulledAt : null;
+}
 
 /** @param {Named} a @param {Named} b */
 const isAlike = (a, b) => nameKey(a.name) === nameKey(b.name) && likeness(a, b) >= 0;
@@ -29,11 +52,11 @@ async function findVersions(rows, pause) {
   /** @type {Map<string, Version>} */
   const versions = new Map();
   await eachWithPauses(rows, pause, ({ row, roastDate }) => {
-    for (const kind of LIBRARY_KINDS) {
+    for (const kind of row.layout.isExact ? LIBRARY_KINDS : []) {
       const id = ownIdOf(row, REFERENCE_KEYS[kind]);
-      const name = id && (kind === 'beans' ? row.bean : textOf(row, row.layout.matches[NAME_KEYS[kind]]));
+      const name = id && nameOf(row, NAME_KEYS[kind]);
       if (!id || !name?.trim()) continue;
-      const bag = kind === 'beans' ? { roaster: textOf(row, row.layout.matches.roaster), roastDate } : null;
+      const bag = kind === 'beans' ? { roaster: nameOf(row, 'roaster'), roastDate } : null;
       const key = `${kind} ${id} ${name}\n${bag?.roaster} ${bag?.roastDate}`;
       if (!versions.has(key)) versions.set(key, { kind, id, name, ...bag, rows: [] });
       versions.get(key)?.rows.push(row);
@@ -69,10 +92,7 @@ function findKeeper(versions, local, othersNamed) {
  * @param {Pause} pause
  */
 export async function findOwnItems(rows, library, pause) {
-  const versions = await findVersions(
-    rows.filter(({ row }) => row.layout.isExact),
-    pause,
-  );
+  const versions = await findVersions(rows, pause);
   const locals = (versions.length > 0 ? LIBRARY_KINDS : []).flatMap((kind) =>
     library[kind].map((item) => ({ ...item, kind })),
   );
@@ -82,9 +102,7 @@ export async function findOwnItems(rows, library, pause) {
   /** @type {Version[]} */
   const items = [];
   /** The rows whose name no longer matches their id, each with the item that has the id. */
-  const renamedRows = Object.fromEntries(
-    LIBRARY_KINDS.map((kind) => [kind, /** @type {Map<LogRow, Named>} */ (new Map())]),
-  );
+  const renamedRows = byEntity(() => /** @type {Map<LogRow, Named>} */ (new Map()));
   for (const ofId of Object.values(groupBy(versions, ({ kind, id }) => `${kind} ${id}`))) {
     const [{ kind, id }] = ofId;
     const local = stored.get(`${kind} ${id}`);
@@ -93,7 +111,7 @@ export async function findOwnItems(rows, library, pause) {
       nameKey(name) === nameKey(local?.name ?? '')
         ? []
         : namesakes[`${kind} ${nameKey(name)}`].filter((other) => other.id !== id);
-    const keeper = ofId.length === 1 && !local ? ofId[0] : findKeeper(ofId, local, othersNamed);
+    const keeper = findKeeper(ofId, local, othersNamed);
     if (keeper) items.push(keeper);
     for (const version of ofId.filter((other) => !keeper || !isAlike(other, keeper))) {
       for (const row of version.rows) renamedRows[kind].set(row, keeper ?? /** @type {Named} */ (local));
@@ -107,19 +125,15 @@ export async function findOwnItems(rows, library, pause) {
     idOf: (kind, row) => (renamedRows[kind].has(row) ? null : ownIdOf(row, REFERENCE_KEYS[kind])),
 
     /**
-     * Where a row was given another bean's name, this blanks the roaster and roast date that are left from the old bean.
+     * Whether a row that was given another bean's name still has the old bean's roaster, or its roast date.
      * @param {DatedRow} dated
-     * @returns {DatedRow}
+     * @param {string} key
      */
-    withoutLeftovers(dated) {
-      const { row, roastDate } = dated;
+    isLeftOver({ row, roastDate }, key) {
       const first = renamedRows.beans.get(row);
-      if (!first || nameKey(first.name) === nameKey(row.bean)) return dated;
-      const { roaster: roasterColumn, roastDate: dateColumn } = row.layout.matches;
-      const [hasRoaster, hasDate] = [textOf(row, roasterColumn) === first.roaster, roastDate === first.roastDate];
-      const leftovers = [hasRoaster && roasterColumn?.index, roastDate && hasDate && dateColumn?.index];
-      const cells = row.cells.map((cell, index) => (leftovers.includes(index) ? '' : cell));
-      return { ...dated, row: { ...row, cells }, roastDate: hasDate ? null : roastDate };
+      if (!first || nameKey(first.name) === nameKey(row.bean)) return false;
+      if (key === 'roaster') return nameOf(row, key) === first.roaster;
+      return key === 'roastDate' && roastDate !== null && roastDate === first.roastDate;
     },
   };
 }

@@ -3,7 +3,7 @@ import { fromTagCell } from '@/redux/model/formats/tagCell';
 import { createTagFitter } from '@/redux/model/readers/foreign/foreignTags';
 import { readFlag } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { withoutMarkup } from '@/redux/model/readers/spreadsheet/notation/names';
-import { NO_TAG } from '@/redux/model/readers/spreadsheet/notation/tagVocabulary';
+import { NO_TAG } from '@/redux/model/readers/spreadsheet/notation/rowVocabulary';
 import { textOf } from '@/redux/model/readers/spreadsheet/values/rows';
 import { findNamesake, TAG_KEYS, TAG_TYPES, tagIdOf } from '@/redux/model/records/tags';
 import { foldText } from '@/redux/model/values/text';
@@ -49,12 +49,11 @@ export function createTagReader(matcher, library) {
     for (const type of TAG_TYPES.filter((each) => tagColumns[each].length > 0)) {
       const names = tagColumns[type].flatMap((column) => {
         const cell = textOf(row, column).trim();
-        return column === matches[TAG_KEYS[type]] ? fromTagCell(cell) : namesIn(cell, column);
+        return (column === matches[TAG_KEYS[type]] ? fromTagCell(cell) : namesIn(cell, column)).map((name) => ({
+          name,
+        }));
       });
-      values[TAG_KEYS[type]] = (isExact ? fitOwn : fitForeign)(
-        type,
-        names.map((name) => ({ name })),
-      );
+      values[TAG_KEYS[type]] = (isExact ? fitOwn : fitForeign)(type, names);
     }
     return values;
   };

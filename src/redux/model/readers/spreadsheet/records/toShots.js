@@ -1,27 +1,28 @@
 // The last stage builds the shots, with their beans and equipment.
 import { t } from '@lingui/core/macro';
+import unary from 'lodash/unary';
 
 import { buildRecord, keepOneBestPerBean, NO_TIME } from '@/redux/model/readers/foreign/foreignRecords';
 import { inNotes, storable } from '@/redux/model/readers/foreign/foreignValues';
-import { nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
+import { createLibraryMatcher, nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
 import { cellIn } from '@/redux/model/readers/spreadsheet/columns/columns';
 import { TARGETS } from '@/redux/model/readers/spreadsheet/columns/targets';
-import { cellOf, reasonsFor, textOf } from '@/redux/model/readers/spreadsheet/values/rows';
+import { cellOf, textOf } from '@/redux/model/readers/spreadsheet/values/rows';
 import { lacksDate, toMoment } from '@/redux/model/readers/spreadsheet/values/timeline';
 import { latestDay } from '@/redux/model/readers/spreadsheet/values/years';
-import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
+import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { createItemFinder } from './items';
-import { ownIdOf, ownInstantOf } from './ownValues';
+import { findOwnItems, ownIdOf, ownInstantOf } from './ownItems';
 import { createCounter, createRowIds } from './rowIds';
+import { createTagReader } from './tags';
 
 /** @import { Problem } from '@/redux/model/problems/problems' */
-/** @import { LibraryMatcher } from '@/redux/model/readers/foreign/libraryMatcher' */
 /** @import { Reading, TableFacts } from '@/redux/model/readers/reading' */
 /** @import { Values } from '@/redux/model/readers/spreadsheet/values/fitCells' */
 /** @import { Asking, LogRow } from '@/redux/model/readers/spreadsheet/values/rows' */
 /** @import { DatedRow } from '@/redux/model/readers/spreadsheet/values/timeline' */
-/** @import { Shot } from '@/redux/model/records/records' */
+/** @import { Library, Shot } from '@/redux/model/records/records' */
 
 /**
  * @param {DatedRow} dated A row without a bean, or without a readable date in the past.
@@ -52,23 +53,17 @@ function createIds(valuesOf, otherBean) {
   };
 }
 
-/** @type {(rows: DatedRow[], valuesOf: (row: LogRow) => Values) => TableFacts['idsUnder']} */
-export function createIdsUnder(rows, valuesOf) {
-  const undated = rows.filter(({ row }) => !row.layout.matches.pulledAt);
-  if (undated.length === 0) return undefined;
-  return (bean, most) => {
-    const idOf = createIds(valuesOf, bean);
-    return undated.slice(0, most).map((dated) => idOf(dated));
-  };
-}
-
 /**
  * @param {DatedRow[]} rows Oldest first.
  * @param {(row: LogRow) => Values} valuesOf
- * @param {Asking & { matcher: LibraryMatcher, own: import('./ownItems').OwnItems, tagsOf: (row: LogRow) => Values }} reading
+ * @param {Library} library
+ * @param {Asking} asking
  */
-export async function toShots(rows, valuesOf, { matcher, notices, own, tagsOf, pause }) {
-  const items = createItemFinder({ matcher, notices, own });
+export async function toShots(rows, valuesOf, library, { notices, pause }) {
+  const own = await findOwnItems(rows, library, pause);
+  const matcher = createLibraryMatcher(library, new Set(own.items.map(({ id }) => id)), notices);
+  const tagsOf = createTagReader(matcher, library);
+  const itemOf = createItemFinder({ matcher, notices, own });
   const [idOfRow, countAtInstant, countOwnId] = [createIds(valuesOf), createCounter(), createCounter()];
   const lastDay = latestDay();
   const noClock = t`The file gives no time of day, so noon or the time of a neighbouring row is used. The rows keep their order.`;
@@ -92,21 +87,18 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, tagsOf, p
     const madeAt = place > 0 ? new Date(Date.parse(moment.pulledAt) + place).toISOString() : moment.pulledAt;
     // A record that claimed to be made in the future would win every merge against later edits.
     const createdAt = ownInstantOf(row, 'createdAt') ?? (isPast ? madeAt : NO_TIME);
-    const beanId = items.beanOf(dated, createdAt, values);
     const [ownId, note] = [ownIdOf(row, 'id'), textOf(row, row.layout.matches.notes)];
-    /** @type {Partial<Shot>} */
+    /** @type {Record<string, any>} */
     const known = {
       id: ownId && countOwnId(ownId) === 0 ? ownId : idOfRow(dated, values),
-      pulledAt: moment.pulledAt,
-      utcOffsetMinutes: moment.utcOffsetMinutes,
+      ...moment,
       notes: note,
       createdAt,
       updatedAt: ownInstantOf(row, 'updatedAt') ?? createdAt,
     };
-    if (beanId) known.beanId = beanId;
-    for (const kind of EQUIPMENT_KINDS) known[REFERENCE_KEYS[kind]] = items.equipmentOf(kind, row, createdAt);
+    for (const kind of LIBRARY_KINDS) known[REFERENCE_KEYS[kind]] = itemOf(kind, dated, createdAt, values);
 
-    if (isPast && beanId) {
+    if (isPast && known.beanId) {
       if (!dated.clock) notices.count('shots', noClock);
       const shot = buildRecord('shots', known, values, notices);
       const ownLength = (shot.notes ?? '') === note ? undefined : storable(note).length;
@@ -116,9 +108,13 @@ export async function toShots(rows, valuesOf, { matcher, notices, own, tagsOf, p
       shots.push(shot);
     } else {
       const raw = buildRecord('shots', known, values, null);
-      rejected.push({ entity: 'shots', raw, reasons: reasonsFor(row, faultOf(dated, isPast)) });
+      const inSheet = row.sheet.name ? [/** @type {const} */ ({ code: 'inSheet', sheet: row.sheet.name })] : [];
+      rejected.push({ entity: 'shots', raw, reasons: [faultOf(dated, isPast), ...inSheet] });
     }
   });
   keepOneBestPerBean(shots, notices);
-  return { shots, rejected, facts };
+  const undated = rows.filter(({ row }) => !row.layout.matches.pulledAt);
+  /** @type {TableFacts['idsUnder']} */
+  const idsUnder = undated[0] && ((bean, most) => undated.slice(0, most).map(unary(createIds(valuesOf, bean))));
+  return { records: { ...matcher.added, shots }, rejected, matched: matcher.matched, facts: { rows: facts, idsUnder } };
 }

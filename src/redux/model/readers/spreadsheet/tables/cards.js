@@ -1,11 +1,10 @@
 // A card is some lines with a label and a value each, such as "Bean, Huila" and "Roaster, Quay".
 import { HEAD_ROWS } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
-import { readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
-import { countValues, createNameCounter, filledCells, SURE_NAMES } from './headerRows';
+import { isLabel, readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
+import { countNames, countValues, filledCells, SURE_NAMES } from './headerRows';
 
 /** @import { Row } from '@/redux/model/readers/spreadsheet/cells/sheet' */
-/** @import { CountNames } from './headerRows' */
 /** @import { Table } from './tables' */
 
 /** As in "Bean:, Huila, Roaster:, Quay". @param {Row} row */
@@ -19,11 +18,10 @@ export const isLabelledLine = ({ cells }) =>
  * @param {Row[]} rows
  * @param {number} index That of a row without values.
  * @param {boolean} looksLikeHeader
- * @param {CountNames} countNames
  */
-export function countCardLines(rows, index, looksLikeHeader, countNames) {
+export function countCardLines(rows, index, looksLikeHeader) {
   const first = filledCells(rows[index].cells);
-  const isLabelled = countNames(first.slice(0, 1)) > 0;
+  const isLabelled = isLabel(first[0]);
   if (first.length > 2 && isLabelled && !looksLikeHeader) {
     return Number(countNames(rows[index + 1]?.cells ?? []) >= SURE_NAMES);
   }
@@ -31,12 +29,12 @@ export function countCardLines(rows, index, looksLikeHeader, countNames) {
   const ahead = rows.slice(index, index + HEAD_ROWS).map(({ cells }) => filledCells(cells));
   const end = ahead.findIndex((cells) => cells.length > 2 || isValue(cells[0]));
   // At the end of a sheet, a card shows by its labels alone.
-  if (end < 0) return ahead.filter(([label]) => countNames([label]) > 0).length > 1 ? ahead.length : 0;
+  if (end < 0) return ahead.filter(([label]) => isLabel(label)).length > 1 ? ahead.length : 0;
   const count = ahead[end].length > 2 ? end : 0;
   const [, ...below] = ahead.slice(0, count);
   const isTable =
     first.every((cell) => !readHeader(cell).isUnknown) &&
-    (count === 1 ? countValues(ahead[1]) > 0 : below.every(([label]) => countNames([label]) === 0));
+    (count === 1 ? countValues(ahead[1]) > 0 : below.every(([label]) => !isLabel(label)));
   return isTable ? 0 : count;
 }
 
@@ -53,7 +51,6 @@ export function asCard({ labels, rows, start }) {
 
 /** Whether the names of the fields run down the first column, and not along a header. @param {Table} table */
 export function isSideways({ above, labels, rows }) {
-  const countNames = createNameCounter();
   const side = [...above, { cells: labels }, ...rows.slice(0, HEAD_ROWS)].map(({ cells }) => cells[0] ?? '');
   return countNames(labels) - countValues(labels) < 2 && countNames([...new Set(side)]) >= SURE_NAMES;
 }

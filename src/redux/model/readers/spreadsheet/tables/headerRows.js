@@ -5,20 +5,14 @@ import maxBy from 'lodash/maxBy';
 import { MOST_COLUMNS } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { isDitto } from '@/redux/model/readers/spreadsheet/notation/dittos';
-import { namesField, readHeader, UNITS } from '@/redux/model/readers/spreadsheet/notation/headers';
-import { onceForEach } from '@/redux/model/values/onceForEach';
+import { isLabel, UNITS } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { foldText } from '@/redux/model/values/text';
-
-/** @typedef {(cells: string[]) => number} CountNames How many of the cells name a field. */
 
 /** A row that names this many fields is a header, whatever stands around it. */
 export const SURE_NAMES = 3;
 
-/** @returns {CountNames} */
-export function createNameCounter() {
-  const isName = onceForEach((/** @type {string} */ cell) => namesField(readHeader(cell)));
-  return (cells) => cells.slice(0, MOST_COLUMNS).filter((cell) => cell !== '' && isName(cell)).length;
-}
+/** How many of the cells name a field. @param {string[]} cells */
+export const countNames = (cells) => cells.slice(0, MOST_COLUMNS).filter(isLabel).length;
 
 /** @param {string[]} cells */
 export const countValues = (cells) => cells.filter(isValue).length;
@@ -32,10 +26,9 @@ export const usualLengthOf = (rows) => Number(maxBy(Object.entries(countBy(rows,
 /**
  * The first header names two fields. In a language that we do not know, it is the last full row of words before the values.
  * @param {string[][]} rows The first of a sheet.
- * @param {CountNames} countNames
  * @returns {{ index: number, rating: number }} -1 without a header. The rating is 0 where there is no table at all.
  */
-export function findFirstHeader(rows, countNames) {
+export function findFirstHeader(rows) {
   const length = usualLengthOf(rows);
   // Splitting at decimal commas also gives rows of equal length, but few cells that are plain values.
   const values = length < 2 ? 0 : countValues(rows.filter((cells) => cells.length === length).flat());
@@ -48,16 +41,12 @@ export function findFirstHeader(rows, countNames) {
   return hasHeader ? { index: first - 1, rating: values * 10 } : { index: -1, rating: first < 0 ? 0 : values };
 }
 
-/** @param {string[][]} rows */
-export const rateAsTable = (rows) => findFirstHeader(rows, createNameCounter()).rating;
-
 /**
  * Whether a row further down is a header: it repeats the last one, or has words where the table has its values.
  * @param {string[]} cells
  * @param {{ labels: string[], valuesAbove: string[], isApart: boolean }} context `valuesAbove` is the last row that had values.
- * @param {CountNames} countNames
  */
-export function isLaterHeader(cells, { labels, valuesAbove, isApart }, countNames) {
+export function isLaterHeader(cells, { labels, valuesAbove, isApart }) {
   if (labels.length > 0 && labels.every((label, index) => label === (cells[index] ?? '').trim())) return true;
   if (cells.findIndex(isValue) !== cells.findLastIndex(isValue)) return false;
   const values = countValues(cells);
@@ -75,10 +64,9 @@ const isUnit = (cell) => UNITS.has(foldText(cell).replace(/[\s()[\]°]/g, ''));
  * The labels of a header over two rows. The second has units, or the names under a group such as "Weight: In, Out".
  * @param {string[]} upper
  * @param {string[]} lower
- * @param {CountNames} countNames
  * @returns {string[] | null} null when the lower row is no part of the header.
  */
-export function joinHeaderRows(upper, lower, countNames) {
+export function joinHeaderRows(upper, lower) {
   if (countValues(lower) > 0) return null;
   const hasMoreNames = countNames(lower) > countNames(upper);
   // "Bean, Huila, Roaster, Onyx" over a complete header is a card, and no part of that header.
@@ -88,7 +76,7 @@ export function joinHeaderRows(upper, lower, countNames) {
   if (!hasMoreNames && !fillsGaps && lower.filter(isUnit).length < 2) return null;
   return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {
     const [above, below] = [upper[index] ?? '', (lower[index] ?? '').trim()];
-    const standsAlone = !isUnit(below) && (hasMoreNames || countNames([below]) > 0);
+    const standsAlone = !isUnit(below) && (hasMoreNames || isLabel(below));
     return below && standsAlone ? below : `${above} ${below}`.trim();
   });
 }

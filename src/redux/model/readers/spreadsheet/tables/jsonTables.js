@@ -1,8 +1,7 @@
 // A JSON list of objects is a table: the keys are its header, and each object is a row.
 import isPlainObject from 'lodash/isPlainObject';
 
-import { UserError } from '@/redux/model/problems/errors';
-import { checkSheetSize, MOST_COLUMNS } from '@/redux/model/readers/spreadsheet/cells/sheet';
+import { checkSheetSize } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { readHeader } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { mapWithPauses } from '@/redux/model/values/eachWithPauses';
 
@@ -40,8 +39,7 @@ export async function tableOfList([name, objects], pause) {
     const cells = Array(indexOf.size).fill('');
     for (const [key, cell] of cellsOf(object))
       cells[indexOf.get(key) ?? indexOf.set(key, indexOf.size).size - 1] = cell;
-    if (indexOf.size > MOST_COLUMNS) throw new UserError({ code: 'tooManyColumns', most: MOST_COLUMNS });
-    checkSheetSize(0, (number += 1) * indexOf.size);
+    checkSheetSize({ columns: indexOf.size, cells: (number += 1) * indexOf.size });
     return { number, cells };
   });
   const sheet = { name, rows, delimiter: null, notices: [] };

@@ -8,14 +8,7 @@ import { HEAD_ROWS } from '@/redux/model/readers/spreadsheet/cells/sheet';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { asCard, countCardLines, isLabelledLine } from './cards';
-import {
-  countValues,
-  createNameCounter,
-  filledCells,
-  findFirstHeader,
-  isLaterHeader,
-  joinHeaderRows,
-} from './headerRows';
+import { countValues, filledCells, findFirstHeader, isLaterHeader, joinHeaderRows } from './headerRows';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Row, Sheet } from '@/redux/model/readers/spreadsheet/cells/sheet' */
@@ -79,9 +72,8 @@ function startTable(tables, header) {
  */
 async function tablesOfSheet(sheet, pause) {
   const rows = await mapWithPauses(sheet.rows, pause, (row) => (isLabelledLine(row) ? { ...row, isText: true } : row));
-  const countNames = createNameCounter();
   const head = rows.filter(({ isText }) => !isText).slice(0, HEAD_ROWS);
-  const first = findFirstHeader(map(head, 'cells'), countNames);
+  const first = findFirstHeader(map(head, 'cells'));
   if (first.rating === 0) return [];
 
   const headerIndex = rows.indexOf(head[first.index]);
@@ -97,9 +89,9 @@ async function tablesOfSheet(sheet, pause) {
     const { labels } = table;
     const isApart = followsGap(rows, index) || rows[index - 1]?.cells !== valuesAbove;
     const hasValues = row.cells.some(isValue);
-    const isHeader = isLaterHeader(row.cells, { labels, valuesAbove, isApart }, countNames);
-    const joined = row.number === table.start + 1 && joinHeaderRows(labels, row.cells, countNames);
-    if (index >= cardEnd && !hasValues && !joined) cardEnd = index + countCardLines(rows, index, isHeader, countNames);
+    const isHeader = isLaterHeader(row.cells, { labels, valuesAbove, isApart });
+    const joined = row.number === table.start + 1 && joinHeaderRows(labels, row.cells);
+    if (index >= cardEnd && !hasValues && !joined) cardEnd = index + countCardLines(rows, index, isHeader);
     if (joined) table.labels = joined;
     else if (index < cardEnd) table.rows.push({ ...row, isText: true });
     else if (isHeader) startTable(tables, row);

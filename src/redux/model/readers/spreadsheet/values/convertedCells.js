@@ -1,5 +1,6 @@
 // A spreadsheet program takes "2.5" or "2-5" for a date, and "2:30" for a time of day. This gets back what was typed.
 import { t } from '@lingui/core/macro';
+import mapValues from 'lodash/mapValues';
 import once from 'lodash/once';
 
 import { keptInNotes, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
@@ -8,9 +9,9 @@ import { LEAP_YEAR, readDate, toDay } from '@/redux/model/readers/spreadsheet/no
 import { FIELD } from '@/redux/model/records/fields';
 
 /** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
-/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
+/** @import { WrittenDate } from '@/redux/model/readers/spreadsheet/notation/dates' */
 /** @import { Field } from '@/redux/model/records/fields' */
-/** @import { LogRow } from './rows' */
+/** @import { Asking, LogRow } from './rows' */
 
 /** As a workbook holds it, and as it is saved in a CSV: "02.05.2026", "2-May" or "02. Mai". */
 const DATE = /^(\d{4}-\d\d-\d\d|\d\d?[./]\d\d?[./]\d{4}|\d\d?(-|\. )[a-zà-ÿ]{3,4}\.?)$/;
@@ -28,31 +29,28 @@ const SPELLINGS = {
 /**
  * @param {string} cell
  * @param {number[]} numbers Its day and month.
- * @param {Questions} questions
+ * @param {Asking} asking
  */
-function askSpelling(cell, [day, month], questions) {
+function askSpelling(cell, [day, month], { questions }) {
   const prompt = t`A grind setting is “${cell}”, which looks like a spreadsheet turned it into a date. What did you type?`;
-  const spelled = Object.entries(SPELLINGS).map(([value, spell]) => ({ value, label: spell(day, month) }));
-  const options = [...spelled, { value: 'written', label: t`Keep it as written` }];
-  return SPELLINGS[questions.ask({ id: 'grind-as-date', prompt, kind: 'one', options }) ?? ''];
+  const spelled = mapValues(SPELLINGS, (spell) => spell(day, month));
+  return SPELLINGS[questions.choose('grind-as-date', prompt, { ...spelled, written: t`Keep it as written` }) ?? ''];
 }
 
 /**
  * @param {LogRow[]} rows Those of one layout.
- * @param {{ questions: Questions, isExact: boolean }} layout In our own CSV, any text can be a grind setting.
+ * @param {LogRow['layout']} layout In our own CSV, any text can be a grind setting.
  * @returns {(field: Field, cell: string, fit: (cell: string) => Fitted) => Fitted}
  */
-export function createRestorer(rows, { questions, isExact }) {
-  const logDates = once(() => [...new Set(rows.map(({ date }) => date))].map(readDate));
-  const logYears = once(
-    () => new Set(logDates().map((date) => Number(date?.parts[date.order === 'ymd' ? 0 : 2]) % 100)),
-  );
+export function createRestorer(rows, layout) {
+  const yearIn = (/** @type {WrittenDate | null} */ date) => Number(date?.parts[date.order === 'ymd' ? 0 : 2]) % 100;
+  const logYears = once(() => new Set([...new Set(rows.map(({ date }) => date))].map(readDate).map(yearIn)));
   const spellingFor = once(askSpelling);
 
   /**
    * A spreadsheet gives "2.5" the year in which it was typed. Any other year came from a third number, as in "1.2.3",
    * or from a large one, as in "36.5", and then the typed text cannot be told.
-   * @param {NonNullable<ReturnType<typeof readDate>>} date
+   * @param {WrittenDate} date
    */
   function dayAndMonthOf(date) {
     const day = date.separator === '/' ? null : toDay(date, 'dmy', LEAP_YEAR);
@@ -73,7 +71,7 @@ export function createRestorer(rows, { questions, isExact }) {
       return value === null ? asWritten : withSameId({ value, remark: remarkOf(field.label(), cell), notice });
     }
 
-    if (isGrind && !isExact && TIME.test(text)) return restored(text.replace(TIME, '$1'));
+    if (isGrind && !layout.isExact && TIME.test(text)) return restored(text.replace(TIME, '$1'));
     if (field.unit === 's' && HOURS.test(text)) return restored(text.replace(HOURS, '$1'));
     const date = (isGrind || asWritten.value === null) && DATE.test(text) ? readDate(text) : null;
     if (!date) return asWritten;
@@ -83,10 +81,10 @@ export function createRestorer(rows, { questions, isExact }) {
       return numbers && Math.max(...numbers) === 10 ? restored(`${Math.min(...numbers)}/10`) : asWritten;
     }
     if (!numbers) {
-      if (isExact || !isGrind) return asWritten;
+      if (layout.isExact || !isGrind) return asWritten;
       return withSameId(keptInNotes(field, cell, (label) => t`${label} is blank, because the file's value is a date.`));
     }
-    const spell = isGrind ? spellingFor(cell, numbers, questions) : SPELLINGS['d.m'];
+    const spell = isGrind ? spellingFor(cell, numbers, layout) : SPELLINGS['d.m'];
     return spell ? restored(spell(numbers[0], numbers[1])) : asWritten;
   };
 }

@@ -5,8 +5,8 @@ import uniqBy from 'lodash/uniqBy';
 import { formatDay } from '@/redux/model/display/dateText';
 import { LEAP_YEAR, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
 
-/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Order, WrittenDate } from '@/redux/model/readers/spreadsheet/notation/dates' */
+/** @import { Asking } from './rows' */
 
 /**
  * Whether "26-11-14" can begin with its year. With slashes or points that is rare, so there it must
@@ -22,7 +22,7 @@ function canStartWithYear(dates) {
 
 /**
  * @param {(WrittenDate | null)[]} written
- * @param {import('./rows').Asking} asking
+ * @param {Asking} asking
  * @param {() => boolean} [isDayFirstInDoubt] Whether reading the day first would put a roast after its shots.
  * @returns {Order | null} null until the user has answered.
  */
@@ -60,9 +60,9 @@ export function askDateOrder(written, { questions, notices }, isDayFirstInDoubt)
 /**
  * A spreadsheet that expects the other order makes 3 October of "10/03", and leaves "13/03" as text.
  * @param {{ date: WrittenDate | null }[]} rows Of a workbook. Changed in place.
- * @param {Questions} questions
+ * @param {Asking} asking
  */
-export function askSwappedDates(rows, questions) {
+export function askSwappedDates(rows, { questions }) {
   /** @param {{ date: WrittenDate | null }} row */
   const fitsPattern = ({ date }) =>
     !date || (date.order ? date.order === 'ymd' && date.parts[2] <= 12 : Math.max(...date.parts.slice(0, 2)) > 12);
@@ -73,10 +73,6 @@ export function askSwappedDates(rows, questions) {
   const swapped = (date) => ({ ...date, parts: [date.parts[0], date.parts[2], date.parts[1]] });
   const [held, typed] = [real[0], swapped(real[0])].map((date) => formatDay(toDay(date, 'ymd', 0) ?? ''));
   const prompt = t`The spreadsheet may have swapped day and month in some dates. Which day is meant?`;
-  const options = [
-    { value: 'held', label: held },
-    { value: 'swapped', label: typed },
-  ];
-  if (questions.ask({ id: 'date-swapped', prompt, kind: 'one', options }) !== 'swapped') return;
+  if (questions.choose('date-swapped', prompt, { held, swapped: typed }) !== 'swapped') return;
   for (const row of rows) if (row.date?.order) row.date = swapped(row.date);
 }

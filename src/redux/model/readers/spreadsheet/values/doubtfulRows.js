@@ -12,7 +12,7 @@ import { formatCount, joinFacts } from '@/redux/model/values/text';
 import { cellOf } from './rows';
 import { createTotalTest } from './totals';
 
-/** @import { Asking, LogRow } from './rows' */
+/** @import { LogRow, Step } from './rows' */
 /** @typedef {{ row: LogRow, role: LogRow['role'], isSure: boolean }} Doubt */
 
 const VALUE_KEYS = ['grindSetting', ...MEASURES.filter(({ derive }) => !derive).map(({ key }) => key)];
@@ -46,10 +46,7 @@ function toOption([{ row }, ...more], index) {
   return { value: `${index}`, label: shortened(filledCells(row.cells).join(' · '), 80), detail };
 }
 
-/**
- * @param {LogRow[]} rows Changed in place.
- * @param {Asking} asking
- */
+/** @type {Step} */
 export async function markDoubtfulRows(rows, { questions, pause }) {
   const [isTotal, withValues, found] = [createTotalTest(), new Set(), /** @type {Doubt[]} */ ([])];
   await eachWithPauses(rows, pause, (row, index) => {
@@ -66,11 +63,8 @@ export async function markDoubtfulRows(rows, { questions, pause }) {
   if (doubts.length === 0) return;
 
   // Rows with the same words share an option. The last option also has all rows for which there is no more room.
-  const alike = groupBy(
-    doubts,
-    ({ row, role, isSure }) => `${role} ${isSure} ${row.cells.join('').replace(/[\d\s.,:/-]/g, '')}`,
-  );
-  const groups = Object.values(alike);
+  const wordsIn = (/** @type {LogRow} */ row) => row.cells.join('').replace(/[\d\s.,:/-]/g, '');
+  const groups = Object.values(groupBy(doubts, ({ row, role, isSure }) => `${role} ${isSure} ${wordsIn(row)}`));
   if (groups.length > MOST_OPTIONS) groups.push(groups.splice(MOST_OPTIONS).flat());
   const own = doubts.every(({ isSure }) => isSure) ? [] : null;
   const prompt = t`Which of these rows are shots?`;

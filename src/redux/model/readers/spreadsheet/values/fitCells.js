@@ -6,13 +6,7 @@ import uniq from 'lodash/uniq';
 import { BLANK, fitNumber, inNotes, remarkOf } from '@/redux/model/readers/foreign/foreignValues';
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { askScale, OUR_SCALE } from '@/redux/model/readers/foreign/ratingScale';
-import {
-  isRatioAsTime,
-  readAmount,
-  readRating,
-  readRatio,
-  withoutAsides,
-} from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { readAmount, readRating, readRatio, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { FIELD, MEASURES, RATINGS } from '@/redux/model/records/fields';
 import { filterWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { onceForEach } from '@/redux/model/values/onceForEach';
@@ -20,7 +14,6 @@ import { createRestorer } from './convertedCells';
 import { fitCell } from './fitters';
 import { cellOf, textOf } from './rows';
 
-/** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Fitted } from '@/redux/model/readers/foreign/foreignValues' */
 /** @import { Settled } from '@/redux/model/readers/spreadsheet/columns/columnQuestions' */
 /** @import { Field } from '@/redux/model/records/fields' */
@@ -37,9 +30,8 @@ const ROUNDING = 0.051;
  * The top of each rating column's scale. It is 5 only where nothing in the table points to another.
  * @param {LogRow[]} rows
  * @param {Settled} layout
- * @param {Pause} pause
  */
-async function askScales(rows, { matches, isExact, questions }, pause) {
+async function askScales(rows, { matches, isExact, questions, pause }) {
   const rated = [];
   for (const field of isExact ? [] : RATINGS) {
     const column = matches[field.key];
@@ -70,24 +62,21 @@ async function askScales(rows, { matches, isExact, questions }, pause) {
 function takesYieldFromRatio(rows, { matches, isExact, questions }) {
   const first = matches.ratio && !isExact && rows.find((row) => cellOf(row, 'ratio'));
   if (!first || cellOf(first, 'yieldG')) return false;
-  const options = [
-    { value: 'ratio', label: t`The dose times the ratio` },
-    { value: 'blank', label: t`Leave it blank` },
-  ];
   const prompt = t`What is the yield of a row that has only a ratio?`;
-  const own = matches.yieldG ? null : 'ratio';
-  return questions.ask({ id: 'yield-from-ratio', prompt, kind: 'one', options }, own) === 'ratio';
+  const labels = { ratio: t`The dose times the ratio`, blank: t`Leave it blank` };
+  return questions.choose('yield-from-ratio', prompt, labels, matches.yieldG ? null : 'ratio') === 'ratio';
 }
 
 /** @param {Values} values @param {string} cell @returns {Fitted} */
 function yieldFromRatio({ doseG }, cell) {
-  const { value } = fitNumber(FIELD.yieldG, round(Number(doseG?.value ?? NaN) * readRatio(cell), 2), cell);
+  const ratio = readRatio(cell);
+  const { value } = fitNumber(FIELD.yieldG, round(Number(doseG?.value ?? NaN) * ratio.value, 2), cell);
   const notice =
     value === null
       ? t`Yield is blank, because it cannot be worked out from the dose and ratio. The ratio is in the notes.`
       : t`Yield is the dose times the ratio, since the file has no yields.`;
   // Release 1.0.0 got no yield from a ratio such as "01:02", so the row's id must not contain one.
-  return { value, remark: remarkOf(FIELD.ratio.label(), cell), notice, ...(isRatioAsTime(cell) && { inId: '' }) };
+  return { value, remark: remarkOf(FIELD.ratio.label(), cell), notice, ...(ratio.wasTime && { inId: '' }) };
 }
 
 /**
@@ -95,9 +84,7 @@ function yieldFromRatio({ doseG }, cell) {
  * @param {Field} field
  */
 function createDerivedFitter(field) {
-  const numberIn = onceForEach(
-    field === FIELD.ratio ? readRatio : (/** @type {string} */ cell) => readAmount(cell).value,
-  );
+  const read = onceForEach((/** @type {string} */ cell) => (field === FIELD.ratio ? readRatio : readAmount)(cell));
   const label = field.label();
   const notice = t`${label} in the file is not what the app works out from the shot. It is in the notes.`;
   /** @param {Values} values @param {string} cell @returns {Fitted} */
@@ -105,7 +92,7 @@ function createDerivedFitter(field) {
     /** @type {Record<string, unknown>} */
     const shot = {};
     for (const key in values) shot[key] = values[key].value;
-    const [written, worked] = [numberIn(cell), field.derive?.(shot) ?? NaN];
+    const [written, worked] = [read(cell).value, field.derive?.(shot) ?? NaN];
     if (written === 0 || [written, written * 100].some((value) => Math.abs(value - worked) <= ROUNDING)) return BLANK;
     return { ...inNotes(label, cell), notice };
   }
@@ -115,12 +102,11 @@ function createDerivedFitter(field) {
 /**
  * @param {LogRow[]} rows Those of the layout.
  * @param {Settled} layout
- * @param {Pause} pause
  * @returns {Promise<(row: LogRow) => Values>}
  */
-async function createLayoutFitter(rows, layout, pause) {
+async function createLayoutFitter(rows, layout) {
   const { matches, isExact, noteColumns } = layout;
-  const [restore, scales] = [createRestorer(rows, layout), await askScales(rows, layout, pause)];
+  const [restore, scales] = [createRestorer(rows, layout), await askScales(rows, layout)];
   const fitters = CELL_FIELDS.flatMap((field) => {
     const column = matches[field.key];
     if (!column) return [];
@@ -154,15 +140,13 @@ async function createLayoutFitter(rows, layout, pause) {
 
 /**
  * @param {LogRow[]} rows
- * @param {Pause} pause
- * @returns {Promise<(row: LogRow) => Values>} For any of those rows.
+ * @returns {Promise<(row: LogRow) => Values>} For any shot among those rows.
  */
-export async function createRowFitter(rows, pause) {
-  /** @type {Map<Settled, (row: LogRow) => Values>} */
+export async function createRowFitter(rows) {
   const fitters = new Map();
   for (const layout of uniq(rows.map((row) => row.layout))) {
-    const own = await filterWithPauses(rows, pause, (row) => row.layout === layout);
-    fitters.set(layout, await createLayoutFitter(own, layout, pause));
+    const own = await filterWithPauses(rows, layout.pause, (row) => row.layout === layout && row.role === 'shot');
+    fitters.set(layout, await createLayoutFitter(own, layout));
   }
-  return (row) => fitters.get(row.layout)?.(row) ?? {};
+  return (row) => fitters.get(row.layout)(row);
 }

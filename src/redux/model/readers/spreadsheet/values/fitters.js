@@ -13,13 +13,13 @@ import {
   remarkOf,
 } from '@/redux/model/readers/foreign/foreignValues';
 import { OUR_SCALE } from '@/redux/model/readers/foreign/ratingScale';
-import { unitsOf } from '@/redux/model/readers/spreadsheet/columns/targets';
+import { TARGETS } from '@/redux/model/readers/spreadsheet/columns/targets';
 import {
+  plainText,
   readAmount,
   readDuration,
   readFlag,
   readRating,
-  readSetting,
   withoutAsides,
 } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { FIELD } from '@/redux/model/records/fields';
@@ -30,6 +30,9 @@ import { FIELD } from '@/redux/model/records/fields';
 /** @typedef {(field: Field, cell: string, column: Column) => Fitted} Fitter */
 
 const GRAMS_PER_OUNCE = 28.349523125;
+
+/** A 32-bit float is exact to this many digits. The rest is noise, as in 3.2999999523163. */
+const EXACT_DIGITS = 6;
 
 /** No coffee is this thin. A smaller number is a fraction: a workbook holds 9.5% as 0.095. */
 const LEAST_PERCENT = 0.3;
@@ -60,7 +63,7 @@ function fitDuration(field, cell, column) {
 /** @type {Fitter} */
 function fitAmount(field, cell, column) {
   const { value, unit } = readAmount(cell);
-  const isOurUnit = [unit, column.unit].every((named) => named === null || unitsOf(field).includes(named));
+  const isOurUnit = [unit, column.unit].every((named) => named === null || TARGETS[field.key].units?.includes(named));
   const number = isOurUnit ? value : NaN;
   return field === FIELD.tempC ? fitTemperature(number, unit ?? column.unit, cell) : fitNumber(field, number, cell);
 }
@@ -108,9 +111,11 @@ export function fitCell(field, cell, column, isExact) {
   return { notice, ...fitted, value: round(value * 100, 6) };
 }
 
-/** @param {string} cell @returns {Fitted} */
+/** A number gets a decimal point in place of a comma, and loses its float noise. @type {(cell: string) => Fitted} */
 export function fitForeignGrind(cell) {
-  const { text, clean } = readSetting(cell);
-  const fitted = fitText(FIELD.grindSetting, clean);
-  return text === clean ? fitted : { ...fitted, inId: text };
+  const text = plainText(cell).replace(',', '.');
+  if (!/^-?\d+(\.\d+)?$/.test(text)) return fitText(FIELD.grindSetting, cell);
+  const short = Number(Number(text).toPrecision(EXACT_DIGITS));
+  const isNoisy = /\.\d{7}/.test(text) && Math.fround(short) === Math.fround(Number(text));
+  return isNoisy ? { value: String(short), inId: text } : fitText(FIELD.grindSetting, text);
 }

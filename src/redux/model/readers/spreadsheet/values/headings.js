@@ -1,6 +1,7 @@
 // Finds the titles that each shot stands under. Headings also give their rows a date, details of the bean or equipment.
 import pick from 'lodash/pick';
 
+import { DETAIL_KEYS } from '@/redux/model/readers/spreadsheet/columns/targets';
 import { readDate } from '@/redux/model/readers/spreadsheet/notation/dates';
 import { filledCells } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { isText } from './rows';
@@ -26,7 +27,7 @@ function readLine(row) {
   const values = row.date || row.role === 'remark' ? null : readLabelled(cells);
   const lacksDates = !row.layout.matches.pulledAt;
   if (values) {
-    const details = pick(values, 'roaster', 'roastDate', 'roastLevel', 'origin', 'process');
+    const details = pick(values, DETAIL_KEYS);
     const equipment = pick(values, 'machineName', 'grinderName', 'basketName');
     if (Object.keys(details).length > 0) row.details = details;
     if (Object.keys(equipment).length > 0) row.equipment = equipment;

@@ -17,16 +17,13 @@ import { onceForEach } from '@/redux/model/values/onceForEach';
 import { cellOf } from './rows';
 
 /** @import { BrewFigures } from '@/redux/model/readers/foreign/methods' */
-/** @import { Asking, LogRow } from './rows' */
+/** @import { LogRow, Step } from './rows' */
 
 /** People who have no column for the method write "V60" under Machine. @param {LogRow['layout']} layout */
 const methodKeyOf = ({ matches: { method, machineName } }) =>
   method ? 'method' : machineName?.samples.some(namesOtherMethod) ? 'machineName' : null;
 
-/**
- * @param {LogRow[]} rows Changed in place.
- * @param {Asking} asking
- */
+/** @type {Step} */
 export async function markOtherBrews(rows, { questions, pause }) {
   const [keyOf, idOf] = [onceForEach(methodKeyOf), onceForEach(nameKey)];
   /** @type {(BrewFigures & { row: LogRow, name: string })[]} */

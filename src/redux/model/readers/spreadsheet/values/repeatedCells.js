@@ -10,7 +10,7 @@ import { onceForEach } from '@/redux/model/values/onceForEach';
 import { cellOf } from './rows';
 
 /** @import { Settled } from '@/redux/model/readers/spreadsheet/columns/columnQuestions' */
-/** @import { Asking, LogRow } from './rows' */
+/** @import { LogRow, Step } from './rows' */
 
 /** @param {LogRow} row Changed in place. @param {number} index @param {string} value */
 function setCell(row, index, value) {
@@ -32,10 +32,7 @@ function dittoTestsOf({ matches, noteColumns }) {
   });
 }
 
-/**
- * @param {LogRow[]} rows Changed in place.
- * @param {Asking} asking
- */
+/** @type {Step} */
 export async function repeatCells(rows, { notices, pause }) {
   const testsOf = onceForEach(dittoTestsOf);
   const shots = rows.filter(({ role }) => role === 'shot');

@@ -4,29 +4,26 @@ import { t } from '@lingui/core/macro';
 import { unescapeFormula } from '@/redux/model/formats/csvFormat';
 import { cellIn, writtenIn } from '@/redux/model/readers/spreadsheet/columns/columns';
 import { TARGET_KEYS } from '@/redux/model/readers/spreadsheet/columns/targets';
-import { isAmount, withoutAsides } from '@/redux/model/readers/spreadsheet/notation/amounts';
+import { hasAmount } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { withoutMarkup } from '@/redux/model/readers/spreadsheet/notation/names';
 import { filledCells, loneCellOf } from '@/redux/model/readers/spreadsheet/tables/headerRows';
 import { followsGap } from '@/redux/model/readers/spreadsheet/tables/tables';
 import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 
-/** @import { Problem } from '@/redux/model/problems/problems' */
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
 /** @import { Notices } from '@/redux/model/readers/foreign/notices' */
 /** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Reading } from '@/redux/model/readers/reading' */
-/** @import { Sheet } from '@/redux/model/readers/spreadsheet/cells/sheet' */
+/** @import { Row, Sheet } from '@/redux/model/readers/spreadsheet/cells/sheet' */
 /** @import { Settled } from '@/redux/model/readers/spreadsheet/columns/columnQuestions' */
 /** @import { Column } from '@/redux/model/readers/spreadsheet/columns/columns' */
 /** @import { Table } from '@/redux/model/readers/spreadsheet/tables/tables' */
 
+/** @typedef {Row & Meaning} LogRow */
+
 /**
- * @typedef {object} LogRow
- * @property {number} number
- * @property {string[]} cells
+ * @typedef {object} Meaning What is known of a row beside its cells.
  * @property {string[]} [written] The file's own, where a later step has changed `cells`. A row's id comes from these.
- * @property {Record<number, string>} [merged] As in `Row`.
- * @property {number} [level] As in `Row`.
  * @property {Sheet} sheet
  * @property {Settled} layout
  * @property {boolean} isApart An empty row, a header or the sheet's top is before it.
@@ -43,6 +40,7 @@ import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
  */
 
 /** @typedef {{ questions: Questions, notices: Notices, pause: Pause }} Asking What every step needs to talk to the user. */
+/** @typedef {(rows: LogRow[], asking: Asking) => Promise<void>} Step It changes the rows in place. */
 
 /** Whether a row can give its date, its bean or its words to the rows below it. @param {LogRow} row */
 export const isText = ({ role }) => role === 'above' || role === 'heading' || role === 'remark';
@@ -89,15 +87,6 @@ export function nameOf(row, key) {
 }
 
 /**
- * Why a row goes to quarantine, with its sheet where it has one.
- * @param {Pick<LogRow, 'sheet'>} row
- * @param {Problem} reason
- * @returns {Problem[]}
- */
-export const reasonsFor = ({ sheet }, reason) =>
-  sheet.name ? [reason, { code: 'inSheet', sheet: sheet.name }] : [reason];
-
-/**
  * A row's cells under their headers, or null when an unquoted separator has shifted them.
  * @param {string[]} cells
  * @param {Settled} layout
@@ -122,7 +111,7 @@ function alignCells(cells, { width, usualLength, matches }, delimiter) {
 function mayBeShot(row, labels) {
   if (row.date && row.bean) return true;
   const lone = loneCellOf(row.cells, labels);
-  return (lone === null || isAmount(withoutAsides(lone))) && SHOT_KEYS.some((key) => cellOf(row, key));
+  return (lone === null || hasAmount(lone)) && SHOT_KEYS.some((key) => cellOf(row, key));
 }
 
 /**

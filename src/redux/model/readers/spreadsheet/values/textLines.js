@@ -6,7 +6,7 @@ import sortBy from 'lodash/sortBy';
 import { TARGETS } from '@/redux/model/readers/spreadsheet/columns/targets';
 import { isValue } from '@/redux/model/readers/spreadsheet/notation/amounts';
 import { readDate } from '@/redux/model/readers/spreadsheet/notation/dates';
-import { isClosestMeaning, namesField, readHeader, wordsOf } from '@/redux/model/readers/spreadsheet/notation/headers';
+import { isClosestMeaning, isLabel, readHeader, wordsOf } from '@/redux/model/readers/spreadsheet/notation/headers';
 import { withoutMarkup } from '@/redux/model/readers/spreadsheet/notation/names';
 import {
   CALENDAR_WORD,
@@ -23,9 +23,6 @@ const LONGEST_TITLE = 80;
 /** Where a date may begin. Two bare numbers, as in "4/5", are none. */
 const DATE_IN_TEXT =
   /(?=\b(\d+[-/.]\d+[-/.]\d+(?: \d+:\d\d)?|(?:\d+年)?\d+月\d+[日号]|\d\d?(?:[a-z]{2}|\.)? (?:de |of )?[^\s\d,]+(?:,? (?:de )?\d{4})?|[^\s\d,]+ \d\d?(?:[a-z]{2})?\b(?:,? \d{4})?))/gi;
-
-/** @param {string} text */
-const isLabel = (text) => namesField(readHeader(text));
 
 /** "Roaster: Quay" is a label and a value, but "Kenya: AA" is one name. @param {string} cell */
 function splitLabel(cell) {

@@ -1,15 +1,16 @@
 // Gives each row its date and time, in a way that keeps the rows' order.
 import { t } from '@lingui/core/macro';
+import filter from 'lodash/filter';
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 
 import { readClock, readDate, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
-import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
+import { mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { onceForEach } from '@/redux/model/values/onceForEach';
 import { fromWallClock } from '@/redux/model/values/time';
 import { askDateOrder, askSwappedDates } from './dateOrder';
 import { cellOf, nameOf } from './rows';
-import { toDays, toRoastDay } from './years';
+import { directionOf, toDays, toRoastDay } from './years';
 
 /** @import { Clock } from '@/redux/model/readers/spreadsheet/notation/dates' */
 /** @import { Moment } from '@/redux/model/values/time' */
@@ -27,17 +28,10 @@ import { toDays, toRoastDay } from './years';
 /** For rows without a time of day. Noon stays on the same day in most other time zones. @type {Clock} */
 export const NOON = { time: '12:00:00.000', offset: null };
 
-/** @param {DatedRow[]} rows */
-function isNewestFirst(rows) {
-  let [balance, previous] = [0, ''];
-  for (const { day, clock } of rows) {
-    if (!day) continue;
-    const current = clock ? `${day} ${clock.time}` : day;
-    if (previous && !current.startsWith(previous) && !previous.startsWith(current))
-      balance += current < previous ? 1 : -1;
-    previous = current;
-  }
-  return balance > 0;
+/** Two times of one day have an order only if both rows give theirs. @param {DatedRow} from @param {DatedRow} to */
+function stepOf(from, to) {
+  const [a, b] = from.day === to.day && from.clock && to.clock ? [from.clock.time, to.clock.time] : [from.day, to.day];
+  return a === b ? 0 : `${a}` < `${b}` ? 1 : -1;
 }
 
 /**
@@ -87,19 +81,17 @@ export async function dateRows(allRows, asking) {
   const groups = Object.values(groupBy(written, ({ row }) => `:${row.sheet.name}`));
   for (const group of groups) {
     const { name } = group[0].row.sheet;
-    const ofSheet = questions.about(sheets.length, groups.length > 1 ? name : undefined);
+    const ofSheet = { ...asking, questions: questions.about(sheets.length, groups.length > 1 ? name : undefined) };
     if (name) askSwappedDates(group, ofSheet);
-    const days = await toDays(group, order, ofSheet, pause);
-    /** @type {DatedRow[]} */
-    const dated = [];
-    await eachWithPauses(group, pause, ({ row, date, roasted }, index) => {
+    const days = await toDays(group, order, ofSheet);
+    const dated = await mapWithPauses(group, pause, ({ row, date, roasted }, index) => {
       const clockCell = cellOf(row, 'clock');
       const clock = (clockCell && readClock(clockCell)) || date?.clock || null;
       const day = lacksDate(row) ? onlyDay : days[index];
       const roastDate = roasted && toRoastDay(roasted, order, row.layout.isExact ? null : day);
-      dated.push({ row, day, clock, usedClock: clock ?? NOON, roastDate });
+      return { row, day, clock, usedClock: clock ?? NOON, roastDate };
     });
-    if (isNewestFirst(dated)) dated.reverse();
+    if (directionOf(filter(dated, 'day'), stepOf) < 0) dated.reverse();
     await pause(1, 1);
     const shots = dated.filter(({ row }) => row.role === 'shot');
     lendClocks(shots);

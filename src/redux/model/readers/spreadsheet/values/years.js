@@ -2,7 +2,7 @@
 import { t } from '@lingui/core/macro';
 import once from 'lodash/once';
 import range from 'lodash/range';
-import sumBy from 'lodash/sumBy';
+import sum from 'lodash/sum';
 
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { LEAP_YEAR, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
@@ -10,9 +10,8 @@ import { mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { formatCount } from '@/redux/model/values/text';
 import { addDays, daysBetween, today } from '@/redux/model/values/time';
 
-/** @import { Questions } from '@/redux/model/readers/foreign/questions' */
 /** @import { Order, WrittenDate } from '@/redux/model/readers/spreadsheet/notation/dates' */
-/** @import { LogRow } from './rows' */
+/** @import { Asking, LogRow } from './rows' */
 
 const YEARS_OFFERED = 15;
 const DAYS_IN_YEAR = 366;
@@ -27,16 +26,17 @@ export const latestDay = () => addDays(today(), 1);
 const shortWay = (from, to) => to - from - Math.round((to - from) / DAYS_IN_YEAR) * DAYS_IN_YEAR;
 
 /**
- * 1 where the dates run forwards, and -1 where the newest is first. Long breaks could go either way, so they do not count.
- * @param {number[]} places
+ * 1 where most steps from one row to the next go forwards, and -1 where the newest is first.
+ * @type {<T>(list: T[], stepOf: (from: T, to: T) => number) => number}
  */
-function directionOf(places) {
-  const steps = places.slice(1).map((place, index) => shortWay(places[index], place));
-  return sumBy(steps, (step) => (Math.abs(step) <= SHORT_STEP ? Math.sign(step) : 0)) < 0 ? -1 : 1;
-}
+export const directionOf = (list, stepOf) =>
+  sum(list.slice(1).map((each, index) => Math.sign(stepOf(list[index], each)))) < 0 ? -1 : 1;
 
-/** @param {Questions} questions */
-function askFirstYear(questions) {
+/** Long breaks could go either way, so they do not count. @param {number} from @param {number} to */
+const shortStep = (from, to) => (Math.abs(shortWay(from, to)) <= SHORT_STEP ? shortWay(from, to) : 0);
+
+/** @param {Asking} asking */
+function askFirstYear({ questions }) {
   const thisYear = Number(today().slice(0, 4));
   const options = range(thisYear, thisYear - YEARS_OFFERED).map((year) => ({ value: `${year}`, label: `${year}` }));
   const prompt = t`The dates have no year. Which year is the first row from?`;
@@ -46,27 +46,22 @@ function askFirstYear(questions) {
 /**
  * @param {LogRow} from
  * @param {LogRow} to
- * @param {Questions} questions
+ * @param {Asking} asking
  */
-function askTurnOfYear(from, to, questions) {
+function askTurnOfYear(from, to, { questions }) {
   const prompt = t`The dates go from ${{ from: shortened(from.date, 24) }} to ${{ to: shortened(to.date, 24) }} in row ${{ row: formatCount(to.number) }}. Does a new year start there?`;
-  const options = [
-    { value: 'turns', label: t`Yes, a new year` },
-    { value: 'stays', label: t`No, it is the same year` },
-  ];
-  return questions.ask({ id: 'turn-of-year', prompt, kind: 'one', options });
+  return questions.choose('turn-of-year', prompt, { turns: t`Yes, a new year`, stays: t`No, it is the same year` });
 }
 
 /**
  * The day of each date of a sheet. One without a year takes it from the row before.
  * @param {{ row: LogRow, date: WrittenDate | null }[]} rows
  * @param {Order} order
- * @param {Questions} questions
- * @param {import('@/redux/model/readers/files/fileLimits').Pause} pause
+ * @param {Asking} asking
  * @returns {Promise<(string | null)[]>} Provisional while a question is open.
  */
-export async function toDays(rows, order, questions, pause) {
-  const days = await mapWithPauses(rows, pause, ({ date }) => date && toDay(date, order, LEAP_YEAR));
+export async function toDays(rows, order, asking) {
+  const days = await mapWithPauses(rows, asking.pause, ({ date }) => date && toDay(date, order, LEAP_YEAR));
   if (!rows.some(({ date }) => date?.parts.length === 2)) return days;
 
   const tomorrow = latestDay();
@@ -77,7 +72,7 @@ export async function toDays(rows, order, questions, pause) {
     const place = daysBetween(`${LEAP_YEAR}-01-01`, LEAP_YEAR + day.slice(4));
     return { row, date, index, place, year: hasYear ? Number(day.slice(0, 4)) : 0 };
   });
-  const direction = directionOf(known.map(({ place }) => place));
+  const direction = directionOf(known, (from, to) => shortStep(from.place, to.place));
   const turnsAt = once(askTurnOfYear);
 
   /** @param {(typeof known)[number]} from @param {(typeof known)[number]} to */
@@ -85,13 +80,13 @@ export async function toDays(rows, order, questions, pause) {
     const [step, short] = [to.place - from.place, shortWay(from.place, to.place)];
     if (Math.abs(short) <= SHORT_STEP) return Math.round((short - step) / DAYS_IN_YEAR);
     if (step * direction > 0) return 0;
-    return short * direction > 0 || turnsAt(from.row, to.row, questions) === 'turns' ? direction : 0;
+    return short * direction > 0 || turnsAt(from.row, to.row, asking) === 'turns' ? direction : 0;
   }
 
   known.forEach((current, at) => {
     if (current.year) return;
     const previous = known[at - 1];
-    current.year = previous ? previous.year + yearsBetween(previous, current) : askFirstYear(questions);
+    current.year = previous ? previous.year + yearsBetween(previous, current) : askFirstYear(asking);
     days[current.index] = toDay(current.date, order, current.year);
   });
   return days;
