@@ -4,6 +4,9 @@ import escapeRegExp from 'lodash/escapeRegExp.js';
 import { touch } from './touch.mjs';
 import { translatorTo } from './translator.mjs';
 
+/** These read a draft first. Until then the screen stays, with controls of the same names as the editor's. */
+const OPENS_EDITOR = /^(New shot|Duplicate|Repeat|Resume$|Edit$)/;
+
 /** Drives the app as a person would: by roles and the names on screen. */
 export class App {
   constructor(page) {
@@ -36,9 +39,15 @@ export class App {
     this.press = (control) => touch(this.page, control);
   }
 
-  tap = (name) => this.press(this.button(name));
+  async #pressNamed(words, control) {
+    await this.press(control);
+    if (OPENS_EDITOR.test(words)) await expect(this.page).toHaveURL(/\/(shot-editor|item\/)/);
+  }
+
+  tap = (name) => this.#pressNamed(name, this.button(name));
   /** Taps the control whose name starts with these words. */
-  open = (words) => this.press(this.page.getByRole('button', { name: new RegExp(`^${this.#pattern(words)}`) }));
+  open = (words) =>
+    this.#pressNamed(words, this.page.getByRole('button', { name: new RegExp(`^${this.#pattern(words)}`) }));
   /** Waits for the tab's screen, since the one before it may have controls of the same names. */
   async tab(name) {
     const tab = this.page.getByRole('tab', { name: this.say(name) });
