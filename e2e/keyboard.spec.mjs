@@ -24,6 +24,7 @@ test('a bean is added, and a shot timed, rated and marked, by keyboard alone', a
   await press(app.button('Save'));
 
   await press(app.button('New shot'), 'Space');
+  await expect(app.title('New shot')).toBeVisible();
   await press(app.button('Bean: Gayo'));
   await press(app.radio('Gayo'), 'Space');
   await expect(page.getByRole('dialog')).toHaveCount(0);
