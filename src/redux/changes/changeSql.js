@@ -2,7 +2,14 @@
 // Call each within a transaction.
 import pick from 'lodash/pick';
 
-import { AMONG_IDS, findRecord, selectNamedShots, selectRecords, selectReferrers } from '@/redux/database/tables';
+import {
+  AMONG_IDS,
+  findRecord,
+  selectAsText,
+  selectNamedShots,
+  selectRecords,
+  selectReferrers,
+} from '@/redux/database/tables';
 import { writeItemDraft } from '@/redux/library/itemDrafts';
 import { nameBags } from '@/redux/model/display/itemText';
 import { UserError } from '@/redux/model/problems/errors';
@@ -23,12 +30,13 @@ import { beginChange, idsOf } from './journalSql';
 /** @typedef {{ ids: string[] }} Selection Some shots. */
 
 /**
- * Those that still exist.
+ * Those that still exist, in the table's order, so that each step of a large change touches few pages.
  * @param {Sql} sql
  * @param {Selection} selection
  * @returns {Promise<{ id: string }[]>}
  */
-const selectChosen = (sql, { ids }) => sql.all(`SELECT id FROM shots ${AMONG_IDS}`, [JSON.stringify(ids)]);
+const selectChosen = (sql, { ids }) =>
+  selectAsText(sql, ['id'], `SELECT id FROM shots ${AMONG_IDS} ORDER BY serial`, [JSON.stringify(ids)]);
 
 /**
  * An item, and a name that tells it from other bags.

@@ -19,7 +19,7 @@ const BOOKKEEPING = ['id', 'createdAt', 'updatedAt', 'fieldTimes'];
  * @param {Values} changes
  */
 export const changedKeys = (record, changes) =>
-  Object.keys(changes).filter((key) => key in record && !BOOKKEEPING.includes(key) && changes[key] !== record[key]);
+  Object.keys(changes).filter((key) => changes[key] !== record[key] && key in record && !BOOKKEEPING.includes(key));
 
 /**
  * Whether two versions of a record agree in every value and every time.

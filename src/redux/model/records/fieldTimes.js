@@ -79,11 +79,14 @@ const latestEditIn = ({ base, changed }) =>
  * @param {FieldTimes} times
  * @returns {T}
  */
-export function withTimes({ fieldTimes: _, ...record }, { base, changed: all, ...optional }) {
+export function withTimes(record, { base, changed: all, ...optional }) {
   const changed = pickBy(all, (time, key) => time !== base || key === BEST);
   const fieldTimes = { base, changed, ...pickBy(optional, (part) => !isEmpty(part)) };
+  const updatedAt = latestEditIn(fieldTimes);
   const saysMore = !isEmpty(changed) || Object.keys(fieldTimes).length > 2;
-  return /** @type {T} */ ({ ...record, updatedAt: latestEditIn(fieldTimes), ...(saysMore && { fieldTimes }) });
+  if (saysMore) return { ...record, updatedAt, fieldTimes };
+  const { fieldTimes: _, ...untimed } = record;
+  return /** @type {T} */ ({ ...untimed, updatedAt });
 }
 
 /** Times are compared as text, which holds only for years of four digits. */
