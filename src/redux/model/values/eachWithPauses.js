@@ -42,3 +42,16 @@ export async function filterWithPauses(items, pause, isKept) {
   await eachWithPauses(items, pause, (item) => isKept(item) && kept.push(item));
   return kept;
 }
+
+/**
+ * @template T
+ * @param {T[]} items
+ * @param {Pause} pause
+ * @param {(item: T) => unknown} test
+ */
+export async function partitionWithPauses(items, pause, test) {
+  /** @type {[passed: T[], failed: T[]]} */
+  const parts = [[], []];
+  await eachWithPauses(items, pause, (item) => parts[test(item) ? 0 : 1].push(item));
+  return parts;
+}

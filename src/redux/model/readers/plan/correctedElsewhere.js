@@ -1,13 +1,12 @@
 // One device can have a row only as it was, and the other only as it was corrected. No id then shows that their two
 // shots are one, so they are paired as rows are when a sheet is imported again, and the user is asked.
-import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 
 import { withFieldsOf, withValues } from '@/redux/model/records/edits';
 import { contentKeys } from '@/redux/model/records/fields';
 import { keyOfItem } from '@/redux/model/records/merges';
-import { mapWithPauses } from '@/redux/model/values/eachWithPauses';
+import { filterWithPauses, mapWithPauses, partitionWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isStableId } from '@/redux/model/values/ids';
 import { comparable } from './comparable';
 import { addShots, FIRST_RELEASE, findWithOtherIds } from './earlierRows';
@@ -59,9 +58,9 @@ async function findOnlyHere(file, context) {
  */
 export async function offerCorrections(shots, entries, deletedIds, context) {
   const { local, pause, answers } = context;
-  const fromRows = shots.filter(({ id }) => isStableId(id));
+  const fromRows = await filterWithPauses(shots, pause, ({ id }) => isStableId(id));
   const here = await local.updateTimes('shots', idsOf(fromRows));
-  const [shared, others] = partition(fromRows, ({ id }) => here.has(id));
+  const [shared, others] = await partitionWithPauses(fromRows, pause, ({ id }) => here.has(id));
   const added = others.filter(({ id }) => !local.deletions.has(keyOfItem({ entity: 'shots', id })));
   if (added.length === 0) return new Map();
 

@@ -6,7 +6,7 @@ import uniq from 'lodash/uniq';
 
 import { nameKey } from '@/redux/model/readers/foreign/libraryMatcher';
 import { LIBRARY_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
-import { mapWithPauses } from '@/redux/model/values/eachWithPauses';
+import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { addDays } from '@/redux/model/values/time';
 import { comparable, comparableInQuarantine } from './comparable';
 import { isOfRow, NO_SHEET } from './importEntries';
@@ -63,7 +63,9 @@ const fromShot = (shot, fileValues) => ({
  * @returns {Promise<EarlierRow[]>}
  */
 export async function findWithSameIds(rows, { local, pause }) {
-  const rowsById = new Map(rows.map((row) => [row.record.id, row]));
+  /** @type {Map<string, Match>} */
+  const rowsById = new Map();
+  await eachWithPauses(rows, pause, (row) => rowsById.set(row.record.id, row));
   const entries = (await local.entriesById('shots', [...rowsById.keys()])).filter(isOfRow);
   const shotIds = (await local.shotsWithoutEntry(ALL_DAYS)).filter((id) => rowsById.has(id));
   const shots = await local.records('shots', shotIds);
@@ -85,11 +87,16 @@ export async function findWithSameIds(rows, { local, pause }) {
 /**
  * The days of some rows, and one more on each side for other time zones.
  * @param {{ record: Values }[]} rows
- * @returns {Span}
+ * @param {Context['pause']} pause
+ * @returns {Promise<Span>}
  */
-function spanOf(rows) {
-  const days = [...new Set(rows.map(({ record }) => record.pulledAt.slice(0, 10)))].sort();
-  return [addDays(days[0], -1), addDays(days[days.length - 1], 2)];
+async function spanOf(rows, pause) {
+  let [first, last] = [rows[0].record.pulledAt, rows[0].record.pulledAt];
+  await eachWithPauses(rows, pause, ({ record: { pulledAt } }) => {
+    if (pulledAt < first) first = pulledAt;
+    if (pulledAt > last) last = pulledAt;
+  });
+  return [addDays(first.slice(0, 10), -1), addDays(last.slice(0, 10), 2)];
 }
 
 /**
@@ -101,7 +108,8 @@ function spanOf(rows) {
  */
 export async function findWithOtherIds({ ids, keys, sheets, unplaced }, { checked, local, pause }) {
   const but = [...ids, ...checked.rejected.map(({ itemId }) => itemId)];
-  const span = unplaced.length === 0 ? undefined : checked.table?.hasOpenDates ? ALL_DAYS : spanOf(unplaced);
+  const span =
+    unplaced.length === 0 ? undefined : checked.table?.hasOpenDates ? ALL_DAYS : await spanOf(unplaced, pause);
   const entries = await local.entriesOfRows({ sources: [...sheets, NO_SHEET], span, but });
   const days = sheets.includes(FIRST_RELEASE) ? ALL_DAYS : span;
   const shots = await local.records('shots', days ? difference(await local.shotsWithoutEntry(days), but) : []);

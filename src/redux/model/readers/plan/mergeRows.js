@@ -1,6 +1,5 @@
 // Merges a spreadsheet or another app's log, which may have been imported before in another version.
-import partition from 'lodash/partition';
-
+import { partitionWithPauses } from '@/redux/model/values/eachWithPauses';
 import { byId, isStableId } from '@/redux/model/values/ids';
 import { allowForEarlierReleases } from './earlierBeans';
 import { foldTubes } from './foldTubes';
@@ -22,7 +21,7 @@ export async function mergeRows(checked, local, pause, answers) {
 
   const context = { ...asStored, local: folding.local };
   const shots = await toShotMatches(items, context);
-  const [rows, withOwnIds] = partition(shots, ({ record }) => isStableId(record.id));
+  const [rows, withOwnIds] = await partitionWithPauses(shots, pause, ({ record }) => isStableId(record.id));
   const entries = await context.local.entriesById(
     'shots',
     withOwnIds.map(({ record }) => record.id),

@@ -2,6 +2,7 @@
 import { byEntity } from '@/redux/model/records/counts';
 import { changedKeys } from '@/redux/model/records/edits';
 import { isItemKind } from '@/redux/model/records/records';
+import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isInFuture } from '@/redux/model/values/time';
 
 /** @import { Reading } from '@/redux/model/readers/reading' */
@@ -77,12 +78,13 @@ function fateOf({ before, after, isGone }) {
  * @param {{ unfit: Rejected[], quarantined: Rejected[], discarded: Set<Rejected>, addsAgain: boolean }} rejected
  *   An unfit record that is neither quarantined nor discarded has been corrected here.
  * @param {Reading['source']} source
+ * @param {import('@/redux/model/readers/files/fileLimits').Pause} pause
  */
-export function describePlan(steps, { unfit, quarantined, discarded, addsAgain }, source) {
+export async function describePlan(steps, { unfit, quarantined, discarded, addsAgain }, source, pause) {
   const tallies = byEntity(() => /** @type {Tally} */ ({ added: 0, updated: 0, unchanged: 0, quarantined: 0 }));
   /** @param {Entity} entity @param {keyof Tally} fate */
   const count = (entity, fate) => (tallies[entity][fate] = (tallies[entity][fate] ?? 0) + 1);
-  for (const step of steps) if (!step.isLocalOnly) count(step.entity, fateOf(step));
+  await eachWithPauses(steps, pause, (step) => step.isLocalOnly || count(step.entity, fateOf(step)));
   const isQuarantined = new Set(quarantined);
   for (const item of unfit) {
     count(
@@ -91,16 +93,20 @@ export function describePlan(steps, { unfit, quarantined, discarded, addsAgain }
     );
   }
 
-  const compared = steps.filter(({ before, offer, offers }) => before || offer || offers);
+  /** @param {(step: Step) => unknown} test */
+  const stepsWith = (test) => filterWithPauses(steps, pause, test);
+  const compared = await stepsWith(({ before, offer, offers }) => before || offer || offers);
+  const unlinked = await stepsWith(({ unlinkedFrom }) => unlinkedFrom);
+  const gone = await stepsWith((step) => step.isDeletedHere || (step.isGone && !isItemKind(step.entity)));
   /** @param {(offer: Offer) => unknown} test */
   const recordsWith = (test) =>
     compared.filter(({ offer, offers = [] }) => (offer && test(offer)) || offers.some(test)).length;
   /** @param {Entity} kind */
-  const countUnlinked = (kind) => steps.filter(({ unlinkedFrom }) => unlinkedFrom?.includes(kind)).length;
+  const countUnlinked = (kind) => unlinked.filter(({ unlinkedFrom }) => unlinkedFrom?.includes(kind)).length;
   const isBackup = source === 'backup';
   const now = new Date(Date.now()).toISOString();
   const later =
-    isBackup || source === 'ourCsv' ? steps.filter((step) => step.record.updatedAt > now && !step.isLocalOnly) : [];
+    isBackup || source === 'ourCsv' ? await stepsWith((step) => step.record.updatedAt > now && !step.isLocalOnly) : [];
   const ahead = later.map(({ record }) => record.updatedAt).filter(isInFuture);
   return {
     differences: compared.flatMap(differencesOf),
@@ -117,7 +123,6 @@ export function describePlan(steps, { unfit, quarantined, discarded, addsAgain }
     unlinkedBags: countUnlinked('beans'),
     unlinkedFromPortions: countUnlinked('portions'),
     unlinkedFromTags: countUnlinked('tags'),
-    gone:
-      discarded.size + steps.filter((step) => step.isDeletedHere || (step.isGone && !isItemKind(step.entity))).length,
+    gone: discarded.size + gone.length,
   };
 }

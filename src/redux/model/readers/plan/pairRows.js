@@ -171,6 +171,7 @@ async function compareRows({ rows, earlierRows, keys, pause }, { groupOf, accept
  */
 export async function pairRows(pairing, rounds) {
   const { rows, earlierRows, pause } = pairing;
+  if (rows.size === 0 || earlierRows.size === 0) return [];
   const numbers = new Map([...rows, ...earlierRows].map((row, index) => [row, index]));
   /** @param {Pair<New, Earlier>} pair */
   const endsOf = ({ rank, row, earlier }) => [row, earlier].map((end) => `${rank} ${numbers.get(end)}`);

@@ -1,5 +1,6 @@
 // Decides what an import does to each record. The preview shows a plan, and the import writes one.
 import { byEntity } from '@/redux/model/records/counts';
+import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
 import { ADD_AGAIN } from './addAgain';
 import { mergeBackup } from './mergeBackup';
 import { mergeOurCsv } from './mergeOurCsv';
@@ -77,6 +78,7 @@ export async function planImport(checked, local, pause, answers = {}) {
   const undone = await keepDeletedAway(steps, deletions, local, addsAgain);
   const { sound, dangling } = await checkReferences(steps, originals, local, pause);
   await offerDeletions(sound, deletions, local, answers);
+  await pause(1, 1);
   const bests = planBests(sound, local.bests, { follow, hasTimes: isBackup && !hasLocalIds, answers });
   await pause(1, 1);
   const unfit = await withItemIds(dangling, isBackup, pause, rejected);
@@ -84,22 +86,25 @@ export async function planImport(checked, local, pause, answers = {}) {
   const quarantined = unfit.filter((item) => !corrected.has(item) && (addsAgain || !discarded.has(item)));
 
   const writes = byEntity(() => /** @type {Values[]} */ ([]));
-  for (const { entity, after } of sound) if (after) writes[entity].push(after);
-  const { differences, ...counts } = describePlan(sound, { unfit, quarantined, discarded, addsAgain }, source);
-  await pause(1, 1);
+  /** @type {[Plan['addedShots'], Plan['removals']]} */
+  const [addedShots, removals] = [[], []];
+  await eachWithPauses(sound, pause, ({ entity, record, before, after, isRemoved, isGone = false }) => {
+    if (after) writes[entity].push(after);
+    if (after && !before && entity === 'shots') addedShots.push(after);
+    if (isRemoved) removals.push({ entity, id: record.id, isMerged: isGone });
+  });
+  const fates = { unfit, quarantined, discarded, addsAgain };
+  const { differences, ...counts } = await describePlan(sound, fates, source, pause);
   const beans = new Map([...local.library.beans.values(), ...writes.beans].map(({ id, name }) => [id, name]));
   const conflicts = bests.conflicts.map((conflict) => ({ ...conflict, beanName: beans.get(conflict.beanId) }));
-  const added = new Set(sound.flatMap(({ before, after }) => (before ? [] : after)));
   return {
     ...rest,
     writes: /** @type {RecordLists} */ (writes),
-    removals: sound
-      .filter(({ isRemoved }) => isRemoved)
-      .map(({ entity, record, isGone = false }) => ({ entity, id: record.id, isMerged: isGone })),
+    removals,
     deletions: [...deletions, ...undone],
     releasedBests: bests.released,
     quarantined,
-    addedShots: writes.shots.filter((shot) => added.has(shot)),
+    addedShots,
     differences,
     isOpen: differences.some(({ offer }) => offer?.choice === null),
     outcome: { ...counts, conflicts, mergedItems, addsAgain, leftRows, putRight: rest.putRight.length },

@@ -1,10 +1,9 @@
 // No record is stored with the id of one that is neither in the log nor in the file.
-import groupBy from 'lodash/groupBy';
-
+import { byEntity } from '@/redux/model/records/counts';
 import { withFieldsOf } from '@/redux/model/records/edits';
 import { outlivesLoss, referencesFrom } from '@/redux/model/records/kinds';
 import { ENTITIES } from '@/redux/model/records/records';
-import { eachWithPauses } from '@/redux/model/values/eachWithPauses';
+import { eachWithPauses, filterWithPauses } from '@/redux/model/values/eachWithPauses';
 import { filterIds, idsIn } from '@/redux/model/values/idSets';
 
 /** @import { Pause } from '@/redux/model/readers/files/fileLimits' */
@@ -24,17 +23,19 @@ import { filterIds, idsIn } from '@/redux/model/values/idSets';
 export async function checkReferences(steps, originals, local, pause) {
   /** @type {Map<Step, Reading['rejected'][number]>} */
   const dangling = new Map();
-  const ofKind = groupBy(steps, 'entity');
-  /** @param {string} entity */
-  const writing = (entity) => (ofKind[entity] ?? []).filter((step) => step.after && !dangling.has(step));
+  const ofKind = byEntity(() => /** @type {Step[]} */ ([]));
+  await eachWithPauses(steps, pause, (step) => step.after && ofKind[step.entity].push(step));
+  /** @param {Step['entity']} entity */
+  const writing = (entity) => filterWithPauses(ofKind[entity], pause, (step) => !dangling.has(step));
 
   for (const entity of ENTITIES) {
-    const written = writing(entity);
+    const written = await writing(entity);
     for (const reference of written.length > 0 ? referencesFrom(entity) : []) {
-      await pause(1, 1);
       const { key, to, isSet } = reference;
-      const unknown = new Set([...new Set(written.map(({ after }) => after?.[key]))].flatMap(idsIn));
-      for (const { after } of writing(to)) unknown.delete(after?.id);
+      const values = new Set();
+      await eachWithPauses(written, pause, ({ after }) => values.add(after?.[key]));
+      const unknown = new Set([...values].flatMap(idsIn));
+      await eachWithPauses(await writing(to), pause, ({ after }) => unknown.delete(after?.id));
       for (const id of (await local.updateTimes(to, [...unknown])).keys()) unknown.delete(id);
       await eachWithPauses(unknown.size > 0 ? written : [], pause, (step) => {
         const { record, original, before, after } = /** @type {Step & { before: any, after: any }} */ (step);
@@ -53,8 +54,9 @@ export async function checkReferences(steps, originals, local, pause) {
       });
     }
   }
+  if (dangling.size === 0) return { sound: steps, dangling: [] };
   return {
-    sound: dangling.size > 0 ? steps.filter((step) => !dangling.has(step)) : steps,
+    sound: await filterWithPauses(steps, pause, (step) => !dangling.has(step)),
     dangling: steps.flatMap((step) => dangling.get(step) ?? []),
   };
 }

@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
-import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
+import { eachWithPauses, filterWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { stableId } from '@/redux/model/values/ids';
 import { isUnchanged } from './comparable';
 import {
@@ -60,10 +60,11 @@ async function findUnchanged(rows, withSameIds, { pause }) {
  * @param {Context} context
  */
 async function findCandidates(rows, withSameIds, { sheet, unchanged, claimed }, context) {
-  const others = rows.filter((row) => !unchanged.has(row));
+  const { pause } = context;
+  const others = await filterWithPauses(rows, pause, (row) => !unchanged.has(row));
   const unclaimed = withSameIds.filter(({ localId }) => !claimed.has(localId));
   const sheets = [...(sheet ? [sheet] : []), ...new Set(unclaimed.map(({ source }) => source))];
-  const ids = rows.map(({ record }) => record.id);
+  const ids = await mapWithPauses(rows, pause, ({ record }) => record.id);
   const candidates = [
     ...unclaimed,
     ...(await findWithOtherIds({ ids, keys: rows[0].keys, sheets, unplaced: sheet ? [] : others }, context)),
@@ -71,9 +72,9 @@ async function findCandidates(rows, withSameIds, { sheet, unchanged, claimed }, 
   ].filter(({ localId }) => !claimed.has(localId));
 
   // Rows with the same main values get their ids by their order, so a change to one can shift the ids of the others.
-  if (others.length > 0) {
-    const shifting = new Set(await mapWithPauses([...others, ...candidates], context.pause, mainValuesOf));
-    await eachWithPauses([...unchanged], context.pause, ([row, earlier]) => {
+  if (others.length > 0 && unchanged.size > 0) {
+    const shifting = new Set(await mapWithPauses([...others, ...candidates], pause, mainValuesOf));
+    await eachWithPauses([...unchanged], pause, ([row, earlier]) => {
       if (shifting.has(mainValuesOf(row)) && unchanged.delete(row)) candidates.push(earlier);
     });
   }
@@ -116,9 +117,14 @@ export async function recogniseRows(rows, context) {
   const candidates = await findCandidates(rows, withSameIds, found, context);
   const { unchanged } = found;
 
-  const open = new Set(rows.filter((row) => !unchanged.has(row)));
+  /** @type {Set<Match>} */
+  const open = new Set();
+  await eachWithPauses(rows, pause, (row) => {
+    if (unchanged.has(row)) return;
+    row.source = found.sheet;
+    open.add(row);
+  });
   const pairing = { rows: open, earlierRows: new Set(candidates), keys: rows[0].keys, pause };
-  for (const row of open) row.source = found.sheet;
   const close = await pairRows(pairing, CLOSE);
   const redated = new Set(checked.table?.hasOpenDates ? await pairRows(pairing, READ_DIFFERENTLY) : []);
   const sheet = found.sheet ?? findSheetByLikeness([...close, ...redated]);
