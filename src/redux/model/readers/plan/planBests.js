@@ -4,16 +4,13 @@ import maxBy from 'lodash/maxBy';
 
 import { hasTurnedDown, withChanges, withFieldsOf, withTurnedDown } from '@/redux/model/records/edits';
 import { BEST, editTimeOf } from '@/redux/model/records/fieldTimes';
-import { makeOffer } from './versions';
+import { makeOffer, resultOf } from './versions';
 
 /** @import { Answers } from '@/redux/model/readers/reading' */
 /** @import { ItemIdOf } from '@/redux/model/records/merges' */
 /** @import { Shot } from '@/redux/model/records/records' */
 /** @import { Step, Values } from './versions' */
 /** @typedef {{ beanId: string, keeps: 'local' | 'file' }} BestConflict A shot that does not get the file's mark. */
-
-/** The record as the import leaves it. @param {Step} step @returns {any} */
-const resultOf = ({ before, after, isRemoved }) => (isRemoved ? undefined : (after ?? before));
 
 /**
  * @param {Step[]} steps Their marks are set in place. A step is added for each local best that has none.

@@ -4,11 +4,9 @@ import round from 'lodash/round';
 import sumBy from 'lodash/sumBy';
 
 import { withChanges } from '@/redux/model/records/edits';
+import { resultOf } from './versions';
 
 /** @import { Step, Values } from './versions' */
-
-/** @param {Step} step @returns {any} */
-const resultOf = ({ before, after }) => after ?? before;
 
 /**
  * Gives each portion the weight that leaves it with what was weighed. The bag's own figure is its weight less those of

@@ -41,6 +41,9 @@ import { timeOf } from '@/redux/model/records/fieldTimes';
  * @property {boolean} [isRemoved] The import takes the local one out.
  */
 
+/** The record as the import leaves it. @param {Step} step @returns {any} */
+export const resultOf = ({ before, after, isRemoved }) => (isRemoved ? undefined : (after ?? before));
+
 /**
  * Whether a field has changed since some time.
  * An edit made in release 1.0.0 or 1.1.0 counts for every field of its record.
