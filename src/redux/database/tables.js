@@ -15,7 +15,9 @@ import { SEARCHED_KEYS, searchColumnOf } from './searchText';
  */
 const DERIVED_COLUMNS = { shots: [{ column: 'searchText', from: SEARCHED_KEYS, derive: searchColumnOf }] };
 
-export const AMONG_IDS = 'WHERE id IN (SELECT value FROM json_each(?))';
+/** The values of a JSON list, which is bound as one parameter however long it is. */
+export const LISTED = '(SELECT value FROM json_each(?))';
+export const AMONG_IDS = `WHERE id IN ${LISTED}`;
 
 /** Field times that damage has garbled count as none. @param {string} key */
 const columnOf = (key) => (key === 'fieldTimes' ? `iif(json_valid(${key}), ${key}, NULL) AS ${key}` : key);
@@ -64,7 +66,7 @@ export const selectSome = (sql, entity, ids) => selectManyRecords(sql, entity, A
  */
 export async function selectReferrers(sql, { from, key, isSet }, ids) {
   const values = isSet ? await selectSetsWithAny(sql, { from, key }, ids) : ids;
-  const query = `SELECT json_group_array(id) AS list FROM ${from} WHERE ${key} IN (SELECT value FROM json_each(?))`;
+  const query = `SELECT json_group_array(id) AS list FROM ${from} WHERE ${key} IN ${LISTED}`;
   return JSON.parse((await sql.one(query, [JSON.stringify(values)])).list);
 }
 

@@ -2,7 +2,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
-import { findRecord, selectRecords } from '@/redux/database/tables';
+import { findRecord, LISTED, selectRecords } from '@/redux/database/tables';
 import { hasFrozen, stockOf } from '@/redux/model/records/stock';
 import { nameSortKey } from '@/redux/model/values/text';
 import { today } from '@/redux/model/values/time';
@@ -12,7 +12,7 @@ import { today } from '@/redux/model/values/time';
 /** @import { Stock } from '@/redux/model/records/stock' */
 /** @typedef {{ bean: Bean, stock: Stock }} StockedBag */
 
-export const OF_BAGS = 'beanId IN (SELECT value FROM json_each(?))';
+export const OF_BAGS = `beanId IN ${LISTED}`;
 
 /** @param {Bean[]} beans */
 const listOf = (beans) => JSON.stringify(beans.map(({ id }) => id));
