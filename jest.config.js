@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = [
   'react-redux',
   'redux',
   'reselect',
+  'uint8-base64',
   'yoga-layout',
 ];
 

@@ -2,7 +2,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
-import { findRecord, LISTED, selectRecords } from '@/redux/database/tables';
+import { findRecord, LISTED, selectManyRecords, selectRecords } from '@/redux/database/tables';
 import { hasFrozen, stockOf } from '@/redux/model/records/stock';
 import { nameSortKey } from '@/redux/model/values/text';
 import { today } from '@/redux/model/values/time';
@@ -24,7 +24,7 @@ const listOf = (beans) => JSON.stringify(beans.map(({ id }) => id));
  */
 async function withStocks(sql, beans) {
   if (beans.length === 0) return [];
-  const portions = await selectRecords(sql, 'portions', `WHERE ${OF_BAGS}`, [listOf(beans)]);
+  const portions = await selectManyRecords(sql, 'portions', `WHERE ${OF_BAGS}`, [listOf(beans)]);
   const uses = await sql.all(
     `SELECT beanId, portionId, count(*) AS shots, total(doseG) AS grams, max(pulledAt) AS lastUse,
        total(doseG) FILTER (WHERE pulledAt > weighedAt) AS gramsSinceWeighing

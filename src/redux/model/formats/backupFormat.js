@@ -1,5 +1,6 @@
 // The JSON backup. It is written in pieces, so that a large log never freezes the screen and is never in memory whole.
-import { toBase64 } from '@/redux/model/values/base64';
+import { encode as toBase64 } from 'uint8-base64';
+
 import { joinBytes } from '@/redux/model/values/byteFile';
 import { eachChunk } from '@/redux/model/values/eachChunk';
 

@@ -1,8 +1,8 @@
 // Takes the list `photoFiles` out of a backup while it is read, one photo at a time. This works on the bytes, before
 // they become text or JSON, so that damage within a photo, or an end that comes too early, costs only photos.
 import { strFromU8, strToU8 } from 'fflate';
+import { decode as fromBase64 } from 'uint8-base64';
 
-import { fromBase64 } from '@/redux/model/values/base64';
 import { joinBytes } from '@/redux/model/values/byteFile';
 import { LIMITS } from '@/redux/model/values/limits';
 
