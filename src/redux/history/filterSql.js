@@ -1,5 +1,6 @@
 // A filter as the WHERE clause of a query over `shots`.
 import { placesOfWord } from '@/redux/database/searchText';
+import { LISTED } from '@/redux/database/tables';
 import { selectItems } from '@/redux/library/librarySql';
 import { searchTextWithNotes } from '@/redux/model/display/itemText';
 import { bagsOfCoffee, valueKey } from '@/redux/model/records/coffees';
@@ -59,10 +60,7 @@ function conditionsOf(filter) {
  * @param {{ id: string }[]} items
  * @returns {Condition}
  */
-const amongItems = (kind, items) => [
-  `${REFERENCE_KEYS[kind]} IN (SELECT value FROM json_each(?))`,
-  JSON.stringify(items.map(({ id }) => id)),
-];
+const amongItems = (kind, items) => [`${REFERENCE_KEYS[kind]} IN ${LISTED}`, JSON.stringify(items.map(({ id }) => id))];
 
 /**
  * The bean fields that the filter restricts, either to a value or to being blank.

@@ -1,6 +1,6 @@
 import zipObjectDeep from 'lodash/zipObjectDeep';
 
-import { NEWEST_FIRST, selectNamedShots } from '@/redux/database/tables';
+import { LISTED, NEWEST_FIRST, selectNamedShots } from '@/redux/database/tables';
 import { summariseGrinds } from '@/redux/model/display/grindUse';
 import { SUMMARISED } from '@/redux/model/records/fields';
 import { isFiltering } from '@/redux/model/records/historyFilter';
@@ -110,11 +110,7 @@ export async function countWithoutIndex(sql, filter) {
  * @returns {Promise<string[]>}
  */
 export async function selectMatchingIds(sql, filter, among) {
-  const { where, params } = await whereOf(
-    sql,
-    filter,
-    among && [['id IN (SELECT value FROM json_each(?))', JSON.stringify(among)]],
-  );
+  const { where, params } = await whereOf(sql, filter, among && [[`id IN ${LISTED}`, JSON.stringify(among)]]);
   return JSON.parse((await sql.one(`SELECT json_group_array(id) AS ids FROM shots ${where}`, params)).ids);
 }
 

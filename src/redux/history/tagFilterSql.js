@@ -1,6 +1,6 @@
 // The conditions of a filter that are about tags.
 import { selectIdSets, selectSetsWithAny } from '@/redux/database/idSetsSql';
-import { selectRecords } from '@/redux/database/tables';
+import { LISTED, selectRecords } from '@/redux/database/tables';
 import { TAG_KEYS, TAG_TYPES } from '@/redux/model/records/tags';
 import { hasId, idsIn } from '@/redux/model/values/idSets';
 import { foldForSearch, hasWords } from '@/redux/model/values/search';
@@ -9,8 +9,6 @@ import { foldForSearch, hasWords } from '@/redux/model/values/search';
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 /** @import { Tag } from '@/redux/model/records/records' */
 /** @typedef {[condition: string, param: string]} Condition */
-
-const LISTED = '(SELECT value FROM json_each(?))';
 
 /**
  * @param {Sql} sql

@@ -1,7 +1,7 @@
 // What Log and the bean page show of one bean.
 import memoize from 'lodash/memoize';
 
-import { findRecord, NEWEST_FIRST, selectNamedShots, selectRecords, selectSome } from '@/redux/database/tables';
+import { findRecord, LISTED, NEWEST_FIRST, selectNamedShots, selectRecords, selectSome } from '@/redux/database/tables';
 import { selectOpenStocks, selectStock } from '@/redux/library/stockSql';
 import { keysOf, MEASURES } from '@/redux/model/records/fields';
 import { freezesOf } from '@/redux/model/records/portions';
@@ -20,7 +20,7 @@ const RECENT_BAGS = 8;
 const RECENT_DAYS = 30;
 
 const LAST_USE = '(SELECT max(pulledAt) FROM shots WHERE beanId = beans.id)';
-const IS_LISTED = 'id IN (SELECT value FROM json_each(?))';
+const IS_LISTED = `id IN ${LISTED}`;
 
 /**
  * @param {Sql} sql

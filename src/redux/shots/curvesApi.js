@@ -1,5 +1,5 @@
 import { api, read } from '@/redux/api';
-import { selectRecords } from '@/redux/database/tables';
+import { LISTED, selectRecords } from '@/redux/database/tables';
 
 /**
  * The samples of each shot's curve, or null. Should a shot have two, as after a merge, the later one counts.
@@ -7,7 +7,7 @@ import { selectRecords } from '@/redux/database/tables';
  * @param {(string | null)[]} shotIds
  */
 async function selectCurves(sql, shotIds) {
-  const clauses = 'WHERE shotId IN (SELECT value FROM json_each(?)) ORDER BY updatedAt DESC, id';
+  const clauses = `WHERE shotId IN ${LISTED} ORDER BY updatedAt DESC, id`;
   const curves = await selectRecords(sql, 'curves', clauses, [JSON.stringify(shotIds)]);
   return shotIds.map((id) => curves.find(({ shotId }) => shotId === id)?.samples ?? null);
 }

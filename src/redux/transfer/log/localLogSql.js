@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import memoize from 'lodash/memoize';
 
 import { selectDeletions } from '@/redux/changes/deletionsSql';
-import { selectRecords, selectReferrers, selectSome } from '@/redux/database/tables';
+import { LISTED, selectRecords, selectReferrers, selectSome } from '@/redux/database/tables';
 import { selectLibrary, selectUsage } from '@/redux/library/librarySql';
 import { createFollower, keyOfItem, withItemsOf } from '@/redux/model/records/merges';
 import { LIBRARY_LISTS } from '@/redux/model/records/records';
@@ -14,8 +14,6 @@ import { IS_OF_ROW, selectImportEntries, selectShotsWithoutEntry } from './impor
 /** @import { Params, Sql } from '@/redux/database/database' */
 /** @import { LocalLog } from '@/redux/model/readers/plan/localLog' */
 /** @import { Pace } from '@/redux/transfer/job/progress' */
-
-const LISTED = '(SELECT value FROM json_each(?))';
 
 /**
  * The log as a plan sees it. Use it within the queued job that made it.

@@ -1,4 +1,5 @@
 import { BOUND_ROWS } from '@/redux/database/schema';
+import { LISTED } from '@/redux/database/tables';
 import { UNSTORABLE_CHARACTERS } from '@/redux/model/records/validation';
 import { eachChunk } from '@/redux/model/values/eachChunk';
 import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
@@ -51,8 +52,7 @@ export async function quarantineRecords(sql, sourceFile, rejected, pause) {
  * @param {Sql} sql
  * @param {string[]} ids
  */
-export const removeItems = (sql, ids) =>
-  sql.run('DELETE FROM quarantine WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+export const removeItems = (sql, ids) => sql.run(`DELETE FROM quarantine WHERE id IN ${LISTED}`, [JSON.stringify(ids)]);
 
 /**
  * @param {Sql} sql

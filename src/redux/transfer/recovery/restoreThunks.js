@@ -1,4 +1,5 @@
 import { migrate } from '@/redux/database/schema';
+import { LISTED } from '@/redux/database/tables';
 import { snapshotExportName } from '@/redux/model/formats/exportName';
 import { isLogUnreadable } from '@/redux/model/problems/errors';
 import { contextOf, logChanged } from '@/redux/transfer/job/jobContext';
@@ -31,7 +32,7 @@ export const previewRestore =
   async (_dispatch, getState, { database, device }) => {
     const opened = await openSnapshot(await readSnapshot(device, snapshot), contextOf(getState(), device, onProgress));
     const ids = JSON.stringify(opened.checked.records.shots.map(({ id }) => id));
-    const query = 'SELECT count(*) AS count FROM shots WHERE id NOT IN (SELECT value FROM json_each(?))';
+    const query = `SELECT count(*) AS count FROM shots WHERE id NOT IN ${LISTED}`;
     const removedShots = await database
       .enqueue(async (sql) => (await sql.one(query, [ids])).count)
       .catch((error) => (isLogUnreadable(error) ? null : Promise.reject(error)));
