@@ -62,13 +62,15 @@ async function interpretRows(rows, asking) {
   await markDoubtfulRows(rows, asking);
   await repeatCells(rows, asking);
   askAboutRemarks(rows, asking);
-  const sections = findSections(rows);
+  const sections = await findSections(rows, asking.pause);
+  await asking.pause(1, 1);
   nameBeans(rows, sections, asking);
   await fillDown(rows, 'date', asking);
   await fillDown(rows, 'bean', asking);
   await markOtherBrews(rows, asking);
   if (!isAsking(asking, /^headings/)) askBean(rows, sections, asking);
   applyDetails(rows);
+  await asking.pause(1, 1);
   countLeftOut(rows, asking);
 }
 

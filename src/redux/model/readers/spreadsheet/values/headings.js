@@ -4,6 +4,7 @@ import pick from 'lodash/pick';
 import { DETAIL_KEYS } from '@/redux/model/readers/spreadsheet/columns/targets';
 import { readDate } from '@/redux/model/readers/spreadsheet/notation/dates';
 import { filledCells } from '@/redux/model/readers/spreadsheet/tables/headerRows';
+import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { isText } from './rows';
 import { findDate, isOnlyDate, readLabelled, readTitle } from './textLines';
 
@@ -65,17 +66,18 @@ function titlesAfter(titles, row, text, previous) {
 
 /**
  * @param {LogRow[]} rows Changed in place.
- * @returns {Section[]}
+ * @param {import('./rows').Asking['pause']} pause
+ * @returns {Promise<Section[]>}
  */
-export function findSections(rows) {
-  const lines = rows.map((row) => (isText(row) ? readLine(row) : undefined));
+export async function findSections(rows, pause) {
+  const lines = await mapWithPauses(rows, pause, (row) => (isText(row) ? readLine(row) : undefined));
   const withCards = new Set(rows.filter((_, index) => lines[index]?.values).map(({ sheet }) => sheet));
   /** @type {Section[]} */
   const sections = [];
   let [titles, hasBean, dateLevel, isDateInText] = [/** @type {Heading[]} */ ([]), false, 0, false];
   /** @type {LogRow['equipment']} */
   let inUse;
-  rows.forEach((row, index) => {
+  await eachWithPauses(rows, pause, (row, index) => {
     const [previous, line, before] = [rows[index - 1], lines[index], titles];
     if (row.sheet !== previous?.sheet) {
       titles = [readTitle(row.sheet.name) ?? []].flat().map((title) => ({ ...title, level: SHEET_LEVEL }));

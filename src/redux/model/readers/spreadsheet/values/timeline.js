@@ -91,7 +91,7 @@ export async function dateRows(allRows, asking) {
       const roastDate = roasted && toRoastDay(roasted, order, row.layout.isExact ? null : day);
       return { row, day, clock, usedClock: clock ?? NOON, roastDate };
     });
-    if (directionOf(filter(dated, 'day'), stepOf) < 0) dated.reverse();
+    if ((await directionOf(filter(dated, 'day'), stepOf, pause)) < 0) dated.reverse();
     await pause(1, 1);
     const shots = dated.filter(({ row }) => row.role === 'shot');
     lendClocks(shots);

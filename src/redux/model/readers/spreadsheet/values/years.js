@@ -2,11 +2,10 @@
 import { t } from '@lingui/core/macro';
 import once from 'lodash/once';
 import range from 'lodash/range';
-import sum from 'lodash/sum';
 
 import { shortened } from '@/redux/model/readers/foreign/questions';
 import { LEAP_YEAR, toDay } from '@/redux/model/readers/spreadsheet/notation/dates';
-import { mapWithPauses } from '@/redux/model/values/eachWithPauses';
+import { eachWithPauses, mapWithPauses } from '@/redux/model/values/eachWithPauses';
 import { formatCount } from '@/redux/model/values/text';
 import { addDays, daysBetween, today } from '@/redux/model/values/time';
 
@@ -27,10 +26,13 @@ const shortWay = (from, to) => to - from - Math.round((to - from) / DAYS_IN_YEAR
 
 /**
  * 1 where most steps from one row to the next go forwards, and -1 where the newest is first.
- * @type {<T>(list: T[], stepOf: (from: T, to: T) => number) => number}
+ * @type {<T>(list: T[], stepOf: (from: T, to: T) => number, pause: Asking['pause']) => Promise<number>}
  */
-export const directionOf = (list, stepOf) =>
-  sum(list.slice(1).map((each, index) => Math.sign(stepOf(list[index], each)))) < 0 ? -1 : 1;
+export async function directionOf(list, stepOf, pause) {
+  let balance = 0;
+  await eachWithPauses(list.slice(1), pause, (each, index) => (balance += Math.sign(stepOf(list[index], each))));
+  return balance < 0 ? -1 : 1;
+}
 
 /** Long breaks could go either way, so they do not count. @param {number} from @param {number} to */
 const shortStep = (from, to) => (Math.abs(shortWay(from, to)) <= SHORT_STEP ? shortWay(from, to) : 0);
@@ -72,7 +74,7 @@ export async function toDays(rows, order, asking) {
     const place = daysBetween(`${LEAP_YEAR}-01-01`, LEAP_YEAR + day.slice(4));
     return { row, date, index, place, year: hasYear ? Number(day.slice(0, 4)) : 0 };
   });
-  const direction = directionOf(known, (from, to) => shortStep(from.place, to.place));
+  const direction = await directionOf(known, (from, to) => shortStep(from.place, to.place), asking.pause);
   const turnsAt = once(askTurnOfYear);
 
   /** @param {(typeof known)[number]} from @param {(typeof known)[number]} to */
