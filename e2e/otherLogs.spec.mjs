@@ -115,6 +115,16 @@ test('doubtful rows and titles are one question each, which "None of these" can 
   await expect(firstShots(app)).toContainText(/Kenya.*Kenya.*Brazil/);
 });
 
+test('a remark in the bean column is asked about, and its shot stays with the bean above', async ({ app, page }) => {
+  const sheet = 'Date,Bean,Dose,Yield,Time\n2026-03-01,Kenya,18,36,28\n2026-03-02,NEW BAG,18,38,30\n';
+  await app.tap('Import a log');
+  await chooseFile(app, fileOf('log.csv', sheet));
+  const cells = page.getByRole('group', { name: /^Some cells in the bean column/ });
+  await expect(cells.getByRole('checkbox', { name: 'NEW BAG' })).toBeVisible();
+  await cells.getByRole('checkbox', { name: 'None of these' }).click();
+  await expect(app.region('If you merge')).toContainText(/2 shots.*1 bean/);
+});
+
 test('a page about a bean shows its details, and a title alone is offered as the name', async ({ app, page }) => {
   await app.tap('Import a log');
   await chooseFile(app, sample('misread/bean-page.md'));
