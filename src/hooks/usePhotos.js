@@ -1,7 +1,6 @@
 // The props of the parts in components/photos.
 import { useCallback } from 'react';
 
-import { UNWATCHED } from '@/redux/app/readAhead';
 import { changesApi } from '@/redux/changes/changesApi';
 import { photosApi, useBagPhotosQuery, usePhotosQuery } from '@/redux/photos/photosApi';
 import { choosePhotos, locatePhoto } from '@/redux/photos/photoThunks';
@@ -67,7 +66,7 @@ export function useUnsavedPhotos(photos, setPhotos) {
 }
 
 /** Starts to read the bags' photos before their list is drawn, so that its rows do not shift. */
-export const useThumbnailsAhead = () => void useBagPhotosQuery(undefined, UNWATCHED);
+export const useThumbnailsAhead = () => void useBagPhotosQuery(undefined, { selectFromResult: () => ({}) });
 
 /** Gives a function that makes the props of WithThumbnail for a bag, or for the bags of a coffee. */
 export function useThumbnails() {

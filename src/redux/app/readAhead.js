@@ -9,9 +9,6 @@ const GRACE_MS = 12;
 /** How long the results stay in the cache. By then the screen has subscribed to them itself. */
 const CACHED_MS = 1000;
 
-/** Options for a query hook that only has its result read ahead, and so draws nothing again when that comes. */
-export const UNWATCHED = { selectFromResult: () => ({}) };
-
 /**
  * Waits until one of some readings has ended, but not for so long that the tap seems lost.
  * @param {...Promise<unknown>} readings

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -15,8 +14,8 @@ import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
-import { UNWATCHED } from '@/redux/app/readAhead';
-import { useHistoryInfiniteQuery, useMeansQuery } from '@/redux/history/historyApi';
+import { useAppDispatch } from '@/hooks/useStore';
+import { readHistoryAhead } from '@/redux/history/historyApi';
 import { datePresets, filterError, NO_FILTER } from '@/redux/model/records/historyFilter';
 import { EQUIPMENT_KINDS, REFERENCE_KEYS } from '@/redux/model/records/records';
 import { today } from '@/redux/model/values/time';
@@ -26,15 +25,6 @@ import { TagFilters } from './TagFilters';
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 
 /**
- * Reads a filter's shots while the user is still choosing, so that Apply only has to draw them.
- * @param {HistoryFilter | typeof skipToken} filter
- */
-function useReadAhead(filter) {
-  useHistoryInfiniteQuery(filter, UNWATCHED);
-  useMeansQuery(filter, UNWATCHED);
-}
-
-/**
  * @param {object} props
  * @param {HistoryFilter} props.filter
  * @param {import('@/redux/model/records/records').Library} props.library
@@ -42,17 +32,26 @@ function useReadAhead(filter) {
  * @param {() => void} props.onDismiss
  */
 export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
+  const dispatch = useAppDispatch();
   const [filter, setFilter] = useState(applied);
   const change = (/** @type {Partial<HistoryFilter>} */ changes) => setFilter((before) => ({ ...before, ...changes }));
   // The search has its own field, and may have changed since the sheet opened.
   const { search, ...choices } = filter;
   const error = filterError(filter);
-  useReadAhead(error ? skipToken : { ...applied, ...choices });
   const presets = datePresets(today());
   // Two presets can begin on one day, as on the first of a month.
   const [tapped, setTapped] = useState('');
   const fitting = presets.filter(({ fromDay }) => filter.toDay === null && filter.fromDay === fromDay);
   const preset = fitting.find(({ label }) => label === tapped) ?? fitting[0];
+
+  /**
+   * A tag can be on most shots of a large log, so their reading starts before the tap on Apply.
+   * @param {Partial<HistoryFilter>} changes
+   */
+  function chooseTags(changes) {
+    change(changes);
+    if (!error) dispatch(readHistoryAhead({ ...choices, ...changes }));
+  }
 
   /** @param {string} label */
   function choosePreset(label) {
@@ -96,7 +95,7 @@ export function FilterSheet({ filter: applied, library, onApply, onDismiss }) {
       <Columns least={EQUIPMENT_KINDS.some((kind) => filter[REFERENCE_KEYS[kind]]) ? 250 : 100} gap={10}>
         {EQUIPMENT_KINDS.map(pickerOf)}
       </Columns>
-      <TagFilters filter={filter} tags={library.tags} onChange={change} />
+      <TagFilters filter={filter} tags={library.tags} onChange={chooseTags} />
       <FieldFrame label={t`Dates`}>
         <View style={layout.stack}>
           <Segments
