@@ -87,7 +87,7 @@ export const emptyTable = (sql, table) =>
   );
 
 /**
- * Keeps only the latest mention of each row. A Replace, for one, lists most rows as deleted and then as added.
+ * Keeps only the latest mention of each row.
  * @param {Sql} sql
  */
 export const dropRepeats = (sql) =>
@@ -100,8 +100,7 @@ export const dropRepeats = (sql) =>
  * @param {Sql} sql
  * @param {number} most
  * @param {(table: string) => string} conditionOf Which rows of a table are copied.
- * @returns {Promise<{ changes: ChangedRows, span: [number, number], isFull: boolean } | null>} `span` is for
- *   `markCopied`.
+ * @returns {Promise<{ changes: ChangedRows, span: [number, number] } | null>} `span` is for `markCopied`.
  */
 export async function selectUncopied(sql, most, conditionOf) {
   const listed = await selectAsText(
@@ -124,7 +123,7 @@ export async function selectUncopied(sql, most, conditionOf) {
     for (const row of rows) keys.delete(keyOf(table, row));
     changes[table] = { rows, deleted: [...keys] };
   }
-  return { changes, span: [listed.at(-1).place, listed[0].place], isFull: listed.length === most };
+  return { changes, span: [listed.at(-1).place, listed[0].place] };
 }
 
 /**

@@ -1,5 +1,5 @@
 // Brings every write to a second file. The cost is that of the rows written, whatever the size of the log.
-import { dropRepeats, markCopied, selectUncopied } from '@/redux/database/uncopiedRows';
+import { markCopied, selectUncopied } from '@/redux/database/uncopiedRows';
 import { RECORDS_PER_PAGE } from '@/redux/transfer/job/paging';
 import { keptRowsOf } from '@/redux/transfer/log/sideTables';
 import { appendEntry, currentChangeFile } from './changeFiles';
@@ -9,7 +9,7 @@ import { appendEntry, currentChangeFile } from './changeFiles';
 /**
  * Appends one entry. The database is free for other jobs while the file is written.
  * @param {Services} services
- * @returns {Promise<{ isFull: boolean } | null>} null if there was nothing to append.
+ * @returns {Promise<boolean>} Whether there was anything to append.
  */
 async function copyPage({ database, device }) {
   const page = await database
@@ -18,15 +18,15 @@ async function copyPage({ database, device }) {
       if (!uncopied) return null;
       // The append takes its turn in the folder within this job, so an erasure that follows removes what it wrote.
       const serial = await currentChangeFile(device);
-      return { sql, ...uncopied, appending: appendEntry(device, serial, uncopied.changes) };
+      return { sql, span: uncopied.span, appending: appendEntry(device, serial, uncopied.changes) };
     })
     // The screens say why a log cannot be read.
     .catch(() => null);
-  if (!page) return null;
+  if (!page) return false;
   await page.appending;
   // After a repair or an erasure, the span would name other rows.
   await database.enqueueQuietly(async (sql) => sql === page.sql && markCopied(sql, page.span));
-  return page;
+  return true;
 }
 
 /**
@@ -34,11 +34,5 @@ async function copyPage({ database, device }) {
  * @param {Services} services
  */
 export async function copyChanges(services) {
-  const { database } = services;
-  const copyNext = () => database.withRoom(() => copyPage(services));
-  const first = await copyNext();
-  if (!first) return;
-  // If this fails, some rows are only appended twice.
-  if (first.isFull) await database.enqueueQuietly(dropRepeats).catch(() => {});
-  while (await copyNext());
+  while (await services.database.withRoom(() => copyPage(services)));
 }

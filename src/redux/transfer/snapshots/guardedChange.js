@@ -1,4 +1,5 @@
 import { transaction } from '@/redux/database/database';
+import { dropRepeats } from '@/redux/database/uncopiedRows';
 import { isLogUnreadable } from '@/redux/model/problems/errors';
 import { pruneSnapshots, removeSnapshot, takeSnapshot } from './snapshotIndex';
 
@@ -13,7 +14,13 @@ import { pruneSnapshots, removeSnapshot, takeSnapshot } from './snapshotIndex';
  */
 export async function guardedChange(sql, reason, context, change) {
   const snapshot = await takeSnapshot(sql, reason, context);
-  const result = await transaction(sql, change).catch(async (error) => {
+  async function apply() {
+    const changed = await change();
+    // Most rows were deleted and added again, and would go to the change file twice.
+    if (reason === 'before_replace') await dropRepeats(sql);
+    return changed;
+  }
+  const result = await transaction(sql, apply).catch(async (error) => {
     // If the database turned out to be damaged, this snapshot is its last good copy, so it stays.
     if (!isLogUnreadable(error)) await removeSnapshot(sql, context.device, snapshot).catch(() => {});
     throw error;
