@@ -180,3 +180,16 @@ test('History’s selection lets go of a deleted shot, and does not take in a la
   await app.confirm('Delete');
   await expect(app.shotRows()).toHaveText([/41\.0 g/]);
 });
+
+test('a long table shows ten rows and then more, and starts short again after another table', async ({ app, page }) => {
+  await loadLog(app, await seededLog({ shots: 60, beans: 12 }));
+  await page.goto('/statistics');
+  const table = app.region('Counts and means');
+  const rows = table.getByRole('button', { name: /shots/ });
+  await expect(rows).toHaveCount(10);
+  await app.tap('Show more');
+  await expect(rows).toHaveCount(12);
+  await app.press(table.getByRole('radio').last());
+  await app.press(table.getByRole('radio').first());
+  await expect(rows).toHaveCount(10);
+});

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { Card, Section } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Card';
+import { PagedCard } from '@/components/ui/PagedCard';
 import { LinkRow } from '@/components/ui/Rows';
 import { Segments } from '@/components/ui/Segments';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -16,12 +16,12 @@ import { joinFacts } from '@/redux/model/values/text';
 /** @import { TableName } from '@/redux/model/display/statisticsText' */
 /** @import { HistoryFilter } from '@/redux/model/records/historyFilter' */
 
-const ROWS_AT_A_TIME = 10;
+const SHOWN_AT_FIRST = 10;
 
 /** @param {{ tables: Statistics['tables'], onOpen: (filter: Partial<HistoryFilter>) => void }} props */
 export function Tables({ tables, onOpen }) {
   const display = useDisplay();
-  const [{ name, shown }, setView] = useState({ name: /** @type {TableName} */ ('bean'), shown: ROWS_AT_A_TIME });
+  const [name, setName] = useState(/** @type {TableName} */ ('bean'));
   const words = tableWords();
   const options = Object.entries(words).map(([value, { title }]) => ({
     value: /** @type {TableName} */ (value),
@@ -37,29 +37,20 @@ export function Tables({ tables, onOpen }) {
     );
   return (
     <Section title={t`Counts and means`}>
-      <Segments
-        label={t`Table by`}
-        options={options}
-        value={name}
-        onChange={(chosen) => setView({ name: chosen, shown: ROWS_AT_A_TIME })}
-      />
-      <Card>
-        {tables[name].slice(0, shown).map((row) => (
+      <Segments label={t`Table by`} options={options} value={name} onChange={setName} />
+      <PagedCard
+        key={name}
+        items={tables[name]}
+        shownAtFirst={SHOWN_AT_FIRST}
+        renderRow={(row) => (
           <LinkRow
             key={row.key}
             title={row.name ?? words[name].blank}
             detail={`${countOf(row.count, 'shots')}\n${describeMeans(row.means)}`}
             onPress={() => onOpen(row.filter)}
           />
-        ))}
-      </Card>
-      {tables[name].length > shown && (
-        <Button
-          kind="plain"
-          label={t`Show more`}
-          onPress={() => setView({ name, shown: shown + 5 * ROWS_AT_A_TIME })}
-        />
-      )}
+        )}
+      />
     </Section>
   );
 }
